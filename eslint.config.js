@@ -1,0 +1,82 @@
+import { defineConfig } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import typescriptEslint from 'typescript-eslint';
+
+/** Each layer may import only the layers after it. */
+const APP_LAYERS = ['app', 'components', 'hooks', 'contexts', 'lib', 'services', 'constants'];
+const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'bench'];
+const TEST_FILES = ['test/**', '*/test/**'];
+
+const importZones = [
+  ...APP_LAYERS.slice(1).map((target, index) => ({ target, from: APP_LAYERS.slice(0, index + 1) })),
+  {
+    target: [...APP_LAYERS, 'index.ts', 'index.web.ts'],
+    from: ['server', ...DEVELOPMENT_DIRECTORIES],
+  },
+  { target: 'server/src', from: [...APP_LAYERS, ...DEVELOPMENT_DIRECTORIES] },
+  { target: 'domain/src', from: [...APP_LAYERS, ...DEVELOPMENT_DIRECTORIES, 'server'] },
+  {
+    target: APP_LAYERS.filter((layer) => layer !== 'services'),
+    from: 'services/implementations',
+    message: 'Only entry points import a service implementation.',
+  },
+];
+
+export default defineConfig([
+  { ignores: ['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/'] },
+  expoConfig,
+  {
+    settings: { 'import/internal-regex': '^@/' },
+    rules: {
+      curly: 'error',
+      'no-nested-ternary': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: importZones },
+      ],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@crewdocket/**', group: 'external' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+      // These parse every imported package to repeat a check that the compiler makes.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: TEST_FILES,
+    languageOptions: {
+      parser: typescriptEslint.parser,
+      parserOptions: { project: 'tsconfig.json' },
+    },
+    rules: {
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': 'error',
+      '@typescript-eslint/no-unsafe-argument': 'error',
+      '@typescript-eslint/no-unsafe-member-access': 'error',
+      '@typescript-eslint/no-unsafe-return': 'error',
+    },
+  },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    // Playwright requires a destructuring pattern even in a fixture with no dependencies.
+    files: TEST_FILES,
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
+]);
