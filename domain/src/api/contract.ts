@@ -1,0 +1,49 @@
+import { accountsApi } from './accounts';
+import { activitiesApi } from './activities';
+import { agendaApi } from './agenda';
+import { alertsApi } from './alerts';
+import { appointmentsApi } from './appointments';
+import { authApi } from './auth';
+import { clientsApi } from './clients';
+import { companyApi } from './company';
+import { dashboardApi } from './dashboard';
+import { devicesApi } from './devices';
+import type { Endpoint } from './endpoint';
+import { exportsApi } from './exports';
+import { healthApi } from './health';
+import { historyApi } from './history';
+import { hoursApi } from './hours';
+import { hubApi } from './hub';
+import { licencesApi } from './licences';
+import { projectsApi } from './projects';
+import { reportsApi } from './reports';
+import { seriesApi } from './series';
+import { templatesApi } from './templates';
+import { usersApi } from './users';
+
+/** The route table, by subject. The server refuses to start with an API route that is not here. */
+export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
+  accounts: accountsApi,
+  activities: activitiesApi,
+  agenda: agendaApi,
+  alerts: alertsApi,
+  appointments: appointmentsApi,
+  auth: authApi,
+  clients: clientsApi,
+  company: companyApi,
+  dashboard: dashboardApi,
+  devices: devicesApi,
+  exports: exportsApi,
+  health: healthApi,
+  history: historyApi,
+  hours: hoursApi,
+  hub: hubApi,
+  licences: licencesApi,
+  projects: projectsApi,
+  reports: reportsApi,
+  series: seriesApi,
+  templates: templatesApi,
+  users: usersApi,
+};
+
+export const ALL_ENDPOINTS = Object.values(API_CONTRACT).flatMap((group) => Object.values(group));

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import type { Endpoint } from './endpoint';
+import { deviceRegistrationSchema, deviceSchema, deviceUpdateSchema } from '../schemas/device';
+import { idParamsSchema, idSchema } from '../schemas/primitives';
+import { createPageSchema, pageQuerySchema } from '../schemas/query';
+
+export const devicesApi = {
+  register: {
+    method: 'POST',
+    path: '/devices',
+    access: 'phone_session',
+    summary: 'Find or create the device of an installation, and bind the session to it',
+    body: deviceRegistrationSchema,
+    response: deviceSchema,
+  },
+  getCurrent: {
+    method: 'GET',
+    path: '/me/device',
+    access: 'phone_session',
+    summary: 'Get the device of this session',
+    response: deviceSchema,
+  },
+  list: {
+    method: 'GET',
+    path: '/devices',
+    access: 'console',
+    summary: 'List the devices of the company, newest first',
+    query: pageQuerySchema,
+    response: createPageSchema(deviceSchema),
+  },
+  update: {
+    method: 'PATCH',
+    path: '/devices/:id',
+    access: 'console',
+    summary: 'Approve, suspend or remove a device',
+    params: idParamsSchema,
+    body: deviceUpdateSchema,
+    response: deviceSchema,
+  },
+  approveAsReplacement: {
+    method: 'POST',
+    path: '/devices/:id/replace',
+    access: 'console',
+    summary: 'Merge a pending device into an earlier device of its owner, keeping the licence',
+    params: idParamsSchema,
+    body: z.object({ replacedDeviceId: idSchema }),
+    response: deviceSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import type { Endpoint } from './endpoint';
+
+export const healthApi = {
+  check: {
+    method: 'GET',
+    path: '/health',
+    access: 'public',
+    summary: 'Responds 200 while the database is reachable',
+    response: z.object({ status: z.literal('ok') }),
+  },
+} as const satisfies Record<string, Endpoint>;

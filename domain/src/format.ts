@@ -1,0 +1,74 @@
+import { memoize } from 'es-toolkit/function/memoize';
+
+type Instant = string | number | Date;
+
+const TIME = { hour: '2-digit', minute: '2-digit' } as const;
+
+/** The comments show each style in British English. */
+const DATE_STYLES = {
+  time: { timeStyle: 'short' }, // 09:30
+  weekday: { weekday: 'short' }, // Thu
+  dayMonth: { day: 'numeric', month: 'short' }, // 7 Jan
+  dayMonthLong: { day: 'numeric', month: 'long' }, // 7 January
+  dayMonthTime: { day: 'numeric', month: 'short', ...TIME }, // 7 Jan, 09:30
+  day: { weekday: 'short', day: 'numeric', month: 'short' }, // Thu 7 Jan
+  dayLong: { weekday: 'long', day: 'numeric', month: 'long' }, // Thursday 7 January
+  dayTime: { weekday: 'short', day: 'numeric', month: 'short', ...TIME }, // Thu 7 Jan, 09:30
+  date: { dateStyle: 'medium' }, // 7 Jan 2027
+  dateLong: { dateStyle: 'long' }, // 7 January 2027
+  dateTime: { dateStyle: 'medium', timeStyle: 'short' }, // 7 Jan 2027, 09:30
+  monthYear: { month: 'long', year: 'numeric' }, // January 2027
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** An undefined `locale` or `timeZone` means that of the runtime. */
+export function createFormatter({ locale, timeZone }: { locale?: string; timeZone?: string }) {
+  // Constructing an Intl formatter costs about 100 times as much as using one.
+  function memoizeDateFormats(zone: string | undefined) {
+    return memoize(
+      (style: DateStyle) =>
+        new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: zone }),
+    );
+  }
+  const getZonedFormat = memoizeDateFormats(timeZone);
+  const getUtcFormat = memoizeDateFormats('UTC');
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 20 });
+
+  function formatInstant(instant: Instant, style: DateStyle): string {
+    return getZonedFormat(style).format(new Date(instant));
+  }
+
+  return {
+    formatInstant,
+
+    /** "Thu 7 Jan, 10:30 – 12:00". A span over several days names both days, whatever `showDay`. */
+    formatTimeSpan: (start: Instant, end: Instant, { showDay = true } = {}): string => {
+      if (formatInstant(start, 'date') !== formatInstant(end, 'date')) {
+        return `${formatInstant(start, 'dayTime')} – ${formatInstant(end, 'dayTime')}`;
+      }
+      const times = `${formatInstant(start, 'time')} – ${formatInstant(end, 'time')}`;
+      return showDay ? `${formatInstant(start, 'day')}, ${times}` : times;
+    },
+
+    /** Formats a zoneless date such as "2027-03-01". */
+    formatCalendarDate: (date: string, style: DateStyle = 'dateLong'): string =>
+      getUtcFormat(style).format(new Date(`${date}T00:00:00Z`)),
+
+    /** Formats a zoneless time such as "14:30". */
+    formatClockTime: (time: string): string =>
+      getUtcFormat('time').format(new Date(`1970-01-01T${time}:00Z`)),
+
+    formatNumber: (value: number): string => numberFormat.format(value),
+
+    formatMoney: (amountCents: number, currency: string): string =>
+      (amountCents / 100).toLocaleString(locale, { style: 'currency', currency }),
+  };
+}
+
+/** "1 report", "3 reports". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,23 @@
+/** Every size limit of the product. The app enforces them while typing and the server on receipt. */
+export const LIMITS = {
+  nameLength: 200,
+  shortTextLength: 500,
+  longTextLength: 10_000,
+  passwordLength: 200,
+  templateFieldCount: 150,
+  fieldOptionCount: 200,
+  /** A whole template or report as UTF-8 JSON, without photos. */
+  documentBytes: 500_000,
+  assigneeCount: 20,
+  jsonBodyBytes: 1_000_000,
+  photoBytes: 5_000_000,
+  photoLongEdgePixels: 1600,
+  photosPerField: 5,
+  signaturePointCount: 10_000,
+  appointmentDays: 366,
+  rangeDays: 100,
+  pageRowCount: 200,
+  seriesVisitCount: 500,
+  importFileBytes: 20_000_000,
+  importRowCount: 50_000,
+} as const;

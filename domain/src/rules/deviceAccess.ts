@@ -1,0 +1,36 @@
+import { createApiError, type ErrorCode } from '../errors';
+import type { Device } from '../schemas/device';
+
+export type DeviceAccess = 'granted' | 'removed' | 'pending' | 'suspended' | 'expired';
+
+export type DeviceState = Pick<Device, 'status' | 'licenceExpiresAt'>;
+
+const ERROR_CODE_BY_ACCESS: Record<Exclude<DeviceAccess, 'granted'>, ErrorCode> = {
+  removed: 'unauthenticated',
+  pending: 'device_pending',
+  suspended: 'device_suspended',
+  expired: 'licence_expired',
+};
+
+export function hasValidLicence({ licenceExpiresAt }: DeviceState, now: Date): boolean {
+  return licenceExpiresAt !== null && new Date(licenceExpiresAt) > now;
+}
+
+/** The status takes precedence over the licence, and a missing licence counts as expired. */
+export function getDeviceAccess(device: DeviceState, now: Date): DeviceAccess {
+  if (device.status !== 'active') {
+    return device.status;
+  }
+  return hasValidLicence(device, now) ? 'granted' : 'expired';
+}
+
+/** Throws the ApiError that a request from `device` receives unless its access is granted. */
+export function assertDeviceAccess(device: DeviceState | null, now: Date): void {
+  if (device === null) {
+    throw createApiError('device_unregistered');
+  }
+  const access = getDeviceAccess(device, now);
+  if (access !== 'granted') {
+    throw createApiError(ERROR_CODE_BY_ACCESS[access]);
+  }
+}

@@ -1,0 +1,16 @@
+import { deburr } from 'es-toolkit/string/deburr';
+
+/** Removes case and diacritics, so that "café" matches "CAFE". Apply to text and query alike. */
+export function normalizeSearchText(...parts: string[]): string {
+  return deburr(parts.join(' ')).toLowerCase().replace(/\s+/g, ' ').trim();
+}
+
+export function splitSearchTerms(query: string): string[] {
+  return normalizeSearchText(query).split(' ').filter(Boolean);
+}
+
+/** True when every term of `query` occurs somewhere in `parts`. */
+export function matchesSearch(query: string, ...parts: string[]): boolean {
+  const text = normalizeSearchText(...parts);
+  return splitSearchTerms(query).every((term) => text.includes(term));
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+
+import { headingSchema } from './heading';
+import {
+  assigneeIdsSchema,
+  createRequiredNameSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  notesSchema,
+  revisionSchema,
+} from './primitives';
+import { checkRangeLength } from './query';
+import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work';
+
+export const ACTIVITY_STATUSES = ['open', 'done'] as const;
+export type ActivityStatus = (typeof ACTIVITY_STATUSES)[number];
+
+export const PRIORITIES = ['low', 'normal', 'high'] as const;
+export type Priority = (typeof PRIORITIES)[number];
+
+export const activitySchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  projectId: idSchema.nullable(),
+  projectName: z.string(),
+  appointmentId: idSchema.nullable(),
+  /** Null when no appointment is linked or it was deleted: no report can then be started. */
+  appointmentHeading: headingSchema.nullable(),
+  title: z.string(),
+  description: z.string(),
+  dueAt: instantSchema,
+  priority: z.enum(PRIORITIES),
+  assigneeIds: z.array(idSchema),
+  assignees: z.array(assigneeSchema),
+  status: z.enum(ACTIVITY_STATUSES),
+  revision: revisionSchema,
+  /** A manager's last edit or reopening. `updatedAt` also follows progress. */
+  editedAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Activity = z.infer<typeof activitySchema>;
+
+const activityFieldsSchema = z.object({
+  title: createRequiredNameSchema('Enter a title'),
+  dueAt: instantInputSchema,
+  assigneeIds: assigneeIdsSchema,
+  description: notesSchema.optional(),
+  priority: z.enum(PRIORITIES).optional(),
+  projectId: idSchema.nullish(),
+  appointmentId: idSchema.nullish(),
+});
+
+export const activityInputSchema = activityFieldsSchema.extend({ id: idSchema.optional() });
+export type ActivityInput = z.infer<typeof activityInputSchema>;
+
+export const activityUpdateSchema = activityFieldsSchema.partial().extend({
+  revision: revisionSchema,
+});
+export type ActivityUpdate = z.infer<typeof activityUpdateSchema>;
+
+export const activityStatusChangeSchema = queuedActionSchema.extend({
+  status: z.enum(ACTIVITY_STATUSES),
+});
+export type ActivityStatusChange = z.infer<typeof activityStatusChangeSchema>;
+
+export const activityListQuerySchema = workListQuerySchema
+  .extend({ appointmentId: idSchema.optional(), status: z.enum(ACTIVITY_STATUSES).optional() })
+  .superRefine(checkRangeLength);
+export type ActivityListQuery = z.infer<typeof activityListQuerySchema>;

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema } from './primitives';
+import { WORK_ITEM_TYPES } from './work';
+
+export const ALERT_KINDS = ['assigned', 'moved', 'cancelled', 'unassigned'] as const;
+export type AlertKind = (typeof ALERT_KINDS)[number];
+
+export const alertSchema = z.object({
+  id: idSchema,
+  kind: z.enum(ALERT_KINDS),
+  itemType: z.enum(WORK_ITEM_TYPES),
+  itemId: idSchema,
+  title: z.string(),
+  /** The item's start or due time when the alert was created. */
+  scheduledAt: instantSchema,
+  /** Greater than 1 when the alert covers a series; `itemId` is then its first visit. */
+  itemCount: z.int(),
+  createdAt: instantSchema,
+  readAt: instantSchema.nullable(),
+});
+export type Alert = z.infer<typeof alertSchema>;

@@ -1,0 +1,114 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  addressSchema,
+  assigneeIdsSchema,
+  createRequiredNameSchema,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  latitudeSchema,
+  longitudeSchema,
+  notesSchema,
+  optionalNameSchema,
+  revisionSchema,
+} from './primitives';
+import { checkRangeLength } from './query';
+import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work';
+
+export const APPOINTMENT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
+export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
+
+const appointmentAssigneeSchema = assigneeSchema.extend({
+  /** This assignee's first Start. */
+  startedAt: instantSchema.nullable(),
+  /** The start of this assignee's running time entry, or null while their clock is stopped. */
+  clockStartedAt: instantSchema.nullable(),
+});
+export type AppointmentAssignee = z.infer<typeof appointmentAssigneeSchema>;
+
+export const appointmentSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  projectId: idSchema.nullable(),
+  projectName: z.string(),
+  clientId: idSchema.nullable(),
+  /** The appointment's own client name. Display `client`, which falls back to the project's. */
+  clientName: z.string(),
+  client: z.string(),
+  clientPhone: z.string(),
+  accessNotes: z.string(),
+  seriesId: idSchema.nullable(),
+  title: z.string(),
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  notes: z.string(),
+  assigneeIds: z.array(idSchema),
+  assignees: z.array(appointmentAssigneeSchema),
+  status: z.enum(APPOINTMENT_STATUSES),
+  hasReport: z.boolean(),
+  revision: revisionSchema,
+  /** A manager's last edit, cancellation or reopening. `updatedAt` also follows progress. */
+  editedAt: instantSchema,
+  updatedAt: instantSchema,
+});
+export type Appointment = z.infer<typeof appointmentSchema>;
+
+const appointmentFieldsSchema = z.object({
+  title: createRequiredNameSchema('Enter a title'),
+  startsAt: instantInputSchema,
+  endsAt: instantInputSchema,
+  assigneeIds: assigneeIdsSchema,
+  projectId: idSchema.nullish(),
+  clientId: idSchema.nullish(),
+  clientName: optionalNameSchema.optional(),
+  clientPhone: optionalNameSchema.optional(),
+  address: addressSchema.optional(),
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
+  notes: notesSchema.optional(),
+});
+type AppointmentFields = z.infer<typeof appointmentFieldsSchema>;
+
+function getDurationInDays({ startsAt, endsAt }: AppointmentFields): number {
+  return (Date.parse(endsAt) - Date.parse(startsAt)) / millisecondsInDay;
+}
+
+function hasCompleteCoordinates({ lat, lng }: AppointmentFields): boolean {
+  const hasLatitude = typeof lat === 'number';
+  const hasLongitude = typeof lng === 'number';
+  return hasLatitude === hasLongitude;
+}
+
+export const appointmentInputSchema = appointmentFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .refine((fields) => getDurationInDays(fields) > 0, {
+    path: ['endsAt'],
+    error: 'The end must be later than the start',
+  })
+  .refine((fields) => getDurationInDays(fields) <= LIMITS.appointmentDays, {
+    path: ['endsAt'],
+    error: `An appointment lasts at most ${LIMITS.appointmentDays} days`,
+  })
+  .refine(hasCompleteCoordinates, { path: ['lat'], error: 'Enter both latitude and longitude' });
+export type AppointmentInput = z.infer<typeof appointmentInputSchema>;
+
+export const appointmentUpdateSchema = appointmentFieldsSchema.partial().extend({
+  revision: revisionSchema,
+});
+export type AppointmentUpdate = z.infer<typeof appointmentUpdateSchema>;
+
+export const appointmentStatusChangeSchema = queuedActionSchema.extend({
+  status: z.enum(APPOINTMENT_STATUSES),
+});
+export type AppointmentStatusChange = z.infer<typeof appointmentStatusChangeSchema>;
+
+export const appointmentListQuerySchema = workListQuerySchema
+  .extend({ clientId: idSchema.optional(), status: z.enum(APPOINTMENT_STATUSES).optional() })
+  .superRefine(checkRangeLength);
+export type AppointmentListQuery = z.infer<typeof appointmentListQuerySchema>;

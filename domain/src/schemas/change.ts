@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { idSchema } from './primitives';
+
+/** The record types whose changes are written to the history and published to the hub. */
+export const RECORD_TYPES = [
+  'activity',
+  'appointment',
+  'client',
+  'company',
+  'device',
+  'project',
+  'report',
+  'template',
+  'time_entry',
+  'user',
+] as const;
+export type RecordType = (typeof RECORD_TYPES)[number];
+
+/** Hub events that carry a `HubPayload`. The fourth event, `resync`, has no arguments. */
+export const RECORD_EVENTS = ['assigned', 'moved', 'changed'] as const;
+export type RecordEvent = (typeof RECORD_EVENTS)[number];
+
+export const hubPayloadSchema = z.object({
+  recordType: z.enum(RECORD_TYPES),
+  /** Null when one change affects several records of `recordType`. */
+  id: idSchema.nullable(),
+});
+export type HubPayload = z.infer<typeof hubPayloadSchema>;
+
+export const CHANGE_ACTIONS = [
+  'clock_started',
+  'clock_stopped',
+  'created',
+  'deleted',
+  'edited',
+  'email_confirmed',
+  'invited',
+  'invoiced',
+  'join_code_regenerated',
+  'licence_paid',
+  'mailed',
+  'password_changed',
+  'photo_received',
+  'replaced',
+  'seen',
+  'signed_out',
+  'status_changed',
+  'uninvoiced',
+] as const;
+export type ChangeAction = (typeof CHANGE_ACTIONS)[number];
+
+export const changeDetailsSchema = z.object({
+  /** The names of the edited fields. */
+  fields: z.array(z.string()).optional(),
+  status: z.string().optional(),
+  licenceExpiresAt: z.string().optional(),
+  version: z.int().optional(),
+});
+export type ChangeDetails = z.infer<typeof changeDetailsSchema>;

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { idSchema, instantSchema, optionalNameSchema } from './primitives';
+
+export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
+export const DEVICE_STATUSES = ['pending', 'active', 'suspended', 'removed'] as const;
+export type DeviceStatus = (typeof DEVICE_STATUSES)[number];
+
+export const deviceSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  companyId: idSchema,
+  platform: z.enum(DEVICE_PLATFORMS),
+  name: z.string(),
+  pushInterest: z.string(),
+  status: z.enum(DEVICE_STATUSES),
+  licenceExpiresAt: instantSchema.nullable(),
+  lastPaidAt: instantSchema.nullable(),
+  registeredAt: instantSchema,
+  lastSeenAt: instantSchema,
+});
+export type Device = z.infer<typeof deviceSchema>;
+
+export const deviceRegistrationSchema = z.object({
+  installationId: optionalNameSchema.min(8, 'Use at least 8 characters'),
+  platform: z.enum(DEVICE_PLATFORMS),
+  name: optionalNameSchema.optional(),
+});
+export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;
+
+export const deviceUpdateSchema = z.object({
+  status: z.enum(DEVICE_STATUSES).exclude(['pending']),
+});
+export type DeviceUpdate = z.infer<typeof deviceUpdateSchema>;

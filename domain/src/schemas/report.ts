@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import { headingSchema } from './heading';
+import { idSchema, instantInputSchema, instantSchema, optionalNameSchema } from './primitives';
+import { pageQuerySchema, queryFlagSchema, searchTextSchema } from './query';
+import { fieldKeySchema } from './template';
+
+/** The lowercase hexadecimal SHA-256 of a JPEG. */
+export const photoHashSchema = z.string('Not a valid photo').regex(/^[0-9a-f]{64}$/);
+
+/** Each stroke is a flat list of x, y pairs on a canvas of `width` by `height`. */
+export const signatureSchema = z.object(
+  { width: z.number(), height: z.number(), strokes: z.array(z.array(z.number())) },
+  'Not a valid signature',
+);
+export type Signature = z.infer<typeof signatureSchema>;
+
+/** Structure only: `findReportErrors` checks each value against its template field. */
+const reportValueSchema = z.union(
+  [z.string(), z.number(), z.boolean(), z.array(z.string()), signatureSchema, z.null()],
+  'Not a valid answer',
+);
+export type ReportValue = z.infer<typeof reportValueSchema>;
+
+export const reportValuesSchema = z.record(fieldKeySchema, reportValueSchema);
+export type ReportValues = z.infer<typeof reportValuesSchema>;
+
+/** A list row. It omits `values`, which can be 500 kB per report. */
+export const reportSummarySchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  number: z.int(),
+  localId: z.string(),
+  appointmentId: idSchema,
+  projectId: idSchema.nullable(),
+  clientId: idSchema.nullable(),
+  authorId: idSchema,
+  authorName: z.string(),
+  templateId: idSchema,
+  templateVersion: z.int(),
+  heading: headingSchema,
+  status: z.literal('submitted'),
+  /** Server-relative URLs of the photos received so far. */
+  photoUrls: z.array(z.string()),
+  missingPhotos: z.array(photoHashSchema),
+  submittedAt: instantSchema,
+  receivedAt: instantSchema,
+  invoicedAt: instantSchema.nullable(),
+});
+export type ReportSummary = z.infer<typeof reportSummarySchema>;
+
+export const reportSchema = reportSummarySchema.extend({ values: reportValuesSchema });
+export type Report = z.infer<typeof reportSchema>;
+
+export const reportSubmissionSchema = z.object({
+  /** Idempotency key, unique per author. */
+  localId: optionalNameSchema.min(1, 'This is required'),
+  appointmentId: idSchema,
+  templateId: idSchema,
+  templateVersion: z.int32().positive(),
+  values: reportValuesSchema,
+  submittedAt: instantInputSchema,
+  heading: headingSchema.optional(),
+});
+export type ReportSubmission = z.infer<typeof reportSubmissionSchema>;
+
+/** `from` and `to` bound `receivedAt`. */
+export const reportFilterSchema = z.object({
+  authorId: idSchema.optional(),
+  projectId: idSchema.optional(),
+  clientId: idSchema.optional(),
+  appointmentId: idSchema.optional(),
+  from: instantInputSchema.optional(),
+  to: instantInputSchema.optional(),
+  invoiced: queryFlagSchema.optional(),
+  search: searchTextSchema.optional(),
+});
+export type ReportFilter = z.infer<typeof reportFilterSchema>;
+
+export const reportListQuerySchema = reportFilterSchema.extend(pageQuerySchema.shape);
+export type ReportListQuery = z.infer<typeof reportListQuerySchema>;

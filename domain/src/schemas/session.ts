@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { companySchema } from './company';
+import { createRequiredNameSchema, createTextSchema, optionalNameSchema } from './primitives';
+import { newPasswordSchema, usernameSchema, userSchema } from './user';
+import { normalizeJoinCode } from '../rules/joinCode';
+
+export const CLIENT_TYPES = ['phone', 'console'] as const;
+export type ClientType = (typeof CLIENT_TYPES)[number];
+
+/** The signed-in user and their company. Only console sessions receive `company.joinCode`. */
+export const accountSchema = z.object({
+  user: userSchema,
+  company: companySchema.partial({ joinCode: true }),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+/** Console sessions receive `refreshToken` in an HttpOnly cookie, so the field is absent. */
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+export const sessionGrantSchema = accountSchema.extend(tokensSchema.shape);
+export type SessionGrant = z.infer<typeof sessionGrantSchema>;
+
+export const joinRequestSchema = z.object({
+  companyCode: createRequiredNameSchema('Enter the company code').overwrite(normalizeJoinCode),
+  username: usernameSchema,
+  password: newPasswordSchema,
+  displayName: optionalNameSchema.optional(),
+});
+export type JoinRequest = z.infer<typeof joinRequestSchema>;
+
+export const credentialsSchema = z.object({
+  username: createRequiredNameSchema('Enter your username'),
+  password: createTextSchema(LIMITS.passwordLength).min(1, 'Enter your password'),
+});
+export type Credentials = z.infer<typeof credentialsSchema>;
+
+export const loginRequestSchema = credentialsSchema.extend({
+  client: z.enum(CLIENT_TYPES).default('phone'),
+});
+
+/** Console sessions send no body: their token is in the cookie. */
+export const refreshRequestSchema = z
+  .object({ refreshToken: optionalNameSchema.optional() })
+  .nullish();

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import {
+  createRequiredNameSchema,
+  hasUniqueValues,
+  idSchema,
+  instantSchema,
+  isWithinDocumentLimit,
+} from './primitives';
+
+export const FIELD_KINDS = [
+  'text',
+  'longtext',
+  'number',
+  'date',
+  'time',
+  'bool',
+  'choice',
+  'photo',
+  'signature',
+] as const;
+export type FieldKind = (typeof FIELD_KINDS)[number];
+
+// Keys index plain objects, so names such as "constructor" would read inherited properties.
+export const fieldKeySchema = z
+  .string('Use 1 to 64 letters, digits, hyphens or underscores')
+  .regex(/^[\w-]{1,64}$/)
+  .refine((key) => !(key in Object.prototype), 'This key is reserved');
+
+const templateFieldSchema = z
+  .object({
+    key: fieldKeySchema,
+    label: createRequiredNameSchema('Enter a label'),
+    kind: z.enum(FIELD_KINDS),
+    required: z.boolean().default(false),
+    options: z
+      .array(createRequiredNameSchema('Enter an option'))
+      .max(LIMITS.fieldOptionCount, `A field has at most ${LIMITS.fieldOptionCount} options`)
+      .refine(hasUniqueValues, 'Each option must be different')
+      .default([]),
+  })
+  .refine((field) => field.kind !== 'choice' || field.options.length > 0, {
+    path: ['options'],
+    error: 'Add at least one option',
+  });
+export type TemplateField = z.infer<typeof templateFieldSchema>;
+
+export const templateSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  version: z.int(),
+  fields: z.array(templateFieldSchema),
+  createdAt: instantSchema,
+});
+export type ReportTemplate = z.infer<typeof templateSchema>;
+
+export const templateInputSchema = z.object({
+  fields: z
+    .array(templateFieldSchema, 'Add at least one field')
+    .min(1)
+    .max(LIMITS.templateFieldCount, `A template has at most ${LIMITS.templateFieldCount} fields`)
+    .refine((fields) => hasUniqueValues(fields.map(({ key }) => key)), 'Field keys must differ')
+    .refine(isWithinDocumentLimit, 'A template holds at most 500 kB'),
+  /** The version that the edit started from. When given, a newer version causes a conflict. */
+  baseVersion: z.int32().positive().optional(),
+});
+export type TemplateInput = z.infer<typeof templateInputSchema>;

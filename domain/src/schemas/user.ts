@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+import { createRequiredNameSchema, createTextSchema, idSchema, instantSchema } from './primitives';
+
+export const USER_ROLES = ['manager', 'staff'] as const;
+export type UserRole = (typeof USER_ROLES)[number];
+
+export const userSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  authSubject: z.string(),
+  username: z.string(),
+  role: z.enum(USER_ROLES),
+  displayName: z.string(),
+  email: z.string().nullable(),
+  emailConfirmedAt: instantSchema.nullable(),
+  deactivatedAt: instantSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export const usernameSchema = z
+  .string('Use 4 to 30 characters')
+  .trim()
+  .min(4)
+  .max(30)
+  .regex(/^[A-Za-z0-9._]*$/, 'Use only letters, digits, dot or underscore');
+
+export const newPasswordSchema = createTextSchema(LIMITS.passwordLength)
+  .min(8, 'Use at least 8 characters')
+  .refine((value) => /\p{L}/u.test(value) && /\d/.test(value), 'Use both letters and digits');
+
+export const userUpdateSchema = z.object({
+  displayName: createRequiredNameSchema('Enter a name'),
+});
