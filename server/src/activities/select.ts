@@ -1,0 +1,46 @@
+// The one definition of how an Activity is read from its tables.
+import type { Activity } from '@crewdocket/domain/schemas/activity';
+import type { Heading } from '@crewdocket/domain/schemas/heading';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+
+import { APPOINTMENT_HEADING } from '../appointments/select';
+import type { Transaction } from '../db/database';
+import { activities, activityAssignments } from '../db/schema/activities';
+import { appointments } from '../db/schema/appointments';
+import { projects } from '../db/schema/projects';
+import { users } from '../db/schema/users';
+
+// A literal, not a parameter: PostgreSQL matches partial indexes against the text of a condition.
+export const IS_OPEN_ACTIVITY = sql`${activities.status} = 'open' and ${activities.deletedAt} is null`;
+
+const ASSIGNEES = sql<Activity['assignees']>`(
+  select coalesce(json_agg(json_build_object(
+    'userId', ${activityAssignments.userId},
+    'displayName', (select ${users.displayName} from ${users} where ${users.id} = ${activityAssignments.userId}),
+    'seen', ${activityAssignments.seen}
+  ) order by ${activityAssignments.position}), '[]')
+  from ${activityAssignments}
+  where ${activityAssignments.activityId} = ${activities.id}
+)`;
+
+const LINKED_HEADING = sql<Heading | null>`(
+  select ${APPOINTMENT_HEADING}
+  from ${appointments} left join ${projects} on ${projects.id} = ${appointments.projectId}
+  where ${appointments.id} = ${activities.appointmentId} and ${appointments.deletedAt} is null
+)`;
+
+const ACTIVITY_COLUMNS = {
+  ...omit(getTableColumns(activities), ['searchText', 'deletedAt']),
+  projectName: sql<string>`coalesce(${projects.name}, '')`,
+  appointmentHeading: LINKED_HEADING,
+  assignees: ASSIGNEES,
+};
+
+/** Includes deleted activities unless the caller filters them. Map rows with `addAssigneeIds`. */
+export function selectActivities(tx: Transaction) {
+  return tx
+    .select(ACTIVITY_COLUMNS)
+    .from(activities)
+    .leftJoin(projects, eq(projects.id, activities.projectId));
+}

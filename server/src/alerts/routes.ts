@@ -1,0 +1,12 @@
+import { alertsApi } from '@crewdocket/domain/api/alerts';
+
+import { listAlerts, markAlertsRead } from './queries';
+import type { Router } from '../http/router';
+
+export function registerAlertRoutes(router: Router): void {
+  router.handle(alertsApi.list, (context, { query }) => listAlerts(context, query));
+
+  router.handle(alertsApi.markRead, async (context, { body }) => ({
+    ids: await markAlertsRead(context, body.ids),
+  }));
+}

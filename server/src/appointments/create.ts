@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
+import type { Appointment, AppointmentInput } from '@crewdocket/domain/schemas/appointment';
+
+import { recordChange } from '../changes/recordChange';
+import type { WriteContext } from '../context';
+import { upsertAssignees } from './participants';
+import { getAppointment } from './queries';
+import type { Creation } from '../db/rows';
+import { appointments } from '../db/schema/appointments';
+import { defineStatement, type Placeholders } from '../db/statement';
+import { buildAlerts } from '../work/alerts';
+import { assertValidReferences } from '../work/references';
+
+/** Maps validated input to the editable columns, with defaults for omitted fields. */
+export function toEditableColumns(input: AppointmentInput) {
+  const { title, clientName = '', address = '' } = input;
+  return {
+    title,
+    clientName,
+    address,
+    startsAt: input.startsAt,
+    endsAt: input.endsAt,
+    projectId: input.projectId ?? null,
+    clientId: input.clientId ?? null,
+    clientPhone: input.clientPhone ?? '',
+    lat: input.lat ?? null,
+    lng: input.lng ?? null,
+    notes: input.notes ?? '',
+    searchText: normalizeSearchText(title, clientName, address),
+  };
+}
+
+interface NewAppointmentRow extends ReturnType<typeof toEditableColumns> {
+  id: string;
+  companyId: string;
+  createdAt: string;
+}
+
+const insertAppointment = defineStatement((tx, row: Placeholders<NewAppointmentRow>) =>
+  tx
+    .insert(appointments)
+    .values({
+      id: row.id,
+      companyId: row.companyId,
+      title: row.title,
+      clientName: row.clientName,
+      address: row.address,
+      startsAt: row.startsAt,
+      endsAt: row.endsAt,
+      projectId: row.projectId,
+      clientId: row.clientId,
+      clientPhone: row.clientPhone,
+      lat: row.lat,
+      lng: row.lng,
+      notes: row.notes,
+      searchText: row.searchText,
+      editedAt: row.createdAt,
+      updatedAt: row.createdAt,
+    })
+    .onConflictDoNothing(),
+);
+
+export async function createAppointment(
+  context: WriteContext,
+  input: AppointmentInput,
+): Promise<Creation<Appointment>> {
+  const { tx, companyId, now } = context;
+  const { id = randomUUID(), assigneeIds } = input;
+  await assertValidReferences(tx, input);
+
+  const row = { ...toEditableColumns(input), id, companyId, createdAt: now.toISOString() };
+  const { rowCount } = await insertAppointment(tx, row);
+  if (rowCount === 0) {
+    return { record: await getAppointment(tx, id), isNew: false };
+  }
+
+  await upsertAssignees(tx, { appointmentId: id, assigneeIds });
+  const appointment = await getAppointment(tx, id);
+  await recordChange(context, {
+    recordType: 'appointment',
+    recordIds: [id],
+    action: 'created',
+    phoneAudience: assigneeIds,
+    alerts: buildAlerts('assigned', appointment),
+  });
+  return { record: appointment, isNew: true };
+}

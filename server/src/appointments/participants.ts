@@ -1,0 +1,66 @@
+import { and, eq, notInArray, sql } from 'drizzle-orm';
+
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { activities, activityAssignments } from '../db/schema/activities';
+import { appointments, participants } from '../db/schema/appointments';
+import { defineCommand, type Placeholders } from '../db/statement';
+
+/** Assigns `assigneeIds`, copies the appointment's current times to them, and resets `seen`. */
+export const upsertAssignees = defineCommand(
+  (values: Placeholders<{ appointmentId: string; assigneeIds: string[] }>) => sql`
+    insert into ${participants} (company_id, appointment_id, user_id, state, position, starts_at, ends_at)
+    select ${appointments.companyId}, ${appointments.id}, assignee.id, 'assigned', assignee.position,
+      ${appointments.startsAt}, ${appointments.endsAt}
+    from ${appointments}, unnest(${values.assigneeIds}::uuid[]) with ordinality as assignee(id, position)
+    where ${appointments.id} = ${values.appointmentId}
+    on conflict (appointment_id, company_id, user_id) do update
+    set state = 'assigned', position = excluded.position, starts_at = excluded.starts_at,
+      ends_at = excluded.ends_at, seen = false
+  `,
+);
+
+export async function replaceAssignees(
+  tx: Transaction,
+  appointmentId: string,
+  assigneeIds: string[],
+): Promise<void> {
+  await tx
+    .update(participants)
+    .set({ state: 'unassigned' })
+    .where(
+      and(
+        eq(participants.appointmentId, appointmentId),
+        notInArray(participants.userId, assigneeIds),
+      ),
+    );
+  await upsertAssignees(tx, { appointmentId, assigneeIds });
+}
+
+/** Lets the assignees of a linked activity report on the appointment without seeing it. */
+export async function grantReportAccess(
+  { tx, companyId }: WriteContext,
+  appointmentId: string,
+  userIds: string[],
+): Promise<void> {
+  const rows = userIds.map((userId) => ({
+    companyId,
+    appointmentId,
+    userId,
+    state: 'unassigned' as const,
+  }));
+  await tx.insert(participants).values(rows).onConflictDoNothing();
+}
+
+/** The users whose activities display this appointment's heading. */
+export async function listLinkedActivityAssignees(
+  tx: Transaction,
+  appointmentId: string,
+): Promise<string[]> {
+  const rows = await tx
+    .selectDistinct({ userId: activityAssignments.userId })
+    .from(activities)
+    .innerJoin(activityAssignments, eq(activityAssignments.activityId, activities.id))
+    .where(eq(activities.appointmentId, appointmentId));
+  return rows.map(({ userId }) => userId);
+}

@@ -1,0 +1,27 @@
+import { createHash, randomBytes } from 'node:crypto';
+
+import { hash, verify } from '@node-rs/argon2';
+import { once } from 'es-toolkit';
+
+export function generateSecret(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function computeSha256(data: string | Buffer): string {
+  return createHash('sha256').update(data).digest('hex');
+}
+
+/** Argon2id with the library's defaults. NFKC makes accented input match across keyboards. */
+export function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize('NFKC'));
+}
+
+const getDecoyHash = once(() => hashPassword(generateSecret()));
+
+/** Takes equally long when `passwordHash` is undefined, so timing does not reveal usernames. */
+export async function verifyPassword(
+  passwordHash: string | undefined,
+  password: string,
+): Promise<boolean> {
+  return verify(passwordHash ?? (await getDecoyHash()), password.normalize('NFKC'));
+}

@@ -1,0 +1,43 @@
+// Phones carry the refresh token in JSON bodies. The console carries it in an HttpOnly cookie.
+import { API_BASE_PATH } from '@crewdocket/domain/api/endpoint';
+import type { SessionGrant } from '@crewdocket/domain/schemas/session';
+import { secondsInDay } from 'date-fns/constants';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import type { Dependencies } from '../context';
+import { REFRESH_TOKEN_DAYS, type IssuedSession } from './sessions';
+
+const COOKIE_NAME = 'crewdocket_refresh';
+const COOKIE_PATH = `${API_BASE_PATH}/auth`;
+
+export function sendSessionGrant(
+  { accessTokens, config, getCurrentTime }: Dependencies,
+  reply: FastifyReply,
+  { session, account, refreshToken }: IssuedSession,
+): SessionGrant {
+  const claims = { companyId: session.companyId, sessionId: session.id };
+  const accessToken = accessTokens.signToken(claims, getCurrentTime());
+  if (session.client === 'phone') {
+    return { ...account, accessToken, refreshToken };
+  }
+  reply.setCookie(COOKIE_NAME, refreshToken, {
+    path: COOKIE_PATH,
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: config.PUBLIC_URL.startsWith('https:'),
+    maxAge: REFRESH_TOKEN_DAYS.console * secondsInDay,
+  });
+  return { ...account, accessToken };
+}
+
+/** Returns an empty string, which matches no session, when the request carries no token. */
+export function readRefreshToken(
+  request: FastifyRequest,
+  body?: { refreshToken?: string } | null,
+): string {
+  return body?.refreshToken ?? request.cookies[COOKIE_NAME] ?? '';
+}
+
+export function clearRefreshCookie(reply: FastifyReply): void {
+  reply.clearCookie(COOKIE_NAME, { path: COOKIE_PATH });
+}

@@ -1,0 +1,39 @@
+import type { HubPayload, RecordEvent } from '@crewdocket/domain/schemas/change';
+
+import type { Change } from './recordChange';
+
+export const CHANGE_CHANNEL = 'crewdocket_changes';
+
+type Audience = { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
+
+/** One NOTIFY payload. One per audience keeps it far below PostgreSQL's 8,000-byte limit. */
+export interface ChangeNotification {
+  companyId: string;
+  audience: Audience;
+  event: RecordEvent;
+  payload: HubPayload;
+}
+
+function getEventForUser({ alerts = [] }: Change, userId: string): RecordEvent {
+  const alertKind = alerts.find((alert) => alert.userId === userId)?.kind;
+  return alertKind === 'assigned' || alertKind === 'moved' ? alertKind : 'changed';
+}
+
+export function buildNotifications(companyId: string, change: Change): ChangeNotification[] {
+  const { recordType, recordIds, phoneAudience = [] } = change;
+  const [firstId = null] = recordIds;
+  const payload = { recordType, id: recordIds.length === 1 ? firstId : null };
+
+  function createNotification(audience: Audience, event: RecordEvent): ChangeNotification {
+    return { companyId, audience, event, payload };
+  }
+
+  const toConsoles = createNotification({ type: 'consoles' }, 'changed');
+  if (phoneAudience === 'all') {
+    return [toConsoles, createNotification({ type: 'phones' }, 'changed')];
+  }
+  const toPhones = phoneAudience.map((userId) =>
+    createNotification({ type: 'phone', userId }, getEventForUser(change, userId)),
+  );
+  return [toConsoles, ...toPhones];
+}

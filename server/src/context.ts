@@ -1,0 +1,37 @@
+import type { ClientType } from '@crewdocket/domain/schemas/session';
+
+import type { AccessTokens } from './auth/accessTokens';
+import type { ServerConfig } from './config';
+import type { Database, Transaction } from './db/database';
+import type { Mailer } from './mail/mailer';
+
+/** Long-lived collaborators, created once per server and passed to the routes that need them. */
+export interface Dependencies {
+  config: ServerConfig;
+  database: Database;
+  accessTokens: AccessTokens;
+  mailer: Mailer;
+  getCurrentTime: () => Date;
+}
+
+/** A transaction on behalf of a known user, who need not have a session yet. */
+export interface WriteContext {
+  tx: Transaction;
+  companyId: string;
+  actor: { userId: string; displayName: string };
+  now: Date;
+}
+
+export interface Actor {
+  userId: string;
+  displayName: string;
+  sessionId: string;
+  /** Rights follow the client, not the role: a manager on a phone has an employee's rights. */
+  client: ClientType;
+  deviceId: string | null;
+}
+
+/** A transaction of an authorised request. */
+export interface RequestContext extends WriteContext {
+  actor: Actor;
+}

@@ -1,0 +1,51 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+
+import { MIGRATIONS_DIRECTORY } from '../paths';
+import { StartupError } from '../startupError';
+import { REQUEST_ROLE } from './database';
+
+export async function connectToDatabase(databaseUrl: string): Promise<pg.Client> {
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  try {
+    await client.connect();
+    return client;
+  } catch (error) {
+    // A refused connection to a dual-stack host is an AggregateError with a code and no message.
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). ` +
+        'Start it, or set DATABASE_URL to its address as shown in .env.example.',
+    );
+  }
+}
+
+async function assertRowSecurityActive(client: pg.Client): Promise<void> {
+  await client.query(`set role ${REQUEST_ROLE}`);
+  const { rows } = await client.query<{ relname: string }>(`
+    select relname from pg_class
+    where relnamespace = 'public'::regnamespace and relkind = 'r' and not row_security_active(oid)
+  `);
+  if (rows.length > 0) {
+    const tableNames = rows.map((row) => row.relname).join(', ');
+    throw new StartupError(`Row-level security is inactive on these tables: ${tableNames}.`);
+  }
+}
+
+/** Applies pending migrations. Safe to call from several processes at once. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const client = await connectToDatabase(databaseUrl);
+  try {
+    await client.query(`select pg_advisory_lock(hashtext('crewdocket_migrations'))`);
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    // Granted at every start, which also repairs a backup restored without its privileges.
+    await client.query(`
+      grant select, insert, update, delete on all tables in schema public to ${REQUEST_ROLE};
+      grant usage on all sequences in schema public to ${REQUEST_ROLE};
+    `);
+    await assertRowSecurityActive(client);
+  } finally {
+    await client.end();
+  }
+}

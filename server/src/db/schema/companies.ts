@@ -1,0 +1,38 @@
+import { foreignKey, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+
+import { defineCompanyPolicy, defineOptionalText, instant } from './columns';
+
+export const companies = pgTable(
+  'companies',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    sector: text().notNull(),
+    timeZone: text().notNull(),
+    address: defineOptionalText(),
+    joinCode: text().notNull().unique('companies_join_code_key'),
+    createdAt: instant().notNull(),
+  },
+  (table) => [defineCompanyPolicy(table.id)],
+);
+
+/** For a table with no other parent. Tables with a parent are deleted through that parent. */
+export function defineCompanyIdColumn() {
+  return uuid()
+    .notNull()
+    .references(() => companies.id, { onDelete: 'cascade' });
+}
+
+/**
+ * A foreign key on `(company_id, id)`. Foreign key checks bypass row-level security, so a key on
+ * `id` alone would accept another company's row.
+ */
+export function defineReference(
+  name: string,
+  columns: [companyId: AnyPgColumn, parentId: AnyPgColumn],
+  parent: { companyId: AnyPgColumn; id: AnyPgColumn },
+) {
+  return foreignKey({ name, columns, foreignColumns: [parent.companyId, parent.id] }).onDelete(
+    'cascade',
+  );
+}

@@ -1,0 +1,83 @@
+import type { Heading } from '@crewdocket/domain/schemas/heading';
+import type { ReportValues } from '@crewdocket/domain/schemas/report';
+import { isNotNull } from 'drizzle-orm';
+import { index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+
+import { appointments } from './appointments';
+import { clients } from './clients';
+import { bytea, defineCompanyPolicy, defineIdColumn, instant } from './columns';
+import { defineCompanyIdColumn, defineReference } from './companies';
+import { projects } from './projects';
+import { templates } from './templates';
+import { users } from './users';
+
+/** A counter row, not a sequence: a rolled-back submission must not leave a gap in the numbers. */
+export const reportCounters = pgTable(
+  'report_counters',
+  {
+    companyId: defineCompanyIdColumn().primaryKey(),
+    lastNumber: integer().notNull().default(0),
+  },
+  (table) => [defineCompanyPolicy(table.companyId)],
+);
+
+export const reports = pgTable(
+  'reports',
+  {
+    id: defineIdColumn(),
+    companyId: uuid().notNull(),
+    number: integer().notNull(),
+    localId: text().notNull(),
+    appointmentId: uuid().notNull(),
+    projectId: uuid(),
+    clientId: uuid(),
+    authorId: uuid().notNull(),
+    authorName: text().notNull(),
+    templateId: uuid().notNull(),
+    templateVersion: integer().notNull(),
+    heading: json().$type<Heading>().notNull(),
+    values: json().$type<ReportValues>().notNull(),
+    photoHashes: text().array().notNull(),
+    missingPhotos: text().array().notNull(),
+    searchText: text().notNull(),
+    submittedAt: instant().notNull(),
+    receivedAt: instant().notNull(),
+    invoicedAt: instant(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.id] }),
+    defineReference('reports_appointment_fk', [table.companyId, table.appointmentId], appointments),
+    defineReference('reports_project_fk', [table.companyId, table.projectId], projects),
+    defineReference('reports_client_fk', [table.companyId, table.clientId], clients),
+    defineReference('reports_author_fk', [table.companyId, table.authorId], users),
+    defineReference('reports_template_fk', [table.companyId, table.templateId], templates),
+    unique('reports_local_id_key').on(table.localId, table.authorId),
+    unique('reports_number_key').on(table.companyId, table.number),
+    index('reports_received_at_idx').on(table.companyId, table.receivedAt, table.number),
+    index('reports_author_idx').on(table.authorId, table.receivedAt, table.number),
+    index('reports_project_idx')
+      .on(table.projectId, table.receivedAt, table.number)
+      .where(isNotNull(table.projectId)),
+    index('reports_client_idx')
+      .on(table.clientId, table.receivedAt, table.number)
+      .where(isNotNull(table.clientId)),
+    index('reports_appointment_idx').on(table.appointmentId),
+    defineCompanyPolicy(table.companyId),
+  ],
+);
+
+export const reportPhotos = pgTable(
+  'report_photos',
+  {
+    companyId: uuid().notNull(),
+    reportId: uuid().notNull(),
+    hash: text().notNull(),
+    full: bytea().notNull(),
+    thumbnail: bytea().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.reportId, table.hash] }),
+    defineReference('report_photos_report_fk', [table.companyId, table.reportId], reports),
+    defineCompanyPolicy(table.companyId),
+  ],
+);

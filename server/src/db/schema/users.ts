@@ -1,0 +1,34 @@
+import { USER_ROLES } from '@crewdocket/domain/schemas/user';
+import { isNull, sql } from 'drizzle-orm';
+import { pgEnum, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+
+import { defineCompanyPolicy, defineIdColumn, instant } from './columns';
+import { defineCompanyIdColumn } from './companies';
+
+export const userRole = pgEnum('user_role', USER_ROLES);
+
+/** A deleted account keeps its row, marked by `deletedAt`, because reports refer to it. */
+export const users = pgTable(
+  'users',
+  {
+    id: defineIdColumn(),
+    companyId: defineCompanyIdColumn(),
+    authSubject: defineIdColumn(),
+    username: text().notNull(),
+    passwordHash: text().notNull(),
+    role: userRole().notNull(),
+    displayName: text().notNull(),
+    email: text(),
+    emailConfirmedAt: instant(),
+    deactivatedAt: instant(),
+    deletedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.id] }),
+    uniqueIndex('users_username_key')
+      .on(sql`lower(${table.username})`)
+      .where(isNull(table.deletedAt)),
+    defineCompanyPolicy(table.companyId),
+  ],
+);

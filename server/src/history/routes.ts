@@ -1,0 +1,4 @@
+import type { Dependencies } from '../context';
+import type { Router } from '../http/router';
+
+export function registerHistoryRoutes(_router: Router, _dependencies: Dependencies): void {}

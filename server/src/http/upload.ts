@@ -1,0 +1,21 @@
+import { createApiError, createInputError } from '@crewdocket/domain/errors';
+import type { FastifyRequest } from 'fastify';
+
+/** Reads the multipart part named `file` into memory. */
+export async function readUploadedFile(
+  request: FastifyRequest,
+  { maxBytes }: { maxBytes: number },
+): Promise<Buffer> {
+  try {
+    const part = await request.file({ limits: { fileSize: maxBytes, parts: 1 } });
+    if (part?.fieldname === 'file') {
+      return await part.toBuffer();
+    }
+  } catch (error) {
+    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
+      const message = `This file is larger than the limit of ${maxBytes / 1_000_000} MB.`;
+      throw createApiError('payload_too_large', { message });
+    }
+  }
+  throw createInputError({ file: 'Send one complete file, as the multipart part "file"' });
+}

@@ -1,0 +1,27 @@
+import { reportsApi } from '@crewdocket/domain/api/reports';
+
+import { getPhoto, receivePhoto } from './photos';
+import { getReport, listReports } from './queries';
+import { submitReport } from './submit';
+import { respondToCreation } from '../http/responses';
+import type { Router } from '../http/router';
+import { readUploadedFile } from '../http/upload';
+
+export function registerReportRoutes(router: Router): void {
+  router.handle(reportsApi.submit, async (context, { body, reply }) =>
+    respondToCreation(reply, await submitReport(context, body)),
+  );
+
+  router.handle(reportsApi.list, (context, { query }) => listReports(context, query));
+
+  router.handle(reportsApi.get, (context, { params }) => getReport(context, params.id));
+
+  router.handleInSteps(reportsApi.uploadPhoto, async (runTransaction, { params, request }) => {
+    const jpeg = await readUploadedFile(request, reportsApi.uploadPhoto.upload);
+    return receivePhoto(runTransaction, params.id, jpeg);
+  });
+
+  router.handle(reportsApi.getPhoto, (context, { params, query }) =>
+    getPhoto(context, params.id, params.hash, query.size),
+  );
+}

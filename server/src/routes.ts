@@ -1,0 +1,55 @@
+import { registerAccountRoutes } from './accounts/routes';
+import { registerActivityRoutes } from './activities/routes';
+import { registerAgendaRoutes } from './agenda/routes';
+import { registerAlertRoutes } from './alerts/routes';
+import { registerAppointmentRoutes } from './appointments/routes';
+import { registerAuthRoutes } from './auth/routes';
+import { registerClientRoutes } from './clients/routes';
+import { registerCompanyRoutes } from './companies/routes';
+import type { Dependencies } from './context';
+import { registerDashboardRoutes } from './dashboard/routes';
+import { registerDeviceRoutes } from './devices/routes';
+import { registerExportRoutes } from './exports/routes';
+import { registerHealthRoutes } from './health/routes';
+import { registerHistoryRoutes } from './history/routes';
+import { registerHoursRoutes } from './hours/routes';
+import type { Router } from './http/router';
+import { registerHubRoutes } from './hub/routes';
+import { registerLicenceRoutes } from './licences/routes';
+import { registerProjectRoutes } from './projects/routes';
+import { registerReportRoutes } from './reports/routes';
+import { registerSeriesRoutes } from './series/routes';
+import { registerTemplateRoutes } from './templates/routes';
+import { registerUserRoutes } from './users/routes';
+
+type RouteRegistrar = (router: Router, dependencies: Dependencies) => void;
+
+const ROUTE_REGISTRARS: RouteRegistrar[] = [
+  registerAccountRoutes,
+  registerActivityRoutes,
+  registerAgendaRoutes,
+  registerAlertRoutes,
+  registerAppointmentRoutes,
+  registerAuthRoutes,
+  registerClientRoutes,
+  registerCompanyRoutes,
+  registerDashboardRoutes,
+  registerDeviceRoutes,
+  registerExportRoutes,
+  registerHealthRoutes,
+  registerHistoryRoutes,
+  registerHoursRoutes,
+  registerHubRoutes,
+  registerLicenceRoutes,
+  registerProjectRoutes,
+  registerReportRoutes,
+  registerSeriesRoutes,
+  registerTemplateRoutes,
+  registerUserRoutes,
+];
+
+export function registerRoutes(router: Router, dependencies: Dependencies): void {
+  for (const registerSubject of ROUTE_REGISTRARS) {
+    registerSubject(router, dependencies);
+  }
+}
