@@ -1,0 +1,1 @@
+export { ConsoleSignInScreen as default } from '@/components/auth/ConsoleSignInScreen';

@@ -1,0 +1,66 @@
+import { useRouter } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { NavigationDrawer } from '@/components/shell/NavigationMenu';
+import { TopBar } from '@/components/shell/TopBar';
+import { TopBarButton } from '@/components/shell/TopBarButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
+import { ConsoleMenu } from './ConsoleMenu';
+import { useLeaveGuard } from './LeaveGuard';
+
+interface ConsolePageProps {
+  title: string;
+  /** A SidePanel: beside the content on a wide screen, and in its place on a smaller one. */
+  panel?: ReactNode;
+  /** Set to false when the content fills the page and scrolls by itself. */
+  scrollable?: boolean;
+  children: ReactNode;
+}
+
+export function ConsolePage({ title, panel, scrollable = true, children }: ConsolePageProps) {
+  const router = useRouter();
+  const guardLeave = useLeaveGuard();
+  const isWide = useBreakpoint() === 'wide';
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const closeDrawer = () => setIsDrawerOpen(false);
+  const contentStyle = [styles.content, isWide && styles.wideContent];
+  const isContentHidden = Boolean(panel) && !isWide;
+
+  return (
+    <Column fill>
+      <TopBar
+        title={title}
+        leading={
+          !isWide && <TopBarButton icon="menu" label="Menu" onPress={() => setIsDrawerOpen(true)} />
+        }
+        onAvatarPress={() => guardLeave(() => router.navigate('/console/account'))}
+      />
+      <Row fill role="main" gap={0} align="stretch">
+        <Column fill style={isContentHidden && styles.hidden}>
+          {scrollable ? (
+            <ScrollView contentContainerStyle={contentStyle}>{children}</ScrollView>
+          ) : (
+            <Column fill style={contentStyle}>
+              {children}
+            </Column>
+          )}
+        </Column>
+        {panel}
+      </Row>
+      {isDrawerOpen && (
+        <NavigationDrawer onClose={closeDrawer}>
+          <ConsoleMenu onNavigate={closeDrawer} />
+        </NavigationDrawer>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: 16, padding: 16 },
+  wideContent: { paddingHorizontal: 24, paddingVertical: 20 },
+  hidden: { display: 'none' },
+});

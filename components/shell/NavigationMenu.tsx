@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Column } from '@/components/ui/Layout';
+import { Overlay } from '@/components/ui/Overlay';
+import { SlideIn } from '@/components/ui/SlideIn';
+import { BRAND } from '@/constants/theme';
+
+import { MenuHeader } from './MenuHeader';
+import { MenuRow } from './MenuRow';
+
+const DRAWER_WIDTH = 288;
+
+interface NavigationMenuProps {
+  isLive: boolean;
+  onSignOut: () => void;
+  /** One MenuRow per destination. */
+  children: ReactNode;
+}
+
+export function NavigationMenu({ isLive, onSignOut, children }: NavigationMenuProps) {
+  const { top, bottom, left } = useSafeAreaInsets();
+  const safePadding = { paddingTop: top, paddingBottom: bottom, paddingLeft: left };
+
+  return (
+    <Column fill role="navigation" aria-label="Main" style={[styles.menu, safePadding]}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <MenuHeader isLive={isLive} />
+        <Column style={styles.rows}>{children}</Column>
+        <MenuRow icon="log-out" label="Sign out" variant="danger" onPress={onSignOut} />
+      </ScrollView>
+    </Column>
+  );
+}
+
+/** Presents a NavigationMenu over the screen, while mounted. */
+export function NavigationDrawer({
+  onClose,
+  children,
+}: {
+  onClose: () => void;
+  children: ReactNode;
+}) {
+  return (
+    <Overlay label="Menu" onClose={onClose}>
+      <SlideIn fromX={-DRAWER_WIDTH} style={styles.drawer} onAccessibilityEscape={onClose}>
+        {children}
+      </SlideIn>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: { backgroundColor: BRAND.drawer },
+  content: { flexGrow: 1, gap: 16, paddingHorizontal: 14, paddingVertical: 20 },
+  rows: { flexGrow: 1 },
+  drawer: { flex: 1, width: DRAWER_WIDTH, maxWidth: '85%' },
+});

@@ -1,0 +1,62 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+
+import { FONT_STYLES } from '@/constants/fonts';
+import type { Theme } from '@/constants/theme';
+import { useAppTheme } from '@/contexts/AppearanceContext';
+
+import { createStyles } from './createStyles';
+import { resolveTextColor, type TextColor } from './textColor';
+
+type TextVariant = keyof Theme['fontSizes'];
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: TextColor;
+  weight?: keyof typeof FONT_STYLES;
+  align?: TextStyle['textAlign'];
+  /** Marks the text as a heading for assistive technology. */
+  headingLevel?: 1 | 2 | 3;
+}
+
+const VARIANT_STYLES: Record<TextVariant, TextStyle> = {
+  title: { ...FONT_STYLES.bold, letterSpacing: -0.3 },
+  heading: FONT_STYLES.bold,
+  subheading: FONT_STYLES.bold,
+  body: FONT_STYLES.regular,
+  label: FONT_STYLES.regular,
+  caption: FONT_STYLES.regular,
+  overline: { ...FONT_STYLES.bold, letterSpacing: 0.5, textTransform: 'uppercase' },
+};
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  headingLevel,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const theme = useAppTheme();
+  const styles = useStyles();
+  const appearance = { color: resolveTextColor(theme, color), textAlign: align };
+
+  return (
+    <Text
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      style={[styles[variant], weight && FONT_STYLES[weight], appearance, style]}
+      {...textProps}
+    />
+  );
+}
+
+const useStyles = createStyles(({ fontSizes }) =>
+  mapValues(VARIANT_STYLES, (style, variant): TextStyle => ({
+    ...style,
+    fontSize: fontSizes[variant],
+    lineHeight: Math.round(fontSizes[variant] * 1.35),
+    flexShrink: 1,
+  })),
+);

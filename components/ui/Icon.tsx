@@ -1,0 +1,19 @@
+import Feather from '@expo/vector-icons/Feather';
+
+import { useAppTheme } from '@/contexts/AppearanceContext';
+
+import { resolveTextColor, type TextColor } from './textColor';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: TextColor;
+}
+
+/** Decorative: the control or text beside it provides the accessible name. */
+export function Icon({ name, size = 16, color = 'muted' }: IconProps) {
+  const theme = useAppTheme();
+  return <Feather aria-hidden name={name} size={size} color={resolveTextColor(theme, color)} />;
+}

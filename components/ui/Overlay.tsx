@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { BRAND } from '@/constants/theme';
+
+interface OverlayProps {
+  /** The accessible name of the dialog. */
+  label: string;
+  /** Positions `children` over the scrim. */
+  style?: StyleProp<ViewStyle>;
+  /** Called for Escape, Android's Back button and a press on the scrim. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Visible while mounted. On iOS a second overlay must be rendered inside the first. */
+export function Overlay({ label, style, onClose, children }: OverlayProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <View
+        style={styles.scrim}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+        <View style={[styles.layer, style]}>{children}</View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: BRAND.scrim },
+  layer: { flex: 1, pointerEvents: 'box-none' },
+});

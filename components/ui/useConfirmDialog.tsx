@@ -1,0 +1,58 @@
+import { useCallback, useState } from 'react';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface PendingConfirmation extends Confirmation {
+  resolve: (isConfirmed: boolean) => void;
+}
+
+/** Render `confirmDialog` in the calling component, then `await confirm(...)`. */
+export function useConfirmDialog() {
+  const [pending, setPending] = useState<PendingConfirmation>();
+
+  const confirm = useCallback(
+    (confirmation: Confirmation) =>
+      new Promise<boolean>((resolve) => setPending({ ...confirmation, resolve })),
+    [],
+  );
+
+  function closeDialog(isConfirmed: boolean): void {
+    pending?.resolve(isConfirmed);
+    setPending(undefined);
+  }
+
+  const confirmDialog = pending && (
+    <Dialog
+      title={pending.title}
+      onClose={() => closeDialog(false)}
+      footer={
+        <>
+          <Button
+            label={pending.cancelLabel ?? 'Cancel'}
+            variant="secondary"
+            onPress={() => closeDialog(false)}
+          />
+          <Button
+            label={pending.confirmLabel}
+            variant={pending.destructive ? 'danger' : 'primary'}
+            onPress={() => closeDialog(true)}
+          />
+        </>
+      }
+    >
+      <AppText color="muted">{pending.message}</AppText>
+    </Dialog>
+  );
+
+  return { confirm, confirmDialog };
+}

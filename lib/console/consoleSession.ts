@@ -1,0 +1,62 @@
+import { authApi } from '@crewdocket/domain/api/auth';
+import { hasErrorCode } from '@crewdocket/domain/errors';
+import type { Account, SessionGrant } from '@crewdocket/domain/schemas/session';
+import { createStore } from 'zustand/vanilla';
+
+import { createSessionApi, type Api } from '@/lib/sessionApi';
+import type { Backend } from '@/services/backend';
+
+import { clearAllFormDrafts } from './formDrafts';
+
+export type ConsoleSessionState =
+  | { status: 'loading' }
+  | { status: 'unreachable'; error: unknown }
+  | { status: 'signedOut' }
+  | { status: 'signedIn'; initialAccount: Account; api: Api };
+
+/** The access token is kept in memory only. The refresh token is an HttpOnly cookie. */
+export function createConsoleSession(backend: Backend) {
+  const store = createStore<ConsoleSessionState>(() => ({ status: 'loading' }));
+  const setState = (state: ConsoleSessionState) => store.setState(state, true);
+
+  async function requestRefresh(): Promise<SessionGrant> {
+    const sendRefresh = () => backend.request(authApi.refresh, { body: undefined });
+    // Tabs share the cookie, so they rotate it in turn. Web Locks exist only in secure contexts.
+    return isSecureContext
+      ? navigator.locks.request('crewdocket_refresh', sendRefresh)
+      : sendRefresh();
+  }
+
+  function startSession({ accessToken, user, company }: SessionGrant): void {
+    async function refreshAccessToken(): Promise<string> {
+      const grant = await requestRefresh();
+      if (grant.user.id !== user.id) {
+        location.reload();
+        throw new Error('The refresh cookie belongs to a different user');
+      }
+      return grant.accessToken;
+    }
+    const onSessionEnded = () => setState({ status: 'signedOut' });
+    const api = createSessionApi({ backend, accessToken, refreshAccessToken, onSessionEnded });
+    setState({ status: 'signedIn', initialAccount: { user, company }, api });
+  }
+
+  async function restoreSession(): Promise<void> {
+    setState({ status: 'loading' });
+    try {
+      startSession(await requestRefresh());
+    } catch (error) {
+      const isSignedOut = hasErrorCode(error, 'unauthenticated');
+      setState(isSignedOut ? { status: 'signedOut' } : { status: 'unreachable', error });
+    }
+  }
+
+  /** Rejects while the server is unreachable, because only the server can clear the cookie. */
+  async function signOut(): Promise<void> {
+    await backend.request(authApi.logout, { body: undefined });
+    clearAllFormDrafts();
+    setState({ status: 'signedOut' });
+  }
+
+  return { store, startSession, restoreSession, signOut };
+}

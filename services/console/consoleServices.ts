@@ -1,0 +1,5 @@
+import type { Backend } from '../backend';
+
+export interface ConsoleServices {
+  backend: Backend;
+}
