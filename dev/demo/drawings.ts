@@ -1,0 +1,31 @@
+import type { Signature } from '@crewdocket/domain/schemas/report';
+import { range } from 'es-toolkit';
+import sharp from 'sharp';
+
+/** Loops that shrink from left to right, like handwriting. */
+export function drawSignature(variant: number): Signature {
+  const frequency = 0.24 + (variant % 4) * 0.03;
+  const stroke = range(130).flatMap((step) => {
+    const amplitude = 50 * Math.exp(-step / 55);
+    const x = 50 + step * 2.2 + amplitude * 0.45 * Math.cos(step * frequency);
+    const y = 75 + amplitude * Math.sin(step * frequency);
+    return [Math.round(x), Math.round(y)];
+  });
+  return { width: 400, height: 150, strokes: [stroke] };
+}
+
+/** A JPEG of a pressure gauge that reads `pressureBar`. */
+export function drawGaugePhoto(pressureBar: number): Promise<Buffer> {
+  const ticks = range(9).map(
+    (index) => `<path d="M600 235v36" transform="rotate(${index * 30 - 120} 600 420)"/>`,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900">
+    <rect width="1200" height="900" fill="lightslategray"/>
+    <path d="M0 780h1200M600 780V600" stroke="peru" stroke-width="80"/>
+    <circle cx="600" cy="420" r="220" fill="white" stroke="darkslategray" stroke-width="30"/>
+    <g stroke="darkslategray" stroke-width="8">${ticks.join('')}</g>
+    <path d="M600 440V270" stroke="firebrick" stroke-width="14" stroke-linecap="round"
+      transform="rotate(${pressureBar * 60 - 120} 600 420)"/>
+  </svg>`;
+  return sharp(Buffer.from(svg)).jpeg().toBuffer();
+}

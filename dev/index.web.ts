@@ -1,0 +1,15 @@
+// Development entry point for a browser: the console, and a preview of the phone app.
+import '@expo/metro-runtime';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { startApp } from '@/components/shell/AppRoot';
+import { createConsoleServices } from '@/services/implementations/createConsoleServices';
+
+// Metro serves the page on its own port. An exported build is served by the API server itself.
+const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
+const serverUrl = `${location.protocol}//${location.hostname}:${apiPort}`;
+
+const allRoutes = require.context('../app', true, /\.tsx$/);
+
+startApp(allRoutes, { storage: AsyncStorage, console: createConsoleServices(serverUrl) });

@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './test/support/chromium';
+import { TEST_TIME_ZONE } from './test/support/testClock';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  tsconfig: 'tsconfig.json',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: '100%',
+  reporter: 'dot',
+  // Generous, so that a slow machine does not fail a correct test.
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    locale: 'en-GB',
+    timezoneId: TEST_TIME_ZONE,
+    launchOptions: { executablePath: findChromium() },
+  },
+});

@@ -1,0 +1,91 @@
+import { projectsApi } from '@crewdocket/domain/api/projects';
+
+import { createCompany } from '@/test/support/factories';
+
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+async function openProjectFormWithText(server, openConsole) {
+  const page = await openConsole(await createCompany(server), '/console/projects');
+  await page.getByRole('button', { name: 'New project' }).first().click();
+  await page.getByLabel('Name', { exact: true }).fill('Roof works');
+  return page;
+}
+
+test('a signed-out visitor is sent to the sign-in page', async ({ openConsole }) => {
+  const page = await openConsole(null, '/');
+
+  await expect(page).toHaveTitle('Sign in · Crewdocket');
+  await expectAccessible(page);
+});
+
+test('Enter submits a form', async ({ server, openConsole }) => {
+  const page = await openProjectFormWithText(server, openConsole);
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByText('Project saved')).toBeVisible();
+});
+
+test('Escape asks before discarding a form', async ({ server, openConsole }) => {
+  const page = await openProjectFormWithText(server, openConsole);
+
+  await page.keyboard.press('Escape');
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('region', { name: 'New project' })).toBeHidden();
+});
+
+test('the menu asks before leaving an unsaved form', async ({ server, openConsole }) => {
+  const page = await openProjectFormWithText(server, openConsole);
+
+  await page.getByRole('link', { name: 'Dashboard' }).click();
+  await page.getByRole('button', { name: 'Keep editing' }).click();
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Roof works');
+});
+
+test('typed text survives Back and Forward', async ({ server, openConsole }) => {
+  const page = await openProjectFormWithText(server, openConsole);
+
+  await page.goBack();
+  await expect(page.getByRole('region', { name: 'New project' })).toBeHidden();
+  await page.goForward();
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Roof works');
+});
+
+test('search text with URL syntax survives a reload', async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  await manager.request(projectsApi.create, { body: { name: 'Roof works' } });
+  const page = await openConsole(manager, '/console/projects');
+  await expect(page.getByText('Roof works')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('50% & a+b #1 %20');
+  await expect(page.getByText('Roof works')).toBeHidden();
+  await expect(page.getByRole('searchbox')).toBeFocused();
+  await page.reload();
+
+  await expect(page.getByRole('searchbox')).toHaveValue('50% & a+b #1 %20');
+});
+
+test('a narrow window opens the menu as a drawer', async ({ server, openConsole }) => {
+  const viewport = { width: 390, height: 844 };
+  const page = await openConsole(await createCompany(server), '/console', { viewport });
+
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await page.getByRole('link', { name: 'Projects' }).click();
+
+  await expect(page).toHaveURL(/\/console\/projects$/);
+});
+
+test('signing out lasts across a reload', async ({ server, openConsole }) => {
+  const page = await openConsole(await createCompany(server));
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page).toHaveTitle('Sign in · Crewdocket');
+  await page.goto('/console');
+
+  await expect(page).toHaveTitle('Sign in · Crewdocket');
+});

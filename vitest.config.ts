@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    include: ['{domain/test,server/test,test}/**/*.test.ts'],
+    // Generous, so that a slow machine does not fail a correct test.
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+    // Test files share no state, and reusing workers avoids importing the server for each file.
+    isolate: false,
+  },
+});
