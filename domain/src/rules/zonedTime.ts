@@ -1,0 +1,69 @@
+// Converts between instants and a time zone's calendar. No result depends on the runtime's zone.
+import { tzOffset } from '@date-fns/tz';
+import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+import type { TimeRange } from '../schemas/query';
+
+type Instant = string | number | Date;
+
+/** A calendar date such as "2027-03-01" and a clock time such as "14:30". */
+export interface LocalDateTime {
+  date: string;
+  time: string;
+}
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  return Math.round(tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute);
+}
+
+export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
+  const epochMs = new Date(instant).getTime();
+  const localIso = new Date(epochMs + getOffsetMs(epochMs, timeZone)).toISOString();
+  return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
+}
+
+/** With the current time as `instant`, this is today's date in `timeZone`. */
+export function toCalendarDate(instant: Instant, timeZone: string): string {
+  return toLocalDateTime(instant, timeZone).date;
+}
+
+/**
+ * As in iCalendar (RFC 5545), a time that a clock change repeats means its first occurrence, and
+ * a time that it skips is read with the offset from before the change.
+ */
+export function toInstant({ date, time }: LocalDateTime, timeZone: string): string {
+  const localMs = Date.parse(`${date}T${time}:00Z`);
+  const earlierOffsetMs = getOffsetMs(localMs - millisecondsInDay, timeZone);
+  const laterOffsetMs = getOffsetMs(localMs + millisecondsInDay, timeZone);
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (offsetMs) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs,
+  );
+  return new Date(localMs - (validOffsetMs ?? earlierOffsetMs)).toISOString();
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** The Monday on or before `date`. */
+export function getWeekStartDate(date: string): string {
+  const daysSinceMonday = (new Date(date).getUTCDay() + daysInWeek - 1) % daysInWeek;
+  return addCalendarDays(date, -daysSinceMonday);
+}
+
+/** The instants of `dayCount` calendar days, the first of which is `date`. */
+export function getDayRange(date: string, timeZone: string, dayCount = 1): TimeRange {
+  return {
+    from: toInstant({ date, time: '00:00' }, timeZone),
+    to: toInstant({ date: addCalendarDays(date, dayCount), time: '00:00' }, timeZone),
+  };
+}
+
+export function getWeekRange(date: string, timeZone: string): TimeRange {
+  return getDayRange(getWeekStartDate(date), timeZone, daysInWeek);
+}
