@@ -1,0 +1,41 @@
+import { chunk } from 'es-toolkit/array/chunk';
+
+import type { ReportValue, Signature } from '../schemas/report';
+
+/** Keeps a dot or a short stroke from being magnified to fill its frame. */
+const MIN_VIEW_BOX_SIZE = 120;
+const STROKE_WIDTH_RATIO = 1 / 110;
+const MARGIN_RATIO = 1 / 25;
+
+export function isSignature(value: ReportValue | undefined): value is Signature {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function buildStrokePath(stroke: number[]): string {
+  const points = chunk(stroke, 2).map((point) => point.join(' '));
+  // The first point is repeated, so that a stroke of one point is drawn as a dot.
+  return points.length === 0 ? '' : `M${points[0]}L${points.join(' ')}`;
+}
+
+/** SVG path data in canvas coordinates. Draw it unfilled, with round caps and joins. */
+export function buildSignaturePath({ strokes }: Pick<Signature, 'strokes'>): string {
+  return strokes.map(buildStrokePath).join('');
+}
+
+function measureAxis(coordinates: number[]) {
+  const min = coordinates.length === 0 ? 0 : Math.min(...coordinates);
+  const max = coordinates.length === 0 ? 0 : Math.max(...coordinates);
+  return { centre: (min + max) / 2, size: Math.max(max - min, MIN_VIEW_BOX_SIZE) };
+}
+
+/** The SVG `viewBox` that crops the canvas to the ink, and a stroke width in proportion to it. */
+export function getSignatureViewport({ strokes }: Signature) {
+  const coordinates = strokes.flat();
+  const x = measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 0));
+  const y = measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 1));
+  const longEdge = Math.max(x.size, y.size);
+  const width = x.size + 2 * longEdge * MARGIN_RATIO;
+  const height = y.size + 2 * longEdge * MARGIN_RATIO;
+  const viewBox = [x.centre - width / 2, y.centre - height / 2, width, height];
+  return { viewBox: viewBox.map(Math.round).join(' '), strokeWidth: longEdge * STROKE_WIDTH_RATIO };
+}

@@ -1,0 +1,37 @@
+import {
+  getPendingResultAsync,
+  launchImageLibraryAsync,
+  requestMediaLibraryPermissionsAsync,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import type { Gallery } from '../../phone/photoSources';
+
+function listImageUris({ assets }: ImagePickerResult): string[] {
+  return assets?.map((asset) => asset.uri) ?? [];
+}
+
+export const expoGallery: Gallery = {
+  async requestPermission() {
+    // Android's photo picker needs no permission, and the app declares no storage permission.
+    return Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
+  },
+
+  async pickImages(maxCount) {
+    const result = await launchImageLibraryAsync({
+      mediaTypes: 'images',
+      allowsMultipleSelection: maxCount > 1,
+      selectionLimit: maxCount,
+    });
+    return listImageUris(result);
+  },
+
+  async takePendingImages() {
+    const result = await getPendingResultAsync();
+    if (result !== null && 'code' in result) {
+      throw new Error(`The image picker failed with ${result.code}: ${result.message}`);
+    }
+    return result === null ? [] : listImageUris(result);
+  },
+};

@@ -1,0 +1,12 @@
+/** The resized JPEGs that a user's reports refer to, each named by its SHA-256. */
+export interface PhotoFiles {
+  /** Stores the image at `sourceUri` as an upright JPEG within the size limit. Returns its hash. */
+  importPhoto(userId: string, sourceUri: string): Promise<string>;
+  /** A URI for display, or null when the file is missing. It is not stable, so never store it. */
+  getPhotoUri(userId: string, hash: string): Promise<string | null>;
+  /** The file as a multipart part, or null when it is missing. */
+  readPhoto(userId: string, hash: string): Promise<Blob | null>;
+  listPhotos(userId: string): Promise<string[]>;
+  /** Does nothing when the file is missing. */
+  deletePhoto(userId: string, hash: string): Promise<void>;
+}
