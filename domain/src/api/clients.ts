@@ -1,3 +1,62 @@
-import type { Endpoint } from './endpoint';
+import { z } from 'zod';
 
-export const clientsApi = {} as const satisfies Record<string, Endpoint>;
+import type { Endpoint } from './endpoint';
+import {
+  clientInputSchema,
+  clientListQuerySchema,
+  clientSchema,
+  clientUpdateSchema,
+} from '../schemas/client';
+import { idParamsSchema } from '../schemas/primitives';
+import { createPageSchema, searchTextSchema } from '../schemas/query';
+
+export const clientsApi = {
+  list: {
+    method: 'GET',
+    path: '/clients',
+    access: 'console',
+    summary: 'List clients by name',
+    query: clientListQuerySchema,
+    response: createPageSchema(clientSchema),
+  },
+  suggest: {
+    method: 'GET',
+    path: '/clients/suggestions',
+    access: 'console',
+    summary: 'Get the best few matches for typed text, names that start with it first',
+    query: z.object({ search: searchTextSchema.default('') }),
+    response: z.object({ items: z.array(clientSchema) }),
+  },
+  create: {
+    method: 'POST',
+    path: '/clients',
+    access: 'console',
+    summary: 'Create a client; idempotent on id',
+    body: clientInputSchema,
+    response: clientSchema,
+  },
+  get: {
+    method: 'GET',
+    path: '/clients/:id',
+    access: 'console',
+    summary: 'Get a client',
+    params: idParamsSchema,
+    response: clientSchema,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/clients/:id',
+    access: 'console',
+    summary: 'Edit a client; a stale revision is a conflict',
+    params: idParamsSchema,
+    body: clientUpdateSchema,
+    response: clientSchema,
+  },
+  delete: {
+    method: 'DELETE',
+    path: '/clients/:id',
+    access: 'console',
+    summary: 'Delete a client; its projects, appointments and reports are kept',
+    params: idParamsSchema,
+  },
+} as const satisfies Record<string, Endpoint>;

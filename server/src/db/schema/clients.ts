@@ -1,8 +1,10 @@
-import { doublePrecision, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { isNull } from 'drizzle-orm';
+import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 
-import { defineCompanyPolicy, defineIdColumn, defineOptionalText } from './columns';
+import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
 import { defineCompanyIdColumn } from './companies';
 
+/** A deleted client keeps a blank row: deleting the row would cascade to work and reports. */
 export const clients = pgTable(
   'clients',
   {
@@ -15,11 +17,22 @@ export const clients = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     accessNotes: defineOptionalText(),
+    sortName: text().notNull(),
     searchText: text().notNull(),
+    /** Identifies the client to an import. See `computeMatchKey`. */
+    matchKey: text().notNull(),
+    /** The match key at import, so that the same file adds no duplicate after an edit. */
+    importKey: text(),
     revision: integer().notNull().default(1),
+    deletedAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
+    index('clients_name_idx')
+      .on(table.companyId, table.sortName, table.id)
+      .where(isNull(table.deletedAt)),
+    index('clients_match_key_idx').on(table.matchKey),
+    index('clients_import_key_idx').on(table.importKey),
     defineCompanyPolicy(table.companyId),
   ],
 );

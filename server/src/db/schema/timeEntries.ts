@@ -1,5 +1,5 @@
 import { isNull, sql } from 'drizzle-orm';
-import { check, index, pgTable, primaryKey, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { check, index, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 
 import { appointments } from './appointments';
 import { defineCompanyPolicy, defineIdColumn, instant } from './columns';
@@ -16,6 +16,9 @@ export const timeEntries = pgTable(
     userId: uuid().notNull(),
     startedAt: instant().notNull(),
     stoppedAt: instant(),
+    correctedAt: instant(),
+    correctedByName: text(),
+    revision: integer().notNull().default(1),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
@@ -28,7 +31,8 @@ export const timeEntries = pgTable(
     check('time_entries_time_span_check', sql`${table.stoppedAt} >= ${table.startedAt}`),
     uniqueIndex('time_entries_running_key').on(table.userId).where(isNull(table.stoppedAt)),
     index('time_entries_appointment_idx').on(table.appointmentId),
-    index('time_entries_started_at_idx').on(table.companyId, table.startedAt),
+    // An entry has no maximum duration, so only its end bounds a scan of recent periods.
+    index('time_entries_period_idx').on(table.companyId, table.stoppedAt, table.startedAt),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import {
+  addressSchema,
+  createRequiredNameSchema,
+  emailSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  notesSchema,
+  optionalNameSchema,
+  revisionSchema,
+} from './primitives';
+import { pageQuerySchema, searchTextSchema } from './query';
+
+export const clientSchema = z.object({
+  id: idSchema,
+  companyId: idSchema,
+  name: z.string(),
+  phone: z.string(),
+  email: z.string(),
+  address: z.string(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  accessNotes: z.string(),
+  revision: revisionSchema,
+});
+export type Client = z.infer<typeof clientSchema>;
+export type ClientDetails = Omit<Client, 'id' | 'companyId' | 'revision'>;
+
+export const BLANK_CLIENT: ClientDetails = {
+  name: '',
+  phone: '',
+  email: '',
+  address: '',
+  lat: null,
+  lng: null,
+  accessNotes: '',
+};
+
+const optionalEmailSchema = optionalNameSchema.refine(
+  (value) => value === '' || emailSchema.safeParse(value).success,
+  'Enter a valid e-mail address',
+);
+
+export const clientFieldsSchema = z.object({
+  name: createRequiredNameSchema('Enter a name'),
+  phone: optionalNameSchema,
+  email: optionalEmailSchema,
+  address: addressSchema,
+  lat: latitudeSchema.nullable(),
+  lng: longitudeSchema.nullable(),
+  accessNotes: notesSchema,
+});
+
+/** A complete record. A partial input is merged with the current or blank values first. */
+export const clientDetailsSchema = clientFieldsSchema.refine(
+  ({ lat, lng }) => (lat === null) === (lng === null),
+  { path: ['lat'], error: 'Enter both latitude and longitude' },
+);
+
+export const clientInputSchema = clientFieldsSchema
+  .partial()
+  .extend({ id: idSchema.optional(), name: clientFieldsSchema.shape.name });
+export type ClientInput = z.infer<typeof clientInputSchema>;
+
+export const clientUpdateSchema = clientFieldsSchema.partial().extend({ revision: revisionSchema });
+export type ClientUpdate = z.infer<typeof clientUpdateSchema>;
+
+export const clientListQuerySchema = pageQuerySchema.extend({
+  search: searchTextSchema.optional(),
+});
+export type ClientListQuery = z.infer<typeof clientListQuerySchema>;

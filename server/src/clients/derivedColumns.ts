@@ -1,0 +1,29 @@
+import { createHash } from 'node:crypto';
+
+import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
+import type { ClientDetails } from '@crewdocket/domain/schemas/client';
+
+function extractDigits(phone: string): string {
+  return phone.replace(/\D/g, '');
+}
+
+function normalizeWords(text: string): string {
+  return normalizeSearchText(text.replace(/\p{Punctuation}/gu, ' '));
+}
+
+/** Equal for clients with the same name and address or, without an address, phone or e-mail. */
+function computeMatchKey({ name, address, phone, email }: ClientDetails): string {
+  const contact = normalizeWords(address) || extractDigits(phone) || email.toLowerCase();
+  const identity = `${normalizeWords(name)}\n${contact}`;
+  return createHash('sha256').update(identity).digest('base64url');
+}
+
+export function addDerivedColumns(details: ClientDetails) {
+  const { name, address, phone, email } = details;
+  return {
+    ...details,
+    sortName: normalizeSearchText(name),
+    searchText: normalizeSearchText(name, address, email, phone, extractDigits(phone)),
+    matchKey: computeMatchKey(details),
+  };
+}

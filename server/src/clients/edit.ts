@@ -1,0 +1,91 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  BLANK_CLIENT,
+  clientDetailsSchema,
+  type Client,
+  type ClientInput,
+  type ClientUpdate,
+} from '@crewdocket/domain/schemas/client';
+import { parseInput } from '@crewdocket/domain/validation';
+import { eq } from 'drizzle-orm';
+
+import { assertCurrentRevision, listEditedFields } from '../changes/edits';
+import { recordChange } from '../changes/recordChange';
+import type { WriteContext } from '../context';
+import { addDerivedColumns } from './derivedColumns';
+import { getClient, lockClient } from './queries';
+import { requireRow, type Creation } from '../db/rows';
+import { appointments } from '../db/schema/appointments';
+import { clients } from '../db/schema/clients';
+import { projects } from '../db/schema/projects';
+import { reports } from '../db/schema/reports';
+
+export async function createClient(
+  context: WriteContext,
+  { id = randomUUID(), ...fields }: ClientInput,
+): Promise<Creation<Client>> {
+  const { tx, companyId } = context;
+  const details = parseInput(clientDetailsSchema, { ...BLANK_CLIENT, ...fields });
+
+  const [client] = await tx
+    .insert(clients)
+    .values({ ...addDerivedColumns(details), id, companyId })
+    .onConflictDoNothing()
+    .returning();
+  if (client === undefined) {
+    return { record: await getClient(tx, id), isNew: false };
+  }
+  await recordChange(context, { recordType: 'client', recordIds: [id], action: 'created' });
+  return { record: client, isNew: true };
+}
+
+export async function updateClient(
+  context: WriteContext,
+  id: string,
+  { revision, ...fields }: ClientUpdate,
+): Promise<Client> {
+  const { tx } = context;
+  const current = await lockClient(tx, id);
+  assertCurrentRevision(current, revision);
+
+  const editedFields = listEditedFields(current, fields);
+  if (editedFields.length === 0) {
+    return current;
+  }
+  const details = parseInput(clientDetailsSchema, { ...current, ...fields });
+  const rows = await tx
+    .update(clients)
+    .set({ ...addDerivedColumns(details), revision: revision + 1 })
+    .where(eq(clients.id, id))
+    .returning();
+  await recordChange(context, {
+    recordType: 'client',
+    recordIds: [id],
+    action: 'edited',
+    details: { fields: editedFields },
+    // The access notes are the only field that phones read from the client record.
+    phoneAudience: editedFields.includes('accessNotes') ? 'all' : [],
+  });
+  return requireRow(rows);
+}
+
+/** Erases the details and unlinks the work, which keeps its own copy of the client's name. */
+export async function deleteClient(context: WriteContext, id: string): Promise<void> {
+  const { tx, now } = context;
+  const { accessNotes } = await lockClient(tx, id);
+
+  await tx
+    .update(clients)
+    .set({ ...addDerivedColumns(BLANK_CLIENT), importKey: null, deletedAt: now.toISOString() })
+    .where(eq(clients.id, id));
+  for (const table of [projects, appointments, reports]) {
+    await tx.update(table).set({ clientId: null }).where(eq(table.clientId, id));
+  }
+  await recordChange(context, {
+    recordType: 'client',
+    recordIds: [id],
+    action: 'deleted',
+    phoneAudience: accessNotes === '' ? [] : 'all',
+  });
+}
