@@ -126,8 +126,12 @@ CREATE TABLE "clients" (
 	"lat" double precision,
 	"lng" double precision,
 	"access_notes" text DEFAULT '' NOT NULL,
+	"sort_name" text NOT NULL,
 	"search_text" text NOT NULL,
+	"match_key" text NOT NULL,
+	"import_key" text,
 	"revision" integer DEFAULT 1 NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
 	CONSTRAINT "clients_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
@@ -268,6 +272,9 @@ CREATE TABLE "time_entries" (
 	"user_id" uuid NOT NULL,
 	"started_at" timestamp(3) with time zone NOT NULL,
 	"stopped_at" timestamp(3) with time zone,
+	"corrected_at" timestamp(3) with time zone,
+	"corrected_by_name" text,
+	"revision" integer DEFAULT 1 NOT NULL,
 	CONSTRAINT "time_entries_company_id_id_pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "time_entries_time_span_check" CHECK ("time_entries"."stopped_at" >= "time_entries"."started_at")
 );
@@ -335,6 +342,9 @@ CREATE INDEX "appointments_series_idx" ON "appointments" USING btree ("series_id
 CREATE INDEX "participants_agenda_idx" ON "participants" USING btree ("user_id","starts_at","ends_at");--> statement-breakpoint
 CREATE INDEX "participants_deleted_idx" ON "participants" USING btree ("user_id") WHERE "participants"."state" = 'deleted';--> statement-breakpoint
 CREATE INDEX "alerts_user_idx" ON "alerts" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "clients_name_idx" ON "clients" USING btree ("company_id","sort_name","id") WHERE "clients"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "clients_match_key_idx" ON "clients" USING btree ("match_key");--> statement-breakpoint
+CREATE INDEX "clients_import_key_idx" ON "clients" USING btree ("import_key");--> statement-breakpoint
 CREATE INDEX "licence_payments_paid_at_idx" ON "licence_payments" USING btree ("company_id","paid_at");--> statement-breakpoint
 CREATE INDEX "reports_received_at_idx" ON "reports" USING btree ("company_id","received_at","number");--> statement-breakpoint
 CREATE INDEX "reports_author_idx" ON "reports" USING btree ("author_id","received_at","number");--> statement-breakpoint
@@ -345,7 +355,7 @@ CREATE INDEX "refresh_tokens_session_idx" ON "refresh_tokens" USING btree ("sess
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_running_key" ON "time_entries" USING btree ("user_id") WHERE "time_entries"."stopped_at" is null;--> statement-breakpoint
 CREATE INDEX "time_entries_appointment_idx" ON "time_entries" USING btree ("appointment_id");--> statement-breakpoint
-CREATE INDEX "time_entries_started_at_idx" ON "time_entries" USING btree ("company_id","started_at");--> statement-breakpoint
+CREATE INDEX "time_entries_period_idx" ON "time_entries" USING btree ("company_id","stopped_at","started_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "users_username_key" ON "users" USING btree (lower("username")) WHERE "users"."deleted_at" is null;--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "activities" AS PERMISSIVE FOR ALL TO public USING ("activities"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "activity_assignments" AS PERMISSIVE FOR ALL TO public USING ("activity_assignments"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
