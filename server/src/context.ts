@@ -1,4 +1,5 @@
 import type { ClientType } from '@crewdocket/domain/schemas/session';
+import type { FastifyBaseLogger } from 'fastify';
 
 import type { AccessTokens } from './auth/accessTokens';
 import type { ServerConfig } from './config';
@@ -11,6 +12,7 @@ export interface Dependencies {
   database: Database;
   accessTokens: AccessTokens;
   mailer: Mailer;
+  logger: FastifyBaseLogger;
   getCurrentTime: () => Date;
 }
 

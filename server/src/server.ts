@@ -11,6 +11,7 @@ import { handleError } from './http/errorHandler';
 import { createLoggerOptions } from './http/logging';
 import { Router } from './http/router';
 import { registerWebFiles } from './http/webFiles';
+import { registerWebSockets } from './http/webSockets';
 import { registerRoutes } from './routes';
 
 export interface ServerOptions extends Pick<Dependencies, 'config' | 'mailer' | 'getCurrentTime'> {
@@ -25,7 +26,6 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
 
   const database = new Database(config.DATABASE_URL);
   const accessTokens = new AccessTokens(config.TOKEN_SECRET);
-  const dependencies = { config, database, accessTokens, mailer, getCurrentTime };
 
   const app = fastify({
     bodyLimit: LIMITS.jsonBodyBytes,
@@ -36,7 +36,9 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   app.setErrorHandler(handleError);
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart);
+  await registerWebSockets(app);
 
+  const dependencies = { config, database, accessTokens, mailer, getCurrentTime, logger: app.log };
   registerRoutes(new Router(app, dependencies), dependencies);
   await registerWebFiles(app, webDirectory);
   return app;

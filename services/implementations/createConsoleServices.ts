@@ -1,6 +1,7 @@
 import { createHttpBackend } from './httpBackend';
+import { createSignalRHub } from './signalRHub';
 import type { ConsoleServices } from '../console/consoleServices';
 
 export function createConsoleServices(serverUrl: string): ConsoleServices {
-  return { backend: createHttpBackend(serverUrl) };
+  return { backend: createHttpBackend(serverUrl), hub: createSignalRHub(serverUrl) };
 }

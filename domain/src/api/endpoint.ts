@@ -29,6 +29,8 @@ export interface Endpoint {
   response?: z.ZodType;
   /** Set when the response is a file. */
   download?: { contentType: string };
+  /** Set when the request is a WebSocket upgrade, authenticated with a hub token. */
+  isWebSocket?: true;
 }
 
 type InputPart<Definition, Part extends string> =

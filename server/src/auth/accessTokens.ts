@@ -2,8 +2,11 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import { createSigner, createVerifier } from 'fast-jwt';
 
-const LIFETIME_SECONDS = 15 * 60;
+/** Browsers put the hub token in a URL, where a proxy may log it, so it is short-lived. */
+const LIFETIME_SECONDS = { api: 15 * 60, hub: 30 };
 const BEARER_PREFIX = /^Bearer /i;
+
+type TokenAudience = keyof typeof LIFETIME_SECONDS;
 
 /** A token only names its session. Rights are read from the database on every request. */
 export interface SessionClaims {
@@ -12,6 +15,7 @@ export interface SessionClaims {
 }
 
 interface TokenPayload extends SessionClaims {
+  aud: TokenAudience;
   exp: number;
 }
 
@@ -23,7 +27,7 @@ export class AccessTokens {
 
   constructor(secret: string) {
     this.signPayload = createSigner({ key: secret, algorithm: 'HS256', noTimestamp: true });
-    // `exp` is compared with the injected clock in `verifyHeader`.
+    // `exp` is compared with the injected clock in `verifyToken`.
     this.verifySignature = createVerifier({
       key: secret,
       algorithms: ['HS256'],
@@ -31,14 +35,19 @@ export class AccessTokens {
     });
   }
 
-  signToken({ companyId, sessionId }: SessionClaims, now: Date): string {
-    return this.signPayload({ companyId, sessionId, exp: getUnixTime(now) + LIFETIME_SECONDS });
+  signToken(
+    { companyId, sessionId }: SessionClaims,
+    now: Date,
+    audience: TokenAudience = 'api',
+  ): string {
+    const exp = getUnixTime(now) + LIFETIME_SECONDS[audience];
+    return this.signPayload({ companyId, sessionId, aud: audience, exp });
   }
 
-  /** Returns the claims of an Authorization header, or throws `unauthenticated`. */
-  verifyHeader(authorizationHeader: string | undefined, now: Date): SessionClaims {
-    const payload = this.readPayload(authorizationHeader?.replace(BEARER_PREFIX, '') ?? '');
-    if (payload === undefined || payload.exp <= getUnixTime(now)) {
+  /** Returns the claims of `token`, or throws `unauthenticated`. */
+  verifyToken(token: unknown, now: Date, audience: TokenAudience): SessionClaims {
+    const payload = typeof token === 'string' ? this.readPayload(token) : undefined;
+    if (payload?.aud !== audience || payload.exp <= getUnixTime(now)) {
       throw createApiError('unauthenticated');
     }
     return payload;
@@ -51,4 +60,8 @@ export class AccessTokens {
       return undefined;
     }
   }
+}
+
+export function readBearerToken(headers: { authorization?: string }): string | undefined {
+  return headers.authorization?.replace(BEARER_PREFIX, '');
 }

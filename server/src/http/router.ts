@@ -8,8 +8,11 @@ import {
   type EndpointOutput,
 } from '@crewdocket/domain/api/endpoint';
 import { parseInput } from '@crewdocket/domain/validation';
+import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 
+import { addWebSocketRoute } from './webSockets';
+import { readBearerToken, type SessionClaims } from '../auth/accessTokens';
 import { runAuthorized } from '../auth/authorize';
 import type { Dependencies, RequestContext } from '../context';
 
@@ -101,6 +104,19 @@ export class Router {
     this.addRoute(endpoint, (request, reply) => handler(parseCall(endpoint, request, reply)));
   }
 
+  /** Verifies only the hub token. `handler` must check the session for as long as it is open. */
+  handleWebSocket(
+    endpoint: ProtectedEndpoint & { isWebSocket: true },
+    handler: (socket: WebSocket, claims: SessionClaims) => void,
+  ): void {
+    addWebSocketRoute(this.app, this.dependencies, endpoint, handler);
+  }
+
+  /** Runs `setUp` before the server accepts requests. */
+  onReady(setUp: () => Promise<void>): void {
+    this.app.addHook('onReady', setUp);
+  }
+
   /** Runs `cleanUp` when the server closes, after the last request has finished. */
   onClose(cleanUp: () => Promise<void>): void {
     this.app.addHook('onClose', cleanUp);
@@ -111,7 +127,7 @@ export class Router {
     request: FastifyRequest,
   ): TransactionRunner {
     const { accessTokens, getCurrentTime } = this.dependencies;
-    const claims = accessTokens.verifyHeader(request.headers.authorization, getCurrentTime());
+    const claims = accessTokens.verifyToken(readBearerToken(request.headers), getCurrentTime(), 'api');
     return (work) => runAuthorized(this.dependencies, claims, access, work);
   }
 

@@ -1,0 +1,44 @@
+import { getDeviceAccess } from '@crewdocket/domain/rules/deviceAccess';
+import { and, eq, exists, gt, sql } from 'drizzle-orm';
+
+import type { Database } from '../db/database';
+import { devices } from '../db/schema/devices';
+import { refreshTokens, sessions } from '../db/schema/sessions';
+import { users } from '../db/schema/users';
+import { IS_ACTIVE_USER } from '../users/queries';
+
+export type HubSession = Awaited<ReturnType<typeof findActiveSessions>>[number];
+
+/** Unscoped, because one query checks the sockets of many companies. The ids come from tokens. */
+export function findActiveSessions({ unscoped }: Database, sessionIds: string[], now: Date) {
+  const unexpiredTokens = unscoped
+    .select({ hash: refreshTokens.hash })
+    .from(refreshTokens)
+    .where(
+      and(eq(refreshTokens.sessionId, sessions.id), gt(refreshTokens.expiresAt, now.toISOString())),
+    );
+
+  return unscoped
+    .select({
+      id: sessions.id,
+      companyId: sessions.companyId,
+      userId: sessions.userId,
+      client: sessions.client,
+      deviceId: sessions.deviceId,
+      device: { status: devices.status, licenceExpiresAt: devices.licenceExpiresAt },
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(devices, eq(devices.id, sessions.deviceId))
+    .where(
+      and(
+        sql`${sessions.id} = any(${sql.param(sessionIds)}::uuid[])`,
+        IS_ACTIVE_USER,
+        exists(unexpiredTokens),
+      ),
+    );
+}
+
+export function hasHubAccess({ client, device }: HubSession, now: Date): boolean {
+  return client === 'console' || (device !== null && getDeviceAccess(device, now) === 'granted');
+}
