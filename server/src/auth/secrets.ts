@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit';
@@ -9,6 +9,11 @@ export function generateSecret(): string {
 
 export function computeSha256(data: string | Buffer): string {
   return createHash('sha256').update(data).digest('hex');
+}
+
+/** For guessable values, which a plain hash in a leaked backup would not protect. */
+export function computeKeyedHash(secret: string, parts: string[]): string {
+  return createHmac('sha256', secret).update(JSON.stringify(parts)).digest('hex');
 }
 
 /** Argon2id with the library's defaults. NFKC makes accented input match across keyboards. */

@@ -1,0 +1,86 @@
+import type { Formatter } from '@crewdocket/domain/format';
+import type { ChangeAction, RecordType } from '@crewdocket/domain/schemas/change';
+import type { HistoryEntry } from '@crewdocket/domain/schemas/history';
+import { uniq } from 'es-toolkit/array/uniq';
+import { lowerCase } from 'es-toolkit/string/lowerCase';
+
+const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
+  clock_started: 'Clock started',
+  clock_stopped: 'Clock stopped',
+  deleted: 'Deleted',
+  email_confirmed: 'E-mail address confirmed',
+  invited: 'Manager invited',
+  invoiced: 'Marked as invoiced',
+  join_code_regenerated: 'Join code regenerated',
+  mailed: 'Sent by e-mail',
+  password_changed: 'Password changed',
+  photo_received: 'Photo received',
+  replaced: 'Approved as a replacement',
+  uninvoiced: 'Marked as not invoiced',
+};
+
+const CREATION_DESCRIPTIONS: Partial<Record<RecordType, string>> = {
+  device: 'Registered',
+  report: 'Submitted',
+  user: 'Joined the company',
+};
+
+const STATUS_DESCRIPTIONS: Record<string, string> = {
+  planned: 'Reopened',
+  open: 'Reopened',
+  in_progress: 'Started',
+  done: 'Marked done',
+  cancelled: 'Cancelled',
+  pending: 'Registered again',
+  active: 'Approved',
+  suspended: 'Suspended',
+  removed: 'Removed',
+  deactivated: 'Deactivated',
+  reactivated: 'Reactivated',
+};
+
+/** Only the fields whose name does not read well as words. */
+const FIELD_LABELS: Record<string, string> = {
+  appointmentId: 'linked appointment',
+  archived: 'archive status',
+  assigneeIds: 'people',
+  clientId: 'client',
+  clientName: 'client',
+  displayName: 'name',
+  dueAt: 'due date',
+  email: 'e-mail address',
+  endsAt: 'time',
+  lat: 'coordinates',
+  lng: 'coordinates',
+  projectId: 'project',
+  startedAt: 'start',
+  startsAt: 'time',
+  stoppedAt: 'end',
+};
+
+function describeEdit(fields: string[]): string {
+  const labels = uniq(fields.map((field) => FIELD_LABELS[field] ?? lowerCase(field)));
+  return labels.length === 0
+    ? 'Edited'
+    : `Changed the ${new Intl.ListFormat('en-GB').format(labels)}`;
+}
+
+export function describeChange(
+  { recordType, action, details }: HistoryEntry,
+  { formatInstant }: Formatter,
+): string {
+  const { fields = [], status, licenceExpiresAt, version } = details;
+  if (licenceExpiresAt !== undefined) {
+    return `Licence paid until ${formatInstant(licenceExpiresAt, 'date')}`;
+  }
+  if (version !== undefined) {
+    return `Saved version ${version}`;
+  }
+  if (status !== undefined) {
+    return STATUS_DESCRIPTIONS[status] ?? 'Status changed';
+  }
+  if (action === 'created') {
+    return CREATION_DESCRIPTIONS[recordType] ?? 'Created';
+  }
+  return ACTION_DESCRIPTIONS[action] ?? describeEdit(fields);
+}
