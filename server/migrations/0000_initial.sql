@@ -4,6 +4,7 @@ CREATE TYPE "public"."appointment_status" AS ENUM('planned', 'in_progress', 'don
 CREATE TYPE "public"."participant_state" AS ENUM('assigned', 'unassigned', 'deleted');--> statement-breakpoint
 CREATE TYPE "public"."alert_kind" AS ENUM('assigned', 'moved', 'cancelled', 'unassigned');--> statement-breakpoint
 CREATE TYPE "public"."work_item_type" AS ENUM('appointment', 'activity');--> statement-breakpoint
+CREATE TYPE "public"."code_purpose" AS ENUM('confirm_email', 'reset_password');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."device_status" AS ENUM('pending', 'active', 'suspended', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."client_type" AS ENUM('phone', 'console');--> statement-breakpoint
@@ -78,6 +79,13 @@ CREATE TABLE "participants" (
 );
 --> statement-breakpoint
 ALTER TABLE "participants" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attempt_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "attempt_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "alerts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -136,6 +144,31 @@ CREATE TABLE "clients" (
 );
 --> statement-breakpoint
 ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invitations_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invitations_code_hash_key" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "invitations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "verification_codes" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" smallint NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "verification_codes_company_id_user_id_purpose_pk" PRIMARY KEY("company_id","user_id","purpose")
+);
+--> statement-breakpoint
+ALTER TABLE "verification_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -311,6 +344,8 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_fk" FOREIGN KEY ("company_id","
 ALTER TABLE "changes" ADD CONSTRAINT "changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_actions" ADD CONSTRAINT "processed_actions_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_fk" FOREIGN KEY ("company_id","inviter_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "licence_payments" ADD CONSTRAINT "licence_payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -341,6 +376,7 @@ CREATE INDEX "appointments_client_idx" ON "appointments" USING btree ("client_id
 CREATE INDEX "appointments_series_idx" ON "appointments" USING btree ("series_id","starts_at") WHERE "appointments"."series_id" is not null;--> statement-breakpoint
 CREATE INDEX "participants_agenda_idx" ON "participants" USING btree ("user_id","starts_at","ends_at");--> statement-breakpoint
 CREATE INDEX "participants_deleted_idx" ON "participants" USING btree ("user_id") WHERE "participants"."state" = 'deleted';--> statement-breakpoint
+CREATE INDEX "attempt_counters_expires_at_idx" ON "attempt_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "alerts_user_idx" ON "alerts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "clients_name_idx" ON "clients" USING btree ("company_id","sort_name","id") WHERE "clients"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "clients_match_key_idx" ON "clients" USING btree ("match_key");--> statement-breakpoint
@@ -365,6 +401,8 @@ CREATE POLICY "company_isolation" ON "alerts" AS PERMISSIVE FOR ALL TO public US
 CREATE POLICY "company_isolation" ON "changes" AS PERMISSIVE FOR ALL TO public USING ("changes"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "processed_actions" AS PERMISSIVE FOR ALL TO public USING ("processed_actions"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "clients" AS PERMISSIVE FOR ALL TO public USING ("clients"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "invitations" AS PERMISSIVE FOR ALL TO public USING ("invitations"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "verification_codes" AS PERMISSIVE FOR ALL TO public USING ("verification_codes"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "devices" AS PERMISSIVE FOR ALL TO public USING ("devices"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "licence_payments" AS PERMISSIVE FOR ALL TO public USING ("licence_payments"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
