@@ -1,8 +1,8 @@
-import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { pickEditedFields } from '@/lib/console/editedFields';
 import {
   clearFormDraft,
   readFormDraft,
@@ -19,26 +19,28 @@ export function useFormDraft<Input extends FieldValues, Output>(
   name: string,
 ) {
   const key = `${useAccount().user.id}.${name}`;
-  const { reset, subscribe } = form;
+  const { getValues, reset, subscribe } = form;
 
   useEffect(() => registerMountedForm(key), [key]);
 
   useEffect(() => {
     const draft = readFormDraft(key);
     if (draft !== null) {
-      reset(draft as Input, { keepDefaultValues: true });
+      reset({ ...getValues(), ...(draft as Partial<Input>) }, { keepDefaultValues: true });
     }
     return subscribe({
       formState: { values: true },
       callback: ({ values, defaultValues }) => {
-        if (isEqual(values, defaultValues)) {
+        // Only the edited fields, so that a restored draft cannot undo someone else's later edit.
+        const edits = pickEditedFields<FieldValues>(defaultValues, values);
+        if (Object.keys(edits).length === 0) {
           clearFormDraft(key);
         } else {
-          writeFormDraft(key, values);
+          writeFormDraft(key, edits);
         }
       },
     });
-  }, [key, reset, subscribe]);
+  }, [key, getValues, reset, subscribe]);
 
   return { clearDraft: () => clearFormDraft(key) };
 }

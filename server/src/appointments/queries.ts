@@ -4,7 +4,7 @@ import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
 import {
-  EFFECTIVE_CLIENT_ID,
+  filterByClient,
   filterByOverlap,
   IS_ASSIGNED,
   IS_UNFINISHED_APPOINTMENT,
@@ -60,7 +60,7 @@ export async function listAppointments(
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
       filterBySearch(searchText, query.search),
-      query.clientId ? eq(EFFECTIVE_CLIENT_ID, query.clientId) : undefined,
+      query.clientId ? filterByClient(query.clientId) : undefined,
       query.assigneeId ? filterByAssignee(tx, query.assigneeId) : undefined,
       query.overdue ? isOverdue : undefined,
     ),

@@ -69,6 +69,15 @@ export const EFFECTIVE_CLIENT_ID = sql<string | null>`coalesce(
   ${appointments.clientId}, case when ${appointments.clientName} = '' then ${projects.clientId} end
 )`;
 
+/** Equivalent to comparing `EFFECTIVE_CLIENT_ID` with `clientId`, in a form that indexes serve. */
+export function filterByClient(clientId: string): SQL {
+  const projectIds = sql`select ${projects.id} from ${projects} where ${projects.clientId} = ${clientId}`;
+  return sql`(${appointments.clientId} = ${clientId} or (
+    ${appointments.clientId} is null and ${appointments.clientName} = ''
+      and ${appointments.projectId} = any(array(${projectIds}))
+  ))`;
+}
+
 /** Includes deleted appointments unless the caller filters them. Map rows with `addAssigneeIds`. */
 export function selectAppointments(tx: Transaction) {
   return tx

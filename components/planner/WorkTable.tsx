@@ -1,0 +1,89 @@
+import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
+import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useRouter } from 'expo-router';
+
+import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { LoadMoreButton } from '@/components/console/LoadMoreButton';
+import { RecordTable } from '@/components/console/RecordTable';
+import { QueryView } from '@/components/ui/QueryView';
+import { EmptyView } from '@/components/ui/States';
+import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
+import {
+  useActivityList,
+  useAppointmentList,
+  type ActivityFilter,
+  type AppointmentFilter,
+} from '@/hooks/console/workLists';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { getItemType, type WorkItem } from '@/lib/planner/workItem';
+
+import { buildWorkColumns } from './workColumns';
+
+interface TableOptions {
+  selectedId?: string;
+  emptyMessage?: string;
+  /** By default a row opens its item in the planner. */
+  onOpen?: (item: WorkItem) => void;
+}
+
+type AppointmentTableProps = TableOptions & { type: 'appointments'; filter: AppointmentFilter };
+type ActivityTableProps = TableOptions & { type: 'activities'; filter: ActivityFilter };
+type WorkTableProps = AppointmentTableProps | ActivityTableProps;
+
+function PagedTable({
+  type,
+  query,
+  selectedId,
+  emptyMessage = 'Work that you book in the planner appears here.',
+  onOpen,
+}: WorkTableProps & { query: UseInfiniteQueryResult<WorkItem[]> }) {
+  const router = useRouter();
+  const guardLeave = useLeaveGuard();
+  const { timeZone } = useAccount().company;
+  const columns = buildWorkColumns(type, useFormatter(), useCurrentTime());
+
+  function openInPlanner(item: WorkItem): void {
+    const date = toCalendarDate(getScheduledAt(item), timeZone);
+    const params = { date, [getItemType(item)]: item.id };
+    guardLeave(() => router.push({ pathname: '/console/planner', params }));
+  }
+
+  function renderItems(items: WorkItem[]) {
+    if (items.length === 0) {
+      return <EmptyView icon="calendar" title={`No ${type}`} message={emptyMessage} />;
+    }
+    return (
+      <>
+        <RecordTable
+          label={type === 'activities' ? 'Activities' : 'Appointments'}
+          columns={columns}
+          items={items}
+          selectedId={selectedId}
+          rowAction={{ getLabel: ({ title }) => `Open ${title}`, onPress: onOpen ?? openInPlanner }}
+        />
+        <LoadMoreButton query={query} />
+      </>
+    );
+  }
+
+  return <QueryView query={query}>{renderItems}</QueryView>;
+}
+
+function AppointmentTable(props: AppointmentTableProps) {
+  return <PagedTable {...props} query={useAppointmentList(props.filter)} />;
+}
+
+function ActivityTable(props: ActivityTableProps) {
+  return <PagedTable {...props} query={useActivityList(props.filter)} />;
+}
+
+/** Appointments or activities, filtered and paged on the server. */
+export function WorkTable(props: WorkTableProps) {
+  return props.type === 'activities' ? (
+    <ActivityTable {...props} />
+  ) : (
+    <AppointmentTable {...props} />
+  );
+}

@@ -1,0 +1,33 @@
+import type { Formatter } from '@crewdocket/domain/format';
+import { isOverdue } from '@crewdocket/domain/rules/workStatus';
+import type { Activity } from '@crewdocket/domain/schemas/activity';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { WorkItemType } from '@crewdocket/domain/schemas/work';
+
+export type WorkItem = Appointment | Activity;
+
+export function isAppointment(item: WorkItem): item is Appointment {
+  return 'startsAt' in item;
+}
+
+export function getItemType(item: WorkItem): WorkItemType {
+  return isAppointment(item) ? 'appointment' : 'activity';
+}
+
+export function getDisplayedStatus(item: WorkItem, now: Date) {
+  return isOverdue(item, now) ? 'overdue' : item.status;
+}
+
+/** Says where or for whom the work is. */
+export function getSubtitle(item: WorkItem): string {
+  if (isAppointment(item)) {
+    return item.client || item.address || item.projectName;
+  }
+  return item.appointmentHeading?.client || item.projectName;
+}
+
+export function formatItemTime(item: WorkItem, formatter: Formatter): string {
+  return isAppointment(item)
+    ? formatter.formatTimeSpan(item.startsAt, item.endsAt)
+    : formatter.formatInstant(item.dueAt, 'dayTime');
+}
