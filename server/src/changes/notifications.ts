@@ -4,7 +4,8 @@ import type { Change } from './recordChange';
 
 export const CHANGE_CHANNEL = 'crewdocket_changes';
 
-export type Audience = { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
+export type Audience =
+  { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
 
 /** One NOTIFY payload. One per audience keeps it far below PostgreSQL's 8,000-byte limit. */
 export interface ChangeNotification {

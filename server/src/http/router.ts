@@ -127,7 +127,11 @@ export class Router {
     request: FastifyRequest,
   ): TransactionRunner {
     const { accessTokens, getCurrentTime } = this.dependencies;
-    const claims = accessTokens.verifyToken(readBearerToken(request.headers), getCurrentTime(), 'api');
+    const claims = accessTokens.verifyToken(
+      readBearerToken(request.headers),
+      getCurrentTime(),
+      'api',
+    );
     return (work) => runAuthorized(this.dependencies, claims, access, work);
   }
 
