@@ -1,56 +1,50 @@
+import { projectsApi } from '@crewdocket/domain/api/projects';
 import { LIMITS } from '@crewdocket/domain/limits';
-import {
-  projectInputSchema,
-  type Project,
-  type ProjectInput,
-} from '@crewdocket/domain/schemas/project';
-import { useState } from 'react';
+import { projectInputSchema, type Project } from '@crewdocket/domain/schemas/project';
+import { useController } from 'react-hook-form';
 
+import { ClientField } from '@/components/clients/ClientField';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { SidePanel } from '@/components/console/SidePanel';
 import { FormBody } from '@/components/form/FormBody';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Button } from '@/components/ui/Button';
+import { useApi } from '@/contexts/ApiContext';
 import { useCreateProject, useUpdateProject } from '@/hooks/console/projects';
-import { useFormDraft } from '@/hooks/console/useFormDraft';
-import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { generateId } from '@/lib/console/generateId';
+import { useRecordForm } from '@/hooks/console/useRecordForm';
 import { showToast } from '@/lib/toasts';
+
+const formSchema = projectInputSchema.pick({ name: true, client: true, clientId: true }).required();
 
 interface ProjectFormPanelProps {
   /** Undefined for a new project. */
-  project: Project | undefined;
+  project?: Project;
   onClose: () => void;
 }
 
 export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
+  const api = useApi();
   const createProject = useCreateProject();
   const updateProject = useUpdateProject();
   const guardLeave = useLeaveGuard();
-  // Both are fixed when the form opens: the id makes a retry idempotent, the revision detects conflicts.
-  const [newId] = useState(generateId);
-  const [original] = useState(project);
 
-  const { form, control, submit, isSubmitting, formError } = useValidatedForm({
-    schema: projectInputSchema,
-    defaultValues: { name: project?.name ?? '', client: project?.client ?? '' },
-    onSubmit: saveProject,
+  const { control, submit, isSubmitting, formError } = useRecordForm({
+    name: 'project',
+    schema: formSchema,
+    record: project,
+    newValues: { name: '', client: '', clientId: null },
+    toFormValues: ({ name, client, clientId }) => ({ name, client, clientId }),
+    textFieldLabels: { name: 'Name', client: 'Client' },
+    fetchRecord: (id) => api.request(projectsApi.get, { params: { id } }),
+    createRecord: (body) => createProject.mutateAsync({ body }),
+    updateRecord: (id, body) => updateProject.mutateAsync({ params: { id }, body }),
+    onSaved: () => {
+      showToast('Project saved');
+      onClose();
+    },
   });
-  const { clearDraft } = useFormDraft(form, `project.${project?.id ?? 'new'}`);
-
-  async function saveProject(values: ProjectInput): Promise<void> {
-    if (original === undefined) {
-      await createProject.mutateAsync({ body: { ...values, id: newId } });
-    } else {
-      await updateProject.mutateAsync({
-        params: { id: original.id },
-        body: { ...values, revision: original.revision },
-      });
-    }
-    clearDraft();
-    showToast('Project saved');
-    onClose();
-  }
+  const clientName = useController({ control, name: 'client' });
+  const clientId = useController({ control, name: 'clientId' });
 
   return (
     <SidePanel
@@ -71,11 +65,13 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
           label="Name"
           maxLength={LIMITS.nameLength}
         />
-        <FormTextField
-          control={control}
-          name="client"
-          label="Client"
-          maxLength={LIMITS.nameLength}
+        <ClientField
+          value={{ name: clientName.field.value, clientId: clientId.field.value }}
+          error={clientName.fieldState.error?.message ?? clientId.fieldState.error?.message}
+          onChange={(value) => {
+            clientName.field.onChange(value.name);
+            clientId.field.onChange(value.clientId);
+          }}
         />
       </FormBody>
     </SidePanel>

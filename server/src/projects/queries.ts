@@ -64,6 +64,10 @@ export async function updateProject(
   assertCurrentRevision(current, revision);
   await assertValidReferences(tx, fields);
 
+  const editedFields = listEditedFields(current, fields);
+  if (editedFields.length === 0) {
+    return current;
+  }
   const { name, client } = { ...current, ...fields };
   const rows = await tx
     .update(projects)
@@ -74,7 +78,9 @@ export async function updateProject(
     recordType: 'project',
     recordIds: [id],
     action: 'edited',
-    details: { fields: listEditedFields(current, fields) },
+    details: { fields: editedFields },
+    // Phones display a project's name and client with its work, but not whether it is archived.
+    phoneAudience: editedFields.some((fieldName) => fieldName !== 'archived') ? 'all' : [],
   });
   return requireRow(rows);
 }

@@ -54,6 +54,7 @@ export const appointments = pgTable(
     defineReference('appointments_client_fk', [table.companyId, table.clientId], clients),
     check('appointments_time_span_check', sql`${table.endsAt} > ${table.startsAt}`),
     index('appointments_time_idx').on(table.companyId, table.startsAt, table.endsAt),
+    index('appointments_ends_at_idx').on(table.companyId, table.endsAt, table.startsAt),
     index('appointments_unfinished_idx')
       .on(table.companyId, table.endsAt)
       .where(sql`${table.status} in ('planned', 'in_progress') and ${table.deletedAt} is null`),

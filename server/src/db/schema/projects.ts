@@ -1,4 +1,4 @@
-import { boolean, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { clients } from './clients';
 import { defineCompanyPolicy, defineIdColumn, defineOptionalText } from './columns';
@@ -19,6 +19,8 @@ export const projects = pgTable(
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
     defineReference('projects_client_fk', [table.companyId, table.clientId], clients),
+    index('projects_name_idx').on(table.companyId, table.searchText, table.id),
+    index('projects_client_idx').on(table.clientId),
     defineCompanyPolicy(table.companyId),
   ],
 );
