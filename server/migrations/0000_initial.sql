@@ -370,6 +370,7 @@ CREATE INDEX "activities_project_idx" ON "activities" USING btree ("project_id",
 CREATE INDEX "activities_appointment_idx" ON "activities" USING btree ("appointment_id") WHERE "activities"."appointment_id" is not null;--> statement-breakpoint
 CREATE INDEX "activity_assignments_agenda_idx" ON "activity_assignments" USING btree ("user_id","due_at");--> statement-breakpoint
 CREATE INDEX "appointments_time_idx" ON "appointments" USING btree ("company_id","starts_at","ends_at");--> statement-breakpoint
+CREATE INDEX "appointments_ends_at_idx" ON "appointments" USING btree ("company_id","ends_at","starts_at");--> statement-breakpoint
 CREATE INDEX "appointments_unfinished_idx" ON "appointments" USING btree ("company_id","ends_at") WHERE "appointments"."status" in ('planned', 'in_progress') and "appointments"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "appointments_project_idx" ON "appointments" USING btree ("project_id","starts_at") WHERE "appointments"."project_id" is not null;--> statement-breakpoint
 CREATE INDEX "appointments_client_idx" ON "appointments" USING btree ("client_id","starts_at") WHERE "appointments"."client_id" is not null;--> statement-breakpoint
@@ -382,6 +383,8 @@ CREATE INDEX "clients_name_idx" ON "clients" USING btree ("company_id","sort_nam
 CREATE INDEX "clients_match_key_idx" ON "clients" USING btree ("match_key");--> statement-breakpoint
 CREATE INDEX "clients_import_key_idx" ON "clients" USING btree ("import_key");--> statement-breakpoint
 CREATE INDEX "licence_payments_paid_at_idx" ON "licence_payments" USING btree ("company_id","paid_at");--> statement-breakpoint
+CREATE INDEX "projects_name_idx" ON "projects" USING btree ("company_id","search_text","id");--> statement-breakpoint
+CREATE INDEX "projects_client_idx" ON "projects" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "reports_received_at_idx" ON "reports" USING btree ("company_id","received_at","number");--> statement-breakpoint
 CREATE INDEX "reports_author_idx" ON "reports" USING btree ("author_id","received_at","number");--> statement-breakpoint
 CREATE INDEX "reports_project_idx" ON "reports" USING btree ("project_id","received_at","number") WHERE "reports"."project_id" is not null;--> statement-breakpoint
