@@ -9,7 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 
-import { SignatureImage } from './SignatureImage';
+import { SignatureImage } from './signature/SignatureImage';
 
 interface ReportAnswersProps {
   fields: readonly TemplateField[];

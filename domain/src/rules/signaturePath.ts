@@ -28,14 +28,35 @@ function measureAxis(coordinates: number[]) {
   return { centre: (min + max) / 2, size: Math.max(max - min, MIN_VIEW_BOX_SIZE) };
 }
 
-/** The SVG `viewBox` that crops the canvas to the ink, and a stroke width in proportion to it. */
-export function getSignatureViewport({ strokes }: Signature) {
+function measureInk({ strokes }: Signature) {
   const coordinates = strokes.flat();
-  const x = measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 0));
-  const y = measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 1));
+  return {
+    x: measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 0)),
+    y: measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 1)),
+  };
+}
+
+/** The SVG `viewBox` that crops the canvas to the ink, and a stroke width in proportion to it. */
+export function getSignatureViewport(signature: Signature) {
+  const { x, y } = measureInk(signature);
   const longEdge = Math.max(x.size, y.size);
   const width = x.size + 2 * longEdge * MARGIN_RATIO;
   const height = y.size + 2 * longEdge * MARGIN_RATIO;
   const viewBox = [x.centre - width / 2, y.centre - height / 2, width, height];
   return { viewBox: viewBox.map(Math.round).join(' '), strokeWidth: longEdge * STROKE_WIDTH_RATIO };
+}
+
+/** Centres the ink on a canvas of another size, shrinking it only as far as needed to fit. */
+export function resizeSignature(signature: Signature, width: number, height: number): Signature {
+  if (width === signature.width && height === signature.height) {
+    return signature;
+  }
+  const { x, y } = measureInk(signature);
+  const scale = Math.min(1, width / x.size, height / y.size);
+
+  function projectCoordinate(coordinate: number, index: number): number {
+    const [inkCentre, canvasSize] = index % 2 === 0 ? [x.centre, width] : [y.centre, height];
+    return Math.round((coordinate - inkCentre) * scale + canvasSize / 2);
+  }
+  return { width, height, strokes: signature.strokes.map((stroke) => stroke.map(projectCoordinate)) };
 }
