@@ -4,6 +4,8 @@ export interface RequestOptions {
   signal?: AbortSignal;
   /** Overrides the default limit on the whole exchange. */
   timeoutMs?: number;
+  /** Called with each chunk of a downloaded file as it arrives. */
+  onChunk?: (chunk: Uint8Array) => void;
 }
 
 /**

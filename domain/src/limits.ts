@@ -20,4 +20,12 @@ export const LIMITS = {
   seriesVisitCount: 500,
   importFileBytes: 20_000_000,
   importRowCount: 50_000,
+  logoBytes: 5_000_000,
+  logoMegapixels: 25,
+  /** Photos beyond this total are embedded in a PDF at thumbnail size. */
+  pdfPhotoBytes: 12_000_000,
+  zipReportCount: 5_000,
+  /** Per request. The ids of that many reports, which an undo sends, fit in `jsonBodyBytes`. */
+  invoicingReportCount: 20_000,
+  dailyReportMailCount: 200,
 } as const;

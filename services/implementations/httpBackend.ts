@@ -6,7 +6,7 @@ import {
 } from '@crewdocket/domain/api/endpoint';
 import { ApiError, errorBodySchema } from '@crewdocket/domain/errors';
 
-import { ConnectionError, type Backend } from '../backend';
+import { ConnectionError, type Backend, type RequestOptions } from '../backend';
 
 const JSON_TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 180_000;
@@ -34,8 +34,25 @@ function buildRequestInit({ body, file }: RequestInput, accessToken?: string): R
   return { headers };
 }
 
+function readDownload(response: Response, { onChunk }: RequestOptions): Promise<Blob> {
+  if (onChunk === undefined) {
+    return response.blob();
+  }
+  const chunkObserver = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      onChunk(chunk);
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body?.pipeThrough(chunkObserver), response).blob();
+}
+
 /** Validates strictly, because a captive portal answers any request with status 200. */
-async function parseResponse(endpoint: Endpoint, response: Response): Promise<unknown> {
+async function parseResponse(
+  endpoint: Endpoint,
+  response: Response,
+  options: RequestOptions,
+): Promise<unknown> {
   if (!response.ok) {
     throw new ApiError(response.status, errorBodySchema.parse(await response.json()));
   }
@@ -44,7 +61,7 @@ async function parseResponse(endpoint: Endpoint, response: Response): Promise<un
   }
   const contentType = response.headers.get('content-type') ?? '';
   if (endpoint.download && contentType.startsWith(endpoint.download.contentType)) {
-    return response.blob();
+    return readDownload(response, options);
   }
   if (response.status !== 204) {
     throw new Error(
@@ -76,7 +93,9 @@ export function createHttpBackend(
           credentials: 'include',
           signal: controller.signal,
         });
-        return (await parseResponse(endpoint, response)) as EndpointResponse<typeof endpoint>;
+        return (await parseResponse(endpoint, response, options)) as EndpointResponse<
+          typeof endpoint
+        >;
       } catch (error) {
         throw error instanceof ApiError ? error : new ConnectionError(endpoint, error);
       } finally {

@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
 import type { Endpoint } from './endpoint';
 import { companyDetailsSchema, companySchema } from '../schemas/company';
 
@@ -7,7 +10,7 @@ export const companyApi = {
     path: '/company',
     access: 'console',
     summary: 'Get the company, including its join code',
-    response: companySchema,
+    response: companySchema.extend({ logoHash: z.string().nullable() }),
   },
   update: {
     method: 'PATCH',
@@ -23,5 +26,25 @@ export const companyApi = {
     access: 'console',
     summary: 'Replace the join code; the previous one stops working',
     response: companySchema,
+  },
+  getLogo: {
+    method: 'GET',
+    path: '/company/logo',
+    access: 'console',
+    summary: 'Download the logo that is printed on PDFs',
+    download: { contentType: 'image/jpeg' },
+  },
+  setLogo: {
+    method: 'PUT',
+    path: '/company/logo',
+    access: 'console',
+    summary: 'Upload a PNG, JPEG or WebP logo, replacing the current one',
+    upload: { maxBytes: LIMITS.logoBytes },
+  },
+  removeLogo: {
+    method: 'DELETE',
+    path: '/company/logo',
+    access: 'console',
+    summary: 'Remove the logo',
   },
 } as const satisfies Record<string, Endpoint>;

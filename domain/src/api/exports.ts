@@ -1,3 +1,21 @@
 import type { Endpoint } from './endpoint';
+import { reportExportQuerySchema } from '../schemas/reportActions';
 
-export const exportsApi = {} as const satisfies Record<string, Endpoint>;
+export const exportsApi = {
+  getReportsCsv: {
+    method: 'GET',
+    path: '/reports/export.csv',
+    access: 'console',
+    summary: 'Stream the matching reports as CSV, oldest first',
+    query: reportExportQuerySchema,
+    download: { contentType: 'text/csv' },
+  },
+  getReportsZip: {
+    method: 'GET',
+    path: '/reports/export.zip',
+    access: 'console',
+    summary: 'Stream the matching reports as a ZIP of PDFs, oldest first',
+    query: reportExportQuerySchema,
+    download: { contentType: 'application/zip' },
+  },
+} as const satisfies Record<string, Endpoint>;

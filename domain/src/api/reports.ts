@@ -2,15 +2,22 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import type { Endpoint } from './endpoint';
-import { idParamsSchema } from '../schemas/primitives';
+import { localeQuerySchema } from '../schemas/locale';
+import { idParamsSchema, idSchema } from '../schemas/primitives';
 import { createPageSchema } from '../schemas/query';
 import {
   photoHashSchema,
+  reportFilterSchema,
   reportListQuerySchema,
   reportSchema,
   reportSubmissionSchema,
   reportSummarySchema,
 } from '../schemas/report';
+import {
+  invoicingUpdateSchema,
+  reportCountSchema,
+  reportMailSchema,
+} from '../schemas/reportActions';
 
 export const reportsApi = {
   submit: {
@@ -28,6 +35,14 @@ export const reportsApi = {
     summary: "List reports, newest first; a phone gets only its user's",
     query: reportListQuerySchema,
     response: createPageSchema(reportSummarySchema),
+  },
+  count: {
+    method: 'GET',
+    path: '/reports/count',
+    access: 'console',
+    summary: 'Count the reports that match a filter',
+    query: reportFilterSchema,
+    response: reportCountSchema,
   },
   get: {
     method: 'GET',
@@ -54,5 +69,31 @@ export const reportsApi = {
     params: idParamsSchema.extend({ hash: photoHashSchema }),
     query: z.object({ size: z.enum(['full', 'thumbnail']).default('full') }),
     download: { contentType: 'image/jpeg' },
+  },
+  getPdf: {
+    method: 'GET',
+    path: '/reports/:id/pdf',
+    access: 'member',
+    summary: "Download a report as a PDF; a phone gets only its user's",
+    params: idParamsSchema,
+    query: localeQuerySchema,
+    download: { contentType: 'application/pdf' },
+  },
+  mail: {
+    method: 'POST',
+    path: '/reports/:id/mail',
+    access: 'console',
+    summary: "Mail a report's PDF; the manager's own address must be confirmed",
+    params: idParamsSchema,
+    query: localeQuerySchema,
+    body: reportMailSchema,
+  },
+  setInvoiced: {
+    method: 'POST',
+    path: '/reports/invoicing',
+    access: 'console',
+    summary: 'Mark reports as invoiced or not; responds with the ids that changed',
+    body: invoicingUpdateSchema,
+    response: z.object({ changedIds: z.array(idSchema) }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -1,0 +1,86 @@
+import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
+import { Controller } from 'react-hook-form';
+import { z } from 'zod';
+
+import { FormBody } from '@/components/form/FormBody';
+import { Button } from '@/components/ui/Button';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Dialog } from '@/components/ui/Dialog';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import type { DateRange } from '@/lib/console/dateRange';
+
+const DATE_INPUTS = [
+  { name: 'from', label: 'First day' },
+  { name: 'to', label: 'Last day' },
+] as const;
+
+function createRangeFormSchema(required: boolean) {
+  const dateSchema = z
+    .string()
+    .refine(
+      (date) => (date === '' ? !required : calendarDateSchema.safeParse(date).success),
+      'Enter a valid date',
+    );
+  return z
+    .object({ from: dateSchema, to: dateSchema })
+    .refine(({ from, to }) => to === '' || from <= to, {
+      path: ['to'],
+      error: 'The last day cannot come before the first',
+    });
+}
+
+interface DateRangeDialogProps {
+  initialRange: DateRange;
+  required: boolean;
+  onApply: (range: DateRange) => void;
+  onClose: () => void;
+}
+
+export function DateRangeDialog({
+  initialRange,
+  required,
+  onApply,
+  onClose,
+}: DateRangeDialogProps) {
+  const { control, submit } = useValidatedForm({
+    schema: createRangeFormSchema(required),
+    defaultValues: { from: initialRange.from ?? '', to: initialRange.to ?? '' },
+    onSubmit: async ({ from, to }) => {
+      onClose();
+      onApply({ from: from || undefined, to: to || undefined });
+    },
+  });
+
+  return (
+    <Dialog
+      title="Choose dates"
+      width={360}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label="Apply" onPress={submit} />
+        </>
+      }
+    >
+      <FormBody onSubmit={submit}>
+        {DATE_INPUTS.map(({ name, label }) => (
+          <Controller
+            key={name}
+            control={control}
+            name={name}
+            render={({ field, fieldState }) => (
+              <DateTimeField
+                mode="date"
+                label={label}
+                value={field.value}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        ))}
+      </FormBody>
+    </Dialog>
+  );
+}

@@ -1,0 +1,68 @@
+import type { Formatter } from '@crewdocket/domain/format';
+import { addCalendarDays, getDayRange, getWeekStartDate } from '@crewdocket/domain/rules/zonedTime';
+import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
+import type { TimeRange } from '@crewdocket/domain/schemas/query';
+
+/** Calendar dates such as "2027-03-01", both included. An undefined end is open. */
+export interface DateRange {
+  from: string | undefined;
+  to: string | undefined;
+}
+
+function getWeekDates(date: string) {
+  const from = getWeekStartDate(date);
+  return { from, to: addCalendarDays(from, 6) };
+}
+
+function getMonthStartDate(date: string): string {
+  return `${date.slice(0, 7)}-01`;
+}
+
+function getMonthDates(date: string) {
+  const from = getMonthStartDate(date);
+  const nextMonthStart = getMonthStartDate(addCalendarDays(from, 31));
+  return { from, to: addCalendarDays(nextMonthStart, -1) };
+}
+
+const PRESET_RANGES = {
+  today: (today: string) => ({ from: today, to: today }),
+  last7Days: (today: string) => ({ from: addCalendarDays(today, -6), to: today }),
+  thisWeek: getWeekDates,
+  lastWeek: (today: string) => getWeekDates(addCalendarDays(today, -7)),
+  thisMonth: getMonthDates,
+  lastMonth: (today: string) => getMonthDates(addCalendarDays(getMonthStartDate(today), -1)),
+};
+
+export type DatePreset = keyof typeof PRESET_RANGES;
+
+export function getPresetRange(preset: DatePreset, today: string) {
+  return PRESET_RANGES[preset](today);
+}
+
+/** Reads a range from URL parameters, ignoring a value that is not a date. */
+export function parseDateRange({ from, to }: Partial<DateRange>): DateRange {
+  return {
+    from: calendarDateSchema.safeParse(from).data,
+    to: calendarDateSchema.safeParse(to).data,
+  };
+}
+
+/** The half-open interval of instants that the dates cover in `timeZone`. */
+export function toInstantBounds({ from, to }: DateRange, timeZone: string): Partial<TimeRange> {
+  return {
+    from: from && getDayRange(from, timeZone).from,
+    to: to && getDayRange(to, timeZone).to,
+  };
+}
+
+export function formatDateRange({ from, to }: DateRange, formatter: Formatter): string {
+  const firstDate = from && formatter.formatCalendarDate(from, 'date');
+  const lastDate = to && formatter.formatCalendarDate(to, 'date');
+  if (firstDate === undefined) {
+    return lastDate === undefined ? 'Any date' : `Until ${lastDate}`;
+  }
+  if (lastDate === undefined) {
+    return `From ${firstDate}`;
+  }
+  return from === to ? firstDate : `${firstDate} – ${lastDate}`;
+}
