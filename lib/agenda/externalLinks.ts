@@ -14,8 +14,8 @@ export const MAP_APP_LABELS: Record<MapApp, string> = {
 /** About 10 cm. A fixed precision also avoids exponent notation near the prime meridian. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-/** The first run of digits and separators, so that an extension or a second number is left out. */
-const PHONE_NUMBER = /\+?\d[\d\s().-]*/;
+/** The first number, without an extension. A slash is part of it only after an area code. */
+const PHONE_NUMBER = /\+?(\d{2,5}\/)?\d[\d\s().-]*/;
 
 function formatCoordinates({ lat, lng }: Destination): string | undefined {
   if (lat === null || lng === null) {
