@@ -25,7 +25,7 @@ function generateJoinCode(): string {
 }
 
 /** Returns the only company that row-level security exposes to `tx`. */
-export async function getCompany(tx: Transaction): Promise<Company> {
+export async function getCompany(tx: Transaction): Promise<typeof companies.$inferSelect> {
   return requireRow(await selectCompany(tx, {}));
 }
 

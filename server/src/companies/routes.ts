@@ -1,7 +1,10 @@
 import { companyApi } from '@crewdocket/domain/api/company';
 
+import { getLogo, removeLogo, storeLogo } from './logo';
 import { getCompany, regenerateJoinCode, updateCompany } from './queries';
 import type { Router } from '../http/router';
+import { readUploadedFile } from '../http/upload';
+import { convertLogo } from '../images/logo';
 
 export function registerCompanyRoutes(router: Router): void {
   router.handle(companyApi.get, ({ tx }) => getCompany(tx));
@@ -9,4 +12,13 @@ export function registerCompanyRoutes(router: Router): void {
   router.handle(companyApi.update, (context, { body }) => updateCompany(context, body));
 
   router.handle(companyApi.regenerateJoinCode, regenerateJoinCode);
+
+  router.handle(companyApi.getLogo, ({ tx }) => getLogo(tx));
+
+  router.handleInSteps(companyApi.setLogo, async (runTransaction, { request }) => {
+    const jpeg = await convertLogo(await readUploadedFile(request, companyApi.setLogo.upload));
+    await runTransaction((context) => storeLogo(context, jpeg));
+  });
+
+  router.handle(companyApi.removeLogo, removeLogo);
 }

@@ -1,6 +1,6 @@
 import { foreignKey, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
-import { defineCompanyPolicy, defineOptionalText, instant } from './columns';
+import { bytea, defineCompanyPolicy, defineOptionalText, instant } from './columns';
 
 export const companies = pgTable(
   'companies',
@@ -11,9 +11,18 @@ export const companies = pgTable(
     timeZone: text().notNull(),
     address: defineOptionalText(),
     joinCode: text().notNull().unique('companies_join_code_key'),
+    /** The SHA-256 of the row in `company_logos`, or null when there is none. */
+    logoHash: text(),
     createdAt: instant().notNull(),
   },
   (table) => [defineCompanyPolicy(table.id)],
+);
+
+/** Apart from `companies`, so that reading a company does not read the image. */
+export const companyLogos = pgTable(
+  'company_logos',
+  { companyId: defineCompanyIdColumn().primaryKey(), jpeg: bytea().notNull() },
+  (table) => [defineCompanyPolicy(table.companyId)],
 );
 
 /** For a table with no other parent. Tables with a parent are deleted through that parent. */

@@ -1,0 +1,37 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
+import sharp from 'sharp';
+
+import { runImageJob } from './imageQueue';
+
+const LOGO_FORMATS = ['png', 'jpeg', 'webp'];
+/** About 400 dpi at the size that a PDF prints the logo. */
+const LOGO_SIZE = { width: 900, height: 300 };
+
+function throwUnreadableLogo(): never {
+  throw createApiError('invalid_file', { message: 'A logo must be a PNG, JPEG or WebP image.' });
+}
+
+/** Re-encodes `upload` as a JPEG without metadata, which a PDF embeds without decoding. */
+export function convertLogo(upload: Buffer): Promise<Buffer> {
+  if (upload.length === 0) {
+    throwUnreadableLogo();
+  }
+  return runImageJob(async () => {
+    const image = sharp(upload, { autoOrient: true, failOn: 'error' });
+    const { format, width, height } = await image.metadata().catch(throwUnreadableLogo);
+    if (!LOGO_FORMATS.includes(format)) {
+      throwUnreadableLogo();
+    }
+    if (width * height > LIMITS.logoMegapixels * 1_000_000) {
+      const message = `A logo has at most ${LIMITS.logoMegapixels} megapixels.`;
+      throw createApiError('invalid_file', { message });
+    }
+    return image
+      .resize({ ...LOGO_SIZE, fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
+      .toBuffer()
+      .catch(throwUnreadableLogo);
+  });
+}
