@@ -176,11 +176,18 @@ CREATE TABLE "companies" (
 	"time_zone" text NOT NULL,
 	"address" text DEFAULT '' NOT NULL,
 	"join_code" text NOT NULL,
+	"logo_hash" text,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "companies_join_code_key" UNIQUE("join_code")
 );
 --> statement-breakpoint
 ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "company_logos" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "company_logos" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "devices" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -346,6 +353,7 @@ ALTER TABLE "processed_actions" ADD CONSTRAINT "processed_actions_user_fk" FOREI
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_fk" FOREIGN KEY ("company_id","inviter_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "company_logos" ADD CONSTRAINT "company_logos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "licence_payments" ADD CONSTRAINT "licence_payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "projects" ADD CONSTRAINT "projects_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -407,6 +415,7 @@ CREATE POLICY "company_isolation" ON "clients" AS PERMISSIVE FOR ALL TO public U
 CREATE POLICY "company_isolation" ON "invitations" AS PERMISSIVE FOR ALL TO public USING ("invitations"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "verification_codes" AS PERMISSIVE FOR ALL TO public USING ("verification_codes"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "company_logos" AS PERMISSIVE FOR ALL TO public USING ("company_logos"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "devices" AS PERMISSIVE FOR ALL TO public USING ("devices"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "licence_payments" AS PERMISSIVE FOR ALL TO public USING ("licence_payments"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "projects" AS PERMISSIVE FOR ALL TO public USING ("projects"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
