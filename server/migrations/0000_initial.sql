@@ -144,6 +144,11 @@ CREATE TABLE "clients" (
 );
 --> statement-breakpoint
 ALTER TABLE "clients" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "closed_companies" (
+	"company_id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "closed_companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -209,6 +214,7 @@ ALTER TABLE "devices" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "licence_payments" (
 	"id" uuid NOT NULL,
 	"company_id" uuid NOT NULL,
+	"payer_id" uuid NOT NULL,
 	"device_ids" uuid[] NOT NULL,
 	"amount_cents" integer NOT NULL,
 	"currency" text NOT NULL,
@@ -351,6 +357,7 @@ ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_fk" FOREIGN KEY ("company_id","
 ALTER TABLE "changes" ADD CONSTRAINT "changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "processed_actions" ADD CONSTRAINT "processed_actions_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "closed_companies" ADD CONSTRAINT "closed_companies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_fk" FOREIGN KEY ("company_id","inviter_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_codes" ADD CONSTRAINT "verification_codes_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "company_logos" ADD CONSTRAINT "company_logos_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -412,6 +419,7 @@ CREATE POLICY "company_isolation" ON "alerts" AS PERMISSIVE FOR ALL TO public US
 CREATE POLICY "company_isolation" ON "changes" AS PERMISSIVE FOR ALL TO public USING ("changes"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "processed_actions" AS PERMISSIVE FOR ALL TO public USING ("processed_actions"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "clients" AS PERMISSIVE FOR ALL TO public USING ("clients"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "closed_companies" AS PERMISSIVE FOR ALL TO public USING ("closed_companies"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "invitations" AS PERMISSIVE FOR ALL TO public USING ("invitations"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "verification_codes" AS PERMISSIVE FOR ALL TO public USING ("verification_codes"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "companies" AS PERMISSIVE FOR ALL TO public USING ("companies"."id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint

@@ -2,6 +2,7 @@ import type { ClientType } from '@crewdocket/domain/schemas/session';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { AccessTokens } from './auth/accessTokens';
+import type { BackgroundTasks } from './backgroundTasks';
 import type { ServerConfig } from './config';
 import type { Database, Transaction } from './db/database';
 import type { Mailer } from './mail/mailer';
@@ -13,6 +14,7 @@ export interface Dependencies {
   accessTokens: AccessTokens;
   mailer: Mailer;
   logger: FastifyBaseLogger;
+  backgroundTasks: BackgroundTasks;
   getCurrentTime: () => Date;
 }
 

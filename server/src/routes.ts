@@ -15,6 +15,7 @@ import { registerHistoryRoutes } from './history/routes';
 import { registerHoursRoutes } from './hours/routes';
 import type { Router } from './http/router';
 import { registerHubRoutes } from './hub/routes';
+import { registerInvitationRoutes } from './invitations/routes';
 import { registerLicenceRoutes } from './licences/routes';
 import { registerProjectRoutes } from './projects/routes';
 import { registerReportRoutes } from './reports/routes';
@@ -40,6 +41,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerHistoryRoutes,
   registerHoursRoutes,
   registerHubRoutes,
+  registerInvitationRoutes,
   registerLicenceRoutes,
   registerProjectRoutes,
   registerReportRoutes,

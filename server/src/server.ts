@@ -3,7 +3,9 @@ import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
 import fastify, { type FastifyInstance } from 'fastify';
 
+import { purgeClosedCompanies } from './accounts/deleteCompany';
 import { AccessTokens } from './auth/accessTokens';
+import { BackgroundTasks } from './backgroundTasks';
 import type { Dependencies } from './context';
 import { Database } from './db/database';
 import { migrateDatabase } from './db/migrate';
@@ -32,14 +34,28 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     logger: createLoggerOptions(config.LOG_LEVEL),
     trustProxy: config.TRUST_PROXY,
   });
-  app.addHook('onClose', () => database.close());
+  const logger = app.log;
+  const backgroundTasks = new BackgroundTasks(logger);
+  app.addHook('onClose', async () => {
+    await backgroundTasks.waitUntilIdle();
+    await database.close();
+  });
   app.setErrorHandler(handleError);
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart);
   await registerWebSockets(app);
 
-  const dependencies = { config, database, accessTokens, mailer, getCurrentTime, logger: app.log };
+  const dependencies = {
+    config,
+    database,
+    accessTokens,
+    mailer,
+    getCurrentTime,
+    logger,
+    backgroundTasks,
+  };
   registerRoutes(new Router(app, dependencies), dependencies);
   await registerWebFiles(app, webDirectory);
+  backgroundTasks.startTask(() => purgeClosedCompanies(database));
   return app;
 }

@@ -14,6 +14,7 @@ import { healthApi } from './health';
 import { historyApi } from './history';
 import { hoursApi } from './hours';
 import { hubApi } from './hub';
+import { invitationsApi } from './invitations';
 import { licencesApi } from './licences';
 import { projectsApi } from './projects';
 import { reportsApi } from './reports';
@@ -38,6 +39,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   history: historyApi,
   hours: hoursApi,
   hub: hubApi,
+  invitations: invitationsApi,
   licences: licencesApi,
   projects: projectsApi,
   reports: reportsApi,

@@ -21,4 +21,20 @@ export const usersApi = {
     body: userUpdateSchema,
     response: userSchema,
   },
+  deactivate: {
+    method: 'POST',
+    path: '/users/:id/deactivate',
+    access: 'console',
+    summary: "End a person's sessions and refuse new ones; their reports and work stay",
+    params: idParamsSchema,
+    response: userSchema,
+  },
+  reactivate: {
+    method: 'POST',
+    path: '/users/:id/reactivate',
+    access: 'console',
+    summary: 'Let a deactivated person sign in again',
+    params: idParamsSchema,
+    response: userSchema,
+  },
 } as const satisfies Record<string, Endpoint>;

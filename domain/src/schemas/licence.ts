@@ -12,6 +12,7 @@ export type LicencePrice = z.infer<typeof licencePriceSchema>;
 export const licencePaymentSchema = z.object({
   id: idSchema,
   companyId: idSchema,
+  payerId: idSchema,
   deviceIds: z.array(idSchema),
   amountCents: z.int(),
   currency: z.string(),

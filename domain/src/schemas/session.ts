@@ -9,6 +9,9 @@ import { normalizeJoinCode } from '../rules/joinCode';
 export const CLIENT_TYPES = ['phone', 'console'] as const;
 export type ClientType = (typeof CLIENT_TYPES)[number];
 
+/** Holds no secret. It tells the console's script that the HttpOnly refresh cookie exists. */
+export const SESSION_HINT_COOKIE = 'crewdocket_signed_in';
+
 /** The signed-in user and their company. Only console sessions receive `company.joinCode`. */
 export const accountSchema = z.object({
   user: userSchema,

@@ -1,4 +1,75 @@
-import type { Dependencies } from '../context';
-import type { Router } from '../http/router';
+import { accountsApi } from '@crewdocket/domain/api/accounts';
 
-export function registerAccountRoutes(_router: Router, _dependencies: Dependencies): void {}
+import type { Dependencies } from '../context';
+import { assertCallerPassword } from './caller';
+import { deleteAccount } from './deleteAccount';
+import { closeCompany, purgeClosedCompanies } from './deleteCompany';
+import { changeEmail, confirmEmail, sendEmailCode } from './email';
+import { replacePassword } from './password';
+import { resetPassword, sendEmployeeResetCode, sendManagerResetCode } from './passwordReset';
+import { hashPassword } from '../auth/secrets';
+import type { Router } from '../http/router';
+import { consumeAttempt } from '../throttling/counters';
+import { buildResetCodeThrottles } from '../throttling/rules';
+
+function registerEmailRoutes(router: Router, dependencies: Dependencies): void {
+  router.handleInSteps(accountsApi.changeEmail, async (runTransaction, { body, request }) => {
+    const caller = { runTransaction, ipAddress: request.ip };
+    await assertCallerPassword(dependencies, caller, body.password);
+    await runTransaction((context) => changeEmail(context, body.email));
+  });
+
+  router.handleInSteps(accountsApi.sendEmailCode, (runTransaction, { request }) =>
+    sendEmailCode(dependencies, { runTransaction, ipAddress: request.ip }),
+  );
+
+  router.handleInSteps(accountsApi.confirmEmail, (runTransaction, { body, request }) =>
+    confirmEmail(dependencies, { runTransaction, ipAddress: request.ip }, body.code),
+  );
+}
+
+function registerPasswordRoutes(router: Router, dependencies: Dependencies): void {
+  router.handleInSteps(accountsApi.changePassword, async (runTransaction, { body, request }) => {
+    const caller = { runTransaction, ipAddress: request.ip };
+    await assertCallerPassword(dependencies, caller, body.password);
+    const passwordHash = await hashPassword(body.newPassword);
+    await runTransaction((context) =>
+      replacePassword(context, { passwordHash, keptSessionId: context.actor.sessionId }),
+    );
+  });
+
+  router.handlePublic(accountsApi.requestResetCode, async ({ body, request }) => {
+    await consumeAttempt(dependencies, buildResetCodeThrottles(body.username, request.ip));
+    // Not awaited, so that neither the response nor its timing depends on the account.
+    dependencies.backgroundTasks.startTask(() => sendManagerResetCode(dependencies, body.username));
+  });
+
+  router.handleInSteps(accountsApi.sendEmployeeResetCode, (runTransaction, { params }) =>
+    sendEmployeeResetCode(dependencies, runTransaction, params.id),
+  );
+
+  router.handlePublic(accountsApi.resetPassword, ({ body, request }) =>
+    resetPassword(dependencies, body, request.ip),
+  );
+}
+
+function registerDeletionRoutes(router: Router, dependencies: Dependencies): void {
+  router.handleInSteps(accountsApi.deleteAccount, async (runTransaction, { body, request }) => {
+    const caller = { runTransaction, ipAddress: request.ip };
+    await assertCallerPassword(dependencies, caller, body.password);
+    await runTransaction(deleteAccount);
+  });
+
+  router.handleInSteps(accountsApi.deleteCompany, async (runTransaction, { body, request }) => {
+    const caller = { runTransaction, ipAddress: request.ip };
+    await assertCallerPassword(dependencies, caller, body.password);
+    await runTransaction(closeCompany);
+    dependencies.backgroundTasks.startTask(() => purgeClosedCompanies(dependencies.database));
+  });
+}
+
+export function registerAccountRoutes(router: Router, dependencies: Dependencies): void {
+  registerEmailRoutes(router, dependencies);
+  registerPasswordRoutes(router, dependencies);
+  registerDeletionRoutes(router, dependencies);
+}

@@ -1,20 +1,50 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import type { ClientType, Credentials } from '@crewdocket/domain/schemas/session';
+import { and, eq } from 'drizzle-orm';
 
 import type { Dependencies } from '../context';
-import { findLoginByUsername } from './lookups';
+import { findLoginByUsername, type Login } from './lookups';
+import { runAsUser } from './runAsUser';
 import { verifyPassword } from './secrets';
 import { openSession, type IssuedSession } from './sessions';
-import { getUser } from '../users/queries';
+import { users } from '../db/schema/users';
+import { throttleFailures } from '../throttling/counters';
+import { buildPasswordThrottles } from '../throttling/rules';
 
-/** Opens a session for a user whose password has been verified. */
+interface PasswordAttempt extends Credentials {
+  /** Undefined when no account has this username. */
+  passwordHash: string | undefined;
+  ipAddress: string;
+}
+
+/** Every password check goes through this function, so that all share the same counters. */
+export function verifyLoginPassword(
+  dependencies: Dependencies,
+  { username, password, passwordHash, ipAddress }: PasswordAttempt,
+): Promise<boolean> {
+  // The key includes the hash, so a new password starts with fresh counters.
+  const accountKey = JSON.stringify([username.toLowerCase(), passwordHash]);
+  return throttleFailures(dependencies, buildPasswordThrottles(accountKey, ipAddress), () =>
+    verifyPassword(passwordHash, password),
+  );
+}
+
+/** Opens a session for a user whose password has been verified against `login.passwordHash`. */
 export function openVerifiedSession(
-  { database, getCurrentTime }: Dependencies,
-  login: { companyId: string; userId: string },
+  dependencies: Dependencies,
+  login: Login,
   client: ClientType,
 ): Promise<IssuedSession> {
-  return database.runInCompany(login.companyId, async (tx) => {
-    const user = await getUser(tx, login.userId);
+  return runAsUser(dependencies, login, async ({ tx, now }) => {
+    // The lock orders this sign-in with a concurrent password change, which must end it.
+    const [user] = await tx
+      .select()
+      .from(users)
+      .where(and(eq(users.id, login.userId), eq(users.passwordHash, login.passwordHash)))
+      .for('share');
+    if (user === undefined) {
+      throw createApiError('invalid_credentials');
+    }
     if (user.deactivatedAt !== null) {
       throw createApiError('forbidden', {
         message: 'This account is deactivated. Ask your manager.',
@@ -25,16 +55,18 @@ export function openVerifiedSession(
         message: 'The console is for managers. Sign in on the phone app.',
       });
     }
-    return openSession(tx, user, client, getCurrentTime());
+    return openSession(tx, user, client, now);
   });
 }
 
 export async function logIn(
   dependencies: Dependencies,
   { username, password, client }: Credentials & { client: ClientType },
+  ipAddress: string,
 ): Promise<IssuedSession> {
   const login = await findLoginByUsername(dependencies.database, username);
-  const isPasswordValid = await verifyPassword(login?.passwordHash, password);
+  const attempt = { username, password, passwordHash: login?.passwordHash, ipAddress };
+  const isPasswordValid = await verifyLoginPassword(dependencies, attempt);
   if (login === undefined || !isPasswordValid) {
     throw createApiError('invalid_credentials');
   }

@@ -1,26 +1,27 @@
 import { authApi } from '@crewdocket/domain/api/auth';
 
 import type { Dependencies } from '../context';
+import { joinCompany } from './join';
 import { logIn } from './login';
 import { refreshSession, revokeSession } from './refresh';
-import { joinCompany, signUpCompany } from './registration';
 import { getAccount } from './sessions';
-import { clearRefreshCookie, readRefreshToken, sendSessionGrant } from './tokenTransport';
+import { signUpCompany } from './signUp';
+import { clearSessionCookies, readRefreshToken, sendSessionGrant } from './tokenTransport';
 import type { Router } from '../http/router';
 
 export function registerAuthRoutes(router: Router, dependencies: Dependencies): void {
-  router.handlePublic(authApi.signUp, async ({ body, reply }) => {
-    const issued = await signUpCompany(dependencies, body);
+  router.handlePublic(authApi.signUp, async ({ body, request, reply }) => {
+    const issued = await signUpCompany(dependencies, body, request.ip);
     return sendSessionGrant(dependencies, reply.code(201), issued);
   });
 
-  router.handlePublic(authApi.join, async ({ body, reply }) => {
-    const issued = await joinCompany(dependencies, body);
+  router.handlePublic(authApi.join, async ({ body, request, reply }) => {
+    const issued = await joinCompany(dependencies, body, request.ip);
     return sendSessionGrant(dependencies, reply.code(201), issued);
   });
 
-  router.handlePublic(authApi.login, async ({ body, reply }) => {
-    const issued = await logIn(dependencies, body);
+  router.handlePublic(authApi.login, async ({ body, request, reply }) => {
+    const issued = await logIn(dependencies, body, request.ip);
     return sendSessionGrant(dependencies, reply, issued);
   });
 
@@ -32,7 +33,7 @@ export function registerAuthRoutes(router: Router, dependencies: Dependencies): 
   router.handlePublic(authApi.logout, async ({ body, request, reply }) => {
     await revokeSession(dependencies, readRefreshToken(request, body));
     if (body?.refreshToken === undefined) {
-      clearRefreshCookie(reply);
+      clearSessionCookies(reply);
     }
   });
 

@@ -1,6 +1,6 @@
 // Phones carry the refresh token in JSON bodies. The console carries it in an HttpOnly cookie.
 import { API_BASE_PATH } from '@crewdocket/domain/api/endpoint';
-import type { SessionGrant } from '@crewdocket/domain/schemas/session';
+import { SESSION_HINT_COOKIE, type SessionGrant } from '@crewdocket/domain/schemas/session';
 import { secondsInDay } from 'date-fns/constants';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -20,13 +20,17 @@ export function sendSessionGrant(
   if (session.client === 'phone') {
     return { ...account, accessToken, refreshToken };
   }
+  const cookieOptions = {
+    secure: config.PUBLIC_URL.startsWith('https:'),
+    maxAge: REFRESH_TOKEN_DAYS.console * secondsInDay,
+  };
   reply.setCookie(COOKIE_NAME, refreshToken, {
+    ...cookieOptions,
     path: COOKIE_PATH,
     httpOnly: true,
     sameSite: 'strict',
-    secure: config.PUBLIC_URL.startsWith('https:'),
-    maxAge: REFRESH_TOKEN_DAYS.console * secondsInDay,
   });
+  reply.setCookie(SESSION_HINT_COOKIE, '1', { ...cookieOptions, path: '/', sameSite: 'lax' });
   return { ...account, accessToken };
 }
 
@@ -38,6 +42,7 @@ export function readRefreshToken(
   return body?.refreshToken ?? request.cookies[COOKIE_NAME] ?? '';
 }
 
-export function clearRefreshCookie(reply: FastifyReply): void {
+export function clearSessionCookies(reply: FastifyReply): void {
   reply.clearCookie(COOKIE_NAME, { path: COOKIE_PATH });
+  reply.clearCookie(SESSION_HINT_COOKIE, { path: '/' });
 }

@@ -11,6 +11,7 @@ import type {
 } from '@crewdocket/domain/schemas/licence';
 import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
 import { eq } from 'drizzle-orm';
+import { xor } from 'es-toolkit';
 
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
@@ -40,17 +41,31 @@ async function renewLicence(context: WriteContext, device: Device): Promise<void
   await recordDeviceChange(context, device, 'licence_paid', { licenceExpiresAt });
 }
 
+async function getRepeatedPayment(
+  tx: Transaction,
+  { paymentId, deviceIds }: PaymentRequest,
+): Promise<LicencePayment> {
+  const rows = await tx.select().from(licencePayments).where(eq(licencePayments.id, paymentId));
+  const payment = requireRow(rows);
+  if (xor(payment.deviceIds, deviceIds).length > 0) {
+    const message = 'This payment was already recorded for other devices.';
+    throw createApiError('conflict', { message });
+  }
+  return payment;
+}
+
 export async function payLicences(
   context: WriteContext,
   { paymentId, deviceIds }: PaymentRequest,
   price: LicencePrice,
 ): Promise<Creation<LicencePayment>> {
-  const { tx, companyId, now } = context;
+  const { tx, companyId, actor, now } = context;
   const [payment] = await tx
     .insert(licencePayments)
     .values({
       id: paymentId,
       companyId,
+      payerId: actor.userId,
       deviceIds,
       amountCents: price.priceCents * deviceIds.length,
       currency: price.currency,
@@ -61,8 +76,7 @@ export async function payLicences(
     .returning();
 
   if (payment === undefined) {
-    const rows = await tx.select().from(licencePayments).where(eq(licencePayments.id, paymentId));
-    return { record: requireRow(rows), isNew: false };
+    return { record: await getRepeatedPayment(tx, { paymentId, deviceIds }), isNew: false };
   }
   for (const device of await lockDevices(tx, deviceIds)) {
     await renewLicence(context, device);

@@ -1,4 +1,5 @@
 import { createFieldError } from '@crewdocket/domain/errors';
+import type { ChangeAction, ChangeDetails } from '@crewdocket/domain/schemas/change';
 import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
 import type { User } from '@crewdocket/domain/schemas/user';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
@@ -27,12 +28,47 @@ const BY_NAME: SortOrder<User> = {
   getCursor: (user) => [user.displayName, user.id],
 };
 
-export async function getUser(tx: Transaction, id: string): Promise<User> {
-  const rows = await tx
+function selectUser(tx: Transaction, id: string) {
+  return tx
     .select(USER_COLUMNS)
     .from(users)
     .where(and(eq(users.id, id), isNull(users.deletedAt)));
+}
+
+export async function getUser(tx: Transaction, id: string): Promise<User> {
+  return requireRow(await selectUser(tx, id));
+}
+
+export async function lockUser(tx: Transaction, id: string): Promise<User> {
+  return requireRow(await selectUser(tx, id).for('no key update'));
+}
+
+export async function updateUser(
+  tx: Transaction,
+  id: string,
+  update: Partial<typeof users.$inferSelect>,
+): Promise<User> {
+  const rows = await tx
+    .update(users)
+    .set(update)
+    .where(and(eq(users.id, id), isNull(users.deletedAt)))
+    .returning(USER_COLUMNS);
   return requireRow(rows);
+}
+
+export function recordUserChange(
+  context: WriteContext,
+  id: string,
+  action: ChangeAction,
+  details?: ChangeDetails,
+): Promise<void> {
+  return recordChange(context, {
+    recordType: 'user',
+    recordIds: [id],
+    action,
+    details,
+    phoneAudience: [id],
+  });
 }
 
 export function listUsers(tx: Transaction, page: PageQuery): Promise<Page<User>> {
@@ -57,7 +93,7 @@ export async function createUser(context: WriteContext, login: NewLogin): Promis
   if (user === undefined) {
     throw createFieldError('username_taken', 'username');
   }
-  await recordChange(context, { recordType: 'user', recordIds: [user.id], action: 'created' });
+  await recordUserChange(context, user.id, 'created');
   return user;
 }
 
@@ -66,14 +102,7 @@ export async function renameUser(
   id: string,
   displayName: string,
 ): Promise<User> {
-  const user = await getUser(context.tx, id);
-  await context.tx.update(users).set({ displayName }).where(eq(users.id, id));
-  await recordChange(context, {
-    recordType: 'user',
-    recordIds: [id],
-    action: 'edited',
-    details: { fields: ['displayName'] },
-    phoneAudience: [id],
-  });
-  return { ...user, displayName };
+  const user = await updateUser(context.tx, id, { displayName });
+  await recordUserChange(context, id, 'edited', { fields: ['displayName'] });
+  return user;
 }

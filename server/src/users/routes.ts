@@ -1,5 +1,6 @@
 import { usersApi } from '@crewdocket/domain/api/users';
 
+import { deactivateUser, reactivateUser } from './deactivation';
 import { listUsers, renameUser } from './queries';
 import type { Router } from '../http/router';
 
@@ -9,4 +10,8 @@ export function registerUserRoutes(router: Router): void {
   router.handle(usersApi.update, (context, { params, body }) =>
     renameUser(context, params.id, body.displayName),
   );
+
+  router.handle(usersApi.deactivate, (context, { params }) => deactivateUser(context, params.id));
+
+  router.handle(usersApi.reactivate, (context, { params }) => reactivateUser(context, params.id));
 }

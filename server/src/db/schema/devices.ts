@@ -46,6 +46,7 @@ export const licencePayments = pgTable(
   {
     id: uuid().notNull(),
     companyId: defineCompanyIdColumn(),
+    payerId: uuid().notNull(),
     deviceIds: uuid().array().notNull(),
     amountCents: integer().notNull(),
     currency: text().notNull(),

@@ -1,0 +1,34 @@
+import { eq } from 'drizzle-orm';
+
+import { recordChange } from '../changes/recordChange';
+import type { WriteContext } from '../context';
+import { alerts, changes } from '../db/schema/changes';
+import { devices } from '../db/schema/devices';
+import { revokeUserAccess } from '../users/deactivation';
+import { recordUserChange, updateUser } from '../users/queries';
+
+const ERASED_PROFILE = {
+  username: '',
+  passwordHash: '',
+  displayName: 'Deleted user',
+  email: null,
+  emailConfirmedAt: null,
+};
+
+/** Erases the actor's personal data. Their reports are the company's evidence and keep the name. */
+export async function deleteAccount(context: WriteContext): Promise<void> {
+  const { tx, actor, now } = context;
+  const { userId } = actor;
+  await revokeUserAccess(context, userId);
+  await updateUser(tx, userId, { ...ERASED_PROFILE, deletedAt: now.toISOString() });
+  await tx.delete(alerts).where(eq(alerts.userId, userId));
+  const deletedDevices = await tx.delete(devices).where(eq(devices.userId, userId)).returning();
+
+  const recordIds = deletedDevices.map(({ id }) => id);
+  await recordChange(context, { recordType: 'device', recordIds, action: 'deleted' });
+  await recordUserChange(context, userId, 'deleted');
+  await tx
+    .update(changes)
+    .set({ actorName: ERASED_PROFILE.displayName })
+    .where(eq(changes.actorId, userId));
+}

@@ -1,0 +1,37 @@
+// Deleting years of reports takes longer than a request may. The request therefore closes the
+// company, and its rows are purged in the background.
+import { eq, inArray } from 'drizzle-orm';
+
+import { generateSecret } from '../auth/secrets';
+import { recordChange } from '../changes/recordChange';
+import type { WriteContext } from '../context';
+import type { Database } from '../db/database';
+import { closedCompanies } from '../db/schema/closedCompanies';
+import { invitations } from '../db/schema/codes';
+import { companies } from '../db/schema/companies';
+import { users } from '../db/schema/users';
+
+/** Ends every way into the company and frees its usernames. */
+export async function closeCompany(context: WriteContext): Promise<void> {
+  const { tx, companyId, now } = context;
+  await tx.update(companies).set({ joinCode: generateSecret() }).where(eq(companies.id, companyId));
+  await tx.insert(closedCompanies).values({ companyId }).onConflictDoNothing();
+  await tx.delete(invitations).where(eq(invitations.companyId, companyId));
+  await tx
+    .update(users)
+    .set({ deletedAt: now.toISOString() })
+    .where(eq(users.companyId, companyId));
+  await recordChange(context, {
+    recordType: 'company',
+    recordIds: [companyId],
+    action: 'deleted',
+    phoneAudience: 'all',
+  });
+}
+
+/** Also runs at start-up, which finishes a purge that a restart interrupted. */
+export async function purgeClosedCompanies({ unscoped }: Database): Promise<void> {
+  // A locked row is being purged by another call.
+  const closedIds = unscoped.select().from(closedCompanies).for('update', { skipLocked: true });
+  await unscoped.delete(companies).where(inArray(companies.id, closedIds));
+}

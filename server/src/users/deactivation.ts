@@ -1,0 +1,55 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import type { User } from '@crewdocket/domain/schemas/user';
+import { and, eq, ne } from 'drizzle-orm';
+
+import { revokeCodes } from '../accounts/codes';
+import type { WriteContext } from '../context';
+import { getUser, IS_ACTIVE_USER, lockUser, recordUserChange, updateUser } from './queries';
+import { acquireTransactionLock } from '../db/locks';
+import { invitations } from '../db/schema/codes';
+import { sessions } from '../db/schema/sessions';
+import { users } from '../db/schema/users';
+
+async function assertAnotherManagerRemains(
+  { tx, companyId }: WriteContext,
+  leavingUserId: string,
+): Promise<void> {
+  // Without the lock, two managers who leave at once would each count the other.
+  await acquireTransactionLock(tx, { key: `managers:${companyId}` });
+  const isOtherManager = and(eq(users.role, 'manager'), ne(users.id, leavingUserId));
+  if ((await tx.$count(users, and(isOtherManager, IS_ACTIVE_USER))) === 0) {
+    const message = 'A company needs a manager. Invite another one first, or delete the company.';
+    throw createApiError('conflict', { message });
+  }
+}
+
+/** Ends the user's sessions, codes and invitations. Throws `conflict` for the last manager. */
+export async function revokeUserAccess(context: WriteContext, userId: string): Promise<void> {
+  const { tx } = context;
+  await assertAnotherManagerRemains(context, userId);
+  // Waits for a concurrent sign-in, whose session would otherwise be missed.
+  await lockUser(tx, userId);
+  await tx.delete(sessions).where(eq(sessions.userId, userId));
+  await tx.delete(invitations).where(eq(invitations.inviterId, userId));
+  await revokeCodes(tx, userId);
+}
+
+export async function deactivateUser(context: WriteContext, id: string): Promise<User> {
+  const { tx, now } = context;
+  const user = await getUser(tx, id);
+  if (user.deactivatedAt !== null) {
+    return user;
+  }
+  await revokeUserAccess(context, id);
+  await recordUserChange(context, id, 'status_changed', { status: 'deactivated' });
+  return updateUser(tx, id, { deactivatedAt: now.toISOString() });
+}
+
+export async function reactivateUser(context: WriteContext, id: string): Promise<User> {
+  const user = await lockUser(context.tx, id);
+  if (user.deactivatedAt === null) {
+    return user;
+  }
+  await recordUserChange(context, id, 'status_changed', { status: 'reactivated' });
+  return updateUser(context.tx, id, { deactivatedAt: null });
+}
