@@ -1,4 +1,8 @@
-import type { Dependencies } from '../context';
+import { dashboardApi } from '@crewdocket/domain/api/dashboard';
+
+import { getDashboard } from './queries';
 import type { Router } from '../http/router';
 
-export function registerDashboardRoutes(_router: Router, _dependencies: Dependencies): void {}
+export function registerDashboardRoutes(router: Router): void {
+  router.handle(dashboardApi.get, getDashboard);
+}

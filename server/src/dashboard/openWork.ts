@@ -1,0 +1,64 @@
+// These read the partial indexes of unfinished work, whose size does not grow with history.
+import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
+import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+
+import { aggregateRows, formatIsoInstant } from './jsonRows';
+import { IS_OPEN_ACTIVITY } from '../activities/select';
+import { IS_ASSIGNED, IS_UNFINISHED_APPOINTMENT } from '../appointments/select';
+import { activities, activityAssignments } from '../db/schema/activities';
+import { appointments, participants } from '../db/schema/appointments';
+import { users } from '../db/schema/users';
+
+const OVERDUE_ITEM_LIMIT = sql.raw('5');
+
+// Correlated subqueries, not joins, so that no query plan reads a whole assignment table.
+const ACTIVITY_ASSIGNEE_IDS = sql`array(
+  select ${activityAssignments.userId} from ${activityAssignments}
+  where ${activityAssignments.activityId} = ${activities.id}
+)`;
+const APPOINTMENT_ASSIGNEE_IDS = sql`array(
+  select ${participants.userId} from ${participants}
+  where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
+)`;
+
+function selectDisplayNames(userIds: SQLWrapper): SQL {
+  return sql`array(
+    select ${users.displayName} from ${users} where ${users.id} = any(${userIds}) order by 1
+  )`;
+}
+
+export function filterOverdueAppointments(now: Placeholder): SQL {
+  return sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.endsAt} < ${now}`;
+}
+
+export function filterOverdueActivities(now: Placeholder): SQL {
+  return sql`${IS_OPEN_ACTIVITY} and ${activities.dueAt} < ${now}`;
+}
+
+export const OPEN_ACTIVITIES_BY_PERSON = aggregateRows<Dashboard['openActivitiesByPerson']>(sql`
+  select ${users.id}, ${users.displayName} as "displayName", count
+  from ${users} join (
+    select user_id, count(*) from ${activities}, unnest(${ACTIVITY_ASSIGNEE_IDS}) as user_id
+    where ${IS_OPEN_ACTIVITY} group by user_id
+  ) as counts on counts.user_id = ${users.id}
+  order by count desc, ${users.displayName}`);
+
+export function selectOverdueItems(now: Placeholder) {
+  const oldestAppointments = sql`
+    select 'appointment', ${appointments.id}, ${appointments.title}, ${appointments.endsAt},
+      ${APPOINTMENT_ASSIGNEE_IDS}
+    from ${appointments} where ${filterOverdueAppointments(now)}
+    order by ${appointments.endsAt} limit ${OVERDUE_ITEM_LIMIT}`;
+  const oldestActivities = sql`
+    select 'activity', ${activities.id}, ${activities.title}, ${activities.dueAt},
+      ${ACTIVITY_ASSIGNEE_IDS}
+    from ${activities} where ${filterOverdueActivities(now)}
+    order by ${activities.dueAt} limit ${OVERDUE_ITEM_LIMIT}`;
+
+  return aggregateRows<Dashboard['overdueItems']>(sql`
+    select type, id, title, ${formatIsoInstant(sql`deadline`)} as deadline,
+      ${selectDisplayNames(sql`assignee_ids`)} as "assigneeNames"
+    from ((${oldestAppointments}) union all (${oldestActivities}))
+      as overdue(type, id, title, deadline, assignee_ids)
+    order by overdue.deadline limit ${OVERDUE_ITEM_LIMIT}`);
+}
