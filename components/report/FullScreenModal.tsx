@@ -16,7 +16,12 @@ interface FullScreenModalProps {
 }
 
 /** The frame of the camera, the photo viewer and the signature pad. Visible while mounted. */
-export function FullScreenModal({ title, actions, onRequestClose, children }: FullScreenModalProps) {
+export function FullScreenModal({
+  title,
+  actions,
+  onRequestClose,
+  children,
+}: FullScreenModalProps) {
   return (
     <Modal
       statusBarTranslucent

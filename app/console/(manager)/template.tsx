@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { TemplateScreen as default } from '@/components/template/TemplateScreen';

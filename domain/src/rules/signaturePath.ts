@@ -58,5 +58,9 @@ export function resizeSignature(signature: Signature, width: number, height: num
     const [inkCentre, canvasSize] = index % 2 === 0 ? [x.centre, width] : [y.centre, height];
     return Math.round((coordinate - inkCentre) * scale + canvasSize / 2);
   }
-  return { width, height, strokes: signature.strokes.map((stroke) => stroke.map(projectCoordinate)) };
+  return {
+    width,
+    height,
+    strokes: signature.strokes.map((stroke) => stroke.map(projectCoordinate)),
+  };
 }

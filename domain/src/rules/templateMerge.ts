@@ -60,7 +60,11 @@ export function mergeTemplateFields({ base, local, remote }: Edits<TemplateField
   });
   return keys.flatMap((key) => {
     const hasKey = (field: TemplateField) => field.key === key;
-    const edits = { base: base.find(hasKey), local: local.find(hasKey), remote: remote.find(hasKey) };
+    const edits = {
+      base: base.find(hasKey),
+      local: local.find(hasKey),
+      remote: remote.find(hasKey),
+    };
     return mergeField(edits) ?? [];
   });
 }

@@ -1,0 +1,78 @@
+import { LIMITS } from '@crewdocket/domain/limits';
+import {
+  FIELD_KINDS,
+  type FieldKind,
+  type TemplateField,
+} from '@crewdocket/domain/schemas/template';
+import { memo, useCallback } from 'react';
+import { useFieldArray } from 'react-hook-form';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import type { TemplateControl } from '@/hooks/console/templateEditor';
+import { generateId } from '@/lib/console/generateId';
+import { showToast } from '@/lib/toasts';
+
+import { FieldCard } from './FieldCard';
+import { FIELD_KIND_DISPLAY, getFieldName } from './fieldKinds';
+import { SortableList } from './SortableList';
+
+export const FieldList = memo(function FieldList({ control }: { control: TemplateControl }) {
+  const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'fields' });
+
+  function addField(kind: FieldKind): void {
+    // A random key is never that of a removed field, whose answers exports keep in their own column.
+    const field = { key: generateId(), label: '', kind, required: false, options: [] };
+    append(field, { focusName: `fields.${fields.length}.label` });
+  }
+
+  const removeField = useCallback(
+    (index: number, field: TemplateField) => {
+      remove(index);
+      showToast(`${getFieldName(field.label)} removed`, {
+        label: 'Undo',
+        onPress: () => insert(index, field),
+      });
+    },
+    [insert, remove],
+  );
+
+  return (
+    <>
+      <SortableList ids={fields.map(({ id }) => id)} onMove={move}>
+        <Column role="list" aria-label="Fields" gap={8}>
+          {fields.map(({ id }, index) => (
+            <FieldCard
+              key={id}
+              id={id}
+              control={control}
+              index={index}
+              isLast={index === fields.length - 1}
+              onMove={move}
+              onRemove={removeField}
+            />
+          ))}
+        </Column>
+      </SortableList>
+      {fields.length < LIMITS.templateFieldCount ? (
+        <Card role="group" aria-label="Add a field" title="Add a field">
+          <Row wrap>
+            {FIELD_KINDS.map((kind) => (
+              <Button
+                key={kind}
+                {...FIELD_KIND_DISPLAY[kind]}
+                small
+                variant="secondary"
+                onPress={() => addField(kind)}
+              />
+            ))}
+          </Row>
+        </Card>
+      ) : (
+        <Banner tone="info">A template has at most {LIMITS.templateFieldCount} fields.</Banner>
+      )}
+    </>
+  );
+});

@@ -1,0 +1,77 @@
+import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
+import type { TemplateField } from '@crewdocket/domain/schemas/template';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { ReportFields } from '@/components/report/ReportFields';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { createStyles } from '@/components/ui/createStyles';
+import { GradientFill } from '@/components/ui/GradientFill';
+import { BRAND, GRADIENTS, RADII } from '@/constants/theme';
+import { DensityContext } from '@/contexts/AppearanceContext';
+import type { TemplateControl } from '@/hooks/console/templateEditor';
+import { normalizeField } from '@/lib/console/templateForm';
+
+import { getFieldName } from './fieldKinds';
+
+/** The phone's form, with answers that are kept only while it is mounted. */
+export const TemplatePreview = memo(function TemplatePreview(props: { fields: TemplateField[] }) {
+  const [values, setValues] = useState<ReportValues>({});
+  const setAnswer = useCallback(
+    (key: string, value: ReportValue) => setValues((previous) => ({ ...previous, [key]: value })),
+    [],
+  );
+  return (
+    <DensityContext value="comfortable">
+      <ReportFields fields={props.fields} values={values} onChange={setAnswer} />
+    </DensityContext>
+  );
+});
+
+/** Makes fields that are still being edited drawable. */
+function buildPreviewFields(fields: TemplateField[]): TemplateField[] {
+  return fields.map(normalizeField).map((field) => ({
+    ...field,
+    label: getFieldName(field.label),
+    options: uniq(field.options),
+  }));
+}
+
+interface LivePreviewProps {
+  control: TemplateControl;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function LivePreview({ control, style }: LivePreviewProps) {
+  const styles = useStyles();
+  // Deferred, so that typing in the editor does not wait for a long form to render.
+  const fields = useDeferredValue(
+    useWatch({ control, name: 'fields', compute: buildPreviewFields }),
+  );
+
+  return (
+    <Card flush role="region" aria-label="Phone preview" style={[styles.frame, style]}>
+      <View style={styles.header}>
+        <GradientFill colors={GRADIENTS.header} direction="horizontal" />
+        <AppText variant="subheading" color="onBrand" headingLevel={2}>
+          Phone preview
+        </AppText>
+        <AppText variant="caption" color="onBrandMuted">
+          Try it out. Nothing entered here is saved.
+        </AppText>
+      </View>
+      <ScrollView contentContainerStyle={styles.form}>
+        <TemplatePreview fields={fields} />
+      </ScrollView>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: { borderRadius: RADII.sheet, backgroundColor: colors.page },
+  header: { paddingHorizontal: 16, paddingVertical: 12, backgroundColor: BRAND.navy },
+  form: { padding: 16 },
+}));

@@ -1,0 +1,87 @@
+import { templatesApi } from '@crewdocket/domain/api/templates';
+import { mergeTemplateFields } from '@crewdocket/domain/rules/templateMerge';
+import type {
+  ReportTemplate,
+  TemplateField,
+  TemplateInput,
+} from '@crewdocket/domain/schemas/template';
+import { useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import {
+  buildFormValues,
+  hasChanges,
+  normalizeField,
+  templateFormSchema,
+} from '@/lib/console/templateForm';
+import { showToast } from '@/lib/toasts';
+
+import { usePagedList } from '../useApiList';
+import { useApiMutation } from '../useApiMutation';
+import { useApiQuery } from '../useApiQuery';
+import { useValidatedForm } from '../useValidatedForm';
+import { useFormDraft } from './useFormDraft';
+
+export function useLatestTemplate() {
+  return useApiQuery(templatesApi.getCurrent, {}, { dependsOn: ['template'] });
+}
+
+export function useTemplateVersions() {
+  return usePagedList(templatesApi.list, { limit: 10 }, { dependsOn: ['template'] });
+}
+
+export type TemplateControl = ReturnType<typeof useTemplateEditor>['control'];
+
+export function useTemplateEditor(latest: ReportTemplate) {
+  const createTemplate = useApiMutation(templatesApi.create, { changes: ['template'] });
+  const { form, control, submit, isSubmitting, formError } = useValidatedForm({
+    schema: templateFormSchema,
+    defaultValues: buildFormValues(latest),
+    onSubmit: saveVersion,
+  });
+  const { clearDraft } = useFormDraft(form, 'template');
+  const { reset, getValues } = form;
+  const baseVersion = useWatch({ control, name: 'base.version' });
+  const isEdited = useWatch({ control, compute: hasChanges });
+  const isOutdated = latest.version > baseVersion;
+
+  useEffect(() => {
+    if (isOutdated && !hasChanges(getValues())) {
+      reset(buildFormValues(latest));
+    }
+  }, [isOutdated, latest, getValues, reset]);
+
+  async function saveVersion(body: TemplateInput): Promise<void> {
+    const template = await createTemplate.mutateAsync({ body });
+    reset(buildFormValues(template));
+    clearDraft();
+    showToast(`Version ${template.version} saved. New reports use it from now on.`);
+  }
+
+  /** Makes `fields` an unsaved edit of the latest version. */
+  function replaceFields(fields: TemplateField[]): void {
+    reset(buildFormValues(latest));
+    reset({ ...buildFormValues(latest), fields }, { keepDefaultValues: true });
+  }
+
+  function mergeWithLatest(): void {
+    const { base, fields } = getValues();
+    const local = fields.map(normalizeField);
+    replaceFields(mergeTemplateFields({ base: base.fields, local, remote: latest.fields }));
+    showToast('Changes combined. Check the fields, then save.');
+  }
+
+  const listError = form.formState.errors.fields;
+  return {
+    control,
+    baseVersion,
+    isEdited,
+    isSubmitting,
+    // During a save, the newer version may be the one being saved.
+    hasConflict: isOutdated && !isSubmitting,
+    error: formError ?? listError?.root?.message ?? listError?.message,
+    submit,
+    replaceFields,
+    mergeWithLatest,
+  };
+}

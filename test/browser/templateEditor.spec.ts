@@ -1,0 +1,121 @@
+import { templatesApi } from '@crewdocket/domain/api/templates';
+
+import { createCompany } from '@/test/support/factories';
+import { buildField } from '@/test/support/templateFields';
+
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+const [serial, model, notes] = ['Serial', 'Model', 'Notes'].map((label) => buildField(label));
+
+/** Opens the editor on version 2, which has the three fields above. */
+async function openEditor(server, openConsole) {
+  const manager = await createCompany(server);
+  await manager.request(templatesApi.create, { body: { fields: [serial, model, notes] } });
+  return { manager, page: await openConsole(manager, '/console/template') };
+}
+
+function getCard(page, name) {
+  return page.getByRole('listitem', { name, exact: true });
+}
+
+function renameField(page, name, newName) {
+  return getCard(page, name).getByLabel('Label').fill(newName);
+}
+
+async function saveFields(page, manager) {
+  await page.getByRole('button', { name: 'Save new version' }).click();
+  await expect(page.getByText(/Version \d saved/)).toBeVisible();
+  return (await manager.request(templatesApi.getCurrent, {})).fields;
+}
+
+test('a new field is previewed and saved with its settings', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+
+  await page.getByRole('button', { name: 'Choice' }).click();
+  await expect(getCard(page, 'Untitled field').getByLabel('Label')).toBeFocused();
+  await page.keyboard.type('Fuel');
+  await getCard(page, 'Fuel').getByLabel('Options').fill('Gas\n\n Oil \n');
+  await getCard(page, 'Fuel').getByLabel('Required').click();
+
+  await expect(page.getByRole('region', { name: 'Phone preview' })).toContainText('Fuel *GasOil');
+  await expectAccessible(page);
+  expect((await saveFields(page, manager)).at(-1)).toMatchObject({
+    label: 'Fuel',
+    kind: 'choice',
+    required: true,
+    options: ['Gas', 'Oil'],
+  });
+  await expect(page.getByText('Unsaved changes')).toBeHidden();
+});
+
+test('a renamed and dragged field keeps its key', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+
+  await renameField(page, 'Serial', 'Tag');
+  await page.getByLabel('Reorder Tag').dragTo(page.getByLabel('Reorder Notes'), { steps: 5 });
+
+  expect(await saveFields(page, manager)).toEqual([model, notes, { ...serial, label: 'Tag' }]);
+});
+
+test('a field is reordered from the keyboard', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+
+  await page.getByLabel('Move Notes up').press('Enter');
+  await page.keyboard.press('Enter');
+
+  expect(await saveFields(page, manager)).toEqual([notes, serial, model]);
+});
+
+test('Undo restores the last removed field', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+
+  await page.getByLabel('Remove Notes').click();
+  await page.getByLabel('Remove Serial').click();
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  expect(await saveFields(page, manager)).toEqual([serial, model]);
+});
+
+test('an incomplete field shows its errors', async ({ server, openConsole }) => {
+  const { page } = await openEditor(server, openConsole);
+
+  await page.getByRole('button', { name: 'Choice' }).click();
+  await page.getByRole('button', { name: 'Save new version' }).click();
+
+  await expect(page.getByRole('alert')).toHaveText(['Enter a label', 'Add at least one option']);
+});
+
+test('leaving with unsaved changes asks first', async ({ server, openConsole }) => {
+  const { page } = await openEditor(server, openConsole);
+
+  await page.getByLabel('Remove Model').click();
+  await page.getByRole('navigation').getByText('Projects').click();
+
+  await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
+});
+
+test('a concurrent save loses neither edit', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+  const flue = buildField('Flue');
+  await renameField(page, 'Serial', 'Tag');
+  await manager.request(templatesApi.create, { body: { fields: [serial, model, notes, flue] } });
+
+  await page.getByRole('button', { name: 'Save new version' }).click();
+  await page.getByRole('button', { name: 'Combine changes' }).click();
+
+  const expectedFields = [{ ...serial, label: 'Tag' }, model, notes, flue];
+  expect(await saveFields(page, manager)).toEqual(expectedFields);
+});
+
+test('an earlier version can be saved as the newest', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+  await page.getByLabel('Remove Model').click();
+  await saveFields(page, manager);
+
+  await page.getByLabel('View version 2').click();
+  await expect(page.getByRole('dialog', { name: 'Version 2' })).toContainText('Marta Reed');
+  await page.getByRole('button', { name: 'Start from this version' }).click();
+
+  expect(await saveFields(page, manager)).toEqual([serial, model, notes]);
+});
