@@ -45,6 +45,16 @@ export function addCalendarDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * millisecondsInDay).toISOString().slice(0, 10);
 }
 
+/** A day that the resulting month lacks becomes its last day. */
+export function addCalendarMonths(date: string, monthCount: number): string {
+  const start = new Date(date);
+  const year = start.getUTCFullYear();
+  const month = start.getUTCMonth() + monthCount;
+  const sameDayMs = Date.UTC(year, month, start.getUTCDate());
+  const lastDayMs = Date.UTC(year, month + 1, 0);
+  return new Date(Math.min(sameDayMs, lastDayMs)).toISOString().slice(0, 10);
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;

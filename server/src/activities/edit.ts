@@ -94,7 +94,7 @@ export async function updateActivity(
     .update(activities)
     .set({
       ...fields,
-      ...buildEditTimestamps(before, now),
+      ...buildEditTimestamps([before], now),
       searchText: normalizeSearchText(merged.title),
       revision: revision + 1,
     })

@@ -27,7 +27,7 @@ export async function changeActivityStatus(
 
   const isReopened = status === 'open';
   const timestamps = isReopened
-    ? buildEditTimestamps(before, now)
+    ? buildEditTimestamps([before], now)
     : { updatedAt: now.toISOString() };
   await tx
     .update(activities)

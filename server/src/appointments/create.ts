@@ -76,7 +76,7 @@ export async function createAppointment(
     return { record: await getAppointment(tx, id), isNew: false };
   }
 
-  await upsertAssignees(tx, { appointmentId: id, assigneeIds });
+  await upsertAssignees(tx, { appointmentIds: [id], assigneeIds });
   const appointment = await getAppointment(tx, id);
   await recordChange(context, {
     recordType: 'appointment',

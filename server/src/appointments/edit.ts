@@ -4,7 +4,7 @@ import {
   type AppointmentUpdate,
 } from '@crewdocket/domain/schemas/appointment';
 import { parseInput } from '@crewdocket/domain/validation';
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 
 import { toEditableColumns } from './create';
@@ -14,7 +14,7 @@ import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments, participants } from '../db/schema/appointments';
-import { buildDeletionAlerts, buildEditAlerts } from '../work/alerts';
+import { buildDeletionAlerts, buildEditAlerts, mergeAlerts } from '../work/alerts';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { assertValidReferences } from '../work/references';
 
@@ -40,14 +40,14 @@ export async function updateAppointment(
     .update(appointments)
     .set({
       ...toEditableColumns(merged),
-      ...buildEditTimestamps(before, now),
+      ...buildEditTimestamps([before], now),
       revision: revision + 1,
     })
     .where(eq(appointments.id, id));
-  await replaceAssignees(tx, id, merged.assigneeIds);
+  await replaceAssignees(tx, [id], merged.assigneeIds);
 
   const after = await getAppointment(tx, id);
-  const linkedUserIds = await listLinkedActivityAssignees(tx, id);
+  const linkedUserIds = await listLinkedActivityAssignees(tx, [id]);
   await recordChange(context, {
     recordType: 'appointment',
     recordIds: [id],
@@ -59,21 +59,32 @@ export async function updateAppointment(
   return after;
 }
 
-export async function deleteAppointment(context: WriteContext, id: string): Promise<void> {
+export async function deleteLockedAppointments(
+  context: WriteContext,
+  lockedAppointments: Appointment[],
+): Promise<void> {
   const { tx, now } = context;
-  const appointment = await lockAppointment(tx, id);
+  const ids = lockedAppointments.map(({ id }) => id);
   await tx
     .update(appointments)
     .set({ deletedAt: now.toISOString() })
-    .where(eq(appointments.id, id));
-  await tx.update(participants).set({ state: 'deleted' }).where(eq(participants.appointmentId, id));
+    .where(inArray(appointments.id, ids));
+  await tx
+    .update(participants)
+    .set({ state: 'deleted' })
+    .where(inArray(participants.appointmentId, ids));
 
-  const linkedUserIds = await listLinkedActivityAssignees(tx, id);
+  const assigneeIds = lockedAppointments.flatMap((appointment) => appointment.assigneeIds);
+  const linkedUserIds = await listLinkedActivityAssignees(tx, ids);
   await recordChange(context, {
     recordType: 'appointment',
-    recordIds: [id],
+    recordIds: ids,
     action: 'deleted',
-    phoneAudience: uniq([...appointment.assigneeIds, ...linkedUserIds]),
-    alerts: buildDeletionAlerts(appointment),
+    phoneAudience: uniq([...assigneeIds, ...linkedUserIds]),
+    alerts: mergeAlerts(lockedAppointments.flatMap(buildDeletionAlerts)),
   });
+}
+
+export async function deleteAppointment(context: WriteContext, id: string): Promise<void> {
+  await deleteLockedAppointments(context, [await lockAppointment(context.tx, id)]);
 }

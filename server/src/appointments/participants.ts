@@ -1,19 +1,20 @@
-import { and, eq, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
 import type { WriteContext } from '../context';
+import { IS_ASSIGNED } from './select';
 import type { Transaction } from '../db/database';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
 import { defineCommand, type Placeholders } from '../db/statement';
 
-/** Assigns `assigneeIds`, copies the appointment's current times to them, and resets `seen`. */
+/** Assigns `assigneeIds`, copies each appointment's current times to them, and resets `seen`. */
 export const upsertAssignees = defineCommand(
-  (values: Placeholders<{ appointmentId: string; assigneeIds: string[] }>) => sql`
+  (values: Placeholders<{ appointmentIds: string[]; assigneeIds: string[] }>) => sql`
     insert into ${participants} (company_id, appointment_id, user_id, state, position, starts_at, ends_at)
     select ${appointments.companyId}, ${appointments.id}, assignee.id, 'assigned', assignee.position,
       ${appointments.startsAt}, ${appointments.endsAt}
     from ${appointments}, unnest(${values.assigneeIds}::uuid[]) with ordinality as assignee(id, position)
-    where ${appointments.id} = ${values.appointmentId}
+    where ${appointments.id} = any(${values.appointmentIds}::uuid[])
     on conflict (appointment_id, company_id, user_id) do update
     set state = 'assigned', position = excluded.position, starts_at = excluded.starts_at,
       ends_at = excluded.ends_at, seen = false
@@ -22,7 +23,7 @@ export const upsertAssignees = defineCommand(
 
 export async function replaceAssignees(
   tx: Transaction,
-  appointmentId: string,
+  appointmentIds: string[],
   assigneeIds: string[],
 ): Promise<void> {
   await tx
@@ -30,11 +31,26 @@ export async function replaceAssignees(
     .set({ state: 'unassigned' })
     .where(
       and(
-        eq(participants.appointmentId, appointmentId),
+        inArray(participants.appointmentId, appointmentIds),
         notInArray(participants.userId, assigneeIds),
       ),
     );
-  await upsertAssignees(tx, { appointmentId, assigneeIds });
+  await upsertAssignees(tx, { appointmentIds, assigneeIds });
+}
+
+/** Copies each appointment's current times to its assignees, and resets `seen`. */
+export async function refreshAssignees(tx: Transaction, appointmentIds: string[]): Promise<void> {
+  await tx
+    .update(participants)
+    .set({ startsAt: appointments.startsAt, endsAt: appointments.endsAt, seen: false })
+    .from(appointments)
+    .where(
+      and(
+        inArray(appointments.id, appointmentIds),
+        eq(participants.appointmentId, appointments.id),
+        IS_ASSIGNED,
+      ),
+    );
 }
 
 /** Lets the assignees of a linked activity report on the appointment without seeing it. */
@@ -52,15 +68,15 @@ export async function grantReportAccess(
   await tx.insert(participants).values(rows).onConflictDoNothing();
 }
 
-/** The users whose activities display this appointment's heading. */
+/** The users whose activities display the heading of one of these appointments. */
 export async function listLinkedActivityAssignees(
   tx: Transaction,
-  appointmentId: string,
+  appointmentIds: string[],
 ): Promise<string[]> {
   const rows = await tx
     .selectDistinct({ userId: activityAssignments.userId })
     .from(activities)
     .innerJoin(activityAssignments, eq(activityAssignments.activityId, activities.id))
-    .where(eq(activities.appointmentId, appointmentId));
+    .where(inArray(activities.appointmentId, appointmentIds));
   return rows.map(({ userId }) => userId);
 }

@@ -13,7 +13,7 @@ import { eq } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
-import { upsertAssignees } from './participants';
+import { refreshAssignees } from './participants';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments } from '../db/schema/appointments';
 import { startClock, stopClock } from '../hours/clock';
@@ -42,14 +42,14 @@ async function saveStatus(
   const alerts = buildStatusAlerts(before, { ...before, status });
   const resetsSeen = alerts.length > 0;
   const timestamps = resetsSeen
-    ? buildEditTimestamps(before, now)
+    ? buildEditTimestamps([before], now)
     : { updatedAt: now.toISOString() };
   await tx
     .update(appointments)
     .set({ status, ...timestamps })
     .where(eq(appointments.id, id));
   if (resetsSeen) {
-    await upsertAssignees(tx, { appointmentId: id, assigneeIds });
+    await refreshAssignees(tx, [id]);
   }
 
   await recordChange(context, {

@@ -47,6 +47,17 @@ export function buildStatusAlerts(before: WorkItem, after: WorkItem): NewAlert[]
   return isReopened ? buildAlerts('assigned', after) : [];
 }
 
+/** One alert per user and kind, which names the first of its items and counts them all. */
+export function mergeAlerts(alerts: NewAlert[]): NewAlert[] {
+  const mergedAlerts = new Map<string, NewAlert>();
+  for (const alert of alerts) {
+    const key = `${alert.userId} ${alert.kind}`;
+    const earlier = mergedAlerts.get(key);
+    mergedAlerts.set(key, earlier ? { ...earlier, itemCount: earlier.itemCount + 1 } : alert);
+  }
+  return [...mergedAlerts.values()];
+}
+
 export function buildDeletionAlerts(item: WorkItem): NewAlert[] {
   return isClosedStatus(item.status) ? [] : buildAlerts('cancelled', item);
 }
