@@ -7,6 +7,7 @@ CREATE TYPE "public"."work_item_type" AS ENUM('appointment', 'activity');--> sta
 CREATE TYPE "public"."code_purpose" AS ENUM('confirm_email', 'reset_password');--> statement-breakpoint
 CREATE TYPE "public"."device_platform" AS ENUM('ios', 'android');--> statement-breakpoint
 CREATE TYPE "public"."device_status" AS ENUM('pending', 'active', 'suspended', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."repeat_unit" AS ENUM('day', 'week', 'month', 'year');--> statement-breakpoint
 CREATE TYPE "public"."client_type" AS ENUM('phone', 'console');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('manager', 'staff');--> statement-breakpoint
 CREATE TABLE "activities" (
@@ -279,6 +280,15 @@ CREATE TABLE "reports" (
 );
 --> statement-breakpoint
 ALTER TABLE "reports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "series" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"company_id" uuid NOT NULL,
+	"unit" "repeat_unit" NOT NULL,
+	"interval" smallint NOT NULL,
+	CONSTRAINT "series_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "series" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "refresh_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"company_id" uuid NOT NULL,
@@ -372,6 +382,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_project_fk" FOREIGN KEY ("company_
 ALTER TABLE "reports" ADD CONSTRAINT "reports_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_template_fk" FOREIGN KEY ("company_id","template_id") REFERENCES "public"."templates"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "series" ADD CONSTRAINT "series_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_fk" FOREIGN KEY ("company_id","session_id") REFERENCES "public"."sessions"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_fk" FOREIGN KEY ("company_id","user_id") REFERENCES "public"."users"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_device_fk" FOREIGN KEY ("company_id","device_id") REFERENCES "public"."devices"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -430,6 +441,7 @@ CREATE POLICY "company_isolation" ON "projects" AS PERMISSIVE FOR ALL TO public 
 CREATE POLICY "company_isolation" ON "report_counters" AS PERMISSIVE FOR ALL TO public USING ("report_counters"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "report_photos" AS PERMISSIVE FOR ALL TO public USING ("report_photos"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "reports" AS PERMISSIVE FOR ALL TO public USING ("reports"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "series" AS PERMISSIVE FOR ALL TO public USING ("series"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "refresh_tokens" AS PERMISSIVE FOR ALL TO public USING ("refresh_tokens"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sessions" AS PERMISSIVE FOR ALL TO public USING ("sessions"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "templates" AS PERMISSIVE FOR ALL TO public USING ("templates"."company_id" = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
