@@ -8,11 +8,8 @@ import {
   type ClientDetails,
 } from '@crewdocket/domain/schemas/client';
 
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
-import { SidePanel } from '@/components/console/SidePanel';
-import { FormBody } from '@/components/form/FormBody';
+import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/form/FormTextField';
-import { Button } from '@/components/ui/Button';
 import { useApi } from '@/contexts/ApiContext';
 import { useCreateClient, useUpdateClient } from '@/hooks/console/clients';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
@@ -59,9 +56,8 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
   const api = useApi();
   const createClient = useCreateClient();
   const updateClient = useUpdateClient();
-  const guardLeave = useLeaveGuard();
 
-  const { control, submit, isSubmitting, formError } = useRecordForm({
+  const form = useRecordForm({
     name: 'client',
     schema: formSchema,
     record: client,
@@ -78,27 +74,21 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
   });
 
   return (
-    <SidePanel
+    <FormPanel
       title={client ? 'Edit client' : 'New client'}
+      submitLabel="Save client"
+      form={form}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Cancel" variant="secondary" onPress={() => guardLeave(onClose)} />
-          <Button label="Save client" loading={isSubmitting} onPress={submit} />
-        </>
-      }
     >
-      <FormBody error={formError} onSubmit={submit}>
-        {FIELDS.map((field) => (
-          <FormTextField
-            key={field.name}
-            control={control}
-            autoComplete="off"
-            maxLength={LIMITS.nameLength}
-            {...field}
-          />
-        ))}
-      </FormBody>
-    </SidePanel>
+      {FIELDS.map((field) => (
+        <FormTextField
+          key={field.name}
+          control={form.control}
+          autoComplete="off"
+          maxLength={LIMITS.nameLength}
+          {...field}
+        />
+      ))}
+    </FormPanel>
   );
 }

@@ -4,11 +4,8 @@ import { projectInputSchema, type Project } from '@crewdocket/domain/schemas/pro
 import { useController } from 'react-hook-form';
 
 import { ClientField } from '@/components/clients/ClientField';
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
-import { SidePanel } from '@/components/console/SidePanel';
-import { FormBody } from '@/components/form/FormBody';
+import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/form/FormTextField';
-import { Button } from '@/components/ui/Button';
 import { useApi } from '@/contexts/ApiContext';
 import { useCreateProject, useUpdateProject } from '@/hooks/console/projects';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
@@ -26,9 +23,8 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
   const api = useApi();
   const createProject = useCreateProject();
   const updateProject = useUpdateProject();
-  const guardLeave = useLeaveGuard();
 
-  const { control, submit, isSubmitting, formError } = useRecordForm({
+  const form = useRecordForm({
     name: 'project',
     schema: formSchema,
     record: project,
@@ -43,37 +39,31 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
       onClose();
     },
   });
-  const clientName = useController({ control, name: 'client' });
-  const clientId = useController({ control, name: 'clientId' });
+  const clientName = useController({ control: form.control, name: 'client' });
+  const clientId = useController({ control: form.control, name: 'clientId' });
 
   return (
-    <SidePanel
+    <FormPanel
       title={project ? 'Edit project' : 'New project'}
+      submitLabel="Save project"
+      form={form}
       onClose={onClose}
-      footer={
-        <>
-          <Button label="Cancel" variant="secondary" onPress={() => guardLeave(onClose)} />
-          <Button label="Save project" loading={isSubmitting} onPress={submit} />
-        </>
-      }
     >
-      <FormBody error={formError} onSubmit={submit}>
-        <FormTextField
-          autoFocus
-          control={control}
-          name="name"
-          label="Name"
-          maxLength={LIMITS.nameLength}
-        />
-        <ClientField
-          value={{ name: clientName.field.value, clientId: clientId.field.value }}
-          error={clientName.fieldState.error?.message ?? clientId.fieldState.error?.message}
-          onChange={(value) => {
-            clientName.field.onChange(value.name);
-            clientId.field.onChange(value.clientId);
-          }}
-        />
-      </FormBody>
-    </SidePanel>
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="name"
+        label="Name"
+        maxLength={LIMITS.nameLength}
+      />
+      <ClientField
+        value={{ name: clientName.field.value, clientId: clientId.field.value }}
+        error={clientName.fieldState.error?.message ?? clientId.fieldState.error?.message}
+        onChange={(value) => {
+          clientName.field.onChange(value.name);
+          clientId.field.onChange(value.clientId);
+        }}
+      />
+    </FormPanel>
   );
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { HoursScreen as default } from '@/components/hours/HoursScreen';

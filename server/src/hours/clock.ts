@@ -1,4 +1,5 @@
-// Each user has at most one running time entry.
+// Each user has at most one running time entry. A phone only ever changes that one, so a late Stop
+// cannot undo a manager's correction.
 import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { WriteContext } from '../context';
@@ -12,8 +13,11 @@ async function stopRunningEntry(
 ): Promise<boolean> {
   const { rowCount } = await tx
     .update(timeEntries)
-    // A phone's clock can be set back between Start and Stop.
-    .set({ stoppedAt: sql`greatest(${stoppedAt}, ${timeEntries.startedAt})` })
+    .set({
+      // A phone's clock can be set back between Start and Stop.
+      stoppedAt: sql`greatest(${stoppedAt}, ${timeEntries.startedAt})`,
+      revision: sql`${timeEntries.revision} + 1`,
+    })
     .where(and(eq(timeEntries.userId, actor.userId), isNull(timeEntries.stoppedAt), condition));
   return rowCount === 1;
 }

@@ -1,0 +1,73 @@
+import { hoursApi } from '@crewdocket/domain/api/hours';
+import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
+
+import { FormPanel } from '@/components/console/FormPanel';
+import { SidePanel } from '@/components/console/SidePanel';
+import { RecordHistory } from '@/components/history/RecordHistory';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Divider } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import { useAccount } from '@/contexts/AccountContext';
+import { useApi } from '@/contexts/ApiContext';
+import { useCorrectTimeEntry, useTimeEntry } from '@/hooks/console/hours';
+import { useRecordForm } from '@/hooks/console/useRecordForm';
+import { createCorrectionFormSchema, toCorrectionFormValues } from '@/lib/hours/correctionForm';
+import { showToast } from '@/lib/toasts';
+
+import { CorrectionTimeField } from './CorrectionTimeField';
+
+const TITLE = 'Correct hours';
+
+function CorrectionForm({ entry, onClose }: { entry: TimeEntry; onClose: () => void }) {
+  const api = useApi();
+  const { timeZone } = useAccount().company;
+  const correctEntry = useCorrectTimeEntry();
+
+  const form = useRecordForm({
+    name: 'timeEntry',
+    schema: createCorrectionFormSchema(timeZone),
+    record: entry,
+    newValues: toCorrectionFormValues(entry, timeZone),
+    toFormValues: (record) => toCorrectionFormValues(record, timeZone),
+    textFieldLabels: {},
+    fetchRecord: (id) => api.request(hoursApi.getEntry, { params: { id } }),
+    createRecord: () => Promise.reject(new Error('Time entries are created only by phones')),
+    updateRecord: (id, body) => correctEntry.mutateAsync({ params: { id }, body }),
+    onSaved: () => {
+      showToast('Hours saved');
+      onClose();
+    },
+  });
+
+  return (
+    <FormPanel title={TITLE} submitLabel="Save hours" form={form} onClose={onClose}>
+      <DetailRow icon="user" label="Person">
+        {entry.personName}
+      </DetailRow>
+      <DetailRow icon="calendar" label="Job">
+        {entry.title}
+      </DetailRow>
+      {entry.client !== '' && (
+        <DetailRow icon="briefcase" label="Client">
+          {entry.client}
+        </DetailRow>
+      )}
+      <Divider />
+      <CorrectionTimeField control={form.control} name="startedAt" label="Start" />
+      <CorrectionTimeField control={form.control} name="stoppedAt" label="End" />
+      {entry.correctedAt !== null && <RecordHistory recordType="time_entry" recordId={entry.id} />}
+    </FormPanel>
+  );
+}
+
+export function CorrectionPanel({ entryId, onClose }: { entryId: string; onClose: () => void }) {
+  const entry = useTimeEntry(entryId);
+  if (entry.data === undefined) {
+    return (
+      <SidePanel title={TITLE} onClose={onClose}>
+        <QueryView query={entry}>{() => null}</QueryView>
+      </SidePanel>
+    );
+  }
+  return <CorrectionForm entry={entry.data} onClose={onClose} />;
+}

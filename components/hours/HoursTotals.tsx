@@ -1,0 +1,38 @@
+import type { HoursSummary } from '@crewdocket/domain/schemas/timeEntry';
+import { StyleSheet } from 'react-native';
+
+import { RankedBars } from '@/components/console/RankedBars';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { formatMinutes } from '@/lib/hours/formatMinutes';
+
+const GROUPINGS = [
+  { key: 'byPerson', title: 'By person', blankLabel: 'No name' },
+  { key: 'byProject', title: 'By project', blankLabel: 'No project' },
+  { key: 'byClient', title: 'By client', blankLabel: 'No client' },
+] as const;
+
+export function HoursTotals({ summary }: { summary: HoursSummary }) {
+  return (
+    <Row gap={16} align="stretch" style={styles.cards}>
+      {GROUPINGS.map(({ key, title, blankLabel }) => (
+        <Card key={key} role="group" aria-label={title} title={title} style={styles.card}>
+          <RankedBars
+            valueWidth={92}
+            bars={summary[key].map(({ id, name, minutes }) => ({
+              id,
+              label: name || blankLabel,
+              value: minutes,
+              valueText: formatMinutes(minutes),
+            }))}
+          />
+        </Card>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { flexWrap: 'wrap' },
+  card: { flexGrow: 1, flexBasis: 320 },
+});
