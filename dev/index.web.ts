@@ -6,10 +6,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { startApp } from '@/components/shell/AppRoot';
 import { createConsoleServices } from '@/services/implementations/createConsoleServices';
 
+import { createPreviewServices } from './phone/createPreviewServices';
+
 // Metro serves the page on its own port. An exported build is served by the API server itself.
 const apiPort = process.env.EXPO_PUBLIC_API_PORT ?? location.port;
 const serverUrl = `${location.protocol}//${location.hostname}:${apiPort}`;
 
 const allRoutes = require.context('../app', true, /\.tsx$/);
 
-startApp(allRoutes, { storage: AsyncStorage, console: createConsoleServices(serverUrl) });
+startApp(allRoutes, {
+  storage: AsyncStorage,
+  console: createConsoleServices(serverUrl),
+  phone: createPreviewServices(serverUrl),
+});

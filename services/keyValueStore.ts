@@ -5,3 +5,11 @@ export interface KeyValueStore {
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
 }
+
+/** A failed write to a KeyValueStore, usually because it is full. */
+export class StorageError extends Error {
+  constructor(key: string, cause: unknown) {
+    super(`Could not write the entry "${key}"`, { cause });
+    this.name = 'StorageError';
+  }
+}

@@ -1,5 +1,44 @@
 import type { Backend } from '../backend';
+import type { Hub } from '../hub';
+import type { KeyValueStore } from '../keyValueStore';
+import type { ExternalApps } from './externalApps';
+import type { Notifications } from './notifications';
+import type { PhotoFiles } from './photoFiles';
+import type { Camera, Gallery } from './photoSources';
+import type { PushChannel } from './pushChannel';
+import type { Sharing } from './sharing';
+import type {
+  BackgroundTask,
+  Clock,
+  Installation,
+  Lifecycle,
+  Network,
+  SecureStorage,
+} from './system';
 
 export interface PhoneServices {
   backend: Backend;
+  hub: Hub;
+  /** Absent in the release build, which has no push provider. */
+  pushChannel?: PushChannel;
+
+  storage: KeyValueStore;
+  secureStorage: SecureStorage;
+  photoFiles: PhotoFiles;
+
+  installation: Installation;
+  clock: Clock;
+  network: Network;
+  lifecycle: Lifecycle;
+  notifications: Notifications;
+  backgroundTask: BackgroundTask;
+  camera: Camera;
+  gallery: Gallery;
+  sharing: Sharing;
+  externalApps: ExternalApps;
+
+  /** Returns a random UUID. */
+  generateId: () => string;
+  playLightHaptic: () => void;
+  hideSplashScreen: () => void;
 }

@@ -1,0 +1,1 @@
+export { LicenceExpiredScreen as default } from '@/components/entry/LicenceExpiredScreen';

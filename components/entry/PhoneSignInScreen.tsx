@@ -1,0 +1,26 @@
+import { useRouter } from 'expo-router';
+
+import { SignInForm } from '@/components/auth/SignInForm';
+import { EntryPage } from '@/components/shell/EntryPage';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { usePhoneSession } from '@/contexts/PhoneSessionContext';
+
+export function PhoneSignInScreen() {
+  const router = useRouter();
+  const { signIn } = usePhoneSession();
+
+  return (
+    <EntryPage title="Sign in" subtitle="See your agenda and send your reports.">
+      <SignInForm onSubmit={signIn} />
+      <Column>
+        <Button
+          small
+          label="I have a company code"
+          variant="plain"
+          onPress={() => router.replace('/join')}
+        />
+      </Column>
+    </EntryPage>
+  );
+}

@@ -1,0 +1,40 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+
+import { TopBar } from '@/components/shell/TopBar';
+import { TopBarButton } from '@/components/shell/TopBarButton';
+import { useAlerts } from '@/hooks/phone/alerts';
+
+import { PhoneDrawer } from './PhoneDrawer';
+
+export function PhoneTopBar({ title, back }: { title: string; back: boolean }) {
+  const router = useRouter();
+  const { unreadCount } = useAlerts();
+  const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
+
+  return (
+    <>
+      <TopBar
+        title={title}
+        leading={
+          back ? (
+            <TopBarButton icon="arrow-left" label="Back" onPress={goBack} />
+          ) : (
+            <TopBarButton icon="menu" label="Menu" onPress={() => setIsDrawerOpen(true)} />
+          )
+        }
+        actions={
+          <TopBarButton
+            icon="bell"
+            label={unreadCount > 0 ? `Alerts, ${unreadCount} unread` : 'Alerts'}
+            badgeCount={unreadCount}
+            onPress={() => router.navigate('/alerts')}
+          />
+        }
+        onAvatarPress={() => router.navigate('/settings')}
+      />
+      {isDrawerOpen && <PhoneDrawer onClose={() => setIsDrawerOpen(false)} />}
+    </>
+  );
+}

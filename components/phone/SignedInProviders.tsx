@@ -1,0 +1,31 @@
+import type { Account } from '@crewdocket/domain/schemas/session';
+import type { ReactNode } from 'react';
+
+import { AccountContext } from '@/contexts/AccountContext';
+import { ApiContext } from '@/contexts/ApiContext';
+import { PhoneEngineContext, useEngineState } from '@/contexts/PhoneEngineContext';
+import { usePhoneSession } from '@/contexts/PhoneSessionContext';
+import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
+
+function AccountProvider({ fallback, children }: { fallback: Account; children: ReactNode }) {
+  const account = useEngineState((state) => state.account ?? fallback);
+  return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+/** Renders nothing between a sign-out and the navigator's switch to Welcome. */
+export function SignedInProviders({ children }: { children: ReactNode }) {
+  const { state } = usePhoneSession();
+  if (state.status !== 'signedIn') {
+    return null;
+  }
+
+  return (
+    <PhoneEngineContext value={state.engine}>
+      <ApiContext value={state.api}>
+        <QueryCacheProvider key={state.engine.userId}>
+          <AccountProvider fallback={state.initialAccount}>{children}</AccountProvider>
+        </QueryCacheProvider>
+      </ApiContext>
+    </PhoneEngineContext>
+  );
+}

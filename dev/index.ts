@@ -1,0 +1,19 @@
+// Development entry point for a phone: the real services, plus the hub-fed PushChannel.
+import '@expo/metro-runtime';
+
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { startApp } from '@/components/shell/AppRoot';
+import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
+import { createPhoneServices } from '@/services/implementations/phone/createPhoneServices';
+import { defineBackgroundTask } from '@/services/implementations/phone/expoBackgroundTask';
+import { getServerUrl } from '@/services/implementations/phone/serverUrl';
+
+import { addHubPushChannel } from './phone/hubPushChannel';
+
+const phoneRoutes = require.context('../app', true, /^\.\/(?!console\/).*\.tsx$/);
+const phone = addHubPushChannel(createPhoneServices(getServerUrl()));
+
+void preventAutoHideAsync();
+defineBackgroundTask(() => runBackgroundSync(phone));
+startApp(phoneRoutes, { storage: phone.storage, phone });

@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { asyncNoop } from 'es-toolkit/function/asyncNoop';
+import { noop } from 'es-toolkit/function/noop';
+
+import { generateId } from '@/lib/console/generateId';
+import { createHttpBackend } from '@/services/implementations/httpBackend';
+import { appStateLifecycle } from '@/services/implementations/phone/appStateLifecycle';
+import { expoGallery } from '@/services/implementations/phone/expoGallery';
+import { systemClock } from '@/services/implementations/phone/systemClock';
+import { createSignalRHub } from '@/services/implementations/signalRHub';
+import type { PhoneServices } from '@/services/phone/phoneServices';
+import type { Installation, Network } from '@/services/phone/system';
+
+import { browserCamera } from './browserCamera';
+import { browserPhotoFiles } from './browserPhotoFiles';
+import { browserSharing } from './browserSharing';
+import { addHubPushChannel } from './hubPushChannel';
+import { previewExternalApps } from './previewExternalApps';
+import { PREVIEW_KEYS } from './previewKeys';
+import { previewNotifications } from './previewNotifications';
+import { PREVIEW_INSTALLATION_ID } from '../demo/people';
+
+const previewInstallation: Installation = {
+  getRegistration: async () => ({
+    installationId: localStorage.getItem(PREVIEW_KEYS.installationId) ?? PREVIEW_INSTALLATION_ID,
+    platform: 'android',
+  }),
+};
+
+const browserNetwork: Network = {
+  onChange(handler) {
+    const controller = new AbortController();
+    addEventListener('online', () => handler(true), { signal: controller.signal });
+    addEventListener('offline', () => handler(false), { signal: controller.signal });
+    return () => controller.abort();
+  },
+};
+
+/** The phone's services in a browser: the real server, and stand-ins for the device. */
+export function createPreviewServices(serverUrl: string): PhoneServices {
+  const services: PhoneServices = {
+    backend: createHttpBackend(serverUrl),
+    hub: createSignalRHub(serverUrl),
+    storage: AsyncStorage,
+    secureStorage: AsyncStorage,
+    photoFiles: browserPhotoFiles,
+    installation: previewInstallation,
+    clock: systemClock,
+    network: browserNetwork,
+    lifecycle: appStateLifecycle,
+    notifications: previewNotifications,
+    backgroundTask: { register: asyncNoop, unregister: asyncNoop },
+    camera: browserCamera,
+    gallery: expoGallery,
+    sharing: browserSharing,
+    externalApps: previewExternalApps,
+    generateId,
+    playLightHaptic: noop,
+    hideSplashScreen: noop,
+  };
+  const hasPushChannel = localStorage.getItem(PREVIEW_KEYS.pushChannel) !== 'none';
+  return hasPushChannel ? addHubPushChannel(services) : services;
+}

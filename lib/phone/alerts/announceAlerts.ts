@@ -1,0 +1,46 @@
+import { createFormatter } from '@crewdocket/domain/format';
+import type { Alert } from '@crewdocket/domain/schemas/alert';
+
+import { updateCache, type EngineContext } from '../engineContext';
+import { describeAlert } from './alertText';
+
+/** One notification per item, so that the latest news about it replaces the earlier. */
+export function getAlertNotificationId(itemId: string): string {
+  return `alert.${itemId}`;
+}
+
+async function showNotifications({ services }: EngineContext, alerts: Alert[]): Promise<void> {
+  const formatter = createFormatter({});
+  const oldestFirst = [...alerts].reverse();
+  for (const alert of oldestFirst) {
+    await services.notifications.show({
+      ...describeAlert(alert, formatter),
+      id: getAlertNotificationId(alert.itemId),
+      channel: 'alerts',
+      item: { itemType: alert.itemType, itemId: alert.itemId },
+    });
+  }
+}
+
+/** Announces each unread alert once: as a banner in the foreground, or else as a notification. */
+export function announceAlerts(context: EngineContext): Promise<void> {
+  const { store, services } = context;
+  return context.enqueueNotificationTask(async () => {
+    const { alerts, announcedAlertIds, settings, bannerAlertIds } = store.getState();
+    const isForeground = services.lifecycle.isForeground();
+    const newAlerts = alerts.filter(
+      ({ id, readAt }) => readAt === null && !announcedAlertIds?.includes(id),
+    );
+    // The alerts found right after signing in are a backlog, which the bell's count covers.
+    const isBacklog = announcedAlertIds === null && isForeground;
+
+    if (settings.alertsEnabled && !isBacklog && newAlerts.length > 0) {
+      if (isForeground) {
+        store.setState({ bannerAlertIds: [...newAlerts.map(({ id }) => id), ...bannerAlertIds] });
+      } else {
+        await showNotifications(context, newAlerts);
+      }
+    }
+    await updateCache(context, { announcedAlertIds: alerts.map(({ id }) => id) });
+  });
+}

@@ -1,0 +1,90 @@
+import { createFormatter, type Formatter } from '@crewdocket/domain/format';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { subMinutes } from 'date-fns/subMinutes';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import type { LocalNotification } from '@/services/phone/notifications';
+
+import { buildVisibleAgenda } from '../agenda/overlay';
+import type { EngineContext } from '../engineContext';
+import { resolveAccess } from '../sync/deviceGate';
+
+/** iOS keeps at most 64 scheduled notifications. */
+const MAX_REMINDER_COUNT = 60;
+
+interface Reminder {
+  notification: LocalNotification;
+  triggerAt: Date;
+}
+
+/** Each assignee has their own Start, so a colleague's early Start keeps the user's reminder. */
+function isAwaitingStart({ status, assignees }: Appointment, userId: string): boolean {
+  const hasStarted = assignees.some((item) => item.userId === userId && item.startedAt !== null);
+  return status === 'planned' || (status === 'in_progress' && !hasStarted);
+}
+
+function buildReminder(
+  { id, title, client, address, startsAt }: Appointment,
+  leadMinutes: number,
+  formatter: Formatter,
+): Reminder {
+  const triggerAt = subMinutes(startsAt, leadMinutes);
+  const details = [`Starts at ${formatter.formatInstant(startsAt, 'time')}`, client, address];
+  const notification: LocalNotification = {
+    id: `reminder.${id}.${triggerAt.getTime()}`,
+    channel: 'reminders',
+    title,
+    body: details.filter(Boolean).join(' · '),
+    item: { itemType: 'appointment', itemId: id },
+  };
+  return { notification, triggerAt };
+}
+
+function listReminders({ store, userId }: EngineContext, now: Date): Reminder[] {
+  const state = store.getState();
+  const { remindersEnabled, reminderLeadMinutes } = state.settings;
+  if (!remindersEnabled || resolveAccess(state, now) !== 'granted') {
+    return [];
+  }
+  const formatter = createFormatter({});
+  const { appointments } = buildVisibleAgenda(state, userId);
+  return appointments
+    .filter((item) => new Date(item.startsAt) > now && isAwaitingStart(item, userId))
+    .slice(0, MAX_REMINDER_COUNT)
+    .map((item) => buildReminder(item, reminderLeadMinutes, formatter));
+}
+
+/** Returns the function that makes the scheduled notifications match the agenda and settings. */
+export function createReminderReconciler(context: EngineContext) {
+  const { notifications, clock } = context.services;
+  // Empty at launch, so that every reminder is scheduled again: a force stop on Android cancels
+  // the alarms while the library still lists them.
+  let appliedReminders = new Map<string, Reminder>();
+
+  async function reconcileReminders(rescheduleAll: boolean): Promise<void> {
+    const now = clock.getTime();
+    const reminders = new Map(
+      listReminders(context, now).map((item) => [item.notification.id, item]),
+    );
+    const scheduledIds = await notifications.listScheduledIds();
+
+    for (const id of scheduledIds.filter((scheduledId) => !reminders.has(scheduledId))) {
+      await notifications.cancelScheduled(id);
+    }
+    for (const [id, reminder] of reminders) {
+      const isCurrent = scheduledIds.includes(id) && isEqual(appliedReminders.get(id), reminder);
+      // A reminder that is past due is left alone: an inexact alarm may still deliver it.
+      if ((rescheduleAll || !isCurrent) && reminder.triggerAt > now) {
+        await notifications.schedule(reminder.notification, reminder.triggerAt);
+      }
+    }
+    appliedReminders = reminders;
+  }
+
+  return async ({ rescheduleAll = false } = {}) => {
+    // Without an agenda copy, the reminders already scheduled are the best that is known.
+    if (context.store.getState().agenda !== null) {
+      await context.enqueueNotificationTask(() => reconcileReminders(rescheduleAll));
+    }
+  };
+}

@@ -1,0 +1,90 @@
+import { noop } from 'es-toolkit/function/noop';
+import { createStore } from 'zustand/vanilla';
+
+import type { Api } from '@/lib/sessionApi';
+import type { PhoneServices } from '@/services/phone/phoneServices';
+
+import { createReminderReconciler } from './alerts/reminders';
+import type { EngineContext, EngineState } from './engineContext';
+import type { Settings } from './settings';
+import { readAgenda } from './storage/agendaStorage';
+import { readCache, writeCache } from './storage/cacheStorage';
+import { pruneRecords } from './storage/cleanup';
+import { readRecords } from './storage/recordStorage';
+import { createUserStorage, type UserStorage } from './storage/userStorage';
+import { createSynchronizer } from './sync/synchronizer';
+import { createTaskQueue } from './taskQueue';
+
+/** How many submitted reports stay readable offline, with their photos. */
+const RETAINED_REPORT_COUNT = 30;
+
+/** One signed-in user's offline data, and the one `sync` that exchanges it with the server. */
+export interface Engine extends EngineContext {
+  sync: ReturnType<typeof createSynchronizer>;
+  reconcileReminders: ReturnType<typeof createReminderReconciler>;
+  /** After it resolves, the engine changes neither storage nor notifications. */
+  close: () => Promise<void>;
+}
+
+async function readState(storage: UserStorage): Promise<EngineState> {
+  const [records, cache, agenda] = await Promise.all([
+    readRecords(storage),
+    readCache(storage),
+    readAgenda(storage),
+  ]);
+  const sequences = [...records.reports, ...records.actions].map(({ sequence }) => sequence);
+  return {
+    ...records,
+    ...cache,
+    agenda,
+    browsedAgenda: null,
+    lastSequence: Math.max(0, ...sequences),
+    connection: 'unknown',
+    isLive: false,
+    bannerAlertIds: [],
+  };
+}
+
+/** Loads the stored state without using the network. Rejects when a record cannot be read. */
+export async function openEngine(
+  services: PhoneServices,
+  userId: string,
+  api: Api,
+): Promise<Engine> {
+  // Pruning only frees space, and the next launch repeats it.
+  await pruneRecords(services, userId, RETAINED_REPORT_COUNT).catch(noop);
+  const storage = createUserStorage(services.storage, userId);
+  const initialState = await readState(storage);
+  const notificationQueue = createTaskQueue();
+  let isClosed = false;
+
+  const context: EngineContext = {
+    userId,
+    api,
+    services,
+    storage,
+    store: createStore(() => initialState),
+    enqueueRecordTask: createTaskQueue(),
+    // A denied permission must not fail a sync, and the next sync repeats the task.
+    enqueueNotificationTask: async (task) => {
+      if (!isClosed) {
+        await notificationQueue(task).catch(noop);
+      }
+    },
+  };
+
+  async function close(): Promise<void> {
+    isClosed = true;
+    await notificationQueue(() => context.enqueueRecordTask(storage.close));
+  }
+
+  const reconcileReminders = createReminderReconciler(context);
+  const sync = createSynchronizer(context, reconcileReminders);
+  return { ...context, sync, reconcileReminders, close };
+}
+
+export async function updateSettings(engine: Engine, changes: Partial<Settings>): Promise<void> {
+  const settings = { ...engine.store.getState().settings, ...changes };
+  engine.store.setState({ settings });
+  await Promise.all([writeCache(engine.storage, { settings }), engine.reconcileReminders()]);
+}

@@ -1,0 +1,79 @@
+import { activitiesApi } from '@crewdocket/domain/api/activities';
+import { alertsApi } from '@crewdocket/domain/api/alerts';
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+
+import type { Api } from '@/lib/sessionApi';
+
+import { applyActionToAlerts, applyActionToSchedule } from '../agenda/applyAction';
+import { updateAgenda, updateCache, type EngineContext } from '../engineContext';
+import { addNotice } from '../notices';
+import { isWorkCommand, type OutboxAction, type WorkCommand } from './outboxAction';
+import { catchRefusal } from './refusal';
+import { getRecordKey } from '../storage/recordStorage';
+
+const COMMAND_LABELS: Record<WorkCommand['type'], string> = {
+  startAppointment: 'Start',
+  stopClock: 'Stop',
+  completeAppointment: 'Mark done',
+  completeActivity: 'Mark done',
+};
+
+function requestAction(api: Api, { id, performedAt, command }: OutboxAction): Promise<unknown> {
+  if (command.type === 'markAlertsRead') {
+    return api.request(alertsApi.markRead, { body: { ids: command.alertIds } });
+  }
+  const params = { id: command.itemId };
+  const body = { changeId: id, at: performedAt };
+  switch (command.type) {
+    case 'startAppointment':
+      return api.request(appointmentsApi.changeStatus, {
+        params,
+        body: { ...body, status: 'in_progress' },
+      });
+    case 'stopClock':
+      return api.request(appointmentsApi.stopClock, { params, body });
+    case 'completeAppointment':
+      return api.request(appointmentsApi.changeStatus, {
+        params,
+        body: { ...body, status: 'done' },
+      });
+    case 'completeActivity':
+      return api.request(activitiesApi.changeStatus, { params, body: { ...body, status: 'done' } });
+    case 'markSeen': {
+      const { markSeen } = command.itemType === 'appointment' ? appointmentsApi : activitiesApi;
+      return api.request(markSeen, { params, body: { editedAt: command.editedAt } });
+    }
+  }
+}
+
+/** Keeps an accepted action visible between leaving the outbox and the next download. */
+async function applyToDownloadedData(context: EngineContext, action: OutboxAction): Promise<void> {
+  const { store, userId } = context;
+  const { agenda, browsedAgenda, alerts } = store.getState();
+  if (browsedAgenda !== null) {
+    store.setState({ browsedAgenda: applyActionToSchedule(browsedAgenda, action, userId) });
+  }
+  if (agenda !== null) {
+    await updateAgenda(context, applyActionToSchedule(agenda, action, userId));
+  }
+  await updateCache(context, { alerts: applyActionToAlerts(alerts, action) });
+}
+
+/** Removes `action` from the outbox once the server accepts or refuses it. Rejects otherwise. */
+export async function sendAction(context: EngineContext, action: OutboxAction): Promise<void> {
+  const { api, store, storage } = context;
+  const { command } = action;
+  const { refusal } = await catchRefusal(requestAction(api, action));
+
+  if (refusal === undefined) {
+    await applyToDownloadedData(context, action);
+  } else if (isWorkCommand(command)) {
+    const reason =
+      refusal.code === 'not_found' ? 'It is no longer assigned to you.' : refusal.message;
+    const message = `${COMMAND_LABELS[command.type]} was undone for “${command.title}”. ${reason}`;
+    await addNotice(context, action.id, message);
+  }
+
+  await storage.removeEntry(getRecordKey('action', action.id));
+  store.setState(({ actions }) => ({ actions: actions.filter(({ id }) => id !== action.id) }));
+}

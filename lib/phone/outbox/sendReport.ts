@@ -1,0 +1,52 @@
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import type { ApiError } from '@crewdocket/domain/errors';
+import type { ReportSubmission } from '@crewdocket/domain/schemas/report';
+import { mapKeys } from 'es-toolkit/object/mapKeys';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import type { EngineContext } from '../engineContext';
+import { addNotice } from '../notices';
+import { catchRefusal } from './refusal';
+import { applyReceipt, receiptSchema, type LocalReport } from '../reports/localReport';
+import { findReport, saveReport, updateReport } from '../reports/reportRecords';
+
+function buildSubmission(report: LocalReport): ReportSubmission {
+  const { localId, appointmentId, templateId, templateVersion, values, heading } = report;
+  const submittedAt = report.submittedAt ?? report.updatedAt;
+  return { localId, appointmentId, templateId, templateVersion, values, heading, submittedAt };
+}
+
+function markRefused(report: LocalReport, { message, fields = {} }: ApiError): LocalReport {
+  const answerErrors = mapKeys(fields, (_message, path) => path.replace(/^values\./, ''));
+  return { ...report, status: 'needs_attention', problem: { message, fields: answerErrors } };
+}
+
+/** A restored backup can hold a draft whose `localId` was already submitted with other answers. */
+async function copyToNewDraft(context: EngineContext, report: LocalReport): Promise<void> {
+  // A derived id makes this step idempotent when it is repeated after a crash.
+  const localId = `${report.localId}-copy`;
+  if (findReport(context, localId) === undefined) {
+    await saveReport(context, { ...report, localId, status: 'draft', submittedAt: null });
+  }
+  const message = `The office already has a different version of your report for “${report.heading.title}”. Your answers are kept as a new draft in My reports.`;
+  await addNotice(context, localId, message);
+}
+
+/** Stores the server's receipt or refusal of a queued report. Rejects when there is neither. */
+export async function sendReport(context: EngineContext, report: LocalReport): Promise<void> {
+  const { response, refusal } = await catchRefusal(
+    context.api.request(reportsApi.submit, { body: buildSubmission(report) }),
+  );
+  if (refusal !== undefined) {
+    await updateReport(context, report.localId, (latest) => markRefused(latest, refusal));
+    return;
+  }
+
+  const { values, heading } = response;
+  if (!isEqual(values, report.values)) {
+    await context.enqueueRecordTask(() => copyToNewDraft(context, report));
+  }
+  await updateReport(context, report.localId, (latest) =>
+    applyReceipt({ ...latest, values, heading }, receiptSchema.parse(response)),
+  );
+}

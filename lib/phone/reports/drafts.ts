@@ -1,0 +1,138 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import { assertValidSubmission } from '@crewdocket/domain/rules/reportSubmission';
+import { findReportSizeError } from '@crewdocket/domain/rules/reportValues';
+import { reportSubmissionSchema, type ReportValues } from '@crewdocket/domain/schemas/report';
+import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
+import { parseInput } from '@crewdocket/domain/validation';
+import { unionBy } from 'es-toolkit/array/unionBy';
+
+import { getTimestamp, type EngineContext } from '../engineContext';
+import { isEditable, type LocalReport } from './localReport';
+import { findReport, removeReport, saveEdit, saveReport } from './reportRecords';
+import { getRecordKey, writeRecord } from '../storage/recordStorage';
+
+export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
+
+/** `values` is merged into the existing answers by field key. */
+export type DraftChanges = Partial<Pick<LocalReport, 'values' | 'pendingPhotoFieldKey'>>;
+
+/** Stores the current template as a record, which outlives newer versions and a sign-out. */
+async function pinCurrentTemplate({ store, storage }: EngineContext): Promise<ReportTemplate> {
+  const template = store.getState().currentTemplate;
+  if (template === null) {
+    const message = 'The report form is not on this phone yet. Connect and try again.';
+    throw createApiError('unavailable', { message });
+  }
+  await writeRecord(storage, getRecordKey('template', template.id), template);
+  store.setState(({ templates }) => ({
+    templates: unionBy(templates, [template], ({ id }) => id),
+  }));
+  return template;
+}
+
+function requireReport(context: EngineContext, localId: string): LocalReport {
+  const report = findReport(context, localId);
+  if (report === undefined) {
+    throw createApiError('not_found');
+  }
+  return report;
+}
+
+/** Resolves with the `localId` of the appointment's draft, which is created if there is none. */
+export function openDraft(context: EngineContext, target: DraftTarget): Promise<string> {
+  return context.enqueueRecordTask(async () => {
+    const { reports } = context.store.getState();
+    const existingDraft = reports.find(
+      (report) => report.appointmentId === target.appointmentId && report.status === 'draft',
+    );
+    if (existingDraft !== undefined) {
+      return existingDraft.localId;
+    }
+
+    const template = await pinCurrentTemplate(context);
+    const localId = context.services.generateId();
+    await saveReport(context, {
+      ...target,
+      localId,
+      templateId: template.id,
+      templateVersion: template.version,
+      values: {},
+      status: 'draft',
+      sequence: 0,
+      updatedAt: getTimestamp(context),
+      submittedAt: null,
+      pendingPhotoFieldKey: null,
+      receipt: null,
+      failedPhotos: [],
+      problem: null,
+    });
+    return localId;
+  });
+}
+
+export async function updateDraft(
+  context: EngineContext,
+  localId: string,
+  changes: DraftChanges,
+): Promise<void> {
+  const report = requireReport(context, localId);
+  if (!isEditable(report)) {
+    throw createApiError('conflict', { message: 'This report was already submitted.' });
+  }
+  const values = { ...report.values, ...changes.values };
+  const sizeError = findReportSizeError(values);
+  if (sizeError !== undefined) {
+    throw createApiError('payload_too_large', { message: sizeError });
+  }
+  await saveEdit(context, { ...report, ...changes, values, updatedAt: getTimestamp(context) });
+}
+
+/** Validates `values` as the server will, and queues the report. A repeated call has no effect. */
+export function submitDraft(
+  context: EngineContext,
+  localId: string,
+  values: ReportValues,
+): Promise<void> {
+  return context.enqueueRecordTask(async () => {
+    const report = requireReport(context, localId);
+    if (!isEditable(report)) {
+      return;
+    }
+    const { templates, lastSequence } = context.store.getState();
+    const template = templates.find(({ id }) => id === report.templateId);
+    if (template === undefined) {
+      throw new Error(`Template ${report.templateId} of report ${localId} is not stored`);
+    }
+    const submittedAt = getTimestamp(context);
+    const submission = parseInput(reportSubmissionSchema, { ...report, values, submittedAt });
+    assertValidSubmission(submission, template);
+
+    await saveReport(context, {
+      ...report,
+      values: submission.values,
+      status: 'queued',
+      sequence: lastSequence + 1,
+      updatedAt: submittedAt,
+      submittedAt,
+      pendingPhotoFieldKey: null,
+      problem: null,
+    });
+  });
+}
+
+/** Deletes an editable report, or abandons the failed photos of a received one. */
+export function discardReport(context: EngineContext, localId: string): Promise<void> {
+  return context.enqueueRecordTask(async () => {
+    const report = requireReport(context, localId);
+    if (isEditable(report)) {
+      await removeReport(context, localId);
+    } else if (report.status === 'needs_attention') {
+      await saveReport(context, {
+        ...report,
+        status: 'submitted',
+        failedPhotos: [],
+        problem: null,
+      });
+    }
+  });
+}

@@ -1,0 +1,58 @@
+import { headingSchema } from '@crewdocket/domain/schemas/heading';
+import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
+import { reportSummarySchema, reportValuesSchema } from '@crewdocket/domain/schemas/report';
+import { z } from 'zod';
+
+export const receiptSchema = reportSummarySchema.pick({
+  id: true,
+  number: true,
+  receivedAt: true,
+  missingPhotos: true,
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+/** A report on the phone. It is also its own outbox entry, so each transition is one write. */
+export const localReportSchema = z.object({
+  localId: z.string(),
+  appointmentId: idSchema,
+  heading: headingSchema,
+  templateId: idSchema,
+  templateVersion: z.int(),
+  values: reportValuesSchema,
+  /** `sending` means that the server has the answers and still lacks photos. */
+  status: z.enum(['draft', 'queued', 'sending', 'needs_attention', 'submitted']),
+  /** The position in the outbox, assigned by Submit. */
+  sequence: z.int(),
+  /** The user's last edit or Submit. */
+  updatedAt: instantSchema,
+  submittedAt: instantSchema.nullable(),
+  /** The field whose photo picker is open, for when Android kills the app behind it. */
+  pendingPhotoFieldKey: z.string().nullable(),
+  receipt: receiptSchema.nullable(),
+  /** The hashes of photos that the server refused or whose files are missing. */
+  failedPhotos: z.array(z.string()),
+  /** Why the report needs attention. `fields` is keyed by field key. */
+  problem: z
+    .object({ message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+    .nullable(),
+});
+export type LocalReport = z.infer<typeof localReportSchema>;
+
+/** True for a draft and for a report that the server refused. */
+export function isEditable({ status, receipt }: LocalReport): boolean {
+  return status === 'draft' || (status === 'needs_attention' && receipt === null);
+}
+
+/** Derives the status of a received report from the photos that the server still lacks. */
+export function applyReceipt(report: LocalReport, receipt: Receipt): LocalReport {
+  const failedPhotos = report.failedPhotos.filter((hash) => receipt.missingPhotos.includes(hash));
+  const hasFailedPhotos = failedPhotos.length > 0;
+  const finalStatus = hasFailedPhotos ? 'needs_attention' : 'submitted';
+  return {
+    ...report,
+    receipt,
+    failedPhotos,
+    status: receipt.missingPhotos.length > failedPhotos.length ? 'sending' : finalStatus,
+    problem: hasFailedPhotos ? report.problem : null,
+  };
+}

@@ -1,0 +1,129 @@
+import { authApi } from '@crewdocket/domain/api/auth';
+import type {
+  Account,
+  Credentials,
+  JoinRequest,
+  SessionGrant,
+} from '@crewdocket/domain/schemas/session';
+import { memoize } from 'es-toolkit/function/memoize';
+import { noop } from 'es-toolkit/function/noop';
+import { createStore } from 'zustand/vanilla';
+
+import type { PhoneServices } from '@/services/phone/phoneServices';
+
+import { openEngine, type Engine } from '../engine';
+import { createPhoneApi, type PhoneApi } from './phoneApi';
+import { createSessionStorage, extractTokens, type StoredTokens } from './sessionStorage';
+import { clearSyncedData, eraseUserData } from '../storage/cleanup';
+import { refreshDevice } from '../sync/deviceGate';
+import { createTaskQueue } from '../taskQueue';
+
+interface SignedInState {
+  status: 'signedIn';
+  initialAccount: Account;
+  api: PhoneApi;
+  engine: Engine;
+}
+
+type PhoneSessionState =
+  | { status: 'loading' }
+  | { status: 'unreadable' }
+  | { status: 'signedOut'; wasEndedByServer: boolean }
+  | SignedInState;
+
+function createPhoneSession(services: PhoneServices) {
+  const { backend, notifications, backgroundTask } = services;
+  const sessionStorage = createSessionStorage(services);
+  const store = createStore<PhoneSessionState>(() => ({ status: 'loading' }));
+  const setState = (state: PhoneSessionState) => store.setState(state, true);
+  const enqueueTransition = createTaskQueue();
+
+  async function openSession(account: Account, tokens: StoredTokens): Promise<SignedInState> {
+    const onSessionEnded = () => void enqueueTransition(() => endRevokedSession(api)).catch(noop);
+    const api: PhoneApi = createPhoneApi({ backend, sessionStorage, tokens, onSessionEnded });
+    const engine = await openEngine(services, account.user.id, api);
+    return { status: 'signedIn', initialAccount: account, api, engine };
+  }
+
+  /** Removes the account entry last, so that the next launch finishes an interrupted run. */
+  async function cleanUpAfter(userId: string, clearData = clearSyncedData): Promise<void> {
+    await Promise.all([
+      clearData(services, userId),
+      notifications.clearAll(),
+      backgroundTask.unregister(),
+    ]);
+    await sessionStorage.removeAccount();
+  }
+
+  async function readSession(): Promise<PhoneSessionState> {
+    const account = await sessionStorage.readAccount();
+    if (account !== undefined) {
+      const tokens = await sessionStorage.readTokens();
+      if (tokens?.userId === account.user.id) {
+        return openSession(account, tokens);
+      }
+      await cleanUpAfter(account.user.id).catch(noop);
+    }
+    return { status: 'signedOut', wasEndedByServer: false };
+  }
+
+  async function restoreSession(): Promise<void> {
+    const { status } = store.getState();
+    if (status === 'loading' || status === 'unreadable') {
+      // A read error, such as a keychain that is still locked, is not a sign-out.
+      setState(await readSession().catch(() => ({ status: 'unreadable' }) as const));
+    }
+  }
+
+  async function startSession(grant: SessionGrant): Promise<void> {
+    const account = { user: grant.user, company: grant.company };
+    const tokens = extractTokens(grant);
+    await sessionStorage.writeTokens(tokens);
+    await sessionStorage.writeAccount(account);
+    const state = await openSession(account, tokens);
+    // Every sync repeats a registration that fails here.
+    await refreshDevice(state.engine).catch(noop);
+    setState(state);
+  }
+
+  async function endSession({ clearData = clearSyncedData, wasEndedByServer = false } = {}) {
+    const state = store.getState();
+    if (state.status !== 'signedIn') {
+      return;
+    }
+    await state.api.discardTokens();
+    await state.engine.close();
+    // Signing out must work offline. Without its tokens, the server's session is unusable.
+    state.api.revokeSession().catch(noop);
+    await cleanUpAfter(state.engine.userId, clearData).catch(noop);
+    setState({ status: 'signedOut', wasEndedByServer });
+  }
+
+  async function endRevokedSession(api: PhoneApi): Promise<void> {
+    const state = store.getState();
+    // A late 401 for an earlier session must not end the current one.
+    if (state.status === 'signedIn' && state.api === api) {
+      await endSession({ wasEndedByServer: true });
+    }
+  }
+
+  return {
+    store,
+    restoreSession: () => enqueueTransition(restoreSession),
+    async joinCompany(body: JoinRequest): Promise<void> {
+      const grant = await backend.request(authApi.join, { body });
+      await enqueueTransition(() => startSession(grant));
+    },
+    async signIn(credentials: Credentials): Promise<void> {
+      const grant = await backend.request(authApi.login, { body: credentials });
+      await enqueueTransition(() => startSession(grant));
+    },
+    /** Keeps the user's drafts and outbox for their next sign-in. */
+    signOut: () => enqueueTransition(() => endSession()),
+    /** Signs out and also removes unsent work. For an account that the server has deleted. */
+    eraseAccount: () => enqueueTransition(() => endSession({ clearData: eraseUserData })),
+  };
+}
+
+/** One session per process, so that the screens and the background task share one sender. */
+export const getPhoneSession = memoize(createPhoneSession);

@@ -1,0 +1,45 @@
+// The cache holds one entry per field of `cacheSchema`, and is cleared by a sign-out.
+import { alertSchema } from '@crewdocket/domain/schemas/alert';
+import { deviceSchema } from '@crewdocket/domain/schemas/device';
+import { reportSummarySchema } from '@crewdocket/domain/schemas/report';
+import { accountSchema } from '@crewdocket/domain/schemas/session';
+import { templateSchema } from '@crewdocket/domain/schemas/template';
+import { zipObject } from 'es-toolkit/array/zipObject';
+import { z } from 'zod';
+
+import type { UserStorage } from './userStorage';
+import { settingsSchema } from '../settings';
+
+const cacheSchema = z.object({
+  account: accountSchema.nullable().catch(null),
+  device: deviceSchema
+    .pick({ id: true, status: true, licenceExpiresAt: true })
+    .nullable()
+    .catch(null),
+  /** Whether the server's device and licence check refused the latest sync. */
+  isAccessRefused: z.boolean().catch(false),
+  currentTemplate: templateSchema.nullable().catch(null),
+  receivedReports: z.array(reportSummarySchema).catch([]),
+  alerts: z.array(alertSchema).catch([]),
+  /** Null until the first download of alerts. */
+  announcedAlertIds: z.array(z.string()).nullable().catch(null),
+  /** Messages about the user's own work, shown until they are dismissed. */
+  notices: z.array(z.object({ id: z.string(), message: z.string() })).catch([]),
+  settings: settingsSchema.catch(settingsSchema.parse({})),
+});
+export type Cache = z.infer<typeof cacheSchema>;
+
+/** A missing or unreadable entry takes its default value. */
+export async function readCache(storage: UserStorage): Promise<Cache> {
+  const names = Object.keys(cacheSchema.shape);
+  const entries = await Promise.all(
+    names.map((name) => storage.readEntry(`cache.${name}`).catch(() => undefined)),
+  );
+  return cacheSchema.parse(zipObject(names, entries));
+}
+
+export async function writeCache(storage: UserStorage, changes: Partial<Cache>): Promise<void> {
+  await Promise.all(
+    Object.entries(changes).map(([name, value]) => storage.writeEntry(`cache.${name}`, value)),
+  );
+}

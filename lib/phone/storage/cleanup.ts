@@ -1,0 +1,65 @@
+// These functions run only while the user has no engine, so no draft can be gaining a photo.
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+import type { PhoneServices } from '@/services/phone/phoneServices';
+
+import { getRecordKey, isRecordKey, readRecords } from './recordStorage';
+import { createUserStorage } from './userStorage';
+import type { LocalReport } from '../reports/localReport';
+
+async function deleteUnreferencedPhotos(
+  { photoFiles }: PhoneServices,
+  userId: string,
+  reports: LocalReport[],
+): Promise<void> {
+  const answers = reports.flatMap(({ values }) => Object.values(values));
+  const referencedHashes = new Set(answers.filter((answer) => Array.isArray(answer)).flat());
+  for (const hash of await photoFiles.listPhotos(userId)) {
+    if (!referencedHashes.has(hash)) {
+      await photoFiles.deletePhoto(userId, hash);
+    }
+  }
+}
+
+/** Keeps the newest `retainedCount` submitted reports, and only templates and photos in use. */
+export async function pruneRecords(
+  services: PhoneServices,
+  userId: string,
+  retainedCount: number,
+): Promise<void> {
+  const storage = createUserStorage(services.storage, userId);
+  const { reports, templates } = await readRecords(storage);
+  const submittedReports = reports.filter(({ status }) => status === 'submitted');
+  const expiredReports = sortBy(submittedReports, ['updatedAt']).reverse().slice(retainedCount);
+  for (const { localId } of expiredReports) {
+    await storage.removeEntry(getRecordKey('report', localId));
+  }
+
+  const keptReports = reports.filter((report) => !expiredReports.includes(report));
+  const reportKeys = await storage.listKeys(getRecordKey('report', ''));
+  if (reportKeys.length > keptReports.length) {
+    // A report that this version cannot parse may refer to any template or photo.
+    return;
+  }
+  for (const { id } of templates) {
+    if (!keptReports.some(({ templateId }) => templateId === id)) {
+      await storage.removeEntry(getRecordKey('template', id));
+    }
+  }
+  await deleteUnreferencedPhotos(services, userId, keptReports);
+}
+
+/** Removes everything except the drafts and the outbox, with their templates and photos. */
+export async function clearSyncedData(services: PhoneServices, userId: string): Promise<void> {
+  const storage = createUserStorage(services.storage, userId);
+  const keys = await storage.listKeys();
+  await Promise.all(keys.filter((key) => !isRecordKey(key)).map(storage.removeEntry));
+  await pruneRecords(services, userId, 0);
+}
+
+export async function eraseUserData(services: PhoneServices, userId: string): Promise<void> {
+  const storage = createUserStorage(services.storage, userId);
+  const keys = await storage.listKeys();
+  await Promise.all(keys.map(storage.removeEntry));
+  await deleteUnreferencedPhotos(services, userId, []);
+}

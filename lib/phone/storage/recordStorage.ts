@@ -1,0 +1,51 @@
+// Records hold the user's own work, one entry each, and survive a sign-out until they are sent.
+import { templateSchema } from '@crewdocket/domain/schemas/template';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import type { z } from 'zod';
+
+import { removeAgenda } from './agendaStorage';
+import type { UserStorage } from './userStorage';
+import { outboxActionSchema } from '../outbox/outboxAction';
+import { localReportSchema } from '../reports/localReport';
+
+type RecordKind = 'report' | 'action' | 'template';
+
+export function getRecordKey(kind: RecordKind, id: string): string {
+  return `record.${kind}.${id}`;
+}
+
+export function isRecordKey(key: string): boolean {
+  return key.startsWith('record.');
+}
+
+async function readRecordsOfKind<Value>(
+  storage: UserStorage,
+  kind: RecordKind,
+  schema: z.ZodType<Value>,
+): Promise<Value[]> {
+  const keys = await storage.listKeys(getRecordKey(kind, ''));
+  const entries = await Promise.all(keys.map(storage.readEntry));
+  return entries.flatMap((entry) => schema.safeParse(entry).data ?? []);
+}
+
+/** An entry that cannot be parsed is skipped, and stays in storage. */
+export async function readRecords(storage: UserStorage) {
+  const [reports, actions, templates] = await Promise.all([
+    readRecordsOfKind(storage, 'report', localReportSchema),
+    readRecordsOfKind(storage, 'action', outboxActionSchema),
+    readRecordsOfKind(storage, 'template', templateSchema),
+  ]);
+  return { reports, actions: sortBy(actions, ['sequence']), templates };
+}
+
+export type StoredRecords = Awaited<ReturnType<typeof readRecords>>;
+
+/** After a failed write, frees the space of the agenda copy and tries once more. */
+export async function writeRecord(storage: UserStorage, key: string, data: unknown): Promise<void> {
+  try {
+    await storage.writeEntry(key, data);
+  } catch {
+    await removeAgenda(storage);
+    await storage.writeEntry(key, data);
+  }
+}

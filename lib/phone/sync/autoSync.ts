@@ -1,0 +1,80 @@
+import type { RecordType } from '@crewdocket/domain/schemas/change';
+import { noop } from 'es-toolkit/function/noop';
+
+import type { Engine } from '../engine';
+import type { EngineState } from '../engineContext';
+import { connectToHub } from './hubConnection';
+import { getSyncDelayMs, needsRetry } from './syncDelay';
+
+/**
+ * Syncs now, and again on each new outbox entry, hub event, push message, return to the
+ * foreground, reconnect and timer. Returns the function that stops it.
+ */
+export function startAutoSync(engine: Engine): () => void {
+  const { store, services } = engine;
+  let cancelTimer = noop;
+  let retryCount = 0;
+  let isStopped = false;
+
+  function restartTimer(): void {
+    cancelTimer();
+    const state = store.getState();
+    if (!needsRetry(state)) {
+      retryCount = 0;
+    }
+    if (!isStopped) {
+      cancelTimer = services.clock.setTimer(handleTimer, getSyncDelayMs(state, retryCount));
+    }
+  }
+
+  function requestSync(changedTypes?: RecordType[]): void {
+    // A failure is recorded in `connection`, which the banner and the timer read.
+    void engine.sync({ changedTypes }).catch(noop).finally(restartTimer);
+  }
+
+  function handleTimer(): void {
+    retryCount += 1;
+    requestSync();
+  }
+
+  function catchUp(): void {
+    retryCount = 0;
+    hub.reconnectNow();
+    requestSync();
+  }
+
+  function handleNetworkChange(isConnected: boolean): void {
+    if (isConnected) {
+      catchUp();
+    } else {
+      store.setState({ connection: 'offline' });
+    }
+  }
+
+  function handleStateChange(state: EngineState, previous: EngineState): void {
+    if (state.lastSequence > previous.lastSequence) {
+      requestSync(['report']);
+    }
+    if (state.connection !== previous.connection || state.isLive !== previous.isLive) {
+      restartTimer();
+    }
+  }
+
+  const hub = connectToHub(engine, requestSync);
+  const unsubscribeFunctions = [
+    store.subscribe(handleStateChange),
+    services.lifecycle.onForeground(catchUp),
+    services.network.onChange(handleNetworkChange),
+    services.pushChannel?.onMessage(({ recordType }) => requestSync([recordType])),
+  ];
+  // Where the system restricts background work, the app still syncs while it is open.
+  services.backgroundTask.register().catch(noop);
+  requestSync();
+
+  return () => {
+    isStopped = true;
+    cancelTimer();
+    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe?.());
+    hub.close();
+  };
+}

@@ -1,0 +1,56 @@
+import { devicesApi } from '@crewdocket/domain/api/devices';
+import { hasErrorCode } from '@crewdocket/domain/errors';
+import { getDeviceAccess, type DeviceAccess } from '@crewdocket/domain/rules/deviceAccess';
+import type { Device } from '@crewdocket/domain/schemas/device';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import { updateCache, type EngineContext, type EngineState } from '../engineContext';
+
+/** Online, the server's clock decides on the licence. Offline, the last known expiry does. */
+export function resolveAccess(
+  { device, isAccessRefused, connection }: EngineState,
+  now: Date,
+): DeviceAccess {
+  if (device === null) {
+    return 'pending';
+  }
+  if (device.status !== 'active') {
+    return device.status;
+  }
+  if (isAccessRefused) {
+    return 'expired';
+  }
+  return connection === 'online' ? 'granted' : getDeviceAccess(device, now);
+}
+
+async function registerDevice({ api, services }: EngineContext): Promise<Device> {
+  return api.request(devicesApi.register, { body: await services.installation.getRegistration() });
+}
+
+/** Registers the device when the session has none, which resumes an interrupted join. */
+async function fetchDevice(context: EngineContext): Promise<Device> {
+  if (context.store.getState().device === null) {
+    return registerDevice(context);
+  }
+  try {
+    return await context.api.request(devicesApi.getCurrent, {});
+  } catch (error) {
+    if (hasErrorCode(error, 'device_unregistered')) {
+      return registerDevice(context);
+    }
+    throw error;
+  }
+}
+
+export async function refreshDevice(context: EngineContext): Promise<Device> {
+  const response = await fetchDevice(context);
+  const { id, status, licenceExpiresAt } = response;
+  const device = { id, status, licenceExpiresAt };
+  const state = context.store.getState();
+  // For a changed device, the phone's clock decides until the server answers a gated request.
+  const isAccessRefused = isEqual(device, state.device)
+    ? state.isAccessRefused
+    : getDeviceAccess(device, context.services.clock.getTime()) !== 'granted';
+  await updateCache(context, { device, isAccessRefused });
+  return response;
+}

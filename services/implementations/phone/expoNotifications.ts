@@ -1,0 +1,99 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
+import { openSettings } from 'expo-linking';
+import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+import {
+  itemReferenceSchema,
+  type LocalNotification,
+  type ItemReference,
+  type Notifications,
+} from '../../phone/notifications';
+
+const ANDROID_12_API_LEVEL = 31;
+
+const CHANNEL_NAMES: Record<LocalNotification['channel'], string> = {
+  alerts: 'New and changed work',
+  reminders: 'Appointment reminders',
+};
+
+/** Idempotent. Android needs a channel before it shows a notification or asks for permission. */
+async function createChannel(channel: LocalNotification['channel']): Promise<void> {
+  if (Platform.OS === 'android') {
+    await ExpoNotifications.setNotificationChannelAsync(channel, {
+      name: CHANNEL_NAMES[channel],
+      importance: ExpoNotifications.AndroidImportance.HIGH,
+    });
+  }
+}
+
+async function postNotification(
+  { id, channel, title, body, item }: LocalNotification,
+  trigger: ExpoNotifications.NotificationTriggerInput,
+): Promise<void> {
+  await createChannel(channel);
+  const content = { title, body, sound: true, data: { ...item } };
+  await ExpoNotifications.scheduleNotificationAsync({ identifier: id, content, trigger });
+}
+
+async function openExactAlarmSettings(): Promise<void> {
+  const data = `package:${Constants.expoConfig?.android?.package}`;
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
+}
+
+function subscribeToTaps(handler: (item: ItemReference) => void): () => void {
+  function handleResponse(response: ExpoNotifications.NotificationResponse | null): void {
+    const { data: item } = itemReferenceSchema.safeParse(
+      response?.notification.request.content.data,
+    );
+    if (item !== undefined) {
+      ExpoNotifications.clearLastNotificationResponse();
+      handler(item);
+    }
+  }
+  handleResponse(ExpoNotifications.getLastNotificationResponse());
+  const subscription = ExpoNotifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
+export function createExpoNotifications(): Notifications {
+  // Without a handler, a reminder that is due while the app is open is dropped.
+  ExpoNotifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+  const hasExactAlarmSetting =
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
+
+  return {
+    getPermission: async () => (await ExpoNotifications.getPermissionsAsync()).status,
+    async requestPermission() {
+      await createChannel('alerts');
+      return (await ExpoNotifications.requestPermissionsAsync()).status;
+    },
+    openSystemSettings: openSettings,
+    openExactAlarmSettings: hasExactAlarmSetting ? openExactAlarmSettings : undefined,
+    show: (notification) => postNotification(notification, { channelId: notification.channel }),
+    schedule: (notification, triggerAt) =>
+      postNotification(notification, {
+        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        date: triggerAt,
+        channelId: notification.channel,
+      }),
+    async listScheduledIds() {
+      const requests = await ExpoNotifications.getAllScheduledNotificationsAsync();
+      return requests.map(({ identifier }) => identifier);
+    },
+    cancelScheduled: ExpoNotifications.cancelScheduledNotificationAsync,
+    async clearAll() {
+      await ExpoNotifications.cancelAllScheduledNotificationsAsync();
+      await ExpoNotifications.dismissAllNotificationsAsync();
+    },
+    onOpen: subscribeToTaps,
+  };
+}
