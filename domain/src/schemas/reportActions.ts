@@ -16,6 +16,8 @@ export type ReportCount = z.infer<typeof reportCountSchema>;
 export const reportExportQuerySchema = reportFilterSchema.extend(localeQuerySchema.shape);
 export type ReportExportQuery = z.infer<typeof reportExportQuerySchema>;
 
+export const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleString('en')} reports. Choose a shorter period.`;
+
 export const reportMailSchema = z.object({
   to: emailSchema,
   message: createTextSchema(LIMITS.shortTextLength).trim().default(''),

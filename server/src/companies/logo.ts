@@ -10,6 +10,11 @@ import { defineStatement } from '../db/statement';
 
 const selectLogo = defineStatement((tx) => tx.select().from(companyLogos));
 
+export async function findLogo(tx: Transaction): Promise<Buffer | undefined> {
+  const [logo] = await selectLogo(tx, {});
+  return logo?.jpeg;
+}
+
 export async function getLogo(tx: Transaction): Promise<Buffer> {
   return requireRow(await selectLogo(tx, {})).jpeg;
 }

@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
 import type { Report } from '@crewdocket/domain/schemas/report';
 import { and, eq, sql } from 'drizzle-orm';
 
@@ -6,12 +7,26 @@ import { getReport } from './queries';
 import { computeSha256 } from '../auth/secrets';
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
+import type { Transaction } from '../db/database';
 import { requireRow } from '../db/rows';
 import { reportPhotos, reports } from '../db/schema/reports';
+import { defineStatement, type Placeholders } from '../db/statement';
 import type { TransactionRunner } from '../http/router';
 import { createThumbnail } from '../images/thumbnail';
 
 type NewPhoto = Omit<typeof reportPhotos.$inferInsert, 'companyId'>;
+
+const selectPrintablePhotos = defineStatement(
+  (tx, { reportId }: Placeholders<{ reportId: string }>) => {
+    const { hash, full, thumbnail } = reportPhotos;
+    const runningBytes = sql`sum(octet_length(${full})) over (order by ${hash})`;
+    const isWithinLimit = sql`${runningBytes} <= ${LIMITS.pdfPhotoBytes}`;
+    return tx
+      .select({ hash, jpeg: sql<Buffer>`case when ${isWithinLimit} then ${full} else ${thumbnail} end` })
+      .from(reportPhotos)
+      .where(eq(reportPhotos.reportId, reportId));
+  },
+);
 
 async function storePhoto(context: RequestContext, photo: NewPhoto): Promise<Report> {
   const { tx, companyId } = context;
@@ -65,4 +80,11 @@ export async function getPhoto(
     .from(reportPhotos)
     .where(and(eq(reportPhotos.reportId, report.id), eq(reportPhotos.hash, hash)));
   return requireRow(rows).jpeg;
+}
+
+/** The received photos by hash. Past `LIMITS.pdfPhotoBytes` in total, the rest are thumbnails. */
+export async function getPrintablePhotos(tx: Transaction, report: Report): Promise<Map<string, Buffer>> {
+  const hasPhotos = report.photoUrls.length > 0;
+  const rows = hasPhotos ? await selectPrintablePhotos(tx, { reportId: report.id }) : [];
+  return new Map(rows.map(({ hash, jpeg }) => [hash, jpeg]));
 }

@@ -8,21 +8,23 @@ import type {
   ReportListQuery,
   ReportSummary,
 } from '@crewdocket/domain/schemas/report';
-import { and, eq, getTableColumns, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import type { ReportCount } from '@crewdocket/domain/schemas/reportActions';
+import { and, count, eq, getTableColumns, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import { difference, omit } from 'es-toolkit';
 import { z } from 'zod';
 
 import type { RequestContext } from '../context';
+import type { Transaction } from '../db/database';
 import { filterByRange, filterBySearch, filterByValue } from '../db/filters';
 import { fetchPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
-import { reports } from '../db/schema/reports';
+import { reportCounters, reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
 
 export const REPORT_COLUMNS = omit(getTableColumns(reports), ['searchText']);
 const SUMMARY_COLUMNS = omit(REPORT_COLUMNS, ['values']);
 
-const NEWEST_FIRST: SortOrder<Pick<Report, 'receivedAt' | 'number'>> = {
+export const NEWEST_FIRST: SortOrder<Pick<Report, 'receivedAt' | 'number'>> = {
   columns: [reports.receivedAt, reports.number],
   direction: 'desc',
   cursorSchema: z.tuple([instantInputSchema, z.int32()]),
@@ -52,7 +54,12 @@ export async function getReport({ tx, actor }: RequestContext, id: string): Prom
   return toReport(requireRow(readableRows));
 }
 
-function filterReports(filter: ReportFilter): SQL | undefined {
+export interface BoundedReportFilter extends ReportFilter {
+  /** Leaves out the reports that were received after the one with this number. */
+  maxNumber?: number;
+}
+
+export function filterReports(filter: BoundedReportFilter): SQL | undefined {
   const filterByInvoiced = filter.invoiced ? isNotNull : isNull;
   return and(
     filterByValue(reports.authorId, filter.authorId),
@@ -62,7 +69,20 @@ function filterReports(filter: ReportFilter): SQL | undefined {
     filterByRange(reports.receivedAt, filter),
     filterBySearch(sql`${reports.number} || ' ' || ${reports.searchText}`, filter.search),
     filter.invoiced === undefined ? undefined : filterByInvoiced(reports.invoicedAt),
+    filter.maxNumber === undefined ? undefined : lte(reports.number, filter.maxNumber),
   );
+}
+
+export async function countReports(tx: Transaction, filter: ReportFilter): Promise<ReportCount> {
+  const rows = await tx
+    .select({ count: count(), maxNumber: sql<number>`coalesce(max(${reports.number}), 0)` })
+    .from(reports)
+    .where(filterReports(filter));
+  return requireRow(rows);
+}
+
+export async function getLastReportNumber(tx: Transaction): Promise<number> {
+  return requireRow(await tx.select().from(reportCounters)).lastNumber;
 }
 
 export async function listReports(

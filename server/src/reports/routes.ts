@@ -1,7 +1,8 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 
+import { setInvoiced } from './invoicing';
 import { getPhoto, receivePhoto } from './photos';
-import { getReport, listReports } from './queries';
+import { countReports, getReport, listReports } from './queries';
 import { submitReport } from './submit';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
@@ -13,6 +14,12 @@ export function registerReportRoutes(router: Router): void {
   );
 
   router.handle(reportsApi.list, (context, { query }) => listReports(context, query));
+
+  router.handle(reportsApi.count, ({ tx }, { query }) => countReports(tx, query));
+
+  router.handle(reportsApi.setInvoiced, async (context, { body }) => ({
+    changedIds: await setInvoiced(context, body),
+  }));
 
   router.handle(reportsApi.get, (context, { params }) => getReport(context, params.id));
 

@@ -1,0 +1,76 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
+import type { ReportMail } from '@crewdocket/domain/schemas/reportActions';
+import { minutesInDay } from 'date-fns/constants';
+import { compact } from 'es-toolkit';
+
+import { recordChange } from '../changes/recordChange';
+import { getCompany } from '../companies/queries';
+import type { Dependencies, RequestContext } from '../context';
+import type { TransactionRunner } from '../http/router';
+import { deliverMail } from '../mail/deliverMail';
+import type { MailMessage } from '../mail/mailer';
+import type { PdfRenderer } from '../pdf/renderer';
+import { getReport } from '../reports/queries';
+import { consumeAttempt, type ThrottleRule } from '../throttling/counters';
+import { getUser } from '../users/queries';
+
+const DAILY_MAIL_RULE: ThrottleRule = {
+  name: 'report_mail',
+  maxAttempts: LIMITS.dailyReportMailCount,
+  windowMinutes: minutesInDay,
+  message: `A company can mail ${LIMITS.dailyReportMailCount} reports a day.`,
+};
+
+interface MailRequest extends ReportMail {
+  reportId: string;
+  locale: string;
+}
+
+async function composeMail(
+  context: RequestContext,
+  { reportId, to, message }: MailRequest,
+): Promise<MailMessage> {
+  const { number, heading } = await getReport(context, reportId);
+  const sender = await getUser(context.tx, context.actor.userId);
+  if (sender.email === null || sender.emailConfirmedAt === null) {
+    throw createApiError('forbidden', {
+      message: 'Confirm your e-mail address before you mail a report.',
+    });
+  }
+
+  const company = await getCompany(context.tx);
+  const paragraphs = [
+    message,
+    `Work report ${number} (${heading.title}) is attached as a PDF.`,
+    `${sender.displayName}\n${company.name}`,
+  ];
+  return {
+    to,
+    replyTo: sender.email,
+    subject: `Work report ${number} from ${company.name}`,
+    text: compact(paragraphs).join('\n\n'),
+  };
+}
+
+export async function mailReport(
+  dependencies: Dependencies & { renderer: PdfRenderer },
+  runTransaction: TransactionRunner,
+  request: MailRequest,
+): Promise<void> {
+  const { reportId, locale } = request;
+  const { companyId, mail } = await runTransaction(async (context) => ({
+    companyId: context.companyId,
+    mail: await composeMail(context, request),
+  }));
+  await consumeAttempt(dependencies, [{ ...DAILY_MAIL_RULE, subject: companyId }]);
+
+  const pdf = await dependencies.renderer.renderReport(runTransaction, reportId, locale);
+  await deliverMail(dependencies.mailer, {
+    ...mail,
+    attachments: [{ filename: pdf.fileName, content: pdf.bytes, contentType: 'application/pdf' }],
+  });
+  await runTransaction((context) =>
+    recordChange(context, { recordType: 'report', recordIds: [reportId], action: 'mailed' }),
+  );
+}

@@ -1,0 +1,57 @@
+import { Readable } from 'node:stream';
+
+import { createApiError } from '@crewdocket/domain/errors';
+import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
+import { LIMITS } from '@crewdocket/domain/limits';
+import type { ReportFilter } from '@crewdocket/domain/schemas/report';
+import { ZIP_LIMIT_MESSAGE, type ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
+import { pick } from 'es-toolkit';
+import { ZipFile } from 'yazl';
+
+import type { Transaction } from '../db/database';
+import { reports } from '../db/schema/reports';
+import type { TransactionRunner } from '../http/router';
+import type { PdfRenderer } from '../pdf/renderer';
+import { filterReports, REPORT_COLUMNS } from '../reports/queries';
+
+/** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
+const COMPRESSION_LEVEL = 1;
+
+async function listEntries(tx: Transaction, filter: ReportFilter) {
+  const entries = await tx
+    .select(pick(REPORT_COLUMNS, ['id', 'number', 'heading', 'receivedAt']))
+    .from(reports)
+    .where(filterReports(filter))
+    .orderBy(reports.receivedAt, reports.number)
+    .limit(LIMITS.zipReportCount + 1);
+  if (entries.length > LIMITS.zipReportCount) {
+    throw createApiError('invalid_input', { message: ZIP_LIMIT_MESSAGE });
+  }
+  return entries;
+}
+
+/** Renders each PDF only when the reader is ready for it, so a cancelled download stops the work. */
+export async function createReportsZip(
+  runTransaction: TransactionRunner,
+  renderer: PdfRenderer,
+  { locale, ...filter }: ReportExportQuery,
+): Promise<Readable> {
+  const entries = await runTransaction(({ tx }) => listEntries(tx, filter));
+  const zip = new ZipFile();
+  const output = zip.outputStream as Readable;
+  // Destroying the stream aborts the response, so the client cannot take it for a complete file.
+  const abortOutput = (error: Error) => output.destroy(error);
+  zip.on('error', abortOutput);
+
+  for (const { id, number, heading, receivedAt } of entries) {
+    const options = { mtime: new Date(receivedAt), compressionLevel: COMPRESSION_LEVEL };
+    zip.addReadStreamLazy(buildPdfFileName({ number, heading }), options, (provideStream) => {
+      renderer
+        .renderReport(runTransaction, id, locale)
+        .then(({ bytes }) => provideStream(null, Readable.from(bytes)))
+        .catch(abortOutput);
+    });
+  }
+  zip.end();
+  return output;
+}
