@@ -10,7 +10,8 @@ const external = Object.keys(packageJson.dependencies).filter(
 );
 
 const { metafile } = await build({
-  entryPoints: ['src/main.ts'],
+  entryPoints: {
+ main: 'src/main.ts', pdfWorker: 'src/pdf/worker/renderPdf.ts', resetManager: 'src/resetManager.ts' },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -6,7 +6,12 @@ import type { Transaction } from '../db/database';
 import { fetchPage } from '../db/pagination';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
-import { filterReports, NEWEST_FIRST, REPORT_COLUMNS, type BoundedReportFilter } from '../reports/queries';
+import {
+  filterReports,
+  NEWEST_FIRST,
+  REPORT_COLUMNS,
+  type BoundedReportFilter,
+} from '../reports/queries';
 
 const EXPORT_COLUMNS = pick(REPORT_COLUMNS, [
   'id',

@@ -1,10 +1,13 @@
 import { Readable } from 'node:stream';
 
 import { createApiError } from '@crewdocket/domain/errors';
-import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import { LIMITS } from '@crewdocket/domain/limits';
+import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
-import { ZIP_LIMIT_MESSAGE, type ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
+import {
+  ZIP_LIMIT_MESSAGE,
+  type ReportExportQuery,
+} from '@crewdocket/domain/schemas/reportActions';
 import { pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
@@ -46,6 +49,9 @@ export async function createReportsZip(
   for (const { id, number, heading, receivedAt } of entries) {
     const options = { mtime: new Date(receivedAt), compressionLevel: COMPRESSION_LEVEL };
     zip.addReadStreamLazy(buildPdfFileName({ number, heading }), options, (provideStream) => {
+      if (output.destroyed) {
+ return;
+ }
       renderer
         .renderReport(runTransaction, id, locale)
         .then(({ bytes }) => provideStream(null, Readable.from(bytes)))

@@ -22,7 +22,10 @@ const selectPrintablePhotos = defineStatement(
     const runningBytes = sql`sum(octet_length(${full})) over (order by ${hash})`;
     const isWithinLimit = sql`${runningBytes} <= ${LIMITS.pdfPhotoBytes}`;
     return tx
-      .select({ hash, jpeg: sql<Buffer>`case when ${isWithinLimit} then ${full} else ${thumbnail} end` })
+      .select({
+        hash,
+        jpeg: sql<Buffer>`case when ${isWithinLimit} then ${full} else ${thumbnail} end`,
+      })
       .from(reportPhotos)
       .where(eq(reportPhotos.reportId, reportId));
   },
@@ -83,7 +86,10 @@ export async function getPhoto(
 }
 
 /** The received photos by hash. Past `LIMITS.pdfPhotoBytes` in total, the rest are thumbnails. */
-export async function getPrintablePhotos(tx: Transaction, report: Report): Promise<Map<string, Buffer>> {
+export async function getPrintablePhotos(
+  tx: Transaction,
+  report: Report,
+): Promise<Map<string, Buffer>> {
   const hasPhotos = report.photoUrls.length > 0;
   const rows = hasPhotos ? await selectPrintablePhotos(tx, { reportId: report.id }) : [];
   return new Map(rows.map(({ hash, jpeg }) => [hash, jpeg]));

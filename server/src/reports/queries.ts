@@ -9,7 +9,17 @@ import type {
   ReportSummary,
 } from '@crewdocket/domain/schemas/report';
 import type { ReportCount } from '@crewdocket/domain/schemas/reportActions';
-import { and, count, eq, getTableColumns, isNotNull, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  count,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  lte,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { difference, omit } from 'es-toolkit';
 import { z } from 'zod';
 

@@ -57,7 +57,10 @@ function drawPhotos(flow: PageFlow, { label, jpegs, notice }: PhotoAnswer): void
   }
 }
 
-function drawSignature(flow: PageFlow, { label, path, viewBox, strokeWidth }: SignatureAnswer): void {
+function drawSignature(
+  flow: PageFlow,
+  { label, path, viewBox, strokeWidth }: SignatureAnswer,
+): void {
   flow.ensureSpace(LABEL_HEIGHT + SIGNATURE_SIZE.height);
   drawLabelledText(flow, { label, text: '' });
 

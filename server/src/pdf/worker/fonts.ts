@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
 import { memoize } from 'es-toolkit/function/memoize';
-import { openSync, type Font } from 'fontkit';
+import { create as parseFont, type Font } from 'fontkit';
 
 export type FontWeight = keyof typeof PRIMARY_FONT_FILES;
 
@@ -43,7 +44,7 @@ const FALLBACK_FONTS = [
 const require = createRequire(import.meta.url);
 
 /** A font is parsed on first use and kept for the life of the worker. */
-const loadFont = memoize((file: string) => openSync(require.resolve(file)) as Font);
+const loadFont = memoize((file: string) => parseFont(readFileSync(require.resolve(file))) as Font);
 
 export function getPrimaryFont(weight: FontWeight): Font {
   return loadFont(PRIMARY_FONT_FILES[weight]);

@@ -45,7 +45,10 @@ export class PageFlow {
 
   /** Draws texts side by side on shared baselines. A page can end after any line. */
   drawColumns(...columns: (TextBox & { text: string })[]): void {
-    const wrappedColumns = columns.map((box) => ({ box, lines: wrapText(this.doc, box.text, box) }));
+    const wrappedColumns = columns.map((box) => ({
+      box,
+      lines: wrapText(this.doc, box.text, box),
+    }));
     const lineCount = Math.max(...wrappedColumns.map(({ lines }) => lines.length));
     const fontSize = Math.max(...columns.map(({ style }) => style.size));
 

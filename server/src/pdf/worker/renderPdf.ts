@@ -19,7 +19,11 @@ function drawLetterhead(flow: PageFlow, company: PdfContent['company'], reportNa
     flow.doc.image(logo, flow.left, flow.reserveBlock(height), { height });
     flow.addSpace(8);
   }
-  const companyBox = { x: flow.left, width: flow.width - REPORT_NAME_WIDTH, align: 'left' } as const;
+  const companyBox = {
+    x: flow.left,
+    width: flow.width - REPORT_NAME_WIDTH,
+    align: 'left',
+  } as const;
   const style = TEXT_STYLES.letterhead;
   flow.drawColumns(
     { ...companyBox, text: company.name, style },

@@ -2,7 +2,13 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 import { LineBreaker } from 'linebreak';
 
 import type { TextStyle } from './styles';
-import { detectDirection, splitGraphemes, splitRuns, type Direction, type TextRun } from './textRuns';
+import {
+  detectDirection,
+  splitGraphemes,
+  splitRuns,
+  type Direction,
+  type TextRun,
+} from './textRuns';
 
 export interface TextBox {
   x: number;
@@ -37,7 +43,10 @@ function* splitAtBreaks(doc: PDFKit.PDFDocument, paragraph: string, box: TextBox
     if (width <= box.width) {
       yield { text: word, width };
     } else {
-      yield* splitGraphemes(word).map((text) => ({ text, width: measureText(doc, text, box.style) }));
+      yield* splitGraphemes(word).map((text) => ({
+        text,
+        width: measureText(doc, text, box.style),
+      }));
     }
   }
 }

@@ -1,0 +1,186 @@
+import { companyApi } from '@crewdocket/domain/api/company';
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { range } from 'es-toolkit';
+import sharp from 'sharp';
+import { describe, expect, test } from 'vitest';
+
+import { createAssignedJob, createEmployee, submitReport } from '@/test/support/factories';
+import { extractPageTexts, extractTextItems, findPixelBounds, isRedPixel } from '@/test/support/pdf';
+import { createPhoto, describePhoto } from '@/test/support/photos';
+import { saveTemplate, submitPhotoReport } from '@/test/support/reportFixtures';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const A4_SIZE = { width: 595, height: 842 };
+const UNPRINTABLE_MARGIN = 30;
+
+const server = await setUpTestServer();
+// Shared by the tests that change neither the company nor its template.
+const sharedJob = await createAssignedJob(server);
+
+function getPdf(reader, report, query = {}) {
+  return reader.request(reportsApi.getPdf, { params: { id: report.id }, query });
+}
+
+async function renderAnswers(values, { manager, employee, appointment } = sharedJob, query = {}) {
+  return getPdf(manager, await submitReport(employee, appointment, { values }), query);
+}
+
+describe('the text of a PDF', () => {
+  test('names the company, the report, the job and its author', async () => {
+    const job = await createAssignedJob(server);
+    await job.manager.request(companyApi.update, { body: { address: '12 Mill Lane' } });
+
+    const [text] = await extractPageTexts(await renderAnswers({ work_done: 'Done' }, job));
+
+    expect(text.split('\n').slice(0, 7)).toEqual([
+      'Alder Heating Work report 1',
+      'Heating',
+      '12 Mill Lane',
+      'Boiler service',
+      'Client Hotel Marina',
+      'Address 4 Quay Road, Ashford',
+      'Reported by Luca Bell',
+    ]);
+  });
+
+  test("gives times in the company's time zone", async () => {
+    const [text] = await extractPageTexts(await renderAnswers({ work_done: 'Done' }));
+
+    expect(text).toContain('Submitted 10 Mar 2027, 09:00');
+  });
+
+  test("holds every answer, in the reader's locale", async () => {
+    const job = await createAssignedJob(server);
+    await saveTemplate(job.manager, {
+      pressure: ['Pressure', 'number'],
+      next: ['Next service', 'date'],
+      arrival: ['Arrival', 'time'],
+      solved: ['Solved?', 'bool'],
+      note: ['Note', 'text'],
+    });
+    const values = { pressure: 1.5, next: '2028-03-01', arrival: '14:30', solved: false };
+
+    const [text] = await extractPageTexts(await renderAnswers(values, job, { locale: 'de-DE' }));
+
+    expect(text).toContain(
+      'Pressure 1,5\nNext service 1. März 2028\nArrival 14:30\nSolved? No\nNote Not answered',
+    );
+  });
+
+  test('flows over numbered pages', async () => {
+    const steps = range(120).map((index) => `Step ${index}`);
+
+    const pages = await extractPageTexts(await renderAnswers({ work_done: steps.join('\n') }));
+
+    expect(pages.join('\n').match(/Step \d+/g)).toEqual(steps);
+    expect(pages.map((text) => text.match(/Page .*/)[0])).toEqual(['Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3']);
+  });
+
+  test('keeps all of a 10,000-character word inside the margins', async () => {
+    const items = await extractTextItems(await renderAnswers({ work_done: 'X'.repeat(10_000) }));
+
+    const printedItems = items.filter(
+      ({ right, baseline }) =>
+        right < A4_SIZE.width - UNPRINTABLE_MARGIN && baseline < A4_SIZE.height - UNPRINTABLE_MARGIN,
+    );
+    expect(printedItems.flatMap(({ text }) => text.match(/X/g) ?? [])).toHaveLength(10_000);
+  });
+
+  // A character without a glyph is not extracted.
+  test.each(['Łódź Ελλάδα Котёл', '更换了阀门', 'バルブを交換', '밸브 교체', '🔧👍', 'ตรวจสอบ'])(
+    'has glyphs for %s',
+    async (answer) => {
+      const [text] = await extractPageTexts(await renderAnswers({ work_done: answer }));
+
+      expect(text).toContain(answer);
+    },
+  );
+
+  test.each([
+    ['Hebrew', 'הוחלף שסתום', 'חדש'],
+    ['Arabic', 'صمام واحد', 'مكسور'],
+  ])('runs right to left in %s, around a Latin word', async (_language, start, end) => {
+    const items = await extractTextItems(await renderAnswers({ work_done: `${start} DN25 ${end}` }));
+
+    const piecesFromRight = items
+      .filter(({ text }) => [start, 'DN25', end].includes(text))
+      .sort((first, second) => second.left - first.left);
+    expect(piecesFromRight.map(({ text }) => text)).toEqual([start, 'DN25', end]);
+  });
+
+  test('counts the photos that have not arrived', async () => {
+    const photos = await Promise.all(['red', 'green', 'blue'].map((color) => createPhoto({ color })));
+    const report = await submitPhotoReport(sharedJob, photos, 1);
+
+    const [text] = await extractPageTexts(await getPdf(sharedJob.manager, report));
+
+    expect(text).toContain('2 of 3 photos not received yet');
+  });
+});
+
+describe('the rendered page', () => {
+  async function findPhotoBounds(photo) {
+    const report = await submitPhotoReport(sharedJob, [photo]);
+    return findPixelBounds(await getPdf(sharedJob.manager, report), isRedPixel);
+  }
+
+  test('shows a portrait photo uncropped', async () => {
+    const photo = await createPhoto({ width: 900, height: 1600, color: 'red' });
+
+    const { aspectRatio } = await findPhotoBounds(photo);
+
+    expect(aspectRatio).toBeCloseTo(900 / 1600, 1);
+  });
+
+  test('turns a photo with EXIF orientation 6 upright', async () => {
+    const { bytes } = await createPhoto({ width: 1600, height: 1200, color: 'red' });
+    const photo = describePhoto(await sharp(bytes).withMetadata({ orientation: 6 }).toBuffer());
+
+    const { aspectRatio } = await findPhotoBounds(photo);
+
+    expect(aspectRatio).toBeCloseTo(1200 / 1600, 1);
+  });
+
+  test('shows the logo in proportion', async () => {
+    const job = await createAssignedJob(server);
+    const { file } = await createPhoto({ width: 400, height: 200, color: 'red' });
+    await job.manager.request(companyApi.setLogo, { file });
+
+    const pdf = await renderAnswers({ work_done: 'Done' }, job);
+
+    expect((await findPixelBounds(pdf, isRedPixel)).aspectRatio).toBeCloseTo(2, 1);
+  });
+
+  test('shows the signature in proportion below its label', async () => {
+    const signature = { width: 400, height: 200, strokes: [[20, 20, 320, 170]] };
+    const pdf = await renderAnswers({ work_done: 'Done', signature });
+    const label = (await extractTextItems(pdf)).find(({ text }) => text === 'Client signature');
+
+    const ink = await findPixelBounds(pdf, ({ red, blue, y }) => y > label.baseline && blue - red > 50);
+
+    expect(ink.aspectRatio).toBeCloseTo(2, 1);
+  });
+});
+
+describe('requesting a PDF', () => {
+  test('the author gets it on the phone', async () => {
+    const report = await submitReport(sharedJob.employee, sharedJob.appointment);
+
+    const [text] = await extractPageTexts(await getPdf(sharedJob.employee, report));
+
+    expect(text).toContain('Replaced the valve');
+  });
+
+  test("a colleague's phone does not", async () => {
+    const report = await submitReport(sharedJob.employee, sharedJob.appointment);
+    const colleague = await createEmployee(sharedJob.manager);
+
+    await expect(getPdf(colleague, report)).rejects.toMatchObject({ status: 404 });
+  });
+
+  test('a malformed locale is refused', async () => {
+    const request = renderAnswers({ work_done: 'Done' }, sharedJob, { locale: 'en_GB' });
+
+    await expect(request).rejects.toMatchObject({ fields: { locale: 'Use a language tag such as en-GB' } });
+  });
+});

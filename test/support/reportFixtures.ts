@@ -1,0 +1,26 @@
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { templatesApi } from '@crewdocket/domain/api/templates';
+
+import { submitReport } from './factories';
+
+/** Saves a template version. `fields` maps each key to its label and kind. */
+export function saveTemplate(manager, fields) {
+  const body = {
+    fields: Object.entries(fields).map(([key, [label, kind]]) => ({ key, label, kind })),
+  };
+  return manager.request(templatesApi.create, { body });
+}
+
+export function uploadPhoto(author, report, { file }) {
+  return author.request(reportsApi.uploadPhoto, { params: { id: report.id }, file });
+}
+
+/** Submits a report that lists `photos`, and uploads the first `uploadCount` of them. */
+export async function submitPhotoReport({ employee, appointment }, photos, uploadCount = photos.length) {
+  const values = { work_done: 'Replaced the valve', photos: photos.map(({ hash }) => hash) };
+  const report = await submitReport(employee, appointment, { values });
+  for (const photo of photos.slice(0, uploadCount)) {
+    await uploadPhoto(employee, report, photo);
+  }
+  return report;
+}
