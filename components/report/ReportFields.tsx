@@ -36,7 +36,7 @@ const ReportField = memo(function ReportField({
 interface ReportFieldsProps extends FieldCallbacks {
   fields: readonly TemplateField[];
   values: ReportValues;
-  errors?: FieldErrors;
+  errors?: Partial<FieldErrors>;
   inputs?: AnswerInputs;
 }
 

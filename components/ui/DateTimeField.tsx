@@ -48,6 +48,7 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
         mode={mode}
         date={pickerDate}
         isDarkModeEnabled={scheme === 'dark'}
+        modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
         onConfirm={confirmSelection}
         onCancel={() => setIsOpen(false)}
       />

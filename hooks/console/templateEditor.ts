@@ -14,7 +14,7 @@ import {
   normalizeField,
   templateFormSchema,
 } from '@/lib/console/templateForm';
-import { showToast } from '@/lib/toasts';
+import { dismissToast, showToast } from '@/lib/toasts';
 
 import { usePagedList } from '../useApiList';
 import { useApiMutation } from '../useApiMutation';
@@ -60,6 +60,8 @@ export function useTemplateEditor(latest: ReportTemplate) {
 
   /** Makes `fields` an unsaved edit of the latest version. */
   function replaceFields(fields: TemplateField[]): void {
+    // A pending Undo of a removal would insert its field a second time.
+    dismissToast();
     reset(buildFormValues(latest));
     reset({ ...buildFormValues(latest), fields }, { keepDefaultValues: true });
   }

@@ -18,9 +18,11 @@ const PHOTO_SOURCES = [
   { source: 'gallery', label: 'Gallery', icon: 'image' },
 ] as const;
 
+export type PhotoSource = (typeof PHOTO_SOURCES)[number]['source'];
+
 interface PhotoSourceTilesProps {
   isInvalid: boolean;
-  onSelect: (source: 'camera' | 'gallery') => void;
+  onSelect: (source: PhotoSource) => void;
 }
 
 export function PhotoSourceTiles({ isInvalid, onSelect }: PhotoSourceTilesProps) {

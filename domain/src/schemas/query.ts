@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { optionalNameSchema } from './primitives';
 
-const DEFAULT_PAGE_ROW_COUNT = 50;
+export const DEFAULT_PAGE_ROW_COUNT = 50;
 
 /** A boolean for the typed client, which arrives at the server as `true` or `false` text. */
 export const queryFlagSchema = z.union([z.boolean(), z.stringbool()], 'Use true or false');

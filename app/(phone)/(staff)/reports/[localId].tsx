@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ReportScreen as default } from '@/components/report/ReportScreen';

@@ -1,0 +1,88 @@
+import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import type { ReportValues } from '@crewdocket/domain/schemas/report';
+import type { TemplateField } from '@crewdocket/domain/schemas/template';
+import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { PhonePage } from '@/components/phone/PhonePage';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Layout';
+import { useAppointment, useWorkActions } from '@/hooks/phone/agenda';
+import { useSharePdf } from '@/hooks/phone/receivedReport';
+import type { ReportEntry } from '@/lib/report/reportEntries';
+import { showErrorToast, showToast } from '@/lib/toasts';
+
+import { DeliveryStatus } from './DeliveryStatus';
+import { PhotoThumbnails } from './photos/PhotoThumbnails';
+import { ReportAnswers } from './ReportAnswers';
+
+function MarkDoneButton({ appointmentId }: { appointmentId: string }) {
+  const router = useRouter();
+  const { completeAppointment } = useWorkActions();
+
+  function markDone(): void {
+    completeAppointment(appointmentId).then(() => {
+      router.dismissTo('/');
+      showToast('Marked done');
+    }, showErrorToast);
+  }
+  return <Button label="Mark done" icon="check" style={styles.action} onPress={markDone} />;
+}
+
+interface SubmittedScreenProps {
+  entry: ReportEntry;
+  fields: TemplateField[];
+  values: ReportValues;
+}
+
+export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps) {
+  const { appointmentId, heading, receipt } = entry;
+  const appointment = useAppointment(appointmentId);
+  const sharePdf = useSharePdf();
+  const canMarkDone = appointment !== undefined && !isClosedStatus(appointment.status);
+
+  const footer = (receipt !== null || canMarkDone) && (
+    <>
+      {receipt && (
+        <Button
+          label="Share PDF"
+          icon="share"
+          variant={canMarkDone ? 'secondary' : 'primary'}
+          loading={sharePdf.isPending}
+          style={styles.action}
+          onPress={() => sharePdf.mutate({ ...receipt, heading })}
+        />
+      )}
+      {canMarkDone && <MarkDoneButton appointmentId={appointmentId} />}
+    </>
+  );
+
+  return (
+    <PhonePage back title="Report" footer={footer}>
+      <Column gap={2}>
+        <AppText variant="title" headingLevel={2}>
+          {heading.title}
+        </AppText>
+        <AppText variant="label" color="muted">
+          {[heading.client, heading.address, heading.project].filter(Boolean).join(' · ')}
+        </AppText>
+      </Column>
+      <DeliveryStatus entry={entry} />
+      <Card>
+        <ReportAnswers
+          fields={fields}
+          values={values}
+          renderPhotos={(hashes) => (
+            <Row wrap>
+              <PhotoThumbnails hashes={hashes} reportId={receipt?.id} />
+            </Row>
+          )}
+        />
+      </Card>
+    </PhonePage>
+  );
+}
+
+const styles = StyleSheet.create({ action: { flex: 1 } });
