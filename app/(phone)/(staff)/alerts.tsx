@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { AlertsScreen as default } from '@/components/alerts/AlertsScreen';

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { AgendaScreen as default } from '@/components/agenda/AgendaScreen';

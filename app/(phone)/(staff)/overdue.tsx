@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { OverdueScreen as default } from '@/components/agenda/OverdueScreen';

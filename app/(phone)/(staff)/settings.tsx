@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { SettingsScreen as default } from '@/components/settings/SettingsScreen';

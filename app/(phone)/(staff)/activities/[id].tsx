@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ActivityScreen as default } from '@/components/workDetail/ActivityScreen';

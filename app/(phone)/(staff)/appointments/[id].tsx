@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { AppointmentScreen as default } from '@/components/workDetail/AppointmentScreen';

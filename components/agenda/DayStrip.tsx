@@ -1,0 +1,30 @@
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { Row } from '@/components/ui/Layout';
+import { useAgendaDays } from '@/hooks/phone/useAgendaDays';
+
+import { DayCell } from './DayCell';
+
+interface DayStripProps {
+  selectedDate: Date;
+  now: Date;
+  onSelectDate: (date: Date) => void;
+}
+
+export function DayStrip({ selectedDate, now, onSelectDate }: DayStripProps) {
+  const { days } = useAgendaDays({ view: 'week', date: selectedDate });
+  return (
+    <Row gap={4}>
+      {days.map((day) => (
+        <DayCell
+          key={day.date.getDay()}
+          standalone
+          day={day}
+          now={now}
+          isSelected={isSameDay(day.date, selectedDate)}
+          onSelectDate={onSelectDate}
+        />
+      ))}
+    </Row>
+  );
+}

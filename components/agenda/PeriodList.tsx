@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { EmptyView, LoadingView } from '@/components/ui/States';
+import { useAccount } from '@/contexts/AccountContext';
+import { useAgendaDays } from '@/hooks/phone/useAgendaDays';
+import { isCurrentPeriod, type AgendaPeriod } from '@/lib/agenda/agendaPeriod';
+import { buildAgendaRows } from '@/lib/agenda/agendaRows';
+import { findNextJob } from '@/lib/agenda/nextJob';
+
+import { AgendaList } from './AgendaList';
+import { MonthCalendar } from './MonthCalendar';
+import { OverdueLink } from './OverdueLink';
+
+interface PeriodListProps {
+  period: AgendaPeriod;
+  now: Date;
+  onOpenDay: (date: Date) => void;
+}
+
+const EMPTY_VIEW_BY_STATUS = {
+  loading: <LoadingView />,
+  ready: (
+    <EmptyView
+      icon="calendar"
+      title="Nothing planned"
+      message="Work that the office assigns to you appears here."
+    />
+  ),
+  notDownloaded: (
+    <EmptyView
+      icon="cloud-off"
+      title="Not downloaded yet"
+      message="Connect to the internet to see these dates."
+    />
+  ),
+};
+
+export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
+  const { user } = useAccount();
+  const { view } = period;
+  const { status, appointments, days } = useAgendaDays(period);
+  const rows = useMemo(() => buildAgendaRows(days, view), [days, view]);
+  const isToday = view === 'day' && isCurrentPeriod(period, now);
+  const nextJob = isToday ? findNextJob(appointments, user.id, now) : undefined;
+
+  return (
+    <AgendaList
+      rows={rows}
+      now={now}
+      nextJobId={nextJob?.id}
+      emptyView={EMPTY_VIEW_BY_STATUS[status]}
+      header={
+        <>
+          {view === 'month' && <MonthCalendar days={days} now={now} onSelectDate={onOpenDay} />}
+          <OverdueLink now={now} />
+          {status === 'notDownloaded' && rows.length > 0 && (
+            <Banner icon="cloud-off">Part of this {view} is not downloaded yet.</Banner>
+          )}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useRefresh } from '@/hooks/phone/sync';
+
+interface SyncedListProps<Row> extends Omit<FlashListProps<Row>, 'renderItem'> {
+  renderRow: (row: Row) => ReactElement;
+}
+
+/** A full-screen list of stored data. Its button is the accessible form of pull-to-refresh. */
+export function SyncedList<Row>({ renderRow, ...listProps }: SyncedListProps<Row>) {
+  const { refresh, isRefreshing } = useRefresh();
+
+  return (
+    <FlashList
+      renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      // By default a row inserted at the top stays above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshing={isRefreshing}
+      onRefresh={refresh}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponentStyle={styles.footer}
+      ListFooterComponent={
+        <Button
+          small
+          label="Refresh"
+          icon="refresh-cw"
+          variant="plain"
+          loading={isRefreshing}
+          onPress={refresh}
+        />
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: 8, paddingHorizontal: 16, paddingTop: 4 },
+  row: { paddingHorizontal: 16, paddingTop: 8 },
+  footer: { alignItems: 'center', padding: 12 },
+});

@@ -1,0 +1,58 @@
+import type { Alert, AlertKind } from '@crewdocket/domain/schemas/alert';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { PressableCard } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { RADII, type Tone } from '@/constants/theme';
+import { useAppTheme } from '@/contexts/AppearanceContext';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { describeAlert } from '@/lib/phone/alerts/alertText';
+
+const KIND_DISPLAY: Record<AlertKind, { icon: IconName; tone: Tone }> = {
+  assigned: { icon: 'calendar', tone: 'info' },
+  moved: { icon: 'clock', tone: 'warning' },
+  cancelled: { icon: 'x-circle', tone: 'danger' },
+  unassigned: { icon: 'user-minus', tone: 'neutral' },
+};
+
+export function AlertCard({ alert, onPress }: { alert: Alert; onPress: () => void }) {
+  const { tones } = useAppTheme();
+  const formatter = useFormatter();
+  const { icon, tone } = KIND_DISPLAY[alert.kind];
+  const { title, body } = describeAlert(alert, formatter);
+  const isUnread = alert.readAt === null;
+
+  return (
+    <PressableCard style={styles.card} onPress={onPress}>
+      <View style={[styles.iconTile, { backgroundColor: tones[tone].tint }]}>
+        <Icon name={icon} size={18} color={tone} />
+      </View>
+      <Column fill gap={2}>
+        <Row align="flex-start" justify="space-between">
+          <AppText weight={isUnread ? 'bold' : 'semibold'} color={isUnread ? 'text' : 'muted'}>
+            {title}
+          </AppText>
+          {isUnread && <Chip dot label="Unread" />}
+        </Row>
+        <AppText variant="label">{body}</AppText>
+        <AppText variant="caption" color="muted">
+          Sent {formatter.formatInstant(alert.createdAt, 'dayMonthTime')}
+        </AppText>
+      </Column>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start', padding: 12 },
+  iconTile: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.chip,
+  },
+});

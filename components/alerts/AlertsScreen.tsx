@@ -1,0 +1,57 @@
+import type { Alert } from '@crewdocket/domain/schemas/alert';
+
+import { SyncedList } from '@/components/agenda/SyncedList';
+import { PhonePage } from '@/components/phone/PhonePage';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { EmptyView } from '@/components/ui/States';
+import { useAlerts } from '@/hooks/phone/alerts';
+import { useOpenItem } from '@/hooks/phone/useOpenItem';
+import { showErrorToast } from '@/lib/toasts';
+
+import { AlertCard } from './AlertCard';
+
+export function AlertsScreen() {
+  const { alerts, markRead } = useAlerts();
+  const openItem = useOpenItem();
+  const unreadIds = alerts.filter(({ readAt }) => readAt === null).map(({ id }) => id);
+
+  function openAlert(alert: Alert): void {
+    if (alert.readAt === null) {
+      markRead([alert.id]).catch(showErrorToast);
+    }
+    openItem(alert);
+  }
+
+  const unreadHeader = (
+    <Row wrap justify="space-between">
+      <SectionTitle>{`${unreadIds.length} unread`}</SectionTitle>
+      <Button
+        small
+        label="Mark all read"
+        icon="check"
+        variant="plain"
+        onPress={() => void markRead(unreadIds).catch(showErrorToast)}
+      />
+    </Row>
+  );
+
+  return (
+    <PhonePage title="Alerts" scroll={false}>
+      <SyncedList
+        data={alerts}
+        keyExtractor={({ id }) => id}
+        renderRow={(alert) => <AlertCard alert={alert} onPress={() => openAlert(alert)} />}
+        ListHeaderComponent={unreadIds.length > 0 ? unreadHeader : null}
+        ListEmptyComponent={
+          <EmptyView
+            icon="bell"
+            title="No alerts"
+            message="You are told here when the office assigns, moves or cancels your work."
+          />
+        }
+      />
+    </PhonePage>
+  );
+}

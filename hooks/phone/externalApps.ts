@@ -1,0 +1,40 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { usePhoneServices } from '@/contexts/ServicesContext';
+import { buildMapUrl, formatDestination, type Destination } from '@/lib/agenda/externalLinks';
+import { showErrorToast, showToast } from '@/lib/toasts';
+import type { MapApp } from '@/services/phone/externalApps';
+
+export function useInstalledMapApps() {
+  const { externalApps } = usePhoneServices();
+  return useQuery({ queryKey: ['installedMapApps'], queryFn: () => externalApps.listMapApps() });
+}
+
+/** Each action falls back to the clipboard when no app opens its link. */
+export function useExternalActions() {
+  const { externalApps } = usePhoneServices();
+
+  function copyWithMessage(text: string, message: string): void {
+    externalApps.copyText(text).then(() => showToast(message), showErrorToast);
+  }
+
+  return {
+    copyDestination: (destination: Destination): void =>
+      copyWithMessage(formatDestination(destination), 'No map app is installed. Address copied.'),
+
+    openDirections: (app: MapApp, destination: Destination): void => {
+      externalApps.openUrl(buildMapUrl(app, destination)).catch(() => {
+        copyWithMessage(
+          formatDestination(destination),
+          'The map app did not open. Address copied.',
+        );
+      });
+    },
+
+    startCall: (callUrl: string, phoneText: string): void => {
+      externalApps.openUrl(callUrl).catch(() => {
+        copyWithMessage(phoneText, 'The call did not start. Number copied.');
+      });
+    },
+  };
+}

@@ -1,0 +1,73 @@
+// Calendar arithmetic in the phone's own time zone.
+import type { Formatter } from '@crewdocket/domain/format';
+import type { TimeRange } from '@crewdocket/domain/schemas/query';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
+
+const VIEW_ARITHMETIC = {
+  day: { getStart: startOfDay, addUnits: addDays },
+  week: { getStart: startOfISOWeek, addUnits: addWeeks },
+  month: { getStart: startOfMonth, addUnits: addMonths },
+};
+
+const DAY_NAME_BY_OFFSET: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export type AgendaView = keyof typeof VIEW_ARITHMETIC;
+
+/** The day, week or month that contains `date`. */
+export interface AgendaPeriod {
+  view: AgendaView;
+  date: Date;
+}
+
+export function shiftPeriod({ view, date }: AgendaPeriod, periodCount: number): Date {
+  return VIEW_ARITHMETIC[view].addUnits(date, periodCount);
+}
+
+export function getPeriodRange(period: AgendaPeriod): TimeRange {
+  const { getStart } = VIEW_ARITHMETIC[period.view];
+  return {
+    from: getStart(period.date).toISOString(),
+    to: getStart(shiftPeriod(period, 1)).toISOString(),
+  };
+}
+
+export function isCurrentPeriod(period: AgendaPeriod, now: Date): boolean {
+  return getPeriodRange(period).from === getPeriodRange({ ...period, date: now }).from;
+}
+
+function getLastInstant({ to }: TimeRange): number {
+  return Date.parse(to) - 1;
+}
+
+/** The start of each day that `range` overlaps. */
+export function listDays(range: TimeRange): Date[] {
+  return eachDayOfInterval({ start: range.from, end: getLastInstant(range) });
+}
+
+/** "Today, 10 March" within a day of `now`, otherwise "Friday 12 March". */
+export function formatDayTitle(day: Date, now: Date, { formatInstant }: Formatter): string {
+  const dayName = DAY_NAME_BY_OFFSET[differenceInCalendarDays(day, now)];
+  return dayName
+    ? `${dayName}, ${formatInstant(day, 'dayMonthLong')}`
+    : formatInstant(day, 'dayLong');
+}
+
+export function formatPeriodTitle(period: AgendaPeriod, now: Date, formatter: Formatter): string {
+  const { formatInstant } = formatter;
+  const range = getPeriodRange(period);
+  switch (period.view) {
+    case 'day':
+      return formatDayTitle(period.date, now, formatter);
+    case 'week':
+      return `${formatInstant(range.from, 'dayMonth')} – ${formatInstant(getLastInstant(range), 'dayMonth')}`;
+    case 'month':
+      return formatInstant(period.date, 'monthYear');
+  }
+}

@@ -1,0 +1,67 @@
+import { getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
+import type { TimeRange } from '@crewdocket/domain/schemas/query';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+import type { AgendaActivity, AgendaAppointment } from '@/lib/phone/agenda/overlay';
+
+import { getPeriodRange, listDays, type AgendaView } from './agendaPeriod';
+
+export type AgendaItem = AgendaAppointment | AgendaActivity;
+
+/** A row of an agenda list: an item, or the day whose items follow. */
+export type AgendaRow =
+  | { type: 'day'; key: string; date: Date }
+  | { type: 'appointment'; key: string; appointment: AgendaAppointment }
+  | { type: 'activity'; key: string; activity: AgendaActivity };
+
+export interface AgendaDay {
+  date: Date;
+  items: AgendaItem[];
+}
+
+interface AgendaWork {
+  appointments: readonly AgendaAppointment[];
+  activities: readonly AgendaActivity[];
+}
+
+function sortByScheduledTime({ appointments, activities }: AgendaWork): AgendaItem[] {
+  return sortBy([...appointments, ...activities], [getScheduledAt, 'id']);
+}
+
+function overlapsRange(item: AgendaItem, { from, to }: TimeRange): boolean {
+  const reachesRange = 'endsAt' in item ? item.endsAt > from : item.dueAt >= from;
+  return reachesRange && getScheduledAt(item) < to;
+}
+
+/** Every day of `range` with its items in time order. An appointment is on each day it overlaps. */
+export function groupByDay(work: AgendaWork, range: TimeRange): AgendaDay[] {
+  const items = sortByScheduledTime(work);
+  return listDays(range).map((date) => {
+    const dayRange = getPeriodRange({ view: 'day', date });
+    return { date, items: items.filter((item) => overlapsRange(item, dayRange)) };
+  });
+}
+
+function buildItemRow(item: AgendaItem, keyPrefix: string): AgendaRow {
+  const key = `${keyPrefix}/${item.id}`;
+  return 'startsAt' in item
+    ? { type: 'appointment', key, appointment: item }
+    : { type: 'activity', key, activity: item };
+}
+
+export function buildAgendaRows(days: readonly AgendaDay[], view: AgendaView): AgendaRow[] {
+  return days.flatMap(({ date, items }): AgendaRow[] => {
+    const key = date.toISOString();
+    const itemRows = items.map((item) => buildItemRow(item, key));
+    const hasHeading = view !== 'day' && items.length > 0;
+    return hasHeading ? [{ type: 'day', key, date }, ...itemRows] : itemRows;
+  });
+}
+
+export function buildOverdueRows(work: AgendaWork, now: Date): AgendaRow[] {
+  const overdueItems = sortByScheduledTime({
+    appointments: work.appointments.filter((item) => isOverdue(item, now)),
+    activities: work.activities.filter((item) => isOverdue(item, now)),
+  });
+  return overdueItems.map((item) => buildItemRow(item, 'overdue'));
+}

@@ -1,0 +1,43 @@
+import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { minutesInHour } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { minBy } from 'es-toolkit/array/minBy';
+
+import { getClockStart } from './assignees';
+
+/** "25 min", "2 h" or "2 h 5 min". */
+function formatMinutes(minuteCount: number): string {
+  const hours = Math.floor(minuteCount / minutesInHour);
+  const minutes = minuteCount % minutesInHour;
+  if (hours === 0) {
+    return `${minutes} min`;
+  }
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+export function formatRunningTime(clockStartedAt: string, now: Date): string {
+  // `now` is updated periodically, so it can precede a Start that was just tapped.
+  return formatMinutes(Math.max(0, differenceInMinutes(now, clockStartedAt)));
+}
+
+/** The appointment with the user's running clock, or else the earliest that is still open. */
+export function findNextJob<Item extends Appointment>(
+  appointments: readonly Item[],
+  userId: string,
+  now: Date,
+): Item | undefined {
+  const openAppointments = appointments.filter(({ status }) => !isClosedStatus(status));
+  const runningAppointment = openAppointments.find((item) => getClockStart(item, userId) !== null);
+  const remainingAppointments = openAppointments.filter(({ endsAt }) => new Date(endsAt) > now);
+  return runningAppointment ?? minBy(remainingAppointments, ({ startsAt }) => Date.parse(startsAt));
+}
+
+export function describeNextJob(appointment: Appointment, userId: string, now: Date): string {
+  const clockStartedAt = getClockStart(appointment, userId);
+  if (clockStartedAt !== null) {
+    return `Working, ${formatRunningTime(clockStartedAt, now)}`;
+  }
+  const minutesToStart = differenceInMinutes(appointment.startsAt, now, { roundingMethod: 'ceil' });
+  return minutesToStart > 0 ? `Next, in ${formatMinutes(minutesToStart)}` : 'Now';
+}
