@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { MyReportsScreen as default } from '@/components/myReports/MyReportsScreen';
