@@ -1,13 +1,17 @@
 import { authApi } from '@crewdocket/domain/api/auth';
 import type { Credentials } from '@crewdocket/domain/schemas/session';
+import { useRouter } from 'expo-router';
 
 import { EntryPage } from '@/components/shell/EntryPage';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Layout';
 import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
 import { useConsoleServices } from '@/contexts/ServicesContext';
 
 import { SignInForm } from './SignInForm';
 
 export function ConsoleSignInScreen() {
+  const router = useRouter();
   const { backend } = useConsoleServices();
   const { startSession } = useConsoleSession();
 
@@ -20,6 +24,18 @@ export function ConsoleSignInScreen() {
   return (
     <EntryPage title="Sign in" subtitle="Plan work and read your team's reports.">
       <SignInForm onSubmit={signIn} />
+      <Button
+        small
+        label="Forgot your password?"
+        variant="plain"
+        onPress={() => router.push('/console/reset-password')}
+      />
+      <Divider />
+      <Button
+        label="Create a company"
+        variant="secondary"
+        onPress={() => router.push('/console/sign-up')}
+      />
     </EntryPage>
   );
 }

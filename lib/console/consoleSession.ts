@@ -1,12 +1,17 @@
 import { authApi } from '@crewdocket/domain/api/auth';
 import { hasErrorCode } from '@crewdocket/domain/errors';
-import type { Account, SessionGrant } from '@crewdocket/domain/schemas/session';
+import {
+  SESSION_HINT_COOKIE,
+  type Account,
+  type SessionGrant,
+} from '@crewdocket/domain/schemas/session';
 import { createStore } from 'zustand/vanilla';
 
 import { createSessionApi, type Api } from '@/lib/sessionApi';
 import type { Backend } from '@/services/backend';
 
 import { clearAllFormDrafts } from './formDrafts';
+import { clearReturnPath, saveReturnPath } from './returnPath';
 
 export type ConsoleSessionState =
   | { status: 'loading' }
@@ -27,6 +32,11 @@ export function createConsoleSession(backend: Backend) {
       : sendRefresh();
   }
 
+  function requireSignIn(): void {
+    saveReturnPath();
+    setState({ status: 'signedOut' });
+  }
+
   function startSession({ accessToken, user, company }: SessionGrant): void {
     async function refreshAccessToken(): Promise<string> {
       const grant = await requestRefresh();
@@ -36,18 +46,29 @@ export function createConsoleSession(backend: Backend) {
       }
       return grant.accessToken;
     }
-    const onSessionEnded = () => setState({ status: 'signedOut' });
-    const api = createSessionApi({ backend, accessToken, refreshAccessToken, onSessionEnded });
+    const api = createSessionApi({
+      backend,
+      accessToken,
+      refreshAccessToken,
+      onSessionEnded: requireSignIn,
+    });
     setState({ status: 'signedIn', initialAccount: { user, company }, api });
   }
 
   async function restoreSession(): Promise<void> {
+    if (!document.cookie.includes(`${SESSION_HINT_COOKIE}=`)) {
+      requireSignIn();
+      return;
+    }
     setState({ status: 'loading' });
     try {
       startSession(await requestRefresh());
     } catch (error) {
-      const isSignedOut = hasErrorCode(error, 'unauthenticated');
-      setState(isSignedOut ? { status: 'signedOut' } : { status: 'unreachable', error });
+      if (hasErrorCode(error, 'unauthenticated')) {
+        requireSignIn();
+      } else {
+        setState({ status: 'unreachable', error });
+      }
     }
   }
 
@@ -55,6 +76,7 @@ export function createConsoleSession(backend: Backend) {
   async function signOut(): Promise<void> {
     await backend.request(authApi.logout, { body: undefined });
     clearAllFormDrafts();
+    clearReturnPath();
     setState({ status: 'signedOut' });
   }
 

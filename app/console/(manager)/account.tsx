@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { AccountScreen as default } from '@/components/account/AccountScreen';

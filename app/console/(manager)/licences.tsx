@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { LicencesScreen as default } from '@/components/licences/LicencesScreen';

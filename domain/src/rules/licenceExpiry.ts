@@ -4,6 +4,9 @@ import { max } from 'date-fns/max';
 
 export const LICENCE_PERIOD_MONTHS = 12;
 
+/** The console warns from this many days before a licence expires. */
+export const LICENCE_WARNING_DAYS = 30;
+
 /** The expiry after one payment, counted from the later of `now` and `currentExpiry`. */
 export function computeRenewedExpiry(currentExpiry: string | null, now: Date): string {
   const periodStart = max([now, currentExpiry ?? now]);

@@ -7,6 +7,8 @@ import { newPasswordSchema } from './user';
 export const CODE_DIGIT_COUNT = 8;
 export const CODE_LIFETIME_MINUTES = 15;
 
+export const DELETED_USER_NAME = 'Deleted user';
+
 const verificationCodeSchema = optionalNameSchema
   .overwrite((code) => code.replace(/[\s-]/g, ''))
   .length(CODE_DIGIT_COUNT, `Enter the ${CODE_DIGIT_COUNT}-digit code`);

@@ -1,3 +1,4 @@
+import { DELETED_USER_NAME } from '@crewdocket/domain/schemas/account';
 import { eq } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
@@ -10,7 +11,7 @@ import { recordUserChange, updateUser } from '../users/queries';
 const ERASED_PROFILE = {
   username: '',
   passwordHash: '',
-  displayName: 'Deleted user',
+  displayName: DELETED_USER_NAME,
   email: null,
   emailConfirmedAt: null,
 };
@@ -27,8 +28,5 @@ export async function deleteAccount(context: WriteContext): Promise<void> {
   const recordIds = deletedDevices.map(({ id }) => id);
   await recordChange(context, { recordType: 'device', recordIds, action: 'deleted' });
   await recordUserChange(context, userId, 'deleted');
-  await tx
-    .update(changes)
-    .set({ actorName: ERASED_PROFILE.displayName })
-    .where(eq(changes.actorId, userId));
+  await tx.update(changes).set({ actorName: DELETED_USER_NAME }).where(eq(changes.actorId, userId));
 }

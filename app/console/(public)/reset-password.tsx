@@ -1,0 +1,1 @@
+export { ConsolePasswordResetScreen as default } from '@/components/auth/ConsolePasswordResetScreen';
