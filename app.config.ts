@@ -9,6 +9,6 @@ function parseApiUrl(value: string): string {
 
 /** Adds the server address to app.json. The console uses its own origin and needs none. */
 export default function buildAppConfig({ config }: ConfigContext): ConfigContext['config'] {
-  const { API_URL } = process.env;
-  return API_URL ? { ...config, extra: { apiUrl: parseApiUrl(API_URL) } } : config;
+  const apiUrl = process.env.API_URL;
+  return apiUrl ? { ...config, extra: { apiUrl: parseApiUrl(apiUrl) } } : config;
 }
