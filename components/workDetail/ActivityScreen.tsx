@@ -6,6 +6,7 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useActivity, useMarkSeen } from '@/hooks/phone/agenda';
 
 import { ActivityActions } from './ActivityActions';
+import { AppointmentReports } from './AppointmentReports';
 import { TextSection, WorkSummary } from './detailParts';
 import { MissingItemPage } from './MissingItemPage';
 
@@ -18,7 +19,7 @@ export function ActivityScreen() {
     return <MissingItemPage title="Activity" />;
   }
 
-  const { dueAt, priority, appointmentHeading } = activity;
+  const { dueAt, priority, appointmentId, appointmentHeading } = activity;
   const hasActions = activity.status === 'open' || appointmentHeading !== null;
   return (
     <PhonePage back title="Activity" footer={hasActions && <ActivityActions activity={activity} />}>
@@ -33,6 +34,7 @@ export function ActivityScreen() {
         ]}
       />
       <TextSection title="Description" text={activity.description} />
+      {appointmentId !== null && <AppointmentReports appointmentId={appointmentId} />}
     </PhonePage>
   );
 }

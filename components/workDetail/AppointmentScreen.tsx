@@ -7,6 +7,7 @@ import { useAppointment, useMarkSeen } from '@/hooks/phone/agenda';
 import { formatDestination } from '@/lib/agenda/externalLinks';
 
 import { AppointmentActions } from './AppointmentActions';
+import { AppointmentReports } from './AppointmentReports';
 import { ClockCard } from './ClockCard';
 import { ContactActions } from './ContactActions';
 import { TextSection, WorkSummary } from './detailParts';
@@ -38,6 +39,7 @@ export function AppointmentScreen() {
       <ClockCard appointment={appointment} />
       <TextSection title="Access notes" text={appointment.accessNotes} />
       <TextSection title="Notes" text={appointment.notes} />
+      <AppointmentReports appointmentId={id} />
     </PhonePage>
   );
 }

@@ -11,7 +11,10 @@ const external = Object.keys(packageJson.dependencies).filter(
 
 const { metafile } = await build({
   entryPoints: {
- main: 'src/main.ts', pdfWorker: 'src/pdf/worker/renderPdf.ts', resetManager: 'src/resetManager.ts' },
+    main: 'src/main.ts',
+    pdfWorker: 'src/pdf/worker/renderPdf.ts',
+    resetManager: 'src/resetManager.ts',
+  },
   outdir: 'dist',
   bundle: true,
   platform: 'node',

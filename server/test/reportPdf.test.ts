@@ -5,7 +5,12 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
 import { createAssignedJob, createEmployee, submitReport } from '@/test/support/factories';
-import { extractPageTexts, extractTextItems, findPixelBounds, isRedPixel } from '@/test/support/pdf';
+import {
+  extractPageTexts,
+  extractTextItems,
+  findPixelBounds,
+  isRedPixel,
+} from '@/test/support/pdf';
 import { createPhoto, describePhoto } from '@/test/support/photos';
 import { saveTemplate, submitPhotoReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -73,7 +78,11 @@ describe('the text of a PDF', () => {
     const pages = await extractPageTexts(await renderAnswers({ work_done: steps.join('\n') }));
 
     expect(pages.join('\n').match(/Step \d+/g)).toEqual(steps);
-    expect(pages.map((text) => text.match(/Page .*/)[0])).toEqual(['Page 1 of 3', 'Page 2 of 3', 'Page 3 of 3']);
+    expect(pages.map((text) => text.match(/Page .*/)[0])).toEqual([
+      'Page 1 of 3',
+      'Page 2 of 3',
+      'Page 3 of 3',
+    ]);
   });
 
   test('keeps all of a 10,000-character word inside the margins', async () => {
@@ -81,7 +90,8 @@ describe('the text of a PDF', () => {
 
     const printedItems = items.filter(
       ({ right, baseline }) =>
-        right < A4_SIZE.width - UNPRINTABLE_MARGIN && baseline < A4_SIZE.height - UNPRINTABLE_MARGIN,
+        right < A4_SIZE.width - UNPRINTABLE_MARGIN &&
+        baseline < A4_SIZE.height - UNPRINTABLE_MARGIN,
     );
     expect(printedItems.flatMap(({ text }) => text.match(/X/g) ?? [])).toHaveLength(10_000);
   });
@@ -100,7 +110,9 @@ describe('the text of a PDF', () => {
     ['Hebrew', 'הוחלף שסתום', 'חדש'],
     ['Arabic', 'صمام واحد', 'مكسور'],
   ])('runs right to left in %s, around a Latin word', async (_language, start, end) => {
-    const items = await extractTextItems(await renderAnswers({ work_done: `${start} DN25 ${end}` }));
+    const items = await extractTextItems(
+      await renderAnswers({ work_done: `${start} DN25 ${end}` }),
+    );
 
     const piecesFromRight = items
       .filter(({ text }) => [start, 'DN25', end].includes(text))
@@ -109,7 +121,9 @@ describe('the text of a PDF', () => {
   });
 
   test('counts the photos that have not arrived', async () => {
-    const photos = await Promise.all(['red', 'green', 'blue'].map((color) => createPhoto({ color })));
+    const photos = await Promise.all(
+      ['red', 'green', 'blue'].map((color) => createPhoto({ color })),
+    );
     const report = await submitPhotoReport(sharedJob, photos, 1);
 
     const [text] = await extractPageTexts(await getPdf(sharedJob.manager, report));
@@ -156,7 +170,10 @@ describe('the rendered page', () => {
     const pdf = await renderAnswers({ work_done: 'Done', signature });
     const label = (await extractTextItems(pdf)).find(({ text }) => text === 'Client signature');
 
-    const ink = await findPixelBounds(pdf, ({ red, blue, y }) => y > label.baseline && blue - red > 50);
+    const ink = await findPixelBounds(
+      pdf,
+      ({ red, blue, y }) => y > label.baseline && blue - red > 50,
+    );
 
     expect(ink.aspectRatio).toBeCloseTo(2, 1);
   });
@@ -181,6 +198,8 @@ describe('requesting a PDF', () => {
   test('a malformed locale is refused', async () => {
     const request = renderAnswers({ work_done: 'Done' }, sharedJob, { locale: 'en_GB' });
 
-    await expect(request).rejects.toMatchObject({ fields: { locale: 'Use a language tag such as en-GB' } });
+    await expect(request).rejects.toMatchObject({
+      fields: { locale: 'Use a language tag such as en-GB' },
+    });
   });
 });

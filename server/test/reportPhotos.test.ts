@@ -77,9 +77,16 @@ describe('downloading a photo', () => {
   });
 
   test('returns a thumbnail on request', async () => {
-    const file = await downloadPhoto(job.manager, await submitPhotoReport(job, [photo]), 'thumbnail');
+    const file = await downloadPhoto(
+      job.manager,
+      await submitPhotoReport(job, [photo]),
+      'thumbnail',
+    );
 
-    expect(await sharp(await file.arrayBuffer()).metadata()).toMatchObject({ width: 400, height: 300 });
+    expect(await sharp(await file.arrayBuffer()).metadata()).toMatchObject({
+      width: 400,
+      height: 300,
+    });
   });
 
   test("from a colleague's report is refused", async () => {

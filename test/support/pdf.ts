@@ -19,7 +19,9 @@ export async function extractTextItems(file) {
     const page = await pdf.getPage(pageNumber);
     const { items } = await page.getTextContent();
     for (const { str: text, transform, width } of items) {
-      const [left, baseline] = page.getViewport({ scale: 1 }).convertToViewportPoint(transform[4], transform[5]);
+      const [left, baseline] = page
+        .getViewport({ scale: 1 })
+        .convertToViewportPoint(transform[4], transform[5]);
       textItems.push({ text, left, right: left + width, baseline });
     }
   }

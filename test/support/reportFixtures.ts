@@ -16,7 +16,11 @@ export function uploadPhoto(author, report, { file }) {
 }
 
 /** Submits a report that lists `photos`, and uploads the first `uploadCount` of them. */
-export async function submitPhotoReport({ employee, appointment }, photos, uploadCount = photos.length) {
+export async function submitPhotoReport(
+  { employee, appointment },
+  photos,
+  uploadCount = photos.length,
+) {
   const values = { work_done: 'Replaced the valve', photos: photos.map(({ hash }) => hash) };
   const report = await submitReport(employee, appointment, { values });
   for (const photo of photos.slice(0, uploadCount)) {

@@ -50,8 +50,8 @@ export async function createReportsZip(
     const options = { mtime: new Date(receivedAt), compressionLevel: COMPRESSION_LEVEL };
     zip.addReadStreamLazy(buildPdfFileName({ number, heading }), options, (provideStream) => {
       if (output.destroyed) {
- return;
- }
+        return;
+      }
       renderer
         .renderReport(runTransaction, id, locale)
         .then(({ bytes }) => provideStream(null, Readable.from(bytes)))

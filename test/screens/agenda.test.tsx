@@ -1,0 +1,150 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { getTestInstant } from '@/test/support/testClock';
+
+import { closeApp, createTestCompany, launchApp, launchSignedInApp } from './support/app';
+import {
+  advanceTime,
+  flushPendingWork,
+  pressControl,
+  setAppState,
+  setConnected,
+} from './support/interactions';
+
+let backend;
+let manager;
+let user;
+
+beforeEach(() => {
+  ({ backend, manager, user } = createTestCompany());
+});
+
+function createVisit(title, days) {
+  const times = { startsAt: getTestInstant({ days }), endsAt: getTestInstant({ days, hours: 1 }) };
+  return manager.createAppointment([user], { title, ...times });
+}
+
+describe('Agenda', () => {
+  test('opens on today with the next job', async () => {
+    manager.createAppointment([user, manager.createUser({ displayName: 'Sara Conti' })]);
+    createVisit('Flue inspection', 1);
+
+    await launchSignedInApp(backend, user);
+
+    expect(screen.getByText('Next, in 1 h')).toBeOnTheScreen();
+    expect(screen.getByText('10:00 – 11:00 · with Sara Conti')).toBeOnTheScreen();
+    expect(screen.queryByText('Flue inspection')).toBeNull();
+  });
+
+  test('Next day shows tomorrow, and Today returns', async () => {
+    createVisit('Flue inspection', 1);
+    await launchSignedInApp(backend, user);
+
+    await pressControl('Next day');
+    expect(screen.getByText('Flue inspection')).toBeOnTheScreen();
+
+    await pressControl('Today');
+    expect(screen.getByText('Nothing planned')).toBeOnTheScreen();
+  });
+
+  test('a date in the Month calendar opens that day', async () => {
+    createVisit('Flue inspection', 9);
+    await launchSignedInApp(backend, user);
+
+    await pressControl('Month', 'radio');
+    await pressControl(/19 March, 1 item/);
+
+    expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
+    expect(screen.getByText('Flue inspection')).toBeOnTheScreen();
+  });
+
+  test('shows the new day after a night in the background', async () => {
+    await launchSignedInApp(backend, user);
+    await setAppState('background');
+
+    jest.setSystemTime(new Date(getTestInstant({ days: 1 })));
+    await setAppState('active');
+
+    expect(screen.getByText('Today, 11 March')).toBeOnTheScreen();
+  });
+
+  test('pull-to-refresh downloads new work', async () => {
+    await launchSignedInApp(backend, user);
+    manager.createActivity([user]);
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await flushPendingWork();
+
+    expect(screen.getByText('Due 17:00')).toBeOnTheScreen();
+  });
+
+  test('links to overdue work from before the stored range', async () => {
+    createVisit('Flue inspection', -45);
+    await launchSignedInApp(backend, user);
+
+    await pressControl('1 overdue item');
+
+    expect(screen.getByText('Flue inspection')).toBeOnTheScreen();
+  });
+
+  test('a month that was never downloaded says so until the phone reconnects', async () => {
+    createVisit('Flue inspection', 90);
+    await launchSignedInApp(backend, user);
+    await setConnected(backend, false);
+
+    await pressControl('Month', 'radio');
+    await pressControl('Next month');
+    await pressControl('Next month');
+    await pressControl('Next month');
+    expect(screen.getByText('Not downloaded yet')).toBeOnTheScreen();
+
+    await setConnected(backend, true);
+    expect(screen.getByText('Flue inspection')).toBeOnTheScreen();
+  });
+
+  test('opens from the stored copy while requests time out', async () => {
+    manager.createAppointment([user]);
+    await launchSignedInApp(backend, user);
+    closeApp();
+    backend.failRequests('timeout');
+
+    await launchApp(backend);
+    expect(screen.getByText('Boiler service')).toBeOnTheScreen();
+
+    await advanceTime(30_000);
+    expect(screen.getByText(/Last synced 09:00/)).toBeOnTheScreen();
+  });
+});
+
+describe('Alerts', () => {
+  test('an alert opens its item and is marked read', async () => {
+    manager.createActivity([user], { description: 'Order 4471' });
+    await launchSignedInApp(backend, user, '/alerts');
+
+    await pressControl(/New activity/);
+
+    expect(screen.getByText('Order 4471')).toBeOnTheScreen();
+    expect(backend.state.alerts[0].readAt).not.toBeNull();
+  });
+
+  test('Mark all read works offline', async () => {
+    manager.cancelAppointment(manager.createAppointment([user]));
+    await launchSignedInApp(backend, user, '/alerts');
+    await setConnected(backend, false);
+    expect(screen.getAllByText('Unread')).toHaveLength(2);
+
+    await pressControl('Mark all read');
+
+    expect(screen.queryByText('Unread')).toBeNull();
+  });
+
+  test('the alert of a deleted appointment opens an explanation', async () => {
+    manager.deleteAppointment(manager.createAppointment([user]));
+    await launchSignedInApp(backend, user, '/alerts');
+
+    await pressControl(/Appointment cancelled/);
+
+    expect(screen.getByText('Not on your agenda')).toBeOnTheScreen();
+  });
+});
