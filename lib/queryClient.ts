@@ -1,6 +1,6 @@
 import { ApiError } from '@crewdocket/domain/errors';
 import type { RecordType } from '@crewdocket/domain/schemas/change';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 const MAX_RETRY_COUNT = 2;
 
@@ -10,9 +10,14 @@ declare module '@tanstack/react-query' {
   }
 }
 
-function shouldRetry(failureCount: number, error: Error): boolean {
+/** True when repeating the request that failed with `error` may succeed. */
+export function isTransientError(error: Error | null): boolean {
   const isRefusal = error instanceof ApiError && error.status < 500;
-  return !isRefusal && failureCount < MAX_RETRY_COUNT;
+  return error !== null && !isRefusal;
+}
+
+function shouldRetry(failureCount: number, error: Error): boolean {
+  return isTransientError(error) && failureCount < MAX_RETRY_COUNT;
 }
 
 export function createQueryClient(): QueryClient {
@@ -25,12 +30,14 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Refetches the queries whose `dependsOn` includes any of `recordTypes`. */
+/** Matches the queries whose `dependsOn` includes any of `recordTypes`. */
+export function filterByRecordTypes(recordTypes: readonly RecordType[]): QueryFilters {
+  return { predicate: ({ meta }) => recordTypes.some((type) => meta?.dependsOn?.includes(type)) };
+}
+
 export function invalidateRecords(
   queryClient: QueryClient,
   recordTypes: readonly RecordType[],
 ): Promise<void> {
-  return queryClient.invalidateQueries({
-    predicate: ({ meta }) => recordTypes.some((type) => meta?.dependsOn?.includes(type)),
-  });
+  return queryClient.invalidateQueries(filterByRecordTypes(recordTypes));
 }

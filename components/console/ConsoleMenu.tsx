@@ -3,6 +3,7 @@ import { Link, usePathname, useRouter } from 'expo-router';
 import { MenuRow } from '@/components/shell/MenuRow';
 import { NavigationMenu } from '@/components/shell/NavigationMenu';
 import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
+import { useConnectionState } from '@/hooks/console/liveUpdates';
 import { listUnsavedFormKeys } from '@/lib/console/formDrafts';
 import { showErrorToast } from '@/lib/toasts';
 
@@ -28,6 +29,7 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
   const pathname = usePathname();
   const guardLeave = useLeaveGuard();
   const { signOut } = useConsoleSession();
+  const { isLive } = useConnectionState();
   const activePath = DESTINATIONS.findLast(({ path }) => pathname.startsWith(path))?.path;
 
   function handleLinkPress(event: { preventDefault: () => void }, path: DestinationPath): void {
@@ -40,7 +42,7 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
 
   return (
     <NavigationMenu
-      isLive={false}
+      isLive={isLive}
       onSignOut={() => guardLeave(() => void signOut().catch(showErrorToast))}
     >
       {DESTINATIONS.map(({ path, label, icon }) => (

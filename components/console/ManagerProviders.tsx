@@ -6,6 +6,7 @@ import { useMemo, type ReactNode } from 'react';
 import { AccountContext } from '@/contexts/AccountContext';
 import { DensityContext } from '@/contexts/AppearanceContext';
 import { FormatterContext } from '@/contexts/FormatterContext';
+import { useLiveUpdates } from '@/hooks/console/liveUpdates';
 import { useApiQuery } from '@/hooks/useApiQuery';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
@@ -17,6 +18,7 @@ interface ManagerProvidersProps {
 }
 
 export function ManagerProviders({ initialAccount, children }: ManagerProvidersProps) {
+  useLiveUpdates();
   const density = useBreakpoint() === 'narrow' ? 'comfortable' : 'compact';
   const { data: account = initialAccount } = useApiQuery(
     authApi.getAccount,

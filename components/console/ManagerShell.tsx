@@ -8,6 +8,7 @@ import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
+import { ConnectionBanner } from './ConnectionBanner';
 import { ConsoleMenu } from './ConsoleMenu';
 import { ManagerProviders } from './ManagerProviders';
 import { PageOutlet } from './PageOutlet';
@@ -38,6 +39,7 @@ export function ManagerShell() {
               </View>
             )}
             <Column fill>
+              <ConnectionBanner />
               <PageOutlet />
             </Column>
           </Row>
