@@ -5,6 +5,7 @@ const LICENCE_MESSAGE = 'Licence expired, ask your manager';
 /** The HTTP status and default user-facing message of every error code. */
 const ERROR_CATALOG = {
   invalid_input: { status: 400, message: 'Check the highlighted fields.' },
+  malformed_request: { status: 400, message: 'This request could not be read.' },
   invalid_code: { status: 400, message: 'This code is wrong or has expired' },
   invalid_file: { status: 400, message: 'This file could not be read.' },
   invalid_photo: { status: 400, message: 'This photo could not be read.' },

@@ -17,6 +17,7 @@ import type { Router } from './http/router';
 import { registerHubRoutes } from './hub/routes';
 import { registerInvitationRoutes } from './invitations/routes';
 import { registerLicenceRoutes } from './licences/routes';
+import { registerOpenApiRoutes } from './openapi/routes';
 import { registerProjectRoutes } from './projects/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSeriesRoutes } from './series/routes';
@@ -43,6 +44,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerHubRoutes,
   registerInvitationRoutes,
   registerLicenceRoutes,
+  registerOpenApiRoutes,
   registerProjectRoutes,
   registerReportRoutes,
   registerSeriesRoutes,

@@ -8,6 +8,7 @@ import { clientsApi } from './clients';
 import { companyApi } from './company';
 import { dashboardApi } from './dashboard';
 import { devicesApi } from './devices';
+import { documentationApi } from './documentation';
 import type { Endpoint } from './endpoint';
 import { exportsApi } from './exports';
 import { healthApi } from './health';
@@ -34,6 +35,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   company: companyApi,
   dashboard: dashboardApi,
   devices: devicesApi,
+  documentation: documentationApi,
   exports: exportsApi,
   health: healthApi,
   history: historyApi,

@@ -15,8 +15,8 @@ export const idParamsSchema = z.object({ id: idSchema });
 /** An instant in a request. Normalised to UTC, so parsed instants sort correctly as strings. */
 export const instantInputSchema = z.iso
   .datetime({ offset: true, abort: true, error: 'Enter a valid date and time' })
-  .regex(SUPPORTED_YEAR, { abort: true, error: YEAR_MESSAGE })
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine((value) => SUPPORTED_YEAR.test(value), { abort: true, error: YEAR_MESSAGE });
 
 /** An instant in a response: always UTC with millisecond precision. */
 export const instantSchema = z.iso.datetime();

@@ -1,12 +1,23 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
+import { isLostConnectionError, unwrapQueryError } from './errors';
+
 /** Requests run as this role. It owns no table, so row-level security applies to it. */
 export const REQUEST_ROLE = 'pg_database_owner';
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 60_000;
+/** Enforced by the driver, so it also ends a query on a connection that died silently. */
+const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 5000;
+/** Releases the locks of a process that froze or lost its network inside a transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+
+// Instants are parsed from their text form, which the first two settings fix. JIT compilation
+// takes longer than any of our queries.
+const SESSION_OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off';
 
 /** A connection inside a transaction that can read and write only one company's rows. */
 export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
@@ -22,10 +33,14 @@ export class Database {
   // One Drizzle instance per connection, because prepared statements are cached per instance.
   private readonly transactions = new WeakMap<pg.PoolClient, Transaction>();
 
-  constructor(databaseUrl: string) {
+  constructor(private readonly databaseUrl: string) {
     this.pool = new pg.Pool({
       connectionString: databaseUrl,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      statement_timeout: STATEMENT_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+      options: SESSION_OPTIONS,
       keepAlive: true,
     });
     this.pool.on('error', ignoreConnectionError);
@@ -48,12 +63,27 @@ export class Database {
       await commitTransaction(client);
       return result;
     } catch (error) {
-      await client.query('rollback').catch(() => {
-        isConnectionBroken = true;
-      });
+      isConnectionBroken =
+        isLostConnectionError(unwrapQueryError(error)) || !(await rollBackTransaction(client));
       throw error;
     } finally {
       client.release(isConnectionBroken);
+    }
+  }
+
+  /** Runs `work` on a connection of its own, without row-level security or a statement timeout. */
+  async runMaintenance(work: (connection: NodePgDatabase) => Promise<unknown>): Promise<void> {
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    });
+    client.on('error', ignoreConnectionError);
+    await client.connect();
+    try {
+      await work(drizzle(client, DRIZZLE_OPTIONS));
+    } finally {
+      await client.end();
     }
   }
 
@@ -77,6 +107,14 @@ async function commitTransaction(client: pg.PoolClient): Promise<void> {
   if (command !== 'COMMIT') {
     throw new Error(`Expected COMMIT but the transaction ended with ${command}`);
   }
+}
+
+/** Returns false when the rollback fails, after which the connection must not be reused. */
+function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
+  return client.query('rollback').then(
+    () => true,
+    () => false,
+  );
 }
 
 function ignoreConnectionError(): void {

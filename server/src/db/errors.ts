@@ -5,7 +5,8 @@ import pg from 'pg';
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)/;
 
 /** pg reports a lost or timed-out connection as a plain Error without a code. */
-const LOST_CONNECTION_MESSAGE = /Connection terminated|not queryable|timeout exceeded when trying/;
+const LOST_CONNECTION_MESSAGE =
+  /Connection terminated|not queryable|timeout exceeded when trying|Query read timeout/;
 
 const SOCKET_ERROR_CODES = new Set([
   'ECONNREFUSED',
@@ -13,6 +14,7 @@ const SOCKET_ERROR_CODES = new Set([
   'EPIPE',
   'ETIMEDOUT',
   'EHOSTUNREACH',
+  'ENETUNREACH',
   'ENOTFOUND',
   'EAI_AGAIN',
 ]);
@@ -22,14 +24,28 @@ export function unwrapQueryError(error: unknown): unknown {
   return error instanceof DrizzleQueryError ? error.cause : error;
 }
 
+/** The message of an error in SQLSTATE class 22 quotes the rejected value. */
+export function isDataException(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && (error.code ?? '').startsWith('22');
+}
+
 /** True when the same request may succeed once the database is reachable again. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
     return error.severity === 'FATAL' || TRANSIENT_SQLSTATE.test(error.code ?? '');
   }
+  return isLostConnectionError(error);
+}
+
+export function isLostConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) {
     return false;
   }
-  const { code = '' } = error as NodeJS.ErrnoException;
-  return SOCKET_ERROR_CODES.has(code) || LOST_CONNECTION_MESSAGE.test(error.message);
+  // A missing Unix socket is ENOENT, which only `syscall` tells apart from a missing file.
+  const { code = '', syscall } = error as NodeJS.ErrnoException;
+  return (
+    syscall === 'connect' ||
+    SOCKET_ERROR_CODES.has(code) ||
+    LOST_CONNECTION_MESSAGE.test(error.message)
+  );
 }

@@ -21,6 +21,25 @@ export async function connectToDatabase(databaseUrl: string): Promise<pg.Client>
   }
 }
 
+async function assertDatabaseUsable(client: pg.Client): Promise<void> {
+  const { rows } = await client.query<{ isOwner: boolean; isSupported: boolean }>(`
+    select pg_has_role('${REQUEST_ROLE}', 'member') as "isOwner",
+      current_setting('server_version_num')::integer >= 150000
+        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as "isSupported"
+  `);
+  if (!rows[0]?.isSupported) {
+    throw new StartupError(
+      `The database "${client.database}" must be on PostgreSQL 15 or later, with UTF8 encoding.`,
+    );
+  }
+  if (!rows[0].isOwner) {
+    throw new StartupError(
+      `The role "${client.user}" does not own the database "${client.database}". ` +
+        'Set DATABASE_URL to its owner, or run ALTER DATABASE ... OWNER TO.',
+    );
+  }
+}
+
 async function assertRowSecurityActive(client: pg.Client): Promise<void> {
   await client.query(`set role ${REQUEST_ROLE}`);
   const { rows } = await client.query<{ relname: string }>(`
@@ -37,6 +56,7 @@ async function assertRowSecurityActive(client: pg.Client): Promise<void> {
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectToDatabase(databaseUrl);
   try {
+    await assertDatabaseUsable(client);
     await client.query(`select pg_advisory_lock(hashtext('crewdocket_migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
     // Granted at every start, which also repairs a backup restored without its privileges.

@@ -1,7 +1,24 @@
+import type { Socket } from 'node:net';
+
 import { ApiError, createApiError } from '@crewdocket/domain/errors';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isTransientDatabaseError, unwrapQueryError } from '../db/errors';
+
+const RETRY_AFTER_SECONDS = 5;
+
+// The framework's own messages quote the request and are not written for users.
+const MESSAGES_BY_FRAMEWORK_CODE: Record<string, string> = {
+  FST_ERR_BAD_URL: 'This address is not valid.',
+  FST_ERR_CTP_INVALID_JSON_BODY: 'The request is not valid JSON.',
+  FST_ERR_CTP_INVALID_MEDIA_TYPE: 'Send the request as application/json.',
+  HPE_HEADER_OVERFLOW: 'The address and headers are larger than the limit of 16 kB.',
+};
+
+function createMalformedRequestError(frameworkCode: string): ApiError {
+  const message = MESSAGES_BY_FRAMEWORK_CODE[frameworkCode];
+  return createApiError('malformed_request', { message });
+}
 
 function toApiError(error: FastifyError | ApiError): ApiError {
   if (error instanceof ApiError) {
@@ -11,7 +28,7 @@ function toApiError(error: FastifyError | ApiError): ApiError {
     return createApiError('payload_too_large');
   }
   if (error.statusCode !== undefined && error.statusCode < 500) {
-    return createApiError('invalid_input', { message: error.message });
+    return createMalformedRequestError(error.code);
   }
   const isTransient = isTransientDatabaseError(unwrapQueryError(error));
   return createApiError(isTransient ? 'unavailable' : 'internal_error');
@@ -21,10 +38,30 @@ export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
-): FastifyReply {
+): void {
   const apiError = toApiError(error);
   if (apiError.status >= 500) {
-    request.log.error({ err: unwrapQueryError(error) }, 'request failed');
+    request.log.error({ req: request, err: error }, 'request failed');
   }
-  return reply.code(apiError.status).type('application/json').send(apiError.toBody());
+  if (apiError.status === 503) {
+    reply.header('retry-after', RETRY_AFTER_SECONDS);
+  }
+  // The handler may already have set the headers of a cacheable download.
+  reply.removeHeader('content-disposition').header('cache-control', 'no-store');
+  reply.code(apiError.status).type('application/json').send(apiError.toBody());
+}
+
+/** Handles a request that timed out or that Node's HTTP parser rejected, which has no reply. */
+export function handleConnectionError(error: ConnectionError, socket: Socket): void {
+  if (socket.writable && String(error.code).startsWith('HPE_')) {
+    const body = JSON.stringify(createMalformedRequestError(error.code).toBody());
+    const head = [
+      'HTTP/1.1 400 Bad Request',
+      'Connection: close',
+      'Content-Type: application/json',
+      `Content-Length: ${Buffer.byteLength(body)}`,
+    ];
+    socket.write([...head, '', body].join('\r\n'));
+  }
+  socket.destroy();
 }

@@ -1,4 +1,5 @@
 import { API_BASE_PATH, type Endpoint } from '@crewdocket/domain/api/endpoint';
+import { hubApi } from '@crewdocket/domain/api/hub';
 import { createApiError } from '@crewdocket/domain/errors';
 import fastifyWebsocket, { type WebSocket } from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
@@ -6,6 +7,7 @@ import type { FastifyInstance } from 'fastify';
 import { readBearerToken, type SessionClaims } from '../auth/accessTokens';
 import type { Dependencies } from '../context';
 
+const HUB_URL = API_BASE_PATH + hubApi.connect.path;
 const CLAIMS_DECORATOR = 'hubClaims';
 const GOING_AWAY_CLOSE_CODE = 1001;
 
@@ -24,6 +26,11 @@ export async function registerWebSockets(app: FastifyInstance): Promise<void> {
       }
       app.websocketServer.close(() => done());
     },
+  });
+  // The plugin would accept an upgrade on any route, and log its URL.
+  app.addHook('onRequest', (request, _reply, done) => {
+    const isMisdirected = request.ws && request.routeOptions.url !== HUB_URL;
+    done(isMisdirected ? createApiError('unknown_route') : undefined);
   });
 }
 

@@ -6,6 +6,7 @@ import type { HubSocket } from './hubSocket';
 import { encodeInvocation } from './protocol';
 import { findActiveSessions, hasHubAccess, type HubSession } from './sessions';
 import { SubscriberRegistry, type Subscriber } from './subscribers';
+import type { SessionClaims } from '../auth/accessTokens';
 import type { ChangeNotification } from '../changes/notifications';
 import type { Dependencies } from '../context';
 
@@ -28,9 +29,9 @@ export class Hub {
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  addSocket(socket: HubSocket, sessionId: string): void {
+  addSocket(socket: HubSocket, claims: SessionClaims): void {
     socket.onHandshake(() => {
-      this.subscribe(socket, sessionId).catch((error: unknown) => {
+      this.subscribe(socket, claims).catch((error: unknown) => {
         this.dependencies.logger.warn({ err: error }, 'hub handshake failed');
         socket.rejectHandshake('The server is unavailable');
       });
@@ -67,10 +68,10 @@ export class Hub {
     return this.verifySubscribers(this.registry.listAll());
   }
 
-  private async subscribe(socket: HubSocket, sessionId: string): Promise<void> {
+  private async subscribe(socket: HubSocket, claims: SessionClaims): Promise<void> {
     const { database, getCurrentTime } = this.dependencies;
     const initialChangeCount = this.accessChangeCount;
-    const [session] = await findActiveSessions(database, [sessionId], getCurrentTime());
+    const [session] = await findActiveSessions(database, [claims], getCurrentTime());
     if (!socket.isOpen || session === undefined || !hasHubAccess(session, getCurrentTime())) {
       socket.rejectHandshake(ACCESS_ENDED);
       return;
@@ -112,10 +113,11 @@ export class Hub {
   private async verifyBatch(subscribers: Subscriber[]): Promise<void> {
     const { database, getCurrentTime } = this.dependencies;
     const now = getCurrentTime();
-    const sessionIds = subscribers.map(({ session }) => session.id);
-    const sessionsById = keyBy(await findActiveSessions(database, sessionIds, now), ({ id }) => id);
+    const keys = subscribers.map(({ session }) => session);
+    const activeSessions = await findActiveSessions(database, keys, now);
+    const sessionsById = keyBy(activeSessions, ({ sessionId }) => sessionId);
     for (const subscriber of subscribers) {
-      const session = sessionsById[subscriber.session.id];
+      const session = sessionsById[subscriber.session.sessionId];
       if (session !== undefined && hasHubAccess(session, now)) {
         subscriber.session = session;
       } else {

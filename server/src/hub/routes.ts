@@ -42,7 +42,7 @@ export function registerHubRoutes(router: Router, dependencies: Dependencies): v
     availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
   }));
 
-  router.handleWebSocket(hubApi.connect, (socket, { sessionId }) =>
-    hub.addSocket(new HubSocket(socket), sessionId),
+  router.handleWebSocket(hubApi.connect, (socket, claims) =>
+    hub.addSocket(new HubSocket(socket), claims),
   );
 }

@@ -1,6 +1,7 @@
 import { getDeviceAccess } from '@crewdocket/domain/rules/deviceAccess';
 import { and, eq, exists, gt, sql } from 'drizzle-orm';
 
+import type { SessionClaims } from '../auth/accessTokens';
 import type { Database } from '../db/database';
 import { devices } from '../db/schema/devices';
 import { refreshTokens, sessions } from '../db/schema/sessions';
@@ -9,8 +10,11 @@ import { IS_ACTIVE_USER } from '../users/queries';
 
 export type HubSession = Awaited<ReturnType<typeof findActiveSessions>>[number];
 
-/** Unscoped, because one query checks the sockets of many companies. The ids come from tokens. */
-export function findActiveSessions({ unscoped }: Database, sessionIds: string[], now: Date) {
+/** Unscoped, because one query checks the sockets of many companies. `keys` come from tokens. */
+export function findActiveSessions({ unscoped }: Database, keys: SessionClaims[], now: Date) {
+  const companyIds = sql.param(keys.map(({ companyId }) => companyId));
+  const sessionIds = sql.param(keys.map(({ sessionId }) => sessionId));
+  const requestedKeys = sql`select * from unnest(${companyIds}::uuid[], ${sessionIds}::uuid[])`;
   const unexpiredTokens = unscoped
     .select({ hash: refreshTokens.hash })
     .from(refreshTokens)
@@ -20,7 +24,7 @@ export function findActiveSessions({ unscoped }: Database, sessionIds: string[],
 
   return unscoped
     .select({
-      id: sessions.id,
+      sessionId: sessions.id,
       companyId: sessions.companyId,
       userId: sessions.userId,
       client: sessions.client,
@@ -28,11 +32,14 @@ export function findActiveSessions({ unscoped }: Database, sessionIds: string[],
       device: { status: devices.status, licenceExpiresAt: devices.licenceExpiresAt },
     })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .leftJoin(devices, eq(devices.id, sessions.deviceId))
+    .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
+    .leftJoin(
+      devices,
+      and(eq(devices.companyId, sessions.companyId), eq(devices.id, sessions.deviceId)),
+    )
     .where(
       and(
-        sql`${sessions.id} = any(${sql.param(sessionIds)}::uuid[])`,
+        sql`(${sessions.companyId}, ${sessions.id}) in (${requestedKeys})`,
         IS_ACTIVE_USER,
         exists(unexpiredTokens),
       ),
