@@ -30,8 +30,10 @@ export async function closeCompany(context: WriteContext): Promise<void> {
 }
 
 /** Also runs at start-up, which finishes a purge that a restart interrupted. */
-export async function purgeClosedCompanies({ unscoped }: Database): Promise<void> {
-  // A locked row is being purged by another call.
-  const closedIds = unscoped.select().from(closedCompanies).for('update', { skipLocked: true });
-  await unscoped.delete(companies).where(inArray(companies.id, closedIds));
+export async function purgeClosedCompanies(database: Database): Promise<void> {
+  await database.runMaintenance((connection) => {
+    // A locked row is being purged by another call.
+    const closedIds = connection.select().from(closedCompanies).for('update', { skipLocked: true });
+    return connection.delete(companies).where(inArray(companies.id, closedIds));
+  });
 }

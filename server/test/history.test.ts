@@ -1,0 +1,67 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { historyApi } from '@crewdocket/domain/api/history';
+import { templatesApi } from '@crewdocket/domain/api/templates';
+import { createFormatter } from '@crewdocket/domain/format';
+import { expect, test } from 'vitest';
+
+import { describeChange } from '@/lib/console/describeChange';
+import { createAssignedJob, createCompany } from '@/test/support/factories';
+import { TEST_TIME_ZONE } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+const formatter = createFormatter({ locale: 'en-GB', timeZone: TEST_TIME_ZONE });
+
+async function readHistory(manager, recordType, recordId) {
+  const { items } = await manager.request(historyApi.list, { query: { recordType, recordId } });
+  return items.map((entry) => `${entry.actorName}: ${describeChange(entry, formatter)}`);
+}
+
+test("an appointment's history says who changed what, newest first", async () => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  const params = { id: appointment.id };
+  const edit = { revision: 1, title: 'Pump swap', lat: 45, lng: 9 };
+
+  const { editedAt } = await manager.request(appointmentsApi.update, { params, body: edit });
+  await employee.request(appointmentsApi.markSeen, { params, body: { editedAt } });
+  await employee.request(appointmentsApi.changeStatus, { params, body: { status: 'in_progress' } });
+
+  expect(await readHistory(manager, 'appointment', appointment.id)).toEqual([
+    'Luca Bell: Started',
+    'Marta Reed: Changed the title and coordinates',
+    'Marta Reed: Created',
+  ]);
+});
+
+test("a device's history includes its approval and licence", async () => {
+  const { manager, employee } = await createAssignedJob(server);
+
+  expect(await readHistory(manager, 'device', employee.device.id)).toEqual([
+    'Marta Reed: Licence paid until 10 Mar 2028',
+    'Marta Reed: Approved',
+    'Luca Bell: Registered',
+  ]);
+});
+
+test("a template's history names its version", async () => {
+  const manager = await createCompany(server);
+  const { id } = await manager.request(templatesApi.getCurrent, {});
+
+  expect(await readHistory(manager, 'template', id)).toEqual(['Marta Reed: Saved version 1']);
+});
+
+test('the next page continues after the cursor', async () => {
+  const { manager, employee } = await createAssignedJob(server);
+  const query = { recordType: 'device', recordId: employee.device.id, limit: 2 };
+  const { nextCursor: cursor } = await manager.request(historyApi.list, { query });
+
+  const page = await manager.request(historyApi.list, { query: { ...query, cursor } });
+
+  expect(page).toMatchObject({ items: [{ action: 'created' }], nextCursor: null });
+});
+
+test("another company's record has no history", async () => {
+  const { appointment } = await createAssignedJob(server);
+
+  expect(await readHistory(await createCompany(server), 'appointment', appointment.id)).toEqual([]);
+});
