@@ -27,19 +27,17 @@ function listPendingPhotos({
   return hashes.map((hash) => ({ localId, reportId: receipt.id, hash }));
 }
 
-function setFailedPhotos(report: LocalReport, failedPhotos: string[]): LocalReport {
-  const { receipt } = report;
-  return receipt === null ? report : applyReceipt({ ...report, failedPhotos }, receipt);
-}
-
 function markPhotoFailed(
   context: EngineContext,
   { localId, hash }: PendingPhoto,
   message: string,
 ): Promise<void> {
-  return updateReport(context, localId, (report) =>
-    setFailedPhotos({ ...report, problem: { message } }, [...report.failedPhotos, hash]),
-  );
+  return updateReport(context, localId, (report) => {
+    const failure = { failedPhotos: [...report.failedPhotos, hash], problem: { message } };
+    return report.receipt === null
+      ? report
+      : applyReceipt({ ...report, ...failure }, report.receipt);
+  });
 }
 
 async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<void> {
@@ -65,10 +63,20 @@ export async function sendPhotos(context: EngineContext): Promise<void> {
   }
 }
 
-/** Returns the failed photos of a report to the end of the outbox. */
+/** Queues the report again. The repeat's receipt lists the photos that are still missing. */
 export function retryPhotos(context: EngineContext, localId: string): Promise<void> {
   return updateReport(context, localId, (report) => {
+    if (report.failedPhotos.length === 0) {
+      return report;
+    }
     const sequence = context.store.getState().lastSequence + 1;
-    return setFailedPhotos({ ...report, sequence }, []);
+    return {
+      ...report,
+      status: 'queued',
+      sequence,
+      receipt: null,
+      failedPhotos: [],
+      problem: null,
+    };
   });
 }

@@ -1,18 +1,16 @@
 import { authApi } from '@crewdocket/domain/api/auth';
+import { hasErrorCode } from '@crewdocket/domain/errors';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { noop } from 'es-toolkit/function/noop';
 
 import { createSessionApi, type Api } from '@/lib/sessionApi';
-import type { Backend } from '@/services/backend';
+import type { PhoneServices } from '@/services/phone/phoneServices';
 
-import { extractTokens, type SessionStorage, type StoredTokens } from './sessionStorage';
+import { createSessionStorage, extractTokens, type StoredTokens } from './sessionStorage';
 import { createTaskQueue } from '../taskQueue';
 
-interface PhoneApiOptions {
-  backend: Backend;
-  sessionStorage: SessionStorage;
-  tokens: StoredTokens;
-  onSessionEnded: () => void;
-}
+/** An exchange this long means that the system suspended the app, so its token may be expired. */
+const SUSPENSION_MINUTES = 5;
 
 export interface PhoneApi extends Api {
   /** Removes the tokens from the phone and rejects every later request. */
@@ -21,12 +19,13 @@ export interface PhoneApi extends Api {
   revokeSession(): Promise<void>;
 }
 
-export function createPhoneApi({
-  backend,
-  sessionStorage,
-  tokens,
-  onSessionEnded,
-}: PhoneApiOptions): PhoneApi {
+export function createPhoneApi(
+  services: PhoneServices,
+  tokens: StoredTokens,
+  onSessionEnded: () => void,
+): PhoneApi {
+  const { backend, clock } = services;
+  const sessionStorage = createSessionStorage(services);
   const enqueueTokenTask = createTaskQueue();
   let { refreshToken } = tokens;
   let isDiscarded = false;
@@ -37,6 +36,10 @@ export function createPhoneApi({
     }
   }
 
+  function wasSuspendedSince(startedAt: Date): boolean {
+    return differenceInMinutes(clock.getTime(), startedAt) >= SUSPENSION_MINUTES;
+  }
+
   async function saveTokens(newTokens: StoredTokens): Promise<void> {
     assertSignedIn();
     await sessionStorage.writeTokens(newTokens);
@@ -44,20 +47,29 @@ export function createPhoneApi({
   }
 
   async function refreshAccessToken(): Promise<string> {
+    const startedAt = clock.getTime();
     const grant = await backend.request(authApi.refresh, { body: { refreshToken } });
     // Using a successor invalidates the stored refresh token, so an unsaved one is never used.
     await enqueueTokenTask(() => saveTokens(extractTokens(grant))).catch(noop);
     assertSignedIn();
-    return grant.accessToken;
+    return wasSuspendedSince(startedAt) ? refreshAccessToken() : grant.accessToken;
   }
 
   const { accessToken } = tokens;
-  const api = createSessionApi({ backend, accessToken, refreshAccessToken, onSessionEnded });
+  const api = createSessionApi({ backend, accessToken, refreshAccessToken, onSessionEnded: noop });
 
   return {
     async request(endpoint, input, options) {
       assertSignedIn();
-      return api.request(endpoint, input, options);
+      const startedAt = clock.getTime();
+      try {
+        return await api.request(endpoint, input, options);
+      } catch (error) {
+        if (hasErrorCode(error, 'unauthenticated') && !wasSuspendedSince(startedAt)) {
+          onSessionEnded();
+        }
+        throw error;
+      }
     },
     discardTokens: () =>
       enqueueTokenTask(async () => {

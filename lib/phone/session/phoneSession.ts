@@ -5,7 +5,6 @@ import type {
   JoinRequest,
   SessionGrant,
 } from '@crewdocket/domain/schemas/session';
-import { memoize } from 'es-toolkit/function/memoize';
 import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 
@@ -37,18 +36,20 @@ function createPhoneSession(services: PhoneServices) {
   const store = createStore<PhoneSessionState>(() => ({ status: 'loading' }));
   const setState = (state: PhoneSessionState) => store.setState(state, true);
   const enqueueTransition = createTaskQueue();
+  let latestUserId: string | undefined;
 
   async function openSession(account: Account, tokens: StoredTokens): Promise<SignedInState> {
     const onSessionEnded = () => void enqueueTransition(() => endRevokedSession(api)).catch(noop);
-    const api: PhoneApi = createPhoneApi({ backend, sessionStorage, tokens, onSessionEnded });
+    const api: PhoneApi = createPhoneApi(services, tokens, onSessionEnded);
     const engine = await openEngine(services, account.user.id, api);
+    latestUserId = account.user.id;
     return { status: 'signedIn', initialAccount: account, api, engine };
   }
 
   /** Removes the account entry last, so that the next launch finishes an interrupted run. */
-  async function cleanUpAfter(userId: string, clearData = clearSyncedData): Promise<void> {
+  async function cleanUpAfter(userId: string): Promise<void> {
     await Promise.all([
-      clearData(services, userId),
+      clearSyncedData(services, userId),
       notifications.clearAll(),
       backgroundTask.unregister(),
     ]);
@@ -86,7 +87,7 @@ function createPhoneSession(services: PhoneServices) {
     setState(state);
   }
 
-  async function endSession({ clearData = clearSyncedData, wasEndedByServer = false } = {}) {
+  async function endSession({ wasEndedByServer = false } = {}): Promise<void> {
     const state = store.getState();
     if (state.status !== 'signedIn') {
       return;
@@ -95,7 +96,7 @@ function createPhoneSession(services: PhoneServices) {
     await state.engine.close();
     // Signing out must work offline. Without its tokens, the server's session is unusable.
     state.api.revokeSession().catch(noop);
-    await cleanUpAfter(state.engine.userId, clearData).catch(noop);
+    await cleanUpAfter(state.engine.userId).catch(noop);
     setState({ status: 'signedOut', wasEndedByServer });
   }
 
@@ -104,6 +105,15 @@ function createPhoneSession(services: PhoneServices) {
     // A late 401 for an earlier session must not end the current one.
     if (state.status === 'signedIn' && state.api === api) {
       await endSession({ wasEndedByServer: true });
+    }
+  }
+
+  async function eraseAccount(): Promise<void> {
+    // A 401 for the deleted account may have ended the session already.
+    await endSession();
+    setState({ status: 'signedOut', wasEndedByServer: false });
+    if (latestUserId !== undefined) {
+      await eraseUserData(services, latestUserId);
     }
   }
 
@@ -121,9 +131,15 @@ function createPhoneSession(services: PhoneServices) {
     /** Keeps the user's drafts and outbox for their next sign-in. */
     signOut: () => enqueueTransition(() => endSession()),
     /** Signs out and also removes unsent work. For an account that the server has deleted. */
-    eraseAccount: () => enqueueTransition(() => endSession({ clearData: eraseUserData })),
+    eraseAccount: () => enqueueTransition(eraseAccount),
   };
 }
 
+const sessionsByServices = new WeakMap<PhoneServices, ReturnType<typeof createPhoneSession>>();
+
 /** One session per process, so that the screens and the background task share one sender. */
-export const getPhoneSession = memoize(createPhoneSession);
+export function getPhoneSession(services: PhoneServices) {
+  const session = sessionsByServices.get(services) ?? createPhoneSession(services);
+  sessionsByServices.set(services, session);
+  return session;
+}

@@ -17,8 +17,6 @@ const storedTokensSchema = z.object({
 });
 export type StoredTokens = z.infer<typeof storedTokensSchema>;
 
-export type SessionStorage = ReturnType<typeof createSessionStorage>;
-
 export function extractTokens({ user, accessToken, refreshToken }: SessionGrant): StoredTokens {
   return storedTokensSchema.parse({ userId: user.id, accessToken, refreshToken });
 }

@@ -4,6 +4,10 @@ import type { HubHandlers, HubSubscription } from '@/services/hub';
 
 import type { EngineContext, EngineState } from '../engineContext';
 
+function hasAccess({ device, isAccessRefused }: EngineState): boolean {
+  return device !== null && !isAccessRefused;
+}
+
 /** Stays subscribed to the hub while the device has access, which the hub also requires. */
 export function connectToHub(
   { api, store, services }: EngineContext,
@@ -52,8 +56,4 @@ export function connectToHub(
       closeSubscription();
     },
   };
-}
-
-function hasAccess({ device, isAccessRefused }: EngineState): boolean {
-  return device !== null && !isAccessRefused;
 }

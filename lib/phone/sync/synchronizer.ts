@@ -12,72 +12,71 @@ import { coalesceRuns } from '../taskQueue';
 interface SyncOptions {
   /** The record types that may have changed on the server. Defaults to all. */
   changedTypes?: readonly RecordType[];
-  /** With false, the promise resolves while photos are still uploading. */
+  /** With false, the promise settles while photos are still uploading. */
   waitForPhotos?: boolean;
 }
 
-async function exchangeRecords(context: EngineContext, staleTypes: RecordType[]): Promise<void> {
-  const device = await refreshDevice(context);
-  if (device.status !== 'active') {
-    return;
-  }
-  try {
-    await sendOutbox(context);
-    await downloadChanges(context, staleTypes);
-    await updateCache(context, { isAccessRefused: false });
-  } catch (error) {
-    if (!hasErrorCode(error, 'device_pending', 'device_suspended', 'licence_expired')) {
-      throw error;
-    }
-    await updateCache(context, { isAccessRefused: true });
-  }
-}
-
+/**
+ * Returns `sync`, which checks the device, sends the outbox, downloads changes, announces alerts
+ * and reconciles reminders. It rejects when the device check or a download fails.
+ */
 export function createSynchronizer(
   context: EngineContext,
   reconcileReminders: () => Promise<void>,
 ) {
   const { store } = context;
-  let staleTypes: RecordType[] = [...RECORD_TYPES];
+  const uploadPhotos = coalesceRuns(() => sendPhotos(context));
+  let photoUpload = Promise.resolve();
+  let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
-  const syncRecords = coalesceRuns(async () => {
+  async function downloadStaleRecords(): Promise<void> {
     const requestedTypes = staleTypes;
     staleTypes = [];
     try {
-      await exchangeRecords(context, requestedTypes);
+      await downloadChanges(context, requestedTypes);
+      await updateCache(context, { isAccessRefused: false });
+    } catch (error) {
+      staleTypes = RECORD_TYPES;
+      if (!hasErrorCode(error, 'device_pending', 'device_suspended', 'licence_expired')) {
+        throw error;
+      }
+      await updateCache(context, { isAccessRefused: true });
+    }
+  }
+
+  async function exchangeRecords(): Promise<void> {
+    const device = await refreshDevice(context);
+    if (device.status === 'active') {
+      await sendOutbox(context);
+      // Not awaited, so that a slow upload delays neither the agenda nor the next sync.
+      photoUpload = uploadPhotos();
+      await downloadStaleRecords();
+    }
+  }
+
+  const syncRecords = coalesceRuns(async () => {
+    try {
+      await exchangeRecords();
       store.setState({ connection: 'online' });
     } catch (error) {
       store.setState({ connection: 'offline' });
       throw error;
     } finally {
-      const { connection, isAccessRefused } = store.getState();
-      if (connection === 'offline' || isAccessRefused) {
-        staleTypes = [...RECORD_TYPES];
-      }
       await reconcileReminders();
     }
   });
 
-  // Photos have their own queue, so that a slow upload delays neither records nor the agenda.
-  const syncPhotos = coalesceRuns(async () => {
-    if (!store.getState().isAccessRefused) {
-      await sendPhotos(context);
-    }
-  });
-
-  /**
-   * Checks the device, sends the outbox, downloads changes, announces alerts and reconciles
-   * reminders. Rejects when the server was unreachable.
-   */
   return async function sync({
     changedTypes = RECORD_TYPES,
     waitForPhotos = true,
   }: SyncOptions = {}): Promise<void> {
     staleTypes = union(staleTypes, changedTypes);
-    await syncRecords();
-    const photoUpload = syncPhotos();
-    if (waitForPhotos) {
-      await photoUpload;
+    try {
+      await syncRecords();
+    } finally {
+      if (waitForPhotos) {
+        await photoUpload;
+      }
     }
   };
 }

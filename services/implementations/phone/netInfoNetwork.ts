@@ -1,6 +1,7 @@
 import { buildEndpointUrl } from '@crewdocket/domain/api/endpoint';
 import { healthApi } from '@crewdocket/domain/api/health';
 import NetInfo from '@react-native-community/netinfo';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { Network } from '../../phone/system';
 
@@ -13,7 +14,16 @@ export function createNetInfoNetwork(serverUrl: string): Network {
   });
 
   return {
-    onChange: (handler) =>
-      NetInfo.addEventListener(({ isConnected }) => handler(isConnected !== false)),
+    onChange(handler) {
+      let previousLink: object | undefined;
+      return NetInfo.addEventListener(({ type, isConnected, isInternetReachable }) => {
+        // NetInfo also reports changes of signal strength, which are no reason to sync.
+        const link = { type, isConnected, isInternetReachable };
+        if (!isEqual(link, previousLink)) {
+          previousLink = link;
+          handler(isConnected !== false);
+        }
+      });
+    },
   };
 }

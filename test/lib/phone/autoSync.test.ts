@@ -1,0 +1,128 @@
+import { expect, onTestFinished, test, vi } from 'vitest';
+
+import { startAutoSync } from '@/lib/phone/sync/autoSync';
+import { createSignalRHub } from '@/services/implementations/signalRHub';
+import { createAppointment } from '@/test/support/factories';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+import { dropRequest, interceptRequests, respondWithError } from './support/networkFaults';
+import {
+  createJobOnPhone,
+  findVisibleAppointment,
+  listServerReports,
+  queueReport,
+} from './support/scenarios';
+
+const server = await setUpTestServer();
+const OUTAGE_DURATION_MS = 10 * 60_000;
+
+/** A call to `sync` joins the run that a trigger has just requested. */
+async function waitForSync(phone) {
+  await Promise.allSettled([phone.engine.sync()]);
+  await new Promise(setImmediate);
+}
+
+async function startSyncing(phone) {
+  onTestFinished(startAutoSync(phone.engine));
+  await waitForSync(phone);
+}
+
+/** Returns the timer's delay in milliseconds. */
+function fireTimer({ clock }) {
+  const [timer] = clock.timers;
+  clock.timers.delete(timer);
+  timer.callback();
+  return timer.delayMs;
+}
+
+async function queueReportOffline() {
+  const job = await createJobOnPhone(server);
+  job.phone.sendRequest = dropRequest;
+  await queueReport(job.phone, job.appointment);
+  await startSyncing(job.phone);
+  return job;
+}
+
+test('a submitted report is sent at once', async () => {
+  const { manager, appointment, phone } = await createJobOnPhone(server);
+  await startSyncing(phone);
+
+  await queueReport(phone, appointment);
+
+  await expect.poll(() => listServerReports(manager)).toHaveLength(1);
+});
+
+test.for([
+  ['a reconnect', (phone) => phone.networkEvents.emit(true)],
+  ['a return to the foreground', (phone) => phone.foregroundEvents.emit()],
+])('%s sends the outbox', async ([, emitEvent]) => {
+  const { manager, phone } = await queueReportOffline();
+
+  phone.sendRequest = fetch;
+  emitEvent(phone);
+
+  await expect.poll(() => listServerReports(manager)).toHaveLength(1);
+});
+
+test('retries back off to 30 seconds', async () => {
+  const { phone } = await queueReportOffline();
+  const delaysMs = [];
+
+  while (delaysMs.length < 6) {
+    delaysMs.push(fireTimer(phone));
+    await waitForSync(phone);
+  }
+
+  expect(delaysMs).toEqual([2000, 4000, 8000, 16_000, 30_000, 30_000]);
+});
+
+test('after a ten-minute server outage, the report is sent without a tap', async () => {
+  const { manager, phone } = await queueReportOffline();
+  phone.sendRequest = respondWithError('unavailable');
+  let elapsedMs = 0;
+  while (elapsedMs < OUTAGE_DURATION_MS) {
+    elapsedMs += fireTimer(phone);
+    await waitForSync(phone);
+  }
+
+  phone.sendRequest = fetch;
+  fireTimer(phone);
+
+  await expect.poll(() => listServerReports(manager)).toHaveLength(1);
+});
+
+test('while the hub is down, a poll finds new work', async () => {
+  const { manager, employee, phone } = await createJobOnPhone(server);
+  await startSyncing(phone);
+  const appointment = await createAppointment(manager, [employee]);
+
+  expect(fireTimer(phone)).toBe(30_000);
+
+  await expect.poll(() => findVisibleAppointment(phone, appointment)).toBeDefined();
+});
+
+test('a hub event brings new work without a timer', async () => {
+  const { manager, employee, phone } = await createJobOnPhone(server);
+  phone.hub = createSignalRHub(server.url);
+  await phone.launch();
+  await startSyncing(phone);
+  await expect.poll(() => phone.state.isLive).toBe(true);
+  await waitForSync(phone);
+
+  const appointment = await createAppointment(manager, [employee]);
+
+  await expect.poll(() => findVisibleAppointment(phone, appointment)).toBeDefined();
+});
+
+test('a burst of triggers downloads the agenda once', async () => {
+  const { phone } = await createJobOnPhone(server);
+  await startSyncing(phone);
+  const getAgenda = vi.fn(fetch);
+  phone.sendRequest = interceptRequests(/\/agenda$/, getAgenda);
+
+  phone.networkEvents.emit(true);
+  phone.foregroundEvents.emit();
+  await waitForSync(phone);
+
+  expect(getAgenda).toHaveBeenCalledOnce();
+});

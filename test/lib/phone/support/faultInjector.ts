@@ -1,0 +1,114 @@
+import { createHash } from 'node:crypto';
+
+import { addMinutes } from 'date-fns';
+import { noop } from 'es-toolkit';
+
+import { createHttpBackend } from '@/services/implementations/httpBackend';
+
+import { dropRequest, dropResponse, respondWithError } from './networkFaults';
+
+/** The probability of each fault, per operation. */
+const REQUEST_FAULTS = {
+  lostRequest: 0.08,
+  lostResponse: 0.1,
+  serverError: 0.05,
+  expiredToken: 0.04,
+  killBefore: 0.02,
+  killAfter: 0.04,
+};
+const WRITE_FAULTS = { failedWrite: 0.1, killBefore: 0.02, killAfter: 0.02 };
+const REMOVAL_FAULTS = { failedWrite: 0.02, killBefore: 0.005, killAfter: 0.005 };
+
+const NETWORK_BEHAVIOURS = {
+  lostRequest: dropRequest,
+  lostResponse: dropResponse,
+  serverError: respondWithError('internal_error'),
+};
+
+const hangForever = () => new Promise(noop);
+
+/** Gives a TestPhone services that fail as `seed` dictates. `faultCounts` is updated in place. */
+export class FaultInjector {
+  isEnabled = true;
+  private drawCounts = new Map();
+
+  constructor(
+    private server,
+    private seed,
+    private faultCounts,
+  ) {}
+
+  /** A number in [0, 1). Each `stream` is independent, so I/O timing does not shift the others. */
+  drawNumber(stream) {
+    const drawCount = this.drawCounts.get(stream) ?? 0;
+    this.drawCounts.set(stream, drawCount + 1);
+    const digest = createHash('sha256').update(`${this.seed} ${stream} ${drawCount}`).digest();
+    return digest.readUInt32BE() / 2 ** 32;
+  }
+
+  private drawFault(stream, probabilities) {
+    let remainder = this.isEnabled ? this.drawNumber(stream) : 1;
+    for (const [fault, probability] of Object.entries(probabilities)) {
+      remainder -= probability;
+      if (remainder < 0) {
+        this.faultCounts[fault] = (this.faultCounts[fault] ?? 0) + 1;
+        return fault;
+      }
+    }
+    return undefined;
+  }
+
+  private sendRequest(fault, url, init) {
+    const { clock } = this.server;
+    if (fault === 'expiredToken') {
+      clock.setTime(addMinutes(clock.getTime(), 16).toISOString());
+    }
+    return (NETWORK_BEHAVIOURS[fault] ?? fetch)(url, init);
+  }
+
+  /** After a kill, `killed` resolves and no operation of the process starts or returns. */
+  createProcess(phone) {
+    const appProcess = { isKilled: false };
+    appProcess.killed = new Promise((resolve) => {
+      appProcess.kill = () => {
+        appProcess.isKilled = true;
+        resolve();
+      };
+    });
+
+    const runOperation = async (stream, probabilities, operation) => {
+      const fault = appProcess.isKilled ? 'killBefore' : this.drawFault(stream, probabilities);
+      const result = fault === 'killBefore' ? undefined : await operation(fault);
+      if (fault === 'killBefore' || fault === 'killAfter') {
+        appProcess.kill();
+      }
+      return appProcess.isKilled ? hangForever() : result;
+    };
+
+    const wrapWrite = (write, probabilities) => (key, value) =>
+      runOperation(removeIds(key), probabilities, (fault) =>
+        fault === 'failedWrite' ? Promise.reject(new Error('disk I/O error')) : write(key, value),
+      );
+    const wrapStorage = (storage) => ({
+      ...storage,
+      setItem: wrapWrite(storage.setItem, WRITE_FAULTS),
+      removeItem: wrapWrite(storage.removeItem, REMOVAL_FAULTS),
+    });
+
+    appProcess.services = {
+      ...phone.createServices(),
+      storage: wrapStorage(phone.storage),
+      secureStorage: wrapStorage(phone.secureStorage),
+      backend: createHttpBackend(phone.serverUrl, (url, init) =>
+        runOperation(init.method + removeIds(new URL(url).pathname), REQUEST_FAULTS, (fault) =>
+          this.sendRequest(fault, url, init),
+        ),
+      ),
+    };
+    return appProcess;
+  }
+}
+
+function removeIds(text) {
+  return text.replaceAll(/[\da-f-]{36}/g, '');
+}
