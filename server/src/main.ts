@@ -15,7 +15,9 @@ async function startReleaseServer(): Promise<void> {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, () => void server.close());
   }
-  await server.listen({ host: config.HOST, port: config.PORT });
+  const address = await server.listen({ host: config.HOST, port: config.PORT });
+  // Logged at every LOG_LEVEL, because a supervisor may wait for it and PORT may be 0.
+  server.log.child({}, { level: 'info' }).info(`Crewdocket is listening at ${address}`);
 }
 
 await startReleaseServer().catch(exitWithStartupError);

@@ -23,11 +23,11 @@ export async function startTestServer({ webDirectory }: { webDirectory?: string 
   const config = createLocalConfig(database.url);
   const apps = [];
 
-  /** Starts another instance on the same database, clock and mailer. */
-  async function startInstance(options: { webDirectory?: string; port?: number } = {}) {
+  /** Starts another instance on the same database, clock and mailer. `settings` override `config`. */
+  async function startInstance(options: { webDirectory?: string; port?: number; settings?: object } = {}) {
     const getCurrentTime = () => clock.getTime();
     const app = await createServer({
-      config,
+      config: options.settings ? { ...config, ...options.settings } : config,
       mailer,
       getCurrentTime,
       webDirectory: options.webDirectory,

@@ -29,6 +29,9 @@ function serializeError(thrown: Error): LoggedError {
 class SingleLineLogController extends LogController {
   override incomingRequest(): void {}
 
+  // The entry point logs the address.
+  override serverListening(): void {}
+
   override requestCompleted(error: Error | null, request: FastifyRequest, reply: FastifyReply) {
     const durationMs = Math.round(reply.elapsedTime);
     const entry = { req: request, status: reply.statusCode, durationMs, err: error ?? undefined };

@@ -56,8 +56,8 @@ export class Hub {
   }
 
   /** Call after notifications were lost. Some of them may have been revocations. */
-  async resyncAllSubscribers(): Promise<void> {
-    await this.verifyAllSubscribers();
+  resyncAllSubscribers(): void {
+    void this.verifyAllSubscribers();
     const message = encodeInvocation(RESYNC_EVENT);
     for (const [index, { socket }] of this.registry.listAll().entries()) {
       setTimeout(() => socket.send(message), index * RESYNC_SPACING_MS).unref();

@@ -15,7 +15,7 @@ function createHub(router: Router, dependencies: Dependencies): Hub {
   const hub = new Hub(dependencies);
   const listener = new ChangeListener(dependencies, {
     onNotification: (notification) => hub.publish(notification),
-    onReconnect: () => void hub.resyncAllSubscribers(),
+    onReconnect: () => hub.resyncAllSubscribers(),
   });
   let verifyTimer: NodeJS.Timeout | undefined;
 
