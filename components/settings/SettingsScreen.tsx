@@ -1,4 +1,6 @@
+import { AppearanceControl } from '@/components/account/AppearanceControl';
 import { PhonePage } from '@/components/phone/PhonePage';
+import { Card } from '@/components/ui/Card';
 
 import { AccountSettings } from './AccountSettings';
 import { NavigationSettings } from './NavigationSettings';
@@ -11,6 +13,9 @@ export function SettingsScreen() {
       <PermissionBanner />
       <NotificationSettings />
       <NavigationSettings />
+      <Card title="Appearance">
+        <AppearanceControl />
+      </Card>
       <AccountSettings />
     </PhonePage>
   );

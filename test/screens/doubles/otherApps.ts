@@ -44,7 +44,7 @@ export const linking = {
 };
 
 export const intentLauncher = {
-  ActivityAction: jest.requireActual('expo-intent-launcher').ActivityAction,
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
 
   async getApplicationIconAsync(packageName: string) {
     assertAndroid();

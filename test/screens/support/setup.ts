@@ -15,6 +15,7 @@ import * as mockSystem from '../doubles/system';
 const ANDROID_API_LEVEL = 35;
 
 jest.mock('@react-native-async-storage/async-storage', () => mockAsyncStorage);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => mockSystem.netInfo);
 jest.mock('expo-background-task', () => mockSystem.backgroundTask);
 jest.mock('expo-clipboard', () => mockOtherApps.clipboard);
