@@ -1,3 +1,4 @@
+import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import { union } from 'es-toolkit/array/union';
@@ -5,6 +6,9 @@ import { union } from 'es-toolkit/array/union';
 import type { EngineContext } from '@/lib/phone/engineContext';
 import { updateDraft } from '@/lib/phone/reports/drafts';
 import { findReport } from '@/lib/phone/reports/reportRecords';
+
+const IMPORT_FAILURE_MESSAGE =
+  'A photo could not be added. It may be damaged, or the phone may be full.';
 
 export interface PhotoTarget {
   localId: string;
@@ -24,7 +28,11 @@ export async function addPhoto(
   target: PhotoTarget,
   sourceUri: string,
 ): Promise<void> {
-  const hash = await context.services.photoFiles.importPhoto(context.userId, sourceUri);
+  const hash = await context.services.photoFiles
+    .importPhoto(context.userId, sourceUri)
+    .catch(() => {
+      throw createApiError('invalid_photo', { message: IMPORT_FAILURE_MESSAGE });
+    });
   const hashes = union(readHashes(context, target), [hash]).slice(0, LIMITS.photosPerField);
   await updateDraft(context, target.localId, { values: { [target.fieldKey]: hashes } });
 }

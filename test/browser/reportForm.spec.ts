@@ -20,7 +20,10 @@ import {
 } from './support/reportForm';
 
 test('Required fields block submit', async ({ server, openPhone }) => {
-  const fields = ALL_KIND_FIELDS.map((field) => ({ ...field, required: field.kind === 'signature' }));
+  const fields = ALL_KIND_FIELDS.map((field) => ({
+    ...field,
+    required: field.kind === 'signature',
+  }));
   const { page, manager } = await startDraft(server, openPhone, fields);
 
   await pressSubmit(page);
@@ -89,7 +92,10 @@ test('answers of all nine kinds survive a restart and arrive', async ({ server, 
   });
 });
 
-test('text, a photo and a signature take at most 10 taps offline', async ({ server, openPhone }) => {
+test('text, a photo and a signature take at most 10 taps offline', async ({
+  server,
+  openPhone,
+}) => {
   const { employee, appointment } = await createAssignedJob(server);
   const page = await signInAs(openPhone, employee);
   await page.context().setOffline(true);
@@ -109,7 +115,10 @@ test('text, a photo and a signature take at most 10 taps offline', async ({ serv
   expect(await page.evaluate(() => window.tapCount)).toBeLessThanOrEqual(10);
 });
 
-test('a photo with EXIF orientation 6 arrives upright at 1200 × 1600', async ({ server, openPhone }) => {
+test('a photo with EXIF orientation 6 arrives upright at 1200 × 1600', async ({
+  server,
+  openPhone,
+}) => {
   const { page, manager } = await startDraft(server, openPhone, [buildField('Photos', 'photo')]);
   const { bytes } = await createPhoto({ width: 4000, height: 3000 });
   const buffer = await sharp(bytes).withMetadata({ orientation: 6 }).toBuffer();
