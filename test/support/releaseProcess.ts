@@ -9,8 +9,10 @@ import { generateSecret } from '@crewdocket/server/auth/secrets';
 const ENTRY_FILE = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
 const LISTENING_LINE = /Crewdocket is listening at (http:\/\/[\d.:]+)/;
 
+type Settings = Record<string, string>;
+
 /** A complete environment. Processes that share one accept each other's tokens. */
-export function createReleaseSettings(databaseUrl, smtpUrl) {
+export function createReleaseSettings(databaseUrl: string, smtpUrl: string) {
   return {
     DATABASE_URL: databaseUrl,
     TOKEN_SECRET: generateSecret(),
@@ -23,10 +25,10 @@ export function createReleaseSettings(databaseUrl, smtpUrl) {
   };
 }
 
-function spawnReleaseProcess(settings) {
+function spawnReleaseProcess(settings: Settings) {
   const child = spawn(process.execPath, [ENTRY_FILE], { env: { ...process.env, ...settings } });
-  const outputLines = [];
-  const listening = new Promise((resolve) => {
+  const outputLines: string[] = [];
+  const listening = new Promise<string>((resolve) => {
     for (const input of [child.stdout, child.stderr]) {
       createInterface({ input }).on('line', (line) => {
         outputLines.push(line);
@@ -37,27 +39,27 @@ function spawnReleaseProcess(settings) {
       });
     }
   });
-  const exited = once(child, 'close').then(([exitCode]) => exitCode);
+  const exited = once(child, 'close').then(() => child.exitCode);
   return { child, outputLines, listening, exited };
 }
 
 /** Resolves when the server accepts requests. `stop` resolves with the exit code. */
-export async function startReleaseProcess(settings) {
+export async function startReleaseProcess<Environment extends Settings>(settings: Environment) {
   const { child, outputLines, listening, exited } = spawnReleaseProcess(settings);
   const url = await Promise.race([listening, exited]);
-  if (typeof url !== 'string') {
+  if (typeof url !== 'string' || child.pid === undefined) {
     throw new Error(`The release server exited at start:\n${outputLines.join('\n')}`);
   }
 
-  function stop(signal = 'SIGTERM') {
+  function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
     return exited;
   }
-  return { url, pid: child.pid, outputLines, stop };
+  return { url, pid: child.pid, settings, outputLines, stop };
 }
 
 /** For settings that must prevent the start. A server that starts anyway is stopped. */
-export async function runFailingStart(settings) {
+export async function runFailingStart(settings: Settings) {
   const { child, outputLines, listening, exited } = spawnReleaseProcess(settings);
   void listening.then(() => child.kill());
   return { exitCode: await exited, outputLines };

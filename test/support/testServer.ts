@@ -24,7 +24,9 @@ export async function startTestServer({ webDirectory }: { webDirectory?: string 
   const apps = [];
 
   /** Starts another instance on the same database, clock and mailer. `settings` override `config`. */
-  async function startInstance(options: { webDirectory?: string; port?: number; settings?: object } = {}) {
+  async function startInstance(
+    options: { webDirectory?: string; port?: number; settings?: object } = {},
+  ) {
     const getCurrentTime = () => clock.getTime();
     const app = await createServer({
       config: options.settings ? { ...config, ...options.settings } : config,
