@@ -43,6 +43,15 @@ export async function createApiClient(
   return client;
 }
 
+export function signInToConsole(
+  serverUrl: string,
+  credentials: { username: string; password: string },
+): Promise<ApiClient> {
+  return createApiClient(serverUrl, (backend) =>
+    backend.request(authApi.login, { body: { ...credentials, client: 'console' } }),
+  );
+}
+
 export async function approveAndPay(manager: Api, deviceId: string): Promise<void> {
   await manager.request(devicesApi.update, {
     params: { id: deviceId },

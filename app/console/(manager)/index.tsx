@@ -1,1 +1,1 @@
-export { ProjectsScreen as default } from '@/components/projects/ProjectsScreen';
+export { DashboardScreen as default } from '@/components/dashboard/DashboardScreen';

@@ -1,3 +1,4 @@
+import { LICENCE_WARNING_DAYS } from '@crewdocket/domain/rules/licenceExpiry';
 import { addCalendarDays, getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
@@ -28,7 +29,6 @@ import { defineStatement, type Placeholders } from '../db/statement';
 
 const REPORT_DAY_COUNT = 7;
 const PENDING_REMINDER_HOURS = 48;
-const LICENCE_WARNING_DAYS = 30;
 const NO_APPOINTMENTS = { planned: 0, in_progress: 0, done: 0, cancelled: 0 };
 
 /** `from` and `to` bound today. */

@@ -1,0 +1,58 @@
+import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
+import { sum } from 'es-toolkit/math/sum';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/ui/Layout';
+import {
+  buildDayListLink,
+  buildOpenActivitiesLink,
+  buildOverdueLink,
+  buildReportsLink,
+} from '@/lib/dashboard/links';
+
+import { MetricTile } from './MetricTile';
+
+/** Two pairs, so that the tiles wrap from four in a row to two, never to three. */
+export function MetricTiles({ dashboard }: { dashboard: Dashboard }) {
+  const { date, reportsByDay, overdueAppointmentCount, overdueActivityCount } = dashboard;
+  const hasOnlyOverdueActivities = overdueAppointmentCount === 0 && overdueActivityCount > 0;
+
+  return (
+    <Row wrap gap={16} align="stretch">
+      <Row gap={16} align="stretch" style={styles.pair}>
+        <MetricTile
+          label="Appointments today"
+          value={sum(Object.values(dashboard.appointmentsToday))}
+          icon="calendar"
+          gradient="info"
+          href={buildDayListLink(date)}
+        />
+        <MetricTile
+          label="Open activities"
+          value={dashboard.openActivityCount}
+          icon="check-square"
+          gradient="warning"
+          href={buildOpenActivitiesLink()}
+        />
+      </Row>
+      <Row gap={16} align="stretch" style={styles.pair}>
+        <MetricTile
+          label="Reports, last 7 days"
+          value={sum(reportsByDay.map(({ count }) => count))}
+          icon="file-text"
+          gradient="success"
+          href={buildReportsLink(reportsByDay[0]?.date ?? date, date)}
+        />
+        <MetricTile
+          label="Overdue"
+          value={overdueAppointmentCount + overdueActivityCount}
+          icon="alert-triangle"
+          gradient="danger"
+          href={buildOverdueLink(hasOnlyOverdueActivities ? 'activity' : 'appointment')}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { flexGrow: 1, flexShrink: 1, flexBasis: 440 } });

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+
+import { getTestInstant, TEST_START } from '@/test/support/testClock';
+
+import { isClockLeftRunning } from '../src/rules/timeEntries';
+
+test.each([
+  { hours: 12, appointmentStatus: 'in_progress', expected: false },
+  { hours: 13, appointmentStatus: 'in_progress', expected: true },
+  { hours: 1, appointmentStatus: 'done', expected: true },
+  { hours: 1, appointmentStatus: 'cancelled', expected: true },
+  { hours: 1, appointmentStatus: null, expected: true },
+])(
+  'after $hours hours on a job with status $appointmentStatus, left running is $expected',
+  ({ hours, appointmentStatus, expected }) => {
+    const entry = { startedAt: TEST_START, stoppedAt: null, appointmentStatus };
+
+    expect(isClockLeftRunning(entry, new Date(getTestInstant({ hours })))).toBe(expected);
+  },
+);

@@ -1,0 +1,188 @@
+import { activitiesApi } from '@crewdocket/domain/api/activities';
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { dashboardApi } from '@crewdocket/domain/api/dashboard';
+import { describe, expect, test } from 'vitest';
+
+import { signInToConsole } from '@/dev/demo/apiClient';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedJob,
+  createCompany,
+  createEmployee,
+  createPendingEmployee,
+  submitReport,
+} from '@/test/support/factories';
+import { startClock } from '@/test/support/hours';
+import { getTestInstant, TEST_START } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+
+function getDashboardAt(manager, instant = TEST_START) {
+  server.clock.setTime(instant);
+  return manager.request(dashboardApi.get, {});
+}
+
+/** Hours are relative to the test start, which is 09:00 in the company's zone. */
+function getTimeSpan(startHours: number, endHours: number) {
+  return {
+    startsAt: getTestInstant({ hours: startHours }),
+    endsAt: getTestInstant({ hours: endHours }),
+  };
+}
+
+function changeStatus(manager, api, { id }, status: string) {
+  return manager.request(api.changeStatus, { params: { id }, body: { status } });
+}
+
+describe('figures', () => {
+  test("today holds the appointments that overlap the company's day", async () => {
+    const manager = await createCompany(server);
+    const endsAtMidnight = getTimeSpan(-10, -9);
+    const firstHalfHour = getTimeSpan(-9, -8.5);
+    const severalDays = getTimeSpan(-48, 48);
+    const startsAtMidnight = getTimeSpan(15, 15.5);
+    for (const span of [
+      endsAtMidnight,
+      firstHalfHour,
+      firstHalfHour,
+      severalDays,
+      startsAtMidnight,
+    ]) {
+      await createAppointment(manager, [manager], span);
+    }
+
+    expect((await getDashboardAt(manager)).appointmentsToday.planned).toBe(3);
+  });
+
+  test('appointments are counted by status, without deleted ones', async () => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    await startClock(employee, appointment, TEST_START);
+    await changeStatus(
+      manager,
+      appointmentsApi,
+      await createAppointment(manager, [employee]),
+      'cancelled',
+    );
+    const { id } = await createAppointment(manager, [employee]);
+    await manager.request(appointmentsApi.delete, { params: { id } });
+
+    const { appointmentsToday } = await getDashboardAt(manager);
+
+    expect(appointmentsToday).toEqual({ planned: 0, in_progress: 1, done: 0, cancelled: 1 });
+  });
+
+  test('a shared open activity counts once in the total and once for each assignee', async () => {
+    const { manager, employee } = await createAssignedJob(server);
+    await createActivity(manager, [employee, manager]);
+    await createActivity(manager, [employee]);
+    await changeStatus(manager, activitiesApi, await createActivity(manager, [manager]), 'done');
+
+    expect(await getDashboardAt(manager)).toMatchObject({
+      openActivityCount: 2,
+      openActivitiesByPerson: [
+        { displayName: 'Luca Bell', count: 2 },
+        { displayName: 'Marta Reed', count: 1 },
+      ],
+    });
+  });
+
+  test('reports are counted by the local day of receipt, across a clock change', async () => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    for (const receivedAt of [
+      '2027-03-22T23:30+01:00',
+      '2027-03-23T00:30+01:00',
+      '2027-03-29T00:30+02:00',
+    ]) {
+      server.clock.setTime(receivedAt);
+      await submitReport(employee, appointment);
+    }
+
+    const { reportsByDay } = await getDashboardAt(manager, '2027-03-29T12:00+02:00');
+
+    expect(reportsByDay.map(({ count }) => count)).toEqual([1, 0, 0, 0, 0, 0, 1]);
+  });
+
+  test('overdue work is unfinished work past its end, longest overdue first', async () => {
+    const { manager, employee } = await createAssignedJob(server);
+    await createActivity(manager, [employee], { dueAt: TEST_START });
+    await createActivity(manager, [employee]);
+    await changeStatus(
+      manager,
+      appointmentsApi,
+      await createAppointment(manager, [employee]),
+      'cancelled',
+    );
+
+    expect(await getDashboardAt(manager, getTestInstant({ hours: 3 }))).toMatchObject({
+      overdueAppointmentCount: 1,
+      overdueActivityCount: 1,
+      overdueItems: [
+        { type: 'activity', title: 'Collect valves', assigneeNames: ['Luca Bell'] },
+        { type: 'appointment', title: 'Boiler service', assigneeNames: ['Luca Bell'] },
+      ],
+    });
+  });
+});
+
+describe('the team now', () => {
+  async function createDayWithTwoJobs() {
+    const { manager, employee } = await createAssignedJob(server);
+    const laterJob = await createAppointment(manager, [employee], {
+      title: 'Flue inspection',
+      ...getTimeSpan(5, 6),
+    });
+    return { manager, employee, laterJob };
+  }
+
+  test.each([
+    [0, 'Boiler service'],
+    [3, 'Flue inspection'],
+    [8, 'Flue inspection'],
+    [24, undefined],
+  ])('%i hours into the day, the current job is %s', async (hours, title) => {
+    const { manager } = await createDayWithTwoJobs();
+
+    const { team } = await getDashboardAt(manager, getTestInstant({ hours }));
+
+    expect(team.map(({ appointment }) => appointment?.title)).toEqual([title]);
+  });
+
+  test('the job with a running clock takes precedence over the schedule', async () => {
+    const { manager, employee, laterJob } = await createDayWithTwoJobs();
+
+    await startClock(employee, laterJob, TEST_START);
+
+    expect((await getDashboardAt(manager)).team).toMatchObject([
+      { appointment: { id: laterJob.id } },
+    ]);
+  });
+});
+
+describe('reminders', () => {
+  test('a pending device appears after 48 hours', async () => {
+    const manager = await createCompany(server);
+    await createPendingEmployee(manager);
+
+    const before = await getDashboardAt(manager, getTestInstant({ hours: 47 }));
+    const after = await getDashboardAt(manager, getTestInstant({ hours: 49 }));
+
+    expect(before.waitingDevices).toEqual([]);
+    expect(after.waitingDevices).toMatchObject([{ ownerName: 'Luca Bell' }]);
+  });
+
+  test('a licence appears 30 days before it ends', async () => {
+    const manager = await createCompany(server);
+    await createEmployee(manager);
+    // The session from the test start has expired by then.
+    server.clock.setTime('2028-02-09T07:00Z');
+    const laterSession = await signInToConsole(server.url, manager.credentials);
+
+    const before = await getDashboardAt(laterSession, '2028-02-09T07:00Z');
+    const after = await getDashboardAt(laterSession, '2028-02-09T09:00Z');
+
+    expect(before.endingLicences).toEqual([]);
+    expect(after.endingLicences).toMatchObject([{ ownerName: 'Luca Bell' }]);
+  });
+});

@@ -1,0 +1,160 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { hoursApi } from '@crewdocket/domain/api/hours';
+import { projectsApi } from '@crewdocket/domain/api/projects';
+import { describe, expect, test } from 'vitest';
+
+import { createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
+import { recordHours, startClock, stopClock } from '@/test/support/hours';
+import { getTestInstant } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+
+/** A time in the company's zone on the day before the test day. */
+function getInstant(time: string): string {
+  return new Date(`2027-03-09T${time}+01:00`).toISOString();
+}
+
+const PERIOD = { from: getInstant('00:00'), to: getInstant('24:00') };
+
+function getSummary(manager, query = PERIOD) {
+  return manager.request(hoursApi.getSummary, { query });
+}
+
+/** A clock that has run since 09:00. */
+async function createRunningEntry() {
+  const job = await createAssignedJob(server);
+  await startClock(job.employee, job.appointment, getInstant('09:00'));
+  const [{ id, revision }] = (await getSummary(job.manager)).runningEntries;
+  const correctEntry = (times) =>
+    job.manager.request(hoursApi.correctEntry, { params: { id }, body: { ...times, revision } });
+  return { ...job, correctEntry };
+}
+
+describe('totals', () => {
+  test('minutes are totalled by person, project and client', async () => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    const colleague = await createEmployee(manager, { displayName: 'Sara Conti' });
+    const project = await manager.request(projectsApi.create, {
+      body: { name: 'Barn', client: 'Oak Farm' },
+    });
+    const sharedJob = await createAppointment(manager, [employee, colleague], {
+      projectId: project.id,
+      clientName: '',
+    });
+    await recordHours(employee, appointment, getInstant('08:00'), getInstant('08:45'));
+    await recordHours(employee, sharedJob, getInstant('09:00'), getInstant('10:00'));
+    await recordHours(colleague, sharedJob, getInstant('09:30'), getInstant('10:00'));
+
+    expect(await getSummary(manager)).toMatchObject({
+      totalMinutes: 135,
+      byPerson: [
+        { name: 'Luca Bell', minutes: 105 },
+        { name: 'Sara Conti', minutes: 30 },
+      ],
+      byProject: [
+        { name: 'Barn', minutes: 90 },
+        { name: '', minutes: 45 },
+      ],
+      byClient: [
+        { name: 'Oak Farm', minutes: 90 },
+        { name: 'Hotel Marina', minutes: 45 },
+      ],
+    });
+  });
+
+  test('an entry that crosses the edge of a period is split between the two periods', async () => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    await recordHours(employee, appointment, getInstant('11:00'), getInstant('12:30'));
+
+    const morning = await getSummary(manager, { ...PERIOD, to: getInstant('12:00') });
+    const afternoon = await getSummary(manager, { ...PERIOD, from: getInstant('12:00') });
+
+    expect([morning.totalMinutes, afternoon.totalMinutes]).toEqual([60, 30]);
+  });
+
+  test('a running clock is listed but not counted', async () => {
+    const { manager } = await createRunningEntry();
+
+    expect(await getSummary(manager)).toMatchObject({
+      totalMinutes: 0,
+      runningEntries: [{ personName: 'Luca Bell', minutes: null }],
+    });
+  });
+
+  test('the hours of a deleted appointment still count', async () => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    await recordHours(employee, appointment, getInstant('09:00'), getInstant('10:00'));
+
+    await manager.request(appointmentsApi.delete, { params: { id: appointment.id } });
+
+    expect(await getSummary(manager)).toMatchObject({ totalMinutes: 60 });
+  });
+});
+
+describe('corrections', () => {
+  test('a correction names the manager who made it', async () => {
+    const { correctEntry } = await createRunningEntry();
+
+    const entry = await correctEntry({ stoppedAt: getInstant('11:00') });
+
+    expect(entry).toMatchObject({ minutes: 120, correctedByName: 'Marta Reed' });
+  });
+
+  test('a late Stop from the phone does not undo a correction', async () => {
+    const { manager, employee, appointment, correctEntry } = await createRunningEntry();
+    await correctEntry({ stoppedAt: getInstant('11:00') });
+
+    await stopClock(employee, appointment, getInstant('22:00'));
+
+    expect(await getSummary(manager)).toMatchObject({ totalMinutes: 120 });
+  });
+
+  test('a Stop that arrives while the manager is typing makes the correction a conflict', async () => {
+    const { employee, appointment, correctEntry } = await createRunningEntry();
+    await stopClock(employee, appointment, getInstant('10:00'));
+
+    const correction = correctEntry({ stoppedAt: getInstant('11:00') });
+
+    await expect(correction).rejects.toMatchObject({ code: 'stale_revision' });
+  });
+
+  test.each([
+    ['The end must be later than the start', { stoppedAt: getInstant('08:00') }],
+    ['The end cannot be in the future', { stoppedAt: getTestInstant({ days: 1 }) }],
+    ['Enter the time at which the work ended', { startedAt: getInstant('08:00') }],
+  ])('invalid times are refused: %s', async (message, times) => {
+    const { correctEntry } = await createRunningEntry();
+
+    await expect(correctEntry(times)).rejects.toMatchObject({ fields: { stoppedAt: message } });
+  });
+
+  test("times that overlap the person's other hours are refused", async () => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    await recordHours(employee, appointment, getInstant('08:00'), getInstant('09:00'));
+    await recordHours(employee, appointment, getInstant('10:00'), getInstant('11:00'));
+    const [{ id, revision }] = (await manager.request(hoursApi.listEntries, { query: PERIOD }))
+      .items;
+
+    const correction = manager.request(hoursApi.correctEntry, {
+      params: { id },
+      body: { revision, startedAt: getInstant('08:59') },
+    });
+
+    await expect(correction).rejects.toMatchObject({ code: 'conflict' });
+  });
+});
+
+test('the CSV has local times, and marks a running clock as not counted', async () => {
+  const { manager, employee, appointment, correctEntry } = await createRunningEntry();
+  await correctEntry({ stoppedAt: getInstant('10:30') });
+  await startClock(employee, appointment, getInstant('14:00'));
+
+  const file = await manager.request(hoursApi.exportCsv, { query: PERIOD });
+
+  expect((await file.text()).trim().split('\r\n')).toEqual([
+    'Person,Job,Client,Project,Start,End,Minutes,Hours,Corrected by,Note',
+    'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 09:00,2027-03-09 10:30,90,1.5,Marta Reed,',
+    'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 14:00,,,,,"Clock still running, not counted"',
+  ]);
+});
