@@ -1,17 +1,7 @@
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 
-export const SITES = [
-  { name: 'Hotel Marina', address: '4 Quay Road, Ashford', phone: '+44 1632 960101' },
-  { name: 'Birch Dental', address: '18 Mill Lane, Ashford', phone: '+44 1632 960118' },
-  { name: 'Oak Farm', address: 'Pluckley Road, Smarden', phone: '+44 1632 960342' },
-  { name: 'Elm Court', address: '31 Station Road, Ashford', phone: '+44 1632 960231' },
-  { name: 'Town Library', address: '1 Church Road, Ashford', phone: '+44 1632 960500' },
-  { name: 'Corner Bakery', address: '2 High Street, Ashford', phone: '+44 1632 960702' },
-  { name: 'Café Lumière', address: '9 Bank Street, Ashford', phone: '+44 1632 960809' },
-] as const;
-
 export const PROJECT_NAMES = [
-  'Maintenance 2027',
+  'Maintenance contracts',
   'Heat pump conversions',
   'Emergency call-outs',
 ] as const;

@@ -2,25 +2,31 @@ import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { ServerConfig } from '@crewdocket/server/config';
 import { createServer } from '@crewdocket/server/server';
 
+import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
 import { seedProgress } from './seedProgress';
-import { seedTeam } from './seedTeam';
+import { seedSpecialCases } from './seedSpecialCases';
+import { confirmManagerEmail, seedTeam } from './seedTeam';
 import { seedActivities, seedAppointments } from './seedWork';
 import { RecordingMailer } from '../server/recordingMailer';
 
 /** Creates the demo company through the API of a temporary server, unless it already exists. */
 export async function seedDemoCompany(config: ServerConfig, present: Date): Promise<void> {
   const clock = new SeedClock(present);
+  const mailer = new RecordingMailer();
   const server = await createServer({
     config,
-    mailer: new RecordingMailer(),
+    mailer,
     getCurrentTime: () => clock.currentTime,
   });
   try {
     const team = await seedTeam(await server.listen({ host: '127.0.0.1', port: 0 }), clock);
     clock.setTime(clock.getInstant(-8, 16));
-    const appointments = await seedAppointments(team, clock);
+    await confirmManagerEmail(team, mailer);
+    const clients = await seedClients(team);
+    const appointments = await seedAppointments(team, clients, clock);
     await seedActivities(team, clock);
+    await seedSpecialCases(team, clients, clock);
     await seedProgress(team, appointments, clock);
   } catch (error) {
     if (!hasErrorCode(error, 'username_taken')) {

@@ -19,6 +19,13 @@ export class SeedClock {
     return new Date(addHours(addDays(today, dayOffset), hour));
   }
 
+  getTimeSpan(dayOffset: number, startHour: number, endHour: number) {
+    return {
+      startsAt: this.getInstant(dayOffset, startHour).toISOString(),
+      endsAt: this.getInstant(dayOffset, endHour).toISOString(),
+    };
+  }
+
   setTime(instant: Date | string): void {
     this.currentTime = min([instant, this.present]);
   }

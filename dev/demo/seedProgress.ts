@@ -6,6 +6,7 @@ import { templatesApi } from '@crewdocket/domain/api/templates';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { computeSha256 } from '@crewdocket/server/auth/secrets';
+import { addMinutes } from 'date-fns/addMinutes';
 import { memoize } from 'es-toolkit';
 
 import type { ApiClient } from './apiClient';
@@ -47,7 +48,20 @@ async function submitDemoReport(
   });
 }
 
-/** Replays what the employees have done so far: start, report, mark done. */
+async function startWork(employee: ApiClient, { id, editedAt }: Appointment): Promise<void> {
+  const params = { id };
+  await employee.request(appointmentsApi.markSeen, { params, body: { editedAt } });
+  await employee.request(appointmentsApi.changeStatus, { params, body: { status: 'in_progress' } });
+}
+
+async function finishWork(employee: ApiClient, { id }: Appointment): Promise<void> {
+  await employee.request(appointmentsApi.changeStatus, {
+    params: { id },
+    body: { status: 'done' },
+  });
+}
+
+/** Replays what has happened so far: start, report, mark done, and invoice the older reports. */
 export async function seedProgress(
   { manager, employees }: DemoTeam,
   appointments: Appointment[],
@@ -58,23 +72,21 @@ export async function seedProgress(
   });
 
   for (const [index, appointment] of appointments.entries()) {
-    const employee = employees.find(({ user }) => appointment.assigneeIds.includes(user.id));
-    const params = { id: appointment.id };
-    if (employee && new Date(appointment.startsAt) < clock.present) {
-      clock.setTime(appointment.startsAt);
-      await employee.request(appointmentsApi.markSeen, {
-        params,
-        body: { editedAt: appointment.editedAt },
-      });
-      await employee.request(appointmentsApi.changeStatus, {
-        params,
-        body: { status: 'in_progress' },
-      });
+    const crew = employees.filter(({ user }) => appointment.assigneeIds.includes(user.id));
+    const [author] = crew;
+    if (new Date(appointment.startsAt) < clock.present) {
+      // Recorded hours differ from the booked ones by a few minutes.
+      clock.setTime(addMinutes(appointment.startsAt, index % 13));
+      await Promise.all(crew.map((employee) => startWork(employee, appointment)));
     }
-    if (employee && new Date(appointment.endsAt) < clock.present) {
-      clock.setTime(appointment.endsAt);
-      await submitDemoReport(employee, appointment, template, index);
-      await employee.request(appointmentsApi.changeStatus, { params, body: { status: 'done' } });
+    if (author && new Date(appointment.endsAt) < clock.present) {
+      clock.setTime(addMinutes(appointment.endsAt, index % 17));
+      await submitDemoReport(author, appointment, template, index);
+      await Promise.all(crew.map((employee) => finishWork(employee, appointment)));
     }
   }
+
+  const filter = { to: clock.getInstant(-4, 0).toISOString() };
+  const selection = { filter, maxNumber: appointments.length };
+  await manager.request(reportsApi.setInvoiced, { body: { selection, invoiced: true } });
 }

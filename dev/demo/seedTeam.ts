@@ -1,8 +1,9 @@
+import { accountsApi } from '@crewdocket/domain/api/accounts';
 import { authApi } from '@crewdocket/domain/api/auth';
 import { companyApi } from '@crewdocket/domain/api/company';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 
-import { approveAndPay, createApiClient, type ApiClient } from './apiClient';
+import { approveAndPay, createApiClient, signInToConsole, type ApiClient } from './apiClient';
 import {
   DEMO_EMPLOYEES,
   DEMO_MANAGER,
@@ -11,6 +12,11 @@ import {
   PREVIEW_INSTALLATION_ID,
 } from './people';
 import type { SeedClock } from './seedClock';
+import type { RecordingMailer } from '../server/recordingMailer';
+
+/** Nearly a year ago, so that the first licence is about to end. */
+const FOUNDING_DAY_OFFSET = -340;
+const HIRING_INTERVAL_DAYS = 28;
 
 export interface DemoTeam {
   manager: ApiClient;
@@ -31,13 +37,12 @@ async function joinWithDevice(serverUrl: string, companyCode: string, employee: 
   return { client, device };
 }
 
-export async function seedTeam(serverUrl: string, clock: SeedClock): Promise<DemoTeam> {
-  clock.setTime(clock.getInstant(-20, 9));
+async function signUpCompany(serverUrl: string, timeZone: string) {
   const body = {
     ...DEMO_MANAGER,
     name: 'Alder Heating',
     sector: 'Heating and plumbing',
-    timeZone: clock.timeZone,
+    timeZone,
     email: 'marta@alder-heating.example',
     password: DEMO_PASSWORD,
   };
@@ -47,16 +52,32 @@ export async function seedTeam(serverUrl: string, clock: SeedClock): Promise<Dem
   const { joinCode } = await manager.request(companyApi.update, {
     body: { address: '12 Forge Lane, Ashford' },
   });
+  return { manager, joinCode };
+}
 
-  const employees: ApiClient[] = [];
-  for (const [index, employee] of DEMO_EMPLOYEES.entries()) {
-    clock.setTime(clock.getInstant(-19 + index, 9));
-    const { client, device } = await joinWithDevice(serverUrl, joinCode, employee);
+export async function confirmManagerEmail({ manager }: DemoTeam, mailer: RecordingMailer) {
+  await manager.request(accountsApi.sendEmailCode, {});
+  const [code = ''] = mailer.messages.at(-1)?.text.match(/\d{8}/) ?? [];
+  await manager.request(accountsApi.confirmEmail, { body: { code } });
+}
+
+export async function seedTeam(serverUrl: string, clock: SeedClock): Promise<DemoTeam> {
+  clock.setTime(clock.getInstant(FOUNDING_DAY_OFFSET, 8));
+  const { manager, joinCode } = await signUpCompany(serverUrl, clock.timeZone);
+  for (const [index, employee] of DEMO_EMPLOYEES.toReversed().entries()) {
+    clock.setTime(clock.getInstant(FOUNDING_DAY_OFFSET + index * HIRING_INTERVAL_DAYS, 9));
+    const { device } = await joinWithDevice(serverUrl, joinCode, employee);
     await approveAndPay(manager, device.id);
-    employees.push(client);
   }
 
   clock.setTime(clock.getInstant(-3, 9));
   await joinWithDevice(serverUrl, joinCode, DEMO_PENDING_EMPLOYEE);
-  return { manager, employees };
+
+  // The first sessions have expired by now. Repeating a join signs in.
+  const employees: ApiClient[] = [];
+  for (const employee of DEMO_EMPLOYEES) {
+    employees.push((await joinWithDevice(serverUrl, joinCode, employee)).client);
+  }
+  const credentials = { username: DEMO_MANAGER.username, password: DEMO_PASSWORD };
+  return { manager: await signInToConsole(serverUrl, credentials), employees };
 }

@@ -2,20 +2,22 @@ import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { projectsApi } from '@crewdocket/domain/api/projects';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { Client } from '@crewdocket/domain/schemas/client';
 import { isWeekend } from 'date-fns/isWeekend';
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
-import { ACTIVITIES, JOBS, PROJECT_NAMES, SITES } from './content';
+import { ACTIVITIES, JOBS, PROJECT_NAMES } from './content';
+import { getClientFields } from './seedClients';
 import type { SeedClock } from './seedClock';
 import type { DemoTeam } from './seedTeam';
 
 const TIME_SLOTS = [
-  { startHour: 8, endHour: 9.5 },
-  { startHour: 10.5, endHour: 12 },
-  { startHour: 14, endHour: 16.5 },
+  { startHour: 8, endHour: 9.5, crewSize: 1 },
+  { startHour: 10.5, endHour: 12, crewSize: 1 },
+  { startHour: 14, endHour: 16.5, crewSize: 2 },
 ];
 
-function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
@@ -25,18 +27,21 @@ function listBookings({ employees }: DemoTeam, clock: SeedClock) {
     (offset) => offset === 0 || !isWeekend(clock.getInstant(offset, 12)),
   );
   const bookings = dayOffsets.flatMap((dayOffset) =>
-    TIME_SLOTS.flatMap(({ startHour, endHour }) =>
-      employees.map(({ user }) => ({
-        startsAt: clock.getInstant(dayOffset, startHour).toISOString(),
-        endsAt: clock.getInstant(dayOffset, endHour).toISOString(),
-        assigneeIds: [user.id],
+    TIME_SLOTS.flatMap(({ startHour, endHour, crewSize }) =>
+      chunk(employees, crewSize).map((crew) => ({
+        ...clock.getTimeSpan(dayOffset, startHour, endHour),
+        assigneeIds: crew.map(({ user }) => user.id),
       })),
     ),
   );
   return bookings.filter((_booking, index) => index % 4 !== 3);
 }
 
-export async function seedAppointments(team: DemoTeam, clock: SeedClock): Promise<Appointment[]> {
+export async function seedAppointments(
+  team: DemoTeam,
+  clients: Client[],
+  clock: SeedClock,
+): Promise<Appointment[]> {
   const projectIds = new Map<string, string>();
   for (const name of PROJECT_NAMES) {
     const project = await team.manager.request(projectsApi.create, { body: { name } });
@@ -46,14 +51,11 @@ export async function seedAppointments(team: DemoTeam, clock: SeedClock): Promis
   const appointments: Appointment[] = [];
   for (const [index, booking] of listBookings(team, clock).entries()) {
     const { title, notes, project } = getCyclicItem(JOBS, index);
-    const { name, address, phone } = getCyclicItem(SITES, index);
     const body = {
       ...booking,
+      ...getClientFields(getCyclicItem(clients, index)),
       title,
       notes,
-      address,
-      clientName: name,
-      clientPhone: phone,
       projectId: projectIds.get(project),
     };
     appointments.push(await team.manager.request(appointmentsApi.create, { body }));
