@@ -4,8 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
-import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
-import { TitleCell } from '@/components/console/tableCells';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -16,17 +14,11 @@ import { useProjects } from '@/hooks/console/projects';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 
 import { ProjectFormPanel } from './ProjectFormPanel';
+import { ProjectsTable } from './ProjectsTable';
 
 const FILTER_OPTIONS = [
   { value: 'active', label: 'Active' },
   { value: 'archived', label: 'Archived' },
-];
-
-const COLUMNS: TableColumn<Project>[] = [
-  {
-    title: 'Project',
-    renderCell: ({ name, client }) => <TitleCell title={name} subtitle={client} />,
-  },
 ];
 
 export function ProjectsScreen() {
@@ -52,15 +44,7 @@ export function ProjectsScreen() {
         />
       );
     }
-    return (
-      <RecordTable
-        label="Projects"
-        columns={COLUMNS}
-        items={items}
-        selectedId={edit}
-        rowAction={{ getLabel: ({ name }) => `Open ${name}`, onPress: ({ id }) => openPanel(id) }}
-      />
-    );
+    return <ProjectsTable projects={items} selectedId={edit} onEdit={openPanel} />;
   }
 
   return (

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
 import type { Endpoint } from './endpoint';
 import {
   clientInputSchema,
@@ -7,6 +8,7 @@ import {
   clientSchema,
   clientUpdateSchema,
 } from '../schemas/client';
+import { importOptionsSchema, importResultSchema } from '../schemas/clientImport';
 import { idParamsSchema } from '../schemas/primitives';
 import { createPageSchema, searchTextSchema } from '../schemas/query';
 
@@ -58,5 +60,23 @@ export const clientsApi = {
     access: 'console',
     summary: 'Delete a client; its projects, appointments and reports are kept',
     params: idParamsSchema,
+  },
+  previewImport: {
+    method: 'POST',
+    path: '/clients/import/preview',
+    access: 'console',
+    summary: 'Get the result that importing a CSV file would have, without saving anything',
+    query: importOptionsSchema,
+    upload: { maxBytes: LIMITS.importFileBytes },
+    response: importResultSchema,
+  },
+  import: {
+    method: 'POST',
+    path: '/clients/import',
+    access: 'console',
+    summary: 'Add the new clients of a CSV file; repeating it adds nothing',
+    query: importOptionsSchema,
+    upload: { maxBytes: LIMITS.importFileBytes },
+    response: importResultSchema,
   },
 } as const satisfies Record<string, Endpoint>;

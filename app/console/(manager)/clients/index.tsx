@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ClientsScreen as default } from '@/components/clients/ClientsScreen';

@@ -31,8 +31,6 @@ export const clients = pgTable(
     index('clients_name_idx')
       .on(table.companyId, table.sortName, table.id)
       .where(isNull(table.deletedAt)),
-    index('clients_match_key_idx').on(table.matchKey),
-    index('clients_import_key_idx').on(table.importKey),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -1,0 +1,1 @@
+export { ClientImportScreen as default } from '@/components/clientImport/ClientImportScreen';

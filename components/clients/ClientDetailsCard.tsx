@@ -1,0 +1,37 @@
+import { formatCoordinates } from '@crewdocket/domain/rules/coordinates';
+import type { Client } from '@crewdocket/domain/schemas/client';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { Row } from '@/components/ui/Layout';
+
+export function ClientDetailsCard({ client }: { client: Client }) {
+  const details = [
+    { icon: 'phone', label: 'Phone', value: client.phone },
+    { icon: 'mail', label: 'E-mail', value: client.email },
+    { icon: 'map-pin', label: 'Address', value: client.address },
+    { icon: 'navigation', label: 'Coordinates', value: formatCoordinates(client) },
+  ] as const;
+
+  return (
+    <Row wrap gap={16} align="stretch">
+      <Card title="Details" style={styles.card}>
+        {details.map(({ icon, label, value }) => (
+          <DetailRow key={label} icon={icon} label={label}>
+            {value || <AppText color="muted">Not set</AppText>}
+          </DetailRow>
+        ))}
+      </Card>
+      <Card title="Access notes" style={styles.card}>
+        <AppText selectable color={client.accessNotes === '' ? 'muted' : 'text'}>
+          {client.accessNotes ||
+            'Add keys, codes or parking, and your team sees them on the phone.'}
+        </AppText>
+      </Card>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1, flexShrink: 1, flexBasis: 320 } });

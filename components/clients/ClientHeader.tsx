@@ -1,0 +1,49 @@
+import type { Client } from '@crewdocket/domain/schemas/client';
+import { useRouter } from 'expo-router';
+
+import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { RecordHeader } from '@/components/console/RecordHeader';
+import { Button } from '@/components/ui/Button';
+import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useDeleteClient } from '@/hooks/console/clients';
+import { showErrorToast, showToast } from '@/lib/toasts';
+
+export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () => void }) {
+  const router = useRouter();
+  const guardLeave = useLeaveGuard();
+  const deleteClient = useDeleteClient();
+  const { confirm, confirmDialog } = useConfirmDialog();
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: `Delete ${client.name}?`,
+      message: 'The contact details and access notes are erased. Visits, reports and hours stay.',
+      confirmLabel: 'Delete client',
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await deleteClient.mutateAsync({ params: { id: client.id } });
+      showToast('Client deleted');
+      router.replace('/console/clients');
+    }
+  }
+
+  function bookVisit(): void {
+    const params = { appointment: 'new', clientId: client.id };
+    router.push({ pathname: '/console/planner', params });
+  }
+
+  return (
+    <RecordHeader title={client.name} parent={{ label: 'All clients', href: '/console/clients' }}>
+      <Button
+        label="Delete"
+        variant="danger"
+        loading={deleteClient.isPending}
+        onPress={() => void confirmAndDelete().catch(showErrorToast)}
+      />
+      <Button label="Edit" icon="edit-2" variant="secondary" onPress={onEdit} />
+      <Button label="Book a visit" icon="plus" onPress={() => guardLeave(bookVisit)} />
+      {confirmDialog}
+    </RecordHeader>
+  );
+}

@@ -1,0 +1,78 @@
+import { hasErrorCode } from '@crewdocket/domain/errors';
+import type { Client } from '@crewdocket/domain/schemas/client';
+
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { RecordTabs } from '@/components/console/RecordTabs';
+import { RecordHistory } from '@/components/history/RecordHistory';
+import { WorkTable } from '@/components/planner/WorkTable';
+import { ReportsTable } from '@/components/reports/ReportsTable';
+import { Card } from '@/components/ui/Card';
+import { QueryView } from '@/components/ui/QueryView';
+import { EmptyView } from '@/components/ui/States';
+import { useClient } from '@/hooks/console/clients';
+import { useUrlParams } from '@/hooks/console/useUrlParams';
+
+import { ClientDetailsCard } from './ClientDetailsCard';
+import { ClientFormPanel } from './ClientFormPanel';
+import { ClientHeader } from './ClientHeader';
+
+function ClientTabs({ clientId }: { clientId: string }) {
+  const visits = <WorkTable type="appointments" filter={{ clientId, order: 'desc' }} />;
+  const history = (
+    <Card>
+      <RecordHistory recordType="client" recordId={clientId} />
+    </Card>
+  );
+  return (
+    <RecordTabs
+      tabs={[
+        { value: 'visits', label: 'Visits', content: visits },
+        { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ clientId }} /> },
+        { value: 'history', label: 'History', content: history },
+      ]}
+    />
+  );
+}
+
+export function ClientScreen() {
+  const { params, pushParams } = useUrlParams<'id' | 'edit'>();
+  const query = useClient(params.id ?? null);
+  const editedClient = params.edit === undefined ? undefined : query.data;
+  const closePanel = () => pushParams({ edit: undefined });
+
+  function renderClient(client: Client) {
+    return (
+      <>
+        <ClientHeader client={client} onEdit={() => pushParams({ edit: 'true' })} />
+        <ClientDetailsCard client={client} />
+        <ClientTabs clientId={client.id} />
+      </>
+    );
+  }
+
+  return (
+    <ConsolePage
+      title="Client"
+      panel={
+        editedClient && (
+          <ClientFormPanel
+            key={editedClient.id}
+            client={editedClient}
+            onSaved={closePanel}
+            onClose={closePanel}
+          />
+        )
+      }
+    >
+      {hasErrorCode(query.error, 'not_found') ? (
+        <EmptyView
+          icon="briefcase"
+          title="This client does not exist or was deleted"
+          message="A deleted client's visits and reports stay in the Planner and in Reports."
+        />
+      ) : (
+        <QueryView query={query}>{renderClient}</QueryView>
+      )}
+    </ConsolePage>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRouter, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+
+import { useLeaveGuard } from './LeaveGuard';
+
+interface RecordHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The list that the page belongs to. */
+  parent: { label: string; href: Href };
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+/** The top of a page below a list, with a way back to that list. */
+export function RecordHeader({ title, subtitle = '', parent, children }: RecordHeaderProps) {
+  const router = useRouter();
+  const guardLeave = useLeaveGuard();
+  return (
+    <Row wrap gap={12}>
+      <Row style={styles.title}>
+        <IconButton
+          icon="arrow-left"
+          label={parent.label}
+          onPress={() => guardLeave(() => router.push(parent.href))}
+        />
+        <Column fill>
+          <AppText variant="title" headingLevel={2}>
+            {title}
+          </AppText>
+          {subtitle !== '' && <AppText color="muted">{subtitle}</AppText>}
+        </Column>
+      </Row>
+      <Row wrap>{children}</Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flexGrow: 1, flexShrink: 1, flexBasis: 280 } });

@@ -1,0 +1,58 @@
+import type { Project } from '@crewdocket/domain/schemas/project';
+
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { RecordTabs } from '@/components/console/RecordTabs';
+import { WorkTable } from '@/components/planner/WorkTable';
+import { ReportsTable } from '@/components/reports/ReportsTable';
+import { QueryView } from '@/components/ui/QueryView';
+import { useProject } from '@/hooks/console/projects';
+import { useUrlParams } from '@/hooks/console/useUrlParams';
+
+import { ProjectFormPanel } from './ProjectFormPanel';
+import { ProjectHeader } from './ProjectHeader';
+
+function ProjectTabs({ projectId }: { projectId: string }) {
+  const appointments = <WorkTable type="appointments" filter={{ projectId, order: 'desc' }} />;
+  const activities = <WorkTable type="activities" filter={{ projectId, order: 'desc' }} />;
+  return (
+    <RecordTabs
+      tabs={[
+        { value: 'appointments', label: 'Appointments', content: appointments },
+        { value: 'activities', label: 'Activities', content: activities },
+        { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ projectId }} /> },
+      ]}
+    />
+  );
+}
+
+export function ProjectScreen() {
+  const { params, pushParams } = useUrlParams<'id' | 'edit'>();
+  const query = useProject(params.id ?? '');
+  const editedProject = params.edit === undefined ? undefined : query.data;
+
+  function renderProject(project: Project) {
+    return (
+      <>
+        <ProjectHeader project={project} onEdit={() => pushParams({ edit: 'true' })} />
+        <ProjectTabs projectId={project.id} />
+      </>
+    );
+  }
+
+  return (
+    <ConsolePage
+      title="Project"
+      panel={
+        editedProject && (
+          <ProjectFormPanel
+            key={editedProject.id}
+            project={editedProject}
+            onClose={() => pushParams({ edit: undefined })}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>{renderProject}</QueryView>
+    </ConsolePage>
+  );
+}

@@ -1,0 +1,28 @@
+import { clientsApi } from '@crewdocket/domain/api/clients';
+import type { ImportOptions } from '@crewdocket/domain/schemas/clientImport';
+import type { FastifyRequest } from 'fastify';
+
+import { ClientFileParser } from './fileParser';
+import { importClients, previewImport } from './queries';
+import type { Router } from '../http/router';
+import { readUploadedFile } from '../http/upload';
+
+export function registerClientImportRoutes(router: Router): void {
+  const parser = new ClientFileParser();
+  router.onClose(() => parser.close());
+
+  async function parseUpload(request: FastifyRequest, options: ImportOptions) {
+    const bytes = await readUploadedFile(request, clientsApi.import.upload);
+    return parser.parseFile({ bytes, options });
+  }
+
+  router.handleInSteps(clientsApi.previewImport, async (runTransaction, { request, query }) => {
+    const file = await parseUpload(request, query);
+    return runTransaction((context) => previewImport(context, file));
+  });
+
+  router.handleInSteps(clientsApi.import, async (runTransaction, { request, query }) => {
+    const file = await parseUpload(request, query);
+    return runTransaction((context) => importClients(context, file));
+  });
+}

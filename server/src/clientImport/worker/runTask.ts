@@ -1,0 +1,17 @@
+import { ApiError } from '@crewdocket/domain/errors';
+
+import { parseClientFile, type ClientFile, type ParsedClientFile } from './parseClientFile';
+
+export type TaskResult = ParsedClientFile | { errorMessage: string };
+
+/** Piscina calls the default export. A thrown ApiError would lose its class between threads. */
+export default function runTask(file: ClientFile): TaskResult {
+  try {
+    return parseClientFile(file);
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return { errorMessage: error.message };
+    }
+    throw error;
+  }
+}

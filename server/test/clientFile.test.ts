@@ -1,0 +1,118 @@
+import iconv from 'iconv-lite';
+import { describe, expect, test } from 'vitest';
+
+import { parseClientFile } from '../src/clientImport/worker/parseClientFile';
+
+const CAFE = {
+  name: 'Café Lumière',
+  phone: '01632 960809',
+  address: '9 Bank Street, Ashford, Kent',
+};
+const SEMICOLON_FILE = `Name;Phone;Address\r\n${Object.values(CAFE).join(';')}\r\n`;
+
+function parseText(text: string, { savedAs = 'utf8', ...options } = {}) {
+  return parseClientFile({ bytes: iconv.encode(text, savedAs), options });
+}
+
+describe('file formats', () => {
+  test.each(['utf8', 'utf16', 'utf16-le', 'windows-1252'])('%s is decoded', (savedAs) => {
+    expect(parseText(SEMICOLON_FILE, { savedAs }).sample).toMatchObject([CAFE]);
+  });
+
+  test.each([
+    ['commas', `Name,Phone,Address\n${CAFE.name},${CAFE.phone},"${CAFE.address}"`],
+    ['tabs', SEMICOLON_FILE.replaceAll(';', '\t')],
+    ['a byte order mark', `\uFEFF${SEMICOLON_FILE}`],
+    ['a title row', `Client list, spring\n\n${SEMICOLON_FILE}`],
+    ["Excel's separator line", `sep=;\n${SEMICOLON_FILE}`],
+    ['empty rows', SEMICOLON_FILE.replaceAll('\r\n', '\r\n\r\n;;\r\n')],
+    ['carriage returns alone', SEMICOLON_FILE.replaceAll('\n', '')],
+  ])('a file with %s is read', (_description, text) => {
+    expect(parseText(text)).toMatchObject({ sample: [CAFE], refusedRows: [] });
+  });
+
+  test.each([
+    ['no rows', '\n,,\n', 'This file is empty.'],
+    [
+      'binary content',
+      'PK\u0003\u0004\u0014\0\0\0\b\0[Content_Types].xml',
+      'This is not a CSV file.',
+    ],
+    ['an unclosed quote', 'Name,Phone\nOak Farm,1\n"Elm Court,2\nAbbey Inn,3', 'Row 3 has a stray'],
+    ['too many rows', `Name\n${'Oak Farm\n'.repeat(50_001)}`, 'limit of 50,000 rows'],
+    ['too many columns', 'Name,'.repeat(201), 'limit of 200 columns'],
+  ])('a file with %s is refused whole', (_description, text, message) => {
+    expect(() => parseText(text)).toThrow(message);
+  });
+});
+
+describe('columns', () => {
+  test('headers match in any order, case and supported language', () => {
+    const { columns } = parseText('E-MAIL,Customer no.,Téléphone,Customer name,Mobile number');
+
+    expect(columns.map(({ field }) => field)).toEqual([
+      'email',
+      'ignored',
+      'phone',
+      'name',
+      'phone',
+    ]);
+  });
+
+  test('a name and an address that span several columns are joined', () => {
+    const { sample } = parseText('Name;Vorname;Straße;Ort\nWeiss;Tom;Ring 4;Kiel');
+
+    expect(sample).toMatchObject([{ name: 'Tom Weiss', address: 'Ring 4, Kiel' }]);
+  });
+
+  test('chosen fields replace the matched ones', () => {
+    const { sample } = parseText('Name,Farm\nTom,Oak Farm', { fields: ['accessNotes', 'name'] });
+
+    expect(sample).toMatchObject([{ name: 'Oak Farm', accessNotes: 'Tom' }]);
+  });
+
+  test('a value that is also a column name does not make its row the header', () => {
+    const { sample } = parseText('Oak Farm,Private\nElm Court,Business', { fields: ['name'] });
+
+    expect(sample).toMatchObject([{ name: 'Oak Farm' }, { name: 'Elm Court' }]);
+  });
+
+  test('a file without a header keeps its first row', () => {
+    const { sample } = parseText('Oak Farm,0123\nElm Court,0456', { fields: ['name', 'phone'] });
+
+    expect(sample).toMatchObject([{ name: 'Oak Farm' }, { name: 'Elm Court' }]);
+  });
+});
+
+describe('rows', () => {
+  test.each([
+    ['007123', '007123'],
+    ['+441632960809', '+441632960809'],
+    ["'+44 1632", '+44 1632'],
+    ['="01632"', '01632'],
+  ])('the phone number %s is read as %s', (cell, phone) => {
+    expect(parseText(`Name,Phone\nOak Farm,${cell}`).sample).toMatchObject([{ phone }]);
+  });
+
+  test('coordinates may have decimal commas', () => {
+    const { sample } = parseText('Name;Lat;Lng\nOak Farm;51,15;-0,87');
+
+    expect(sample).toMatchObject([{ lat: 51.15, lng: -0.87 }]);
+  });
+
+  test.each([
+    [',0123,,,', 'Enter a name'],
+    ['Oak Farm,,oak at farm,,', 'Enter a valid e-mail address (found “oak at farm”)'],
+    ['Oak Farm,4.41633E+11,,,', 'The spreadsheet shortened this phone number'],
+    ['Oak Farm,,,51.15,', 'Enter latitude and longitude'],
+    ['Oak Farm,,,91,0', 'Latitude runs from -90 to 90'],
+    ['Oak Farm,,,,,surplus', 'There are more values than columns'],
+  ])('"%s" is refused with its row number and reason', (line, reason) => {
+    const result = parseText(`Name,Phone,Email,Lat,Lng\n\n${line}\nElm Court,,,,`);
+
+    expect(result.refusedRows).toMatchObject([
+      { rowNumber: 3, reason: expect.stringContaining(reason) },
+    ]);
+    expect(result.sample).toMatchObject([{ name: 'Elm Court' }]);
+  });
+});
