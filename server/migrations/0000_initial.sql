@@ -406,8 +406,6 @@ CREATE INDEX "participants_deleted_idx" ON "participants" USING btree ("user_id"
 CREATE INDEX "attempt_counters_expires_at_idx" ON "attempt_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "alerts_user_idx" ON "alerts" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "clients_name_idx" ON "clients" USING btree ("company_id","sort_name","id") WHERE "clients"."deleted_at" is null;--> statement-breakpoint
-CREATE INDEX "clients_match_key_idx" ON "clients" USING btree ("match_key");--> statement-breakpoint
-CREATE INDEX "clients_import_key_idx" ON "clients" USING btree ("import_key");--> statement-breakpoint
 CREATE INDEX "licence_payments_paid_at_idx" ON "licence_payments" USING btree ("company_id","paid_at");--> statement-breakpoint
 CREATE INDEX "projects_name_idx" ON "projects" USING btree ("company_id","search_text","id");--> statement-breakpoint
 CREATE INDEX "projects_client_idx" ON "projects" USING btree ("client_id");--> statement-breakpoint
