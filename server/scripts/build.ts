@@ -13,7 +13,7 @@ const { metafile } = await build({
   entryPoints: {
     main: 'src/main.ts',
     clientImportWorker: 'src/clientImport/worker/runTask.ts',
-    pdfWorker: 'src/pdf/worker/renderPdf.ts',
+    'workers/pdf': 'src/pdf/worker/renderPdf.ts',
     resetManager: 'src/resetManager.ts',
   },
   outdir: 'dist',

@@ -107,17 +107,15 @@ describe('the text of a PDF', () => {
   );
 
   test.each([
-    ['Hebrew', 'הוחלף שסתום', 'חדש'],
-    ['Arabic', 'صمام واحد', 'مكسور'],
-  ])('runs right to left in %s, around a Latin word', async (_language, start, end) => {
-    const items = await extractTextItems(
-      await renderAnswers({ work_done: `${start} DN25 ${end}` }),
-    );
+    ['Hebrew', ['הוחלף', 'שסתום', 'DN25', 'חדש']],
+    ['Arabic', ['صمام', 'واحد', 'DN25', 'مكسور']],
+  ])('runs right to left in %s, around a Latin word', async (_language, words) => {
+    const items = await extractTextItems(await renderAnswers({ work_done: words.join(' ') }));
 
-    const piecesFromRight = items
-      .filter(({ text }) => [start, 'DN25', end].includes(text))
+    const itemsFromRight = items
+      .filter(({ text }) => words.includes(text))
       .sort((first, second) => second.left - first.left);
-    expect(piecesFromRight.map(({ text }) => text)).toEqual([start, 'DN25', end]);
+    expect(itemsFromRight.map(({ text }) => text)).toEqual(words);
   });
 
   test('counts the photos that have not arrived', async () => {

@@ -1,45 +1,59 @@
-import sharp from 'sharp';
-import { extractText, getDocumentProxy, renderPageAsImage } from 'unpdf';
+import { range } from 'es-toolkit';
+import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+const BYTES_PER_PIXEL = 4;
 
 /** `file` is a Blob or a Buffer. */
 async function openPdf(file) {
-  return getDocumentProxy(new Uint8Array(await new Blob([file]).arrayBuffer()));
+  return getDocument(await new Blob([file]).arrayBuffer()).promise;
+}
+
+async function loadPages(file) {
+  const pdf = await openPdf(file);
+  return Promise.all(range(1, pdf.numPages + 1).map((pageNumber) => pdf.getPage(pageNumber)));
+}
+
+async function listTextItems(page) {
+  const { items } = await page.getTextContent();
+  const { height: pageHeight } = page.getViewport({ scale: 1 });
+  return items.map(({ str, hasEOL, transform, width }) => {
+    const [x, y] = transform.slice(4);
+    return { text: str, endsLine: hasEOL, left: x, right: x + width, baseline: pageHeight - y };
+  });
+}
+
+async function extractPageItems(file) {
+  return Promise.all((await loadPages(file)).map(listTextItems));
 }
 
 export async function extractPageTexts(file) {
-  const { text } = await extractText(await openPdf(file));
-  return text;
+  return (await extractPageItems(file)).map((items) =>
+    items.map(({ text, endsLine }) => (endsLine ? `${text}\n` : text)).join(''),
+  );
 }
 
 /** Every piece of text with its bounds, in points from the top left corner of its page. */
 export async function extractTextItems(file) {
+  return (await extractPageItems(file)).flat();
+}
+
+async function renderFirstPage(file) {
   const pdf = await openPdf(file);
-  const textItems = [];
-  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber += 1) {
-    const page = await pdf.getPage(pageNumber);
-    const { items } = await page.getTextContent();
-    for (const { str: text, transform, width } of items) {
-      const [left, baseline] = page
-        .getViewport({ scale: 1 })
-        .convertToViewportPoint(transform[4], transform[5]);
-      textItems.push({ text, left, right: left + width, baseline });
-    }
-  }
-  return textItems;
+  const page = await pdf.getPage(1);
+  const viewport = page.getViewport({ scale: 1 });
+  const { canvas, context } = pdf.canvasFactory.create(viewport.width, viewport.height);
+  await page.render({ canvasContext: context, viewport }).promise;
+  return context.getImageData(0, 0, canvas.width, canvas.height);
 }
 
 /** Renders page 1 at one pixel per point and returns the bounds of the pixels that match. */
 export async function findPixelBounds(file, isMatch) {
-  const canvasImport = () => import('@napi-rs/canvas');
-  const bytes = new Uint8Array(await new Blob([file]).arrayBuffer());
-  const png = await renderPageAsImage(bytes, 1, { canvasImport });
-  const { data, info } = await sharp(png).raw().toBuffer({ resolveWithObject: true });
-
+  const { data, width, height } = await renderFirstPage(file);
   const bounds = { left: Infinity, right: -Infinity, top: Infinity, bottom: -Infinity };
-  for (let index = 0; index < info.width * info.height; index += 1) {
-    const offset = index * info.channels;
-    const x = index % info.width;
-    const y = Math.floor(index / info.width);
+  for (let index = 0; index < width * height; index += 1) {
+    const offset = index * BYTES_PER_PIXEL;
+    const x = index % width;
+    const y = Math.floor(index / width);
     if (isMatch({ red: data[offset], green: data[offset + 1], blue: data[offset + 2], y })) {
       bounds.left = Math.min(bounds.left, x);
       bounds.right = Math.max(bounds.right, x);

@@ -2,41 +2,31 @@ import { availableParallelism } from 'node:os';
 
 import { createApiError } from '@crewdocket/domain/errors';
 import { clamp, Semaphore } from 'es-toolkit';
-import { Piscina } from 'piscina';
 
 import type { PdfContent } from './content';
 import { loadPdfContent } from './loadContent';
 import type { TransactionRunner } from '../http/router';
-import { PDF_WORKER_URL } from '../paths';
+import { createWorkerPool } from '../workers/workerPool';
 
 /** One core is left to the event loop. */
 const WORKER_COUNT = clamp(availableParallelism() - 1, 1, 2);
 const MAX_PENDING_JOB_COUNT = 256;
 const RENDER_TIMEOUT_MS = 60_000;
-const WORKER_IDLE_TIMEOUT_MS = 300_000;
 
 export interface PdfFile {
   fileName: string;
   bytes: Buffer;
 }
 
-/** Renders report PDFs in worker threads, which start on demand and stop when idle. */
+/** Renders report PDFs in worker threads, behind a bounded queue. */
 export class PdfRenderer {
-  private readonly pool = new Piscina<PdfContent, Uint8Array>({
-    filename: PDF_WORKER_URL,
-    minThreads: 0,
-    maxThreads: WORKER_COUNT,
-    idleTimeout: WORKER_IDLE_TIMEOUT_MS,
-    resourceLimits: { maxOldGenerationSizeMb: 256, maxYoungGenerationSizeMb: 16 },
+  private readonly pool = createWorkerPool<PdfContent, Uint8Array>('pdf', {
+    threadCount: WORKER_COUNT,
+    timeoutMs: RENDER_TIMEOUT_MS,
   });
   // A job loads its photos only once it has a slot, so a waiting job holds no memory.
   private readonly slots = new Semaphore(WORKER_COUNT * 3);
   private pendingJobCount = 0;
-
-  constructor() {
-    // Emitted when a worker fails between jobs. An unhandled 'error' event ends the process.
-    this.pool.on('error', (error: Error) => process.emitWarning(error));
-  }
 
   async renderReport(
     runTransaction: TransactionRunner,
@@ -51,7 +41,8 @@ export class PdfRenderer {
     await this.slots.acquire();
     try {
       const content = await runTransaction((context) => loadPdfContent(context, reportId, locale));
-      return { fileName: content.fileName, bytes: await this.runInWorker(content) };
+      const { buffer, byteOffset, byteLength } = await this.pool.runJob(content);
+      return { fileName: content.fileName, bytes: Buffer.from(buffer, byteOffset, byteLength) };
     } finally {
       this.slots.release();
       this.pendingJobCount -= 1;
@@ -59,12 +50,6 @@ export class PdfRenderer {
   }
 
   close(): Promise<void> {
-    return this.pool.destroy();
-  }
-
-  private async runInWorker(content: PdfContent): Promise<Buffer> {
-    // Aborting a running job terminates its worker.
-    const pdf = await this.pool.run(content, { signal: AbortSignal.timeout(RENDER_TIMEOUT_MS) });
-    return Buffer.from(pdf.buffer, pdf.byteOffset, pdf.byteLength);
+    return this.pool.close();
   }
 }

@@ -4,6 +4,8 @@ import { createRequire } from 'node:module';
 import { memoize } from 'es-toolkit/function/memoize';
 import { create as parseFont, type Font } from 'fontkit';
 
+import { addLatinShaping } from './latinShaping';
+
 export type FontWeight = keyof typeof PRIMARY_FONT_FILES;
 
 const PRIMARY_FONT_FILES = {
@@ -37,7 +39,11 @@ const FALLBACK_FONTS = [
     pattern: /\p{Script=Hangul}/u,
     file: '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
   },
-  // Chinese, Japanese and many technical symbols.
+  {
+    pattern: /\p{Symbol}/u,
+    file: '@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf',
+  },
+  // Chinese and Japanese, with their punctuation and full-width forms.
   { pattern: /./u, file: '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf' },
 ];
 
@@ -46,9 +52,9 @@ const require = createRequire(import.meta.url);
 /** A font is parsed on first use and kept for the life of the worker. */
 const loadFont = memoize((file: string) => parseFont(readFileSync(require.resolve(file))) as Font);
 
-export function getPrimaryFont(weight: FontWeight): Font {
-  return loadFont(PRIMARY_FONT_FILES[weight]);
-}
+export const getPrimaryFont = memoize((weight: FontWeight) =>
+  addLatinShaping(loadFont(PRIMARY_FONT_FILES[weight])),
+);
 
 /** The font for one grapheme. With no glyph in any font, the primary font draws a box. */
 export function selectFont(grapheme: string, weight: FontWeight): Font {

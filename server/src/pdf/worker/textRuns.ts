@@ -3,6 +3,7 @@ import bidiFactory from 'bidi-js';
 import type { Font } from 'fontkit';
 
 import { getPrimaryFont, selectFont, type FontWeight } from './fonts';
+import { isLatinText } from './latinShaping';
 
 export type Direction = 'ltr' | 'rtl';
 
@@ -18,8 +19,6 @@ interface LogicalRun {
   level: number;
 }
 
-/** The primary font has all of these characters. */
-const LATIN_TEXT = /^[ -~\u00A0-\u0148\u014A-\u017F]*$/;
 const RTL_SCRIPT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 const BIDI_CONTROL = /\p{Bidi_Control}/u;
 /** Intl.Segmenter takes time quadratic in the length of its input. */
@@ -72,7 +71,7 @@ function toTextRun({ graphemes, font, level }: LogicalRun): TextRun {
 
 /** Splits one line into runs, in the order in which they are drawn from left to right. */
 export function splitRuns(text: string, weight: FontWeight, direction: Direction): TextRun[] {
-  if (direction === 'ltr' && LATIN_TEXT.test(text)) {
+  if (direction === 'ltr' && isLatinText(text)) {
     return [{ text, font: getPrimaryFont(weight) }];
   }
   const embedding = bidi.getEmbeddingLevels(text, direction);
