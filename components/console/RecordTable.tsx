@@ -116,7 +116,12 @@ const useStyles = createStyles(({ colors, tones }) => ({
   selectedRow: { backgroundColor: tones.info.tint },
   hoveredRow: { backgroundColor: colors.field },
   // The cell is static so that the row button, a child of the first cell, covers the whole row.
-  cell: { position: 'static', flexDirection: 'row', alignItems: 'center' },
+  cell: {
+    position: 'static',
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   rowButton: { position: 'absolute', inset: 0, outlineOffset: -2 },
   cellContent: { flexShrink: 1 },
   passive: { pointerEvents: 'none' },
