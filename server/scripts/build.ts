@@ -12,7 +12,7 @@ const external = Object.keys(packageJson.dependencies).filter(
 const { metafile } = await build({
   entryPoints: {
     main: 'src/main.ts',
-    clientImportWorker: 'src/clientImport/worker/runTask.ts',
+    'workers/clientImport': 'src/clientImport/worker/runTask.ts',
     'workers/pdf': 'src/pdf/worker/renderPdf.ts',
     resetManager: 'src/resetManager.ts',
   },

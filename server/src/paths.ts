@@ -3,5 +3,4 @@ import { fileURLToPath } from 'node:url';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 export const CONSOLE_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist', import.meta.url));
-export const CLIENT_IMPORT_WORKER_URL = new URL('clientImportWorker.js', import.meta.url).href;
 export const WORKERS_DIRECTORY_URL = new URL('workers/', import.meta.url);
