@@ -19,6 +19,8 @@ interface RankedBar {
 interface RankedBarsProps {
   /** In descending order of `value`. */
   bars: RankedBar[];
+  /** The length of the longest bar, as a share of the row. */
+  barWidth: `${number}%`;
   /** The width of the column that holds `valueText`. */
   valueWidth: number;
 }
@@ -26,7 +28,7 @@ interface RankedBarsProps {
 const INITIAL_BAR_COUNT = 5;
 
 /** Labelled horizontal bars, scaled to the first. */
-export function RankedBars({ bars, valueWidth }: RankedBarsProps) {
+export function RankedBars({ bars, barWidth, valueWidth }: RankedBarsProps) {
   const maxValue = Math.max(bars[0]?.value ?? 0, 1);
 
   function renderBar({ id, label, value, valueText, href }: RankedBar) {
@@ -35,7 +37,7 @@ export function RankedBars({ bars, valueWidth }: RankedBarsProps) {
         <AppText numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
-        <Column style={styles.track}>
+        <Column style={{ width: barWidth }}>
           <View style={[styles.bar, { width: `${(value / maxValue) * 100}%` }]} />
         </Column>
         <AppText weight="semibold" align="right" style={[styles.value, { minWidth: valueWidth }]}>
@@ -57,8 +59,7 @@ export function RankedBars({ bars, valueWidth }: RankedBarsProps) {
 
 const styles = StyleSheet.create({
   row: { minHeight: 30 },
-  label: { flex: 5 },
-  track: { flex: 4 },
+  label: { flex: 1 },
   bar: { height: 8, minWidth: 2, borderRadius: 4, backgroundColor: CHART_COLORS.info },
   value: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

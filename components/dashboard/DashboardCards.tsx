@@ -47,7 +47,7 @@ function ActivitiesByPerson({ people }: { people: Dashboard['openActivitiesByPer
     valueText: count.toLocaleString(),
     href: buildOpenActivitiesLink(id),
   }));
-  return <RankedBars bars={bars} valueWidth={24} />;
+  return <RankedBars bars={bars} barWidth="50%" valueWidth={24} />;
 }
 
 export function DashboardCards({ dashboard }: { dashboard: Dashboard }) {

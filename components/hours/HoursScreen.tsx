@@ -47,7 +47,7 @@ export function HoursScreen() {
       title="Hours"
       panel={entryId && <CorrectionPanel key={entryId} entryId={entryId} onClose={closePanel} />}
     >
-      <Row style={styles.toolbar}>
+      <Row wrap>
         <DateRangeFilter
           required
           value={dates}
@@ -90,6 +90,5 @@ export function HoursScreen() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flexWrap: 'wrap' },
   filter: { flexGrow: 1, flexBasis: 160 },
 });

@@ -14,10 +14,11 @@ const GROUPINGS = [
 
 export function HoursTotals({ summary }: { summary: HoursSummary }) {
   return (
-    <Row gap={16} align="stretch" style={styles.cards}>
+    <Row wrap gap={16} align="stretch">
       {GROUPINGS.map(({ key, title, blankLabel }) => (
         <Card key={key} role="group" aria-label={title} title={title} style={styles.card}>
           <RankedBars
+            barWidth="18%"
             valueWidth={92}
             bars={summary[key].map(({ id, name, minutes }) => ({
               id,
@@ -33,6 +34,5 @@ export function HoursTotals({ summary }: { summary: HoursSummary }) {
 }
 
 const styles = StyleSheet.create({
-  cards: { flexWrap: 'wrap' },
   card: { flexGrow: 1, flexBasis: 320 },
 });

@@ -3,10 +3,11 @@ import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
-import { PersonCell, TitleCell } from '@/components/console/tableCells';
+import { TitleCell } from '@/components/console/tableCells';
 import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
 import { Chip } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { formatMinutes } from '@/lib/hours/formatMinutes';
@@ -57,7 +58,17 @@ export function TimeEntriesTable({ entries, period, selectedId, onOpen }: TimeEn
     {
       title: 'Person',
       flex: 2,
-      renderCell: (entry) => <PersonCell name={entry.personName} subtitle={formatTimes(entry)} />,
+      renderCell: (entry) => (
+        <Row gap={10}>
+          <Avatar name={entry.personName} />
+          <Column fill>
+            <TitleCell title={entry.personName} />
+            <AppText variant="label" color="muted">
+              {formatTimes(entry)}
+            </AppText>
+          </Column>
+        </Row>
+      ),
     },
     {
       title: 'Job',
