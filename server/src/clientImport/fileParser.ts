@@ -32,6 +32,6 @@ export class ClientFileParser {
   }
 
   close(): Promise<void> {
-    return this.pool.destroy();
+    return this.pool.close();
   }
 }
