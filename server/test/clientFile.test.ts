@@ -26,6 +26,7 @@ describe('file formats', () => {
     ['a title row', `Client list, spring\n\n${SEMICOLON_FILE}`],
     ["Excel's separator line", `sep=;\n${SEMICOLON_FILE}`],
     ['empty rows', SEMICOLON_FILE.replaceAll('\r\n', '\r\n\r\n;;\r\n')],
+    ['a repeated header', `${SEMICOLON_FILE}Name;Phone;Address`],
     ['carriage returns alone', SEMICOLON_FILE.replaceAll('\n', '')],
   ])('a file with %s is read', (_description, text) => {
     expect(parseText(text)).toMatchObject({ sample: [CAFE], refusedRows: [] });
@@ -106,6 +107,8 @@ describe('rows', () => {
     ['Oak Farm,4.41633E+11,,,', 'The spreadsheet shortened this phone number'],
     ['Oak Farm,,,51.15,', 'Enter latitude and longitude'],
     ['Oak Farm,,,91,0', 'Latitude runs from -90 to 90'],
+    ['Total,,,,', 'a total or a separator'],
+    ['-----,,,,', 'a total or a separator'],
     ['Oak Farm,,,,,surplus', 'There are more values than columns'],
   ])('"%s" is refused with its row number and reason', (line, reason) => {
     const result = parseText(`Name,Phone,Email,Lat,Lng\n\n${line}\nElm Court,,,,`);

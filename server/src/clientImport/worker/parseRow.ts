@@ -10,6 +10,9 @@ const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
 /** '0123 and ="0123" are the two ways to make a spreadsheet keep a leading zero or plus sign. */
 const TEXT_MARKERS = /^'|^="|"$/g;
 
+/** A total or a line of dashes, as found below an exported list. */
+const FOOTER_TEXT = /^((grand |sub)?totals?:?|[^\p{Letter}\p{Number}]+)$/iu;
+
 const rowSchema = clientFieldsSchema.omit({ lat: true, lng: true }).extend({
   phone: clientFieldsSchema.shape.phone.refine(
     (phone) => !SCIENTIFIC_NOTATION.test(phone),
@@ -52,6 +55,9 @@ export function parseRow(
 
   if (cells.slice(fields.length).some(Boolean)) {
     return refuseRow('There are more values than columns. Put quotes around text with a separator');
+  }
+  if (FOOTER_TEXT.test(Object.values(values).join(''))) {
+    return refuseRow('This looks like a total or a separator, not a client');
   }
   const result = rowSchema.safeParse(values);
   if (!result.success) {

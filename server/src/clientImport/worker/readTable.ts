@@ -1,6 +1,6 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
-import { maxBy } from 'es-toolkit';
+import { isEqual, maxBy } from 'es-toolkit';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
@@ -97,7 +97,10 @@ export function readTable(text: string, hasHeader: boolean | undefined) {
     throw createFileError('This file is empty.');
   }
   const isHeader = hasHeader ?? countKnownHeaders(headerRow.cells) > 0;
-  const rows = isHeader ? allRows.filter((row) => row.rowNumber > headerRow.rowNumber) : allRows;
+  // Paged exports repeat the header.
+  const isDataRow = ({ rowNumber, cells }: TableRow) =>
+    rowNumber > headerRow.rowNumber && !isEqual(cells, headerRow.cells);
+  const rows = isHeader ? allRows.filter(isDataRow) : allRows;
   assertRowCount(rows.length);
   return { headers: isHeader ? headerRow.cells : null, rows };
 }
