@@ -1,3 +1,6 @@
+import { useState } from 'react';
+
+import { DeletePhoneAccountButton } from '@/components/phone/DeletePhoneAccountButton';
 import { useSignOut } from '@/components/phone/useSignOut';
 import { EntryPage } from '@/components/shell/EntryPage';
 import { AppText } from '@/components/ui/AppText';
@@ -16,6 +19,7 @@ export function DeviceGatePage({ title, reason }: { title: string; reason: strin
   const unsentWork = describeUnsentWork(useUnsentCounts());
   const { refresh, isRefreshing } = useRefresh({ onSuccess: () => showToast('No change yet') });
   const { signOut, signOutDialog } = useSignOut();
+  const [isDeletionOffered, setIsDeletionOffered] = useState(false);
 
   return (
     <EntryPage title={title} subtitle={reason}>
@@ -36,6 +40,16 @@ export function DeviceGatePage({ title, reason }: { title: string; reason: strin
       <AppText variant="caption" color="muted" align="center">
         Signed in as {user.username} · {company.name}
       </AppText>
+      {isDeletionOffered ? (
+        <DeletePhoneAccountButton />
+      ) : (
+        <Button
+          small
+          label="No longer need this account?"
+          variant="plain"
+          onPress={() => setIsDeletionOffered(true)}
+        />
+      )}
       {signOutDialog}
     </EntryPage>
   );

@@ -16,6 +16,12 @@ export function PhoneSignInScreen() {
       <Column>
         <Button
           small
+          label="Forgot your password?"
+          variant="plain"
+          onPress={() => router.navigate('/reset-password')}
+        />
+        <Button
+          small
           label="I have a company code"
           variant="plain"
           onPress={() => router.replace('/join')}

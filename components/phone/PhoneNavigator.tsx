@@ -10,7 +10,7 @@ import { startAutoSync } from '@/lib/phone/sync/autoSync';
 /** Offers only the screens that the session and the device's access allow. */
 export function PhoneNavigator() {
   const { hideSplashScreen } = usePhoneServices();
-  const { state, restoreSession } = usePhoneSession();
+  const { state } = usePhoneSession();
   const engine = state.status === 'signedIn' ? state.engine : undefined;
   const access = useDeviceAccess(engine);
   const isLoading = state.status === 'loading';
@@ -27,7 +27,7 @@ export function PhoneNavigator() {
     return null;
   }
   if (state.status === 'unreadable') {
-    return <StorageErrorScreen onRetry={() => void restoreSession()} />;
+    return <StorageErrorScreen />;
   }
 
   return (
@@ -45,6 +45,7 @@ export function PhoneNavigator() {
         <Stack.Screen name="(entry)/welcome" />
         <Stack.Screen name="(entry)/join" />
         <Stack.Screen name="(entry)/sign-in" />
+        <Stack.Screen name="(entry)/reset-password" />
       </Stack.Protected>
     </Stack>
   );

@@ -1,4 +1,5 @@
-import { Redirect, usePathname, useRouter } from 'expo-router';
+import { Redirect, SplashScreen, usePathname, useRouter } from 'expo-router';
+import { useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
 
@@ -7,6 +8,9 @@ import { EntryPage } from './EntryPage';
 export function NotFoundScreen() {
   const router = useRouter();
   const pathname = usePathname();
+
+  // A launch from an unknown link skips the phone layout, which normally hides the splash screen.
+  useEffect(() => SplashScreen.hide(), []);
 
   // The root path belongs to the phone app, which the release web build omits.
   if (pathname === '/') {

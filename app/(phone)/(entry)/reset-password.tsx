@@ -1,0 +1,1 @@
+export { PhonePasswordResetScreen as default } from '@/components/entry/PhonePasswordResetScreen';
