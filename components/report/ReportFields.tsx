@@ -10,7 +10,7 @@ import type { AnswerInputProps } from './inputs/answerInputProps';
 import { ANSWER_INPUTS, type AnswerInputs } from './inputs/answerInputs';
 
 /** Both must keep their identity, or every field renders on each keystroke. */
-interface FieldCallbacks {
+export interface FieldCallbacks {
   onChange: (key: string, value: ReportValue) => void;
   registerView?: (key: string, view: View | null) => void;
 }

@@ -4,11 +4,14 @@ import { PhonePage } from '@/components/phone/PhonePage';
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui/States';
 import { useReceivedReport } from '@/hooks/phone/receivedReport';
 import { useLocalReport, useReportTemplate } from '@/hooks/phone/reports';
-import { isEditable } from '@/lib/phone/reports/localReport';
+import { useDraft } from '@/hooks/phone/useReportForm';
 import { buildLocalEntry, buildReceivedEntry } from '@/lib/report/reportEntries';
 
 import { DraftScreen } from './DraftScreen';
 import { SubmittedScreen } from './SubmittedScreen';
+
+/** `reportId` locates a report that only the server has. */
+type ReportParams = { localId: string; reportId?: string };
 
 function ReceivedReportScreen({ reportId }: { reportId: string }) {
   const { data, error, refetch } = useReceivedReport(reportId);
@@ -24,16 +27,11 @@ function ReceivedReportScreen({ reportId }: { reportId: string }) {
   return <SubmittedScreen entry={entry} fields={template.fields} values={report.values} />;
 }
 
-/** The `reportId` parameter locates a report that only the server has. */
-export function ReportScreen() {
-  const { localId, reportId } = useLocalSearchParams<{ localId: string; reportId?: string }>();
+function ReadOnlyScreen({ localId, reportId }: ReportParams) {
   const report = useLocalReport(localId);
   const template = useReportTemplate(report?.templateId ?? '');
 
   if (report && template) {
-    if (isEditable(report)) {
-      return <DraftScreen key={localId} report={report} fields={template.fields} />;
-    }
     const entry = buildLocalEntry(report, template);
     return <SubmittedScreen entry={entry} fields={template.fields} values={report.values} />;
   }
@@ -49,4 +47,15 @@ export function ReportScreen() {
       />
     </PhonePage>
   );
+}
+
+export function ReportScreen() {
+  const { localId, reportId } = useLocalSearchParams<ReportParams>();
+  const draft = useDraft(localId);
+  const template = useReportTemplate(draft?.templateId ?? '');
+
+  if (draft && template) {
+    return <DraftScreen key={localId} draft={draft} fields={template.fields} />;
+  }
+  return <ReadOnlyScreen localId={localId} reportId={reportId} />;
 }

@@ -18,7 +18,8 @@ import { DeliveryStatus } from './DeliveryStatus';
 import { PhotoThumbnails } from './photos/PhotoThumbnails';
 import { ReportAnswers } from './ReportAnswers';
 
-function MarkDoneButton({ appointmentId }: { appointmentId: string }) {
+/** Not in the action bar, where the second tap of a double tap on Submit would press it. */
+function MarkDoneCard({ appointmentId }: { appointmentId: string }) {
   const router = useRouter();
   const { completeAppointment } = useWorkActions();
 
@@ -28,7 +29,12 @@ function MarkDoneButton({ appointmentId }: { appointmentId: string }) {
       showToast('Marked done');
     }, showErrorToast);
   }
-  return <Button label="Mark done" icon="check" style={styles.action} onPress={markDone} />;
+  return (
+    <Card>
+      <AppText weight="semibold">Is the job finished?</AppText>
+      <Button label="Mark done" icon="check" onPress={markDone} />
+    </Card>
+  );
 }
 
 interface SubmittedScreenProps {
@@ -43,20 +49,15 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
   const sharePdf = useSharePdf();
   const canMarkDone = appointment !== undefined && !isClosedStatus(appointment.status);
 
-  const footer = (receipt !== null || canMarkDone) && (
-    <>
-      {receipt && (
-        <Button
-          label="Share PDF"
-          icon="share"
-          variant={canMarkDone ? 'secondary' : 'primary'}
-          loading={sharePdf.isPending}
-          style={styles.action}
-          onPress={() => sharePdf.mutate({ ...receipt, heading })}
-        />
-      )}
-      {canMarkDone && <MarkDoneButton appointmentId={appointmentId} />}
-    </>
+  const footer = receipt && (
+    <Button
+      label="Share PDF"
+      icon="share"
+      variant={canMarkDone ? 'secondary' : 'primary'}
+      loading={sharePdf.isPending}
+      style={styles.action}
+      onPress={() => sharePdf.mutate({ ...receipt, heading })}
+    />
   );
 
   return (
@@ -70,6 +71,7 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
         </AppText>
       </Column>
       <DeliveryStatus entry={entry} />
+      {canMarkDone && <MarkDoneCard appointmentId={appointmentId} />}
       <Card>
         <ReportAnswers
           fields={fields}

@@ -1,17 +1,26 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { DEFAULT_PAGE_ROW_COUNT } from '@crewdocket/domain/schemas/query';
 import type { ReportSummary } from '@crewdocket/domain/schemas/report';
-import { useMemo } from 'react';
+import { noop } from 'es-toolkit/function/noop';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useSyncExternalStore } from 'react';
 
-import { useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
 import { listReportEntries, type ReportEntry } from '@/lib/report/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
 
 import { usePagedList } from '../useApiList';
-import { useLocalReports, useReceivedReports } from './reports';
+import { useReceivedReports } from './reports';
+
+/** Pauses while the screen is covered, so that typing in a draft does not render the list below. */
+function useReportsWhileFocused() {
+  const { store } = useEngine();
+  const subscribe = useIsFocused() ? store.subscribe : () => noop;
+  return useSyncExternalStore(subscribe, () => store.getState().reports);
+}
 
 export function useReportEntries(olderReports?: ReportSummary[]): ReportEntry[] {
-  const localReports = useLocalReports();
+  const localReports = useReportsWhileFocused();
   const receivedReports = useReceivedReports();
   const templates = useEngineState((state) => state.templates);
   return useMemo(

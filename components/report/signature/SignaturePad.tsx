@@ -2,10 +2,11 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { countSignaturePoints } from '@crewdocket/domain/rules/answerSchemas';
 import type { Signature } from '@crewdocket/domain/schemas/report';
 import { useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 
 import { FullScreenModal } from '../FullScreenModal';
 import { SignatureCanvas } from './SignatureCanvas';
@@ -42,29 +43,32 @@ export function SignaturePad({ label, signature, onChange, onClose }: SignatureP
   return (
     <FullScreenModal
       title={label}
-      actions={
-        <>
-          <Button
-            small
-            label="Undo"
-            variant="translucent"
-            disabled={undoStack.length === 0}
-            onPress={undoChange}
-          />
-          <Button
-            small
-            label="Clear"
-            variant="translucent"
-            disabled={signature === null}
-            onPress={() => changeSignature(null)}
-          />
-        </>
-      }
+      // At the top, because at the bottom a double tap would also press Submit beneath the pad.
+      actions={<Button small label="Done" icon="check" variant="light" onPress={onClose} />}
       onRequestClose={handleCloseRequest}
     >
       <SignatureCanvas signature={signature} onChange={changeSignature} />
       {isFull && <Banner>The signature has reached its limit of 10,000 points.</Banner>}
-      <Button label="Done" icon="check" variant="light" onPress={onClose} />
+      <Row>
+        <Button
+          small
+          label="Undo"
+          variant="translucent"
+          style={styles.action}
+          disabled={undoStack.length === 0}
+          onPress={undoChange}
+        />
+        <Button
+          small
+          label="Clear"
+          variant="translucent"
+          style={styles.action}
+          disabled={signature === null}
+          onPress={() => changeSignature(null)}
+        />
+      </Row>
     </FullScreenModal>
   );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

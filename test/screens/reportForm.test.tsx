@@ -1,0 +1,184 @@
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal, Platform } from 'react-native';
+
+import { buildField } from '@/test/support/templateFields';
+
+import { asyncStorage } from './doubles/asyncStorage';
+import { pressControl, setConnected } from './support/interactions';
+import { openDraft, relaunchOnMyReports, typeAnswer } from './support/reportForm';
+
+const NOTES = buildField('Notes');
+const PRESSURE = buildField('Pressure', 'number');
+
+test('text survives a kill while its field is focused', async () => {
+  const { backend } = await openDraft(NOTES);
+  await typeAnswer('Notes', 'valve');
+
+  await relaunchOnMyReports(backend);
+  await pressControl(/Draft/);
+
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('valve');
+});
+
+test('Save draft confirms the save', async () => {
+  await openDraft(NOTES);
+
+  await pressControl('Save draft');
+
+  expect(screen.getByText('Draft saved on this phone')).toBeVisible();
+});
+
+test('a failed save warns and keeps the text', async () => {
+  await openDraft(NOTES);
+  const setItem = jest.spyOn(asyncStorage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+  await typeAnswer('Notes', 'valve');
+  setItem.mockRestore();
+
+  expect(screen.getByText(/Could not save on this phone/)).toBeVisible();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('valve');
+});
+
+test('a keystroke renders no other field', async () => {
+  await openDraft(NOTES, PRESSURE);
+  const previousProps = screen.getByLabelText('Pressure').props;
+
+  await typeAnswer('Notes', 'v');
+
+  expect(screen.getByLabelText('Pressure').props).toBe(previousProps);
+});
+
+test('"12,5" is submitted as 12.5 after a relaunch', async () => {
+  const { backend } = await openDraft(PRESSURE);
+  await typeAnswer('Pressure', '12,5');
+
+  await relaunchOnMyReports(backend);
+  await pressControl(/Draft/);
+  await pressControl('Submit');
+
+  expect(backend.state.reports[0].values).toEqual({ pressure: 12.5 });
+});
+
+test('"1,.,2" stays in the draft with a visible error', async () => {
+  const { backend } = await openDraft(PRESSURE);
+  await typeAnswer('Pressure', '1,.,2');
+
+  await relaunchOnMyReports(backend);
+  await pressControl(/Draft/);
+
+  expect(screen.getByLabelText('Pressure')).toHaveDisplayValue('1,.,2');
+  expect(screen.getByText('Enter a number, such as 1250 or 12.5')).toBeVisible();
+});
+
+test('an error disappears when its answer changes', async () => {
+  await openDraft({ ...NOTES, required: true }, { ...PRESSURE, required: true });
+  await pressControl('Submit');
+
+  await typeAnswer('Notes', 'valve');
+
+  expect(screen.getAllByText('An answer is required')).toHaveLength(1);
+});
+
+test.each([
+  ['date', '2027-03-01'],
+  ['time', '00:30'],
+])('the native %s picker stores the local %s', async (kind, expectedValue) => {
+  const { backend } = await openDraft(buildField('When', kind));
+
+  await pressControl(/^When/);
+  fireEvent(
+    screen.UNSAFE_getAllByProps({ mode: kind, isVisible: true })[0],
+    'confirm',
+    new Date(2027, 2, 1, 0, 30),
+  );
+  await pressControl('Submit');
+
+  expect(backend.state.reports[0].values).toEqual({ when: expectedValue });
+});
+
+test('a long list of options is chosen in a sheet', async () => {
+  const options = ['Gas', 'Oil', 'Wood', 'Coal', 'Electric'];
+  const { backend } = await openDraft(buildField('Fuel', 'choice', { options }));
+
+  await pressControl(/^Fuel/);
+  await pressControl('Wood', 'radio');
+  await pressControl('Submit');
+
+  expect(backend.state.reports[0].values).toEqual({ fuel: 'Wood' });
+});
+
+test('pressing the selected answer of an optional field clears it', async () => {
+  await openDraft(buildField('Solved', 'bool'));
+
+  await pressControl('No', 'radio');
+  await pressControl('No', 'radio');
+
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  test('the back gesture does not close the signature pad', async () => {
+    await openDraft(buildField('Signature', 'signature'));
+    await pressControl(/tap to sign/);
+
+    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+    expect(screen.getByLabelText('Signing area')).toBeVisible();
+  });
+}
+
+test('a report submitted offline is read-only', async () => {
+  const { backend } = await openDraft(NOTES);
+  await setConnected(backend, false);
+  await typeAnswer('Notes', 'valve');
+  await pressControl('Submit');
+
+  await relaunchOnMyReports(backend);
+  await pressControl(/Queued/);
+
+  expect(screen.getByText('valve')).toBeVisible();
+  expect(screen.queryByDisplayValue('valve')).toBeNull();
+});
+
+test('Mark done is offered after Submit', async () => {
+  const { appointment } = await openDraft(NOTES);
+  await pressControl('Submit');
+  expect(appointment.status).toBe('planned');
+
+  await pressControl('Mark done');
+
+  expect(appointment.status).toBe('done');
+});
+
+test('a refused report can be edited and sent again', async () => {
+  const { backend } = await openDraft(NOTES);
+  backend.failRequests('invalid_input', { endpoint: reportsApi.submit, count: 1 });
+  await pressControl('Submit');
+
+  await relaunchOnMyReports(backend);
+  await pressControl(/Needs attention/);
+  await typeAnswer('Notes', 'valve');
+  await pressControl('Submit');
+
+  expect(backend.state.reports).toMatchObject([{ values: { notes: 'valve' } }]);
+});
+
+test('a draft is discarded after a confirmation', async () => {
+  const { backend } = await openDraft(NOTES);
+
+  await pressControl('Discard draft');
+  await pressControl('Discard');
+  await relaunchOnMyReports(backend);
+
+  expect(screen.getByText('No reports yet')).toBeVisible();
+});
+
+test('a report known to phone and server is listed once', async () => {
+  const { backend } = await openDraft(NOTES);
+  await pressControl('Submit');
+
+  await relaunchOnMyReports(backend);
+
+  expect(screen.getAllByRole('button', { name: /Boiler service/ })).toHaveLength(1);
+});

@@ -1,0 +1,168 @@
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { screen } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { expoSharing } from '@/services/implementations/phone/expoSharing';
+import { buildField } from '@/test/support/templateFields';
+
+import {
+  Directory,
+  emptyDirectory,
+  File,
+  moveContainer,
+  Paths,
+  resetDisk,
+} from './doubles/fileSystem';
+import { media, readImage, resetMedia } from './doubles/photoModules';
+import { closeApp, launchApp } from './support/app';
+import { pressControl, setConnected } from './support/interactions';
+import { openDraft, relaunchOnMyReports, typeAnswer } from './support/reportForm';
+
+jest.mock('expo-camera', () => jest.requireActual('./doubles/photoModules').camera);
+jest.mock('expo-file-system', () => jest.requireActual('./doubles/fileSystem'));
+jest.mock(
+  'expo-image-manipulator',
+  () => jest.requireActual('./doubles/photoModules').imageManipulator,
+);
+jest.mock('expo-image-picker', () => jest.requireActual('./doubles/photoModules').imagePicker);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+let backend;
+
+beforeEach(async () => {
+  resetDisk();
+  resetMedia();
+  ({ backend } = await openDraft(buildField('Notes'), buildField('Photos', 'photo')));
+});
+
+function buildImage(scene) {
+  return { format: 'jpeg', width: 800, height: 600, scene };
+}
+
+function countThumbnails() {
+  return screen.queryAllByRole('button', { name: /^Photo \d of/ }).length;
+}
+
+async function takePhoto() {
+  await pressControl('Camera');
+  await pressControl('Take photo');
+}
+
+test('a rotated HEIC photo is stored as an upright JPEG of 1200 × 1600', async () => {
+  media.selectedImages = [{ format: 'heic', width: 4000, height: 3000, orientation: 6 }];
+
+  await pressControl('Gallery');
+
+  const [file] = new Directory(Paths.document).list();
+  expect(await readImage(file.uri)).toEqual({ format: 'jpeg', width: 1200, height: 1600 });
+});
+
+test.each([
+  ['the cache is emptied', () => emptyDirectory(Paths.cache)],
+  ['the documents directory moves', moveContainer],
+])('a photo submitted offline uploads after %s', async (_description, changeDisk) => {
+  await setConnected(backend, false);
+  await takePhoto();
+  await pressControl('Submit');
+
+  changeDisk();
+  await relaunchOnMyReports(backend);
+  await setConnected(backend, true);
+
+  expect(backend.state.reports[0].photoUrls).toHaveLength(1);
+});
+
+test('a field takes at most five photos', async () => {
+  media.selectedImages = [1, 2, 3, 4, 5, 6].map(buildImage);
+
+  await pressControl('Gallery');
+
+  expect(countThumbnails()).toBe(5);
+  expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
+});
+
+test('a photo picked twice is added once', async () => {
+  await pressControl('Gallery');
+  await pressControl('Gallery');
+
+  expect(countThumbnails()).toBe(1);
+});
+
+test('an unreadable image does not prevent the others from being added', async () => {
+  media.selectedImages = [{ format: 'corrupt' }, buildImage('boiler')];
+
+  await pressControl('Gallery');
+
+  expect(countThumbnails()).toBe(1);
+  expect(screen.getByText(/A photo could not be added/)).toBeVisible();
+});
+
+test('a photo is removed after a confirmation', async () => {
+  await takePhoto();
+
+  await pressControl('Photo 1 of 1');
+  await pressControl('Remove photo');
+  await pressControl('Remove');
+
+  expect(countThumbnails()).toBe(0);
+});
+
+// Android's photo picker needs no permission.
+test.each(Platform.OS === 'ios' ? ['Camera', 'Gallery'] : ['Camera'])(
+  'a denied %s permission is explained and the field stays empty',
+  async (source) => {
+    media.isPermissionGranted = false;
+
+    await pressControl(source);
+
+    expect(screen.getByText(/Allow it in Settings/)).toBeVisible();
+    expect(countThumbnails()).toBe(0);
+  },
+);
+
+if (Platform.OS === 'android') {
+  test('a kill behind the picker leaves the draft whole and the photo in its field', async () => {
+    await typeAnswer('Notes', 'valve');
+    media.isKilledBehindPicker = true;
+    await pressControl('Gallery');
+
+    closeApp();
+    await launchApp(backend);
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('valve');
+    expect(countThumbnails()).toBe(1);
+  });
+}
+
+test('My reports shows how many photos were sent', async () => {
+  media.selectedImages = [1, 2, 3].map(buildImage);
+  await pressControl('Gallery');
+  backend.failRequests('unreachable', { endpoint: reportsApi.uploadPhoto, count: 1 });
+  await pressControl('Submit');
+
+  backend.failRequests('unreachable', { endpoint: reportsApi.uploadPhoto });
+  await relaunchOnMyReports(backend);
+
+  expect(screen.getByText('2 of 3 photos sent')).toBeVisible();
+});
+
+test('a photo whose file is gone can be left out', async () => {
+  await takePhoto();
+  emptyDirectory(Paths.document);
+  await pressControl('Submit');
+
+  await pressControl('Leave them out');
+  await pressControl('Stop sending');
+  await relaunchOnMyReports(backend);
+
+  expect(screen.getByText('Submitted')).toBeVisible();
+});
+
+test('sharing a PDF again replaces its file', async () => {
+  await expoSharing.sharePdf(new Blob(['first']), 'Report-1.pdf');
+  await expoSharing.sharePdf(new Blob(['second']), 'Report-1.pdf');
+
+  const [uri] = shareAsync.mock.lastCall;
+  expect(Buffer.from(await new File(uri).bytes()).toString()).toBe('second');
+});
