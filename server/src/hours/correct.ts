@@ -1,13 +1,13 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { validateCorrectedTimes } from '@crewdocket/domain/rules/timeEntries';
 import type { TimeEntry, TimeEntryCorrection } from '@crewdocket/domain/schemas/timeEntry';
-import { and, eq, gt, ne } from 'drizzle-orm';
+import { and, eq, gt, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { assertCurrentRevision, listEditedFields } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { getTimeEntry } from './entries';
-import { countMinutesInPeriod, filterStoppedEntries } from './period';
+import { countMinutes } from './period';
 import type { Transaction } from '../db/database';
 import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
@@ -18,13 +18,22 @@ async function assertNoOverlap(
   tx: Transaction,
   entry: { id: string; userId: string; startedAt: string; stoppedAt: string },
 ): Promise<void> {
-  const filter = { userId: entry.userId, from: entry.startedAt, to: entry.stoppedAt };
-  const hasSharedMinute = and(filterStoppedEntries(filter), gt(countMinutesInPeriod(filter), 0));
+  // least() ignores null, so a running clock overlaps everything after its start.
+  const sharedMinutes = countMinutes(
+    sql`greatest(${timeEntries.startedAt}, ${entry.startedAt})`,
+    sql`least(${timeEntries.stoppedAt}, ${entry.stoppedAt})`,
+  );
+  const isOverlap = and(
+    eq(timeEntries.userId, entry.userId),
+    ne(timeEntries.id, entry.id),
+    or(isNull(timeEntries.stoppedAt), gt(timeEntries.stoppedAt, entry.startedAt)),
+    gt(sharedMinutes, 0),
+  );
   const [overlap] = await tx
     .select({ title: appointments.title })
     .from(timeEntries)
     .innerJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
-    .where(and(hasSharedMinute, ne(timeEntries.id, entry.id)));
+    .where(isOverlap);
   if (overlap !== undefined) {
     const message = `These times overlap this person's hours on “${overlap.title}”.`;
     throw createApiError('conflict', { message });

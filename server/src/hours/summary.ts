@@ -1,6 +1,6 @@
-import type { HoursFilter, HoursSummary, HoursTotal } from '@crewdocket/domain/schemas/timeEntry';
-import { desc, eq, sql, type SQLWrapper } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import type { HoursFilter, HoursSummary } from '@crewdocket/domain/schemas/timeEntry';
+import { desc, eq, sql } from 'drizzle-orm';
+import { groupBy, sumBy } from 'es-toolkit';
 
 import { listRunningEntries } from './entries';
 import { countMinutesInPeriod, filterStoppedEntries } from './period';
@@ -12,45 +12,41 @@ import { projects } from '../db/schema/projects';
 import { timeEntries } from '../db/schema/timeEntries';
 import { users } from '../db/schema/users';
 
-interface Grouping {
-  key: SQLWrapper;
-  name: SQLWrapper;
-}
+// Repeats each entry for the three totals that it adds to. A client that was typed as plain text
+// has no id, so its name groups the entries.
+const TOTALS_OF_ENTRY = sql`(values
+  ('byPerson', ${users.id}::text, ${users.displayName}),
+  ('byProject', ${projects.id}::text, ${projects.name}),
+  ('byClient', coalesce(${clients.id}::text, lower(${DISPLAYED_CLIENT})),
+    coalesce(nullif(${clients.name}, ''), ${DISPLAYED_CLIENT}))
+) as total(dimension, id, name)`;
 
-const BY_PERSON: Grouping = { key: users.id, name: users.displayName };
-const BY_PROJECT: Grouping = { key: projects.id, name: projects.name };
-// A client that was typed as plain text has no id, so its name groups the entries.
-const BY_CLIENT: Grouping = {
-  key: sql`coalesce(${clients.id}::text, lower(${DISPLAYED_CLIENT}))`,
-  name: sql`coalesce(nullif(${clients.name}, ''), ${DISPLAYED_CLIENT})`,
-};
-
-function sumMinutes(
-  tx: Transaction,
-  filter: HoursFilter,
-  grouping: Grouping,
-): Promise<HoursTotal[]> {
-  const name = sql<string>`coalesce(min(${grouping.name}), '')`;
+function selectTotals(tx: Transaction, filter: HoursFilter) {
+  const dimension = sql<string>`total.dimension`;
+  const id = sql<string>`coalesce(total.id, '')`;
+  const name = sql<string>`coalesce(min(total.name), '')`;
   const minutes = sql<number>`sum(${countMinutesInPeriod(filter)})`.mapWith(Number);
   return tx
-    .select({ id: sql<string>`coalesce(${grouping.key}::text, '')`, name, minutes })
+    .select({ dimension, id, name, minutes })
     .from(timeEntries)
     .innerJoin(users, eq(users.id, timeEntries.userId))
     .innerJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
     .leftJoin(projects, eq(projects.id, appointments.projectId))
     .leftJoin(clients, eq(clients.id, EFFECTIVE_CLIENT_ID))
+    .crossJoinLateral(TOTALS_OF_ENTRY)
     .where(filterStoppedEntries(filter))
-    .groupBy(sql`${grouping.key}`)
+    .groupBy(dimension, id)
     .orderBy(desc(minutes), name);
 }
 
 export async function getHoursSummary(tx: Transaction, filter: HoursFilter): Promise<HoursSummary> {
-  const byPerson = await sumMinutes(tx, filter, BY_PERSON);
+  const totals = groupBy(await selectTotals(tx, filter), (total) => total.dimension);
+  const { byPerson = [], byProject = [], byClient = [] } = totals;
   return {
     totalMinutes: sumBy(byPerson, (total) => total.minutes),
     byPerson,
-    byProject: await sumMinutes(tx, filter, BY_PROJECT),
-    byClient: await sumMinutes(tx, filter, BY_CLIENT),
+    byProject,
+    byClient,
     runningEntries: await listRunningEntries(tx, filter),
   };
 }
