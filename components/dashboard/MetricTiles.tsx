@@ -3,19 +3,13 @@ import { sum } from 'es-toolkit/math/sum';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Layout';
-import {
-  buildDayListLink,
-  buildOpenActivitiesLink,
-  buildOverdueLink,
-  buildReportsLink,
-} from '@/lib/dashboard/links';
+import { buildDayListLink, buildOpenActivitiesLink, buildReportsLink } from '@/lib/dashboard/links';
 
 import { MetricTile } from './MetricTile';
 
 /** Two pairs, so that the tiles wrap from four in a row to two, never to three. */
 export function MetricTiles({ dashboard }: { dashboard: Dashboard }) {
   const { date, reportsByDay, overdueAppointmentCount, overdueActivityCount } = dashboard;
-  const hasOnlyOverdueActivities = overdueAppointmentCount === 0 && overdueActivityCount > 0;
 
   return (
     <Row wrap gap={16} align="stretch">
@@ -48,7 +42,7 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }) {
           value={overdueAppointmentCount + overdueActivityCount}
           icon="alert-triangle"
           gradient="danger"
-          href={buildOverdueLink(hasOnlyOverdueActivities ? 'activity' : 'appointment')}
+          href="/console/overdue"
         />
       </Row>
     </Row>

@@ -38,7 +38,7 @@ export function ReportsByDay({ days }: { days: Dashboard['reportsByDay'] }) {
         </Link>
       ))}
       {width > 0 && (
-        <View aria-hidden style={[StyleSheet.absoluteFill, styles.chart]}>
+        <View style={[StyleSheet.absoluteFill, styles.chart]}>
           <Suspense>
             <ColumnChart
               width={width}

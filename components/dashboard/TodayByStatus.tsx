@@ -30,7 +30,7 @@ export function TodayByStatus({ date, counts }: TodayByStatusProps) {
   return (
     <Row gap={20}>
       <Column align="center" justify="center" style={styles.donut}>
-        <View aria-hidden style={StyleSheet.absoluteFill}>
+        <View style={StyleSheet.absoluteFill}>
           <Suspense>
             <DonutChart diameter={DONUT_DIAMETER} slices={slices} />
           </Suspense>

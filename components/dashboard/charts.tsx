@@ -1,4 +1,5 @@
 // The only module that imports the chart library. Load it through `lazyCharts`.
+// The charts are inert because the library renders focusable elements that do nothing.
 import { BarChart, PieChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,13 +19,15 @@ export function DonutChart({ diameter, slices }: DonutChartProps) {
   const { colors } = useAppTheme();
   const visibleSlices = slices.filter(({ value }) => value > 0);
   return (
-    <PieChart
-      donut
-      data={visibleSlices.length > 0 ? visibleSlices : [{ value: 1, color: colors.border }]}
-      radius={diameter / 2}
-      innerRadius={diameter / 2 - DONUT_THICKNESS}
-      innerCircleColor={colors.card}
-    />
+    <div inert>
+      <PieChart
+        donut
+        data={visibleSlices.length > 0 ? visibleSlices : [{ value: 1, color: colors.border }]}
+        radius={diameter / 2}
+        innerRadius={diameter / 2 - DONUT_THICKNESS}
+        innerCircleColor={colors.card}
+      />
+    </div>
   );
 }
 
@@ -49,27 +52,29 @@ export function ColumnChart({ width, height, values }: ColumnChartProps) {
   }));
 
   return (
-    <BarChart
-      hideRules
-      hideYAxisText
-      disablePress
-      disableScroll
-      data={data}
-      width={width}
-      height={height}
-      // The margin above the tallest bar holds its label.
-      maxValue={Math.max(...values, 1) * 1.1}
-      barWidth={barWidth}
-      spacing={slotWidth - barWidth}
-      initialSpacing={(slotWidth - barWidth) / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={6}
-      barBorderTopRightRadius={6}
-      frontColor={CHART_COLORS.info}
-      xAxisColor={colors.border}
-      xAxisLabelsHeight={0}
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-    />
+    <div inert>
+      <BarChart
+        hideRules
+        hideYAxisText
+        disablePress
+        disableScroll
+        data={data}
+        width={width}
+        height={height}
+        // The margin above the tallest bar holds its label.
+        maxValue={Math.max(...values, 1) * 1.1}
+        barWidth={barWidth}
+        spacing={slotWidth - barWidth}
+        initialSpacing={(slotWidth - barWidth) / 2}
+        endSpacing={0}
+        barBorderTopLeftRadius={6}
+        barBorderTopRightRadius={6}
+        frontColor={CHART_COLORS.info}
+        xAxisColor={colors.border}
+        xAxisLabelsHeight={0}
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+      />
+    </div>
   );
 }

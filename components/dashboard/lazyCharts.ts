@@ -1,5 +1,9 @@
-// The chart library is large, so the figures appear before it loads.
+// The chart library is large, so the figures appear before it loads, and also if it fails to.
 import { lazy } from 'react';
 
-export const DonutChart = lazy(async () => ({ default: (await import('./charts')).DonutChart }));
-export const ColumnChart = lazy(async () => ({ default: (await import('./charts')).ColumnChart }));
+function loadCharts() {
+  return import('./charts').catch(() => ({ DonutChart: () => null, ColumnChart: () => null }));
+}
+
+export const DonutChart = lazy(async () => ({ default: (await loadCharts()).DonutChart }));
+export const ColumnChart = lazy(async () => ({ default: (await loadCharts()).ColumnChart }));

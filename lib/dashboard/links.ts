@@ -20,9 +20,8 @@ export function buildOpenActivitiesLink(assigneeId?: string) {
   return buildWorkListLink('activity', { status: 'open', ...(assigneeId && { assigneeId }) });
 }
 
-/** With `itemId`, that item opens beside the list. */
-export function buildOverdueLink(type: WorkItemType, itemId?: string) {
-  return buildWorkListLink(type, { overdue: 'true', ...(itemId && { [type]: itemId }) });
+export function buildOverdueItemLink(type: WorkItemType, itemId: string) {
+  return buildWorkListLink(type, { overdue: 'true', [type]: itemId });
 }
 
 export function buildReportsLink(from: string, to: string) {

@@ -1,0 +1,1 @@
+export { OverdueScreen as default } from '@/components/dashboard/OverdueScreen';

@@ -1,0 +1,81 @@
+import { approveAndPay } from '@/dev/demo/apiClient';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedJob,
+  createCompany,
+  createPendingEmployee,
+  signInOnPhone,
+  submitReport,
+} from '@/test/support/factories';
+import { getTestInstant } from '@/test/support/testClock';
+
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+
+test('the first steps follow an owner who works alone', async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  const page = await openConsole(manager);
+  await expect(page.getByText(manager.company.joinCode)).toBeVisible();
+
+  const phone = await signInOnPhone(server, manager.credentials);
+  await expect(page.getByText('1 of 3 done')).toBeVisible();
+  await expectAccessible(page);
+  await approveAndPay(manager, phone.device.id);
+  await expect(page.getByText('2 of 3 done')).toBeVisible();
+  await createAppointment(manager, [manager]);
+
+  await expect(page.getByText('First steps')).toBeHidden();
+  await expect(page.getByRole('group', { name: 'The team now' })).toContainText('Marta Reed');
+});
+
+test('each figure opens a list with that many rows', async ({ server, openConsole }) => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  await createAppointment(manager, [manager]);
+  const yesterday = {
+    startsAt: getTestInstant({ hours: -24 }),
+    endsAt: getTestInstant({ hours: -23 }),
+  };
+  await createAppointment(manager, [employee], yesterday);
+  await createActivity(manager, [employee]);
+  await createActivity(manager, [manager], { dueAt: yesterday.endsAt });
+  await submitReport(employee, appointment);
+  const page = await openConsole(manager);
+  await expect(
+    page.getByRole('group', { name: 'Today by status' }).locator('svg').first(),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  const countsByFigure = {
+    'Appointments today': 2,
+    'Open activities': 2,
+    'Reports, last 7 days': 1,
+    Overdue: 2,
+    Planned: 2,
+    'Luca Bell': 1,
+  };
+  for (const [figure, count] of Object.entries(countsByFigure)) {
+    await page.getByRole('link', { name: `${figure} ${count}`, exact: true }).click();
+    await expect(page.getByRole('table').getByRole('button', { name: /^Open / })).toHaveCount(
+      count,
+    );
+    await page.goBack();
+  }
+});
+
+test('the reminder of a phone pending for over 48 hours leads to the team', async ({
+  server,
+  openConsole,
+}) => {
+  const manager = await createCompany(server);
+  await createPendingEmployee(manager);
+  server.clock.setTime(getTestInstant({ hours: 49 }));
+  const page = await openConsole(manager);
+
+  await expect(
+    page.getByText('Luca Bell’s phone has been waiting for approval for 2 days.'),
+  ).toBeVisible();
+  await page.getByRole('button', { name: 'Review', exact: true }).click();
+
+  await expect(page).toHaveURL(/\/console\/team$/);
+});
