@@ -36,8 +36,13 @@ function startClock(appointment: Appointment, userId: string, startedAt: string)
 }
 
 function stopClock(appointment: Appointment, userId: string): Appointment {
+  const ownAssignee = appointment.assignees.find((assignee) => assignee.userId === userId);
+  // Each queued Start visits every appointment, so a stopped clock must not cost a copy.
+  if (!ownAssignee?.clockStartedAt) {
+    return appointment;
+  }
   const assignees = appointment.assignees.map((assignee) =>
-    assignee.userId === userId ? { ...assignee, clockStartedAt: null } : assignee,
+    assignee === ownAssignee ? { ...assignee, clockStartedAt: null } : assignee,
   );
   return { ...appointment, assignees };
 }

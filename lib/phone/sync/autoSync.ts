@@ -5,6 +5,7 @@ import type { Engine } from '../engine';
 import type { EngineState } from '../engineContext';
 import { connectToHub } from './hubConnection';
 import { getSyncDelayMs, needsRetry } from './syncDelay';
+import { countUnsentWork } from '../outbox/unsentWork';
 
 /**
  * Syncs now, and again on each new outbox entry, hub event, push message, return to the
@@ -53,7 +54,9 @@ export function startAutoSync(engine: Engine): () => void {
 
   function handleStateChange(state: EngineState, previous: EngineState): void {
     if (state.lastSequence > previous.lastSequence) {
-      requestSync(['report']);
+      // A read receipt changes nothing that has to be downloaded again.
+      const { reportCount, changeCount } = countUnsentWork(state);
+      requestSync(reportCount + changeCount > 0 ? ['appointment', 'report'] : []);
     }
     if (state.connection !== previous.connection || state.isLive !== previous.isLive) {
       restartTimer();

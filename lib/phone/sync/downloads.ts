@@ -66,12 +66,26 @@ async function downloadAccount(context: EngineContext): Promise<void> {
 }
 
 const DOWNLOADS: { run: typeof downloadWork; dependsOn: RecordType[] }[] = [
+  // `device` is listed because only a gated request reveals the server's verdict on the licence.
+  {
+    run: downloadWork,
+    dependsOn: [
+      'appointment',
+      'activity',
+      'client',
+      'project',
+      'report',
+      'time_entry',
+      'user',
+      'device',
+    ],
+  },
   { run: downloadTemplate, dependsOn: ['template'] },
   { run: downloadReceivedReports, dependsOn: ['report'] },
   { run: downloadAccount, dependsOn: ['user', 'company'] },
 ];
 
-/** Downloads the agenda and alerts, and whatever else depends on `staleTypes`. */
+/** Downloads everything that depends on one of `staleTypes`. */
 export async function downloadChanges(
   context: EngineContext,
   staleTypes: readonly RecordType[],
@@ -79,7 +93,7 @@ export async function downloadChanges(
   const staleDownloads = DOWNLOADS.filter(({ dependsOn }) =>
     dependsOn.some((type) => staleTypes.includes(type)),
   );
-  const tasks = [downloadWork(context), ...staleDownloads.map(({ run }) => run(context))];
+  const tasks = staleDownloads.map(({ run }) => run(context));
   // Settles all tasks before rejecting, so that none overlaps the next sync.
   await Promise.allSettled(tasks);
   await Promise.all(tasks);

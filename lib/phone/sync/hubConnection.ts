@@ -23,7 +23,7 @@ export function connectToHub(
       store.setState({ isLive });
       // An ended session or licence only closes the socket, so a sync finds out the cause.
       if (wasLive && !isLive) {
-        requestSync([]);
+        requestSync(['device']);
       }
     },
   };

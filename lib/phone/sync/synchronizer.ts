@@ -30,13 +30,12 @@ export function createSynchronizer(
   let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
   async function downloadStaleRecords(): Promise<void> {
-    const requestedTypes = staleTypes;
+    const requestedTypes = store.getState().isAccessRefused ? RECORD_TYPES : staleTypes;
     staleTypes = [];
     try {
       await downloadChanges(context, requestedTypes);
       await updateCache(context, { isAccessRefused: false });
     } catch (error) {
-      staleTypes = RECORD_TYPES;
       if (!hasErrorCode(error, 'device_pending', 'device_suspended', 'licence_expired')) {
         throw error;
       }
@@ -59,6 +58,7 @@ export function createSynchronizer(
       await exchangeRecords();
       store.setState({ connection: 'online' });
     } catch (error) {
+      staleTypes = RECORD_TYPES;
       store.setState({ connection: 'offline' });
       throw error;
     } finally {

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
+import { queueSeenReceipt } from '@/lib/phone/outbox/queueActions';
 import { startAutoSync } from '@/lib/phone/sync/autoSync';
 import { createSignalRHub } from '@/services/implementations/signalRHub';
 import { createAppointment } from '@/test/support/factories';
@@ -125,4 +126,17 @@ test('a burst of triggers downloads the agenda once', async () => {
   await waitForSync(phone);
 
   expect(getAgenda).toHaveBeenCalledOnce();
+});
+
+test('a seen receipt is sent without downloading the agenda', async () => {
+  const { appointment, phone } = await createJobOnPhone(server);
+  await startSyncing(phone);
+  const getAgenda = vi.fn(fetch);
+  phone.sendRequest = interceptRequests(/\/agenda$/, getAgenda);
+
+  await queueSeenReceipt(phone.engine, appointment);
+  await phone.engine.sync({ changedTypes: [] });
+
+  expect(phone.state.actions).toEqual([]);
+  expect(getAgenda).not.toHaveBeenCalled();
 });

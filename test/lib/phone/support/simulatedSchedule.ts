@@ -5,6 +5,7 @@ import { StorageError } from '@/services/keyValueStore';
 
 import { fillDraft, findVisibleAppointment, submitStoredValues } from './scenarios';
 
+const SYNC_OPTIONS = { changedTypes: ['appointment'] };
 const SYNC_PROBABILITY = 0.25;
 const FINAL_FAULTY_SYNC_COUNT = 2;
 
@@ -39,7 +40,7 @@ export class SimulatedSchedule {
   }
 
   private attemptSync() {
-    const sync = this.phone.engine.sync({ changedTypes: [] }).catch(noop);
+    const sync = this.phone.engine.sync(SYNC_OPTIONS).catch(noop);
     return Promise.race([sync, this.appProcess.killed]);
   }
 
@@ -60,7 +61,7 @@ export class SimulatedSchedule {
     const { engine } = this.phone;
     // A failed save sacrifices the agenda copy, which then has to be downloaded again.
     while (findVisibleAppointment({ engine }, appointment) === undefined) {
-      await engine.sync({ changedTypes: [] }).catch(noop);
+      await engine.sync(SYNC_OPTIONS).catch(noop);
     }
     if (findVisibleAppointment({ engine }, appointment).status !== expectedStatus) {
       await queueWorkCommand(engine, commandType, appointment.id);
@@ -81,6 +82,6 @@ export class SimulatedSchedule {
       await this.attemptSync();
     }
     this.injector.isEnabled = false;
-    await this.repeatUntilAcknowledged(() => this.phone.engine.sync({ changedTypes: [] }));
+    await this.repeatUntilAcknowledged(() => this.phone.engine.sync(SYNC_OPTIONS));
   }
 }
