@@ -1,6 +1,7 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 
+import { queryDatabase } from './databaseQueries';
 import { submitReport } from './factories';
 
 /** Saves a template version. `fields` maps each key to its label and kind. */
@@ -27,4 +28,21 @@ export async function submitPhotoReport(
     await uploadPhoto(employee, report, photo);
   }
   return report;
+}
+
+/** Inserts copies of a company's latest report, for volumes that the API would take too long for. */
+export function copyReport(server, report, copyCount) {
+  return queryDatabase(
+    server.config.DATABASE_URL,
+    `with counter as (
+       update report_counters set last_number = last_number + $2 where company_id = $3
+     )
+     insert into reports
+     select copy.* from reports original, generate_series(1, $2) as step,
+       json_populate_record(original, json_build_object(
+         'id', gen_random_uuid(), 'local_id', gen_random_uuid(), 'number', original.number + step
+       )) as copy
+     where original.id = $1`,
+    [report.id, copyCount, report.companyId],
+  );
 }

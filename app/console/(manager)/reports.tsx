@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { ReportsScreen as default } from '@/components/reports/ReportsScreen';

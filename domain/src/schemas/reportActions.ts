@@ -16,7 +16,7 @@ export type ReportCount = z.infer<typeof reportCountSchema>;
 export const reportExportQuerySchema = reportFilterSchema.extend(localeQuerySchema.shape);
 export type ReportExportQuery = z.infer<typeof reportExportQuerySchema>;
 
-export const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleString('en')} reports. Choose a shorter period.`;
+export const UNCONFIRMED_SENDER_MESSAGE = 'Confirm your e-mail address before you mail a report.';
 
 export const reportMailSchema = z.object({
   to: emailSchema,

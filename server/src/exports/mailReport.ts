@@ -1,6 +1,9 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
-import type { ReportMail } from '@crewdocket/domain/schemas/reportActions';
+import {
+  UNCONFIRMED_SENDER_MESSAGE,
+  type ReportMail,
+} from '@crewdocket/domain/schemas/reportActions';
 import { minutesInDay } from 'date-fns/constants';
 import { compact } from 'es-toolkit';
 
@@ -34,9 +37,7 @@ async function composeMail(
   const { number, heading } = await getReport(context, reportId);
   const sender = await getUser(context.tx, context.actor.userId);
   if (sender.email === null || sender.emailConfirmedAt === null) {
-    throw createApiError('forbidden', {
-      message: 'Confirm your e-mail address before you mail a report.',
-    });
+    throw createApiError('forbidden', { message: UNCONFIRMED_SENDER_MESSAGE });
   }
 
   const company = await getCompany(context.tx);

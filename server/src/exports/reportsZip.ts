@@ -4,10 +4,7 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
-import {
-  ZIP_LIMIT_MESSAGE,
-  type ReportExportQuery,
-} from '@crewdocket/domain/schemas/reportActions';
+import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
 import { pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
@@ -19,6 +16,8 @@ import { filterReports, REPORT_COLUMNS } from '../reports/queries';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
+
+const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleString('en')} reports. Choose a shorter period.`;
 
 async function listEntries(tx: Transaction, filter: ReportFilter) {
   const entries = await tx

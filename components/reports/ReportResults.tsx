@@ -1,0 +1,66 @@
+import type { ReportSummary } from '@crewdocket/domain/schemas/report';
+
+import type { TableColumn } from '@/components/console/RecordTable';
+import { Button } from '@/components/ui/Button';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Column } from '@/components/ui/Layout';
+import { EmptyView } from '@/components/ui/States';
+import type { useReports } from '@/hooks/console/reports';
+import { useReportParams } from '@/hooks/console/useReportParams';
+import { useReportSelection, type ReportSelectionState } from '@/hooks/console/useReportSelection';
+
+import { ReportList } from './ReportList';
+import { NoReportsView } from './ReportsTable';
+import { SelectionBar } from './SelectionBar';
+
+function createSelectionColumn(selection: ReportSelectionState): TableColumn<ReportSummary> {
+  return {
+    title: 'Selected',
+    width: 24,
+    interactive: true,
+    header: (
+      <Checkbox
+        hideLabel
+        label="Select the listed reports"
+        value={selection.isListSelected}
+        onChange={selection.isListSelected ? selection.clear : selection.selectList}
+      />
+    ),
+    renderCell: ({ id, number }) => (
+      <Checkbox
+        hideLabel
+        label={`Select report ${number}`}
+        value={selection.isSelected(id)}
+        onChange={() => selection.toggleReport(id)}
+      />
+    ),
+  };
+}
+
+export function ReportResults({ reports }: { reports: ReturnType<typeof useReports> }) {
+  const { params, filter, isFiltered, pushParams, clearFilter } = useReportParams();
+  const listedReports = reports.data ?? [];
+  const selection = useReportSelection(filter, listedReports);
+
+  const noMatchesView = (
+    <EmptyView
+      icon="search"
+      title="No reports match"
+      message="Try other words or a longer period."
+      action={<Button label="Clear filters" variant="secondary" onPress={clearFilter} />}
+    />
+  );
+
+  return (
+    <Column gap={8}>
+      {listedReports.length > 0 && <SelectionBar filter={filter} selection={selection} />}
+      <ReportList
+        query={reports}
+        leadingColumn={createSelectionColumn(selection)}
+        openReportId={params.report}
+        emptyView={isFiltered ? noMatchesView : <NoReportsView />}
+        onOpen={({ id }) => pushParams({ report: id })}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,28 @@
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { useReports } from '@/hooks/console/reports';
+import { useReportParams } from '@/hooks/console/useReportParams';
+
+import { ReportPanel } from './ReportPanel';
+import { ReportResults } from './ReportResults';
+import { ReportsToolbar } from './ReportsToolbar';
+
+export function ReportsScreen() {
+  const { params, filter, pushParams } = useReportParams();
+  const reports = useReports(filter);
+  const closePanel = () => pushParams({ report: undefined });
+
+  return (
+    <ConsolePage
+      title="Reports"
+      panel={
+        params.report ? (
+          <ReportPanel key={params.report} reportId={params.report} onClose={closePanel} />
+        ) : null
+      }
+    >
+      <ReportsToolbar />
+      {/* The key clears the selection when the filter changes. */}
+      <ReportResults key={JSON.stringify(filter)} reports={reports} />
+    </ConsolePage>
+  );
+}

@@ -1,0 +1,43 @@
+import { exportsApi } from '@crewdocket/domain/api/exports';
+import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
+import type { ReportFilter } from '@crewdocket/domain/schemas/report';
+import { useMutation } from '@tanstack/react-query';
+import { millisecondsInHour } from 'date-fns/constants';
+import { useEffect, useRef, useState } from 'react';
+
+import { useApi } from '@/contexts/ApiContext';
+import { createMarkerCounter } from '@/lib/console/markerCounter';
+
+const EXPORT_TIMEOUT_MS = 6 * millisecondsInHour;
+
+/** The size of an export is unknown until it ends, so progress counts CSV rows or ZIP entries. */
+const EXPORT_FORMATS = {
+  csv: { endpoint: exportsApi.getReportsCsv, recordMarker: '\r\n' },
+  zip: { endpoint: exportsApi.getReportsZip, recordMarker: 'PK\x03\x04' },
+};
+
+export type ExportFormat = keyof typeof EXPORT_FORMATS;
+
+/** Resolves only with a complete file. Unmounting the caller cancels the download. */
+export function useReportExport(filter: ReportFilter) {
+  const api = useApi();
+  const [receivedCount, setReceivedCount] = useState(0);
+  const controllerRef = useRef<AbortController>(undefined);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  function downloadExport(format: ExportFormat): Promise<Blob> {
+    const { endpoint, recordMarker } = EXPORT_FORMATS[format];
+    const countMarkers = createMarkerCounter(recordMarker);
+    const input = { query: { ...filter, locale: getRuntimeLocale() } };
+    controllerRef.current = new AbortController();
+    setReceivedCount(0);
+    return api.request(endpoint, input, {
+      signal: controllerRef.current.signal,
+      timeoutMs: EXPORT_TIMEOUT_MS,
+      // One marker belongs to the CSV header, or to the ZIP entry that is still arriving.
+      onChunk: (chunk) => setReceivedCount(Math.max(countMarkers(chunk) - 1, 0)),
+    });
+  }
+
+  return { download: useMutation({ mutationFn: downloadExport, gcTime: 0 }), receivedCount };
+}

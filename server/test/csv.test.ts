@@ -1,0 +1,46 @@
+import { buffer } from 'node:stream/consumers';
+
+import { createCsvStream } from '@crewdocket/server/exports/csv';
+import { expect, test } from 'vitest';
+
+async function writeCsv(row, locale = 'en-GB') {
+  return (await buffer(createCsvStream({ header: ['Title'], rows: [row], locale }))).toString();
+}
+
+async function writeRow(row, locale) {
+  return (await writeCsv(row, locale)).split('\r\n')[1];
+}
+
+test('the file is UTF-8 with a byte order mark and CRLF', async () => {
+  expect(await writeCsv(['Café'])).toBe('\uFEFFTitle\r\nCafé\r\n');
+});
+
+test.each([
+  ['en-GB', '-1234.5,2'],
+  ['de-DE', '-1234,5;2'],
+])('numbers in %s are written as %s', async (locale, expected) => {
+  expect(await writeRow([-1234.5, 2], locale)).toBe(expected);
+});
+
+test.each(['=1+1', '+44 20', '-A1', '@SUM(A1)', ' =1+1'])('"%s" is not a formula', async (text) => {
+  expect(await writeRow([text])).toBe(`'${text.trim()}`);
+});
+
+test('line breaks and quotes stay inside their cell', async () => {
+  expect(await writeRow(['a\r\nb', '3/4"'])).toBe('"a\nb","3/4"""');
+});
+
+test('rows are read only as the stream is consumed', async () => {
+  let readCount = 0;
+  function* generateRows() {
+    for (; readCount < 100_000; readCount += 1) {
+      yield ['x'.repeat(100)];
+    }
+  }
+
+  await createCsvStream({ header: ['Title'], rows: generateRows(), locale: 'en' })
+    .take(3)
+    .toArray();
+
+  expect(readCount).toBeLessThan(5_000);
+});

@@ -1,0 +1,79 @@
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { expect, test } from 'vitest';
+
+import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+
+async function createReports(...answers) {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  const reports = [];
+  for (const answer of answers) {
+    reports.push(await submitReport(employee, appointment, { values: { work_done: answer } }));
+  }
+  return { manager, reports };
+}
+
+function setInvoiced(manager, selection, invoiced = true) {
+  return manager.request(reportsApi.setInvoiced, { body: { selection, invoiced } });
+}
+
+async function listInvoicedNumbers(manager) {
+  const { items } = await manager.request(reportsApi.list, { query: { invoiced: true } });
+  return items.map(({ number }) => number);
+}
+
+test('marking a report as invoiced changes nothing else in it', async () => {
+  const { manager, reports } = await createReports('valve');
+
+  await setInvoiced(manager, { ids: [reports[0].id] });
+
+  const report = await manager.request(reportsApi.get, { params: { id: reports[0].id } });
+  expect(report).toEqual({ ...reports[0], invoicedAt: expect.any(String) });
+});
+
+test('a filter marks only its matches', async () => {
+  const { manager } = await createReports('valve', 'pump', 'valve');
+  const filter = { search: 'valve' };
+  const { maxNumber } = await manager.request(reportsApi.count, { query: filter });
+
+  await setInvoiced(manager, { filter, maxNumber });
+
+  expect(await listInvoicedNumbers(manager)).toEqual([3, 1]);
+});
+
+test('a report that arrived after the selection is not marked', async () => {
+  const { manager } = await createReports('valve', 'pump');
+
+  await setInvoiced(manager, { filter: {}, maxNumber: 1 });
+
+  expect(await listInvoicedNumbers(manager)).toEqual([1]);
+});
+
+test('an undo keeps the reports that were invoiced before', async () => {
+  const { manager, reports } = await createReports('valve', 'pump');
+  await setInvoiced(manager, { ids: [reports[0].id] });
+  const { changedIds } = await setInvoiced(manager, { filter: {}, maxNumber: 2 });
+
+  await setInvoiced(manager, { ids: changedIds }, false);
+
+  expect(await listInvoicedNumbers(manager)).toEqual([1]);
+});
+
+test('a misspelled filter is refused', async () => {
+  const request = setInvoiced(await createCompany(server), {
+    filter: { serch: 'valve' },
+    maxNumber: 1,
+  });
+
+  await expect(request).rejects.toMatchObject({ status: 400 });
+});
+
+test("another company's report is not marked", async () => {
+  const { manager, reports } = await createReports('valve');
+
+  await setInvoiced(await createCompany(server), { ids: [reports[0].id] });
+
+  expect(await listInvoicedNumbers(manager)).toEqual([]);
+});
