@@ -15,7 +15,7 @@ import {
   useAppointmentList,
   type ActivityFilter,
   type AppointmentFilter,
-} from '@/hooks/console/workLists';
+} from '@/hooks/console/planner/workQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getItemType, type WorkItem } from '@/lib/planner/workItem';
 

@@ -1,7 +1,9 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import { isOverdue } from '@crewdocket/domain/rules/workStatus';
+import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
+import { getDeadline, getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
 export type WorkItem = Appointment | Activity;
@@ -30,4 +32,14 @@ export function formatItemTime(item: WorkItem, formatter: Formatter): string {
   return isAppointment(item)
     ? formatter.formatTimeSpan(item.startsAt, item.endsAt)
     : formatter.formatInstant(item.dueAt, 'dayTime');
+}
+
+/** An activity's span starts and ends at its due time. */
+export function getItemSpan(item: WorkItem): TimeSpan {
+  return { startsAt: getScheduledAt(item), endsAt: getDeadline(item) };
+}
+
+export function isInRange(item: WorkItem, { from, to }: TimeRange): boolean {
+  const { startsAt, endsAt } = getItemSpan(item);
+  return startsAt < to && (endsAt > from || startsAt === from);
 }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { PlannerScreen as default } from '@/components/planner/PlannerScreen';

@@ -1,0 +1,51 @@
+import { useAccount } from '@/contexts/AccountContext';
+import { useClient } from '@/hooks/console/clients';
+import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { useAppointment } from '@/hooks/console/planner/workQueries';
+import { useProjects } from '@/hooks/console/projects';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { createNewAppointmentValues, toAppointmentFormValues } from '@/lib/planner/appointmentForm';
+import { getDefaultInstant } from '@/lib/planner/defaultTimes';
+
+import { AppointmentDetails } from './details/AppointmentDetails';
+import { AppointmentForm } from './form/AppointmentForm';
+import { PendingPanel } from './PendingPanel';
+import { SavedItemPanel } from './SavedItemPanel';
+
+function NewAppointmentPanel() {
+  const now = useCurrentTime();
+  const { timeZone } = useAccount().company;
+  const { params, closePanel } = usePlannerUrl();
+  const { personId, projectId } = params;
+  const projects = useProjects();
+  const project = projects.data?.find(({ id }) => id === projectId);
+  const client = useClient(params.clientId ?? project?.clientId ?? null);
+
+  const isProjectLoading = projectId !== undefined && !projects.isFetched;
+  if (isProjectLoading || (client.isLoading && !client.isFetched)) {
+    return <PendingPanel title="New appointment" query={client} />;
+  }
+  const startsAt = params.startsAt ?? getDefaultInstant('appointment', params.date, now, timeZone);
+  const prefill = { startsAt, personId, projectId, client: client.data };
+  return (
+    <AppointmentForm newValues={createNewAppointmentValues(prefill, timeZone)} onClose={closePanel} />
+  );
+}
+
+function SavedAppointmentPanel({ id }: { id: string }) {
+  const { timeZone } = useAccount().company;
+  return (
+    <SavedItemPanel
+      title="Appointment"
+      query={useAppointment(id)}
+      renderDetails={(appointment) => <AppointmentDetails appointment={appointment} />}
+      renderForm={(source, formProps) => (
+        <AppointmentForm {...formProps} newValues={toAppointmentFormValues(source, timeZone)} />
+      )}
+    />
+  );
+}
+
+export function AppointmentPanel({ id }: { id: string }) {
+  return id === 'new' ? <NewAppointmentPanel /> : <SavedAppointmentPanel id={id} />;
+}

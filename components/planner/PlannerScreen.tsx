@@ -1,0 +1,37 @@
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { QueryView } from '@/components/ui/QueryView';
+import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { useUsers } from '@/hooks/console/users';
+import type { PlannerParams } from '@/lib/planner/plannerParams';
+
+import { ActivityPanel } from './ActivityPanel';
+import { AppointmentPanel } from './AppointmentPanel';
+import { PlannerBoard } from './board/PlannerBoard';
+import { PlannerList } from './PlannerList';
+import { PlannerToolbar } from './PlannerToolbar';
+
+function renderPanel({ appointment, activity, mode, personId, startsAt }: PlannerParams) {
+  const key = [appointment, activity, mode, personId, startsAt].join();
+  if (appointment !== undefined) {
+    return <AppointmentPanel key={key} id={appointment} />;
+  }
+  return activity === undefined ? undefined : <ActivityPanel key={key} id={activity} />;
+}
+
+export function PlannerScreen() {
+  const usersQuery = useUsers();
+  const { params } = usePlannerUrl();
+  const { view } = params;
+  const panel = renderPanel(params);
+
+  return (
+    <ConsolePage title="Planner" scrollable={view === 'list'} panel={panel}>
+      <PlannerToolbar isPanelOpen={panel !== undefined} />
+      <QueryView query={usersQuery}>
+        {(users) =>
+          view === 'list' ? <PlannerList users={users} /> : <PlannerBoard view={view} users={users} />
+        }
+      </QueryView>
+    </ConsolePage>
+  );
+}

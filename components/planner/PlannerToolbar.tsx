@@ -1,0 +1,84 @@
+import type { WorkItemType } from '@crewdocket/domain/schemas/work';
+import { StyleSheet } from 'react-native';
+
+import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { Button } from '@/components/ui/Button';
+import type { Option } from '@/components/ui/inputProps';
+import { Row } from '@/components/ui/Layout';
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import type { PlannerParams } from '@/lib/planner/plannerParams';
+
+import { PeriodNavigation } from './PeriodNavigation';
+
+const VIEW_OPTIONS: Option<PlannerParams['view']>[] = [
+  { value: 'day', label: 'Day' },
+  { value: 'week', label: 'Week' },
+  { value: 'list', label: 'List' },
+];
+
+const TYPE_OPTIONS: Option<PlannerParams['type']>[] = [
+  { value: 'appointments', label: 'Appointments' },
+  { value: 'activities', label: 'Activities' },
+];
+
+const NO_LIST_FILTERS = {
+  status: undefined,
+  overdue: undefined,
+  assigneeId: undefined,
+  from: undefined,
+  to: undefined,
+};
+
+export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
+  const guardLeave = useLeaveGuard();
+  const { params, pushParams, replaceParams, openPanel } = usePlannerUrl();
+  const { view, date } = params;
+  const openNewItem = (type: WorkItemType) => guardLeave(() => openPanel({ [type]: 'new' }));
+
+  function changeView(newView: PlannerParams['view']): void {
+    if (newView !== view) {
+      pushParams({ ...NO_LIST_FILTERS, view: newView, ...(newView === 'list' && { from: date }) });
+    }
+  }
+
+  return (
+    <Row wrap style={styles.toolbar}>
+      {view === 'list' ? (
+        <Row style={styles.leading}>
+          <SegmentedControl
+            label="Type of work"
+            options={TYPE_OPTIONS}
+            value={params.type}
+            onChange={(type) => pushParams({ type, status: undefined })}
+          />
+        </Row>
+      ) : (
+        <PeriodNavigation
+          period={{ view, date }}
+          onDateChange={(newDate) => pushParams({ date: newDate })}
+        />
+      )}
+      <SearchField
+        label="Search the planner"
+        value={params.search}
+        containerStyle={styles.search}
+        onChange={(search) => replaceParams({ search })}
+      />
+      <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={changeView} />
+      {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
+      <Row style={isPanelOpen && styles.hidden}>
+        <Button label="New activity" variant="secondary" onPress={() => openNewItem('activity')} />
+        <Button label="New appointment" icon="plus" onPress={() => openNewItem('appointment')} />
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { flexShrink: 0 },
+  leading: { flexGrow: 100 },
+  search: { flexGrow: 50, flexBasis: 110 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,33 @@
+import { hasErrorCode } from '@crewdocket/domain/errors';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import type { WorkItem } from '@/lib/planner/workItem';
+
+import { PendingPanel } from './PendingPanel';
+
+interface SavedItemPanelProps<Item> {
+  title: string;
+  query: UseQueryResult<Item>;
+  renderDetails: (item: Item) => ReactNode;
+  /** `record` is undefined when the form creates a copy of `source`. */
+  renderForm: (source: Item, props: { record: Item | undefined; onClose: () => void }) => ReactNode;
+}
+
+/** Shows an existing item's details, or the form that edits or duplicates it. */
+export function SavedItemPanel<Item extends WorkItem>(props: SavedItemPanelProps<Item>) {
+  const { title, query, renderDetails, renderForm } = props;
+  const { params, openItem } = usePlannerUrl();
+  const item = query.data;
+
+  // A form never starts from a cached version, and stays open if its item is deleted meanwhile.
+  if (item !== undefined && params.mode !== undefined && query.isFetchedAfterMount) {
+    const record = params.mode === 'edit' ? item : undefined;
+    return renderForm(item, { record, onClose: () => openItem(item) });
+  }
+  if (item !== undefined && params.mode === undefined && !hasErrorCode(query.error, 'not_found')) {
+    return renderDetails(item);
+  }
+  return <PendingPanel title={title} query={query} />;
+}

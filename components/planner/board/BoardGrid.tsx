@@ -1,0 +1,108 @@
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { useId } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Column } from '@/components/ui/Layout';
+import { useAppTheme } from '@/contexts/AppearanceContext';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useBoardInput, type BoardActions } from '@/hooks/console/planner/useBoardInput';
+import { useRowWindow } from '@/hooks/console/planner/useRowWindow';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import type { BoardLayout } from '@/lib/planner/boardLayout';
+import { describeDestination, resolveMove } from '@/lib/planner/boardMove';
+import type { BoardRow } from '@/lib/planner/boardRows';
+
+import styles from './board.module.css';
+import { BoardHeader } from './BoardHeader';
+import { BoardRowView } from './BoardRowView';
+import { getBoardStyle } from './boardStyle';
+
+const DESKTOP_HINT =
+  'Click free space to book. Drag to move. Keys: arrows to select, Enter to open, Space to pick up and drop.';
+const TOUCH_HINT = 'Tap free space to book, or a card to open it.';
+
+interface BoardGridProps extends BoardActions {
+  label: string;
+  layout: BoardLayout;
+  rows: BoardRow[];
+  isLoading: boolean;
+  openItemId: string | undefined;
+  /** The slot from which the open form was started, if it was. */
+  openSlot: { personId?: string; startsAt?: string };
+}
+
+/** An ARIA grid with one tab stop. Only the rows near the visible area are rendered. */
+export function BoardGrid(props: BoardGridProps) {
+  const { label, layout, rows, isLoading, openItemId, openSlot, ...actions } = props;
+  const theme = useAppTheme();
+  const formatter = useFormatter();
+  const now = useCurrentTime();
+  const hintId = useId();
+  const usageHint = useBreakpoint() === 'narrow' ? TOUCH_HINT : DESKTOP_HINT;
+  const { handleScroll, isInWindow } = useRowWindow();
+  const { handlers, focusedPersonId, move, isKeyboardMove } = useBoardInput(layout, rows, actions);
+  const dropMarker = move && { result: resolveMove(move, layout), isKeyboardMove };
+
+  function getStatusText(): string {
+    if (dropMarker !== undefined) {
+      return `Move to ${describeDestination(dropMarker.result, formatter)}`;
+    }
+    return isLoading ? 'Loading…' : usageHint;
+  }
+
+  function renderRow(row: BoardRow, index: number) {
+    const { personId } = row;
+    const isSource = personId === move?.sourceRow.personId;
+    const isTarget = personId === move?.targetRow.personId;
+    // Removing one of these rows would drop the focus or end the drag.
+    const isInUse = isSource || isTarget || personId === focusedPersonId;
+    return (
+      (isInUse || isInWindow(row)) && (
+        <BoardRowView
+          key={personId}
+          row={row}
+          rowNumber={index + 2}
+          columns={layout.columns}
+          now={now}
+          openItemId={openItemId}
+          openSlotStart={personId === openSlot.personId ? openSlot.startsAt : undefined}
+          movingItemId={isSource ? move.card.item.id : undefined}
+          dropMarker={isTarget ? dropMarker : undefined}
+        />
+      )
+    );
+  }
+
+  return (
+    <Column fill gap={8}>
+      <div
+        {...handlers}
+        role="grid"
+        tabIndex={0}
+        aria-label={label}
+        aria-describedby={hintId}
+        aria-rowcount={rows.length + 1}
+        aria-busy={isLoading}
+        data-view={layout.view}
+        className={styles.board}
+        style={getBoardStyle(theme, layout.columns, now)}
+        onScroll={handleScroll}
+      >
+        <BoardHeader columns={layout.columns} now={now} />
+        <div
+          role="rowgroup"
+          className={styles.body}
+          style={{ height: sumBy(rows, ({ height }) => height) }}
+        >
+          {rows.map(renderRow)}
+        </div>
+      </div>
+      <Column>
+        <AppText id={hintId} aria-live="polite" variant="caption" color="muted">
+          {getStatusText()}
+        </AppText>
+      </Column>
+    </Column>
+  );
+}

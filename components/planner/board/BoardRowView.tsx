@@ -1,0 +1,79 @@
+import { memo } from 'react';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { useAppTheme } from '@/contexts/AppearanceContext';
+import { useFormatter } from '@/contexts/FormatterContext';
+import type { BoardColumn, BoardExtent } from '@/lib/planner/boardLayout';
+import type { BoardRow } from '@/lib/planner/boardRows';
+
+import styles from './board.module.css';
+import { containsInstant } from './boardStyle';
+import { DropMarker, type DropMarkerProps } from './DropMarker';
+import { WorkCard } from './WorkCard';
+
+interface BoardRowViewProps {
+  row: BoardRow;
+  /** Counted from 1, including the header row. */
+  rowNumber: number;
+  columns: BoardColumn[];
+  now: Date;
+  openItemId: string | undefined;
+  /** The start of the slot in this row from which the open form was started. */
+  openSlotStart: string | undefined;
+  movingItemId: string | undefined;
+  dropMarker: DropMarkerProps | undefined;
+}
+
+export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps) {
+  const { row, rowNumber, columns, now, openItemId, openSlotStart, movingItemId, dropMarker } = props;
+  const { personId, personName, isAssignable, top, height } = row;
+  const { tones } = useAppTheme();
+  const formatter = useFormatter();
+
+  function renderCell(column: BoardColumn, columnIndex: number) {
+    const startsInCell = ({ start }: BoardExtent) => Math.floor(start) === columnIndex;
+    return (
+      <div
+        key={columnIndex}
+        role="gridcell"
+        data-person-id={personId}
+        data-column-index={columnIndex}
+        data-shaded={column.isShaded || !isAssignable}
+        data-current={containsInstant(column, now.toISOString())}
+        className={styles.cell}
+      >
+        {row.cards.filter(startsInCell).map((card) => (
+          <WorkCard
+            key={card.item.id}
+            {...{ card, row, column, now, formatter, tones }}
+            isOpen={card.item.id === openItemId}
+            isMoving={card.item.id === movingItemId}
+          />
+        ))}
+        {isAssignable && (
+          <div
+            role="button"
+            tabIndex={-1}
+            aria-label={`Book ${personName} ${column.description}`}
+            aria-current={openSlotStart !== undefined && containsInstant(column, openSlotStart)}
+            className={styles.slot}
+          />
+        )}
+        {dropMarker && startsInCell(dropMarker.result.extent) && <DropMarker {...dropMarker} />}
+      </div>
+    );
+  }
+
+  return (
+    <div role="row" aria-rowindex={rowNumber} className={styles.row} style={{ top, height }}>
+      <div role="rowheader" className={styles.person}>
+        <Avatar name={personName} />
+        {!isAssignable && 'Inactive'}
+        <div title={personName} className={styles.personName}>
+          {personName}
+        </div>
+      </div>
+      {columns.map(renderCell)}
+    </div>
+  );
+});

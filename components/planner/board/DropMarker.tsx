@@ -1,0 +1,39 @@
+import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
+import { useEffect, useRef } from 'react';
+
+import { useFormatter } from '@/contexts/FormatterContext';
+import type { MoveResult } from '@/lib/planner/boardMove';
+
+import styles from './board.module.css';
+import { getExtentStyle } from './boardStyle';
+
+export interface DropMarkerProps {
+  result: MoveResult;
+  /** The board then scrolls to the marker. During a drag the browser does the scrolling. */
+  isKeyboardMove: boolean;
+}
+
+/** Shows where the card that is being moved would land. */
+export function DropMarker({ result, isKeyboardMove }: DropMarkerProps) {
+  const formatter = useFormatter();
+  const markerRef = useRef<HTMLDivElement>(null);
+
+  useEffect(() => {
+    if (isKeyboardMove) {
+      markerRef.current?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+    }
+  }, [isKeyboardMove, result.extent.start]);
+
+  return (
+    <div
+      ref={markerRef}
+      aria-hidden
+      data-clash={result.hasClash}
+      className={styles.dropMarker}
+      style={getExtentStyle(result.extent)}
+    >
+      {formatter.formatInstant(getScheduledAt(result.after), 'time')}
+      {result.hasClash && ' Clash'}
+    </div>
+  );
+}

@@ -1,0 +1,69 @@
+import type { User } from '@crewdocket/domain/schemas/user';
+import { useMemo } from 'react';
+
+import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { Button } from '@/components/ui/Button';
+import { EmptyView, ErrorView } from '@/components/ui/States';
+import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useOptimisticMoves } from '@/hooks/console/planner/useOptimisticMoves';
+import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { useSchedule } from '@/hooks/console/planner/useSchedule';
+import { useUndoShortcut } from '@/hooks/console/planner/useUndoShortcut';
+import { formatPeriod } from '@/lib/planner/boardPeriod';
+import { buildBoardRows } from '@/lib/planner/boardRows';
+import { createDayLayout } from '@/lib/planner/dayLayout';
+import type { BoardView } from '@/lib/planner/plannerParams';
+import { createWeekLayout } from '@/lib/planner/weekLayout';
+
+import { BoardGrid } from './BoardGrid';
+
+const LAYOUT_FACTORIES = { day: createDayLayout, week: createWeekLayout };
+
+export function PlannerBoard({ view, users }: { view: BoardView; users: User[] }) {
+  const formatter = useFormatter();
+  const guardLeave = useLeaveGuard();
+  const { timeZone } = useAccount().company;
+  const { params, pushParams, openItem, openPanel } = usePlannerUrl();
+  const { date, search } = params;
+  const schedule = useSchedule({ view, date });
+  const { items, saveMove, undoLastMove } = useOptimisticMoves(schedule.data);
+  useUndoShortcut(undoLastMove);
+
+  const layout = useMemo(
+    () => LAYOUT_FACTORIES[view]({ date, items, timeZone, formatter }),
+    [view, date, items, timeZone, formatter],
+  );
+  const rows = useMemo(
+    () => buildBoardRows(layout, { users, items, search }),
+    [layout, users, items, search],
+  );
+
+  if (schedule.isLoadingError) {
+    return <ErrorView error={schedule.error} onRetry={() => void schedule.refetch()} />;
+  }
+  if (rows.length === 0 && !schedule.isPending) {
+    const searchAllDates = () => pushParams({ view: 'list', from: undefined, to: undefined });
+    return (
+      <EmptyView
+        icon="search"
+        title={`No matches in this ${view}`}
+        message="Search by person, title, client, address or project."
+        action={<Button label="Search all dates" variant="secondary" onPress={searchAllDates} />}
+      />
+    );
+  }
+  return (
+    <BoardGrid
+      label={formatPeriod({ view, date })}
+      layout={layout}
+      rows={rows}
+      isLoading={schedule.isPending}
+      openItemId={params.appointment ?? params.activity}
+      openSlot={params}
+      onOpen={(item) => guardLeave(() => openItem(item))}
+      onBook={(slot) => guardLeave(() => openPanel({ appointment: 'new', ...slot }))}
+      onMove={saveMove}
+    />
+  );
+}

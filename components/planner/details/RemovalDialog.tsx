@@ -1,0 +1,71 @@
+import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { useRemoveAppointment, type Removal } from '@/hooks/console/planner/useRemoveAppointment';
+import { describeError } from '@/lib/errorMessages';
+import type { SeriesScope } from '@/lib/planner/repeatForm';
+
+import { SeriesScopeField } from '../SeriesScopeField';
+
+const TEXTS = {
+  cancel: {
+    title: 'Cancel this appointment?',
+    message: 'The assignees are told. It stays in the planner, and you can reopen it.',
+    confirmLabel: 'Cancel appointment',
+  },
+  delete: {
+    title: 'Delete this appointment?',
+    message:
+      'Draft reports for it are deleted from the phones, and this cannot be undone. ' +
+      'Submitted reports are kept. A cancelled appointment keeps its drafts.',
+    confirmLabel: 'Delete appointment',
+  },
+};
+
+interface RemovalDialogProps {
+  appointment: Appointment;
+  removal: Removal;
+  onClose: () => void;
+}
+
+export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogProps) {
+  const [scope, setScope] = useState<SeriesScope>('single');
+  const { mutate, isPending, error } = useRemoveAppointment(appointment, scope);
+  const { title, message, confirmLabel } = TEXTS[removal];
+  const canCancelInstead = removal === 'delete' && !isClosedStatus(appointment.status);
+
+  return (
+    <Dialog
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Keep it" variant="secondary" onPress={onClose} />
+          {canCancelInstead && (
+            <Button
+              label="Cancel instead"
+              variant="secondary"
+              disabled={isPending}
+              onPress={() => mutate('cancel', { onSuccess: onClose })}
+            />
+          )}
+          <Button
+            label={confirmLabel}
+            variant="danger"
+            loading={isPending}
+            onPress={() => mutate(removal, { onSuccess: onClose })}
+          />
+        </>
+      }
+    >
+      {error && <Banner tone="danger">{describeError(error)}</Banner>}
+      <AppText color="muted">{message}</AppText>
+      {appointment.seriesId !== null && <SeriesScopeField value={scope} onChange={setScope} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,117 @@
+import { Controller, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { FormTextField } from '@/components/form/FormTextField';
+import { AppText } from '@/components/ui/AppText';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Column, Row } from '@/components/ui/Layout';
+import { SelectField } from '@/components/ui/SelectField';
+import { useFormatter } from '@/contexts/FormatterContext';
+import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
+import { describeVisits } from '@/lib/planner/repeatForm';
+
+const UNIT_OPTIONS = [
+  { value: 'day', label: 'Daily' },
+  { value: 'week', label: 'Weekly' },
+  { value: 'month', label: 'Monthly' },
+  { value: 'year', label: 'Yearly' },
+];
+
+const END_OPTIONS = [
+  { value: 'count', label: 'After a number' },
+  { value: 'until', label: 'On a date' },
+];
+
+const NUMBER_INPUT = { inputMode: 'numeric', maxLength: 4, selectTextOnFocus: true } as const;
+
+type RepeatFieldsProps = Pick<AppointmentFormState, 'control'>;
+
+function RepeatEndFields({ control }: RepeatFieldsProps) {
+  const formatter = useFormatter();
+  const [start, repeat] = useWatch({ control, name: ['startsAt', 'repeat'] });
+
+  return (
+    <Column gap={6}>
+      <Row align="flex-start">
+        <Controller
+          control={control}
+          name="repeat.end"
+          render={({ field }) => (
+            <SelectField
+              label="Series ends"
+              options={END_OPTIONS}
+              value={field.value}
+              containerStyle={styles.field}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        {repeat.end === 'count' ? (
+          <FormTextField
+            {...NUMBER_INPUT}
+            control={control}
+            name="repeat.count"
+            label="Number of visits"
+            containerStyle={styles.field}
+          />
+        ) : (
+          <Controller
+            control={control}
+            name="repeat.until"
+            render={({ field, fieldState }) => (
+              <DateTimeField
+                mode="date"
+                label="Last date"
+                value={field.value}
+                error={fieldState.error?.message}
+                containerStyle={styles.field}
+                onChange={field.onChange}
+              />
+            )}
+          />
+        )}
+      </Row>
+      <AppText aria-live="polite" variant="caption" color="muted">
+        {describeVisits(start.date, repeat, formatter)}
+      </AppText>
+    </Column>
+  );
+}
+
+export function RepeatFields({ control }: RepeatFieldsProps) {
+  const unit = useWatch({ control, name: 'repeat.unit' });
+  const isRepeating = unit !== '';
+
+  return (
+    <>
+      <Row align="flex-start">
+        <Controller
+          control={control}
+          name="repeat.unit"
+          render={({ field }) => (
+            <SelectField
+              label="Repeat"
+              emptyLabel="Does not repeat"
+              options={UNIT_OPTIONS}
+              value={field.value}
+              containerStyle={styles.field}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        {isRepeating && (
+          <FormTextField
+            {...NUMBER_INPUT}
+            control={control}
+            name="repeat.interval"
+            label={`Every (${unit}s)`}
+            containerStyle={styles.field}
+          />
+        )}
+      </Row>
+      {isRepeating && <RepeatEndFields control={control} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ field: { flex: 1 } });

@@ -1,0 +1,40 @@
+import { activitiesApi } from '@crewdocket/domain/api/activities';
+import type { Activity } from '@crewdocket/domain/schemas/activity';
+import { useMemo } from 'react';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { useApi } from '@/contexts/ApiContext';
+import {
+  createActivityFormSchema,
+  toActivityFormValues,
+  type ActivityFormValues,
+} from '@/lib/planner/activityForm';
+import { showToast } from '@/lib/toasts';
+
+import { useRecordForm } from '../useRecordForm';
+import { usePlannerUrl } from './usePlannerUrl';
+import { useCreateActivity, useUpdateActivity } from './workMutations';
+
+export function useActivityForm(record: Activity | undefined, newValues: ActivityFormValues) {
+  const api = useApi();
+  const { timeZone } = useAccount().company;
+  const { showSavedItem } = usePlannerUrl();
+  const createActivity = useCreateActivity();
+  const updateActivity = useUpdateActivity();
+
+  return useRecordForm({
+    name: 'activity',
+    schema: useMemo(() => createActivityFormSchema(timeZone), [timeZone]),
+    record,
+    newValues,
+    toFormValues: (activity) => toActivityFormValues(activity, timeZone),
+    textFieldLabels: { title: 'Title', description: 'Description' },
+    fetchRecord: (id) => api.request(activitiesApi.get, { params: { id } }),
+    createRecord: (body) => createActivity.mutateAsync({ body }),
+    updateRecord: (id, body) => updateActivity.mutateAsync({ params: { id }, body }),
+    onSaved: (activity) => {
+      showToast('Activity saved');
+      showSavedItem(activity);
+    },
+  });
+}

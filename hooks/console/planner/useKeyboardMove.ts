@@ -1,0 +1,54 @@
+import { useState, type KeyboardEvent } from 'react';
+import { flushSync } from 'react-dom';
+
+import { ARROW_DIRECTIONS, focusCard, type Direction } from '@/lib/planner/boardElements';
+import type { BoardCard, BoardLayout } from '@/lib/planner/boardLayout';
+import { canReceive, retargetMove, type BoardMove } from '@/lib/planner/boardMove';
+import type { BoardRow } from '@/lib/planner/boardRows';
+
+/** Once a card is picked up, the arrow keys move it, Space or Enter drops it and Escape cancels. */
+export function useKeyboardMove(
+  layout: BoardLayout,
+  rows: BoardRow[],
+  onDrop: (move: BoardMove) => void,
+) {
+  const [move, setMove] = useState<BoardMove>();
+  const cancelMove = () => setMove(undefined);
+
+  function startMove(card: BoardCard, row: BoardRow): void {
+    setMove({ card, sourceRow: row, targetRow: row, stepCount: 0 });
+  }
+
+  function stepMove(current: BoardMove, { x, y }: Direction): void {
+    const eligibleRows = rows.filter((row) => canReceive(row, current));
+    const index = eligibleRows.findIndex(({ personId }) => personId === current.targetRow.personId);
+    const row = eligibleRows[index + y] ?? current.targetRow;
+    setMove(retargetMove(current, { row, stepCount: current.stepCount + x }, layout));
+  }
+
+  function dropCard(current: BoardMove, board: HTMLElement): void {
+    // The card is a new element in its new cell, and must be rendered before it can take the focus.
+    flushSync(() => {
+      cancelMove();
+      onDrop(current);
+    });
+    focusCard(board, current.targetRow.personId, current.card.item.id);
+  }
+
+  function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
+    const direction = ARROW_DIRECTIONS[event.key];
+    if (move === undefined || event.key === 'Tab') {
+      return;
+    }
+    event.preventDefault();
+    if (direction !== undefined) {
+      stepMove(move, direction);
+    } else if (event.key === ' ' || event.key === 'Enter') {
+      dropCard(move, event.currentTarget);
+    } else if (event.key === 'Escape') {
+      cancelMove();
+    }
+  }
+
+  return { move, startMove, cancelMove, handleKeyDown };
+}

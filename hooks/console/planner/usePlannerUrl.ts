@@ -1,0 +1,40 @@
+import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
+import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+
+import { useAccount } from '@/contexts/AccountContext';
+import {
+  CLOSED_PANEL_PARAMS,
+  plannerParamsSchema,
+  type PanelMode,
+  type PlannerParamName,
+} from '@/lib/planner/plannerParams';
+import { getItemType, type WorkItem } from '@/lib/planner/workItem';
+
+import { useCurrentTime } from '../../useCurrentTime';
+import { useUrlParams } from '../useUrlParams';
+
+/** The planner's view, filters and open panel, all of which live in the URL. */
+export function usePlannerUrl() {
+  const { timeZone } = useAccount().company;
+  const today = toCalendarDate(useCurrentTime(), timeZone);
+  const { params: rawParams, pushParams, replaceParams } = useUrlParams<PlannerParamName>();
+  const { date = today, ...params } = plannerParamsSchema.parse(rawParams);
+
+  const openPanel: typeof pushParams = (update) => pushParams({ ...CLOSED_PANEL_PARAMS, ...update });
+  const getItemDate = (item: WorkItem) => toCalendarDate(getScheduledAt(item), timeZone);
+
+  return {
+    params: { ...params, date },
+    pushParams,
+    replaceParams,
+    openPanel,
+    closePanel: () => pushParams(CLOSED_PANEL_PARAMS),
+    openItem: (item: WorkItem, mode?: PanelMode) => openPanel({ [getItemType(item)]: item.id, mode }),
+
+    /** Turns the board to `item`. An edit returns to its details, and a new item closes the panel. */
+    showSavedItem: (item: WorkItem) => {
+      const details = params.mode === 'edit' && { [getItemType(item)]: item.id };
+      replaceParams({ ...CLOSED_PANEL_PARAMS, ...details, date: getItemDate(item) });
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { formatCount } from '@crewdocket/domain/format';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { useMutation } from '@tanstack/react-query';
+
+import { generateId } from '@/lib/console/generateId';
+import type { SeriesScope } from '@/lib/planner/repeatForm';
+import { showToast } from '@/lib/toasts';
+
+import { usePlannerUrl } from './usePlannerUrl';
+import {
+  useCancelFollowingVisits,
+  useChangeAppointmentStatus,
+  useDeleteAppointment,
+  useDeleteFollowingVisits,
+} from './workMutations';
+
+export type Removal = 'cancel' | 'delete';
+
+const PAST_TENSES = { cancel: 'cancelled', delete: 'deleted' };
+
+/** Cancels or deletes an appointment, alone or with the following visits of its series. */
+export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
+  const { closePanel } = usePlannerUrl();
+  const changeStatus = useChangeAppointmentStatus();
+  const deleteAppointment = useDeleteAppointment();
+  const seriesMutations = { cancel: useCancelFollowingVisits(), delete: useDeleteFollowingVisits() };
+  const params = { id };
+
+  /** Returns what was removed, as the subject of a sentence. */
+  async function removeVisits(removal: Removal): Promise<string> {
+    if (scope === 'following') {
+      const { visitCount } = await seriesMutations[removal].mutateAsync({ params });
+      return formatCount(visitCount, 'visit');
+    }
+    if (removal === 'delete') {
+      await deleteAppointment.mutateAsync({ params });
+    } else {
+      await changeStatus.mutateAsync({ params, body: { status: 'cancelled', changeId: generateId() } });
+    }
+    return 'Appointment';
+  }
+
+  return useMutation({
+    mutationFn: removeVisits,
+    onSuccess: (subject, removal) => {
+      showToast(`${subject} ${PAST_TENSES[removal]}`);
+      if (removal === 'delete') {
+        closePanel();
+      }
+    },
+  });
+}

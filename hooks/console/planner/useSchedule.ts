@@ -1,0 +1,53 @@
+import { agendaApi } from '@crewdocket/domain/api/agenda';
+import type { Schedule } from '@crewdocket/domain/schemas/agenda';
+import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { useApi } from '@/contexts/ApiContext';
+import { getPeriodRange, shiftPeriod, type BoardPeriod } from '@/lib/planner/boardPeriod';
+import type { WorkItem } from '@/lib/planner/workItem';
+import type { Api } from '@/lib/sessionApi';
+
+import { WORK_DEPENDENCIES } from './workQueries';
+
+/** Changes invalidate the cache as they happen, so a prefetched period needs no second request. */
+const STALE_TIME_MS = 30_000;
+
+function buildScheduleQuery(api: Api, period: BoardPeriod, timeZone: string) {
+  const input = { query: getPeriodRange(period, timeZone) };
+  return queryOptions({
+    queryKey: [agendaApi.getSchedule.path, input],
+    queryFn: ({ signal }) => api.request(agendaApi.getSchedule, input, { signal }),
+    meta: { dependsOn: WORK_DEPENDENCIES },
+    staleTime: STALE_TIME_MS,
+  });
+}
+
+function listItems({ appointments, activities }: Schedule): WorkItem[] {
+  return [...appointments, ...activities];
+}
+
+/** The company's work in a period. Once that has loaded, the adjacent periods are prefetched. */
+export function useSchedule({ view, date }: BoardPeriod) {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { timeZone } = useAccount().company;
+  const schedule = useQuery({
+    ...buildScheduleQuery(api, { view, date }, timeZone),
+    select: listItems,
+  });
+  const isLoaded = schedule.isSuccess;
+
+  useEffect(() => {
+    if (!isLoaded) {
+      return;
+    }
+    for (const periodCount of [1, -1]) {
+      const adjacentPeriod = shiftPeriod({ view, date }, periodCount);
+      void queryClient.prefetchQuery(buildScheduleQuery(api, adjacentPeriod, timeZone));
+    }
+  }, [api, queryClient, view, date, timeZone, isLoaded]);
+
+  return schedule;
+}

@@ -1,0 +1,65 @@
+import { activitiesApi } from '@crewdocket/domain/api/activities';
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { seriesApi } from '@crewdocket/domain/api/series';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { useAccount } from '@/contexts/AccountContext';
+import { useApi } from '@/contexts/ApiContext';
+import type { BookingInput } from '@/lib/planner/appointmentForm';
+import { createBooking } from '@/lib/planner/createBooking';
+import { invalidateRecords } from '@/lib/queryClient';
+
+import { useApiMutation } from '../../useApiMutation';
+
+const APPOINTMENT_CHANGE = { changes: ['appointment'] } as const;
+const ACTIVITY_CHANGE = { changes: ['activity'] } as const;
+
+export function useCreateBooking() {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { timeZone } = useAccount().company;
+  return useMutation({
+    mutationFn: (booking: BookingInput) => createBooking(api, booking, timeZone),
+    onSettled: () => void invalidateRecords(queryClient, APPOINTMENT_CHANGE.changes),
+  });
+}
+
+export function useUpdateAppointment() {
+  return useApiMutation(appointmentsApi.update, APPOINTMENT_CHANGE);
+}
+
+export function useChangeAppointmentStatus() {
+  return useApiMutation(appointmentsApi.changeStatus, APPOINTMENT_CHANGE);
+}
+
+export function useDeleteAppointment() {
+  return useApiMutation(appointmentsApi.delete, APPOINTMENT_CHANGE);
+}
+
+export function useUpdateFollowingVisits() {
+  return useApiMutation(seriesApi.updateFollowing, APPOINTMENT_CHANGE);
+}
+
+export function useCancelFollowingVisits() {
+  return useApiMutation(seriesApi.cancelFollowing, APPOINTMENT_CHANGE);
+}
+
+export function useDeleteFollowingVisits() {
+  return useApiMutation(seriesApi.deleteFollowing, APPOINTMENT_CHANGE);
+}
+
+export function useCreateActivity() {
+  return useApiMutation(activitiesApi.create, ACTIVITY_CHANGE);
+}
+
+export function useUpdateActivity() {
+  return useApiMutation(activitiesApi.update, ACTIVITY_CHANGE);
+}
+
+export function useChangeActivityStatus() {
+  return useApiMutation(activitiesApi.changeStatus, ACTIVITY_CHANGE);
+}
+
+export function useDeleteActivity() {
+  return useApiMutation(activitiesApi.delete, ACTIVITY_CHANGE);
+}

@@ -1,0 +1,55 @@
+import { ACTIVITY_STATUSES } from '@crewdocket/domain/schemas/activity';
+import { APPOINTMENT_STATUSES } from '@crewdocket/domain/schemas/appointment';
+import {
+  calendarDateSchema,
+  idSchema,
+  instantInputSchema,
+} from '@crewdocket/domain/schemas/primitives';
+import { z } from 'zod';
+
+/** An invalid value in a hand-edited URL is ignored. */
+function ignoreInvalid<Schema extends z.ZodType>(schema: Schema) {
+  return schema.optional().catch(undefined);
+}
+
+const openItemSchema = ignoreInvalid(z.union([z.literal('new'), idSchema]));
+
+export const plannerParamsSchema = z.object({
+  view: z.enum(['day', 'week', 'list']).catch('week'),
+  date: ignoreInvalid(calendarDateSchema),
+  search: z.string().catch(''),
+
+  // The List's filters.
+  type: z.enum(['appointments', 'activities']).catch('appointments'),
+  status: ignoreInvalid(z.enum([...APPOINTMENT_STATUSES, ...ACTIVITY_STATUSES])),
+  assigneeId: ignoreInvalid(idSchema),
+  overdue: z.stringbool().catch(false),
+  from: ignoreInvalid(calendarDateSchema),
+  to: ignoreInvalid(calendarDateSchema),
+
+  // The open panel.
+  appointment: openItemSchema,
+  activity: openItemSchema,
+  mode: ignoreInvalid(z.enum(['edit', 'duplicate'])),
+
+  // Initial values of a new item.
+  personId: ignoreInvalid(idSchema),
+  startsAt: ignoreInvalid(instantInputSchema),
+  clientId: ignoreInvalid(idSchema),
+  projectId: ignoreInvalid(idSchema),
+});
+
+export type PlannerParams = z.infer<typeof plannerParamsSchema>;
+export type PlannerParamName = keyof PlannerParams;
+export type PanelMode = PlannerParams['mode'];
+export type BoardView = Exclude<PlannerParams['view'], 'list'>;
+
+export const CLOSED_PANEL_PARAMS = {
+  appointment: undefined,
+  activity: undefined,
+  mode: undefined,
+  personId: undefined,
+  startsAt: undefined,
+  clientId: undefined,
+  projectId: undefined,
+};
