@@ -1,28 +1,12 @@
-import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/components/ui/createStyles';
 import { PanelContent, type PanelContentProps } from '@/components/ui/PanelContent';
 import { useEscapeKey } from '@/hooks/console/useEscapeKey';
+import { usePanelFocus } from '@/hooks/console/usePanelFocus';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { useLeaveGuard } from './LeaveGuard';
-
-/** Moves the keyboard focus into the panel when it opens, and back when it closes. */
-function usePanelFocus() {
-  const panelRef = useRef<View>(null);
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-
-  useEffect(() => {
-    // A field with autoFocus has already taken the focus by now.
-    if (document.activeElement === opener) {
-      panelRef.current?.focus();
-    }
-    return () => opener?.focus();
-  }, [opener]);
-
-  return panelRef;
-}
 
 /** The open record or form of a ConsolePage. Closing it confirms before discarding a form draft. */
 export function SidePanel({

@@ -1,5 +1,5 @@
 import type { KeyboardEvent, ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Layout';
@@ -10,6 +10,13 @@ interface FormBodyProps {
   /** Called for Enter in a browser. On a phone, set `onSubmitEditing` on the last field. */
   onSubmit: () => void;
   children: ReactNode;
+}
+
+/** In a long form, the top may be scrolled out of view when Save is pressed. */
+function revealInBrowser(view: unknown): void {
+  if (Platform.OS === 'web' && view instanceof HTMLElement) {
+    view.scrollIntoView({ block: 'nearest' });
+  }
 }
 
 export function FormBody({ error, onSubmit, children }: FormBodyProps) {
@@ -27,7 +34,11 @@ export function FormBody({ error, onSubmit, children }: FormBodyProps) {
 
   return (
     <Column gap={14} {...keyboardProps}>
-      {error !== undefined && <Banner tone="danger">{error}</Banner>}
+      {error !== undefined && (
+        <View ref={revealInBrowser}>
+          <Banner tone="danger">{error}</Banner>
+        </View>
+      )}
       {children}
     </Column>
   );

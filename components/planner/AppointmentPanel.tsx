@@ -28,7 +28,10 @@ function NewAppointmentPanel() {
   const startsAt = params.startsAt ?? getDefaultInstant('appointment', params.date, now, timeZone);
   const prefill = { startsAt, personId, projectId, client: client.data };
   return (
-    <AppointmentForm newValues={createNewAppointmentValues(prefill, timeZone)} onClose={closePanel} />
+    <AppointmentForm
+      newValues={createNewAppointmentValues(prefill, timeZone)}
+      onClose={closePanel}
+    />
   );
 }
 

@@ -24,6 +24,14 @@ function AssigneeClashWarning({ assigneeId, booking }: { assigneeId: string; boo
 }
 
 /** One warning for each assignee whom `booking` books twice. Saving stays allowed. */
-export function ClashWarnings({ assigneeIds, booking }: { assigneeIds: string[]; booking: Booking }) {
-  return assigneeIds.map((id) => <AssigneeClashWarning key={id} assigneeId={id} booking={booking} />);
+export function ClashWarnings({
+  assigneeIds,
+  booking,
+}: {
+  assigneeIds: string[];
+  booking: Booking;
+}) {
+  return assigneeIds.map((id) => (
+    <AssigneeClashWarning key={id} assigneeId={id} booking={booking} />
+  ));
 }

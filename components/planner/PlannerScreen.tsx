@@ -29,7 +29,11 @@ export function PlannerScreen() {
       <PlannerToolbar isPanelOpen={panel !== undefined} />
       <QueryView query={usersQuery}>
         {(users) =>
-          view === 'list' ? <PlannerList users={users} /> : <PlannerBoard view={view} users={users} />
+          view === 'list' ? (
+            <PlannerList users={users} />
+          ) : (
+            <PlannerBoard view={view} users={users} />
+          )
         }
       </QueryView>
     </ConsolePage>

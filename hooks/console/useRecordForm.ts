@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { pickEditedFields } from '@/lib/console/editedFields';
+import { pickEditedFields, rebaseEdits } from '@/lib/console/editedFields';
 import { generateId } from '@/lib/console/generateId';
 
 import { useValidatedForm } from '../useValidatedForm';
@@ -73,10 +73,11 @@ export function useRecordForm<
   function rebaseForm(base: Saved, latest: Saved): string {
     const baseValues = toFormValues(base);
     const latestValues = toFormValues(latest);
-    const ownEdits = pickEditedFields(baseValues, form.getValues());
+    const typedValues = form.getValues();
+    const ownEdits = pickEditedFields(baseValues, typedValues);
     baseRef.current = latest;
     form.reset(latestValues);
-    form.reset({ ...latestValues, ...ownEdits }, { keepDefaultValues: true });
+    form.reset(rebaseEdits(baseValues, typedValues, latestValues), { keepDefaultValues: true });
     return describeConflict(ownEdits, pickEditedFields(baseValues, latestValues), textFieldLabels);
   }
 

@@ -1,4 +1,9 @@
-import { addCalendarDays, getDayRange, getWeekRange, getWeekStartDate } from '@crewdocket/domain/rules/zonedTime';
+import {
+  addCalendarDays,
+  getDayRange,
+  getWeekRange,
+  getWeekStartDate,
+} from '@crewdocket/domain/rules/zonedTime';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { daysInWeek } from 'date-fns/constants';
 

@@ -3,7 +3,13 @@ import { getDayRange, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime
 import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit/math/range';
 
-import type { BoardCard, BoardColumn, BoardExtent, BoardLayout, LayoutOptions } from './boardLayout';
+import type {
+  BoardCard,
+  BoardColumn,
+  BoardExtent,
+  BoardLayout,
+  LayoutOptions,
+} from './boardLayout';
 import { getItemSpan, isAppointment, type WorkItem } from './workItem';
 
 const WORKING_DAY = { start: '07:00', end: '19:00' };

@@ -16,7 +16,7 @@ export function getItemType(item: WorkItem): WorkItemType {
   return isAppointment(item) ? 'appointment' : 'activity';
 }
 
-export function getDisplayedStatus(item: WorkItem, now: Date) {
+export function getDisplayedStatus(item: WorkItem, now: Date): WorkItem['status'] | 'overdue' {
   return isOverdue(item, now) ? 'overdue' : item.status;
 }
 

@@ -25,7 +25,8 @@ interface BoardRowViewProps {
 }
 
 export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps) {
-  const { row, rowNumber, columns, now, openItemId, openSlotStart, movingItemId, dropMarker } = props;
+  const { row, rowNumber, columns, now, openItemId, openSlotStart, movingItemId, dropMarker } =
+    props;
   const { personId, personName, isAssignable, top, height } = row;
   const { tones } = useAppTheme();
   const formatter = useFormatter();

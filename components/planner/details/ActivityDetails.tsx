@@ -73,7 +73,11 @@ export function ActivityDetails({ activity }: { activity: Activity }) {
       </Row>
       <FactCard
         facts={[
-          { icon: 'clock', label: 'Due', value: formatter.formatInstant(activity.dueAt, 'dateTime') },
+          {
+            icon: 'clock',
+            label: 'Due',
+            value: formatter.formatInstant(activity.dueAt, 'dateTime'),
+          },
           { icon: 'folder', label: 'Project', value: activity.projectName },
           { icon: 'calendar', label: 'Appointment', value: appointmentHeading?.title },
           { icon: 'briefcase', label: 'Client', value: appointmentHeading?.client },

@@ -30,7 +30,10 @@ export function AssigneeList({ assignees }: { assignees: Assignee[] }) {
         {assignees.map((assignee) => (
           <Row key={assignee.userId} role="listitem">
             <Column fill>
-              <PersonCell name={assignee.displayName} subtitle={describeStart(assignee, formatter)} />
+              <PersonCell
+                name={assignee.displayName}
+                subtitle={describeStart(assignee, formatter)}
+              />
             </Column>
             {assignee.seen ? (
               <Chip icon="eye" tone="success" label="Seen" />

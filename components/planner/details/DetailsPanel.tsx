@@ -27,7 +27,11 @@ export function DetailsPanel({ item, onDelete, children }: DetailsPanelProps) {
       footer={
         <>
           <Button label="Delete" variant="danger" style={styles.delete} onPress={onDelete} />
-          <Button label="Duplicate" variant="secondary" onPress={() => openItem(item, 'duplicate')} />
+          <Button
+            label="Duplicate"
+            variant="secondary"
+            onPress={() => openItem(item, 'duplicate')}
+          />
           <Button label="Edit" icon="edit-2" onPress={() => openItem(item, 'edit')} />
         </>
       }

@@ -2,6 +2,7 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { PRIORITIES, type Activity } from '@crewdocket/domain/schemas/activity';
 import { Controller } from 'react-hook-form';
 
+import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -11,11 +12,13 @@ import type { ActivityFormValues } from '@/lib/planner/activityForm';
 
 import { AppointmentLinkField } from './AppointmentLinkField';
 import { AssigneesField } from './AssigneesField';
-import { FormPanel } from './FormPanel';
 import { LocalDateTimeField } from './LocalDateTimeField';
 import { ProjectField } from './ProjectField';
 
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_DISPLAY[value].label }));
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
+  value,
+  label: PRIORITY_DISPLAY[value].label,
+}));
 
 interface ActivityFormProps {
   /** Omitted for a new activity, which starts from `newValues`. */
@@ -28,7 +31,12 @@ export function ActivityForm({ record, newValues, onClose }: ActivityFormProps) 
   const { control, ...submission } = useActivityForm(record, newValues);
 
   return (
-    <FormPanel {...submission} type="activity" isNew={!record} onClose={onClose}>
+    <FormPanel
+      title={record ? 'Edit activity' : 'New activity'}
+      submitLabel="Save activity"
+      form={submission}
+      onClose={onClose}
+    >
       <FormTextField
         autoFocus
         control={control}

@@ -3,6 +3,7 @@ import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { StyleSheet } from 'react-native';
 
+import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Layout';
@@ -11,7 +12,6 @@ import type { AppointmentFormValues } from '@/lib/planner/appointmentForm';
 
 import { SeriesScopeField } from '../SeriesScopeField';
 import { AppointmentClientField } from './AppointmentClientField';
-import { FormPanel } from './FormPanel';
 import { ProjectField } from './ProjectField';
 import { RepeatFields } from './RepeatFields';
 import { SchedulingFields } from './SchedulingFields';
@@ -30,8 +30,8 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
     if (isStartedOrReported(visit) && scope === 'single') {
       return (
         <Banner tone="info" icon="repeat">
-          Work on this visit has begun, so your changes apply to it alone. To change the series, open
-          a later visit.
+          Work on this visit has begun, so your changes apply to it alone. To change the series,
+          open a later visit.
         </Banner>
       );
     }
@@ -39,7 +39,12 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
   }
 
   return (
-    <FormPanel {...submission} type="appointment" isNew={!record} onClose={onClose}>
+    <FormPanel
+      title={record ? 'Edit appointment' : 'New appointment'}
+      submitLabel="Save appointment"
+      form={submission}
+      onClose={onClose}
+    >
       {record?.seriesId && renderSeriesScope(record)}
       <FormTextField
         autoFocus

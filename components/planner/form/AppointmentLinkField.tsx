@@ -34,7 +34,9 @@ export function AppointmentLinkField({ value, error, ref, onChange }: Appointmen
   const suggestions = useNearestAppointments(value.text).map(({ id, title, client, startsAt }) => ({
     value: id,
     label: title,
-    description: [formatter.formatInstant(startsAt, 'dateTime'), client].filter(Boolean).join(' · '),
+    description: [formatter.formatInstant(startsAt, 'dateTime'), client]
+      .filter(Boolean)
+      .join(' · '),
   }));
 
   return (

@@ -15,7 +15,13 @@ interface LocalDateTimeFieldProps {
   onChange: (value: LocalDateTime) => void;
 }
 
-export function LocalDateTimeField({ label, value, error, ref, onChange }: LocalDateTimeFieldProps) {
+export function LocalDateTimeField({
+  label,
+  value,
+  error,
+  ref,
+  onChange,
+}: LocalDateTimeFieldProps) {
   const containerRef = useRef<HTMLDivElement>(null);
   useImperativeHandle(ref, () => ({
     focus: () => containerRef.current?.querySelector('input')?.focus(),

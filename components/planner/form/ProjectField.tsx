@@ -21,7 +21,10 @@ export function ProjectField<Values extends FieldValues, Output>(
   const { data: projects = [] } = useProjects();
   const options = projects
     .filter(({ id, archived }) => !archived || id === field.value)
-    .map(({ id, name, archived }) => ({ value: id, label: archived ? `${name} (archived)` : name }));
+    .map(({ id, name, archived }) => ({
+      value: id,
+      label: archived ? `${name} (archived)` : name,
+    }));
 
   return (
     <SelectField

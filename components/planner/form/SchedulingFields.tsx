@@ -49,7 +49,10 @@ export function SchedulingFields({ form, appointmentId }: SchedulingFieldsProps)
       <LocalDateTimeField {...end.field} label="End" error={end.fieldState.error?.message} />
       <AssigneesField {...assignees.field} error={assignees.fieldState.error?.message} />
       {span && (
-        <ClashWarnings assigneeIds={assignees.field.value} booking={{ ...span, id: appointmentId }} />
+        <ClashWarnings
+          assigneeIds={assignees.field.value}
+          booking={{ ...span, id: appointmentId }}
+        />
       )}
     </>
   );

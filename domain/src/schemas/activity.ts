@@ -10,7 +10,6 @@ import {
   notesSchema,
   revisionSchema,
 } from './primitives';
-import { checkRangeLength } from './query';
 import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work';
 
 export const ACTIVITY_STATUSES = ['open', 'done'] as const;
@@ -64,7 +63,8 @@ export const activityStatusChangeSchema = queuedActionSchema.extend({
 });
 export type ActivityStatusChange = z.infer<typeof activityStatusChangeSchema>;
 
-export const activityListQuerySchema = workListQuerySchema
-  .extend({ appointmentId: idSchema.optional(), status: z.enum(ACTIVITY_STATUSES).optional() })
-  .superRefine(checkRangeLength);
+export const activityListQuerySchema = workListQuerySchema.extend({
+  appointmentId: idSchema.optional(),
+  status: z.enum(ACTIVITY_STATUSES).optional(),
+});
 export type ActivityListQuery = z.infer<typeof activityListQuerySchema>;

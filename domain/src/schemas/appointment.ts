@@ -15,7 +15,6 @@ import {
   optionalNameSchema,
   revisionSchema,
 } from './primitives';
-import { checkRangeLength } from './query';
 import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work';
 
 export const APPOINTMENT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
@@ -108,7 +107,8 @@ export const appointmentStatusChangeSchema = queuedActionSchema.extend({
 });
 export type AppointmentStatusChange = z.infer<typeof appointmentStatusChangeSchema>;
 
-export const appointmentListQuerySchema = workListQuerySchema
-  .extend({ clientId: idSchema.optional(), status: z.enum(APPOINTMENT_STATUSES).optional() })
-  .superRefine(checkRangeLength);
+export const appointmentListQuerySchema = workListQuerySchema.extend({
+  clientId: idSchema.optional(),
+  status: z.enum(APPOINTMENT_STATUSES).optional(),
+});
 export type AppointmentListQuery = z.infer<typeof appointmentListQuerySchema>;

@@ -58,7 +58,11 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
     }
   }
 
-  function findKeyAction({ key, target: element, currentTarget: board }: KeyboardEvent<HTMLElement>) {
+  function findKeyAction({
+    key,
+    target: element,
+    currentTarget: board,
+  }: KeyboardEvent<HTMLElement>) {
     const target = findBoardTarget(element, rows);
     const direction = ARROW_DIRECTIONS[key];
     if (target === undefined) {

@@ -32,7 +32,10 @@ export function useOptimisticMoves(fetchedItems: WorkItem[] | undefined) {
   const updateActivity = useUpdateActivity();
   const [movedItems, setMovedItems] = useState<Record<string, WorkItem>>({});
   const undoRef = useRef<Versions>(undefined);
-  const items = useMemo(() => applyMoves(fetchedItems ?? [], movedItems), [fetchedItems, movedItems]);
+  const items = useMemo(
+    () => applyMoves(fetchedItems ?? [], movedItems),
+    [fetchedItems, movedItems],
+  );
 
   const { mutate: sendMove } = useMutation({
     // Moves are sent one at a time, because each depends on the revision that the last produced.
@@ -68,7 +71,9 @@ export function useOptimisticMoves(fetchedItems: WorkItem[] | undefined) {
 
   function saveMove(result: MoveResult): void {
     const message = `Moved to ${describeDestination(result, formatter)}`;
-    const moved = applyMove(result, () => showToast(message, { label: 'Undo', onPress: undoLastMove }));
+    const moved = applyMove(result, () =>
+      showToast(message, { label: 'Undo', onPress: undoLastMove }),
+    );
     undoRef.current = { before: moved, after: result.before };
   }
 

@@ -20,7 +20,8 @@ export function usePlannerUrl() {
   const { params: rawParams, pushParams, replaceParams } = useUrlParams<PlannerParamName>();
   const { date = today, ...params } = plannerParamsSchema.parse(rawParams);
 
-  const openPanel: typeof pushParams = (update) => pushParams({ ...CLOSED_PANEL_PARAMS, ...update });
+  const openPanel: typeof pushParams = (update) =>
+    pushParams({ ...CLOSED_PANEL_PARAMS, ...update });
   const getItemDate = (item: WorkItem) => toCalendarDate(getScheduledAt(item), timeZone);
 
   return {
@@ -29,7 +30,8 @@ export function usePlannerUrl() {
     replaceParams,
     openPanel,
     closePanel: () => pushParams(CLOSED_PANEL_PARAMS),
-    openItem: (item: WorkItem, mode?: PanelMode) => openPanel({ [getItemType(item)]: item.id, mode }),
+    openItem: (item: WorkItem, mode?: PanelMode) =>
+      openPanel({ [getItemType(item)]: item.id, mode }),
 
     /** Turns the board to `item`. An edit returns to its details, and a new item closes the panel. */
     showSavedItem: (item: WorkItem) => {

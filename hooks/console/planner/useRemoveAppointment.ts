@@ -23,7 +23,10 @@ export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
   const { closePanel } = usePlannerUrl();
   const changeStatus = useChangeAppointmentStatus();
   const deleteAppointment = useDeleteAppointment();
-  const seriesMutations = { cancel: useCancelFollowingVisits(), delete: useDeleteFollowingVisits() };
+  const seriesMutations = {
+    cancel: useCancelFollowingVisits(),
+    delete: useDeleteFollowingVisits(),
+  };
   const params = { id };
 
   /** Returns what was removed, as the subject of a sentence. */
@@ -35,7 +38,10 @@ export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
     if (removal === 'delete') {
       await deleteAppointment.mutateAsync({ params });
     } else {
-      await changeStatus.mutateAsync({ params, body: { status: 'cancelled', changeId: generateId() } });
+      await changeStatus.mutateAsync({
+        params,
+        body: { status: 'cancelled', changeId: generateId() },
+      });
     }
     return 'Appointment';
   }
