@@ -30,7 +30,8 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
   const guardLeave = useLeaveGuard();
   const { signOut } = useConsoleSession();
   const { isLive } = useConnectionState();
-  const activePath = DESTINATIONS.findLast(({ path }) => pathname.startsWith(path))?.path;
+  // A record's page, such as /console/projects/<id>, belongs to its section.
+  const activePath = pathname.split('/').slice(0, 3).join('/');
 
   function handleLinkPress(event: { preventDefault: () => void }, path: DestinationPath): void {
     onNavigate?.();

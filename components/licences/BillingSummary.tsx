@@ -5,7 +5,7 @@ import {
 } from '@crewdocket/domain/rules/licenceExpiry';
 import type { LicencePrice } from '@crewdocket/domain/schemas/licence';
 
-import { PersonCell } from '@/components/console/tableCells';
+import { OWNER_COLUMN } from '@/components/team/deviceColumns';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Divider, Row } from '@/components/ui/Layout';
@@ -24,9 +24,7 @@ export function BillingSummary({ devices, price }: { devices: TeamDevice[]; pric
     return (
       <Column key={device.id} role="listitem" gap={6}>
         <Row gap={12}>
-          <Column fill>
-            <PersonCell name={device.owner.displayName} subtitle={device.name} />
-          </Column>
+          <Column fill>{OWNER_COLUMN.renderCell(device)}</Column>
           <Column align="flex-end">
             <AppText variant="caption" color="muted">
               New expiry

@@ -47,7 +47,7 @@ export function LicenceToolbar({
       </Column>
       {dueIds.length > 0 && (
         <Button
-          label="Select those due"
+          label="Select due"
           variant="secondary"
           onPress={() => onCheckedIdsChange(dueIds.slice(0, LIMITS.pageRowCount))}
         />

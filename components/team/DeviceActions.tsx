@@ -22,6 +22,17 @@ const STATUS_MESSAGES: Record<DeviceUpdate['status'], string> = {
   removed: 'Device removed',
 };
 
+const CONFIRMATIONS = {
+  suspended: {
+    verb: 'Suspend',
+    message: 'The app is locked until you approve the phone again. Unsent reports stay on it.',
+  },
+  removed: {
+    verb: 'Remove',
+    message: 'The phone is signed out. If its owner signs in on it again, it needs your approval.',
+  },
+};
+
 interface DeviceActionsProps {
   device: TeamDevice;
   allDevices: TeamDevice[];
@@ -41,16 +52,11 @@ export function DeviceActions({ device, allDevices, now, justify }: DeviceAction
       .then(() => showToast(message), showErrorToast);
   }
 
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: `Remove ${describeDevice(device)}?`,
-      message:
-        'The phone is signed out. If its owner signs in on it again, it needs your approval.',
-      confirmLabel: 'Remove device',
-      destructive: true,
-    });
-    if (isConfirmed) {
-      changeStatus('removed');
+  async function confirmStatus(status: keyof typeof CONFIRMATIONS): Promise<void> {
+    const { verb, message } = CONFIRMATIONS[status];
+    const title = `${verb} ${describeDevice(device)}?`;
+    if (await confirm({ title, message, confirmLabel: `${verb} device`, destructive: true })) {
+      changeStatus(status);
     }
   }
 
@@ -66,8 +72,8 @@ export function DeviceActions({ device, allDevices, now, justify }: DeviceAction
     approveAndPay: { label: 'Approve and pay', onPress: () => setDialog('approveAndPay') },
     approve: { label: 'Approve', onPress: () => changeStatus('active') },
     pay: { label: 'Pay', onPress: () => setDialog('pay') },
-    suspend: { label: 'Suspend', onPress: () => changeStatus('suspended') },
-    remove: { label: 'Remove', onPress: () => void confirmRemoval() },
+    suspend: { label: 'Suspend', onPress: () => void confirmStatus('suspended') },
+    remove: { label: 'Remove', onPress: () => void confirmStatus('removed') },
   };
 
   return (

@@ -21,16 +21,15 @@ export function DevicePanel({ device, allDevices, onClose }: DevicePanelProps) {
   const now = useCurrentTime();
 
   return (
-    <SidePanel
-      title={describeDevice(device)}
-      overline={`${PLATFORM_LABELS[device.platform]} device`}
-      onClose={onClose}
-    >
+    <SidePanel title={describeDevice(device)} overline="Device" onClose={onClose}>
       <DetailRow icon="activity" label="Status">
         <StatusChip status={device.status} />
       </DetailRow>
       <DetailRow icon="award" label="Licence">
         <LicenceExpiry device={device} now={now} />
+      </DetailRow>
+      <DetailRow icon="smartphone" label="System">
+        {PLATFORM_LABELS[device.platform]}
       </DetailRow>
       <DetailRow icon="user" label="Username">
         {device.owner.username}

@@ -43,13 +43,13 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
     STATUS_COLUMN,
     {
       title: 'Licence',
-      width: 156,
-      minTableWidth: 880,
+      width: 150,
+      minTableWidth: 900,
       renderCell: (device) => <LicenceExpiry device={device} now={now} />,
     },
     {
       title: 'Last seen',
-      width: 170,
+      width: 150,
       minTableWidth: 1080,
       renderCell: ({ lastSeenAt }) => (
         <AppText color="muted">{formatInstant(lastSeenAt, 'dateTime')}</AppText>
@@ -57,9 +57,9 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
     },
     {
       title: 'Actions',
-      width: 330,
+      width: 400,
       align: 'end',
-      minTableWidth: 680,
+      minTableWidth: 720,
       interactive: true,
       renderCell: (device) => (
         <DeviceActions device={device} allDevices={devices} now={now} justify="flex-end" />

@@ -1,7 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
 
-import { unwrapQueryError } from './db/errors';
-
 /** Work that continues after its response is sent. A failure is logged, not thrown. */
 export class BackgroundTasks {
   private readonly runningTasks = new Set<Promise<void>>();
@@ -10,9 +8,7 @@ export class BackgroundTasks {
 
   startTask(work: () => Promise<void>): void {
     const task = work()
-      .catch((error: unknown) =>
-        this.logger.error({ err: unwrapQueryError(error) }, 'background task failed'),
-      )
+      .catch((error: unknown) => this.logger.error({ err: error }, 'background task failed'))
       .finally(() => this.runningTasks.delete(task));
     this.runningTasks.add(task);
   }

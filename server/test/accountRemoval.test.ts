@@ -3,6 +3,7 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { authApi } from '@crewdocket/domain/api/auth';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { usersApi } from '@crewdocket/domain/api/users';
+import { computeSha256 } from '@crewdocket/server/auth/secrets';
 import { connectToDatabase } from '@crewdocket/server/db/migrate';
 import { afterAll, describe, expect, test } from 'vitest';
 
@@ -21,6 +22,7 @@ import {
   submitReport,
 } from '@/test/support/factories';
 import { countOutcomes, getOutcome } from '@/test/support/outcomes';
+import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -53,6 +55,17 @@ function deleteAccount(client, password = client.credentials.password) {
 function deleteCompany(manager, password = manager.credentials.password) {
   return manager.request(accountsApi.deleteCompany, { body: { password } });
 }
+
+test("signing in deletes the user's expired sessions", async () => {
+  const { employee } = await createAssignedJob(server);
+  const tokenHash = computeSha256(employee.refreshToken);
+  expect(await listTablesContaining(tokenHash)).toEqual(['refresh_tokens']);
+  server.clock.setTime(getTestInstant({ days: 91 }));
+
+  await logIn(server, employee.credentials);
+
+  expect(await listTablesContaining(tokenHash)).toEqual([]);
+});
 
 describe('deactivating a person', () => {
   test('refuses their sign-in until it is undone', async () => {

@@ -4,13 +4,13 @@ import { createApiError, createFieldError } from '@crewdocket/domain/errors';
 import type { PasswordReset } from '@crewdocket/domain/schemas/account';
 import type { User } from '@crewdocket/domain/schemas/user';
 
+import { issueCode, redeemCode } from './codes';
+import { replacePassword } from './password';
 import { findLoginByUsername } from '../auth/lookups';
 import { runAsUser } from '../auth/runAsUser';
 import { hashPassword } from '../auth/secrets';
 import type { Dependencies, WriteContext } from '../context';
 import type { TransactionRunner } from '../http/router';
-import { issueCode, redeemCode } from './codes';
-import { replacePassword } from './password';
 import { buildEmployeeResetMessage, buildResetMessage } from '../mail/accountMessages';
 import { deliverMail } from '../mail/deliverMail';
 import { consumeAttempt, throttleFailures } from '../throttling/counters';

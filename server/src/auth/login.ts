@@ -6,7 +6,7 @@ import type { Dependencies } from '../context';
 import { findLoginByUsername, type Login } from './lookups';
 import { runAsUser } from './runAsUser';
 import { verifyPassword } from './secrets';
-import { openSession, type IssuedSession } from './sessions';
+import { openSession, pruneExpiredSessions, type IssuedSession } from './sessions';
 import { users } from '../db/schema/users';
 import { throttleFailures } from '../throttling/counters';
 import { buildPasswordThrottles } from '../throttling/rules';
@@ -55,6 +55,7 @@ export function openVerifiedSession(
         message: 'The console is for managers. Sign in on the phone app.',
       });
     }
+    await pruneExpiredSessions(tx, user.id, now);
     return openSession(tx, user, client, now);
   });
 }

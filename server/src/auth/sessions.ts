@@ -1,7 +1,7 @@
 import type { Account, ClientType } from '@crewdocket/domain/schemas/session';
 import type { User } from '@crewdocket/domain/schemas/user';
 import { addDays } from 'date-fns/addDays';
-import { eq } from 'drizzle-orm';
+import { and, eq, gt, notExists } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { computeSha256, generateSecret } from './secrets';
@@ -70,4 +70,19 @@ export async function endSession(context: WriteContext, session: Session): Promi
     recordIds: [session.userId],
     action: 'signed_out',
   });
+}
+
+/** Deletes the user's sessions that have no unexpired refresh token. */
+export async function pruneExpiredSessions(
+  tx: Transaction,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const validTokens = tx
+    .select({ hash: refreshTokens.hash })
+    .from(refreshTokens)
+    .where(
+      and(eq(refreshTokens.sessionId, sessions.id), gt(refreshTokens.expiresAt, now.toISOString())),
+    );
+  await tx.delete(sessions).where(and(eq(sessions.userId, userId), notExists(validTokens)));
 }
