@@ -4,7 +4,6 @@ import type { Client } from '@crewdocket/domain/schemas/client';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { RecordTabs } from '@/components/console/RecordTabs';
 import { RecordHistory } from '@/components/history/RecordHistory';
-import { WorkTable } from '@/components/planner/WorkTable';
 import { ReportsTable } from '@/components/reports/ReportsTable';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
@@ -15,9 +14,9 @@ import { useUrlParams } from '@/hooks/console/useUrlParams';
 import { ClientDetailsCard } from './ClientDetailsCard';
 import { ClientFormPanel } from './ClientFormPanel';
 import { ClientHeader } from './ClientHeader';
+import { VisitLists } from './VisitLists';
 
 function ClientTabs({ clientId }: { clientId: string }) {
-  const visits = <WorkTable type="appointments" filter={{ clientId, order: 'desc' }} />;
   const history = (
     <Card>
       <RecordHistory recordType="client" recordId={clientId} />
@@ -26,7 +25,7 @@ function ClientTabs({ clientId }: { clientId: string }) {
   return (
     <RecordTabs
       tabs={[
-        { value: 'visits', label: 'Visits', content: visits },
+        { value: 'visits', label: 'Visits', content: <VisitLists filter={{ clientId }} /> },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ clientId }} /> },
         { value: 'history', label: 'History', content: history },
       ]}

@@ -21,18 +21,18 @@ export function FirstStep({ number, title, description, isDone, children }: Firs
   const backgroundColor = tones[isDone ? 'success' : 'info'].tint;
 
   return (
-    <Row role="listitem" gap={14} align="flex-start">
-      <Column align="center" justify="center" style={[styles.marker, { backgroundColor }]}>
-        {isDone ? (
-          <Icon name="check" color="success" />
-        ) : (
-          <AppText weight="bold" color="info">
-            {number}
-          </AppText>
-        )}
-      </Column>
-      <Row fill wrap gap={12} justify="space-between">
-        <Column gap={4} style={styles.text}>
+    <Row wrap role="listitem" gap={12} justify="space-between">
+      <Row gap={14} align="flex-start" style={styles.summary}>
+        <Column align="center" justify="center" style={[styles.marker, { backgroundColor }]}>
+          {isDone ? (
+            <Icon name="check" color="success" />
+          ) : (
+            <AppText weight="bold" color="info">
+              {number}
+            </AppText>
+          )}
+        </Column>
+        <Column fill gap={4}>
           <Row wrap>
             <AppText variant="subheading" headingLevel={3}>
               {title}
@@ -41,13 +41,13 @@ export function FirstStep({ number, title, description, isDone, children }: Firs
           </Row>
           <AppText color="muted">{description}</AppText>
         </Column>
-        {children}
       </Row>
+      {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   marker: { width: 36, height: 36, borderRadius: 18 },
-  text: { flexShrink: 1, flexBasis: 560 },
+  summary: { flexShrink: 1, flexBasis: 640 },
 });

@@ -1,5 +1,6 @@
 // The only module that imports the chart library. Load it through `lazyCharts`.
 // The charts are inert because the library renders focusable elements that do nothing.
+import type { ReactNode } from 'react';
 import { BarChart, PieChart } from 'react-native-gifted-charts';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +16,7 @@ interface DonutChartProps {
   slices: { value: number; color: string }[];
 }
 
-export function DonutChart({ diameter, slices }: DonutChartProps) {
+export function DonutChart({ diameter, slices }: DonutChartProps): ReactNode {
   const { colors } = useAppTheme();
   const visibleSlices = slices.filter(({ value }) => value > 0);
   return (
@@ -38,7 +39,7 @@ interface ColumnChartProps {
 }
 
 /** Each value is centred in an equal share of `width`, with its number above it. */
-export function ColumnChart({ width, height, values }: ColumnChartProps) {
+export function ColumnChart({ width, height, values }: ColumnChartProps): ReactNode {
   const { colors } = useAppTheme();
   const slotWidth = width / values.length;
   const barWidth = Math.min(slotWidth - MIN_BAR_SPACING, MAX_BAR_WIDTH);

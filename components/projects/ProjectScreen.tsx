@@ -1,5 +1,6 @@
 import type { Project } from '@crewdocket/domain/schemas/project';
 
+import { VisitLists } from '@/components/clients/VisitLists';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { RecordTabs } from '@/components/console/RecordTabs';
 import { WorkTable } from '@/components/planner/WorkTable';
@@ -12,12 +13,11 @@ import { ProjectFormPanel } from './ProjectFormPanel';
 import { ProjectHeader } from './ProjectHeader';
 
 function ProjectTabs({ projectId }: { projectId: string }) {
-  const appointments = <WorkTable type="appointments" filter={{ projectId, order: 'desc' }} />;
   const activities = <WorkTable type="activities" filter={{ projectId, order: 'desc' }} />;
   return (
     <RecordTabs
       tabs={[
-        { value: 'appointments', label: 'Appointments', content: appointments },
+        { value: 'visits', label: 'Visits', content: <VisitLists filter={{ projectId }} /> },
         { value: 'activities', label: 'Activities', content: activities },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ projectId }} /> },
       ]}

@@ -1,0 +1,31 @@
+import { getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+
+import { WorkTable } from '@/components/planner/WorkTable';
+import { SectionTitle } from '@/components/ui/Card';
+import { useAccount } from '@/contexts/AccountContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+
+const UPCOMING_PAGE_ROW_COUNT = 10;
+
+/** Split at today, so that a long series of repeat visits cannot bury the past ones. */
+export function VisitLists({ filter }: { filter: { clientId: string } | { projectId: string } }) {
+  const { timeZone } = useAccount().company;
+  const today = getDayRange(toCalendarDate(useCurrentTime(), timeZone), timeZone);
+
+  return (
+    <>
+      <SectionTitle>From today</SectionTitle>
+      <WorkTable
+        type="appointments"
+        filter={{ ...filter, from: today.from, limit: UPCOMING_PAGE_ROW_COUNT }}
+        emptyMessage="Choose Book a visit to plan the next one."
+      />
+      <SectionTitle>Earlier</SectionTitle>
+      <WorkTable
+        type="appointments"
+        filter={{ ...filter, to: today.from, order: 'desc' }}
+        emptyMessage="Visits move here once their day has passed."
+      />
+    </>
+  );
+}
