@@ -2,10 +2,8 @@ import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
-import { FormBody } from '@/components/form/FormBody';
-import { Button } from '@/components/ui/Button';
+import { FormDialog } from '@/components/form/FormDialog';
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import { Dialog } from '@/components/ui/Dialog';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { DateRange } from '@/lib/console/dateRange';
 
@@ -42,7 +40,7 @@ export function DateRangeDialog({
   onApply,
   onClose,
 }: DateRangeDialogProps) {
-  const { control, submit } = useValidatedForm({
+  const form = useValidatedForm({
     schema: createRangeFormSchema(required),
     defaultValues: { from: initialRange.from ?? '', to: initialRange.to ?? '' },
     onSubmit: async ({ from, to }) => {
@@ -52,35 +50,23 @@ export function DateRangeDialog({
   });
 
   return (
-    <Dialog
-      title="Choose dates"
-      width={360}
-      onClose={onClose}
-      footer={
-        <>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
-          <Button label="Apply" onPress={submit} />
-        </>
-      }
-    >
-      <FormBody onSubmit={submit}>
-        {DATE_INPUTS.map(({ name, label }) => (
-          <Controller
-            key={name}
-            control={control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <DateTimeField
-                mode="date"
-                label={label}
-                value={field.value}
-                error={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        ))}
-      </FormBody>
-    </Dialog>
+    <FormDialog title="Choose dates" submitLabel="Apply" form={form} onClose={onClose}>
+      {DATE_INPUTS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              mode="date"
+              label={label}
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      ))}
+    </FormDialog>
   );
 }

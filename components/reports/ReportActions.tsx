@@ -1,19 +1,40 @@
 import type { Report } from '@crewdocket/domain/schemas/report';
+import { UNCONFIRMED_SENDER_MESSAGE } from '@crewdocket/domain/schemas/reportActions';
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useAccount } from '@/contexts/AccountContext';
 import { useClient } from '@/hooks/console/clients';
 import { useDownloadPdf } from '@/hooks/console/reports';
 import { useInvoicing } from '@/hooks/console/useInvoicing';
 
 import { MailReportDialog } from './MailReportDialog';
 
+const UNCONFIRMED_SENDER_PROMPT = {
+  title: 'Your address is not confirmed',
+  message: UNCONFIRMED_SENDER_MESSAGE,
+  confirmLabel: 'Open Account',
+};
+
 export function ReportActions({ report }: { report: Report }) {
+  const router = useRouter();
+  const { user } = useAccount();
+  const { confirm, confirmDialog } = useConfirmDialog();
   const client = useClient(report.clientId);
   const downloadPdf = useDownloadPdf();
   const invoicing = useInvoicing();
   const [isMailOpen, setIsMailOpen] = useState(false);
   const isInvoiced = report.invoicedAt !== null;
+
+  async function openMailDialog(): Promise<void> {
+    if (user.emailConfirmedAt !== null) {
+      setIsMailOpen(true);
+    } else if (await confirm(UNCONFIRMED_SENDER_PROMPT)) {
+      router.navigate('/console/account');
+    }
+  }
 
   return (
     <>
@@ -30,7 +51,7 @@ export function ReportActions({ report }: { report: Report }) {
         variant="secondary"
         icon="mail"
         loading={isMailOpen && client.isLoading}
-        onPress={() => setIsMailOpen(true)}
+        onPress={() => void openMailDialog()}
       />
       <Button
         small
@@ -46,6 +67,7 @@ export function ReportActions({ report }: { report: Report }) {
           onClose={() => setIsMailOpen(false)}
         />
       )}
+      {confirmDialog}
     </>
   );
 }

@@ -20,7 +20,7 @@ function createExcelOptions(locale: string): Options {
     delimiter: hasDecimalComma ? ';' : ',',
     record_delimiter: 'windows',
     escape_formulas: true,
-    quoted_match: /[\n\t,;]/,
+    quoted_match: /[\n\t;]/,
     cast: {
       number: (value) => (hasDecimalComma ? String(value).replace('.', ',') : String(value)),
       // As in Excel's own files, CRLF only ends a row. The console counts it to show progress.

@@ -1,6 +1,6 @@
 import type { Heading } from '@crewdocket/domain/schemas/heading';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import { index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { appointments } from './appointments';
@@ -61,6 +61,9 @@ export const reports = pgTable(
     index('reports_client_idx')
       .on(table.clientId, table.receivedAt, table.number)
       .where(isNotNull(table.clientId)),
+    index('reports_uninvoiced_idx')
+      .on(table.companyId, table.receivedAt, table.number)
+      .where(isNull(table.invoicedAt)),
     index('reports_appointment_idx').on(table.appointmentId),
     defineCompanyPolicy(table.companyId),
   ],
