@@ -413,6 +413,7 @@ CREATE INDEX "reports_received_at_idx" ON "reports" USING btree ("company_id","r
 CREATE INDEX "reports_author_idx" ON "reports" USING btree ("author_id","received_at","number");--> statement-breakpoint
 CREATE INDEX "reports_project_idx" ON "reports" USING btree ("project_id","received_at","number") WHERE "reports"."project_id" is not null;--> statement-breakpoint
 CREATE INDEX "reports_client_idx" ON "reports" USING btree ("client_id","received_at","number") WHERE "reports"."client_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_uninvoiced_idx" ON "reports" USING btree ("company_id","received_at","number") WHERE "reports"."invoiced_at" is null;--> statement-breakpoint
 CREATE INDEX "reports_appointment_idx" ON "reports" USING btree ("appointment_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_idx" ON "refresh_tokens" USING btree ("session_id","expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_idx" ON "sessions" USING btree ("user_id");--> statement-breakpoint
