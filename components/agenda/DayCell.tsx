@@ -1,6 +1,6 @@
 import { formatCount } from '@crewdocket/domain/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
@@ -19,6 +19,7 @@ interface DayCellProps {
   isSelected: boolean;
   /** Draws the cell as a card with its weekday, for use without column headings. */
   standalone?: boolean;
+  style?: StyleProp<ViewStyle>;
   onSelectDate: (date: Date) => void;
 }
 
@@ -42,6 +43,7 @@ export function DayCell({
   now,
   isSelected,
   standalone,
+  style,
   onSelectDate,
 }: DayCellProps) {
   const styles = useStyles();
@@ -56,6 +58,7 @@ export function DayCell({
         standalone && styles.card,
         isSameDay(date, now) && styles.today,
         isSelected && styles.selected,
+        style,
       ]}
       onPress={() => onSelectDate(date)}
     >
@@ -78,14 +81,13 @@ export function DayCell({
 
 const useStyles = createStyles(({ colors }) => ({
   cell: {
-    flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
     paddingVertical: 6,
     borderRadius: RADII.chip,
   },
-  card: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  card: { flex: 1, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
   today: { borderColor: colors.link },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
   weekday: { fontSize: 11 },

@@ -32,14 +32,14 @@ export function MonthCalendar({ days, now, onSelectDate }: MonthCalendarProps) {
         <View key={index} style={styles.column} />
       ))}
       {days.map((day) => (
-        <View key={day.date.getDate()} style={styles.column}>
-          <DayCell
-            day={day}
-            now={now}
-            isSelected={isSameDay(day.date, now)}
-            onSelectDate={onSelectDate}
-          />
-        </View>
+        <DayCell
+          key={day.date.getDate()}
+          style={styles.column}
+          day={day}
+          now={now}
+          isSelected={isSameDay(day.date, now)}
+          onSelectDate={onSelectDate}
+        />
       ))}
     </Card>
   );
@@ -48,6 +48,6 @@ export function MonthCalendar({ days, now, onSelectDate }: MonthCalendarProps) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 8 },
   // One seventh, rounded down so that a rounding error cannot wrap Sunday.
-  column: { width: '14.28%', flexDirection: 'row', justifyContent: 'center' },
+  column: { width: '14.28%' },
   heading: { paddingVertical: 4 },
 });

@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   timing: { flexShrink: 1 },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: BRAND.onBrandSuccess },
   actions: { paddingHorizontal: 16, paddingBottom: 16 },
-  action: { flexGrow: 1, minWidth: '45%', paddingHorizontal: 8 },
+  action: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 8 },
 });

@@ -24,7 +24,7 @@ const EMPTY_VIEW_BY_STATUS = {
     <EmptyView
       icon="calendar"
       title="Nothing planned"
-      message="Work that the office assigns to you appears here."
+      message="Work assigned to you appears here."
     />
   ),
   notDownloaded: (

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { PressableCard } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { RADII, type Tone } from '@/constants/theme';
+import { BRAND, RADII, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { describeAlert } from '@/lib/phone/alerts/alertText';
@@ -31,11 +30,11 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress: () => voi
         <Icon name={icon} size={18} color={tone} />
       </View>
       <Column fill gap={2}>
-        <Row align="flex-start" justify="space-between">
+        <Row justify="space-between">
           <AppText weight={isUnread ? 'bold' : 'semibold'} color={isUnread ? 'text' : 'muted'}>
             {title}
           </AppText>
-          {isUnread && <Chip dot label="Unread" />}
+          {isUnread && <View accessible role="img" aria-label="Unread" style={styles.unreadDot} />}
         </Row>
         <AppText variant="label">{body}</AppText>
         <AppText variant="caption" color="muted">
@@ -48,6 +47,7 @@ export function AlertCard({ alert, onPress }: { alert: Alert; onPress: () => voi
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', padding: 12 },
+  unreadDot: { width: 10, height: 10, borderRadius: 5, backgroundColor: BRAND.blue },
   iconTile: {
     width: 40,
     height: 40,

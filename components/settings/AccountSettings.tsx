@@ -1,5 +1,5 @@
 import { ChangePasswordButton } from '@/components/account/ChangePasswordButton';
-import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
+import { DeletePhoneAccountButton } from '@/components/phone/DeletePhoneAccountButton';
 import { useSignOut } from '@/components/phone/useSignOut';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
@@ -7,19 +7,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
-import { usePhoneSession } from '@/contexts/PhoneSessionContext';
-import { useUnsentCounts } from '@/hooks/phone/sync';
-import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 
 export function AccountSettings() {
   const { user, company } = useAccount();
   const { signOut, signOutDialog } = useSignOut();
-  const { eraseAccount } = usePhoneSession();
-  const unsentWork = describeUnsentWork(useUnsentCounts());
-  const unsentWarning =
-    unsentWork === ''
-      ? undefined
-      : `Not yet sent to the office: ${unsentWork}. Deleting your account discards this work.`;
 
   return (
     <Card title="Account">
@@ -34,7 +25,7 @@ export function AccountSettings() {
       </Row>
       <ChangePasswordButton />
       <Button label="Sign out" icon="log-out" variant="secondary" onPress={signOut} />
-      <DeleteAccountButton unsentWarning={unsentWarning} onDeleted={eraseAccount} />
+      <DeletePhoneAccountButton />
       {signOutDialog}
     </Card>
   );

@@ -14,7 +14,7 @@ export function PermissionBanner() {
       : { label: 'Allow', onPress: () => void requestPermission().catch(showErrorToast) };
   return (
     <Banner icon="bell-off" title="Notifications are off." action={action}>
-      You get no reminders, and see changes only in the app.
+      You get no reminders.
     </Banner>
   );
 }

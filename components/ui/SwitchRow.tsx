@@ -13,6 +13,8 @@ interface SwitchRowProps {
 }
 
 const TRACK_COLORS = { false: CHART_COLORS.neutral, true: BRAND.blue };
+// react-native-web ignores `thumbColor` while the switch is on.
+const THUMB_COLOR_PROPS = { thumbColor: BRAND.onBrand, activeThumbColor: BRAND.onBrand };
 
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
   return (
@@ -29,8 +31,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
         aria-label={label}
         value={value}
         trackColor={TRACK_COLORS}
-        thumbColor={BRAND.onBrand}
         onValueChange={onChange}
+        {...THUMB_COLOR_PROPS}
       />
     </Row>
   );

@@ -34,9 +34,10 @@ export function AppointmentScreen() {
           { icon: 'phone', label: 'Phone', value: clientPhone },
           { icon: 'map-pin', label: 'Address', value: formatDestination(appointment) },
         ]}
-      />
+      >
+        <ClockCard appointment={appointment} />
+      </WorkSummary>
       <ContactActions appointment={appointment} />
-      <ClockCard appointment={appointment} />
       <TextSection title="Access notes" text={appointment.accessNotes} />
       <TextSection title="Notes" text={appointment.notes} />
       <AppointmentReports appointmentId={id} />

@@ -23,7 +23,9 @@ export function ClockCard({ appointment }: { appointment: Appointment }) {
   const { startedAt, clockStartedAt } = findAssignee(appointment, user.id) ?? {};
 
   function formatStart(instant: string): string {
-    return formatInstant(instant, isSameDay(instant, now) ? 'time' : 'dayTime');
+    return isSameDay(instant, now)
+      ? `at ${formatInstant(instant, 'time')}`
+      : `on ${formatInstant(instant, 'dayTime')}`;
   }
 
   if (clockStartedAt) {
@@ -34,7 +36,7 @@ export function ClockCard({ appointment }: { appointment: Appointment }) {
             Working, {formatRunningTime(clockStartedAt, now)}
           </AppText>
           <AppText variant="label" color="muted">
-            Your clock started {formatStart(clockStartedAt)}
+            Started {formatStart(clockStartedAt)}
           </AppText>
         </Column>
         <Button
@@ -54,7 +56,7 @@ export function ClockCard({ appointment }: { appointment: Appointment }) {
       <Column fill>
         <AppText variant="subheading">Your clock is stopped</AppText>
         <AppText variant="label" color="muted">
-          {startedAt ? `You first started ${formatStart(startedAt)}` : 'You have not started yet'}
+          {startedAt ? `First started ${formatStart(startedAt)}` : 'You have not started yet'}
         </AppText>
       </Column>
       <Button

@@ -30,4 +30,4 @@ export function ContactActions({ appointment }: { appointment: Appointment }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });

@@ -19,8 +19,15 @@ interface Detail {
   value: ReactNode;
 }
 
+interface WorkSummaryProps {
+  item: AgendaItem;
+  details: readonly Detail[];
+  /** Drawn between the title and the card. */
+  children?: ReactNode;
+}
+
 /** The status, the title, and a card of `details` followed by the project and other assignees. */
-export function WorkSummary({ item, details }: { item: AgendaItem; details: readonly Detail[] }) {
+export function WorkSummary({ item, details, children }: WorkSummaryProps) {
   const { user } = useAccount();
   const now = useCurrentTime();
   const assigneeChips = listOtherAssignees(item, user.id).map(({ userId, displayName }) => (
@@ -42,6 +49,7 @@ export function WorkSummary({ item, details }: { item: AgendaItem; details: read
       <AppText selectable variant="title" headingLevel={2}>
         {item.title}
       </AppText>
+      {children}
       <Card>
         {filledDetails.map(({ icon, label, value }, index) => (
           <Fragment key={label}>

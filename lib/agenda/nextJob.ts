@@ -7,7 +7,7 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { getClockStart } from './assignees';
 
 /** "25 min", "2 h" or "2 h 5 min". */
-function formatMinutes(minuteCount: number): string {
+function formatShortDuration(minuteCount: number): string {
   const hours = Math.floor(minuteCount / minutesInHour);
   const minutes = minuteCount % minutesInHour;
   if (hours === 0) {
@@ -18,7 +18,7 @@ function formatMinutes(minuteCount: number): string {
 
 export function formatRunningTime(clockStartedAt: string, now: Date): string {
   // `now` is updated periodically, so it can precede a Start that was just tapped.
-  return formatMinutes(Math.max(0, differenceInMinutes(now, clockStartedAt)));
+  return formatShortDuration(Math.max(0, differenceInMinutes(now, clockStartedAt)));
 }
 
 /** The appointment with the user's running clock, or else the earliest that is still open. */
@@ -39,5 +39,5 @@ export function describeNextJob(appointment: Appointment, userId: string, now: D
     return `Working, ${formatRunningTime(clockStartedAt, now)}`;
   }
   const minutesToStart = differenceInMinutes(appointment.startsAt, now, { roundingMethod: 'ceil' });
-  return minutesToStart > 0 ? `Next, in ${formatMinutes(minutesToStart)}` : 'Now';
+  return minutesToStart > 0 ? `Next, in ${formatShortDuration(minutesToStart)}` : 'Now';
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { range } from 'es-toolkit/math/range';
+import { Platform, RefreshControl } from 'react-native';
 
+import { generateCredentials } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { closeApp, createTestCompany, launchApp, launchSignedInApp } from './support/app';
@@ -24,6 +26,53 @@ function createVisit(title, days) {
   const times = { startsAt: getTestInstant({ days }), endsAt: getTestInstant({ days, hours: 1 }) };
   return manager.createAppointment([user], { title, ...times });
 }
+
+describe('access to the Agenda', () => {
+  test('joining registers a pending device of this platform', async () => {
+    const { username, password } = generateCredentials();
+    await launchApp(backend);
+    await pressControl('Join company');
+
+    fireEvent.changeText(screen.getByLabelText('Company code'), backend.state.company.joinCode);
+    fireEvent.changeText(screen.getByLabelText('Username'), username);
+    fireEvent.changeText(screen.getByLabelText('Password'), password);
+    await pressControl('Join');
+
+    expect(screen.getByText('Pending approval')).toBeOnTheScreen();
+    expect(backend.state.devices).toMatchObject([{ status: 'pending', platform: Platform.OS }]);
+  });
+
+  test('a 403 for an expired licence hides the agenda', async () => {
+    manager.createAppointment([user]);
+    await launchSignedInApp(backend, user);
+    backend.state.devices[0].licenceExpiresAt = getTestInstant({ days: -1 });
+
+    await pressControl('Refresh');
+
+    expect(screen.getByText('Licence expired, ask your manager')).toBeOnTheScreen();
+    expect(screen.queryByText('Boiler service')).toBeNull();
+  });
+
+  test('a 401 for the refresh returns to Welcome', async () => {
+    await launchSignedInApp(backend, user);
+    backend.failRequests('unauthenticated');
+
+    await pressControl('Refresh');
+
+    expect(screen.getByText('Join company')).toBeOnTheScreen();
+  });
+
+  test('a 5xx keeps the agenda and shows the Offline banner', async () => {
+    manager.createAppointment([user]);
+    await launchSignedInApp(backend, user);
+    backend.failRequests('internal_error');
+
+    await pressControl('Refresh');
+
+    expect(screen.getByText('Offline')).toBeOnTheScreen();
+    expect(screen.getByText('Boiler service')).toBeOnTheScreen();
+  });
+});
 
 describe('Agenda', () => {
   test('opens on today with the next job', async () => {
@@ -57,6 +106,15 @@ describe('Agenda', () => {
 
     expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
     expect(screen.getByText('Flue inspection')).toBeOnTheScreen();
+  });
+
+  test('a month of 300 items renders only the rows near the viewport', async () => {
+    range(300).forEach((index) => createVisit('Flue inspection', index % 20));
+    await launchSignedInApp(backend, user);
+
+    await pressControl('Month', 'radio');
+
+    expect(screen.getAllByText('Flue inspection').length).toBeLessThan(30);
   });
 
   test('shows the new day after a night in the background', async () => {
@@ -132,11 +190,11 @@ describe('Alerts', () => {
     manager.cancelAppointment(manager.createAppointment([user]));
     await launchSignedInApp(backend, user, '/alerts');
     await setConnected(backend, false);
-    expect(screen.getAllByText('Unread')).toHaveLength(2);
+    expect(screen.getAllByLabelText('Unread')).toHaveLength(2);
 
     await pressControl('Mark all read');
 
-    expect(screen.queryByText('Unread')).toBeNull();
+    expect(screen.queryByLabelText('Unread')).toBeNull();
   });
 
   test('the alert of a deleted appointment opens an explanation', async () => {

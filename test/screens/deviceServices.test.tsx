@@ -134,6 +134,18 @@ describe('Settings', () => {
     expect(device.openedUrls).toEqual([expect.stringMatching(/^waze:/)]);
   });
 
+  test('Delete my account names the unsent work that it would discard', async () => {
+    await launchSignedInApp(backend, user);
+    await setConnected(backend, false);
+    await pressControl('Start');
+    closeApp();
+    await launchApp(backend, '/settings');
+
+    await pressControl('Delete my account');
+
+    expect(screen.getByText(/1 status change/)).toBeOnTheScreen();
+  });
+
   test('Sign out cancels the reminders and the background task', async () => {
     await launchSignedInApp(backend, user, '/settings');
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { getTestInstant } from '@/test/support/testClock';
@@ -109,6 +109,16 @@ describe('Appointment', () => {
     await pressControl('Yes, mark done');
 
     expect(appointment.status).toBe('done');
+  });
+
+  test('lists the draft that Fill report created', async () => {
+    await openAppointment();
+    await pressControl('Fill report');
+    fireEvent.changeText(screen.getByLabelText(/Work done/), 'Replaced the valve');
+
+    await pressControl('Back');
+
+    expect(screen.getByRole('button', { name: /Your report/ })).toHaveTextContent(/Draft/);
   });
 
   test("Call dials the client's number", async () => {
