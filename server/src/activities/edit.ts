@@ -5,7 +5,7 @@ import type { Activity, ActivityInput, ActivityUpdate } from '@crewdocket/domain
 import { eq } from 'drizzle-orm';
 import { union } from 'es-toolkit';
 
-import { getActivity, lockActivity } from './queries';
+import { findActivity, getActivity, lockActivity } from './queries';
 import { grantReportAccess } from '../appointments/participants';
 import { assertCurrentRevision, listEditedFields } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
@@ -45,6 +45,11 @@ export async function createActivity(
 ): Promise<Creation<Activity>> {
   const { tx, companyId, now } = context;
   const { id = randomUUID(), assigneeIds, ...fields } = input;
+  // A repeat is not validated again, because a record that it refers to may be gone by now.
+  const existing = input.id && (await findActivity(tx, id));
+  if (existing) {
+    return { record: existing, isNew: false };
+  }
   await assertValidReferences(tx, input);
 
   const timestamps = { editedAt: now.toISOString(), updatedAt: now.toISOString() };

@@ -21,6 +21,11 @@ export async function getActivity(tx: Transaction, id: string): Promise<Activity
   return addAssigneeIds(requireRow(await selectActivityById(tx, { id })));
 }
 
+export async function findActivity(tx: Transaction, id: string): Promise<Activity | undefined> {
+  const [row] = await selectActivityById(tx, { id });
+  return row && addAssigneeIds(row);
+}
+
 export async function lockActivity(tx: Transaction, id: string): Promise<Activity> {
   // Two statements: the second takes a new snapshot, which includes the previous holder's writes.
   await tx

@@ -6,7 +6,7 @@ import type { Appointment, AppointmentInput } from '@crewdocket/domain/schemas/a
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { upsertAssignees } from './participants';
-import { getAppointment } from './queries';
+import { findAppointment, getAppointment } from './queries';
 import type { Creation } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { defineStatement, type Placeholders } from '../db/statement';
@@ -68,6 +68,11 @@ export async function createAppointment(
 ): Promise<Creation<Appointment>> {
   const { tx, companyId, now } = context;
   const { id = randomUUID(), assigneeIds } = input;
+  // A repeat is not validated again, because a record that it refers to may be gone by now.
+  const existing = input.id && (await findAppointment(tx, id));
+  if (existing) {
+    return { record: existing, isNew: false };
+  }
   await assertValidReferences(tx, input);
 
   const row = { ...toEditableColumns(input), id, companyId, createdAt: now.toISOString() };

@@ -27,6 +27,14 @@ export async function getAppointment(tx: Transaction, id: string): Promise<Appoi
   return addAssigneeIds(requireRow(await selectAppointmentById(tx, { id })));
 }
 
+export async function findAppointment(
+  tx: Transaction,
+  id: string,
+): Promise<Appointment | undefined> {
+  const [row] = await selectAppointmentById(tx, { id });
+  return row && addAssigneeIds(row);
+}
+
 export async function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
   // Two statements: the second takes a new snapshot, which includes the previous holder's writes.
   await tx

@@ -34,7 +34,7 @@ export function buildEditAlerts(before: WorkItem, after: WorkItem): NewAlert[] {
   return [
     ...buildAlerts('assigned', after, addedIds),
     ...buildAlerts('unassigned', before, removedIds),
-    ...buildAlerts('moved', after, hasMoved ? retainedIds : []),
+    ...buildAlerts('moved', after, hasMoved && !isClosedStatus(after.status) ? retainedIds : []),
   ];
 }
 
