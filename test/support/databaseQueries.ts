@@ -1,6 +1,5 @@
 // Direct access to a test database as its owner, to whom row-level security does not apply.
 import { connectToDatabase } from '@crewdocket/server/db/migrate';
-import pg from 'pg';
 
 export async function queryDatabase(databaseUrl, text, values = []) {
   const client = await connectToDatabase(databaseUrl);
@@ -17,16 +16,6 @@ export async function listTableNames(databaseUrl) {
     `select tablename from pg_tables where schemaname = 'public' order by 1`,
   );
   return rows.map(({ tablename }) => tablename);
-}
-
-/** SQL for one row with a checksum of each table's rows that match the SQL `condition`. */
-export function buildChecksumQuery(tableNames, condition = 'true') {
-  const columns = tableNames.map(pg.escapeIdentifier).map(
-    (table) => `(
-      select sum(hashtextextended(stored_row::text, 0)) from ${table} stored_row where ${condition}
-    ) as ${table}`,
-  );
-  return `select ${columns.join(', ')}`;
 }
 
 /** Ends the other connections to the database whose application name matches `namePattern`. */

@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { templatesApi } from '@crewdocket/domain/api/templates';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import {
+  createAppointment,
+  createAssignedJob,
+  createEmployee,
+  submitReport,
+} from '@/test/support/factories';
+import { getOutcome } from '@/test/support/outcomes';
+import { getTestInstant } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+import { changeStatus, reloadItem } from '@/test/support/workItems';
+
+const server = await setUpTestServer();
+const { manager, employee } = await createAssignedJob(server);
+const colleague = await createEmployee(manager);
+
+let appointment;
+beforeEach(async () => {
+  appointment = await createAppointment(manager, [employee, colleague]);
+});
+
+describe('marking done', () => {
+  test.each(Object.entries({ manager, employee }))(
+    'requires a report from the %s',
+    async (_role, client) => {
+      expect(await getOutcome(changeStatus(client, appointment, 'done'))).toBe('report_required');
+    },
+  );
+
+  test("is satisfied by a colleague's report", async () => {
+    await submitReport(colleague, appointment);
+
+    expect(await changeStatus(employee, appointment, 'done')).toMatchObject({ status: 'done' });
+  });
+
+  test('requires no report when the template has no required field', async () => {
+    const job = await createAssignedJob(server);
+    const fields = [{ key: 'notes', label: 'Notes', kind: 'text' }];
+    await job.manager.request(templatesApi.create, { body: { fields } });
+
+    expect(await getOutcome(changeStatus(job.employee, job.appointment, 'done'))).toBe('ok');
+  });
+
+  test('does not follow from submitting a report', async () => {
+    await submitReport(employee, appointment);
+
+    expect(await reloadItem(manager, appointment)).toMatchObject({ status: 'planned' });
+  });
+});
+
+describe('a phone', () => {
+  test.each(['planned', 'cancelled'])('cannot set the status to %s', async (status) => {
+    expect(await getOutcome(changeStatus(employee, appointment, status))).toBe('forbidden');
+  });
+
+  test.each([
+    ['done', 'in_progress'],
+    ['cancelled', 'in_progress'],
+    ['cancelled', 'done'],
+  ])('cannot override %s with a late %s', async (status, lateStatus) => {
+    await submitReport(employee, appointment);
+    await changeStatus(manager, appointment, status);
+
+    expect(await changeStatus(employee, appointment, lateStatus)).toMatchObject({ status });
+  });
+});
+
+describe('a changeId', () => {
+  test("that is repeated cannot undo a manager's reopening", async () => {
+    const action = { changeId: randomUUID() };
+    await submitReport(employee, appointment);
+    await changeStatus(employee, appointment, 'done', action);
+    await changeStatus(manager, appointment, 'planned');
+
+    const { status } = await changeStatus(employee, appointment, 'done', action);
+
+    expect(status).toBe('planned');
+  });
+
+  test('is not used up by a refused request', async () => {
+    const action = { changeId: randomUUID() };
+    await expect(changeStatus(employee, appointment, 'done', action)).rejects.toThrow();
+    await submitReport(employee, appointment);
+
+    const { status } = await changeStatus(employee, appointment, 'done', action);
+
+    expect(status).toBe('done');
+  });
+});
+
+describe('the clock', () => {
+  test('starts for the caller alone, at the time of the tap', async () => {
+    server.clock.setTime(getTestInstant({ hours: 2 }));
+    const at = getTestInstant({ hours: 1 });
+
+    const { assignees } = await changeStatus(colleague, appointment, 'in_progress', { at });
+
+    expect(assignees).toMatchObject([
+      { startedAt: null, clockStartedAt: null },
+      { startedAt: at, clockStartedAt: at },
+    ]);
+  });
+
+  test("never starts later than the server's time", async () => {
+    const at = getTestInstant({ days: 3 });
+
+    const { assignees } = await changeStatus(employee, appointment, 'in_progress', { at });
+
+    expect(Date.parse(assignees[0].startedAt)).toBeLessThanOrEqual(
+      server.clock.getTime().getTime(),
+    );
+  });
+
+  test('is not started by a status change in the console', async () => {
+    const { assignees } = await changeStatus(manager, appointment, 'in_progress');
+
+    expect(assignees).toMatchObject([{ startedAt: null }, { startedAt: null }]);
+  });
+
+  test('stops without changing the status', async () => {
+    await changeStatus(employee, appointment, 'in_progress');
+
+    await employee.request(appointmentsApi.stopClock, { params: { id: appointment.id }, body: {} });
+
+    const { status, assignees } = await reloadItem(manager, appointment);
+    expect(status).toBe('in_progress');
+    expect(assignees[0].clockStartedAt).toBeNull();
+  });
+});

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+
+import { generateEmail, generatePassword } from '@/test/support/accounts';
+import { generateCredentials } from '@/test/support/factories';
+
+import { buildEmptyInput, buildPageInput, buildRecordInput } from './helpers';
+
+const COMPANY_DETAILS = { name: 'Birch Roofing', sector: 'Roofing', timeZone: 'Asia/Tokyo' };
+
+function buildNewUser() {
+  return { ...generateCredentials(), displayName: 'Ana Moss' };
+}
+
+function buildRefreshInput({ employee }) {
+  return { body: { refreshToken: employee.refreshToken } };
+}
+
+export const ACCOUNT_SAMPLES = {
+  'accounts.changeEmail': ({ caller }) => ({
+    body: { password: caller.credentials.password, email: generateEmail() },
+  }),
+  'accounts.sendEmailCode': ({ unconfirmedManager }) => ({ caller: unconfirmedManager }),
+  'accounts.confirmEmail': ({ unconfirmedManager, emailCode }) => ({
+    caller: unconfirmedManager,
+    body: { code: emailCode },
+  }),
+  'accounts.changePassword': ({ caller }) => ({
+    body: { password: caller.credentials.password, newPassword: generatePassword() },
+  }),
+  'accounts.requestResetCode': ({ manager }) => ({ body: { username: manager.user.username } }),
+  'accounts.sendEmployeeResetCode': ({ employee }) => buildRecordInput(employee.user),
+  'accounts.resetPassword': ({ employee, resetCode }) => ({
+    body: { username: employee.user.username, code: resetCode, newPassword: generatePassword() },
+  }),
+  'accounts.deleteAccount': ({ caller }) => ({ body: { password: caller.credentials.password } }),
+  'accounts.deleteCompany': ({ caller }) => ({ body: { password: caller.credentials.password } }),
+
+  'auth.signUp': () => ({
+    body: { ...COMPANY_DETAILS, ...buildNewUser(), email: generateEmail() },
+  }),
+  'auth.join': ({ manager }) => ({
+    body: { ...buildNewUser(), companyCode: manager.company.joinCode },
+  }),
+  'auth.login': ({ employee }) => ({ body: { ...employee.credentials, client: 'phone' } }),
+  'auth.refresh': buildRefreshInput,
+  'auth.logout': buildRefreshInput,
+  'auth.getAccount': buildEmptyInput,
+
+  'company.get': buildEmptyInput,
+  'company.update': () => ({ body: { ...COMPANY_DETAILS, address: '1 Mill Lane' } }),
+  'company.regenerateJoinCode': buildEmptyInput,
+  'company.getLogo': buildEmptyInput,
+  'company.setLogo': ({ missingPhoto }) => ({ file: missingPhoto.bytes }),
+  'company.removeLogo': buildEmptyInput,
+
+  'devices.register': ({ employee }) => ({
+    body: { installationId: employee.installationId, platform: 'ios', name: 'iPhone' },
+  }),
+  'devices.getCurrent': buildEmptyInput,
+  'devices.list': buildPageInput,
+  'devices.update': ({ employee }) => buildRecordInput(employee.device, { status: 'suspended' }),
+  'devices.approveAsReplacement': ({ employee, pendingPhone }) =>
+    buildRecordInput(pendingPhone.device, { replacedDeviceId: employee.device.id }),
+
+  'invitations.list': buildPageInput,
+  'invitations.create': () => ({ body: { email: generateEmail() } }),
+  'invitations.revoke': ({ invitation }) => buildRecordInput(invitation),
+  'invitations.preview': ({ invitation }) => ({ body: { code: invitation.code } }),
+  'invitations.accept': ({ invitation }) => ({
+    body: { ...buildNewUser(), code: invitation.code },
+  }),
+
+  'licences.getPrice': buildEmptyInput,
+  'licences.pay': ({ employee, payment }) =>
+    [randomUUID(), payment.id].map((paymentId) => ({
+      body: { paymentId, deviceIds: [employee.device.id] },
+    })),
+  'licences.listPayments': buildPageInput,
+
+  'users.list': buildPageInput,
+  'users.update': ({ employee }) => buildRecordInput(employee.user, { displayName: 'Ana Moss' }),
+  'users.deactivate': ({ employee }) => buildRecordInput(employee.user),
+  'users.reactivate': ({ employee }) => buildRecordInput(employee.user),
+
+  'documentation.getOpenApi': buildEmptyInput,
+  'health.check': buildEmptyInput,
+  'hub.negotiate': buildEmptyInput,
+};

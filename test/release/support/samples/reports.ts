@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+
+import { pick } from 'es-toolkit';
+
+import { buildEmptyInput, buildPageInput, buildRecordInput } from './helpers';
+
+const LOCALE = { locale: 'en-GB' };
+const SIGNATURE = { width: 300, height: 100, strokes: [[1, 2, 30, 40]] };
+
+function buildFilter({ report }) {
+  return {
+    ...pick(report, ['authorId', 'projectId', 'clientId', 'appointmentId']),
+    from: '2000-01-01T00:00:00.000Z',
+    to: '2199-01-01T00:00:00.000Z',
+    invoiced: false,
+    search: 'marker',
+  };
+}
+
+function buildExportInput(fixture) {
+  return { query: { ...buildFilter(fixture), ...LOCALE } };
+}
+
+function buildSubmissions({ report }) {
+  return [randomUUID(), report.localId].map((localId) => ({
+    body: {
+      ...pick(report, ['appointmentId', 'templateId', 'templateVersion', 'submittedAt', 'heading']),
+      localId,
+      values: { ...report.values, follow_up: false, signed_by: 'Ana Moss', signature: SIGNATURE },
+    },
+  }));
+}
+
+export const REPORT_SAMPLES = {
+  'exports.getReportsCsv': buildExportInput,
+  'exports.getReportsZip': buildExportInput,
+
+  'reports.submit': buildSubmissions,
+  'reports.list': (fixture) => ({ query: { ...buildFilter(fixture), ...buildPageInput().query } }),
+  'reports.count': (fixture) => ({ query: buildFilter(fixture) }),
+  'reports.get': ({ report }) => buildRecordInput(report),
+  'reports.uploadPhoto': ({ report, missingPhoto }) => ({
+    ...buildRecordInput(report),
+    file: missingPhoto.bytes,
+  }),
+  'reports.getPhoto': ({ report, photo }) => ({
+    params: { id: report.id, hash: photo.hash },
+    query: { size: 'full' },
+  }),
+  'reports.getPdf': ({ report }) => ({ ...buildRecordInput(report), query: LOCALE }),
+  'reports.mail': ({ report }) => ({
+    ...buildRecordInput(report, { to: 'client@example.com', message: 'Your report' }),
+    query: LOCALE,
+  }),
+  'reports.setInvoiced': (fixture) =>
+    [{ ids: [fixture.report.id] }, { filter: buildFilter(fixture), maxNumber: 10 }].map(
+      (selection) => ({ body: { selection, invoiced: true } }),
+    ),
+
+  'templates.getCurrent': buildEmptyInput,
+  'templates.get': ({ report }) => ({ params: { id: report.templateId } }),
+  'templates.list': buildPageInput,
+  'templates.create': () => ({
+    body: {
+      baseVersion: 1,
+      fields: [{ key: 'fuel', label: 'Fuel', kind: 'choice', required: true, options: ['Gas'] }],
+    },
+  }),
+};
