@@ -1,0 +1,73 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { expect, onTestFinished, test } from 'vitest';
+
+import { createHttpBackend } from '@/services/implementations/httpBackend';
+import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
+import { createPhoto } from '@/test/support/photos';
+
+import { createReleaseEnvironment } from './support/environment';
+
+const runCommand = promisify(execFile);
+
+// The options in docs/deployment.md.
+const DUMP_OPTIONS = ['--format=custom'];
+const RESTORE_OPTIONS = ['--no-owner', '--no-privileges', '--single-transaction'];
+
+/** Backs up `sourceUrl`, restores it into an empty database, and returns a backend for the copy. */
+async function startRestoredServer({ databaseUrl: sourceUrl, settings }) {
+  const directory = await mkdtemp(path.join(tmpdir(), 'crewdocket-backup-'));
+  onTestFinished(() => rm(directory, { recursive: true }));
+  const dumpFile = path.join(directory, 'crewdocket.dump');
+  const target = await createReleaseEnvironment();
+
+  await runCommand('pg_dump', [...DUMP_OPTIONS, `--file=${dumpFile}`, sourceUrl]);
+  await runCommand('pg_restore', [...RESTORE_OPTIONS, `--dbname=${target.databaseUrl}`, dumpFile]);
+
+  const { url } = await target.startProcess({ TOKEN_SECRET: settings.TOKEN_SECRET });
+  return createHttpBackend(url);
+}
+
+async function createReportWithPhoto(server) {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  const photo = await createPhoto();
+  const signature = { width: 300, height: 100, strokes: [[1.5, 2, 30, 40.25]] };
+  const values = {
+    work_done: 'Détartrage \\ "ballon" 🔧\n\t漢字',
+    photos: [photo.hash],
+    signature,
+  };
+  const { id } = await submitReport(employee, appointment, { values });
+  const upload = { params: { id }, file: photo.file };
+  return { manager, photo, report: await employee.request(reportsApi.uploadPhoto, upload) };
+}
+
+test('a restored backup returns reports and photos byte for byte', async () => {
+  const source = await createReleaseEnvironment();
+  const { manager, photo, report } = await createReportWithPhoto(await source.startProcess());
+  const options = { accessToken: manager.accessToken };
+  const params = { id: report.id, hash: photo.hash };
+
+  const restored = await startRestoredServer(source);
+
+  expect(await restored.request(reportsApi.get, { params }, options)).toEqual(report);
+  const file = await restored.request(reportsApi.getPhoto, { params, query: {} }, options);
+  expect(Buffer.from(await file.arrayBuffer())).toEqual(photo.bytes);
+});
+
+test('a restored backup keeps companies apart', async () => {
+  const source = await createReleaseEnvironment();
+  const server = await source.startProcess();
+  await createReportWithPhoto(server);
+  const { accessToken } = await createCompany(server);
+
+  const restored = await startRestoredServer(source);
+
+  const { items } = await restored.request(reportsApi.list, { query: {} }, { accessToken });
+  expect(items).toEqual([]);
+});

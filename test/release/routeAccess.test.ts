@@ -1,0 +1,127 @@
+import { devicesApi } from '@crewdocket/domain/api/devices';
+import { describe, expect, test } from 'vitest';
+
+import { queryDatabase } from '@/test/support/databaseQueries';
+import { createEmployee, signInOnPhone } from '@/test/support/factories';
+import { approveAndPay } from '@/dev/demo/apiClient';
+
+import { createCompanyFixture } from './support/fixtures';
+import { sendRequest } from './support/requests';
+import { buildSamples, ROUTES, setUpRouteTable } from './support/routeTable';
+
+// These lists are not derived from the contract, so opening a route takes a deliberate edit here.
+const PUBLIC_ROUTES = [
+  'accounts.requestResetCode',
+  'accounts.resetPassword',
+  'auth.join',
+  'auth.login',
+  'auth.logout',
+  'auth.refresh',
+  'auth.signUp',
+  'documentation.getOpenApi',
+  'health.check',
+  'invitations.accept',
+  'invitations.preview',
+];
+const UNGATED_PHONE_ROUTES = [
+  'accounts.changePassword',
+  'accounts.deleteAccount',
+  'auth.getAccount',
+  'devices.getCurrent',
+  'devices.register',
+];
+const GATED_PHONE_ROUTES = [
+  'activities.changeStatus',
+  'activities.markSeen',
+  'agenda.get',
+  'alerts.list',
+  'alerts.markRead',
+  'appointments.changeStatus',
+  'appointments.markSeen',
+  'appointments.stopClock',
+  'hub.negotiate',
+  'reports.get',
+  'reports.getPdf',
+  'reports.getPhoto',
+  'reports.list',
+  'reports.submit',
+  'reports.uploadPhoto',
+  'templates.get',
+  'templates.getCurrent',
+];
+
+const protectedRoutes = ROUTES.filter(({ name }) => !PUBLIC_ROUTES.includes(name));
+const gatedRoutes = ROUTES.filter(({ name }) => GATED_PHONE_ROUTES.includes(name));
+const consoleRoutes = protectedRoutes.filter(
+  ({ name }) => !GATED_PHONE_ROUTES.includes(name) && !UNGATED_PHONE_ROUTES.includes(name),
+);
+
+async function createBlockedPhones({ databaseUrl }, { manager, pendingPhone }) {
+  const suspendedPhone = await createEmployee(manager);
+  await manager.request(devicesApi.update, {
+    params: { id: suspendedPhone.device.id },
+    body: { status: 'suspended' },
+  });
+  const expiredPhone = await createEmployee(manager);
+  await queryDatabase(
+    databaseUrl,
+    `update devices set licence_expires_at = now() - interval '1 day' where id = $1`,
+    [expiredPhone.device.id],
+  );
+  return {
+    device_pending: pendingPhone,
+    device_suspended: suspendedPhone,
+    licence_expired: expiredPhone,
+  };
+}
+
+const { server, snapshot, fixture, managerPhone, blockedPhones } = await setUpRouteTable(
+  async (server) => {
+    const fixture = await createCompanyFixture(server);
+    const managerPhone = await signInOnPhone(server, fixture.manager.credentials);
+    await approveAndPay(fixture.manager, managerPhone.device.id);
+    return { fixture, managerPhone, blockedPhones: await createBlockedPhones(server, fixture) };
+  },
+);
+
+async function getErrorCode(route, accessToken) {
+  const [sample] = buildSamples(route, fixture);
+  const { error } = await sendRequest(server, { ...sample, accessToken });
+  return error?.code;
+}
+
+describe('the sample requests', () => {
+  test.each(ROUTES)('of $name succeed', async (route) => {
+    for (const sample of buildSamples(route, fixture)) {
+      const { error } = await sendRequest(server, sample);
+
+      expect(error).toBeUndefined();
+      await snapshot.restore();
+    }
+  });
+
+  test.each(ROUTES)('of $name set every parameter and field', (route) => {
+    const samples = buildSamples(route, fixture);
+
+    for (const part of ['params', 'query', 'body']) {
+      const sampleKeys = samples.flatMap(({ input }) => Object.keys(input[part] ?? {}));
+      const schemaKeys = Object.keys(route.endpoint[part]?.shape ?? {});
+      expect(sampleKeys).toEqual(expect.arrayContaining(schemaKeys));
+    }
+  });
+});
+
+test.each(protectedRoutes)('$name refuses a request without a token', async (route) => {
+  expect(await getErrorCode(route, undefined)).toBe('unauthenticated');
+});
+
+test.each(consoleRoutes)("$name refuses an employee's and a manager's phone", async (route) => {
+  expect(await getErrorCode(route, fixture.employee.accessToken)).toBe('forbidden');
+  expect(await getErrorCode(route, managerPhone.accessToken)).toBe('forbidden');
+});
+
+describe.each(Object.entries(blockedPhones))('%s', (expectedCode, { accessToken }) => {
+  test.each(gatedRoutes)('blocks $name', async (route) => {
+    expect(await getErrorCode(route, accessToken)).toBe(expectedCode);
+  });
+});
