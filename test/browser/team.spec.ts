@@ -1,0 +1,131 @@
+import { activitiesApi } from '@crewdocket/domain/api/activities';
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { companyApi } from '@crewdocket/domain/api/company';
+import { devicesApi } from '@crewdocket/domain/api/devices';
+
+import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
+import {
+  createActivity,
+  createAssignedJob,
+  createCompany,
+  createEmployee,
+  createPendingEmployee,
+  signInOnPhone,
+} from '@/test/support/factories';
+
+import { expectAccessible } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import { submitForm } from './support/submitForm';
+
+function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+test('Copy puts the regenerated join code on the clipboard', async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  const permissions = ['clipboard-read', 'clipboard-write'];
+  const page = await openConsole(manager, '/console/team', { permissions });
+
+  await pressButton(page, 'Regenerate');
+  await pressButton(page, 'Regenerate code');
+  await expect(page.getByTestId('join-code')).not.toHaveText(manager.company.joinCode);
+  await pressButton(page, 'Copy');
+
+  const { joinCode } = await manager.request(companyApi.get, {});
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(joinCode);
+});
+
+test('each decision about a device appears in its history', async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  await createPendingEmployee(manager);
+  const page = await openConsole(manager, '/console/team');
+  const panel = page.getByRole('region', { name: 'Luca Bell’s Pixel 9' });
+
+  await pressButton(page, 'Approve and pay');
+  await pressButton(page, 'Confirm payment');
+  await pressButton(page, 'Open Luca Bell’s Pixel 9');
+  await pressButton(panel, 'Suspend');
+  await pressButton(page, 'Suspend device');
+  await expectAccessible(page);
+  await pressButton(panel, 'Remove');
+  await pressButton(page, 'Remove device');
+
+  await expect(panel.getByRole('listitem')).toContainText([
+    'Removed',
+    'Suspended',
+    'Approved',
+    'Licence paid until',
+    'Registered',
+  ]);
+});
+
+test("a new phone takes over its owner's licence", async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  const oldPhone = await createEmployee(manager);
+  const newPhone = await signInOnPhone(server, oldPhone.credentials);
+  const page = await openConsole(manager, '/console/team');
+
+  await pressButton(page, 'Approve as replacement');
+  await pressButton(page, 'Replace phone');
+
+  await expect(page.getByText('Device approved as a replacement')).toBeVisible();
+  expect(await newPhone.request(devicesApi.getCurrent, {})).toMatchObject({
+    id: oldPhone.device.id,
+    status: 'active',
+  });
+});
+
+test("a deactivated person's future work is reassigned from their panel", async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, employee } = await createAssignedJob(server);
+  await createActivity(manager, [employee]);
+  const successor = await createEmployee(manager, { displayName: 'Sara Conti' });
+  const page = await openConsole(manager, '/console/team?view=people');
+
+  await pressButton(page, 'Open Luca Bell');
+  await pressButton(page, 'Deactivate');
+  await pressButton(page.getByRole('dialog'), 'Deactivate');
+  await page.getByLabel('Hand over to').selectOption('Sara Conti');
+  await expectAccessible(page);
+  await pressButton(page, 'Reassign all');
+
+  await expect(page.getByText('Nothing is left to reassign.')).toBeVisible();
+  for (const endpoint of [appointmentsApi.list, activitiesApi.list]) {
+    const { items } = await manager.request(endpoint, { query: {} });
+    expect(items).toMatchObject([{ assigneeIds: [successor.user.id] }]);
+  }
+});
+
+test('a person is renamed', async ({ server, openConsole }) => {
+  const { manager, employee } = await createAssignedJob(server);
+  const page = await openConsole(manager, `/console/team?view=people&open=${employee.user.id}`);
+
+  await pressButton(page, 'Rename');
+  await submitForm(page, 'Save name', { Name: 'Luca Bellini' });
+
+  await expect(page.getByRole('table').getByText('Luca Bellini')).toBeVisible();
+});
+
+test("an employee's reset code is mailed to the manager", async ({ server, openConsole }) => {
+  const manager = await createConfirmedManager(server);
+  const { user } = await createPendingEmployee(manager);
+  const page = await openConsole(manager, `/console/team?view=people&open=${user.id}`);
+
+  await pressButton(page, 'Mail me a reset code');
+
+  await expect(page.getByText(`Code sent to ${manager.user.email}`)).toBeVisible();
+  expect(listMessagesTo(server, manager.user.email).at(-1).subject).toContain(user.username);
+});
+
+test('an invitation is listed until it is revoked', async ({ server, openConsole }) => {
+  const email = generateEmail();
+  const page = await openConsole(await createCompany(server), '/console/team');
+
+  await pressButton(page, 'Invite a manager');
+  await submitForm(page, 'Send invitation', { 'E-mail': email });
+  await pressButton(page, `Revoke the invitation to ${email}`);
+
+  await expect(page.getByText(email)).toBeHidden();
+});
