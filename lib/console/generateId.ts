@@ -1,6 +1,6 @@
-import { v7 } from 'uuid';
+import { uuidv7 } from 'uuidv7';
 
 /** Unlike `crypto.randomUUID`, this also works on a console served over plain HTTP. */
 export function generateId(): string {
-  return v7();
+  return uuidv7();
 }
