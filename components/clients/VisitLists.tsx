@@ -2,6 +2,7 @@ import { getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime'
 
 import { WorkTable } from '@/components/planner/WorkTable';
 import { SectionTitle } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 
@@ -13,7 +14,7 @@ export function VisitLists({ filter }: { filter: { clientId: string } | { projec
   const today = getDayRange(toCalendarDate(useCurrentTime(), timeZone), timeZone);
 
   return (
-    <>
+    <Column gap={16}>
       <SectionTitle>From today</SectionTitle>
       <WorkTable
         type="appointments"
@@ -26,6 +27,6 @@ export function VisitLists({ filter }: { filter: { clientId: string } | { projec
         filter={{ ...filter, to: today.from, order: 'desc' }}
         emptyMessage="Visits move here once their day has passed."
       />
-    </>
+    </Column>
   );
 }

@@ -14,7 +14,7 @@ import { TeamNow } from './TeamNow';
 import { TodayByStatus } from './TodayByStatus';
 
 const CARD_GAP = 16;
-const MIN_CARD_WIDTH = 320;
+const MIN_CARD_WIDTH = 312;
 
 interface GridCardProps {
   title: string;

@@ -49,4 +49,4 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }) {
   );
 }
 
-const styles = StyleSheet.create({ pair: { flexGrow: 1, flexShrink: 1, flexBasis: 440 } });
+const styles = StyleSheet.create({ pair: { flexGrow: 1, flexShrink: 1, flexBasis: 410 } });
