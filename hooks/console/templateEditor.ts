@@ -6,13 +6,14 @@ import type {
   TemplateInput,
 } from '@crewdocket/domain/schemas/template';
 import { useEffect } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
 import {
   buildFormValues,
   hasChanges,
   normalizeField,
   templateFormSchema,
+  type TemplateFormValues,
 } from '@/lib/console/templateForm';
 import { dismissToast, showToast } from '@/lib/toasts';
 
@@ -30,16 +31,19 @@ export function useTemplateVersions() {
   return usePagedList(templatesApi.list, { limit: 10 }, { dependsOn: ['template'] });
 }
 
-export type TemplateControl = ReturnType<typeof useTemplateEditor>['control'];
+export type TemplateControl = Control<TemplateFormValues, unknown, TemplateInput>;
 
 export function useTemplateEditor(latest: ReportTemplate) {
   const createTemplate = useApiMutation(templatesApi.create, { changes: ['template'] });
-  const { form, control, submit, isSubmitting, formError } = useValidatedForm({
+  const { form, control, submit, isSubmitting, formError } = useValidatedForm<
+    TemplateFormValues,
+    TemplateInput
+  >({
     schema: templateFormSchema,
     defaultValues: buildFormValues(latest),
     onSubmit: saveVersion,
   });
-  const { clearDraft } = useFormDraft(form, 'template');
+  const { clearDraft } = useFormDraft(form, 'template', { storeAllValues: true });
   const { reset, getValues } = form;
   const baseVersion = useWatch({ control, name: 'base.version' });
   const isEdited = useWatch({ control, compute: hasChanges });

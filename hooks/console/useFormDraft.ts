@@ -13,10 +13,12 @@ import {
 /**
  * Restores unsaved values after Back or a reload, and makes the console confirm before discarding
  * them. `name` identifies the form and its record. Call `clearDraft` after a successful save.
+ * Set `storeAllValues` when the values name the version that they are based on.
  */
 export function useFormDraft<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
   name: string,
+  { storeAllValues = false } = {},
 ) {
   const key = `${useAccount().user.id}.${name}`;
   const { getValues, reset, subscribe } = form;
@@ -36,11 +38,11 @@ export function useFormDraft<Input extends FieldValues, Output>(
         if (Object.keys(edits).length === 0) {
           clearFormDraft(key);
         } else {
-          writeFormDraft(key, edits);
+          writeFormDraft(key, storeAllValues ? values : edits);
         }
       },
     });
-  }, [key, getValues, reset, subscribe]);
+  }, [key, storeAllValues, getValues, reset, subscribe]);
 
   return { clearDraft: () => clearFormDraft(key) };
 }

@@ -95,12 +95,17 @@ test('leaving with unsaved changes asks first', async ({ server, openConsole }) 
   await expect(page.getByRole('dialog', { name: 'Discard your changes?' })).toBeVisible();
 });
 
-test('a concurrent save loses neither edit', async ({ server, openConsole }) => {
+test('a concurrent save loses neither edit, even across a reload', async ({
+  server,
+  openConsole,
+}) => {
   const { page, manager } = await openEditor(server, openConsole);
   const flue = buildField('Flue');
   await renameField(page, 'Serial', 'Tag');
   await manager.request(templatesApi.create, { body: { fields: [serial, model, notes, flue] } });
 
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.reload();
   await page.getByRole('button', { name: 'Save new version' }).click();
   await page.getByRole('button', { name: 'Combine changes' }).click();
 

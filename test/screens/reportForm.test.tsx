@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
@@ -181,4 +183,18 @@ test('a report known to phone and server is listed once', async () => {
   await relaunchOnMyReports(backend);
 
   expect(screen.getAllByRole('button', { name: /Boiler service/ })).toHaveLength(1);
+});
+
+test('reports older than the stored page are loaded on request', async () => {
+  const { backend } = await openDraft(NOTES);
+  await pressControl('Submit');
+  const { reports } = backend.state;
+  while (reports.length < 60) {
+    reports.push({ ...reports[0], id: randomUUID(), localId: randomUUID() });
+  }
+  await relaunchOnMyReports(backend);
+
+  await pressControl('Show older reports');
+
+  expect(screen.getByText('60')).toBeVisible();
 });
