@@ -153,6 +153,15 @@ describe('the rendered page', () => {
     expect(aspectRatio).toBeCloseTo(1200 / 1600, 1);
   });
 
+  test('shows a photo whose JPEG has fill bytes', async () => {
+    const { bytes } = await createPhoto({ width: 400, height: 200, color: 'red' });
+    const parts = [bytes.subarray(0, 2), Buffer.from([0xff, 0xff]), bytes.subarray(2)];
+
+    const { aspectRatio } = await findPhotoBounds(describePhoto(Buffer.concat(parts)));
+
+    expect(aspectRatio).toBeCloseTo(2, 1);
+  });
+
   test('shows the logo in proportion', async () => {
     const job = await createAssignedJob(server);
     const { file } = await createPhoto({ width: 400, height: 200, color: 'red' });

@@ -6,9 +6,15 @@ export interface LabelledText {
   text: string;
 }
 
+export interface PrintablePhoto {
+  /** Null when the report's photos are too large to embed them all. */
+  full: Uint8Array | null;
+  thumbnail: Uint8Array;
+}
+
 export interface PhotoAnswer {
   label: string;
-  jpegs: Uint8Array[];
+  photos: PrintablePhoto[];
   /** Says how many photos are missing. Empty when none is. */
   notice: string;
 }

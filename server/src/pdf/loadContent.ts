@@ -12,7 +12,7 @@ import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { compact } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
-import type { LabelledText, PdfAnswer, PdfContent } from './content';
+import type { LabelledText, PdfAnswer, PdfContent, PrintablePhoto } from './content';
 import { findLogo } from '../companies/logo';
 import { getCompany } from '../companies/queries';
 import type { RequestContext } from '../context';
@@ -43,14 +43,14 @@ function listFacts(report: Report, formatter: Formatter): LabelledText[] {
 function buildAnswer(
   field: TemplateField,
   value: ReportValue | undefined,
-  { photos, formatter }: { photos: Map<string, Buffer>; formatter: Formatter },
+  { photos, formatter }: { photos: Map<string, PrintablePhoto>; formatter: Formatter },
 ): PdfAnswer {
   const { label } = field;
   if (isAnswered(value) && Array.isArray(value)) {
-    const jpegs = compact(value.map((hash) => photos.get(hash)));
-    const missingCount = value.length - jpegs.length;
+    const receivedPhotos = compact(value.map((hash) => photos.get(hash)));
+    const missingCount = value.length - receivedPhotos.length;
     const notice = `${missingCount} of ${formatCount(value.length, 'photo')} not received yet`;
-    return { label, jpegs, notice: missingCount > 0 ? notice : '' };
+    return { label, photos: receivedPhotos, notice: missingCount > 0 ? notice : '' };
   }
   if (isAnswered(value) && isSignature(value)) {
     return { label, path: buildSignaturePath(value), ...getSignatureViewport(value) };

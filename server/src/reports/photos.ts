@@ -13,6 +13,7 @@ import { reportPhotos, reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
 import type { TransactionRunner } from '../http/router';
 import { createThumbnail } from '../images/thumbnail';
+import type { PrintablePhoto } from '../pdf/content';
 
 type NewPhoto = Omit<typeof reportPhotos.$inferInsert, 'companyId'>;
 
@@ -24,7 +25,8 @@ const selectPrintablePhotos = defineStatement(
     return tx
       .select({
         hash,
-        jpeg: sql<Buffer>`case when ${isWithinLimit} then ${full} else ${thumbnail} end`,
+        thumbnail,
+        full: sql<Buffer | null>`case when ${isWithinLimit} then ${full} end`,
       })
       .from(reportPhotos)
       .where(eq(reportPhotos.reportId, reportId));
@@ -89,8 +91,8 @@ export async function getPhoto(
 export async function getPrintablePhotos(
   tx: Transaction,
   report: Report,
-): Promise<Map<string, Buffer>> {
+): Promise<Map<string, PrintablePhoto>> {
   const hasPhotos = report.photoUrls.length > 0;
   const rows = hasPhotos ? await selectPrintablePhotos(tx, { reportId: report.id }) : [];
-  return new Map(rows.map(({ hash, jpeg }) => [hash, jpeg]));
+  return new Map(rows.map(({ hash, ...photo }) => [hash, photo]));
 }

@@ -3,7 +3,13 @@ import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { PageFlow } from './pageFlow';
 import { PRINT_COLORS, TEXT_STYLES, type TextStyle } from './styles';
-import type { LabelledText, PdfAnswer, PhotoAnswer, SignatureAnswer } from '../content';
+import type {
+  LabelledText,
+  PdfAnswer,
+  PhotoAnswer,
+  PrintablePhoto,
+  SignatureAnswer,
+} from '../content';
 
 const LABEL_WIDTH = 124;
 const VALUE_INDENT = 140;
@@ -24,24 +30,33 @@ export function drawLabelledText(
   );
 }
 
+function openPhoto(flow: PageFlow, { full, thumbnail }: PrintablePhoto) {
+  try {
+    return flow.openImage(full ?? thumbnail);
+  } catch {
+    // PDFKit rejects some valid JPEGs, such as those with fill bytes. We encoded the thumbnail.
+    return flow.openImage(thumbnail);
+  }
+}
+
 /** EXIF orientations 5 to 8 turn the image by a quarter. */
 function getAspectRatio({ width, height, orientation }: PDFKit.Mixins.OpenedImage): number {
   return orientation >= 5 ? height / width : width / height;
 }
 
 /** Photos in one row share a height, which is the largest at which they fit uncropped. */
-function arrangePhotos(flow: PageFlow, jpegs: Uint8Array[]) {
-  const photosPerRow = jpegs.length === 4 ? 2 : 3;
-  return chunk(jpegs, photosPerRow).map((rowJpegs) => {
-    const images = rowJpegs.map((jpeg) => flow.openImage(jpeg));
+function arrangePhotos(flow: PageFlow, photos: PrintablePhoto[]) {
+  const photosPerRow = photos.length === 4 ? 2 : 3;
+  return chunk(photos, photosPerRow).map((rowPhotos) => {
+    const images = rowPhotos.map((photo) => openPhoto(flow, photo));
     const availableWidth = flow.width - PHOTO_GAP * (images.length - 1);
     const height = Math.min(availableWidth / sumBy(images, getAspectRatio), MAX_PHOTO_HEIGHT);
     return { images, height };
   });
 }
 
-function drawPhotos(flow: PageFlow, { label, jpegs, notice }: PhotoAnswer): void {
-  const rows = arrangePhotos(flow, jpegs);
+function drawPhotos(flow: PageFlow, { label, photos, notice }: PhotoAnswer): void {
+  const rows = arrangePhotos(flow, photos);
   flow.ensureSpace(LABEL_HEIGHT + PHOTO_GAP + (rows[0]?.height ?? 0));
   drawLabelledText(flow, { label, text: notice }, TEXT_STYLES.notice);
 
@@ -84,7 +99,7 @@ function drawSignature(
 export function drawAnswer(flow: PageFlow, answer: PdfAnswer): void {
   flow.drawRule();
   flow.addSpace(ANSWER_PADDING);
-  if ('jpegs' in answer) {
+  if ('photos' in answer) {
     drawPhotos(flow, answer);
   } else if ('path' in answer) {
     drawSignature(flow, answer);

@@ -8,12 +8,15 @@ import { addLatinShaping } from './latinShaping';
 
 export type FontWeight = keyof typeof PRIMARY_FONT_FILES;
 
+const require = createRequire(import.meta.url);
+
 const PRIMARY_FONT_FILES = {
-  regular: '@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf',
-  bold: '@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf',
+  regular: require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  bold: require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
 };
 
-const EMOJI_FONT_FILE = '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf';
+const EMOJI_FONT_FILE =
+  require.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
 const EMOJI_PRESENTATION = /\p{Emoji_Presentation}|\uFE0F/u;
 
 /** Tried in order. `pattern` avoids reading a file that cannot contain the character. */
@@ -21,36 +24,37 @@ const FALLBACK_FONTS = [
   { pattern: /\p{Extended_Pictographic}/u, file: EMOJI_FONT_FILE },
   {
     pattern: /\p{Script_Extensions=Arabic}/u,
-    file: '@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf',
+    file: require.resolve('@expo-google-fonts/noto-sans-arabic/400Regular/NotoSansArabic_400Regular.ttf'),
   },
   {
     pattern: /\p{Script_Extensions=Hebrew}/u,
-    file: '@expo-google-fonts/noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf',
+    file: require.resolve('@expo-google-fonts/noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf'),
   },
   {
     pattern: /\p{Script_Extensions=Devanagari}/u,
-    file: '@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf',
+    file: require.resolve('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf'),
   },
   {
     pattern: /\p{Script=Thai}/u,
-    file: '@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf',
+    file: require.resolve('@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf'),
   },
   {
     pattern: /\p{Script=Hangul}/u,
-    file: '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+    file: require.resolve('@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf'),
   },
   {
     pattern: /\p{Symbol}/u,
-    file: '@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf',
+    file: require.resolve('@expo-google-fonts/noto-sans-math/400Regular/NotoSansMath_400Regular.ttf'),
   },
   // Chinese and Japanese, with their punctuation and full-width forms.
-  { pattern: /./u, file: '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf' },
+  {
+    pattern: /./u,
+    file: require.resolve('@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf'),
+  },
 ];
 
-const require = createRequire(import.meta.url);
-
 /** A font is parsed on first use and kept for the life of the worker. */
-const loadFont = memoize((file: string) => parseFont(readFileSync(require.resolve(file))) as Font);
+const loadFont = memoize((file: string) => parseFont(readFileSync(file)) as Font);
 
 export const getPrimaryFont = memoize((weight: FontWeight) =>
   addLatinShaping(loadFont(PRIMARY_FONT_FILES[weight])),
