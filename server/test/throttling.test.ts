@@ -124,6 +124,14 @@ describe('joins', () => {
   });
 });
 
+test('sign-ups with a taken username are limited per address', async () => {
+  const { credentials } = await createCompany(server);
+
+  const outcomes = await countOutcomes(range(101).map(() => createCompany(server, credentials)));
+
+  expect(outcomes).toEqual({ username_taken: 100, too_many_attempts: 1 });
+});
+
 describe('mail', () => {
   test('sign-ups with one address succeed, but mail it five times an hour at most', async () => {
     const email = generateEmail();

@@ -5,7 +5,7 @@ import type { Mailer } from './mailer';
 // Nodemailer's defaults are minutes long, and a user is waiting for the result.
 const TIMEOUTS_MS = {
   dnsTimeout: 5000,
-  connectionTimeout: 5000,
+  connectionTimeout: 10_000,
   greetingTimeout: 10_000,
   socketTimeout: 15_000,
 };

@@ -85,7 +85,7 @@ async function pruneExpiredCounters({ database, getCurrentTime }: Dependencies):
 }
 
 /** Throws `too_many_attempts` if any of `throttles` has no attempt left. Counts nothing. */
-export async function assertAttemptsLeft(
+async function assertAttemptsLeft(
   dependencies: Dependencies,
   throttles: Throttle[],
 ): Promise<void> {
