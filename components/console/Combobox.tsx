@@ -12,19 +12,11 @@ import {
 import { BrowserInputBox } from '@/components/ui/BrowserInputBox';
 import type { FieldProps } from '@/components/ui/Field';
 
+import styles from './combobox.module.css';
 import { SuggestionList, type Suggestion } from './SuggestionList';
 
 const NO_HIGHLIGHT = -1;
 
-const CONTENT_STYLE: CSSProperties = {
-  display: 'flex',
-  flex: 1,
-  flexWrap: 'wrap',
-  alignItems: 'center',
-  gap: '4px 8px',
-  minWidth: 0,
-  padding: '4px 0',
-};
 const INPUT_STYLE: CSSProperties = { width: 0, minWidth: 80, minHeight: 30 };
 
 interface ComboboxProps<Item> extends FieldProps {
@@ -99,7 +91,7 @@ export function Combobox<Item extends Suggestion>({
     <BrowserInputBox
       {...fieldProps}
       renderInput={(domProps) => (
-        <div ref={anchorRef} style={CONTENT_STYLE}>
+        <div ref={anchorRef} className={styles.content}>
           {leading}
           <input
             {...domProps}

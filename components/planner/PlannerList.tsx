@@ -1,7 +1,6 @@
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { ACTIVITY_STATUSES } from '@crewdocket/domain/schemas/activity';
 import { APPOINTMENT_STATUSES } from '@crewdocket/domain/schemas/appointment';
-import type { User } from '@crewdocket/domain/schemas/user';
 import { StyleSheet } from 'react-native';
 
 import { DateRangeFilter } from '@/components/console/DateRangeFilter';
@@ -11,6 +10,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { STATUS_DISPLAY } from '@/constants/statuses';
 import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { useUsers } from '@/hooks/console/users';
 import { toInstantBounds } from '@/lib/console/dateRange';
 import type { PlannerParams } from '@/lib/planner/plannerParams';
 import type { WorkItem } from '@/lib/planner/workItem';
@@ -33,7 +33,8 @@ function buildTableQuery(params: PlannerParams, timeZone: string) {
     : { type, filter: { ...filter, status: APPOINTMENT_STATUSES.find(isChosen) } };
 }
 
-export function PlannerList({ users }: { users: User[] }) {
+export function PlannerList() {
+  const { data: users = [] } = useUsers();
   const guardLeave = useLeaveGuard();
   const { timeZone } = useAccount().company;
   const { params, pushParams, openItem } = usePlannerUrl();

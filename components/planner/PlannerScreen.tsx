@@ -1,7 +1,5 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { QueryView } from '@/components/ui/QueryView';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import { useUsers } from '@/hooks/console/users';
 import type { PlannerParams } from '@/lib/planner/plannerParams';
 
 import { ActivityPanel } from './ActivityPanel';
@@ -19,7 +17,6 @@ function renderPanel({ appointment, activity, mode, personId, startsAt }: Planne
 }
 
 export function PlannerScreen() {
-  const usersQuery = useUsers();
   const { params } = usePlannerUrl();
   const { view } = params;
   const panel = renderPanel(params);
@@ -27,15 +24,7 @@ export function PlannerScreen() {
   return (
     <ConsolePage title="Planner" scrollable={view === 'list'} panel={panel}>
       <PlannerToolbar isPanelOpen={panel !== undefined} />
-      <QueryView query={usersQuery}>
-        {(users) =>
-          view === 'list' ? (
-            <PlannerList users={users} />
-          ) : (
-            <PlannerBoard view={view} users={users} />
-          )
-        }
-      </QueryView>
+      {view === 'list' ? <PlannerList /> : <PlannerBoard view={view} />}
     </ConsolePage>
   );
 }

@@ -41,7 +41,8 @@ function describeConflict(
   const replacements = Object.entries(textFieldLabels)
     .filter(([name]) => name in ownEdits && otherEdits[name] && ownEdits[name] !== otherEdits[name])
     .map(([name, label]) => `Your text would replace theirs in ${label}: “${otherEdits[name]}”.`);
-  const advice = 'The form now shows their changes together with yours. Check it and save again.';
+  const advice =
+    'The form now shows their version with your changes on top. Check it and save again.';
   return [getErrorMessage('stale_revision'), advice, ...replacements].join(' ');
 }
 

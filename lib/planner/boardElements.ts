@@ -62,18 +62,26 @@ export function focusCard(board: HTMLElement, personId: string, itemId: string):
   controls.find(({ dataset }) => dataset.itemId === itemId)?.focus();
 }
 
+function isFocused(control: Element): boolean {
+  return control === document.activeElement;
+}
+
+/** One control for each cell of the row: the focused one in `cell`, and elsewhere the first. */
+function listRowStops(board: HTMLElement, { cell, row }: BoardTarget): HTMLElement[] {
+  return listControls(board, `[data-person-id="${row.personId}"]`).filter((control) =>
+    cell.contains(control) ? isFocused(control) : control.matches(':first-child'),
+  );
+}
+
 /** Up and Down visit every card and slot of a column. Left and Right change the column. */
 export function focusAdjacentControl(
   board: HTMLElement,
-  { cell, row, columnIndex }: BoardTarget,
+  target: BoardTarget,
   { x, y }: Direction,
 ): void {
-  const isFocused = (control: Element) => control === document.activeElement;
   const controls =
     x === 0
-      ? listControls(board, `[data-column-index="${columnIndex}"]`)
-      : listControls(board, `[data-person-id="${row.personId}"]`).filter((control) =>
-          cell.contains(control) ? isFocused(control) : control.previousElementSibling === null,
-        );
+      ? listControls(board, `[data-column-index="${target.columnIndex}"]`)
+      : listRowStops(board, target);
   controls[controls.findIndex(isFocused) + x + y]?.focus();
 }

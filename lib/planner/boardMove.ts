@@ -54,17 +54,18 @@ function reassign<Assignee extends { userId: string; displayName: string }>(
 }
 
 export function resolveMove(move: BoardMove, layout: BoardLayout): MoveResult {
-  const { card, targetRow, stepCount } = move;
+  const { card, sourceRow, targetRow, stepCount } = move;
   const before = card.item;
   const span = layout.shiftSpan(getItemSpan(before), stepCount);
   const after = isAppointment(before)
     ? { ...before, ...reassign(before.assignees, move), ...span }
     : { ...before, ...reassign(before.assignees, move), dueAt: span.startsAt };
-  const otherAppointments = targetRow.items.filter(isAppointment);
+  const finalRow = after.assigneeIds.includes(sourceRow.personId) ? sourceRow : targetRow;
+  const otherAppointments = finalRow.items.filter(isAppointment);
   return {
     before,
     after,
-    personName: targetRow.personName,
+    personName: finalRow.personName,
     extent: { start: card.start + stepCount / layout.stepsPerColumn, length: card.length },
     hasClash: isAppointment(after) && findClashes(after, otherAppointments).length > 0,
   };

@@ -3,7 +3,17 @@ import type { BoardColumn } from '@/lib/planner/boardLayout';
 import styles from './board.module.css';
 import { containsInstant } from './boardStyle';
 
+/** Scrolls a narrow board sideways until the column of `header` is in view. */
+function revealColumn(header: HTMLElement | null): void {
+  const board = header?.closest('[role="grid"]');
+  if (header && board) {
+    board.scrollLeft = header.offsetLeft + header.offsetWidth - board.clientWidth;
+  }
+}
+
 export function BoardHeader({ columns, now }: { columns: BoardColumn[]; now: Date }) {
+  const currentColumn = columns.find((column) => containsInstant(column, now.toISOString()));
+
   return (
     <div role="row" aria-rowindex={1} className={styles.header}>
       <div role="columnheader" className={styles.columnTitle}>
@@ -12,8 +22,9 @@ export function BoardHeader({ columns, now }: { columns: BoardColumn[]; now: Dat
       {columns.map((column) => (
         <div
           key={column.from}
+          ref={column === currentColumn ? revealColumn : undefined}
           role="columnheader"
-          aria-current={containsInstant(column, now.toISOString())}
+          aria-current={column === currentColumn}
           className={styles.columnTitle}
         >
           {column.title}

@@ -1,15 +1,15 @@
-import type { User } from '@crewdocket/domain/schemas/user';
 import { useMemo } from 'react';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { Button } from '@/components/ui/Button';
-import { EmptyView, ErrorView } from '@/components/ui/States';
+import { EmptyView, ErrorView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useOptimisticMoves } from '@/hooks/console/planner/useOptimisticMoves';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
 import { useSchedule } from '@/hooks/console/planner/useSchedule';
 import { useUndoShortcut } from '@/hooks/console/planner/useUndoShortcut';
+import { useUsers } from '@/hooks/console/users';
 import { formatPeriod } from '@/lib/planner/boardPeriod';
 import { buildBoardRows } from '@/lib/planner/boardRows';
 import { createDayLayout } from '@/lib/planner/dayLayout';
@@ -20,12 +20,13 @@ import { BoardGrid } from './BoardGrid';
 
 const LAYOUT_FACTORIES = { day: createDayLayout, week: createWeekLayout };
 
-export function PlannerBoard({ view, users }: { view: BoardView; users: User[] }) {
+export function PlannerBoard({ view }: { view: BoardView }) {
   const formatter = useFormatter();
   const guardLeave = useLeaveGuard();
   const { timeZone } = useAccount().company;
   const { params, pushParams, openItem, openPanel } = usePlannerUrl();
   const { date, search } = params;
+  const users = useUsers();
   const schedule = useSchedule({ view, date });
   const { items, saveMove, undoLastMove } = useOptimisticMoves(schedule.data);
   useUndoShortcut(undoLastMove);
@@ -35,12 +36,16 @@ export function PlannerBoard({ view, users }: { view: BoardView; users: User[] }
     [view, date, items, timeZone, formatter],
   );
   const rows = useMemo(
-    () => buildBoardRows(layout, { users, items, search }),
-    [layout, users, items, search],
+    () => buildBoardRows(layout, { users: users.data ?? [], items, search }),
+    [layout, users.data, items, search],
   );
 
-  if (schedule.isLoadingError) {
-    return <ErrorView error={schedule.error} onRetry={() => void schedule.refetch()} />;
+  const failedQuery = [users, schedule].find(({ isLoadingError }) => isLoadingError);
+  if (failedQuery !== undefined) {
+    return <ErrorView error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />;
+  }
+  if (users.isPending) {
+    return <LoadingView />;
   }
   if (rows.length === 0 && !schedule.isPending) {
     const searchAllDates = () => pushParams({ view: 'list', from: undefined, to: undefined });

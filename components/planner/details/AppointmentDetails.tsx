@@ -2,7 +2,6 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { useState } from 'react';
 
-import { ReportsTable } from '@/components/reports/ReportsTable';
 import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -10,6 +9,7 @@ import type { Removal } from '@/hooks/console/planner/useRemoveAppointment';
 
 import { ClashWarnings } from '../ClashWarnings';
 import { AppointmentFacts } from './AppointmentFacts';
+import { AppointmentReports } from './AppointmentReports';
 import { AppointmentStatusBar } from './AppointmentStatusBar';
 import { AssigneeList } from './AssigneeList';
 import { TextSection } from './DetailParts';
@@ -32,7 +32,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
       <Column gap={8}>
         <SectionTitle>Reports</SectionTitle>
         {appointment.hasReport ? (
-          <ReportsTable filter={{ appointmentId: appointment.id }} />
+          <AppointmentReports appointmentId={appointment.id} />
         ) : (
           <AppText color="muted">No report yet.</AppText>
         )}
