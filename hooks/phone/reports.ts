@@ -1,6 +1,5 @@
 import type { ReportSummary, ReportValues } from '@crewdocket/domain/schemas/report';
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
@@ -14,11 +13,6 @@ import {
   type DraftTarget,
 } from '@/lib/phone/reports/drafts';
 import type { LocalReport } from '@/lib/phone/reports/localReport';
-
-/** The reports stored on this phone, newest first. */
-export function useLocalReports(): LocalReport[] {
-  return useEngineState(({ reports }) => sortBy(reports, ['updatedAt']).reverse());
-}
 
 export function useLocalReport(localId: string): LocalReport | undefined {
   return useEngineState(({ reports }) => reports.find((report) => report.localId === localId));

@@ -9,7 +9,7 @@ export function useOpenItem(): (item: ItemReference) => void {
   const router = useRouter();
   return useCallback(
     ({ itemType, itemId }) =>
-      router.push({ pathname: PATHNAMES[itemType], params: { id: itemId } }),
+      router.navigate({ pathname: PATHNAMES[itemType], params: { id: itemId } }),
     [router],
   );
 }

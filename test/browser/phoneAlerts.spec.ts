@@ -1,18 +1,17 @@
 import { PREVIEW_KEYS } from '@/dev/phone/previewKeys';
-import { createAppointment, createCompany, createEmployee } from '@/test/support/factories';
+import { createAppointment } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { setPreviewOption, signInAs } from './support/phone';
-
-async function createTeam(server) {
-  const manager = await createCompany(server);
-  const employees = [
-    await createEmployee(manager, { displayName: 'Luca Bell' }),
-    await createEmployee(manager, { displayName: 'Sara Conti' }),
-  ];
-  return { manager, employees };
-}
+import {
+  addAssignee,
+  createTeam,
+  getButton,
+  getField,
+  PLANNER_PATH,
+  saveAppointment,
+} from './support/planner';
 
 async function waitUntilLive(phone) {
   await phone.getByRole('button', { name: 'Menu' }).click();
@@ -28,12 +27,17 @@ async function listNotificationTitles(phone) {
   return JSON.parse(json ?? '[]').map(({ title }) => title);
 }
 
-test('Shared appointment reaches all assignees', async ({ server, openPhone }) => {
-  const { manager, employees } = await createTeam(server);
-  const phones = await Promise.all(employees.map((employee) => signInAs(openPhone, employee)));
+test('Shared appointment reaches all assignees', async ({ server, openPhone, openConsole }) => {
+  const { manager, luca, sara } = await createTeam(server);
+  const phones = [await signInAs(openPhone, luca), await signInAs(openPhone, sara)];
   await Promise.all(phones.map(waitUntilLive));
+  const office = await openConsole(manager, PLANNER_PATH);
 
-  await createAppointment(manager, employees);
+  await getButton(office, 'New appointment').click();
+  await getField(office, 'Title').fill('Boiler service');
+  await addAssignee(office, 'Luca Bell');
+  await addAssignee(office, 'Sara Conti');
+  await saveAppointment(office);
 
   for (const phone of phones) {
     await expect.poll(() => listNotificationTitles(phone)).toEqual(['New appointment']);
@@ -43,15 +47,15 @@ test('Shared appointment reaches all assignees', async ({ server, openPhone }) =
 });
 
 test('without a PushChannel, both open phones show the alert', async ({ server, openPhone }) => {
-  const { manager, employees } = await createTeam(server);
-  const phones = await Promise.all(employees.map((employee) => signInAs(openPhone, employee)));
+  const { manager, luca, sara } = await createTeam(server);
+  const phones = [await signInAs(openPhone, luca), await signInAs(openPhone, sara)];
   for (const phone of phones) {
     await setPreviewOption(phone, 'pushChannel', 'none');
     await phone.reload();
     await waitUntilLive(phone);
   }
 
-  await createAppointment(manager, employees);
+  await createAppointment(manager, [luca, sara]);
 
   for (const phone of phones) {
     await expect(phone.getByRole('alert')).toContainText('Boiler service');
