@@ -48,12 +48,10 @@ describe('errors', () => {
   });
 
   test('a body over 1 MB is refused with the limit', async () => {
-    const payload = { username: 'a'.repeat(1_000_000) };
+    const response = await postLogin(JSON.stringify({ username: 'a'.repeat(1_000_000) }));
 
-    const response = await server.app.inject({ method: 'POST', url: '/api/auth/login', payload });
-
-    expect(response.statusCode).toBe(413);
-    expect(response.json().message).toContain('1 MB');
+    expect(response.status).toBe(413);
+    expect((await response.json()).message).toContain('1 MB');
   });
 
   test('an empty body with a JSON content type counts as no body', async () => {
@@ -145,6 +143,13 @@ describe('the database connection', () => {
 
     expect(await createActivity(manager, [manager], { dueAt })).toMatchObject({ dueAt });
   });
+});
+
+test('a large JSON response is compressed', async () => {
+  const response = await fetchPath('/api/openapi.json');
+
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect(await response.json()).toMatchObject({ openapi: '3.1.0' });
 });
 
 test('docs/openapi.json equals the document that the API serves', async () => {

@@ -1,4 +1,5 @@
 import { LIMITS } from '@crewdocket/domain/limits';
+import fastifyCompress, { type FastifyCompressOptions } from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import fastifyMultipart from '@fastify/multipart';
 import fastify, { type FastifyInstance } from 'fastify';
@@ -14,6 +15,14 @@ import { registerWebSockets } from './webSockets';
 const REQUEST_TIMEOUT_MS = 300_000;
 /** The time without a byte in either direction, after which the connection is closed. */
 const INACTIVITY_TIMEOUT_MS = 180_000;
+
+// Agendas travel over mobile data. They are repetitive, so the fastest level is enough.
+const COMPRESSION_OPTIONS: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  threshold: 4096,
+  zlibOptions: { level: 1 },
+  globalDecompression: false,
+};
 
 /** Many HTTP clients declare JSON on every request, so an empty body counts as no body. */
 function registerJsonParser(app: FastifyInstance): void {
@@ -40,6 +49,7 @@ export async function createHttpApp(config: ServerConfig): Promise<FastifyInstan
   registerSecurityHeaders(app, config.PUBLIC_URL);
   registerConnectionDraining(app);
   registerJsonParser(app);
+  await app.register(fastifyCompress, COMPRESSION_OPTIONS);
   await app.register(fastifyCookie);
   await app.register(fastifyMultipart);
   await registerWebSockets(app);

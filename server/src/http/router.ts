@@ -143,6 +143,7 @@ export class Router {
       method: endpoint.method,
       url: API_BASE_PATH + endpoint.path,
       exposeHeadRoute: false,
+      compress: endpoint.download ? false : undefined,
       handler: async (request, reply) => {
         reply.header('cache-control', 'no-store');
         const result = await respond(request, reply);
