@@ -1,11 +1,12 @@
 import { once } from 'node:events';
 
+import { authApi } from '@crewdocket/domain/api/auth';
 import { healthApi } from '@crewdocket/domain/api/health';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { errorBodySchema } from '@crewdocket/domain/errors';
 import { omit, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { submitReport } from '@/test/support/factories';
 import { HANDSHAKE_FRAME, openRawSocket, requestHubToken } from '@/test/support/hubClients';
@@ -22,9 +23,11 @@ import {
 import { listPaths, replaceInputValues, sendRequest } from './support/requests';
 import { buildSamples, ROUTES, setUpRouteTable } from './support/routeTable';
 
-/** The run must finish within the 15 minutes for which the fixture's access tokens are valid. */
 const REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 800);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
+
+// For long runs. The last test bounds the total time.
+vi.setConfig({ testTimeout: 900_000 });
 
 /** A refused attempt is meant to be counted in these tables. */
 const ATTEMPT_TABLES = ['attempt_counters', 'verification_codes'];
@@ -32,6 +35,8 @@ const ATTEMPT_TABLES = ['attempt_counters', 'verification_codes'];
 const { server, snapshot, fixture } = await setUpRouteTable(async (server) => ({
   fixture: await createCompanyFixture(server),
 }));
+
+const initialToken = fixture.manager.accessToken;
 
 /** One generator for each part of `sample` that can be replaced by an invalid value. */
 function listMutations(sample) {
@@ -137,4 +142,11 @@ test('the hub survives invalid frames before and after the handshake', async () 
   });
 
   await assertProperty(property, 0.03);
+});
+
+// Expired tokens would turn every request into a 401. Split a longer run with FUZZ_SEED.
+test('the access tokens outlived the run', async () => {
+  const accountRequest = { endpoint: authApi.getAccount, input: {}, accessToken: initialToken };
+
+  expect(await sendRequest(server, accountRequest)).toMatchObject({ status: 200 });
 });
