@@ -79,6 +79,6 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
 const styles = StyleSheet.create({
   toolbar: { flexShrink: 0 },
   leading: { flexGrow: 100 },
-  search: { flexGrow: 50, flexBasis: 110 },
+  search: { flexGrow: 50, flexBasis: 140 },
   hidden: { display: 'none' },
 });
