@@ -1,9 +1,11 @@
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
+import { Controller } from 'react-hook-form';
 
 import { FormPanel } from '@/components/console/FormPanel';
 import { SidePanel } from '@/components/console/SidePanel';
 import { RecordHistory } from '@/components/history/RecordHistory';
+import { LocalDateTimeField } from '@/components/planner/form/LocalDateTimeField';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -14,9 +16,11 @@ import { useRecordForm } from '@/hooks/console/useRecordForm';
 import { createCorrectionFormSchema, toCorrectionFormValues } from '@/lib/hours/correctionForm';
 import { showToast } from '@/lib/toasts';
 
-import { CorrectionTimeField } from './CorrectionTimeField';
-
 const TITLE = 'Correct hours';
+const TIME_FIELDS = [
+  { name: 'startedAt', label: 'Start' },
+  { name: 'stoppedAt', label: 'End' },
+] as const;
 
 function CorrectionForm({ entry, onClose }: { entry: TimeEntry; onClose: () => void }) {
   const api = useApi();
@@ -53,8 +57,16 @@ function CorrectionForm({ entry, onClose }: { entry: TimeEntry; onClose: () => v
         </DetailRow>
       )}
       <Divider />
-      <CorrectionTimeField control={form.control} name="startedAt" label="Start" />
-      <CorrectionTimeField control={form.control} name="stoppedAt" label="End" />
+      {TIME_FIELDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <LocalDateTimeField {...field} label={label} error={fieldState.error?.message} />
+          )}
+        />
+      ))}
       {entry.correctedAt !== null && <RecordHistory recordType="time_entry" recordId={entry.id} />}
     </FormPanel>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { DateRangeFilter } from '@/components/console/DateRangeFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { PersonFilter } from '@/components/console/PersonFilter';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
@@ -11,7 +12,6 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useExportHours } from '@/hooks/console/hours';
 import { useProjects } from '@/hooks/console/projects';
-import { useUsers } from '@/hooks/console/users';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { formatDateRange, getPresetRange, parseDateRange } from '@/lib/console/dateRange';
@@ -26,7 +26,6 @@ export function HoursScreen() {
   const guardLeave = useLeaveGuard();
   const { timeZone } = useAccount().company;
   const today = toCalendarDate(useCurrentTime(), timeZone);
-  const { data: users = [] } = useUsers();
   const { data: projects = [] } = useProjects();
   const { params, pushParams } = useUrlParams<HoursParam>();
   const { userId, projectId, entry: entryId } = params;
@@ -54,12 +53,8 @@ export function HoursScreen() {
           containerStyle={styles.filter}
           onChange={pushParams}
         />
-        <SelectField
-          hideLabel
-          label="Person"
-          emptyLabel="Everyone"
-          options={users.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-          value={userId ?? ''}
+        <PersonFilter
+          value={userId}
           containerStyle={styles.filter}
           onChange={(value) => pushParams({ userId: value })}
         />

@@ -1,21 +1,16 @@
-import { toInstant, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
-import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
+import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { z } from 'zod';
 
+import { createDateTimeSchema } from '../planner/workForm';
+
 export function createCorrectionFormSchema(timeZone: string) {
-  const instantSchema = z
-    .object({ date: calendarDateSchema, time: z.iso.time('Enter a time') })
-    .transform((localDateTime) => toInstant(localDateTime, timeZone));
+  const instantSchema = createDateTimeSchema(timeZone);
   return z.object({ startedAt: instantSchema, stoppedAt: instantSchema });
 }
 
-type CorrectionFormSchema = ReturnType<typeof createCorrectionFormSchema>;
-export type CorrectionFormValues = z.input<CorrectionFormSchema>;
-export type CorrectedTimes = z.output<CorrectionFormSchema>;
-
 /** For a running clock, the end is on the day of the start, at a time that is yet to be typed. */
-export function toCorrectionFormValues(entry: TimeEntry, timeZone: string): CorrectionFormValues {
+export function toCorrectionFormValues(entry: TimeEntry, timeZone: string) {
   const startedAt = toLocalDateTime(entry.startedAt, timeZone);
   const stoppedAt =
     entry.stoppedAt === null

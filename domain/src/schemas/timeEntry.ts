@@ -36,7 +36,6 @@ export type HoursFilter = z.infer<typeof hoursFilterSchema>;
 
 /** `name` is empty for the work that has no project or no client. */
 const hoursTotalSchema = z.object({ id: z.string(), name: z.string(), minutes: z.int() });
-export type HoursTotal = z.infer<typeof hoursTotalSchema>;
 
 export const hoursSummarySchema = z.object({
   totalMinutes: z.int(),

@@ -32,7 +32,7 @@ const FIELDS_BY_HEADER = new Map(
   ),
 );
 
-export function matchHeader(header: string): ImportField {
+function matchHeader(header: string): ImportField {
   const key = normalizeHeader(header);
   return (
     FIELDS_BY_HEADER.get(key) ?? FIELDS_BY_HEADER.get(key.replace(QUALIFIERS, '')) ?? 'ignored'
