@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DateRangeFilter } from '@/components/console/DateRangeFilter';
+import { PersonFilter } from '@/components/console/PersonFilter';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { SearchField } from '@/components/ui/SearchField';
 import { SelectField } from '@/components/ui/SelectField';
 import { useProjects } from '@/hooks/console/projects';
 import { useReportParams } from '@/hooks/console/useReportParams';
-import { useUsers } from '@/hooks/console/users';
 
 import { ExportDialog } from './ExportDialog';
 
@@ -19,7 +19,6 @@ const INVOICED_OPTIONS = [
 
 export function ReportsToolbar() {
   const { filter, dateRange, pushParams, replaceParams } = useReportParams();
-  const { data: users = [] } = useUsers();
   const { data: projects = [] } = useProjects();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
@@ -31,12 +30,8 @@ export function ReportsToolbar() {
         containerStyle={styles.search}
         onChange={(search) => replaceParams({ search })}
       />
-      <SelectField
-        hideLabel
-        label="Person"
-        emptyLabel="Everyone"
-        options={users.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-        value={filter.authorId ?? ''}
+      <PersonFilter
+        value={filter.authorId}
         containerStyle={styles.filter}
         onChange={(authorId) => pushParams({ authorId })}
       />
