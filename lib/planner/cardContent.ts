@@ -6,6 +6,7 @@ import { STATUS_DISPLAY } from '@/constants/statuses';
 
 import type { BoardColumn } from './boardLayout';
 import type { BoardRow } from './boardRows';
+import type { BoardView } from './plannerParams';
 import {
   formatItemTime,
   getDisplayedStatus,
@@ -15,6 +16,7 @@ import {
 } from './workItem';
 
 export interface CardContext {
+  view: BoardView;
   row: BoardRow;
   column: BoardColumn;
   now: Date;
@@ -30,7 +32,7 @@ function isUnseenAndImminent(item: WorkItem, { row, now }: CardContext): boolean
 }
 
 export function getCardContent(item: WorkItem, context: CardContext) {
-  const { row, column, now, formatter } = context;
+  const { view, row, column, now, formatter } = context;
   const status = getDisplayedStatus(item, now);
   const hasClash = row.clashingIds.has(item.id);
   const isUnseen = isUnseenAndImminent(item, context);
@@ -49,7 +51,8 @@ export function getCardContent(item: WorkItem, context: CardContext) {
     status,
     hasClash,
     isUnseen,
-    heading: isAppointment(item) ? `${timeText} ${item.title}` : item.title,
+    // In the Day view, the card's position shows its time.
+    heading: isAppointment(item) && view === 'week' ? `${timeText} ${item.title}` : item.title,
     detail: isAppointment(item) ? getSubtitle(item) : `Due ${timeText}`,
     label: labelParts.filter(Boolean).join(', '),
   };

@@ -13,7 +13,7 @@ import type {
 import { getItemSpan, isAppointment, type WorkItem } from './workItem';
 
 const WORKING_DAY = { start: '07:00', end: '19:00' };
-const HOUR_WIDTH = 54;
+const HOUR_WIDTH = 72;
 const STEPS_PER_HOUR = 4;
 const STEP_MS = millisecondsInHour / STEPS_PER_HOUR;
 

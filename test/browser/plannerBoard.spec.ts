@@ -67,10 +67,7 @@ test('a move shows at once and is reverted if saving fails', async ({ server, op
   await expect(getCard(page, 'Luca Bell', 'Wed 10 Mar')).toBeVisible();
 });
 
-test('the keyboard moves a card by quarter hours in the Day view', async ({
-  server,
-  openConsole,
-}) => {
+test('the keyboard moves a card in the Day view and undoes it', async ({ server, openConsole }) => {
   const { page, sara, fetchSaved } = await openBoard(server, openConsole, '?view=day');
   await expect(getCard(page, 'Luca Bell')).toBeVisible();
   await expectAccessible(page);
@@ -87,6 +84,22 @@ test('the keyboard moves a card by quarter hours in the Day view', async ({
     startsAt: '2027-03-10T09:30:00.000Z',
     assigneeIds: [sara.user.id],
   });
+
+  await page.keyboard.press('Control+z');
+  await expect.poll(fetchSaved).toMatchObject({ startsAt: '2027-03-10T09:00:00.000Z' });
+});
+
+test('the focus goes from a card to its form and back', async ({ server, openConsole }) => {
+  const { page } = await openBoard(server, openConsole);
+
+  await getCard(page, 'Luca Bell').press('Enter');
+  await getButton(page, 'Edit').press('Enter');
+  await expect(getField(page, 'Title')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('region', { name: 'Boiler service' })).toBeFocused();
+  await page.keyboard.press('Escape');
+
+  await expect(getCard(page, 'Luca Bell')).toBeFocused();
 });
 
 test('booking 08:45–12:45 over 09:00–10:00 warns and is allowed', async ({

@@ -63,7 +63,7 @@ export function BoardGrid(props: BoardGridProps) {
           key={personId}
           row={row}
           rowNumber={index + 2}
-          columns={layout.columns}
+          layout={layout}
           now={now}
           openItemId={openItemId}
           openSlotStart={personId === openSlot.personId ? openSlot.startsAt : undefined}

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useFormatter } from '@/contexts/FormatterContext';
-import type { BoardColumn, BoardExtent } from '@/lib/planner/boardLayout';
+import type { BoardColumn, BoardExtent, BoardLayout } from '@/lib/planner/boardLayout';
 import type { BoardRow } from '@/lib/planner/boardRows';
 
 import styles from './board.module.css';
@@ -15,7 +15,7 @@ interface BoardRowViewProps {
   row: BoardRow;
   /** Counted from 1, including the header row. */
   rowNumber: number;
-  columns: BoardColumn[];
+  layout: BoardLayout;
   now: Date;
   openItemId: string | undefined;
   /** The start of the slot in this row from which the open form was started. */
@@ -25,9 +25,10 @@ interface BoardRowViewProps {
 }
 
 export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps) {
-  const { row, rowNumber, columns, now, openItemId, openSlotStart, movingItemId, dropMarker } =
+  const { row, rowNumber, layout, now, openItemId, openSlotStart, movingItemId, dropMarker } =
     props;
   const { personId, personName, isAssignable, top, height } = row;
+  const { view, columns } = layout;
   const { tones } = useAppTheme();
   const formatter = useFormatter();
 
@@ -46,7 +47,7 @@ export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps)
         {row.cards.filter(startsInCell).map((card) => (
           <WorkCard
             key={card.item.id}
-            {...{ card, row, column, now, formatter, tones }}
+            {...{ card, view, row, column, now, formatter, tones }}
             isOpen={card.item.id === openItemId}
             isMoving={card.item.id === movingItemId}
           />

@@ -1,17 +1,18 @@
 import type { LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
-import { useImperativeHandle, useRef, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 
+import { InputFocusTarget, type FocusRef } from './InputFocusTarget';
+
 interface LocalDateTimeFieldProps {
   /** "Start" names the inputs "Start date" and "Start time". */
   label: string;
   value: LocalDateTime;
   error: string | undefined;
-  ref: Ref<{ focus: () => void }>;
+  ref: FocusRef;
   onChange: (value: LocalDateTime) => void;
 }
 
@@ -22,13 +23,8 @@ export function LocalDateTimeField({
   ref,
   onChange,
 }: LocalDateTimeFieldProps) {
-  const containerRef = useRef<HTMLDivElement>(null);
-  useImperativeHandle(ref, () => ({
-    focus: () => containerRef.current?.querySelector('input')?.focus(),
-  }));
-
   return (
-    <div ref={containerRef}>
+    <InputFocusTarget ref={ref}>
       <Field label={label} error={error}>
         <Row>
           <DateTimeField
@@ -49,7 +45,7 @@ export function LocalDateTimeField({
           />
         </Row>
       </Field>
-    </div>
+    </InputFocusTarget>
   );
 }
 

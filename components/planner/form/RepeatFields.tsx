@@ -1,4 +1,4 @@
-import { Controller, useWatch } from 'react-hook-form';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '@/components/form/FormTextField';
@@ -9,6 +9,8 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { describeVisits } from '@/lib/planner/repeatForm';
+
+import { InputFocusTarget } from './InputFocusTarget';
 
 const UNIT_OPTIONS = [
   { value: 'day', label: 'Daily' },
@@ -29,6 +31,7 @@ type RepeatFieldsProps = Pick<AppointmentFormState, 'control'>;
 function RepeatEndFields({ control }: RepeatFieldsProps) {
   const formatter = useFormatter();
   const [start, repeat] = useWatch({ control, name: ['startsAt', 'repeat'] });
+  const { errors } = useFormState({ control });
 
   return (
     <Column gap={6}>
@@ -59,20 +62,22 @@ function RepeatEndFields({ control }: RepeatFieldsProps) {
             control={control}
             name="repeat.until"
             render={({ field, fieldState }) => (
-              <DateTimeField
-                mode="date"
-                label="Last date"
-                value={field.value}
-                error={fieldState.error?.message}
-                containerStyle={styles.field}
-                onChange={field.onChange}
-              />
+              <InputFocusTarget ref={field.ref}>
+                <DateTimeField
+                  mode="date"
+                  label="Last date"
+                  value={field.value}
+                  error={fieldState.error?.message}
+                  containerStyle={styles.field}
+                  onChange={field.onChange}
+                />
+              </InputFocusTarget>
             )}
           />
         )}
       </Row>
       <AppText aria-live="polite" variant="caption" color="muted">
-        {describeVisits(start.date, repeat, formatter)}
+        {errors.repeat === undefined && describeVisits(start.date, repeat, formatter)}
       </AppText>
     </Column>
   );

@@ -10,7 +10,7 @@ export function shiftInstant(instant: string, offsetMs: number): string {
   return new Date(Date.parse(instant) + offsetMs).toISOString();
 }
 
-export function getDurationMs({ startsAt, endsAt }: TimeSpan): number {
+function getDurationMs({ startsAt, endsAt }: TimeSpan): number {
   return Date.parse(endsAt) - Date.parse(startsAt);
 }
 

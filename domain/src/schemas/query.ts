@@ -37,11 +37,8 @@ export interface TimeRange {
   to: string;
 }
 
-/** Refinement for queries of planned work: `from` precedes `to` by at most `LIMITS.rangeDays`. */
-export function checkRangeLength({ from, to }: Partial<TimeRange>, context: z.RefinementCtx): void {
-  if (from === undefined || to === undefined) {
-    return;
-  }
+/** Refinement for unpaged queries: `from` precedes `to` by at most `LIMITS.rangeDays`. */
+export function checkRangeLength({ from, to }: TimeRange, context: z.RefinementCtx): void {
   const dayCount = (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
   if (dayCount <= 0) {
     context.addIssue({ code: 'custom', path: ['to'], message: 'The end must follow the start' });
