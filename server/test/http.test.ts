@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
@@ -5,6 +6,7 @@ import { authApi } from '@crewdocket/domain/api/auth';
 import { documentationApi } from '@crewdocket/domain/api/documentation';
 import { healthApi } from '@crewdocket/domain/api/health';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { WebSocket } from 'ws';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { createActivity, createAssignedJob, createCompany } from '@/test/support/factories';
@@ -30,7 +32,7 @@ describe('errors', () => {
     ['XML', () => postLogin('<a/>', 'text/xml'), 'Send the request as application/json.'],
     [
       'an oversized URL',
-      () => fetchPath(`/api/health?${'a'.repeat(20_000)}`),
+      () => fetchPath(`/api/health?${'a'.repeat(10_000_000)}`),
       'The address and headers are larger than the limit of 16 kB.',
     ],
   ])('%s is refused in the API error format', async (_name, sendRequest, message) => {
@@ -47,11 +49,20 @@ describe('errors', () => {
     expect(await response.json()).toMatchObject({ code: 'unknown_route' });
   });
 
-  test('a body over 1 MB is refused with the limit', async () => {
-    const response = await postLogin(JSON.stringify({ username: 'a'.repeat(1_000_000) }));
+  test.each([1_000_000, 30_000_000])(
+    'a body over %i bytes is refused with the limit',
+    async (size) => {
+      const response = await postLogin(JSON.stringify({ username: 'a'.repeat(size) }));
 
-    expect(response.status).toBe(413);
-    expect((await response.json()).message).toContain('1 MB');
+      expect(response.status).toBe(413);
+      expect((await response.json()).message).toContain('1 MB');
+    },
+  );
+
+  test('a WebSocket upgrade is refused outside the hub', async () => {
+    const socket = new WebSocket(`${server.url}/api/health`);
+
+    await expect(once(socket, 'open')).rejects.toThrow('400');
   });
 
   test('an empty body with a JSON content type counts as no body', async () => {

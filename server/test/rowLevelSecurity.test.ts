@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { Database } from '@crewdocket/server/db/database';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
+import { createCompanyFixture } from '@/test/release/support/fixtures';
 import { listTableNames, queryDatabase } from '@/test/support/databaseQueries';
 import { createCompany } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
-import { createCompanyFixture } from '@/test/release/support/fixtures';
 
 const server = await setUpTestServer();
 const { DATABASE_URL } = server.config;

@@ -1,9 +1,9 @@
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { describe, expect, test } from 'vitest';
 
+import { approveAndPay } from '@/dev/demo/apiClient';
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { createEmployee, signInOnPhone } from '@/test/support/factories';
-import { approveAndPay } from '@/dev/demo/apiClient';
 
 import { createCompanyFixture } from './support/fixtures';
 import { sendRequest } from './support/requests';

@@ -1,3 +1,4 @@
+import { STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
 
 import { ApiError, createApiError } from '@crewdocket/domain/errors';
@@ -6,6 +7,8 @@ import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from
 import { isTransientDatabaseError, unwrapQueryError } from '../db/errors';
 
 const RETRY_AFTER_SECONDS = 5;
+/** Lets a rejected client finish writing, so that it reads the response instead of a reset. */
+const LINGER_TIMEOUT_MS = 5000;
 
 // The framework's own messages quote the request and are not written for users.
 const MESSAGES_BY_FRAMEWORK_CODE: Record<string, string> = {
@@ -34,6 +37,12 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   return createApiError(isTransient ? 'unavailable' : 'internal_error');
 }
 
+/** Closing while the client still uploads would reset the connection and lose the response. */
+function discardUnreadBody(request: FastifyRequest, reply: FastifyReply): void {
+  reply.removeHeader('connection');
+  request.raw.unpipe().resume();
+}
+
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
@@ -46,22 +55,30 @@ export function handleError(
   if (apiError.status === 503) {
     reply.header('retry-after', RETRY_AFTER_SECONDS);
   }
+  discardUnreadBody(request, reply);
   // The handler may already have set the headers of a cacheable download.
   reply.removeHeader('content-disposition').header('cache-control', 'no-store');
   reply.code(apiError.status).type('application/json').send(apiError.toBody());
 }
 
+function formatRawResponse(error: ApiError): string {
+  const body = JSON.stringify(error.toBody());
+  const head = [
+    `HTTP/1.1 ${error.status} ${STATUS_CODES[error.status]}`,
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  return [...head, '', body].join('\r\n');
+}
+
 /** Handles a request that timed out or that Node's HTTP parser rejected, which has no reply. */
 export function handleConnectionError(error: ConnectionError, socket: Socket): void {
-  if (socket.writable && String(error.code).startsWith('HPE_')) {
-    const body = JSON.stringify(createMalformedRequestError(error.code).toBody());
-    const head = [
-      'HTTP/1.1 400 Bad Request',
-      'Connection: close',
-      'Content-Type: application/json',
-      `Content-Length: ${Buffer.byteLength(body)}`,
-    ];
-    socket.write([...head, '', body].join('\r\n'));
+  const isParserError = String(error.code).startsWith('HPE_');
+  if (!isParserError) {
+    socket.destroy();
+  } else if (socket.writable) {
+    socket.end(formatRawResponse(createMalformedRequestError(error.code)));
+    setTimeout(() => socket.destroy(), LINGER_TIMEOUT_MS).unref();
   }
-  socket.destroy();
 }

@@ -12,7 +12,8 @@ const CONTENT_HASH = /[.-][0-9a-f]{32}\./;
 const NON_PAGE_PREFIXES = [`${API_BASE_PATH}/`, '/_expo/', '/assets/'];
 
 function isPageRequest({ method, url }: FastifyRequest): boolean {
-  return method === 'GET' && !NON_PAGE_PREFIXES.some((prefix) => url.startsWith(prefix));
+  const isRead = method === 'GET' || method === 'HEAD';
+  return isRead && !NON_PAGE_PREFIXES.some((prefix) => url.startsWith(prefix));
 }
 
 /** Serves the single-page app in `webDirectory`, if given, and answers 404 for everything else. */

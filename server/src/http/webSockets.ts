@@ -30,7 +30,8 @@ export async function registerWebSockets(app: FastifyInstance): Promise<void> {
   // The plugin would accept an upgrade on any route, and log its URL.
   app.addHook('onRequest', (request, _reply, done) => {
     const isMisdirected = request.ws && request.routeOptions.url !== HUB_URL;
-    done(isMisdirected ? createApiError('unknown_route') : undefined);
+    const message = 'Only the hub accepts an Upgrade header.';
+    done(isMisdirected ? createApiError('malformed_request', { message }) : undefined);
   });
 }
 

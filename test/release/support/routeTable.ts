@@ -1,4 +1,5 @@
 import { API_CONTRACT } from '@crewdocket/domain/api/contract';
+import { pick } from 'es-toolkit';
 import { afterAll, afterEach, assert } from 'vitest';
 
 import { createReleaseEnvironment } from './environment';
@@ -45,7 +46,8 @@ export function buildSamples({ name, endpoint }, fixture) {
   return ROLES_BY_ACCESS[endpoint.access].flatMap((role) => {
     const inputs = [buildInputs({ ...fixture, caller: fixture[role] })].flat();
     return inputs.map(({ caller = fixture[role], ...input }) => ({
-      endpoint,
+      // Without the schemas, which would fill the report of a failed property.
+      endpoint: pick(endpoint, ['method', 'path']),
       role,
       input,
       accessToken: caller?.accessToken,
