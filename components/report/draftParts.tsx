@@ -1,16 +1,16 @@
 // The only parts of the draft screen that subscribe to its answers.
 import { formatCount } from '@crewdocket/domain/format';
 import { countRequiredAnswers } from '@crewdocket/domain/rules/draftValues';
+import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
-import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { useDraftValues, type Draft, type Validation } from '@/hooks/phone/useReportForm';
 
 import { ANSWER_INPUTS } from './inputs/answerInputs';
-import { DraftIdContext, DraftPhotoInput } from './photos/DraftPhotoInput';
-import { ReportFields, type FieldCallbacks } from './ReportFields';
+import { DraftPhotoInput } from './photos/DraftPhotoInput';
 
 const PHONE_INPUTS = { ...ANSWER_INPUTS, photo: DraftPhotoInput };
 
@@ -37,17 +37,36 @@ export function DraftHeading({ draft: { localId, heading }, fields }: DraftProps
   );
 }
 
-export function DraftFields({
-  draft: { localId },
-  validation,
-  ...fieldsProps
-}: DraftProps & FieldCallbacks & { validation: Validation }) {
-  const values = useDraftValues(localId, (allValues) => allValues);
+interface FormProps {
+  validation: Validation;
+  onChange: (key: string, value: ReportValue) => void;
+  registerView: (key: string, view: View | null) => void;
+}
+
+/** Subscribes to its own answer, so a keystroke renders no other field. */
+function DraftField(props: FormProps & { localId: string; field: TemplateField }) {
+  const { localId, field, validation, onChange, registerView } = props;
+  const { key, kind } = field;
+  const value = useDraftValues(localId, (values) => values[key]);
   // An error is shown until its answer changes.
-  const errors = pickBy(validation.errors, (_error, key) => values[key] === validation.values[key]);
+  const error = isEqual(value, validation.values[key]) ? validation.errors[key] : undefined;
+  const Input = PHONE_INPUTS[kind];
+
   return (
-    <DraftIdContext value={localId}>
-      <ReportFields {...fieldsProps} values={values} errors={errors} inputs={PHONE_INPUTS} />
-    </DraftIdContext>
+    <View ref={(view) => registerView(key, view)} collapsable={false}>
+      <Input
+        localId={localId}
+        field={field}
+        value={value}
+        error={error}
+        onChange={(newValue) => onChange(key, newValue)}
+      />
+    </View>
   );
+}
+
+export function DraftFields({ draft, fields, ...formProps }: DraftProps & FormProps) {
+  return fields.map((field) => (
+    <DraftField key={field.key} localId={draft.localId} field={field} {...formProps} />
+  ));
 }

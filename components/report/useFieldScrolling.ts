@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import {
   Keyboard,
   TextInput,
@@ -16,9 +16,9 @@ export function useFieldScrolling() {
   const viewportRef = useRef({ offset: 0, height: 0 });
   const fieldViewsRef = useRef(new Map<string, View | null>());
 
-  const registerView = useCallback((key: string, view: View | null) => {
+  function registerView(key: string, view: View | null): void {
     fieldViewsRef.current.set(key, view);
-  }, []);
+  }
 
   function scrollToField(key: string): void {
     if (contentRef.current !== null) {

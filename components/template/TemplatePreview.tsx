@@ -1,15 +1,17 @@
-import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
+import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { uniq } from 'es-toolkit/array/uniq';
-import { memo, useCallback, useDeferredValue, useState } from 'react';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { memo, useDeferredValue, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ReportFields } from '@/components/report/ReportFields';
+import { ANSWER_INPUTS } from '@/components/report/inputs/answerInputs';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
 import { GradientFill } from '@/components/ui/GradientFill';
+import { Column } from '@/components/ui/Layout';
 import { BRAND, GRADIENTS, RADII } from '@/constants/theme';
 import { DensityContext } from '@/contexts/AppearanceContext';
 import type { TemplateControl } from '@/hooks/console/templateEditor';
@@ -17,19 +19,25 @@ import { normalizeField } from '@/lib/console/templateForm';
 
 import { getFieldName } from './fieldKinds';
 
-/** The phone's form, with answers that are kept only while it is mounted. */
-export const TemplatePreview = memo(function TemplatePreview(props: { fields: TemplateField[] }) {
-  const [values, setValues] = useState<ReportValues>({});
-  const setAnswer = useCallback(
-    (key: string, value: ReportValue) => setValues((previous) => ({ ...previous, [key]: value })),
-    [],
-  );
+// Compared by value, because every edit rebuilds all field objects.
+const PreviewField = memo(function PreviewField({ field }: { field: TemplateField }) {
+  const [value, setValue] = useState<ReportValue>();
+  const Input = ANSWER_INPUTS[field.kind];
+  return <Input field={field} value={value} error={undefined} onChange={setValue} />;
+}, isEqual);
+
+/** The phone's inputs, with answers that are kept only while they are mounted. */
+export function TemplatePreview({ fields }: { fields: TemplateField[] }) {
   return (
     <DensityContext value="comfortable">
-      <ReportFields fields={props.fields} values={values} onChange={setAnswer} />
+      <Column gap={16}>
+        {fields.map((field) => (
+          <PreviewField key={`${field.key}.${field.kind}`} field={field} />
+        ))}
+      </Column>
     </DensityContext>
   );
-});
+}
 
 /** Makes fields that are still being edited drawable. */
 function buildPreviewFields(fields: TemplateField[]): TemplateField[] {

@@ -4,7 +4,7 @@ import { parseDraftValues } from '@crewdocket/domain/rules/draftValues';
 import { getDecimalMark } from '@crewdocket/domain/rules/numberInput';
 import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useFormatter } from '@/contexts/FormatterContext';
@@ -62,7 +62,7 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
     errors: problem?.fields ?? {},
   });
 
-  const trackSave = useCallback((save: Promise<void>, onSaved?: () => void) => {
+  function trackSave(save: Promise<void>, onSaved?: () => void): void {
     save.then(
       () => {
         setSaveError(undefined);
@@ -70,13 +70,11 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
       },
       (error: unknown) => setSaveError(describeError(error)),
     );
-  }, []);
+  }
 
-  const setAnswer = useCallback(
-    (key: string, value: ReportValue) =>
-      trackSave(updateDraft(localId, { values: { [key]: value } })),
-    [localId, trackSave, updateDraft],
-  );
+  function setAnswer(key: string, value: ReportValue): void {
+    trackSave(updateDraft(localId, { values: { [key]: value } }));
+  }
 
   function saveDraft(): void {
     trackSave(updateDraft(localId, {}), () => showToast('Draft saved on this phone'));

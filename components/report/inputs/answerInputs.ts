@@ -9,10 +9,8 @@ import { PhotoInputPreview } from './photoTiles';
 import { SignatureInput } from './SignatureInput';
 import { TextAnswerInput } from './TextAnswerInput';
 
-export type AnswerInputs = Record<FieldKind, ComponentType<AnswerInputProps>>;
-
 /** The console draws these too, so none uses a phone service. The phone overrides `photo`. */
-export const ANSWER_INPUTS: AnswerInputs = {
+export const ANSWER_INPUTS: Record<FieldKind, ComponentType<AnswerInputProps>> = {
   text: TextAnswerInput,
   longtext: TextAnswerInput,
   number: NumberInput,

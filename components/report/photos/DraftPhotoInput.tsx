@@ -1,13 +1,12 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { without } from 'es-toolkit/array/without';
-import { createContext, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { usePhoneServices } from '@/contexts/ServicesContext';
-import { useRequiredContext } from '@/contexts/useRequiredContext';
 import { useAddPhotos } from '@/hooks/phone/photos';
 import { getPhotoHashes } from '@/lib/report/draftPhotos';
 import { showErrorToast } from '@/lib/toasts';
@@ -16,9 +15,6 @@ import { CameraModal } from './CameraModal';
 import { PendingThumbnail, PhotoThumbnails } from './PhotoThumbnails';
 import { getFieldProps, type AnswerInputProps } from '../inputs/answerInputProps';
 import { describePhotoCount, PhotoSourceTiles, type PhotoSource } from '../inputs/photoTiles';
-
-/** The `localId` of the draft that receives the photos. */
-export const DraftIdContext = createContext<string | undefined>(undefined);
 
 const PERMISSION_EXPLANATIONS: Record<PhotoSource, string> = {
   camera: 'Crewdocket may not use the camera. Allow it in Settings to take photos for reports.',
@@ -30,10 +26,9 @@ const SETTINGS_ACTION = {
   onPress: () => void Linking.openSettings().catch(showErrorToast),
 };
 
-export function DraftPhotoInput(props: AnswerInputProps) {
-  const { field, value, error, onChange } = props;
+export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
+  const { localId, field, value, error, onChange } = props;
   const services = usePhoneServices();
-  const localId = useRequiredContext(DraftIdContext, 'DraftIdContext');
   const { addCapturedPhoto, pickFromGallery, isAdding } = useAddPhotos({
     localId,
     fieldKey: field.key,
