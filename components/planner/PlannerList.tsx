@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 
 import { DateRangeFilter } from '@/components/console/DateRangeFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { PersonFilter } from '@/components/console/PersonFilter';
 import { Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { STATUS_DISPLAY } from '@/constants/statuses';
 import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import { useUsers } from '@/hooks/console/users';
 import { toInstantBounds } from '@/lib/console/dateRange';
 import type { PlannerParams } from '@/lib/planner/plannerParams';
 import type { WorkItem } from '@/lib/planner/workItem';
@@ -34,7 +34,6 @@ function buildTableQuery(params: PlannerParams, timeZone: string) {
 }
 
 export function PlannerList() {
-  const { data: users = [] } = useUsers();
   const guardLeave = useLeaveGuard();
   const { timeZone } = useAccount().company;
   const { params, pushParams, openItem } = usePlannerUrl();
@@ -59,12 +58,8 @@ export function PlannerList() {
           containerStyle={styles.filter}
           onChange={pushParams}
         />
-        <SelectField
-          hideLabel
-          label="Person"
-          emptyLabel="Everyone"
-          options={users.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-          value={params.assigneeId ?? ''}
+        <PersonFilter
+          value={params.assigneeId}
           containerStyle={styles.filter}
           onChange={(assigneeId) => pushParams({ assigneeId })}
         />
