@@ -8,7 +8,6 @@ import { listTableNames, queryDatabase } from '@/test/support/databaseQueries';
 import { createCompany } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
-
 const server = await setUpTestServer();
 const { DATABASE_URL } = server.config;
 const database = new Database(DATABASE_URL);

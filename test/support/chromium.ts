@@ -1,6 +1,6 @@
 import which from 'which';
 
-import { loadEnvFile } from '@/dev/server/databases';
+import { loadEnvFile } from '../../dev/server/databases';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
