@@ -9,7 +9,7 @@ export const receiptSchema = reportSummarySchema.pick({
   receivedAt: true,
   missingPhotos: true,
 });
-export type Receipt = z.infer<typeof receiptSchema>;
+type Receipt = z.infer<typeof receiptSchema>;
 
 /** A report on the phone. It is also its own outbox entry, so each transition is one write. */
 export const localReportSchema = z.object({

@@ -19,7 +19,7 @@ export async function submitSignIn(page, { credentials, installationId }) {
 }
 
 /** Waits until the Agenda is open and the phone has what it needs to go offline. */
-export async function waitForFirstSync(page) {
+async function waitForFirstSync(page) {
   await expect(page.getByRole('heading', { name: 'Agenda', level: 1 })).toBeVisible();
   await page.waitForFunction(() =>
     ['agenda.index', 'cache.currentTemplate', 'cache.announcedAlertIds'].every((suffix) =>
