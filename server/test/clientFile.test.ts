@@ -119,3 +119,7 @@ describe('rows', () => {
     expect(result.sample).toMatchObject([{ name: 'Elm Court' }]);
   });
 });
+
+test.each(['unknown', 'constructor'])('the encoding "%s" is refused', (encoding) => {
+  expect(() => parseText(SEMICOLON_FILE, { encoding })).toThrow('This is not a CSV file');
+});

@@ -20,8 +20,17 @@ function createFileError(message: string): Error {
   return createApiError('invalid_file', { message });
 }
 
+/** Returns null for an unknown `encoding`. `iconv.encodingExists` accepts "constructor". */
+function decodeBytes(file: Uint8Array, encoding: string): string | null {
+  try {
+    return iconv.decode(Buffer.from(file), encoding);
+  } catch {
+    return null;
+  }
+}
+
 export function decodeText(file: Uint8Array, encoding: string): string {
-  const text = iconv.encodingExists(encoding) ? iconv.decode(Buffer.from(file), encoding) : null;
+  const text = decodeBytes(file, encoding);
   if (text === null || text.includes('\0')) {
     throw createFileError('This is not a CSV file. In Excel, choose Save As, then CSV UTF-8.');
   }
