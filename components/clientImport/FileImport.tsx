@@ -5,7 +5,7 @@ import { useRouter } from 'expo-router';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
-import { useClientImport } from '@/hooks/console/clientImport';
+import { useClientImport } from '@/hooks/console/useClientImport';
 import { describeError } from '@/lib/errorMessages';
 
 import { ColumnMapping } from './ColumnMapping';

@@ -2,8 +2,8 @@ import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { Client } from '@crewdocket/domain/schemas/client';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
-import { RecordHistory } from '@/components/history/RecordHistory';
 import { ReportsTable } from '@/components/reports/ReportsTable';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';

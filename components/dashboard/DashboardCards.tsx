@@ -6,7 +6,7 @@ import { RankedBars } from '@/components/console/RankedBars';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { buildOpenActivitiesLink } from '@/lib/dashboard/links';
+import { buildOpenActivitiesLink } from '@/lib/console/dashboard/links';
 
 import { OverdueList } from './OverdueList';
 import { ReportsByDay } from './ReportsByDay';

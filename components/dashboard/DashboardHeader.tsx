@@ -7,8 +7,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { buildPlannerLink } from '@/lib/dashboard/links';
-import { buildGreeting } from '@/lib/dashboard/messages';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
+import { buildGreeting } from '@/lib/console/dashboard/messages';
 
 export function DashboardHeader() {
   const router = useRouter();

@@ -10,7 +10,7 @@ import {
   describeEndingLicences,
   describeWaitingDevices,
   type Reminder,
-} from '@/lib/dashboard/messages';
+} from '@/lib/console/dashboard/messages';
 
 interface ReminderBannerProps extends ComponentProps<typeof Banner> {
   reminder: Reminder | null;

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { buildPlannerLink } from '@/lib/dashboard/links';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
 import { FirstStep } from './FirstStep';
 

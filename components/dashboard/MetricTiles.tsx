@@ -3,7 +3,11 @@ import { sum } from 'es-toolkit/math/sum';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Layout';
-import { buildDayListLink, buildOpenActivitiesLink, buildReportsLink } from '@/lib/dashboard/links';
+import {
+  buildDayListLink,
+  buildOpenActivitiesLink,
+  buildReportsLink,
+} from '@/lib/console/dashboard/links';
 
 import { MetricTile } from './MetricTile';
 

@@ -8,8 +8,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Divider } from '@/components/ui/Layout';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { buildOverdueItemLink } from '@/lib/dashboard/links';
-import { formatElapsedTime } from '@/lib/dashboard/messages';
+import { buildOverdueItemLink } from '@/lib/console/dashboard/links';
+import { formatElapsedTime } from '@/lib/console/dashboard/messages';
 
 export function OverdueList({ dashboard }: { dashboard: Dashboard }) {
   const now = useCurrentTime();

@@ -9,7 +9,7 @@ import { createStyles } from '@/components/ui/createStyles';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { buildReportsLink } from '@/lib/dashboard/links';
+import { buildReportsLink } from '@/lib/console/dashboard/links';
 
 import { ColumnChart } from './lazyCharts';
 

@@ -12,7 +12,7 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
-import { buildPlannerLink } from '@/lib/dashboard/links';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
 const INITIAL_PERSON_COUNT = 10;
 

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { STATUS_DISPLAY } from '@/constants/statuses';
 import { CHART_COLORS } from '@/constants/theme';
-import { buildDayListLink } from '@/lib/dashboard/links';
+import { buildDayListLink } from '@/lib/console/dashboard/links';
 
 import { DonutChart } from './lazyCharts';
 

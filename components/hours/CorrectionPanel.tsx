@@ -3,8 +3,8 @@ import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { Controller } from 'react-hook-form';
 
 import { FormPanel } from '@/components/console/FormPanel';
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
-import { RecordHistory } from '@/components/history/RecordHistory';
 import { LocalDateTimeField } from '@/components/planner/form/LocalDateTimeField';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Layout';
@@ -13,7 +13,10 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
 import { useCorrectTimeEntry, useTimeEntry } from '@/hooks/console/hours';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
-import { createCorrectionFormSchema, toCorrectionFormValues } from '@/lib/hours/correctionForm';
+import {
+  createCorrectionFormSchema,
+  toCorrectionFormValues,
+} from '@/lib/console/hours/correctionForm';
 import { showToast } from '@/lib/toasts';
 
 const TITLE = 'Correct hours';

@@ -11,7 +11,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView } from '@/components/ui/States';
 import { useHoursSummary, useTimeEntries } from '@/hooks/console/hours';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatMinutes } from '@/lib/hours/formatMinutes';
+import { formatMinutes } from '@/lib/console/hours/formatMinutes';
 
 import { HoursTotals } from './HoursTotals';
 import { TimeEntriesTable } from './TimeEntriesTable';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { RankedBars } from '@/components/console/RankedBars';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { formatMinutes } from '@/lib/hours/formatMinutes';
+import { formatMinutes } from '@/lib/console/hours/formatMinutes';
 
 const GROUPINGS = [
   { key: 'byPerson', title: 'By person', blankLabel: 'No name' },

@@ -10,7 +10,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatMinutes } from '@/lib/hours/formatMinutes';
+import { formatMinutes } from '@/lib/console/hours/formatMinutes';
 
 interface TimeEntriesTableProps {
   entries: TimeEntry[];

@@ -3,8 +3,8 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { QueryView } from '@/components/ui/QueryView';
 import { useLicencePayment, useLicencePrice } from '@/hooks/console/licences';
+import type { TeamDevice } from '@/lib/console/team/team';
 import { describeError } from '@/lib/errorMessages';
-import type { TeamDevice } from '@/lib/team/team';
 import { showToast } from '@/lib/toasts';
 
 import { BillingSummary } from './BillingSummary';

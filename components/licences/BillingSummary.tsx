@@ -11,8 +11,8 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { RECENT_PAYMENT_DAYS, wasRecentlyPaid } from '@/lib/team/licenceState';
-import type { TeamDevice } from '@/lib/team/team';
+import { RECENT_PAYMENT_DAYS, wasRecentlyPaid } from '@/lib/console/team/licenceState';
+import type { TeamDevice } from '@/lib/console/team/team';
 
 export function BillingSummary({ devices, price }: { devices: TeamDevice[]; price: LicencePrice }) {
   const { formatInstant, formatMoney } = useFormatter();

@@ -3,7 +3,7 @@ import type { Device } from '@crewdocket/domain/schemas/device';
 import { AppText } from '@/components/ui/AppText';
 import type { TextColor } from '@/components/ui/textColor';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { getLicenceState, type LicenceState } from '@/lib/team/licenceState';
+import { getLicenceState, type LicenceState } from '@/lib/console/team/licenceState';
 
 const STATE_DISPLAY: Record<LicenceState, { prefix: string; color: TextColor }> = {
   unpaid: { prefix: 'Not paid', color: 'danger' },

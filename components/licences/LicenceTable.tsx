@@ -5,7 +5,7 @@ import { RecordTable, type TableColumn } from '@/components/console/RecordTable'
 import { OWNER_COLUMN, STATUS_COLUMN } from '@/components/team/deviceColumns';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { describeDevice, type TeamDevice } from '@/lib/team/team';
+import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 
 import { LicenceExpiry } from './LicenceExpiry';
 

@@ -9,8 +9,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useLicencePrice } from '@/hooks/console/licences';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { isPaymentDue } from '@/lib/team/licenceState';
-import type { TeamDevice } from '@/lib/team/team';
+import { isPaymentDue } from '@/lib/console/team/licenceState';
+import type { TeamDevice } from '@/lib/console/team/team';
 
 interface LicenceToolbarProps {
   devices: TeamDevice[];

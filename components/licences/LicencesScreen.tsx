@@ -4,8 +4,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView } from '@/components/ui/States';
 import { useTeam } from '@/hooks/console/team';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
-import { listPayableDevices } from '@/lib/team/licenceState';
-import type { Team } from '@/lib/team/team';
+import { listPayableDevices } from '@/lib/console/team/licenceState';
+import type { Team } from '@/lib/console/team/team';
 
 import { BillingDialog } from './BillingDialog';
 import { LicenceTable } from './LicenceTable';

@@ -10,7 +10,7 @@ import { SectionTitle } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useLicencePayments } from '@/hooks/console/licences';
-import { describeDevice, type Team } from '@/lib/team/team';
+import { describeDevice, type Team } from '@/lib/console/team/team';
 
 export function PaymentsSection({ team }: { team: Team }) {
   const payments = useLicencePayments();

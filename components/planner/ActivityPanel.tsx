@@ -2,8 +2,8 @@ import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
 import { useActivity } from '@/hooks/console/planner/workQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { createNewActivityValues, toActivityFormValues } from '@/lib/planner/activityForm';
-import { getDefaultInstant } from '@/lib/planner/defaultTimes';
+import { createNewActivityValues, toActivityFormValues } from '@/lib/console/planner/activityForm';
+import { getDefaultInstant } from '@/lib/console/planner/defaultTimes';
 
 import { ActivityDetails } from './details/ActivityDetails';
 import { ActivityForm } from './form/ActivityForm';

@@ -4,8 +4,11 @@ import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
 import { useAppointment } from '@/hooks/console/planner/workQueries';
 import { useProjects } from '@/hooks/console/projects';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { createNewAppointmentValues, toAppointmentFormValues } from '@/lib/planner/appointmentForm';
-import { getDefaultInstant } from '@/lib/planner/defaultTimes';
+import {
+  createNewAppointmentValues,
+  toAppointmentFormValues,
+} from '@/lib/console/planner/appointmentForm';
+import { getDefaultInstant } from '@/lib/console/planner/defaultTimes';
 
 import { AppointmentDetails } from './details/AppointmentDetails';
 import { AppointmentForm } from './form/AppointmentForm';

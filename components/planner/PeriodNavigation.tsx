@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
-import { formatPeriod, shiftPeriod, type BoardPeriod } from '@/lib/planner/boardPeriod';
+import { formatPeriod, shiftPeriod, type BoardPeriod } from '@/lib/console/planner/boardPeriod';
 
 // The input only anchors the browser's date picker, which the title opens.
 const PICKER_ANCHOR_STYLE: CSSProperties = {

@@ -12,8 +12,8 @@ import { STATUS_DISPLAY } from '@/constants/statuses';
 import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
 import { toInstantBounds } from '@/lib/console/dateRange';
-import type { PlannerParams } from '@/lib/planner/plannerParams';
-import type { WorkItem } from '@/lib/planner/workItem';
+import type { PlannerParams } from '@/lib/console/planner/plannerParams';
+import type { WorkItem } from '@/lib/console/planner/workItem';
 
 import { WorkTable } from './WorkTable';
 

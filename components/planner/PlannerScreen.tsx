@@ -1,6 +1,6 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import type { PlannerParams } from '@/lib/planner/plannerParams';
+import type { PlannerParams } from '@/lib/console/planner/plannerParams';
 
 import { ActivityPanel } from './ActivityPanel';
 import { AppointmentPanel } from './AppointmentPanel';

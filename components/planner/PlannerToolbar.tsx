@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import type { PlannerParams } from '@/lib/planner/plannerParams';
+import type { PlannerParams } from '@/lib/console/planner/plannerParams';
 
 import { PeriodNavigation } from './PeriodNavigation';
 

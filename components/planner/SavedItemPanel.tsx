@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import type { WorkItem } from '@/lib/planner/workItem';
+import type { WorkItem } from '@/lib/console/planner/workItem';
 
 import { PendingPanel } from './PendingPanel';
 

@@ -1,7 +1,7 @@
 import { Field } from '@/components/ui/Field';
 import type { Option } from '@/components/ui/inputProps';
 import { RadioGroup } from '@/components/ui/RadioGroup';
-import type { SeriesScope } from '@/lib/planner/repeatForm';
+import type { SeriesScope } from '@/lib/console/planner/repeatForm';
 
 const LABEL = 'Apply to';
 

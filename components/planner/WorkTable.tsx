@@ -17,7 +17,7 @@ import {
   type AppointmentFilter,
 } from '@/hooks/console/planner/workQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { getItemType, type WorkItem } from '@/lib/planner/workItem';
+import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
 import { buildWorkColumns } from './workColumns';
 

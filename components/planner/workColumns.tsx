@@ -10,7 +10,7 @@ import {
   getSubtitle,
   isAppointment,
   type WorkItem,
-} from '@/lib/planner/workItem';
+} from '@/lib/console/planner/workItem';
 
 const PRIORITY_COLUMN: TableColumn<WorkItem> = {
   title: 'Priority',

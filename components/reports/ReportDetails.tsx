@@ -1,7 +1,7 @@
 import { formatCount } from '@crewdocket/domain/format';
 import type { Report } from '@crewdocket/domain/schemas/report';
 
-import { RecordHistory } from '@/components/history/RecordHistory';
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { ReportAnswers } from '@/components/report/ReportAnswers';
 import { Banner } from '@/components/ui/Banner';
 import { DetailRow } from '@/components/ui/DetailRow';

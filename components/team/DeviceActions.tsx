@@ -10,8 +10,8 @@ import {
   listDeviceActions,
   listReplaceableDevices,
   type DeviceAction,
-} from '@/lib/team/deviceActions';
-import { describeDevice, type TeamDevice } from '@/lib/team/team';
+} from '@/lib/console/team/deviceActions';
+import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { ReplacementDialog } from './ReplacementDialog';

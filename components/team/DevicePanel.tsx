@@ -1,12 +1,12 @@
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
-import { RecordHistory } from '@/components/history/RecordHistory';
 import { LicenceExpiry } from '@/components/licences/LicenceExpiry';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { describeDevice, PLATFORM_LABELS, type TeamDevice } from '@/lib/team/team';
+import { describeDevice, PLATFORM_LABELS, type TeamDevice } from '@/lib/console/team/team';
 
 import { DeviceActions } from './DeviceActions';
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyView } from '@/components/ui/States';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { describeDevice, type TeamDevice } from '@/lib/team/team';
+import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 
 import { DeviceActions } from './DeviceActions';
 import { OWNER_COLUMN, STATUS_COLUMN } from './deviceColumns';

@@ -12,7 +12,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useFutureWork, useReassignWork } from '@/hooks/console/futureWork';
-import { getItemType, type WorkItem } from '@/lib/planner/workItem';
+import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 const TYPE_LABELS = { appointment: 'Appointment', activity: 'Activity' };

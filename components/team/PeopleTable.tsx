@@ -5,7 +5,7 @@ import { RecordTable, type TableColumn } from '@/components/console/RecordTable'
 import { PersonCell } from '@/components/console/tableCells';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyView } from '@/components/ui/States';
-import { ROLE_LABELS, type Team } from '@/lib/team/team';
+import { ROLE_LABELS, type Team } from '@/lib/console/team/team';
 
 import { PersonStatusChip } from './PersonStatusChip';
 

@@ -1,12 +1,12 @@
 import type { User } from '@crewdocket/domain/schemas/user';
 
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
-import { RecordHistory } from '@/components/history/RecordHistory';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { ROLE_LABELS } from '@/lib/team/team';
+import { ROLE_LABELS } from '@/lib/console/team/team';
 
 import { ActivationButton } from './ActivationButton';
 import { FutureWorkSection } from './FutureWorkSection';

@@ -7,7 +7,7 @@ import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useApproveAsReplacement } from '@/hooks/console/team';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { describeDevice, type TeamDevice } from '@/lib/team/team';
+import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 import { showToast } from '@/lib/toasts';
 
 interface ReplacementDialogProps {

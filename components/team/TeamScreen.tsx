@@ -7,7 +7,7 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTeam } from '@/hooks/console/team';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
-import type { Team } from '@/lib/team/team';
+import type { Team } from '@/lib/console/team/team';
 
 import { DevicePanel } from './DevicePanel';
 import { DeviceTable } from './DeviceTable';

@@ -1,7 +1,7 @@
 import type { TableColumn } from '@/components/console/RecordTable';
 import { PersonCell } from '@/components/console/tableCells';
 import { StatusChip } from '@/components/ui/StatusChip';
-import type { TeamDevice } from '@/lib/team/team';
+import type { TeamDevice } from '@/lib/console/team/team';
 
 export const OWNER_COLUMN: TableColumn<TeamDevice> = {
   title: 'Owner and device',

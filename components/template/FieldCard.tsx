@@ -9,7 +9,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
-import type { TemplateControl } from '@/hooks/console/templateEditor';
+import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
 
 import { FIELD_KIND_DISPLAY, getFieldName } from './fieldKinds';
 import { OptionsField } from './OptionsField';

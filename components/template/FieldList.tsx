@@ -11,7 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import type { TemplateControl } from '@/hooks/console/templateEditor';
+import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
 import { generateId } from '@/lib/console/generateId';
 import { showToast } from '@/lib/toasts';
 

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 
 import { TextField } from '@/components/ui/TextField';
-import type { TemplateControl } from '@/hooks/console/templateEditor';
+import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
 
 const MAX_VISIBLE_LINE_COUNT = 10;
 

@@ -8,7 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
-import { useTemplateEditor } from '@/hooks/console/templateEditor';
+import { useTemplateEditor } from '@/hooks/console/useTemplateEditor';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { showToast } from '@/lib/toasts';

@@ -14,7 +14,7 @@ import { GradientFill } from '@/components/ui/GradientFill';
 import { Column } from '@/components/ui/Layout';
 import { BRAND, GRADIENTS, RADII } from '@/constants/theme';
 import { DensityContext } from '@/contexts/AppearanceContext';
-import type { TemplateControl } from '@/hooks/console/templateEditor';
+import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
 import { normalizeField } from '@/lib/console/templateForm';
 
 import { getFieldName } from './fieldKinds';

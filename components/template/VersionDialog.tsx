@@ -1,6 +1,6 @@
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 
-import { RecordHistory } from '@/components/history/RecordHistory';
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Divider } from '@/components/ui/Layout';

@@ -7,7 +7,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 
 import { useApi } from '@/contexts/ApiContext';
-import { isAppointment, type WorkItem } from '@/lib/planner/workItem';
+import { isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
 import { invalidateRecords } from '@/lib/queryClient';
 
 import { useCompleteList } from '../useApiList';

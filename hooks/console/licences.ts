@@ -1,7 +1,7 @@
 import { licencesApi } from '@crewdocket/domain/api/licences';
 import { useMemo } from 'react';
 
-import { clearPaymentId, getOrCreatePaymentId } from '@/lib/team/paymentIds';
+import { clearPaymentId, getOrCreatePaymentId } from '@/lib/console/team/paymentIds';
 
 import { usePagedList } from '../useApiList';
 import { useApiMutation } from '../useApiMutation';

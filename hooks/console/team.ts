@@ -4,7 +4,7 @@ import { devicesApi } from '@crewdocket/domain/api/devices';
 import { usersApi } from '@crewdocket/domain/api/users';
 import { useMemo } from 'react';
 
-import { buildTeam } from '@/lib/team/team';
+import { buildTeam } from '@/lib/console/team/team';
 
 import { useCompleteList } from '../useApiList';
 import { useApiMutation } from '../useApiMutation';

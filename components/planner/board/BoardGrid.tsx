@@ -9,9 +9,9 @@ import { useBoardInput, type BoardActions } from '@/hooks/console/planner/useBoa
 import { useRowWindow } from '@/hooks/console/planner/useRowWindow';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import type { BoardLayout } from '@/lib/planner/boardLayout';
-import { describeDestination, resolveMove } from '@/lib/planner/boardMove';
-import type { BoardRow } from '@/lib/planner/boardRows';
+import type { BoardLayout } from '@/lib/console/planner/boardLayout';
+import { describeDestination, resolveMove } from '@/lib/console/planner/boardMove';
+import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 import styles from './board.module.css';
 import { BoardHeader } from './BoardHeader';

@@ -1,4 +1,4 @@
-import type { BoardColumn } from '@/lib/planner/boardLayout';
+import type { BoardColumn } from '@/lib/console/planner/boardLayout';
 
 import styles from './board.module.css';
 import { containsInstant } from './boardStyle';

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { Avatar } from '@/components/ui/Avatar';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useFormatter } from '@/contexts/FormatterContext';
-import type { BoardColumn, BoardExtent, BoardLayout } from '@/lib/planner/boardLayout';
-import type { BoardRow } from '@/lib/planner/boardRows';
+import type { BoardColumn, BoardExtent, BoardLayout } from '@/lib/console/planner/boardLayout';
+import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 import styles from './board.module.css';
 import { containsInstant } from './boardStyle';

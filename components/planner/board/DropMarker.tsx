@@ -2,7 +2,7 @@ import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import { useEffect, useRef } from 'react';
 
 import { useFormatter } from '@/contexts/FormatterContext';
-import type { MoveResult } from '@/lib/planner/boardMove';
+import type { MoveResult } from '@/lib/console/planner/boardMove';
 
 import styles from './board.module.css';
 import { getExtentStyle } from './boardStyle';

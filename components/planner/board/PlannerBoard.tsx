@@ -10,11 +10,11 @@ import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
 import { useSchedule } from '@/hooks/console/planner/useSchedule';
 import { useUndoShortcut } from '@/hooks/console/planner/useUndoShortcut';
 import { useUsers } from '@/hooks/console/users';
-import { formatPeriod } from '@/lib/planner/boardPeriod';
-import { buildBoardRows } from '@/lib/planner/boardRows';
-import { createDayLayout } from '@/lib/planner/dayLayout';
-import type { BoardView } from '@/lib/planner/plannerParams';
-import { createWeekLayout } from '@/lib/planner/weekLayout';
+import { formatPeriod } from '@/lib/console/planner/boardPeriod';
+import { buildBoardRows } from '@/lib/console/planner/boardRows';
+import { createDayLayout } from '@/lib/console/planner/dayLayout';
+import type { BoardView } from '@/lib/console/planner/plannerParams';
+import { createWeekLayout } from '@/lib/console/planner/weekLayout';
 
 import { BoardGrid } from './BoardGrid';
 

@@ -3,10 +3,10 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { STATUS_DISPLAY } from '@/constants/statuses';
 import type { Theme } from '@/constants/theme';
-import type { BoardCard } from '@/lib/planner/boardLayout';
-import { LANE_HEIGHT } from '@/lib/planner/boardRows';
-import { getCardContent, type CardContext } from '@/lib/planner/cardContent';
-import { getItemType } from '@/lib/planner/workItem';
+import type { BoardCard } from '@/lib/console/planner/boardLayout';
+import { LANE_HEIGHT } from '@/lib/console/planner/boardRows';
+import { getCardContent, type CardContext } from '@/lib/console/planner/cardContent';
+import { getItemType } from '@/lib/console/planner/workItem';
 
 import styles from './board.module.css';
 import { getExtentStyle } from './boardStyle';

@@ -3,7 +3,7 @@ import type { CSSProperties } from 'react';
 
 import { FONT_STYLES } from '@/constants/fonts';
 import { BRAND, type Theme } from '@/constants/theme';
-import type { BoardColumn, BoardExtent } from '@/lib/planner/boardLayout';
+import type { BoardColumn, BoardExtent } from '@/lib/console/planner/boardLayout';
 
 const PERSON_COLUMN_WIDTH = 116;
 const CARD_GAP = 7;

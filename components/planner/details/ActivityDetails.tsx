@@ -9,7 +9,7 @@ import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
 import { useChangeActivityStatus, useDeleteActivity } from '@/hooks/console/planner/workMutations';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { generateId } from '@/lib/console/generateId';
-import { getDisplayedStatus } from '@/lib/planner/workItem';
+import { getDisplayedStatus } from '@/lib/console/planner/workItem';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { AssigneeList } from './AssigneeList';

@@ -3,7 +3,7 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useSeriesSummary } from '@/hooks/console/planner/workQueries';
-import { formatFrequency } from '@/lib/planner/repeatForm';
+import { formatFrequency } from '@/lib/console/planner/repeatForm';
 
 import { FactCard } from './DetailParts';
 

@@ -5,7 +5,7 @@ import { SectionTitle } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
-import type { WorkItem } from '@/lib/planner/workItem';
+import type { WorkItem } from '@/lib/console/planner/workItem';
 
 type Assignee = WorkItem['assignees'][number];
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
-import { RecordHistory } from '@/components/history/RecordHistory';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import { getItemType, type WorkItem } from '@/lib/planner/workItem';
+import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
 interface DetailsPanelProps {
   item: WorkItem;

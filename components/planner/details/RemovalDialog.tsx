@@ -7,8 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { useRemoveAppointment, type Removal } from '@/hooks/console/planner/useRemoveAppointment';
+import type { SeriesScope } from '@/lib/console/planner/repeatForm';
 import { describeError } from '@/lib/errorMessages';
-import type { SeriesScope } from '@/lib/planner/repeatForm';
 
 import { SeriesScopeField } from '../SeriesScopeField';
 

@@ -8,7 +8,7 @@ import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { PRIORITY_DISPLAY } from '@/constants/statuses';
 import { useActivityForm } from '@/hooks/console/planner/useActivityForm';
-import type { ActivityFormValues } from '@/lib/planner/activityForm';
+import type { ActivityFormValues } from '@/lib/console/planner/activityForm';
 
 import { AppointmentLinkField } from './AppointmentLinkField';
 import { AssigneesField } from './AssigneesField';

@@ -7,7 +7,7 @@ import { ClientField } from '@/components/clients/ClientField';
 import { useClient } from '@/hooks/console/clients';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { useProjects } from '@/hooks/console/projects';
-import { getSiteValues } from '@/lib/planner/appointmentForm';
+import { getSiteValues } from '@/lib/console/planner/appointmentForm';
 
 const SITE_FIELD_NAMES = ['address', 'clientPhone', 'coordinates'] as const;
 

@@ -8,7 +8,7 @@ import { FormTextField } from '@/components/form/FormTextField';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Layout';
 import { useAppointmentForm } from '@/hooks/console/planner/useAppointmentForm';
-import type { AppointmentFormValues } from '@/lib/planner/appointmentForm';
+import type { AppointmentFormValues } from '@/lib/console/planner/appointmentForm';
 
 import { SeriesScopeField } from '../SeriesScopeField';
 import { AppointmentClientField } from './AppointmentClientField';

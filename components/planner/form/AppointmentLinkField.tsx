@@ -8,7 +8,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointmentList } from '@/hooks/console/planner/workQueries';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import type { AppointmentLink } from '@/lib/planner/activityForm';
+import type { AppointmentLink } from '@/lib/console/planner/activityForm';
 
 const SUGGESTIONS_PER_DIRECTION = 10;
 

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
-import { describeVisits } from '@/lib/planner/repeatForm';
+import { describeVisits } from '@/lib/console/planner/repeatForm';
 
 import { InputFocusTarget } from './InputFocusTarget';
 

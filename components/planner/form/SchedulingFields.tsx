@@ -4,7 +4,7 @@ import { useController } from 'react-hook-form';
 
 import { useAccount } from '@/contexts/AccountContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
-import { isCompleteDateTime, parseSpan, shiftDateTime } from '@/lib/planner/workForm';
+import { isCompleteDateTime, parseSpan, shiftDateTime } from '@/lib/console/planner/workForm';
 
 import { ClashWarnings } from '../ClashWarnings';
 import { AssigneesField } from './AssigneesField';

@@ -8,7 +8,7 @@ import {
   createActivityFormSchema,
   toActivityFormValues,
   type ActivityFormValues,
-} from '@/lib/planner/activityForm';
+} from '@/lib/console/planner/activityForm';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';

@@ -10,8 +10,8 @@ import {
   toAppointmentFormValues,
   type AppointmentFormValues,
   type BookingInput,
-} from '@/lib/planner/appointmentForm';
-import type { SeriesScope } from '@/lib/planner/repeatForm';
+} from '@/lib/console/planner/appointmentForm';
+import type { SeriesScope } from '@/lib/console/planner/repeatForm';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';

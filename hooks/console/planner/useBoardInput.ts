@@ -8,16 +8,16 @@ import {
   focusAdjacentControl,
   focusFirstControl,
   type BoardTarget,
-} from '@/lib/planner/boardElements';
-import type { BoardLayout } from '@/lib/planner/boardLayout';
+} from '@/lib/console/planner/boardElements';
+import type { BoardLayout } from '@/lib/console/planner/boardLayout';
 import {
   getMovableFields,
   resolveMove,
   type BoardMove,
   type MoveResult,
-} from '@/lib/planner/boardMove';
-import type { BoardRow } from '@/lib/planner/boardRows';
-import type { WorkItem } from '@/lib/planner/workItem';
+} from '@/lib/console/planner/boardMove';
+import type { BoardRow } from '@/lib/console/planner/boardRows';
+import type { WorkItem } from '@/lib/console/planner/workItem';
 
 import { useKeyboardMove } from './useKeyboardMove';
 import { usePointerMove } from './usePointerMove';

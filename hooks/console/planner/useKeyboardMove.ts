@@ -1,10 +1,10 @@
 import { useState, type KeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
 
-import { ARROW_DIRECTIONS, focusCard, type Direction } from '@/lib/planner/boardElements';
-import type { BoardCard, BoardLayout } from '@/lib/planner/boardLayout';
-import { canReceive, retargetMove, type BoardMove } from '@/lib/planner/boardMove';
-import type { BoardRow } from '@/lib/planner/boardRows';
+import { ARROW_DIRECTIONS, focusCard, type Direction } from '@/lib/console/planner/boardElements';
+import type { BoardCard, BoardLayout } from '@/lib/console/planner/boardLayout';
+import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
+import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 /** Once a card is picked up, the arrow keys move it, Space or Enter drops it and Escape cancels. */
 export function useKeyboardMove(

@@ -6,8 +6,12 @@ import { omit } from 'es-toolkit/object/omit';
 import { useMemo, useRef, useState } from 'react';
 
 import { useFormatter } from '@/contexts/FormatterContext';
-import { describeDestination, getMovableFields, type MoveResult } from '@/lib/planner/boardMove';
-import { isAppointment, type WorkItem } from '@/lib/planner/workItem';
+import {
+  describeDestination,
+  getMovableFields,
+  type MoveResult,
+} from '@/lib/console/planner/boardMove';
+import { isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { useUpdateActivity, useUpdateAppointment } from './workMutations';

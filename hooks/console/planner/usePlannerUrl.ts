@@ -7,8 +7,8 @@ import {
   plannerParamsSchema,
   type PanelMode,
   type PlannerParamName,
-} from '@/lib/planner/plannerParams';
-import { getItemType, type WorkItem } from '@/lib/planner/workItem';
+} from '@/lib/console/planner/plannerParams';
+import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
 import { useCurrentTime } from '../../useCurrentTime';
 import { useUrlParams } from '../useUrlParams';

@@ -1,9 +1,13 @@
 import { useRef, useState, type DragEvent } from 'react';
 
-import { findBoardTarget, getPointerPosition, type BoardTarget } from '@/lib/planner/boardElements';
-import type { BoardLayout } from '@/lib/planner/boardLayout';
-import { canReceive, retargetMove, type BoardMove } from '@/lib/planner/boardMove';
-import type { BoardRow } from '@/lib/planner/boardRows';
+import {
+  findBoardTarget,
+  getPointerPosition,
+  type BoardTarget,
+} from '@/lib/console/planner/boardElements';
+import type { BoardLayout } from '@/lib/console/planner/boardLayout';
+import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
+import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 /** Moves cards with the browser's drag and drop, which also scrolls the board at its edges. */
 export function usePointerMove(

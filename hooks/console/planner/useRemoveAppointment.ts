@@ -3,7 +3,7 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { useMutation } from '@tanstack/react-query';
 
 import { generateId } from '@/lib/console/generateId';
-import type { SeriesScope } from '@/lib/planner/repeatForm';
+import type { SeriesScope } from '@/lib/console/planner/repeatForm';
 import { showToast } from '@/lib/toasts';
 
 import { usePlannerUrl } from './usePlannerUrl';

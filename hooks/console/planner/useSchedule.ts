@@ -5,8 +5,8 @@ import { useEffect } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
-import { getPeriodRange, shiftPeriod, type BoardPeriod } from '@/lib/planner/boardPeriod';
-import type { WorkItem } from '@/lib/planner/workItem';
+import { getPeriodRange, shiftPeriod, type BoardPeriod } from '@/lib/console/planner/boardPeriod';
+import type { WorkItem } from '@/lib/console/planner/workItem';
 import type { Api } from '@/lib/sessionApi';
 
 import { WORK_DEPENDENCIES } from './workQueries';

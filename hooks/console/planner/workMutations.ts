@@ -5,8 +5,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
-import type { BookingInput } from '@/lib/planner/appointmentForm';
-import { createBooking } from '@/lib/planner/createBooking';
+import type { BookingInput } from '@/lib/console/planner/appointmentForm';
+import { createBooking } from '@/lib/console/planner/createBooking';
 import { invalidateRecords } from '@/lib/queryClient';
 
 import { useApiMutation } from '../../useApiMutation';

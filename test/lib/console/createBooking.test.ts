@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createBooking } from '@/lib/planner/createBooking';
+import { createBooking } from '@/lib/console/planner/createBooking';
 import { createCompany } from '@/test/support/factories';
 import { getTestInstant, TEST_START, TEST_TIME_ZONE } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';

@@ -2,10 +2,10 @@ import { createFormatter } from '@crewdocket/domain/format';
 import { toInstant } from '@crewdocket/domain/rules/zonedTime';
 import { describe, expect, test } from 'vitest';
 
-import { resolveMove, retargetMove } from '@/lib/planner/boardMove';
-import { buildBoardRows } from '@/lib/planner/boardRows';
-import { createDayLayout } from '@/lib/planner/dayLayout';
-import { createWeekLayout } from '@/lib/planner/weekLayout';
+import { resolveMove, retargetMove } from '@/lib/console/planner/boardMove';
+import { buildBoardRows } from '@/lib/console/planner/boardRows';
+import { createDayLayout } from '@/lib/console/planner/dayLayout';
+import { createWeekLayout } from '@/lib/console/planner/weekLayout';
 
 const timeZone = 'Europe/Paris';
 const formatter = createFormatter({ locale: 'en-GB', timeZone });

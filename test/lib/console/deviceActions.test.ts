@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { listDeviceActions } from '@/lib/team/deviceActions';
-import { getLicenceState } from '@/lib/team/licenceState';
+import { listDeviceActions } from '@/lib/console/team/deviceActions';
+import { getLicenceState } from '@/lib/console/team/licenceState';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
 const NOW = new Date(TEST_START);

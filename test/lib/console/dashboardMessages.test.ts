@@ -6,7 +6,7 @@ import {
   describeEndingLicences,
   describeWaitingDevices,
   formatElapsedTime,
-} from '@/lib/dashboard/messages';
+} from '@/lib/console/dashboard/messages';
 import { getTestInstant, TEST_START, TEST_TIME_ZONE } from '@/test/support/testClock';
 
 const now = new Date(TEST_START);
