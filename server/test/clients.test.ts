@@ -126,6 +126,26 @@ describe('deleting a client', () => {
     expect(await listNames(manager, clientsApi.list, {})).toEqual([]);
   });
 
+  test('refuses new links to it', async () => {
+    const { manager, params } = await createCompanyWithClients({ name: 'Oak Farm' });
+    await manager.request(clientsApi.delete, { params });
+
+    const creation = createAppointment(manager, [manager], { clientId: params.id });
+
+    await expect(creation).rejects.toMatchObject({
+      fields: { clientId: 'This client does not exist' },
+    });
+  });
+
+  test('does not fail the repeated create of its project', async () => {
+    const { manager, params } = await createCompanyWithClients({ name: 'Oak Farm' });
+    const body = { id: randomUUID(), name: 'Barn', clientId: params.id };
+    await manager.request(projectsApi.create, { body });
+    await manager.request(clientsApi.delete, { params });
+
+    expect(await manager.request(projectsApi.create, { body })).toMatchObject({ id: body.id });
+  });
+
   test('keeps its project, appointment and report under its name', async () => {
     const { manager, params } = await createCompanyWithClients({
       name: 'Oak Farm',

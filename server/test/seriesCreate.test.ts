@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { seriesApi } from '@crewdocket/domain/api/series';
+import { usersApi } from '@crewdocket/domain/api/users';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
@@ -43,6 +44,16 @@ test('parallel creates with one id store one series', async () => {
 
   expect(results).toMatchObject(Array(3).fill({ appointment: { id }, visitCount: 4 }));
   expect(await listVisits(manager)).toHaveLength(4);
+});
+
+test('a repeated create returns the series after its assignee was deactivated', async () => {
+  const manager = await createCompany(server);
+  const employee = await createEmployee(manager);
+  const id = randomUUID();
+  await createSeries(manager, [employee], { id });
+  await manager.request(usersApi.deactivate, { params: { id: employee.user.id } });
+
+  expect(await createSeries(manager, [employee], { id })).toMatchObject({ visitCount: 4 });
 });
 
 test.each([

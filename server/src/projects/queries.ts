@@ -39,6 +39,12 @@ export async function createProject(
 ): Promise<Creation<Project>> {
   const { tx, companyId } = context;
   const { id = randomUUID(), name, client = '' } = input;
+
+  // A repeat is not validated again, because its client may be gone by now.
+  const [existing] = await selectProject(tx, id);
+  if (existing !== undefined) {
+    return { record: existing, isNew: false };
+  }
   await assertValidReferences(tx, input);
 
   const [project] = await tx

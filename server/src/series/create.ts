@@ -6,7 +6,7 @@ import type { SeriesInput, SeriesResult } from '@crewdocket/domain/schemas/serie
 import { listVisitStarts } from './queries';
 import { toEditableColumns } from '../appointments/create';
 import { upsertAssignees } from '../appointments/participants';
-import { getAppointment } from '../appointments/queries';
+import { findAppointment, getAppointment } from '../appointments/queries';
 import { recordChange } from '../changes/recordChange';
 import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
@@ -30,6 +30,11 @@ export async function createSeries(
 ): Promise<Creation<SeriesResult>> {
   const { tx, companyId, now } = context;
   const { id = randomUUID(), assigneeIds, repeat } = input;
+
+  // A repeat is not validated again, because a record that it refers to may be gone by now.
+  if (input.id && (await findAppointment(tx, id))) {
+    return { record: await getExistingSeries(tx, id), isNew: false };
+  }
   await assertValidReferences(tx, input);
   const { timeZone } = await getCompany(tx);
   const [, ...laterSpans] = listVisitSpans(input, repeat, timeZone);

@@ -46,8 +46,11 @@ export async function assertValidReferences(
   if (projectId && (await tx.$count(projects, eq(projects.id, projectId))) === 0) {
     throw createInputError({ projectId: 'This project does not exist' });
   }
-  if (clientId && (await tx.$count(clients, eq(clients.id, clientId))) === 0) {
-    throw createInputError({ clientId: 'This client does not exist' });
+  if (clientId) {
+    const isLinkable = and(eq(clients.id, clientId), isNull(clients.deletedAt));
+    if ((await tx.$count(clients, isLinkable)) === 0) {
+      throw createInputError({ clientId: 'This client does not exist' });
+    }
   }
   if (appointmentId && appointmentId !== current.appointmentId) {
     const isLinkable = and(eq(appointments.id, appointmentId), isNull(appointments.deletedAt));
