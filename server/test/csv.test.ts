@@ -22,8 +22,19 @@ test.each([
   expect(await writeRow([-1234.5, 2], locale)).toBe(expected);
 });
 
-test.each(['=1+1', '+44 20', '-A1', '@SUM(A1)', ' =1+1'])('"%s" is not a formula', async (text) => {
+test.each(['=1+1', '+A1', '-A1', '@SUM(A1)', ' =1+1'])('"%s" is not a formula', async (text) => {
   expect(await writeRow([text])).toBe(`'${text.trim()}`);
+});
+
+test.each(['007', '+44 1632 960809', '3/4', '12E3', '1.50', '4000123412341234'])(
+  '"%s" is marked as text by a leading tab',
+  async (text) => {
+    expect(await writeRow([text])).toBe(`"\t${text}"`);
+  },
+);
+
+test('a date cell is left for the spreadsheet to parse', async () => {
+  expect(await writeRow([{ dateTime: '2027-03-10' }])).toBe('2027-03-10');
 });
 
 test('line breaks and quotes stay inside their cell', async () => {

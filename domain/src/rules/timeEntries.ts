@@ -16,6 +16,14 @@ export function isClockLeftRunning(entry: TimeEntry, now: Date): boolean {
   return isJobOver || now.getTime() - Date.parse(entry.startedAt) > LEFT_RUNNING_AFTER_MS;
 }
 
+/** True for an uncorrected entry of over 12 hours, such as one that the next day's Start ended. */
+export function isOverlongEntry({ startedAt, stoppedAt, correctedAt }: TimeEntry): boolean {
+  if (stoppedAt === null || correctedAt !== null) {
+    return false;
+  }
+  return Date.parse(stoppedAt) - Date.parse(startedAt) > LEFT_RUNNING_AFTER_MS;
+}
+
 export function isCrossingPeriodEdge({ startedAt, stoppedAt }: TimeEntry, period: TimeRange) {
   return startedAt < period.from || (stoppedAt !== null && stoppedAt > period.to);
 }

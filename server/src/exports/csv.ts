@@ -3,7 +3,12 @@ import { Readable } from 'node:stream';
 import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { stringify, type Options } from 'csv-stringify/sync';
 
-export type CsvCell = string | number | null;
+/** A date, a time or both, which a spreadsheet should parse. A plain string stays text. */
+interface DateTimeCell {
+  dateTime: string;
+}
+
+export type CsvCell = string | number | DateTimeCell | null;
 
 interface CsvContent {
   header: string[];
@@ -12,6 +17,26 @@ interface CsvContent {
 }
 
 const CHUNK_ROW_COUNT = 50;
+
+/** Text that Excel would convert, such as "007", "+44 1632", "3/4", "12E3" or a long serial number. */
+const NUMBER_LIKE_TEXT = /^[-+(.]*\d[-+().,/:%e \d]*$/i;
+/** Excel displays these as they are written. */
+const PLAIN_INTEGER = /^(0|[1-9]\d{0,10})$/;
+
+/** As in Excel's own files, CRLF only ends a row. The console counts it to show progress. */
+function normalizeText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').trim();
+}
+
+function castText(rawText: string) {
+  const text = normalizeText(rawText);
+  if (!NUMBER_LIKE_TEXT.test(text) || PLAIN_INTEGER.test(text)) {
+    return text;
+  }
+  // A leading tab marks the cell as text and, unlike the apostrophe of `escape_formulas`, is not
+  // displayed. Such text cannot call a function, even in a program that trims the tab.
+  return { value: `\t${text}`, escape_formulas: false };
+}
 
 /** Excel expects semicolons between cells wherever the decimal mark is a comma. */
 function createExcelOptions(locale: string): Options {
@@ -23,8 +48,8 @@ function createExcelOptions(locale: string): Options {
     quoted_match: /[\n\t;]/,
     cast: {
       number: (value) => (hasDecimalComma ? String(value).replace('.', ',') : String(value)),
-      // As in Excel's own files, CRLF only ends a row. The console counts it to show progress.
-      string: (value) => value.replace(/\r\n?/g, '\n').trim(),
+      string: castText,
+      object: ({ dateTime }) => normalizeText(String(dateTime)),
     },
   };
 }
@@ -51,7 +76,7 @@ export function createCsvStream(content: CsvContent): Readable {
 }
 
 /** "2027-03-01 14:30", which Excel reads as a date and time in every locale. */
-export function formatCsvInstant(instant: string, timeZone: string): string {
+export function toInstantCell(instant: string, timeZone: string): DateTimeCell {
   const { date, time } = toLocalDateTime(instant, timeZone);
-  return `${date} ${time}`;
+  return { dateTime: `${date} ${time}` };
 }

@@ -1,8 +1,6 @@
-import { LIMITS } from '@crewdocket/domain/limits';
-import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
 import { pick } from 'es-toolkit';
 
-import type { Transaction } from '../db/database';
+import { iteratePages } from './iteratePages';
 import { fetchPage } from '../db/pagination';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
@@ -28,28 +26,14 @@ const EXPORT_COLUMNS = pick(REPORT_COLUMNS, [
 
 export type ExportedReport = Pick<typeof reports.$inferSelect, keyof typeof EXPORT_COLUMNS>;
 
-function fetchBatch(
-  tx: Transaction,
-  filter: BoundedReportFilter,
-  page: PageQuery,
-): Promise<Page<ExportedReport>> {
-  return fetchPage(tx.select(EXPORT_COLUMNS).from(reports), {
-    where: filterReports(filter),
-    order: { ...NEWEST_FIRST, direction: 'asc' },
-    page,
-  });
-}
+const OLDEST_FIRST = { ...NEWEST_FIRST, direction: 'asc' } as const;
 
-/** Oldest first. Each batch has its own transaction, so a slow reader holds no connection. */
-export async function* iterateReports(
+export function iterateReports(
   runTransaction: TransactionRunner,
   filter: BoundedReportFilter,
 ): AsyncGenerator<ExportedReport> {
-  let cursor: string | undefined;
-  do {
-    const page = { limit: LIMITS.pageRowCount, cursor };
-    const batch = await runTransaction(({ tx }) => fetchBatch(tx, filter, page));
-    yield* batch.items;
-    cursor = batch.nextCursor ?? undefined;
-  } while (cursor !== undefined);
+  const where = filterReports(filter);
+  return iteratePages(runTransaction, (tx, page) =>
+    fetchPage(tx.select(EXPORT_COLUMNS).from(reports), { where, order: OLDEST_FIRST, page }),
+  );
 }

@@ -6,7 +6,7 @@ import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 
-import { createCsvStream, formatCsvInstant, type CsvCell } from './csv';
+import { createCsvStream, toInstantCell, type CsvCell } from './csv';
 import { listFieldColumns } from './fieldColumns';
 import { iterateReports, type ExportedReport } from './reportRows';
 import { getCompany } from '../companies/queries';
@@ -15,14 +15,14 @@ import { getLastReportNumber } from '../reports/queries';
 
 const FIXED_COLUMNS: Record<string, (report: ExportedReport, timeZone: string) => CsvCell> = {
   Report: (report) => report.number,
-  Received: (report, timeZone) => formatCsvInstant(report.receivedAt, timeZone),
-  Submitted: (report, timeZone) => formatCsvInstant(report.submittedAt, timeZone),
+  Received: (report, timeZone) => toInstantCell(report.receivedAt, timeZone),
+  Submitted: (report, timeZone) => toInstantCell(report.submittedAt, timeZone),
   Author: (report) => report.authorName,
   Appointment: ({ heading }) => heading.title,
   Client: ({ heading }) => heading.client,
   Address: ({ heading }) => heading.address,
   Project: ({ heading }) => heading.project,
-  Invoiced: ({ invoicedAt }, timeZone) => invoicedAt && formatCsvInstant(invoicedAt, timeZone),
+  Invoiced: ({ invoicedAt }, timeZone) => invoicedAt && toInstantCell(invoicedAt, timeZone),
   'Missing photos': (report) => report.missingPhotos.length,
   'Template version': (report) => report.templateVersion,
 };
@@ -31,6 +31,9 @@ const formatter = createFormatter({});
 
 /** Numbers, dates and times stay as stored, so that a spreadsheet can calculate with them. */
 function toAnswerCell(field: Pick<TemplateField, 'kind'>, value: ReportValue | undefined): CsvCell {
+  if (typeof value === 'string' && (field.kind === 'date' || field.kind === 'time')) {
+    return { dateTime: value };
+  }
   const isVerbatim = typeof value === 'string' || typeof value === 'number';
   return isVerbatim ? value : formatAnswer(field, value, formatter);
 }

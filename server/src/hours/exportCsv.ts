@@ -1,23 +1,27 @@
 import type { Readable } from 'node:stream';
 
-import { LIMITS } from '@crewdocket/domain/limits';
-import { isCrossingPeriodEdge } from '@crewdocket/domain/rules/timeEntries';
+import { isCrossingPeriodEdge, isOverlongEntry } from '@crewdocket/domain/rules/timeEntries';
 import type { HoursFilter, TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { minutesInHour } from 'date-fns/constants';
-import { round } from 'es-toolkit';
+import { compact, round } from 'es-toolkit';
 
 import { listRunningEntries, listStoppedEntries } from './entries';
 import { getCompany } from '../companies/queries';
-import { createCsvStream, formatCsvInstant, type CsvCell } from '../exports/csv';
+import { createCsvStream, toInstantCell, type CsvCell } from '../exports/csv';
+import { iteratePages } from '../exports/iteratePages';
 import type { TransactionRunner } from '../http/router';
 
 type CsvColumns = Record<string, (entry: TimeEntry) => CsvCell>;
 
-function describeUncountedTime(entry: TimeEntry, filter: HoursFilter) {
+function buildEntryNote(entry: TimeEntry, filter: HoursFilter) {
   if (entry.stoppedAt === null) {
     return 'Clock still running, not counted';
   }
-  return isCrossingPeriodEdge(entry, filter) ? 'Only the part inside the period is counted' : null;
+  const notes = [
+    isOverlongEntry(entry) && 'Clock ran for over 12 hours',
+    isCrossingPeriodEdge(entry, filter) && 'Only the part inside the period is counted',
+  ];
+  return compact(notes).join('. ');
 }
 
 function defineColumns(filter: HoursFilter, timeZone: string): CsvColumns {
@@ -26,24 +30,19 @@ function defineColumns(filter: HoursFilter, timeZone: string): CsvColumns {
     Job: (entry) => entry.title,
     Client: (entry) => entry.client,
     Project: (entry) => entry.projectName,
-    Start: ({ startedAt }) => formatCsvInstant(startedAt, timeZone),
-    End: ({ stoppedAt }) => stoppedAt && formatCsvInstant(stoppedAt, timeZone),
+    Start: ({ startedAt }) => toInstantCell(startedAt, timeZone),
+    End: ({ stoppedAt }) => stoppedAt && toInstantCell(stoppedAt, timeZone),
     Minutes: (entry) => entry.minutes,
     Hours: ({ minutes }) => (minutes === null ? null : round(minutes / minutesInHour, 2)),
     'Corrected by': (entry) => entry.correctedByName,
-    Note: (entry) => describeUncountedTime(entry, filter),
+    Note: (entry) => buildEntryNote(entry, filter),
   };
 }
 
-/** One short transaction a page, so that a slow download holds no connection. */
 async function* generateEntries(runTransaction: TransactionRunner, filter: HoursFilter) {
-  let cursor: string | undefined;
-  do {
-    const query = { ...filter, limit: LIMITS.pageRowCount, cursor };
-    const page = await runTransaction(({ tx }) => listStoppedEntries(tx, query, 'asc'));
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
-  } while (cursor !== undefined);
+  yield* iteratePages(runTransaction, (tx, page) =>
+    listStoppedEntries(tx, { ...filter, ...page }, 'asc'),
+  );
   yield* await runTransaction(({ tx }) => listRunningEntries(tx, filter));
 }
 
