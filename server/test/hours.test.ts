@@ -1,12 +1,21 @@
+import { accountsApi } from '@crewdocket/domain/api/accounts';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { projectsApi } from '@crewdocket/domain/api/projects';
+import { usersApi } from '@crewdocket/domain/api/users';
 import { describe, expect, test } from 'vitest';
 
-import { createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
+import { createSecondManager } from '@/test/support/accounts';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedJob,
+  createEmployee,
+} from '@/test/support/factories';
 import { recordHours, startClock, stopClock } from '@/test/support/hours';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
+import { deleteItem, editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 
@@ -92,6 +101,53 @@ describe('totals', () => {
   });
 });
 
+describe('hours that a phone sends late', () => {
+  function sendStart(employee, { id }, at: string) {
+    return employee.request(appointmentsApi.startClock, { params: { id }, body: { at } });
+  }
+
+  test.each([
+    ['reassigned', (manager, item) => editItem(manager, item, { assigneeIds: [manager.user.id] })],
+    ['deleted', deleteItem],
+  ])('count after the appointment was %s', async (_change, changeAppointment) => {
+    const { manager, employee, appointment } = await createAssignedJob(server);
+    await changeAppointment(manager, appointment);
+
+    await sendStart(employee, appointment, getInstant('09:00'));
+    await stopClock(employee, appointment, getInstant('10:00'));
+
+    expect(await getSummary(manager)).toMatchObject({ totalMinutes: 60 });
+  });
+
+  test('are refused from someone who only had a linked activity', async () => {
+    const { manager, appointment } = await createAssignedJob(server);
+    const colleague = await createEmployee(manager);
+    await createActivity(manager, [colleague], { appointmentId: appointment.id });
+
+    const start = sendStart(colleague, appointment, getInstant('09:00'));
+
+    await expect(start).rejects.toMatchObject({ code: 'not_found' });
+  });
+});
+
+describe('a running clock', () => {
+  test('stops when its person is deactivated', async () => {
+    const { manager, employee } = await createRunningEntry();
+
+    await manager.request(usersApi.deactivate, { params: { id: employee.user.id } });
+
+    expect(await getSummary(manager)).toMatchObject({ runningEntries: [] });
+  });
+
+  test('stops when its person deletes their account', async () => {
+    const { manager, employee } = await createRunningEntry();
+
+    await employee.request(accountsApi.deleteAccount, { body: employee.credentials });
+
+    expect(await getSummary(manager)).toMatchObject({ runningEntries: [] });
+  });
+});
+
 describe('corrections', () => {
   test('a correction names the manager who made it', async () => {
     const { correctEntry } = await createRunningEntry();
@@ -99,6 +155,17 @@ describe('corrections', () => {
     const entry = await correctEntry({ stoppedAt: getInstant('11:00') });
 
     expect(entry).toMatchObject({ minutes: 120, correctedByName: 'Marta Reed' });
+  });
+
+  test("the manager's name is erased with their account", async () => {
+    const { manager, correctEntry } = await createRunningEntry();
+    const { id } = await correctEntry({ stoppedAt: getInstant('11:00') });
+    const secondManager = await createSecondManager(server, manager);
+
+    await manager.request(accountsApi.deleteAccount, { body: manager.credentials });
+
+    const entry = await secondManager.request(hoursApi.getEntry, { params: { id } });
+    expect(entry.correctedByName).toBe('Deleted user');
   });
 
   test('a late Stop from the phone does not undo a correction', async () => {
@@ -157,4 +224,13 @@ test('the CSV has local times, and marks a running clock as not counted', async 
     'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 09:00,2027-03-09 10:30,90,1.5,Marta Reed,',
     'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 14:00,,,,,"Clock still running, not counted"',
   ]);
+});
+
+test('the CSV marks a forgotten clock that the next Start ended', async () => {
+  const { manager, employee } = await createRunningEntry();
+  await startClock(employee, await createAppointment(manager, [employee]), getInstant('22:00'));
+
+  const file = await manager.request(hoursApi.exportCsv, { query: PERIOD });
+
+  expect(await file.text()).toContain(',780,13,,Clock ran for over 12 hours');
 });

@@ -38,6 +38,7 @@ const GATED_PHONE_ROUTES = [
   'alerts.markRead',
   'appointments.changeStatus',
   'appointments.markSeen',
+  'appointments.startClock',
   'appointments.stopClock',
   'hub.negotiate',
   'reports.get',

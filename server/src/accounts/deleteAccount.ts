@@ -1,10 +1,12 @@
 import { DELETED_USER_NAME } from '@crewdocket/domain/schemas/account';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
 import { alerts, changes } from '../db/schema/changes';
 import { devices } from '../db/schema/devices';
+import { timeEntries } from '../db/schema/timeEntries';
 import { revokeUserAccess } from '../users/deactivation';
 import { recordUserChange, updateUser } from '../users/queries';
 
@@ -15,6 +17,20 @@ const ERASED_PROFILE = {
   email: null,
   emailConfirmedAt: null,
 };
+
+async function eraseNameFromHistory(tx: Transaction, userId: string): Promise<void> {
+  const isOwnChange = eq(changes.actorId, userId);
+  const isLastCorrection = and(
+    eq(changes.recordId, timeEntries.id),
+    eq(changes.changedAt, timeEntries.correctedAt),
+  );
+  await tx.update(changes).set({ actorName: DELETED_USER_NAME }).where(isOwnChange);
+  await tx
+    .update(timeEntries)
+    .set({ correctedByName: DELETED_USER_NAME })
+    .from(changes)
+    .where(and(isOwnChange, isLastCorrection));
+}
 
 /** Erases the actor's personal data. Their reports are the company's evidence and keep the name. */
 export async function deleteAccount(context: WriteContext): Promise<void> {
@@ -28,5 +44,5 @@ export async function deleteAccount(context: WriteContext): Promise<void> {
   const recordIds = deletedDevices.map(({ id }) => id);
   await recordChange(context, { recordType: 'device', recordIds, action: 'deleted' });
   await recordUserChange(context, userId, 'deleted');
-  await tx.update(changes).set({ actorName: DELETED_USER_NAME }).where(eq(changes.actorId, userId));
+  await eraseNameFromHistory(tx, userId);
 }

@@ -1,35 +1,40 @@
 // Actions that change one assignee's state and leave the appointment itself unchanged.
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
-import { and, eq, not } from 'drizzle-orm';
+import { and, isNotNull, not } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
+import { filterByParticipant } from './participants';
 import { lockAppointment } from './queries';
 import { requireRow } from '../db/rows';
 import { participants } from '../db/schema/appointments';
-import { stopClock } from '../hours/clock';
+import { applyClockAction, type ClockAction } from '../hours/clock';
 import { assertVisibleTo } from '../work/assignees';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
 
-function filterByParticipant(appointmentId: string, userId: string) {
-  return and(eq(participants.appointmentId, appointmentId), eq(participants.userId, userId));
-}
+/** Only an assignment copies the appointment's times. A linked activity leaves them null. */
+const WAS_EVER_ASSIGNED = isNotNull(participants.startsAt);
 
-/** Accepts former assignees too, so that a Stop queued offline survives a reassignment. */
-export async function stopAppointmentClock(
+/** Accepts former assignees, so that hours recorded offline survive a reassignment or deletion. */
+export async function changeAppointmentClock(
   context: RequestContext,
   id: string,
-  action: QueuedAction,
+  action: ClockAction,
+  request: QueuedAction,
 ): Promise<void> {
   const { tx, actor, now } = context;
-  requireRow(await tx.select().from(participants).where(filterByParticipant(id, actor.userId)));
+  const isOwnAssignment = and(filterByParticipant(id, actor.userId), WAS_EVER_ASSIGNED);
+  requireRow(await tx.select().from(participants).where(isOwnAssignment));
+  if (!(await claimAction(context, request))) {
+    return;
+  }
 
-  const performedAt = getPerformedAt(action, now);
-  if ((await claimAction(context, action)) && (await stopClock(context, id, performedAt))) {
+  const performedAt = getPerformedAt(request, now);
+  if (await applyClockAction(context, action, id, performedAt)) {
     await recordChange(context, {
       recordType: 'appointment',
       recordIds: [id],
-      action: 'clock_stopped',
+      action,
       performedAt,
       phoneAudience: [actor.userId],
     });

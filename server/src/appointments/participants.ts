@@ -7,6 +7,10 @@ import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
 import { defineCommand, type Placeholders } from '../db/statement';
 
+export function filterByParticipant(appointmentId: string, userId: string) {
+  return and(eq(participants.appointmentId, appointmentId), eq(participants.userId, userId));
+}
+
 /** Assigns `assigneeIds`, copies each appointment's current times to them, and resets `seen`. */
 export const upsertAssignees = defineCommand(
   (values: Placeholders<{ appointmentIds: string[]; assigneeIds: string[] }>) => sql`

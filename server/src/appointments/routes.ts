@@ -1,6 +1,6 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 
-import { markAppointmentSeen, stopAppointmentClock } from './assigneeActions';
+import { changeAppointmentClock, markAppointmentSeen } from './assigneeActions';
 import { createAppointment } from './create';
 import { deleteAppointment, updateAppointment } from './edit';
 import { getAppointment, listAppointments } from './queries';
@@ -29,8 +29,13 @@ export function registerAppointmentRoutes(router: Router): void {
     changeAppointmentStatus(context, params.id, body),
   );
 
+  router.handle(appointmentsApi.startClock, async (context, { params, body }) => {
+    await changeAppointmentClock(context, params.id, 'clock_started', body);
+    return params;
+  });
+
   router.handle(appointmentsApi.stopClock, async (context, { params, body }) => {
-    await stopAppointmentClock(context, params.id, body);
+    await changeAppointmentClock(context, params.id, 'clock_stopped', body);
     return params;
   });
 

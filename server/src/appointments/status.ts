@@ -16,7 +16,7 @@ import type { RequestContext } from '../context';
 import { refreshAssignees } from './participants';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments } from '../db/schema/appointments';
-import { startClock, stopClock } from '../hours/clock';
+import { applyClockAction } from '../hours/clock';
 import { getCurrentTemplate } from '../templates/queries';
 import { buildStatusAlerts } from '../work/alerts';
 import { assertVisibleTo } from '../work/assignees';
@@ -78,9 +78,9 @@ export async function changeAppointmentStatus(
 
   // The clock follows the request even when the status does not: the time was still worked.
   const performedAt = getPerformedAt(change, now);
-  const isStart = change.status === 'in_progress';
-  const updateClock = isStart ? startClock : stopClock;
-  const hasClockChanged = actor.client === 'phone' && (await updateClock(context, id, performedAt));
+  const clockAction = change.status === 'in_progress' ? 'clock_started' : 'clock_stopped';
+  const hasClockChanged =
+    actor.client === 'phone' && (await applyClockAction(context, clockAction, id, performedAt));
 
   const status = resolveAppointmentStatus(before.status, change.status, actor.client);
   if (status !== before.status) {
@@ -89,7 +89,7 @@ export async function changeAppointmentStatus(
     await recordChange(context, {
       recordType: 'appointment',
       recordIds: [id],
-      action: isStart ? 'clock_started' : 'clock_stopped',
+      action: clockAction,
       performedAt,
       phoneAudience: before.assigneeIds,
     });

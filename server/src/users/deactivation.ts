@@ -9,6 +9,7 @@ import { acquireTransactionLock } from '../db/locks';
 import { invitations } from '../db/schema/codes';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
+import { stopUserClock } from '../hours/clock';
 
 async function assertAnotherManagerRemains(
   { tx, companyId }: WriteContext,
@@ -23,7 +24,7 @@ async function assertAnotherManagerRemains(
   }
 }
 
-/** Ends the user's sessions, codes and invitations. Throws `conflict` for the last manager. */
+/** Ends the user's sessions, codes, invitations and clock. Throws `conflict` for the last manager. */
 export async function revokeUserAccess(context: WriteContext, userId: string): Promise<void> {
   const { tx } = context;
   await assertAnotherManagerRemains(context, userId);
@@ -32,6 +33,7 @@ export async function revokeUserAccess(context: WriteContext, userId: string): P
   await tx.delete(sessions).where(eq(sessions.userId, userId));
   await tx.delete(invitations).where(eq(invitations.inviterId, userId));
   await revokeCodes(tx, userId);
+  await stopUserClock(context, userId);
 }
 
 export async function deactivateUser(context: WriteContext, id: string): Promise<User> {

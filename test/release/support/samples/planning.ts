@@ -90,6 +90,8 @@ export const PLANNING_SAMPLES = {
   'appointments.delete': buildAppointmentInput,
   'appointments.changeStatus': ({ appointment, changeId }) =>
     buildQueuedActions(appointment, changeId, { status: 'done' }),
+  'appointments.startClock': ({ appointment, changeId }) =>
+    buildQueuedActions(appointment, changeId),
   'appointments.stopClock': ({ appointment, changeId }) =>
     buildQueuedActions(appointment, changeId),
   'appointments.markSeen': ({ appointment }) =>
