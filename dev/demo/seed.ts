@@ -9,6 +9,7 @@ import { seedSpecialCases } from './seedSpecialCases';
 import { confirmManagerEmail, seedTeam } from './seedTeam';
 import { seedActivities, seedAppointments } from './seedWork';
 import { RecordingMailer } from '../server/recordingMailer';
+import { SOURCE_WORKERS } from '../server/sourceWorkers';
 
 /** Creates the demo company through the API of a temporary server, unless it already exists. */
 export async function seedDemoCompany(config: ServerConfig, present: Date): Promise<void> {
@@ -17,6 +18,7 @@ export async function seedDemoCompany(config: ServerConfig, present: Date): Prom
   const server = await createServer({
     config,
     mailer,
+    workers: SOURCE_WORKERS,
     getCurrentTime: () => clock.currentTime,
   });
   try {

@@ -12,6 +12,7 @@ import fastifyCors from '@fastify/cors';
 import { createDatabaseIfMissing, getDatabaseUrl, loadEnvFile } from './databases';
 import { createLocalConfig } from './localConfig';
 import { printingMailer } from './printingMailer';
+import { SOURCE_WORKERS } from './sourceWorkers';
 import { DEMO_EMPLOYEES, DEMO_MANAGER, DEMO_PASSWORD } from '../demo/people';
 import { seedDemoCompany } from '../demo/seed';
 
@@ -76,6 +77,7 @@ async function runDevelopment(): Promise<void> {
   const server = await createServer({
     config,
     mailer: printingMailer,
+    workers: SOURCE_WORKERS,
     getCurrentTime: () => new Date(),
   });
   const origin = [hostname, 'localhost', '127.0.0.1'].map((name) => `http://${name}:${appPort}`);

@@ -6,6 +6,7 @@ import type { BackgroundTasks } from './backgroundTasks';
 import type { ServerConfig } from './config';
 import type { Database, Transaction } from './db/database';
 import type { Mailer } from './mail/mailer';
+import type { WorkerEntries } from './workerPool';
 
 /** Long-lived collaborators, created once per server and passed to the routes that need them. */
 export interface Dependencies {
@@ -13,6 +14,7 @@ export interface Dependencies {
   database: Database;
   accessTokens: AccessTokens;
   mailer: Mailer;
+  workers: WorkerEntries;
   logger: FastifyBaseLogger;
   backgroundTasks: BackgroundTasks;
   getCurrentTime: () => Date;

@@ -4,12 +4,19 @@ import { CONSOLE_BUILD_DIRECTORY } from './paths';
 import { createServer } from './server';
 import { exitWithStartupError } from './startupError';
 
+/** Written beside this module's bundle by scripts/build.ts. */
+const BUNDLED_WORKERS = {
+  clientImport: { url: new URL('workers/clientImport.js', import.meta.url) },
+  pdf: { url: new URL('workers/pdf.js', import.meta.url) },
+};
+
 async function startReleaseServer(): Promise<void> {
   const config = parseConfig(process.env);
   const server = await createServer({
     config,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     getCurrentTime: () => new Date(),
+    workers: BUNDLED_WORKERS,
     webDirectory: CONSOLE_BUILD_DIRECTORY,
   });
   for (const signal of ['SIGINT', 'SIGTERM']) {

@@ -3,4 +3,3 @@ import { fileURLToPath } from 'node:url';
 
 export const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../migrations', import.meta.url));
 export const CONSOLE_BUILD_DIRECTORY = fileURLToPath(new URL('../../dist', import.meta.url));
-export const WORKERS_DIRECTORY_URL = new URL('workers/', import.meta.url);

@@ -4,6 +4,7 @@ import { registerAgendaRoutes } from './agenda/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAppointmentRoutes } from './appointments/routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerClientImportRoutes } from './clientImport/routes';
 import { registerClientRoutes } from './clients/routes';
 import { registerCompanyRoutes } from './companies/routes';
 import type { Dependencies } from './context';
@@ -33,6 +34,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerAlertRoutes,
   registerAppointmentRoutes,
   registerAuthRoutes,
+  registerClientImportRoutes,
   registerClientRoutes,
   registerCompanyRoutes,
   registerDashboardRoutes,

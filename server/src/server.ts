@@ -11,14 +11,17 @@ import { Router } from './http/router';
 import { registerWebFiles } from './http/webFiles';
 import { registerRoutes } from './routes';
 
-export interface ServerOptions extends Pick<Dependencies, 'config' | 'mailer' | 'getCurrentTime'> {
+export interface ServerOptions extends Pick<
+  Dependencies,
+  'config' | 'mailer' | 'workers' | 'getCurrentTime'
+> {
   /** An Expo web export to serve next to the API. */
   webDirectory?: string;
 }
 
 /** Migrates the database and returns a server that is ready to listen. */
 export async function createServer(options: ServerOptions): Promise<FastifyInstance> {
-  const { config, mailer, getCurrentTime, webDirectory } = options;
+  const { config, mailer, workers, getCurrentTime, webDirectory } = options;
   await migrateDatabase(config.DATABASE_URL);
 
   const app = await createHttpApp(config);
@@ -33,6 +36,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     config,
     database,
     mailer,
+    workers,
     getCurrentTime,
     backgroundTasks,
     accessTokens: new AccessTokens(config.TOKEN_SECRET),

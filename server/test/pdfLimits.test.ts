@@ -1,10 +1,11 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { PdfRenderer } from '@crewdocket/server/pdf/renderer';
-import { createWorkerPool } from '@crewdocket/server/workers/workerPool';
+import { createWorkerPool } from '@crewdocket/server/workerPool';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 
+import { SOURCE_WORKERS } from '@/dev/server/sourceWorkers';
 import { createAssignedJob } from '@/test/support/factories';
 import { createPhoto, describePhoto } from '@/test/support/photos';
 import { submitPhotoReport } from '@/test/support/reportFixtures';
@@ -30,7 +31,7 @@ test('photos that exceed the size limit together are reduced to fit it', async (
 });
 
 test('a full queue refuses the next job at once', async () => {
-  const renderer = new PdfRenderer();
+  const renderer = new PdfRenderer(SOURCE_WORKERS.pdf);
   onTestFinished(() => renderer.close());
   const runStalledTransaction = () => new Promise(() => undefined);
 
@@ -40,7 +41,7 @@ test('a full queue refuses the next job at once', async () => {
 });
 
 test('a job that outlasts its timeout is aborted', async () => {
-  const pool = createWorkerPool('pdf', { threadCount: 1, timeoutMs: 0 });
+  const pool = createWorkerPool(SOURCE_WORKERS.pdf, { threadCount: 1, timeoutMs: 0 });
   onTestFinished(() => pool.close());
 
   await expect(pool.runJob({})).rejects.toMatchObject({ name: 'AbortError' });

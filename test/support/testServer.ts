@@ -5,6 +5,7 @@ import { createServer } from '@crewdocket/server/server';
 import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '@/dev/server/databases';
 import { createLocalConfig } from '@/dev/server/localConfig';
 import { RecordingMailer } from '@/dev/server/recordingMailer';
+import { SOURCE_WORKERS } from '@/dev/server/sourceWorkers';
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 
 import { TestClock } from './testClock';
@@ -31,6 +32,7 @@ export async function startTestServer({ webDirectory }: { webDirectory?: string 
     const app = await createServer({
       config: options.settings ? { ...config, ...options.settings } : config,
       mailer,
+      workers: SOURCE_WORKERS,
       getCurrentTime,
       webDirectory: options.webDirectory,
     });

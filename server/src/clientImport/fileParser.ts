@@ -1,30 +1,28 @@
 import { createApiError } from '@crewdocket/domain/errors';
 
-import { createWorkerPool } from '../workers/workerPool';
+import { JobQueue } from '../jobQueue';
+import { createWorkerPool, type WorkerEntry, type WorkerPool } from '../workerPool';
 import type { ClientFile, ParsedClientFile } from './worker/parseClientFile';
 import type { TaskResult } from './worker/runTask';
 
-/** Bounds the memory that waiting files hold. */
-const MAX_PENDING_FILE_COUNT = 8;
 const PARSE_TIMEOUT_MS = 150_000;
 
 /** Parses client files in a worker thread, because a large one takes seconds. */
 export class ClientFileParser {
-  private readonly pool = createWorkerPool<ClientFile, TaskResult>('clientImport', {
-    threadCount: 1,
-    timeoutMs: PARSE_TIMEOUT_MS,
+  private readonly pool: WorkerPool<ClientFile, TaskResult>;
+  private readonly queue = new JobQueue({
+    concurrency: 1,
+    // Bounds the memory that waiting files hold.
+    maxJobCount: 8,
+    fullQueueMessage: 'Too many files are being imported right now.',
   });
-  private pendingFileCount = 0;
+
+  constructor(entry: WorkerEntry) {
+    this.pool = createWorkerPool(entry, { threadCount: 1, timeoutMs: PARSE_TIMEOUT_MS });
+  }
 
   async parseFile(file: ClientFile): Promise<ParsedClientFile> {
-    if (this.pendingFileCount >= MAX_PENDING_FILE_COUNT) {
-      const message = 'Too many files are being imported right now. Try again in a moment.';
-      throw createApiError('unavailable', { message });
-    }
-    this.pendingFileCount += 1;
-    const result = await this.pool.runJob(file).finally(() => {
-      this.pendingFileCount -= 1;
-    });
+    const result = await this.queue.runJob(() => this.pool.runJob(file));
     if ('errorMessage' in result) {
       throw createApiError('invalid_file', { message: result.errorMessage });
     }

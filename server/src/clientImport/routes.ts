@@ -4,11 +4,12 @@ import type { FastifyRequest } from 'fastify';
 
 import { ClientFileParser } from './fileParser';
 import { importClients, previewImport } from './queries';
+import type { Dependencies } from '../context';
 import type { Router } from '../http/router';
 import { readUploadedFile } from '../http/upload';
 
-export function registerClientImportRoutes(router: Router): void {
-  const parser = new ClientFileParser();
+export function registerClientImportRoutes(router: Router, { workers }: Dependencies): void {
+  const parser = new ClientFileParser(workers.clientImport);
   router.onClose(() => parser.close());
 
   async function parseUpload(request: FastifyRequest, options: ImportOptions) {

@@ -2,7 +2,6 @@ import { clientsApi } from '@crewdocket/domain/api/clients';
 
 import { createClient, deleteClient, updateClient } from './edit';
 import { getClient, listClients, suggestClients } from './queries';
-import { registerClientImportRoutes } from '../clientImport/routes';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
@@ -24,6 +23,4 @@ export function registerClientRoutes(router: Router): void {
   );
 
   router.handle(clientsApi.delete, (context, { params }) => deleteClient(context, params.id));
-
-  registerClientImportRoutes(router);
 }

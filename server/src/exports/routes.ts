@@ -10,7 +10,7 @@ import type { Router } from '../http/router';
 import { PdfRenderer } from '../pdf/renderer';
 
 export function registerExportRoutes(router: Router, dependencies: Dependencies): void {
-  const renderer = new PdfRenderer();
+  const renderer = new PdfRenderer(dependencies.workers.pdf);
   router.onClose(() => renderer.close());
 
   router.handleInSteps(reportsApi.getPdf, async (runTransaction, { params, query, reply }) => {

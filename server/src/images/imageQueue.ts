@@ -1,13 +1,8 @@
-import { Semaphore } from 'es-toolkit';
+import { JobQueue } from '../jobQueue';
 
-// sharp shares Node's four-thread pool with password hashing and file reads.
-const imageSlots = new Semaphore(2);
-
-export async function runImageJob<Result>(job: () => Promise<Result>): Promise<Result> {
-  await imageSlots.acquire();
-  try {
-    return await job();
-  } finally {
-    imageSlots.release();
-  }
-}
+/** One per process: sharp shares Node's four-thread pool with password hashing and file reads. */
+export const imageQueue = new JobQueue({
+  concurrency: 2,
+  maxJobCount: 500,
+  fullQueueMessage: 'Too many images are being processed right now.',
+});

@@ -2,7 +2,7 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import sharp from 'sharp';
 
-import { runImageJob } from './imageQueue';
+import { imageQueue } from './imageQueue';
 
 const LOGO_FORMATS = ['png', 'jpeg', 'webp'];
 /** About 400 dpi at the size that a PDF prints the logo. */
@@ -17,7 +17,7 @@ export function convertLogo(upload: Buffer): Promise<Buffer> {
   if (upload.length === 0) {
     throwUnreadableLogo();
   }
-  return runImageJob(async () => {
+  return imageQueue.runJob(async () => {
     const image = sharp(upload, { autoOrient: true, failOn: 'error' });
     const { format, width, height } = await image.metadata().catch(throwUnreadableLogo);
     if (!LOGO_FORMATS.includes(format)) {

@@ -2,7 +2,7 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import sharp from 'sharp';
 
-import { runImageJob } from './imageQueue';
+import { imageQueue } from './imageQueue';
 
 const THUMBNAIL_EDGE_PIXELS = 400;
 
@@ -15,7 +15,7 @@ export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
   if (jpeg.length === 0) {
     throwUnreadablePhoto();
   }
-  return runImageJob(async () => {
+  return imageQueue.runJob(async () => {
     const image = sharp(jpeg, { autoOrient: true, failOn: 'error' });
     const { format, width, height } = await image.metadata().catch(throwUnreadablePhoto);
     if (format !== 'jpeg' || Math.max(width, height) > LIMITS.photoLongEdgePixels) {

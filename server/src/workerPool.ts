@@ -1,8 +1,14 @@
 import { Piscina } from 'piscina';
 
-import { WORKERS_DIRECTORY_URL } from '../paths';
-
 const IDLE_TIMEOUT_MS = 300_000;
+
+/** The module that a thread loads, and the Node options that it needs. */
+export interface WorkerEntry {
+  url: URL;
+  execArgv?: string[];
+}
+
+export type WorkerEntries = Record<'clientImport' | 'pdf', WorkerEntry>;
 
 export interface WorkerPool<Input, Output> {
   /** Rejects, and terminates the thread, if the job is not finished within `timeoutMs`. */
@@ -10,16 +16,14 @@ export interface WorkerPool<Input, Output> {
   close(): Promise<void>;
 }
 
-/**
- * Runs the default export of `workers/<name>.js` in threads that start on demand and stop when
- * idle. Each name needs an entry point in scripts/build.ts.
- */
+/** Runs the default export of the module at `url` in threads that start on demand. */
 export function createWorkerPool<Input, Output>(
-  name: string,
+  { url, execArgv }: WorkerEntry,
   { threadCount, timeoutMs }: { threadCount: number; timeoutMs: number },
 ): WorkerPool<Input, Output> {
   const pool = new Piscina<Input, Output>({
-    filename: new URL(`${name}.js`, WORKERS_DIRECTORY_URL).href,
+    filename: url.href,
+    execArgv,
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: IDLE_TIMEOUT_MS,
