@@ -18,12 +18,12 @@ const selectActivityById = defineStatement((tx, { id }: Placeholders<{ id: strin
 );
 
 export async function getActivity(tx: Transaction, id: string): Promise<Activity> {
-  return addAssigneeIds(requireRow(await selectActivityById(tx, { id })));
+  return addAssigneeIds(requireRow(await selectActivityById(tx, { id })).item);
 }
 
 export async function findActivity(tx: Transaction, id: string): Promise<Activity | undefined> {
   const [row] = await selectActivityById(tx, { id });
-  return row && addAssigneeIds(row);
+  return row && addAssigneeIds(row.item);
 }
 
 export async function lockActivity(tx: Transaction, id: string): Promise<Activity> {
@@ -71,9 +71,9 @@ export async function listActivities(
       columns: [activities.dueAt, activities.id],
       direction: query.order,
       cursorSchema: INSTANT_CURSOR,
-      getCursor: (row) => [row.dueAt, row.id],
+      getCursor: ({ item }) => [item.dueAt, item.id],
     },
     page: query,
   });
-  return { ...page, items: page.items.map(addAssigneeIds) };
+  return { ...page, items: page.items.map(({ item }) => addAssigneeIds(item)) };
 }

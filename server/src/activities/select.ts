@@ -6,23 +6,21 @@ import { omit } from 'es-toolkit';
 
 import { APPOINTMENT_HEADING } from '../appointments/select';
 import type { Transaction } from '../db/database';
+import { aggregateRows, buildJsonObject } from '../db/json';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
-import { users } from '../db/schema/users';
+import { selectDisplayName } from '../work/assignees';
 
 // A literal, not a parameter: PostgreSQL matches partial indexes against the text of a condition.
 export const IS_OPEN_ACTIVITY = sql`${activities.status} = 'open' and ${activities.deletedAt} is null`;
 
-const ASSIGNEES = sql<Activity['assignees']>`(
-  select coalesce(json_agg(json_build_object(
-    'userId', ${activityAssignments.userId},
-    'displayName', (select ${users.displayName} from ${users} where ${users.id} = ${activityAssignments.userId}),
-    'seen', ${activityAssignments.seen}
-  ) order by ${activityAssignments.position}), '[]')
+const ASSIGNEES = aggregateRows<Activity['assignees']>(sql`
+  select ${activityAssignments.userId} as "userId", ${activityAssignments.seen},
+    ${selectDisplayName(activityAssignments.userId)} as "displayName"
   from ${activityAssignments}
   where ${activityAssignments.activityId} = ${activities.id}
-)`;
+  order by ${activityAssignments.position}`);
 
 const LINKED_HEADING = sql<Heading | null>`(
   select ${APPOINTMENT_HEADING}
@@ -30,17 +28,17 @@ const LINKED_HEADING = sql<Heading | null>`(
   where ${appointments.id} = ${activities.appointmentId} and ${appointments.deletedAt} is null
 )`;
 
-const ACTIVITY_COLUMNS = {
+const ACTIVITY_JSON = buildJsonObject({
   ...omit(getTableColumns(activities), ['searchText', 'deletedAt']),
   projectName: sql<string>`coalesce(${projects.name}, '')`,
   appointmentHeading: LINKED_HEADING,
   assignees: ASSIGNEES,
-};
+});
 
-/** Includes deleted activities unless the caller filters them. Map rows with `addAssigneeIds`. */
+/** Includes deleted activities unless the caller filters them. Finish with `addAssigneeIds`. */
 export function selectActivities(tx: Transaction) {
   return tx
-    .select(ACTIVITY_COLUMNS)
+    .select({ item: ACTIVITY_JSON })
     .from(activities)
     .leftJoin(projects, eq(projects.id, activities.projectId));
 }

@@ -11,8 +11,11 @@ import { filterByOverlap, IS_ASSIGNED, selectAppointments } from '../appointment
 import type { RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByRange } from '../db/filters';
+import { aggregateValues } from '../db/json';
+import { requireRow } from '../db/rows';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
+import { companies } from '../db/schema/companies';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { addAssigneeIds } from '../work/assignees';
 
@@ -20,46 +23,54 @@ interface UserRange extends TimeRange {
   userId: string;
 }
 
-const selectUserAppointments = defineStatement((tx, range: Placeholders<UserRange>) =>
-  selectAppointments(tx)
+const selectAgenda = defineStatement((tx, range: Placeholders<UserRange>) => {
+  const { userId } = range;
+  const userAppointments = selectAppointments(tx)
     .innerJoin(participants, eq(participants.appointmentId, appointments.id))
-    .where(
-      and(eq(participants.userId, range.userId), IS_ASSIGNED, filterByOverlap(participants, range)),
-    )
-    .orderBy(participants.startsAt, appointments.id),
-);
-
-const selectUserActivities = defineStatement((tx, range: Placeholders<UserRange>) =>
-  selectActivities(tx)
+    .where(and(eq(participants.userId, userId), IS_ASSIGNED, filterByOverlap(participants, range)))
+    .orderBy(participants.startsAt, appointments.id);
+  const userActivities = selectActivities(tx)
     .innerJoin(activityAssignments, eq(activityAssignments.activityId, activities.id))
     .where(
-      and(
-        eq(activityAssignments.userId, range.userId),
-        filterByRange(activityAssignments.dueAt, range),
-      ),
+      and(eq(activityAssignments.userId, userId), filterByRange(activityAssignments.dueAt, range)),
     )
-    .orderBy(activityAssignments.dueAt, activities.id),
-);
+    .orderBy(activityAssignments.dueAt, activities.id);
+  const deletedIds = tx
+    .select({ id: participants.appointmentId })
+    .from(participants)
+    .where(and(eq(participants.userId, userId), sql`${participants.state} = 'deleted'`));
 
-const selectDeletedAppointments = defineStatement(
-  (tx, { userId }: Placeholders<{ userId: string }>) =>
-    tx
-      .select({ id: participants.appointmentId })
-      .from(participants)
-      .where(and(eq(participants.userId, userId), sql`${participants.state} = 'deleted'`)),
-);
+  return tx
+    .select({
+      appointments: aggregateValues(userAppointments),
+      activities: aggregateValues(userActivities),
+      deletedAppointmentIds: aggregateValues(deletedIds),
+    })
+    .from(companies);
+});
 
-const selectCompanyAppointments = defineStatement((tx, range: Placeholders<TimeRange>) =>
-  selectAppointments(tx)
+const selectSchedule = defineStatement((tx, range: Placeholders<TimeRange>) => {
+  const companyAppointments = selectAppointments(tx)
     .where(and(filterByOverlap(appointments, range), isNull(appointments.deletedAt)))
-    .orderBy(appointments.startsAt, appointments.id),
-);
-
-const selectCompanyActivities = defineStatement((tx, range: Placeholders<TimeRange>) =>
-  selectActivities(tx)
+    .orderBy(appointments.startsAt, appointments.id);
+  const companyActivities = selectActivities(tx)
     .where(and(filterByRange(activities.dueAt, range), isNull(activities.deletedAt)))
-    .orderBy(activities.dueAt, activities.id),
-);
+    .orderBy(activities.dueAt, activities.id);
+
+  return tx
+    .select({
+      appointments: aggregateValues(companyAppointments),
+      activities: aggregateValues(companyActivities),
+    })
+    .from(companies);
+});
+
+function toSchedule(row: Awaited<ReturnType<typeof selectSchedule>>[number]): Schedule {
+  return {
+    appointments: row.appointments.map(addAssigneeIds),
+    activities: row.activities.map(addAssigneeIds),
+  };
+}
 
 async function prependOverdueWork(
   context: RequestContext,
@@ -88,24 +99,11 @@ export async function getAgenda(
   { from, to, includeOverdue }: AgendaQuery,
 ): Promise<Agenda> {
   const { tx, actor } = context;
-  const range = { userId: actor.userId, from, to };
-  const appointmentRows = await selectUserAppointments(tx, range);
-  const activityRows = await selectUserActivities(tx, range);
-  const deletedRows = await selectDeletedAppointments(tx, range);
-
-  const agenda = {
-    appointments: appointmentRows.map(addAssigneeIds),
-    activities: activityRows.map(addAssigneeIds),
-    deletedAppointmentIds: deletedRows.map(({ id }) => id),
-  };
+  const row = requireRow(await selectAgenda(tx, { userId: actor.userId, from, to }));
+  const agenda = { ...toSchedule(row), deletedAppointmentIds: row.deletedAppointmentIds };
   return includeOverdue ? prependOverdueWork(context, agenda, from) : agenda;
 }
 
 export async function getSchedule(tx: Transaction, range: TimeRange): Promise<Schedule> {
-  const appointmentRows = await selectCompanyAppointments(tx, range);
-  const activityRows = await selectCompanyActivities(tx, range);
-  return {
-    appointments: appointmentRows.map(addAssigneeIds),
-    activities: activityRows.map(addAssigneeIds),
-  };
+  return toSchedule(requireRow(await selectSchedule(tx, range)));
 }

@@ -5,14 +5,14 @@ import { IS_ASSIGNED } from './select';
 import type { Transaction } from '../db/database';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
-import { defineCommand, type Placeholders } from '../db/statement';
+import { defineRawStatement, type Placeholders } from '../db/statement';
 
 export function filterByParticipant(appointmentId: string, userId: string) {
   return and(eq(participants.appointmentId, appointmentId), eq(participants.userId, userId));
 }
 
 /** Assigns `assigneeIds`, copies each appointment's current times to them, and resets `seen`. */
-export const upsertAssignees = defineCommand(
+export const upsertAssignees = defineRawStatement(
   (values: Placeholders<{ appointmentIds: string[]; assigneeIds: string[] }>) => sql`
     insert into ${participants} (company_id, appointment_id, user_id, state, position, starts_at, ends_at)
     select ${appointments.companyId}, ${appointments.id}, assignee.id, 'assigned', assignee.position,

@@ -24,7 +24,7 @@ const selectAppointmentById = defineStatement((tx, { id }: Placeholders<{ id: st
 );
 
 export async function getAppointment(tx: Transaction, id: string): Promise<Appointment> {
-  return addAssigneeIds(requireRow(await selectAppointmentById(tx, { id })));
+  return addAssigneeIds(requireRow(await selectAppointmentById(tx, { id })).item);
 }
 
 export async function findAppointment(
@@ -32,7 +32,7 @@ export async function findAppointment(
   id: string,
 ): Promise<Appointment | undefined> {
   const [row] = await selectAppointmentById(tx, { id });
-  return row && addAssigneeIds(row);
+  return row && addAssigneeIds(row.item);
 }
 
 export async function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
@@ -76,9 +76,9 @@ export async function listAppointments(
       columns: [appointments.startsAt, appointments.id],
       direction: query.order,
       cursorSchema: INSTANT_CURSOR,
-      getCursor: (row) => [row.startsAt, row.id],
+      getCursor: ({ item }) => [item.startsAt, item.id],
     },
     page: query,
   });
-  return { ...page, items: page.items.map(addAssigneeIds) };
+  return { ...page, items: page.items.map(({ item }) => addAssigneeIds(item)) };
 }

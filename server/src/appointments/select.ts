@@ -7,13 +7,13 @@ import { omit } from 'es-toolkit';
 
 import type { Transaction } from '../db/database';
 import type { RangeBounds } from '../db/filters';
+import { aggregateRows, buildJsonObject, formatIsoInstant } from '../db/json';
 import { appointments, participants } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
-import { toIsoInstant } from '../db/schema/columns';
 import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
 import { timeEntries } from '../db/schema/timeEntries';
-import { users } from '../db/schema/users';
+import { selectDisplayName } from '../work/assignees';
 
 // Literals, not parameters: PostgreSQL matches partial indexes against the text of a condition.
 export const IS_ASSIGNED = sql`${participants.state} = 'assigned'`;
@@ -30,39 +30,24 @@ export const APPOINTMENT_HEADING = sql<Heading>`json_build_object(
   'project', ${PROJECT_NAME}
 )`;
 
-function normalizeAssignees(assignees: AppointmentAssignee[]): AppointmentAssignee[] {
-  return assignees.map((assignee) => ({
-    ...assignee,
-    startedAt: assignee.startedAt && toIsoInstant(assignee.startedAt),
-    clockStartedAt: assignee.clockStartedAt && toIsoInstant(assignee.clockStartedAt),
-  }));
-}
+export const APPOINTMENT_ASSIGNEE_IDS = sql<string[]>`array(
+  select ${participants.userId} from ${participants}
+  where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
+)`;
 
-const ASSIGNEES = sql`(
-  select coalesce(json_agg(json_build_object(
-    'userId', ${participants.userId},
-    'displayName', (select ${users.displayName} from ${users} where ${users.id} = ${participants.userId}),
-    'seen', ${participants.seen},
-    'startedAt', ${participants.firstStartedAt},
-    'clockStartedAt', (
-      select ${timeEntries.startedAt} from ${timeEntries}
+const ASSIGNEES = aggregateRows<AppointmentAssignee[]>(sql`
+  select ${participants.userId} as "userId", ${participants.seen},
+    ${selectDisplayName(participants.userId)} as "displayName",
+    ${formatIsoInstant(participants.firstStartedAt)} as "startedAt",
+    (
+      select ${formatIsoInstant(timeEntries.startedAt)} from ${timeEntries}
       where ${timeEntries.userId} = ${participants.userId}
         and ${timeEntries.appointmentId} = ${participants.appointmentId}
         and ${timeEntries.stoppedAt} is null
-    )
-  ) order by ${participants.position}), '[]')
+    ) as "clockStartedAt"
   from ${participants}
   where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
-)`.mapWith(normalizeAssignees);
-
-const APPOINTMENT_COLUMNS = {
-  ...omit(getTableColumns(appointments), ['searchText', 'deletedAt']),
-  projectName: PROJECT_NAME,
-  client: DISPLAYED_CLIENT,
-  accessNotes: sql<string>`coalesce(${clients.accessNotes}, '')`,
-  hasReport: sql<boolean>`exists (select from ${reports} where ${reports.appointmentId} = ${appointments.id})`,
-  assignees: ASSIGNEES,
-};
+  order by ${participants.position}`);
 
 /** The client record that applies: the project's only when the appointment names no client. */
 export const EFFECTIVE_CLIENT_ID = sql<string | null>`coalesce(
@@ -78,13 +63,24 @@ export function filterByClient(clientId: string): SQL {
   ))`;
 }
 
-/** Includes deleted appointments unless the caller filters them. Map rows with `addAssigneeIds`. */
+const APPOINTMENT_JSON = buildJsonObject({
+  ...omit(getTableColumns(appointments), ['searchText', 'deletedAt']),
+  projectName: PROJECT_NAME,
+  client: DISPLAYED_CLIENT,
+  // A subquery, not a join, so that no query plan reads all of a company's clients.
+  accessNotes: sql<string>`coalesce(
+    (select ${clients.accessNotes} from ${clients} where ${clients.id} = ${EFFECTIVE_CLIENT_ID}), ''
+  )`,
+  hasReport: sql<boolean>`exists (select from ${reports} where ${reports.appointmentId} = ${appointments.id})`,
+  assignees: ASSIGNEES,
+});
+
+/** Includes deleted appointments unless the caller filters them. Finish with `addAssigneeIds`. */
 export function selectAppointments(tx: Transaction) {
   return tx
-    .select(APPOINTMENT_COLUMNS)
+    .select({ item: APPOINTMENT_JSON })
     .from(appointments)
-    .leftJoin(projects, eq(projects.id, appointments.projectId))
-    .leftJoin(clients, eq(clients.id, EFFECTIVE_CLIENT_ID));
+    .leftJoin(projects, eq(projects.id, appointments.projectId));
 }
 
 /** Matches the rows of `table` whose time span overlaps the half-open range. */

@@ -1,11 +1,13 @@
 import type { HubPayload, RecordEvent } from '@crewdocket/domain/schemas/change';
 
 import type { Change } from './recordChange';
+import type { Transaction } from '../db/database';
 
 export const CHANGE_CHANNEL = 'crewdocket_changes';
 
-export type Audience =
-  { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
+export type ChangeSummary = Pick<Change, 'recordType' | 'recordIds' | 'phoneAudience' | 'alerts'>;
+
+type Audience = { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
 
 /** One NOTIFY payload. One per audience keeps it far below PostgreSQL's 8,000-byte limit. */
 export interface ChangeNotification {
@@ -15,12 +17,12 @@ export interface ChangeNotification {
   payload: HubPayload;
 }
 
-function getEventForUser({ alerts = [] }: Change, userId: string): RecordEvent {
+function getEventForUser({ alerts = [] }: ChangeSummary, userId: string): RecordEvent {
   const alertKind = alerts.find((alert) => alert.userId === userId)?.kind;
   return alertKind === 'assigned' || alertKind === 'moved' ? alertKind : 'changed';
 }
 
-export function buildNotifications(companyId: string, change: Change): ChangeNotification[] {
+function buildNotifications(companyId: string, change: ChangeSummary): ChangeNotification[] {
   const { recordType, recordIds, phoneAudience = [] } = change;
   const [firstId = null] = recordIds;
   const payload = { recordType, id: recordIds.length === 1 ? firstId : null };
@@ -37,4 +39,18 @@ export function buildNotifications(companyId: string, change: Change): ChangeNot
     createNotification({ type: 'phone', userId }, getEventForUser(change, userId)),
   );
   return [toConsoles, ...toPhones];
+}
+
+/** Call this directly only for a record whose derived fields changed, not its own row. */
+export function queueNotifications(
+  tx: Transaction,
+  companyId: string,
+  change: ChangeSummary,
+): void {
+  for (const notification of buildNotifications(companyId, change)) {
+    tx.pendingNotifications.push({
+      channel: CHANGE_CHANNEL,
+      payload: JSON.stringify(notification),
+    });
+  }
 }

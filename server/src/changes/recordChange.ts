@@ -3,9 +3,9 @@ import type { ChangeAction, ChangeDetails, RecordType } from '@crewdocket/domain
 import { sql } from 'drizzle-orm';
 
 import type { WriteContext } from '../context';
-import { buildNotifications, CHANGE_CHANNEL } from './notifications';
+import { queueNotifications } from './notifications';
 import { alerts, changes } from '../db/schema/changes';
-import { defineCommand, type Placeholders } from '../db/statement';
+import { defineRawStatement, type Placeholders } from '../db/statement';
 
 export interface NewAlert extends Omit<Alert, 'id' | 'createdAt' | 'readAt'> {
   userId: string;
@@ -33,11 +33,10 @@ interface ChangeValues {
   actorName: string;
   changedAt: string;
   alertsJson: string;
-  notifications: string[];
 }
 
 // One statement, because it is part of every write.
-const writeChange = defineCommand(
+const writeChange = defineRawStatement(
   (values: Placeholders<ChangeValues>) => sql`
     with inserted_changes as (
       insert into ${changes}
@@ -45,27 +44,21 @@ const writeChange = defineCommand(
       select ${values.companyId}, ${values.recordType}, record_id, ${values.action},
         ${values.detailsJson}, ${values.actorId}, ${values.actorName}, ${values.changedAt}
       from unnest(${values.recordIds}::uuid[]) as record_id
-    ), inserted_alerts as (
-      insert into ${alerts}
-        (company_id, created_at, user_id, kind, item_type, item_id, title, scheduled_at, item_count)
-      select ${values.companyId}, ${values.changedAt}, new_alert.*
-      from json_to_recordset(${values.alertsJson}) as new_alert(
-        "userId" uuid, kind alert_kind, "itemType" work_item_type, "itemId" uuid, title text,
-        "scheduledAt" timestamptz, "itemCount" integer
-      )
     )
-    select pg_notify(${CHANGE_CHANNEL}, notification)
-    from unnest(${values.notifications}::text[]) as notification
+    insert into ${alerts}
+      (company_id, created_at, user_id, kind, item_type, item_id, title, scheduled_at, item_count)
+    select ${values.companyId}, ${values.changedAt}, new_alert.*
+    from json_to_recordset(${values.alertsJson}) as new_alert(
+      "userId" uuid, kind alert_kind, "itemType" work_item_type, "itemId" uuid, title text,
+      "scheduledAt" timestamptz, "itemCount" integer
+    )
   `,
 );
 
-/**
- * Writes the history, alerts and hub notifications of a change in the caller's transaction.
- * PostgreSQL delivers the notifications at commit, and discards them on rollback.
- */
+/** Writes a change's history and alerts in the caller's transaction, and queues its hub events. */
 export async function recordChange(context: WriteContext, change: Change): Promise<void> {
   const { tx, companyId, actor, now } = context;
-  const notifications = buildNotifications(companyId, change);
+  queueNotifications(tx, companyId, change);
   await writeChange(tx, {
     companyId,
     recordType: change.recordType,
@@ -76,6 +69,5 @@ export async function recordChange(context: WriteContext, change: Change): Promi
     actorName: actor.displayName,
     changedAt: change.performedAt ?? now.toISOString(),
     alertsJson: JSON.stringify(change.alerts ?? []),
-    notifications: notifications.map((notification) => JSON.stringify(notification)),
   });
 }

@@ -1,7 +1,7 @@
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import { sql, type Placeholder } from 'drizzle-orm';
 
-import { aggregateRows, formatIsoInstant } from './jsonRows';
+import { aggregateRows, formatIsoInstant } from '../db/json';
 import { devices } from '../db/schema/devices';
 import { users } from '../db/schema/users';
 import { IS_ACTIVE_USER } from '../users/queries';

@@ -2,11 +2,11 @@
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { aggregateRows, formatIsoInstant } from './jsonRows';
 import { IS_OPEN_ACTIVITY } from '../activities/select';
-import { IS_ASSIGNED, IS_UNFINISHED_APPOINTMENT } from '../appointments/select';
+import { APPOINTMENT_ASSIGNEE_IDS, IS_UNFINISHED_APPOINTMENT } from '../appointments/select';
+import { aggregateRows, formatIsoInstant } from '../db/json';
 import { activities, activityAssignments } from '../db/schema/activities';
-import { appointments, participants } from '../db/schema/appointments';
+import { appointments } from '../db/schema/appointments';
 import { users } from '../db/schema/users';
 
 const OVERDUE_ITEM_LIMIT = sql.raw('5');
@@ -15,10 +15,6 @@ const OVERDUE_ITEM_LIMIT = sql.raw('5');
 const ACTIVITY_ASSIGNEE_IDS = sql`array(
   select ${activityAssignments.userId} from ${activityAssignments}
   where ${activityAssignments.activityId} = ${activities.id}
-)`;
-const APPOINTMENT_ASSIGNEE_IDS = sql`array(
-  select ${participants.userId} from ${participants}
-  where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
 )`;
 
 function selectDisplayNames(userIds: SQLWrapper): SQL {

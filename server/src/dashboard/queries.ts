@@ -8,7 +8,6 @@ import { sql, type Placeholder } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
 import { selectEndingLicences, selectWaitingDevices } from './deviceReminders';
-import { aggregateRows } from './jsonRows';
 import {
   filterOverdueActivities,
   filterOverdueAppointments,
@@ -19,6 +18,7 @@ import { countAppointmentsByStatus, selectTeam } from './today';
 import { IS_OPEN_ACTIVITY } from '../activities/select';
 import { getCompany } from '../companies/queries';
 import type { RequestContext } from '../context';
+import { aggregateRows } from '../db/json';
 import { requireRow } from '../db/rows';
 import { activities } from '../db/schema/activities';
 import { appointments } from '../db/schema/appointments';

@@ -3,9 +3,13 @@ import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 
-import { aggregateRows, formatIsoInstant } from './jsonRows';
-import { DISPLAYED_CLIENT, IS_ASSIGNED, IS_UNFINISHED_APPOINTMENT } from '../appointments/select';
-import { appointments, participants } from '../db/schema/appointments';
+import {
+  DISPLAYED_CLIENT,
+  APPOINTMENT_ASSIGNEE_IDS,
+  IS_UNFINISHED_APPOINTMENT,
+} from '../appointments/select';
+import { aggregateRows, formatIsoInstant } from '../db/json';
+import { appointments } from '../db/schema/appointments';
 import { devices } from '../db/schema/devices';
 import { projects } from '../db/schema/projects';
 import { timeEntries } from '../db/schema/timeEntries';
@@ -35,12 +39,8 @@ export function countAppointmentsByStatus(today: Placeholders<TimeRange>) {
 /** Each person's appointments of today, and the unfinished one on which their clock runs. */
 function selectCandidates(today: Placeholders<TimeRange>): SQL {
   const columns = sql`${appointments.id}, ${appointments.status}, ${appointments.startsAt}, ${appointments.endsAt}`;
-  const assigneeIds = sql`array(
-    select ${participants.userId} from ${participants}
-    where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
-  )`;
   return sql`
-    select ${columns}, unnest(${assigneeIds}) as user_id, false as is_clock_running
+    select ${columns}, unnest(${APPOINTMENT_ASSIGNEE_IDS}) as user_id, false as is_clock_running
     from ${appointments}
     where ${filterByToday(today)} and ${appointments.status} <> 'cancelled'
     union all

@@ -20,7 +20,11 @@ const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const SESSION_OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off';
 
 /** A connection inside a transaction that can read and write only one company's rows. */
-export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+export type Transaction = NodePgDatabase & {
+  $client: pg.PoolClient;
+  /** Sent with NOTIFY when the transaction has committed, and discarded otherwise. */
+  pendingNotifications: { channel: string; payload: string }[];
+};
 
 export class Database {
   /**
@@ -41,6 +45,8 @@ export class Database {
       query_timeout: RESPONSE_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       options: SESSION_OPTIONS,
+      // Queries that are started together are sent at once, and still run in order.
+      pipeline: true,
       keepAlive: true,
     });
     this.pool.on('error', ignoreConnectionError);
@@ -59,8 +65,9 @@ export class Database {
       await client.query(
         `begin; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
       );
-      const result = await work(this.getTransaction(client));
-      await commitTransaction(client);
+      const tx = this.prepareTransaction(client);
+      const result = await work(tx);
+      await commitTransaction(tx);
       return result;
     } catch (error) {
       isConnectionBroken =
@@ -91,21 +98,28 @@ export class Database {
     await this.pool.end();
   }
 
-  private getTransaction(client: pg.PoolClient): Transaction {
-    let tx = this.transactions.get(client);
-    if (tx === undefined) {
-      tx = drizzle(client, DRIZZLE_OPTIONS);
-      this.transactions.set(client, tx);
-    }
+  private prepareTransaction(client: pg.PoolClient): Transaction {
+    const connection = this.transactions.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    const tx = Object.assign(connection, { pendingNotifications: [] });
+    this.transactions.set(client, tx);
     return tx;
   }
 }
 
-async function commitTransaction(client: pg.PoolClient): Promise<void> {
+/**
+ * A transaction that contains NOTIFY holds a server-wide lock through its disk flush, which would
+ * serialise all writes. The notifications therefore follow COMMIT, in the same message, so that
+ * PostgreSQL sends them even if this process dies in between.
+ */
+async function commitTransaction(tx: Transaction): Promise<void> {
+  const notifyStatements = tx.pendingNotifications.map(
+    ({ channel, payload }) => `notify ${channel}, ${pg.escapeLiteral(payload)}`,
+  );
+  const results = await tx.$client.query(['commit', ...notifyStatements].join(';'));
   // After a failed statement PostgreSQL answers COMMIT with ROLLBACK and raises no error.
-  const { command } = await client.query('commit');
-  if (command !== 'COMMIT') {
-    throw new Error(`Expected COMMIT but the transaction ended with ${command}`);
+  const [commitResult] = [results].flat();
+  if (commitResult?.command !== 'COMMIT') {
+    throw new Error(`Expected COMMIT but the transaction ended with ${commitResult?.command}`);
   }
 }
 

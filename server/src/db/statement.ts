@@ -1,6 +1,6 @@
 // Building a Drizzle query and planning it cost more than running it. Frequent queries are
 // therefore declared once, and built and prepared once per connection.
-import { fillPlaceholders, sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { fillPlaceholders, sql, type Placeholder, type Query, type SQL } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 
 import { DRIZZLE_OPTIONS, type Transaction } from './database';
@@ -46,15 +46,20 @@ export function defineStatement<Values extends object, Result>(
   };
 }
 
-/** Like `defineStatement`, for SQL that returns no rows and that the query builder cannot express. */
-export function defineCommand<Values extends object>(
+export function renderSql(query: SQL): Query {
+  return new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(query);
+}
+
+/** Like `defineStatement`, for SQL that the query builder cannot express. */
+export function defineRawStatement<Values extends object, Row extends object = never>(
   buildSql: (placeholders: Placeholders<Values>) => SQL,
-): Statement<Values, void> {
+): Statement<Values, Row[]> {
   const name = createStatementName();
-  const query = new PgDialect(DRIZZLE_OPTIONS).sqlToQuery(buildSql(createPlaceholders()));
+  const query = renderSql(buildSql(createPlaceholders()));
 
   return async (tx, values) => {
     const parameters = fillPlaceholders(query.params, values as Record<string, unknown>);
-    await tx.$client.query({ name, text: query.sql, values: parameters });
+    const { rows } = await tx.$client.query<Row>({ name, text: query.sql, values: parameters });
+    return rows;
   };
 }

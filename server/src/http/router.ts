@@ -10,6 +10,7 @@ import {
 import { parseInput } from '@crewdocket/domain/validation';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
+import { z } from 'zod';
 
 import { addWebSocketRoute } from './webSockets';
 import { readBearerToken, type SessionClaims } from '../auth/accessTokens';
@@ -139,6 +140,7 @@ export class Router {
     endpoint: Endpoint,
     respond: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
   ): void {
+    const responseSchema = endpoint.response && z.compile(endpoint.response);
     this.app.route({
       method: endpoint.method,
       url: API_BASE_PATH + endpoint.path,
@@ -150,9 +152,9 @@ export class Router {
         if (endpoint.download) {
           return reply.type(endpoint.download.contentType).send(result);
         }
-        if (endpoint.response) {
+        if (responseSchema) {
           // Parsing strips every property that the contract does not declare.
-          return reply.send(endpoint.response.parse(result));
+          return reply.send(responseSchema.parse(result));
         }
         return reply.code(204).send();
       },

@@ -1,40 +1,73 @@
-import { sql } from 'drizzle-orm';
+import type { Report } from '@crewdocket/domain/schemas/report';
+import { and, eq, sql } from 'drizzle-orm';
+import { without } from 'es-toolkit';
 
+import { REPORT_COLUMNS, toReport } from './queries';
+import { queueNotifications } from '../changes/notifications';
+import { recordChange } from '../changes/recordChange';
+import type { Transaction } from '../db/database';
+import { requireRow, type Creation } from '../db/rows';
 import { reportCounters, reports } from '../db/schema/reports';
-import { defineStatement, type Placeholders } from '../db/statement';
+import { defineRawStatement, defineStatement, type Placeholders } from '../db/statement';
 
-export type NewReportRow = Omit<typeof reports.$inferSelect, 'number' | 'invoicedAt'>;
+export interface NewReport extends Omit<typeof reports.$inferSelect, 'number' | 'invoicedAt'> {
+  /** The appointment's assignees, whose phones must learn that it now has a report. */
+  assigneeIds: string[];
+}
 
-/** Takes the company's next number. The counter row stays locked until commit, so call this last. */
-export const insertNumberedReport = defineStatement((tx, row: Placeholders<NewReportRow>) => {
-  const counter = tx.$with('counter').as(
-    tx
-      .update(reportCounters)
-      .set({ lastNumber: sql`${reportCounters.lastNumber} + 1` })
-      .returning({ lastNumber: reportCounters.lastNumber }),
+type ReportKey = Pick<NewReport, 'authorId' | 'localId'>;
+
+function filterByKey(key: Placeholders<ReportKey>) {
+  return and(eq(reports.authorId, key.authorId), eq(reports.localId, key.localId));
+}
+
+export const selectReportByKey = defineStatement((tx, key: Placeholders<ReportKey>) =>
+  tx.select(REPORT_COLUMNS).from(reports).where(filterByKey(key)),
+);
+
+const lockCounter = defineStatement((tx) => tx.select().from(reportCounters).for('no key update'));
+
+const insertUnlessStored = defineRawStatement<NewReport, { number: number }>(
+  (row) => sql`
+    with counter as (
+      update ${reportCounters} set last_number = last_number + 1
+      where not exists (select from ${reports} where ${filterByKey(row)})
+      returning last_number
+    )
+    insert into ${reports} (
+      number, id, company_id, local_id,
+      appointment_id, project_id, client_id, author_id, author_name,
+      template_id, template_version, heading, "values",
+      photo_hashes, missing_photos, search_text,
+      submitted_at, received_at
+    )
+    select last_number, ${row.id}, ${row.companyId}, ${row.localId},
+      ${row.appointmentId}, ${row.projectId}, ${row.clientId}, ${row.authorId}, ${row.authorName},
+      ${row.templateId}, ${row.templateVersion}, ${row.heading}, ${sql.param(row.values, reports.values)},
+      ${row.photoHashes}, ${row.missingPhotos}, ${row.searchText},
+      ${row.submittedAt}, ${row.receivedAt}
+    from counter
+    returning number
+  `,
+);
+
+/** Gives `row` the company's next number, unless a concurrent repeat has stored it first. */
+export async function insertReport(tx: Transaction, row: NewReport): Promise<Creation<Report>> {
+  // The statements run in order, so the insert sees what the lock's previous holder committed.
+  const [, [inserted]] = await Promise.all([lockCounter(tx, {}), insertUnlessStored(tx, row)]);
+  if (inserted === undefined) {
+    return { record: toReport(requireRow(await selectReportByKey(tx, row))), isNew: false };
+  }
+
+  const actor = { userId: row.authorId, displayName: row.authorName };
+  await recordChange(
+    { tx, actor, companyId: row.companyId, now: new Date(row.receivedAt) },
+    { recordType: 'report', recordIds: [row.id], action: 'created', phoneAudience: [row.authorId] },
   );
-  return tx
-    .with(counter)
-    .insert(reports)
-    .values({
-      number: sql`(select ${counter.lastNumber} from ${counter})`,
-      id: row.id,
-      companyId: row.companyId,
-      localId: row.localId,
-      appointmentId: row.appointmentId,
-      projectId: row.projectId,
-      clientId: row.clientId,
-      authorId: row.authorId,
-      authorName: row.authorName,
-      templateId: row.templateId,
-      templateVersion: row.templateVersion,
-      heading: row.heading,
-      values: row.values,
-      photoHashes: row.photoHashes,
-      missingPhotos: row.missingPhotos,
-      searchText: row.searchText,
-      submittedAt: row.submittedAt,
-      receivedAt: row.receivedAt,
-    })
-    .returning({ number: reports.number });
-});
+  queueNotifications(tx, row.companyId, {
+    recordType: 'appointment',
+    recordIds: [row.appointmentId],
+    phoneAudience: without(row.assigneeIds, row.authorId),
+  });
+  return { record: toReport({ ...row, number: inserted.number, invoicedAt: null }), isNew: true };
+}

@@ -26,13 +26,14 @@ import { z } from 'zod';
 import type { RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByRange, filterBySearch, filterByValue } from '../db/filters';
+import { buildJsonObject } from '../db/json';
 import { fetchPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { reportCounters, reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
 
 export const REPORT_COLUMNS = omit(getTableColumns(reports), ['searchText']);
-const SUMMARY_COLUMNS = omit(REPORT_COLUMNS, ['values']);
+const SUMMARY_JSON = buildJsonObject(omit(REPORT_COLUMNS, ['values']));
 
 export const NEWEST_FIRST: SortOrder<Pick<Report, 'receivedAt' | 'number'>> = {
   columns: [reports.receivedAt, reports.number],
@@ -45,14 +46,14 @@ const selectReportById = defineStatement((tx, { id }: Placeholders<{ id: string 
   tx.select(REPORT_COLUMNS).from(reports).where(eq(reports.id, id)),
 );
 
-/** Adds the fields of a report that are derived, not stored. */
+/** Adds to `row` the fields that are derived, not stored. */
 export function toReport<
   Row extends { id: string; photoHashes: string[]; missingPhotos: string[] },
 >(row: Row) {
   const photoUrls = difference(row.photoHashes, row.missingPhotos).map((hash) =>
     buildEndpointUrl(reportsApi.getPhoto, { params: { id: row.id, hash } }),
   );
-  return { ...row, photoUrls, status: 'submitted' as const };
+  return Object.assign(row, { photoUrls, status: 'submitted' as const });
 }
 
 /** A phone reads only its own user's reports. */
@@ -100,10 +101,10 @@ export async function listReports(
   query: ReportListQuery,
 ): Promise<Page<ReportSummary>> {
   const isReadable = actor.client === 'phone' ? eq(reports.authorId, actor.userId) : undefined;
-  const page = await fetchPage(tx.select(SUMMARY_COLUMNS).from(reports), {
+  const page = await fetchPage(tx.select({ item: SUMMARY_JSON }).from(reports), {
     where: and(isReadable, filterReports(query)),
-    order: NEWEST_FIRST,
+    order: { ...NEWEST_FIRST, getCursor: ({ item }) => NEWEST_FIRST.getCursor(item) },
     page: query,
   });
-  return { ...page, items: page.items.map(toReport) };
+  return { ...page, items: page.items.map(({ item }) => toReport(item)) };
 }

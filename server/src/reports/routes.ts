@@ -1,16 +1,22 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import type { Report } from '@crewdocket/domain/schemas/report';
 
 import { setInvoiced } from './invoicing';
 import { getPhoto, receivePhoto } from './photos';
 import { countReports, getReport, listReports } from './queries';
 import { submitReport } from './submit';
+import type { Dependencies } from '../context';
+import type { Creation } from '../db/rows';
+import { TransactionBatcher } from '../db/transactionBatcher';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 import { readUploadedFile } from '../http/upload';
 
-export function registerReportRoutes(router: Router): void {
-  router.handle(reportsApi.submit, async (context, { body, reply }) =>
-    respondToCreation(reply, await submitReport(context, body)),
+export function registerReportRoutes(router: Router, { database }: Dependencies): void {
+  const batcher = new TransactionBatcher<Creation<Report>>(database);
+
+  router.handleInSteps(reportsApi.submit, async (runTransaction, { body, reply }) =>
+    respondToCreation(reply, await submitReport(runTransaction, batcher, body)),
   );
 
   router.handle(reportsApi.list, (context, { query }) => listReports(context, query));

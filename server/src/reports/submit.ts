@@ -7,26 +7,21 @@ import type { Heading } from '@crewdocket/domain/schemas/heading';
 import type { Report, ReportSubmission, ReportValues } from '@crewdocket/domain/schemas/report';
 import { and, eq } from 'drizzle-orm';
 
-import { APPOINTMENT_HEADING, EFFECTIVE_CLIENT_ID } from '../appointments/select';
-import { recordChange } from '../changes/recordChange';
+import {
+  APPOINTMENT_ASSIGNEE_IDS,
+  APPOINTMENT_HEADING,
+  EFFECTIVE_CLIENT_ID,
+} from '../appointments/select';
 import type { RequestContext } from '../context';
-import { insertNumberedReport, type NewReportRow } from './insert';
-import { REPORT_COLUMNS, toReport } from './queries';
-import { acquireTransactionLock } from '../db/locks';
+import { insertReport, selectReportByKey, type NewReport } from './insert';
+import { toReport } from './queries';
 import { requireRow, type Creation } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
-import { reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
+import type { TransactionBatcher } from '../db/transactionBatcher';
+import type { TransactionRunner } from '../http/router';
 import { getTemplate } from '../templates/queries';
-
-const selectReportByLocalId = defineStatement(
-  (tx, key: Placeholders<{ authorId: string; localId: string }>) =>
-    tx
-      .select(REPORT_COLUMNS)
-      .from(reports)
-      .where(and(eq(reports.authorId, key.authorId), eq(reports.localId, key.localId))),
-);
 
 // Any participant may report, even after the appointment was reassigned, cancelled or deleted.
 const selectReportableAppointment = defineStatement(
@@ -36,6 +31,7 @@ const selectReportableAppointment = defineStatement(
         heading: APPOINTMENT_HEADING,
         projectId: appointments.projectId,
         clientId: EFFECTIVE_CLIENT_ID,
+        assigneeIds: APPOINTMENT_ASSIGNEE_IDS,
       })
       .from(participants)
       .innerJoin(appointments, eq(appointments.id, participants.appointmentId))
@@ -51,10 +47,10 @@ function buildSearchText(heading: Heading, authorName: string, values: ReportVal
   return normalizeSearchText(title, client, address, project, authorName, ...textAnswers);
 }
 
-async function buildReportRow(
+async function buildNewReport(
   { tx, companyId, actor, now }: RequestContext,
   submission: ReportSubmission,
-): Promise<NewReportRow> {
+): Promise<NewReport> {
   const { appointmentId, values } = submission;
   const appointment = requireRow(
     await selectReportableAppointment(tx, { appointmentId, userId: actor.userId }),
@@ -70,6 +66,7 @@ async function buildReportRow(
     companyId,
     projectId: appointment.projectId,
     clientId: appointment.clientId,
+    assigneeIds: appointment.assigneeIds,
     authorId: actor.userId,
     authorName: actor.displayName,
     heading,
@@ -82,26 +79,17 @@ async function buildReportRow(
 
 /** Stores a report exactly once per author and `localId`. A repeat returns the stored report. */
 export async function submitReport(
-  context: RequestContext,
+  runTransaction: TransactionRunner,
+  batcher: TransactionBatcher<Creation<Report>>,
   submission: ReportSubmission,
 ): Promise<Creation<Report>> {
-  const { tx, actor } = context;
-  const { localId } = submission;
-
-  // Concurrent repeats wait here and then find the first one's row, without consuming a number.
-  await acquireTransactionLock(tx, { key: `report:${actor.userId}:${localId}` });
-  const [storedRow] = await selectReportByLocalId(tx, { authorId: actor.userId, localId });
+  const { storedRow, newReport } = await runTransaction(async (context) => {
+    const key = { authorId: context.actor.userId, localId: submission.localId };
+    const [row] = await selectReportByKey(context.tx, key);
+    return row ? { storedRow: row } : { newReport: await buildNewReport(context, submission) };
+  });
   if (storedRow !== undefined) {
     return { record: toReport(storedRow), isNew: false };
   }
-
-  const row = await buildReportRow(context, submission);
-  await recordChange(context, {
-    recordType: 'report',
-    recordIds: [row.id],
-    action: 'created',
-    phoneAudience: [actor.userId],
-  });
-  const { number } = requireRow(await insertNumberedReport(tx, row));
-  return { record: toReport({ ...row, number, invoicedAt: null }), isNew: true };
+  return batcher.runInCompany(newReport.companyId, (tx) => insertReport(tx, newReport));
 }

@@ -67,6 +67,8 @@ export async function lockFollowingVisits(tx: Transaction, anchorId: string) {
   const rows = await selectAppointments(tx)
     .where(isFollowing)
     .orderBy(appointments.startsAt, appointments.id);
-  const visits = rows.map(addAssigneeIds).filter((visit) => !isStartedOrReported(visit));
+  const visits = rows
+    .map(({ item }) => addAssigneeIds(item))
+    .filter((visit) => !isStartedOrReported(visit));
   return { unit, anchor, visits };
 }

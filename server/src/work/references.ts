@@ -24,6 +24,10 @@ const selectActiveUsers = defineStatement((tx, { ids }: Placeholders<{ ids: stri
     .where(and(sql`${users.id} = any(${ids})`, IS_ACTIVE_USER)),
 );
 
+const selectProjectId = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
+  tx.select({ id: projects.id }).from(projects).where(eq(projects.id, id)),
+);
+
 async function assertAssignable(tx: Transaction, ids: string[]): Promise<void> {
   const activeUsers = ids.length > 0 ? await selectActiveUsers(tx, { ids }) : [];
   if (activeUsers.length !== ids.length) {
@@ -43,7 +47,7 @@ export async function assertValidReferences(
   const { assigneeIds = [], projectId, clientId, appointmentId } = input;
   await assertAssignable(tx, difference(assigneeIds, current.assigneeIds ?? []));
 
-  if (projectId && (await tx.$count(projects, eq(projects.id, projectId))) === 0) {
+  if (projectId && (await selectProjectId(tx, { id: projectId })).length === 0) {
     throw createInputError({ projectId: 'This project does not exist' });
   }
   if (clientId) {

@@ -1,14 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { customType, pgPolicy, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
-export function toIsoInstant(postgresTimestamp: string): string {
-  return new Date(postgresTimestamp).toISOString();
-}
+export const INSTANT_SQL_TYPE = 'timestamp(3) with time zone';
 
 /** A `timestamptz` that is read and written as the ISO string used by the API. */
 export const instant = customType<{ data: string; driverData: string }>({
-  dataType: () => 'timestamp(3) with time zone',
-  fromDriver: toIsoInstant,
+  dataType: () => INSTANT_SQL_TYPE,
+  fromDriver: (timestamp) => new Date(timestamp).toISOString(),
 });
 
 export const bytea = customType<{ data: Buffer }>({ dataType: () => 'bytea' });
