@@ -5,9 +5,9 @@ import type { Transaction } from '../db/database';
 
 export const CHANGE_CHANNEL = 'crewdocket_changes';
 
-export type ChangeSummary = Pick<Change, 'recordType' | 'recordIds' | 'phoneAudience' | 'alerts'>;
+type ChangeSummary = Pick<Change, 'recordType' | 'recordIds' | 'phoneAudience' | 'alerts'>;
 
-type Audience = { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
+export type Audience = { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
 
 /** One NOTIFY payload. One per audience keeps it far below PostgreSQL's 8,000-byte limit. */
 export interface ChangeNotification {
