@@ -1,11 +1,14 @@
+import { formatCount } from '@crewdocket/domain/format';
 import { partition } from 'es-toolkit/array/partition';
 import { StyleSheet, View } from 'react-native';
 
 import { SyncedList } from '@/components/agenda/SyncedList';
 import { PhonePage } from '@/components/phone/PhonePage';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/States';
+import { useEngineState } from '@/contexts/PhoneEngineContext';
 import { useOlderReports, useReportEntries } from '@/hooks/phone/reportEntries';
 import type { ReportEntry } from '@/lib/report/reportEntries';
 
@@ -41,12 +44,19 @@ function renderRow(row: ListRow) {
 export function MyReportsScreen() {
   const { olderReports, hasMore, isLoading, loadMore } = useOlderReports();
   const entries = useReportEntries(olderReports);
+  const unreadableCount = useEngineState((state) => state.unreadableReportCount);
   const olderButton = (
     <Button label="Show older reports" variant="secondary" loading={isLoading} onPress={loadMore} />
   );
 
   return (
     <PhonePage title="My reports" scroll={false}>
+      {unreadableCount > 0 && (
+        <Banner fullWidth tone="danger">
+          {formatCount(unreadableCount, 'report')} on this phone could not be opened. Nothing was
+          deleted. Restart or update the app.
+        </Banner>
+      )}
       <SyncedList
         data={buildRows(entries)}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.localId)}

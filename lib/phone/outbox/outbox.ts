@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { EngineContext } from '../engineContext';
 import { isWorkCommand, type Command } from './outboxAction';
+import { probeServer } from './probeServer';
 import { sendAction } from './sendAction';
 import { sendReport } from './sendReport';
 import type { StoredRecords } from '../storage/recordStorage';
@@ -40,7 +41,7 @@ function listEntries(context: EngineContext): OutboxEntry[] {
   return sortBy([...reportEntries, ...actionEntries], ['sequence']);
 }
 
-/** Tries each queued report and action once. An entry that fails stays queued. */
+/** Tries each queued entry once, unless `probeServer` rejects. An entry that fails stays queued. */
 export async function sendOutbox(context: EngineContext): Promise<void> {
   const blockedKeys = new Set<string>();
   for (const { orderingKeys, send } of listEntries(context)) {
@@ -48,7 +49,10 @@ export async function sendOutbox(context: EngineContext): Promise<void> {
     if (orderingKeys.some((key) => blockedKeys.has(key))) {
       blockLaterEntries();
     } else {
-      await send().catch(blockLaterEntries);
+      await send().catch(() => {
+        blockLaterEntries();
+        return probeServer(context);
+      });
     }
   }
 }

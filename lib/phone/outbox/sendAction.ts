@@ -65,9 +65,10 @@ export async function sendAction(context: EngineContext, action: OutboxAction): 
   const { command } = action;
   const { refusal } = await catchRefusal(requestAction(api, action));
 
-  if (refusal === undefined) {
+  // A refused read receipt is applied too, or the open screen would queue it again at once.
+  if (refusal === undefined || !isWorkCommand(command)) {
     await applyToDownloadedData(context, action);
-  } else if (isWorkCommand(command)) {
+  } else {
     const reason =
       refusal.code === 'not_found' ? 'It is no longer assigned to you.' : refusal.message;
     const message = `${COMMAND_LABELS[command.type]} was undone for “${command.title}”. ${reason}`;

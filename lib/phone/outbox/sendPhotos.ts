@@ -1,9 +1,9 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { difference } from 'es-toolkit/array/difference';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { noop } from 'es-toolkit/function/noop';
 
 import type { EngineContext } from '../engineContext';
+import { probeServer } from './probeServer';
 import { catchRefusal } from './refusal';
 import { applyReceipt, receiptSchema, type LocalReport } from '../reports/localReport';
 import { updateReport } from '../reports/reportRecords';
@@ -55,11 +55,11 @@ async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<v
   return updateReport(context, photo.localId, (report) => applyReceipt(report, receipt));
 }
 
-/** Tries each pending photo once. A photo that must be retried stays pending and blocks no other. */
+/** Tries each pending photo once, unless `probeServer` rejects. A photo that fails stays pending. */
 export async function sendPhotos(context: EngineContext): Promise<void> {
   const { reports } = context.store.getState();
   for (const photo of sortBy(reports, ['sequence']).flatMap(listPendingPhotos)) {
-    await sendPhoto(context, photo).catch(noop);
+    await sendPhoto(context, photo).catch(() => probeServer(context));
   }
 }
 

@@ -4,29 +4,23 @@ import { findReportSizeError } from '@crewdocket/domain/rules/reportValues';
 import { reportSubmissionSchema, type ReportValues } from '@crewdocket/domain/schemas/report';
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { parseInput } from '@crewdocket/domain/validation';
-import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { getTimestamp, type EngineContext } from '../engineContext';
 import { isEditable, type LocalReport } from './localReport';
 import { findReport, removeReport, saveEdit, saveReport } from './reportRecords';
-import { getRecordKey, writeRecord } from '../storage/recordStorage';
+import { findPinnedTemplate, pinTemplate } from './pinnedTemplates';
 
 export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
 
 /** `values` is merged into the existing answers by field key. */
 export type DraftChanges = Partial<Pick<LocalReport, 'values' | 'pendingPhotoFieldKey'>>;
 
-/** Stores the current template as a record, which outlives newer versions and a sign-out. */
-async function pinCurrentTemplate({ store, storage }: EngineContext): Promise<ReportTemplate> {
+function requireCurrentTemplate({ store }: EngineContext): ReportTemplate {
   const template = store.getState().currentTemplate;
   if (template === null) {
     const message = 'The report form is not on this phone yet. Connect and try again.';
     throw createApiError('unavailable', { message });
   }
-  await writeRecord(storage, getRecordKey('template', template.id), template);
-  store.setState(({ templates }) => ({
-    templates: unionBy(templates, [template], ({ id }) => id),
-  }));
   return template;
 }
 
@@ -38,18 +32,19 @@ function requireReport(context: EngineContext, localId: string): LocalReport {
   return report;
 }
 
-/** Resolves with the `localId` of the appointment's draft, which is created if there is none. */
+/** Resolves with the `localId` of the appointment's editable report, or else of a new draft. */
 export function openDraft(context: EngineContext, target: DraftTarget): Promise<string> {
   return context.enqueueRecordTask(async () => {
     const { reports } = context.store.getState();
     const existingDraft = reports.find(
-      (report) => report.appointmentId === target.appointmentId && report.status === 'draft',
+      (report) => report.appointmentId === target.appointmentId && isEditable(report),
     );
     if (existingDraft !== undefined) {
       return existingDraft.localId;
     }
 
-    const template = await pinCurrentTemplate(context);
+    const template = requireCurrentTemplate(context);
+    await pinTemplate(context, template);
     const localId = context.services.generateId();
     await saveReport(context, {
       ...target,
@@ -98,8 +93,7 @@ export function submitDraft(
     if (!isEditable(report)) {
       return;
     }
-    const { templates, lastSequence } = context.store.getState();
-    const template = templates.find(({ id }) => id === report.templateId);
+    const template = findPinnedTemplate(context, report.templateId);
     if (template === undefined) {
       throw new Error(`Template ${report.templateId} of report ${localId} is not stored`);
     }
@@ -111,7 +105,7 @@ export function submitDraft(
       ...report,
       values: submission.values,
       status: 'queued',
-      sequence: lastSequence + 1,
+      sequence: context.store.getState().lastSequence + 1,
       updatedAt: submittedAt,
       submittedAt,
       pendingPhotoFieldKey: null,

@@ -77,6 +77,8 @@ function createPhoneSession(services: PhoneServices) {
   }
 
   async function startSession(grant: SessionGrant): Promise<void> {
+    // A slow join can finish after the user has signed in from the other form.
+    await endSession();
     const account = { user: grant.user, company: grant.company };
     const tokens = extractTokens(grant);
     await sessionStorage.writeTokens(tokens);

@@ -28,7 +28,7 @@ export async function pruneRecords(
   retainedCount: number,
 ): Promise<void> {
   const storage = createUserStorage(services.storage, userId);
-  const { reports, templates } = await readRecords(storage);
+  const { reports, templates, unreadableReportCount } = await readRecords(storage);
   const submittedReports = reports.filter(({ status }) => status === 'submitted');
   const expiredReports = sortBy(submittedReports, ['updatedAt']).reverse().slice(retainedCount);
   for (const { localId } of expiredReports) {
@@ -36,9 +36,8 @@ export async function pruneRecords(
   }
 
   const keptReports = reports.filter((report) => !expiredReports.includes(report));
-  const reportKeys = await storage.listKeys(getRecordKey('report', ''));
-  if (reportKeys.length > keptReports.length) {
-    // A report that this version cannot parse may refer to any template or photo.
+  if (unreadableReportCount > 0) {
+    // An unreadable report may refer to any template or photo.
     return;
   }
   for (const { id } of templates) {

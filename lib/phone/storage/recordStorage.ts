@@ -1,6 +1,7 @@
 // Records hold the user's own work, one entry each, and survive a sign-out until they are sent.
 import { templateSchema } from '@crewdocket/domain/schemas/template';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { noop } from 'es-toolkit/function/noop';
 import type { z } from 'zod';
 
 import { removeAgenda } from './agendaStorage';
@@ -22,22 +23,27 @@ async function readRecordsOfKind<Value>(
   storage: UserStorage,
   kind: RecordKind,
   schema: z.ZodType<Value>,
-): Promise<Value[]> {
+) {
   const keys = await storage.listKeys(getRecordKey(kind, ''));
-  const entries = await Promise.all(keys.map(storage.readEntry));
-  return entries.flatMap((entry) => schema.safeParse(entry).data ?? []);
+  const entries = await Promise.all(keys.map((key) => storage.readEntry(key).catch(noop)));
+  const records = entries.flatMap((entry) => schema.safeParse(entry).data ?? []);
+  return { records, unreadableCount: keys.length - records.length };
 }
 
-/** An entry that cannot be parsed is skipped, and stays in storage. */
+/** An entry that cannot be read or parsed is skipped, and stays in storage. */
 export async function readRecords(storage: UserStorage) {
   const [reports, actions, templates] = await Promise.all([
     readRecordsOfKind(storage, 'report', localReportSchema),
     readRecordsOfKind(storage, 'action', outboxActionSchema),
     readRecordsOfKind(storage, 'template', templateSchema),
   ]);
-  return { reports, actions: sortBy(actions, ['sequence']), templates };
+  return {
+    reports: reports.records,
+    actions: sortBy(actions.records, ['sequence']),
+    templates: templates.records,
+    unreadableReportCount: reports.unreadableCount,
+  };
 }
-
 export type StoredRecords = Awaited<ReturnType<typeof readRecords>>;
 
 /** After a failed write, frees the space of the agenda copy and tries once more. */

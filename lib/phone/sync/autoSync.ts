@@ -30,12 +30,14 @@ export function startAutoSync(engine: Engine): () => void {
 
   function requestSync(changedTypes?: RecordType[]): void {
     // A failure is recorded in `connection`, which the banner and the timer read.
-    void engine.sync({ changedTypes }).catch(noop).finally(restartTimer);
+    void engine.sync({ changedTypes, waitForPhotos: false }).catch(noop).finally(restartTimer);
   }
 
   function handleTimer(): void {
+    const state = store.getState();
     retryCount += 1;
-    requestSync();
+    // While the hub reports every change, a retry has nothing new to download.
+    requestSync(state.isLive && needsRetry(state) ? [] : undefined);
   }
 
   function catchUp(): void {

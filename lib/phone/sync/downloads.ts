@@ -9,6 +9,7 @@ import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { getStoredRange } from '../agenda/storedRange';
 import { announceAlerts } from '../alerts/announceAlerts';
 import { getTimestamp, updateAgenda, updateCache, type EngineContext } from '../engineContext';
+import { downloadMissingTemplates } from '../reports/pinnedTemplates';
 import { reconcileDrafts } from '../reports/reconcileDrafts';
 
 async function fetchAgenda(context: EngineContext, range: TimeRange, includeOverdue?: boolean) {
@@ -54,6 +55,7 @@ async function downloadWork(context: EngineContext): Promise<void> {
 async function downloadTemplate(context: EngineContext): Promise<void> {
   const currentTemplate = await context.api.request(templatesApi.getCurrent, {});
   await updateCache(context, { currentTemplate });
+  await downloadMissingTemplates(context);
 }
 
 async function downloadReceivedReports(context: EngineContext): Promise<void> {

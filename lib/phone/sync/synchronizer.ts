@@ -1,11 +1,13 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import { RECORD_TYPES, type RecordType } from '@crewdocket/domain/schemas/change';
 import { union } from 'es-toolkit/array/union';
+import { noop } from 'es-toolkit/function/noop';
 
 import { updateCache, type EngineContext } from '../engineContext';
 import { refreshDevice } from './deviceGate';
 import { downloadChanges } from './downloads';
 import { sendOutbox } from '../outbox/outbox';
+import { probeServer } from '../outbox/probeServer';
 import { sendPhotos } from '../outbox/sendPhotos';
 import { coalesceRuns } from '../taskQueue';
 
@@ -18,44 +20,44 @@ interface SyncOptions {
 
 /**
  * Returns `sync`, which checks the device, sends the outbox, downloads changes, announces alerts
- * and reconciles reminders. It rejects when the device check or a download fails.
+ * and reconciles reminders. It rejects when the server cannot be reached or a download fails.
  */
 export function createSynchronizer(
   context: EngineContext,
   reconcileReminders: () => Promise<void>,
 ) {
   const { store } = context;
-  const uploadPhotos = coalesceRuns(() => sendPhotos(context));
+  const uploadPhotos = coalesceRuns(() => sendPhotos(context).catch(noop));
   let photoUpload = Promise.resolve();
   let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
-  async function downloadStaleRecords(): Promise<void> {
-    const requestedTypes = store.getState().isAccessRefused ? RECORD_TYPES : staleTypes;
-    staleTypes = [];
-    try {
-      await downloadChanges(context, requestedTypes);
-      await updateCache(context, { isAccessRefused: false });
-    } catch (error) {
-      if (!hasErrorCode(error, 'device_pending', 'device_suspended', 'licence_expired')) {
-        throw error;
-      }
-      await updateCache(context, { isAccessRefused: true });
+  async function exchangeRecords(): Promise<void> {
+    if (store.getState().isAccessRefused) {
+      await probeServer(context);
+      staleTypes = RECORD_TYPES;
     }
+    await sendOutbox(context);
+    // Not awaited, so that a slow upload delays neither the agenda nor the next sync.
+    photoUpload = uploadPhotos();
+    const requestedTypes = staleTypes;
+    staleTypes = [];
+    await downloadChanges(context, requestedTypes);
+    await updateCache(context, { isAccessRefused: false });
   }
 
-  async function exchangeRecords(): Promise<void> {
-    const device = await refreshDevice(context);
-    if (device.status === 'active') {
-      await sendOutbox(context);
-      // Not awaited, so that a slow upload delays neither the agenda nor the next sync.
-      photoUpload = uploadPhotos();
-      await downloadStaleRecords();
+  async function recordAccessRefusal(error: unknown): Promise<void> {
+    if (!hasErrorCode(error, 'device_pending', 'device_suspended', 'licence_expired')) {
+      throw error;
     }
+    await updateCache(context, { isAccessRefused: true });
   }
 
   const syncRecords = coalesceRuns(async () => {
     try {
-      await exchangeRecords();
+      const device = await refreshDevice(context);
+      if (device.status === 'active') {
+        await exchangeRecords().catch(recordAccessRefusal);
+      }
       store.setState({ connection: 'online' });
     } catch (error) {
       staleTypes = RECORD_TYPES;

@@ -19,6 +19,7 @@ import {
 } from './support/networkFaults';
 import {
   createJobOnPhone,
+  deleteAppointment,
   findVisibleAppointment,
   getServerAppointment,
   listServerReports,
@@ -147,4 +148,15 @@ test('read alerts reach the server', async () => {
 
   const { items } = await employee.request(alertsApi.list, { query: {} });
   expect(items).toMatchObject([{ readAt: expect.any(String) }]);
+});
+
+test('a refused seen receipt is not queued again', async () => {
+  const { manager, appointment, phone } = await createJobOnPhone(server);
+  await deleteAppointment(manager, appointment);
+  await queueSeenReceipt(phone.engine, appointment);
+  await phone.engine.sync({ changedTypes: [] });
+
+  await queueSeenReceipt(phone.engine, findVisibleAppointment(phone, appointment));
+
+  expect(phone.state.actions).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { queueSeenReceipt } from '@/lib/phone/outbox/queueActions';
@@ -6,9 +7,16 @@ import { createSignalRHub } from '@/services/implementations/signalRHub';
 import { createAppointment } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
-import { dropRequest, interceptRequests, respondWithError } from './support/networkFaults';
+import {
+  dropRequest,
+  interceptRequests,
+  PHOTO_REQUEST,
+  REPORT_REQUEST,
+  respondWithError,
+} from './support/networkFaults';
 import {
   createJobOnPhone,
+  createPhotos,
   findVisibleAppointment,
   listServerReports,
   queueReport,
@@ -19,7 +27,7 @@ const OUTAGE_DURATION_MS = 10 * 60_000;
 
 /** A call to `sync` joins the run that a trigger has just requested. */
 async function waitForSync(phone) {
-  await Promise.allSettled([phone.engine.sync()]);
+  await Promise.allSettled([phone.engine.sync({ waitForPhotos: false })]);
   await new Promise(setImmediate);
 }
 
@@ -90,6 +98,22 @@ test('after a ten-minute server outage, the report is sent without a tap', async
   fireTimer(phone);
 
   await expect.poll(() => listServerReports(manager)).toHaveLength(1);
+});
+
+test('a report is retried while an upload is stalled', async () => {
+  const { manager, appointment, phone } = await createJobOnPhone(server);
+  await queueReport(phone, appointment, { photos: await createPhotos(1) });
+  phone.sendRequest = interceptRequests(PHOTO_REQUEST, () => new Promise(noop));
+  await startSyncing(phone);
+  phone.sendRequest = interceptRequests(REPORT_REQUEST, dropRequest);
+  await queueReport(phone, appointment);
+  fireTimer(phone);
+  await waitForSync(phone);
+
+  phone.sendRequest = fetch;
+  fireTimer(phone);
+
+  await expect.poll(() => listServerReports(manager)).toHaveLength(2);
 });
 
 test('while the hub is down, a poll finds new work', async () => {

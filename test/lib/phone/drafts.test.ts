@@ -23,6 +23,10 @@ async function createDraft(content = {}) {
   return { ...job, localId: await fillDraft(job.phone, job.appointment, content) };
 }
 
+function findStorageKey({ storage }, suffix) {
+  return [...storage.entries.keys()].find((key) => key.endsWith(suffix));
+}
+
 test('typed text is back after the app is killed', async () => {
   const { phone } = await createDraft({ text: 'valve' });
 
@@ -72,7 +76,7 @@ test("a discarded draft's photos are deleted at the next launch", async () => {
 
 test('a report in an unknown format stays in storage with its photos', async () => {
   const { phone, localId } = await createDraft({ photos: await createPhotos(1) });
-  const key = [...phone.storage.entries.keys()].find((storedKey) => storedKey.endsWith(localId));
+  const key = findStorageKey(phone, localId);
   await phone.storage.setItem(key, JSON.stringify({ format: 99, data: {} }));
 
   await phone.launch();
@@ -80,6 +84,28 @@ test('a report in an unknown format stays in storage with its photos', async () 
 
   expect(phone.storage.entries.has(key)).toBe(true);
   expect(phone.photoFiles.files.size).toBe(1);
+});
+
+test('a report that storage cannot read does not prevent the launch', async () => {
+  const { phone, localId } = await createDraft();
+  const { getItem } = phone.storage;
+  phone.storage.getItem = (key) =>
+    key.endsWith(localId) ? Promise.reject(new Error('Failed to read storage file')) : getItem(key);
+
+  await phone.launch();
+
+  expect(phone.state).toMatchObject({ reports: [], unreadableReportCount: 1 });
+});
+
+test('a draft with a corrupt template can be submitted after the next sync', async () => {
+  const { phone, localId } = await createDraft();
+  await phone.storage.setItem(findStorageKey(phone, phone.state.currentTemplate.id), '{');
+  await phone.launch();
+
+  await phone.engine.sync();
+  await submitStoredValues(phone, localId);
+
+  expect(phone.state.reports).toMatchObject([{ status: 'queued' }]);
 });
 
 describe('when the appointment changes', () => {

@@ -10,6 +10,7 @@ import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
+  dropRequest,
   dropResponse,
   interceptRequests,
   REPORT_REQUEST,
@@ -102,6 +103,19 @@ test('a server that hangs fails the sync and leaves the sync time unchanged', as
   expect(phone.state).toMatchObject({ connection: 'offline', agenda: { syncedAt } });
 });
 
+test('a link that drops during a sync fails one of 50 queued reports, not each', async () => {
+  const { appointment, phone } = await createJobOnPhone(server);
+  while (phone.state.reports.length < 50) {
+    await queueReport(phone, appointment);
+  }
+  phone.sendRequest = vi.fn(dropRequest).mockImplementationOnce(fetch);
+
+  await expect(phone.engine.sync()).rejects.toThrow(ConnectionError);
+
+  const paths = phone.sendRequest.mock.calls.map(([url]) => new URL(url).pathname);
+  expect(paths).toEqual(['/api/me/device', '/api/reports', '/api/alerts']);
+});
+
 describe('a refused report', () => {
   async function createRefusedReport() {
     const job = await createQueuedReport();
@@ -131,6 +145,12 @@ describe('a refused report', () => {
     await phone.engine.sync();
 
     expect(phone.state.reports).toMatchObject([{ status: 'submitted', values, problem: null }]);
+  });
+
+  test('is what Fill report opens', async () => {
+    const { appointment, phone, localId } = await createRefusedReport();
+
+    expect(await fillDraft(phone, appointment)).toBe(localId);
   });
 
   test('is kept when its appointment is deleted', async () => {

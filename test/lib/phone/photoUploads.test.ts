@@ -11,6 +11,7 @@ import {
   dropResponse,
   interceptRequests,
   PHOTO_REQUEST,
+  respondWithError,
 } from './support/networkFaults';
 import {
   createJobOnPhone,
@@ -95,4 +96,21 @@ test('a stalled upload does not delay Mark done', async () => {
   await phone.engine.sync({ waitForPhotos: false });
 
   expect(await getServerAppointment(manager, appointment)).toMatchObject({ status: 'done' });
+});
+
+test('no photo is uploaded while the licence is expired', async () => {
+  const { phone } = await queueReportWithPhotos(await createPhotos(1));
+  phone.sendRequest = interceptRequests(PHOTO_REQUEST, dropRequest);
+  await phone.engine.sync();
+  const refuse = vi.fn(respondWithError('licence_expired'));
+  phone.sendRequest = interceptRequests(/photos|alerts/, refuse);
+  await phone.engine.sync();
+  refuse.mockClear();
+
+  await phone.engine.sync();
+
+  expect(refuse).toHaveBeenCalledExactlyOnceWith(
+    expect.stringMatching(/alerts/),
+    expect.anything(),
+  );
 });

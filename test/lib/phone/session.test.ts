@@ -171,3 +171,12 @@ describe('signing out', () => {
     expect([...phone.storage.entries, ...phone.photoFiles.files]).toEqual([]);
   });
 });
+
+test('a second sign-in ends the session of the first', async () => {
+  const { manager, phone } = await createJobOnPhone(server);
+  const firstApi = phone.engine.api;
+
+  await phone.session.signIn((await createEmployee(manager)).credentials);
+
+  await expect(firstApi.request(authApi.getAccount, {})).rejects.toThrow('has ended');
+});

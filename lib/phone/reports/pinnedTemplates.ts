@@ -1,0 +1,33 @@
+// A report's template version is stored as a record, which outlives newer versions and a sign-out.
+import { templatesApi } from '@crewdocket/domain/api/templates';
+import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
+import { unionBy } from 'es-toolkit/array/unionBy';
+
+import type { EngineContext } from '../engineContext';
+import { getRecordKey, writeRecord } from '../storage/recordStorage';
+
+export async function pinTemplate(
+  { store, storage }: EngineContext,
+  template: ReportTemplate,
+): Promise<void> {
+  await writeRecord(storage, getRecordKey('template', template.id), template);
+  store.setState(({ templates }) => ({
+    templates: unionBy(templates, [template], ({ id }) => id),
+  }));
+}
+
+export function findPinnedTemplate(
+  { store }: EngineContext,
+  templateId: string,
+): ReportTemplate | undefined {
+  return store.getState().templates.find(({ id }) => id === templateId);
+}
+
+/** Replaces each unreadable template record, without which its draft cannot be opened. */
+export async function downloadMissingTemplates(context: EngineContext): Promise<void> {
+  for (const { templateId: id } of context.store.getState().reports) {
+    if (findPinnedTemplate(context, id) === undefined) {
+      await pinTemplate(context, await context.api.request(templatesApi.get, { params: { id } }));
+    }
+  }
+}
