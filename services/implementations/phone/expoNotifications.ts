@@ -8,6 +8,7 @@ import {
   itemReferenceSchema,
   type LocalNotification,
   type ItemReference,
+  type NotificationPermission,
   type Notifications,
 } from '../../phone/notifications';
 
@@ -57,6 +58,25 @@ function subscribeToTaps(handler: (item: ItemReference) => void): () => void {
   return () => subscription.remove();
 }
 
+function createPermissionMethods(): Pick<Notifications, 'getPermission' | 'requestPermission'> {
+  let wasRequested = false;
+
+  async function getPermission(): Promise<NotificationPermission> {
+    const { status, canAskAgain } = await ExpoNotifications.getPermissionsAsync();
+    // Android 13 and later report `denied` before the user has ever been asked.
+    return status === 'denied' && canAskAgain && !wasRequested ? 'undetermined' : status;
+  }
+
+  async function requestPermission(): Promise<NotificationPermission> {
+    await createChannel('alerts');
+    const { status } = await ExpoNotifications.requestPermissionsAsync();
+    wasRequested = true;
+    return status;
+  }
+
+  return { getPermission, requestPermission };
+}
+
 export function createExpoNotifications(): Notifications {
   // Without a handler, a reminder that is due while the app is open is dropped.
   ExpoNotifications.setNotificationHandler({
@@ -71,11 +91,7 @@ export function createExpoNotifications(): Notifications {
     Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
 
   return {
-    getPermission: async () => (await ExpoNotifications.getPermissionsAsync()).status,
-    async requestPermission() {
-      await createChannel('alerts');
-      return (await ExpoNotifications.requestPermissionsAsync()).status;
-    },
+    ...createPermissionMethods(),
     openSystemSettings: openSettings,
     openExactAlarmSettings: hasExactAlarmSetting ? openExactAlarmSettings : undefined,
     show: (notification) => postNotification(notification, { channelId: notification.channel }),

@@ -5,7 +5,11 @@ import { device } from './device';
 const IOS_MAX_SCHEDULED_COUNT = 64;
 
 function getPermission() {
-  return { status: device.notificationPermission };
+  const canAskAgain = device.notificationPermission === 'undetermined';
+  // Android 13 reports `denied` whenever notifications are off, as they are before the prompt.
+  const status =
+    canAskAgain && Platform.OS === 'android' ? 'denied' : device.notificationPermission;
+  return { status, canAskAgain };
 }
 
 export async function deliverNotification(request) {
