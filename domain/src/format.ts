@@ -31,6 +31,8 @@ export function createFormatter({ locale, timeZone }: { locale?: string; timeZon
     return memoize(
       (style: DateStyle) =>
         new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: zone }),
+      // A format keeps the zone that it was constructed in, while a device's zone can change.
+      { getCacheKey: (style) => `${style} ${zone ?? new Date().getTimezoneOffset()}` },
     );
   }
   const getZonedFormat = memoizeDateFormats(timeZone);
