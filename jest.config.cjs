@@ -21,6 +21,10 @@ function createProject(platform) {
       // Babel itself loads these two.
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      // Large, and already plain CommonJS.
+      '/node_modules/expo-router/build/',
+      '/node_modules/expo/virtual/streams',
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
   };
 }

@@ -27,6 +27,13 @@ jest.mock('expo-task-manager', () => mockSystem.taskManager);
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: mockSystem.appState }));
 jest.mock('react-native/Libraries/Linking/Linking', () => ({ default: mockOtherApps.linking }));
 
+// The router's testing library loads these two, which the app does not use.
+jest.mock('react-native-gesture-handler/jestSetup', () => ({}));
+jest.mock('react-native-reanimated', () => ({}));
+
+// Babel inlines this variable, but jest.config.cjs exempts the router from Babel.
+Object.assign(process.env, { EXPO_OS: Platform.OS });
+
 // The test renderer has no layout. These are the sizes of FlashList's own `jestSetup`, which
 // cannot be used in version 2.0.2 because it refers to an export that no longer exists.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
