@@ -9,8 +9,8 @@ import { buildAgendaRows } from '@/lib/agenda/agendaRows';
 import { findNextJob } from '@/lib/agenda/nextJob';
 
 import { AgendaList } from './AgendaList';
+import { FailedReportsLink, OverdueLink } from './attentionLinks';
 import { MonthCalendar } from './MonthCalendar';
-import { OverdueLink } from './OverdueLink';
 
 interface PeriodListProps {
   period: AgendaPeriod;
@@ -53,6 +53,7 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
       header={
         <>
           {view === 'month' && <MonthCalendar days={days} now={now} onSelectDate={onOpenDay} />}
+          <FailedReportsLink />
           <OverdueLink now={now} />
           {status === 'notDownloaded' && rows.length > 0 && (
             <Banner icon="cloud-off">Part of this {view} is not downloaded yet.</Banner>

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,7 +16,6 @@ interface PhonePageProps {
   back?: boolean;
   /** With false, `children` fill the page and scroll themselves. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** The buttons of the action bar. */
   footer?: ReactNode;
   /** Replaces the time of the last sync in the Offline banner. */
@@ -29,7 +28,6 @@ export function PhonePage({
   title,
   back = false,
   scroll = true,
-  scrollRef,
   footer,
   offlineMessage,
   children,
@@ -47,7 +45,6 @@ export function PhonePage({
         <AlertBanner />
         {scroll ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.scrollContent}
           >

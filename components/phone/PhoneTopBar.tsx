@@ -1,4 +1,4 @@
-import { useRouter } from 'expo-router';
+import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { TopBar } from '@/components/shell/TopBar';
@@ -11,6 +11,10 @@ export function PhoneTopBar({ title, back }: { title: string; back: boolean }) {
   const router = useRouter();
   const { unreadCount } = useAlerts();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
+  // Alerts and Settings have the menu button, unless they cover a screen that has Back.
+  const { nested } = useLocalSearchParams<{ nested?: string }>();
+  const hasBackButton = back || nested !== undefined;
+  const params = hasBackButton ? { nested: 'true' } : {};
   const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
   return (
@@ -18,7 +22,7 @@ export function PhoneTopBar({ title, back }: { title: string; back: boolean }) {
       <TopBar
         title={title}
         leading={
-          back ? (
+          hasBackButton ? (
             <TopBarButton icon="arrow-left" label="Back" onPress={goBack} />
           ) : (
             <TopBarButton icon="menu" label="Menu" onPress={() => setIsDrawerOpen(true)} />
@@ -29,10 +33,10 @@ export function PhoneTopBar({ title, back }: { title: string; back: boolean }) {
             icon="bell"
             label={unreadCount > 0 ? `Alerts, ${unreadCount} unread` : 'Alerts'}
             badgeCount={unreadCount}
-            onPress={() => router.navigate('/alerts')}
+            onPress={() => router.navigate({ pathname: '/alerts', params })}
           />
         }
-        onAvatarPress={() => router.navigate('/settings')}
+        onAvatarPress={() => router.navigate({ pathname: '/settings', params })}
       />
       {isDrawerOpen && <PhoneDrawer onClose={() => setIsDrawerOpen(false)} />}
     </>

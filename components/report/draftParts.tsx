@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useDraftValues, type Draft, type Validation } from '@/hooks/phone/useReportForm';
 
 import { ANSWER_INPUTS } from './inputs/answerInputs';
+import { answerLayout, getFieldLayout } from './inputs/answerLayout';
 import { DraftPhotoInput } from './photos/DraftPhotoInput';
 
 const PHONE_INPUTS = { ...ANSWER_INPUTS, photo: DraftPhotoInput };
@@ -53,7 +54,7 @@ function DraftField(props: FormProps & { localId: string; field: TemplateField }
   const Input = PHONE_INPUTS[kind];
 
   return (
-    <View ref={(view) => registerView(key, view)} collapsable={false}>
+    <View ref={(view) => registerView(key, view)} collapsable={false} style={getFieldLayout(field)}>
       <Input
         localId={localId}
         field={field}
@@ -66,7 +67,11 @@ function DraftField(props: FormProps & { localId: string; field: TemplateField }
 }
 
 export function DraftFields({ draft, fields, ...formProps }: DraftProps & FormProps) {
-  return fields.map((field) => (
-    <DraftField key={field.key} localId={draft.localId} field={field} {...formProps} />
-  ));
+  return (
+    <View style={answerLayout.grid}>
+      {fields.map((field) => (
+        <DraftField key={field.key} localId={draft.localId} field={field} {...formProps} />
+      ))}
+    </View>
+  );
 }

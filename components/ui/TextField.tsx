@@ -47,6 +47,8 @@ export function TextField(props: TextFieldProps) {
           aria-invalid={isInvalid}
           aria-required={required}
           placeholderTextColor={colors.muted}
+          // Keeps the keyboard open while the focus moves to the next field.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...inputProps}
           secureTextEntry={inputProps.secureTextEntry && !isRevealed}
           style={[

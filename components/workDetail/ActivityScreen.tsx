@@ -16,7 +16,7 @@ export function ActivityScreen() {
   const activity = useActivity(id);
   useMarkSeen(activity);
   if (activity === undefined) {
-    return <MissingItemPage title="Activity" />;
+    return <MissingItemPage title="Activity" itemId={id} />;
   }
 
   const { dueAt, priority, appointmentId, appointmentHeading } = activity;

@@ -19,7 +19,7 @@ export function AppointmentScreen() {
   const appointment = useAppointment(id);
   useMarkSeen(appointment);
   if (appointment === undefined) {
-    return <MissingItemPage title="Appointment" />;
+    return <MissingItemPage title="Appointment" itemId={id} />;
   }
 
   const { startsAt, endsAt, client, clientPhone, status } = appointment;

@@ -1,10 +1,20 @@
 import { PhonePage } from '@/components/phone/PhonePage';
 import { Button } from '@/components/ui/Button';
-import { EmptyView } from '@/components/ui/States';
+import { EmptyView, LoadingView } from '@/components/ui/States';
+import { useAlertedDayStatus } from '@/hooks/phone/agenda';
 import { useRefresh } from '@/hooks/phone/sync';
 
-export function MissingItemPage({ title }: { title: string }) {
+export function MissingItemPage({ title, itemId }: { title: string; itemId: string }) {
   const { refresh, isRefreshing } = useRefresh();
+  const status = useAlertedDayStatus(itemId);
+
+  if (status === 'loading') {
+    return (
+      <PhonePage back title={title}>
+        <LoadingView />
+      </PhonePage>
+    );
+  }
   return (
     <PhonePage back title={title}>
       <EmptyView

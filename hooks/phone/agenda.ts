@@ -5,6 +5,8 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { getPeriodRange } from '@/lib/agenda/agendaPeriod';
 import {
   buildVisibleAgenda,
   listFiledReports,
@@ -43,10 +45,12 @@ function useRangeStatus(range: TimeRange): RangeStatus {
     hasStoredCopy: state.agenda !== null,
     isOffline: state.connection === 'offline',
   }));
+  // Only one browsed range is kept, so a covered screen must not replace it.
+  const isFocused = useIsFocused();
   const { isError } = useQuery({
     queryKey: ['browsedAgenda', range],
     queryFn: ({ signal }) => browseRange(engine, range, signal).then(() => range),
-    enabled: hasStoredCopy && !isDownloaded && !isOffline,
+    enabled: isFocused && hasStoredCopy && !isDownloaded && !isOffline,
   });
 
   if (isDownloaded) {
@@ -63,6 +67,13 @@ export function useAgenda({ from, to }: TimeRange): VisibleAgenda & { status: Ra
     () => ({ ...filterByRange(agenda, { from, to }), status }),
     [agenda, from, to, status],
   );
+}
+
+/** Downloads the day of an alert's item, which can lie beyond the stored range. */
+export function useAlertedDayStatus(itemId: string): RangeStatus {
+  const alert = useEngineState(({ alerts }) => alerts.find((item) => item.itemId === itemId));
+  const now = useCurrentTime();
+  return useRangeStatus(getPeriodRange({ view: 'day', date: new Date(alert?.scheduledAt ?? now) }));
 }
 
 export function useAppointment(id: string): AgendaAppointment | undefined {

@@ -186,6 +186,15 @@ describe('Alerts', () => {
     expect(backend.state.alerts[0].readAt).not.toBeNull();
   });
 
+  test('an alert opens an appointment beyond the stored range', async () => {
+    createVisit('Flue inspection', 200);
+    await launchSignedInApp(backend, user, '/alerts');
+
+    await pressControl(/New appointment/);
+
+    expect(screen.getByRole('heading', { name: 'Flue inspection' })).toBeOnTheScreen();
+  });
+
   test('Mark all read works offline', async () => {
     manager.cancelAppointment(manager.createAppointment([user]));
     await launchSignedInApp(backend, user, '/alerts');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 
 import { buildField } from '@/test/support/templateFields';
@@ -119,6 +119,31 @@ test('pressing the selected answer of an optional field clears it', async () => 
   expect(screen.queryByRole('radio', { checked: true })).toBeNull();
 });
 
+test('a second touch adds no point to a signature stroke', async () => {
+  const { backend } = await openDraft(buildField('Signature', 'signature'));
+  await pressControl(/tap to sign/);
+  function sendTouch(handlerName, identifier, position) {
+    const touch = {
+      identifier,
+      pageX: position,
+      pageY: position,
+      locationX: position,
+      locationY: position,
+    };
+    const nativeEvent = { ...touch, changedTouches: [touch] };
+    act(() => screen.getByLabelText('Signing area').props[handlerName]({ nativeEvent }));
+  }
+
+  sendTouch('onResponderGrant', 'finger', 10);
+  sendTouch('onResponderMove', 'palm', 300);
+  sendTouch('onResponderMove', 'finger', 20);
+  sendTouch('onResponderRelease', 'finger', 20);
+  await pressControl('Done');
+  await pressControl('Submit');
+
+  expect(backend.state.reports[0].values.signature.strokes).toEqual([[10, 10, 20, 20]]);
+});
+
 if (Platform.OS === 'android') {
   test('the back gesture does not close the signature pad', async () => {
     await openDraft(buildField('Signature', 'signature'));
@@ -158,12 +183,23 @@ test('a refused report can be edited and sent again', async () => {
   backend.failRequests('invalid_input', { endpoint: reportsApi.submit, count: 1 });
   await pressControl('Submit');
 
-  await relaunchOnMyReports(backend);
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('1 report needs attention');
   await pressControl(/Needs attention/);
   await typeAnswer('Notes', 'valve');
   await pressControl('Submit');
 
   expect(backend.state.reports).toMatchObject([{ values: { notes: 'valve' } }]);
+});
+
+test('Back returns from Alerts to the open draft', async () => {
+  await openDraft(NOTES);
+  await pressControl(/^Alerts/);
+
+  await pressControl('Back');
+
+  expect(screen.getByLabelText('Notes')).toBeVisible();
 });
 
 test('a draft is discarded after a confirmation', async () => {

@@ -103,7 +103,7 @@ test('a photo is removed after a confirmation', async () => {
 
   await pressControl('Photo 1 of 1');
   await pressControl('Remove photo');
-  await pressControl('Remove');
+  await pressControl('Yes, remove it');
 
   expect(countThumbnails()).toBe(0);
 });

@@ -22,6 +22,8 @@ export function TextAnswerInput(props: AnswerInputProps) {
     <TextField
       {...getFieldProps(props)}
       multiline={isLong}
+      // iOS scrolls the form to follow the caret only if the input does not scroll itself.
+      scrollEnabled={!isLong}
       maxLength={maxLength}
       hint={counter}
       value={text}

@@ -12,7 +12,8 @@ import { getPhotoHashes } from '@/lib/report/draftPhotos';
 import { showErrorToast } from '@/lib/toasts';
 
 import { CameraModal } from './CameraModal';
-import { PendingThumbnail, PhotoThumbnails } from './PhotoThumbnails';
+import { PendingThumbnail } from './PhotoImage';
+import { PhotoThumbnails } from './PhotoThumbnails';
 import { getFieldProps, type AnswerInputProps } from '../inputs/answerInputProps';
 import { describePhotoCount, PhotoSourceTiles, type PhotoSource } from '../inputs/photoTiles';
 

@@ -13,23 +13,29 @@ export function useStrokeResponder({ maxPointCount, onStrokeEnd }: StrokeRespond
   // Mirrors `activeStroke`, because the release can arrive before the last move has rendered.
   const strokeRef = useRef(activeStroke);
   const originRef = useRef({ x: 0, y: 0 });
+  const touchIdRef = useRef<string>(undefined);
 
   function setStroke(stroke: number[]): void {
     strokeRef.current = stroke;
     setActiveStroke(stroke);
   }
 
-  function extendStroke({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
-    if (strokeRef.current.length / 2 < maxPointCount) {
+  function extendStroke({ nativeEvent }: GestureResponderEvent): void {
+    // Another touch, such as a resting palm, would draw lines to and from the signing finger.
+    const touch = nativeEvent.changedTouches.find(
+      ({ identifier }) => identifier === touchIdRef.current,
+    );
+    if (touch !== undefined && strokeRef.current.length / 2 < maxPointCount) {
       const { x, y } = originRef.current;
-      setStroke([...strokeRef.current, Math.round(pageX - x), Math.round(pageY - y)]);
+      setStroke([...strokeRef.current, Math.round(touch.pageX - x), Math.round(touch.pageY - y)]);
     }
   }
 
   function startStroke(event: GestureResponderEvent): void {
     // On Android, `locationX` changes its reference when a touch leaves the view. `pageX` does not.
-    const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+    const { identifier, pageX, pageY, locationX, locationY } = event.nativeEvent;
     originRef.current = { x: pageX - locationX, y: pageY - locationY };
+    touchIdRef.current = identifier;
     extendStroke(event);
   }
 

@@ -1,31 +1,43 @@
 import { formatCount } from '@crewdocket/domain/format';
-import { useRouter } from 'expo-router';
+import { useRouter, type Href } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
+import { useEngineState } from '@/contexts/PhoneEngineContext';
 import { useStoredAgenda } from '@/hooks/phone/agenda';
 import { buildOverdueRows } from '@/lib/agenda/agendaRows';
 
-export function OverdueLink({ now }: { now: Date }) {
+function AttentionLink({ label, href }: { label: string; href: Href }) {
   const router = useRouter();
   const styles = useStyles();
-  const overdueCount = buildOverdueRows(useStoredAgenda(), now).length;
-  if (overdueCount === 0) {
-    return null;
-  }
 
   return (
-    <Touchable style={styles.link} onPress={() => router.navigate('/overdue')}>
+    <Touchable style={styles.link} onPress={() => router.navigate(href)}>
       <Icon name="alert-circle" color="danger" />
       <AppText variant="label" weight="semibold" color="danger" style={styles.label}>
-        {formatCount(overdueCount, 'overdue item')}
+        {label}
       </AppText>
       <Icon name="chevron-right" color="danger" />
     </Touchable>
   );
+}
+
+export function OverdueLink({ now }: { now: Date }) {
+  const itemCount = buildOverdueRows(useStoredAgenda(), now).length;
+  const label = formatCount(itemCount, 'overdue item');
+  return itemCount > 0 && <AttentionLink label={label} href="/overdue" />;
+}
+
+/** A report can be refused hours after Submit, when its author no longer looks at it. */
+export function FailedReportsLink() {
+  const reportCount = useEngineState(
+    ({ reports }) => reports.filter(({ status }) => status === 'needs_attention').length,
+  );
+  const label = formatCount(reportCount, 'report needs attention', 'reports need attention');
+  return reportCount > 0 && <AttentionLink label={label} href="/reports" />;
 }
 
 const useStyles = createStyles(({ tones }) => ({
