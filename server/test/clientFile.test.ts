@@ -19,6 +19,14 @@ describe('file formats', () => {
     expect(parseText(SEMICOLON_FILE, { savedAs }).sample).toMatchObject([CAFE]);
   });
 
+  test.each(['utf8', 'windows-1252'])('%s is detected after a long ASCII start', (savedAs) => {
+    const asciiRows = `Oak Farm;${'Ring the bell twice. '.repeat(100)}\n`.repeat(200);
+
+    const { clients } = parseText(`Name;Notes\n${asciiRows}${CAFE.name};`, { savedAs });
+
+    expect(JSON.parse(clients.at(-1).json).name).toBe(CAFE.name);
+  });
+
   test.each([
     ['commas', `Name,Phone,Address\n${CAFE.name},${CAFE.phone},"${CAFE.address}"`],
     ['tabs', SEMICOLON_FILE.replaceAll(';', '\t')],

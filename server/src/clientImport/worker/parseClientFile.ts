@@ -1,8 +1,8 @@
 import type { ClientDetails } from '@crewdocket/domain/schemas/client';
 import type { ImportOptions } from '@crewdocket/domain/schemas/clientImport';
-import { detect } from 'chardet';
 import { maxBy, partition, uniqBy } from 'es-toolkit';
 
+import { detectEncoding } from './detectEncoding';
 import { matchHeaders } from './headers';
 import { parseRow, shortenText } from './parseRow';
 import { decodeText, readTable, type TableRow } from './readTable';
@@ -30,7 +30,7 @@ function describeColumns(headers: string[], rows: TableRow[], fields = matchHead
 }
 
 export function parseClientFile({ bytes, options }: ClientFile) {
-  const encoding = options.encoding ?? detect(bytes) ?? 'UTF-8';
+  const encoding = options.encoding ?? detectEncoding(bytes);
   const { headers, rows } = readTable(decodeText(bytes, encoding), options.hasHeader);
   const columns = describeColumns(headers ?? createBlankHeaders(rows), rows, options.fields);
 
