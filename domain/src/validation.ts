@@ -1,9 +1,12 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import { createInputError, type FieldErrors } from './errors';
 
 /** Bounds the size of an error response for a body with thousands of invalid elements. */
 const MAX_REPORTED_ISSUES = 200;
+/** More values than the largest valid template or list of ids holds. */
+const MAX_DIAGNOSED_VALUE_COUNT = 40_000;
+const MAX_OBJECT_KEY_COUNT = 1000;
 
 /** The user-facing message of an issue whose schema declares none. */
 function describeIssue(issue: z.core.$ZodRawIssue): string {
@@ -33,11 +36,37 @@ function collectFieldErrors(error: z.ZodError): FieldErrors {
   return Object.fromEntries(messagesByPath);
 }
 
+function measureInput(input: unknown): { valueCount: number; maxKeyCount: number } {
+  const values = [input];
+  let maxKeyCount = 0;
+  // Not recursive, because nesting has no limit. The loop also visits the values that it appends.
+  for (const value of values) {
+    if (typeof value === 'object' && value !== null) {
+      const children = Object.values(value);
+      children.forEach((child) => values.push(child));
+      maxKeyCount = Math.max(maxKeyCount, Array.isArray(value) ? 0 : children.length);
+    }
+  }
+  return { valueCount: values.length, maxKeyCount };
+}
+
+/** `safeParse` builds an issue for every invalid element, whereas `validate` stops at the first. */
+function assertDiagnosableSize(schema: z.ZodType, input: unknown): void {
+  const { valueCount, maxKeyCount } = measureInput(input);
+  if (maxKeyCount > MAX_OBJECT_KEY_COUNT) {
+    throw createInputError({ root: `An object holds at most ${MAX_OBJECT_KEY_COUNT} fields` });
+  }
+  if (valueCount > MAX_DIAGNOSED_VALUE_COUNT && !z.validate(schema, input)) {
+    throw createInputError({ root: 'This request holds a list that is too long or not valid' });
+  }
+}
+
 /** Parses `input`, or throws an `invalid_input` ApiError with one message per invalid path. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
+  assertDiagnosableSize(schema, input);
   const result = schema.safeParse(input, { error: describeIssue });
   if (!result.success) {
     throw createInputError(collectFieldErrors(result.error));
