@@ -1,4 +1,5 @@
 import { agendaApi } from '@crewdocket/domain/api/agenda';
+import { appointmentSummarySchema } from '@crewdocket/domain/schemas/appointment';
 import { beforeEach, expect, test } from 'vitest';
 
 import {
@@ -106,5 +107,6 @@ test("the console's schedule holds everyone's work that was not deleted", async 
 
   const schedule = await manager.request(agendaApi.getSchedule, { query });
 
-  expect(schedule).toEqual({ appointments: [appointment], activities: [activity] });
+  const summary = appointmentSummarySchema.parse(appointment);
+  expect(schedule).toEqual({ appointments: [summary], activities: [activity] });
 });

@@ -3,7 +3,7 @@ import {
   agendaQuerySchema,
   agendaSchema,
   scheduleQuerySchema,
-  scheduleSchema,
+  companyScheduleSchema,
 } from '../schemas/agenda';
 
 export const agendaApi = {
@@ -19,8 +19,8 @@ export const agendaApi = {
     method: 'GET',
     path: '/schedule',
     access: 'console',
-    summary: "Get the whole company's appointments and activities in a range",
+    summary: "Get the whole company's appointment summaries and activities in a range",
     query: scheduleQuerySchema,
-    response: scheduleSchema,
+    response: companyScheduleSchema,
   },
 } as const satisfies Record<string, Endpoint>;

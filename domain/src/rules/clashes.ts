@@ -1,6 +1,6 @@
 import type { TimeSpan } from './timeSpan';
 import { isClosedStatus } from './workStatus';
-import type { Appointment } from '../schemas/appointment';
+import type { AppointmentSummary } from '../schemas/appointment';
 
 /** An existing appointment, or without `id` one that is being booked. */
 export interface Booking extends TimeSpan {
@@ -8,7 +8,10 @@ export interface Booking extends TimeSpan {
 }
 
 /** The unfinished `appointments` that overlap `booking`. Back-to-back ones do not clash. */
-export function findClashes(booking: Booking, appointments: readonly Appointment[]): Appointment[] {
+export function findClashes<Item extends AppointmentSummary>(
+  booking: Booking,
+  appointments: readonly Item[],
+): Item[] {
   return appointments.filter(
     ({ id, status, startsAt, endsAt }) =>
       startsAt < booking.endsAt &&

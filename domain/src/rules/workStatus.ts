@@ -1,6 +1,6 @@
 import { createApiError } from '../errors';
 import type { Activity, ActivityStatus } from '../schemas/activity';
-import type { Appointment, AppointmentStatus } from '../schemas/appointment';
+import type { Appointment, AppointmentStatus, AppointmentSummary } from '../schemas/appointment';
 import type { ClientType } from '../schemas/session';
 import type { TemplateField } from '../schemas/template';
 
@@ -34,14 +34,14 @@ export function isReportRequiredForDone(
   return !appointment.hasReport && currentTemplateFields.some((field) => field.required);
 }
 
-export function getScheduledAt(item: Appointment | Activity): string {
+export function getScheduledAt(item: AppointmentSummary | Activity): string {
   return 'startsAt' in item ? item.startsAt : item.dueAt;
 }
 
-export function getDeadline(item: Appointment | Activity): string {
+export function getDeadline(item: AppointmentSummary | Activity): string {
   return 'endsAt' in item ? item.endsAt : item.dueAt;
 }
 
-export function isOverdue(item: Appointment | Activity, now: Date): boolean {
+export function isOverdue(item: AppointmentSummary | Activity, now: Date): boolean {
   return !isClosedStatus(item.status) && new Date(getDeadline(item)) < now;
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { activitySchema } from './activity';
-import { appointmentSchema } from './appointment';
+import { appointmentSchema, appointmentSummarySchema } from './appointment';
 import { idSchema, instantInputSchema } from './primitives';
 import { checkRangeLength, queryFlagSchema } from './query';
 
@@ -17,12 +17,17 @@ export const agendaQuerySchema = rangeSchema
   .superRefine(checkRangeLength);
 export type AgendaQuery = z.infer<typeof agendaQuerySchema>;
 
-/** All work of a company in a range. */
 export const scheduleSchema = z.object({
   appointments: z.array(appointmentSchema),
   activities: z.array(activitySchema),
 });
 export type Schedule = z.infer<typeof scheduleSchema>;
+
+/** All work of a company in a range. */
+export const companyScheduleSchema = scheduleSchema.extend({
+  appointments: z.array(appointmentSummarySchema),
+});
+export type CompanySchedule = z.infer<typeof companyScheduleSchema>;
 
 /** One user's work in a range. `deletedAppointmentIds` does not depend on the range. */
 export const agendaSchema = scheduleSchema.extend({ deletedAppointmentIds: z.array(idSchema) });

@@ -58,6 +58,23 @@ export const appointmentSchema = z.object({
 });
 export type Appointment = z.infer<typeof appointmentSchema>;
 
+/** What a card or a list row displays of an appointment. */
+export const appointmentSummarySchema = appointmentSchema
+  .pick({
+    id: true,
+    title: true,
+    client: true,
+    address: true,
+    projectName: true,
+    startsAt: true,
+    endsAt: true,
+    assigneeIds: true,
+    status: true,
+    revision: true,
+  })
+  .extend({ assignees: z.array(assigneeSchema) });
+export type AppointmentSummary = z.infer<typeof appointmentSummarySchema>;
+
 const appointmentFieldsSchema = z.object({
   title: createRequiredNameSchema('Enter a title'),
   startsAt: instantInputSchema,

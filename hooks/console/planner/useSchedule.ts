@@ -1,5 +1,5 @@
 import { agendaApi } from '@crewdocket/domain/api/agenda';
-import type { Schedule } from '@crewdocket/domain/schemas/agenda';
+import type { CompanySchedule } from '@crewdocket/domain/schemas/agenda';
 import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
@@ -24,7 +24,7 @@ function buildScheduleQuery(api: Api, period: BoardPeriod, timeZone: string) {
   });
 }
 
-function listItems({ appointments, activities }: Schedule): WorkItem[] {
+function listItems({ appointments, activities }: CompanySchedule): WorkItem[] {
   return [...appointments, ...activities];
 }
 

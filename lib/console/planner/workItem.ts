@@ -2,13 +2,13 @@ import type { Formatter } from '@crewdocket/domain/format';
 import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
 import { getDeadline, getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
-import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { Appointment, AppointmentSummary } from '@crewdocket/domain/schemas/appointment';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
-export type WorkItem = Appointment | Activity;
+export type WorkItem = Appointment | AppointmentSummary | Activity;
 
-export function isAppointment(item: WorkItem): item is Appointment {
+export function isAppointment(item: WorkItem): item is AppointmentSummary {
   return 'startsAt' in item;
 }
 

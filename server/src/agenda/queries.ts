@@ -1,5 +1,5 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import type { Agenda, AgendaQuery, Schedule } from '@crewdocket/domain/schemas/agenda';
+import type { Agenda, AgendaQuery, CompanySchedule } from '@crewdocket/domain/schemas/agenda';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { unionBy } from 'es-toolkit';
@@ -7,7 +7,12 @@ import { unionBy } from 'es-toolkit';
 import { listActivities } from '../activities/queries';
 import { selectActivities } from '../activities/select';
 import { listAppointments } from '../appointments/queries';
-import { filterByOverlap, IS_ASSIGNED, selectAppointments } from '../appointments/select';
+import {
+  filterByOverlap,
+  IS_ASSIGNED,
+  selectAppointments,
+  selectAppointmentSummaries,
+} from '../appointments/select';
 import type { RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByRange } from '../db/filters';
@@ -50,7 +55,7 @@ const selectAgenda = defineStatement((tx, range: Placeholders<UserRange>) => {
 });
 
 const selectSchedule = defineStatement((tx, range: Placeholders<TimeRange>) => {
-  const companyAppointments = selectAppointments(tx)
+  const companyAppointments = selectAppointmentSummaries(tx)
     .where(and(filterByOverlap(appointments, range), isNull(appointments.deletedAt)))
     .orderBy(appointments.startsAt, appointments.id);
   const companyActivities = selectActivities(tx)
@@ -64,13 +69,6 @@ const selectSchedule = defineStatement((tx, range: Placeholders<TimeRange>) => {
     })
     .from(companies);
 });
-
-function toSchedule(row: Awaited<ReturnType<typeof selectSchedule>>[number]): Schedule {
-  return {
-    appointments: row.appointments.map(addAssigneeIds),
-    activities: row.activities.map(addAssigneeIds),
-  };
-}
 
 async function prependOverdueWork(
   context: RequestContext,
@@ -100,10 +98,18 @@ export async function getAgenda(
 ): Promise<Agenda> {
   const { tx, actor } = context;
   const row = requireRow(await selectAgenda(tx, { userId: actor.userId, from, to }));
-  const agenda = { ...toSchedule(row), deletedAppointmentIds: row.deletedAppointmentIds };
+  const agenda = {
+    appointments: row.appointments.map(addAssigneeIds),
+    activities: row.activities.map(addAssigneeIds),
+    deletedAppointmentIds: row.deletedAppointmentIds,
+  };
   return includeOverdue ? prependOverdueWork(context, agenda, from) : agenda;
 }
 
-export async function getSchedule(tx: Transaction, range: TimeRange): Promise<Schedule> {
-  return toSchedule(requireRow(await selectSchedule(tx, range)));
+export async function getSchedule(tx: Transaction, range: TimeRange): Promise<CompanySchedule> {
+  const row = requireRow(await selectSchedule(tx, range));
+  return {
+    appointments: row.appointments.map(addAssigneeIds),
+    activities: row.activities.map(addAssigneeIds),
+  };
 }

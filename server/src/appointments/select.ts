@@ -1,13 +1,12 @@
 // The one definition of how an Appointment is read from its tables.
 import { LIMITS } from '@crewdocket/domain/limits';
-import type { AppointmentAssignee } from '@crewdocket/domain/schemas/appointment';
 import type { Heading } from '@crewdocket/domain/schemas/heading';
 import { and, eq, getTableColumns, gt, lt, sql, type Column, type SQL } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 
 import type { Transaction } from '../db/database';
 import type { RangeBounds } from '../db/filters';
-import { aggregateRows, buildJsonObject, formatIsoInstant } from '../db/json';
+import { buildJsonObject, formatIsoInstant } from '../db/json';
 import { appointments, participants } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
 import { projects } from '../db/schema/projects';
@@ -35,20 +34,6 @@ export const APPOINTMENT_ASSIGNEE_IDS = sql<string[]>`array(
   where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
 )`;
 
-const ASSIGNEES = aggregateRows<AppointmentAssignee[]>(sql`
-  select ${participants.userId} as "userId", ${participants.seen},
-    ${selectDisplayName(participants.userId)} as "displayName",
-    ${formatIsoInstant(participants.firstStartedAt)} as "startedAt",
-    (
-      select ${formatIsoInstant(timeEntries.startedAt)} from ${timeEntries}
-      where ${timeEntries.userId} = ${participants.userId}
-        and ${timeEntries.appointmentId} = ${participants.appointmentId}
-        and ${timeEntries.stoppedAt} is null
-    ) as "clockStartedAt"
-  from ${participants}
-  where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
-  order by ${participants.position}`);
-
 /** The client record that applies: the project's only when the appointment names no client. */
 export const EFFECTIVE_CLIENT_ID = sql<string | null>`coalesce(
   ${appointments.clientId}, case when ${appointments.clientName} = '' then ${projects.clientId} end
@@ -63,24 +48,74 @@ export function filterByClient(clientId: string): SQL {
   ))`;
 }
 
+function selectAssignees<Assignee>(assigneeJson: SQL<Assignee>): SQL<Assignee[]> {
+  return sql`to_json(array(
+    select ${assigneeJson} from ${participants}
+    where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
+    order by ${participants.position}
+  ))`;
+}
+
+const ASSIGNEE_FIELDS = {
+  userId: participants.userId,
+  displayName: selectDisplayName(participants.userId),
+  seen: participants.seen,
+};
+
+const ASSIGNEE_WITH_CLOCK_JSON = buildJsonObject({
+  ...ASSIGNEE_FIELDS,
+  startedAt: participants.firstStartedAt,
+  clockStartedAt: sql<string | null>`(
+    select ${formatIsoInstant(timeEntries.startedAt)} from ${timeEntries}
+    where ${timeEntries.userId} = ${participants.userId}
+      and ${timeEntries.appointmentId} = ${participants.appointmentId}
+      and ${timeEntries.stoppedAt} is null
+  )`,
+});
+
+const SUMMARY_JSON = buildJsonObject({
+  ...pick(getTableColumns(appointments), [
+    'id',
+    'title',
+    'address',
+    'startsAt',
+    'endsAt',
+    'status',
+    'revision',
+  ]),
+  projectName: PROJECT_NAME,
+  client: DISPLAYED_CLIENT,
+  assignees: selectAssignees(buildJsonObject(ASSIGNEE_FIELDS)),
+});
+
+// Scalar subqueries, because a join or an EXISTS can be planned as a read of the whole table.
 const APPOINTMENT_JSON = buildJsonObject({
   ...omit(getTableColumns(appointments), ['searchText', 'deletedAt']),
   projectName: PROJECT_NAME,
   client: DISPLAYED_CLIENT,
-  // A subquery, not a join, so that no query plan reads all of a company's clients.
   accessNotes: sql<string>`coalesce(
     (select ${clients.accessNotes} from ${clients} where ${clients.id} = ${EFFECTIVE_CLIENT_ID}), ''
   )`,
-  hasReport: sql<boolean>`exists (select from ${reports} where ${reports.appointmentId} = ${appointments.id})`,
-  assignees: ASSIGNEES,
+  hasReport: sql<boolean>`(
+    select count(*) > 0 from ${reports} where ${reports.appointmentId} = ${appointments.id}
+  )`,
+  assignees: selectAssignees(ASSIGNEE_WITH_CLOCK_JSON),
 });
+
+function selectWithProject<Item>(tx: Transaction, item: SQL<Item>) {
+  return tx
+    .select({ item })
+    .from(appointments)
+    .leftJoin(projects, eq(projects.id, appointments.projectId));
+}
 
 /** Includes deleted appointments unless the caller filters them. Finish with `addAssigneeIds`. */
 export function selectAppointments(tx: Transaction) {
-  return tx
-    .select({ item: APPOINTMENT_JSON })
-    .from(appointments)
-    .leftJoin(projects, eq(projects.id, appointments.projectId));
+  return selectWithProject(tx, APPOINTMENT_JSON);
+}
+
+export function selectAppointmentSummaries(tx: Transaction) {
+  return selectWithProject(tx, SUMMARY_JSON);
 }
 
 /** Matches the rows of `table` whose time span overlaps the half-open range. */

@@ -5,6 +5,7 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Dependencies, RequestContext } from '../context';
 import type { SessionClaims } from './accessTokens';
+import type { Transaction } from '../db/database';
 import { devices } from '../db/schema/devices';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
@@ -36,8 +37,8 @@ export function runAuthorized<Result>(
   access: Exclude<Access, 'public'>,
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
-  return database.runInCompany(companyId, async (tx) => {
-    const [session] = await selectSession(tx, { sessionId });
+  const readSession = (tx: Transaction) => selectSession(tx, { sessionId });
+  return database.runAfterRead(companyId, readSession, (tx, [session]) => {
     if (session === undefined) {
       throw createApiError('unauthenticated');
     }

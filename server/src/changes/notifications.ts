@@ -7,7 +7,8 @@ export const CHANGE_CHANNEL = 'crewdocket_changes';
 
 type ChangeSummary = Pick<Change, 'recordType' | 'recordIds' | 'phoneAudience' | 'alerts'>;
 
-export type Audience = { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
+export type Audience =
+  { type: 'consoles' } | { type: 'phones' } | { type: 'phone'; userId: string };
 
 /** One NOTIFY payload. One per audience keeps it far below PostgreSQL's 8,000-byte limit. */
 export interface ChangeNotification {

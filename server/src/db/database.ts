@@ -1,4 +1,5 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { asyncNoop } from 'es-toolkit';
 import pg from 'pg';
 
 import { isLostConnectionError, unwrapQueryError } from './errors';
@@ -54,19 +55,25 @@ export class Database {
     this.unscoped = drizzle(this.pool, DRIZZLE_OPTIONS);
   }
 
-  async runInCompany<Result>(
+  runInCompany<Result>(
     companyId: string,
     work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runAfterRead(companyId, asyncNoop, work);
+  }
+
+  /** Like `runInCompany`, but sends the read-only query `read` in the round trip of BEGIN. */
+  async runAfterRead<Rows, Result>(
+    companyId: string,
+    read: (tx: Transaction) => Promise<Rows>,
+    work: (tx: Transaction, rows: Rows) => Promise<Result>,
   ): Promise<Result> {
     const client = await this.pool.connect();
     let isConnectionBroken = false;
     try {
-      // A multi-statement query costs one round trip but cannot take parameters.
-      await client.query(
-        `begin; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
-      );
       const tx = this.prepareTransaction(client);
-      const result = await work(tx);
+      const [, rows] = await Promise.all([beginTransaction(client, companyId), read(tx)]);
+      const result = await work(tx, rows);
       await commitTransaction(tx);
       return result;
     } catch (error) {
@@ -104,6 +111,18 @@ export class Database {
     this.transactions.set(client, tx);
     return tx;
   }
+}
+
+function beginTransaction(client: pg.PoolClient, companyId: string): Promise<unknown> {
+  // Lets the query that follows in this tick share one socket write with BEGIN.
+  const { stream } = client.connection;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+
+  // A multi-statement query costs one round trip but cannot take parameters.
+  return client.query(
+    `begin; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
+  );
 }
 
 /**
