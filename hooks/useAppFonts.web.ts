@@ -1,7 +1,8 @@
 import cyrillicUrl from '@fontsource-variable/inter/files/inter-cyrillic-wght-normal.woff2';
 import greekUrl from '@fontsource-variable/inter/files/inter-greek-wght-normal.woff2';
 import latinExtendedUrl from '@fontsource-variable/inter/files/inter-latin-ext-wght-normal.woff2';
-import latinUrl from '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+
+import latinUrl from '@/assets/fonts/inter-latin.woff2';
 
 // The browser downloads a subset only when the page contains a character in its range.
 const SUBSETS = [
@@ -12,7 +13,7 @@ const SUBSETS = [
 ];
 
 for (const { url, unicodeRange } of SUBSETS) {
-  const descriptors = { unicodeRange, weight: '100 900', display: 'swap' } as const;
+  const descriptors = { unicodeRange, weight: '400 700', display: 'swap' } as const;
   document.fonts.add(new FontFace('Inter', `url("${url}")`, descriptors));
 }
 

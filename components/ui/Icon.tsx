@@ -1,10 +1,9 @@
-import Feather from '@expo/vector-icons/Feather';
-
+import { IconSet } from '@/constants/iconSet';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 
 import { resolveTextColor, type TextColor } from './textColor';
 
-export type IconName = keyof typeof Feather.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,5 +14,5 @@ interface IconProps {
 /** Decorative: the control or text beside it provides the accessible name. */
 export function Icon({ name, size = 16, color = 'muted' }: IconProps) {
   const theme = useAppTheme();
-  return <Feather aria-hidden name={name} size={size} color={resolveTextColor(theme, color)} />;
+  return <IconSet aria-hidden name={name} size={size} color={resolveTextColor(theme, color)} />;
 }
