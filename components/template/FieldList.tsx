@@ -10,7 +10,7 @@ import { useFieldArray } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
 import { generateId } from '@/lib/console/generateId';
 import { showToast } from '@/lib/toasts';
@@ -18,6 +18,8 @@ import { showToast } from '@/lib/toasts';
 import { FieldCard } from './FieldCard';
 import { FIELD_KIND_DISPLAY, getFieldName } from './fieldKinds';
 import { SortableList } from './SortableList';
+
+const LIST_STYLE = { display: 'grid', gridTemplateColumns: '100%', gap: 8 };
 
 export const FieldList = memo(function FieldList({ control }: { control: TemplateControl }) {
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'fields' });
@@ -42,7 +44,8 @@ export const FieldList = memo(function FieldList({ control }: { control: Templat
   return (
     <>
       <SortableList ids={fields.map(({ id }) => id)} onMove={move}>
-        <Column role="list" aria-label="Fields" gap={8}>
+        {/* A grid, because a flex column lays out every card again on each keystroke. */}
+        <div role="list" aria-label="Fields" style={LIST_STYLE}>
           {fields.map(({ id }, index) => (
             <FieldCard
               key={id}
@@ -54,7 +57,7 @@ export const FieldList = memo(function FieldList({ control }: { control: Templat
               onRemove={removeField}
             />
           ))}
-        </Column>
+        </div>
       </SortableList>
       {fields.length < LIMITS.templateFieldCount ? (
         <Card role="group" aria-label="Add a field" title="Add a field">

@@ -7,11 +7,11 @@ import { useWatch } from 'react-hook-form';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { ANSWER_INPUTS } from '@/components/report/inputs/answerInputs';
+import { answerLayout, getFieldLayout } from '@/components/report/inputs/answerLayout';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
 import { GradientFill } from '@/components/ui/GradientFill';
-import { Column } from '@/components/ui/Layout';
 import { BRAND, GRADIENTS, RADII } from '@/constants/theme';
 import { DensityContext } from '@/contexts/AppearanceContext';
 import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
@@ -23,18 +23,22 @@ import { getFieldName } from './fieldKinds';
 const PreviewField = memo(function PreviewField({ field }: { field: TemplateField }) {
   const [value, setValue] = useState<ReportValue>();
   const Input = ANSWER_INPUTS[field.kind];
-  return <Input field={field} value={value} error={undefined} onChange={setValue} />;
+  return (
+    <View style={getFieldLayout(field)}>
+      <Input field={field} value={value} error={undefined} onChange={setValue} />
+    </View>
+  );
 }, isEqual);
 
 /** The phone's inputs, with answers that are kept only while they are mounted. */
 export function TemplatePreview({ fields }: { fields: TemplateField[] }) {
   return (
     <DensityContext value="comfortable">
-      <Column gap={16}>
+      <View style={answerLayout.grid}>
         {fields.map((field) => (
           <PreviewField key={`${field.key}.${field.kind}`} field={field} />
         ))}
-      </Column>
+      </View>
     </DensityContext>
   );
 }
