@@ -5,6 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { useRefresh } from '@/hooks/phone/sync';
 
+/** How far beyond the visible area rows are rendered: about two cards. */
+const DRAW_DISTANCE = 250;
+
 interface SyncedListProps<Row> extends Omit<FlashListProps<Row>, 'renderItem'> {
   renderRow: (row: Row) => ReactElement;
 }
@@ -16,6 +19,7 @@ export function SyncedList<Row>({ renderRow, ...listProps }: SyncedListProps<Row
   return (
     <FlashList
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      drawDistance={DRAW_DISTANCE}
       // By default a row inserted at the top stays above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       refreshing={isRefreshing}
