@@ -32,7 +32,9 @@ export function useFieldScrolling() {
   useEffect(() => {
     function revealArea(_left: number, top: number, _width: number, height: number): void {
       const minOffset = top + height + SCROLL_MARGIN - viewportRef.current.height;
-      if (viewportRef.current.offset < minOffset) {
+      // Scrolling to the end of an input that is taller than the viewport could hide the caret.
+      const fitsViewport = height <= viewportRef.current.height;
+      if (fitsViewport && viewportRef.current.offset < minOffset) {
         scrollRef.current?.scrollTo({ y: minOffset });
       }
     }
