@@ -1,5 +1,3 @@
-import type { Alert } from '@crewdocket/domain/schemas/alert';
-
 import { SyncedList } from '@/components/agenda/SyncedList';
 import { PhonePage } from '@/components/phone/PhonePage';
 import { Button } from '@/components/ui/Button';
@@ -13,26 +11,18 @@ import { showErrorToast } from '@/lib/toasts';
 import { AlertCard } from './AlertCard';
 
 export function AlertsScreen() {
-  const { alerts, markRead } = useAlerts();
+  const { alerts, unreadCount, markAllRead } = useAlerts();
   const openItem = useOpenItem();
-  const unreadIds = alerts.filter(({ readAt }) => readAt === null).map(({ id }) => id);
-
-  function openAlert(alert: Alert): void {
-    if (alert.readAt === null) {
-      markRead([alert.id]).catch(showErrorToast);
-    }
-    openItem(alert);
-  }
 
   const unreadHeader = (
     <Row wrap justify="space-between">
-      <SectionTitle>{`${unreadIds.length} unread`}</SectionTitle>
+      <SectionTitle>{`${unreadCount} unread`}</SectionTitle>
       <Button
         small
         label="Mark all read"
         icon="check"
         variant="plain"
-        onPress={() => void markRead(unreadIds).catch(showErrorToast)}
+        onPress={() => void markAllRead().catch(showErrorToast)}
       />
     </Row>
   );
@@ -42,8 +32,8 @@ export function AlertsScreen() {
       <SyncedList
         data={alerts}
         keyExtractor={({ id }) => id}
-        renderRow={(alert) => <AlertCard alert={alert} onPress={() => openAlert(alert)} />}
-        ListHeaderComponent={unreadIds.length > 0 ? unreadHeader : null}
+        renderRow={(alert) => <AlertCard alert={alert} onPress={() => openItem(alert)} />}
+        ListHeaderComponent={unreadCount > 0 ? unreadHeader : null}
         ListEmptyComponent={
           <EmptyView
             icon="bell"

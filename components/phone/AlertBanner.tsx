@@ -11,7 +11,6 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useBannerAlerts } from '@/hooks/phone/alerts';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 import { describeAlert } from '@/lib/phone/alerts/alertText';
-import { showErrorToast } from '@/lib/toasts';
 
 /** Announces the newest alert that arrived while the app was in front. */
 export function AlertBanner() {
@@ -19,7 +18,7 @@ export function AlertBanner() {
   const router = useRouter();
   const formatter = useFormatter();
   const openItem = useOpenItem();
-  const { alerts, markRead, dismissBanner } = useBannerAlerts();
+  const { alerts, dismissBanner } = useBannerAlerts();
   const [newestAlert, ...otherAlerts] = alerts;
   if (newestAlert === undefined) {
     return null;
@@ -29,7 +28,6 @@ export function AlertBanner() {
     const isInAgenda = alert.kind === 'assigned' || alert.kind === 'moved';
     dismissBanner();
     if (isInAgenda && otherAlerts.length === 0) {
-      markRead([alert.id]).catch(showErrorToast);
       openItem(alert);
     } else {
       router.navigate('/alerts');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
@@ -14,6 +15,8 @@ import { JOBS, TEMPLATE_FIELDS } from './content';
 import { drawGaugePhoto, drawSignature } from './drawings';
 import type { SeedClock } from './seedClock';
 import type { DemoTeam } from './seedTeam';
+
+const UNREAD_ALERT_COUNT = 2;
 
 const getGaugePhoto = memoize(drawGaugePhoto);
 
@@ -61,6 +64,12 @@ async function finishWork(employee: ApiClient, { id }: Appointment): Promise<voi
   });
 }
 
+async function readOlderAlerts(employee: ApiClient): Promise<void> {
+  const { items } = await employee.request(alertsApi.list, { query: {} });
+  const ids = items.slice(UNREAD_ALERT_COUNT).map(({ id }) => id);
+  await employee.request(alertsApi.markRead, { body: { ids } });
+}
+
 /** Replays what has happened so far: start, report, mark done, and invoice the older reports. */
 export async function seedProgress(
   { manager, employees }: DemoTeam,
@@ -85,6 +94,8 @@ export async function seedProgress(
       await Promise.all(crew.map((employee) => finishWork(employee, appointment)));
     }
   }
+
+  await Promise.all(employees.map(readOlderAlerts));
 
   const filter = { to: clock.getInstant(-4, 0).toISOString() };
   const selection = { filter, maxNumber: appointments.length };

@@ -1,31 +1,25 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
-import { applyActionToAlerts } from '@/lib/phone/agenda/applyAction';
+import { buildVisibleAlerts } from '@/lib/phone/agenda/overlay';
 import { dismissNotice } from '@/lib/phone/notices';
 import { queueAlertsRead } from '@/lib/phone/outbox/queueActions';
 
-/** The newest alerts, with the queued read receipts applied. */
 export function useAlerts() {
   const engine = useEngine();
   const sources = useEngineState(({ alerts, actions }) => ({ alerts, actions }));
-  const alerts = useMemo(
-    () => sources.actions.reduce(applyActionToAlerts, sources.alerts),
-    [sources],
-  );
-  const markRead = useCallback((ids: string[]) => queueAlertsRead(engine, ids), [engine]);
+  const alerts = useMemo(() => buildVisibleAlerts(sources), [sources]);
   const unreadCount = alerts.filter(({ readAt }) => readAt === null).length;
-  return { alerts, unreadCount, markRead };
+  return { alerts, unreadCount, markAllRead: () => queueAlertsRead(engine) };
 }
 
 /** The unread alerts that arrived while the app was in front, newest first. */
 export function useBannerAlerts() {
   const { store } = useEngine();
-  const { alerts, markRead } = useAlerts();
+  const { alerts } = useAlerts();
   const bannerAlertIds = useEngineState((state) => state.bannerAlertIds);
   return {
     alerts: alerts.filter(({ id, readAt }) => readAt === null && bannerAlertIds.includes(id)),
-    markRead,
     dismissBanner: () => store.setState({ bannerAlertIds: [] }),
   };
 }

@@ -195,6 +195,16 @@ describe('Alerts', () => {
     expect(screen.getByRole('heading', { name: 'Flue inspection' })).toBeOnTheScreen();
   });
 
+  test('opening an item from the agenda marks only its own alert read', async () => {
+    manager.createActivity([user]);
+    manager.createAppointment([user]);
+    await launchSignedInApp(backend, user);
+
+    await pressControl(/Boiler service/);
+
+    expect(screen.getByRole('button', { name: 'Alerts, 1 unread' })).toBeOnTheScreen();
+  });
+
   test('Mark all read works offline', async () => {
     manager.cancelAppointment(manager.createAppointment([user]));
     await launchSignedInApp(backend, user, '/alerts');

@@ -1,11 +1,12 @@
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Schedule } from '@crewdocket/domain/schemas/agenda';
+import type { Alert } from '@crewdocket/domain/schemas/alert';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { EngineState } from '../engineContext';
-import { applyActionToSchedule } from './applyAction';
+import { applyActionToAlerts, applyActionToSchedule } from './applyAction';
 import { isWorkCommand } from '../outbox/outboxAction';
 import { isEditable, type LocalReport } from '../reports/localReport';
 
@@ -58,4 +59,12 @@ export function buildVisibleAgenda(
       isWaiting: waitingIds.has(activity.id),
     })),
   };
+}
+
+/** The downloaded alerts, with the queued read receipts applied. */
+export function buildVisibleAlerts({
+  alerts,
+  actions,
+}: Pick<EngineState, 'alerts' | 'actions'>): Alert[] {
+  return actions.reduce(applyActionToAlerts, alerts);
 }

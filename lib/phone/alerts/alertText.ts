@@ -22,12 +22,12 @@ function describeTime({ itemType, itemCount, scheduledAt }: Alert, formatter: Fo
   if (itemCount > 1) {
     return `${itemCount} visits from ${time}`;
   }
-  return itemType === 'activity' ? `due ${time}` : time;
+  return itemType === 'activity' ? `Due ${time}` : time;
 }
 
 export function describeAlert(alert: Alert, formatter: Formatter): { title: string; body: string } {
   return {
     title: ALERT_TITLES[alert.itemType][alert.kind],
-    body: `${alert.title} · ${describeTime(alert, formatter)}`,
+    body: `${alert.title}\n${describeTime(alert, formatter)}`,
   };
 }

@@ -2,7 +2,7 @@ import { createApiError } from '@crewdocket/domain/errors';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
-import { buildVisibleAgenda } from '../agenda/overlay';
+import { buildVisibleAgenda, buildVisibleAlerts } from '../agenda/overlay';
 import { getTimestamp, type EngineContext } from '../engineContext';
 import type { Command, WorkCommand } from './outboxAction';
 import { getRecordKey, writeRecord } from '../storage/recordStorage';
@@ -43,7 +43,11 @@ export async function queueSeenReceipt(
   }
 }
 
-export async function queueAlertsRead(context: EngineContext, alertIds: string[]): Promise<void> {
+/** Marks the unread alerts about `itemId` as read, or all unread alerts without it. */
+export async function queueAlertsRead(context: EngineContext, itemId?: string): Promise<void> {
+  const alertIds = buildVisibleAlerts(context.store.getState())
+    .filter((alert) => alert.readAt === null && (itemId === undefined || alert.itemId === itemId))
+    .map(({ id }) => id);
   if (alertIds.length > 0) {
     await queueCommand(context, { type: 'markAlertsRead', alertIds });
   }

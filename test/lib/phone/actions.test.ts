@@ -143,7 +143,7 @@ test("a retry does not undo a manager's reopening", async () => {
 test('read alerts reach the server', async () => {
   const { employee, phone } = await createJobOnPhone(server);
 
-  await queueAlertsRead(phone.engine, [phone.state.alerts[0].id]);
+  await queueAlertsRead(phone.engine);
   await phone.engine.sync();
 
   const { items } = await employee.request(alertsApi.list, { query: {} });
