@@ -25,7 +25,7 @@ export function DeviceGatePage({ title, reason }: { title: string; reason: strin
     <EntryPage title={title} subtitle={reason}>
       {isOffline && (
         <Banner icon="wifi-off" title="Offline">
-          Connect to check again.
+          · Connect to check again.
         </Banner>
       )}
       {unsentWork !== '' && (

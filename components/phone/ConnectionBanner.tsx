@@ -25,7 +25,7 @@ export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }
   const retryAction = { label: isRefreshing ? 'Trying…' : 'Retry', onPress: refresh };
   return (
     <Banner fullWidth icon="wifi-off" title="Offline" action={retryAction}>
-      {offlineMessage ?? describeLastSync()}
+      · {offlineMessage ?? describeLastSync()}
     </Banner>
   );
 }

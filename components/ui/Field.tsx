@@ -65,6 +65,7 @@ export const useInputStyles = createStyles(({ colors, control, fontSizes, tones 
   },
   focused: { borderColor: BRAND.blue, boxShadow: `0 0 0 1px ${BRAND.blue}` },
   invalid: { borderColor: tones.danger.text },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${tones.danger.text}` },
   text: {
     ...FONT_STYLES.regular,
     flex: 1,

@@ -1,9 +1,9 @@
-import { StyleSheet, Switch } from 'react-native';
+import { Pressable, StyleSheet, Switch } from 'react-native';
 
 import { BRAND, CHART_COLORS, MIN_TOUCH_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 
 interface SwitchRowProps {
   label: string;
@@ -18,15 +18,21 @@ const THUMB_COLOR_PROPS = { thumbColor: BRAND.onBrand, activeThumbColor: BRAND.o
 
 export function SwitchRow({ label, description, value, onChange }: SwitchRowProps) {
   return (
-    <Row gap={16} style={styles.row}>
-      <Column fill>
+    <Row gap={16}>
+      {/* Enlarges the touch target. Keyboards and screen readers use the switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={styles.label}
+        onPress={() => onChange(!value)}
+      >
         <AppText weight="semibold">{label}</AppText>
         {description !== undefined && (
           <AppText variant="label" color="muted">
             {description}
           </AppText>
         )}
-      </Column>
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}
@@ -38,4 +44,6 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: MIN_TOUCH_SIZE } });
+const styles = StyleSheet.create({
+  label: { flex: 1, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+});

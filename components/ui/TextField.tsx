@@ -37,7 +37,7 @@ export function TextField(props: TextFieldProps) {
       <View
         style={[
           inputStyles.box,
-          isFocused && inputStyles.focused,
+          isFocused && (isInvalid ? inputStyles.focusedInvalid : inputStyles.focused),
           isInvalid && inputStyles.invalid,
         ]}
       >

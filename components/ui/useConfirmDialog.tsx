@@ -1,5 +1,7 @@
 import { useCallback, useState } from 'react';
 
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -19,6 +21,8 @@ interface PendingConfirmation extends Confirmation {
 /** Render `confirmDialog` in the calling component, then `await confirm(...)`. */
 export function useConfirmDialog() {
   const [pending, setPending] = useState<PendingConfirmation>();
+  // On a narrow screen the buttons may wrap, and then each fills its row.
+  const buttonStyle = { flexGrow: useBreakpoint() === 'narrow' ? 1 : 0 };
 
   const confirm = useCallback(
     (confirmation: Confirmation) =>
@@ -40,11 +44,13 @@ export function useConfirmDialog() {
           <Button
             label={pending.cancelLabel ?? 'Cancel'}
             variant="secondary"
+            style={buttonStyle}
             onPress={() => closeDialog(false)}
           />
           <Button
             label={pending.confirmLabel}
             variant={pending.destructive ? 'danger' : 'primary'}
+            style={buttonStyle}
             onPress={() => closeDialog(true)}
           />
         </>
