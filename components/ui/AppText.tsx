@@ -58,5 +58,7 @@ const useStyles = createStyles(({ fontSizes }) =>
     fontSize: fontSizes[variant],
     lineHeight: Math.round(fontSizes[variant] * 1.35),
     flexShrink: 1,
+    // Lets a browser break a word that is wider than its row, such as an e-mail address.
+    minWidth: 0,
   })),
 );

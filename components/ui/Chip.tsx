@@ -20,7 +20,7 @@ export function Chip({ label, tone = 'info', icon, dot, square }: ChipProps) {
     <View style={[styles.chip, square && styles.square, { backgroundColor: tint }]}>
       {dot && <View style={[styles.dot, { backgroundColor: text }]} />}
       {icon && <Icon name={icon} size={13} color={tone} />}
-      <AppText variant="caption" weight="semibold" color={tone} style={styles.label}>
+      <AppText variant="caption" weight="semibold" color={tone}>
         {label}
       </AppText>
     </View>
@@ -37,8 +37,6 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.chip,
   },
-  // Lets a browser break a word that is wider than the chip.
-  label: { minWidth: 0 },
   square: { borderRadius: RADII.tag },
   dot: { width: 6, height: 6, borderRadius: 3 },
 });

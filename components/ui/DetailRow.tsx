@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,7 +22,7 @@ export function DetailRow({ icon, label, children }: DetailRowProps) {
       </Row>
       <Row fill wrap gap={4} justify="flex-end">
         {typeof children === 'string' ? (
-          <AppText selectable weight="semibold" align="right" style={styles.value}>
+          <AppText selectable weight="semibold" align="right">
             {children}
           </AppText>
         ) : (
@@ -33,6 +32,3 @@ export function DetailRow({ icon, label, children }: DetailRowProps) {
     </Row>
   );
 }
-
-// Without a maximum, a browser does not break a long word such as an e-mail address.
-const styles = StyleSheet.create({ value: { maxWidth: '100%' } });
