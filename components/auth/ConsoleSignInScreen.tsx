@@ -22,7 +22,7 @@ export function ConsoleSignInScreen() {
   }
 
   return (
-    <EntryPage title="Sign in" subtitle="Plan work and read your team's reports.">
+    <EntryPage title="Sign in" subtitle="Plan work and read your team’s reports.">
       <SignInForm onSubmit={signIn} />
       <Button
         small

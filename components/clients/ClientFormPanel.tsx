@@ -60,12 +60,13 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
   const form = useRecordForm({
     name: 'client',
     schema: formSchema,
-    record: client,
-    newValues: toFormValues(BLANK_CLIENT),
+    fetchRecord: (id: string) => api.request(clientsApi.get, { params: { id } }),
+    source: client ?? {
+      initialValues: toFormValues(BLANK_CLIENT),
+      createRecord: (body) => createClient.mutateAsync({ body }),
+    },
     toFormValues,
     textFieldLabels: Object.fromEntries(FIELDS.map(({ name, label }) => [name, label])),
-    fetchRecord: (id) => api.request(clientsApi.get, { params: { id } }),
-    createRecord: (body) => createClient.mutateAsync({ body }),
     updateRecord: (id, body) => updateClient.mutateAsync({ params: { id }, body }),
     onSaved: (savedClient) => {
       showToast('Client saved');

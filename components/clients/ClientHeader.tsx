@@ -1,7 +1,7 @@
 import type { Client } from '@crewdocket/domain/schemas/client';
 import { useRouter } from 'expo-router';
 
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { useOpenPage } from '@/components/console/LeaveGuard';
 import { RecordHeader } from '@/components/console/RecordHeader';
 import { Button } from '@/components/ui/Button';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
@@ -10,7 +10,7 @@ import { showErrorToast, showToast } from '@/lib/toasts';
 
 export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () => void }) {
   const router = useRouter();
-  const guardLeave = useLeaveGuard();
+  const openPage = useOpenPage();
   const deleteClient = useDeleteClient();
   const { confirm, confirmDialog } = useConfirmDialog();
 
@@ -30,7 +30,7 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
 
   function bookVisit(): void {
     const params = { appointment: 'new', clientId: client.id };
-    router.push({ pathname: '/console/planner', params });
+    openPage({ pathname: '/console/planner', params });
   }
 
   return (
@@ -42,7 +42,7 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
         onPress={() => void confirmAndDelete().catch(showErrorToast)}
       />
       <Button label="Edit" icon="edit-2" variant="secondary" onPress={onEdit} />
-      <Button label="Book a visit" icon="plus" onPress={() => guardLeave(bookVisit)} />
+      <Button label="Book a visit" icon="plus" onPress={bookVisit} />
       {confirmDialog}
     </RecordHeader>
   );

@@ -1,20 +1,18 @@
-import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { Client } from '@crewdocket/domain/schemas/client';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
+import { VisitLists } from '@/components/planner/VisitLists';
 import { ReportsTable } from '@/components/reports/ReportsTable';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
-import { EmptyView } from '@/components/ui/States';
 import { useClient } from '@/hooks/console/clients';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 
 import { ClientDetailsCard } from './ClientDetailsCard';
 import { ClientFormPanel } from './ClientFormPanel';
 import { ClientHeader } from './ClientHeader';
-import { VisitLists } from './VisitLists';
 
 function ClientTabs({ clientId }: { clientId: string }) {
   const history = (
@@ -63,15 +61,7 @@ export function ClientScreen() {
         )
       }
     >
-      {hasErrorCode(query.error, 'not_found') ? (
-        <EmptyView
-          icon="briefcase"
-          title="This client does not exist or was deleted"
-          message="A deleted client's visits and reports stay in the Planner and in Reports."
-        />
-      ) : (
-        <QueryView query={query}>{renderClient}</QueryView>
-      )}
+      <QueryView query={query}>{renderClient}</QueryView>
     </ConsolePage>
   );
 }

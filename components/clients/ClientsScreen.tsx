@@ -1,9 +1,10 @@
 import type { Client } from '@crewdocket/domain/schemas/client';
 import { useRouter } from 'expo-router';
-import { StyleSheet } from 'react-native';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
+import { SearchFilter } from '@/components/console/filters/SearchFilter';
+import { useOpenPage } from '@/components/console/LeaveGuard';
 import { LoadMoreButton } from '@/components/console/LoadMoreButton';
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
 import { PersonCell } from '@/components/console/tableCells';
@@ -11,7 +12,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
-import { SearchField } from '@/components/ui/SearchField';
 import { EmptyView } from '@/components/ui/States';
 import { useClients } from '@/hooks/console/clients';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
@@ -37,27 +37,25 @@ const COLUMNS: TableColumn<Client>[] = [
   },
 ];
 
-const NO_CLIENTS = {
-  icon: 'briefcase',
-  title: 'No clients yet',
-  message: 'Add or import your clients once, and their details fill in on every job.',
-} as const;
-const NO_MATCHES = {
-  icon: 'search',
-  title: 'No client matches',
-  message: 'Try part of a name, address, phone number or e-mail address.',
-} as const;
-
 export function ClientsScreen() {
   const router = useRouter();
-  const guardLeave = useLeaveGuard();
-  const { params, pushParams, replaceParams } = useUrlParams<'search' | 'edit'>();
+  const openPage = useOpenPage();
+  const { params, pushParams } = useUrlParams<'search' | 'edit'>();
   const { search = '', edit } = params;
   const clients = useClients(search);
 
   function renderClients(items: Client[]) {
+    if (items.length === 0 && search !== '') {
+      return <NoMatchesView subject="clients" />;
+    }
     if (items.length === 0) {
-      return <EmptyView {...(search === '' ? NO_CLIENTS : NO_MATCHES)} />;
+      return (
+        <EmptyView
+          icon="briefcase"
+          title="No clients yet"
+          message="Add or import your clients once, and their details fill in on every job."
+        />
+      );
     }
     return (
       <RecordTable
@@ -66,7 +64,7 @@ export function ClientsScreen() {
         items={items}
         rowAction={{
           getLabel: ({ name }) => `Open ${name}`,
-          onPress: ({ id }) => guardLeave(() => router.push(`/console/clients/${id}`)),
+          onPress: ({ id }) => openPage(`/console/clients/${id}`),
         }}
       />
     );
@@ -85,17 +83,12 @@ export function ClientsScreen() {
       }
     >
       <Row wrap>
-        <SearchField
-          label="Search clients"
-          value={search}
-          containerStyle={styles.search}
-          onChange={(text) => replaceParams({ search: text })}
-        />
+        <SearchFilter label="Search clients" minWidth={300} />
         <Button
           label="Import"
           icon="upload"
           variant="secondary"
-          onPress={() => guardLeave(() => router.push('/console/clients/import'))}
+          onPress={() => openPage('/console/clients/import')}
         />
         <Button label="New client" icon="plus" onPress={() => pushParams({ edit: 'new' })} />
       </Row>
@@ -104,5 +97,3 @@ export function ClientsScreen() {
     </ConsolePage>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 300 } });

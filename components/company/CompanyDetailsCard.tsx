@@ -1,3 +1,4 @@
+import { companyApi } from '@crewdocket/domain/api/company';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { companyDetailsSchema } from '@crewdocket/domain/schemas/company';
 import { pick } from 'es-toolkit/object/pick';
@@ -10,16 +11,20 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
+import { useApi } from '@/contexts/ApiContext';
 import { useUpdateCompany } from '@/hooks/console/company';
 import { useFormDraft } from '@/hooks/console/useFormDraft';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { pickEditedFields } from '@/lib/console/editedFields';
+import { assertFormIsCurrent } from '@/lib/console/rebaseForm';
 import { showToast } from '@/lib/toasts';
 
 const FIELD_NAMES = companyDetailsSchema.keyof().options;
+const TEXT_FIELD_LABELS = { name: 'Company name', sector: 'Sector', address: 'Address' };
 
 export function CompanyDetailsCard() {
   const { company } = useAccount();
+  const api = useApi();
   const updateCompany = useUpdateCompany();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
     schema: companyDetailsSchema,
@@ -29,8 +34,10 @@ export function CompanyDetailsCard() {
   const { clearDraft } = useFormDraft(form, 'company');
 
   async function saveDetails(details: z.infer<typeof companyDetailsSchema>): Promise<void> {
-    // Sending only the edited fields keeps another manager's changes to the rest.
-    const body = pickEditedFields(form.formState.defaultValues, details);
+    // The company has no revision with which the server could detect a concurrent edit.
+    const latestValues = pick(await api.request(companyApi.get, {}), FIELD_NAMES);
+    assertFormIsCurrent(form, { latestValues, textFieldLabels: TEXT_FIELD_LABELS });
+    const body = pickEditedFields(latestValues, details);
     form.reset(pick(await updateCompany.mutateAsync({ body }), FIELD_NAMES));
     clearDraft();
     showToast('Company details saved');

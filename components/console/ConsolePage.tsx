@@ -1,4 +1,3 @@
-import { useRouter } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -9,7 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { ConsoleMenu } from './ConsoleMenu';
-import { useLeaveGuard } from './LeaveGuard';
+import { useOpenPage } from './LeaveGuard';
 
 interface ConsolePageProps {
   title: string;
@@ -21,8 +20,7 @@ interface ConsolePageProps {
 }
 
 export function ConsolePage({ title, panel, scrollable = true, children }: ConsolePageProps) {
-  const router = useRouter();
-  const guardLeave = useLeaveGuard();
+  const openPage = useOpenPage();
   const isWide = useBreakpoint() === 'wide';
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const closeDrawer = () => setIsDrawerOpen(false);
@@ -36,7 +34,7 @@ export function ConsolePage({ title, panel, scrollable = true, children }: Conso
         leading={
           !isWide && <TopBarButton icon="menu" label="Menu" onPress={() => setIsDrawerOpen(true)} />
         }
-        onAvatarPress={() => guardLeave(() => router.navigate('/console/account'))}
+        onAvatarPress={() => openPage('/console/account')}
       />
       <Row fill role="main" gap={0} align="stretch">
         <Column fill style={isContentHidden && styles.hidden}>

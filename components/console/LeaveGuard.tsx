@@ -1,3 +1,4 @@
+import { useRouter, type Href } from 'expo-router';
 import { createContext, useCallback, useEffect, type ReactNode } from 'react';
 
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
@@ -58,4 +59,11 @@ export function LeaveGuardProvider({ children }: { children: ReactNode }) {
 
 export function useLeaveGuard(): GuardLeave {
   return useRequiredContext(LeaveGuardContext, 'LeaveGuardContext');
+}
+
+/** Navigates to another page, once any unsaved form may be discarded. */
+export function useOpenPage(): (href: Href) => void {
+  const router = useRouter();
+  const guardLeave = useLeaveGuard();
+  return (href) => guardLeave(() => router.push(href));
 }

@@ -1,4 +1,4 @@
-import { useRouter, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 
-import { useLeaveGuard } from './LeaveGuard';
+import { useOpenPage } from './LeaveGuard';
 
 interface RecordHeaderProps {
   title: string;
@@ -19,16 +19,11 @@ interface RecordHeaderProps {
 
 /** The top of a page below a list, with a way back to that list. */
 export function RecordHeader({ title, subtitle = '', parent, children }: RecordHeaderProps) {
-  const router = useRouter();
-  const guardLeave = useLeaveGuard();
+  const openPage = useOpenPage();
   return (
     <Row wrap gap={12}>
       <Row style={styles.title}>
-        <IconButton
-          icon="arrow-left"
-          label={parent.label}
-          onPress={() => guardLeave(() => router.push(parent.href))}
-        />
+        <IconButton icon="arrow-left" label={parent.label} onPress={() => openPage(parent.href)} />
         <Column fill>
           <AppText variant="title" headingLevel={2}>
             {title}

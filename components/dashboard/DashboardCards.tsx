@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { RankedBars } from '@/components/console/RankedBars';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { buildOpenActivitiesLink } from '@/lib/console/dashboard/links';
 
 import { OverdueList } from './OverdueList';
@@ -52,23 +52,27 @@ function ActivitiesByPerson({ people }: { people: Dashboard['openActivitiesByPer
 
 export function DashboardCards({ dashboard }: { dashboard: Dashboard }) {
   return (
-    <Row wrap gap={CARD_GAP} align="stretch">
-      <GridCard title="Today by status">
-        <TodayByStatus date={dashboard.date} counts={dashboard.appointmentsToday} />
-      </GridCard>
-      <GridCard title="Reports received">
-        <ReportsByDay days={dashboard.reportsByDay} />
-      </GridCard>
-      <GridCard title="Open activities per person">
-        <ActivitiesByPerson people={dashboard.openActivitiesByPerson} />
-      </GridCard>
-      <GridCard wide title="The team now">
-        <TeamNow date={dashboard.date} team={dashboard.team} />
-      </GridCard>
-      <GridCard title="Overdue">
-        <OverdueList dashboard={dashboard} />
-      </GridCard>
-    </Row>
+    <Column gap={CARD_GAP}>
+      <Row wrap gap={CARD_GAP} align="stretch">
+        <GridCard title="Today by status">
+          <TodayByStatus date={dashboard.date} counts={dashboard.appointmentsToday} />
+        </GridCard>
+        <GridCard title="Reports received">
+          <ReportsByDay days={dashboard.reportsByDay} />
+        </GridCard>
+        <GridCard title="Open activities per person">
+          <ActivitiesByPerson people={dashboard.openActivitiesByPerson} />
+        </GridCard>
+      </Row>
+      <Row wrap gap={CARD_GAP} align="stretch">
+        <GridCard wide title="The team now">
+          <TeamNow date={dashboard.date} team={dashboard.team} />
+        </GridCard>
+        <GridCard title="Overdue">
+          <OverdueList dashboard={dashboard} />
+        </GridCard>
+      </Row>
+    </Column>
   );
 }
 

@@ -5,6 +5,7 @@ import { ConsolePage } from '@/components/console/ConsolePage';
 import { RecordHeader } from '@/components/console/RecordHeader';
 import { WorkTable } from '@/components/planner/WorkTable';
 import { QueryView } from '@/components/ui/QueryView';
+import { EmptyView } from '@/components/ui/States';
 import { useDashboard } from '@/hooks/console/dashboard';
 
 const OVERDUE_FILTER = { overdue: true };
@@ -14,9 +15,16 @@ function renderOverdueWork({ overdueAppointmentCount, overdueActivityCount }: Da
   return (
     <>
       <RecordHeader
-        title={count === 0 ? 'Nothing is overdue' : formatCount(count, 'overdue item')}
+        title={formatCount(count, 'overdue item')}
         parent={{ label: 'Back to the dashboard', href: '/console' }}
       />
+      {count === 0 && (
+        <EmptyView
+          icon="check-circle"
+          title="Nothing is overdue"
+          message="Work appears here when it is unfinished after its end or due time."
+        />
+      )}
       {overdueAppointmentCount > 0 && <WorkTable type="appointments" filter={OVERDUE_FILTER} />}
       {overdueActivityCount > 0 && <WorkTable type="activities" filter={OVERDUE_FILTER} />}
     </>

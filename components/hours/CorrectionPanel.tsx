@@ -2,13 +2,12 @@ import { hoursApi } from '@crewdocket/domain/api/hours';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { Controller } from 'react-hook-form';
 
+import { DetailList } from '@/components/console/DetailList';
 import { FormPanel } from '@/components/console/FormPanel';
+import { LocalDateTimeField } from '@/components/console/LocalDateTimeField';
+import { PendingPanel } from '@/components/console/PendingPanel';
 import { RecordHistory } from '@/components/console/RecordHistory';
-import { SidePanel } from '@/components/console/SidePanel';
-import { LocalDateTimeField } from '@/components/planner/form/LocalDateTimeField';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Layout';
-import { QueryView } from '@/components/ui/QueryView';
 import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
 import { useCorrectTimeEntry, useTimeEntry } from '@/hooks/console/hours';
@@ -33,12 +32,9 @@ function CorrectionForm({ entry, onClose }: { entry: TimeEntry; onClose: () => v
   const form = useRecordForm({
     name: 'timeEntry',
     schema: createCorrectionFormSchema(timeZone),
-    record: entry,
-    newValues: toCorrectionFormValues(entry, timeZone),
-    toFormValues: (record) => toCorrectionFormValues(record, timeZone),
-    textFieldLabels: {},
     fetchRecord: (id) => api.request(hoursApi.getEntry, { params: { id } }),
-    createRecord: () => Promise.reject(new Error('Time entries are created only by phones')),
+    source: entry,
+    toFormValues: (record) => toCorrectionFormValues(record, timeZone),
     updateRecord: (id, body) => correctEntry.mutateAsync({ params: { id }, body }),
     onSaved: () => {
       showToast('Hours saved');
@@ -48,17 +44,13 @@ function CorrectionForm({ entry, onClose }: { entry: TimeEntry; onClose: () => v
 
   return (
     <FormPanel title={TITLE} submitLabel="Save hours" form={form} onClose={onClose}>
-      <DetailRow icon="user" label="Person">
-        {entry.personName}
-      </DetailRow>
-      <DetailRow icon="calendar" label="Job">
-        {entry.title}
-      </DetailRow>
-      {entry.client !== '' && (
-        <DetailRow icon="briefcase" label="Client">
-          {entry.client}
-        </DetailRow>
-      )}
+      <DetailList
+        details={[
+          { icon: 'user', label: 'Person', value: entry.personName },
+          { icon: 'calendar', label: 'Appointment', value: entry.title },
+          { icon: 'briefcase', label: 'Client', value: entry.client },
+        ]}
+      />
       <Divider />
       {TIME_FIELDS.map(({ name, label }) => (
         <Controller
@@ -78,11 +70,7 @@ function CorrectionForm({ entry, onClose }: { entry: TimeEntry; onClose: () => v
 export function CorrectionPanel({ entryId, onClose }: { entryId: string; onClose: () => void }) {
   const entry = useTimeEntry(entryId);
   if (entry.data === undefined) {
-    return (
-      <SidePanel title={TITLE} onClose={onClose}>
-        <QueryView query={entry}>{() => null}</QueryView>
-      </SidePanel>
-    );
+    return <PendingPanel title={TITLE} query={entry} onClose={onClose} />;
   }
   return <CorrectionForm entry={entry.data} onClose={onClose} />;
 }

@@ -1,4 +1,8 @@
-import { isClockLeftRunning, isCrossingPeriodEdge } from '@crewdocket/domain/rules/timeEntries';
+import {
+  isClockLeftRunning,
+  isCrossingPeriodEdge,
+  isOverlongEntry,
+} from '@crewdocket/domain/rules/timeEntries';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 
@@ -30,6 +34,7 @@ function HoursCell({ entry, period, now }: { entry: TimeEntry; period: TimeRange
   return (
     <Column align="flex-end">
       <AppText weight="semibold">{formatMinutes(entry.minutes)}</AppText>
+      {isOverlongEntry(entry) && <Chip dot tone="danger" label="Over 12 hours" />}
       {isCrossingPeriodEdge(entry, period) && (
         <AppText variant="caption" color="muted">
           in this period
@@ -71,7 +76,7 @@ export function TimeEntriesTable({ entries, period, selectedId, onOpen }: TimeEn
       ),
     },
     {
-      title: 'Job',
+      title: 'Appointment',
       flex: 2,
       minTableWidth: 600,
       renderCell: ({ title, client }) => <TitleCell title={title} subtitle={client} />,

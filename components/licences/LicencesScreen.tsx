@@ -1,5 +1,6 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { DevicePanel } from '@/components/team/DevicePanel';
+import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView } from '@/components/ui/States';
 import { useTeam } from '@/hooks/console/team';
@@ -35,11 +36,13 @@ export function LicencesScreen() {
           onPay={() => replaceParams({ step: 'billing' })}
         />
         {devices.length === 0 ? (
-          <EmptyView
-            icon="award"
-            title="No devices yet"
-            message="A phone appears here when someone joins with the code from Team and devices."
-          />
+          <Card>
+            <EmptyView
+              icon="award"
+              title="No devices yet"
+              message="A phone appears here when someone joins with the code from Team and devices."
+            />
+          </Card>
         ) : (
           <LicenceTable
             devices={devices}

@@ -1,9 +1,12 @@
+import { PendingPanel } from '@/components/console/PendingPanel';
 import { useAccount } from '@/contexts/AccountContext';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useActivity } from '@/hooks/console/planner/workQueries';
+import { useUsers } from '@/hooks/console/users';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { createNewActivityValues, toActivityFormValues } from '@/lib/console/planner/activityForm';
 import { getDefaultInstant } from '@/lib/console/planner/defaultTimes';
+import { getDefaultAssigneeIds } from '@/lib/console/planner/workForm';
 
 import { ActivityDetails } from './details/ActivityDetails';
 import { ActivityForm } from './form/ActivityForm';
@@ -11,10 +14,18 @@ import { SavedItemPanel } from './SavedItemPanel';
 
 function NewActivityPanel() {
   const { timeZone } = useAccount().company;
-  const { params, closePanel } = usePlannerUrl();
+  const { params, closePanel } = usePlannerParams();
   const dueAt = getDefaultInstant('activity', params.date, useCurrentTime(), timeZone);
-  const newValues = createNewActivityValues({ dueAt, projectId: params.projectId }, timeZone);
-  return <ActivityForm newValues={newValues} onClose={closePanel} />;
+  const users = useUsers();
+
+  if (!users.isFetched) {
+    return <PendingPanel title="New activity" query={users} onClose={closePanel} />;
+  }
+  const assigneeIds = getDefaultAssigneeIds(users.data);
+  const prefill = { dueAt, assigneeIds, projectId: params.projectId };
+  return (
+    <ActivityForm newValues={createNewActivityValues(prefill, timeZone)} onClose={closePanel} />
+  );
 }
 
 function SavedActivityPanel({ id }: { id: string }) {

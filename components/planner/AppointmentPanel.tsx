@@ -1,35 +1,39 @@
+import { PendingPanel } from '@/components/console/PendingPanel';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClient } from '@/hooks/console/clients';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useAppointment } from '@/hooks/console/planner/workQueries';
 import { useProjects } from '@/hooks/console/projects';
+import { useUsers } from '@/hooks/console/users';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import {
   createNewAppointmentValues,
   toAppointmentFormValues,
 } from '@/lib/console/planner/appointmentForm';
 import { getDefaultInstant } from '@/lib/console/planner/defaultTimes';
+import { getDefaultAssigneeIds } from '@/lib/console/planner/workForm';
 
 import { AppointmentDetails } from './details/AppointmentDetails';
 import { AppointmentForm } from './form/AppointmentForm';
-import { PendingPanel } from './PendingPanel';
 import { SavedItemPanel } from './SavedItemPanel';
 
 function NewAppointmentPanel() {
   const now = useCurrentTime();
   const { timeZone } = useAccount().company;
-  const { params, closePanel } = usePlannerUrl();
+  const { params, closePanel } = usePlannerParams();
   const { personId, projectId } = params;
+  const users = useUsers();
   const projects = useProjects();
   const project = projects.data?.find(({ id }) => id === projectId);
   const client = useClient(params.clientId ?? project?.clientId ?? null);
 
   const isProjectLoading = projectId !== undefined && !projects.isFetched;
-  if (isProjectLoading || (client.isLoading && !client.isFetched)) {
-    return <PendingPanel title="New appointment" query={client} />;
+  if (!users.isFetched || isProjectLoading || (client.isLoading && !client.isFetched)) {
+    return <PendingPanel title="New appointment" query={client} onClose={closePanel} />;
   }
   const startsAt = params.startsAt ?? getDefaultInstant('appointment', params.date, now, timeZone);
-  const prefill = { startsAt, personId, projectId, client: client.data };
+  const assigneeIds = personId === undefined ? getDefaultAssigneeIds(users.data) : [personId];
+  const prefill = { startsAt, assigneeIds, projectId, client: client.data };
   return (
     <AppointmentForm
       newValues={createNewAppointmentValues(prefill, timeZone)}

@@ -64,7 +64,7 @@ export function PeriodNavigation({ period, onDateChange }: PeriodNavigationProps
 }
 
 const useStyles = createStyles(({ control }) => ({
-  container: { flexGrow: 100, flexShrink: 1 },
+  container: { flexGrow: 6, flexShrink: 1 },
   title: {
     flexDirection: 'row',
     flexShrink: 1,

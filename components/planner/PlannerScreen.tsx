@@ -1,5 +1,5 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import type { PlannerParams } from '@/lib/console/planner/plannerParams';
 
 import { ActivityPanel } from './ActivityPanel';
@@ -8,8 +8,7 @@ import { PlannerBoard } from './board/PlannerBoard';
 import { PlannerList } from './PlannerList';
 import { PlannerToolbar } from './PlannerToolbar';
 
-function renderPanel({ appointment, activity, mode, personId, startsAt }: PlannerParams) {
-  const key = [appointment, activity, mode, personId, startsAt].join();
+function renderPanel({ appointment, activity }: PlannerParams, key: string) {
   if (appointment !== undefined) {
     return <AppointmentPanel key={key} id={appointment} />;
   }
@@ -17,9 +16,9 @@ function renderPanel({ appointment, activity, mode, personId, startsAt }: Planne
 }
 
 export function PlannerScreen() {
-  const { params } = usePlannerUrl();
+  const { params, panelKey } = usePlannerParams();
   const { view } = params;
-  const panel = renderPanel(params);
+  const panel = renderPanel(params, panelKey);
 
   return (
     <ConsolePage title="Planner" scrollable={view === 'list'} panel={panel}>

@@ -1,14 +1,14 @@
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 import { StyleSheet } from 'react-native';
 
+import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/inputProps';
 import { Row } from '@/components/ui/Layout';
-import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import type { PlannerParams } from '@/lib/console/planner/plannerParams';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
+import { EMPTY_LIST_FILTERS, type PlannerParams } from '@/lib/console/planner/plannerParams';
 
 import { PeriodNavigation } from './PeriodNavigation';
 
@@ -23,23 +23,19 @@ const TYPE_OPTIONS: Option<PlannerParams['type']>[] = [
   { value: 'activities', label: 'Activities' },
 ];
 
-const NO_LIST_FILTERS = {
-  status: undefined,
-  overdue: undefined,
-  assigneeId: undefined,
-  from: undefined,
-  to: undefined,
-};
-
 export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
   const guardLeave = useLeaveGuard();
-  const { params, pushParams, replaceParams, openPanel } = usePlannerUrl();
+  const { params, pushParams, openPanel } = usePlannerParams();
   const { view, date } = params;
   const openNewItem = (type: WorkItemType) => guardLeave(() => openPanel({ [type]: 'new' }));
 
   function changeView(newView: PlannerParams['view']): void {
     if (newView !== view) {
-      pushParams({ ...NO_LIST_FILTERS, view: newView, ...(newView === 'list' && { from: date }) });
+      pushParams({
+        ...EMPTY_LIST_FILTERS,
+        view: newView,
+        ...(newView === 'list' && { from: date }),
+      });
     }
   }
 
@@ -60,12 +56,7 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
           onDateChange={(newDate) => pushParams({ date: newDate })}
         />
       )}
-      <SearchField
-        label="Search the planner"
-        value={params.search}
-        containerStyle={styles.search}
-        onChange={(search) => replaceParams({ search })}
-      />
+      <SearchFilter label="Search the planner" minWidth={140} />
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={changeView} />
       {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
       <Row style={isPanelOpen && styles.hidden}>
@@ -78,7 +69,6 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
 
 const styles = StyleSheet.create({
   toolbar: { flexShrink: 0 },
-  leading: { flexGrow: 100 },
-  search: { flexGrow: 50, flexBasis: 140 },
+  leading: { flexGrow: 6 },
   hidden: { display: 'none' },
 });

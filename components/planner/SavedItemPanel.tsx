@@ -2,10 +2,9 @@ import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { PendingPanel } from '@/components/console/PendingPanel';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import type { WorkItem } from '@/lib/console/planner/workItem';
-
-import { PendingPanel } from './PendingPanel';
 
 interface SavedItemPanelProps<Item> {
   title: string;
@@ -18,7 +17,7 @@ interface SavedItemPanelProps<Item> {
 /** Shows an existing item's details, or the form that edits or duplicates it. */
 export function SavedItemPanel<Item extends WorkItem>(props: SavedItemPanelProps<Item>) {
   const { title, query, renderDetails, renderForm } = props;
-  const { params, openItem } = usePlannerUrl();
+  const { params, openItem, closePanel } = usePlannerParams();
   const item = query.data;
 
   // A form never starts from a cached version, and stays open if its item is deleted meanwhile.
@@ -29,5 +28,5 @@ export function SavedItemPanel<Item extends WorkItem>(props: SavedItemPanelProps
   if (item !== undefined && params.mode === undefined && !hasErrorCode(query.error, 'not_found')) {
     return renderDetails(item);
   }
-  return <PendingPanel title={title} query={query} />;
+  return <PendingPanel title={title} query={query} onClose={closePanel} />;
 }

@@ -1,9 +1,9 @@
 import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { useOpenPage } from '@/components/console/LeaveGuard';
 import { LoadMoreButton } from '@/components/console/LoadMoreButton';
 import { RecordTable } from '@/components/console/RecordTable';
 import { QueryView } from '@/components/ui/QueryView';
@@ -23,7 +23,7 @@ import { buildWorkColumns } from './workColumns';
 
 interface TableOptions {
   selectedId?: string;
-  emptyMessage?: string;
+  emptyView?: ReactNode;
   /** By default a row opens its item in the planner. */
   onOpen?: (item: WorkItem) => void;
 }
@@ -36,23 +36,30 @@ function PagedTable({
   type,
   query,
   selectedId,
-  emptyMessage = 'Work that you book in the planner appears here.',
+  emptyView,
   onOpen,
 }: WorkTableProps & { query: UseInfiniteQueryResult<WorkItem[]> }) {
-  const router = useRouter();
-  const guardLeave = useLeaveGuard();
+  const openPage = useOpenPage();
   const { timeZone } = useAccount().company;
   const columns = buildWorkColumns(type, useFormatter(), useCurrentTime());
 
   function openInPlanner(item: WorkItem): void {
     const date = toCalendarDate(getScheduledAt(item), timeZone);
     const params = { date, [getItemType(item)]: item.id };
-    guardLeave(() => router.push({ pathname: '/console/planner', params }));
+    openPage({ pathname: '/console/planner', params });
   }
 
   function renderItems(items: WorkItem[]) {
     if (items.length === 0) {
-      return <EmptyView icon="calendar" title={`No ${type}`} message={emptyMessage} />;
+      return (
+        emptyView ?? (
+          <EmptyView
+            icon="calendar"
+            title={`No ${type} yet`}
+            message="Work that you book in the planner appears here."
+          />
+        )
+      );
     }
     return (
       <>

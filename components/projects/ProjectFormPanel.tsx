@@ -27,12 +27,13 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
   const form = useRecordForm({
     name: 'project',
     schema: formSchema,
-    record: project,
-    newValues: { name: '', client: '', clientId: null },
+    fetchRecord: (id) => api.request(projectsApi.get, { params: { id } }),
+    source: project ?? {
+      initialValues: { name: '', client: '', clientId: null },
+      createRecord: (body) => createProject.mutateAsync({ body }),
+    },
     toFormValues: ({ name, client, clientId }) => ({ name, client, clientId }),
     textFieldLabels: { name: 'Name', client: 'Client' },
-    fetchRecord: (id) => api.request(projectsApi.get, { params: { id } }),
-    createRecord: (body) => createProject.mutateAsync({ body }),
     updateRecord: (id, body) => updateProject.mutateAsync({ params: { id }, body }),
     onSaved: () => {
       showToast('Project saved');

@@ -1,7 +1,6 @@
 import type { Project } from '@crewdocket/domain/schemas/project';
-import { useRouter, type Href } from 'expo-router';
 
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { useOpenPage } from '@/components/console/LeaveGuard';
 import { RecordHeader } from '@/components/console/RecordHeader';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -10,9 +9,7 @@ import { ArchiveButton } from './ArchiveButton';
 
 export function ProjectHeader({ project, onEdit }: { project: Project; onEdit: () => void }) {
   const { id, name, client, clientId, archived } = project;
-  const router = useRouter();
-  const guardLeave = useLeaveGuard();
-  const openPage = (href: Href) => guardLeave(() => router.push(href));
+  const openPage = useOpenPage();
   const bookingParams = { appointment: 'new', projectId: id, ...(clientId && { clientId }) };
 
   return (

@@ -1,10 +1,12 @@
 import type { Project } from '@crewdocket/domain/schemas/project';
 
-import { VisitLists } from '@/components/clients/VisitLists';
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
+import { VisitLists } from '@/components/planner/VisitLists';
 import { WorkTable } from '@/components/planner/WorkTable';
 import { ReportsTable } from '@/components/reports/ReportsTable';
+import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { useProject } from '@/hooks/console/projects';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
@@ -14,12 +16,18 @@ import { ProjectHeader } from './ProjectHeader';
 
 function ProjectTabs({ projectId }: { projectId: string }) {
   const activities = <WorkTable type="activities" filter={{ projectId, order: 'desc' }} />;
+  const history = (
+    <Card>
+      <RecordHistory recordType="project" recordId={projectId} />
+    </Card>
+  );
   return (
     <RecordTabs
       tabs={[
         { value: 'visits', label: 'Visits', content: <VisitLists filter={{ projectId }} /> },
         { value: 'activities', label: 'Activities', content: activities },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ projectId }} /> },
+        { value: 'history', label: 'History', content: history },
       ]}
     />
   );

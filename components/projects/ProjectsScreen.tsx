@@ -1,13 +1,13 @@
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
 import type { Project } from '@crewdocket/domain/schemas/project';
-import { StyleSheet } from 'react-native';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
+import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
-import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { EmptyView } from '@/components/ui/States';
 import { useProjects } from '@/hooks/console/projects';
@@ -21,11 +21,25 @@ const FILTER_OPTIONS = [
   { value: 'archived', label: 'Archived' },
 ];
 
+const EMPTY_VIEWS = {
+  active: {
+    icon: 'folder',
+    title: 'No active projects',
+    message: 'A project groups the work and reports of one contract or site.',
+  },
+  archived: {
+    icon: 'archive',
+    title: 'No archived projects',
+    message: 'Archive a finished project to stop offering it for new work.',
+  },
+} as const;
+
 export function ProjectsScreen() {
   const projects = useProjects();
   const guardLeave = useLeaveGuard();
-  const { params, pushParams, replaceParams } = useUrlParams<'search' | 'filter' | 'edit'>();
-  const { search = '', filter = 'active', edit } = params;
+  const { params, pushParams } = useUrlParams<'search' | 'filter' | 'edit'>();
+  const { search = '', edit } = params;
+  const filter = params.filter === 'archived' ? 'archived' : 'active';
   const editedProject = projects.data?.find(({ id }) => id === edit);
   const isPanelOpen = edit === 'new' || editedProject !== undefined;
   const openPanel = (id: string) => guardLeave(() => pushParams({ edit: id }));
@@ -36,12 +50,10 @@ export function ProjectsScreen() {
         archived === (filter === 'archived') && matchesSearch(search, name, client),
     );
     if (items.length === 0) {
-      return (
-        <EmptyView
-          icon="folder"
-          title="No projects here"
-          message="A project groups the work and reports of one contract or site."
-        />
+      return search === '' ? (
+        <EmptyView {...EMPTY_VIEWS[filter]} />
+      ) : (
+        <NoMatchesView subject={`${filter} projects`} />
       );
     }
     return <ProjectsTable projects={items} selectedId={edit} onEdit={openPanel} />;
@@ -61,23 +73,16 @@ export function ProjectsScreen() {
       }
     >
       <Row wrap>
-        <SearchField
-          label="Search projects"
-          value={search}
-          containerStyle={styles.search}
-          onChange={(text) => replaceParams({ search: text })}
-        />
         <SegmentedControl
           label="Show"
           options={FILTER_OPTIONS}
           value={filter}
           onChange={(value) => pushParams({ filter: value })}
         />
+        <SearchFilter label="Search projects" />
         <Button label="New project" icon="plus" onPress={() => openPanel('new')} />
       </Row>
       <QueryView query={projects}>{renderProjects}</QueryView>
     </ConsolePage>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 200 } });

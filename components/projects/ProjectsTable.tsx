@@ -1,7 +1,6 @@
 import type { Project } from '@crewdocket/domain/schemas/project';
-import { useRouter } from 'expo-router';
 
-import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { useOpenPage } from '@/components/console/LeaveGuard';
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
 import { TitleCell } from '@/components/console/tableCells';
 import { Button } from '@/components/ui/Button';
@@ -16,8 +15,7 @@ interface ProjectsTableProps {
 }
 
 export function ProjectsTable({ projects, selectedId, onEdit }: ProjectsTableProps) {
-  const router = useRouter();
-  const guardLeave = useLeaveGuard();
+  const openPage = useOpenPage();
 
   const columns: TableColumn<Project>[] = [
     {
@@ -52,7 +50,7 @@ export function ProjectsTable({ projects, selectedId, onEdit }: ProjectsTablePro
       selectedId={selectedId}
       rowAction={{
         getLabel: ({ name }) => `Open ${name}`,
-        onPress: ({ id }) => guardLeave(() => router.push(`/console/projects/${id}`)),
+        onPress: ({ id }) => openPage(`/console/projects/${id}`),
       }}
     />
   );

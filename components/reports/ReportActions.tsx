@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClient } from '@/hooks/console/clients';
-import { useDownloadPdf } from '@/hooks/console/reports';
 import { useInvoicing } from '@/hooks/console/useInvoicing';
 
 import { MailReportDialog } from './MailReportDialog';
@@ -23,7 +22,6 @@ export function ReportActions({ report }: { report: Report }) {
   const { user } = useAccount();
   const { confirm, confirmDialog } = useConfirmDialog();
   const client = useClient(report.clientId);
-  const downloadPdf = useDownloadPdf();
   const invoicing = useInvoicing();
   const [isMailOpen, setIsMailOpen] = useState(false);
   const isInvoiced = report.invoicedAt !== null;
@@ -52,13 +50,6 @@ export function ReportActions({ report }: { report: Report }) {
         icon="mail"
         loading={isMailOpen && client.isLoading}
         onPress={() => void openMailDialog()}
-      />
-      <Button
-        small
-        label="Export PDF"
-        icon="download"
-        loading={downloadPdf.isPending}
-        onPress={() => downloadPdf.mutate(report)}
       />
       {isMailOpen && !client.isLoading && (
         <MailReportDialog

@@ -1,10 +1,10 @@
 import { formatCount } from '@crewdocket/domain/format';
 import type { Report } from '@crewdocket/domain/schemas/report';
 
+import { DetailList } from '@/components/console/DetailList';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { ReportAnswers } from '@/components/report/ReportAnswers';
 import { Banner } from '@/components/ui/Banner';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { Column, Divider } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { useFormatter } from '@/contexts/FormatterContext';
@@ -12,33 +12,26 @@ import { useTemplateVersion } from '@/hooks/useTemplateVersion';
 
 import { PhotoGallery } from './PhotoGallery';
 
-function ReportFacts({ report }: { report: Report }) {
+function ReportHeading({ report }: { report: Report }) {
   const { formatInstant } = useFormatter();
   const { heading, invoicedAt } = report;
-  const facts = [
-    { icon: 'briefcase', label: 'Client', text: heading.client },
-    { icon: 'map-pin', label: 'Address', text: heading.address },
-    { icon: 'folder', label: 'Project', text: heading.project },
-    { icon: 'user', label: 'Author', text: report.authorName },
-    { icon: 'clock', label: 'Submitted', text: formatInstant(report.submittedAt, 'dateTime') },
-    { icon: 'inbox', label: 'Received', text: formatInstant(report.receivedAt, 'dateTime') },
-    {
-      icon: 'check-circle',
-      label: 'Invoiced',
-      text: invoicedAt ? formatInstant(invoicedAt, 'date') : '',
-    },
-  ] as const;
-
   return (
-    <Column gap={10}>
-      {facts
-        .filter(({ text }) => text !== '')
-        .map(({ icon, label, text }) => (
-          <DetailRow key={label} icon={icon} label={label}>
-            {text}
-          </DetailRow>
-        ))}
-    </Column>
+    <DetailList
+      details={[
+        { icon: 'briefcase', label: 'Client', value: heading.client },
+        { icon: 'map-pin', label: 'Address', value: heading.address },
+        { icon: 'folder', label: 'Project', value: heading.project },
+        { icon: 'user', label: 'Author', value: report.authorName },
+        { icon: 'clock', label: 'Submitted', value: formatInstant(report.submittedAt, 'dateTime') },
+        { icon: 'inbox', label: 'Received', value: formatInstant(report.receivedAt, 'dateTime') },
+        { icon: 'layout', label: 'Template', value: `Version ${report.templateVersion}` },
+        {
+          icon: 'check-circle',
+          label: 'Invoiced',
+          value: invoicedAt && formatInstant(invoicedAt, 'date'),
+        },
+      ]}
+    />
   );
 }
 
@@ -53,7 +46,7 @@ export function ReportDetails({ report }: { report: Report }) {
           The author’s phone keeps trying whenever it has a connection.
         </Banner>
       )}
-      <ReportFacts report={report} />
+      <ReportHeading report={report} />
       <Divider />
       <QueryView query={template}>
         {({ fields }) => (

@@ -1,9 +1,25 @@
+import type { Report } from '@crewdocket/domain/schemas/report';
+
 import { SidePanel } from '@/components/console/SidePanel';
+import { Button } from '@/components/ui/Button';
 import { QueryView } from '@/components/ui/QueryView';
-import { useReport } from '@/hooks/console/reports';
+import { useDownloadPdf, useReport } from '@/hooks/console/reports';
 
 import { ReportActions } from './ReportActions';
 import { ReportDetails } from './ReportDetails';
+
+function ExportPdfButton({ report }: { report: Report }) {
+  const downloadPdf = useDownloadPdf();
+  return (
+    <Button
+      small
+      label="Export PDF"
+      icon="download"
+      loading={downloadPdf.isPending}
+      onPress={() => downloadPdf.mutate(report)}
+    />
+  );
+}
 
 export function ReportPanel({ reportId, onClose }: { reportId: string; onClose: () => void }) {
   const query = useReport(reportId);
@@ -13,7 +29,8 @@ export function ReportPanel({ reportId, onClose }: { reportId: string; onClose: 
     <SidePanel
       width={470}
       title={report?.heading.title || 'Report'}
-      overline={report && `Report ${report.number} · Template version ${report.templateVersion}`}
+      overline={report && `Report ${report.number}`}
+      titleAction={report && <ExportPdfButton report={report} />}
       footer={report && <ReportActions report={report} />}
       onClose={onClose}
     >

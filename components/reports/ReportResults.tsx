@@ -1,12 +1,11 @@
 import type { ReportSummary } from '@crewdocket/domain/schemas/report';
 
+import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import type { TableColumn } from '@/components/console/RecordTable';
-import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Column } from '@/components/ui/Layout';
-import { EmptyView } from '@/components/ui/States';
 import type { useReports } from '@/hooks/console/reports';
-import { useReportParams } from '@/hooks/console/useReportParams';
+import { REPORT_FILTER_PARAMS, useReportParams } from '@/hooks/console/useReportParams';
 import { useReportSelection, type ReportSelectionState } from '@/hooks/console/useReportSelection';
 
 import { ReportList } from './ReportList';
@@ -38,18 +37,11 @@ function createSelectionColumn(selection: ReportSelectionState): TableColumn<Rep
 }
 
 export function ReportResults({ reports }: { reports: ReturnType<typeof useReports> }) {
-  const { params, filter, isFiltered, pushParams, clearFilter } = useReportParams();
+  const { filter, isFiltered, openReportId, pushParams } = useReportParams();
   const listedReports = reports.data ?? [];
   const selection = useReportSelection(filter, listedReports);
 
-  const noMatchesView = (
-    <EmptyView
-      icon="search"
-      title="No reports match"
-      message="Try other words or a longer period."
-      action={<Button label="Clear filters" variant="secondary" onPress={clearFilter} />}
-    />
-  );
+  const noMatchesView = <NoMatchesView subject="reports" paramNames={REPORT_FILTER_PARAMS} />;
 
   return (
     <Column gap={8}>
@@ -57,7 +49,7 @@ export function ReportResults({ reports }: { reports: ReturnType<typeof useRepor
       <ReportList
         query={reports}
         leadingColumn={createSelectionColumn(selection)}
-        openReportId={params.report}
+        openReportId={openReportId}
         emptyView={isFiltered ? noMatchesView : <NoReportsView />}
         onOpen={({ id }) => pushParams({ report: id })}
       />

@@ -7,7 +7,7 @@ import { ReportResults } from './ReportResults';
 import { ReportsToolbar } from './ReportsToolbar';
 
 export function ReportsScreen() {
-  const { params, filter, pushParams } = useReportParams();
+  const { filter, openReportId, pushParams } = useReportParams();
   const reports = useReports(filter);
   const closePanel = () => pushParams({ report: undefined });
 
@@ -15,9 +15,9 @@ export function ReportsScreen() {
     <ConsolePage
       title="Reports"
       panel={
-        params.report ? (
-          <ReportPanel key={params.report} reportId={params.report} onClose={closePanel} />
-        ) : null
+        openReportId && (
+          <ReportPanel key={openReportId} reportId={openReportId} onClose={closePanel} />
+        )
       }
     >
       <ReportsToolbar />

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { DateRangeFilter } from '@/components/console/DateRangeFilter';
-import { PersonFilter } from '@/components/console/PersonFilter';
+import { DateRangeFilter } from '@/components/console/filters/DateRangeFilter';
+import { PersonFilter } from '@/components/console/filters/PersonFilter';
+import { ProjectFilter } from '@/components/console/filters/ProjectFilter';
+import { SearchFilter } from '@/components/console/filters/SearchFilter';
+import { SelectFilter } from '@/components/console/filters/SelectFilter';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { SearchField } from '@/components/ui/SearchField';
-import { SelectField } from '@/components/ui/SelectField';
-import { useProjects } from '@/hooks/console/projects';
 import { useReportParams } from '@/hooks/console/useReportParams';
 
 import { ExportDialog } from './ExportDialog';
@@ -18,40 +17,20 @@ const INVOICED_OPTIONS = [
 ];
 
 export function ReportsToolbar() {
-  const { filter, dateRange, pushParams, replaceParams } = useReportParams();
-  const { data: projects = [] } = useProjects();
+  const { filter, dateRange, pushParams } = useReportParams();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   return (
     <Row wrap>
-      <SearchField
-        label="Search reports"
-        value={filter.search ?? ''}
-        containerStyle={styles.search}
-        onChange={(search) => replaceParams({ search })}
-      />
-      <PersonFilter
-        value={filter.authorId}
-        containerStyle={styles.filter}
-        onChange={(authorId) => pushParams({ authorId })}
-      />
-      <SelectField
-        hideLabel
-        label="Project"
-        emptyLabel="All projects"
-        options={projects.map(({ id, name }) => ({ value: id, label: name }))}
-        value={filter.projectId ?? ''}
-        containerStyle={styles.filter}
-        onChange={(projectId) => pushParams({ projectId })}
-      />
-      <DateRangeFilter value={dateRange} containerStyle={styles.dates} onChange={pushParams} />
-      <SelectField
-        hideLabel
+      <SearchFilter label="Search reports" minWidth={300} />
+      <DateRangeFilter value={dateRange} onChange={pushParams} />
+      <PersonFilter value={filter.authorId} onChange={(authorId) => pushParams({ authorId })} />
+      <ProjectFilter value={filter.projectId} onChange={(projectId) => pushParams({ projectId })} />
+      <SelectFilter
         label="Invoicing"
-        emptyLabel="Any status"
+        emptyLabel="Invoiced or not"
         options={INVOICED_OPTIONS}
-        value={String(filter.invoiced ?? '')}
-        containerStyle={styles.filter}
+        value={filter.invoiced?.toString()}
         onChange={(invoiced) => pushParams({ invoiced })}
       />
       <Button
@@ -64,10 +43,3 @@ export function ReportsToolbar() {
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { flexGrow: 3, flexBasis: 300 },
-  filter: { flexGrow: 1, flexBasis: 150 },
-  // Sized by its content, because a custom range needs twice the width of a preset.
-  dates: { flexGrow: 1 },
-});

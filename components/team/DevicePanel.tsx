@@ -1,7 +1,7 @@
+import { DetailList } from '@/components/console/DetailList';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
 import { LicenceExpiry } from '@/components/licences/LicenceExpiry';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormatter } from '@/contexts/FormatterContext';
@@ -19,27 +19,20 @@ interface DevicePanelProps {
 export function DevicePanel({ device, allDevices, onClose }: DevicePanelProps) {
   const { formatInstant } = useFormatter();
   const now = useCurrentTime();
+  const { registeredAt, lastSeenAt } = device;
 
   return (
     <SidePanel title={describeDevice(device)} overline="Device" onClose={onClose}>
-      <DetailRow icon="activity" label="Status">
-        <StatusChip status={device.status} />
-      </DetailRow>
-      <DetailRow icon="award" label="Licence">
-        <LicenceExpiry device={device} now={now} />
-      </DetailRow>
-      <DetailRow icon="smartphone" label="System">
-        {PLATFORM_LABELS[device.platform]}
-      </DetailRow>
-      <DetailRow icon="user" label="Username">
-        {device.owner.username}
-      </DetailRow>
-      <DetailRow icon="calendar" label="Registered">
-        {formatInstant(device.registeredAt, 'dateTime')}
-      </DetailRow>
-      <DetailRow icon="clock" label="Last seen">
-        {formatInstant(device.lastSeenAt, 'dateTime')}
-      </DetailRow>
+      <DetailList
+        details={[
+          { icon: 'activity', label: 'Status', value: <StatusChip status={device.status} /> },
+          { icon: 'award', label: 'Licence', value: <LicenceExpiry device={device} now={now} /> },
+          { icon: 'smartphone', label: 'System', value: PLATFORM_LABELS[device.platform] },
+          { icon: 'user', label: 'Username', value: device.owner.username },
+          { icon: 'calendar', label: 'Registered', value: formatInstant(registeredAt, 'dateTime') },
+          { icon: 'clock', label: 'Last seen', value: formatInstant(lastSeenAt, 'dateTime') },
+        ]}
+      />
       <DeviceActions device={device} allDevices={allDevices} now={now} />
       <Divider />
       <RecordHistory recordType="device" recordId={device.id} />

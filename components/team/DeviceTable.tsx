@@ -1,5 +1,6 @@
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
 
+import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
 import { LicenceExpiry } from '@/components/licences/LicenceExpiry';
 import { AppText } from '@/components/ui/AppText';
@@ -35,7 +36,7 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
     );
   }
   if (items.length === 0) {
-    return <EmptyView icon="search" title="No device matches" message="Try another name." />;
+    return <NoMatchesView subject="devices" />;
   }
 
   const columns: TableColumn<TeamDevice>[] = [

@@ -1,10 +1,10 @@
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
 import type { User } from '@crewdocket/domain/schemas/user';
 
+import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
 import { PersonCell } from '@/components/console/tableCells';
 import { AppText } from '@/components/ui/AppText';
-import { EmptyView } from '@/components/ui/States';
 import { ROLE_LABELS, type Team } from '@/lib/console/team/team';
 
 import { PersonStatusChip } from './PersonStatusChip';
@@ -19,7 +19,7 @@ interface PeopleTableProps {
 export function PeopleTable({ team, search, openId, onOpen }: PeopleTableProps) {
   const items = team.users.filter((user) => matchesSearch(search, user.displayName, user.username));
   if (items.length === 0) {
-    return <EmptyView icon="search" title="Nobody matches" message="Try another name." />;
+    return <NoMatchesView subject="people" />;
   }
 
   function renderDeviceNames({ id }: User) {

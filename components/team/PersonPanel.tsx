@@ -1,8 +1,8 @@
 import type { User } from '@crewdocket/domain/schemas/user';
 
+import { DetailList } from '@/components/console/DetailList';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
-import { DetailRow } from '@/components/ui/DetailRow';
 import { Divider, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
@@ -27,20 +27,14 @@ export function PersonPanel({ user, allUsers, onClose }: PersonPanelProps) {
 
   return (
     <SidePanel title={user.displayName} overline={ROLE_LABELS[user.role]} onClose={onClose}>
-      <DetailRow icon="activity" label="Status">
-        <PersonStatusChip user={user} />
-      </DetailRow>
-      <DetailRow icon="user" label="Username">
-        {user.username}
-      </DetailRow>
-      {user.email !== null && (
-        <DetailRow icon="mail" label="E-mail">
-          {user.email}
-        </DetailRow>
-      )}
-      <DetailRow icon="calendar" label="Joined">
-        {formatInstant(user.createdAt, 'date')}
-      </DetailRow>
+      <DetailList
+        details={[
+          { icon: 'activity', label: 'Status', value: <PersonStatusChip user={user} /> },
+          { icon: 'user', label: 'Username', value: user.username },
+          { icon: 'mail', label: 'E-mail', value: user.email },
+          { icon: 'calendar', label: 'Joined', value: formatInstant(user.createdAt, 'date') },
+        ]}
+      />
       <Row wrap>
         <RenameButton small user={user} />
         {!isCurrentUser && <ActivationButton user={user} />}

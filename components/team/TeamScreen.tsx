@@ -1,9 +1,7 @@
-import { StyleSheet } from 'react-native';
-
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
-import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useTeam } from '@/hooks/console/team';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
@@ -24,7 +22,7 @@ const VIEW_OPTIONS = [
 
 export function TeamScreen() {
   const team = useTeam();
-  const { params, pushParams, replaceParams } = useUrlParams<'view' | 'search' | 'open'>();
+  const { params, pushParams } = useUrlParams<'view' | 'search' | 'open'>();
   const { search = '', open: openId } = params;
   const view = params.view === 'people' ? 'people' : 'devices';
   const openPanel = ({ id }: { id: string }) => pushParams({ open: id });
@@ -59,17 +57,10 @@ export function TeamScreen() {
           value={view}
           onChange={(value) => pushParams({ view: value, open: undefined })}
         />
-        <SearchField
-          label="Search the team"
-          value={search}
-          containerStyle={styles.search}
-          onChange={(text) => replaceParams({ search: text })}
-        />
+        <SearchFilter label="Search the team" />
         <InviteManagerButton />
       </Row>
       <QueryView query={team}>{renderTable}</QueryView>
     </ConsolePage>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 160 } });

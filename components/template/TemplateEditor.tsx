@@ -11,6 +11,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useTemplateEditor } from '@/hooks/console/useTemplateEditor';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { parseId } from '@/lib/console/parseId';
 import { showToast } from '@/lib/toasts';
 
 import { FieldList } from './FieldList';
@@ -23,6 +24,7 @@ export function TemplateEditor({ latest }: { latest: ReportTemplate }) {
   const guardLeave = useLeaveGuard();
   const isWide = useBreakpoint() === 'wide';
   const { params, pushParams } = useUrlParams<'version'>();
+  const openVersionId = parseId(params.version);
   const closeVersion = () => pushParams({ version: undefined });
 
   function saveChanges(): void {
@@ -86,8 +88,8 @@ export function TemplateEditor({ latest }: { latest: ReportTemplate }) {
         </ScrollView>
         {isWide && <LivePreview control={editor.control} style={styles.preview} />}
       </Row>
-      {params.version !== undefined && (
-        <VersionDialog id={params.version} onStart={startFromVersion} onClose={closeVersion} />
+      {openVersionId !== undefined && (
+        <VersionDialog id={openVersionId} onStart={startFromVersion} onClose={closeVersion} />
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { QueryView } from '@/components/ui/QueryView';
-import { useLatestTemplate } from '@/hooks/console/useTemplateEditor';
+import { useLatestTemplate } from '@/hooks/console/templates';
 
 import { TemplateEditor } from './TemplateEditor';
 

@@ -8,7 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useTemplateVersions } from '@/hooks/console/useTemplateEditor';
+import { useTemplateVersions } from '@/hooks/console/templates';
 
 interface VersionListProps {
   latest: ReportTemplate;

@@ -9,6 +9,8 @@ export interface PanelContentProps {
   title: string;
   /** Small capitals above the title. */
   overline?: string;
+  /** A button beside the title. */
+  titleAction?: ReactNode;
   /** Buttons that stay visible below the scrolling content. */
   footer?: ReactNode;
   onClose: () => void;
@@ -16,7 +18,8 @@ export interface PanelContentProps {
 }
 
 /** The header, scrolling body and footer that dialogs, sheets and side panels share. */
-export function PanelContent({ title, overline, footer, onClose, children }: PanelContentProps) {
+export function PanelContent(props: PanelContentProps) {
+  const { title, overline, titleAction, footer, onClose, children } = props;
   return (
     <>
       <Row style={styles.header}>
@@ -30,6 +33,7 @@ export function PanelContent({ title, overline, footer, onClose, children }: Pan
             {title}
           </AppText>
         </Column>
+        {titleAction}
         <IconButton icon="x" label="Close" style={styles.close} onPress={onClose} />
       </Row>
       <ScrollView

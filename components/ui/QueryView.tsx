@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { ReactNode } from 'react';
 
 import { ErrorView, LoadingView } from './States';
@@ -7,9 +8,12 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Draws the loading and error states of a query. Loaded data stays visible if a refetch fails. */
+/**
+ * Draws the loading and error states of a query. Loaded data stays visible if a refetch fails,
+ * unless the record has been deleted.
+ */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>) {
-  if (query.data !== undefined) {
+  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found')) {
     return children(query.data);
   }
   if (query.error) {

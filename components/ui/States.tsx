@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -38,6 +39,9 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
 }
 
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  if (hasErrorCode(error, 'not_found')) {
+    return <EmptyView icon="help-circle" title="Not found" message={error.message} />;
+  }
   return (
     <EmptyView
       icon="cloud-off"

@@ -1,10 +1,11 @@
-import { createApiError, getErrorMessage, hasErrorCode } from '@crewdocket/domain/errors';
+import { hasErrorCode } from '@crewdocket/domain/errors';
 import { useRef, useState } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { pickEditedFields, rebaseEdits } from '@/lib/console/editedFields';
+import { pickEditedFields } from '@/lib/console/editedFields';
 import { generateId } from '@/lib/console/generateId';
+import { assertFormIsCurrent, rebaseForm } from '@/lib/console/rebaseForm';
 
 import { useValidatedForm } from '../useValidatedForm';
 import { useFormDraft } from './useFormDraft';
@@ -14,36 +15,26 @@ interface RevisedRecord {
   revision: number;
 }
 
+interface NewRecord<Values, Fields, Saved> {
+  initialValues: Values;
+  createRecord: (body: Fields & { id: string }) => Promise<Saved>;
+}
+
 interface RecordFormOptions<Values, Fields, Saved> {
-  /** Identifies the form's draft, together with the id of `record`. */
+  /** Identifies the form's draft, together with the id of the edited record. */
   name: string;
   schema: z.ZodType<Fields, Values>;
-  /** Undefined for a new record, whose form starts from `newValues`. */
-  record: Saved | undefined;
-  newValues: NoInfer<Values>;
+  /** The record to edit, or the means to create one. */
+  source: NoInfer<Saved> | NewRecord<NoInfer<Values>, NoInfer<Fields>, NoInfer<Saved>>;
   toFormValues: (record: NoInfer<Saved>) => NoInfer<Values>;
   /** The labels of text fields by name. A conflict quotes the text that saving would replace. */
-  textFieldLabels: Record<string, string>;
-  fetchRecord: (id: string) => Promise<NoInfer<Saved>>;
-  createRecord: (body: NoInfer<Fields> & { id: string }) => Promise<NoInfer<Saved>>;
+  textFieldLabels?: Record<string, string>;
+  fetchRecord: (id: string) => Promise<Saved>;
   updateRecord: (
     id: string,
     body: Partial<NoInfer<Fields>> & { revision: number },
   ) => Promise<NoInfer<Saved>>;
   onSaved: (record: NoInfer<Saved>) => void;
-}
-
-function describeConflict(
-  ownEdits: FieldValues,
-  otherEdits: FieldValues,
-  textFieldLabels: Record<string, string>,
-): string {
-  const replacements = Object.entries(textFieldLabels)
-    .filter(([name]) => name in ownEdits && otherEdits[name] && ownEdits[name] !== otherEdits[name])
-    .map(([name, label]) => `Your text would replace theirs in ${label}: “${otherEdits[name]}”.`);
-  const advice =
-    'The form now shows their version with your changes on top. Check it and save again.';
-  return [getErrorMessage('stale_revision'), advice, ...replacements].join(' ');
 }
 
 /**
@@ -55,35 +46,26 @@ export function useRecordForm<
   Fields extends FieldValues,
   Saved extends RevisedRecord,
 >(options: RecordFormOptions<Values, Fields, Saved>) {
-  const { name, schema, record, newValues, toFormValues, textFieldLabels } = options;
+  const { name, schema, source, toFormValues, textFieldLabels = {} } = options;
+  const isSaved = (candidate: typeof source): candidate is Saved => 'revision' in candidate;
   // Fixed when the form opens, which makes a retried create idempotent.
   const [newId] = useState(generateId);
-  // The version that the edits apply to. A refetch of `record` must not replace it unnoticed.
-  const baseRef = useRef(record);
+  // The version that the edits apply to. A refetch of `source` must not replace it unnoticed.
+  const baseRef = useRef(source);
   const hasAttemptedCreateRef = useRef(false);
 
+  const initialValues = isSaved(source) ? toFormValues(source) : source.initialValues;
   const validatedForm = useValidatedForm({
     schema,
-    defaultValues: (record ? toFormValues(record) : newValues) as DefaultValues<Values>,
+    defaultValues: initialValues as DefaultValues<Values>,
     onSubmit: saveRecord,
   });
   const { form } = validatedForm;
-  const { clearDraft } = useFormDraft(form, `${name}.${record?.id ?? 'new'}`);
-
-  /** Moves the form from `base` to `latest`, and returns the message that explains the result. */
-  function rebaseForm(base: Saved, latest: Saved): string {
-    const baseValues = toFormValues(base);
-    const latestValues = toFormValues(latest);
-    const typedValues = form.getValues();
-    const ownEdits = pickEditedFields(baseValues, typedValues);
-    baseRef.current = latest;
-    form.reset(latestValues);
-    form.reset(rebaseEdits(baseValues, typedValues, latestValues), { keepDefaultValues: true });
-    return describeConflict(ownEdits, pickEditedFields(baseValues, latestValues), textFieldLabels);
-  }
+  const { clearDraft } = useFormDraft(form, `${name}.${isSaved(source) ? source.id : 'new'}`);
 
   async function saveEdits(base: Saved, fields: Fields): Promise<Saved> {
-    const edits = pickEditedFields(schema.safeParse(toFormValues(base)).data, fields);
+    const baseValues = toFormValues(base);
+    const edits = pickEditedFields(schema.safeParse(baseValues).data, fields);
     if (Object.keys(edits).length === 0) {
       return base;
     }
@@ -93,15 +75,19 @@ export function useRecordForm<
       if (!hasErrorCode(error, 'stale_revision')) {
         throw error;
       }
-      const message = rebaseForm(base, await options.fetchRecord(base.id));
-      throw createApiError('stale_revision', { message });
+      const latest = await options.fetchRecord(base.id);
+      baseRef.current = latest;
+      throw rebaseForm(form, { baseValues, latestValues: toFormValues(latest), textFieldLabels });
     }
   }
 
-  async function saveNewRecord(fields: Fields): Promise<Saved> {
+  async function saveNewRecord(
+    { createRecord }: NewRecord<Values, Fields, Saved>,
+    fields: Fields,
+  ): Promise<Saved> {
     const isRetry = hasAttemptedCreateRef.current;
     hasAttemptedCreateRef.current = true;
-    const created = await options.createRecord({ ...fields, id: newId });
+    const created = await createRecord({ ...fields, id: newId });
     baseRef.current = created;
     // If an earlier attempt arrived, `created` lacks whatever was typed after it.
     return isRetry ? saveEdits(created, fields) : created;
@@ -109,7 +95,10 @@ export function useRecordForm<
 
   async function saveRecord(fields: Fields): Promise<void> {
     const base = baseRef.current;
-    const saved = await (base === undefined ? saveNewRecord(fields) : saveEdits(base, fields));
+    if (isSaved(source) && isSaved(base)) {
+      assertFormIsCurrent(form, { latestValues: toFormValues(base), textFieldLabels });
+    }
+    const saved = await (isSaved(base) ? saveEdits(base, fields) : saveNewRecord(base, fields));
     clearDraft();
     options.onSaved(saved);
   }

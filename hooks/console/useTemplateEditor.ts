@@ -1,4 +1,3 @@
-import { templatesApi } from '@crewdocket/domain/api/templates';
 import { mergeTemplateFields } from '@crewdocket/domain/rules/templateMerge';
 import type {
   ReportTemplate,
@@ -17,24 +16,14 @@ import {
 } from '@/lib/console/templateForm';
 import { dismissToast, showToast } from '@/lib/toasts';
 
-import { usePagedList } from '../useApiList';
-import { useApiMutation } from '../useApiMutation';
-import { useApiQuery } from '../useApiQuery';
 import { useValidatedForm } from '../useValidatedForm';
+import { useCreateTemplate } from './templates';
 import { useFormDraft } from './useFormDraft';
-
-export function useLatestTemplate() {
-  return useApiQuery(templatesApi.getCurrent, {}, { dependsOn: ['template'] });
-}
-
-export function useTemplateVersions() {
-  return usePagedList(templatesApi.list, { limit: 10 }, { dependsOn: ['template'] });
-}
 
 export type TemplateControl = Control<TemplateFormValues, unknown, TemplateInput>;
 
 export function useTemplateEditor(latest: ReportTemplate) {
-  const createTemplate = useApiMutation(templatesApi.create, { changes: ['template'] });
+  const createTemplate = useCreateTemplate();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm<
     TemplateFormValues,
     TemplateInput
@@ -43,7 +32,7 @@ export function useTemplateEditor(latest: ReportTemplate) {
     defaultValues: buildFormValues(latest),
     onSubmit: saveVersion,
   });
-  const { clearDraft } = useFormDraft(form, 'template', { storeAllValues: true });
+  const { clearDraft } = useFormDraft(form, 'template');
   const { reset, getValues } = form;
   const baseVersion = useWatch({ control, name: 'base.version' });
   const isEdited = useWatch({ control, compute: hasChanges });

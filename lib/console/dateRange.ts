@@ -39,12 +39,12 @@ export function getPresetRange(preset: DatePreset, today: string) {
   return PRESET_RANGES[preset](today);
 }
 
-/** Reads a range from URL parameters, ignoring a value that is not a date. */
-export function parseDateRange({ from, to }: Partial<DateRange>): DateRange {
-  return {
-    from: calendarDateSchema.safeParse(from).data,
-    to: calendarDateSchema.safeParse(to).data,
-  };
+/** Reads a range from URL parameters, ignoring a malformed date and an end before the start. */
+export function parseDateRange(params: Partial<DateRange>): DateRange {
+  const from = calendarDateSchema.safeParse(params.from).data;
+  const to = calendarDateSchema.safeParse(params.to).data;
+  const isReversed = from !== undefined && to !== undefined && to < from;
+  return { from, to: isReversed ? undefined : to };
 }
 
 /** The half-open interval of instants that the dates cover in `timeZone`. */

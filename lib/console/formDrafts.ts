@@ -4,12 +4,19 @@ const STORAGE_PREFIX = 'crewdocket.formDraft.';
 
 const mountedKeys = new Set<string>();
 
-export function readFormDraft(key: string): unknown {
-  return JSON.parse(sessionStorage.getItem(STORAGE_PREFIX + key) ?? 'null');
+interface FormDraft<Values> {
+  /** The values that the edit started from. They may be older than the saved record. */
+  baseValues: Values;
+  values: Values;
 }
 
-export function writeFormDraft(key: string, values: unknown): void {
-  sessionStorage.setItem(STORAGE_PREFIX + key, JSON.stringify(values));
+export function readFormDraft<Values>(key: string): FormDraft<Values> | null {
+  const json = sessionStorage.getItem(STORAGE_PREFIX + key);
+  return json === null ? null : (JSON.parse(json) as FormDraft<Values>);
+}
+
+export function writeFormDraft(key: string, draft: FormDraft<unknown>): void {
+  sessionStorage.setItem(STORAGE_PREFIX + key, JSON.stringify(draft));
 }
 
 export function clearFormDraft(key: string): void {

@@ -11,8 +11,8 @@ import { createCompany, createPendingEmployee } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 
 import { expectAccessible } from './support/accessibility';
+import { submitForm } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { submitForm } from './support/submitForm';
 
 test('a manager changes their password', async ({ server, openConsole }) => {
   const manager = await createCompany(server);

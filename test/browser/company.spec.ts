@@ -4,6 +4,7 @@ import { createCompany } from '@/test/support/factories';
 import { createPhoto } from '@/test/support/photos';
 
 import { expectAccessible } from './support/accessibility';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 test('saving the details keeps a concurrent change to another field', async ({
@@ -16,7 +17,9 @@ test('saving the details keeps a concurrent change to another field', async ({
   await page.getByLabel('Time zone').selectOption('Europe/London');
   await manager.request(companyApi.update, { body: { sector: 'Plumbing' } });
 
-  await page.getByRole('button', { name: 'Save details' }).click();
+  await getButton(page, 'Save details').click();
+  await expect(page.getByRole('alert')).toContainText('Someone else changed this');
+  await getButton(page, 'Save details').click();
 
   await expect(page.getByText('Company details saved')).toBeVisible();
   expect(await manager.request(companyApi.get, {})).toMatchObject({

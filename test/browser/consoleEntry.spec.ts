@@ -11,8 +11,8 @@ import { createCompany, generateCredentials } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { expectAccessible } from './support/accessibility';
+import { submitForm } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { submitForm } from './support/submitForm';
 
 test('signing in opens the requested page, and the browser logs no error', async ({
   server,

@@ -3,6 +3,7 @@ import { projectsApi } from '@crewdocket/domain/api/projects';
 import { createCompany } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function openProjectFormWithText(server, openConsole) {
@@ -68,6 +69,40 @@ test('search text with URL syntax survives a reload', async ({ server, openConso
   await page.reload();
 
   await expect(page.getByRole('searchbox')).toHaveValue('50% & a+b #1 %20');
+});
+
+test('a page whose script is gone offers a reload', async ({ server, openConsole }) => {
+  const page = await openConsole(await createCompany(server), '/console/projects');
+  await page.route('**/hours-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.goto('/console/hours');
+
+  await expect(page.getByText('This page could not be shown')).toBeVisible();
+  await expect(page.getByRole('navigation')).toBeVisible();
+  await page.unrouteAll();
+  await getButton(page, 'Reload').click();
+
+  await expect(page.getByText('No hours in this period')).toBeVisible();
+});
+
+test('a failure outside the signed-in pages offers a reload', async ({ server, createPage }) => {
+  const page = await createPage({ baseURL: server.url });
+  await page.route('**/sign-in-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.goto('/console/sign-in');
+
+  await expect(page).toHaveTitle('Something went wrong · Crewdocket');
+  await page.unrouteAll();
+  await getButton(page, 'Reload').click();
+
+  await expect(page).toHaveTitle('Sign in · Crewdocket');
+});
+
+test('malformed URL parameters are ignored', async ({ server, openConsole }) => {
+  const url = '/console/hours?userId=x&entry=y&from=2027-04-01&to=2027-03-01';
+
+  const page = await openConsole(await createCompany(server), url);
+
+  await expect(page.getByText('No hours in this period')).toBeVisible();
+  await expect(page.getByLabel('Dates')).toHaveValue('thisMonth');
 });
 
 test('a narrow window opens the menu as a drawer', async ({ server, openConsole }) => {

@@ -23,7 +23,7 @@ async function openLiveProjects(openConsole, manager, contextOptions = {}) {
   await expect(page.getByText('Live', { exact: true })).toBeVisible();
   await page.clock.runFor(1000);
   await page.getByRole('link', { name: 'Projects' }).click();
-  await expect(page.getByText('No projects here')).toBeVisible();
+  await expect(page.getByText('No active projects')).toBeVisible();
   return page;
 }
 
@@ -76,7 +76,7 @@ test('the console polls when WebSockets are blocked', async ({ server, openConso
   const page = await openConsole(manager, 'about:blank');
   await page.routeWebSocket(/\/api\/hub/, (socket) => socket.close());
   await page.goto('/console/projects');
-  await expect(page.getByText('No projects here')).toBeVisible();
+  await expect(page.getByText('No active projects')).toBeVisible();
 
   await createProject(manager);
   await page.clock.fastForward(10_000);

@@ -1,20 +1,16 @@
-import { readFile } from 'node:fs/promises';
-
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { readFile } from 'node:fs/promises';
 
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import { createEmployee } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { chooseClientFile } from './support/clientImport';
+import { getButton, getField, openMenuPage } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { signInAs } from './support/phone';
-import { getButton, getField, saveAppointment } from './support/planner';
+import { saveAppointment } from './support/planner';
 import { pressSubmit, waitForReport } from './support/reportForm';
-
-function openMenuPage(page, name) {
-  return page.getByRole('navigation').getByRole('link', { name }).click();
-}
 
 async function downloadText(page, buttonName) {
   const download = page.waitForEvent('download');

@@ -2,16 +2,10 @@ import { PREVIEW_KEYS } from '@/dev/phone/previewKeys';
 import { createAppointment } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { setPreviewOption, signInAs } from './support/phone';
-import {
-  addAssignee,
-  createTeam,
-  getButton,
-  getField,
-  PLANNER_PATH,
-  saveAppointment,
-} from './support/planner';
+import { addAssignee, createTeam, PLANNER_PATH, saveAppointment } from './support/planner';
 
 async function waitUntilLive(phone) {
   await phone.getByRole('button', { name: 'Menu' }).click();

@@ -1,13 +1,12 @@
 import { createAppointment } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   createTeam,
   fetchAppointment,
-  getButton,
   getCard,
-  getField,
   PLANNER_PATH,
   saveAppointment,
 } from './support/planner';
@@ -51,6 +50,32 @@ test('a drag moves and reassigns, and Undo reverses it', async ({ server, openCo
   await expect(page.getByText('Move undone')).toBeVisible();
   const { startsAt, endsAt, assigneeIds } = appointment;
   expect(await fetchSaved()).toMatchObject({ startsAt, endsAt, assigneeIds });
+});
+
+test('a card dropped on Next week keeps its weekday, time and person', async ({
+  server,
+  openConsole,
+}) => {
+  const { page } = await openBoard(server, openConsole);
+
+  await getCard(page, 'Luca Bell').hover();
+  await page.mouse.down();
+  await getButton(page, 'Book Sara Conti on Friday 12 March').hover();
+  await page.getByText('Next week').hover();
+  await page.mouse.up();
+
+  await expect(page.getByRole('grid', { name: /^15/ })).toBeVisible();
+  await expect(getCard(page, 'Luca Bell', 'Wed 17 Mar, 10:00')).toBeVisible();
+});
+
+test('Page Down moves a picked-up card to the next day', async ({ server, openConsole }) => {
+  const { page, fetchSaved } = await openBoard(server, openConsole, '?view=day');
+
+  await getCard(page, 'Luca Bell').press('Space');
+  await page.keyboard.press('PageDown');
+
+  await expect.poll(fetchSaved).toMatchObject({ startsAt: '2027-03-11T09:00:00.000Z' });
+  await expect(page.getByRole('grid', { name: '11 March' })).toBeFocused();
 });
 
 test('a move shows at once and is reverted if saving fails', async ({ server, openConsole }) => {

@@ -6,14 +6,13 @@ import { createAppointment, createAssignedJob, createEmployee } from '@/test/sup
 import { listVisits } from '@/test/support/series';
 
 import { expectAccessible } from './support/accessibility';
+import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import {
   addAssignee,
   createTeam,
   fetchAppointment,
-  getButton,
   getCard,
-  getField,
   PLANNER_PATH,
   saveAppointment,
 } from './support/planner';

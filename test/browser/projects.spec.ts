@@ -4,6 +4,7 @@ import { projectsApi } from '@crewdocket/domain/api/projects';
 import { createAppointment, createCompany } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function createProject(server) {
@@ -32,7 +33,7 @@ test('typing an unknown client in a project creates and links it', async ({
   expect(project.clientId).toBe(client.id);
 });
 
-test('a conflicting project edit keeps the typed text and saves on top', async ({
+test('a draft restored after a reload warns before it replaces newer text', async ({
   server,
   openConsole,
 }) => {
@@ -41,12 +42,14 @@ test('a conflicting project edit keeps the typed text and saves on top', async (
   await page.getByLabel('Name').fill('Roof and gutters');
   await manager.request(projectsApi.update, {
     params: { id },
-    body: { revision: 1, client: 'Oak Farm' },
+    body: { revision: 1, name: 'Roof repair', client: 'Oak Farm' },
   });
+  page.on('dialog', (dialog) => dialog.accept());
+  await page.reload();
 
-  await page.getByRole('button', { name: 'Save project' }).click();
-  await expect(page.getByText('Someone else changed this')).toBeVisible();
-  await page.getByRole('button', { name: 'Save project' }).click();
+  await getButton(page, 'Save project').click();
+  await expect(page.getByRole('alert')).toContainText('replace theirs in Name: “Roof repair”');
+  await getButton(page, 'Save project').click();
 
   await expect(page.getByRole('table')).toContainText(/Roof and gutters.*Oak Farm/);
 });

@@ -14,8 +14,8 @@ import {
 } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
+import { submitForm } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { submitForm } from './support/submitForm';
 
 function pressButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();

@@ -1,26 +1,19 @@
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useId } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/Layout';
 import { useAppTheme } from '@/contexts/AppearanceContext';
-import { useFormatter } from '@/contexts/FormatterContext';
 import { useBoardInput, type BoardActions } from '@/hooks/console/planner/useBoardInput';
 import { useRowWindow } from '@/hooks/console/planner/useRowWindow';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { BoardLayout } from '@/lib/console/planner/boardLayout';
-import { describeDestination, resolveMove } from '@/lib/console/planner/boardMove';
+import { resolveMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 import styles from './board.module.css';
+import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
 import { BoardRowView } from './BoardRowView';
 import { getBoardStyle } from './boardStyle';
-
-const DESKTOP_HINT =
-  'Click free space to book. Drag to move. Keys: arrows to select, Enter to open, Space to pick up and drop.';
-const TOUCH_HINT = 'Tap free space to book, or a card to open it.';
 
 interface BoardGridProps extends BoardActions {
   label: string;
@@ -36,20 +29,15 @@ interface BoardGridProps extends BoardActions {
 export function BoardGrid(props: BoardGridProps) {
   const { label, layout, rows, isLoading, openItemId, openSlot, ...actions } = props;
   const theme = useAppTheme();
-  const formatter = useFormatter();
   const now = useCurrentTime();
-  const hintId = useId();
-  const usageHint = useBreakpoint() === 'narrow' ? TOUCH_HINT : DESKTOP_HINT;
+  const statusId = useId();
   const { handleScroll, isInWindow } = useRowWindow();
-  const { handlers, focusedPersonId, move, isKeyboardMove } = useBoardInput(layout, rows, actions);
+  const { handlers, focusedPersonId, move, isKeyboardMove, dropInPeriod } = useBoardInput(
+    layout,
+    rows,
+    actions,
+  );
   const dropMarker = move && { result: resolveMove(move, layout), isKeyboardMove };
-
-  function getStatusText(): string {
-    if (dropMarker !== undefined) {
-      return `Move to ${describeDestination(dropMarker.result, formatter)}`;
-    }
-    return isLoading ? 'Loading…' : usageHint;
-  }
 
   function renderRow(row: BoardRow, index: number) {
     const { personId } = row;
@@ -75,18 +63,17 @@ export function BoardGrid(props: BoardGridProps) {
   }
 
   return (
-    <Column fill gap={8}>
+    <div className={styles.container} style={getBoardStyle(theme, layout.columns, now)}>
       <div
         {...handlers}
         role="grid"
         tabIndex={0}
         aria-label={label}
-        aria-describedby={hintId}
+        aria-describedby={statusId}
         aria-rowcount={rows.length + 1}
         aria-busy={isLoading}
         data-view={layout.view}
         className={styles.board}
-        style={getBoardStyle(theme, layout.columns, now)}
         onScroll={handleScroll}
       >
         <BoardHeader columns={layout.columns} now={now} />
@@ -98,11 +85,13 @@ export function BoardGrid(props: BoardGridProps) {
           {rows.map(renderRow)}
         </div>
       </div>
-      <Column>
-        <AppText id={hintId} aria-live="polite" variant="caption" color="muted">
-          {getStatusText()}
-        </AppText>
-      </Column>
-    </Column>
+      <BoardFooter
+        statusId={statusId}
+        view={layout.view}
+        isLoading={isLoading}
+        move={dropMarker}
+        onDropInPeriod={dropInPeriod}
+      />
+    </div>
   );
 }

@@ -6,11 +6,11 @@ import { EmptyView, ErrorView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useOptimisticMoves } from '@/hooks/console/planner/useOptimisticMoves';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useSchedule } from '@/hooks/console/planner/useSchedule';
 import { useUndoShortcut } from '@/hooks/console/planner/useUndoShortcut';
 import { useUsers } from '@/hooks/console/users';
-import { formatPeriod } from '@/lib/console/planner/boardPeriod';
+import { formatPeriod, shiftPeriod } from '@/lib/console/planner/boardPeriod';
 import { buildBoardRows } from '@/lib/console/planner/boardRows';
 import { createDayLayout } from '@/lib/console/planner/dayLayout';
 import type { BoardView } from '@/lib/console/planner/plannerParams';
@@ -24,7 +24,7 @@ export function PlannerBoard({ view }: { view: BoardView }) {
   const formatter = useFormatter();
   const guardLeave = useLeaveGuard();
   const { timeZone } = useAccount().company;
-  const { params, pushParams, openItem, openPanel } = usePlannerUrl();
+  const { params, pushParams, openItem, openPanel } = usePlannerParams();
   const { date, search } = params;
   const users = useUsers();
   const schedule = useSchedule({ view, date });
@@ -69,6 +69,7 @@ export function PlannerBoard({ view }: { view: BoardView }) {
       onOpen={(item) => guardLeave(() => openItem(item))}
       onBook={(slot) => guardLeave(() => openPanel({ appointment: 'new', ...slot }))}
       onMove={saveMove}
+      onShiftPeriod={(count) => pushParams({ date: shiftPeriod({ view, date }, count).date })}
     />
   );
 }

@@ -1,5 +1,15 @@
 /* The colours are custom properties, which boardStyle.ts sets from the theme. */
 
+.container {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 6px;
+  min-height: 0;
+  font-size: 12px;
+  line-height: 16px;
+}
+
 .board {
   --header-height: 38px;
   box-sizing: border-box;
@@ -9,9 +19,8 @@
   border: 1px solid var(--border);
   border-radius: 16px;
   background: var(--card);
+  box-shadow: var(--shadow);
   color: var(--text);
-  font-size: 12px;
-  line-height: 16px;
 }
 
 .board * {
@@ -223,4 +232,34 @@
 
 .dropMarker[data-clash='true'] {
   color: var(--danger);
+}
+
+/* As high as its drop zones, because a layout shift at the start of a drag cancels the drag. */
+.statusBar {
+  display: flex;
+  flex-shrink: 0;
+  align-items: center;
+  gap: 8px;
+  height: 34px;
+  margin-bottom: -10px;
+}
+
+.status {
+  flex: 1;
+  color: var(--muted);
+}
+
+.dropZone {
+  flex: 0 1 220px;
+  border: 1px dashed;
+  border-radius: 8px;
+  color: var(--link);
+  font-weight: 600;
+  line-height: 32px;
+  text-align: center;
+}
+
+.dropZone[data-hovered='true'] {
+  background: var(--selected);
+  color: var(--on-selected);
 }

@@ -29,7 +29,6 @@ export function getBoardStyle(theme: Theme, columns: BoardColumn[], now: Date): 
   const { colors, tones, shadows } = theme;
   return {
     ...FONT_STYLES.regular,
-    boxShadow: shadows.card,
     '--person-width': `${PERSON_COLUMN_WIDTH}px`,
     '--columns': columns.map(({ minWidth }) => `minmax(0, ${minWidth}fr)`).join(' '),
     '--min-width': `${PERSON_COLUMN_WIDTH + sumBy(columns, ({ minWidth }) => minWidth)}px`,
@@ -43,6 +42,7 @@ export function getBoardStyle(theme: Theme, columns: BoardColumn[], now: Date): 
     '--muted': colors.muted,
     '--on-selected': BRAND.onBrand,
     '--selected': colors.selected,
+    '--shadow': shadows.card,
     '--text': colors.text,
   };
 }

@@ -1,26 +1,18 @@
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 
+import { DetailList } from '@/components/console/DetailList';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
-import { PriorityTag, StatusChip } from '@/components/ui/StatusChip';
+import { Card } from '@/components/ui/Card';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
-import { useChangeActivityStatus, useDeleteActivity } from '@/hooks/console/planner/workMutations';
-import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { generateId } from '@/lib/console/generateId';
-import { getDisplayedStatus } from '@/lib/console/planner/workItem';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
+import { useDeleteActivity } from '@/hooks/console/planner/workMutations';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { AssigneeList } from './AssigneeList';
-import { FactCard, TextSection } from './DetailParts';
 import { DetailsPanel } from './DetailsPanel';
-
-/** By current status. */
-const STATUS_ACTIONS = {
-  open: { status: 'done', label: 'Mark done', icon: 'check', message: 'Activity marked done' },
-  done: { status: 'open', label: 'Reopen', icon: 'rotate-ccw', message: 'Activity reopened' },
-} as const;
+import { TextSection } from './TextSection';
+import { WorkStatusBar } from './WorkStatusBar';
 
 const DELETE_CONFIRMATION = {
   title: 'Delete this activity?',
@@ -32,20 +24,10 @@ const DELETE_CONFIRMATION = {
 
 export function ActivityDetails({ activity }: { activity: Activity }) {
   const { id, appointmentId, appointmentHeading } = activity;
-  const now = useCurrentTime();
   const formatter = useFormatter();
-  const { openPanel, closePanel } = usePlannerUrl();
+  const { openPanel, closePanel } = usePlannerParams();
   const { confirm, confirmDialog } = useConfirmDialog();
-  const changeStatus = useChangeActivityStatus();
   const deleteActivity = useDeleteActivity();
-  const statusAction = STATUS_ACTIONS[activity.status];
-
-  function toggleStatus(): void {
-    changeStatus.mutate(
-      { params: { id }, body: { status: statusAction.status, changeId: generateId() } },
-      { onSuccess: () => showToast(statusAction.message), onError: showErrorToast },
-    );
-  }
 
   async function confirmDeletion(): Promise<void> {
     if (await confirm(DELETE_CONFIRMATION)) {
@@ -57,32 +39,21 @@ export function ActivityDetails({ activity }: { activity: Activity }) {
 
   return (
     <DetailsPanel item={activity} onDelete={() => void confirmDeletion().catch(showErrorToast)}>
-      <Row>
-        <Row fill>
-          <StatusChip status={getDisplayedStatus(activity, now)} />
-          <PriorityTag priority={activity.priority} />
-        </Row>
-        <Button
-          small
-          variant="secondary"
-          label={statusAction.label}
-          icon={statusAction.icon}
-          loading={changeStatus.isPending}
-          onPress={toggleStatus}
+      <WorkStatusBar item={activity} />
+      <Card>
+        <DetailList
+          details={[
+            {
+              icon: 'clock',
+              label: 'Due',
+              value: formatter.formatInstant(activity.dueAt, 'dateTime'),
+            },
+            { icon: 'folder', label: 'Project', value: activity.projectName },
+            { icon: 'calendar', label: 'Appointment', value: appointmentHeading?.title },
+            { icon: 'briefcase', label: 'Client', value: appointmentHeading?.client },
+          ]}
         />
-      </Row>
-      <FactCard
-        facts={[
-          {
-            icon: 'clock',
-            label: 'Due',
-            value: formatter.formatInstant(activity.dueAt, 'dateTime'),
-          },
-          { icon: 'folder', label: 'Project', value: activity.projectName },
-          { icon: 'calendar', label: 'Appointment', value: appointmentHeading?.title },
-          { icon: 'briefcase', label: 'Client', value: appointmentHeading?.client },
-        ]}
-      />
+      </Card>
       {appointmentId !== null && appointmentHeading !== null && (
         <Button
           label="Open the appointment"

@@ -3,29 +3,40 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import type { Removal } from '@/hooks/console/planner/useRemoveAppointment';
 
 import { ClashWarnings } from '../ClashWarnings';
-import { AppointmentFacts } from './AppointmentFacts';
 import { AppointmentReports } from './AppointmentReports';
-import { AppointmentStatusBar } from './AppointmentStatusBar';
+import { AppointmentSummary } from './AppointmentSummary';
 import { AssigneeList } from './AssigneeList';
-import { TextSection } from './DetailParts';
 import { DetailsPanel } from './DetailsPanel';
 import { RemovalDialog } from './RemovalDialog';
+import { TextSection } from './TextSection';
+import { WorkStatusBar } from './WorkStatusBar';
 
 export function AppointmentDetails({ appointment }: { appointment: Appointment }) {
   const [removal, setRemoval] = useState<Removal>();
+  const isUnfinished = !isClosedStatus(appointment.status);
 
   return (
     <DetailsPanel item={appointment} onDelete={() => setRemoval('delete')}>
-      <AppointmentStatusBar appointment={appointment} onCancel={() => setRemoval('cancel')} />
-      {!isClosedStatus(appointment.status) && (
+      <WorkStatusBar item={appointment}>
+        {isUnfinished && (
+          <Button
+            small
+            variant="secondary"
+            label="Cancel appointment"
+            onPress={() => setRemoval('cancel')}
+          />
+        )}
+      </WorkStatusBar>
+      {isUnfinished && (
         <ClashWarnings assigneeIds={appointment.assigneeIds} booking={appointment} />
       )}
-      <AppointmentFacts appointment={appointment} />
+      <AppointmentSummary appointment={appointment} />
       <AssigneeList assignees={appointment.assignees} />
       <TextSection title="Notes" text={appointment.notes} />
       <TextSection title="Access notes" text={appointment.accessNotes} />

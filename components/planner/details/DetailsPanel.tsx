@@ -5,7 +5,7 @@ import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
-import { usePlannerUrl } from '@/hooks/console/planner/usePlannerUrl';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
 interface DetailsPanelProps {
@@ -16,7 +16,7 @@ interface DetailsPanelProps {
 
 /** The title, history and footer that the details of appointments and activities share. */
 export function DetailsPanel({ item, onDelete, children }: DetailsPanelProps) {
-  const { openItem, closePanel } = usePlannerUrl();
+  const { openItem, closePanel } = usePlannerParams();
   const type = getItemType(item);
 
   return (

@@ -3,6 +3,7 @@ import { PRIORITIES, type Activity } from '@crewdocket/domain/schemas/activity';
 import { Controller } from 'react-hook-form';
 
 import { FormPanel } from '@/components/console/FormPanel';
+import { LocalDateTimeField } from '@/components/console/LocalDateTimeField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -12,7 +13,6 @@ import type { ActivityFormValues } from '@/lib/console/planner/activityForm';
 
 import { AppointmentLinkField } from './AppointmentLinkField';
 import { AssigneesField } from './AssigneesField';
-import { LocalDateTimeField } from './LocalDateTimeField';
 import { ProjectField } from './ProjectField';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({

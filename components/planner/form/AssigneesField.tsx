@@ -1,4 +1,5 @@
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
+import { DELETED_USER_NAME } from '@crewdocket/domain/schemas/account';
 import { useState, type Ref } from 'react';
 
 import { Combobox } from '@/components/console/Combobox';
@@ -38,7 +39,7 @@ export function AssigneesField({ value, error, ref, onChange }: AssigneesFieldPr
   function getName(assigneeId: string): string {
     const user = users.find(({ id }) => id === assigneeId);
     if (user === undefined) {
-      return 'Deleted user';
+      return DELETED_USER_NAME;
     }
     return user.deactivatedAt === null ? user.displayName : `${user.displayName} (inactive)`;
   }

@@ -1,16 +1,14 @@
-import { Controller, useFormState, useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { FormDateField } from '@/components/console/FormDateField';
+import { FormSelectField } from '@/components/form/FormSelectField';
 import { FormTextField } from '@/components/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Column, Row } from '@/components/ui/Layout';
-import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { describeVisits } from '@/lib/console/planner/repeatForm';
-
-import { InputFocusTarget } from './InputFocusTarget';
 
 const UNIT_OPTIONS = [
   { value: 'day', label: 'Daily' },
@@ -36,18 +34,12 @@ function RepeatEndFields({ control }: RepeatFieldsProps) {
   return (
     <Column gap={6}>
       <Row align="flex-start">
-        <Controller
+        <FormSelectField
           control={control}
           name="repeat.end"
-          render={({ field }) => (
-            <SelectField
-              label="Series ends"
-              options={END_OPTIONS}
-              value={field.value}
-              containerStyle={styles.field}
-              onChange={field.onChange}
-            />
-          )}
+          label="Series ends"
+          options={END_OPTIONS}
+          containerStyle={styles.field}
         />
         {repeat.end === 'count' ? (
           <FormTextField
@@ -58,21 +50,11 @@ function RepeatEndFields({ control }: RepeatFieldsProps) {
             containerStyle={styles.field}
           />
         ) : (
-          <Controller
+          <FormDateField
             control={control}
             name="repeat.until"
-            render={({ field, fieldState }) => (
-              <InputFocusTarget ref={field.ref}>
-                <DateTimeField
-                  mode="date"
-                  label="Last date"
-                  value={field.value}
-                  error={fieldState.error?.message}
-                  containerStyle={styles.field}
-                  onChange={field.onChange}
-                />
-              </InputFocusTarget>
-            )}
+            label="Last date"
+            containerStyle={styles.field}
           />
         )}
       </Row>
@@ -90,19 +72,13 @@ export function RepeatFields({ control }: RepeatFieldsProps) {
   return (
     <>
       <Row align="flex-start">
-        <Controller
+        <FormSelectField
           control={control}
           name="repeat.unit"
-          render={({ field }) => (
-            <SelectField
-              label="Repeat"
-              emptyLabel="Does not repeat"
-              options={UNIT_OPTIONS}
-              value={field.value}
-              containerStyle={styles.field}
-              onChange={field.onChange}
-            />
-          )}
+          label="Repeat"
+          emptyLabel="Does not repeat"
+          options={UNIT_OPTIONS}
+          containerStyle={styles.field}
         />
         {isRepeating && (
           <FormTextField

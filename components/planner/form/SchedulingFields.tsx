@@ -2,13 +2,13 @@ import type { LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { useRef } from 'react';
 import { useController } from 'react-hook-form';
 
+import { LocalDateTimeField } from '@/components/console/LocalDateTimeField';
 import { useAccount } from '@/contexts/AccountContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { isCompleteDateTime, parseSpan, shiftDateTime } from '@/lib/console/planner/workForm';
 
 import { ClashWarnings } from '../ClashWarnings';
 import { AssigneesField } from './AssigneesField';
-import { LocalDateTimeField } from './LocalDateTimeField';
 
 interface SchedulingFieldsProps {
   form: AppointmentFormState;

@@ -12,25 +12,26 @@ import {
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
-import { usePlannerUrl } from './usePlannerUrl';
+import { usePlannerParams } from './usePlannerParams';
 import { useCreateActivity, useUpdateActivity } from './workMutations';
 
 export function useActivityForm(record: Activity | undefined, newValues: ActivityFormValues) {
   const api = useApi();
   const { timeZone } = useAccount().company;
-  const { showSavedItem } = usePlannerUrl();
+  const { panelKey, showSavedItem } = usePlannerParams();
   const createActivity = useCreateActivity();
   const updateActivity = useUpdateActivity();
 
   return useRecordForm({
-    name: 'activity',
+    name: `activity.${panelKey}`,
     schema: useMemo(() => createActivityFormSchema(timeZone), [timeZone]),
-    record,
-    newValues,
+    fetchRecord: (id) => api.request(activitiesApi.get, { params: { id } }),
+    source: record ?? {
+      initialValues: newValues,
+      createRecord: (body) => createActivity.mutateAsync({ body }),
+    },
     toFormValues: (activity) => toActivityFormValues(activity, timeZone),
     textFieldLabels: { title: 'Title', description: 'Description' },
-    fetchRecord: (id) => api.request(activitiesApi.get, { params: { id } }),
-    createRecord: (body) => createActivity.mutateAsync({ body }),
     updateRecord: (id, body) => updateActivity.mutateAsync({ params: { id }, body }),
     onSaved: (activity) => {
       showToast('Activity saved');

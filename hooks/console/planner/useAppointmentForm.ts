@@ -15,7 +15,7 @@ import type { SeriesScope } from '@/lib/console/planner/repeatForm';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
-import { usePlannerUrl } from './usePlannerUrl';
+import { usePlannerParams } from './usePlannerParams';
 import { useCreateBooking, useUpdateAppointment, useUpdateFollowingVisits } from './workMutations';
 
 export type AppointmentFormState = UseFormReturn<AppointmentFormValues, unknown, BookingInput>;
@@ -34,21 +34,19 @@ export function useAppointmentForm(
 ) {
   const api = useApi();
   const { timeZone } = useAccount().company;
-  const { showSavedItem } = usePlannerUrl();
+  const { panelKey, showSavedItem } = usePlannerParams();
   const createBooking = useCreateBooking();
   const updateAppointment = useUpdateAppointment();
   const updateFollowingVisits = useUpdateFollowingVisits();
   const [scope, setScope] = useState<SeriesScope>('single');
 
   const recordForm = useRecordForm({
-    name: 'appointment',
+    name: `appointment.${panelKey}`,
     schema: useMemo(() => createAppointmentFormSchema(timeZone), [timeZone]),
-    record,
-    newValues,
+    fetchRecord: (id) => api.request(appointmentsApi.get, { params: { id } }),
+    source: record ?? { initialValues: newValues, createRecord: createBooking.mutateAsync },
     toFormValues: (appointment) => toAppointmentFormValues(appointment, timeZone),
     textFieldLabels: TEXT_FIELD_LABELS,
-    fetchRecord: (id) => api.request(appointmentsApi.get, { params: { id } }),
-    createRecord: createBooking.mutateAsync,
     updateRecord,
     onSaved: (appointment) => {
       showToast(isSavingSeries() ? 'Visits saved' : 'Appointment saved');

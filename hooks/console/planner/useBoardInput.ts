@@ -26,6 +26,8 @@ export interface BoardActions {
   onOpen: (item: WorkItem) => void;
   onBook: (slot: { personId: string; startsAt: string }) => void;
   onMove: (result: MoveResult) => void;
+  /** Follows a card that was moved off the board. */
+  onShiftPeriod: (periodCount: number) => void;
 }
 
 /** Turns the pointer and keyboard events of the whole board into `actions`. */
@@ -38,6 +40,9 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
     const result = resolveMove(move, layout);
     if (!isEqual(getMovableFields(result.before), getMovableFields(result.after))) {
       actions.onMove(result);
+    }
+    if (move.periodCount !== undefined) {
+      actions.onShiftPeriod(move.periodCount);
     }
   }
 
@@ -98,6 +103,7 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
   return {
     handlers,
     focusedPersonId,
+    dropInPeriod: pointer.dropInPeriod,
     move: pointer.move ?? keyboard.move,
     isKeyboardMove: keyboard.move !== undefined,
   };

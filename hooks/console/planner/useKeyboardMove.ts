@@ -6,7 +6,12 @@ import type { BoardCard, BoardLayout } from '@/lib/console/planner/boardLayout';
 import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
 
-/** Once a card is picked up, the arrow keys move it, Space or Enter drops it and Escape cancels. */
+const PERIOD_COUNTS: Partial<Record<string, number>> = { PageUp: -1, PageDown: 1 };
+
+/**
+ * Once a card is picked up, the arrow keys move it, Space or Enter drops it and Escape cancels.
+ * Page Up and Page Down drop it in the previous or next period.
+ */
 export function useKeyboardMove(
   layout: BoardLayout,
   rows: BoardRow[],
@@ -37,6 +42,7 @@ export function useKeyboardMove(
 
   function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
     const direction = ARROW_DIRECTIONS[event.key];
+    const periodCount = PERIOD_COUNTS[event.key];
     if (move === undefined || event.key === 'Tab') {
       return;
     }
@@ -45,6 +51,11 @@ export function useKeyboardMove(
       stepMove(move, direction);
     } else if (event.key === ' ' || event.key === 'Enter') {
       dropCard(move, event.currentTarget);
+    } else if (periodCount !== undefined) {
+      cancelMove();
+      // The focused card is about to leave the board.
+      event.currentTarget.focus();
+      onDrop({ ...move, periodCount });
     } else if (event.key === 'Escape') {
       cancelMove();
     }

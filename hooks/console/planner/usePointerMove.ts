@@ -63,6 +63,14 @@ export function usePointerMove(
     }
   }
 
+  /** Keeps the person and the time of day, whichever cells the pointer crossed on its way. */
+  function dropInPeriod(periodCount: number): void {
+    if (move !== undefined) {
+      setMove(undefined);
+      onDrop({ ...move, targetRow: move.sourceRow, stepCount: 0, periodCount });
+    }
+  }
+
   const dragHandlers = {
     onDragStart: handleDragStart,
     onDragEnter: handleDragOver,
@@ -70,5 +78,5 @@ export function usePointerMove(
     onDrop: handleDrop,
     onDragEnd: () => setMove(undefined),
   };
-  return { move, dragHandlers };
+  return { move, dragHandlers, dropInPeriod };
 }

@@ -6,7 +6,7 @@ import { generateId } from '@/lib/console/generateId';
 import type { SeriesScope } from '@/lib/console/planner/repeatForm';
 import { showToast } from '@/lib/toasts';
 
-import { usePlannerUrl } from './usePlannerUrl';
+import { usePlannerParams } from './usePlannerParams';
 import {
   useCancelFollowingVisits,
   useChangeAppointmentStatus,
@@ -20,7 +20,7 @@ const PAST_TENSES = { cancel: 'cancelled', delete: 'deleted' };
 
 /** Cancels or deletes an appointment, alone or with the following visits of its series. */
 export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
-  const { closePanel } = usePlannerUrl();
+  const { closePanel } = usePlannerParams();
   const changeStatus = useChangeAppointmentStatus();
   const deleteAppointment = useDeleteAppointment();
   const seriesMutations = {

@@ -1,12 +1,15 @@
 import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { seriesApi } from '@crewdocket/domain/api/series';
+import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
+import { generateId } from '@/lib/console/generateId';
 import type { BookingInput } from '@/lib/console/planner/appointmentForm';
 import { createBooking } from '@/lib/console/planner/createBooking';
+import { isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
 import { invalidateRecords } from '@/lib/queryClient';
 
 import { useApiMutation } from '../../useApiMutation';
@@ -56,10 +59,25 @@ export function useUpdateActivity() {
   return useApiMutation(activitiesApi.update, ACTIVITY_CHANGE);
 }
 
-export function useChangeActivityStatus() {
-  return useApiMutation(activitiesApi.changeStatus, ACTIVITY_CHANGE);
-}
-
 export function useDeleteActivity() {
   return useApiMutation(activitiesApi.delete, ACTIVITY_CHANGE);
+}
+
+/** Marks an unfinished item done, and reopens a done or cancelled one. */
+export function useToggleDone() {
+  const changeAppointmentStatus = useChangeAppointmentStatus();
+  const changeActivityStatus = useApiMutation(activitiesApi.changeStatus, ACTIVITY_CHANGE);
+
+  function toggleDone(item: WorkItem): Promise<WorkItem> {
+    const params = { id: item.id };
+    const changeId = generateId();
+    if (isAppointment(item)) {
+      const status = isClosedStatus(item.status) ? 'planned' : 'done';
+      return changeAppointmentStatus.mutateAsync({ params, body: { status, changeId } });
+    }
+    const status = isClosedStatus(item.status) ? 'open' : 'done';
+    return changeActivityStatus.mutateAsync({ params, body: { status, changeId } });
+  }
+
+  return useMutation({ mutationFn: toggleDone });
 }

@@ -54,14 +54,20 @@ export function toActivityFormValues(activity: Activity, timeZone: string): Acti
   };
 }
 
+interface NewActivityOptions {
+  dueAt: string;
+  assigneeIds: string[];
+  projectId: string | undefined;
+}
+
 export function createNewActivityValues(
-  { dueAt, projectId = '' }: { dueAt: string; projectId: string | undefined },
+  { dueAt, assigneeIds, projectId = '' }: NewActivityOptions,
   timeZone: string,
 ): ActivityFormValues {
   return {
     title: '',
     dueAt: toLocalDateTime(dueAt, timeZone),
-    assigneeIds: [],
+    assigneeIds,
     priority: 'normal',
     projectId,
     appointment: NO_APPOINTMENT,

@@ -72,13 +72,13 @@ export function getSiteValues(client: ClientDetails) {
 
 interface NewAppointmentOptions {
   startsAt: string;
-  personId: string | undefined;
+  assigneeIds: string[];
   projectId: string | undefined;
   client: Client | undefined;
 }
 
 export function createNewAppointmentValues(
-  { startsAt, personId, projectId = '', client }: NewAppointmentOptions,
+  { startsAt, assigneeIds, projectId = '', client }: NewAppointmentOptions,
   timeZone: string,
 ): AppointmentFormValues {
   return {
@@ -87,7 +87,7 @@ export function createNewAppointmentValues(
     client: { name: client?.name ?? '', clientId: client?.id ?? null },
     startsAt: toLocalDateTime(startsAt, timeZone),
     endsAt: toLocalDateTime(shiftInstant(startsAt, millisecondsInHour), timeZone),
-    assigneeIds: personId === undefined ? [] : [personId],
+    assigneeIds,
     projectId,
     repeat: NO_REPEAT,
     notes: '',

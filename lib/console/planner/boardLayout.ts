@@ -39,6 +39,8 @@ export interface BoardLayout {
   /** A move snaps to steps: whole days in a week, and quarter hours in a day. */
   stepsPerColumn: number;
   shiftSpan: (span: TimeSpan, stepCount: number) => TimeSpan;
+  /** Shifts to the same position on a later or earlier board. */
+  shiftSpanByPeriods: (span: TimeSpan, periodCount: number) => TimeSpan;
   /** `items` must be in time order. */
   arrangeCards: (items: WorkItem[]) => BoardCard[];
   /** The start to suggest for an appointment booked in `slot`. */

@@ -13,6 +13,8 @@ export interface BoardMove {
   targetRow: BoardRow;
   /** Negative for a move to an earlier time. */
   stepCount: number;
+  /** 1 for a move to the next week or day, and -1 for the previous one. */
+  periodCount?: number;
 }
 
 export interface MoveResult {
@@ -54,9 +56,10 @@ function reassign<Assignee extends { userId: string; displayName: string }>(
 }
 
 export function resolveMove(move: BoardMove, layout: BoardLayout): MoveResult {
-  const { card, sourceRow, targetRow, stepCount } = move;
+  const { card, sourceRow, targetRow, stepCount, periodCount } = move;
   const before = card.item;
-  const span = layout.shiftSpan(getItemSpan(before), stepCount);
+  const spanOnBoard = layout.shiftSpan(getItemSpan(before), stepCount);
+  const span = periodCount ? layout.shiftSpanByPeriods(spanOnBoard, periodCount) : spanOnBoard;
   const after = isAppointment(before)
     ? { ...before, ...reassign(before.assignees, move), ...span }
     : { ...before, ...reassign(before.assignees, move), dueAt: span.startsAt };

@@ -1,4 +1,4 @@
-import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
+import { shiftInstant, shiftSpanByDays } from '@crewdocket/domain/rules/timeSpan';
 import { getDayRange, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { millisecondsInHour } from 'date-fns/constants';
 import { range } from 'es-toolkit/math/range';
@@ -88,6 +88,7 @@ export function createDayLayout(options: LayoutOptions): BoardLayout {
       startsAt: shiftInstant(startsAt, stepCount * STEP_MS),
       endsAt: shiftInstant(endsAt, stepCount * STEP_MS),
     }),
+    shiftSpanByPeriods: (span, dayCount) => shiftSpanByDays(span, dayCount, options.timeZone),
     arrangeCards: (items) => arrangeCards(columns, items),
     getSlotStart: ({ column }) => column.from,
   };

@@ -44,6 +44,14 @@ export type PlannerParamName = keyof PlannerParams;
 export type PanelMode = PlannerParams['mode'];
 export type BoardView = Exclude<PlannerParams['view'], 'list'>;
 
+export const EMPTY_LIST_FILTERS = {
+  status: undefined,
+  overdue: undefined,
+  assigneeId: undefined,
+  from: undefined,
+  to: undefined,
+};
+
 export const CLOSED_PANEL_PARAMS = {
   appointment: undefined,
   activity: undefined,

@@ -61,6 +61,8 @@ export function createWeekLayout(options: LayoutOptions): BoardLayout {
     columns,
     stepsPerColumn: 1,
     shiftSpan: (span, stepCount) => shiftSpanByDays(span, stepCount, timeZone),
+    shiftSpanByPeriods: (span, weekCount) =>
+      shiftSpanByDays(span, weekCount * daysInWeek, timeZone),
     arrangeCards: (items) => arrangeCards(columns, items),
     getSlotStart: (slot, now) => getSlotStart(slot, now, timeZone),
   };

@@ -2,6 +2,7 @@
 import { shiftInstant, type TimeSpan } from '@crewdocket/domain/rules/timeSpan';
 import { toInstant, toLocalDateTime, type LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
+import type { User } from '@crewdocket/domain/schemas/user';
 import { z } from 'zod';
 
 /** The inputs hold an empty or out-of-range value while one is being typed. */
@@ -41,3 +42,9 @@ export function shiftDateTime(
 
 /** A select holds the empty string when nothing is chosen. */
 export const selectedIdSchema = z.string().transform((id) => id || null);
+
+/** An owner who works alone is the assignee of all new work. */
+export function getDefaultAssigneeIds(users: User[] = []): string[] {
+  const activeUsers = users.filter(({ deactivatedAt }) => deactivatedAt === null);
+  return activeUsers.length === 1 ? activeUsers.map(({ id }) => id) : [];
+}

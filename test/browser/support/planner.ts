@@ -2,6 +2,7 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 
 import { createCompany, createEmployee } from '@/test/support/factories';
 
+import { getButton } from './controls';
 import { expect } from './fixtures';
 
 export const PLANNER_PATH = '/console/planner';
@@ -21,14 +22,6 @@ export function fetchAppointment(manager, { id }) {
 export function getCard(page, personName, text = 'Boiler service') {
   const rowHeader = page.getByRole('rowheader', { name: personName });
   return page.getByRole('row').filter({ has: rowHeader }).getByRole('button', { name: text });
-}
-
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function getField(page, label) {
-  return page.getByLabel(label, { exact: true });
 }
 
 export async function addAssignee(page, personName) {

@@ -1,16 +1,11 @@
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
-import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormDialog } from '@/components/form/FormDialog';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { DateRange } from '@/lib/console/dateRange';
 
-const DATE_INPUTS = [
-  { name: 'from', label: 'First day' },
-  { name: 'to', label: 'Last day' },
-] as const;
+import { FormDateField } from '../FormDateField';
 
 function createRangeFormSchema(required: boolean) {
   const dateSchema = z
@@ -51,22 +46,8 @@ export function DateRangeDialog({
 
   return (
     <FormDialog title="Choose dates" submitLabel="Apply" form={form} onClose={onClose}>
-      {DATE_INPUTS.map(({ name, label }) => (
-        <Controller
-          key={name}
-          control={form.control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <DateTimeField
-              mode="date"
-              label={label}
-              value={field.value}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      ))}
+      <FormDateField control={form.control} name="from" label="First day" />
+      <FormDateField control={form.control} name="to" label="Last day" />
     </FormDialog>
   );
 }

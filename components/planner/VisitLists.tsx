@@ -1,10 +1,12 @@
 import { getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 
-import { WorkTable } from '@/components/planner/WorkTable';
+import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+
+import { WorkTable } from './WorkTable';
 
 const UPCOMING_PAGE_ROW_COUNT = 10;
 
@@ -19,13 +21,13 @@ export function VisitLists({ filter }: { filter: { clientId: string } | { projec
       <WorkTable
         type="appointments"
         filter={{ ...filter, from: today.from, limit: UPCOMING_PAGE_ROW_COUNT }}
-        emptyMessage="Choose Book a visit to plan the next one."
+        emptyView={<AppText color="muted">Nothing is planned. Choose Book a visit.</AppText>}
       />
       <SectionTitle>Earlier</SectionTitle>
       <WorkTable
         type="appointments"
         filter={{ ...filter, to: today.from, order: 'desc' }}
-        emptyMessage="Visits move here once their day has passed."
+        emptyView={<AppText color="muted">No earlier visits.</AppText>}
       />
     </Column>
   );

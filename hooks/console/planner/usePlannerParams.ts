@@ -14,11 +14,12 @@ import { useCurrentTime } from '../../useCurrentTime';
 import { useUrlParams } from '../useUrlParams';
 
 /** The planner's view, filters and open panel, all of which live in the URL. */
-export function usePlannerUrl() {
+export function usePlannerParams() {
   const { timeZone } = useAccount().company;
   const today = toCalendarDate(useCurrentTime(), timeZone);
   const { params: rawParams, pushParams, replaceParams } = useUrlParams<PlannerParamName>();
   const { date = today, ...params } = plannerParamsSchema.parse(rawParams);
+  const { appointment, activity, mode, personId, startsAt, clientId, projectId } = params;
 
   const openPanel: typeof pushParams = (update) =>
     pushParams({ ...CLOSED_PANEL_PARAMS, ...update });
@@ -26,16 +27,18 @@ export function usePlannerUrl() {
 
   return {
     params: { ...params, date },
+    /** Differs between panels that open with different content. */
+    panelKey: [appointment, activity, mode, personId, startsAt, clientId, projectId].join(),
     pushParams,
     replaceParams,
     openPanel,
     closePanel: () => pushParams(CLOSED_PANEL_PARAMS),
-    openItem: (item: WorkItem, mode?: PanelMode) =>
-      openPanel({ [getItemType(item)]: item.id, mode }),
+    openItem: (item: WorkItem, panelMode?: PanelMode) =>
+      openPanel({ [getItemType(item)]: item.id, mode: panelMode }),
 
     /** Turns the board to `item`. An edit returns to its details, and a new item closes the panel. */
     showSavedItem: (item: WorkItem) => {
-      const details = params.mode === 'edit' && { [getItemType(item)]: item.id };
+      const details = mode === 'edit' && { [getItemType(item)]: item.id };
       replaceParams({ ...CLOSED_PANEL_PARAMS, ...details, date: getItemDate(item) });
     },
   };

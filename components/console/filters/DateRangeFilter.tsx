@@ -1,7 +1,7 @@
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { FieldProps } from '@/components/ui/Field';
 import type { Option } from '@/components/ui/inputProps';
 import { SelectField } from '@/components/ui/SelectField';
 import { useAccount } from '@/contexts/AccountContext';
@@ -31,7 +31,7 @@ const ANY_DATE_OPTION = {
 };
 const CHOOSE_OPTION = { value: 'choose', label: 'Choose dates…' };
 
-interface DateRangeFilterProps extends Pick<FieldProps, 'containerStyle'> {
+interface DateRangeFilterProps {
   /** Calendar dates in the company's time zone. */
   value: DateRange;
   /** Set when both ends of the range must be given. */
@@ -39,12 +39,7 @@ interface DateRangeFilterProps extends Pick<FieldProps, 'containerStyle'> {
   onChange: (range: DateRange) => void;
 }
 
-export function DateRangeFilter({
-  value,
-  required = false,
-  containerStyle,
-  onChange,
-}: DateRangeFilterProps) {
+export function DateRangeFilter({ value, required = false, onChange }: DateRangeFilterProps) {
   const formatter = useFormatter();
   const today = toCalendarDate(useCurrentTime(), useAccount().company.timeZone);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -74,7 +69,7 @@ export function DateRangeFilter({
         label="Dates"
         options={[...rangeOptions, ...(matchingOption ? [] : [customOption]), CHOOSE_OPTION]}
         value={(matchingOption ?? customOption).value}
-        containerStyle={containerStyle}
+        containerStyle={styles.filter}
         onChange={selectOption}
       />
       {isDialogOpen && (
@@ -88,3 +83,6 @@ export function DateRangeFilter({
     </>
   );
 }
+
+// Sized by its content, because a custom range needs twice the width of a preset.
+const styles = StyleSheet.create({ filter: { flexGrow: 1 } });

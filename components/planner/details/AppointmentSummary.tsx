@@ -1,0 +1,37 @@
+import { formatCoordinates } from '@crewdocket/domain/rules/coordinates';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+
+import { DetailList } from '@/components/console/DetailList';
+import { Card } from '@/components/ui/Card';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useSeriesSummary } from '@/hooks/console/planner/workQueries';
+import { formatFrequency } from '@/lib/console/planner/repeatForm';
+
+export function AppointmentSummary({ appointment }: { appointment: Appointment }) {
+  const { startsAt, endsAt } = appointment;
+  const { formatInstant, formatTimeSpan } = useFormatter();
+  const { data: series } = useSeriesSummary(appointment);
+  const date = `${formatInstant(startsAt, 'weekday')} ${formatInstant(startsAt, 'dateLong')}`;
+  const times = formatTimeSpan(startsAt, endsAt, { showDay: false });
+  const repeatRule =
+    series && `${formatFrequency(series)} until ${formatInstant(series.lastStartsAt, 'date')}`;
+  const visitPosition = series && `${series.visitNumber} of ${series.visitCount}`;
+
+  return (
+    <Card>
+      <DetailList
+        details={[
+          { icon: 'calendar', label: 'Date', value: date },
+          { icon: 'clock', label: 'Time', value: times },
+          { icon: 'repeat', label: 'Repeats', value: repeatRule },
+          { icon: 'hash', label: 'Visit', value: visitPosition },
+          { icon: 'briefcase', label: 'Client', value: appointment.client },
+          { icon: 'phone', label: 'Phone', value: appointment.clientPhone },
+          { icon: 'map-pin', label: 'Address', value: appointment.address },
+          { icon: 'crosshair', label: 'Coordinates', value: formatCoordinates(appointment) },
+          { icon: 'folder', label: 'Project', value: appointment.projectName },
+        ]}
+      />
+    </Card>
+  );
+}

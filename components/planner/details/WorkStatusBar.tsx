@@ -1,0 +1,52 @@
+import { isClosedStatus, isOverdue } from '@crewdocket/domain/rules/workStatus';
+import { capitalize } from 'es-toolkit/string/capitalize';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { PriorityTag, StatusChip } from '@/components/ui/StatusChip';
+import { useToggleDone } from '@/hooks/console/planner/workMutations';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { getItemType, isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
+import { showErrorToast, showToast } from '@/lib/toasts';
+
+const MARK_DONE = { label: 'Mark done', icon: 'check', outcome: 'marked done' } as const;
+const REOPEN = { label: 'Reopen', icon: 'rotate-ccw', outcome: 'reopened' } as const;
+
+interface WorkStatusBarProps {
+  item: WorkItem;
+  /** Further buttons. */
+  children?: ReactNode;
+}
+
+export function WorkStatusBar({ item, children }: WorkStatusBarProps) {
+  const now = useCurrentTime();
+  const toggleDone = useToggleDone();
+  const { label, icon, outcome } = isClosedStatus(item.status) ? REOPEN : MARK_DONE;
+
+  function saveStatus(): void {
+    const message = `${capitalize(getItemType(item))} ${outcome}`;
+    toggleDone.mutateAsync(item).then(() => showToast(message), showErrorToast);
+  }
+
+  return (
+    <Row wrap justify="space-between">
+      <Row>
+        <StatusChip status={item.status} />
+        {isOverdue(item, now) && <StatusChip status="overdue" />}
+        {!isAppointment(item) && <PriorityTag priority={item.priority} />}
+      </Row>
+      <Row wrap>
+        <Button
+          small
+          variant="secondary"
+          label={label}
+          icon={icon}
+          loading={toggleDone.isPending}
+          onPress={saveStatus}
+        />
+        {children}
+      </Row>
+    </Row>
+  );
+}
