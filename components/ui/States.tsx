@@ -40,7 +40,7 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
 
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   if (hasErrorCode(error, 'not_found')) {
-    return <EmptyView icon="help-circle" title="Not found" message={error.message} />;
+    return <EmptyView icon="search" title="Not found" message={error.message} />;
   }
   return (
     <EmptyView

@@ -1,5 +1,6 @@
-import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { readFile } from 'node:fs/promises';
+
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import { createEmployee } from '@/test/support/factories';
