@@ -1,6 +1,7 @@
 import { Piscina } from 'piscina';
 
-const IDLE_TIMEOUT_MS = 300_000;
+/** An idle thread holds 50 MB or more, and takes about 0.3 s to start again. */
+const IDLE_TIMEOUT_MS = 60_000;
 
 /** The module that a thread loads, and the Node options that it needs. */
 export interface WorkerEntry {

@@ -15,7 +15,7 @@ export const appointmentsApi = {
     method: 'GET',
     path: '/appointments',
     access: 'console',
-    summary: 'List appointments by start time',
+    summary: 'List appointments by start time, or overdue ones by end time',
     query: appointmentListQuerySchema,
     response: createPageSchema(appointmentSchema),
   },

@@ -1,15 +1,15 @@
 import type { Activity, ActivityListQuery } from '@crewdocket/domain/schemas/activity';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
 import { IS_OPEN_ACTIVITY, selectActivities } from './select';
 import type { Transaction } from '../db/database';
-import { filterByRange, filterBySearch, filterByValue } from '../db/filters';
+import { filterByRange, filterByValue } from '../db/filters';
 import { fetchPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { activities, activityAssignments } from '../db/schema/activities';
-import { projects } from '../db/schema/projects';
+import { filterWorkBySearch } from '../work/search';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { addAssigneeIds } from '../work/assignees';
 
@@ -54,7 +54,6 @@ export async function listActivities(
   query: ActivityListQuery,
 ): Promise<Page<Activity>> {
   const isOverdue = and(IS_OPEN_ACTIVITY, lt(activities.dueAt, now.toISOString()));
-  const searchText = sql`concat_ws(' ', ${activities.searchText}, ${projects.searchText})`;
 
   const page = await fetchPage(selectActivities(tx), {
     where: and(
@@ -63,7 +62,7 @@ export async function listActivities(
       filterByValue(activities.projectId, query.projectId),
       filterByValue(activities.appointmentId, query.appointmentId),
       filterByValue(activities.status, query.status),
-      filterBySearch(searchText, query.search),
+      filterWorkBySearch(activities, query.search),
       query.assigneeId ? filterByAssignee(tx, query.assigneeId) : undefined,
       query.overdue ? isOverdue : undefined,
     ),

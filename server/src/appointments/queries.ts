@@ -1,6 +1,6 @@
 import type { Appointment, AppointmentListQuery } from '@crewdocket/domain/schemas/appointment';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, lt, type SQL } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
 import {
@@ -11,11 +11,11 @@ import {
   selectAppointments,
 } from './select';
 import type { Transaction } from '../db/database';
-import { filterBySearch, filterByValue } from '../db/filters';
+import { filterByValue } from '../db/filters';
 import { fetchPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
-import { projects } from '../db/schema/projects';
+import { filterWorkBySearch } from '../work/search';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { addAssigneeIds } from '../work/assignees';
 
@@ -59,7 +59,8 @@ export async function listAppointments(
   query: AppointmentListQuery,
 ): Promise<Page<Appointment>> {
   const isOverdue = and(IS_UNFINISHED_APPOINTMENT, lt(appointments.endsAt, now.toISOString()));
-  const searchText = sql`concat_ws(' ', ${appointments.searchText}, ${projects.searchText})`;
+  // Overdue work sorts by its deadline, which is the order of the index of unfinished work.
+  const sortKey = query.overdue ? 'endsAt' : 'startsAt';
 
   const page = await fetchPage(selectAppointments(tx), {
     where: and(
@@ -67,16 +68,16 @@ export async function listAppointments(
       filterByOverlap(appointments, query),
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
-      filterBySearch(searchText, query.search),
+      filterWorkBySearch(appointments, query.search),
       query.clientId ? filterByClient(query.clientId) : undefined,
       query.assigneeId ? filterByAssignee(tx, query.assigneeId) : undefined,
       query.overdue ? isOverdue : undefined,
     ),
     order: {
-      columns: [appointments.startsAt, appointments.id],
+      columns: [appointments[sortKey], appointments.id],
       direction: query.order,
       cursorSchema: INSTANT_CURSOR,
-      getCursor: ({ item }) => [item.startsAt, item.id],
+      getCursor: ({ item }) => [item[sortKey], item.id],
     },
     page: query,
   });
