@@ -2,7 +2,7 @@ import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { uniq } from 'es-toolkit/array/uniq';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -52,6 +52,12 @@ function buildPreviewFields(fields: TemplateField[]): TemplateField[] {
   }));
 }
 
+/** The only part of the preview that a keystroke in the editor renders. */
+function EditedFields({ control }: { control: TemplateControl }) {
+  const fields = useWatch({ control, name: 'fields', compute: buildPreviewFields });
+  return <TemplatePreview fields={fields} />;
+}
+
 interface LivePreviewProps {
   control: TemplateControl;
   style?: StyleProp<ViewStyle>;
@@ -59,10 +65,6 @@ interface LivePreviewProps {
 
 export function LivePreview({ control, style }: LivePreviewProps) {
   const styles = useStyles();
-  // Deferred, so that typing in the editor does not wait for a long form to render.
-  const fields = useDeferredValue(
-    useWatch({ control, name: 'fields', compute: buildPreviewFields }),
-  );
 
   return (
     <Card flush role="region" aria-label="Phone preview" style={[styles.frame, style]}>
@@ -76,7 +78,7 @@ export function LivePreview({ control, style }: LivePreviewProps) {
         </AppText>
       </View>
       <ScrollView contentContainerStyle={styles.form}>
-        <TemplatePreview fields={fields} />
+        <EditedFields control={control} />
       </ScrollView>
     </Card>
   );
