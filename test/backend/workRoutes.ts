@@ -18,6 +18,10 @@ function listAssignedItems(items, user) {
   return items.filter((item) => !item.isDeleted && item.assigneeIds.includes(user.id));
 }
 
+function listItemsIncludingDeleted(items, user) {
+  return items.filter((item) => item.assigneeIds.includes(user.id));
+}
+
 function getAssignee(item, user) {
   return item.assignees.find(({ userId }) => userId === user.id);
 }
@@ -41,10 +45,10 @@ function getAgenda({ state, user, query: { from, to, includeOverdue } }) {
 }
 
 /** Builds a handler that applies `applyAction` to the caller's item, once per `changeId`. */
-function createActionHandler(tableName, applyAction) {
+function createActionHandler(tableName, applyAction, listItems = listAssignedItems) {
   return (request) => {
     const { state, user, params, body } = request;
-    const item = requireRecord(listAssignedItems(state[tableName], user), params.id);
+    const item = requireRecord(listItems(state[tableName], user), params.id);
     if (body.changeId === undefined || !state.changeIds.has(body.changeId)) {
       applyAction(item, request);
       state.changeIds.add(body.changeId);
@@ -106,7 +110,14 @@ export const WORK_ROUTES = [
     endpoint: appointmentsApi.changeStatus,
     handle: createActionHandler('appointments', changeAppointmentStatus),
   },
-  { endpoint: appointmentsApi.stopClock, handle: createActionHandler('appointments', stopClock) },
+  {
+    endpoint: appointmentsApi.startClock,
+    handle: createActionHandler('appointments', startClock, listItemsIncludingDeleted),
+  },
+  {
+    endpoint: appointmentsApi.stopClock,
+    handle: createActionHandler('appointments', stopClock, listItemsIncludingDeleted),
+  },
   { endpoint: appointmentsApi.markSeen, handle: createActionHandler('appointments', markSeen) },
   {
     endpoint: activitiesApi.changeStatus,

@@ -46,6 +46,33 @@ function requestAction(api: Api, { id, performedAt, command }: OutboxAction): Pr
   }
 }
 
+/** The status of a reassigned or deleted appointment is out of reach, but the time was worked. */
+async function sendClockChange(
+  api: Api,
+  action: OutboxAction,
+  command: WorkCommand,
+): Promise<void> {
+  const { startClock, stopClock } = appointmentsApi;
+  const endpoint = command.type === 'startAppointment' ? startClock : stopClock;
+  const body = { changeId: action.id, at: action.performedAt };
+  await catchRefusal(api.request(endpoint, { params: { id: command.itemId }, body }));
+}
+
+/** Does not say "undone", because an earlier attempt whose response was lost may have succeeded. */
+async function handleMissingItem(
+  context: EngineContext,
+  action: OutboxAction,
+  command: WorkCommand,
+): Promise<void> {
+  const message = `“${command.title}” was deleted or is no longer assigned to you.`;
+  if (command.type === 'completeActivity') {
+    await addNotice(context, command.itemId, message);
+  } else {
+    await sendClockChange(context.api, action, command);
+    await addNotice(context, command.itemId, `${message} Your hours on it are kept.`);
+  }
+}
+
 /** Keeps an accepted action visible between leaving the outbox and the next download. */
 async function applyToDownloadedData(context: EngineContext, action: OutboxAction): Promise<void> {
   const { store, userId } = context;
@@ -68,10 +95,10 @@ export async function sendAction(context: EngineContext, action: OutboxAction): 
   // A refused read receipt is applied too, or the open screen would queue it again at once.
   if (refusal === undefined || !isWorkCommand(command)) {
     await applyToDownloadedData(context, action);
+  } else if (refusal.code === 'not_found') {
+    await handleMissingItem(context, action, command);
   } else {
-    const reason =
-      refusal.code === 'not_found' ? 'It is no longer assigned to you.' : refusal.message;
-    const message = `${COMMAND_LABELS[command.type]} was undone for “${command.title}”. ${reason}`;
+    const message = `${COMMAND_LABELS[command.type]} was undone for “${command.title}”. ${refusal.message}`;
     await addNotice(context, action.id, message);
   }
 

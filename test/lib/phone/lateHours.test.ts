@@ -1,0 +1,37 @@
+import { hoursApi } from '@crewdocket/domain/api/hours';
+import { expect, test } from 'vitest';
+
+import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
+import { getTestInstant } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+import { editItem } from '@/test/support/workItems';
+
+import { createJobOnPhone } from './support/scenarios';
+
+const server = await setUpTestServer();
+
+/** Start and Mark done reach the server after the office gave the job to someone else. */
+async function syncAfterReassignment() {
+  const { manager, appointment, phone } = await createJobOnPhone(server);
+  await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
+  await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
+  await editItem(manager, appointment, { assigneeIds: [manager.user.id] });
+  await phone.engine.sync();
+  return { manager, phone };
+}
+
+test('hours worked offline on a reassigned job reach the office', async () => {
+  const { manager } = await syncAfterReassignment();
+
+  const query = { from: getTestInstant({ days: -1 }), to: getTestInstant({ days: 1 }) };
+  const { items } = await manager.request(hoursApi.listEntries, { query });
+  expect(items).toMatchObject([{ personName: 'Luca Bell', stoppedAt: expect.any(String) }]);
+});
+
+test('one notice says that the job is gone and its hours are kept', async () => {
+  const { phone } = await syncAfterReassignment();
+
+  expect(phone.state.notices.map(({ message }) => message)).toEqual([
+    '“Boiler service” was deleted or is no longer assigned to you. Your hours on it are kept.',
+  ]);
+});
