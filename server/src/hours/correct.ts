@@ -9,6 +9,7 @@ import type { WriteContext } from '../context';
 import { getTimeEntry } from './entries';
 import { countMinutes } from './period';
 import type { Transaction } from '../db/database';
+import { acquireTransactionLock } from '../db/locks';
 import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { timeEntries } from '../db/schema/timeEntries';
@@ -18,6 +19,9 @@ async function assertNoOverlap(
   tx: Transaction,
   entry: { id: string; userId: string; startedAt: string; stoppedAt: string },
 ): Promise<void> {
+  // Without the lock, concurrent corrections of two entries would not see each other.
+  await acquireTransactionLock(tx, { key: `hours:${entry.userId}` });
+
   // least() ignores null, so a running clock overlaps everything after its start.
   const sharedMinutes = countMinutes(
     sql`greatest(${timeEntries.startedAt}, ${entry.startedAt})`,
