@@ -66,7 +66,8 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: { paddingHorizontal: 16 },
-  message: { flex: 1, paddingVertical: 10 },
+  // `minWidth` lets a browser break a long word, which would push the action off the screen.
+  message: { flex: 1, minWidth: 0, paddingVertical: 10 },
   action: { justifyContent: 'center', maxWidth: '40%' },
   actionLabel: { textDecorationLine: 'underline' },
 });
