@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { Row } from '@/components/ui/Layout';
-import { useAgendaDays } from '@/hooks/phone/useAgendaDays';
+import { useAgendaDays } from '@/hooks/phone/agendaRanges';
 
 import { DayCell } from './DayCell';
 

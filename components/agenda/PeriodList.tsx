@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
-import { useAgendaDays } from '@/hooks/phone/useAgendaDays';
+import { useAgendaDays } from '@/hooks/phone/agendaRanges';
 import { isCurrentPeriod, type AgendaPeriod } from '@/lib/agenda/agendaPeriod';
 import { buildAgendaRows } from '@/lib/agenda/agendaRows';
 import { findNextJob } from '@/lib/agenda/nextJob';
@@ -39,9 +39,10 @@ const EMPTY_VIEW_BY_STATUS = {
 export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
   const { user } = useAccount();
   const { view } = period;
-  const { status, appointments, days } = useAgendaDays(period);
+  const { status, days } = useAgendaDays(period);
   const rows = useMemo(() => buildAgendaRows(days, view), [days, view]);
   const isToday = view === 'day' && isCurrentPeriod(period, now);
+  const appointments = rows.flatMap((row) => (row.type === 'appointment' ? row.appointment : []));
   const nextJob = isToday ? findNextJob(appointments, user.id, now) : undefined;
 
   return (

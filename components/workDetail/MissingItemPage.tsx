@@ -1,7 +1,7 @@
 import { PhonePage } from '@/components/phone/PhonePage';
 import { Button } from '@/components/ui/Button';
 import { EmptyView, LoadingView } from '@/components/ui/States';
-import { useAlertedDayStatus } from '@/hooks/phone/agenda';
+import { useAlertedDayStatus } from '@/hooks/phone/agendaRanges';
 import { useRefresh } from '@/hooks/phone/sync';
 
 export function MissingItemPage({ title, itemId }: { title: string; itemId: string }) {

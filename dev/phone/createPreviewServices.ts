@@ -3,6 +3,7 @@ import { asyncNoop } from 'es-toolkit/function/asyncNoop';
 import { noop } from 'es-toolkit/function/noop';
 
 import { generateId } from '@/lib/console/generateId';
+import { saveFile } from '@/lib/console/saveFile';
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 import { appStateLifecycle } from '@/services/implementations/phone/appStateLifecycle';
 import { expoGallery } from '@/services/implementations/phone/expoGallery';
@@ -13,7 +14,6 @@ import type { Installation, Network } from '@/services/phone/system';
 
 import { browserCamera } from './browserCamera';
 import { browserPhotoFiles } from './browserPhotoFiles';
-import { browserSharing } from './browserSharing';
 import { addHubPushChannel } from './hubPushChannel';
 import { previewExternalApps } from './previewExternalApps';
 import { PREVIEW_KEYS } from './previewKeys';
@@ -52,7 +52,7 @@ export function createPreviewServices(serverUrl: string): PhoneServices {
     backgroundTask: { register: asyncNoop, unregister: asyncNoop },
     camera: browserCamera,
     gallery: expoGallery,
-    sharing: browserSharing,
+    sharing: { sharePdf: async (pdf, fileName) => saveFile(pdf, fileName) },
     externalApps: previewExternalApps,
     generateId,
     playLightHaptic: noop,

@@ -24,8 +24,12 @@ interface AgendaWork {
   activities: readonly AgendaActivity[];
 }
 
-function sortByScheduledTime({ appointments, activities }: AgendaWork): AgendaItem[] {
-  return sortBy([...appointments, ...activities], [getScheduledAt, 'id']);
+/** The items that satisfy `predicate`, in time order. */
+function listItems(
+  { appointments, activities }: AgendaWork,
+  predicate: (item: AgendaItem) => boolean,
+): AgendaItem[] {
+  return sortBy([...appointments, ...activities].filter(predicate), [getScheduledAt, 'id']);
 }
 
 function overlapsRange(item: AgendaItem, { from, to }: TimeRange): boolean {
@@ -35,7 +39,7 @@ function overlapsRange(item: AgendaItem, { from, to }: TimeRange): boolean {
 
 /** Every day of `range` with its items in time order. An appointment is on each day it overlaps. */
 export function groupByDay(work: AgendaWork, range: TimeRange): AgendaDay[] {
-  const items = sortByScheduledTime(work);
+  const items = listItems(work, (item) => overlapsRange(item, range));
   return listDays(range).map((date) => {
     const dayRange = getPeriodRange({ view: 'day', date });
     return { date, items: items.filter((item) => overlapsRange(item, dayRange)) };
@@ -59,9 +63,6 @@ export function buildAgendaRows(days: readonly AgendaDay[], view: AgendaView): A
 }
 
 export function buildOverdueRows(work: AgendaWork, now: Date): AgendaRow[] {
-  const overdueItems = sortByScheduledTime({
-    appointments: work.appointments.filter((item) => isOverdue(item, now)),
-    activities: work.activities.filter((item) => isOverdue(item, now)),
-  });
+  const overdueItems = listItems(work, (item) => isOverdue(item, now));
   return overdueItems.map((item) => buildItemRow(item, 'overdue'));
 }

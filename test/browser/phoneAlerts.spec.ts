@@ -25,13 +25,13 @@ test('Shared appointment reaches all assignees', async ({ server, openPhone, ope
   const { manager, luca, sara } = await createTeam(server);
   const phones = [await signInAs(openPhone, luca), await signInAs(openPhone, sara)];
   await Promise.all(phones.map(waitUntilLive));
-  const office = await openConsole(manager, PLANNER_PATH);
+  const consolePage = await openConsole(manager, PLANNER_PATH);
 
-  await getButton(office, 'New appointment').click();
-  await getField(office, 'Title').fill('Boiler service');
-  await addAssignee(office, 'Luca Bell');
-  await addAssignee(office, 'Sara Conti');
-  await saveAppointment(office);
+  await getButton(consolePage, 'New appointment').click();
+  await getField(consolePage, 'Title').fill('Boiler service');
+  await addAssignee(consolePage, 'Luca Bell');
+  await addAssignee(consolePage, 'Sara Conti');
+  await saveAppointment(consolePage);
 
   for (const phone of phones) {
     await expect.poll(() => listNotificationTitles(phone)).toEqual(['New appointment']);

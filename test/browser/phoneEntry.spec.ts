@@ -37,8 +37,8 @@ test('Join with a valid code', async ({ server, openPhone, openConsole }) => {
 
   await expect(getHeading(phone, 'Pending approval')).toBeVisible();
   await expectAccessible(phone);
-  const office = await openConsole(manager, '/console/team');
-  const deviceRows = office.getByRole('table', { name: 'Devices' }).getByRole('row');
+  const consolePage = await openConsole(manager, '/console/team');
+  const deviceRows = consolePage.getByRole('table', { name: 'Devices' }).getByRole('row');
   await expect(deviceRows.filter({ hasText: 'tecnico_1' })).toContainText('Pending');
 });
 
@@ -67,9 +67,9 @@ test('Approval unlocks the app', async ({ server, openPhone, openConsole }) => {
   // Stops the polling timer, so that only Refresh can unlock the app.
   await phone.clock.pauseAt(getTestInstant({ minutes: 10 }));
 
-  const office = await openConsole(manager, '/console/team');
-  await office.getByRole('button', { name: 'Approve', exact: true }).click();
-  await expect(office.getByRole('table', { name: 'Devices' })).toContainText('Active');
+  const consolePage = await openConsole(manager, '/console/team');
+  await consolePage.getByRole('button', { name: 'Approve', exact: true }).click();
+  await expect(consolePage.getByRole('table', { name: 'Devices' })).toContainText('Active');
   await phone.getByRole('button', { name: 'Refresh' }).click();
 
   await expect(getHeading(phone, 'Agenda')).toBeVisible();

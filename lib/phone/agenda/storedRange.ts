@@ -2,8 +2,6 @@ import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
-import type { VisibleAgenda } from './overlay';
-
 const PAST_DAY_COUNT = 31;
 const FUTURE_DAY_COUNT = 62;
 
@@ -18,11 +16,4 @@ export function getStoredRange(now: Date): TimeRange {
 
 export function containsRange(outer: TimeRange | undefined, inner: TimeRange): boolean {
   return outer !== undefined && outer.from <= inner.from && inner.to <= outer.to;
-}
-
-export function filterByRange(agenda: VisibleAgenda, { from, to }: TimeRange): VisibleAgenda {
-  return {
-    appointments: agenda.appointments.filter((item) => item.startsAt < to && item.endsAt > from),
-    activities: agenda.activities.filter((item) => item.dueAt >= from && item.dueAt < to),
-  };
 }

@@ -7,8 +7,8 @@ import { parseInput } from '@crewdocket/domain/validation';
 
 import { getTimestamp, type EngineContext } from '../engineContext';
 import { isEditable, type LocalReport } from './localReport';
-import { findReport, removeReport, saveEdit, saveReport } from './reportRecords';
 import { findPinnedTemplate, pinTemplate } from './pinnedTemplates';
+import { findReport, removeReport, saveEdit, saveReport } from './reportRecords';
 
 export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
 

@@ -47,7 +47,7 @@ function createPhoneSession(services: PhoneServices) {
   }
 
   /** Removes the account entry last, so that the next launch finishes an interrupted run. */
-  async function cleanUpAfter(userId: string): Promise<void> {
+  async function clearSessionData(userId: string): Promise<void> {
     await Promise.all([
       clearSyncedData(services, userId),
       notifications.clearAll(),
@@ -63,7 +63,7 @@ function createPhoneSession(services: PhoneServices) {
       if (tokens?.userId === account.user.id) {
         return openSession(account, tokens);
       }
-      await cleanUpAfter(account.user.id).catch(noop);
+      await clearSessionData(account.user.id).catch(noop);
     }
     return { status: 'signedOut', wasEndedByServer: false };
   }
@@ -98,7 +98,7 @@ function createPhoneSession(services: PhoneServices) {
     await state.engine.close();
     // Signing out must work offline. Without its tokens, the server's session is unusable.
     state.api.revokeSession().catch(noop);
-    await cleanUpAfter(state.engine.userId).catch(noop);
+    await clearSessionData(state.engine.userId).catch(noop);
     setState({ status: 'signedOut', wasEndedByServer });
   }
 

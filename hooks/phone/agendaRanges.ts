@@ -1,0 +1,53 @@
+import type { TimeRange } from '@crewdocket/domain/schemas/query';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import { useMemo } from 'react';
+
+import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { getPeriodRange, type AgendaPeriod } from '@/lib/agenda/agendaPeriod';
+import { groupByDay } from '@/lib/agenda/agendaRows';
+import { containsRange } from '@/lib/phone/agenda/storedRange';
+import { browseRange } from '@/lib/phone/sync/downloads';
+
+import { useStoredAgenda } from './agenda';
+
+type RangeStatus = 'ready' | 'loading' | 'notDownloaded';
+
+/** Downloads `range` when it is outside the stored one. */
+function useRangeStatus(range: TimeRange): RangeStatus {
+  const engine = useEngine();
+  const { isDownloaded, hasStoredCopy, isOffline } = useEngineState((state) => ({
+    isDownloaded: [state.agenda, state.browsedAgenda].some((copy) =>
+      containsRange(copy?.range, range),
+    ),
+    hasStoredCopy: state.agenda !== null,
+    isOffline: state.connection === 'offline',
+  }));
+  // Only one browsed range is kept, so a covered screen must not replace it.
+  const isFocused = useIsFocused();
+  const { isError } = useQuery({
+    queryKey: ['browsedAgenda', range],
+    queryFn: ({ signal }) => browseRange(engine, range, signal).then(() => range),
+    enabled: isFocused && hasStoredCopy && !isDownloaded && !isOffline,
+  });
+
+  if (isDownloaded) {
+    return 'ready';
+  }
+  return isOffline || isError ? 'notDownloaded' : 'loading';
+}
+
+export function useAgendaDays(period: AgendaPeriod) {
+  const { from, to } = getPeriodRange(period);
+  const agenda = useStoredAgenda();
+  const days = useMemo(() => groupByDay(agenda, { from, to }), [agenda, from, to]);
+  return { status: useRangeStatus({ from, to }), days };
+}
+
+/** Downloads the day of an alert's item, which can lie beyond the stored range. */
+export function useAlertedDayStatus(itemId: string): RangeStatus {
+  const alert = useEngineState(({ alerts }) => alerts.find((item) => item.itemId === itemId));
+  const now = useCurrentTime();
+  return useRangeStatus(getPeriodRange({ view: 'day', date: new Date(alert?.scheduledAt ?? now) }));
+}
