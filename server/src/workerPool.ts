@@ -1,8 +1,5 @@
 import { Piscina } from 'piscina';
 
-/** An idle thread holds 50 MB or more, and takes about 0.3 s to start again. */
-const IDLE_TIMEOUT_MS = 60_000;
-
 /** The module that a thread loads, and the Node options that it needs. */
 export interface WorkerEntry {
   url: URL;
@@ -10,6 +7,13 @@ export interface WorkerEntry {
 }
 
 export type WorkerEntries = Record<'clientImport' | 'pdf', WorkerEntry>;
+
+interface PoolOptions {
+  threadCount: number;
+  timeoutMs: number;
+  /** An idle thread holds its memory until this ends it. A new one starts in about 0.3 s. */
+  idleTimeoutMs: number;
+}
 
 export interface WorkerPool<Input, Output> {
   /** Rejects, and terminates the thread, if the job is not finished within `timeoutMs`. */
@@ -20,14 +24,14 @@ export interface WorkerPool<Input, Output> {
 /** Runs the default export of the module at `url` in threads that start on demand. */
 export function createWorkerPool<Input, Output>(
   { url, execArgv }: WorkerEntry,
-  { threadCount, timeoutMs }: { threadCount: number; timeoutMs: number },
+  { threadCount, timeoutMs, idleTimeoutMs }: PoolOptions,
 ): WorkerPool<Input, Output> {
   const pool = new Piscina<Input, Output>({
     filename: url.href,
     execArgv,
     minThreads: 0,
     maxThreads: threadCount,
-    idleTimeout: IDLE_TIMEOUT_MS,
+    idleTimeout: idleTimeoutMs,
     resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 16 },
   });
   // Emitted when a thread fails between jobs. An unhandled 'error' event ends the process.

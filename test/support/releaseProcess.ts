@@ -2,11 +2,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { fileURLToPath } from 'node:url';
 
 import { generateSecret } from '@crewdocket/server/auth/secrets';
 
-const ENTRY_FILE = fileURLToPath(new URL('../../server/dist/main.js', import.meta.url));
+import packageJson from '../../package.json' with { type: 'json' };
+
+const [, ...NODE_ARGUMENTS] = packageJson.scripts.start.split(' ');
 const LISTENING_LINE = /Crewdocket is listening at (http:\/\/[\d.:]+)/;
 
 type Settings = Record<string, string>;
@@ -26,7 +27,7 @@ export function createReleaseSettings(databaseUrl: string, smtpUrl: string) {
 }
 
 function spawnReleaseProcess(settings: Settings) {
-  const child = spawn(process.execPath, [ENTRY_FILE], { env: { ...process.env, ...settings } });
+  const child = spawn(process.execPath, NODE_ARGUMENTS, { env: { ...process.env, ...settings } });
   const outputLines: string[] = [];
   const listening = new Promise<string>((resolve) => {
     for (const input of [child.stdout, child.stderr]) {

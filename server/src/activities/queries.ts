@@ -1,17 +1,17 @@
 import type { Activity, ActivityListQuery } from '@crewdocket/domain/schemas/activity';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, exists, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
-import { IS_OPEN_ACTIVITY, selectActivities } from './select';
+import { ACTIVITY_ASSIGNEE_IDS, IS_OPEN_ACTIVITY, selectActivities } from './select';
 import type { Transaction } from '../db/database';
 import { filterByRange, filterByValue } from '../db/filters';
 import { fetchPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { activities, activityAssignments } from '../db/schema/activities';
-import { filterWorkBySearch } from '../work/search';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { addAssigneeIds } from '../work/assignees';
+import { filterWorkBySearch } from '../work/search';
 
 const selectActivityById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
   selectActivities(tx).where(and(eq(activities.id, id), isNull(activities.deletedAt))),
@@ -36,7 +36,11 @@ export async function lockActivity(tx: Transaction, id: string): Promise<Activit
   return getActivity(tx, id);
 }
 
-function filterByAssignee(tx: Transaction, userId: string): SQL {
+function filterByAssignee(tx: Transaction, userId: string, { overdue }: ActivityListQuery): SQL {
+  // Few items are overdue, so testing each one beats a join that starts from the user's history.
+  if (overdue) {
+    return sql`${userId} = any(${ACTIVITY_ASSIGNEE_IDS})`;
+  }
   const assignment = tx
     .select({ userId: activityAssignments.userId })
     .from(activityAssignments)
@@ -63,7 +67,7 @@ export async function listActivities(
       filterByValue(activities.appointmentId, query.appointmentId),
       filterByValue(activities.status, query.status),
       filterWorkBySearch(activities, query.search),
-      query.assigneeId ? filterByAssignee(tx, query.assigneeId) : undefined,
+      query.assigneeId ? filterByAssignee(tx, query.assigneeId, query) : undefined,
       query.overdue ? isOverdue : undefined,
     ),
     order: {

@@ -15,6 +15,11 @@ import { selectDisplayName } from '../work/assignees';
 // A literal, not a parameter: PostgreSQL matches partial indexes against the text of a condition.
 export const IS_OPEN_ACTIVITY = sql`${activities.status} = 'open' and ${activities.deletedAt} is null`;
 
+export const ACTIVITY_ASSIGNEE_IDS = sql<string[]>`array(
+  select ${activityAssignments.userId} from ${activityAssignments}
+  where ${activityAssignments.activityId} = ${activities.id}
+)`;
+
 const ASSIGNEES = aggregateRows<Activity['assignees']>(sql`
   select ${activityAssignments.userId} as "userId", ${activityAssignments.seen},
     ${selectDisplayName(activityAssignments.userId)} as "displayName"

@@ -1,9 +1,10 @@
 import type { Appointment, AppointmentListQuery } from '@crewdocket/domain/schemas/appointment';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, exists, isNull, lt, type SQL } from 'drizzle-orm';
+import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
 import {
+  APPOINTMENT_ASSIGNEE_IDS,
   filterByClient,
   filterByOverlap,
   IS_ASSIGNED,
@@ -15,9 +16,9 @@ import { filterByValue } from '../db/filters';
 import { fetchPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
-import { filterWorkBySearch } from '../work/search';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { addAssigneeIds } from '../work/assignees';
+import { filterWorkBySearch } from '../work/search';
 
 const selectAppointmentById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
   selectAppointments(tx).where(and(eq(appointments.id, id), isNull(appointments.deletedAt))),
@@ -45,7 +46,11 @@ export async function lockAppointment(tx: Transaction, id: string): Promise<Appo
   return getAppointment(tx, id);
 }
 
-function filterByAssignee(tx: Transaction, userId: string): SQL {
+function filterByAssignee(tx: Transaction, userId: string, { overdue }: AppointmentListQuery): SQL {
+  // Few items are overdue, so testing each one beats a join that starts from the user's history.
+  if (overdue) {
+    return sql`${userId} = any(${APPOINTMENT_ASSIGNEE_IDS})`;
+  }
   const isAssignment = and(
     eq(participants.appointmentId, appointments.id),
     eq(participants.userId, userId),
@@ -70,7 +75,7 @@ export async function listAppointments(
       filterByValue(appointments.status, query.status),
       filterWorkBySearch(appointments, query.search),
       query.clientId ? filterByClient(query.clientId) : undefined,
-      query.assigneeId ? filterByAssignee(tx, query.assigneeId) : undefined,
+      query.assigneeId ? filterByAssignee(tx, query.assigneeId, query) : undefined,
       query.overdue ? isOverdue : undefined,
     ),
     order: {

@@ -34,10 +34,14 @@ export const APPOINTMENT_ASSIGNEE_IDS = sql<string[]>`array(
   where ${participants.appointmentId} = ${appointments.id} and ${IS_ASSIGNED}
 )`;
 
-/** The client record that applies: the project's only when the appointment names no client. */
-export const EFFECTIVE_CLIENT_ID = sql<string | null>`coalesce(
-  ${appointments.clientId}, case when ${appointments.clientName} = '' then ${projects.clientId} end
-)`;
+/**
+ * The client record that applies: the project's only when the appointment names no client.
+ * Under row-level security, an index can be searched by a CASE expression but not by COALESCE.
+ */
+export const EFFECTIVE_CLIENT_ID = sql<string | null>`case
+  when ${appointments.clientId} is not null then ${appointments.clientId}
+  when ${appointments.clientName} = '' then ${projects.clientId}
+end`;
 
 /** Equivalent to comparing `EFFECTIVE_CLIENT_ID` with `clientId`, in a form that indexes serve. */
 export function filterByClient(clientId: string): SQL {

@@ -6,6 +6,7 @@ import type { ClientFile, ParsedClientFile } from './worker/parseClientFile';
 import type { TaskResult } from './worker/runTask';
 
 const PARSE_TIMEOUT_MS = 150_000;
+const IDLE_TIMEOUT_MS = 2000;
 
 /** Parses client files in a worker thread, because a large one takes seconds. */
 export class ClientFileParser {
@@ -18,7 +19,11 @@ export class ClientFileParser {
   });
 
   constructor(entry: WorkerEntry) {
-    this.pool = createWorkerPool(entry, { threadCount: 1, timeoutMs: PARSE_TIMEOUT_MS });
+    this.pool = createWorkerPool(entry, {
+      threadCount: 1,
+      timeoutMs: PARSE_TIMEOUT_MS,
+      idleTimeoutMs: IDLE_TIMEOUT_MS,
+    });
   }
 
   async parseFile(file: ClientFile): Promise<ParsedClientFile> {

@@ -2,20 +2,14 @@
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { IS_OPEN_ACTIVITY } from '../activities/select';
+import { ACTIVITY_ASSIGNEE_IDS, IS_OPEN_ACTIVITY } from '../activities/select';
 import { APPOINTMENT_ASSIGNEE_IDS, IS_UNFINISHED_APPOINTMENT } from '../appointments/select';
 import { aggregateRows, formatIsoInstant } from '../db/json';
-import { activities, activityAssignments } from '../db/schema/activities';
+import { activities } from '../db/schema/activities';
 import { appointments } from '../db/schema/appointments';
 import { users } from '../db/schema/users';
 
 const OVERDUE_ITEM_LIMIT = sql.raw('5');
-
-// Correlated subqueries, not joins, so that no query plan reads a whole assignment table.
-const ACTIVITY_ASSIGNEE_IDS = sql`array(
-  select ${activityAssignments.userId} from ${activityAssignments}
-  where ${activityAssignments.activityId} = ${activities.id}
-)`;
 
 function selectDisplayNames(userIds: SQLWrapper): SQL {
   return sql`array(

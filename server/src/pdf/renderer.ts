@@ -11,6 +11,7 @@ import { createWorkerPool, type WorkerEntry, type WorkerPool } from '../workerPo
 /** One core is left to the event loop. */
 const WORKER_COUNT = clamp(availableParallelism() - 1, 1, 2);
 const RENDER_TIMEOUT_MS = 60_000;
+const IDLE_TIMEOUT_MS = 300_000;
 
 export interface PdfFile {
   fileName: string;
@@ -31,6 +32,7 @@ export class PdfRenderer {
     this.pool = createWorkerPool(entry, {
       threadCount: WORKER_COUNT,
       timeoutMs: RENDER_TIMEOUT_MS,
+      idleTimeoutMs: IDLE_TIMEOUT_MS,
     });
   }
 

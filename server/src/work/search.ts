@@ -5,7 +5,10 @@ import { filterBySearch } from '../db/filters';
 import { projects } from '../db/schema/projects';
 
 /** Requires every term of `query` in the item's own text or in its project's. */
-export function filterWorkBySearch(table: { searchText: Column; projectId: Column }, query = ''): SQL | undefined {
+export function filterWorkBySearch(
+  table: { searchText: Column; projectId: Column },
+  query = '',
+): SQL | undefined {
   const conditions = splitSearchTerms(query).map((term) => {
     // Evaluated once per term, where a join would be evaluated once per row.
     const projectIds = sql`array(

@@ -1,6 +1,10 @@
 import type { ClientDetails } from '@crewdocket/domain/schemas/client';
-import type { ImportOptions } from '@crewdocket/domain/schemas/clientImport';
-import { maxBy, partition, uniqBy } from 'es-toolkit';
+import type {
+  ImportField,
+  ImportOptions,
+  RefusedRow,
+} from '@crewdocket/domain/schemas/clientImport';
+import { maxBy, uniqBy } from 'es-toolkit';
 
 import { detectEncoding } from './detectEncoding';
 import { matchHeaders } from './headers';
@@ -29,26 +33,34 @@ function describeColumns(headers: string[], rows: TableRow[], fields = matchHead
   }));
 }
 
+/** One pass that keeps only JSON text, which is small and quick to send to the main thread. */
+function collectClients(rows: TableRow[], fields: ImportField[]) {
+  const sample: ClientDetails[] = [];
+  const refusedRows: RefusedRow[] = [];
+  const validRows: { matchKey: string; json: string }[] = [];
+
+  for (const row of rows) {
+    const result = parseRow(row, fields);
+    if ('reason' in result) {
+      refusedRows.push(result);
+      continue;
+    }
+    if (sample.length < SAMPLE_ROW_COUNT) {
+      sample.push(result);
+    }
+    const client = addDerivedColumns(result);
+    validRows.push({ matchKey: client.matchKey, json: JSON.stringify(client) });
+  }
+
+  const clients = uniqBy(validRows, ({ matchKey }) => matchKey);
+  return { sample, refusedRows, clients, validRowCount: validRows.length };
+}
+
 export function parseClientFile({ bytes, options }: ClientFile) {
   const encoding = options.encoding ?? detectEncoding(bytes);
   const { headers, rows } = readTable(decodeText(bytes, encoding), options.hasHeader);
   const columns = describeColumns(headers ?? createBlankHeaders(rows), rows, options.fields);
 
   const fields = columns.map(({ field }) => field);
-  const [validRows, refusedRows] = partition(
-    rows.map((row) => parseRow(row, fields)),
-    (row): row is ClientDetails => !('reason' in row),
-  );
-  const uniqueClients = uniqBy(validRows.map(addDerivedColumns), ({ matchKey }) => matchKey);
-
-  return {
-    encoding,
-    hasHeader: headers !== null,
-    columns,
-    sample: validRows.slice(0, SAMPLE_ROW_COUNT),
-    refusedRows,
-    validRowCount: validRows.length,
-    // Serialised here, because receiving that many objects would block the main thread.
-    clients: uniqueClients.map((row) => ({ matchKey: row.matchKey, json: JSON.stringify(row) })),
-  };
+  return { encoding, columns, hasHeader: headers !== null, ...collectClients(rows, fields) };
 }
