@@ -30,3 +30,7 @@ test.each([
 ])('the search "%s" matches "Café Roma" at "Quay Road": %s', (query, expected) => {
   expect(matchesSearch(query, 'Café Roma', 'Quay Road')).toBe(expected);
 });
+
+test('Greek capitals match the start of an accented name', () => {
+  expect(matchesSearch('ΚΩΣ', 'Κώστας')).toBe(true);
+});

@@ -2,7 +2,10 @@ import { deburr } from 'es-toolkit/string/deburr';
 
 /** Removes case and diacritics, so that "café" matches "CAFE". Apply to text and query alike. */
 export function normalizeSearchText(...parts: string[]): string {
-  return deburr(parts.join(' ')).toLowerCase().replace(/\s+/g, ' ').trim();
+  // `deburr` decomposes only Latin letters, so Greek accents are separated first.
+  const unaccented = deburr(parts.join(' ').normalize('NFD')).normalize('NFC');
+  // Lowercasing turns a trailing "Σ" into the final form "ς", which a longer word lacks.
+  return unaccented.toLowerCase().replace(/ς/g, 'σ').replace(/\s+/g, ' ').trim();
 }
 
 export function splitSearchTerms(query: string): string[] {
