@@ -135,3 +135,12 @@ test('marking read affects only the listed alerts', async () => {
     { readAt: null },
   ]);
 });
+
+test('adding someone to a cancelled appointment does not alert them', async () => {
+  const appointment = await createAppointment(manager, [employee]);
+  await changeStatus(manager, appointment, 'cancelled');
+
+  await editItem(manager, appointment, { assigneeIds: [colleague.user.id] });
+
+  expect(await listAlertKinds(colleague, appointment)).toEqual([]);
+});

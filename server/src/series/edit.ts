@@ -81,9 +81,7 @@ async function recordSeriesEdit(
     ...after.assigneeIds,
   ]);
   const linkedUserIds = await listLinkedActivityAssignees(context.tx, recordIds);
-  const alerts = versions
-    .filter(({ after }) => after.status !== 'cancelled')
-    .flatMap(({ before, after }) => buildEditAlerts(before, after));
+  const alerts = versions.flatMap(({ before, after }) => buildEditAlerts(before, after));
   await recordChange(context, {
     recordType: 'appointment',
     recordIds,

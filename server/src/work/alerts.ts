@@ -25,6 +25,9 @@ export function buildAlerts(
 }
 
 export function buildEditAlerts(before: WorkItem, after: WorkItem): NewAlert[] {
+  if (after.status === 'cancelled') {
+    return [];
+  }
   const addedIds = difference(after.assigneeIds, before.assigneeIds);
   const removedIds = difference(before.assigneeIds, after.assigneeIds);
   const retainedIds = intersection(before.assigneeIds, after.assigneeIds);
