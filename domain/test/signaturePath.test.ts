@@ -20,12 +20,12 @@ test('a stroke of one point has a segment, so that it is drawn as a dot', () => 
   expect(buildSignaturePath({ strokes: [[5, 6]] })).toBe('M5 6L5 6');
 });
 
-test('the viewport crops a tall canvas to the ink', () => {
+test('the viewport crops a tall canvas to the strokes', () => {
   const signature = { width: 360, height: 700, strokes: [[50, 300, 300, 450]] };
   expect(getSignatureViewport(signature).viewBox).toBe('40 290 270 170');
 });
 
-test('resizing keeps the proportions of the ink', () => {
+test('resizing keeps the proportions of the strokes', () => {
   const signature = { width: 800, height: 300, strokes: [[0, 0, 800, 200]] };
   expect(resizeSignature(signature, 400, 700).strokes).toEqual([[0, 300, 400, 400]]);
 });

@@ -177,12 +177,12 @@ describe('the rendered page', () => {
     const pdf = await renderAnswers({ work_done: 'Done', signature });
     const label = (await extractTextItems(pdf)).find(({ text }) => text === 'Client signature');
 
-    const ink = await findPixelBounds(
+    const strokeBounds = await findPixelBounds(
       pdf,
       ({ red, blue, y }) => y > label.baseline && blue - red > 50,
     );
 
-    expect(ink.aspectRatio).toBeCloseTo(2, 1);
+    expect(strokeBounds.aspectRatio).toBeCloseTo(2, 1);
   });
 });
 

@@ -50,5 +50,3 @@ export async function startTestServer({ webDirectory }: { webDirectory?: string 
   config.PUBLIC_URL = instance.url;
   return { ...instance, config, clock, mailer, startInstance, stop };
 }
-
-export type TestServer = Awaited<ReturnType<typeof startTestServer>>;

@@ -28,7 +28,7 @@ function measureAxis(coordinates: number[]) {
   return { centre: (min + max) / 2, size: Math.max(max - min, MIN_VIEW_BOX_SIZE) };
 }
 
-function measureInk({ strokes }: Signature) {
+function measureStrokes({ strokes }: Signature) {
   const coordinates = strokes.flat();
   return {
     x: measureAxis(coordinates.filter((_coordinate, index) => index % 2 === 0)),
@@ -36,9 +36,9 @@ function measureInk({ strokes }: Signature) {
   };
 }
 
-/** The SVG `viewBox` that crops the canvas to the ink, and a stroke width in proportion to it. */
+/** The SVG `viewBox` that crops the canvas to the strokes, and a proportional stroke width. */
 export function getSignatureViewport(signature: Signature) {
-  const { x, y } = measureInk(signature);
+  const { x, y } = measureStrokes(signature);
   const longEdge = Math.max(x.size, y.size);
   const width = x.size + 2 * longEdge * MARGIN_RATIO;
   const height = y.size + 2 * longEdge * MARGIN_RATIO;
@@ -46,17 +46,17 @@ export function getSignatureViewport(signature: Signature) {
   return { viewBox: viewBox.map(Math.round).join(' '), strokeWidth: longEdge * STROKE_WIDTH_RATIO };
 }
 
-/** Centres the ink on a canvas of another size, shrinking it only as far as needed to fit. */
+/** Centres the strokes on a canvas of another size, scaling them down only if needed. */
 export function resizeSignature(signature: Signature, width: number, height: number): Signature {
   if (width === signature.width && height === signature.height) {
     return signature;
   }
-  const { x, y } = measureInk(signature);
+  const { x, y } = measureStrokes(signature);
   const scale = Math.min(1, width / x.size, height / y.size);
 
   function projectCoordinate(coordinate: number, index: number): number {
-    const [inkCentre, canvasSize] = index % 2 === 0 ? [x.centre, width] : [y.centre, height];
-    return Math.round((coordinate - inkCentre) * scale + canvasSize / 2);
+    const [strokesCentre, canvasSize] = index % 2 === 0 ? [x.centre, width] : [y.centre, height];
+    return Math.round((coordinate - strokesCentre) * scale + canvasSize / 2);
   }
   return {
     width,

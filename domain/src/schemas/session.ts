@@ -20,13 +20,10 @@ export const accountSchema = z.object({
 export type Account = z.infer<typeof accountSchema>;
 
 /** Console sessions receive `refreshToken` in an HttpOnly cookie, so the field is absent. */
-export const tokensSchema = z.object({
+export const sessionGrantSchema = accountSchema.extend({
   accessToken: z.string(),
   refreshToken: z.string().optional(),
 });
-export type Tokens = z.infer<typeof tokensSchema>;
-
-export const sessionGrantSchema = accountSchema.extend(tokensSchema.shape);
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 export const joinRequestSchema = z.object({

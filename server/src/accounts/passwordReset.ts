@@ -18,7 +18,7 @@ import { buildEmployeeCodeThrottle, buildNetworkThrottle } from '../throttling/r
 import { getUser, lockUser } from '../users/queries';
 
 /** An unknown username runs the same queries as this user, so timing does not reveal it. */
-const DECOY_USER = { companyId: randomUUID(), userId: randomUUID(), displayName: '' };
+const DUMMY_USER = { companyId: randomUUID(), userId: randomUUID(), displayName: '' };
 
 function getConfirmedEmail({ email, emailConfirmedAt }: User): string | null {
   return emailConfirmedAt === null ? null : email;
@@ -84,7 +84,7 @@ async function redeemResetCode(
 ): Promise<boolean> {
   const { config, database } = dependencies;
   const passwordHash = await hashPassword(newPassword);
-  const login = (await findLoginByUsername(database, username)) ?? DECOY_USER;
+  const login = (await findLoginByUsername(database, username)) ?? DUMMY_USER;
   return runAsUser(dependencies, login, async (context) => {
     const attempt = { userId: login.userId, purpose: 'reset_password', code } as const;
     const isValid = await redeemCode(context, config.TOKEN_SECRET, attempt);

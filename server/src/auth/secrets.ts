@@ -21,12 +21,12 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password.normalize('NFKC'));
 }
 
-const getDecoyHash = once(() => hashPassword(generateSecret()));
+const getDummyHash = once(() => hashPassword(generateSecret()));
 
 /** Takes equally long when `passwordHash` is undefined, so timing does not reveal usernames. */
 export async function verifyPassword(
   passwordHash: string | undefined,
   password: string,
 ): Promise<boolean> {
-  return verify(passwordHash ?? (await getDecoyHash()), password.normalize('NFKC'));
+  return verify(passwordHash ?? (await getDummyHash()), password.normalize('NFKC'));
 }

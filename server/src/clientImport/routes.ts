@@ -3,7 +3,7 @@ import type { ImportOptions } from '@crewdocket/domain/schemas/clientImport';
 import type { FastifyRequest } from 'fastify';
 
 import { ClientFileParser } from './fileParser';
-import { importClients, previewImport } from './queries';
+import { importClients, previewImport } from './importClients';
 import type { Dependencies } from '../context';
 import type { Router } from '../http/router';
 import { readUploadedFile } from '../http/upload';

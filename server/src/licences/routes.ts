@@ -1,7 +1,8 @@
 import { licencesApi } from '@crewdocket/domain/api/licences';
 
 import type { Dependencies } from '../context';
-import { listPayments, payLicences } from './queries';
+import { payLicences } from './pay';
+import { listPayments } from './queries';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 

@@ -34,6 +34,6 @@ export interface PdfContent {
   company: { name: string; details: string; logo: Uint8Array | undefined };
   reportNumber: number;
   title: string;
-  facts: LabelledText[];
+  headingRows: LabelledText[];
   answers: PdfAnswer[];
 }

@@ -28,8 +28,8 @@ const formatters = new LRUCache<string, Formatter, { locale: string; timeZone: s
   memoMethod: (_key, _staleValue, { context }) => createFormatter(context),
 });
 
-function listFacts(report: Report, formatter: Formatter): LabelledText[] {
-  const facts = [
+function listHeadingRows(report: Report, formatter: Formatter): LabelledText[] {
+  const headingRows = [
     { label: 'Client', text: report.heading.client },
     { label: 'Address', text: report.heading.address },
     { label: 'Project', text: report.heading.project },
@@ -37,7 +37,7 @@ function listFacts(report: Report, formatter: Formatter): LabelledText[] {
     { label: 'Submitted', text: formatter.formatInstant(report.submittedAt, 'dateTime') },
     { label: 'Received', text: formatter.formatInstant(report.receivedAt, 'dateTime') },
   ];
-  return facts.filter(({ text }) => text !== '');
+  return headingRows.filter(({ text }) => text !== '');
 }
 
 function buildAnswer(
@@ -78,7 +78,7 @@ export async function loadPdfContent(
     company: { name, details: `${sector}\n${address}`, logo },
     reportNumber: report.number,
     title: report.heading.title,
-    facts: listFacts(report, formatter),
+    headingRows: listHeadingRows(report, formatter),
     answers: fields.map((field) =>
       buildAnswer(field, report.values[field.key], { photos, formatter }),
     ),

@@ -1,6 +1,7 @@
 import { projectsApi } from '@crewdocket/domain/api/projects';
 
-import { createProject, getProject, listProjects, updateProject } from './queries';
+import { createProject, updateProject } from './edit';
+import { getProject, listProjects } from './queries';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 

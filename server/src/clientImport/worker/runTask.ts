@@ -4,7 +4,7 @@ import { parseClientFile, type ClientFile, type ParsedClientFile } from './parse
 
 export type TaskResult = ParsedClientFile | { errorMessage: string };
 
-/** Piscina calls the default export. A thrown ApiError would lose its class between threads. */
+/** @public Piscina calls it. A thrown ApiError would lose its class between threads. */
 export default function runTask(file: ClientFile): TaskResult {
   try {
     return parseClientFile(file);

@@ -34,12 +34,12 @@ function drawLetterhead(flow: PageFlow, company: PdfContent['company'], reportNa
   flow.drawRule(PRINT_COLORS.accent, 1.5);
 }
 
-function drawJob(flow: PageFlow, { title, facts }: PdfContent): void {
+function drawHeading(flow: PageFlow, { title, headingRows }: PdfContent): void {
   flow.addSpace(16);
   flow.drawColumns({ text: title, x: flow.left, width: flow.width, style: TEXT_STYLES.title });
   flow.addSpace(6);
-  for (const fact of facts) {
-    drawLabelledText(flow, fact);
+  for (const row of headingRows) {
+    drawLabelledText(flow, row);
     flow.addSpace(2);
   }
   flow.addSpace(12);
@@ -57,7 +57,7 @@ function drawFooters({ doc, left, width }: PageFlow, reportName: string): void {
   }
 }
 
-/** The worker's task: Piscina calls the default export. */
+/** @public The worker's task: Piscina calls the default export. */
 export default function renderPdf(content: PdfContent): Promise<Uint8Array> {
   const reportName = `Work report ${content.reportNumber}`;
   const doc = new PDFDocument({
@@ -72,7 +72,7 @@ export default function renderPdf(content: PdfContent): Promise<Uint8Array> {
 
   const flow = new PageFlow(doc);
   drawLetterhead(flow, content.company, reportName);
-  drawJob(flow, content);
+  drawHeading(flow, content);
   for (const answer of content.answers) {
     drawAnswer(flow, answer);
   }
