@@ -1,4 +1,4 @@
-import { Link, usePathname, useRouter } from 'expo-router';
+import { Link, usePathname } from 'expo-router';
 
 import { MenuRow } from '@/components/shell/MenuRow';
 import { NavigationMenu } from '@/components/shell/NavigationMenu';
@@ -7,7 +7,7 @@ import { useConnectionState } from '@/hooks/console/liveUpdates';
 import { listUnsavedFormKeys } from '@/lib/console/formDrafts';
 import { showErrorToast } from '@/lib/toasts';
 
-import { useLeaveGuard } from './LeaveGuard';
+import { useLeaveGuard, useOpenPage } from './LeaveGuard';
 
 const DESTINATIONS = [
   { path: '/console', label: 'Dashboard', icon: 'grid' },
@@ -25,7 +25,7 @@ const DESTINATIONS = [
 type DestinationPath = (typeof DESTINATIONS)[number]['path'];
 
 export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
-  const router = useRouter();
+  const openPage = useOpenPage();
   const pathname = usePathname();
   const guardLeave = useLeaveGuard();
   const { signOut } = useConsoleSession();
@@ -37,7 +37,7 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
     onNavigate?.();
     if (listUnsavedFormKeys().length > 0) {
       event.preventDefault();
-      guardLeave(() => router.navigate(path));
+      openPage(path);
     }
   }
 
@@ -47,8 +47,14 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
       onSignOut={() => guardLeave(() => void signOut().catch(showErrorToast))}
     >
       {DESTINATIONS.map(({ path, label, icon }) => (
-        <Link key={path} asChild href={path} onPress={(event) => handleLinkPress(event, path)}>
-          <MenuRow icon={icon} label={label} variant={path === activePath ? 'active' : 'normal'} />
+        <Link key={path} asChild push href={path}>
+          {/* On the Link, `onPress` would replace its own handler and cause a full page load. */}
+          <MenuRow
+            icon={icon}
+            label={label}
+            variant={path === activePath ? 'active' : 'normal'}
+            onPress={(event) => handleLinkPress(event, path)}
+          />
         </Link>
       ))}
     </NavigationMenu>

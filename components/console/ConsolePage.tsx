@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { NavigationDrawer } from '@/components/shell/NavigationMenu';
 import { TopBar } from '@/components/shell/TopBar';
 import { TopBarButton } from '@/components/shell/TopBarButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
+import { usePageFocus } from '@/hooks/console/usePageFocus';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { ConsoleMenu } from './ConsoleMenu';
@@ -21,6 +22,7 @@ interface ConsolePageProps {
 
 export function ConsolePage({ title, panel, scrollable = true, children }: ConsolePageProps) {
   const openPage = useOpenPage();
+  const pageRef = usePageFocus();
   const isWide = useBreakpoint() === 'wide';
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
   const closeDrawer = () => setIsDrawerOpen(false);
@@ -36,7 +38,7 @@ export function ConsolePage({ title, panel, scrollable = true, children }: Conso
         }
         onAvatarPress={() => openPage('/console/account')}
       />
-      <Row fill role="main" gap={0} align="stretch">
+      <View ref={pageRef} role="main" tabIndex={-1} style={styles.main}>
         <Column fill style={isContentHidden && styles.hidden}>
           {scrollable ? (
             <ScrollView contentContainerStyle={contentStyle}>{children}</ScrollView>
@@ -47,7 +49,7 @@ export function ConsolePage({ title, panel, scrollable = true, children }: Conso
           )}
         </Column>
         {panel}
-      </Row>
+      </View>
       {isDrawerOpen && (
         <NavigationDrawer onClose={closeDrawer}>
           <ConsoleMenu onNavigate={closeDrawer} />
@@ -58,6 +60,7 @@ export function ConsolePage({ title, panel, scrollable = true, children }: Conso
 }
 
 const styles = StyleSheet.create({
+  main: { flex: 1, flexDirection: 'row', outlineWidth: 0, outlineStyle: 'solid' },
   content: { flexGrow: 1, gap: 16, padding: 16 },
   wideContent: { paddingHorizontal: 24, paddingVertical: 20 },
   hidden: { display: 'none' },

@@ -3,7 +3,7 @@ import { projectsApi } from '@crewdocket/domain/api/projects';
 import { createCompany } from '@/test/support/factories';
 
 import { expectAccessible } from './support/accessibility';
-import { getButton } from './support/controls';
+import { getButton, openMenuPage } from './support/controls';
 import { expect, test } from './support/fixtures';
 
 async function openProjectFormWithText(server, openConsole) {
@@ -18,6 +18,33 @@ test('a signed-out visitor is sent to the sign-in page', async ({ openConsole })
 
   await expect(page).toHaveTitle('Sign in · Crewdocket');
   await expectAccessible(page);
+});
+
+test('the menu and Back change the page without a page load', async ({ server, openConsole }) => {
+  const page = await openConsole(await createCompany(server), '/console/projects?filter=archived');
+  const pageLoads = [];
+  page.on('load', () => pageLoads.push(page.url()));
+
+  await openMenuPage(page, 'Clients');
+  await expect(page.getByText('No clients yet')).toBeVisible();
+  await openMenuPage(page, 'Projects');
+  await expect(page.getByText('No active projects')).toBeVisible();
+  await page.goBack();
+  await page.goBack();
+
+  await expect(page.getByText('No archived projects')).toBeVisible();
+  expect(pageLoads).toEqual([]);
+});
+
+test('Tab continues in the page that the menu opened', async ({ server, openConsole }) => {
+  const page = await openConsole(await createCompany(server), '/console/projects');
+  await expect(page.getByText('No active projects')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Clients' }).press('Enter');
+  await expect(page.getByText('No clients yet')).toBeVisible();
+  await page.keyboard.press('Tab');
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
 });
 
 test('Enter submits a form', async ({ server, openConsole }) => {
@@ -74,7 +101,7 @@ test('search text with URL syntax survives a reload', async ({ server, openConso
 test('a page whose script is gone offers a reload', async ({ server, openConsole }) => {
   const page = await openConsole(await createCompany(server), '/console/projects');
   await page.route('**/hours-*.js', (route) => route.fulfill({ status: 404 }));
-  await page.goto('/console/hours');
+  await openMenuPage(page, 'Hours');
 
   await expect(page.getByText('This page could not be shown')).toBeVisible();
   await expect(page.getByRole('navigation')).toBeVisible();
