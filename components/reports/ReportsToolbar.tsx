@@ -22,7 +22,7 @@ export function ReportsToolbar() {
 
   return (
     <Row wrap>
-      <SearchFilter label="Search reports" minWidth={300} />
+      <SearchFilter label="Search reports" minWidth={240} />
       <DateRangeFilter value={dateRange} onChange={pushParams} />
       <PersonFilter value={filter.authorId} onChange={(authorId) => pushParams({ authorId })} />
       <ProjectFilter value={filter.projectId} onChange={(projectId) => pushParams({ projectId })} />

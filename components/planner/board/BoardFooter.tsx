@@ -1,5 +1,3 @@
-import { useState, type DragEvent } from 'react';
-
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { describeDestination } from '@/lib/console/planner/boardMove';
@@ -17,28 +15,6 @@ const DROP_ZONES = [
   { periodCount: 1, direction: 'Next', keyName: 'Page Down' },
 ];
 
-function DropZone({ label, onDrop }: { label: string; onDrop: () => void }) {
-  const [isHovered, setIsHovered] = useState(false);
-
-  function acceptDrag(event: DragEvent): void {
-    event.preventDefault();
-    setIsHovered(true);
-  }
-
-  return (
-    <div
-      data-hovered={isHovered}
-      className={styles.dropZone}
-      onDragEnter={acceptDrag}
-      onDragOver={acceptDrag}
-      onDragLeave={() => setIsHovered(false)}
-      onDrop={onDrop}
-    >
-      {label}
-    </div>
-  );
-}
-
 interface BoardFooterProps {
   /** The id of the status text, which describes the grid. */
   statusId: string;
@@ -46,11 +22,18 @@ interface BoardFooterProps {
   isLoading: boolean;
   /** Set while a card is being moved. */
   move: DropMarkerProps | undefined;
-  onDropInPeriod: (periodCount: number) => void;
+  /** Identifies the drop zone under the pointer. */
+  targetPeriodCount: number | undefined;
 }
 
 /** A usage hint. During a move, the destination and the drop zones of the adjacent periods. */
-export function BoardFooter({ statusId, view, isLoading, move, onDropInPeriod }: BoardFooterProps) {
+export function BoardFooter({
+  statusId,
+  view,
+  isLoading,
+  move,
+  targetPeriodCount,
+}: BoardFooterProps) {
   const formatter = useFormatter();
   const usageHint = useBreakpoint() === 'narrow' ? TOUCH_HINT : DESKTOP_HINT;
   const idleText = isLoading ? 'Loading…' : usageHint;
@@ -62,13 +45,15 @@ export function BoardFooter({ statusId, view, isLoading, move, onDropInPeriod }:
       </div>
       {move &&
         DROP_ZONES.map(({ periodCount, direction, keyName }) => (
-          <DropZone
+          <div
             key={periodCount}
-            label={
-              move.isKeyboardMove ? `${direction} ${view}: ${keyName}` : `${direction} ${view}`
-            }
-            onDrop={() => onDropInPeriod(periodCount)}
-          />
+            data-period-count={periodCount}
+            data-hovered={periodCount === targetPeriodCount}
+            className={styles.dropZone}
+          >
+            {direction} {view}
+            {move.isKeyboardMove && `: ${keyName}`}
+          </div>
         ))}
     </div>
   );

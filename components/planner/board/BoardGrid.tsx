@@ -32,17 +32,14 @@ export function BoardGrid(props: BoardGridProps) {
   const now = useCurrentTime();
   const statusId = useId();
   const { handleScroll, isInWindow } = useRowWindow();
-  const { handlers, focusedPersonId, move, isKeyboardMove, dropInPeriod } = useBoardInput(
-    layout,
-    rows,
-    actions,
-  );
+  const input = useBoardInput(layout, rows, actions);
+  const { gridHandlers, dragHandlers, focusedPersonId, move, isKeyboardMove } = input;
   const dropMarker = move && { result: resolveMove(move, layout), isKeyboardMove };
 
   function renderRow(row: BoardRow, index: number) {
     const { personId } = row;
     const isSource = personId === move?.sourceRow.personId;
-    const isTarget = personId === move?.targetRow.personId;
+    const isTarget = personId === move?.targetRow.personId && move.periodCount === undefined;
     // Removing one of these rows would drop the focus or end the drag.
     const isInUse = isSource || isTarget || personId === focusedPersonId;
     return (
@@ -63,9 +60,13 @@ export function BoardGrid(props: BoardGridProps) {
   }
 
   return (
-    <div className={styles.container} style={getBoardStyle(theme, layout.columns, now)}>
+    <div
+      {...dragHandlers}
+      className={styles.container}
+      style={getBoardStyle(theme, layout.columns, now)}
+    >
       <div
-        {...handlers}
+        {...gridHandlers}
         role="grid"
         tabIndex={0}
         aria-label={label}
@@ -90,7 +91,7 @@ export function BoardGrid(props: BoardGridProps) {
         view={layout.view}
         isLoading={isLoading}
         move={dropMarker}
-        onDropInPeriod={dropInPeriod}
+        targetPeriodCount={move?.periodCount}
       />
     </div>
   );

@@ -92,8 +92,7 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
     }
   }
 
-  const handlers = {
-    ...pointer.dragHandlers,
+  const gridHandlers = {
     onClick: handleClick,
     onKeyDown: keyboard.move ? keyboard.handleKeyDown : handleKeyDown,
     onFocus: ({ target }: FocusEvent) =>
@@ -101,9 +100,9 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
     onBlur: keyboard.cancelMove,
   };
   return {
-    handlers,
+    gridHandlers,
     focusedPersonId,
-    dropInPeriod: pointer.dropInPeriod,
+    dragHandlers: pointer.dragHandlers,
     move: pointer.move ?? keyboard.move,
     isKeyboardMove: keyboard.move !== undefined,
   };

@@ -3,11 +3,14 @@ import { useRef, useState, type DragEvent } from 'react';
 import {
   findBoardTarget,
   getPointerPosition,
+  readPeriodCount,
   type BoardTarget,
 } from '@/lib/console/planner/boardElements';
 import type { BoardLayout } from '@/lib/console/planner/boardLayout';
 import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
+
+const DESTINATION_KEYS = ['targetRow', 'stepCount', 'periodCount'] as const;
 
 /** Moves cards with the browser's drag and drop, which also scrolls the board at its edges. */
 export function usePointerMove(
@@ -24,6 +27,10 @@ export function usePointerMove(
 
   /** Undefined where the card cannot be dropped. */
   function getMoveAtPointer(event: DragEvent): BoardMove | undefined {
+    const periodCount = readPeriodCount(event.target);
+    if (move !== undefined && periodCount !== undefined) {
+      return { ...move, targetRow: move.sourceRow, stepCount: 0, periodCount };
+    }
     const target = findBoardTarget(event.target, rows);
     if (move === undefined || target === undefined || !canReceive(target.row, move)) {
       return undefined;
@@ -49,7 +56,7 @@ export function usePointerMove(
       return;
     }
     event.preventDefault();
-    if (nextMove.targetRow !== move?.targetRow || nextMove.stepCount !== move.stepCount) {
+    if (DESTINATION_KEYS.some((key) => nextMove[key] !== move?.[key])) {
       setMove(nextMove);
     }
   }
@@ -63,14 +70,6 @@ export function usePointerMove(
     }
   }
 
-  /** Keeps the person and the time of day, whichever cells the pointer crossed on its way. */
-  function dropInPeriod(periodCount: number): void {
-    if (move !== undefined) {
-      setMove(undefined);
-      onDrop({ ...move, targetRow: move.sourceRow, stepCount: 0, periodCount });
-    }
-  }
-
   const dragHandlers = {
     onDragStart: handleDragStart,
     onDragEnter: handleDragOver,
@@ -78,5 +77,5 @@ export function usePointerMove(
     onDrop: handleDrop,
     onDragEnd: () => setMove(undefined),
   };
-  return { move, dragHandlers, dropInPeriod };
+  return { move, dragHandlers };
 }

@@ -1,5 +1,5 @@
 // The board has one handler for each event rather than one for each card. These functions map its
-// elements back to data, through the attributes that BoardRowView and WorkCard set.
+// elements back to data, through the attributes that its components set.
 import type { BoardCard } from './boardLayout';
 import type { BoardRow } from './boardRows';
 
@@ -41,6 +41,12 @@ export function findBoardTarget(element: EventTarget, rows: BoardRow[]): BoardTa
     ({ item, start }) => item.id === itemId && Math.floor(start) === columnIndex,
   );
   return { cell, row, columnIndex, card };
+}
+
+/** Undefined unless `element` is a drop zone. */
+export function readPeriodCount(element: EventTarget): number | undefined {
+  const periodCount = element instanceof HTMLElement ? element.dataset.periodCount : undefined;
+  return periodCount === undefined ? undefined : Number(periodCount);
 }
 
 /** The number of columns to the left of the pointer, with a fraction. */

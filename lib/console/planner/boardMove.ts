@@ -33,7 +33,12 @@ export function retargetMove(
 ): BoardMove {
   const cardStep = Math.floor(move.card.start * stepsPerColumn);
   const targetStep = clamp(cardStep + stepCount, 0, columns.length * stepsPerColumn - 1);
-  return { ...move, targetRow: row, stepCount: targetStep - cardStep };
+  return {
+    card: move.card,
+    sourceRow: move.sourceRow,
+    targetRow: row,
+    stepCount: targetStep - cardStep,
+  };
 }
 
 export function canReceive(row: BoardRow, { sourceRow }: BoardMove): boolean {
