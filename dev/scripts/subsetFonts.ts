@@ -8,6 +8,10 @@ import subsetFont from 'subset-font';
 
 import iconNames from './iconNames.json';
 
+const FEATHER_URL = import.meta.resolve('@react-native-vector-icons/feather/fonts/Feather.ttf');
+const INTER_URL = import.meta
+  .resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2');
+
 /** The end of the Mathematical Operators block, the last one that Inter's Latin file draws from. */
 const LATIN_CODE_POINT_LIMIT = 0x2300;
 
@@ -17,22 +21,16 @@ const TEXT_FONT_OPTIONS = {
   keepFeatures: ['kern', 'tnum'],
 } as const;
 
-function readPackageFile(specifier: string): Promise<Buffer> {
-  return readFile(new URL(import.meta.resolve(specifier)));
-}
-
 async function writeIconFont(): Promise<void> {
   const glyphs = pickBy(featherGlyphs, (_codePoint, name) => iconNames.includes(name));
-  const source = await readPackageFile('@react-native-vector-icons/feather/fonts/Feather.ttf');
+  const source = await readFile(new URL(FEATHER_URL));
   const font = await subsetFont(source, String.fromCodePoint(...Object.values(glyphs)));
   await writeFile('assets/fonts/feather.ttf', font);
   await writeFile('assets/fonts/feather.json', `${JSON.stringify(glyphs, null, 2)}\n`);
 }
 
 async function writeLatinTextFont(): Promise<void> {
-  const source = await readPackageFile(
-    '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
-  );
+  const source = await readFile(new URL(INTER_URL));
   const characters = String.fromCodePoint(...range(LATIN_CODE_POINT_LIMIT));
   const font = await subsetFont(source, characters, TEXT_FONT_OPTIONS);
   await writeFile('assets/fonts/inter-latin.woff2', font);
