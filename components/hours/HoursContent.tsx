@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
-import { EmptyView } from '@/components/ui/States';
+import { EmptyView, LoadingView } from '@/components/ui/States';
 import { useHoursSummary, useTimeEntries } from '@/hooks/console/hours';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { formatMinutes } from '@/lib/console/hours/formatMinutes';
@@ -71,6 +71,10 @@ export function HoursContent({ filter, periodLabel, selectedId, onOpen }: HoursC
     );
   }
 
+  // The entries of the previous filter must not appear under this period's label.
+  if (entriesQuery.isPlaceholderData) {
+    return <LoadingView />;
+  }
   return (
     <QueryView query={summaryQuery}>
       {(summary) => (

@@ -1,7 +1,7 @@
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
-import { keepPreviousData, useMutation } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { saveFile } from '@/lib/console/saveFile';
@@ -15,11 +15,7 @@ import { useApiQuery } from '../useApiQuery';
 const dependsOn = ['time_entry', 'appointment', 'user', 'project', 'client'] as const;
 
 export function useHoursSummary(filter: HoursFilter) {
-  return useApiQuery(
-    hoursApi.getSummary,
-    { query: filter },
-    { dependsOn, placeholderData: keepPreviousData },
-  );
+  return useApiQuery(hoursApi.getSummary, { query: filter }, { dependsOn });
 }
 
 export function useTimeEntries(filter: HoursFilter) {

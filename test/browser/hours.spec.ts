@@ -1,6 +1,6 @@
 import { createAssignedJob } from '@/test/support/factories';
 import { startClock } from '@/test/support/hours';
-import { getTestInstant } from '@/test/support/testClock';
+import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
 import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
@@ -24,4 +24,21 @@ test("a clock left running is ended in the company's time zone", async ({
   await expect(page.getByText('2 h 30 min worked')).toBeVisible();
   await expect(page.getByText('Corrected by Marta Reed')).toBeVisible();
   await expectAccessible(page);
+});
+
+test("a period that is loading does not show the previous one's hours", async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  await startClock(employee, appointment, TEST_START);
+  const page = await openConsole(manager, '/console/hours');
+  await expect(page.getByRole('table')).toBeVisible();
+  // The requests are never answered.
+  await page.route(/\/api\/hours/, () => {});
+
+  await page.getByLabel('Dates').selectOption('Last month');
+
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await expect(page.getByRole('table')).toBeHidden();
 });
