@@ -29,7 +29,7 @@ function AssigneeChip({ name, onRemove }: { name: string; onRemove: () => void }
 }
 
 export function AssigneesField({ value, error, ref, onChange }: AssigneesFieldProps) {
-  const { data: users = [], isSuccess } = useUsers();
+  const { data: users = [] } = useUsers();
   const [search, setSearch] = useState('');
   const suggestions = users
     .filter(({ id, deactivatedAt }) => deactivatedAt === null && !value.includes(id))
@@ -58,7 +58,7 @@ export function AssigneesField({ value, error, ref, onChange }: AssigneesFieldPr
       value={search}
       error={error}
       suggestions={suggestions}
-      leading={isSuccess && value.map(renderChip)}
+      leading={users.length > 0 && value.map(renderChip)}
       onChangeText={setSearch}
       onSelect={(suggestion) => {
         onChange([...value, suggestion.value]);
