@@ -4,7 +4,7 @@ import { MenuRow } from '@/components/shell/MenuRow';
 import { NavigationMenu } from '@/components/shell/NavigationMenu';
 import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
 import { useConnectionState } from '@/hooks/console/liveUpdates';
-import { listUnsavedFormKeys } from '@/lib/console/formDrafts';
+import { hasUnsavedForm } from '@/lib/console/formDrafts';
 import { showErrorToast } from '@/lib/toasts';
 
 import { useLeaveGuard, useOpenPage } from './LeaveGuard';
@@ -35,7 +35,7 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
 
   function handleLinkPress(event: { preventDefault: () => void }, path: DestinationPath): void {
     onNavigate?.();
-    if (listUnsavedFormKeys().length > 0) {
+    if (hasUnsavedForm()) {
       event.preventDefault();
       openPage(path);
     }

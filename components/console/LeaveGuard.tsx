@@ -3,7 +3,7 @@ import { createContext, useCallback, useEffect, type ReactNode } from 'react';
 
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
-import { clearFormDraft, listUnsavedFormKeys } from '@/lib/console/formDrafts';
+import { discardMountedForms, hasUnsavedForm } from '@/lib/console/formDrafts';
 
 /** Runs `leave` at once, or after the user agrees to discard the unsaved forms on screen. */
 type GuardLeave = (leave: () => void) => void;
@@ -19,7 +19,7 @@ const DISCARD_CONFIRMATION = {
 };
 
 function warnBeforeUnload(event: BeforeUnloadEvent): void {
-  if (listUnsavedFormKeys().length > 0) {
+  if (hasUnsavedForm()) {
     event.preventDefault();
   }
 }
@@ -34,14 +34,13 @@ export function LeaveGuardProvider({ children }: { children: ReactNode }) {
 
   const guardLeave = useCallback<GuardLeave>(
     (leave) => {
-      const unsavedKeys = listUnsavedFormKeys();
-      if (unsavedKeys.length === 0) {
+      if (!hasUnsavedForm()) {
         leave();
         return;
       }
       void confirm(DISCARD_CONFIRMATION).then((isConfirmed) => {
         if (isConfirmed) {
-          unsavedKeys.forEach(clearFormDraft);
+          discardMountedForms();
           leave();
         }
       });

@@ -22,7 +22,7 @@ export function useFormDraft<Input extends FieldValues, Output>(
   const key = `${useAccount().user.id}.${name}`;
   const { reset, subscribe } = form;
 
-  useEffect(() => registerMountedForm(key), [key]);
+  useEffect(() => registerMountedForm(key, reset), [key, reset]);
 
   useEffect(() => {
     const draft = readFormDraft<Input>(key);

@@ -2,7 +2,8 @@
 // an expired session.
 const STORAGE_PREFIX = 'crewdocket.formDraft.';
 
-const mountedKeys = new Set<string>();
+/** The function that resets each form on screen, by draft key. */
+const mountedForms = new Map<string, () => void>();
 
 interface FormDraft<Values> {
   /** The values that the edit started from. They may be older than the saved record. */
@@ -32,11 +33,18 @@ export function clearAllFormDrafts(): void {
 }
 
 /** Marks the form of `key` as being on screen, until the returned function is called. */
-export function registerMountedForm(key: string): () => void {
-  mountedKeys.add(key);
-  return () => mountedKeys.delete(key);
+export function registerMountedForm(key: string, resetForm: () => void): () => void {
+  mountedForms.set(key, resetForm);
+  return () => mountedForms.delete(key);
 }
 
-export function listUnsavedFormKeys(): string[] {
-  return [...mountedKeys].filter((key) => readFormDraft(key) !== null);
+export function hasUnsavedForm(): boolean {
+  return [...mountedForms.keys()].some((key) => readFormDraft(key) !== null);
+}
+
+export function discardMountedForms(): void {
+  for (const [key, resetForm] of mountedForms) {
+    resetForm();
+    clearFormDraft(key);
+  }
 }

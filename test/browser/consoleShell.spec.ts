@@ -74,6 +74,16 @@ test('the menu asks before leaving an unsaved form', async ({ server, openConsol
   await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Roof works');
 });
 
+test('Discard resets a form that stays on screen', async ({ server, openConsole }) => {
+  const page = await openConsole(await createCompany(server), '/console/company');
+  await page.getByLabel('Sector').fill('Roofing');
+
+  await openMenuPage(page, 'Company');
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByLabel('Sector')).toHaveValue('Heating');
+});
+
 test('typed text survives Back and Forward', async ({ server, openConsole }) => {
   const page = await openProjectFormWithText(server, openConsole);
 
