@@ -1,6 +1,5 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { ServerConfig } from '@crewdocket/server/config';
-import { createServer } from '@crewdocket/server/server';
 
 import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
@@ -8,33 +7,26 @@ import { seedProgress } from './seedProgress';
 import { seedSpecialCases } from './seedSpecialCases';
 import { confirmManagerEmail, seedTeam } from './seedTeam';
 import { seedActivities, seedAppointments } from './seedWork';
-import { RecordingMailer } from '../server/recordingMailer';
-import { SOURCE_WORKERS } from '../server/sourceWorkers';
+import { runWithTemporaryServer } from '../server/temporaryServer';
 
 /** Creates the demo company through the API of a temporary server, unless it already exists. */
 export async function seedDemoCompany(config: ServerConfig, present: Date): Promise<void> {
   const clock = new SeedClock(present);
-  const mailer = new RecordingMailer();
-  const server = await createServer({
-    config,
-    mailer,
-    workers: SOURCE_WORKERS,
-    getCurrentTime: () => clock.currentTime,
-  });
+  const options = { config, getCurrentTime: () => clock.currentTime };
   try {
-    const team = await seedTeam(await server.listen({ host: '127.0.0.1', port: 0 }), clock);
-    clock.setTime(clock.getInstant(-8, 16));
-    await confirmManagerEmail(team, mailer);
-    const clients = await seedClients(team);
-    const appointments = await seedAppointments(team, clients, clock);
-    await seedActivities(team, clock);
-    await seedSpecialCases(team, clients, clock);
-    await seedProgress(team, appointments, clock);
+    await runWithTemporaryServer(options, async (serverUrl, mailer) => {
+      const team = await seedTeam(serverUrl, clock);
+      clock.setTime(clock.getInstant(-8, 16));
+      await confirmManagerEmail(team, mailer);
+      const clients = await seedClients(team);
+      const appointments = await seedAppointments(team, clients, clock);
+      await seedActivities(team, clock);
+      await seedSpecialCases(team, clients, clock);
+      await seedProgress(team, appointments, clock);
+    });
   } catch (error) {
     if (!hasErrorCode(error, 'username_taken')) {
       throw error;
     }
-  } finally {
-    await server.close();
   }
 }

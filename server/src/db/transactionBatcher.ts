@@ -12,9 +12,12 @@ interface Batch<Result> {
 
 async function runConcurrently<Result>(tx: Transaction, works: Work<Result>[]): Promise<Result[]> {
   const results = works.map((work) => work(tx));
-  // No work may still be using the connection when a failure ends the transaction.
-  await Promise.allSettled(results);
-  return Promise.all(results);
+  try {
+    return await Promise.all(results);
+  } finally {
+    // No work may still be using the connection when a failure ends the transaction.
+    await Promise.allSettled(results);
+  }
 }
 
 /**
