@@ -14,23 +14,25 @@ export function connectToHub(
   requestSync: (changedTypes?: RecordType[]) => void,
 ): HubSubscription {
   let subscription: HubSubscription | undefined;
+  let isRetrying = false;
 
   const handlers: HubHandlers = {
     onEvent: ({ recordType }) => requestSync([recordType]),
     onResync: () => requestSync(),
     onConnectionChange(isLive) {
-      const wasLive = store.getState().isLive;
       store.setState({ isLive });
-      // An ended session or licence only closes the socket, so a sync finds out the cause.
-      if (wasLive && !isLive) {
+      // An ended session or licence only closes or refuses the socket, so a sync finds the cause.
+      if (!isLive && !isRetrying) {
         requestSync(['device']);
       }
+      isRetrying = !isLive;
     },
   };
 
   function closeSubscription(): void {
     subscription?.close();
     subscription = undefined;
+    isRetrying = false;
     store.setState({ isLive: false });
   }
 

@@ -1,3 +1,4 @@
+import { devicesApi } from '@crewdocket/domain/api/devices';
 import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
@@ -137,6 +138,19 @@ test('a hub event brings new work without a timer', async () => {
   const appointment = await createAppointment(manager, [employee]);
 
   await expect.poll(() => findVisibleAppointment(phone, appointment)).toBeDefined();
+});
+
+test("a failure of the hub's first attempt reveals a suspension without a timer", async () => {
+  const { manager, employee, phone } = await createJobOnPhone(server);
+  const subscribe = vi.spyOn(phone.hub, 'subscribe');
+  await startSyncing(phone);
+  const params = { id: employee.device.id };
+  await manager.request(devicesApi.update, { params, body: { status: 'suspended' } });
+
+  const [, handlers] = subscribe.mock.lastCall;
+  handlers.onConnectionChange(false);
+
+  await expect.poll(() => phone.state.device.status).toBe('suspended');
 });
 
 test('a burst of triggers downloads the agenda once', async () => {
