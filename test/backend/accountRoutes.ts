@@ -96,7 +96,7 @@ function getCurrentDevice({ session }) {
   return session.device;
 }
 
-export function payLicences({ state, body: { paymentId, deviceIds } }) {
+export function payLicences({ state, user, body: { paymentId, deviceIds } }) {
   const storedPayment = state.payments.find(({ id }) => id === paymentId);
   if (storedPayment !== undefined) {
     return storedPayment;
@@ -107,6 +107,7 @@ export function payLicences({ state, body: { paymentId, deviceIds } }) {
   }
   return insertRecord(state, 'payments', {
     id: paymentId,
+    payerId: user?.id,
     deviceIds,
     amountCents: deviceIds.length * LICENCE_PRICE_CENTS,
     currency: 'EUR',
