@@ -19,13 +19,6 @@ import { closeApp, launchApp } from './support/app';
 import { pressControl, setConnected } from './support/interactions';
 import { openDraft, relaunchOnMyReports, typeAnswer } from './support/reportForm';
 
-jest.mock('expo-camera', () => jest.requireActual('./doubles/photoModules').camera);
-jest.mock('expo-file-system', () => jest.requireActual('./doubles/fileSystem'));
-jest.mock(
-  'expo-image-manipulator',
-  () => jest.requireActual('./doubles/photoModules').imageManipulator,
-);
-jest.mock('expo-image-picker', () => jest.requireActual('./doubles/photoModules').imagePicker);
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 let backend;
