@@ -36,11 +36,22 @@ export function useFormDraft<Input extends FieldValues, Output>(
         if (isEqual(values, defaultValues)) {
           clearFormDraft(key);
         } else {
-          writeFormDraft(key, { baseValues: defaultValues, values });
+          writeFormDraft(key, { ...readFormDraft(key), baseValues: defaultValues, values });
         }
       },
     });
   }, [key, reset, subscribe]);
 
-  return { clearDraft: () => clearFormDraft(key) };
+  function storeAttemptedId(attemptedId: string): void {
+    const draft = readFormDraft(key);
+    if (draft !== null) {
+      writeFormDraft(key, { ...draft, attemptedId });
+    }
+  }
+
+  return {
+    clearDraft: () => clearFormDraft(key),
+    readAttemptedId: () => readFormDraft(key)?.attemptedId,
+    storeAttemptedId,
+  };
 }

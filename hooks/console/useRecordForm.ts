@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -48,11 +48,10 @@ export function useRecordForm<
 >(options: RecordFormOptions<Values, Fields, Saved>) {
   const { name, schema, source, toFormValues, textFieldLabels = {} } = options;
   const isSaved = (candidate: typeof source): candidate is Saved => 'revision' in candidate;
-  // Fixed when the form opens, which makes a retried create idempotent.
-  const [newId] = useState(generateId);
   // The version that the edits apply to. A refetch of `source` must not replace it unnoticed.
   const baseRef = useRef(source);
-  const hasAttemptedCreateRef = useRef(false);
+  // Reusing the id of an earlier attempt makes a retried create idempotent.
+  const attemptedIdRef = useRef<string>(undefined);
 
   const initialValues = isSaved(source) ? toFormValues(source) : source.initialValues;
   const validatedForm = useValidatedForm({
@@ -61,7 +60,7 @@ export function useRecordForm<
     onSubmit: saveRecord,
   });
   const { form } = validatedForm;
-  const { clearDraft } = useFormDraft(form, `${name}.${isSaved(source) ? source.id : 'new'}`);
+  const draft = useFormDraft(form, `${name}.${isSaved(source) ? source.id : 'new'}`);
 
   async function saveEdits(base: Saved, fields: Fields): Promise<Saved> {
     const baseValues = toFormValues(base);
@@ -85,12 +84,15 @@ export function useRecordForm<
     { createRecord }: NewRecord<Values, Fields, Saved>,
     fields: Fields,
   ): Promise<Saved> {
-    const isRetry = hasAttemptedCreateRef.current;
-    hasAttemptedCreateRef.current = true;
-    const created = await createRecord({ ...fields, id: newId });
+    const attemptedId = attemptedIdRef.current ?? draft.readAttemptedId();
+    const id = attemptedId ?? generateId();
+    attemptedIdRef.current = id;
+    draft.storeAttemptedId(id);
+
+    const created = await createRecord({ ...fields, id });
     baseRef.current = created;
     // If an earlier attempt arrived, `created` lacks whatever was typed after it.
-    return isRetry ? saveEdits(created, fields) : created;
+    return attemptedId === undefined ? created : saveEdits(created, fields);
   }
 
   async function saveRecord(fields: Fields): Promise<void> {
@@ -99,7 +101,7 @@ export function useRecordForm<
       assertFormIsCurrent(form, { latestValues: toFormValues(base), textFieldLabels });
     }
     const saved = await (isSaved(base) ? saveEdits(base, fields) : saveNewRecord(base, fields));
-    clearDraft();
+    draft.clearDraft();
     options.onSaved(saved);
   }
 

@@ -9,6 +9,8 @@ interface FormDraft<Values> {
   /** The values that the edit started from. They may be older than the saved record. */
   baseValues: Values;
   values: Values;
+  /** The id of a create request whose response never arrived. A retry must reuse it. */
+  attemptedId?: string;
 }
 
 export function readFormDraft<Values>(key: string): FormDraft<Values> | null {

@@ -40,13 +40,17 @@ test('two managers editing one appointment lose nothing', async ({ server, openC
   });
 });
 
+async function dropResponse(route) {
+  await route.fetch();
+  await route.abort();
+}
+
 test('retrying a duplicate after a lost reply keeps what was typed since', async ({
   server,
   openConsole,
 }) => {
   const { manager, appointment } = await createAssignedJob(server);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
-  const dropResponse = (route) => route.fetch().then(() => route.abort());
   await page.route('**/api/appointments', dropResponse, { times: 1 });
   await getButton(page, 'Duplicate').click();
   await getField(page, 'Start date').fill('2027-03-17');
@@ -60,6 +64,22 @@ test('retrying a duplicate after a lost reply keeps what was typed since', async
     { id: appointment.id, lat: null },
     { title: 'Boiler service', endsAt: '2027-03-17T10:00:00.000Z', lat: 51.1465, lng: 0.875 },
   ]);
+});
+
+test('saving again after a lost reply and a reload books once', async ({ server, openConsole }) => {
+  const { manager, appointment } = await createAssignedJob(server);
+  const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
+  await page.route('**/api/appointments', dropResponse, { times: 1 });
+  await getButton(page, 'Duplicate').click();
+  await getField(page, 'Start date').fill('2027-03-17');
+  await getButton(page, 'Save appointment').click();
+  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+
+  await page.reload();
+  await expect(getField(page, 'Start date')).toHaveValue('2027-03-17');
+  await saveAppointment(page);
+
+  expect(await listVisits(manager)).toHaveLength(2);
 });
 
 test('the details show who has seen and started the job', async ({ server, openConsole }) => {
