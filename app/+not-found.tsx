@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/NotFoundScreen';
+export { UnknownPageScreen as default } from '@/components/shell/UnknownPageScreen';

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactRow } from '@/components/ui/FactRow';
 import { Row } from '@/components/ui/Layout';
 
 export function ClientDetailsCard({ client }: { client: Client }) {
@@ -19,9 +19,9 @@ export function ClientDetailsCard({ client }: { client: Client }) {
     <Row wrap gap={16} align="stretch">
       <Card title="Details" style={styles.card}>
         {details.map(({ icon, label, value }) => (
-          <DetailRow key={label} icon={icon} label={label}>
+          <FactRow key={label} icon={icon} label={label}>
             {value || <AppText color="muted">Not set</AppText>}
-          </DetailRow>
+          </FactRow>
         ))}
       </Card>
       <Card title="Access notes" style={styles.card}>

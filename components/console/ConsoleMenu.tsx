@@ -1,6 +1,6 @@
 import { Link, usePathname } from 'expo-router';
 
-import { MenuRow } from '@/components/shell/MenuRow';
+import { NavigationItem } from '@/components/shell/NavigationItem';
 import { NavigationMenu } from '@/components/shell/NavigationMenu';
 import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
 import { useConnectionState } from '@/hooks/console/liveUpdates';
@@ -49,7 +49,7 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
       {DESTINATIONS.map(({ path, label, icon }) => (
         <Link key={path} asChild push href={path}>
           {/* On the Link, `onPress` would replace its own handler and cause a full page load. */}
-          <MenuRow
+          <NavigationItem
             icon={icon}
             label={label}
             variant={path === activePath ? 'active' : 'normal'}

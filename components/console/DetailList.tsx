@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactRow } from '@/components/ui/FactRow';
 import type { IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 
@@ -16,9 +16,9 @@ export function DetailList({ details }: { details: Detail[] }) {
   return (
     <Column gap={12}>
       {filledDetails.map(({ icon, label, value }) => (
-        <DetailRow key={label} icon={icon} label={label}>
+        <FactRow key={label} icon={icon} label={label}>
           {value}
-        </DetailRow>
+        </FactRow>
       ))}
     </Column>
   );

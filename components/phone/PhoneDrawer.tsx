@@ -1,6 +1,6 @@
 import { usePathname, useRouter } from 'expo-router';
 
-import { MenuRow } from '@/components/shell/MenuRow';
+import { NavigationItem } from '@/components/shell/NavigationItem';
 import { NavigationDrawer, NavigationMenu } from '@/components/shell/NavigationMenu';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/phone/sync';
@@ -39,7 +39,7 @@ export function PhoneDrawer({ onClose }: { onClose: () => void }) {
     <NavigationDrawer onClose={onClose}>
       <NavigationMenu isLive={isLive} onSignOut={signOut}>
         {DESTINATIONS.map(({ path, label, icon }) => (
-          <MenuRow
+          <NavigationItem
             key={path}
             icon={icon}
             label={label}

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PriorityTag, StatusChip } from '@/components/ui/StatusChip';
 import {
   getDisplayedStatus,
-  getSubtitle,
+  getItemSubtitle,
   isAppointment,
   type WorkItem,
 } from '@/lib/console/planner/workItem';
@@ -19,7 +19,7 @@ const PRIORITY_COLUMN: TableColumn<WorkItem> = {
   renderCell: (item) => !isAppointment(item) && <PriorityTag priority={item.priority} />,
 };
 
-function formatHours(item: WorkItem, formatter: Formatter): string {
+function formatTimeOfDay(item: WorkItem, formatter: Formatter): string {
   return isAppointment(item)
     ? formatter.formatTimeSpan(item.startsAt, item.endsAt, { showDay: false })
     : formatter.formatInstant(item.dueAt, 'time');
@@ -35,7 +35,7 @@ export function buildWorkColumns(
     {
       title: isForActivities ? 'Activity' : 'Appointment',
       flex: 3,
-      renderCell: (item) => <TitleCell title={item.title} subtitle={getSubtitle(item)} />,
+      renderCell: (item) => <TitleCell title={item.title} subtitle={getItemSubtitle(item)} />,
     },
     {
       title: isForActivities ? 'Due' : 'When',
@@ -43,7 +43,7 @@ export function buildWorkColumns(
       renderCell: (item) => (
         <TitleCell
           title={formatter.formatInstant(getScheduledAt(item), 'date')}
-          subtitle={formatHours(item, formatter)}
+          subtitle={formatTimeOfDay(item, formatter)}
         />
       ),
     },

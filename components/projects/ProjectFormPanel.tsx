@@ -7,7 +7,7 @@ import { ClientField } from '@/components/clients/ClientField';
 import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/form/FormTextField';
 import { useApi } from '@/contexts/ApiContext';
-import { useCreateProject, useUpdateProject } from '@/hooks/console/projects';
+import { useAddProject, useUpdateProject } from '@/hooks/console/projects';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
 import { showToast } from '@/lib/toasts';
 
@@ -21,7 +21,7 @@ interface ProjectFormPanelProps {
 
 export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
   const api = useApi();
-  const createProject = useCreateProject();
+  const createProject = useAddProject();
   const updateProject = useUpdateProject();
 
   const form = useRecordForm({

@@ -9,7 +9,7 @@ import { FormDialog } from '@/components/form/FormDialog';
 import { FormTextField } from '@/components/form/FormTextField';
 import { EMAIL_INPUT } from '@/components/form/inputPresets';
 import { Banner } from '@/components/ui/Banner';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactRow } from '@/components/ui/FactRow';
 import { useAccount } from '@/contexts/AccountContext';
 import { useMailReport } from '@/hooks/console/reports';
 import { useFormDraft } from '@/hooks/console/useFormDraft';
@@ -69,9 +69,9 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
         label="Message (optional)"
         maxLength={LIMITS.shortTextLength}
       />
-      <DetailRow icon="paperclip" label="Attachment">
+      <FactRow icon="paperclip" label="Attachment">
         {buildPdfFileName(report)}
-      </DetailRow>
+      </FactRow>
     </FormDialog>
   );
 }

@@ -8,14 +8,14 @@ import { SlideIn } from '@/components/ui/SlideIn';
 import { BRAND } from '@/constants/theme';
 
 import { MenuHeader } from './MenuHeader';
-import { MenuRow } from './MenuRow';
+import { NavigationItem } from './NavigationItem';
 
 const DRAWER_WIDTH = 288;
 
 interface NavigationMenuProps {
   isLive: boolean;
   onSignOut: () => void;
-  /** One MenuRow per destination. */
+  /** One NavigationItem per destination. */
   children: ReactNode;
 }
 
@@ -28,7 +28,7 @@ export function NavigationMenu({ isLive, onSignOut, children }: NavigationMenuPr
       <ScrollView contentContainerStyle={styles.content}>
         <MenuHeader isLive={isLive} />
         <Column style={styles.rows}>{children}</Column>
-        <MenuRow icon="log-out" label="Sign out" variant="danger" onPress={onSignOut} />
+        <NavigationItem icon="log-out" label="Sign out" variant="danger" onPress={onSignOut} />
       </ScrollView>
     </Column>
   );

@@ -11,7 +11,7 @@ interface AvatarProps {
   onBrand?: boolean;
 }
 
-function getInitials(name: string): string {
+function abbreviateName(name: string): string {
   const words = name.split(/[\s._]+/).filter(Boolean);
   // Destructuring takes the first code point, so a surrogate pair stays whole.
   const firstCharacters = words.slice(0, 2).map(([character]) => character);
@@ -31,7 +31,7 @@ export function Avatar({ name, size = 30, onBrand }: AvatarProps) {
         color={onBrand ? 'onBrand' : 'info'}
         style={textSize}
       >
-        {getInitials(name)}
+        {abbreviateName(name)}
       </AppText>
     </View>
   );

@@ -4,7 +4,7 @@ import { WaitingMark, WorkStatusChips } from '@/components/agenda/cardParts';
 import { AppText } from '@/components/ui/AppText';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { DetailRow } from '@/components/ui/DetailRow';
+import { FactRow } from '@/components/ui/FactRow';
 import type { IconName } from '@/components/ui/Icon';
 import { Divider, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
@@ -54,9 +54,9 @@ export function WorkSummary({ item, details, children }: WorkSummaryProps) {
         {filledDetails.map(({ icon, label, value }, index) => (
           <Fragment key={label}>
             {index > 0 && <Divider />}
-            <DetailRow icon={icon} label={label}>
+            <FactRow icon={icon} label={label}>
               {value}
-            </DetailRow>
+            </FactRow>
           </Fragment>
         ))}
       </Card>

@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '@/components/reports/ReportsScreen';
+export { ReportListScreen as default } from '@/components/reports/ReportListScreen';

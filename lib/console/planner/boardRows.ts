@@ -5,7 +5,7 @@ import type { User } from '@crewdocket/domain/schemas/user';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { BoardCard, BoardLayout } from './boardLayout';
-import { getSubtitle, isAppointment, type WorkItem } from './workItem';
+import { getItemSubtitle, isAppointment, type WorkItem } from './workItem';
 
 export const LANE_HEIGHT = 44;
 /** Free space under the cards, so that a full cell can still be clicked to book. */
@@ -61,7 +61,7 @@ function filterBySearch({ personName, items }: PersonWork, search: string): Work
   }
   return items.filter((item) => {
     const address = isAppointment(item) ? item.address : '';
-    const itemTexts = [item.title, getSubtitle(item), item.projectName, address];
+    const itemTexts = [item.title, getItemSubtitle(item), item.projectName, address];
     return matchesSearch(search, personName, ...itemTexts);
   });
 }

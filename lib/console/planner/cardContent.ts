@@ -10,7 +10,7 @@ import type { BoardView } from './plannerParams';
 import {
   formatItemTime,
   getDisplayedStatus,
-  getSubtitle,
+  getItemSubtitle,
   isAppointment,
   type WorkItem,
 } from './workItem';
@@ -40,7 +40,7 @@ export function getCardContent(item: WorkItem, context: CardContext) {
   const timeText = scheduledAt < column.from ? '…' : formatter.formatInstant(scheduledAt, 'time');
   const labelParts = [
     item.title,
-    getSubtitle(item),
+    getItemSubtitle(item),
     formatItemTime(item, formatter),
     STATUS_DISPLAY[status].label,
     hasClash && 'Clash',
@@ -53,7 +53,7 @@ export function getCardContent(item: WorkItem, context: CardContext) {
     isUnseen,
     // In the Day view, the card's position shows its time.
     heading: isAppointment(item) && view === 'week' ? `${timeText} ${item.title}` : item.title,
-    detail: isAppointment(item) ? getSubtitle(item) : `Due ${timeText}`,
+    detail: isAppointment(item) ? getItemSubtitle(item) : `Due ${timeText}`,
     label: labelParts.filter(Boolean).join(', '),
   };
 }

@@ -21,7 +21,7 @@ export function getDisplayedStatus(item: WorkItem, now: Date): WorkItem['status'
 }
 
 /** Says where or for whom the work is. */
-export function getSubtitle(item: WorkItem): string {
+export function getItemSubtitle(item: WorkItem): string {
   if (isAppointment(item)) {
     return item.client || item.address || item.projectName;
   }

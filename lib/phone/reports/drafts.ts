@@ -8,7 +8,7 @@ import { parseInput } from '@crewdocket/domain/validation';
 import { getTimestamp, type EngineContext } from '../engineContext';
 import { isEditable, type LocalReport } from './localReport';
 import { findPinnedTemplate, pinTemplate } from './pinnedTemplates';
-import { findReport, removeReport, saveEdit, saveReport } from './reportRecords';
+import { findReport, removeReport, saveReportEdit, saveReport } from './reportRecords';
 
 export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
 
@@ -79,7 +79,12 @@ export async function updateDraft(
   if (sizeError !== undefined) {
     throw createApiError('payload_too_large', { message: sizeError });
   }
-  await saveEdit(context, { ...report, ...changes, values, updatedAt: getTimestamp(context) });
+  await saveReportEdit(context, {
+    ...report,
+    ...changes,
+    values,
+    updatedAt: getTimestamp(context),
+  });
 }
 
 /** Validates `values` as the server will, and queues the report. A repeated call has no effect. */

@@ -6,7 +6,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { EngineContext } from '../engineContext';
 import { addNotice } from '../notices';
 import type { LocalReport } from './localReport';
-import { removeReport, saveEdit } from './reportRecords';
+import { removeReport, saveReportEdit } from './reportRecords';
 
 function listDrafts({ store }: EngineContext): LocalReport[] {
   return store.getState().reports.filter(({ status }) => status === 'draft');
@@ -38,7 +38,7 @@ async function refreshHeading(
 ): Promise<void> {
   const heading = findHeading(agenda, draft.appointmentId);
   if (heading !== undefined && !isEqual(heading, draft.heading) && !isSigned(draft)) {
-    await saveEdit(context, { ...draft, heading });
+    await saveReportEdit(context, { ...draft, heading });
   }
 }
 

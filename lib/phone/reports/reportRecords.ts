@@ -25,7 +25,7 @@ export async function saveReport(context: EngineContext, report: LocalReport): P
 }
 
 /** Publishes synchronously, so that typed text stays on screen even when the write fails. */
-export function saveEdit(context: EngineContext, report: LocalReport): Promise<void> {
+export function saveReportEdit(context: EngineContext, report: LocalReport): Promise<void> {
   publishReport(context, report);
   return context.enqueueRecordTask(async () => {
     // Writing the latest version keeps a late keystroke from overwriting a Submit.

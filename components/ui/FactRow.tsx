@@ -4,14 +4,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 
-interface DetailRowProps {
+interface FactRowProps {
   icon: IconName;
   label: string;
   /** A string is drawn as the value; anything else, such as chips, is drawn as given. */
   children: ReactNode;
 }
 
-export function DetailRow({ icon, label, children }: DetailRowProps) {
+export function FactRow({ icon, label, children }: FactRowProps) {
   return (
     <Row gap={16}>
       <Row>

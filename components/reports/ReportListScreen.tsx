@@ -6,7 +6,7 @@ import { ReportPanel } from './ReportPanel';
 import { ReportResults } from './ReportResults';
 import { ReportsToolbar } from './ReportsToolbar';
 
-export function ReportsScreen() {
+export function ReportListScreen() {
   const { filter, openReportId, pushParams } = useReportParams();
   const reports = useReports(filter);
   const closePanel = () => pushParams({ report: undefined });

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 
 import { EntryPage } from './EntryPage';
 
-export function NotFoundScreen() {
+export function UnknownPageScreen() {
   const router = useRouter();
   const pathname = usePathname();
 

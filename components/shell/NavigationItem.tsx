@@ -12,13 +12,13 @@ const LABEL_COLORS = {
   danger: 'onBrandDanger',
 } satisfies Record<string, TextColor>;
 
-interface MenuRowProps extends Omit<TouchableProps, 'children'> {
+interface NavigationItemProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
   variant: keyof typeof LABEL_COLORS;
 }
 
-export function MenuRow({ icon, label, variant, ...touchableProps }: MenuRowProps) {
+export function NavigationItem({ icon, label, variant, ...touchableProps }: NavigationItemProps) {
   const color = LABEL_COLORS[variant];
   const isActive = variant === 'active';
   return (
