@@ -13,7 +13,7 @@ export function ResetCodeSection({ employeeId }: { employeeId: string }) {
   const { email, emailConfirmedAt } = useAccount().user;
   const sendResetCode = useSendEmployeeResetCode();
 
-  function sendResetCode(): void {
+  function requestCode(): void {
     sendResetCode
       .mutateAsync({ params: { id: employeeId } })
       .then(() => showToast(`Code sent to ${email}`), showErrorToast);
@@ -35,7 +35,7 @@ export function ResetCodeSection({ employeeId }: { employeeId: string }) {
             icon="mail"
             variant="secondary"
             loading={sendResetCode.isPending}
-            onPress={sendResetCode}
+            onPress={requestCode}
           />
         </Row>
       )}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useId, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { createStore, useStore } from 'zustand';
 
 import { BRAND } from '@/constants/theme';
 
@@ -20,14 +21,28 @@ interface OverlayProps {
   children: ReactNode;
 }
 
+const overlayStack = createStore<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** True while an overlay that opened later is on top of the calling one. */
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    overlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => overlayStack.setState(({ ids }) => ({ ids: ids.filter((each) => each !== id) }));
+  }, [id]);
+  return useStore(overlayStack, ({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+}
+
 /** Visible while mounted. On iOS a second overlay must be rendered inside the first. */
 export function Overlay({ label, style, onClose, children }: OverlayProps) {
+  const isCovered = useIsCovered();
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >

@@ -34,9 +34,19 @@ function buildRequestInit({ body, file }: RequestInput, accessToken?: string): R
   return { headers };
 }
 
+/** On Android, Expo's fetch reports a body that was cut off as complete. */
+async function readCompleteBlob(response: Response): Promise<Blob> {
+  const blob = await response.blob();
+  const declaredSize = Number(response.headers.get('content-length'));
+  if (!response.headers.has('content-encoding') && blob.size < declaredSize) {
+    throw new Error(`Received ${blob.size} of ${declaredSize} bytes`);
+  }
+  return blob;
+}
+
 function readDownload(response: Response, { onChunk }: RequestOptions): Promise<Blob> {
   if (onChunk === undefined) {
-    return response.blob();
+    return readCompleteBlob(response);
   }
   const chunkObserver = new TransformStream<Uint8Array, Uint8Array>({
     transform(chunk, controller) {
