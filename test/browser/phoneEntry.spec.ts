@@ -120,6 +120,7 @@ test('Sign out warns about unsent work and returns to Welcome', async ({ server,
 
   await chooseFromMenu(phone, 'Sign out');
   await expect(phone.getByText('Not yet sent to the office: 1 status change')).toBeVisible();
+  await expectAccessible(phone);
   await phone.getByRole('button', { name: 'Sign out anyway' }).click();
 
   await expect(getHeading(phone, 'Welcome')).toBeVisible();

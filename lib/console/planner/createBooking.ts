@@ -5,7 +5,8 @@ import { listVisitDates } from '@crewdocket/domain/rules/repeat';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
-import type { Api } from '../../sessionApi';
+import type { Api } from '@/lib/sessionApi';
+
 import type { BookingInput } from './appointmentForm';
 
 const OTHER_RULE_MESSAGE =
