@@ -31,6 +31,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: ['ios', 'android'].map(createProject),
+  maxWorkers: 2,
   // The first test of a run also compiles the app.
   testTimeout: 300_000,
 };

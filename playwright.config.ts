@@ -2,13 +2,14 @@ import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './test/support/chromium';
 import { TEST_TIME_ZONE } from './test/support/testClock';
+import { TEST_WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
   testDir: 'test/browser',
   tsconfig: 'tsconfig.json',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '100%',
+  workers: TEST_WORKER_COUNT,
   reporter: 'dot',
   // Generous, so that a slow machine does not fail a correct test.
   timeout: 120_000,

@@ -1,5 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
+import { TEST_WORKER_COUNT } from './test/support/workerCount';
+
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
@@ -10,5 +12,6 @@ export default defineConfig({
     expect: { poll: { timeout: 20_000 } },
     // Test files share no state, and reusing workers avoids importing the server for each file.
     isolate: false,
+    maxWorkers: TEST_WORKER_COUNT,
   },
 });

@@ -18,7 +18,7 @@ import { createPhoto } from '@/test/support/photos';
 import { createReleaseEnvironment } from './support/environment';
 import { createFailoverClient } from './support/failoverClient';
 
-const CLIENT_COUNT = Number(process.env.FAULT_CLIENT_COUNT ?? 30);
+const CLIENT_COUNT = Number(process.env.FAULT_CLIENT_COUNT ?? 200);
 const KILL_COUNT = Number(process.env.FAULT_KILL_COUNT ?? 2);
 const TIMEOUT_MS = 180_000 + KILL_COUNT * 20_000;
 

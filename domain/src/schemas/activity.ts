@@ -5,6 +5,7 @@ import {
   assigneeIdsSchema,
   createRequiredNameSchema,
   idSchema,
+  storedIdSchema,
   instantInputSchema,
   instantSchema,
   notesSchema,
@@ -19,18 +20,18 @@ export const PRIORITIES = ['low', 'normal', 'high'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
 export const activitySchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
-  projectId: idSchema.nullable(),
+  id: storedIdSchema,
+  companyId: storedIdSchema,
+  projectId: storedIdSchema.nullable(),
   projectName: z.string(),
-  appointmentId: idSchema.nullable(),
+  appointmentId: storedIdSchema.nullable(),
   /** Null when no appointment is linked or it was deleted: no report can then be started. */
   appointmentHeading: headingSchema.nullable(),
   title: z.string(),
   description: z.string(),
   dueAt: instantSchema,
   priority: z.enum(PRIORITIES),
-  assigneeIds: z.array(idSchema),
+  assigneeIds: z.array(storedIdSchema),
   assignees: z.array(assigneeSchema),
   status: z.enum(ACTIVITY_STATUSES),
   revision: revisionSchema,

@@ -1,16 +1,16 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from './primitives';
+import { storedIdSchema, instantSchema } from './primitives';
 import { WORK_ITEM_TYPES } from './work';
 
 export const ALERT_KINDS = ['assigned', 'moved', 'cancelled', 'unassigned'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 export const alertSchema = z.object({
-  id: idSchema,
+  id: storedIdSchema,
   kind: z.enum(ALERT_KINDS),
   itemType: z.enum(WORK_ITEM_TYPES),
-  itemId: idSchema,
+  itemId: storedIdSchema,
   title: z.string(),
   /** The item's start or due time when the alert was created. */
   scheduledAt: instantSchema,

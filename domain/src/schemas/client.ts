@@ -5,6 +5,7 @@ import {
   createRequiredNameSchema,
   emailSchema,
   idSchema,
+  storedIdSchema,
   latitudeSchema,
   longitudeSchema,
   notesSchema,
@@ -14,8 +15,8 @@ import {
 import { pageQuerySchema, searchTextSchema } from './query';
 
 export const clientSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
+  id: storedIdSchema,
+  companyId: storedIdSchema,
   name: z.string(),
   phone: z.string(),
   email: z.string(),

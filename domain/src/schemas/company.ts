@@ -4,14 +4,14 @@ import {
   addressSchema,
   createRequiredNameSchema,
   emailSchema,
-  idSchema,
+  storedIdSchema,
   instantSchema,
   optionalNameSchema,
 } from './primitives';
 import { newPasswordSchema, usernameSchema } from './user';
 
 export const companySchema = z.object({
-  id: idSchema,
+  id: storedIdSchema,
   name: z.string(),
   sector: z.string(),
   timeZone: z.string(),

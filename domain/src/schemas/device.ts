@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema, optionalNameSchema } from './primitives';
+import { storedIdSchema, instantSchema, optionalNameSchema } from './primitives';
 
 export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
 export const DEVICE_STATUSES = ['pending', 'active', 'suspended', 'removed'] as const;
 export type DeviceStatus = (typeof DEVICE_STATUSES)[number];
 
 export const deviceSchema = z.object({
-  id: idSchema,
-  userId: idSchema,
-  companyId: idSchema,
+  id: storedIdSchema,
+  userId: storedIdSchema,
+  companyId: storedIdSchema,
   platform: z.enum(DEVICE_PLATFORMS),
   name: z.string(),
   pushInterest: z.string(),

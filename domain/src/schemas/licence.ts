@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { hasUniqueValues, idSchema, instantSchema } from './primitives';
+import { hasUniqueValues, idSchema, storedIdSchema, instantSchema } from './primitives';
 
 export const licencePriceSchema = z.object({
   priceCents: z.int(),
@@ -10,10 +10,10 @@ export const licencePriceSchema = z.object({
 export type LicencePrice = z.infer<typeof licencePriceSchema>;
 
 export const licencePaymentSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
-  payerId: idSchema,
-  deviceIds: z.array(idSchema),
+  id: storedIdSchema,
+  companyId: storedIdSchema,
+  payerId: storedIdSchema,
+  deviceIds: z.array(storedIdSchema),
   amountCents: z.int(),
   currency: z.string(),
   paidAt: instantSchema,

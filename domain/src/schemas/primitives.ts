@@ -18,8 +18,12 @@ export const instantInputSchema = z.iso
   .overwrite((value) => new Date(value).toISOString())
   .refine((value) => SUPPORTED_YEAR.test(value), { abort: true, error: YEAR_MESSAGE });
 
-/** An instant in a response: always UTC with millisecond precision. */
-export const instantSchema = z.iso.datetime();
+// The next two describe values that PostgreSQL has already validated. They declare their format
+// without checking it, because a long list holds thousands of them.
+export const storedIdSchema = z.string().meta({ format: 'uuid' });
+
+/** Always UTC with millisecond precision. */
+export const instantSchema = z.string().meta({ format: 'date-time' });
 
 export const calendarDateSchema = z.iso
   .date({ abort: true, error: 'Enter a valid date' })

@@ -3,16 +3,17 @@ import { z } from 'zod';
 import {
   createRequiredNameSchema,
   idSchema,
+  storedIdSchema,
   optionalNameSchema,
   revisionSchema,
 } from './primitives';
 
 export const projectSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
+  id: storedIdSchema,
+  companyId: storedIdSchema,
   name: z.string(),
   client: z.string(),
-  clientId: idSchema.nullable(),
+  clientId: storedIdSchema.nullable(),
   archived: z.boolean(),
   revision: revisionSchema,
 });

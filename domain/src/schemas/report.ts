@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { headingSchema } from './heading';
-import { idSchema, instantInputSchema, instantSchema, optionalNameSchema } from './primitives';
+import {
+  idSchema,
+  storedIdSchema,
+  instantInputSchema,
+  instantSchema,
+  optionalNameSchema,
+} from './primitives';
 import { pageQuerySchema, queryFlagSchema, searchTextSchema } from './query';
 import { fieldKeySchema } from './template';
 
@@ -27,16 +33,16 @@ export type ReportValues = z.infer<typeof reportValuesSchema>;
 
 /** A list row. It omits `values`, which can be 500 kB per report. */
 export const reportSummarySchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
+  id: storedIdSchema,
+  companyId: storedIdSchema,
   number: z.int(),
   localId: z.string(),
-  appointmentId: idSchema,
-  projectId: idSchema.nullable(),
-  clientId: idSchema.nullable(),
-  authorId: idSchema,
+  appointmentId: storedIdSchema,
+  projectId: storedIdSchema.nullable(),
+  clientId: storedIdSchema.nullable(),
+  authorId: storedIdSchema,
   authorName: z.string(),
-  templateId: idSchema,
+  templateId: storedIdSchema,
   templateVersion: z.int(),
   heading: headingSchema,
   status: z.literal('submitted'),

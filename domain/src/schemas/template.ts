@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import {
   createRequiredNameSchema,
   hasUniqueValues,
-  idSchema,
+  storedIdSchema,
   instantSchema,
   isWithinDocumentLimit,
 } from './primitives';
@@ -47,8 +47,8 @@ const templateFieldSchema = z
 export type TemplateField = z.infer<typeof templateFieldSchema>;
 
 export const templateSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
+  id: storedIdSchema,
+  companyId: storedIdSchema,
   version: z.int(),
   fields: z.array(templateFieldSchema),
   createdAt: instantSchema,

@@ -1,13 +1,19 @@
 import { z } from 'zod';
 
 import { APPOINTMENT_STATUSES } from './appointment';
-import { idSchema, instantInputSchema, instantSchema, revisionSchema } from './primitives';
+import {
+  idSchema,
+  storedIdSchema,
+  instantInputSchema,
+  instantSchema,
+  revisionSchema,
+} from './primitives';
 
 export const timeEntrySchema = z.object({
-  id: idSchema,
-  userId: idSchema,
+  id: storedIdSchema,
+  userId: storedIdSchema,
   personName: z.string(),
-  appointmentId: idSchema,
+  appointmentId: storedIdSchema,
   /** Null when the appointment was deleted. Its hours still count. */
   appointmentStatus: z.enum(APPOINTMENT_STATUSES).nullable(),
   title: z.string(),

@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { createRequiredNameSchema, createTextSchema, idSchema, instantSchema } from './primitives';
+import {
+  createRequiredNameSchema,
+  createTextSchema,
+  storedIdSchema,
+  instantSchema,
+} from './primitives';
 
 export const USER_ROLES = ['manager', 'staff'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
 
 export const userSchema = z.object({
-  id: idSchema,
-  companyId: idSchema,
+  id: storedIdSchema,
+  companyId: storedIdSchema,
   authSubject: z.string(),
   username: z.string(),
   role: z.enum(USER_ROLES),

@@ -1,14 +1,14 @@
 // Schemas that appointments and activities, the two types of work item, have in common.
 import { z } from 'zod';
 
-import { idSchema, instantInputSchema } from './primitives';
+import { idSchema, storedIdSchema, instantInputSchema } from './primitives';
 import { pageQuerySchema, queryFlagSchema, searchTextSchema } from './query';
 
 export const WORK_ITEM_TYPES = ['appointment', 'activity'] as const;
 export type WorkItemType = (typeof WORK_ITEM_TYPES)[number];
 
 export const assigneeSchema = z.object({
-  userId: idSchema,
+  userId: storedIdSchema,
   displayName: z.string(),
   /** Whether this assignee has opened the item since a manager last changed it. */
   seen: z.boolean(),
