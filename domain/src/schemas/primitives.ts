@@ -18,7 +18,7 @@ export const instantInputSchema = z.iso
   .overwrite((value) => new Date(value).toISOString())
   .refine((value) => SUPPORTED_YEAR.test(value), { abort: true, error: YEAR_MESSAGE });
 
-// The next two describe values that PostgreSQL has already validated. They declare their format
+// The next two describe values that the server has already validated. They declare their format
 // without checking it, because a long list holds thousands of them.
 export const storedIdSchema = z.string().meta({ format: 'uuid' });
 

@@ -2,11 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
 import type { Appointment, AppointmentInput } from '@crewdocket/domain/schemas/appointment';
+import { eq } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { upsertAssignees } from './participants';
-import { findAppointment, getAppointment } from './queries';
+import { getAppointment } from './queries';
+import type { Transaction } from '../db/database';
 import type { Creation } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { defineStatement, type Placeholders } from '../db/statement';
@@ -62,6 +64,14 @@ const insertAppointment = defineStatement((tx, row: Placeholders<NewAppointmentR
     .onConflictDoNothing(),
 );
 
+const selectId = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
+  tx.select({ id: appointments.id }).from(appointments).where(eq(appointments.id, id)),
+);
+
+async function isIdTaken(tx: Transaction, id: string): Promise<boolean> {
+  return (await selectId(tx, { id })).length > 0;
+}
+
 export async function createAppointment(
   context: WriteContext,
   input: AppointmentInput,
@@ -69,9 +79,8 @@ export async function createAppointment(
   const { tx, companyId, now } = context;
   const { id = randomUUID(), assigneeIds } = input;
   // A repeat is not validated again, because a record that it refers to may be gone by now.
-  const existing = input.id && (await findAppointment(tx, id));
-  if (existing) {
-    return { record: existing, isNew: false };
+  if (input.id !== undefined && (await isIdTaken(tx, id))) {
+    return { record: await getAppointment(tx, id), isNew: false };
   }
   await assertValidReferences(tx, input);
 
@@ -81,8 +90,10 @@ export async function createAppointment(
     return { record: await getAppointment(tx, id), isNew: false };
   }
 
-  await upsertAssignees(tx, { appointmentIds: [id], assigneeIds });
-  const appointment = await getAppointment(tx, id);
+  const [, appointment] = await Promise.all([
+    upsertAssignees(tx, { appointmentIds: [id], assigneeIds }),
+    getAppointment(tx, id),
+  ]);
   await recordChange(context, {
     recordType: 'appointment',
     recordIds: [id],
