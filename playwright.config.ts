@@ -18,6 +18,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     locale: 'en-GB',
     timezoneId: TEST_TIME_ZONE,
-    launchOptions: { executablePath: findChromium() },
+    // On a machine without a GPU, emulating one slows the tests.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
   },
 });
