@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-import { TEST_WORKER_COUNT } from './test/support/workerCount';
+import { TEST_WORKER_COUNT } from './test/support/workerCount.ts';
 
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
