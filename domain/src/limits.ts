@@ -16,6 +16,8 @@ export const LIMITS = {
   signaturePointCount: 10_000,
   appointmentDays: 366,
   rangeDays: 100,
+  /** How long an agenda lists a deleted appointment, so that it does not grow with history. */
+  deletionNoticeDays: 366,
   pageRowCount: 200,
   seriesVisitCount: 500,
   importFileBytes: 20_000_000,

@@ -88,6 +88,35 @@ test('a deletion is reported whatever the range, also to a former assignee', asy
   expect(await getAgenda()).toEqual({ ...EMPTY_AGENDA, deletedAppointmentIds: [appointment.id] });
 });
 
+test.each([
+  [365, 1],
+  [367, 0],
+])('a deletion from %i days ago is listed %i times', async (dayCount, expectedCount) => {
+  const appointment = await planAppointment(1, 2);
+  server.clock.setTime(getTestInstant({ days: -dayCount }));
+  await deleteItem(manager, appointment);
+  server.clock.setTime(getTestInstant());
+
+  expect((await getAgenda()).deletedAppointmentIds).toHaveLength(expectedCount);
+});
+
+test("includeOverdue adds the user's own earlier open activities", async () => {
+  const dueAt = getTestInstant({ days: -3 });
+  const overdue = await createActivity(manager, [employee], { dueAt });
+  const inRange = await createActivity(manager, [employee]);
+  await createActivity(manager, [manager], { dueAt });
+  await changeStatus(manager, await createActivity(manager, [employee], { dueAt }), 'done');
+
+  expect((await getAgenda({ includeOverdue: true })).activities).toEqual([overdue, inRange]);
+});
+
+test('includeOverdue adds an appointment that ends exactly where the range starts', async () => {
+  const appointment = await planAppointment(-1, 0);
+  server.clock.setTime(getTestInstant({ minutes: 1 }));
+
+  expect((await getAgenda({ includeOverdue: true })).appointments).toEqual([appointment]);
+});
+
 test('includeOverdue adds earlier unfinished work, and lists nothing twice', async () => {
   const overdue = await planAppointment(-48, -47);
   const acrossStart = await planAppointment(-1, 1);

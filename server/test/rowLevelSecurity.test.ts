@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { Database } from '@crewdocket/server/db/database';
+import { asyncNoop } from 'es-toolkit';
 import { afterAll, expect, onTestFinished, test } from 'vitest';
 
 import { createCompanyFixture } from '@/test/release/support/fixtures';
@@ -45,13 +46,26 @@ test.each(tables)("%s refuses a row from another company's transaction", async (
   await expect(insertion).rejects.toThrow('violates row-level security policy');
 });
 
-test('a connection keeps no company after its transaction', async () => {
-  await queryAsCompany(manager.company.id, 'select');
+test('a read-only transaction refuses a write', async () => {
+  const options = { companyId: manager.company.id, mode: 'read only' };
 
-  const { rows } = await database.unscoped.execute(`select current_setting('app.company_id')`);
+  const deletion = database.runAfterRead(options, asyncNoop, (tx) =>
+    tx.$client.query('delete from alerts'),
+  );
 
-  expect(rows).toEqual([{ current_setting: '' }]);
+  await expect(deletion).rejects.toThrow('read-only transaction');
 });
+
+test.each(['read only', 'read write'])(
+  'a connection keeps no company after a %s transaction',
+  async (mode) => {
+    await database.runAfterRead({ companyId: manager.company.id, mode }, asyncNoop, asyncNoop);
+
+    const { rows } = await database.unscoped.execute(`select current_setting('app.company_id')`);
+
+    expect(rows).toEqual([{ current_setting: '' }]);
+  },
+);
 
 test('the server refuses to start while a table has no row-level security', async () => {
   await queryDatabase(DATABASE_URL, 'create table unprotected ()');

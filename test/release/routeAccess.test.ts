@@ -56,6 +56,9 @@ const gatedRoutes = ROUTES.filter(({ name }) => GATED_PHONE_ROUTES.includes(name
 const consoleRoutes = protectedRoutes.filter(
   ({ name }) => !GATED_PHONE_ROUTES.includes(name) && !UNGATED_PHONE_ROUTES.includes(name),
 );
+const jsonReadRoutes = ROUTES.filter(
+  ({ endpoint }) => endpoint.method === 'GET' && endpoint.response,
+);
 
 async function createBlockedPhones({ databaseUrl }, { manager, pendingPhone }) {
   const suspendedPhone = await createEmployee(manager);
@@ -98,6 +101,14 @@ describe('the sample requests', () => {
 
       expect(error).toBeUndefined();
       await snapshot.restore();
+    }
+  });
+
+  test.each(jsonReadRoutes)('of $name return exactly the declared properties', async (route) => {
+    for (const sample of buildSamples(route, fixture)) {
+      const body = JSON.parse((await sendRequest(server, sample)).bytes.toString());
+
+      expect(body).toEqual(route.endpoint.response.parse(body));
     }
   });
 

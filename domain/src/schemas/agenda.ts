@@ -29,6 +29,9 @@ export const companyScheduleSchema = scheduleSchema.extend({
 });
 export type CompanySchedule = z.infer<typeof companyScheduleSchema>;
 
-/** One user's work in a range. `deletedAppointmentIds` does not depend on the range. */
+/**
+ * One user's work in a range. `deletedAppointmentIds` holds the deletions of the last
+ * `LIMITS.deletionNoticeDays` days, whatever the range.
+ */
 export const agendaSchema = scheduleSchema.extend({ deletedAppointmentIds: z.array(idSchema) });
 export type Agenda = z.infer<typeof agendaSchema>;

@@ -21,7 +21,7 @@ import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work'
 export const APPOINTMENT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
-const appointmentAssigneeSchema = assigneeSchema.extend({
+export const appointmentAssigneeSchema = assigneeSchema.extend({
   /** This assignee's first Start. */
   startedAt: instantSchema.nullable(),
   /** The start of this assignee's running time entry, or null while their clock is stopped. */

@@ -1,29 +1,37 @@
 import type { Activity, ActivityListQuery } from '@crewdocket/domain/schemas/activity';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
-import { ACTIVITY_ASSIGNEE_IDS, IS_OPEN_ACTIVITY, selectActivities } from './select';
+import {
+  ACTIVITY_ASSIGNEE_IDS,
+  ACTIVITY_JSON,
+  filterOverdueActivities,
+  selectActivities,
+} from './select';
 import type { Transaction } from '../db/database';
 import { filterByRange, filterByValue } from '../db/filters';
-import { fetchPage, INSTANT_CURSOR } from '../db/pagination';
+import { toJsonText, type JsonText } from '../db/jsonText';
+import { fetchJsonPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { activities, activityAssignments } from '../db/schema/activities';
+import { activitySearch } from '../db/schema/searchViews';
 import { defineStatement, type Placeholders } from '../db/statement';
-import { addAssigneeIds } from '../work/assignees';
 import { filterWorkBySearch } from '../work/search';
 
 const selectActivityById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
-  selectActivities(tx).where(and(eq(activities.id, id), isNull(activities.deletedAt))),
+  selectActivities(tx, ACTIVITY_JSON).where(
+    and(eq(activities.id, id), isNull(activities.deletedAt)),
+  ),
 );
 
 export async function getActivity(tx: Transaction, id: string): Promise<Activity> {
-  return addAssigneeIds(requireRow(await selectActivityById(tx, { id })).item);
+  return requireRow(await selectActivityById(tx, { id })).item;
 }
 
 export async function findActivity(tx: Transaction, id: string): Promise<Activity | undefined> {
   const [row] = await selectActivityById(tx, { id });
-  return row && addAssigneeIds(row.item);
+  return row?.item;
 }
 
 export async function lockActivity(tx: Transaction, id: string): Promise<Activity> {
@@ -36,47 +44,50 @@ export async function lockActivity(tx: Transaction, id: string): Promise<Activit
   return getActivity(tx, id);
 }
 
-function filterByAssignee(tx: Transaction, userId: string, { overdue }: ActivityListQuery): SQL {
-  // Few items are overdue, so testing each one beats a join that starts from the user's history.
-  if (overdue) {
-    return sql`${userId} = any(${ACTIVITY_ASSIGNEE_IDS})`;
+/** `dueAt` is the column whose index yields the rows in order. */
+function selectByAssignee(tx: Transaction, { assigneeId, overdue, status }: ActivityListQuery) {
+  const select = selectActivities(tx, toJsonText(ACTIVITY_JSON));
+  if (assigneeId === undefined) {
+    return { select, dueAt: activities.dueAt };
   }
-  const assignment = tx
-    .select({ userId: activityAssignments.userId })
-    .from(activityAssignments)
-    .where(
-      and(
-        eq(activityAssignments.activityId, activities.id),
-        eq(activityAssignments.userId, userId),
-      ),
-    );
-  return exists(assignment);
+  // Few items are open, so testing each one beats a join that starts from the user's history.
+  if (overdue || status === 'open') {
+    const isAssigned = sql`${assigneeId} = any(${ACTIVITY_ASSIGNEE_IDS})`;
+    return { select, dueAt: activities.dueAt, isAssigned };
+  }
+  return {
+    select: select.innerJoin(
+      activityAssignments,
+      eq(activityAssignments.activityId, activities.id),
+    ),
+    dueAt: activityAssignments.dueAt,
+    isAssigned: eq(activityAssignments.userId, assigneeId),
+  };
 }
 
 export async function listActivities(
   { tx, now }: RequestContext,
   query: ActivityListQuery,
-): Promise<Page<Activity>> {
-  const isOverdue = and(IS_OPEN_ACTIVITY, lt(activities.dueAt, now.toISOString()));
+): Promise<JsonText<Page<Activity>>> {
+  const { select, dueAt, isAssigned } = selectByAssignee(tx, query);
 
-  const page = await fetchPage(selectActivities(tx), {
+  return fetchJsonPage(select, {
     where: and(
+      isAssigned,
       isNull(activities.deletedAt),
-      filterByRange(activities.dueAt, query),
+      filterByRange(dueAt, query),
       filterByValue(activities.projectId, query.projectId),
       filterByValue(activities.appointmentId, query.appointmentId),
       filterByValue(activities.status, query.status),
-      filterWorkBySearch(activities, query.search),
-      query.assigneeId ? filterByAssignee(tx, query.assigneeId, query) : undefined,
-      query.overdue ? isOverdue : undefined,
+      await filterWorkBySearch(tx, { table: activities, view: activitySearch }, query.search),
+      query.overdue ? filterOverdueActivities(now.toISOString()) : undefined,
     ),
     order: {
-      columns: [activities.dueAt, activities.id],
+      columns: [dueAt, activities.id],
       direction: query.order,
       cursorSchema: INSTANT_CURSOR,
-      getCursor: ({ item }) => [item.dueAt, item.id],
+      getCursor: (item) => [item.dueAt, item.id],
     },
     page: query,
   });
-  return { ...page, items: page.items.map(({ item }) => addAssigneeIds(item)) };
 }

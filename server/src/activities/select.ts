@@ -1,31 +1,35 @@
 // The one definition of how an Activity is read from its tables.
-import type { Activity } from '@crewdocket/domain/schemas/activity';
+import { activitySchema } from '@crewdocket/domain/schemas/activity';
 import type { Heading } from '@crewdocket/domain/schemas/heading';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
-import { omit } from 'es-toolkit';
+import { assigneeSchema } from '@crewdocket/domain/schemas/work';
+import { eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
 
 import { APPOINTMENT_HEADING } from '../appointments/select';
 import type { Transaction } from '../db/database';
-import { aggregateRows, buildJsonObject } from '../db/json';
+import { buildJsonObject, prerenderSql } from '../db/json';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
-import { selectDisplayName } from '../work/assignees';
+import { getAssigneeFields, selectAssignees } from '../work/assignees';
 
 // A literal, not a parameter: PostgreSQL matches partial indexes against the text of a condition.
 export const IS_OPEN_ACTIVITY = sql`${activities.status} = 'open' and ${activities.deletedAt} is null`;
 
+const IS_ASSIGNMENT = eq(activityAssignments.activityId, activities.id);
+
 export const ACTIVITY_ASSIGNEE_IDS = sql<string[]>`array(
-  select ${activityAssignments.userId} from ${activityAssignments}
-  where ${activityAssignments.activityId} = ${activities.id}
+  select ${activityAssignments.userId} from ${activityAssignments} where ${IS_ASSIGNMENT}
 )`;
 
-const ASSIGNEES = aggregateRows<Activity['assignees']>(sql`
-  select ${activityAssignments.userId} as "userId", ${activityAssignments.seen},
-    ${selectDisplayName(activityAssignments.userId)} as "displayName"
-  from ${activityAssignments}
-  where ${activityAssignments.activityId} = ${activities.id}
-  order by ${activityAssignments.position}`);
+export function filterOverdueActivities(now: string | Placeholder): SQL {
+  return sql`${IS_OPEN_ACTIVITY} and ${activities.dueAt} < ${now}`;
+}
+
+const ASSIGNEES = selectAssignees(
+  activityAssignments,
+  IS_ASSIGNMENT,
+  buildJsonObject(assigneeSchema, getAssigneeFields(activityAssignments)),
+);
 
 const LINKED_HEADING = sql<Heading | null>`(
   select ${APPOINTMENT_HEADING}
@@ -33,17 +37,21 @@ const LINKED_HEADING = sql<Heading | null>`(
   where ${appointments.id} = ${activities.appointmentId} and ${appointments.deletedAt} is null
 )`;
 
-const ACTIVITY_JSON = buildJsonObject({
-  ...omit(getTableColumns(activities), ['searchText', 'deletedAt']),
+const FIELDS = {
+  ...getTableColumns(activities),
+  ...ASSIGNEES.fields,
   projectName: sql<string>`coalesce(${projects.name}, '')`,
   appointmentHeading: LINKED_HEADING,
-  assignees: ASSIGNEES,
-});
+};
 
-/** Includes deleted activities unless the caller filters them. Finish with `addAssigneeIds`. */
-export function selectActivities(tx: Transaction) {
+export const ACTIVITY_JSON = prerenderSql(
+  buildJsonObject(activitySchema, FIELDS, ASSIGNEES.source),
+);
+
+/** Includes deleted activities unless the caller filters them. */
+export function selectActivities<Item>(tx: Transaction, item: SQL<Item>) {
   return tx
-    .select({ item: ACTIVITY_JSON })
+    .select({ item })
     .from(activities)
     .leftJoin(projects, eq(projects.id, activities.projectId));
 }

@@ -1,115 +1,76 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import type { Agenda, AgendaQuery, CompanySchedule } from '@crewdocket/domain/schemas/agenda';
+import { agendaSchema, type Agenda, type AgendaQuery } from '@crewdocket/domain/schemas/agenda';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
-import { and, eq, isNull, sql } from 'drizzle-orm';
-import { unionBy } from 'es-toolkit';
+import { subDays } from 'date-fns/subDays';
+import { and, eq, gt } from 'drizzle-orm';
 
-import { listActivities } from '../activities/queries';
-import { selectActivities } from '../activities/select';
-import { listAppointments } from '../appointments/queries';
-import {
-  filterByOverlap,
-  IS_ASSIGNED,
-  selectAppointments,
-  selectAppointmentSummaries,
-} from '../appointments/select';
+import { selectEarlierActivities, selectEarlierAppointments } from './overdueWork';
+import { ACTIVITY_JSON, selectActivities } from '../activities/select';
+import { filterByOverlap, IS_ASSIGNED } from '../appointments/filters';
+import { APPOINTMENT_JSON, selectAppointments } from '../appointments/select';
 import type { RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByRange } from '../db/filters';
-import { aggregateValues } from '../db/json';
-import { requireRow } from '../db/rows';
+import { aggregateValues, buildJsonObject } from '../db/json';
+import { defineJsonStatement, type JsonText } from '../db/jsonText';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
-import { companies } from '../db/schema/companies';
-import { defineStatement, type Placeholders } from '../db/statement';
-import { addAssigneeIds } from '../work/assignees';
+import type { Placeholders } from '../db/statement';
 
-interface UserRange extends TimeRange {
+interface AgendaValues extends TimeRange {
   userId: string;
+  now: string;
+  deletedAfter: string;
 }
 
-const selectAgenda = defineStatement((tx, range: Placeholders<UserRange>) => {
-  const { userId } = range;
-  const userAppointments = selectAppointments(tx)
+function selectUserAppointments(tx: Transaction, values: Placeholders<AgendaValues>) {
+  const isOwn = and(eq(participants.userId, values.userId), IS_ASSIGNED);
+  return selectAppointments(tx, APPOINTMENT_JSON)
     .innerJoin(participants, eq(participants.appointmentId, appointments.id))
-    .where(and(eq(participants.userId, userId), IS_ASSIGNED, filterByOverlap(participants, range)))
+    .where(and(isOwn, filterByOverlap(participants, values)))
     .orderBy(participants.startsAt, appointments.id);
-  const userActivities = selectActivities(tx)
-    .innerJoin(activityAssignments, eq(activityAssignments.activityId, activities.id))
-    .where(
-      and(eq(activityAssignments.userId, userId), filterByRange(activityAssignments.dueAt, range)),
-    )
-    .orderBy(activityAssignments.dueAt, activities.id);
-  const deletedIds = tx
+}
+
+function selectUserActivities(tx: Transaction, values: Placeholders<AgendaValues>) {
+  const { activityId, userId, dueAt } = activityAssignments;
+  return selectActivities(tx, ACTIVITY_JSON)
+    .innerJoin(activityAssignments, eq(activityId, activities.id))
+    .where(and(eq(userId, values.userId), filterByRange(dueAt, values)))
+    .orderBy(dueAt, activities.id);
+}
+
+function selectDeletedIds(tx: Transaction, { userId, deletedAfter }: Placeholders<AgendaValues>) {
+  return tx
     .select({ id: participants.appointmentId })
     .from(participants)
-    .where(and(eq(participants.userId, userId), sql`${participants.state} = 'deleted'`));
-
-  return tx
-    .select({
-      appointments: aggregateValues(userAppointments),
-      activities: aggregateValues(userActivities),
-      deletedAppointmentIds: aggregateValues(deletedIds),
-    })
-    .from(companies);
-});
-
-const selectSchedule = defineStatement((tx, range: Placeholders<TimeRange>) => {
-  const companyAppointments = selectAppointmentSummaries(tx)
-    .where(and(filterByOverlap(appointments, range), isNull(appointments.deletedAt)))
-    .orderBy(appointments.startsAt, appointments.id);
-  const companyActivities = selectActivities(tx)
-    .where(and(filterByRange(activities.dueAt, range), isNull(activities.deletedAt)))
-    .orderBy(activities.dueAt, activities.id);
-
-  return tx
-    .select({
-      appointments: aggregateValues(companyAppointments),
-      activities: aggregateValues(companyActivities),
-    })
-    .from(companies);
-});
-
-async function prependOverdueWork(
-  context: RequestContext,
-  agenda: Agenda,
-  before: string,
-): Promise<Agenda> {
-  const query = {
-    assigneeId: context.actor.userId,
-    overdue: true,
-    to: before,
-    order: 'desc',
-    limit: LIMITS.pageRowCount,
-  } as const;
-  const overdueAppointments = await listAppointments(context, query);
-  const overdueActivities = await listActivities(context, query);
-  return {
-    ...agenda,
-    // An appointment that spans `before` is in both lists.
-    appointments: unionBy(overdueAppointments.items.reverse(), agenda.appointments, ({ id }) => id),
-    activities: [...overdueActivities.items.reverse(), ...agenda.activities],
-  };
+    .where(and(eq(participants.userId, userId), gt(participants.deletedAt, deletedAfter)));
 }
 
-export async function getAgenda(
-  context: RequestContext,
+function defineAgendaStatement({ includeOverdue }: { includeOverdue: boolean }) {
+  return defineJsonStatement((tx, values: Placeholders<AgendaValues>) => {
+    const earlierAppointments = includeOverdue ? [selectEarlierAppointments(tx, values)] : [];
+    const earlierActivities = includeOverdue ? [selectEarlierActivities(tx, values)] : [];
+    return buildJsonObject(agendaSchema, {
+      appointments: aggregateValues([...earlierAppointments, selectUserAppointments(tx, values)]),
+      activities: aggregateValues([...earlierActivities, selectUserActivities(tx, values)]),
+      deletedAppointmentIds: aggregateValues([selectDeletedIds(tx, values)]),
+    });
+  });
+}
+
+const selectAgenda = defineAgendaStatement({ includeOverdue: false });
+const selectAgendaWithOverdue = defineAgendaStatement({ includeOverdue: true });
+
+export function getAgenda(
+  { tx, actor, now }: RequestContext,
   { from, to, includeOverdue }: AgendaQuery,
-): Promise<Agenda> {
-  const { tx, actor } = context;
-  const row = requireRow(await selectAgenda(tx, { userId: actor.userId, from, to }));
-  const agenda = {
-    appointments: row.appointments.map(addAssigneeIds),
-    activities: row.activities.map(addAssigneeIds),
-    deletedAppointmentIds: row.deletedAppointmentIds,
-  };
-  return includeOverdue ? prependOverdueWork(context, agenda, from) : agenda;
-}
-
-export async function getSchedule(tx: Transaction, range: TimeRange): Promise<CompanySchedule> {
-  const row = requireRow(await selectSchedule(tx, range));
-  return {
-    appointments: row.appointments.map(addAssigneeIds),
-    activities: row.activities.map(addAssigneeIds),
-  };
+): Promise<JsonText<Agenda>> {
+  const runStatement = includeOverdue ? selectAgendaWithOverdue : selectAgenda;
+  return runStatement(tx, {
+    userId: actor.userId,
+    from,
+    to,
+    now: now.toISOString(),
+    deletedAfter: subDays(now, LIMITS.deletionNoticeDays).toISOString(),
+  });
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createInputError } from '@crewdocket/domain/errors';
 import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
 import type { Appointment, AppointmentInput } from '@crewdocket/domain/schemas/appointment';
 import { eq } from 'drizzle-orm';
@@ -13,7 +14,7 @@ import type { Creation } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { buildAlerts } from '../work/alerts';
-import { assertValidReferences } from '../work/references';
+import { findReferenceError } from '../work/references';
 
 /** Maps validated input to the editable columns, with defaults for omitted fields. */
 export function toEditableColumns(input: AppointmentInput) {
@@ -64,12 +65,8 @@ const insertAppointment = defineStatement((tx, row: Placeholders<NewAppointmentR
     .onConflictDoNothing(),
 );
 
-const selectId = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
-  tx.select({ id: appointments.id }).from(appointments).where(eq(appointments.id, id)),
-);
-
 async function isIdTaken(tx: Transaction, id: string): Promise<boolean> {
-  return (await selectId(tx, { id })).length > 0;
+  return (await tx.$count(appointments, eq(appointments.id, id))) > 0;
 }
 
 export async function createAppointment(
@@ -78,11 +75,11 @@ export async function createAppointment(
 ): Promise<Creation<Appointment>> {
   const { tx, companyId, now } = context;
   const { id = randomUUID(), assigneeIds } = input;
-  // A repeat is not validated again, because a record that it refers to may be gone by now.
-  if (input.id !== undefined && (await isIdTaken(tx, id))) {
-    return { record: await getAppointment(tx, id), isNew: false };
+  const referenceError = await findReferenceError(tx, input);
+  // A repeat is accepted regardless, because a record that it refers to may be gone by now.
+  if (referenceError !== undefined && !(await isIdTaken(tx, id))) {
+    throw createInputError(referenceError);
   }
-  await assertValidReferences(tx, input);
 
   const row = { ...toEditableColumns(input), id, companyId, createdAt: now.toISOString() };
   const { rowCount } = await insertAppointment(tx, row);

@@ -65,13 +65,11 @@ export async function deleteLockedAppointments(
 ): Promise<void> {
   const { tx, now } = context;
   const ids = lockedAppointments.map(({ id }) => id);
-  await tx
-    .update(appointments)
-    .set({ deletedAt: now.toISOString() })
-    .where(inArray(appointments.id, ids));
+  const deletedAt = now.toISOString();
+  await tx.update(appointments).set({ deletedAt }).where(inArray(appointments.id, ids));
   await tx
     .update(participants)
-    .set({ state: 'deleted' })
+    .set({ state: 'deleted', deletedAt })
     .where(inArray(participants.appointmentId, ids));
 
   const assigneeIds = lockedAppointments.flatMap((appointment) => appointment.assigneeIds);

@@ -1,7 +1,7 @@
 import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
 import type { WriteContext } from '../context';
-import { IS_ASSIGNED } from './select';
+import { IS_ASSIGNED } from './filters';
 import type { Transaction } from '../db/database';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';

@@ -1,31 +1,28 @@
 import type { Appointment, AppointmentListQuery } from '@crewdocket/domain/schemas/appointment';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, exists, isNull, lt, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
-import {
-  APPOINTMENT_ASSIGNEE_IDS,
-  filterByClient,
-  filterByOverlap,
-  IS_ASSIGNED,
-  IS_UNFINISHED_APPOINTMENT,
-  selectAppointments,
-} from './select';
+import { filterByClient, filterByOverlap, filterOverdueAppointments, IS_ASSIGNED } from './filters';
+import { APPOINTMENT_ASSIGNEE_IDS, APPOINTMENT_JSON, selectAppointments } from './select';
 import type { Transaction } from '../db/database';
 import { filterByValue } from '../db/filters';
-import { fetchPage, INSTANT_CURSOR } from '../db/pagination';
+import { toJsonText, type JsonText } from '../db/jsonText';
+import { fetchJsonPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
+import { appointmentSearch } from '../db/schema/searchViews';
 import { defineStatement, type Placeholders } from '../db/statement';
-import { addAssigneeIds } from '../work/assignees';
 import { filterWorkBySearch } from '../work/search';
 
 const selectAppointmentById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
-  selectAppointments(tx).where(and(eq(appointments.id, id), isNull(appointments.deletedAt))),
+  selectAppointments(tx, APPOINTMENT_JSON).where(
+    and(eq(appointments.id, id), isNull(appointments.deletedAt)),
+  ),
 );
 
 export async function getAppointment(tx: Transaction, id: string): Promise<Appointment> {
-  return addAssigneeIds(requireRow(await selectAppointmentById(tx, { id })).item);
+  return requireRow(await selectAppointmentById(tx, { id })).item;
 }
 
 export async function findAppointment(
@@ -33,7 +30,7 @@ export async function findAppointment(
   id: string,
 ): Promise<Appointment | undefined> {
   const [row] = await selectAppointmentById(tx, { id });
-  return row && addAssigneeIds(row.item);
+  return row?.item;
 }
 
 export async function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
@@ -46,45 +43,49 @@ export async function lockAppointment(tx: Transaction, id: string): Promise<Appo
   return getAppointment(tx, id);
 }
 
-function filterByAssignee(tx: Transaction, userId: string, { overdue }: AppointmentListQuery): SQL {
+/** `times` is the table whose index yields the rows in order of their start. */
+function selectByAssignee(tx: Transaction, { assigneeId, overdue }: AppointmentListQuery) {
+  const select = selectAppointments(tx, toJsonText(APPOINTMENT_JSON));
+  if (assigneeId === undefined) {
+    return { select, times: appointments };
+  }
   // Few items are overdue, so testing each one beats a join that starts from the user's history.
   if (overdue) {
-    return sql`${userId} = any(${APPOINTMENT_ASSIGNEE_IDS})`;
+    const isAssigned = sql`${assigneeId} = any(${APPOINTMENT_ASSIGNEE_IDS})`;
+    return { select, times: appointments, isAssigned };
   }
-  const isAssignment = and(
-    eq(participants.appointmentId, appointments.id),
-    eq(participants.userId, userId),
-    IS_ASSIGNED,
-  );
-  return exists(tx.select({ userId: participants.userId }).from(participants).where(isAssignment));
+  return {
+    select: select.innerJoin(participants, eq(participants.appointmentId, appointments.id)),
+    times: participants,
+    isAssigned: and(eq(participants.userId, assigneeId), IS_ASSIGNED),
+  };
 }
 
 export async function listAppointments(
   { tx, now }: RequestContext,
   query: AppointmentListQuery,
-): Promise<Page<Appointment>> {
-  const isOverdue = and(IS_UNFINISHED_APPOINTMENT, lt(appointments.endsAt, now.toISOString()));
+): Promise<JsonText<Page<Appointment>>> {
   // Overdue work sorts by its deadline, which is the order of the index of unfinished work.
   const sortKey = query.overdue ? 'endsAt' : 'startsAt';
+  const { select, times, isAssigned } = selectByAssignee(tx, query);
 
-  const page = await fetchPage(selectAppointments(tx), {
+  return fetchJsonPage(select, {
     where: and(
+      isAssigned,
       isNull(appointments.deletedAt),
-      filterByOverlap(appointments, query),
+      filterByOverlap(times, query),
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
-      filterWorkBySearch(appointments, query.search),
+      await filterWorkBySearch(tx, { table: appointments, view: appointmentSearch }, query.search),
       query.clientId ? filterByClient(query.clientId) : undefined,
-      query.assigneeId ? filterByAssignee(tx, query.assigneeId, query) : undefined,
-      query.overdue ? isOverdue : undefined,
+      query.overdue ? filterOverdueAppointments(now.toISOString()) : undefined,
     ),
     order: {
-      columns: [appointments[sortKey], appointments.id],
+      columns: [times[sortKey], appointments.id],
       direction: query.order,
       cursorSchema: INSTANT_CURSOR,
-      getCursor: ({ item }) => [item[sortKey], item.id],
+      getCursor: (item) => [item[sortKey], item.id],
     },
     page: query,
   });
-  return { ...page, items: page.items.map(({ item }) => addAssigneeIds(item)) };
 }

@@ -10,6 +10,7 @@ import { devices } from '../db/schema/devices';
 import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
 import { defineStatement, type Placeholders } from '../db/statement';
+import type { TransactionMode } from '../db/transactionControl';
 import { IS_ACTIVE_USER } from '../users/queries';
 
 const selectSession = defineStatement((tx, { sessionId }: Placeholders<{ sessionId: string }>) =>
@@ -34,11 +35,11 @@ const selectSession = defineStatement((tx, { sessionId }: Placeholders<{ session
 export function runAuthorized<Result>(
   { database, getCurrentTime }: Dependencies,
   { companyId, sessionId }: SessionClaims,
-  access: Exclude<Access, 'public'>,
+  { access, mode }: { access: Exclude<Access, 'public'>; mode: TransactionMode },
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
   const readSession = (tx: Transaction) => selectSession(tx, { sessionId });
-  return database.runAfterRead(companyId, readSession, (tx, [session]) => {
+  return database.runAfterRead({ companyId, mode }, readSession, (tx, [session]) => {
     if (session === undefined) {
       throw createApiError('unauthenticated');
     }

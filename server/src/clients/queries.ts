@@ -4,10 +4,10 @@ import type { Page } from '@crewdocket/domain/schemas/query';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Transaction } from '../db/database';
-import { filterBySearch } from '../db/filters';
 import { fetchPage, TEXT_CURSOR, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { clients } from '../db/schema/clients';
+import { filterBySearch, preferOrderedScan } from '../db/search';
 
 const SUGGESTION_COUNT = 6;
 
@@ -37,7 +37,7 @@ export async function lockClient(tx: Transaction, id: string): Promise<Client> {
 
 export function listClients(tx: Transaction, query: ClientListQuery): Promise<Page<Client>> {
   return fetchPage(tx.select().from(clients), {
-    where: and(IS_NOT_DELETED, filterBySearch(clients.searchText, query.search)),
+    where: and(IS_NOT_DELETED, preferOrderedScan(filterBySearch(clients.searchText, query.search))),
     order: BY_NAME,
     page: query,
   });

@@ -2,8 +2,13 @@
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import { sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-import { ACTIVITY_ASSIGNEE_IDS, IS_OPEN_ACTIVITY } from '../activities/select';
-import { APPOINTMENT_ASSIGNEE_IDS, IS_UNFINISHED_APPOINTMENT } from '../appointments/select';
+import {
+  ACTIVITY_ASSIGNEE_IDS,
+  filterOverdueActivities,
+  IS_OPEN_ACTIVITY,
+} from '../activities/select';
+import { filterOverdueAppointments } from '../appointments/filters';
+import { APPOINTMENT_ASSIGNEE_IDS } from '../appointments/select';
 import { aggregateRows, formatIsoInstant } from '../db/json';
 import { activities } from '../db/schema/activities';
 import { appointments } from '../db/schema/appointments';
@@ -15,14 +20,6 @@ function selectDisplayNames(userIds: SQLWrapper): SQL {
   return sql`array(
     select ${users.displayName} from ${users} where ${users.id} = any(${userIds}) order by 1
   )`;
-}
-
-export function filterOverdueAppointments(now: Placeholder): SQL {
-  return sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.endsAt} < ${now}`;
-}
-
-export function filterOverdueActivities(now: Placeholder): SQL {
-  return sql`${IS_OPEN_ACTIVITY} and ${activities.dueAt} < ${now}`;
 }
 
 export const OPEN_ACTIVITIES_BY_PERSON = aggregateRows<Dashboard['openActivitiesByPerson']>(sql`

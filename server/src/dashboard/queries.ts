@@ -8,14 +8,10 @@ import { sql, type Placeholder } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 
 import { selectEndingLicences, selectWaitingDevices } from './deviceReminders';
-import {
-  filterOverdueActivities,
-  filterOverdueAppointments,
-  OPEN_ACTIVITIES_BY_PERSON,
-  selectOverdueItems,
-} from './openWork';
+import { OPEN_ACTIVITIES_BY_PERSON, selectOverdueItems } from './openWork';
 import { countAppointmentsByStatus, selectTeam } from './today';
-import { IS_OPEN_ACTIVITY } from '../activities/select';
+import { filterOverdueActivities, IS_OPEN_ACTIVITY } from '../activities/select';
+import { filterOverdueAppointments } from '../appointments/filters';
 import { getCompany } from '../companies/queries';
 import type { RequestContext } from '../context';
 import { aggregateRows } from '../db/json';

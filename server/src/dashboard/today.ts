@@ -3,11 +3,8 @@ import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 
-import {
-  DISPLAYED_CLIENT,
-  APPOINTMENT_ASSIGNEE_IDS,
-  IS_UNFINISHED_APPOINTMENT,
-} from '../appointments/select';
+import { IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
+import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../appointments/select';
 import { aggregateRows, formatIsoInstant } from '../db/json';
 import { appointments } from '../db/schema/appointments';
 import { devices } from '../db/schema/devices';

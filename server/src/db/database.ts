@@ -3,9 +3,14 @@ import { asyncNoop } from 'es-toolkit';
 import pg from 'pg';
 
 import { isLostConnectionError, unwrapQueryError } from './errors';
-
-/** Requests run as this role. It owns no table, so row-level security applies to it. */
-export const REQUEST_ROLE = 'pg_database_owner';
+import {
+  beginTransaction,
+  commitTransaction,
+  endReadOnlyTransaction,
+  rollBackTransaction,
+  type Notification,
+  type TransactionMode,
+} from './transactionControl';
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
@@ -16,15 +21,22 @@ const RESPONSE_TIMEOUT_MS = STATEMENT_TIMEOUT_MS + 5000;
 /** Releases the locks of a process that froze or lost its network inside a transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
-// Instants are parsed from their text form, which the first two settings fix. JIT compilation
-// takes longer than any of our queries.
-const SESSION_OPTIONS = '-c timezone=UTC -c datestyle=ISO -c jit=off';
+const SESSION_SETTINGS = [
+  // Instants are parsed from their text form.
+  'timezone=UTC',
+  'datestyle=ISO',
+  // JIT compilation and starting parallel workers take longer than our queries.
+  'jit=off',
+  'max_parallel_workers_per_gather=0',
+  // The default assumes a spinning disk, and prefers reading a whole history to index look-ups.
+  'random_page_cost=1.1',
+];
 
 /** A connection inside a transaction that can read and write only one company's rows. */
 export type Transaction = NodePgDatabase & {
   $client: pg.PoolClient;
   /** Sent with NOTIFY when the transaction has committed, and discarded otherwise. */
-  pendingNotifications: { channel: string; payload: string }[];
+  pendingNotifications: Notification[];
 };
 
 export class Database {
@@ -45,7 +57,7 @@ export class Database {
       statement_timeout: STATEMENT_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-      options: SESSION_OPTIONS,
+      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       // Queries that are started together are sent at once, and still run in order.
       pipeline: true,
       keepAlive: true,
@@ -59,12 +71,12 @@ export class Database {
     companyId: string,
     work: (tx: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    return this.runAfterRead(companyId, asyncNoop, work);
+    return this.runAfterRead({ companyId, mode: 'read write' }, asyncNoop, work);
   }
 
   /** Like `runInCompany`, but sends the read-only query `read` in the round trip of BEGIN. */
   async runAfterRead<Rows, Result>(
-    companyId: string,
+    { companyId, mode }: { companyId: string; mode: TransactionMode },
     read: (tx: Transaction) => Promise<Rows>,
     work: (tx: Transaction, rows: Rows) => Promise<Result>,
   ): Promise<Result> {
@@ -72,9 +84,13 @@ export class Database {
     let isConnectionBroken = false;
     try {
       const tx = this.prepareTransaction(client);
-      const [, rows] = await Promise.all([beginTransaction(client, companyId), read(tx)]);
+      const [, rows] = await Promise.all([beginTransaction(client, companyId, mode), read(tx)]);
       const result = await work(tx, rows);
-      await commitTransaction(tx);
+      if (mode === 'read only') {
+        endReadOnlyTransaction(client);
+      } else {
+        await commitTransaction(client, tx.pendingNotifications);
+      }
       return result;
     } catch (error) {
       isConnectionBroken =
@@ -111,43 +127,6 @@ export class Database {
     this.transactions.set(client, tx);
     return tx;
   }
-}
-
-function beginTransaction(client: pg.PoolClient, companyId: string): Promise<unknown> {
-  // Lets the query that follows in this tick share one socket write with BEGIN.
-  const { stream } = client.connection;
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-
-  // A multi-statement query costs one round trip but cannot take parameters.
-  return client.query(
-    `begin; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
-  );
-}
-
-/**
- * A transaction that contains NOTIFY holds a server-wide lock through its disk flush, which would
- * serialise all writes. The notifications therefore follow COMMIT, in the same message, so that
- * PostgreSQL sends them even if this process dies in between.
- */
-async function commitTransaction(tx: Transaction): Promise<void> {
-  const notifyStatements = tx.pendingNotifications.map(
-    ({ channel, payload }) => `notify ${channel}, ${pg.escapeLiteral(payload)}`,
-  );
-  const results = await tx.$client.query(['commit', ...notifyStatements].join(';'));
-  // After a failed statement PostgreSQL answers COMMIT with ROLLBACK and raises no error.
-  const [commitResult] = [results].flat();
-  if (commitResult?.command !== 'COMMIT') {
-    throw new Error(`Expected COMMIT but the transaction ended with ${commitResult?.command}`);
-  }
-}
-
-/** Returns false when the rollback fails, after which the connection must not be reused. */
-function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
-  return client.query('rollback').then(
-    () => true,
-    () => false,
-  );
 }
 
 function ignoreConnectionError(): void {

@@ -1,25 +1,12 @@
-import { splitSearchTerms } from '@crewdocket/domain/rules/searchText';
-import {
-  and,
-  eq,
-  gte,
-  lt,
-  sql,
-  type Column,
-  type Placeholder,
-  type SQL,
-  type SQLWrapper,
-} from 'drizzle-orm';
+import { and, eq, gte, lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 
 /** An equality condition that is omitted when `value` is undefined. */
 export function filterByValue(column: Column, value: string | undefined): SQL | undefined {
   return value === undefined ? undefined : eq(column, value);
 }
 
-/** Requires every term of `query` in `searchText`, which holds `normalizeSearchText` output. */
-export function filterBySearch(searchText: SQLWrapper, query = ''): SQL | undefined {
-  // strpos, unlike LIKE, gives % and _ no special meaning.
-  return and(...splitSearchTerms(query).map((term) => sql`strpos(${searchText}, ${term}) > 0`));
+export function filterByIds(column: Column, ids: string[]): SQL {
+  return sql`${column} = any(${sql.param(ids)}::uuid[])`;
 }
 
 /** A half-open range. An undefined bound is open-ended. */

@@ -4,7 +4,7 @@ import pg from 'pg';
 
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../startupError';
-import { REQUEST_ROLE } from './database';
+import { REQUEST_ROLE } from './transactionControl';
 
 export async function connectToDatabase(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
@@ -22,14 +22,20 @@ export async function connectToDatabase(databaseUrl: string): Promise<pg.Client>
 }
 
 async function assertDatabaseUsable(client: pg.Client): Promise<void> {
-  const { rows } = await client.query<{ isOwner: boolean; isSupported: boolean }>(`
+  const { rows } = await client.query<Record<'isOwner' | 'isSupported' | 'hasTrigrams', boolean>>(`
     select pg_has_role('${REQUEST_ROLE}', 'member') as "isOwner",
       current_setting('server_version_num')::integer >= 150000
-        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as "isSupported"
+        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as "isSupported",
+      exists (select from pg_available_extensions where name = 'pg_trgm') as "hasTrigrams"
   `);
   if (!rows[0]?.isSupported) {
     throw new StartupError(
       `The database "${client.database}" must be on PostgreSQL 15 or later, with UTF8 encoding.`,
+    );
+  }
+  if (!rows[0].hasTrigrams) {
+    throw new StartupError(
+      'PostgreSQL lacks the pg_trgm extension. Install its contrib package on the database server.',
     );
   }
   if (!rows[0].isOwner) {

@@ -5,6 +5,8 @@ import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 
+import { JsonText } from './jsonText';
+
 type Cursor = [sortValue: string | number, tiebreaker: string | number];
 
 export const INSTANT_CURSOR = z.tuple([instantInputSchema, idSchema]);
@@ -22,6 +24,12 @@ interface SelectBuilder<Row> {
   where(condition: SQL | undefined): {
     orderBy(...terms: SQL[]): { limit(rowCount: number): PromiseLike<Row[]> };
   };
+}
+
+interface PageOptions<Row> {
+  where?: SQL;
+  order: SortOrder<Row>;
+  page: PageQuery;
 }
 
 function decodeCursor(encodedCursor: string, schema: z.ZodType<Cursor>): Cursor {
@@ -45,7 +53,7 @@ function filterAfterCursor<Row>(order: SortOrder<Row>, encodedCursor: string): S
 
 export async function fetchPage<Row>(
   select: SelectBuilder<Row>,
-  options: { where?: SQL; order: SortOrder<NoInfer<Row>>; page: PageQuery },
+  options: PageOptions<NoInfer<Row>>,
 ): Promise<Page<Row>> {
   const { where, order, page } = options;
   const afterCursor = page.cursor ? filterAfterCursor(order, page.cursor) : undefined;
@@ -60,4 +68,17 @@ export async function fetchPage<Row>(
   const lastItem = items.at(-1);
   const hasNextPage = rows.length > page.limit && lastItem !== undefined;
   return { items, nextCursor: hasNextPage ? encodeCursor(order.getCursor(lastItem)) : null };
+}
+
+/** Like `fetchPage`, but parses only the item from which the cursor is taken. */
+export async function fetchJsonPage<Item>(
+  select: SelectBuilder<{ item: JsonText<Item> }>,
+  { order, ...options }: PageOptions<NoInfer<Item>>,
+): Promise<JsonText<Page<Item>>> {
+  const { items, nextCursor } = await fetchPage(select, {
+    ...options,
+    order: { ...order, getCursor: ({ item }) => order.getCursor(item.parseValue()) },
+  });
+  const itemsText = items.map(({ item }) => item.text).join(',');
+  return new JsonText(`{"items":[${itemsText}],"nextCursor":${JSON.stringify(nextCursor)}}`);
 }

@@ -11,7 +11,7 @@ export function registerDeviceRoutes(router: Router): void {
     respondToCreation(reply, await registerDevice(context, body)),
   );
 
-  router.handle(devicesApi.getCurrent, touchCurrentDevice);
+  router.handle(devicesApi.getCurrent, touchCurrentDevice, 'read write');
 
   router.handle(devicesApi.list, ({ tx }, { query }) => listDevices(tx, query));
 

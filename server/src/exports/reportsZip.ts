@@ -5,6 +5,7 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
+import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
@@ -12,7 +13,7 @@ import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
 import type { PdfRenderer } from '../pdf/renderer';
-import { filterReports, REPORT_COLUMNS } from '../reports/queries';
+import { filterReports } from '../reports/filters';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
@@ -21,9 +22,9 @@ const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleS
 
 async function listEntries(tx: Transaction, filter: ReportFilter) {
   const entries = await tx
-    .select(pick(REPORT_COLUMNS, ['id', 'number', 'heading', 'receivedAt']))
+    .select(pick(getTableColumns(reports), ['id', 'number', 'heading', 'receivedAt']))
     .from(reports)
-    .where(filterReports(filter))
+    .where(await filterReports(tx, filter))
     .orderBy(reports.receivedAt, reports.number)
     .limit(LIMITS.zipReportCount + 1);
   if (entries.length > LIMITS.zipReportCount) {

@@ -15,7 +15,7 @@ import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
 import { timeEntries } from '../db/schema/timeEntries';
-import { users } from '../db/schema/users';
+import { selectDisplayName } from '../work/assignees';
 
 const WHOLE_DURATION = countMinutes(timeEntries.startedAt, timeEntries.stoppedAt);
 const APPOINTMENT_STATUS = sql<TimeEntry['appointmentStatus']>`
@@ -25,7 +25,7 @@ function selectEntries(tx: Transaction, minutes: SQL<number | null> = WHOLE_DURA
   return tx
     .select({
       ...getTableColumns(timeEntries),
-      personName: users.displayName,
+      personName: selectDisplayName(timeEntries.userId),
       appointmentStatus: APPOINTMENT_STATUS,
       title: appointments.title,
       client: DISPLAYED_CLIENT,
@@ -33,7 +33,6 @@ function selectEntries(tx: Transaction, minutes: SQL<number | null> = WHOLE_DURA
       minutes,
     })
     .from(timeEntries)
-    .innerJoin(users, eq(users.id, timeEntries.userId))
     .innerJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
     .leftJoin(projects, eq(projects.id, appointments.projectId));
 }

@@ -16,6 +16,8 @@ import { addWebSocketRoute } from './webSockets';
 import { readBearerToken, type SessionClaims } from '../auth/accessTokens';
 import { runAuthorized } from '../auth/authorize';
 import type { Dependencies, RequestContext } from '../context';
+import { JsonText } from '../db/jsonText';
+import type { TransactionMode } from '../db/transactionControl';
 
 type PublicEndpoint = Endpoint & { access: 'public' };
 type ProtectedEndpoint = Endpoint & { access: Exclude<Access, 'public'> };
@@ -32,12 +34,17 @@ interface Call<Definition> {
 type HandlerResult<Definition> = Promise<
   Definition extends { download: object }
     ? Buffer | Readable
-    : EndpointOutput<Definition, 'response', void>
+    : | EndpointOutput<Definition, 'response', void>
+      | JsonText<EndpointOutput<Definition, 'response', never>>
 >;
 
-/** Runs `work` in a new transaction, after checking the caller's access again. */
+/**
+ * Runs `work` in a new transaction, after checking the caller's access again. `mode` defaults to
+ * read-only for a GET endpoint.
+ */
 export type TransactionRunner = <Result>(
   work: (context: RequestContext) => Promise<Result>,
+  mode?: TransactionMode,
 ) => Promise<Result>;
 
 function assertInContract({ method, url }: RouteOptions): void {
@@ -76,10 +83,14 @@ export class Router {
   handle<Definition extends ProtectedEndpoint>(
     endpoint: Definition,
     handler: (context: RequestContext, call: Call<Definition>) => HandlerResult<Definition>,
+    mode?: TransactionMode,
   ): void {
     this.addRoute(endpoint, (request, reply) => {
       const runTransaction = this.createTransactionRunner(endpoint, request);
-      return runTransaction((context) => handler(context, parseCall(endpoint, request, reply)));
+      return runTransaction(
+        (context) => handler(context, parseCall(endpoint, request, reply)),
+        mode,
+      );
     });
   }
 
@@ -93,7 +104,10 @@ export class Router {
   ): void {
     this.addRoute(endpoint, async (request, reply) => {
       const runTransaction = this.createTransactionRunner(endpoint, request);
-      const call = await runTransaction(() => Promise.resolve(parseCall(endpoint, request, reply)));
+      const call = await runTransaction(
+        async () => parseCall(endpoint, request, reply),
+        'read only',
+      );
       return handler(runTransaction, call);
     });
   }
@@ -124,7 +138,7 @@ export class Router {
   }
 
   private createTransactionRunner(
-    { access }: ProtectedEndpoint,
+    { access, method }: ProtectedEndpoint,
     request: FastifyRequest,
   ): TransactionRunner {
     const { accessTokens, getCurrentTime } = this.dependencies;
@@ -133,7 +147,9 @@ export class Router {
       getCurrentTime(),
       'api',
     );
-    return (work) => runAuthorized(this.dependencies, claims, access, work);
+    const defaultMode = method === 'GET' ? 'read only' : 'read write';
+    return (work, mode = defaultMode) =>
+      runAuthorized(this.dependencies, claims, { access, mode }, work);
   }
 
   private addRoute(
@@ -151,6 +167,9 @@ export class Router {
         const result = await respond(request, reply);
         if (endpoint.download) {
           return reply.type(endpoint.download.contentType).send(result);
+        }
+        if (result instanceof JsonText) {
+          return reply.type('application/json; charset=utf-8').send(result.text);
         }
         if (responseSchema) {
           // Parsing strips every property that the contract does not declare.

@@ -1,8 +1,8 @@
-import type { Report } from '@crewdocket/domain/schemas/report';
+import type { Report, ReportSummary } from '@crewdocket/domain/schemas/report';
 import { and, eq, sql } from 'drizzle-orm';
 import { without } from 'es-toolkit';
 
-import { REPORT_COLUMNS, toReport } from './queries';
+import { REPORT_JSON, REPORT_SUMMARY_JSON } from './select';
 import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
 import type { Transaction } from '../db/database';
@@ -22,12 +22,12 @@ function filterByKey(key: Placeholders<ReportKey>) {
 }
 
 export const selectReportByKey = defineStatement((tx, key: Placeholders<ReportKey>) =>
-  tx.select(REPORT_COLUMNS).from(reports).where(filterByKey(key)),
+  tx.select({ report: REPORT_JSON }).from(reports).where(filterByKey(key)),
 );
 
 const lockCounter = defineStatement((tx) => tx.select().from(reportCounters).for('no key update'));
 
-const insertUnlessStored = defineRawStatement<NewReport, { number: number }>(
+const insertUnlessStored = defineRawStatement<NewReport, { summary: ReportSummary }>(
   (row) => sql`
     with counter as (
       update ${reportCounters} set last_number = last_number + 1
@@ -47,7 +47,7 @@ const insertUnlessStored = defineRawStatement<NewReport, { number: number }>(
       ${row.photoHashes}, ${row.missingPhotos}, ${row.searchText},
       ${row.submittedAt}, ${row.receivedAt}
     from counter
-    returning number
+    returning ${REPORT_SUMMARY_JSON} as summary
   `,
 );
 
@@ -56,7 +56,7 @@ export async function insertReport(tx: Transaction, row: NewReport): Promise<Cre
   // The statements run in order, so the insert sees what the lock's previous holder committed.
   const [, [inserted]] = await Promise.all([lockCounter(tx, {}), insertUnlessStored(tx, row)]);
   if (inserted === undefined) {
-    return { record: toReport(requireRow(await selectReportByKey(tx, row))), isNew: false };
+    return { record: requireRow(await selectReportByKey(tx, row)).report, isNew: false };
   }
 
   const actor = { userId: row.authorId, displayName: row.authorName };
@@ -69,5 +69,5 @@ export async function insertReport(tx: Transaction, row: NewReport): Promise<Cre
     recordIds: [row.appointmentId],
     phoneAudience: without(row.assigneeIds, row.authorId),
   });
-  return { record: toReport({ ...row, number: inserted.number, invoicedAt: null }), isNew: true };
+  return { record: { ...inserted.summary, values: row.values }, isNew: true };
 }

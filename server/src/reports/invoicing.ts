@@ -5,21 +5,22 @@ import {
   type InvoicingUpdate,
   type ReportSelection,
 } from '@crewdocket/domain/schemas/reportActions';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, type SQL } from 'drizzle-orm';
 
-import { filterReports } from './queries';
+import { filterByInvoiced, filterReports } from './filters';
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
+import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
 import { reports } from '../db/schema/reports';
 
-function filterByIds(ids: string[]): SQL {
-  return sql`${reports.id} = any(${sql.param(ids)}::uuid[])`;
-}
-
-function filterBySelection(selection: ReportSelection): SQL | undefined {
+async function filterBySelection(
+  tx: Transaction,
+  selection: ReportSelection,
+): Promise<SQL | undefined> {
   return 'ids' in selection
-    ? filterByIds(selection.ids)
-    : filterReports({ ...selection.filter, maxNumber: selection.maxNumber });
+    ? filterByIds(reports.id, selection.ids)
+    : filterReports(tx, { ...selection.filter, maxNumber: selection.maxNumber });
 }
 
 /** Returns the ids of the reports that changed. Sending them with the opposite value undoes it. */
@@ -32,7 +33,7 @@ export async function setInvoiced(
   const rows = await tx
     .select({ id: reports.id })
     .from(reports)
-    .where(and(filterBySelection(selection), filterReports({ invoiced: !invoiced })))
+    .where(and(await filterBySelection(tx, selection), filterByInvoiced(!invoiced)))
     .orderBy(reports.receivedAt, reports.number)
     .limit(LIMITS.invoicingReportCount + 1)
     .for('no key update');
@@ -45,7 +46,7 @@ export async function setInvoiced(
     await tx
       .update(reports)
       .set({ invoicedAt: invoiced ? now.toISOString() : null })
-      .where(filterByIds(recordIds));
+      .where(filterByIds(reports.id, recordIds));
     const action = invoiced ? 'invoiced' : 'uninvoiced';
     await recordChange(context, { recordType: 'report', recordIds, action });
   }

@@ -14,7 +14,6 @@ import {
 } from '../appointments/select';
 import type { RequestContext } from '../context';
 import { insertReport, selectReportByKey, type NewReport } from './insert';
-import { toReport } from './queries';
 import { requireRow, type Creation } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
@@ -52,10 +51,10 @@ async function buildNewReport(
   submission: ReportSubmission,
 ): Promise<NewReport> {
   const { appointmentId, values } = submission;
-  const appointment = requireRow(
-    await selectReportableAppointment(tx, { appointmentId, userId: actor.userId }),
-  );
-  const template = await getTemplate(tx, submission.templateId);
+  const [appointment, template] = await Promise.all([
+    selectReportableAppointment(tx, { appointmentId, userId: actor.userId }).then(requireRow),
+    getTemplate(tx, submission.templateId),
+  ]);
   assertValidSubmission(submission, template);
 
   const heading = submission.heading ?? appointment.heading;
@@ -83,13 +82,15 @@ export async function submitReport(
   batcher: TransactionBatcher<Creation<Report>>,
   submission: ReportSubmission,
 ): Promise<Creation<Report>> {
-  const { storedRow, newReport } = await runTransaction(async (context) => {
+  const { storedReport, newReport } = await runTransaction(async (context) => {
     const key = { authorId: context.actor.userId, localId: submission.localId };
     const [row] = await selectReportByKey(context.tx, key);
-    return row ? { storedRow: row } : { newReport: await buildNewReport(context, submission) };
-  });
-  if (storedRow !== undefined) {
-    return { record: toReport(storedRow), isNew: false };
+    return row
+      ? { storedReport: row.report }
+      : { newReport: await buildNewReport(context, submission) };
+  }, 'read only');
+  if (storedReport !== undefined) {
+    return { record: storedReport, isNew: false };
   }
   return batcher.runInCompany(newReport.companyId, (tx) => insertReport(tx, newReport));
 }

@@ -5,12 +5,11 @@ import type { SeriesSummary } from '@crewdocket/domain/schemas/series';
 import { and, eq, gte, isNull } from 'drizzle-orm';
 
 import { getAppointment, lockAppointment } from '../appointments/queries';
-import { selectAppointments } from '../appointments/select';
+import { APPOINTMENT_JSON, selectAppointments } from '../appointments/select';
 import type { Transaction } from '../db/database';
 import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { series } from '../db/schema/series';
-import { addAssigneeIds } from '../work/assignees';
 
 function filterBySeries(seriesId: string) {
   return and(eq(appointments.seriesId, seriesId), isNull(appointments.deletedAt));
@@ -64,11 +63,9 @@ export async function lockFollowingVisits(tx: Transaction, anchorId: string) {
     .from(appointments)
     .where(isFollowing)
     .for('no key update');
-  const rows = await selectAppointments(tx)
+  const rows = await selectAppointments(tx, APPOINTMENT_JSON)
     .where(isFollowing)
     .orderBy(appointments.startsAt, appointments.id);
-  const visits = rows
-    .map(({ item }) => addAssigneeIds(item))
-    .filter((visit) => !isStartedOrReported(visit));
+  const visits = rows.map(({ item }) => item).filter((visit) => !isStartedOrReported(visit));
   return { unit, anchor, visits };
 }

@@ -1,10 +1,12 @@
-import { createInputError } from '@crewdocket/domain/errors';
+import { createInputError, type FieldErrors } from '@crewdocket/domain/errors';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
 import type { Transaction } from '../db/database';
+import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
+import { companies } from '../db/schema/companies';
 import { projects } from '../db/schema/projects';
 import { users } from '../db/schema/users';
 import { defineStatement, type Placeholders } from '../db/statement';
@@ -17,49 +19,57 @@ interface References {
   appointmentId?: string | null;
 }
 
-const selectActiveUsers = defineStatement((tx, { ids }: Placeholders<{ ids: string[] }>) =>
+const countUsableRecords = defineStatement((tx, ids: Placeholders<References>) =>
   tx
-    .select({ id: users.id })
-    .from(users)
-    .where(and(sql`${users.id} = any(${ids})`, IS_ACTIVE_USER)),
+    .select({
+      users: tx.$count(users, and(sql`${users.id} = any(${ids.assigneeIds})`, IS_ACTIVE_USER)),
+      projects: tx.$count(projects, eq(projects.id, ids.projectId)),
+      clients: tx.$count(clients, and(eq(clients.id, ids.clientId), isNull(clients.deletedAt))),
+      appointments: tx.$count(
+        appointments,
+        and(eq(appointments.id, ids.appointmentId), isNull(appointments.deletedAt)),
+      ),
+    })
+    .from(companies),
 );
-
-const selectProjectId = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
-  tx.select({ id: projects.id }).from(projects).where(eq(projects.id, id)),
-);
-
-async function assertAssignable(tx: Transaction, ids: string[]): Promise<void> {
-  const activeUsers = ids.length > 0 ? await selectActiveUsers(tx, { ids }) : [];
-  if (activeUsers.length !== ids.length) {
-    throw createInputError({ assigneeIds: 'One of these people is not in the team' });
-  }
-}
 
 /**
- * Throws a field error for an id in `input` that names no usable record. Ids that `current`
+ * Returns the error of the first id in `input` that names no usable record. Ids that `current`
  * already holds are accepted, so that a deactivated assignee does not block other edits.
  */
-export async function assertValidReferences(
+export async function findReferenceError(
   tx: Transaction,
   input: References,
   current: References = {},
-): Promise<void> {
-  const { assigneeIds = [], projectId, clientId, appointmentId } = input;
-  await assertAssignable(tx, difference(assigneeIds, current.assigneeIds ?? []));
+): Promise<FieldErrors | undefined> {
+  const { projectId = null, clientId = null, appointmentId = null } = input;
+  const assigneeIds = difference(input.assigneeIds ?? [], current.assigneeIds ?? []);
+  const counts = requireRow(
+    await countUsableRecords(tx, { assigneeIds, projectId, clientId, appointmentId }),
+  );
 
-  if (projectId && (await selectProjectId(tx, { id: projectId })).length === 0) {
-    throw createInputError({ projectId: 'This project does not exist' });
+  if (counts.users !== assigneeIds.length) {
+    return { assigneeIds: 'One of these people is not in the team' };
   }
-  if (clientId) {
-    const isLinkable = and(eq(clients.id, clientId), isNull(clients.deletedAt));
-    if ((await tx.$count(clients, isLinkable)) === 0) {
-      throw createInputError({ clientId: 'This client does not exist' });
-    }
+  if (projectId && counts.projects === 0) {
+    return { projectId: 'This project does not exist' };
   }
-  if (appointmentId && appointmentId !== current.appointmentId) {
-    const isLinkable = and(eq(appointments.id, appointmentId), isNull(appointments.deletedAt));
-    if ((await tx.$count(appointments, isLinkable)) === 0) {
-      throw createInputError({ appointmentId: 'This appointment does not exist' });
-    }
+  if (clientId && counts.clients === 0) {
+    return { clientId: 'This client does not exist' };
+  }
+  if (appointmentId && appointmentId !== current.appointmentId && counts.appointments === 0) {
+    return { appointmentId: 'This appointment does not exist' };
+  }
+  return undefined;
+}
+
+export async function assertValidReferences(
+  tx: Transaction,
+  input: References,
+  current?: References,
+): Promise<void> {
+  const error = await findReferenceError(tx, input, current);
+  if (error !== undefined) {
+    throw createInputError(error);
   }
 }

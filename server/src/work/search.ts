@@ -1,20 +1,54 @@
 import { splitSearchTerms } from '@crewdocket/domain/rules/searchText';
-import { and, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, or, type SQL, type View } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
-import { filterBySearch } from '../db/filters';
+import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
 import { projects } from '../db/schema/projects';
+import { filterBySearch, resolveSearch } from '../db/search';
+
+type SearchColumns = Record<'id' | 'projectId' | 'searchText', PgColumn>;
+
+interface SearchTerm {
+  text: string;
+  /** The projects that contain `text`. */
+  projectIds: string[];
+}
+
+async function listSearchTerms(tx: Transaction, query: string): Promise<SearchTerm[]> {
+  const texts = splitSearchTerms(query);
+  if (texts.length === 0) {
+    return [];
+  }
+  const rows = await tx
+    .select({ id: projects.id, searchText: projects.searchText })
+    .from(projects)
+    .where(or(...texts.map((text) => filterBySearch(projects.searchText, text))));
+  return texts.map((text) => ({
+    text,
+    projectIds: rows.filter(({ searchText }) => searchText.includes(text)).map(({ id }) => id),
+  }));
+}
+
+function filterByTerm(columns: SearchColumns, { text, projectIds }: SearchTerm): SQL | undefined {
+  return or(
+    filterBySearch(columns.searchText, text),
+    projectIds.length > 0 ? filterByIds(columns.projectId, projectIds) : undefined,
+  );
+}
 
 /** Requires every term of `query` in the item's own text or in its project's. */
-export function filterWorkBySearch(
-  table: { searchText: Column; projectId: Column },
+export async function filterWorkBySearch(
+  tx: Transaction,
+  { table, view }: { table: PgTable & SearchColumns; view: View & SearchColumns },
   query = '',
-): SQL | undefined {
-  const conditions = splitSearchTerms(query).map((term) => {
-    // Evaluated once per term, where a join would be evaluated once per row.
-    const projectIds = sql`array(
-      select ${projects.id} from ${projects} where ${filterBySearch(projects.searchText, term)}
-    )`;
-    return or(filterBySearch(table.searchText, term), sql`${table.projectId} = any(${projectIds})`);
+): Promise<SQL | undefined> {
+  const terms = await listSearchTerms(tx, query);
+  return resolveSearch(tx, {
+    query,
+    table,
+    tableCondition: and(...terms.map((term) => filterByTerm(table, term))),
+    view,
+    viewCondition: and(...terms.map((term) => filterByTerm(view, term))),
   });
-  return and(...conditions);
 }

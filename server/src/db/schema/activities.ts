@@ -13,7 +13,13 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { appointments } from './appointments';
-import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
+import {
+  defineCompanyPolicy,
+  defineIdColumn,
+  defineOptionalText,
+  defineSearchIndex,
+  instant,
+} from './columns';
 import { defineCompanyIdColumn, defineReference } from './companies';
 import { projects } from './projects';
 import { users } from './users';
@@ -58,6 +64,7 @@ export const activities = pgTable(
     index('activities_appointment_idx')
       .on(table.appointmentId)
       .where(isNotNull(table.appointmentId)),
+    defineSearchIndex('activities_search_idx', table.searchText),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -15,7 +15,13 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { clients } from './clients';
-import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
+import {
+  defineCompanyPolicy,
+  defineIdColumn,
+  defineOptionalText,
+  defineSearchIndex,
+  instant,
+} from './columns';
 import { defineCompanyIdColumn, defineReference } from './companies';
 import { projects } from './projects';
 import { users } from './users';
@@ -58,6 +64,12 @@ export const appointments = pgTable(
     index('appointments_unfinished_idx')
       .on(table.companyId, table.endsAt)
       .where(sql`${table.status} in ('planned', 'in_progress') and ${table.deletedAt} is null`),
+    index('appointments_unfinished_start_idx')
+      .on(table.companyId, table.startsAt)
+      .where(sql`${table.status} in ('planned', 'in_progress') and ${table.deletedAt} is null`),
+    index('appointments_cancelled_idx')
+      .on(table.companyId, table.startsAt)
+      .where(sql`${table.status} = 'cancelled'`),
     index('appointments_project_idx')
       .on(table.projectId, table.startsAt)
       .where(isNotNull(table.projectId)),
@@ -67,6 +79,7 @@ export const appointments = pgTable(
     index('appointments_series_idx')
       .on(table.seriesId, table.startsAt)
       .where(isNotNull(table.seriesId)),
+    defineSearchIndex('appointments_search_idx', table.searchText),
     defineCompanyPolicy(table.companyId),
   ],
 );
@@ -86,6 +99,7 @@ export const participants = pgTable(
     // Copies of the appointment's times, so that one index range answers an agenda query.
     startsAt: instant(),
     endsAt: instant(),
+    deletedAt: instant(),
     seen: boolean().notNull().default(false),
     firstStartedAt: instant(),
   },
@@ -102,8 +116,8 @@ export const participants = pgTable(
     defineReference('participants_user_fk', [table.companyId, table.userId], users),
     index('participants_agenda_idx').on(table.userId, table.startsAt, table.endsAt),
     index('participants_deleted_idx')
-      .on(table.userId)
-      .where(sql`${table.state} = 'deleted'`),
+      .on(table.userId, table.deletedAt)
+      .where(isNotNull(table.deletedAt)),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -1,11 +1,11 @@
 import type { Heading } from '@crewdocket/domain/schemas/heading';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
-import { isNotNull, isNull } from 'drizzle-orm';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import { index, integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { appointments } from './appointments';
 import { clients } from './clients';
-import { bytea, defineCompanyPolicy, defineIdColumn, instant } from './columns';
+import { bytea, defineCompanyPolicy, defineIdColumn, defineSearchIndex, instant } from './columns';
 import { defineCompanyIdColumn, defineReference } from './companies';
 import { projects } from './projects';
 import { templates } from './templates';
@@ -20,6 +20,9 @@ export const reportCounters = pgTable(
   },
   (table) => [defineCompanyPolicy(table.companyId)],
 );
+
+/** `search_text` is computed before the report has its number. */
+export const REPORT_SEARCH_TEXT = sql`(number::text || ' ' || search_text)`;
 
 export const reports = pgTable(
   'reports',
@@ -65,6 +68,7 @@ export const reports = pgTable(
       .on(table.companyId, table.receivedAt, table.number)
       .where(isNull(table.invoicedAt)),
     index('reports_appointment_idx').on(table.appointmentId),
+    defineSearchIndex('reports_search_idx', REPORT_SEARCH_TEXT),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -1,0 +1,39 @@
+import { LIMITS } from '@crewdocket/domain/limits';
+import { and, gt, lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+
+import type { RangeBounds } from '../db/filters';
+import { appointments, participants } from '../db/schema/appointments';
+import { projects } from '../db/schema/projects';
+
+// Literals, not parameters: PostgreSQL matches partial indexes against the text of a condition.
+export const IS_ASSIGNED = sql`${participants.state} = 'assigned'`;
+export const IS_UNFINISHED_APPOINTMENT = sql`
+  ${appointments.status} in ('planned', 'in_progress') and ${appointments.deletedAt} is null`;
+
+export function filterOverdueAppointments(now: string | Placeholder): SQL {
+  return sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.endsAt} < ${now}`;
+}
+
+/** Equivalent to comparing `EFFECTIVE_CLIENT_ID` with `clientId`, in a form that indexes serve. */
+export function filterByClient(clientId: string): SQL {
+  const projectIds = sql`select ${projects.id} from ${projects} where ${projects.clientId} = ${clientId}`;
+  return sql`(${appointments.clientId} = ${clientId} or (
+    ${appointments.clientId} is null and ${appointments.clientName} = ''
+      and ${appointments.projectId} = any(array(${projectIds}))
+  ))`;
+}
+
+/** Matches the rows of `table` whose time span overlaps the half-open range. */
+export function filterByOverlap(
+  table: { startsAt: Column; endsAt: Column },
+  { from, to }: RangeBounds,
+): SQL | undefined {
+  const startsBeforeEnd = to === undefined ? undefined : lt(table.startsAt, to);
+  if (from === undefined) {
+    return startsBeforeEnd;
+  }
+  // The maximum duration bounds the index scan, so its cost does not grow with history.
+  const maxDuration = sql.raw(`interval '${LIMITS.appointmentDays * 24} hours'`);
+  const earliestStart = sql`${from}::timestamptz - ${maxDuration}`;
+  return and(startsBeforeEnd, gt(table.endsAt, from), gt(table.startsAt, earliestStart));
+}

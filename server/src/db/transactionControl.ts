@@ -1,0 +1,67 @@
+import { noop } from 'es-toolkit';
+import pg from 'pg';
+
+/** Requests run as this role. It owns no table, so row-level security applies to it. */
+export const REQUEST_ROLE = 'pg_database_owner';
+
+export type TransactionMode = 'read only' | 'read write';
+
+export interface Notification {
+  channel: string;
+  payload: string;
+}
+
+/** Makes all queries that start in the current tick share one socket write. */
+export function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+export function beginTransaction(
+  client: pg.PoolClient,
+  companyId: string,
+  mode: TransactionMode,
+): Promise<unknown> {
+  coalesceWrites(client);
+  // A multi-statement query costs one round trip but cannot take parameters.
+  return client.query(
+    `begin ${mode}; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
+  );
+}
+
+/**
+ * A transaction that contains NOTIFY holds a server-wide lock through its disk flush, which would
+ * serialise all writes. `notifications` therefore follow COMMIT, in the same message, so that
+ * PostgreSQL sends them even if this process dies in between.
+ */
+export async function commitTransaction(
+  client: pg.PoolClient,
+  notifications: Notification[],
+): Promise<void> {
+  const notifyStatements = notifications.map(
+    ({ channel, payload }) => `notify ${channel}, ${pg.escapeLiteral(payload)}`,
+  );
+  const results = await client.query(['commit', ...notifyStatements].join(';'));
+  // After a failed statement PostgreSQL answers COMMIT with ROLLBACK and raises no error.
+  const [commitResult] = [results].flat();
+  if (commitResult?.command !== 'COMMIT') {
+    throw new Error(`Expected COMMIT but the transaction ended with ${commitResult?.command}`);
+  }
+}
+
+/**
+ * Does not wait for the response, on which no result depends. Queries run in order, so the next
+ * user of `client` starts outside this transaction.
+ */
+export function endReadOnlyTransaction(client: pg.PoolClient): void {
+  coalesceWrites(client);
+  client.query('commit').catch(noop);
+}
+
+/** Returns false when the rollback fails, after which the connection must not be reused. */
+export function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
+  return client.query('rollback').then(
+    () => true,
+    () => false,
+  );
+}
