@@ -13,6 +13,8 @@ interface PoolOptions {
   timeoutMs: number;
   /** An idle thread holds its memory until this ends it. A new one starts in about 0.3 s. */
   idleTimeoutMs: number;
+  /** The space for new objects. Less saves memory and makes garbage collection more frequent. */
+  youngHeapMegabytes: number;
 }
 
 export interface WorkerPool<Input, Output> {
@@ -24,7 +26,7 @@ export interface WorkerPool<Input, Output> {
 /** Runs the default export of the module at `url` in threads that start on demand. */
 export function createWorkerPool<Input, Output>(
   { url, execArgv }: WorkerEntry,
-  { threadCount, timeoutMs, idleTimeoutMs }: PoolOptions,
+  { threadCount, timeoutMs, idleTimeoutMs, youngHeapMegabytes }: PoolOptions,
 ): WorkerPool<Input, Output> {
   const pool = new Piscina<Input, Output>({
     filename: url.href,
@@ -32,7 +34,7 @@ export function createWorkerPool<Input, Output>(
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: idleTimeoutMs,
-    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: 16 },
+    resourceLimits: { maxOldGenerationSizeMb: 512, maxYoungGenerationSizeMb: youngHeapMegabytes },
   });
   // Emitted when a thread fails between jobs. An unhandled 'error' event ends the process.
   pool.on('error', (error: Error) => process.emitWarning(error));

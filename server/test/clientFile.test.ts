@@ -1,6 +1,7 @@
 import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 
+import { readBatchJson } from '../src/clientImport/clientBatch';
 import { parseClientFile } from '../src/clientImport/worker/parseClientFile';
 
 const CAFE = {
@@ -22,9 +23,9 @@ describe('file formats', () => {
   test.each(['utf8', 'windows-1252'])('%s is detected after a long ASCII start', (savedAs) => {
     const asciiRows = `Oak Farm;${'Ring the bell twice. '.repeat(100)}\n`.repeat(200);
 
-    const { clients } = parseText(`Name;Notes\n${asciiRows}${CAFE.name};`, { savedAs });
+    const { batches } = parseText(`Name;Notes\n${asciiRows}${CAFE.name};`, { savedAs });
 
-    expect(JSON.parse(clients.at(-1).json).name).toBe(CAFE.name);
+    expect(JSON.parse(readBatchJson(batches.at(-1))).at(-1).name).toBe(CAFE.name);
   });
 
   test.each([

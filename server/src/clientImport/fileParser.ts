@@ -23,6 +23,7 @@ export class ClientFileParser {
       threadCount: 1,
       timeoutMs: PARSE_TIMEOUT_MS,
       idleTimeoutMs: IDLE_TIMEOUT_MS,
+      youngHeapMegabytes: 6,
     });
   }
 

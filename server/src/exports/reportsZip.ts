@@ -6,17 +6,18 @@ import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
 import { getTableColumns } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { noop, pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
 import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
-import type { PdfRenderer } from '../pdf/renderer';
+import type { PdfFile, PdfRenderer } from '../pdf/renderer';
 import { filterReports } from '../reports/filters';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
+const CONCURRENT_PDF_COUNT = 3;
 
 const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleString('en')} reports. Choose a shorter period.`;
 
@@ -33,7 +34,23 @@ async function listEntries(tx: Transaction, filter: ReportFilter) {
   return entries;
 }
 
-/** Renders each PDF only when the reader is ready for it, so a cancelled download stops the work. */
+/** Returns a function that yields the PDFs in order, while it renders the next ones. */
+function createPdfSequence(reportIds: string[], renderPdf: (id: string) => Promise<PdfFile>) {
+  const waitingIds = [...reportIds];
+  const startedPdfs: Promise<PdfFile>[] = [];
+
+  return function takeNextPdf(): Promise<PdfFile> {
+    for (const id of waitingIds.splice(0, CONCURRENT_PDF_COUNT - startedPdfs.length)) {
+      const pdf = renderPdf(id);
+      // A cancelled download never takes it, and an unhandled rejection ends the process.
+      pdf.catch(noop);
+      startedPdfs.push(pdf);
+    }
+    return startedPdfs.shift() ?? Promise.reject(new Error('No report id is left'));
+  };
+}
+
+/** Renders only just ahead of the reader, so a cancelled download stops the work. */
 export async function createReportsZip(
   runTransaction: TransactionRunner,
   renderer: PdfRenderer,
@@ -46,14 +63,17 @@ export async function createReportsZip(
   const abortOutput = (error: Error) => output.destroy(error);
   zip.on('error', abortOutput);
 
-  for (const { id, number, heading, receivedAt } of entries) {
+  const takeNextPdf = createPdfSequence(
+    entries.map(({ id }) => id),
+    (id) => renderer.renderReport(runTransaction, id, locale),
+  );
+  for (const { number, heading, receivedAt } of entries) {
     const options = { mtime: new Date(receivedAt), compressionLevel: COMPRESSION_LEVEL };
     zip.addReadStreamLazy(buildPdfFileName({ number, heading }), options, (provideStream) => {
       if (output.destroyed) {
         return;
       }
-      renderer
-        .renderReport(runTransaction, id, locale)
+      takeNextPdf()
         .then(({ bytes }) => provideStream(null, Readable.from(bytes)))
         .catch(abortOutput);
     });

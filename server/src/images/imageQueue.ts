@@ -1,4 +1,9 @@
+import sharp from 'sharp';
+
 import { JobQueue } from '../jobQueue';
+
+// No image is processed twice, so the cache would only hold memory.
+sharp.cache(false);
 
 /** One per process: sharp shares Node's four-thread pool with password hashing and file reads. */
 export const imageQueue = new JobQueue({

@@ -33,6 +33,7 @@ export class PdfRenderer {
       threadCount: WORKER_COUNT,
       timeoutMs: RENDER_TIMEOUT_MS,
       idleTimeoutMs: IDLE_TIMEOUT_MS,
+      youngHeapMegabytes: 12,
     });
   }
 

@@ -4,15 +4,19 @@ import type {
   ImportOptions,
   RefusedRow,
 } from '@crewdocket/domain/schemas/clientImport';
-import { maxBy, uniqBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import { detectEncoding } from './detectEncoding';
 import { matchHeaders } from './headers';
 import { parseRow, shortenText } from './parseRow';
 import { decodeText, readTable, type TableRow } from './readTable';
 import { addDerivedColumns } from '../../clients/derivedColumns';
+import { createBatch, type ClientBatch } from '../clientBatch';
 
 const SAMPLE_ROW_COUNT = 5;
+const BATCH_ROW_COUNT = 250;
 
 export interface ClientFile {
   bytes: Uint8Array;
@@ -33,27 +37,27 @@ function describeColumns(headers: string[], rows: TableRow[], fields = matchHead
   }));
 }
 
-/** One pass that keeps only JSON text, which is small and quick to send to the main thread. */
+/** Works through `rows` in batches, so that few parsed clients exist at a time. */
 function collectClients(rows: TableRow[], fields: ImportField[]) {
   const sample: ClientDetails[] = [];
   const refusedRows: RefusedRow[] = [];
-  const validRows: { matchKey: string; json: string }[] = [];
+  const batches: ClientBatch[] = [];
+  const seenKeys = new Set<string>();
 
-  for (const row of rows) {
-    const result = parseRow(row, fields);
-    if ('reason' in result) {
-      refusedRows.push(result);
-      continue;
-    }
-    if (sample.length < SAMPLE_ROW_COUNT) {
-      sample.push(result);
-    }
-    const client = addDerivedColumns(result);
-    validRows.push({ matchKey: client.matchKey, json: JSON.stringify(client) });
+  function claimMatchKey({ matchKey }: { matchKey: string }): boolean {
+    const isFirst = !seenKeys.has(matchKey);
+    seenKeys.add(matchKey);
+    return isFirst;
   }
 
-  const clients = uniqBy(validRows, ({ matchKey }) => matchKey);
-  return { sample, refusedRows, clients, validRowCount: validRows.length };
+  for (const batchRows of chunk(rows, BATCH_ROW_COUNT)) {
+    const results = batchRows.map((row) => parseRow(row, fields));
+    const [refusals, clients] = partition(results, (result) => 'reason' in result);
+    refusedRows.push(...refusals);
+    sample.push(...clients.slice(0, SAMPLE_ROW_COUNT - sample.length));
+    batches.push(createBatch(clients.map(addDerivedColumns).filter(claimMatchKey)));
+  }
+  return { sample, refusedRows, batches, validRowCount: rows.length - refusedRows.length };
 }
 
 export function parseClientFile({ bytes, options }: ClientFile) {

@@ -1,7 +1,7 @@
 import { coordinatesTextSchema } from '@crewdocket/domain/rules/coordinates';
 import { clientFieldsSchema, type ClientDetails } from '@crewdocket/domain/schemas/client';
 import type { ImportField, RefusedRow } from '@crewdocket/domain/schemas/clientImport';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 
 import type { TableRow } from './readTable';
 

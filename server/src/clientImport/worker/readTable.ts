@@ -1,6 +1,7 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
-import { isEqual, maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
@@ -23,7 +24,7 @@ function createFileError(message: string): Error {
 /** Returns null for an unknown `encoding`. `iconv.encodingExists` accepts "constructor". */
 function decodeBytes(file: Uint8Array, encoding: string): string | null {
   try {
-    return iconv.decode(Buffer.from(file), encoding);
+    return iconv.decode(Buffer.from(file.buffer, file.byteOffset, file.byteLength), encoding);
   } catch {
     return null;
   }
