@@ -1,6 +1,19 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import { and, gt, lt, sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  or,
+  sql,
+  type Column,
+  type Placeholder,
+  type SQL,
+} from 'drizzle-orm';
 
+import type { Transaction } from '../db/database';
 import type { RangeBounds } from '../db/filters';
 import { appointments, participants } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
@@ -15,12 +28,19 @@ export function filterOverdueAppointments(now: string | Placeholder): SQL {
 }
 
 /** Equivalent to comparing `EFFECTIVE_CLIENT_ID` with `clientId`, in a form that indexes serve. */
-export function filterByClient(clientId: string): SQL {
-  const projectIds = sql`select ${projects.id} from ${projects} where ${projects.clientId} = ${clientId}`;
-  return sql`(${appointments.clientId} = ${clientId} or (
-    ${appointments.clientId} is null and ${appointments.clientName} = ''
-      and ${appointments.projectId} = any(array(${projectIds}))
-  ))`;
+export async function filterByClient(tx: Transaction, clientId: string): Promise<SQL | undefined> {
+  // Read first, because for a subquery the planner assumes ten projects and their whole history.
+  const rows = await tx
+    .select({ id: projects.id })
+    .from(projects)
+    .where(eq(projects.clientId, clientId));
+  const projectIds = rows.map(({ id }) => id);
+  const inheritsClient = and(
+    isNull(appointments.clientId),
+    eq(appointments.clientName, ''),
+    inArray(appointments.projectId, projectIds),
+  );
+  return or(eq(appointments.clientId, clientId), inheritsClient);
 }
 
 /** Matches the rows of `table` whose time span overlaps the half-open range. */

@@ -77,7 +77,7 @@ export async function listAppointments(
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
       await filterWorkBySearch(tx, { table: appointments, view: appointmentSearch }, query.search),
-      query.clientId ? filterByClient(query.clientId) : undefined,
+      query.clientId ? await filterByClient(tx, query.clientId) : undefined,
       query.overdue ? filterOverdueAppointments(now.toISOString()) : undefined,
     ),
     order: {
