@@ -18,7 +18,8 @@ const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
 ] as const;
 
-export function AgendaScreen() {
+/** Holds the period, so that changing it does not render the page's frame. */
+function AgendaContent() {
   const now = useCurrentTime();
   const [view, setView] = useState<AgendaView>('day');
   // Undefined means today, so an app left open overnight shows the new day.
@@ -35,7 +36,7 @@ export function AgendaScreen() {
   }
 
   return (
-    <PhonePage title="Agenda" scroll={false}>
+    <>
       <Column style={styles.controls}>
         <SegmentedControl
           label="Agenda view"
@@ -55,6 +56,14 @@ export function AgendaScreen() {
         now={now}
         onOpenDay={openDay}
       />
+    </>
+  );
+}
+
+export function AgendaScreen() {
+  return (
+    <PhonePage title="Agenda" scroll={false}>
+      <AgendaContent />
     </PhonePage>
   );
 }

@@ -1,10 +1,11 @@
 import { formatCount } from '@crewdocket/domain/format';
 import { isSameDay } from 'date-fns/isSameDay';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
 import { Touchable } from '@/components/ui/Touchable';
+import { FONT_STYLES } from '@/constants/fonts';
 import { BRAND, MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AgendaDay } from '@/lib/agenda/agendaRows';
@@ -70,11 +71,14 @@ export function DayCell({
       >
         {date.getDate()}
       </AppText>
-      <View style={styles.dots}>
-        {items.slice(0, MAX_DOT_COUNT).map(({ id }) => (
-          <View key={id} style={[styles.dot, isSelected && styles.selectedDot]} />
-        ))}
-      </View>
+      {/* One text, because a view per dot would be half of a month's elements. */}
+      <Text
+        aria-hidden
+        allowFontScaling={false}
+        style={[styles.dots, isSelected && styles.selectedDots]}
+      >
+        {'•'.repeat(Math.min(items.length, MAX_DOT_COUNT))}
+      </Text>
     </Touchable>
   );
 }
@@ -91,7 +95,14 @@ const useStyles = createStyles(({ colors }) => ({
   today: { borderColor: colors.link },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
   weekday: { fontSize: 11 },
-  dots: { flexDirection: 'row', gap: 2, height: 5 },
-  dot: { width: 5, borderRadius: 3, backgroundColor: BRAND.blue },
-  selectedDot: { backgroundColor: BRAND.onBrandMuted },
+  // The margins trim the line to the height of a dot.
+  dots: {
+    ...FONT_STYLES.bold,
+    fontSize: 16,
+    lineHeight: 20,
+    height: 20,
+    marginVertical: -7.5,
+    color: BRAND.blue,
+  },
+  selectedDots: { color: BRAND.onBrandMuted },
 }));

@@ -1,6 +1,6 @@
 import { PhonePage } from '@/components/phone/PhonePage';
 import { EmptyView } from '@/components/ui/States';
-import { useStoredAgenda } from '@/hooks/phone/agenda';
+import { useStoredAgenda } from '@/contexts/StoredAgendaContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { buildOverdueRows } from '@/lib/agenda/agendaRows';
 

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { useEngineState } from '@/contexts/PhoneEngineContext';
-import { useStoredAgenda } from '@/hooks/phone/agenda';
+import { useStoredAgenda } from '@/contexts/StoredAgendaContext';
 import { buildOverdueRows } from '@/lib/agenda/agendaRows';
 
 function AttentionLink({ label, href }: { label: string; href: Href }) {

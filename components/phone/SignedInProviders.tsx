@@ -6,6 +6,7 @@ import { ApiContext } from '@/contexts/ApiContext';
 import { PhoneEngineContext, useEngineState } from '@/contexts/PhoneEngineContext';
 import { usePhoneSession } from '@/contexts/PhoneSessionContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
+import { StoredAgendaProvider } from '@/contexts/StoredAgendaContext';
 
 function AccountProvider({ fallback, children }: { fallback: Account; children: ReactNode }) {
   const account = useEngineState((state) => state.account ?? fallback);
@@ -23,7 +24,9 @@ export function SignedInProviders({ children }: { children: ReactNode }) {
     <PhoneEngineContext value={state.engine}>
       <ApiContext value={state.api}>
         <QueryCacheProvider key={state.engine.userId}>
-          <AccountProvider fallback={state.initialAccount}>{children}</AccountProvider>
+          <AccountProvider fallback={state.initialAccount}>
+            <StoredAgendaProvider>{children}</StoredAgendaProvider>
+          </AccountProvider>
         </QueryCacheProvider>
       </ApiContext>
     </PhoneEngineContext>

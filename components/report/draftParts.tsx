@@ -4,6 +4,7 @@ import { countRequiredAnswers } from '@crewdocket/domain/rules/draftValues';
 import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,6 +15,8 @@ import { answerLayout, getFieldLayout } from './inputs/answerLayout';
 import { DraftPhotoInput } from './photos/DraftPhotoInput';
 
 const PHONE_INPUTS = { ...ANSWER_INPUTS, photo: DraftPhotoInput };
+/** Enough to fill a screen. A longer form shows these first and mounts the rest afterwards. */
+const FIRST_SCREEN_FIELD_COUNT = 16;
 
 export interface DraftProps {
   draft: Draft;
@@ -67,9 +70,10 @@ function DraftField(props: FormProps & { localId: string; field: TemplateField }
 }
 
 export function DraftFields({ draft, fields, ...formProps }: DraftProps & FormProps) {
+  const mountedFields = useDeferredValue(fields, fields.slice(0, FIRST_SCREEN_FIELD_COUNT));
   return (
     <View style={answerLayout.grid}>
-      {fields.map((field) => (
+      {mountedFields.map((field) => (
         <DraftField key={field.key} localId={draft.localId} field={field} {...formProps} />
       ))}
     </View>

@@ -3,10 +3,9 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { FONT_STYLES } from '@/constants/fonts';
 import type { Theme } from '@/constants/theme';
-import { useAppTheme } from '@/contexts/AppearanceContext';
 
 import { createStyles } from './createStyles';
-import { resolveTextColor, type TextColor } from './textColor';
+import { getTextColors, type TextColor } from './textColor';
 
 type TextVariant = keyof Theme['fontSizes'];
 
@@ -38,27 +37,32 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const theme = useAppTheme();
   const styles = useStyles();
-  const appearance = { color: resolveTextColor(theme, color), textAlign: align };
 
   return (
     <Text
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      style={[styles[variant], weight && FONT_STYLES[weight], appearance, style]}
+      style={[
+        styles[variant],
+        weight && FONT_STYLES[weight],
+        styles[color],
+        align && { textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
 
-const useStyles = createStyles(({ fontSizes }) =>
-  mapValues(VARIANT_STYLES, (style, variant): TextStyle => ({
+const useStyles = createStyles((theme) => ({
+  ...mapValues(getTextColors(theme), (color) => ({ color })),
+  ...mapValues(VARIANT_STYLES, (style, variant): TextStyle => ({
     ...style,
-    fontSize: fontSizes[variant],
-    lineHeight: Math.round(fontSizes[variant] * 1.35),
+    fontSize: theme.fontSizes[variant],
+    lineHeight: Math.round(theme.fontSizes[variant] * 1.35),
     flexShrink: 1,
     // Lets a browser break a word that is wider than its row, such as an e-mail address.
     minWidth: 0,
   })),
-);
+}));

@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { createStyles } from './createStyles';
 import { GradientFill } from './GradientFill';
 import { Icon, type IconName } from './Icon';
-import { resolveTextColor, type TextColor } from './textColor';
+import { getTextColors, type TextColor } from './textColor';
 import { Touchable, type TouchableProps } from './Touchable';
 
 const LABEL_COLORS = {
@@ -51,7 +51,7 @@ export function Button({
       {...touchableProps}
     >
       {variant === 'primary' && <GradientFill colors={GRADIENTS.button} />}
-      {loading && <ActivityIndicator aria-hidden color={resolveTextColor(theme, color)} />}
+      {loading && <ActivityIndicator aria-hidden color={getTextColors(theme)[color]} />}
       {icon && !loading && <Icon name={icon} color={color} />}
       <AppText variant={small ? 'label' : 'body'} weight="semibold" color={color} align="center">
         {label}

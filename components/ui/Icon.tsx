@@ -1,7 +1,7 @@
 import { IconSet } from '@/constants/iconSet';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 
-import { resolveTextColor, type TextColor } from './textColor';
+import { getTextColors, type TextColor } from './textColor';
 
 export type IconName = keyof typeof IconSet.glyphMap;
 
@@ -14,5 +14,5 @@ interface IconProps {
 /** Decorative: the control or text beside it provides the accessible name. */
 export function Icon({ name, size = 16, color = 'muted' }: IconProps) {
   const theme = useAppTheme();
-  return <IconSet aria-hidden name={name} size={size} color={resolveTextColor(theme, color)} />;
+  return <IconSet aria-hidden name={name} size={size} color={getTextColors(theme)[color]} />;
 }

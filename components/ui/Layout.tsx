@@ -1,4 +1,11 @@
-import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
+import {
+  StyleSheet,
+  View,
+  type FlexStyle,
+  type StyleProp,
+  type ViewProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { createStyles } from './createStyles';
 
@@ -10,26 +17,23 @@ interface FlexProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({ gap, align, justify, fill, style, ...viewProps }: FlexProps) {
-  const layout = { gap, alignItems: align, justifyContent: justify };
-  return <View style={[layout, fill && styles.fill, style]} {...viewProps} />;
+function listFlexStyles({ gap, align, justify, fill }: FlexProps): StyleProp<ViewStyle> {
+  return [
+    gap !== undefined && { gap },
+    align && { alignItems: align },
+    justify && { justifyContent: justify },
+    fill && styles.fill,
+  ];
 }
 
-export function Row({
-  gap = 8,
-  align = 'center',
-  wrap,
-  style,
-  ...flexProps
-}: FlexProps & { wrap?: boolean }) {
-  return (
-    <Column
-      gap={gap}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
-      {...flexProps}
-    />
-  );
+export function Column({ gap, align, justify, fill, style, ...viewProps }: FlexProps) {
+  return <View style={[listFlexStyles({ gap, align, justify, fill }), style]} {...viewProps} />;
+}
+
+export function Row(props: FlexProps & { wrap?: boolean }) {
+  const { gap, align, justify, fill, wrap, style, ...viewProps } = props;
+  const flexStyles = listFlexStyles({ gap, align, justify, fill });
+  return <View style={[styles.row, flexStyles, wrap && styles.wrap, style]} {...viewProps} />;
 }
 
 export function Divider() {
@@ -38,7 +42,7 @@ export function Divider() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   wrap: { flexWrap: 'wrap', flexShrink: 1 },
 });
 

@@ -1,22 +1,13 @@
-import { BRAND, type Theme, type Tone } from '@/constants/theme';
+import { memoize } from 'es-toolkit/function/memoize';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pick } from 'es-toolkit/object/pick';
 
-type BrandColor = 'navy' | 'gold' | 'onBrand' | 'onBrandMuted' | 'onBrandSuccess' | 'onBrandDanger';
+import { BRAND, type Theme } from '@/constants/theme';
 
-export type TextColor = 'text' | 'muted' | 'link' | Tone | BrandColor;
+export const getTextColors = memoize(({ colors, tones }: Theme) => ({
+  ...pick(colors, ['text', 'muted', 'link']),
+  ...mapValues(tones, ({ text }) => text),
+  ...pick(BRAND, ['navy', 'gold', 'onBrand', 'onBrandMuted', 'onBrandSuccess', 'onBrandDanger']),
+}));
 
-export function resolveTextColor(theme: Theme, color: TextColor): string {
-  switch (color) {
-    case 'text':
-    case 'muted':
-    case 'link':
-      return theme.colors[color];
-    case 'neutral':
-    case 'info':
-    case 'warning':
-    case 'success':
-    case 'danger':
-      return theme.tones[color].text;
-    default:
-      return BRAND[color];
-  }
-}
+export type TextColor = keyof ReturnType<typeof getTextColors>;

@@ -20,6 +20,8 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' }, // January 2027
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+const COUNT_FORMAT = new Intl.NumberFormat();
+
 type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatter = ReturnType<typeof createFormatter>;
@@ -72,5 +74,5 @@ export function createFormatter({ locale, timeZone }: { locale?: string; timeZon
 
 /** "1 report", "3 reports". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

@@ -2,31 +2,10 @@ import { noop } from 'es-toolkit/function/noop';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
-import {
-  buildVisibleAgenda,
-  listFiledReports,
-  type AgendaActivity,
-  type AgendaAppointment,
-  type VisibleAgenda,
-} from '@/lib/phone/agenda/overlay';
+import { useEngine } from '@/contexts/PhoneEngineContext';
+import { useStoredAgenda } from '@/contexts/StoredAgendaContext';
+import type { AgendaActivity, AgendaAppointment } from '@/lib/phone/agenda/overlay';
 import { queueSeenReceipt, queueWorkCommand } from '@/lib/phone/outbox/queueActions';
-
-/** All downloaded work, with the queued changes applied. */
-export function useStoredAgenda(): VisibleAgenda {
-  const { userId } = useEngine();
-  const sources = useEngineState(({ agenda, browsedAgenda, actions }) => ({
-    agenda,
-    browsedAgenda,
-    actions,
-  }));
-  // Drafts are left out, so that typing in one does not render the agenda again.
-  const reports = useEngineState((state) => listFiledReports(state.reports));
-  return useMemo(
-    () => buildVisibleAgenda({ ...sources, reports }, userId),
-    [sources, reports, userId],
-  );
-}
 
 export function useAppointment(id: string): AgendaAppointment | undefined {
   return useStoredAgenda().appointments.find((appointment) => appointment.id === id);

@@ -4,13 +4,12 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useStoredAgenda } from '@/contexts/StoredAgendaContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getPeriodRange, type AgendaPeriod } from '@/lib/agenda/agendaPeriod';
 import { groupByDay } from '@/lib/agenda/agendaRows';
 import { containsRange } from '@/lib/phone/agenda/storedRange';
 import { browseRange } from '@/lib/phone/sync/downloads';
-
-import { useStoredAgenda } from './agenda';
 
 type RangeStatus = 'ready' | 'loading' | 'notDownloaded';
 
