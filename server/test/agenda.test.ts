@@ -91,7 +91,7 @@ test('a deletion is reported whatever the range, also to a former assignee', asy
 test.each([
   [365, 1],
   [367, 0],
-])('a deletion from %i days ago is listed %i times', async (dayCount, expectedCount) => {
+])('%i days after a deletion, the number of deleted ids is %i', async (dayCount, expectedCount) => {
   const appointment = await planAppointment(1, 2);
   server.clock.setTime(getTestInstant({ days: -dayCount }));
   await deleteItem(manager, appointment);

@@ -77,6 +77,14 @@ test('rows with the same name are duplicates only at the same address', async ()
   expect(result).toMatchObject({ newCount: 2, duplicateCount: 1 });
 });
 
+test('a duplicate is recognised hundreds of rows after its original', async () => {
+  const content = ['Name', ...range(900).map((index) => `Flat ${index % 600}`)].join('\n');
+
+  const result = await uploadFile(await createCompany(server), content);
+
+  expect(result).toMatchObject({ newCount: 600, duplicateCount: 300 });
+});
+
 test("the worker's reason for refusing a file reaches the caller", async () => {
   const upload = uploadFile(await createCompany(server), '');
 

@@ -7,7 +7,7 @@ import { connectToDatabase, migrateDatabase } from '@crewdocket/server/db/migrat
 import { MIGRATIONS_DIRECTORY } from '@crewdocket/server/paths';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
@@ -72,4 +72,12 @@ describe('a database of version 1.0.0', () => {
       { state: 'deleted', deleted_at: new Date(deletedAt) },
     ]);
   });
+});
+
+test('pg_trgm in another schema is reported with its remedy', async () => {
+  const database = await createTestDatabase();
+  onTestFinished(database.drop);
+  await queryDatabase(database.url, 'create schema tools; create extension pg_trgm schema tools');
+
+  await expect(migrateDatabase(database.url)).rejects.toThrow('SET SCHEMA public');
 });

@@ -146,6 +146,15 @@ describe.each([
     expect(rows).toEqual(expectedRows);
   });
 
+  test('refuses a write', async () => {
+    const deletion = queryAsCompany(smallCompany, `delete from ${view}`);
+
+    await expect(deletion).rejects.toHaveProperty(
+      'cause.message',
+      `permission denied for view ${view}`,
+    );
+  });
+
   test('is searched through the trigram index', async () => {
     const query = `explain select id from ${view} where search_text like '%xylophone%'`;
 

@@ -17,7 +17,7 @@ const runCommand = promisify(execFile);
 
 // The options in docs/deployment.md.
 const DUMP_OPTIONS = ['--format=custom'];
-const RESTORE_OPTIONS = ['--no-owner', '--no-privileges', '--single-transaction'];
+const RESTORE_OPTIONS = ['--no-owner', '--no-privileges', '--no-comments', '--single-transaction'];
 
 /** Backs up `sourceUrl`, restores it into an empty database, and returns a backend for the copy. */
 async function startRestoredServer({ databaseUrl: sourceUrl, settings }) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { Modal, Platform } from 'react-native';
 
 import { buildField } from '@/test/support/templateFields';
@@ -49,6 +50,16 @@ test('a keystroke renders no other field', async () => {
   await typeAnswer('Notes', 'v');
 
   expect(screen.getByLabelText('Pressure').props).toBe(previousProps);
+});
+
+test('the last field of a long form can be answered', async () => {
+  const fields = range(30).map((index) => buildField(`Check${index}`));
+  const { backend } = await openDraft(...fields, NOTES);
+
+  await typeAnswer('Notes', 'valve');
+  await pressControl('Submit');
+
+  expect(backend.state.reports[0].values).toEqual({ notes: 'valve' });
 });
 
 test('"12,5" is submitted as 12.5 after a relaunch', async () => {

@@ -45,7 +45,7 @@ export async function lockActivity(tx: Transaction, id: string): Promise<Activit
 }
 
 /** `dueAt` is the column whose index yields the rows in order. */
-function selectByAssignee(tx: Transaction, { assigneeId, overdue, status }: ActivityListQuery) {
+function buildListSource(tx: Transaction, { assigneeId, overdue, status }: ActivityListQuery) {
   const select = selectActivities(tx, toJsonText(ACTIVITY_JSON));
   if (assigneeId === undefined) {
     return { select, dueAt: activities.dueAt };
@@ -69,7 +69,7 @@ export async function listActivities(
   { tx, now }: RequestContext,
   query: ActivityListQuery,
 ): Promise<JsonText<Page<Activity>>> {
-  const { select, dueAt, isAssigned } = selectByAssignee(tx, query);
+  const { select, dueAt, isAssigned } = buildListSource(tx, query);
 
   return fetchJsonPage(select, {
     where: and(

@@ -43,20 +43,20 @@ export async function lockAppointment(tx: Transaction, id: string): Promise<Appo
   return getAppointment(tx, id);
 }
 
-/** `times` is the table whose index yields the rows in order of their start. */
-function selectByAssignee(tx: Transaction, { assigneeId, overdue }: AppointmentListQuery) {
+/** `timeTable` is the table whose index yields the rows in order of their start. */
+function buildListSource(tx: Transaction, { assigneeId, overdue }: AppointmentListQuery) {
   const select = selectAppointments(tx, toJsonText(APPOINTMENT_JSON));
   if (assigneeId === undefined) {
-    return { select, times: appointments };
+    return { select, timeTable: appointments };
   }
   // Few items are overdue, so testing each one beats a join that starts from the user's history.
   if (overdue) {
     const isAssigned = sql`${assigneeId} = any(${APPOINTMENT_ASSIGNEE_IDS})`;
-    return { select, times: appointments, isAssigned };
+    return { select, timeTable: appointments, isAssigned };
   }
   return {
     select: select.innerJoin(participants, eq(participants.appointmentId, appointments.id)),
-    times: participants,
+    timeTable: participants,
     isAssigned: and(eq(participants.userId, assigneeId), IS_ASSIGNED),
   };
 }
@@ -67,13 +67,13 @@ export async function listAppointments(
 ): Promise<JsonText<Page<Appointment>>> {
   // Overdue work sorts by its deadline, which is the order of the index of unfinished work.
   const sortKey = query.overdue ? 'endsAt' : 'startsAt';
-  const { select, times, isAssigned } = selectByAssignee(tx, query);
+  const { select, timeTable, isAssigned } = buildListSource(tx, query);
 
   return fetchJsonPage(select, {
     where: and(
       isAssigned,
       isNull(appointments.deletedAt),
-      filterByOverlap(times, query),
+      filterByOverlap(timeTable, query),
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
       await filterWorkBySearch(tx, { table: appointments, view: appointmentSearch }, query.search),
@@ -81,7 +81,7 @@ export async function listAppointments(
       query.overdue ? filterOverdueAppointments(now.toISOString()) : undefined,
     ),
     order: {
-      columns: [times[sortKey], appointments.id],
+      columns: [timeTable[sortKey], appointments.id],
       direction: query.order,
       cursorSchema: INSTANT_CURSOR,
       getCursor: (item) => [item[sortKey], item.id],

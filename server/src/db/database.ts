@@ -86,7 +86,7 @@ export class Database {
       const tx = this.prepareTransaction(client);
       const [, rows] = await Promise.all([beginTransaction(client, companyId, mode), read(tx)]);
       const result = await work(tx, rows);
-      if (mode === 'read only') {
+      if (mode === 'read only' && tx.pendingNotifications.length === 0) {
         endReadOnlyTransaction(client);
       } else {
         await commitTransaction(client, tx.pendingNotifications);

@@ -1,9 +1,11 @@
+import { getViewName } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../startupError';
+import { activitySearch, appointmentSearch, reportSearch } from './schema/searchViews';
 import { REQUEST_ROLE } from './transactionControl';
 
 export async function connectToDatabase(databaseUrl: string): Promise<pg.Client> {
@@ -22,20 +24,14 @@ export async function connectToDatabase(databaseUrl: string): Promise<pg.Client>
 }
 
 async function assertDatabaseUsable(client: pg.Client): Promise<void> {
-  const { rows } = await client.query<Record<'isOwner' | 'isSupported' | 'hasTrigrams', boolean>>(`
+  const { rows } = await client.query<{ isOwner: boolean; isSupported: boolean }>(`
     select pg_has_role('${REQUEST_ROLE}', 'member') as "isOwner",
       current_setting('server_version_num')::integer >= 150000
-        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as "isSupported",
-      exists (select from pg_available_extensions where name = 'pg_trgm') as "hasTrigrams"
+        and current_setting('server_encoding') in ('UTF8', 'SQL_ASCII') as "isSupported"
   `);
   if (!rows[0]?.isSupported) {
     throw new StartupError(
       `The database "${client.database}" must be on PostgreSQL 15 or later, with UTF8 encoding.`,
-    );
-  }
-  if (!rows[0].hasTrigrams) {
-    throw new StartupError(
-      'PostgreSQL lacks the pg_trgm extension. Install its contrib package on the database server.',
     );
   }
   if (!rows[0].isOwner) {
@@ -44,6 +40,33 @@ async function assertDatabaseUsable(client: pg.Client): Promise<void> {
         'Set DATABASE_URL to its owner, or run ALTER DATABASE ... OWNER TO.',
     );
   }
+}
+
+async function assertTrigramsUsable(client: pg.Client): Promise<void> {
+  const { rows } = await client.query<{ isHidden: boolean }>(`
+    select installed_version is not null and to_regproc('show_trgm') is null as "isHidden"
+    from pg_available_extensions where name = 'pg_trgm'
+  `);
+  if (rows[0] === undefined) {
+    throw new StartupError(
+      'PostgreSQL lacks the pg_trgm extension. Install its contrib package on the database server.',
+    );
+  }
+  if (rows[0].isHidden) {
+    throw new StartupError(
+      'The pg_trgm extension is outside the search_path. Run ALTER EXTENSION pg_trgm SET SCHEMA public.',
+    );
+  }
+}
+
+/** Runs at every start, which also repairs a backup restored without its privileges. */
+async function grantPrivileges(client: pg.Client): Promise<void> {
+  const viewNames = [activitySearch, appointmentSearch, reportSearch].map(getViewName).join(', ');
+  await client.query(`
+    grant select, insert, update, delete on all tables in schema public to ${REQUEST_ROLE};
+    revoke insert, update, delete on ${viewNames} from ${REQUEST_ROLE};
+    grant usage on all sequences in schema public to ${REQUEST_ROLE};
+  `);
 }
 
 async function assertRowSecurityActive(client: pg.Client): Promise<void> {
@@ -63,13 +86,10 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectToDatabase(databaseUrl);
   try {
     await assertDatabaseUsable(client);
+    await assertTrigramsUsable(client);
     await client.query(`select pg_advisory_lock(hashtext('crewdocket_migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
-    // Granted at every start, which also repairs a backup restored without its privileges.
-    await client.query(`
-      grant select, insert, update, delete on all tables in schema public to ${REQUEST_ROLE};
-      grant usage on all sequences in schema public to ${REQUEST_ROLE};
-    `);
+    await grantPrivileges(client);
     await assertRowSecurityActive(client);
   } finally {
     await client.end();

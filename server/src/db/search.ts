@@ -6,7 +6,7 @@ import type { Transaction } from './database';
 import { filterByIds } from './filters';
 import { requireRow } from './rows';
 
-/** The index cannot serve a query without one. */
+/** The trigram index cannot serve a query that lacks three consecutive letters or digits. */
 const TRIGRAM = /[\p{Letter}\p{Number}]{3}/u;
 const SAMPLE_ROW_COUNT = 1000;
 /** From this many matches in the sample, reading rows in order fills a page sooner than the index. */

@@ -79,7 +79,7 @@ export class Router {
     app.addHook('onRoute', assertInContract);
   }
 
-  /** The default: `handler` runs in one transaction, which commits before the response is sent. */
+  /** The default: `handler` runs in one transaction, whose writes commit before the response is sent. */
   handle<Definition extends ProtectedEndpoint>(
     endpoint: Definition,
     handler: (context: RequestContext, call: Call<Definition>) => HandlerResult<Definition>,

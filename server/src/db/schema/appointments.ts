@@ -114,6 +114,10 @@ export const participants = pgTable(
       appointments,
     ),
     defineReference('participants_user_fk', [table.companyId, table.userId], users),
+    check(
+      'participants_deletion_check',
+      sql`(${table.state} = 'deleted') = (${table.deletedAt} is not null)`,
+    ),
     index('participants_agenda_idx').on(table.userId, table.startsAt, table.endsAt),
     index('participants_deleted_idx')
       .on(table.userId, table.deletedAt)

@@ -1,9 +1,12 @@
 CREATE EXTENSION IF NOT EXISTS pg_trgm;--> statement-breakpoint
+-- Locked together, because taking them one by one would deadlock with running requests.
+LOCK TABLE "appointments", "participants", "activities", "reports";--> statement-breakpoint
 DROP INDEX "participants_deleted_idx";--> statement-breakpoint
 ALTER TABLE "participants" ADD COLUMN "deleted_at" timestamp(3) with time zone;--> statement-breakpoint
 UPDATE "participants" SET "deleted_at" = "appointments"."deleted_at" FROM "appointments"
 WHERE "participants"."state" = 'deleted'
 	AND ("appointments"."company_id", "appointments"."id") = ("participants"."company_id", "participants"."appointment_id");--> statement-breakpoint
+ALTER TABLE "participants" ADD CONSTRAINT "participants_deletion_check" CHECK (("participants"."state" = 'deleted') = ("participants"."deleted_at" is not null));--> statement-breakpoint
 CREATE INDEX "activities_search_idx" ON "activities" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "appointments_unfinished_start_idx" ON "appointments" USING btree ("company_id","starts_at") WHERE "appointments"."status" in ('planned', 'in_progress') and "appointments"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "appointments_cancelled_idx" ON "appointments" USING btree ("company_id","starts_at") WHERE "appointments"."status" = 'cancelled';--> statement-breakpoint
