@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/support/chromium';
+import { getChromiumLaunchOptions } from './test/support/chromium';
 import { TEST_TIME_ZONE } from './test/support/testClock';
 import { TEST_WORKER_COUNT } from './test/support/workerCount';
 
@@ -18,7 +18,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     locale: 'en-GB',
     timezoneId: TEST_TIME_ZONE,
-    // On a machine without a GPU, emulating one slows the tests.
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: getChromiumLaunchOptions(),
   },
 });

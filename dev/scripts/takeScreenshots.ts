@@ -5,7 +5,7 @@ import { chromium, type Page } from '@playwright/test';
 import sharp, { type Sharp } from 'sharp';
 
 import { SETTLE_MS, submitSignIn } from '@/bench/support/browser';
-import { findChromium } from '@/test/support/chromium';
+import { getChromiumLaunchOptions } from '@/test/support/chromium';
 
 import { DEMO_EMPLOYEES, DEMO_MANAGER } from '../demo/people';
 import { seedDemoCompany } from '../demo/seed';
@@ -30,7 +30,7 @@ function runInBrowser(
     webDirectory: path.resolve(webDirectory),
   };
   return runWithTemporaryServer(options, async (baseURL) => {
-    const browser = await chromium.launch({ executablePath: findChromium() });
+    const browser = await chromium.launch(getChromiumLaunchOptions());
     try {
       const page = await browser.newPage({
         baseURL,

@@ -4,7 +4,7 @@ import { loadEnvFile } from '../../dev/server/databases';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium(): string {
+function findChromium(): string {
   loadEnvFile();
   const pathMatches = EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true }));
   const executablePath = process.env.CHROMIUM_PATH ?? pathMatches.find(Boolean);
@@ -12,4 +12,9 @@ export function findChromium(): string {
     throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   }
   return executablePath;
+}
+
+export function getChromiumLaunchOptions() {
+  // On a machine without a GPU, emulating one takes processor time from the page.
+  return { executablePath: findChromium(), args: ['--disable-gpu'] };
 }
