@@ -7,7 +7,7 @@ import type { Transaction } from '../db/database';
 import { fetchPage, TEXT_CURSOR, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { clients } from '../db/schema/clients';
-import { filterBySearch, preferOrderedScan } from '../db/search';
+import { filterBySearch } from '../db/search';
 
 const SUGGESTION_COUNT = 6;
 
@@ -37,7 +37,7 @@ export async function lockClient(tx: Transaction, id: string): Promise<Client> {
 
 export function listClients(tx: Transaction, query: ClientListQuery): Promise<Page<Client>> {
   return fetchPage(tx.select().from(clients), {
-    where: and(IS_NOT_DELETED, preferOrderedScan(filterBySearch(clients.searchText, query.search))),
+    where: and(IS_NOT_DELETED, filterBySearch(clients.searchText, query.search)),
     order: BY_NAME,
     page: query,
   });

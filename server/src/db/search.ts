@@ -15,15 +15,20 @@ const MAX_ID_COUNT = 2000;
 
 /** Requires every term of `query` in `searchText`, which holds `normalizeSearchText` output. */
 export function filterBySearch(searchText: SQLWrapper, query = ''): SQL | undefined {
+  return and(...splitSearchTerms(query).map((term) => sql`strpos(${searchText}, ${term}) > 0`));
+}
+
+/** `filterBySearch` in the form that a trigram index serves. In a scan, it takes twice as long. */
+export function filterByIndexedSearch(searchText: SQLWrapper, query = ''): SQL | undefined {
   const patterns = splitSearchTerms(query).map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`);
   return and(...patterns.map((pattern) => sql`${searchText} like ${pattern}`));
 }
 
 /**
- * Row-level security hides the statistics for LIKE, so the planner expects no match and sorts all
- * rows. COALESCE makes it expect many, and read the rows in order until the page is full.
+ * The planner expects fewer matches with each term, and then sorts all rows. COALESCE makes it
+ * expect many, and read the rows in order until the page is full.
  */
-export function preferOrderedScan(condition: SQL | undefined): SQL | undefined {
+function preferOrderedScan(condition: SQL | undefined): SQL | undefined {
   return condition && sql`coalesce(${condition}, false)`;
 }
 

@@ -5,7 +5,7 @@ import type { Transaction } from '../db/database';
 import { filterByRange, filterByValue } from '../db/filters';
 import { REPORT_SEARCH_TEXT, reports } from '../db/schema/reports';
 import { reportSearch } from '../db/schema/searchViews';
-import { filterBySearch, resolveSearch } from '../db/search';
+import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 
 export interface BoundedReportFilter extends ReportFilter {
   /** Leaves out the reports that were received after the one with this number. */
@@ -25,7 +25,7 @@ export async function filterReports(
     table: reports,
     tableCondition: filterBySearch(REPORT_SEARCH_TEXT, filter.search),
     view: reportSearch,
-    viewCondition: filterBySearch(reportSearch.searchText, filter.search),
+    viewCondition: filterByIndexedSearch(reportSearch.searchText, filter.search),
   });
   return and(
     filterByValue(reports.authorId, filter.authorId),

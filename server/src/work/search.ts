@@ -5,7 +5,7 @@ import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import { projects } from '../db/schema/projects';
-import { filterBySearch, resolveSearch } from '../db/search';
+import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 
 type SearchColumns = Record<'id' | 'projectId' | 'searchText', PgColumn>;
 
@@ -30,11 +30,18 @@ async function listSearchTerms(tx: Transaction, query: string): Promise<SearchTe
   }));
 }
 
-function filterByTerm(columns: SearchColumns, { text, projectIds }: SearchTerm): SQL | undefined {
-  return or(
-    filterBySearch(columns.searchText, text),
-    projectIds.length > 0 ? filterByIds(columns.projectId, projectIds) : undefined,
+function filterByTerms(
+  columns: SearchColumns,
+  terms: SearchTerm[],
+  filterByText: typeof filterBySearch,
+): SQL | undefined {
+  const conditions = terms.map(({ text, projectIds }) =>
+    or(
+      filterByText(columns.searchText, text),
+      projectIds.length > 0 ? filterByIds(columns.projectId, projectIds) : undefined,
+    ),
   );
+  return and(...conditions);
 }
 
 /** Requires every term of `query` in the item's own text or in its project's. */
@@ -47,8 +54,8 @@ export async function filterWorkBySearch(
   return resolveSearch(tx, {
     query,
     table,
-    tableCondition: and(...terms.map((term) => filterByTerm(table, term))),
+    tableCondition: filterByTerms(table, terms, filterBySearch),
     view,
-    viewCondition: and(...terms.map((term) => filterByTerm(view, term))),
+    viewCondition: filterByTerms(view, terms, filterByIndexedSearch),
   });
 }
