@@ -45,17 +45,21 @@ async function dropResponse(route) {
   await route.abort();
 }
 
+async function saveDuplicateWithLostResponse(page) {
+  await page.route('**/api/appointments', dropResponse, { times: 1 });
+  await getButton(page, 'Duplicate').click();
+  await getField(page, 'Start date').fill('2027-03-17');
+  await getButton(page, 'Save appointment').click();
+  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+}
+
 test('retrying a duplicate after a lost reply keeps what was typed since', async ({
   server,
   openConsole,
 }) => {
   const { manager, appointment } = await createAssignedJob(server);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
-  await page.route('**/api/appointments', dropResponse, { times: 1 });
-  await getButton(page, 'Duplicate').click();
-  await getField(page, 'Start date').fill('2027-03-17');
-  await getButton(page, 'Save appointment').click();
-  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await saveDuplicateWithLostResponse(page);
 
   await getField(page, 'Coordinates').fill('51.1465, 0.875');
   await saveAppointment(page);
@@ -69,11 +73,7 @@ test('retrying a duplicate after a lost reply keeps what was typed since', async
 test('saving again after a lost reply and a reload books once', async ({ server, openConsole }) => {
   const { manager, appointment } = await createAssignedJob(server);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
-  await page.route('**/api/appointments', dropResponse, { times: 1 });
-  await getButton(page, 'Duplicate').click();
-  await getField(page, 'Start date').fill('2027-03-17');
-  await getButton(page, 'Save appointment').click();
-  await expect(page.getByRole('alert')).toContainText('Cannot reach the server');
+  await saveDuplicateWithLostResponse(page);
 
   await page.reload();
   await expect(getField(page, 'Start date')).toHaveValue('2027-03-17');
