@@ -7,6 +7,7 @@ import { TEST_WORKER_COUNT } from './test/support/workerCount';
 export default defineConfig({
   testDir: 'test/browser',
   tsconfig: 'tsconfig.json',
+  globalSetup: './test/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
   workers: TEST_WORKER_COUNT,

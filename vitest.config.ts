@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
     include: ['{domain/test,server/test,test}/**/*.test.ts'],
+    globalSetup: 'test/support/globalSetup.ts',
     // Generous, so that a slow machine does not fail a correct test.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -38,11 +38,17 @@ async function runAdminQuery(text: string, values?: string[]): Promise<pg.QueryR
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+/** With `templateUrl`, the new database is a copy of that one. */
+export async function createDatabaseIfMissing(
+  databaseUrl: string,
+  templateUrl = getDatabaseUrl('template1'),
+): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await runAdminQuery('select from pg_database where datname = $1', [name]);
   if (rowCount === 0) {
-    await runAdminQuery(`create database ${pg.escapeIdentifier(name)}`).catch((error: Error) => {
+    const template = pg.escapeIdentifier(getDatabaseName(templateUrl));
+    const statement = `create database ${pg.escapeIdentifier(name)} template ${template}`;
+    await runAdminQuery(statement).catch((error: Error) => {
       throw new StartupError(
         `Cannot create the database "${name}" (${error.message}). ` +
           'Set DATABASE_URL to a role with CREATEDB, as shown in .env.example.',

@@ -11,7 +11,7 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vit
 
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
-import { createTestDatabase } from '@/test/support/testServer';
+import { createEmptyDatabase } from '@/test/support/testDatabase';
 
 import journal from '../migrations/meta/_journal.json';
 
@@ -36,7 +36,7 @@ describe('a database of version 1.0.0', () => {
   let database;
 
   beforeAll(async () => {
-    database = await createTestDatabase();
+    database = await createEmptyDatabase();
     await applyFirstMigrations(database.url, 1);
     await queryDatabase(
       database.url,
@@ -75,7 +75,7 @@ describe('a database of version 1.0.0', () => {
 });
 
 test('pg_trgm in another schema is reported with its remedy', async () => {
-  const database = await createTestDatabase();
+  const database = await createEmptyDatabase();
   onTestFinished(database.drop);
   await queryDatabase(database.url, 'create schema tools; create extension pg_trgm schema tools');
 

@@ -1,24 +1,22 @@
-import { randomUUID } from 'node:crypto';
-
 import { createServer } from '@crewdocket/server/server';
 
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '@/dev/server/databases';
 import { createLocalConfig } from '@/dev/server/localConfig';
 import { RecordingMailer } from '@/dev/server/recordingMailer';
 import { SOURCE_WORKERS } from '@/dev/server/sourceWorkers';
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 
 import { TestClock } from './testClock';
+import { createMigratedDatabase } from './testDatabase';
 
-export async function createTestDatabase() {
-  const url = getDatabaseUrl(`crewdocket_test_${randomUUID().slice(0, 8)}`);
-  await createDatabaseIfMissing(url);
-  return { url, drop: () => dropDatabase(url) };
+interface TestServerOptions {
+  webDirectory?: string;
+  /** Replaces the new database, and is likewise dropped by `stop`. */
+  database?: { url: string; drop: () => Promise<void> };
 }
 
 /** The real server on a free loopback port and a new database, with a test clock and mailer. */
-export async function startTestServer({ webDirectory }: { webDirectory?: string } = {}) {
-  const database = await createTestDatabase();
+export async function startTestServer({ webDirectory, ...overrides }: TestServerOptions = {}) {
+  const database = overrides.database ?? (await createMigratedDatabase());
   const clock = new TestClock();
   const mailer = new RecordingMailer();
   const config = createLocalConfig(database.url);

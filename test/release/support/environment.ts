@@ -2,11 +2,11 @@ import { onTestFinished } from 'vitest';
 
 import { createReleaseSettings, startReleaseProcess } from '@/test/support/releaseProcess';
 import { startSmtpListener } from '@/test/support/smtpListener';
-import { createTestDatabase } from '@/test/support/testServer';
+import { createEmptyDatabase } from '@/test/support/testDatabase';
 
 /** An empty database and an SMTP listener, for the current test or, with `afterAll`, the file. */
 export async function createReleaseEnvironment(registerCleanUp = onTestFinished) {
-  const database = await createTestDatabase();
+  const database = await createEmptyDatabase();
   const smtpListener = await startSmtpListener();
   const settings = createReleaseSettings(database.url, smtpListener.url);
   const processes = [];
