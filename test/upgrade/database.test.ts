@@ -1,0 +1,40 @@
+import { companyApi } from '@crewdocket/domain/api/company';
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { computeSha256 } from '@crewdocket/server/auth/secrets';
+import { expect, test } from 'vitest';
+
+import consoleReads from './fixtures/1.1.0/consoleReads.json';
+import { signInAsManager, startUpgradedServer } from './support/release110';
+
+async function hashFile(file) {
+  return computeSha256(Buffer.from(await file.arrayBuffer()));
+}
+
+test.for(['marta', 'nora'])('%s reads everything that release 1.1.0 returned', async (username) => {
+  const server = await startUpgradedServer();
+  const { accessToken } = await signInAsManager(server, username);
+  const headers = { authorization: `Bearer ${accessToken}` };
+
+  for (const { path, body } of consoleReads.filter((read) => read.username === username)) {
+    const response = await fetch(server.url + path, { headers });
+    expect(await response.json(), path).toMatchObject(body);
+  }
+});
+
+test('a photo keeps its bytes', async () => {
+  const manager = await signInAsManager(await startUpgradedServer());
+  const { items } = await manager.request(reportsApi.list, { query: { invoiced: true } });
+  const { id, values } = await manager.request(reportsApi.get, { params: { id: items[0].id } });
+  const [hash] = values.photos;
+
+  const photo = await manager.request(reportsApi.getPhoto, { params: { id, hash }, query: {} });
+
+  expect(await hashFile(photo)).toBe(hash);
+});
+
+test('the logo keeps its bytes', async () => {
+  const manager = await signInAsManager(await startUpgradedServer());
+  const { logoHash } = await manager.request(companyApi.get, {});
+
+  expect(await hashFile(await manager.request(companyApi.getLogo, {}))).toBe(logoHash);
+});

@@ -1,0 +1,62 @@
+import { sortBy } from 'es-toolkit';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { buildVisibleAgenda, buildVisibleAlerts } from '@/lib/phone/agenda/overlay';
+import { dropRequest } from '@/test/lib/phone/support/networkFaults';
+import { TestClock } from '@/test/support/testClock';
+
+import phoneStorage from './fixtures/1.1.0/phoneStorage.json';
+import phoneView from './fixtures/1.1.0/phoneView.json';
+import { createUpgradedPhone } from './support/release110';
+
+describe.for([1, 2])('storage of release 1.1.0, at offline launch %i', (launchCount) => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = createUpgradedPhone({ clock: new TestClock() });
+    phone.sendRequest = dropRequest;
+    for (let index = 0; index < launchCount; index += 1) {
+      await phone.launch();
+    }
+  });
+
+  test('keeps the session', () => {
+    expect(phone.sessionStatus).toBe('signedIn');
+  });
+
+  test('keeps the agenda, with the queued actions applied', () => {
+    expect(buildVisibleAgenda(phone.state, phone.engine.userId)).toMatchObject(phoneView.agenda);
+  });
+
+  test('keeps the alerts', () => {
+    const alerts = buildVisibleAlerts(phone.state);
+
+    expect(sortBy(alerts, ['id'])).toMatchObject(sortBy(phoneView.alerts, ['id']));
+  });
+
+  test('keeps the drafts and queued reports', () => {
+    const expectedReports = sortBy(phoneView.reports, ['localId']);
+
+    expect(sortBy(phone.state.reports, ['localId'])).toMatchObject(expectedReports);
+  });
+
+  test('keeps the template version of every report', () => {
+    const expectedIds = new Set(phoneView.reports.map(({ templateId }) => templateId));
+
+    expect(new Set(phone.state.templates.map(({ id }) => id))).toEqual(expectedIds);
+  });
+
+  test('keeps the photos', () => {
+    expect([...phone.photoFiles.files.keys()]).toEqual(Object.keys(phoneStorage.photos));
+  });
+
+  test('keeps the list of received reports', () => {
+    const expectedReports = sortBy(phoneView.receivedReports, ['id']);
+
+    expect(sortBy(phone.state.receivedReports, ['id'])).toMatchObject(expectedReports);
+  });
+
+  test('keeps the settings', () => {
+    expect(phone.state.settings).toMatchObject(phoneView.settings);
+  });
+});
