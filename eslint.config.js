@@ -7,7 +7,28 @@ const APP_LAYERS = ['app', 'components', 'hooks', 'contexts', 'lib', 'services',
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test', 'bench'];
 const TEST_FILES = ['test/**', '*/test/**'];
 
+/** Each of these has a `phone` and a `console` directory. Its other files serve both clients. */
+const SPLIT_LAYERS = ['components', 'hooks', 'contexts', 'lib'];
+const PHONE_DIRECTORIES = SPLIT_LAYERS.map((layer) => `${layer}/phone`);
+const CONSOLE_DIRECTORIES = SPLIT_LAYERS.map((layer) => `${layer}/console`);
+const SHARED_FILES = ['components/{shared,ui}/**', '{app,hooks,contexts,lib}/*.*'];
+
 const importZones = [
+  {
+    target: [...PHONE_DIRECTORIES, 'app/[(]phone[)]/**', 'index.ts'],
+    from: [...CONSOLE_DIRECTORIES, 'services/console'],
+    message: 'The phone app must not import console code.',
+  },
+  {
+    target: [...CONSOLE_DIRECTORIES, 'app/console', 'index.web.ts'],
+    from: [...PHONE_DIRECTORIES, 'services/phone'],
+    message: 'The console must not import phone code.',
+  },
+  {
+    target: SHARED_FILES,
+    from: [...PHONE_DIRECTORIES, ...CONSOLE_DIRECTORIES],
+    message: 'Shared code must not import the code of one client.',
+  },
   ...APP_LAYERS.slice(1).map((target, index) => ({ target, from: APP_LAYERS.slice(0, index + 1) })),
   {
     target: [...APP_LAYERS, 'index.ts', 'index.web.ts'],

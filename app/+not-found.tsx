@@ -1,1 +1,1 @@
-export { UnknownPageScreen as default } from '@/components/shell/UnknownPageScreen';
+export { UnknownPageScreen as default } from '@/components/shared/shell/UnknownPageScreen';

@@ -1,10 +1,10 @@
 import { Slot } from 'expo-router';
 
-import { AppFrame } from '@/components/shell/AppFrame';
+import { AppFrame } from '@/components/shared/shell/AppFrame';
 import { AppearanceProvider } from '@/contexts/AppearanceContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 
-export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+export { CrashScreen as ErrorBoundary } from '@/components/shared/shell/CrashScreen';
 
 export default function RootLayout() {
   return (

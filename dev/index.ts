@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
-import { startApp } from '@/components/shell/AppRoot';
+import { startApp } from '@/components/shared/shell/AppRoot';
 import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
 import { createPhoneServices } from '@/services/implementations/phone/createPhoneServices';
 import { defineBackgroundTask } from '@/services/implementations/phone/expoBackgroundTask';

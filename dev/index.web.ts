@@ -3,7 +3,7 @@ import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { startApp } from '@/components/shell/AppRoot';
+import { startApp } from '@/components/shared/shell/AppRoot';
 import { createConsoleServices } from '@/services/implementations/createConsoleServices';
 
 import { createPreviewServices } from './phone/createPreviewServices';

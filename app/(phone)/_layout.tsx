@@ -1,5 +1,5 @@
 import { PhoneNavigator } from '@/components/phone/PhoneNavigator';
-import { PhoneSessionProvider } from '@/contexts/PhoneSessionContext';
+import { PhoneSessionProvider } from '@/contexts/phone/PhoneSessionContext';
 
 export default function PhoneLayout() {
   return (

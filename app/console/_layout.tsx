@@ -1,6 +1,6 @@
 import { Slot } from 'expo-router';
 
-import { ConsoleSessionProvider } from '@/contexts/ConsoleSessionContext';
+import { ConsoleSessionProvider } from '@/contexts/console/ConsoleSessionContext';
 
 export default function ConsoleLayout() {
   return (

@@ -1,8 +1,8 @@
 import { Link, usePathname } from 'expo-router';
 
-import { NavigationItem } from '@/components/shell/NavigationItem';
-import { NavigationMenu } from '@/components/shell/NavigationMenu';
-import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
+import { NavigationItem } from '@/components/shared/shell/NavigationItem';
+import { NavigationMenu } from '@/components/shared/shell/NavigationMenu';
+import { useConsoleSession } from '@/contexts/console/ConsoleSessionContext';
 import { useConnectionState } from '@/hooks/console/liveUpdates';
 import { hasUnsavedForm } from '@/lib/console/formDrafts';
 import { showErrorToast } from '@/lib/toasts';

@@ -1,9 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { NavigationDrawer } from '@/components/shell/NavigationMenu';
-import { TopBar } from '@/components/shell/TopBar';
-import { TopBarButton } from '@/components/shell/TopBarButton';
+import { NavigationDrawer } from '@/components/shared/shell/NavigationMenu';
+import { TopBar } from '@/components/shared/shell/TopBar';
+import { TopBarButton } from '@/components/shared/shell/TopBarButton';
 import { Column } from '@/components/ui/Layout';
 import { usePageFocus } from '@/hooks/console/usePageFocus';
 import { useBreakpoint } from '@/hooks/useBreakpoint';

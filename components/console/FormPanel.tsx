@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { FormBody } from '@/components/form/FormBody';
+import { FormBody } from '@/components/shared/form/FormBody';
 import { Button } from '@/components/ui/Button';
 
 import { useLeaveGuard } from './LeaveGuard';

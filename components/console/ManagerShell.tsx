@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
 import { ErrorView, LoadingView } from '@/components/ui/States';
 import { ApiContext } from '@/contexts/ApiContext';
-import { useConsoleSession } from '@/contexts/ConsoleSessionContext';
+import { useConsoleSession } from '@/contexts/console/ConsoleSessionContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 

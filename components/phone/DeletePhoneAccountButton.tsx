@@ -1,5 +1,5 @@
-import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
-import { usePhoneSession } from '@/contexts/PhoneSessionContext';
+import { DeleteAccountButton } from '@/components/shared/account/DeleteAccountButton';
+import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { useUnsentCounts } from '@/hooks/phone/sync';
 import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 

@@ -1,7 +1,7 @@
 import { usePathname, useRouter } from 'expo-router';
 
-import { NavigationItem } from '@/components/shell/NavigationItem';
-import { NavigationDrawer, NavigationMenu } from '@/components/shell/NavigationMenu';
+import { NavigationItem } from '@/components/shared/shell/NavigationItem';
+import { NavigationDrawer, NavigationMenu } from '@/components/shared/shell/NavigationMenu';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/phone/sync';
 

@@ -1,8 +1,8 @@
 import { Stack } from 'expo-router';
 import { useEffect } from 'react';
 
-import { StorageErrorScreen } from '@/components/entry/StorageErrorScreen';
-import { usePhoneSession } from '@/contexts/PhoneSessionContext';
+import { StorageErrorScreen } from '@/components/phone/entry/StorageErrorScreen';
+import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useDeviceAccess } from '@/hooks/phone/useDeviceAccess';
 import { startAutoSync } from '@/lib/phone/sync/autoSync';

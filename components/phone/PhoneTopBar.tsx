@@ -1,8 +1,8 @@
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useState } from 'react';
 
-import { TopBar } from '@/components/shell/TopBar';
-import { TopBarButton } from '@/components/shell/TopBarButton';
+import { TopBar } from '@/components/shared/shell/TopBar';
+import { TopBarButton } from '@/components/shared/shell/TopBarButton';
 import { useAlerts } from '@/hooks/phone/alerts';
 
 import { PhoneDrawer } from './PhoneDrawer';

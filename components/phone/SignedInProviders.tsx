@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '@/contexts/AccountContext';
 import { ApiContext } from '@/contexts/ApiContext';
-import { PhoneEngineContext, useEngineState } from '@/contexts/PhoneEngineContext';
-import { usePhoneSession } from '@/contexts/PhoneSessionContext';
+import { PhoneEngineContext, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
+import { StoredAgendaProvider } from '@/contexts/phone/StoredAgendaContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
-import { StoredAgendaProvider } from '@/contexts/StoredAgendaContext';
 
 function AccountProvider({ fallback, children }: { fallback: Account; children: ReactNode }) {
   const account = useEngineState((state) => state.account ?? fallback);

@@ -1,5 +1,5 @@
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
-import { usePhoneSession } from '@/contexts/PhoneSessionContext';
+import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { useUnsentCounts } from '@/hooks/phone/sync';
 import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { showErrorToast } from '@/lib/toasts';

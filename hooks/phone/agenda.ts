@@ -2,8 +2,8 @@ import { noop } from 'es-toolkit/function/noop';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
-import { useEngine } from '@/contexts/PhoneEngineContext';
-import { useStoredAgenda } from '@/contexts/StoredAgendaContext';
+import { useEngine } from '@/contexts/phone/PhoneEngineContext';
+import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import type { AgendaActivity, AgendaAppointment } from '@/lib/phone/agenda/overlay';
 import { queueSeenReceipt, queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 

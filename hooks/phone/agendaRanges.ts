@@ -3,11 +3,11 @@ import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
-import { useStoredAgenda } from '@/contexts/StoredAgendaContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { getPeriodRange, type AgendaPeriod } from '@/lib/agenda/agendaPeriod';
-import { groupByDay } from '@/lib/agenda/agendaRows';
+import { getPeriodRange, type AgendaPeriod } from '@/lib/phone/agenda/agendaPeriod';
+import { groupByDay } from '@/lib/phone/agenda/agendaRows';
 import { containsRange } from '@/lib/phone/agenda/storedRange';
 import { browseRange } from '@/lib/phone/sync/downloads';
 

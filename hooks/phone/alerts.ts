@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { buildVisibleAlerts } from '@/lib/phone/agenda/overlay';
 import { dismissNotice } from '@/lib/phone/notices';
 import { queueAlertsRead } from '@/lib/phone/outbox/queueActions';

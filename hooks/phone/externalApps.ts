@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { usePhoneServices } from '@/contexts/ServicesContext';
-import { buildMapUrl, formatDestination, type Destination } from '@/lib/agenda/externalLinks';
+import { buildMapUrl, formatDestination, type Destination } from '@/lib/phone/agenda/externalLinks';
 import { showErrorToast, showToast } from '@/lib/toasts';
 import type { MapApp } from '@/services/phone/externalApps';
 

@@ -3,13 +3,13 @@ import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useEngine } from '@/contexts/PhoneEngineContext';
+import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import {
   addPhoto,
   pickPhotos,
   recoverPendingPhotos,
   type PhotoTarget,
-} from '@/lib/report/draftPhotos';
+} from '@/lib/phone/reports/draftPhotos';
 import { showErrorToast } from '@/lib/toasts';
 
 export interface PhotoReference {

@@ -5,8 +5,8 @@ import { noop } from 'es-toolkit/function/noop';
 import { useIsFocused } from 'expo-router';
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
-import { listReportEntries, type ReportEntry } from '@/lib/report/reportEntries';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { listReportEntries, type ReportEntry } from '@/lib/phone/reports/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
 
 import { usePagedList } from '../useApiList';

@@ -2,7 +2,7 @@ import type { ReportSummary, ReportValues } from '@crewdocket/domain/schemas/rep
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { useMemo } from 'react';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { retryPhotos } from '@/lib/phone/outbox/sendPhotos';
 import {
   discardReport,

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { updateSettings } from '@/lib/phone/engine';
 import type { Settings } from '@/lib/phone/settings';
 

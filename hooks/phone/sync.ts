@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { countUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { showErrorToast } from '@/lib/toasts';
 

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 
-import { useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 
 import { useNotificationPermission } from './settings';

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useEngine } from '@/contexts/PhoneEngineContext';
+import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { queueAlertsRead } from '@/lib/phone/outbox/queueActions';
 import { showErrorToast } from '@/lib/toasts';
 import type { ItemReference } from '@/services/phone/notifications';

@@ -8,7 +8,7 @@ import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useEngine, useEngineState } from '@/contexts/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { describeError } from '@/lib/errorMessages';
 import type { EngineContext } from '@/lib/phone/engineContext';
 import { isEditable, type LocalReport } from '@/lib/phone/reports/localReport';

@@ -1,8 +1,8 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
-import { getPeriodRange, shiftPeriod } from '@/lib/agenda/agendaPeriod';
-import { buildOverdueRows, groupByDay } from '@/lib/agenda/agendaRows';
-import { describeNextJob, findNextJob } from '@/lib/agenda/nextJob';
+import { getPeriodRange, shiftPeriod } from '@/lib/phone/agenda/agendaPeriod';
+import { buildOverdueRows, groupByDay } from '@/lib/phone/agenda/agendaRows';
+import { describeNextJob, findNextJob } from '@/lib/phone/agenda/nextJob';
 import { getTestInstant, TEST_START, TEST_TIME_ZONE } from '@/test/support/testClock';
 
 const NOW = new Date(TEST_START);

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 
-import { buildCallUrl, buildMapUrl, findDefaultMapApp } from '@/lib/agenda/externalLinks';
+import { buildCallUrl, buildMapUrl, findDefaultMapApp } from '@/lib/phone/agenda/externalLinks';
 
 describe('buildMapUrl', () => {
   const address = 'Flat #2 & 3, Rue Léon';

@@ -1,1 +1,1 @@
-export { JoinCompanyScreen as default } from '@/components/entry/JoinCompanyScreen';
+export { JoinCompanyScreen as default } from '@/components/phone/entry/JoinCompanyScreen';

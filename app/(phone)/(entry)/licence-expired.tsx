@@ -1,1 +1,1 @@
-export { LicenceExpiredScreen as default } from '@/components/entry/LicenceExpiredScreen';
+export { LicenceExpiredScreen as default } from '@/components/phone/entry/LicenceExpiredScreen';

@@ -1,1 +1,1 @@
-export { PendingScreen as default } from '@/components/entry/PendingScreen';
+export { PendingScreen as default } from '@/components/phone/entry/PendingScreen';

@@ -1,1 +1,1 @@
-export { PhonePasswordResetScreen as default } from '@/components/entry/PhonePasswordResetScreen';
+export { PhonePasswordResetScreen as default } from '@/components/phone/entry/PhonePasswordResetScreen';

@@ -1,1 +1,1 @@
-export { PhoneSignInScreen as default } from '@/components/entry/PhoneSignInScreen';
+export { PhoneSignInScreen as default } from '@/components/phone/entry/PhoneSignInScreen';

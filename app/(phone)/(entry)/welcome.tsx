@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '@/components/entry/WelcomeScreen';
+export { WelcomeScreen as default } from '@/components/phone/entry/WelcomeScreen';

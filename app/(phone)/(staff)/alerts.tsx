@@ -1,1 +1,1 @@
-export { AlertsScreen as default } from '@/components/alerts/AlertsScreen';
+export { AlertsScreen as default } from '@/components/phone/alerts/AlertsScreen';

@@ -1,1 +1,1 @@
-export { AgendaScreen as default } from '@/components/agenda/AgendaScreen';
+export { AgendaScreen as default } from '@/components/phone/agenda/AgendaScreen';

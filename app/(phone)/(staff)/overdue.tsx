@@ -1,1 +1,1 @@
-export { OverdueScreen as default } from '@/components/agenda/OverdueScreen';
+export { OverdueScreen as default } from '@/components/phone/agenda/OverdueScreen';

@@ -1,1 +1,1 @@
-export { CompanyScreen as default } from '@/components/company/CompanyScreen';
+export { CompanyScreen as default } from '@/components/console/company/CompanyScreen';

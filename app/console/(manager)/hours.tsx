@@ -1,1 +1,1 @@
-export { HoursScreen as default } from '@/components/hours/HoursScreen';
+export { HoursScreen as default } from '@/components/console/hours/HoursScreen';

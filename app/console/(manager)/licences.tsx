@@ -1,1 +1,1 @@
-export { LicencesScreen as default } from '@/components/licences/LicencesScreen';
+export { LicencesScreen as default } from '@/components/console/licences/LicencesScreen';

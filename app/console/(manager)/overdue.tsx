@@ -1,1 +1,1 @@
-export { OverdueScreen as default } from '@/components/dashboard/OverdueScreen';
+export { OverdueScreen as default } from '@/components/console/dashboard/OverdueScreen';

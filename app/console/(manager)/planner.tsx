@@ -1,1 +1,1 @@
-export { PlannerScreen as default } from '@/components/planner/PlannerScreen';
+export { PlannerScreen as default } from '@/components/console/planner/PlannerScreen';

@@ -1,1 +1,1 @@
-export { ReportListScreen as default } from '@/components/reports/ReportListScreen';
+export { ReportListScreen as default } from '@/components/console/reports/ReportListScreen';

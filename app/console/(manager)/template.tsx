@@ -1,1 +1,1 @@
-export { TemplateScreen as default } from '@/components/template/TemplateScreen';
+export { TemplateScreen as default } from '@/components/console/template/TemplateScreen';

@@ -1,1 +1,1 @@
-export { PublicConsoleLayout as default } from '@/components/auth/PublicConsoleLayout';
+export { PublicConsoleLayout as default } from '@/components/console/auth/PublicConsoleLayout';

@@ -1,1 +1,1 @@
-export { InvitationScreen as default } from '@/components/auth/InvitationScreen';
+export { InvitationScreen as default } from '@/components/console/auth/InvitationScreen';

@@ -1,1 +1,1 @@
-export { ConsolePasswordResetScreen as default } from '@/components/auth/ConsolePasswordResetScreen';
+export { ConsolePasswordResetScreen as default } from '@/components/console/auth/ConsolePasswordResetScreen';

@@ -1,1 +1,1 @@
-export { ConsoleSignInScreen as default } from '@/components/auth/ConsoleSignInScreen';
+export { ConsoleSignInScreen as default } from '@/components/console/auth/ConsoleSignInScreen';

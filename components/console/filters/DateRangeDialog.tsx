@@ -1,7 +1,7 @@
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';
 
-import { FormDialog } from '@/components/form/FormDialog';
+import { FormDialog } from '@/components/shared/form/FormDialog';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import type { DateRange } from '@/lib/console/dateRange';
 

@@ -1,1 +1,1 @@
-export { ActivityScreen as default } from '@/components/workDetail/ActivityScreen';
+export { ActivityScreen as default } from '@/components/phone/workDetail/ActivityScreen';

@@ -1,1 +1,1 @@
-export { AppointmentScreen as default } from '@/components/workDetail/AppointmentScreen';
+export { AppointmentScreen as default } from '@/components/phone/workDetail/AppointmentScreen';

@@ -1,1 +1,1 @@
-export { MyReportsScreen as default } from '@/components/myReports/MyReportsScreen';
+export { MyReportsScreen as default } from '@/components/phone/myReports/MyReportsScreen';

@@ -1,1 +1,1 @@
-export { ClientScreen as default } from '@/components/clients/ClientScreen';
+export { ClientScreen as default } from '@/components/console/clients/ClientScreen';

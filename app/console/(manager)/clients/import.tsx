@@ -1,1 +1,1 @@
-export { ClientImportScreen as default } from '@/components/clientImport/ClientImportScreen';
+export { ClientImportScreen as default } from '@/components/console/clientImport/ClientImportScreen';

@@ -1,1 +1,1 @@
-export { ClientsScreen as default } from '@/components/clients/ClientsScreen';
+export { ClientsScreen as default } from '@/components/console/clients/ClientsScreen';

@@ -1,1 +1,1 @@
-export { ProjectScreen as default } from '@/components/projects/ProjectScreen';
+export { ProjectScreen as default } from '@/components/console/projects/ProjectScreen';

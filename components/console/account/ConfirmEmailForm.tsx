@@ -1,0 +1,44 @@
+import { emailConfirmationSchema } from '@crewdocket/domain/schemas/account';
+
+import { CODE_INPUT } from '@/components/shared/account/codeInput';
+import { FormBody } from '@/components/shared/form/FormBody';
+import { FormTextField } from '@/components/shared/form/FormTextField';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useAccount } from '@/contexts/AccountContext';
+import { useConfirmEmail, useSendEmailCode } from '@/hooks/accounts';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { showErrorToast, showToast } from '@/lib/toasts';
+
+export function ConfirmEmailForm() {
+  const { email } = useAccount().user;
+  const confirmEmail = useConfirmEmail();
+  const sendEmailCode = useSendEmailCode();
+  const { control, submit, isSubmitting, formError } = useValidatedForm({
+    schema: emailConfirmationSchema,
+    defaultValues: { code: '' },
+    async onSubmit(body) {
+      await confirmEmail.mutateAsync({ body });
+      showToast('E-mail address confirmed');
+    },
+  });
+
+  function sendNewCode(): void {
+    sendEmailCode.mutateAsync({}).then(() => showToast(`Code sent to ${email}`), showErrorToast);
+  }
+
+  return (
+    <FormBody error={formError} onSubmit={submit}>
+      <FormTextField {...CODE_INPUT} control={control} name="code" label="Code from the e-mail" />
+      <Row wrap>
+        <Button label="Confirm address" loading={isSubmitting} onPress={submit} />
+        <Button
+          label="Send a new code"
+          variant="secondary"
+          loading={sendEmailCode.isPending}
+          onPress={sendNewCode}
+        />
+      </Row>
+    </FormBody>
+  );
+}

@@ -1,0 +1,79 @@
+import { authApi } from '@crewdocket/domain/api/auth';
+import { LIMITS } from '@crewdocket/domain/limits';
+import { companySignUpSchema } from '@crewdocket/domain/schemas/company';
+import { useRouter } from 'expo-router';
+import { FormProvider } from 'react-hook-form';
+
+import { TimeZoneField } from '@/components/console/form/TimeZoneField';
+import { FormBody } from '@/components/shared/form/FormBody';
+import { FormTextField } from '@/components/shared/form/FormTextField';
+import { EMAIL_INPUT } from '@/components/shared/form/inputPresets';
+import { EntryPage } from '@/components/shared/shell/EntryPage';
+import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Layout';
+import { useConsoleSession } from '@/contexts/console/ConsoleSessionContext';
+import { useConsoleServices } from '@/contexts/ServicesContext';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+
+import { NewLoginFields } from './NewLoginFields';
+
+const DEFAULT_VALUES = {
+  name: '',
+  sector: '',
+  timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  email: '',
+  displayName: '',
+  username: '',
+  password: '',
+};
+
+export function SignUpScreen() {
+  const router = useRouter();
+  const { backend } = useConsoleServices();
+  const { startSession } = useConsoleSession();
+  const { form, control, submit, isSubmitting, formError } = useValidatedForm({
+    schema: companySignUpSchema,
+    defaultValues: DEFAULT_VALUES,
+    onSubmit: async (body) => startSession(await backend.request(authApi.signUp, { body })),
+  });
+
+  return (
+    <EntryPage
+      title="Create a company"
+      subtitle="The console is free. Each phone needs a yearly licence."
+    >
+      <FormBody error={formError} onSubmit={submit}>
+        <FormTextField
+          autoFocus
+          control={control}
+          name="name"
+          label="Company name"
+          icon="briefcase"
+          autoComplete="organization"
+          maxLength={LIMITS.nameLength}
+        />
+        <FormTextField
+          control={control}
+          name="sector"
+          label="Sector"
+          icon="tool"
+          placeholder="Plumbing, cleaning, lifts…"
+          maxLength={LIMITS.nameLength}
+        />
+        <TimeZoneField control={control} name="timeZone" />
+        <Divider />
+        <FormTextField {...EMAIL_INPUT} control={control} name="email" label="E-mail" />
+        <FormProvider {...form}>
+          <NewLoginFields />
+        </FormProvider>
+        <Button label="Create company" loading={isSubmitting} onPress={submit} />
+      </FormBody>
+      <Button
+        small
+        label="I already have an account"
+        variant="plain"
+        onPress={() => router.replace('/console/sign-in')}
+      />
+    </EntryPage>
+  );
+}

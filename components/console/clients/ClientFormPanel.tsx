@@ -1,0 +1,95 @@
+import { clientsApi } from '@crewdocket/domain/api/clients';
+import { LIMITS } from '@crewdocket/domain/limits';
+import { coordinatesTextSchema, formatCoordinates } from '@crewdocket/domain/rules/coordinates';
+import {
+  BLANK_CLIENT,
+  clientFieldsSchema,
+  type Client,
+  type ClientDetails,
+} from '@crewdocket/domain/schemas/client';
+
+import { FormPanel } from '@/components/console/FormPanel';
+import { FormTextField } from '@/components/shared/form/FormTextField';
+import { useApi } from '@/contexts/ApiContext';
+import { useCreateClient, useUpdateClient } from '@/hooks/console/clients';
+import { useRecordForm } from '@/hooks/console/useRecordForm';
+import { showToast } from '@/lib/toasts';
+
+const formSchema = clientFieldsSchema
+  .omit({ lat: true, lng: true })
+  .extend({ coordinates: coordinatesTextSchema })
+  .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
+
+const FIELDS = [
+  { name: 'name', label: 'Name', autoFocus: true },
+  { name: 'phone', label: 'Phone', icon: 'phone', inputMode: 'tel' },
+  { name: 'email', label: 'E-mail', icon: 'mail', inputMode: 'email' },
+  { name: 'address', label: 'Address', icon: 'map-pin', maxLength: LIMITS.shortTextLength },
+  {
+    name: 'coordinates',
+    label: 'Coordinates',
+    icon: 'navigation',
+    hint: 'Paste latitude and longitude from a map, for a site that is hard to find.',
+  },
+  {
+    name: 'accessNotes',
+    label: 'Access notes',
+    hint: 'Keys, codes, parking. Shown on the phones of the people who are sent there.',
+    multiline: true,
+    maxLength: LIMITS.longTextLength,
+  },
+] as const;
+
+function toFormValues(client: ClientDetails) {
+  const { name, phone, email, address, accessNotes } = client;
+  return { name, phone, email, address, accessNotes, coordinates: formatCoordinates(client) };
+}
+
+interface ClientFormPanelProps {
+  /** Undefined for a new client. */
+  client?: Client;
+  onSaved: (client: Client) => void;
+  onClose: () => void;
+}
+
+export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelProps) {
+  const api = useApi();
+  const createClient = useCreateClient();
+  const updateClient = useUpdateClient();
+
+  const form = useRecordForm({
+    name: 'client',
+    schema: formSchema,
+    fetchRecord: (id: string) => api.request(clientsApi.get, { params: { id } }),
+    source: client ?? {
+      initialValues: toFormValues(BLANK_CLIENT),
+      createRecord: (body) => createClient.mutateAsync({ body }),
+    },
+    toFormValues,
+    textFieldLabels: Object.fromEntries(FIELDS.map(({ name, label }) => [name, label])),
+    updateRecord: (id, body) => updateClient.mutateAsync({ params: { id }, body }),
+    onSaved: (savedClient) => {
+      showToast('Client saved');
+      onSaved(savedClient);
+    },
+  });
+
+  return (
+    <FormPanel
+      title={client ? 'Edit client' : 'New client'}
+      submitLabel="Save client"
+      form={form}
+      onClose={onClose}
+    >
+      {FIELDS.map((field) => (
+        <FormTextField
+          key={field.name}
+          control={form.control}
+          autoComplete="off"
+          maxLength={LIMITS.nameLength}
+          {...field}
+        />
+      ))}
+    </FormPanel>
+  );
+}

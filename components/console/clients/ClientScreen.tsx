@@ -1,0 +1,67 @@
+import type { Client } from '@crewdocket/domain/schemas/client';
+
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { VisitLists } from '@/components/console/planner/VisitLists';
+import { RecordHistory } from '@/components/console/RecordHistory';
+import { RecordTabs } from '@/components/console/RecordTabs';
+import { ReportsTable } from '@/components/console/reports/ReportsTable';
+import { Card } from '@/components/ui/Card';
+import { QueryView } from '@/components/ui/QueryView';
+import { useClient } from '@/hooks/console/clients';
+import { useUrlParams } from '@/hooks/console/useUrlParams';
+
+import { ClientDetailsCard } from './ClientDetailsCard';
+import { ClientFormPanel } from './ClientFormPanel';
+import { ClientHeader } from './ClientHeader';
+
+function ClientTabs({ clientId }: { clientId: string }) {
+  const history = (
+    <Card>
+      <RecordHistory recordType="client" recordId={clientId} />
+    </Card>
+  );
+  return (
+    <RecordTabs
+      tabs={[
+        { value: 'visits', label: 'Visits', content: <VisitLists filter={{ clientId }} /> },
+        { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ clientId }} /> },
+        { value: 'history', label: 'History', content: history },
+      ]}
+    />
+  );
+}
+
+export function ClientScreen() {
+  const { params, pushParams } = useUrlParams<'id' | 'edit'>();
+  const query = useClient(params.id ?? null);
+  const editedClient = params.edit === undefined ? undefined : query.data;
+  const closePanel = () => pushParams({ edit: undefined });
+
+  function renderClient(client: Client) {
+    return (
+      <>
+        <ClientHeader client={client} onEdit={() => pushParams({ edit: 'true' })} />
+        <ClientDetailsCard client={client} />
+        <ClientTabs clientId={client.id} />
+      </>
+    );
+  }
+
+  return (
+    <ConsolePage
+      title="Client"
+      panel={
+        editedClient && (
+          <ClientFormPanel
+            key={editedClient.id}
+            client={editedClient}
+            onSaved={closePanel}
+            onClose={closePanel}
+          />
+        )
+      }
+    >
+      <QueryView query={query}>{renderClient}</QueryView>
+    </ConsolePage>
+  );
+}

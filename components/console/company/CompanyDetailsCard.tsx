@@ -1,0 +1,76 @@
+import { companyApi } from '@crewdocket/domain/api/company';
+import { LIMITS } from '@crewdocket/domain/limits';
+import { companyDetailsSchema } from '@crewdocket/domain/schemas/company';
+import { pick } from 'es-toolkit/object/pick';
+import type { z } from 'zod';
+
+import { TimeZoneField } from '@/components/console/form/TimeZoneField';
+import { FormBody } from '@/components/shared/form/FormBody';
+import { FormTextField } from '@/components/shared/form/FormTextField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { useAccount } from '@/contexts/AccountContext';
+import { useApi } from '@/contexts/ApiContext';
+import { useUpdateCompany } from '@/hooks/console/company';
+import { useFormDraft } from '@/hooks/console/useFormDraft';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { pickEditedFields } from '@/lib/console/editedFields';
+import { assertFormIsCurrent } from '@/lib/console/rebaseForm';
+import { showToast } from '@/lib/toasts';
+
+const FIELD_NAMES = companyDetailsSchema.keyof().options;
+const TEXT_FIELD_LABELS = { name: 'Company name', sector: 'Sector', address: 'Address' };
+
+export function CompanyDetailsCard() {
+  const { company } = useAccount();
+  const api = useApi();
+  const updateCompany = useUpdateCompany();
+  const { form, control, submit, isSubmitting, formError } = useValidatedForm({
+    schema: companyDetailsSchema,
+    defaultValues: pick(company, FIELD_NAMES),
+    onSubmit: saveDetails,
+  });
+  const { clearDraft } = useFormDraft(form, 'company');
+
+  async function saveDetails(details: z.infer<typeof companyDetailsSchema>): Promise<void> {
+    // The company has no revision with which the server could detect a concurrent edit.
+    const latestValues = pick(await api.request(companyApi.get, {}), FIELD_NAMES);
+    assertFormIsCurrent(form, { latestValues, textFieldLabels: TEXT_FIELD_LABELS });
+    const body = pickEditedFields(latestValues, details);
+    form.reset(pick(await updateCompany.mutateAsync({ body }), FIELD_NAMES));
+    clearDraft();
+    showToast('Company details saved');
+  }
+
+  return (
+    <Card title="Details">
+      <FormBody error={formError} onSubmit={submit}>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Company name"
+          maxLength={LIMITS.nameLength}
+        />
+        <FormTextField
+          control={control}
+          name="sector"
+          label="Sector"
+          maxLength={LIMITS.nameLength}
+        />
+        <TimeZoneField control={control} name="timeZone" />
+        <FormTextField
+          multiline
+          control={control}
+          name="address"
+          label="Address"
+          hint="Printed on every PDF. Add a line for your phone or tax number if you wish."
+          maxLength={LIMITS.shortTextLength}
+        />
+        <Row justify="flex-end">
+          <Button label="Save details" loading={isSubmitting} onPress={submit} />
+        </Row>
+      </FormBody>
+    </Card>
+  );
+}

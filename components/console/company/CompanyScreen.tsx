@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { DeleteCompanyCard } from '@/components/console/account/DeleteCompanyCard';
+import { ConsolePage } from '@/components/console/ConsolePage';
+import { Column } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import { useCompany } from '@/hooks/console/company';
+
+import { CompanyDetailsCard } from './CompanyDetailsCard';
+import { LogoCard } from './LogoCard';
+
+export function CompanyScreen() {
+  const company = useCompany();
+  return (
+    <ConsolePage title="Company">
+      <Column gap={16} style={styles.content}>
+        <CompanyDetailsCard />
+        <QueryView query={company}>
+          {({ logoHash }) => <LogoCard hasLogo={logoHash !== null} />}
+        </QueryView>
+        <DeleteCompanyCard />
+      </Column>
+    </ConsolePage>
+  );
+}
+
+const styles = StyleSheet.create({ content: { maxWidth: 640 } });

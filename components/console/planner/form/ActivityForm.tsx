@@ -1,0 +1,92 @@
+import { LIMITS } from '@crewdocket/domain/limits';
+import { PRIORITIES, type Activity } from '@crewdocket/domain/schemas/activity';
+import { Controller } from 'react-hook-form';
+
+import { FormPanel } from '@/components/console/FormPanel';
+import { LocalDateTimeField } from '@/components/console/LocalDateTimeField';
+import { FormTextField } from '@/components/shared/form/FormTextField';
+import { Field } from '@/components/ui/Field';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { PRIORITY_DISPLAY } from '@/constants/statuses';
+import { useActivityForm } from '@/hooks/console/planner/useActivityForm';
+import type { ActivityFormValues } from '@/lib/console/planner/activityForm';
+
+import { AppointmentLinkField } from './AppointmentLinkField';
+import { AssigneesField } from './AssigneesField';
+import { ProjectField } from './ProjectField';
+
+const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
+  value,
+  label: PRIORITY_DISPLAY[value].label,
+}));
+
+interface ActivityFormProps {
+  /** Omitted for a new activity, which starts from `newValues`. */
+  record?: Activity;
+  newValues: ActivityFormValues;
+  onClose: () => void;
+}
+
+export function ActivityForm({ record, newValues, onClose }: ActivityFormProps) {
+  const { control, ...submission } = useActivityForm(record, newValues);
+
+  return (
+    <FormPanel
+      title={record ? 'Edit activity' : 'New activity'}
+      submitLabel="Save activity"
+      form={submission}
+      onClose={onClose}
+    >
+      <FormTextField
+        autoFocus
+        control={control}
+        name="title"
+        label="Title"
+        maxLength={LIMITS.nameLength}
+      />
+      <Controller
+        control={control}
+        name="dueAt"
+        render={({ field, fieldState }) => (
+          <LocalDateTimeField {...field} label="Due" error={fieldState.error?.message} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="assigneeIds"
+        render={({ field, fieldState }) => (
+          <AssigneesField {...field} error={fieldState.error?.message} />
+        )}
+      />
+      <Controller
+        control={control}
+        name="priority"
+        render={({ field }) => (
+          <Field label="Priority">
+            <SegmentedControl
+              label="Priority"
+              options={PRIORITY_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </Field>
+        )}
+      />
+      <ProjectField control={control} name="projectId" />
+      <Controller
+        control={control}
+        name="appointment"
+        render={({ field, fieldState }) => (
+          <AppointmentLinkField {...field} error={fieldState.error?.message} />
+        )}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="description"
+        label="Description"
+        maxLength={LIMITS.longTextLength}
+      />
+    </FormPanel>
+  );
+}

@@ -1,0 +1,53 @@
+import { devicesApi } from '@crewdocket/domain/api/devices';
+import type { Device } from '@crewdocket/domain/schemas/device';
+import { useController } from 'react-hook-form';
+
+import { FormDialog } from '@/components/shared/form/FormDialog';
+import { RadioGroup } from '@/components/ui/RadioGroup';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useApproveAsReplacement } from '@/hooks/console/team';
+import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
+import { showToast } from '@/lib/toasts';
+
+interface ReplacementDialogProps {
+  device: TeamDevice;
+  candidates: Device[];
+  onClose: () => void;
+}
+
+export function ReplacementDialog({ device, candidates, onClose }: ReplacementDialogProps) {
+  const { formatInstant } = useFormatter();
+  const approveAsReplacement = useApproveAsReplacement();
+  const form = useValidatedForm({
+    schema: devicesApi.approveAsReplacement.body,
+    defaultValues: { replacedDeviceId: candidates[0]?.id },
+    async onSubmit(body) {
+      await approveAsReplacement.mutateAsync({ params: { id: device.id }, body });
+      showToast('Device approved as a replacement');
+      onClose();
+    },
+  });
+  const { field } = useController({ control: form.control, name: 'replacedDeviceId' });
+  const options = candidates.map(({ id, name, lastSeenAt }) => ({
+    value: id,
+    label: `${name}, last seen ${formatInstant(lastSeenAt, 'dateTime')}`,
+  }));
+
+  return (
+    <FormDialog
+      title="Approve as replacement"
+      description={`${describeDevice(device)} takes over the licence of the phone below, which is signed out. There is nothing to pay.`}
+      submitLabel="Replace phone"
+      form={form}
+      onClose={onClose}
+    >
+      <RadioGroup
+        label="Phone to replace"
+        options={options}
+        value={field.value}
+        onChange={field.onChange}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SectionTitle } from '@/components/ui/Card';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { formatDayTitle } from '@/lib/phone/agenda/agendaPeriod';
+import type { AgendaRow } from '@/lib/phone/agenda/agendaRows';
+
+import { NextJobCard } from './NextJobCard';
+import { SyncedList } from './SyncedList';
+import { ActivityCard, AppointmentCard } from './WorkCards';
+
+interface AgendaListProps {
+  rows: readonly AgendaRow[];
+  now: Date;
+  /** The appointment to draw as the filled card. */
+  nextJobId?: string;
+  /** Adds the date to each card, for a list without day headings. */
+  showDay?: boolean;
+  header?: ReactElement;
+  emptyView: ReactElement;
+}
+
+export function AgendaList({
+  rows,
+  now,
+  nextJobId,
+  showDay = false,
+  header,
+  emptyView,
+}: AgendaListProps) {
+  const formatter = useFormatter();
+
+  function renderRow(row: AgendaRow): ReactElement {
+    if (row.type === 'day') {
+      return (
+        <View style={styles.dayHeading}>
+          <SectionTitle>{formatDayTitle(row.date, now, formatter)}</SectionTitle>
+        </View>
+      );
+    }
+    if (row.type === 'activity') {
+      return <ActivityCard activity={row.activity} now={now} showDay={showDay} />;
+    }
+    if (row.appointment.id === nextJobId) {
+      return <NextJobCard appointment={row.appointment} now={now} />;
+    }
+    return <AppointmentCard appointment={row.appointment} now={now} showDay={showDay} />;
+  }
+
+  return (
+    <SyncedList
+      data={rows}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      renderRow={renderRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyView}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ dayHeading: { paddingTop: 8 } });

@@ -1,0 +1,24 @@
+import { PhonePage } from '@/components/phone/PhonePage';
+import { EmptyView } from '@/components/ui/States';
+import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { buildOverdueRows } from '@/lib/phone/agenda/agendaRows';
+
+import { AgendaList } from './AgendaList';
+
+export function OverdueScreen() {
+  const now = useCurrentTime();
+  const rows = buildOverdueRows(useStoredAgenda(), now);
+  return (
+    <PhonePage back title="Overdue" scroll={false}>
+      <AgendaList
+        showDay
+        rows={rows}
+        now={now}
+        emptyView={
+          <EmptyView icon="check-circle" title="Nothing overdue" message="You are up to date." />
+        }
+      />
+    </PhonePage>
+  );
+}

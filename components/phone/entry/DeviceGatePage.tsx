@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { DeletePhoneAccountButton } from '@/components/phone/DeletePhoneAccountButton';
+import { useSignOut } from '@/components/phone/useSignOut';
+import { EntryPage } from '@/components/shared/shell/EntryPage';
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
+import { useAccount } from '@/contexts/AccountContext';
+import { useRefresh, useSyncStatus, useUnsentCounts } from '@/hooks/phone/sync';
+import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { showToast } from '@/lib/toasts';
+
+/** The only page of a signed-in device without access. The app leaves it once access is granted. */
+export function DeviceGatePage({ title, reason }: { title: string; reason: string }) {
+  const { user, company } = useAccount();
+  const { isOffline } = useSyncStatus();
+  const unsentWork = describeUnsentWork(useUnsentCounts());
+  const { refresh, isRefreshing } = useRefresh({ onSuccess: () => showToast('No change yet') });
+  const { signOut, signOutDialog } = useSignOut();
+  const [isDeletionOffered, setIsDeletionOffered] = useState(false);
+
+  return (
+    <EntryPage title={title} subtitle={reason}>
+      {isOffline && (
+        <Banner icon="wifi-off" title="Offline">
+          · Connect to check again.
+        </Banner>
+      )}
+      {unsentWork !== '' && (
+        <Banner tone="info" icon="upload-cloud">
+          Not yet sent: {unsentWork}. Your work is safe on this phone.
+        </Banner>
+      )}
+      <Column gap={12}>
+        <Button label="Refresh" icon="refresh-cw" loading={isRefreshing} onPress={refresh} />
+        <Button label="Sign out" variant="secondary" icon="log-out" onPress={signOut} />
+      </Column>
+      <AppText variant="caption" color="muted" align="center">
+        Signed in as {user.username} · {company.name}
+      </AppText>
+      {isDeletionOffered ? (
+        <DeletePhoneAccountButton />
+      ) : (
+        <Button
+          small
+          label="No longer need this account?"
+          variant="plain"
+          onPress={() => setIsDeletionOffered(true)}
+        />
+      )}
+      {signOutDialog}
+    </EntryPage>
+  );
+}

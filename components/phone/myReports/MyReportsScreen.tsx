@@ -1,0 +1,79 @@
+import { formatCount } from '@crewdocket/domain/format';
+import { partition } from 'es-toolkit/array/partition';
+import { StyleSheet, View } from 'react-native';
+
+import { SyncedList } from '@/components/phone/agenda/SyncedList';
+import { PhonePage } from '@/components/phone/PhonePage';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { SectionTitle } from '@/components/ui/Card';
+import { EmptyView } from '@/components/ui/States';
+import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { useOlderReports, useReportEntries } from '@/hooks/phone/reportEntries';
+import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
+
+import { ReportRow } from './ReportRow';
+import { SummaryBar } from './SummaryBar';
+
+/** A string is the title of a section. */
+type ListRow = string | ReportEntry;
+
+function buildSection(title: string, entries: ReportEntry[]): ListRow[] {
+  return entries.length === 0 ? [] : [title, ...entries];
+}
+
+function buildRows(entries: ReportEntry[]): ListRow[] {
+  const [sentEntries, unsentEntries] = partition(entries, ({ status }) => status === 'submitted');
+  return [
+    ...buildSection('On this phone', unsentEntries),
+    ...buildSection('Received by the office', sentEntries),
+  ];
+}
+
+function renderRow(row: ListRow) {
+  if (typeof row !== 'string') {
+    return <ReportRow entry={row} />;
+  }
+  return (
+    <View style={styles.sectionTitle}>
+      <SectionTitle>{row}</SectionTitle>
+    </View>
+  );
+}
+
+export function MyReportsScreen() {
+  const { olderReports, hasMore, isLoading, loadMore } = useOlderReports();
+  const entries = useReportEntries(olderReports);
+  const unreadableCount = useEngineState((state) => state.unreadableReportCount);
+  const olderButton = (
+    <Button label="Show older reports" variant="secondary" loading={isLoading} onPress={loadMore} />
+  );
+
+  return (
+    <PhonePage title="My reports" scroll={false}>
+      {unreadableCount > 0 && (
+        <Banner fullWidth tone="danger">
+          {formatCount(unreadableCount, 'report')} on this phone could not be opened. Nothing was
+          deleted. Restart or update the app.
+        </Banner>
+      )}
+      <SyncedList
+        data={buildRows(entries)}
+        keyExtractor={(row) => (typeof row === 'string' ? row : row.localId)}
+        getItemType={(row) => typeof row}
+        renderRow={renderRow}
+        ListHeaderComponent={<SummaryBar entries={entries} hasMore={hasMore} />}
+        ListEmptyComponent={
+          <EmptyView
+            icon="file-text"
+            title="No reports yet"
+            message="Open an appointment in the agenda and tap Fill report."
+          />
+        }
+        {...(hasMore && { ListFooterComponent: olderButton })}
+      />
+    </PhonePage>
+  );
+}
+
+const styles = StyleSheet.create({ sectionTitle: { paddingTop: 8 } });

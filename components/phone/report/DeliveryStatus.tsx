@@ -1,0 +1,89 @@
+import { formatCount } from '@crewdocket/domain/format';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useReportActions } from '@/hooks/phone/reports';
+import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
+import { showErrorToast } from '@/lib/toasts';
+
+const ABANDON_CONFIRMATION = {
+  title: 'Stop sending these photos?',
+  message: 'The office keeps the report and sees that photos are missing.',
+  confirmLabel: 'Stop sending',
+  destructive: true,
+};
+
+export function PhotoProgress({ entry: { photoCount, receipt } }: { entry: ReportEntry }) {
+  const sentCount = photoCount - (receipt?.missingPhotos.length ?? photoCount);
+  return (
+    <Column gap={6}>
+      <ProgressBar label="Photos sent" value={sentCount} max={photoCount} />
+      <AppText variant="label" color="muted">
+        {sentCount} of {formatCount(photoCount, 'photo')} sent
+      </AppText>
+    </Column>
+  );
+}
+
+function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
+  const { retryPhotos, discardReport } = useReportActions();
+  const { confirm, confirmDialog } = useConfirmDialog();
+
+  async function abandonPhotos(): Promise<void> {
+    if (await confirm(ABANDON_CONFIRMATION)) {
+      await discardReport(localId);
+    }
+  }
+
+  return (
+    <>
+      <Banner tone="danger" title="Not every photo was sent.">
+        {problem?.message}
+      </Banner>
+      <Row wrap>
+        <Button
+          small
+          label="Try again"
+          icon="refresh-cw"
+          variant="secondary"
+          onPress={() => void retryPhotos(localId).catch(showErrorToast)}
+        />
+        <Button
+          small
+          label="Leave them out"
+          variant="plain"
+          onPress={() => void abandonPhotos().catch(showErrorToast)}
+        />
+      </Row>
+      {confirmDialog}
+    </>
+  );
+}
+
+/** How much of a submitted report has reached the office. */
+export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
+  const { formatInstant } = useFormatter();
+  const { receipt, status } = entry;
+
+  if (receipt === null) {
+    return (
+      <Banner icon="clock" title="Queued.">
+        The report is safe on this phone and is sent as soon as there is a connection.
+      </Banner>
+    );
+  }
+  return (
+    <>
+      <Banner tone="success" title="Received by the office.">
+        No. {receipt.number}, {formatInstant(receipt.receivedAt, 'dateTime')}
+      </Banner>
+      {status !== 'submitted' && <PhotoProgress entry={entry} />}
+      {status === 'needs_attention' && <FailedPhotos entry={entry} />}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { LIMITS } from '@crewdocket/domain/limits';
+import { without } from 'es-toolkit/array/without';
+import { useState } from 'react';
+import { Keyboard, Linking } from 'react-native';
+
+import {
+  getFieldProps,
+  type AnswerInputProps,
+} from '@/components/shared/report/inputs/answerInputProps';
+import {
+  describePhotoCount,
+  PhotoSourceTiles,
+  type PhotoSource,
+} from '@/components/shared/report/inputs/photoTiles';
+import { Banner } from '@/components/ui/Banner';
+import { Field } from '@/components/ui/Field';
+import { Row } from '@/components/ui/Layout';
+import { usePhoneServices } from '@/contexts/ServicesContext';
+import { useAddPhotos } from '@/hooks/phone/photos';
+import { getPhotoHashes } from '@/lib/phone/reports/draftPhotos';
+import { showErrorToast } from '@/lib/toasts';
+
+import { CameraModal } from './CameraModal';
+import { PendingThumbnail } from './PhotoImage';
+import { PhotoThumbnails } from './PhotoThumbnails';
+
+const PERMISSION_EXPLANATIONS: Record<PhotoSource, string> = {
+  camera: 'Crewdocket may not use the camera. Allow it in Settings to take photos for reports.',
+  gallery: 'Crewdocket may not open your photos. Allow it in Settings to add them to reports.',
+};
+
+const SETTINGS_ACTION = {
+  label: 'Open Settings',
+  onPress: () => void Linking.openSettings().catch(showErrorToast),
+};
+
+export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
+  const { localId, field, value, error, onChange } = props;
+  const services = usePhoneServices();
+  const { addCapturedPhoto, pickFromGallery, isAdding } = useAddPhotos({
+    localId,
+    fieldKey: field.key,
+  });
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [deniedSource, setDeniedSource] = useState<PhotoSource>();
+  const hashes = getPhotoHashes(value);
+
+  async function openSource(source: PhotoSource): Promise<void> {
+    Keyboard.dismiss();
+    if (!(await services[source].requestPermission())) {
+      setDeniedSource(source);
+      return;
+    }
+    setDeniedSource(undefined);
+    if (source === 'camera') {
+      setIsCameraOpen(true);
+    } else {
+      pickFromGallery();
+    }
+  }
+
+  return (
+    <Field {...getFieldProps(props)} hint={describePhotoCount(hashes.length)}>
+      <Row wrap role="group" aria-label={field.label}>
+        <PhotoThumbnails hashes={hashes} onRemove={(hash) => onChange(without(hashes, hash))} />
+        {isAdding && <PendingThumbnail />}
+        {!isAdding && hashes.length < LIMITS.photosPerField && (
+          <PhotoSourceTiles
+            isInvalid={error !== undefined}
+            onSelect={(source) => void openSource(source).catch(showErrorToast)}
+          />
+        )}
+      </Row>
+      {deniedSource && (
+        <Banner action={SETTINGS_ACTION}>{PERMISSION_EXPLANATIONS[deniedSource]}</Banner>
+      )}
+      {isCameraOpen && (
+        <CameraModal
+          title={field.label}
+          onCapture={addCapturedPhoto}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,19 @@
+import { ReportRow } from '@/components/phone/myReports/ReportRow';
+import { SectionTitle } from '@/components/ui/Card';
+import { useReportEntries } from '@/hooks/phone/reportEntries';
+
+/** The user's own reports. Employees cannot read those of their colleagues. */
+export function AppointmentReports({ appointmentId }: { appointmentId: string }) {
+  const entries = useReportEntries().filter((entry) => entry.appointmentId === appointmentId);
+  if (entries.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>Reports</SectionTitle>
+      {entries.map((entry) => (
+        <ReportRow key={entry.localId} entry={entry} title="Your report" />
+      ))}
+    </>
+  );
+}

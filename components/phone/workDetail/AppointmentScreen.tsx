@@ -1,0 +1,46 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { PhonePage } from '@/components/phone/PhonePage';
+import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useAppointment, useMarkSeen } from '@/hooks/phone/agenda';
+import { formatDestination } from '@/lib/phone/agenda/externalLinks';
+
+import { AppointmentActions } from './AppointmentActions';
+import { AppointmentReports } from './AppointmentReports';
+import { ClockCard } from './ClockCard';
+import { ContactActions } from './ContactActions';
+import { TextSection, WorkSummary } from './detailParts';
+import { MissingItemPage } from './MissingItemPage';
+
+export function AppointmentScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { formatTimeSpan } = useFormatter();
+  const appointment = useAppointment(id);
+  useMarkSeen(appointment);
+  if (appointment === undefined) {
+    return <MissingItemPage title="Appointment" itemId={id} />;
+  }
+
+  const { startsAt, endsAt, client, clientPhone, status } = appointment;
+  return (
+    <PhonePage back title="Appointment" footer={<AppointmentActions appointment={appointment} />}>
+      {status === 'cancelled' && <Banner>The office cancelled this appointment.</Banner>}
+      <WorkSummary
+        item={appointment}
+        details={[
+          { icon: 'clock', label: 'When', value: formatTimeSpan(startsAt, endsAt) },
+          { icon: 'briefcase', label: 'Client', value: client },
+          { icon: 'phone', label: 'Phone', value: clientPhone },
+          { icon: 'map-pin', label: 'Address', value: formatDestination(appointment) },
+        ]}
+      >
+        <ClockCard appointment={appointment} />
+      </WorkSummary>
+      <ContactActions appointment={appointment} />
+      <TextSection title="Access notes" text={appointment.accessNotes} />
+      <TextSection title="Notes" text={appointment.notes} />
+      <AppointmentReports appointmentId={id} />
+    </PhonePage>
+  );
+}

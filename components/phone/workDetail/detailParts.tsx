@@ -1,0 +1,79 @@
+import { Fragment, type ReactNode } from 'react';
+
+import { WaitingMark, WorkStatusChips } from '@/components/phone/agenda/cardParts';
+import { AppText } from '@/components/ui/AppText';
+import { Card, SectionTitle } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { FactRow } from '@/components/ui/FactRow';
+import type { IconName } from '@/components/ui/Icon';
+import { Divider, Row } from '@/components/ui/Layout';
+import { useAccount } from '@/contexts/AccountContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import type { AgendaItem } from '@/lib/phone/agenda/agendaRows';
+import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
+
+interface Detail {
+  icon: IconName;
+  label: string;
+  /** The row is omitted when this is empty. */
+  value: ReactNode;
+}
+
+interface WorkSummaryProps {
+  item: AgendaItem;
+  details: readonly Detail[];
+  /** Drawn between the title and the card. */
+  children?: ReactNode;
+}
+
+/** The status, the title, and a card of `details` followed by the project and other assignees. */
+export function WorkSummary({ item, details, children }: WorkSummaryProps) {
+  const { user } = useAccount();
+  const now = useCurrentTime();
+  const assigneeChips = listOtherAssignees(item, user.id).map(({ userId, displayName }) => (
+    <Chip key={userId} label={displayName} />
+  ));
+  const allDetails: Detail[] = [
+    ...details,
+    { icon: 'folder', label: 'Project', value: item.projectName },
+    { icon: 'users', label: 'With', value: assigneeChips.length > 0 && assigneeChips },
+  ];
+  const filledDetails = allDetails.filter(({ value }) => Boolean(value));
+
+  return (
+    <>
+      <Row wrap>
+        <WorkStatusChips item={item} now={now} />
+        {item.isWaiting && <WaitingMark />}
+      </Row>
+      <AppText selectable variant="title" headingLevel={2}>
+        {item.title}
+      </AppText>
+      {children}
+      <Card>
+        {filledDetails.map(({ icon, label, value }, index) => (
+          <Fragment key={label}>
+            {index > 0 && <Divider />}
+            <FactRow icon={icon} label={label}>
+              {value}
+            </FactRow>
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+export function TextSection({ title, text }: { title: string; text: string }) {
+  if (text.trim() === '') {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <Card>
+        <AppText selectable>{text}</AppText>
+      </Card>
+    </>
+  );
+}

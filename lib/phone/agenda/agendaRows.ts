@@ -1,0 +1,67 @@
+import { getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
+import type { TimeRange } from '@crewdocket/domain/schemas/query';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+import { getPeriodRange, listDays, type AgendaView } from './agendaPeriod';
+import type { AgendaActivity, AgendaAppointment } from './overlay';
+
+export type AgendaItem = AgendaAppointment | AgendaActivity;
+
+/** A row of an agenda list: an item, or the day whose items follow. */
+export type AgendaRow =
+  | { type: 'day'; key: string; date: Date }
+  | { type: 'appointment'; key: string; appointment: AgendaAppointment }
+  | { type: 'activity'; key: string; activity: AgendaActivity };
+
+export interface AgendaDay {
+  date: Date;
+  items: AgendaItem[];
+}
+
+interface AgendaWork {
+  appointments: readonly AgendaAppointment[];
+  activities: readonly AgendaActivity[];
+}
+
+/** The items that satisfy `predicate`, in time order. */
+function listItems(
+  { appointments, activities }: AgendaWork,
+  predicate: (item: AgendaItem) => boolean,
+): AgendaItem[] {
+  return sortBy([...appointments, ...activities].filter(predicate), [getScheduledAt, 'id']);
+}
+
+function overlapsRange(item: AgendaItem, { from, to }: TimeRange): boolean {
+  const reachesRange = 'endsAt' in item ? item.endsAt > from : item.dueAt >= from;
+  return reachesRange && getScheduledAt(item) < to;
+}
+
+/** Every day of `range` with its items in time order. An appointment is on each day it overlaps. */
+export function groupByDay(work: AgendaWork, range: TimeRange): AgendaDay[] {
+  const items = listItems(work, (item) => overlapsRange(item, range));
+  return listDays(range).map((date) => {
+    const dayRange = getPeriodRange({ view: 'day', date });
+    return { date, items: items.filter((item) => overlapsRange(item, dayRange)) };
+  });
+}
+
+function buildItemRow(item: AgendaItem, keyPrefix: string): AgendaRow {
+  const key = `${keyPrefix}/${item.id}`;
+  return 'startsAt' in item
+    ? { type: 'appointment', key, appointment: item }
+    : { type: 'activity', key, activity: item };
+}
+
+export function buildAgendaRows(days: readonly AgendaDay[], view: AgendaView): AgendaRow[] {
+  return days.flatMap(({ date, items }): AgendaRow[] => {
+    const key = date.toISOString();
+    const itemRows = items.map((item) => buildItemRow(item, key));
+    const hasHeading = view !== 'day' && items.length > 0;
+    return hasHeading ? [{ type: 'day', key, date }, ...itemRows] : itemRows;
+  });
+}
+
+export function buildOverdueRows(work: AgendaWork, now: Date): AgendaRow[] {
+  const overdueItems = listItems(work, (item) => isOverdue(item, now));
+  return overdueItems.map((item) => buildItemRow(item, 'overdue'));
+}

@@ -1,0 +1,84 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
+import type { ReportValue } from '@crewdocket/domain/schemas/report';
+import { union } from 'es-toolkit/array/union';
+
+import type { EngineContext } from '../engineContext';
+import { updateDraft } from './drafts';
+import { findReport } from './reportRecords';
+
+const IMPORT_FAILURE_MESSAGE =
+  'A photo could not be added. It may be damaged, or the phone may be full.';
+
+export interface PhotoTarget {
+  localId: string;
+  fieldKey: string;
+}
+
+export function getPhotoHashes(value: ReportValue | undefined): string[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function readHashes(context: EngineContext, { localId, fieldKey }: PhotoTarget): string[] {
+  return getPhotoHashes(findReport(context, localId)?.values[fieldKey]);
+}
+
+export async function addPhoto(
+  context: EngineContext,
+  target: PhotoTarget,
+  sourceUri: string,
+): Promise<void> {
+  const hash = await context.services.photoFiles
+    .importPhoto(context.userId, sourceUri)
+    .catch(() => {
+      throw createApiError('invalid_photo', { message: IMPORT_FAILURE_MESSAGE });
+    });
+  const hashes = union(readHashes(context, target), [hash]).slice(0, LIMITS.photosPerField);
+  await updateDraft(context, target.localId, { values: { [target.fieldKey]: hashes } });
+}
+
+/** Sequential, to bound memory use. The first failure is thrown after all images were tried. */
+async function addPickedPhotos(
+  context: EngineContext,
+  target: PhotoTarget,
+  sourceUris: string[],
+): Promise<void> {
+  const errors: unknown[] = [];
+  for (const sourceUri of sourceUris) {
+    await addPhoto(context, target, sourceUri).catch((error: unknown) => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw errors[0];
+  }
+}
+
+async function completePick(
+  context: EngineContext,
+  target: PhotoTarget,
+  selection: Promise<string[]>,
+): Promise<void> {
+  try {
+    await addPickedPhotos(context, target, await selection);
+  } finally {
+    await updateDraft(context, target.localId, { pendingPhotoFieldKey: null });
+  }
+}
+
+export async function pickPhotos(context: EngineContext, target: PhotoTarget): Promise<void> {
+  // Stored first, because Android may destroy the app while the picker is open.
+  await updateDraft(context, target.localId, { pendingPhotoFieldKey: target.fieldKey });
+  const maxCount = LIMITS.photosPerField - readHashes(context, target).length;
+  await completePick(context, target, context.services.gallery.pickImages(maxCount));
+}
+
+/** Completes a pick that an earlier launch started. Resolves with its draft's `localId`, if any. */
+export async function recoverPendingPhotos(context: EngineContext): Promise<string | undefined> {
+  const { reports } = context.store.getState();
+  const draft = reports.find((report) => report.pendingPhotoFieldKey !== null);
+  if (!draft?.pendingPhotoFieldKey) {
+    return undefined;
+  }
+  const target = { localId: draft.localId, fieldKey: draft.pendingPhotoFieldKey };
+  await completePick(context, target, context.services.gallery.takePendingImages());
+  return draft.localId;
+}
