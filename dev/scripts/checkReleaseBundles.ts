@@ -1,4 +1,5 @@
-// Exports every release bundle and fails if one contains a file that it must not.
+// Fails if a release bundle contains a file that it must not. It exports the phone's bundles, and
+// reads those of the console and the server from the output of `npm run build`.
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -8,11 +9,9 @@ import { z } from 'zod';
 
 const DEVELOPMENT_FILE = /(^|\/)(dev|test|bench)\//;
 
-const FOREIGN_FILES_BY_PLATFORM = {
-  ios: /\/console\//,
-  android: /\/console\//,
-  web: /\/(\(phone\)|implementations\/phone)\//,
-};
+const CONSOLE_FILE = /\/console\//;
+const PHONE_FILE = /\/(phone|\(phone\))\//;
+const PHONE_PLATFORMS = ['ios', 'android'];
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
 const metafileSchema = z.object({ inputs: z.record(z.string(), z.unknown()) });
@@ -51,23 +50,23 @@ const exportDirectory = mkdtempSync(path.join(tmpdir(), 'crewdocket-export-'));
 try {
   // Hermes ships no bytecode compiler for Linux on Arm.
   const bytecodeFlags = process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  execFileSync(
-    'npx',
-    ['expo', 'export', '--source-maps', '--output-dir', exportDirectory, ...bytecodeFlags],
-    {
-      env: { ...process.env, API_URL: 'https://crewdocket.example' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
-  for (const [platform, foreignFile] of Object.entries(FOREIGN_FILES_BY_PLATFORM)) {
+  const platformFlags = PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]);
+  const outputFlags = ['--source-maps', '--output-dir', exportDirectory];
+  execFileSync('npx', ['expo', 'export', ...platformFlags, ...outputFlags, ...bytecodeFlags], {
+    env: { ...process.env, API_URL: 'https://crewdocket.example' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  for (const platform of PHONE_PLATFORMS) {
     assertSourcesAllowed(platform, listBundledSources(exportDirectory, platform), [
       DEVELOPMENT_FILE,
-      foreignFile,
+      CONSOLE_FILE,
     ]);
   }
 } finally {
   rmSync(exportDirectory, { recursive: true });
 }
+
+assertSourcesAllowed('web', listBundledSources('dist', 'web'), [DEVELOPMENT_FILE, PHONE_FILE]);
 
 const { inputs } = metafileSchema.parse(readJson('server/dist/metafile.json'));
 assertSourcesAllowed('server', Object.keys(inputs), [DEVELOPMENT_FILE]);

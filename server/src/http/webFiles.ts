@@ -33,6 +33,8 @@ export async function registerWebFiles(app: FastifyInstance, webDirectory?: stri
   }
   await app.register(fastifyStatic, {
     root: webDirectory,
+    // The build keeps source maps only for the check of its contents.
+    allowedPath: (pathName) => !pathName.endsWith('.map'),
     preCompressed: true,
     cacheControl: false,
     setHeaders(reply, filePath) {
