@@ -5,6 +5,7 @@ import type { AccessTokens } from './auth/accessTokens';
 import type { BackgroundTasks } from './backgroundTasks';
 import type { ServerConfig } from './config';
 import type { Database, Transaction } from './db/database';
+import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
 import type { WorkerEntries } from './workerPool';
 
@@ -17,6 +18,7 @@ export interface Dependencies {
   workers: WorkerEntries;
   logger: FastifyBaseLogger;
   backgroundTasks: BackgroundTasks;
+  jobQueue: JobQueue;
   getCurrentTime: () => Date;
 }
 

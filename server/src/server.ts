@@ -1,6 +1,5 @@
 import type { FastifyInstance } from 'fastify';
 
-import { purgeClosedCompanies } from './accounts/deleteCompany';
 import { AccessTokens } from './auth/accessTokens';
 import { BackgroundTasks } from './backgroundTasks';
 import type { Dependencies } from './context';
@@ -9,6 +8,7 @@ import { migrateDatabase } from './db/migrate';
 import { createHttpApp } from './http/app';
 import { Router } from './http/router';
 import { registerWebFiles } from './http/webFiles';
+import { JobQueue } from './jobs/jobQueue';
 import { registerRoutes } from './routes';
 
 export interface ServerOptions extends Pick<
@@ -27,8 +27,10 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const app = await createHttpApp(config);
   const database = new Database(config.DATABASE_URL);
   const backgroundTasks = new BackgroundTasks(app.log);
+  const jobQueue = new JobQueue(config.DATABASE_URL, app.log);
   app.addHook('onClose', async () => {
     await backgroundTasks.waitUntilIdle();
+    await jobQueue.stop();
     await database.close();
   });
 
@@ -39,11 +41,12 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     workers,
     getCurrentTime,
     backgroundTasks,
+    jobQueue,
     accessTokens: new AccessTokens(config.TOKEN_SECRET),
     logger: app.log,
   };
   registerRoutes(new Router(app, dependencies), dependencies);
   await registerWebFiles(app, webDirectory);
-  backgroundTasks.startTask(() => purgeClosedCompanies(database));
+  app.addHook('onReady', () => jobQueue.start(dependencies));
   return app;
 }

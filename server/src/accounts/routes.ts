@@ -3,7 +3,7 @@ import { accountsApi } from '@crewdocket/domain/api/accounts';
 import type { Dependencies } from '../context';
 import { assertCallerPassword } from './caller';
 import { deleteAccount } from './deleteAccount';
-import { closeCompany, purgeClosedCompanies } from './deleteCompany';
+import { closeCompany } from './deleteCompany';
 import { changeEmail, confirmEmail, sendEmailCode } from './email';
 import { replacePassword } from './password';
 import { resetPassword, sendEmployeeResetCode, sendManagerResetCode } from './passwordReset';
@@ -63,8 +63,7 @@ function registerDeletionRoutes(router: Router, dependencies: Dependencies): voi
   router.handleInSteps(accountsApi.deleteCompany, async (runTransaction, { body, request }) => {
     const caller = { runTransaction, ipAddress: request.ip };
     await assertCallerPassword(dependencies, caller, body.password);
-    await runTransaction(closeCompany);
-    dependencies.backgroundTasks.startTask(() => purgeClosedCompanies(dependencies.database));
+    await runTransaction((context) => closeCompany(context, dependencies.jobQueue));
   });
 }
 

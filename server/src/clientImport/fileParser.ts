@@ -1,6 +1,6 @@
 import { createApiError } from '@crewdocket/domain/errors';
 
-import { JobQueue } from '../jobQueue';
+import { ConcurrencyLimiter } from '../concurrencyLimiter';
 import { createWorkerPool, type WorkerEntry, type WorkerPool } from '../workerPool';
 import type { ClientFile, ParsedClientFile } from './worker/parseClientFile';
 import type { TaskResult } from './worker/runTask';
@@ -11,7 +11,7 @@ const IDLE_TIMEOUT_MS = 2000;
 /** Parses client files in a worker thread, because a large one takes seconds. */
 export class ClientFileParser {
   private readonly pool: WorkerPool<ClientFile, TaskResult>;
-  private readonly queue = new JobQueue({
+  private readonly queue = new ConcurrencyLimiter({
     concurrency: 1,
     // Bounds the memory that waiting files hold.
     maxJobCount: 8,

@@ -3,6 +3,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 
+import { installJobQueue } from '../jobs/install';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../startupError';
 import { activitySearch, appointmentSearch, reportSearch } from './schema/searchViews';
@@ -89,6 +90,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     await assertTrigramsUsable(client);
     await client.query(`select pg_advisory_lock(hashtext('crewdocket_migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await installJobQueue(client);
     await grantPrivileges(client);
     await assertRowSecurityActive(client);
   } finally {

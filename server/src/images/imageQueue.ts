@@ -1,12 +1,12 @@
 import sharp from 'sharp';
 
-import { JobQueue } from '../jobQueue';
+import { ConcurrencyLimiter } from '../concurrencyLimiter';
 
 // No image is processed twice, so the cache would only hold memory.
 sharp.cache(false);
 
 /** One per process: sharp shares Node's four-thread pool with password hashing and file reads. */
-export const imageQueue = new JobQueue({
+export const imageQueue = new ConcurrencyLimiter({
   concurrency: 2,
   maxJobCount: 500,
   fullQueueMessage: 'Too many images are being processed right now.',

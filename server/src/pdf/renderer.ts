@@ -4,8 +4,8 @@ import { clamp } from 'es-toolkit';
 
 import type { PdfContent } from './content';
 import { loadPdfContent } from './loadContent';
+import { ConcurrencyLimiter } from '../concurrencyLimiter';
 import type { TransactionRunner } from '../http/router';
-import { JobQueue } from '../jobQueue';
 import { createWorkerPool, type WorkerEntry, type WorkerPool } from '../workerPool';
 
 /** One core is left to the event loop. */
@@ -22,7 +22,7 @@ export interface PdfFile {
 export class PdfRenderer {
   private readonly pool: WorkerPool<PdfContent, Uint8Array>;
   // A job loads its photos only once it runs, so a waiting job holds no memory.
-  private readonly queue = new JobQueue({
+  private readonly queue = new ConcurrencyLimiter({
     concurrency: WORKER_COUNT * 3,
     maxJobCount: 256,
     fullQueueMessage: 'Too many PDFs are being made right now.',

@@ -1,18 +1,18 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { Semaphore } from 'es-toolkit';
 
-interface JobQueueOptions {
+interface ConcurrencyLimiterOptions {
   concurrency: number;
   /** Running and waiting jobs together. One more is refused with `unavailable`. */
   maxJobCount: number;
   fullQueueMessage: string;
 }
 
-export class JobQueue {
+export class ConcurrencyLimiter {
   private readonly semaphore: Semaphore;
   private jobCount = 0;
 
-  constructor(private readonly options: JobQueueOptions) {
+  constructor(private readonly options: ConcurrencyLimiterOptions) {
     this.semaphore = new Semaphore(options.concurrency);
   }
 
