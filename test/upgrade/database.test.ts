@@ -38,3 +38,9 @@ test('the logo keeps its bytes', async () => {
 
   expect(await hashFile(await manager.request(companyApi.getLogo, {}))).toBe(logoHash);
 });
+
+test('a company gets the country of its time zone', async () => {
+  const { company } = await signInAsManager(await startUpgradedServer(), 'nora');
+
+  expect(company).toMatchObject({ timeZone: 'America/New_York', country: 'US' });
+});

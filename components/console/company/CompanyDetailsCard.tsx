@@ -1,12 +1,15 @@
 import { companyApi } from '@crewdocket/domain/api/company';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { companyDetailsSchema } from '@crewdocket/domain/schemas/company';
+import { getAllCountries } from 'countries-and-timezones';
 import { pick } from 'es-toolkit/object/pick';
 import type { z } from 'zod';
 
+import { FormSelectField } from '@/components/console/form/FormSelectField';
 import { TimeZoneField } from '@/components/console/form/TimeZoneField';
 import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
+import { EMAIL_INPUT } from '@/components/shared/form/inputPresets';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -20,7 +23,16 @@ import { assertFormIsCurrent } from '@/lib/console/rebaseForm';
 import { showToast } from '@/lib/toasts';
 
 const FIELD_NAMES = companyDetailsSchema.keyof().options;
-const TEXT_FIELD_LABELS = { name: 'Company name', sector: 'Sector', address: 'Address' };
+const TEXT_FIELD_LABELS = {
+  name: 'Company name',
+  sector: 'Sector',
+  address: 'Address',
+  phone: 'Phone',
+  email: 'E-mail',
+};
+const COUNTRY_OPTIONS = Object.values(getAllCountries())
+  .map(({ id, name }) => ({ value: id, label: name }))
+  .sort((first, second) => first.label.localeCompare(second.label));
 
 export function CompanyDetailsCard() {
   const { company } = useAccount();
@@ -59,14 +71,30 @@ export function CompanyDetailsCard() {
           maxLength={LIMITS.nameLength}
         />
         <TimeZoneField control={control} name="timeZone" />
+        <FormSelectField
+          control={control}
+          name="country"
+          label="Country"
+          emptyLabel="Not chosen"
+          options={COUNTRY_OPTIONS}
+        />
         <FormTextField
           multiline
           control={control}
           name="address"
           label="Address"
-          hint="Printed on every PDF. Add a line for your phone or tax number if you wish."
+          hint="Printed on every PDF, with the phone and e-mail. Add your tax number if you wish."
           maxLength={LIMITS.shortTextLength}
         />
+        <FormTextField
+          control={control}
+          name="phone"
+          label="Phone"
+          icon="phone"
+          inputMode="tel"
+          maxLength={LIMITS.nameLength}
+        />
+        <FormTextField control={control} name="email" label="E-mail" {...EMAIL_INPUT} />
         <Row justify="flex-end">
           <Button label="Save details" loading={isSubmitting} onPress={submit} />
         </Row>

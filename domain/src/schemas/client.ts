@@ -3,12 +3,12 @@ import { z } from 'zod';
 import {
   addressSchema,
   createRequiredNameSchema,
-  emailSchema,
   idSchema,
   storedIdSchema,
   latitudeSchema,
   longitudeSchema,
   notesSchema,
+  optionalEmailSchema,
   optionalNameSchema,
   revisionSchema,
 } from './primitives';
@@ -38,11 +38,6 @@ export const BLANK_CLIENT: ClientDetails = {
   lng: null,
   accessNotes: '',
 };
-
-const optionalEmailSchema = optionalNameSchema.refine(
-  (value) => value === '' || emailSchema.safeParse(value).success,
-  'Enter a valid e-mail address',
-);
 
 export const clientFieldsSchema = z.object({
   name: createRequiredNameSchema('Enter a name'),

@@ -6,6 +6,7 @@ import {
   emailSchema,
   storedIdSchema,
   instantSchema,
+  optionalEmailSchema,
   optionalNameSchema,
 } from './primitives';
 import { newPasswordSchema, usernameSchema } from './user';
@@ -16,6 +17,11 @@ export const companySchema = z.object({
   sector: z.string(),
   timeZone: z.string(),
   address: z.string(),
+  // The defaults apply to an account that a phone stored before these fields existed.
+  /** An ISO 3166-1 alpha-2 code, or empty when the time zone belongs to no country. */
+  country: z.string().default(''),
+  phone: z.string().default(''),
+  email: z.string().default(''),
   joinCode: z.string(),
   createdAt: instantSchema,
 });
@@ -31,14 +37,28 @@ function isTimeZoneName(value: string): boolean {
   }
 }
 
+function isCountryCode(value: string): boolean {
+  const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+  return /^[A-Z]{2}$/.test(value) && regionNames.of(value) !== undefined;
+}
+
 export const companyDetailsSchema = z.object({
   name: createRequiredNameSchema('Enter the company name'),
   sector: createRequiredNameSchema('Enter the sector'),
   timeZone: optionalNameSchema.refine(isTimeZoneName, 'Choose a time zone'),
   address: addressSchema,
+  country: optionalNameSchema
+    .toUpperCase()
+    .refine((value) => value === '' || isCountryCode(value), 'Choose a country'),
+  phone: optionalNameSchema,
+  email: optionalEmailSchema,
 });
+export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
 
-export const companySignUpSchema = companyDetailsSchema.omit({ address: true }).extend({
+const newCompanySchema = companyDetailsSchema.pick({ name: true, sector: true, timeZone: true });
+export type NewCompany = z.infer<typeof newCompanySchema>;
+
+export const companySignUpSchema = newCompanySchema.extend({
   username: usernameSchema,
   password: newPasswordSchema,
   email: emailSchema,

@@ -48,6 +48,11 @@ export function createRequiredNameSchema(blankMessage: string) {
 
 export const emailSchema = optionalNameSchema.pipe(z.email('Enter a valid e-mail address'));
 
+export const optionalEmailSchema = optionalNameSchema.refine(
+  (value) => value === '' || emailSchema.safeParse(value).success,
+  'Enter a valid e-mail address',
+);
+
 const LATITUDE_MESSAGE = 'Latitude runs from -90 to 90';
 const LONGITUDE_MESSAGE = 'Longitude runs from -180 to 180';
 export const latitudeSchema = z.number(LATITUDE_MESSAGE).min(-90).max(90);

@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
 
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@crewdocket/domain/rules/joinCode';
-import type { Company } from '@crewdocket/domain/schemas/company';
+import type { Company, CompanyDetails, NewCompany } from '@crewdocket/domain/schemas/company';
+import { getCountryForTimezone } from 'countries-and-timezones';
 import { eq } from 'drizzle-orm';
 
 import { listEditedFields } from '../changes/edits';
@@ -12,8 +13,6 @@ import { requireRow } from '../db/rows';
 import { companies } from '../db/schema/companies';
 import { reportCounters } from '../db/schema/reports';
 import { defineStatement } from '../db/statement';
-
-type CompanyDetails = Pick<Company, 'name' | 'sector' | 'timeZone' | 'address'>;
 
 const selectCompany = defineStatement((tx) => tx.select().from(companies));
 
@@ -29,14 +28,12 @@ export async function getCompany(tx: Transaction): Promise<typeof companies.$inf
   return requireRow(await selectCompany(tx, {}));
 }
 
-export async function createCompany(
-  context: WriteContext,
-  details: Omit<CompanyDetails, 'address'>,
-): Promise<void> {
+export async function createCompany(context: WriteContext, details: NewCompany): Promise<void> {
   const { tx, companyId, now } = context;
   await tx.insert(companies).values({
     ...details,
     id: companyId,
+    country: getCountryForTimezone(details.timeZone)?.id,
     joinCode: generateJoinCode(),
     createdAt: now.toISOString(),
   });

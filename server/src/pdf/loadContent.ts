@@ -65,17 +65,18 @@ export async function loadPdfContent(
 ): Promise<PdfContent> {
   const { tx } = context;
   const report = await getReport(context, reportId);
-  const { name, sector, address, timeZone, logoHash } = await getCompany(tx);
+  const { name, sector, address, phone, email, timeZone, logoHash } = await getCompany(tx);
   const { fields } = await getTemplate(tx, report.templateId);
   const logo = logoHash === null ? undefined : await findLogo(tx);
   const photos = await getPrintablePhotos(tx, report);
 
   const formatter = formatters.memo(`${locale} ${timeZone}`, { context: { locale, timeZone } });
   const { region = '' } = new Intl.Locale(locale);
+  const contacts = [phone, email].filter(Boolean).join(' · ');
   return {
     fileName: buildPdfFileName(report),
     paperSize: LETTER_PAPER_REGIONS.includes(region) ? 'LETTER' : 'A4',
-    company: { name, details: `${sector}\n${address}`, logo },
+    company: { name, details: [sector, address, contacts].filter(Boolean).join('\n'), logo },
     reportNumber: report.number,
     title: report.heading.title,
     headingRows: listHeadingRows(report, formatter),

@@ -10,6 +10,9 @@ export const companies = pgTable(
     sector: text().notNull(),
     timeZone: text().notNull(),
     address: defineOptionalText(),
+    country: defineOptionalText(),
+    phone: defineOptionalText(),
+    email: defineOptionalText(),
     joinCode: text().notNull().unique('companies_join_code_key'),
     /** The SHA-256 of the row in `company_logos`, or null when there is none. */
     logoHash: text(),
