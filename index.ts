@@ -2,16 +2,19 @@
 import '@expo/metro-runtime';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { I18nManager } from 'react-native';
 
 import { startApp } from '@/components/shared/shell/AppRoot';
 import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
+import { getBuildSettings } from '@/services/implementations/phone/buildSettings';
 import { createPhoneServices } from '@/services/implementations/phone/createPhoneServices';
 import { defineBackgroundTask } from '@/services/implementations/phone/expoBackgroundTask';
-import { getServerUrl } from '@/services/implementations/phone/serverUrl';
 
 const phoneRoutes = require.context('./app', true, /^\.\/(?!console\/).*\.tsx$/);
-const phone = createPhoneServices(getServerUrl());
+const phone = createPhoneServices(getBuildSettings());
 
+// The app has no right-to-left language. This is the iOS counterpart of Android's `supportsRtl`.
+I18nManager.allowRTL(false);
 void preventAutoHideAsync();
 defineBackgroundTask(() => runBackgroundSync(phone));
 startApp(phoneRoutes, { storage: phone.storage, phone });

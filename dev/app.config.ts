@@ -14,5 +14,5 @@ export default {
   userInterfaceStyle: 'automatic',
   web: { output: 'single', favicon: `../${web.favicon}` },
   plugins: [['expo-router', { sitemap: false }]],
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, privacyPolicyUrl: process.env.PRIVACY_POLICY_URL },
 } satisfies ExpoConfig;

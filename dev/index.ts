@@ -5,14 +5,14 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { startApp } from '@/components/shared/shell/AppRoot';
 import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
+import { getBuildSettings } from '@/services/implementations/phone/buildSettings';
 import { createPhoneServices } from '@/services/implementations/phone/createPhoneServices';
 import { defineBackgroundTask } from '@/services/implementations/phone/expoBackgroundTask';
-import { getServerUrl } from '@/services/implementations/phone/serverUrl';
 
 import { addHubPushChannel } from './phone/hubPushChannel';
 
 const phoneRoutes = require.context('../app', true, /^\.\/(?!console\/).*\.tsx$/);
-const phone = addHubPushChannel(createPhoneServices(getServerUrl()));
+const phone = addHubPushChannel(createPhoneServices(getBuildSettings()));
 
 void preventAutoHideAsync();
 defineBackgroundTask(() => runBackgroundSync(phone));

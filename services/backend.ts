@@ -10,7 +10,8 @@ export interface RequestOptions {
 
 /**
  * Calls one endpoint of the contract. Rejects with an ApiError when the Crewdocket server
- * responded with an error, and with a ConnectionError in every other case.
+ * responded with an error. After a ConnectionError or an UnexpectedResponseError, the server may or
+ * may not have processed the request.
  */
 export interface Backend {
   request<Definition extends Endpoint>(
@@ -20,13 +21,21 @@ export interface Backend {
   ): Promise<EndpointResponse<Definition>>;
 }
 
-/**
- * No valid response from the Crewdocket server: no network, a timeout, or a response from a proxy
- * or captive portal. The server may or may not have processed the request.
- */
+/** The network failed: no link, a timeout, a response that was cut off, or a captive portal. */
 export class ConnectionError extends Error {
   constructor(endpoint: Endpoint, cause: unknown) {
     super(`No valid response to ${endpoint.method} ${endpoint.path}`, { cause });
     this.name = 'ConnectionError';
+  }
+}
+
+/** A response outside the contract: a proxy's error, or JSON that this version cannot read. */
+export class UnexpectedResponseError extends Error {
+  readonly status: number;
+
+  constructor(endpoint: Endpoint, status: number) {
+    super(`Unexpected response to ${endpoint.method} ${endpoint.path} with status ${status}`);
+    this.name = 'UnexpectedResponseError';
+    this.status = status;
   }
 }

@@ -1,4 +1,4 @@
-import type { Alert } from '@crewdocket/domain/schemas/alert';
+import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import { useRouter } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
@@ -24,7 +24,7 @@ export function AlertBanner() {
     return null;
   }
 
-  function openAlert(alert: Alert): void {
+  function openAlert(alert: SyncedAlert): void {
     const isInAgenda = alert.kind === 'assigned' || alert.kind === 'moved';
     dismissBanner();
     if (isInAgenda && otherAlerts.length === 0) {

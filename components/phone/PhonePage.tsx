@@ -9,6 +9,7 @@ import { AlertBanner } from './AlertBanner';
 import { ConnectionBanner } from './ConnectionBanner';
 import { NoticeBanner } from './NoticeBanner';
 import { PhoneTopBar } from './PhoneTopBar';
+import { SyncProblemBanner } from './SyncProblemBanner';
 
 interface PhonePageProps {
   title: string;
@@ -41,6 +42,7 @@ export function PhonePage({
       <PhoneTopBar title={title} back={back} />
       <Column fill role="main" style={{ paddingLeft: left, paddingRight: right }}>
         <ConnectionBanner offlineMessage={offlineMessage} />
+        <SyncProblemBanner fullWidth />
         <NoticeBanner />
         <AlertBanner />
         {scroll ? (

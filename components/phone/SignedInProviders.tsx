@@ -9,7 +9,7 @@ import { StoredAgendaProvider } from '@/contexts/phone/StoredAgendaContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 
 function AccountProvider({ fallback, children }: { fallback: Account; children: ReactNode }) {
-  const account = useEngineState((state) => state.account ?? fallback);
+  const account = useEngineState(({ replica }) => replica.records.account[0] ?? fallback);
   return <AccountContext value={account}>{children}</AccountContext>;
 }
 

@@ -1,18 +1,14 @@
 import createContextHook from '@nkzw/create-context-hook';
 import { useMemo } from 'react';
 
-import { buildVisibleAgenda, listFiledReports } from '@/lib/phone/agenda/overlay';
+import { buildVisibleAgenda, getRecordSources, listFiledReports } from '@/lib/phone/agenda/overlay';
 
 import { useEngine, useEngineState } from './PhoneEngineContext';
 
 /** All downloaded work with the queued changes applied, computed once for every screen. */
 export const [StoredAgendaProvider, useStoredAgenda] = createContextHook(() => {
   const { userId } = useEngine();
-  const sources = useEngineState(({ agenda, browsedAgenda, actions }) => ({
-    agenda,
-    browsedAgenda,
-    actions,
-  }));
+  const sources = useEngineState(getRecordSources);
   // Drafts are left out, so that typing in one does not render the agenda again.
   const reports = useEngineState((state) => listFiledReports(state.reports));
   return useMemo(

@@ -18,13 +18,15 @@ export async function createApiClient(
   requestGrant: (backend: Backend) => Promise<SessionGrant>,
 ): Promise<ApiClient> {
   let cookie = '';
-  const backend = createHttpBackend(serverUrl, async (url, init) => {
+  const backend = createHttpBackend(serverUrl, { sendRequest });
+
+  async function sendRequest(url: string, init: RequestInit): Promise<Response> {
     const headers = new Headers(init.headers);
     headers.set('cookie', cookie);
     const response = await fetch(url, { ...init, headers });
     cookie = response.headers.get('set-cookie')?.split(';')[0] ?? cookie;
     return response;
-  });
+  }
 
   async function refreshAccessToken(): Promise<string> {
     const body = { refreshToken: client.refreshToken };

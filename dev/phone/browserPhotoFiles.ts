@@ -15,7 +15,13 @@ async function encodeResizedJpeg(sourceUri: string): Promise<Blob> {
   await image.decode();
   const { width, height } = fitPhotoSize(image);
   const canvas = new OffscreenCanvas(width, height);
-  canvas.getContext('2d')?.drawImage(image, 0, 0, width, height);
+  const context = canvas.getContext('2d');
+  if (context === null) {
+    throw new Error('The canvas has no 2D context');
+  }
+  context.fillStyle = 'white';
+  context.fillRect(0, 0, width, height);
+  context.drawImage(image, 0, 0, width, height);
   return canvas.convertToBlob({ type: 'image/jpeg' });
 }
 

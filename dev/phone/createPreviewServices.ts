@@ -18,6 +18,7 @@ import { addHubPushChannel } from './hubPushChannel';
 import { previewExternalApps } from './previewExternalApps';
 import { PREVIEW_KEYS } from './previewKeys';
 import { previewNotifications } from './previewNotifications';
+import appConfig from '../../app.json';
 import { PREVIEW_INSTALLATION_ID } from '../demo/people';
 
 const previewInstallation: Installation = {
@@ -38,8 +39,12 @@ const browserNetwork: Network = {
 
 /** The phone's services in a browser: the real server, and stand-ins for the device. */
 export function createPreviewServices(serverUrl: string): PhoneServices {
+  const appVersion = appConfig.expo.version;
   const services: PhoneServices = {
-    backend: createHttpBackend(serverUrl),
+    appVersion,
+    privacyPolicyUrl: 'https://example.com/privacy',
+    backend: createHttpBackend(serverUrl, { appVersion }),
+    hasBackgroundUpload: false,
     hub: createSignalRHub(serverUrl),
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
@@ -52,8 +57,12 @@ export function createPreviewServices(serverUrl: string): PhoneServices {
     backgroundTask: { register: asyncNoop, unregister: asyncNoop },
     camera: browserCamera,
     gallery: expoGallery,
-    sharing: { sharePdf: async (pdf, fileName) => saveFile(pdf, fileName) },
+    sharing: {
+      shareText: async (text, title) => saveFile(new Blob([text]), `${title}.txt`),
+      sharePdf: async (pdf, fileName) => saveFile(pdf, fileName),
+    },
     externalApps: previewExternalApps,
+    deleteTemporaryFiles: asyncNoop,
     generateId,
     playLightHaptic: noop,
     hideSplashScreen: noop,

@@ -53,7 +53,11 @@ try {
   const platformFlags = PHONE_PLATFORMS.flatMap((platform) => ['--platform', platform]);
   const outputFlags = ['--source-maps', '--output-dir', exportDirectory];
   execFileSync('npx', ['expo', 'export', ...platformFlags, ...outputFlags, ...bytecodeFlags], {
-    env: { ...process.env, API_URL: 'https://crewdocket.example' },
+    env: {
+      ...process.env,
+      API_URL: 'https://crewdocket.example',
+      PRIVACY_POLICY_URL: 'https://crewdocket.example/privacy',
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   for (const platform of PHONE_PLATFORMS) {

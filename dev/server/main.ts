@@ -10,6 +10,7 @@ import { exitWithStartupError, StartupError } from '@crewdocket/server/startupEr
 import fastifyCors from '@fastify/cors';
 
 import { createDatabaseIfMissing, getDatabaseUrl, loadEnvFile } from './databases';
+import { buildExpoEnvironment } from './expoEnvironment';
 import { createLocalConfig } from './localConfig';
 import { printingMailer } from './printingMailer';
 import { SOURCE_WORKERS } from './sourceWorkers';
@@ -42,10 +43,7 @@ function spawnExpo(hostname: string) {
   return spawn(process.execPath, [expoCli, ...expoArguments], {
     stdio: 'inherit',
     env: {
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_UNSTABLE_HEADLESS: '1',
-      BROWSER: 'none',
+      ...buildExpoEnvironment({ isLanMode }),
       ...process.env,
       API_URL: `http://${hostname}:${apiPort}`,
       EXPO_PUBLIC_API_PORT: String(apiPort),

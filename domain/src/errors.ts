@@ -29,6 +29,7 @@ const ERROR_CATALOG = {
   report_required: { status: 409, message: 'Submit a report before marking this done.' },
 
   payload_too_large: { status: 413, message: 'This request is larger than the limit of 1 MB.' },
+  update_required: { status: 426, message: 'Update the app. Your work stays on this phone.' },
   too_many_attempts: { status: 429, message: 'Too many attempts. Try again in a few minutes.' },
 
   internal_error: { status: 500, message: 'Something went wrong on the server. Try again.' },

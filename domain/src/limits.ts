@@ -19,6 +19,8 @@ export const LIMITS = {
   /** How long an agenda lists a deleted appointment, so that it does not grow with history. */
   deletionNoticeDays: 366,
   pageRowCount: 200,
+  /** What a phone downloads in one request, so that a weak link still makes progress. */
+  syncBatchBytes: 500_000,
   seriesVisitCount: 500,
   importFileBytes: 20_000_000,
   importRowCount: 50_000,

@@ -1,10 +1,10 @@
-import { noop } from 'es-toolkit/function/noop';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import type { AgendaActivity, AgendaAppointment } from '@/lib/phone/agenda/overlay';
+import { createErrorLogger } from '@/lib/phone/errorLog';
 import { queueSeenReceipt, queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 
 export function useAppointment(id: string): AgendaAppointment | undefined {
@@ -39,7 +39,8 @@ export function useMarkSeen(item: AgendaAppointment | AgendaActivity | undefined
       return undefined;
     }
     const { lifecycle } = engine.services;
-    const markSeen = () => void queueSeenReceipt(engine, item).catch(noop);
+    const markSeen = () =>
+      void queueSeenReceipt(engine, item).catch(createErrorLogger(engine.services, 'Mark as seen'));
     if (lifecycle.isForeground()) {
       markSeen();
     }

@@ -10,31 +10,32 @@ import { getPeriodRange, type AgendaPeriod } from '@/lib/phone/agenda/agendaPeri
 import { groupByDay } from '@/lib/phone/agenda/agendaRows';
 import { containsRange } from '@/lib/phone/agenda/storedRange';
 import { browseRange } from '@/lib/phone/sync/downloads';
+import { hasSyncFailed } from '@/lib/phone/sync/syncDelay';
 
 type RangeStatus = 'ready' | 'loading' | 'notDownloaded';
 
 /** Downloads `range` when it is outside the stored one. */
 function useRangeStatus(range: TimeRange): RangeStatus {
   const engine = useEngine();
-  const { isDownloaded, hasStoredCopy, isOffline } = useEngineState((state) => ({
-    isDownloaded: [state.agenda, state.browsedAgenda].some((copy) =>
-      containsRange(copy?.range, range),
+  const { isDownloaded, hasStoredCopy, hasFailed } = useEngineState((state) => ({
+    isDownloaded: [state.replica, state.browsedReplica].some(({ coverage }) =>
+      containsRange(coverage?.range, range),
     ),
-    hasStoredCopy: state.agenda !== null,
-    isOffline: state.connection === 'offline',
+    hasStoredCopy: state.replica.coverage !== null,
+    hasFailed: hasSyncFailed(state),
   }));
   // Only one browsed range is kept, so a covered screen must not replace it.
   const isFocused = useIsFocused();
   const { isError } = useQuery({
     queryKey: ['browsedAgenda', range],
     queryFn: ({ signal }) => browseRange(engine, range, signal).then(() => range),
-    enabled: isFocused && hasStoredCopy && !isDownloaded && !isOffline,
+    enabled: isFocused && hasStoredCopy && !isDownloaded && !hasFailed,
   });
 
   if (isDownloaded) {
     return 'ready';
   }
-  return isOffline || isError ? 'notDownloaded' : 'loading';
+  return hasFailed || isError ? 'notDownloaded' : 'loading';
 }
 
 export function useAgendaDays(period: AgendaPeriod) {
@@ -46,7 +47,9 @@ export function useAgendaDays(period: AgendaPeriod) {
 
 /** Downloads the day of an alert's item, which can lie beyond the stored range. */
 export function useAlertedDayStatus(itemId: string): RangeStatus {
-  const alert = useEngineState(({ alerts }) => alerts.find((item) => item.itemId === itemId));
+  const alert = useEngineState(({ replica }) =>
+    replica.records.alerts.find((item) => item.itemId === itemId),
+  );
   const now = useCurrentTime();
   return useRangeStatus(getPeriodRange({ view: 'day', date: new Date(alert?.scheduledAt ?? now) }));
 }

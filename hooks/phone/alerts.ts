@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
-import { buildVisibleAlerts } from '@/lib/phone/agenda/overlay';
+import { buildVisibleAlerts, getRecordSources } from '@/lib/phone/agenda/overlay';
 import { dismissNotice } from '@/lib/phone/notices';
 import { queueAlertsRead } from '@/lib/phone/outbox/queueActions';
 
 export function useAlerts() {
   const engine = useEngine();
-  const sources = useEngineState(({ alerts, actions }) => ({ alerts, actions }));
-  const alerts = useMemo(() => buildVisibleAlerts(sources), [sources]);
+  const sources = useEngineState(getRecordSources);
+  const alerts = useMemo(() => buildVisibleAlerts(sources, engine.userId), [sources, engine]);
   const unreadCount = alerts.filter(({ readAt }) => readAt === null).length;
   return { alerts, unreadCount, markAllRead: () => queueAlertsRead(engine) };
 }

@@ -1,9 +1,11 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useEngine } from '@/contexts/phone/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { createErrorLogger } from '@/lib/phone/errorLog';
 import {
   addPhoto,
   pickPhotos,
@@ -59,6 +61,7 @@ export function useAddPhotos(target: PhotoTarget) {
     addCapturedPhoto: capture.mutate,
     pickFromGallery: pick.mutate,
     isAdding: capture.isPending || pick.isPending,
+    wasPickLost: useEngineState(({ lostPick }) => isEqual(lostPick, target)),
   };
 }
 
@@ -66,15 +69,23 @@ export function useIsAddingPhotos(localId: string): boolean {
   return useIsMutating({ mutationKey: ['addPhotos', localId] }) > 0;
 }
 
-/** Returns the user to the draft whose photo picker was open when Android destroyed the app. */
+/**
+ * Returns the user to the draft whose photo picker was open when Android destroyed the app. After
+ * that, no temporary file of an earlier launch is needed.
+ */
 export function usePendingPhotoRecovery(): void {
   const engine = useEngine();
   const router = useRouter();
   useEffect(() => {
-    recoverPendingPhotos(engine).then((localId) => {
+    function openDraft(localId: string | undefined): void {
       if (localId !== undefined) {
         router.navigate(`/reports/${localId}`);
       }
-    }, showErrorToast);
+    }
+
+    recoverPendingPhotos(engine)
+      .then(openDraft, showErrorToast)
+      .then(engine.services.deleteTemporaryFiles)
+      .catch(createErrorLogger(engine.services, 'Delete temporary files'));
   }, [engine, router]);
 }

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { retryPhotos } from '@/lib/phone/outbox/sendPhotos';
+import { findCurrentTemplate } from '@/lib/phone/reports/currentTemplate';
 import {
   discardReport,
   openDraft,
@@ -20,19 +21,17 @@ export function useLocalReport(localId: string): LocalReport | undefined {
 
 /** The newest page of the user's reports on the server, as of the last sync. */
 export function useReceivedReports(): ReportSummary[] {
-  return useEngineState(({ receivedReports }) => receivedReports);
+  return useEngineState(({ replica }) => replica.records.reports);
 }
 
 export function useCurrentTemplate(): ReportTemplate | undefined {
-  return useEngineState(({ currentTemplate }) => currentTemplate ?? undefined);
+  return useEngineState(({ replica }) => findCurrentTemplate(replica));
 }
 
 /** Finds the current template, or that of a report stored on this phone. */
 export function useReportTemplate(templateId: string): ReportTemplate | undefined {
-  return useEngineState(({ templates, currentTemplate }) =>
-    currentTemplate?.id === templateId
-      ? currentTemplate
-      : templates.find(({ id }) => id === templateId),
+  return useEngineState(({ templates, replica }) =>
+    [...templates, ...replica.records.templates].find(({ id }) => id === templateId),
   );
 }
 

@@ -1,15 +1,38 @@
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { findSendError } from '@/lib/phone/outbox/sendErrors';
 import { countUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { hasUnreadableRecords } from '@/lib/phone/replica/replica';
 import { showErrorToast } from '@/lib/toasts';
 
 export function useSyncStatus() {
-  return useEngineState(({ connection, isLive, agenda }) => ({
+  return useEngineState(({ connection, isLive, replica }) => ({
     isOffline: connection === 'offline',
     isLive: isLive && connection !== 'offline',
-    lastSyncedAt: agenda?.syncedAt ?? null,
+    lastSyncedAt: replica.coverage?.syncedAt ?? null,
   }));
+}
+
+export function useSyncProblems() {
+  const { replica, syncError, sendError } = useEngineState((state) => ({
+    replica: state.replica,
+    syncError: state.syncError,
+    sendError: findSendError(state),
+  }));
+  const isUnreadable = useMemo(() => hasUnreadableRecords(replica), [replica]);
+  return { syncError, sendError, hasUnreadableRecords: isUnreadable };
+}
+
+/** What keeps the report `localId` from being sent right now, if anything. */
+export function useDeliveryObstacle(localId: string): 'offline' | 'error' | undefined {
+  return useEngineState((state) => {
+    if (state.syncError !== undefined || findSendError(state, localId) !== undefined) {
+      return 'error';
+    }
+    return state.connection === 'offline' ? 'offline' : undefined;
+  });
 }
 
 /** A sync that the user asked for. A failure is shown as a toast. */

@@ -1,15 +1,16 @@
-import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
+import { createErrorLogger } from '@/lib/phone/errorLog';
 
 import { useNotificationPermission } from './settings';
 import { useOpenItem } from './useOpenItem';
 
 /** Sets up everything that reaches the user outside the app. The app works without any of it. */
 export function useNotificationSetup(): void {
-  const { notifications, pushChannel } = usePhoneServices();
+  const services = usePhoneServices();
+  const { notifications, pushChannel } = services;
   const { permission, requestPermission } = useNotificationPermission();
   const openItem = useOpenItem();
   const pushDeviceId = useEngineState(({ settings, device }) =>
@@ -18,9 +19,9 @@ export function useNotificationSetup(): void {
 
   useEffect(() => {
     if (permission === 'undetermined') {
-      requestPermission().catch(noop);
+      requestPermission().catch(createErrorLogger(services, 'Ask for notifications'));
     }
-  }, [permission, requestPermission]);
+  }, [services, permission, requestPermission]);
 
   useEffect(() => notifications.onOpen(openItem), [notifications, openItem]);
 
@@ -28,7 +29,8 @@ export function useNotificationSetup(): void {
     if (pushChannel === undefined || pushDeviceId === undefined) {
       return undefined;
     }
-    pushChannel.register(pushDeviceId).catch(noop);
-    return () => void pushChannel.unregister().catch(noop);
-  }, [pushChannel, pushDeviceId]);
+    const logFailure = createErrorLogger(services, 'Change the push registration');
+    pushChannel.register(pushDeviceId).catch(logFailure);
+    return () => void pushChannel.unregister().catch(logFailure);
+  }, [services, pushChannel, pushDeviceId]);
 }

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 
 import type { Api } from '@/lib/sessionApi';
@@ -6,11 +5,15 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { createReminderReconciler } from './alerts/reminders';
 import type { EngineContext, EngineState } from './engineContext';
+import { createErrorLogger } from './errorLog';
+import { EMPTY_REPLICA } from './replica/replica';
 import type { Settings } from './settings';
-import { readAgenda } from './storage/agendaStorage';
 import { readCache, writeCache } from './storage/cacheStorage';
 import { pruneRecords } from './storage/cleanup';
+import { migrateAgendaCopy } from './storage/migrateAgendaCopy';
 import { readRecords } from './storage/recordStorage';
+import { readReplica } from './storage/replicaEntries';
+import { createReplicaWriter } from './storage/replicaWriter';
 import { createUserStorage, type UserStorage } from './storage/userStorage';
 import { createSynchronizer } from './sync/synchronizer';
 import { createTaskQueue } from './taskQueue';
@@ -26,22 +29,26 @@ export interface Engine extends EngineContext {
   close: () => Promise<void>;
 }
 
-async function readState(storage: UserStorage): Promise<EngineState> {
-  const [records, cache, agenda] = await Promise.all([
+async function readState(storage: UserStorage, appVersion: string): Promise<EngineState> {
+  const [records, cache, replica] = await Promise.all([
     readRecords(storage),
     readCache(storage),
-    readAgenda(storage),
+    readReplica(storage, appVersion),
   ]);
   const sequences = [...records.reports, ...records.actions].map(({ sequence }) => sequence);
   return {
     ...records,
     ...cache,
-    agenda,
-    browsedAgenda: null,
+    replica,
+    browsedReplica: EMPTY_REPLICA,
     lastSequence: Math.max(0, ...sequences),
     connection: 'unknown',
+    syncError: undefined,
+    sendErrors: {},
+    waitingUploadCount: 0,
     isLive: false,
     bannerAlertIds: [],
+    lostPick: null,
   };
 }
 
@@ -52,29 +59,34 @@ export async function openEngine(
   api: Api,
 ): Promise<Engine> {
   // Pruning only frees space, and the next launch repeats it.
-  await pruneRecords(services, userId, RETAINED_REPORT_COUNT).catch(noop);
-  const storage = createUserStorage(services.storage, userId);
-  const initialState = await readState(storage);
+  await pruneRecords(services, userId, RETAINED_REPORT_COUNT).catch(
+    createErrorLogger(services, 'Prune records'),
+  );
+  const storage = createUserStorage(services, userId);
+  await migrateAgendaCopy(storage, services).catch(createErrorLogger(services, 'Migrate storage'));
+  const initialState = await readState(storage, services.appVersion);
   const notificationQueue = createTaskQueue();
-  let isClosed = false;
+  const closeController = new AbortController();
 
   const context: EngineContext = {
     userId,
     api,
     services,
     storage,
+    replicaWriter: createReplicaWriter(storage, services),
+    closeSignal: closeController.signal,
     store: createStore(() => initialState),
     enqueueRecordTask: createTaskQueue(),
     // A denied permission must not fail a sync, and the next sync repeats the task.
     enqueueNotificationTask: async (task) => {
-      if (!isClosed) {
-        await notificationQueue(task).catch(noop);
+      if (!closeController.signal.aborted) {
+        await notificationQueue(task).catch(createErrorLogger(services, 'Update notifications'));
       }
     },
   };
 
   async function close(): Promise<void> {
-    isClosed = true;
+    closeController.abort();
     await notificationQueue(() => context.enqueueRecordTask(storage.close));
   }
 

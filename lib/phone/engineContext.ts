@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit/function/noop';
 import { pickBy } from 'es-toolkit/object/pickBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { StoreApi } from 'zustand/vanilla';
@@ -6,24 +5,35 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/lib/sessionApi';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
-import { writeAgenda, type StoredAgenda } from './storage/agendaStorage';
+import { createErrorLogger } from './errorLog';
+import type { Replica } from './replica/replica';
+import type { PhotoTarget } from './reports/draftPhotos';
 import { writeCache, type Cache } from './storage/cacheStorage';
 import type { StoredRecords } from './storage/recordStorage';
+import type { ReplicaWriter } from './storage/replicaWriter';
 import type { UserStorage } from './storage/userStorage';
 import type { TaskQueue } from './taskQueue';
 
 export interface EngineState extends Cache, StoredRecords {
-  agenda: StoredAgenda | null;
-  /** The range outside `agenda` that the user browsed last. It is kept in memory only. */
-  browsedAgenda: StoredAgenda | null;
+  replica: Replica;
+  /** The range outside `replica` that the user browsed last. It is kept in memory only. */
+  browsedReplica: Replica;
   /** The position of the newest outbox entry. */
   lastSequence: number;
-  /** Whether the latest sync reached the server. */
+  /** `online` after a sync that succeeded, and `offline` after a failure of the network. */
   connection: 'unknown' | 'online' | 'offline';
+  /** Why the latest sync failed, when the cause is not the network. */
+  syncError: unknown;
+  /** The error of the latest attempt, by the id of an action, a report or a pending photo. */
+  sendErrors: Record<string, unknown>;
+  /** The photos that wait for their turn, and so need the app to stay open. */
+  waitingUploadCount: number;
   /** Whether the hub is connected. */
   isLive: boolean;
   /** Alerts announced in the foreground and not yet dismissed. */
   bannerAlertIds: string[];
+  /** The field whose selection was lost when Android ended the app behind the photo picker. */
+  lostPick: PhotoTarget | null;
 }
 
 /** The dependencies of every operation on one signed-in user's data. */
@@ -33,6 +43,9 @@ export interface EngineContext {
   services: PhoneServices;
   store: StoreApi<EngineState>;
   storage: UserStorage;
+  replicaWriter: ReplicaWriter;
+  /** Aborted when the session ends. */
+  closeSignal: AbortSignal;
   /** Serializes the read-modify-write cycles on reports and outbox actions. */
   enqueueRecordTask: TaskQueue;
   /** Serializes changes to notifications, and skips them once the engine is closed. */
@@ -47,17 +60,18 @@ export function getTimestamp({ services }: EngineContext): string {
 // The next sync repeats it.
 
 export async function updateCache(
-  { store, storage }: EngineContext,
+  { store, storage, services }: EngineContext,
   values: Partial<Cache>,
 ): Promise<void> {
   store.setState((state) => pickBy(values, (value, name) => !isEqual(value, state[name])));
-  await writeCache(storage, values).catch(noop);
+  await writeCache(storage, values).catch(createErrorLogger(services, 'Save the cache'));
 }
 
-export async function updateAgenda(
-  { store, storage }: EngineContext,
-  agenda: StoredAgenda,
-): Promise<void> {
-  store.setState({ agenda });
-  await writeAgenda(storage, agenda).catch(noop);
+export async function saveReplica({
+  store,
+  replicaWriter,
+  services,
+}: EngineContext): Promise<void> {
+  const { replica } = store.getState();
+  await replicaWriter.writeReplica(replica).catch(createErrorLogger(services, 'Save the replica'));
 }

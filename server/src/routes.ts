@@ -22,6 +22,7 @@ import { registerOpenApiRoutes } from './openapi/routes';
 import { registerProjectRoutes } from './projects/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSeriesRoutes } from './series/routes';
+import { registerSyncRoutes } from './sync/routes';
 import { registerTemplateRoutes } from './templates/routes';
 import { registerUserRoutes } from './users/routes';
 
@@ -50,6 +51,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerProjectRoutes,
   registerReportRoutes,
   registerSeriesRoutes,
+  registerSyncRoutes,
   registerTemplateRoutes,
   registerUserRoutes,
 ];

@@ -19,11 +19,11 @@ afterAll(() => database.end());
 
 /** Requests are injected in-process, so `remoteAddress` is a label and is never contacted. */
 function createClientAt(remoteAddress) {
-  const backend = createHttpBackend('', async (url, { method, headers, body }) => {
+  async function sendRequest(url, { method, headers, body }) {
     const response = await server.app.inject({ url, method, headers, body, remoteAddress });
     return new Response(response.body, { status: response.statusCode });
-  });
-  return { backend };
+  }
+  return { backend: createHttpBackend('', { sendRequest }) };
 }
 
 function guessPassword(client, { username }) {

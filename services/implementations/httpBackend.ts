@@ -1,37 +1,55 @@
 import {
+  APP_VERSION_HEADER,
   buildEndpointUrl,
   type Endpoint,
   type EndpointResponse,
   type UrlInput,
 } from '@crewdocket/domain/api/endpoint';
 import { ApiError, errorBodySchema } from '@crewdocket/domain/errors';
+import { attempt } from 'es-toolkit/util/attempt';
 
-import { ConnectionError, type Backend, type RequestOptions } from '../backend';
+import {
+  ConnectionError,
+  UnexpectedResponseError,
+  type Backend,
+  type RequestOptions,
+} from '../backend';
 
 const JSON_TIMEOUT_MS = 20_000;
 const FILE_TIMEOUT_MS = 180_000;
+const CAPTIVE_PORTAL_STATUS = 511;
 
 interface RequestInput extends UrlInput {
   body?: unknown;
   file?: Blob;
 }
 
-function buildRequestInit({ body, file }: RequestInput, accessToken?: string): RequestInit {
-  const headers: Record<string, string> = accessToken
-    ? { authorization: `Bearer ${accessToken}` }
-    : {};
+export interface HttpRequest {
+  method: Endpoint['method'];
+  headers: Record<string, string>;
+  credentials: 'include';
+  signal?: AbortSignal;
+}
+
+export interface HttpBackendOptions {
+  /** Sent with every request, so that the server can refuse an app that is too old. */
+  appVersion?: string;
+  sendRequest?: (url: string, init: RequestInit) => Promise<Response>;
+  /** Sends `file` as the multipart part "file", in place of `sendRequest` and its timeout. */
+  sendFile?: (url: string, request: HttpRequest, file: Blob) => Promise<Response>;
+}
+
+function buildRequestInit(request: HttpRequest, { body, file }: RequestInput): RequestInit {
   if (file !== undefined) {
     const form = new FormData();
     form.append('file', file);
-    return { headers, body: form };
+    return { ...request, body: form };
   }
   if (body !== undefined) {
-    return {
-      headers: { ...headers, 'content-type': 'application/json' },
-      body: JSON.stringify(body),
-    };
+    const headers = { ...request.headers, 'content-type': 'application/json' };
+    return { ...request, headers, body: JSON.stringify(body) };
   }
-  return { headers };
+  return request;
 }
 
 /** On Android, Expo's fetch reports a body that was cut off as complete. */
@@ -57,6 +75,17 @@ function readDownload(response: Response, { onChunk }: RequestOptions): Promise<
   return new Response(response.body?.pipeThrough(chunkObserver), response).blob();
 }
 
+async function readError(endpoint: Endpoint, response: Response): Promise<Error> {
+  const text = await response.text();
+  const [, body] = attempt(() => errorBodySchema.parse(JSON.parse(text)));
+  if (body !== null) {
+    return new ApiError(response.status, body);
+  }
+  return response.status === CAPTIVE_PORTAL_STATUS
+    ? new Error('The network requires authentication')
+    : new UnexpectedResponseError(endpoint, response.status);
+}
+
 /** Validates strictly, because a captive portal answers any request with status 200. */
 async function parseResponse(
   endpoint: Endpoint,
@@ -64,10 +93,14 @@ async function parseResponse(
   options: RequestOptions,
 ): Promise<unknown> {
   if (!response.ok) {
-    throw new ApiError(response.status, errorBodySchema.parse(await response.json()));
+    throw await readError(endpoint, response);
   }
   if (endpoint.response) {
-    return endpoint.response.parse(await response.json());
+    const result = endpoint.response.safeParse(await response.json());
+    if (!result.success) {
+      throw new UnexpectedResponseError(endpoint, response.status);
+    }
+    return result.data;
   }
   const contentType = response.headers.get('content-type') ?? '';
   if (endpoint.download && contentType.startsWith(endpoint.download.contentType)) {
@@ -84,8 +117,19 @@ async function parseResponse(
 /** `serverUrl` is an origin without a trailing slash, or empty for the page's own origin. */
 export function createHttpBackend(
   serverUrl: string,
-  sendRequest: (url: string, init: RequestInit) => Promise<Response> = fetch,
+  { appVersion, sendRequest = fetch, sendFile }: HttpBackendOptions = {},
 ): Backend {
+  function sendInput(
+    url: string,
+    request: HttpRequest,
+    input: RequestInput,
+    signalWithTimeout: AbortSignal,
+  ): Promise<Response> {
+    return input.file !== undefined && sendFile !== undefined
+      ? sendFile(url, request, input.file)
+      : sendRequest(url, buildRequestInit({ ...request, signal: signalWithTimeout }, input));
+  }
+
   return {
     async request(endpoint, input, options = {}) {
       const isFileTransfer = endpoint.upload !== undefined || endpoint.download !== undefined;
@@ -96,18 +140,23 @@ export function createHttpBackend(
       const abortRequest = () => controller.abort();
       const timer = setTimeout(abortRequest, timeoutMs);
       options.signal?.addEventListener('abort', abortRequest);
+      const request: HttpRequest = {
+        method: endpoint.method,
+        headers: {
+          ...(appVersion && { [APP_VERSION_HEADER]: appVersion }),
+          ...(options.accessToken && { authorization: `Bearer ${options.accessToken}` }),
+        },
+        credentials: 'include',
+        signal: options.signal,
+      };
       try {
-        const response = await sendRequest(url, {
-          ...buildRequestInit(input as RequestInput, options.accessToken),
-          method: endpoint.method,
-          credentials: 'include',
-          signal: controller.signal,
-        });
+        const response = await sendInput(url, request, input as RequestInput, controller.signal);
         return (await parseResponse(endpoint, response, options)) as EndpointResponse<
           typeof endpoint
         >;
       } catch (error) {
-        throw error instanceof ApiError ? error : new ConnectionError(endpoint, error);
+        const hasResponse = error instanceof ApiError || error instanceof UnexpectedResponseError;
+        throw hasResponse ? error : new ConnectionError(endpoint, error);
       } finally {
         clearTimeout(timer);
         options.signal?.removeEventListener('abort', abortRequest);

@@ -17,7 +17,12 @@ import type {
 } from './system';
 
 export interface PhoneServices {
+  appVersion: string;
+  /** The operator's policy. Only a development build has none. */
+  privacyPolicyUrl?: string;
   backend: Backend;
+  /** Whether the system finishes an upload of `backend` after the app has left the screen. */
+  hasBackgroundUpload: boolean;
   hub: Hub;
   /** Absent in the release build, which has no push provider. */
   pushChannel?: PushChannel;
@@ -37,6 +42,8 @@ export interface PhoneServices {
   sharing: Sharing;
   externalApps: ExternalApps;
 
+  /** Deletes what the camera, the gallery and the share sheet left in the cache. */
+  deleteTemporaryFiles: () => Promise<void>;
   /** Returns a random UUID. */
   generateId: () => string;
   playLightHaptic: () => void;

@@ -1,6 +1,9 @@
 /** The resized JPEGs that a user's reports refer to, each named by its SHA-256. */
 export interface PhotoFiles {
-  /** Stores the image at `sourceUri` as an upright JPEG within the size limit. Returns its hash. */
+  /**
+   * Stores the image at `sourceUri` as an upright JPEG within the size limit, on white where it is
+   * transparent. Deletes that temporary file, and returns the JPEG's hash.
+   */
   importPhoto(userId: string, sourceUri: string): Promise<string>;
   /** A URI for display, or null when the file is missing. It is not stable, so never store it. */
   getPhotoUri(userId: string, hash: string): Promise<string | null>;

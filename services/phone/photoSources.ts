@@ -19,8 +19,8 @@ export interface Camera {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
+/** The system's photo picker, which needs no permission. */
 export interface Gallery {
-  requestPermission(): Promise<boolean>;
   /** Returns the URIs of temporary files, or none when the user cancels. */
   pickImages(maxCount: number): Promise<string[]>;
   /** The selection of a picker behind which Android destroyed the app. Returned only once. */

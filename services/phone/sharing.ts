@@ -1,4 +1,5 @@
+/** Each method opens the system's share sheet. */
 export interface Sharing {
-  /** Opens the system's share sheet. */
+  shareText(text: string, title: string): Promise<void>;
   sharePdf(pdf: Blob, fileName: string): Promise<void>;
 }

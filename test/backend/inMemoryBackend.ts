@@ -8,15 +8,18 @@ import { ACCOUNT_ROUTES } from './accountRoutes';
 import { createManagerActions } from './managerActions';
 import { REPORT_ROUTES } from './reportRoutes';
 import { createState } from './state';
+import { SYNC_ROUTES } from './syncRoutes';
 import { WORK_ROUTES } from './workRoutes';
 
 /** `unreachable` rejects at once, `timeout` never responds, and an error code is the response. */
 type Failure = 'unreachable' | 'timeout' | ErrorCode;
 
-const ROUTES = [...ACCOUNT_ROUTES, ...WORK_ROUTES, ...REPORT_ROUTES].map((route) => {
-  const pathPattern = route.endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)');
-  return { ...route, pattern: new RegExp(`^${API_BASE_PATH}${pathPattern}$`) };
-});
+const ROUTES = [...ACCOUNT_ROUTES, ...WORK_ROUTES, ...REPORT_ROUTES, ...SYNC_ROUTES].map(
+  (route) => {
+    const pathPattern = route.endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)');
+    return { ...route, pattern: new RegExp(`^${API_BASE_PATH}${pathPattern}$`) };
+  },
+);
 
 function findRoute(method, { pathname }: URL) {
   const route = ROUTES.find(

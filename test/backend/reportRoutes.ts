@@ -10,7 +10,7 @@ import { getHeading } from '@crewdocket/domain/schemas/heading';
 
 import { buildNewestFirstPage, insertRecord, requireRecord } from './state';
 
-function listOwnReports({ state, user }) {
+export function listOwnReports({ state, user }) {
   return state.reports.filter(({ authorId }) => authorId === user.id);
 }
 

@@ -2,36 +2,39 @@ import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { agendaApi } from '@crewdocket/domain/api/agenda';
 import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
-import { createApiError } from '@crewdocket/domain/errors';
 import {
+  applyActivityDone,
+  applyAlertsRead,
+  applyClockStart,
+  applyClockStop,
+  applySeenReceipt,
+  applyStatusChange,
+} from '@crewdocket/domain/rules/workActions';
+import {
+  assertDoneAllowed,
   assertStatusAllowed,
   getScheduledAt,
+  isClosedStatus,
+  isInRange,
   isOverdue,
-  isReportRequiredForDone,
-  resolveAppointmentStatus,
 } from '@crewdocket/domain/rules/workStatus';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { buildNewestFirstPage, requireRecord } from './state';
 
-function listAssignedItems(items, user) {
-  return items.filter((item) => !item.isDeleted && item.assigneeIds.includes(user.id));
-}
-
 function listItemsIncludingDeleted(items, user) {
   return items.filter((item) => item.assigneeIds.includes(user.id));
 }
 
-function getAssignee(item, user) {
-  return item.assignees.find(({ userId }) => userId === user.id);
+function listAssignedItems(items, user) {
+  return listItemsIncludingDeleted(items, user).filter(({ isDeleted }) => !isDeleted);
 }
 
-function getAgenda({ state, user, query: { from, to, includeOverdue } }) {
-  function isRequested(item) {
-    const reachesRange = 'endsAt' in item ? item.endsAt > from : item.dueAt >= from;
-    const isRequestedAsOverdue = includeOverdue && isOverdue(item, state.getCurrentTime());
-    return getScheduledAt(item) < to && (reachesRange || isRequestedAsOverdue);
-  }
+export function getAgenda({ state, user, query }) {
+  const isEarlierOverdue = (item) =>
+    isOverdue(item, state.getCurrentTime()) && getScheduledAt(item) < query.from;
+  const isRequested = (item) =>
+    isInRange(item, query) || (query.includeOverdue && isEarlierOverdue(item));
   const selectItems = (items) =>
     sortBy(listAssignedItems(items, user).filter(isRequested), [getScheduledAt]);
 
@@ -44,63 +47,50 @@ function getAgenda({ state, user, query: { from, to, includeOverdue } }) {
   };
 }
 
-/** Builds a handler that applies `applyAction` to the caller's item, once per `changeId`. */
+/** In place, because tests keep references to the stored records. */
+function storeResults(records, results) {
+  records.forEach((record, index) => Object.assign(record, results[index]));
+}
+
+/** Builds a handler that applies a rule of the domain to the caller's items, once per `changeId`. */
 function createActionHandler(tableName, applyAction, listItems = listAssignedItems) {
   return (request) => {
     const { state, user, params, body } = request;
-    const item = requireRecord(listItems(state[tableName], user), params.id);
+    const items = listItems(state[tableName], user);
+    const item = requireRecord(items, params.id);
     if (body.changeId === undefined || !state.changeIds.has(body.changeId)) {
-      applyAction(item, request);
+      const performedAt = body.at ?? state.getTimestamp();
+      const action = { ...body, itemId: item.id, userId: user.id, performedAt };
+      storeResults(items, applyAction(items, action, request));
       state.changeIds.add(body.changeId);
     }
     return item;
   };
 }
 
-function stopClock(appointment, { user }) {
-  getAssignee(appointment, user).clockStartedAt = null;
-}
-
-function startClock(appointment, request) {
-  const { state, user, body } = request;
-  const assignee = getAssignee(appointment, user);
-  const clockStartedAt = assignee.clockStartedAt ?? body.at ?? state.getTimestamp();
-  listAssignedItems(state.appointments, user).forEach((item) => stopClock(item, request));
-  assignee.clockStartedAt = clockStartedAt;
-  assignee.startedAt ??= clockStartedAt;
-}
-
-function changeAppointmentStatus(appointment, request) {
-  const { state, session, body } = request;
-  assertStatusAllowed(body.status, session.client);
-  const status = resolveAppointmentStatus(appointment.status, body.status, session.client);
-  const becomesDone = status === 'done' && appointment.status !== 'done';
-  if (becomesDone && isReportRequiredForDone(appointment, state.templates.at(-1).fields)) {
-    throw createApiError('report_required');
+function changeAppointmentStatus(appointments, action, { state, session }) {
+  const appointment = requireRecord(appointments, action.itemId);
+  assertStatusAllowed(action.status, session.client);
+  if (action.status === 'done' && !isClosedStatus(appointment.status)) {
+    assertDoneAllowed(appointment, state.templates.at(-1).fields);
   }
-  const updateClock = body.status === 'in_progress' ? startClock : stopClock;
-  updateClock(appointment, request);
-  Object.assign(appointment, { status, updatedAt: state.getTimestamp() });
+  return applyStatusChange(appointments, action, action.status);
 }
 
-function changeActivityStatus(activity, { state, session, body }) {
-  assertStatusAllowed(body.status, session.client);
-  Object.assign(activity, { status: body.status, updatedAt: state.getTimestamp() });
+function changeActivityStatus(activities, action, { session }) {
+  assertStatusAllowed(action.status, session.client);
+  return applyActivityDone(activities, action);
 }
 
-function markSeen(item, { user, body }) {
-  getAssignee(item, user).seen ||= body.editedAt === item.editedAt;
-}
-
-function listOwnAlerts({ state, user }) {
+export function listOwnAlerts({ state, user }) {
   return state.alerts.filter(({ userId }) => userId === user.id);
 }
 
 function markAlertsRead(request) {
-  const alerts = listOwnAlerts(request).filter(({ id }) => request.body.ids.includes(id));
-  for (const alert of alerts) {
-    alert.readAt ??= request.state.getTimestamp();
-  }
+  const alertIds = request.body.ids;
+  const alerts = listOwnAlerts(request).filter(({ id }) => alertIds.includes(id));
+  const performedAt = request.state.getTimestamp();
+  storeResults(alerts, applyAlertsRead(alerts, { alertIds, performedAt }));
   return { ids: alerts.map(({ id }) => id) };
 }
 
@@ -112,18 +102,21 @@ export const WORK_ROUTES = [
   },
   {
     endpoint: appointmentsApi.startClock,
-    handle: createActionHandler('appointments', startClock, listItemsIncludingDeleted),
+    handle: createActionHandler('appointments', applyClockStart, listItemsIncludingDeleted),
   },
   {
     endpoint: appointmentsApi.stopClock,
-    handle: createActionHandler('appointments', stopClock, listItemsIncludingDeleted),
+    handle: createActionHandler('appointments', applyClockStop, listItemsIncludingDeleted),
   },
-  { endpoint: appointmentsApi.markSeen, handle: createActionHandler('appointments', markSeen) },
+  {
+    endpoint: appointmentsApi.markSeen,
+    handle: createActionHandler('appointments', applySeenReceipt),
+  },
   {
     endpoint: activitiesApi.changeStatus,
     handle: createActionHandler('activities', changeActivityStatus),
   },
-  { endpoint: activitiesApi.markSeen, handle: createActionHandler('activities', markSeen) },
+  { endpoint: activitiesApi.markSeen, handle: createActionHandler('activities', applySeenReceipt) },
   {
     endpoint: alertsApi.list,
     handle: (request) => buildNewestFirstPage(listOwnAlerts(request), request.query.limit),

@@ -7,7 +7,9 @@ import { ConnectionError } from '@/services/backend';
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 
 function downloadPdf(body, headers) {
-  const backend = createHttpBackend('', async () => new Response(body, { headers }));
+  const backend = createHttpBackend('', {
+    sendRequest: async () => new Response(body, { headers }),
+  });
   return backend.request(reportsApi.getPdf, { params: { id: randomUUID() }, query: {} });
 }
 

@@ -47,6 +47,9 @@ const GATED_PHONE_ROUTES = [
   'reports.list',
   'reports.submit',
   'reports.uploadPhoto',
+  'sync.compareDigests',
+  'sync.compareVersions',
+  'sync.getRecords',
   'templates.get',
   'templates.getCurrent',
 ];

@@ -62,14 +62,14 @@ describe('access to the Agenda', () => {
     expect(screen.getByText('Join company')).toBeOnTheScreen();
   });
 
-  test('a 5xx keeps the agenda and shows the Offline banner', async () => {
+  test('a 5xx keeps the agenda and says that it is not synced', async () => {
     manager.createAppointment([user]);
     await launchSignedInApp(backend, user);
     backend.failRequests('internal_error');
 
     await pressControl('Refresh');
 
-    expect(screen.getByText('Offline')).toBeOnTheScreen();
+    expect(screen.getByText('Not synced.')).toBeOnTheScreen();
     expect(screen.getByText('Boiler service')).toBeOnTheScreen();
   });
 });

@@ -7,12 +7,12 @@ import { expoSharing } from '@/services/implementations/phone/expoSharing';
 import { buildField } from '@/test/support/templateFields';
 
 import {
-  Directory,
   emptyDirectory,
   File,
+  listFileUris,
   moveContainer,
   Paths,
-  resetDisk,
+  UploadType,
 } from './doubles/fileSystem';
 import { media, readImage, resetMedia } from './doubles/photoModules';
 import { closeApp, launchApp } from './support/app';
@@ -24,7 +24,6 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 let backend;
 
 beforeEach(async () => {
-  resetDisk();
   resetMedia();
   ({ backend } = await openDraft(buildField('Notes'), buildField('Photos', 'photo')));
 });
@@ -47,8 +46,8 @@ test('a rotated HEIC photo is stored as an upright JPEG of 1200 × 1600', async 
 
   await pressControl('Gallery');
 
-  const [file] = new Directory(Paths.document).list();
-  expect(await readImage(file.uri)).toEqual({ format: 'jpeg', width: 1200, height: 1600 });
+  const [uri] = listFileUris(Paths.document);
+  expect(await readImage(uri)).toEqual({ format: 'jpeg', width: 1200, height: 1600 });
 });
 
 test.each([
@@ -73,6 +72,7 @@ test('a field takes at most five photos', async () => {
 
   expect(countThumbnails()).toBe(5);
   expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
+  expect(screen.getByText('A field holds 5 photos. The others were not added.')).toBeVisible();
 });
 
 test('a photo picked twice is added once', async () => {
@@ -101,18 +101,74 @@ test('a photo is removed after a confirmation', async () => {
   expect(countThumbnails()).toBe(0);
 });
 
-// Android's photo picker needs no permission.
-test.each(Platform.OS === 'ios' ? ['Camera', 'Gallery'] : ['Camera'])(
-  'a denied %s permission is explained and the field stays empty',
-  async (source) => {
-    media.isPermissionGranted = false;
+test('a denied camera permission is explained and the field stays empty', async () => {
+  media.isPermissionGranted = false;
 
-    await pressControl(source);
+  await pressControl('Camera');
 
-    expect(screen.getByText(/Allow it in Settings/)).toBeVisible();
-    expect(countThumbnails()).toBe(0);
+  expect(screen.getByText(/Allow it in Settings/)).toBeVisible();
+  expect(countThumbnails()).toBe(0);
+});
+
+test('the gallery needs no permission', async () => {
+  media.isPermissionGranted = false;
+
+  await pressControl('Gallery');
+
+  expect(countThumbnails()).toBe(1);
+});
+
+test.each([
+  ['transparent', [0, 0, 0, 0], [255, 255, 255, 255]],
+  ['translucent', [255, 0, 0, 102], [255, 153, 153, 255]],
+  ['opaque', [10, 20, 30, 255], [10, 20, 30, 255]],
+])(
+  'a PNG that is %s is stored as it looks on white',
+  async (_description, color, expectedColor) => {
+    media.selectedImages = [{ format: 'png', width: 40, height: 30, color }];
+
+    await pressControl('Gallery');
+
+    const [uri] = listFileUris(Paths.document);
+    expect(await readImage(uri)).toMatchObject({ format: 'jpeg', color: expectedColor });
   },
 );
+
+test('no original stays in the cache, not even an unreadable one', async () => {
+  media.selectedImages = [{ format: 'corrupt' }, buildImage('boiler')];
+
+  await takePhoto();
+  await pressControl('Gallery');
+
+  expect(listFileUris(Paths.cache)).toEqual([]);
+});
+
+describe('after Submit, while no upload has finished', () => {
+  let upload;
+
+  beforeEach(async () => {
+    media.selectedImages = [1, 2, 3].map(buildImage);
+    await pressControl('Gallery');
+    upload = jest.spyOn(File.prototype, 'upload').mockReturnValue(new Promise(jest.fn()));
+    await pressControl('Submit');
+  });
+
+  afterEach(() => upload.mockRestore());
+
+  test("every photo is with the system's background upload", () => {
+    const expectedOptions = { sessionType: 'background', uploadType: UploadType.MULTIPART };
+
+    expect(upload.mock.calls.map(([, options]) => options)).toMatchObject(
+      Array(3).fill(expectedOptions),
+    );
+  });
+
+  test('the report says whether the app must stay open', () => {
+    const advice = Platform.OS === 'ios' ? /when you put the phone away/ : /Keep the app open/;
+
+    expect(screen.getByText(advice)).toBeVisible();
+  });
+});
 
 if (Platform.OS === 'android') {
   test('a kill behind the picker leaves the draft whole and the photo in its field', async () => {
@@ -125,6 +181,17 @@ if (Platform.OS === 'android') {
 
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('valve');
     expect(countThumbnails()).toBe(1);
+  });
+
+  test('after a low-memory kill behind the picker, the field says to pick again', async () => {
+    media.isKilledBehindPicker = true;
+    await pressControl('Gallery');
+    media.pendingResult = null;
+
+    closeApp();
+    await launchApp(backend);
+
+    expect(screen.getByText(/Choose them again/)).toBeVisible();
   });
 }
 
@@ -158,4 +225,23 @@ test('sharing a PDF again replaces its file', async () => {
 
   const [uri] = shareAsync.mock.lastCall;
   expect(Buffer.from(await new File(uri).bytes()).toString()).toBe('second');
+});
+
+test('a shared PDF is deleted at the next launch', async () => {
+  await expoSharing.sharePdf(new Blob(['%PDF']), 'Report-1.pdf');
+
+  await relaunchOnMyReports(backend);
+
+  expect(listFileUris(Paths.cache)).toEqual([]);
+});
+
+test('a shared PDF is deleted at sign-out', async () => {
+  closeApp();
+  await launchApp(backend, '/settings');
+  await expoSharing.sharePdf(new Blob(['%PDF']), 'Report-1.pdf');
+
+  await pressControl('Sign out');
+  await pressControl(/^Sign out/);
+
+  expect(listFileUris(Paths.cache)).toEqual([]);
 });

@@ -2,7 +2,10 @@ import { sortBy } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildVisibleAgenda, buildVisibleAlerts } from '@/lib/phone/agenda/overlay';
+import { hasUnreadableRecords } from '@/lib/phone/replica/replica';
+import { findReport } from '@/lib/phone/reports/reportRecords';
 import { dropRequest } from '@/test/lib/phone/support/networkFaults';
+import { fillDraft } from '@/test/lib/phone/support/scenarios';
 import { TestClock } from '@/test/support/testClock';
 
 import phoneStorage from './fixtures/1.1.0/phoneStorage.json';
@@ -29,7 +32,7 @@ describe.for([1, 2])('storage of release 1.1.0, at offline launch %i', (launchCo
   });
 
   test('keeps the alerts', () => {
-    const alerts = buildVisibleAlerts(phone.state);
+    const alerts = buildVisibleAlerts(phone.state, phone.engine.userId);
 
     expect(sortBy(alerts, ['id'])).toMatchObject(sortBy(phoneView.alerts, ['id']));
   });
@@ -53,10 +56,32 @@ describe.for([1, 2])('storage of release 1.1.0, at offline launch %i', (launchCo
   test('keeps the list of received reports', () => {
     const expectedReports = sortBy(phoneView.receivedReports, ['id']);
 
-    expect(sortBy(phone.state.receivedReports, ['id'])).toMatchObject(expectedReports);
+    expect(sortBy(phone.state.replica.records.reports, ['id'])).toMatchObject(expectedReports);
+  });
+
+  test('can read every downloaded record, and knows which days they cover', () => {
+    expect(hasUnreadableRecords(phone.state.replica)).toBe(false);
+    expect(phone.state.replica.coverage).not.toBeNull();
+  });
+
+  test('starts a report on the current template', async () => {
+    const { appointments } = buildVisibleAgenda(phone.state, phone.engine.userId);
+
+    const localId = await fillDraft(phone, appointments.at(-1));
+
+    expect(findReport(phone.engine, localId)).toMatchObject({ templateVersion: 2 });
   });
 
   test('keeps the settings', () => {
     expect(phone.state.settings).toMatchObject(phoneView.settings);
   });
+});
+
+test('a phone with no room for two copies keeps its agenda through the update', async () => {
+  const phone = createUpgradedPhone({ clock: new TestClock() });
+  phone.storage.capacity = phone.storage.getUsedLength() + 4000;
+
+  await phone.launch();
+
+  expect(buildVisibleAgenda(phone.state, phone.engine.userId)).toMatchObject(phoneView.agenda);
 });

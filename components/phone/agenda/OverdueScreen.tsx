@@ -1,5 +1,6 @@
 import { PhonePage } from '@/components/phone/PhonePage';
 import { EmptyView } from '@/components/ui/States';
+import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { buildOverdueRows } from '@/lib/phone/agenda/agendaRows';
@@ -8,6 +9,7 @@ import { AgendaList } from './AgendaList';
 
 export function OverdueScreen() {
   const now = useCurrentTime();
+  const isDownloaded = useEngineState(({ replica }) => replica.coverage !== null);
   const rows = buildOverdueRows(useStoredAgenda(), now);
   return (
     <PhonePage back title="Overdue" scroll={false}>
@@ -16,7 +18,15 @@ export function OverdueScreen() {
         rows={rows}
         now={now}
         emptyView={
-          <EmptyView icon="check-circle" title="Nothing overdue" message="You are up to date." />
+          isDownloaded ? (
+            <EmptyView icon="check-circle" title="Nothing overdue" message="You are up to date." />
+          ) : (
+            <EmptyView
+              icon="cloud-off"
+              title="Not downloaded yet"
+              message="Overdue work appears once the phone can sync."
+            />
+          )
         }
       />
     </PhonePage>

@@ -31,7 +31,7 @@ const EMPTY_VIEW_BY_STATUS = {
     <EmptyView
       icon="cloud-off"
       title="Not downloaded yet"
-      message="Connect to the internet to see these dates."
+      message="These dates appear once the phone can sync."
     />
   ),
 };

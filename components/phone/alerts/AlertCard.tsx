@@ -1,4 +1,4 @@
-import type { Alert, AlertKind } from '@crewdocket/domain/schemas/alert';
+import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,14 +10,15 @@ import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { describeAlert } from '@/lib/phone/alerts/alertText';
 
-const KIND_DISPLAY: Record<AlertKind, { icon: IconName; tone: Tone }> = {
+const KIND_DISPLAY: Record<SyncedAlert['kind'], { icon: IconName; tone: Tone }> = {
   assigned: { icon: 'calendar', tone: 'info' },
   moved: { icon: 'clock', tone: 'warning' },
   cancelled: { icon: 'x-circle', tone: 'danger' },
   unassigned: { icon: 'user-minus', tone: 'neutral' },
+  unknown: { icon: 'bell', tone: 'info' },
 };
 
-export function AlertCard({ alert, onPress }: { alert: Alert; onPress: () => void }) {
+export function AlertCard({ alert, onPress }: { alert: SyncedAlert; onPress: () => void }) {
   const { tones } = useAppTheme();
   const formatter = useFormatter();
   const { icon, tone } = KIND_DISPLAY[alert.kind];

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { DeletePhoneAccountButton } from '@/components/phone/DeletePhoneAccountButton';
+import { SyncProblemBanner } from '@/components/phone/SyncProblemBanner';
 import { useSignOut } from '@/components/phone/useSignOut';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
 import { AppText } from '@/components/ui/AppText';
@@ -28,6 +29,7 @@ export function DeviceGatePage({ title, reason }: { title: string; reason: strin
           · Connect to check again.
         </Banner>
       )}
+      <SyncProblemBanner />
       {unsentWork !== '' && (
         <Banner tone="info" icon="upload-cloud">
           Not yet sent: {unsentWork}. Your work is safe on this phone.

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 
+import { PrivacyPolicyButton } from '@/components/phone/PrivacyPolicyButton';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -25,6 +26,7 @@ export function WelcomeScreen() {
           icon="user-plus"
           onPress={() => router.navigate('/join')}
         />
+        <PrivacyPolicyButton small variant="plain" />
       </Column>
     </EntryPage>
   );

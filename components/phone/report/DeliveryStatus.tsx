@@ -7,7 +7,10 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useReportActions } from '@/hooks/phone/reports';
+import { useDeliveryObstacle } from '@/hooks/phone/sync';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
 
@@ -17,6 +20,24 @@ const ABANDON_CONFIRMATION = {
   confirmLabel: 'Stop sending',
   destructive: true,
 };
+
+const WAITING_MESSAGES = {
+  offline: 'The report is safe on this phone and is sent as soon as there is a connection.',
+  error: 'The report is safe on this phone and is sent once the problem above is solved.',
+  sending: 'Keep the app open until the office has the report.',
+};
+
+function UploadAdvice() {
+  const { hasBackgroundUpload } = usePhoneServices();
+  const areAllHandedOver = useEngineState(({ waitingUploadCount }) => waitingUploadCount === 0);
+  return (
+    <AppText variant="label" color="muted">
+      {hasBackgroundUpload && areAllHandedOver
+        ? 'The photos keep sending when you put the phone away. Do not swipe the app closed.'
+        : 'Keep the app open until the photos are sent.'}
+    </AppText>
+  );
+}
 
 export function PhotoProgress({ entry: { photoCount, receipt } }: { entry: ReportEntry }) {
   const sentCount = photoCount - (receipt?.missingPhotos.length ?? photoCount);
@@ -69,11 +90,12 @@ function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
 export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
   const { formatInstant } = useFormatter();
   const { receipt, status } = entry;
+  const obstacle = useDeliveryObstacle(entry.localId);
 
   if (receipt === null) {
     return (
       <Banner icon="clock" title="Queued.">
-        The report is safe on this phone and is sent as soon as there is a connection.
+        {WAITING_MESSAGES[obstacle ?? 'sending']}
       </Banner>
     );
   }
@@ -83,6 +105,7 @@ export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
         No. {receipt.number}, {formatInstant(receipt.receivedAt, 'dateTime')}
       </Banner>
       {status !== 'submitted' && <PhotoProgress entry={entry} />}
+      {status === 'sending' && obstacle === undefined && <UploadAdvice />}
       {status === 'needs_attention' && <FailedPhotos entry={entry} />}
     </>
   );

@@ -2,6 +2,7 @@ import { PhonePage } from '@/components/phone/PhonePage';
 import { AppearanceControl } from '@/components/shared/account/AppearanceControl';
 import { Card } from '@/components/ui/Card';
 
+import { AboutSettings } from './AboutSettings';
 import { AccountSettings } from './AccountSettings';
 import { NavigationSettings } from './NavigationSettings';
 import { NotificationSettings } from './NotificationSettings';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
         <AppearanceControl />
       </Card>
       <AccountSettings />
+      <AboutSettings />
     </PhonePage>
   );
 }

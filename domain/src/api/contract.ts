@@ -20,6 +20,7 @@ import { licencesApi } from './licences';
 import { projectsApi } from './projects';
 import { reportsApi } from './reports';
 import { seriesApi } from './series';
+import { syncApi } from './sync';
 import { templatesApi } from './templates';
 import { usersApi } from './users';
 
@@ -46,6 +47,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   projects: projectsApi,
   reports: reportsApi,
   series: seriesApi,
+  sync: syncApi,
   templates: templatesApi,
   users: usersApi,
 };

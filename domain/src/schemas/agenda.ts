@@ -15,7 +15,6 @@ export const agendaQuerySchema = rangeSchema
     includeOverdue: queryFlagSchema.optional(),
   })
   .superRefine(checkRangeLength);
-export type AgendaQuery = z.infer<typeof agendaQuerySchema>;
 
 export const scheduleSchema = z.object({
   appointments: z.array(appointmentSchema),

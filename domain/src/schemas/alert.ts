@@ -20,3 +20,9 @@ export const alertSchema = z.object({
   readAt: instantSchema.nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+/** An app that is older than the alert's kind can still say which item changed. */
+export const syncedAlertSchema = alertSchema.extend({
+  kind: z.enum([...ALERT_KINDS, 'unknown']).catch('unknown'),
+});
+export type SyncedAlert = z.infer<typeof syncedAlertSchema>;

@@ -55,6 +55,14 @@ export const templateSchema = z.object({
 });
 export type ReportTemplate = z.infer<typeof templateSchema>;
 
+/**
+ * Strict, because an app that ignored a field's option would collect wrong answers. The server
+ * must therefore leave out an option that a field does not use.
+ */
+export const syncedTemplateSchema = templateSchema.extend({
+  fields: z.array(templateFieldSchema.strict()),
+});
+
 export const templateInputSchema = z.object({
   fields: z
     .array(templateFieldSchema, 'Add at least one field')

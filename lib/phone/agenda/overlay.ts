@@ -1,13 +1,13 @@
+import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
-import type { Schedule } from '@crewdocket/domain/schemas/agenda';
-import type { Alert } from '@crewdocket/domain/schemas/alert';
+import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
+import { applyActions, getOrderingKeys } from '../commands/commands';
 import type { EngineState } from '../engineContext';
-import { applyActionToAlerts, applyActionToSchedule } from './applyAction';
-import { isWorkCommand } from '../outbox/outboxAction';
 import { isEditable, type LocalReport } from '../reports/localReport';
 
 /** `isWaiting` is true while a change to the item is in the outbox. */
@@ -19,52 +19,56 @@ export interface VisibleAgenda {
   activities: AgendaActivity[];
 }
 
-type AgendaSources = Pick<EngineState, 'agenda' | 'browsedAgenda' | 'actions' | 'reports'>;
+export type RecordSources = Pick<EngineState, 'replica' | 'browsedReplica' | 'actions'>;
+
+export function getRecordSources({ replica, browsedReplica, actions }: EngineState): RecordSources {
+  return { replica, browsedReplica, actions };
+}
+
+/** The downloaded records of a collection, as they will be once the outbox is sent. */
+function listVisibleRecords<Name extends CollectionName>(
+  name: Name,
+  { replica, browsedReplica, actions }: RecordSources,
+  userId: string,
+): CollectionItems[Name][] {
+  const records = unionBy<CollectionItems[Name], string>(
+    replica.records[name],
+    browsedReplica.records[name],
+    ({ id }) => id,
+  );
+  return applyActions(name, records, actions, userId);
+}
 
 /** The reports that count for Mark done: those that the server has or is about to receive. */
 export function listFiledReports(reports: LocalReport[]): LocalReport[] {
   return reports.filter((report) => !isEditable(report));
 }
 
-function mergeSchedules(schedules: Schedule[]): Schedule {
-  const appointments = schedules.flatMap((schedule) => schedule.appointments);
-  const activities = schedules.flatMap((schedule) => schedule.activities);
-  return {
-    appointments: uniqBy(appointments, ({ id }) => id),
-    activities: uniqBy(activities, ({ id }) => id),
-  };
-}
-
-/** The downloaded work in time order, as it will be once the outbox is sent. */
+/** The visible work in time order. */
 export function buildVisibleAgenda(
-  { agenda, browsedAgenda, actions, reports }: AgendaSources,
+  sources: RecordSources & Pick<EngineState, 'reports'>,
   userId: string,
 ): VisibleAgenda {
-  let schedule = mergeSchedules([agenda, browsedAgenda].filter((source) => source !== null));
-  for (const action of actions) {
-    schedule = applyActionToSchedule(schedule, action, userId);
-  }
-  const workCommands = actions.map(({ command }) => command).filter(isWorkCommand);
-  const waitingIds = new Set(workCommands.map(({ itemId }) => itemId));
-  const reportedIds = new Set(listFiledReports(reports).map(({ appointmentId }) => appointmentId));
-
+  const appointments = listVisibleRecords('appointments', sources, userId);
+  const activities = listVisibleRecords('activities', sources, userId);
+  const waitingIds = new Set(sources.actions.flatMap(getOrderingKeys));
+  const filedReports = listFiledReports(sources.reports);
+  const reportedIds = new Set(filedReports.map(({ appointmentId }) => appointmentId));
   return {
-    appointments: sortBy(schedule.appointments, ['startsAt', 'id']).map((appointment) => ({
+    appointments: sortBy(appointments, ['startsAt', 'id']).map((appointment) => ({
       ...appointment,
       hasReport: appointment.hasReport || reportedIds.has(appointment.id),
       isWaiting: waitingIds.has(appointment.id),
     })),
-    activities: sortBy(schedule.activities, ['dueAt', 'id']).map((activity) => ({
+    activities: sortBy(activities, ['dueAt', 'id']).map((activity) => ({
       ...activity,
       isWaiting: waitingIds.has(activity.id),
     })),
   };
 }
 
-/** The downloaded alerts, with the queued read receipts applied. */
-export function buildVisibleAlerts({
-  alerts,
-  actions,
-}: Pick<EngineState, 'alerts' | 'actions'>): Alert[] {
-  return actions.reduce(applyActionToAlerts, alerts);
+/** The visible alerts, newest first. */
+export function buildVisibleAlerts(sources: RecordSources, userId: string): SyncedAlert[] {
+  const alerts = listVisibleRecords('alerts', sources, userId);
+  return orderBy(alerts, ['createdAt', 'id'], ['desc', 'desc']);
 }

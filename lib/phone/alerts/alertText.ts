@@ -1,23 +1,28 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import type { Alert, AlertKind } from '@crewdocket/domain/schemas/alert';
+import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
-export const ALERT_TITLES: Record<WorkItemType, Record<AlertKind, string>> = {
+export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], string>> = {
   appointment: {
     assigned: 'New appointment',
     moved: 'Appointment moved',
     cancelled: 'Appointment cancelled',
     unassigned: 'Removed from appointment',
+    unknown: 'Appointment changed',
   },
   activity: {
     assigned: 'New activity',
     moved: 'Activity moved',
     cancelled: 'Activity cancelled',
     unassigned: 'Removed from activity',
+    unknown: 'Activity changed',
   },
 };
 
-function describeTime({ itemType, itemCount, scheduledAt }: Alert, formatter: Formatter): string {
+function describeTime(
+  { itemType, itemCount, scheduledAt }: SyncedAlert,
+  formatter: Formatter,
+): string {
   const time = formatter.formatInstant(scheduledAt, 'dayTime');
   if (itemCount > 1) {
     return `${itemCount} visits from ${time}`;
@@ -25,7 +30,10 @@ function describeTime({ itemType, itemCount, scheduledAt }: Alert, formatter: Fo
   return itemType === 'activity' ? `Due ${time}` : time;
 }
 
-export function describeAlert(alert: Alert, formatter: Formatter): { title: string; body: string } {
+export function describeAlert(
+  alert: SyncedAlert,
+  formatter: Formatter,
+): { title: string; body: string } {
   return {
     title: ALERT_TITLES[alert.itemType][alert.kind],
     body: `${alert.title}\n${describeTime(alert, formatter)}`,

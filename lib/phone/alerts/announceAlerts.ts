@@ -1,6 +1,7 @@
 import { createFormatter } from '@crewdocket/domain/format';
-import type { Alert } from '@crewdocket/domain/schemas/alert';
+import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 
+import { buildVisibleAlerts } from '../agenda/overlay';
 import { updateCache, type EngineContext } from '../engineContext';
 import { describeAlert } from './alertText';
 
@@ -9,7 +10,10 @@ export function getAlertNotificationId(itemId: string): string {
   return `alert.${itemId}`;
 }
 
-async function showNotifications({ services }: EngineContext, alerts: Alert[]): Promise<void> {
+async function showNotifications(
+  { services }: EngineContext,
+  alerts: SyncedAlert[],
+): Promise<void> {
   const formatter = createFormatter({});
   const oldestFirst = [...alerts].reverse();
   for (const alert of oldestFirst) {
@@ -26,7 +30,8 @@ async function showNotifications({ services }: EngineContext, alerts: Alert[]): 
 export function announceAlerts(context: EngineContext): Promise<void> {
   const { store, services } = context;
   return context.enqueueNotificationTask(async () => {
-    const { alerts, announcedAlertIds, settings, bannerAlertIds } = store.getState();
+    const { announcedAlertIds, settings, bannerAlertIds } = store.getState();
+    const alerts = buildVisibleAlerts(store.getState(), context.userId);
     const isForeground = services.lifecycle.isForeground();
     const newAlerts = alerts.filter(
       ({ id, readAt }) => readAt === null && !announcedAlertIds?.includes(id),

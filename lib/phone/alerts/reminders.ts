@@ -6,7 +6,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import type { LocalNotification } from '@/services/phone/notifications';
 
 import { buildVisibleAgenda } from '../agenda/overlay';
-import type { EngineContext } from '../engineContext';
+import type { EngineContext, EngineState } from '../engineContext';
 import { resolveAccess } from '../sync/deviceGate';
 
 /** iOS keeps at most 64 scheduled notifications. */
@@ -40,10 +40,14 @@ function buildReminder(
   return { notification, triggerAt };
 }
 
+function areRemindersOn(state: EngineState, now: Date): boolean {
+  return state.settings.remindersEnabled && resolveAccess(state, now) === 'granted';
+}
+
 function listReminders({ store, userId }: EngineContext, now: Date): Reminder[] {
   const state = store.getState();
-  const { remindersEnabled, reminderLeadMinutes } = state.settings;
-  if (!remindersEnabled || resolveAccess(state, now) !== 'granted') {
+  const { reminderLeadMinutes } = state.settings;
+  if (!areRemindersOn(state, now)) {
     return [];
   }
   const formatter = createFormatter({});
@@ -52,6 +56,15 @@ function listReminders({ store, userId }: EngineContext, now: Date): Reminder[] 
     .filter((item) => new Date(item.startsAt) > now && isAwaitingStart(item, userId))
     .slice(0, MAX_REMINDER_COUNT)
     .map((item) => buildReminder(item, reminderLeadMinutes, formatter));
+}
+
+/** A full phone stores fewer days than it has scheduled reminders for. */
+function isBeyondCoverage({ store }: EngineContext, reminderId: string, now: Date): boolean {
+  const state = store.getState();
+  const triggerAt = new Date(Number(reminderId.split('.').at(-1)));
+  const coveredUntil = state.replica.coverage?.range.to;
+  const isCovered = coveredUntil !== undefined && triggerAt < new Date(coveredUntil);
+  return areRemindersOn(state, now) && !isCovered;
 }
 
 /** Returns the function that makes the scheduled notifications match the agenda and settings. */
@@ -68,7 +81,8 @@ export function createReminderReconciler(context: EngineContext) {
     );
     const scheduledIds = await notifications.listScheduledIds();
 
-    for (const id of scheduledIds.filter((scheduledId) => !reminders.has(scheduledId))) {
+    const isObsolete = (id: string) => !reminders.has(id) && !isBeyondCoverage(context, id, now);
+    for (const id of scheduledIds.filter(isObsolete)) {
       await notifications.cancelScheduled(id);
     }
     for (const [id, reminder] of reminders) {
@@ -81,10 +95,6 @@ export function createReminderReconciler(context: EngineContext) {
     appliedReminders = reminders;
   }
 
-  return async ({ rescheduleAll = false } = {}) => {
-    // Without an agenda copy, the reminders already scheduled are the best that is known.
-    if (context.store.getState().agenda !== null) {
-      await context.enqueueNotificationTask(() => reconcileReminders(rescheduleAll));
-    }
-  };
+  return ({ rescheduleAll = false } = {}) =>
+    context.enqueueNotificationTask(() => reconcileReminders(rescheduleAll));
 }

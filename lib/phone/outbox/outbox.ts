@@ -1,27 +1,18 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 
-import type { EngineContext } from '../engineContext';
-import { isWorkCommand, type Command } from './outboxAction';
-import { probeServer } from './probeServer';
 import { sendAction } from './sendAction';
+import { attemptSend } from './sendErrors';
 import { sendReport } from './sendReport';
+import { getOrderingKeys } from '../commands/commands';
+import type { EngineContext } from '../engineContext';
 import type { StoredRecords } from '../storage/recordStorage';
 
-/** A user has one running clock, so its commands are also ordered across appointments. */
-const CLOCK_KEY = 'clock';
-
 interface OutboxEntry {
+  id: string;
   sequence: number;
   /** An entry is sent only after every earlier entry that shares one of these keys. */
   orderingKeys: string[];
   send: () => Promise<void>;
-}
-
-function getOrderingKeys(command: Command): string[] {
-  if (!isWorkCommand(command)) {
-    return [];
-  }
-  return command.type === 'completeActivity' ? [command.itemId] : [command.itemId, CLOCK_KEY];
 }
 
 function listEntries(context: EngineContext): OutboxEntry[] {
@@ -29,30 +20,28 @@ function listEntries(context: EngineContext): OutboxEntry[] {
   const reportEntries = reports
     .filter(({ status }) => status === 'queued')
     .map((report) => ({
+      id: report.localId,
       sequence: report.sequence,
       orderingKeys: [report.appointmentId],
       send: () => sendReport(context, report),
     }));
   const actionEntries = actions.map((action) => ({
+    id: action.id,
     sequence: action.sequence,
-    orderingKeys: getOrderingKeys(action.command),
+    orderingKeys: getOrderingKeys(action),
     send: () => sendAction(context, action),
   }));
   return sortBy([...reportEntries, ...actionEntries], ['sequence']);
 }
 
-/** Tries each queued entry once, unless `probeServer` rejects. An entry that fails stays queued. */
+/** Tries each queued entry once, unless the server is failing. An entry that fails stays queued. */
 export async function sendOutbox(context: EngineContext): Promise<void> {
   const blockedKeys = new Set<string>();
-  for (const { orderingKeys, send } of listEntries(context)) {
-    const blockLaterEntries = () => orderingKeys.forEach((key) => blockedKeys.add(key));
-    if (orderingKeys.some((key) => blockedKeys.has(key))) {
-      blockLaterEntries();
-    } else {
-      await send().catch(() => {
-        blockLaterEntries();
-        return probeServer(context);
-      });
+  for (const { id, orderingKeys, send } of listEntries(context)) {
+    const isBlocked = orderingKeys.some((key) => blockedKeys.has(key));
+    const isSent = !isBlocked && (await attemptSend(context, id, send));
+    if (!isSent) {
+      orderingKeys.forEach((key) => blockedKeys.add(key));
     }
   }
 }

@@ -3,24 +3,24 @@ import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { buildVisibleAgenda, buildVisibleAlerts } from '../agenda/overlay';
+import type { Command } from '../commands/commands';
 import { getTimestamp, type EngineContext } from '../engineContext';
-import type { Command, WorkCommand } from './outboxAction';
 import { getRecordKey, writeRecord } from '../storage/recordStorage';
 
 function queueCommand(context: EngineContext, command: Command): Promise<void> {
-  const { store, storage, services } = context;
+  const { store, services } = context;
   const performedAt = getTimestamp(context);
   return context.enqueueRecordTask(async () => {
     const sequence = store.getState().lastSequence + 1;
     const action = { id: services.generateId(), sequence, performedAt, command };
-    await writeRecord(storage, getRecordKey('action', action.id), action);
+    await writeRecord(context, getRecordKey('action', action.id), action);
     store.setState(({ actions }) => ({ actions: [...actions, action], lastSequence: sequence }));
   });
 }
 
 export async function queueWorkCommand(
   context: EngineContext,
-  type: WorkCommand['type'],
+  type: Extract<Command, { itemId: string; title: string }>['type'],
   itemId: string,
 ): Promise<void> {
   const { appointments, activities } = buildVisibleAgenda(context.store.getState(), context.userId);
@@ -45,7 +45,7 @@ export async function queueSeenReceipt(
 
 /** Marks the unread alerts about `itemId` as read, or all unread alerts without it. */
 export async function queueAlertsRead(context: EngineContext, itemId?: string): Promise<void> {
-  const alertIds = buildVisibleAlerts(context.store.getState())
+  const alertIds = buildVisibleAlerts(context.store.getState(), context.userId)
     .filter((alert) => alert.readAt === null && (itemId === undefined || alert.itemId === itemId))
     .map(({ id }) => id);
   if (alertIds.length > 0) {

@@ -1,31 +1,23 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
 import { sortBy } from 'es-toolkit/array/sortBy';
+import { Semaphore } from 'es-toolkit/promise';
 
 import type { EngineContext } from '../engineContext';
-import { probeServer } from './probeServer';
 import { catchRefusal } from './refusal';
-import { applyReceipt, receiptSchema, type LocalReport } from '../reports/localReport';
+import { attemptSend } from './sendErrors';
+import {
+  applyReceipt,
+  listPendingPhotos,
+  receiptSchema,
+  type PendingPhoto,
+} from '../reports/localReport';
 import { updateReport } from '../reports/reportRecords';
 
-interface PendingPhoto {
-  localId: string;
-  reportId: string;
-  hash: string;
-}
+/** Uploads are handed to the system together, because a suspended app cannot start the next. */
+const CONCURRENT_UPLOAD_COUNT = 10;
 
-function listPendingPhotos({
-  localId,
-  status,
-  receipt,
-  failedPhotos,
-}: LocalReport): PendingPhoto[] {
-  if (status !== 'sending' || receipt === null) {
-    return [];
-  }
-  const hashes = difference(receipt.missingPhotos, failedPhotos);
-  return hashes.map((hash) => ({ localId, reportId: receipt.id, hash }));
-}
+const UPLOAD_PHOTO = { ...reportsApi.uploadPhoto, response: receiptSchema };
 
 function markPhotoFailed(
   context: EngineContext,
@@ -46,21 +38,58 @@ async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<v
     return markPhotoFailed(context, photo, 'A photo is no longer on this phone.');
   }
   const { response, refusal } = await catchRefusal(
-    context.api.request(reportsApi.uploadPhoto, { params: { id: photo.reportId }, file }),
+    context.api.request(
+      UPLOAD_PHOTO,
+      { params: { id: photo.reportId }, file },
+      { signal: context.closeSignal },
+    ),
   );
   if (refusal !== undefined) {
     return markPhotoFailed(context, photo, refusal.message);
   }
-  const receipt = receiptSchema.parse(response);
-  return updateReport(context, photo.localId, (report) => applyReceipt(report, receipt));
+  return updateReport(context, photo.localId, (report) => {
+    // The receipts of concurrent uploads arrive in any order.
+    const missingPhotos = intersection(
+      response.missingPhotos,
+      (report.receipt ?? response).missingPhotos,
+    );
+    return applyReceipt(report, { ...response, missingPhotos });
+  });
 }
 
-/** Tries each pending photo once, unless `probeServer` rejects. A photo that fails stays pending. */
-export async function sendPhotos(context: EngineContext): Promise<void> {
-  const { reports } = context.store.getState();
-  for (const photo of sortBy(reports, ['sequence']).flatMap(listPendingPhotos)) {
-    await sendPhoto(context, photo).catch(() => probeServer(context));
+/**
+ * Returns a function that starts an upload for each pending photo that has none, and resolves once
+ * all have ended. A photo that fails stays pending.
+ */
+export function createPhotoUploader(context: EngineContext): () => Promise<void> {
+  const { store } = context;
+  const uploadsByPhotoId = new Map<string, Promise<void>>();
+  const firstAttempts = new Semaphore(CONCURRENT_UPLOAD_COUNT);
+  // On a weak link, uploads that share it can all time out where one alone gets through.
+  const retries = new Semaphore(1);
+
+  async function uploadPhoto(photo: PendingPhoto, pass: AbortController): Promise<void> {
+    const semaphore = photo.id in store.getState().sendErrors ? retries : firstAttempts;
+    store.setState(({ waitingUploadCount }) => ({ waitingUploadCount: waitingUploadCount + 1 }));
+    await semaphore.acquire();
+    store.setState(({ waitingUploadCount }) => ({ waitingUploadCount: waitingUploadCount - 1 }));
+    if (!pass.signal.aborted) {
+      await attemptSend(context, photo.id, () => sendPhoto(context, photo)).catch(() =>
+        pass.abort(),
+      );
+    }
+    semaphore.release();
+    uploadsByPhotoId.delete(photo.id);
   }
+
+  return async () => {
+    const pass = new AbortController();
+    const photos = sortBy(store.getState().reports, ['sequence']).flatMap(listPendingPhotos);
+    for (const photo of photos.filter(({ id }) => !uploadsByPhotoId.has(id))) {
+      uploadsByPhotoId.set(photo.id, uploadPhoto(photo, pass));
+    }
+    await Promise.all(uploadsByPhotoId.values());
+  };
 }
 
 /** Queues the report again. The repeat's receipt lists the photos that are still missing. */

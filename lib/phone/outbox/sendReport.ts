@@ -1,6 +1,6 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import type { ApiError } from '@crewdocket/domain/errors';
-import type { ReportSubmission } from '@crewdocket/domain/schemas/report';
+import { reportSchema, type ReportSubmission } from '@crewdocket/domain/schemas/report';
 import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
@@ -9,6 +9,12 @@ import { addNotice } from '../notices';
 import { catchRefusal } from './refusal';
 import { applyReceipt, receiptSchema, type LocalReport } from '../reports/localReport';
 import { findReport, saveReport, updateReport } from '../reports/reportRecords';
+
+// Parses only what is used, so that a value which this app does not know cannot block the outbox.
+const SUBMIT_REPORT = {
+  ...reportsApi.submit,
+  response: reportSchema.pick({ values: true, heading: true }).extend(receiptSchema.shape),
+};
 
 function buildSubmission(report: LocalReport): ReportSubmission {
   const { localId, appointmentId, templateId, templateVersion, values, heading } = report;
@@ -35,7 +41,7 @@ async function copyToNewDraft(context: EngineContext, report: LocalReport): Prom
 /** Stores the server's receipt or refusal of a queued report. Rejects when there is neither. */
 export async function sendReport(context: EngineContext, report: LocalReport): Promise<void> {
   const { response, refusal } = await catchRefusal(
-    context.api.request(reportsApi.submit, { body: buildSubmission(report) }),
+    context.api.request(SUBMIT_REPORT, { body: buildSubmission(report) }),
   );
   if (refusal !== undefined) {
     await updateReport(context, report.localId, (latest) => markRefused(latest, refusal));

@@ -1,6 +1,6 @@
 import { formatCount } from '@crewdocket/domain/format';
 
-import { isWorkCommand } from './outboxAction';
+import { isReceipt } from '../commands/commands';
 import type { StoredRecords } from '../storage/recordStorage';
 
 interface UnsentCounts {
@@ -14,7 +14,7 @@ export function countUnsentWork({ reports, actions }: StoredRecords): UnsentCoun
   const draftCount = unsentReports.filter(({ status }) => status === 'draft').length;
   return {
     reportCount: unsentReports.length - draftCount,
-    changeCount: actions.filter(({ command }) => isWorkCommand(command)).length,
+    changeCount: actions.filter((action) => !isReceipt(action)).length,
     draftCount,
   };
 }

@@ -4,11 +4,14 @@ import type { ReportValue } from '@crewdocket/domain/schemas/report';
 import { union } from 'es-toolkit/array/union';
 
 import type { EngineContext } from '../engineContext';
+import { logError } from '../errorLog';
 import { updateDraft } from './drafts';
 import { findReport } from './reportRecords';
 
 const IMPORT_FAILURE_MESSAGE =
   'A photo could not be added. It may be damaged, or the phone may be full.';
+
+const FULL_FIELD_MESSAGE = `A field holds ${LIMITS.photosPerField} photos. The others were not added.`;
 
 export interface PhotoTarget {
   localId: string;
@@ -30,10 +33,16 @@ export async function addPhoto(
 ): Promise<void> {
   const hash = await context.services.photoFiles
     .importPhoto(context.userId, sourceUri)
-    .catch(() => {
+    .catch((error: unknown) => {
+      logError(context.services, 'Import a photo', error);
       throw createApiError('invalid_photo', { message: IMPORT_FAILURE_MESSAGE });
     });
-  const hashes = union(readHashes(context, target), [hash]).slice(0, LIMITS.photosPerField);
+  const hashes = union(readHashes(context, target), [hash]);
+  // Older Android pickers ignore the limit on a selection.
+  if (hashes.length > LIMITS.photosPerField) {
+    throw createApiError('invalid_input', { message: FULL_FIELD_MESSAGE });
+  }
+  context.store.setState({ lostPick: null });
   await updateDraft(context, target.localId, { values: { [target.fieldKey]: hashes } });
 }
 
@@ -79,6 +88,11 @@ export async function recoverPendingPhotos(context: EngineContext): Promise<stri
     return undefined;
   }
   const target = { localId: draft.localId, fieldKey: draft.pendingPhotoFieldKey };
-  await completePick(context, target, context.services.gallery.takePendingImages());
+  const selection = context.services.gallery.takePendingImages();
+  await completePick(context, target, selection);
+  // The picker keeps its result only if the process survived. Low memory ends the process too.
+  if ((await selection).length === 0) {
+    context.store.setState({ lostPick: target });
+  }
   return draft.localId;
 }

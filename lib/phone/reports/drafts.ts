@@ -2,11 +2,13 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { assertValidSubmission } from '@crewdocket/domain/rules/reportSubmission';
 import { findReportSizeError } from '@crewdocket/domain/rules/reportValues';
 import { reportSubmissionSchema, type ReportValues } from '@crewdocket/domain/schemas/report';
-import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { parseInput } from '@crewdocket/domain/validation';
+import { difference } from 'es-toolkit/array/difference';
 
 import { getTimestamp, type EngineContext } from '../engineContext';
-import { isEditable, type LocalReport } from './localReport';
+import { createErrorLogger } from '../errorLog';
+import { requireCurrentTemplate } from './currentTemplate';
+import { isEditable, listReferencedPhotos, type LocalReport } from './localReport';
 import { findPinnedTemplate, pinTemplate } from './pinnedTemplates';
 import { findReport, removeReport, saveReportEdit, saveReport } from './reportRecords';
 
@@ -14,15 +16,6 @@ export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
 
 /** `values` is merged into the existing answers by field key. */
 export type DraftChanges = Partial<Pick<LocalReport, 'values' | 'pendingPhotoFieldKey'>>;
-
-function requireCurrentTemplate({ store }: EngineContext): ReportTemplate {
-  const template = store.getState().currentTemplate;
-  if (template === null) {
-    const message = 'The report form is not on this phone yet. Connect and try again.';
-    throw createApiError('unavailable', { message });
-  }
-  return template;
-}
 
 function requireReport(context: EngineContext, localId: string): LocalReport {
   const report = findReport(context, localId);
@@ -35,7 +28,7 @@ function requireReport(context: EngineContext, localId: string): LocalReport {
 /** Resolves with the `localId` of the appointment's editable report, or else of a new draft. */
 export function openDraft(context: EngineContext, target: DraftTarget): Promise<string> {
   return context.enqueueRecordTask(async () => {
-    const { reports } = context.store.getState();
+    const { reports, replica } = context.store.getState();
     const existingDraft = reports.find(
       (report) => report.appointmentId === target.appointmentId && isEditable(report),
     );
@@ -43,7 +36,7 @@ export function openDraft(context: EngineContext, target: DraftTarget): Promise<
       return existingDraft.localId;
     }
 
-    const template = requireCurrentTemplate(context);
+    const template = requireCurrentTemplate(replica);
     await pinTemplate(context, template);
     const localId = context.services.generateId();
     await saveReport(context, {
@@ -119,12 +112,30 @@ export function submitDraft(
   });
 }
 
+async function deletePhotosOf(
+  { store, services, userId }: EngineContext,
+  removedReport: LocalReport,
+): Promise<void> {
+  const { reports, unreadableReportCount } = store.getState();
+  if (unreadableReportCount > 0) {
+    // An unreadable report may refer to the same photos.
+    return;
+  }
+  const keptHashes = reports.flatMap(listReferencedPhotos);
+  for (const hash of difference(listReferencedPhotos(removedReport), keptHashes)) {
+    await services.photoFiles.deletePhoto(userId, hash);
+  }
+}
+
 /** Deletes an editable report, or abandons the failed photos of a received one. */
 export function discardReport(context: EngineContext, localId: string): Promise<void> {
   return context.enqueueRecordTask(async () => {
     const report = requireReport(context, localId);
     if (isEditable(report)) {
       await removeReport(context, localId);
+      await deletePhotosOf(context, report).catch(
+        createErrorLogger(context.services, 'Delete photos'),
+      );
     } else if (report.status === 'needs_attention') {
       await saveReport(context, {
         ...report,

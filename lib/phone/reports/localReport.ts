@@ -1,6 +1,7 @@
 import { headingSchema } from '@crewdocket/domain/schemas/heading';
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { reportSummarySchema, reportValuesSchema } from '@crewdocket/domain/schemas/report';
+import { difference } from 'es-toolkit/array/difference';
 import { z } from 'zod';
 
 export const receiptSchema = reportSummarySchema.pick({
@@ -41,6 +42,32 @@ export type LocalReport = z.infer<typeof localReportSchema>;
 /** True for a draft and for a report that the server refused. */
 export function isEditable({ status, receipt }: LocalReport): boolean {
   return status === 'draft' || (status === 'needs_attention' && receipt === null);
+}
+
+export function listReferencedPhotos({ values }: LocalReport): string[] {
+  return Object.values(values)
+    .filter((answer) => Array.isArray(answer))
+    .flat();
+}
+
+export interface PendingPhoto {
+  id: string;
+  localId: string;
+  reportId: string;
+  hash: string;
+}
+
+export function listPendingPhotos({
+  localId,
+  status,
+  receipt,
+  failedPhotos,
+}: LocalReport): PendingPhoto[] {
+  if (status !== 'sending' || receipt === null) {
+    return [];
+  }
+  const hashes = difference(receipt.missingPhotos, failedPhotos);
+  return hashes.map((hash) => ({ id: `${localId}/${hash}`, localId, reportId: receipt.id, hash }));
 }
 
 /** Derives the status of a received report from the photos that the server still lacks. */

@@ -6,12 +6,9 @@ import { unionBy } from 'es-toolkit/array/unionBy';
 import type { EngineContext } from '../engineContext';
 import { getRecordKey, writeRecord } from '../storage/recordStorage';
 
-export async function pinTemplate(
-  { store, storage }: EngineContext,
-  template: ReportTemplate,
-): Promise<void> {
-  await writeRecord(storage, getRecordKey('template', template.id), template);
-  store.setState(({ templates }) => ({
+export async function pinTemplate(context: EngineContext, template: ReportTemplate): Promise<void> {
+  await writeRecord(context, getRecordKey('template', template.id), template);
+  context.store.setState(({ templates }) => ({
     templates: unionBy(templates, [template], ({ id }) => id),
   }));
 }

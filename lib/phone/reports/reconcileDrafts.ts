@@ -1,4 +1,4 @@
-import type { Agenda } from '@crewdocket/domain/schemas/agenda';
+import type { Schedule } from '@crewdocket/domain/schemas/agenda';
 import { getHeading, type Heading } from '@crewdocket/domain/schemas/heading';
 import { signatureSchema } from '@crewdocket/domain/schemas/report';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -12,7 +12,7 @@ function listDrafts({ store }: EngineContext): LocalReport[] {
   return store.getState().reports.filter(({ status }) => status === 'draft');
 }
 
-function findHeading(agenda: Agenda, appointmentId: string): Heading | undefined {
+function findHeading(agenda: Schedule, appointmentId: string): Heading | undefined {
   const appointment = agenda.appointments.find(({ id }) => id === appointmentId);
   if (appointment !== undefined) {
     return getHeading(appointment);
@@ -34,7 +34,7 @@ async function removeDeletedDrafts(context: EngineContext, deletedIds: string[])
 async function refreshHeading(
   context: EngineContext,
   draft: LocalReport,
-  agenda: Agenda,
+  agenda: Schedule,
 ): Promise<void> {
   const heading = findHeading(agenda, draft.appointmentId);
   if (heading !== undefined && !isEqual(heading, draft.heading) && !isSigned(draft)) {
@@ -50,7 +50,9 @@ function isSigned({ values }: LocalReport): boolean {
  * Removes the drafts of appointments that the server lists as deleted. The other drafts follow
  * their appointment's heading until they are signed.
  */
-export async function reconcileDrafts(context: EngineContext, agenda: Agenda): Promise<void> {
-  await context.enqueueRecordTask(() => removeDeletedDrafts(context, agenda.deletedAppointmentIds));
-  await Promise.all(listDrafts(context).map((draft) => refreshHeading(context, draft, agenda)));
+export async function reconcileDrafts(context: EngineContext): Promise<void> {
+  const { records } = context.store.getState().replica;
+  const deletedIds = records.deletedAppointments.map(({ id }) => id);
+  await context.enqueueRecordTask(() => removeDeletedDrafts(context, deletedIds));
+  await Promise.all(listDrafts(context).map((draft) => refreshHeading(context, draft, records)));
 }

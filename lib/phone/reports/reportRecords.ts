@@ -14,8 +14,8 @@ function publishReport({ store }: EngineContext, report: LocalReport): void {
   }));
 }
 
-function writeReport({ storage }: EngineContext, report: LocalReport): Promise<void> {
-  return writeRecord(storage, getRecordKey('report', report.localId), report);
+function writeReport(context: EngineContext, report: LocalReport): Promise<void> {
+  return writeRecord(context, getRecordKey('report', report.localId), report);
 }
 
 /** Writes first, so that the screen never shows a status that a crash would undo. */

@@ -6,11 +6,19 @@ import { noop } from 'es-toolkit/function/noop';
 import { createSessionApi, type Api } from '@/lib/sessionApi';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
-import { createSessionStorage, extractTokens, type StoredTokens } from './sessionStorage';
+import {
+  createSessionStorage,
+  extractTokens,
+  tokenGrantSchema,
+  type StoredTokens,
+} from './sessionStorage';
+import { createErrorLogger } from '../errorLog';
 import { createTaskQueue } from '../taskQueue';
 
 /** An exchange this long means that the system suspended the app, so its token may be expired. */
 const SUSPENSION_MINUTES = 5;
+
+const REFRESH_TOKENS = { ...authApi.refresh, response: tokenGrantSchema };
 
 export interface PhoneApi extends Api {
   /** Removes the tokens from the phone and rejects every later request. */
@@ -48,9 +56,11 @@ export function createPhoneApi(
 
   async function refreshAccessToken(): Promise<string> {
     const startedAt = clock.getTime();
-    const grant = await backend.request(authApi.refresh, { body: { refreshToken } });
+    const grant = await backend.request(REFRESH_TOKENS, { body: { refreshToken } });
     // Using a successor invalidates the stored refresh token, so an unsaved one is never used.
-    await enqueueTokenTask(() => saveTokens(extractTokens(grant))).catch(noop);
+    await enqueueTokenTask(() => saveTokens(extractTokens(grant))).catch(
+      createErrorLogger(services, 'Save the tokens'),
+    );
     assertSignedIn();
     return wasSuspendedSince(startedAt) ? refreshAccessToken() : grant.accessToken;
   }

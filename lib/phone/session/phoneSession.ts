@@ -5,7 +5,6 @@ import type {
   JoinRequest,
   SessionGrant,
 } from '@crewdocket/domain/schemas/session';
-import { noop } from 'es-toolkit/function/noop';
 import { createStore } from 'zustand/vanilla';
 
 import type { PhoneServices } from '@/services/phone/phoneServices';
@@ -13,6 +12,7 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 import { openEngine, type Engine } from '../engine';
 import { createPhoneApi, type PhoneApi } from './phoneApi';
 import { createSessionStorage, extractTokens, type StoredTokens } from './sessionStorage';
+import { createErrorLogger } from '../errorLog';
 import { clearSyncedData, eraseUserData } from '../storage/cleanup';
 import { refreshDevice } from '../sync/deviceGate';
 import { createTaskQueue } from '../taskQueue';
@@ -36,10 +36,12 @@ function createPhoneSession(services: PhoneServices) {
   const store = createStore<PhoneSessionState>(() => ({ status: 'loading' }));
   const setState = (state: PhoneSessionState) => store.setState(state, true);
   const enqueueTransition = createTaskQueue();
+  const logFailure = createErrorLogger(services, 'Change the session');
   let latestUserId: string | undefined;
 
   async function openSession(account: Account, tokens: StoredTokens): Promise<SignedInState> {
-    const onSessionEnded = () => void enqueueTransition(() => endRevokedSession(api)).catch(noop);
+    const onSessionEnded = () =>
+      void enqueueTransition(() => endRevokedSession(api)).catch(logFailure);
     const api: PhoneApi = createPhoneApi(services, tokens, onSessionEnded);
     const engine = await openEngine(services, account.user.id, api);
     latestUserId = account.user.id;
@@ -63,7 +65,7 @@ function createPhoneSession(services: PhoneServices) {
       if (tokens?.userId === account.user.id) {
         return openSession(account, tokens);
       }
-      await clearSessionData(account.user.id).catch(noop);
+      await clearSessionData(account.user.id).catch(logFailure);
     }
     return { status: 'signedOut', wasEndedByServer: false };
   }
@@ -72,7 +74,7 @@ function createPhoneSession(services: PhoneServices) {
     const { status } = store.getState();
     if (status === 'loading' || status === 'unreadable') {
       // A read error, such as a keychain that is still locked, is not a sign-out.
-      setState(await readSession().catch(() => ({ status: 'unreadable' }) as const));
+      setState((await readSession().catch(logFailure)) ?? { status: 'unreadable' });
     }
   }
 
@@ -85,7 +87,7 @@ function createPhoneSession(services: PhoneServices) {
     await sessionStorage.writeAccount(account);
     const state = await openSession(account, tokens);
     // Every sync repeats a registration that fails here.
-    await refreshDevice(state.engine).catch(noop);
+    await refreshDevice(state.engine).catch(logFailure);
     setState(state);
   }
 
@@ -97,8 +99,8 @@ function createPhoneSession(services: PhoneServices) {
     await state.api.discardTokens();
     await state.engine.close();
     // Signing out must work offline. Without its tokens, the server's session is unusable.
-    state.api.revokeSession().catch(noop);
-    await clearSessionData(state.engine.userId).catch(noop);
+    state.api.revokeSession().catch(logFailure);
+    await clearSessionData(state.engine.userId).catch(logFailure);
     setState({ status: 'signedOut', wasEndedByServer });
   }
 

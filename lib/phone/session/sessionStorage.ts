@@ -1,6 +1,10 @@
 // A session is two entries: the tokens in secure storage and the account in ordinary storage.
 // Both are required, because the iOS keychain outlives a reinstallation.
-import { accountSchema, type Account, type SessionGrant } from '@crewdocket/domain/schemas/session';
+import {
+  accountSchema,
+  sessionGrantSchema,
+  type Account,
+} from '@crewdocket/domain/schemas/session';
 import { z } from 'zod';
 
 import type { PhoneServices } from '@/services/phone/phoneServices';
@@ -17,7 +21,13 @@ const storedTokensSchema = z.object({
 });
 export type StoredTokens = z.infer<typeof storedTokensSchema>;
 
-export function extractTokens({ user, accessToken, refreshToken }: SessionGrant): StoredTokens {
+/** A grant without the account, whose values a newer server may have extended. */
+export const tokenGrantSchema = sessionGrantSchema
+  .pick({ accessToken: true, refreshToken: true })
+  .extend({ user: z.object({ id: z.string() }) });
+type TokenGrant = z.infer<typeof tokenGrantSchema>;
+
+export function extractTokens({ user, accessToken, refreshToken }: TokenGrant): StoredTokens {
   return storedTokensSchema.parse({ userId: user.id, accessToken, refreshToken });
 }
 

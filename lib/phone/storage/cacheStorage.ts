@@ -1,26 +1,22 @@
 // The cache holds one entry per field of `cacheSchema`, and is cleared by a sign-out.
-import { alertSchema } from '@crewdocket/domain/schemas/alert';
 import { deviceSchema } from '@crewdocket/domain/schemas/device';
-import { reportSummarySchema } from '@crewdocket/domain/schemas/report';
-import { accountSchema } from '@crewdocket/domain/schemas/session';
-import { templateSchema } from '@crewdocket/domain/schemas/template';
 import { zipObject } from 'es-toolkit/array/zipObject';
 import { z } from 'zod';
 
 import type { UserStorage } from './userStorage';
 import { settingsSchema } from '../settings';
 
+export const cachedDeviceSchema = deviceSchema.pick({
+  id: true,
+  status: true,
+  licenceExpiresAt: true,
+});
+export type CachedDevice = z.infer<typeof cachedDeviceSchema>;
+
 const cacheSchema = z.object({
-  account: accountSchema.nullable().catch(null),
-  device: deviceSchema
-    .pick({ id: true, status: true, licenceExpiresAt: true })
-    .nullable()
-    .catch(null),
+  device: cachedDeviceSchema.nullable().catch(null),
   /** Whether the server's device and licence check refused the latest sync. */
   isAccessRefused: z.boolean().catch(false),
-  currentTemplate: templateSchema.nullable().catch(null),
-  receivedReports: z.array(reportSummarySchema).catch([]),
-  alerts: z.array(alertSchema).catch([]),
   /** Null until the first download of alerts. */
   announcedAlertIds: z.array(z.string()).nullable().catch(null),
   /** Messages about the user's own work, shown until they are dismissed. */
@@ -33,7 +29,7 @@ export type Cache = z.infer<typeof cacheSchema>;
 export async function readCache(storage: UserStorage): Promise<Cache> {
   const names = Object.keys(cacheSchema.shape);
   const entries = await Promise.all(
-    names.map((name) => storage.readEntry(`cache.${name}`).catch(() => undefined)),
+    names.map((name) => storage.readEntry(`cache.${name}`, z.unknown())),
   );
   return cacheSchema.parse(zipObject(names, entries));
 }

@@ -5,15 +5,14 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { getRecordKey, isRecordKey, readRecords } from './recordStorage';
 import { createUserStorage } from './userStorage';
-import type { LocalReport } from '../reports/localReport';
+import { listReferencedPhotos, type LocalReport } from '../reports/localReport';
 
 async function deleteUnreferencedPhotos(
   { photoFiles }: PhoneServices,
   userId: string,
   reports: LocalReport[],
 ): Promise<void> {
-  const answers = reports.flatMap(({ values }) => Object.values(values));
-  const referencedHashes = new Set(answers.filter((answer) => Array.isArray(answer)).flat());
+  const referencedHashes = new Set(reports.flatMap(listReferencedPhotos));
   for (const hash of await photoFiles.listPhotos(userId)) {
     if (!referencedHashes.has(hash)) {
       await photoFiles.deletePhoto(userId, hash);
@@ -27,7 +26,7 @@ export async function pruneRecords(
   userId: string,
   retainedCount: number,
 ): Promise<void> {
-  const storage = createUserStorage(services.storage, userId);
+  const storage = createUserStorage(services, userId);
   const { reports, templates, unreadableReportCount } = await readRecords(storage);
   const submittedReports = reports.filter(({ status }) => status === 'submitted');
   const expiredReports = sortBy(submittedReports, ['updatedAt']).reverse().slice(retainedCount);
@@ -50,14 +49,15 @@ export async function pruneRecords(
 
 /** Removes everything except the drafts and the outbox, with their templates and photos. */
 export async function clearSyncedData(services: PhoneServices, userId: string): Promise<void> {
-  const storage = createUserStorage(services.storage, userId);
+  const storage = createUserStorage(services, userId);
   const keys = await storage.listKeys();
   await Promise.all(keys.filter((key) => !isRecordKey(key)).map(storage.removeEntry));
   await pruneRecords(services, userId, 0);
+  await services.deleteTemporaryFiles();
 }
 
 export async function eraseUserData(services: PhoneServices, userId: string): Promise<void> {
-  const storage = createUserStorage(services.storage, userId);
+  const storage = createUserStorage(services, userId);
   const keys = await storage.listKeys();
   await Promise.all(keys.map(storage.removeEntry));
   await deleteUnreferencedPhotos(services, userId, []);

@@ -1,12 +1,12 @@
 // Records hold the user's own work, one entry each, and survive a sign-out until they are sent.
 import { templateSchema } from '@crewdocket/domain/schemas/template';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { noop } from 'es-toolkit/function/noop';
 import type { z } from 'zod';
 
-import { removeAgenda } from './agendaStorage';
 import type { UserStorage } from './userStorage';
-import { outboxActionSchema } from '../outbox/outboxAction';
+import { outboxActionSchema } from '../commands/commands';
+import { saveReplica, type EngineContext } from '../engineContext';
+import { logError } from '../errorLog';
 import { localReportSchema } from '../reports/localReport';
 
 type RecordKind = 'report' | 'action' | 'template';
@@ -25,8 +25,8 @@ async function readRecordsOfKind<Value>(
   schema: z.ZodType<Value>,
 ) {
   const keys = await storage.listKeys(getRecordKey(kind, ''));
-  const entries = await Promise.all(keys.map((key) => storage.readEntry(key).catch(noop)));
-  const records = entries.flatMap((entry) => schema.safeParse(entry).data ?? []);
+  const entries = await Promise.all(keys.map((key) => storage.readEntry(key, schema)));
+  const records = entries.filter((entry) => entry !== undefined);
   return { records, unreadableCount: keys.length - records.length };
 }
 
@@ -46,12 +46,20 @@ export async function readRecords(storage: UserStorage) {
 }
 export type StoredRecords = Awaited<ReturnType<typeof readRecords>>;
 
-/** After a failed write, frees the space of the agenda copy and tries once more. */
-export async function writeRecord(storage: UserStorage, key: string, data: unknown): Promise<void> {
+/** After a failed write, takes space from the replica until the record fits or none is left. */
+export async function writeRecord(
+  context: EngineContext,
+  key: string,
+  data: unknown,
+): Promise<void> {
   try {
-    await storage.writeEntry(key, data);
-  } catch {
-    await removeAgenda(storage);
-    await storage.writeEntry(key, data);
+    await context.storage.writeEntry(key, data);
+  } catch (error) {
+    logError(context.services, 'Save a record', error);
+    if (!context.replicaWriter.shrinkSpan()) {
+      throw error;
+    }
+    await saveReplica(context);
+    await writeRecord(context, key, data);
   }
 }

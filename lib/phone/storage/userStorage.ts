@@ -1,12 +1,28 @@
-import { StorageError, type KeyValueStore } from '@/services/keyValueStore';
+import type { z } from 'zod';
+
+import { StorageError } from '@/services/keyValueStore';
+import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { decodeEntry, encodeEntry } from './storageFormat';
+import { createErrorLogger } from '../errorLog';
 import { createTaskQueue } from '../taskQueue';
+
+/** Android writes a larger entry without an error, and then cannot read it. */
+const MAX_ENTRY_BYTES = 2_000_000;
+const MAX_BYTES_PER_CHARACTER = 3;
+
+function assertReadableSize(text: string): void {
+  const mayBeTooLarge = text.length * MAX_BYTES_PER_CHARACTER > MAX_ENTRY_BYTES;
+  if (mayBeTooLarge && new TextEncoder().encode(text).length > MAX_ENTRY_BYTES) {
+    throw new RangeError(`An entry of ${text.length} characters exceeds ${MAX_ENTRY_BYTES} bytes`);
+  }
+}
 
 export type UserStorage = ReturnType<typeof createUserStorage>;
 
-/** One user's entries in `storage`. Writes are applied in call order. */
-export function createUserStorage(storage: KeyValueStore, userId: string) {
+/** One user's entries in the phone's storage. Writes are applied in call order. */
+export function createUserStorage(services: PhoneServices, userId: string) {
+  const { storage } = services;
   const userPrefix = `crewdocket.user.${userId}.`;
   const enqueue = createTaskQueue();
   // Lets a sync that changed nothing write nothing.
@@ -23,6 +39,7 @@ export function createUserStorage(storage: KeyValueStore, userId: string) {
       }
       storedTexts.delete(key);
       try {
+        assertReadableSize(text ?? '');
         const fullKey = userPrefix + key;
         await (text === null ? storage.removeItem(fullKey) : storage.setItem(fullKey, text));
       } catch (error) {
@@ -30,6 +47,12 @@ export function createUserStorage(storage: KeyValueStore, userId: string) {
       }
       storedTexts.set(key, text);
     });
+  }
+
+  async function readValue<Value>(key: string, schema: z.ZodType<Value>) {
+    const text = await storage.getItem(userPrefix + key);
+    storedTexts.set(key, text);
+    return text === null ? undefined : schema.parse(decodeEntry(text));
   }
 
   return {
@@ -40,11 +63,9 @@ export function createUserStorage(storage: KeyValueStore, userId: string) {
         .map((fullKey) => fullKey.slice(userPrefix.length));
     },
 
-    async readEntry(key: string): Promise<unknown> {
-      const text = await storage.getItem(userPrefix + key);
-      storedTexts.set(key, text);
-      return decodeEntry(text);
-    },
+    /** Resolves with undefined when the entry is absent, unreadable or not of `schema`. */
+    readEntry: <Value>(key: string, schema: z.ZodType<Value>) =>
+      readValue(key, schema).catch(createErrorLogger(services, `Read ${key}`)),
 
     writeEntry: (key: string, data: unknown) => enqueueWrite(key, encodeEntry(data)),
 

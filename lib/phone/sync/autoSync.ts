@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit/function/noop';
 
 import type { Engine } from '../engine';
 import type { EngineState } from '../engineContext';
+import { createErrorLogger } from '../errorLog';
 import { connectToHub } from './hubConnection';
 import { getSyncDelayMs, needsRetry } from './syncDelay';
 import { countUnsentWork } from '../outbox/unsentWork';
@@ -29,7 +30,7 @@ export function startAutoSync(engine: Engine): () => void {
   }
 
   function requestSync(changedTypes?: RecordType[]): void {
-    // A failure is recorded in `connection`, which the banner and the timer read.
+    // A failure is recorded in the state, which the banner and the timer read.
     void engine.sync({ changedTypes, waitForPhotos: false }).catch(noop).finally(restartTimer);
   }
 
@@ -50,7 +51,7 @@ export function startAutoSync(engine: Engine): () => void {
     if (isConnected) {
       catchUp();
     } else {
-      store.setState({ connection: 'offline' });
+      store.setState({ connection: 'offline', syncError: undefined });
     }
   }
 
@@ -58,7 +59,7 @@ export function startAutoSync(engine: Engine): () => void {
     if (state.lastSequence > previous.lastSequence) {
       // A read receipt changes nothing that has to be downloaded again.
       const { reportCount, changeCount } = countUnsentWork(state);
-      requestSync(reportCount + changeCount > 0 ? ['appointment', 'report'] : []);
+      requestSync(reportCount + changeCount > 0 ? undefined : []);
     }
     if (state.connection !== previous.connection || state.isLive !== previous.isLive) {
       restartTimer();
@@ -73,7 +74,9 @@ export function startAutoSync(engine: Engine): () => void {
     services.pushChannel?.onMessage(({ recordType }) => requestSync([recordType])),
   ];
   // Where the system restricts background work, the app still syncs while it is open.
-  services.backgroundTask.register().catch(noop);
+  services.backgroundTask
+    .register()
+    .catch(createErrorLogger(services, 'Register the background task'));
   requestSync();
 
   return () => {

@@ -1,10 +1,14 @@
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import { getDeviceAccess, type DeviceAccess } from '@crewdocket/domain/rules/deviceAccess';
-import type { Device } from '@crewdocket/domain/schemas/device';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { updateCache, type EngineContext, type EngineState } from '../engineContext';
+import { cachedDeviceSchema, type CachedDevice } from '../storage/cacheStorage';
+
+// Parses only what is used, so that a value which this app does not know cannot block the sync.
+const REGISTER_DEVICE = { ...devicesApi.register, response: cachedDeviceSchema };
+const GET_DEVICE = { ...devicesApi.getCurrent, response: cachedDeviceSchema };
 
 /** Online, the server's clock decides on the licence. Offline, the last known expiry does. */
 export function resolveAccess(
@@ -23,17 +27,17 @@ export function resolveAccess(
   return connection === 'online' ? 'granted' : getDeviceAccess(device, now);
 }
 
-async function registerDevice({ api, services }: EngineContext): Promise<Device> {
-  return api.request(devicesApi.register, { body: await services.installation.getRegistration() });
+async function registerDevice({ api, services }: EngineContext): Promise<CachedDevice> {
+  return api.request(REGISTER_DEVICE, { body: await services.installation.getRegistration() });
 }
 
 /** Registers the device when the session has none, which resumes an interrupted join. */
-async function fetchDevice(context: EngineContext): Promise<Device> {
+async function fetchDevice(context: EngineContext): Promise<CachedDevice> {
   if (context.store.getState().device === null) {
     return registerDevice(context);
   }
   try {
-    return await context.api.request(devicesApi.getCurrent, {});
+    return await context.api.request(GET_DEVICE, {});
   } catch (error) {
     if (hasErrorCode(error, 'device_unregistered')) {
       return registerDevice(context);
@@ -42,15 +46,13 @@ async function fetchDevice(context: EngineContext): Promise<Device> {
   }
 }
 
-export async function refreshDevice(context: EngineContext): Promise<Device> {
-  const response = await fetchDevice(context);
-  const { id, status, licenceExpiresAt } = response;
-  const device = { id, status, licenceExpiresAt };
+export async function refreshDevice(context: EngineContext): Promise<CachedDevice> {
+  const device = await fetchDevice(context);
   const state = context.store.getState();
   // For a changed device, the phone's clock decides until the server answers a gated request.
   const isAccessRefused = isEqual(device, state.device)
     ? state.isAccessRefused
     : getDeviceAccess(device, context.services.clock.getTime()) !== 'granted';
   await updateCache(context, { device, isAccessRefused });
-  return response;
+  return device;
 }

@@ -8,8 +8,12 @@ const POLL_INTERVAL_MS = 30_000;
 /** With the hub connected, a sync only has to move the stored range and top up the reminders. */
 const LIVE_POLL_INTERVAL_MS = 15 * 60_000;
 
+export function hasSyncFailed({ connection, syncError }: EngineState): boolean {
+  return connection === 'offline' || syncError !== undefined;
+}
+
 export function needsRetry(state: EngineState): boolean {
-  return state.connection === 'offline' || (!state.isAccessRefused && hasPendingEntries(state));
+  return hasSyncFailed(state) || (!state.isAccessRefused && hasPendingEntries(state));
 }
 
 /** The time until the next unprompted sync, after `retryCount` consecutive retries. */

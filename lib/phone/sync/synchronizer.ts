@@ -1,14 +1,16 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import { RECORD_TYPES, type RecordType } from '@crewdocket/domain/schemas/change';
 import { union } from 'es-toolkit/array/union';
-import { noop } from 'es-toolkit/function/noop';
+
+import { ConnectionError } from '@/services/backend';
 
 import { updateCache, type EngineContext } from '../engineContext';
 import { refreshDevice } from './deviceGate';
 import { downloadChanges } from './downloads';
+import { logError } from '../errorLog';
 import { sendOutbox } from '../outbox/outbox';
 import { probeServer } from '../outbox/probeServer';
-import { sendPhotos } from '../outbox/sendPhotos';
+import { createPhotoUploader } from '../outbox/sendPhotos';
 import { coalesceRuns } from '../taskQueue';
 
 interface SyncOptions {
@@ -27,7 +29,7 @@ export function createSynchronizer(
   reconcileReminders: () => Promise<void>,
 ) {
   const { store } = context;
-  const uploadPhotos = coalesceRuns(() => sendPhotos(context).catch(noop));
+  const uploadPhotos = createPhotoUploader(context);
   let photoUpload = Promise.resolve();
   let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
@@ -58,10 +60,15 @@ export function createSynchronizer(
       if (device.status === 'active') {
         await exchangeRecords().catch(recordAccessRefusal);
       }
-      store.setState({ connection: 'online' });
+      store.setState({ connection: 'online', syncError: undefined });
     } catch (error) {
       staleTypes = RECORD_TYPES;
-      store.setState({ connection: 'offline' });
+      logError(context.services, 'Sync', error);
+      store.setState(
+        error instanceof ConnectionError
+          ? { connection: 'offline', syncError: undefined }
+          : { connection: 'unknown', syncError: error },
+      );
       throw error;
     } finally {
       await reconcileReminders();

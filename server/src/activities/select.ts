@@ -51,7 +51,7 @@ export const ACTIVITY_JSON = prerenderSql(
 /** Includes deleted activities unless the caller filters them. */
 export function selectActivities<Item>(tx: Transaction, item: SQL<Item>) {
   return tx
-    .select({ item })
+    .select({ id: activities.id, item })
     .from(activities)
     .leftJoin(projects, eq(projects.id, activities.projectId));
 }

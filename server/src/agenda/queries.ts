@@ -1,8 +1,9 @@
+// One user's work in a range: what `GET /agenda` returns and what a phone syncs.
 import { LIMITS } from '@crewdocket/domain/limits';
-import { agendaSchema, type Agenda, type AgendaQuery } from '@crewdocket/domain/schemas/agenda';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, type SQL } from 'drizzle-orm';
+import { unionAll } from 'drizzle-orm/pg-core';
 
 import { selectEarlierActivities, selectEarlierAppointments } from './overdueWork';
 import { ACTIVITY_JSON, selectActivities } from '../activities/select';
@@ -11,66 +12,56 @@ import { APPOINTMENT_JSON, selectAppointments } from '../appointments/select';
 import type { RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByRange } from '../db/filters';
-import { aggregateValues, buildJsonObject } from '../db/json';
-import { defineJsonStatement, type JsonText } from '../db/jsonText';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
 import type { Placeholders } from '../db/statement';
 
-interface AgendaValues extends TimeRange {
+export interface AgendaScope extends TimeRange {
   userId: string;
   now: string;
   deletedAfter: string;
 }
 
-function selectUserAppointments(tx: Transaction, values: Placeholders<AgendaValues>) {
-  const isOwn = and(eq(participants.userId, values.userId), IS_ASSIGNED);
+type Scope = Placeholders<AgendaScope>;
+
+export function getAgendaScope({ actor, now }: RequestContext, range: TimeRange): AgendaScope {
+  return {
+    userId: actor.userId,
+    from: range.from,
+    to: range.to,
+    now: now.toISOString(),
+    deletedAfter: subDays(now, LIMITS.deletionNoticeDays).toISOString(),
+  };
+}
+
+export function selectUserAppointments(tx: Transaction, scope: Scope) {
+  const isOwn = and(eq(participants.userId, scope.userId), IS_ASSIGNED);
   return selectAppointments(tx, APPOINTMENT_JSON)
     .innerJoin(participants, eq(participants.appointmentId, appointments.id))
-    .where(and(isOwn, filterByOverlap(participants, values)))
+    .where(and(isOwn, filterByOverlap(participants, scope)))
     .orderBy(participants.startsAt, appointments.id);
 }
 
-function selectUserActivities(tx: Transaction, values: Placeholders<AgendaValues>) {
+export function selectUserActivities(tx: Transaction, scope: Scope) {
   const { activityId, userId, dueAt } = activityAssignments;
   return selectActivities(tx, ACTIVITY_JSON)
     .innerJoin(activityAssignments, eq(activityId, activities.id))
-    .where(and(eq(userId, values.userId), filterByRange(dueAt, values)))
+    .where(and(eq(userId, scope.userId), filterByRange(dueAt, scope)))
     .orderBy(dueAt, activities.id);
 }
 
-function selectDeletedIds(tx: Transaction, { userId, deletedAfter }: Placeholders<AgendaValues>) {
+export function selectAppointmentsWithOverdue(tx: Transaction, scope: Scope) {
+  return unionAll(selectEarlierAppointments(tx, scope), selectUserAppointments(tx, scope));
+}
+
+export function selectActivitiesWithOverdue(tx: Transaction, scope: Scope) {
+  return unionAll(selectEarlierActivities(tx, scope), selectUserActivities(tx, scope));
+}
+
+export function selectDeletedAppointments<Item>(tx: Transaction, scope: Scope, item: SQL<Item>) {
+  const { appointmentId, userId, deletedAt } = participants;
   return tx
-    .select({ id: participants.appointmentId })
+    .select({ id: appointmentId, item })
     .from(participants)
-    .where(and(eq(participants.userId, userId), gt(participants.deletedAt, deletedAfter)));
-}
-
-function defineAgendaStatement({ includeOverdue }: { includeOverdue: boolean }) {
-  return defineJsonStatement((tx, values: Placeholders<AgendaValues>) => {
-    const earlierAppointments = includeOverdue ? [selectEarlierAppointments(tx, values)] : [];
-    const earlierActivities = includeOverdue ? [selectEarlierActivities(tx, values)] : [];
-    return buildJsonObject(agendaSchema, {
-      appointments: aggregateValues([...earlierAppointments, selectUserAppointments(tx, values)]),
-      activities: aggregateValues([...earlierActivities, selectUserActivities(tx, values)]),
-      deletedAppointmentIds: aggregateValues([selectDeletedIds(tx, values)]),
-    });
-  });
-}
-
-const selectAgenda = defineAgendaStatement({ includeOverdue: false });
-const selectAgendaWithOverdue = defineAgendaStatement({ includeOverdue: true });
-
-export function getAgenda(
-  { tx, actor, now }: RequestContext,
-  { from, to, includeOverdue }: AgendaQuery,
-): Promise<JsonText<Agenda>> {
-  const runStatement = includeOverdue ? selectAgendaWithOverdue : selectAgenda;
-  return runStatement(tx, {
-    userId: actor.userId,
-    from,
-    to,
-    now: now.toISOString(),
-    deletedAfter: subDays(now, LIMITS.deletionNoticeDays).toISOString(),
-  });
+    .where(and(eq(userId, scope.userId), gt(deletedAt, scope.deletedAfter)));
 }

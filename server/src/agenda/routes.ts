@@ -1,11 +1,16 @@
 import { agendaApi } from '@crewdocket/domain/api/agenda';
 
-import { getAgenda } from './queries';
-import { selectSchedule } from './schedule';
+import { readAgenda, readAgendaWithOverdue, readSchedule } from './lists';
+import { getAgendaScope } from './queries';
 import type { Router } from '../http/router';
 
 export function registerAgendaRoutes(router: Router): void {
-  router.handle(agendaApi.get, (context, { query }) => getAgenda(context, query));
+  router.handle(agendaApi.get, (context, { query }, runTransaction) => {
+    const readLists = query.includeOverdue ? readAgendaWithOverdue : readAgenda;
+    return readLists(context.tx, getAgendaScope(context, query), runTransaction);
+  });
 
-  router.handle(agendaApi.getSchedule, ({ tx }, { query }) => selectSchedule(tx, query));
+  router.handle(agendaApi.getSchedule, ({ tx }, { query }, runTransaction) =>
+    readSchedule(tx, query, runTransaction),
+  );
 }

@@ -1,10 +1,17 @@
-import type { Alert } from '@crewdocket/domain/schemas/alert';
-import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { alertSchema, type Alert } from '@crewdocket/domain/schemas/alert';
+import {
+  DEFAULT_PAGE_ROW_COUNT,
+  type Page,
+  type PageQuery,
+} from '@crewdocket/domain/schemas/query';
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
+import type { Transaction } from '../db/database';
+import { buildJsonObject } from '../db/json';
 import { fetchPage, INSTANT_CURSOR, type SortOrder } from '../db/pagination';
 import { alerts } from '../db/schema/changes';
+import type { Placeholders } from '../db/statement';
 
 const NEWEST_FIRST: SortOrder<Alert> = {
   columns: [alerts.createdAt, alerts.id],
@@ -19,6 +26,15 @@ export function listAlerts({ tx, actor }: RequestContext, page: PageQuery): Prom
     order: NEWEST_FIRST,
     page,
   });
+}
+
+export function selectSyncedAlerts(tx: Transaction, { userId }: Placeholders<{ userId: string }>) {
+  return tx
+    .select({ id: alerts.id, item: buildJsonObject(alertSchema, getTableColumns(alerts)) })
+    .from(alerts)
+    .where(eq(alerts.userId, userId))
+    .orderBy(...NEWEST_FIRST.columns.map(desc))
+    .limit(DEFAULT_PAGE_ROW_COUNT);
 }
 
 /** Returns the subset of `ids` that belongs to the actor. */

@@ -87,7 +87,7 @@ export const APPOINTMENT_SUMMARY_JSON = prerenderSql(buildSummaryJson());
 /** Includes deleted appointments unless the caller filters them. */
 export function selectAppointments<Item>(tx: Transaction, item: SQL<Item>) {
   return tx
-    .select({ item })
+    .select({ id: appointments.id, item })
     .from(appointments)
     .leftJoin(projects, eq(projects.id, appointments.projectId));
 }

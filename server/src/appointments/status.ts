@@ -1,7 +1,6 @@
-import { createApiError } from '@crewdocket/domain/errors';
 import {
+  assertDoneAllowed,
   assertStatusAllowed,
-  isReportRequiredForDone,
   resolveAppointmentStatus,
 } from '@crewdocket/domain/rules/workStatus';
 import type {
@@ -32,10 +31,7 @@ async function saveStatus(
   const { tx, now } = context;
   const { id, assigneeIds } = before;
   if (status === 'done') {
-    const template = await getCurrentTemplate(tx);
-    if (isReportRequiredForDone(before, template.fields)) {
-      throw createApiError('report_required');
-    }
+    assertDoneAllowed(before, (await getCurrentTemplate(tx)).fields);
   }
 
   // A change that alerts the assignees is one that they have yet to see.

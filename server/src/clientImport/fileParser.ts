@@ -14,7 +14,7 @@ export class ClientFileParser {
   private readonly queue = new ConcurrencyLimiter({
     concurrency: 1,
     // Bounds the memory that waiting files hold.
-    maxJobCount: 8,
+    maxTaskCount: 8,
     fullQueueMessage: 'Too many files are being imported right now.',
   });
 
@@ -28,7 +28,7 @@ export class ClientFileParser {
   }
 
   async parseFile(file: ClientFile): Promise<ParsedClientFile> {
-    const result = await this.queue.runJob(() => this.pool.runJob(file));
+    const result = await this.queue.runTask(() => this.pool.runJob(file));
     if ('errorMessage' in result) {
       throw createApiError('invalid_file', { message: result.errorMessage });
     }

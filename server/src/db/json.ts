@@ -18,12 +18,6 @@ export function aggregateRows<Rows>(query: SQL): SQL<Rows> {
   return sql<Rows>`to_json(array(select item from (${query}) as item))`;
 }
 
-/** The values of each query's only column, in order, as one JSON array. */
-export function aggregateValues<Row>(queries: (SQLWrapper & PromiseLike<Row[]>)[]) {
-  const arrays = queries.map((query) => sql`array ${query}`);
-  return sql<Row[keyof Row][]>`to_json(${sql.join(arrays, sql` || `)})`;
-}
-
 /** PostgreSQL's own JSON form of a timestamp has the session's offset, not the API's "Z". */
 export function formatIsoInstant(instant: SQLWrapper): SQL<string> {
   return sql<string>`to_char(${instant} at time zone interval '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;

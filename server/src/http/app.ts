@@ -5,6 +5,7 @@ import fastifyMultipart from '@fastify/multipart';
 import fastify, { type FastifyInstance } from 'fastify';
 
 import type { ServerConfig } from '../config';
+import { registerAppVersionCheck } from './appVersion';
 import { handleConnectionError, handleError } from './errorHandler';
 import { createLoggingOptions } from './logging';
 import { registerSecurityHeaders } from './securityHeaders';
@@ -48,6 +49,7 @@ export async function createHttpApp(config: ServerConfig): Promise<FastifyInstan
   app.setErrorHandler(handleError);
   registerSecurityHeaders(app, config.PUBLIC_URL);
   registerConnectionDraining(app);
+  registerAppVersionCheck(app);
   registerJsonParser(app);
   await app.register(fastifyCompress, COMPRESSION_OPTIONS);
   await app.register(fastifyCookie);

@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 
 import { ALL_ENDPOINTS } from '@crewdocket/domain/api/contract';
 import {
@@ -16,8 +16,10 @@ import { addWebSocketRoute } from './webSockets';
 import { readBearerToken, type SessionClaims } from '../auth/accessTokens';
 import { runAuthorized } from '../auth/authorize';
 import type { Dependencies, RequestContext } from '../context';
-import { JsonText } from '../db/jsonText';
+import { JsonStream, JsonText } from '../db/jsonText';
 import type { TransactionMode } from '../db/transactionControl';
+
+const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 
 type PublicEndpoint = Endpoint & { access: 'public' };
 type ProtectedEndpoint = Endpoint & { access: Exclude<Access, 'public'> };
@@ -36,6 +38,7 @@ type HandlerResult<Definition> = Promise<
     ? Buffer | Readable
     : | EndpointOutput<Definition, 'response', void>
       | JsonText<EndpointOutput<Definition, 'response', never>>
+      | JsonStream
 >;
 
 /**
@@ -79,16 +82,23 @@ export class Router {
     app.addHook('onRoute', assertInContract);
   }
 
-  /** The default: `handler` runs in one transaction, whose writes commit before the response is sent. */
+  /**
+   * The default: `handler` runs in one transaction, whose writes commit before the response is
+   * sent. `runTransaction` is only for a JsonStream, which is read after that.
+   */
   handle<Definition extends ProtectedEndpoint>(
     endpoint: Definition,
-    handler: (context: RequestContext, call: Call<Definition>) => HandlerResult<Definition>,
+    handler: (
+      context: RequestContext,
+      call: Call<Definition>,
+      runTransaction: TransactionRunner,
+    ) => HandlerResult<Definition>,
     mode?: TransactionMode,
   ): void {
     this.addRoute(endpoint, (request, reply) => {
       const runTransaction = this.createTransactionRunner(endpoint, request);
       return runTransaction(
-        (context) => handler(context, parseCall(endpoint, request, reply)),
+        (context) => handler(context, parseCall(endpoint, request, reply), runTransaction),
         mode,
       );
     });
@@ -169,7 +179,11 @@ export class Router {
           return reply.type(endpoint.download.contentType).send(result);
         }
         if (result instanceof JsonText) {
-          return reply.type('application/json; charset=utf-8').send(result.text);
+          return reply.type(JSON_CONTENT_TYPE).send(result.text);
+        }
+        if (result instanceof JsonStream) {
+          const body = Readable.from(result.chunks, { objectMode: false });
+          return reply.type(JSON_CONTENT_TYPE).send(body);
         }
         if (responseSchema) {
           // Parsing strips every property that the contract does not declare.

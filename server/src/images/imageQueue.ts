@@ -8,6 +8,6 @@ sharp.cache(false);
 /** One per process: sharp shares Node's four-thread pool with password hashing and file reads. */
 export const imageQueue = new ConcurrencyLimiter({
   concurrency: 2,
-  maxJobCount: 500,
+  maxTaskCount: 500,
   fullQueueMessage: 'Too many images are being processed right now.',
 });

@@ -17,7 +17,7 @@ export function convertLogo(upload: Buffer): Promise<Buffer> {
   if (upload.length === 0) {
     throwUnreadableLogo();
   }
-  return imageQueue.runJob(async () => {
+  return imageQueue.runTask(async () => {
     const image = sharp(upload, { autoOrient: true, failOn: 'error' });
     const { format, width, height } = await image.metadata().catch(throwUnreadableLogo);
     if (!LOGO_FORMATS.includes(format)) {

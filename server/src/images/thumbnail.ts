@@ -15,7 +15,7 @@ export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
   if (jpeg.length === 0) {
     throwUnreadablePhoto();
   }
-  return imageQueue.runJob(async () => {
+  return imageQueue.runTask(async () => {
     const image = sharp(jpeg, { autoOrient: true, failOn: 'error' });
     const { format, width, height } = await image.metadata().catch(throwUnreadablePhoto);
     if (format !== 'jpeg' || Math.max(width, height) > LIMITS.photoLongEdgePixels) {

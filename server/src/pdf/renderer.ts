@@ -24,7 +24,7 @@ export class PdfRenderer {
   // A job loads its photos only once it runs, so a waiting job holds no memory.
   private readonly queue = new ConcurrencyLimiter({
     concurrency: WORKER_COUNT * 3,
-    maxJobCount: 256,
+    maxTaskCount: 256,
     fullQueueMessage: 'Too many PDFs are being made right now.',
   });
 
@@ -42,7 +42,7 @@ export class PdfRenderer {
     reportId: string,
     locale: string,
   ): Promise<PdfFile> {
-    return this.queue.runJob(async () => {
+    return this.queue.runTask(async () => {
       const content = await runTransaction((context) => loadPdfContent(context, reportId, locale));
       const { buffer, byteOffset, byteLength } = await this.pool.runJob(content);
       return { fileName: content.fileName, bytes: Buffer.from(buffer, byteOffset, byteLength) };

@@ -1,5 +1,5 @@
 import { instantInputSchema } from '@crewdocket/domain/schemas/primitives';
-import type { Page } from '@crewdocket/domain/schemas/query';
+import { DEFAULT_PAGE_ROW_COUNT, type Page } from '@crewdocket/domain/schemas/query';
 import type {
   Report,
   ReportFilter,
@@ -7,7 +7,7 @@ import type {
   ReportSummary,
 } from '@crewdocket/domain/schemas/report';
 import type { ReportCount } from '@crewdocket/domain/schemas/reportActions';
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { filterReports } from './filters';
@@ -38,6 +38,15 @@ export async function getReport({ tx, actor }: RequestContext, id: string): Prom
     ({ report }) => actor.client === 'console' || report.authorId === actor.userId,
   );
   return requireRow(readableRows).report;
+}
+
+export function selectSyncedReports(tx: Transaction, { userId }: Placeholders<{ userId: string }>) {
+  return tx
+    .select({ id: reports.id, item: REPORT_SUMMARY_JSON })
+    .from(reports)
+    .where(eq(reports.authorId, userId))
+    .orderBy(...NEWEST_FIRST.columns.map(desc))
+    .limit(DEFAULT_PAGE_ROW_COUNT);
 }
 
 export async function countReports(tx: Transaction, filter: ReportFilter): Promise<ReportCount> {

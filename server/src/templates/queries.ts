@@ -1,7 +1,11 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { idSchema } from '@crewdocket/domain/schemas/primitives';
 import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
-import type { ReportTemplate, TemplateInput } from '@crewdocket/domain/schemas/template';
+import {
+  templateSchema,
+  type ReportTemplate,
+  type TemplateInput,
+} from '@crewdocket/domain/schemas/template';
 import { desc, eq, getTableColumns } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
@@ -9,6 +13,7 @@ import { z } from 'zod';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
+import { buildJsonObject } from '../db/json';
 import { acquireTransactionLock } from '../db/locks';
 import { fetchPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
@@ -31,6 +36,14 @@ const selectCurrentTemplate = defineStatement((tx) =>
 const selectTemplateById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
   tx.select().from(templates).where(eq(templates.id, id)),
 );
+
+export function selectSyncedTemplates(tx: Transaction) {
+  return tx
+    .select({ id: templates.id, item: buildJsonObject(templateSchema, getTableColumns(templates)) })
+    .from(templates)
+    .orderBy(desc(templates.version))
+    .limit(1);
+}
 
 export async function getCurrentTemplate(tx: Transaction): Promise<ReportTemplate> {
   return requireRow(await selectCurrentTemplate(tx, {}));

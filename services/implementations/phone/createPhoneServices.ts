@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
 
 import { appStateLifecycle } from './appStateLifecycle';
+import type { BuildSettings } from './buildSettings';
 import { expoBackgroundTask } from './expoBackgroundTask';
 import { expoCamera } from './expoCamera';
 import { expoGallery } from './expoGallery';
@@ -15,20 +17,26 @@ import { expoSharing } from './expoSharing';
 import { nativeExternalApps } from './nativeExternalApps';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { systemClock } from './systemClock';
+import { uploadWithSystem } from './systemUpload';
+import { deleteTemporaryFiles } from './temporaryFiles';
 import type { PhoneServices } from '../../phone/phoneServices';
 import { createHttpBackend } from '../httpBackend';
 import { createSignalRHub } from '../signalRHub';
 
-export function createPhoneServices(serverUrl: string): PhoneServices {
+export function createPhoneServices(settings: BuildSettings): PhoneServices {
+  const { apiUrl, appVersion, privacyPolicyUrl } = settings;
   return {
-    backend: createHttpBackend(serverUrl),
-    hub: createSignalRHub(serverUrl),
+    appVersion,
+    privacyPolicyUrl,
+    backend: createHttpBackend(apiUrl, { appVersion, sendFile: uploadWithSystem }),
+    hasBackgroundUpload: Platform.OS === 'ios',
+    hub: createSignalRHub(apiUrl),
     storage: AsyncStorage,
     secureStorage: expoSecureStorage,
     photoFiles: expoPhotoFiles,
     installation: expoInstallation,
     clock: systemClock,
-    network: createNetInfoNetwork(serverUrl),
+    network: createNetInfoNetwork(apiUrl),
     lifecycle: appStateLifecycle,
     notifications: createExpoNotifications(),
     backgroundTask: expoBackgroundTask,
@@ -36,6 +44,7 @@ export function createPhoneServices(serverUrl: string): PhoneServices {
     gallery: expoGallery,
     sharing: expoSharing,
     externalApps: nativeExternalApps,
+    deleteTemporaryFiles,
     generateId: randomUUID,
     playLightHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
     hideSplashScreen: SplashScreen.hide,

@@ -1,10 +1,8 @@
 import {
   getPendingResultAsync,
   launchImageLibraryAsync,
-  requestMediaLibraryPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import { Platform } from 'react-native';
 
 import type { Gallery } from '../../phone/photoSources';
 
@@ -13,11 +11,6 @@ function listImageUris({ assets }: ImagePickerResult): string[] {
 }
 
 export const expoGallery: Gallery = {
-  async requestPermission() {
-    // Android's photo picker needs no permission, and the app declares no storage permission.
-    return Platform.OS === 'android' || (await requestMediaLibraryPermissionsAsync()).granted;
-  },
-
   async pickImages(maxCount) {
     const result = await launchImageLibraryAsync({
       mediaTypes: 'images',

@@ -14,7 +14,7 @@ export function createInMemoryTarget({ clock }) {
   const { username, password } = manager.createUser({ role: 'manager' });
   return {
     ...inMemoryBackend,
-    backend: createHttpBackend(url, sendRequest),
+    backend: createHttpBackend(url, { sendRequest }),
     joinCode: state.company.joinCode,
     managerCredentials: { username, password },
   };

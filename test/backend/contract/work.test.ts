@@ -5,6 +5,7 @@ import { agendaApi } from '@crewdocket/domain/api/agenda';
 import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import { syncApi } from '@crewdocket/domain/api/sync';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -66,6 +67,35 @@ describe.each(TARGETS)('work and reports on $name', ({ createTarget }) => {
       appointments: [],
       activities: [{ appointmentHeading: null }],
       deletedAppointmentIds: [appointment.id],
+    });
+  });
+
+  describe('sync', () => {
+    const range = { from: TEST_START, to: getTestInstant({ days: 1 }) };
+    const params = { collection: 'appointments' };
+
+    async function getVersion() {
+      const body = { ...range, ids: [appointment.id] };
+      const { entries } = await phone.request(syncApi.getRecords, { params, body });
+      return entries[0].version;
+    }
+
+    test('equal digests and an unknown collection leave no bucket stale', async () => {
+      const body = { ...range, digests: { appointments: [await getVersion()], invoices: [1] } };
+
+      expect(await phone.request(syncApi.compareDigests, { body })).toEqual({ staleBuckets: {} });
+    });
+
+    test('a comparison names the changed and the removed records', async () => {
+      const unknownId = randomUUID();
+      const versions = { [appointment.id]: await getVersion(), [unknownId]: 1 };
+      await sendAction(appointmentsApi.changeStatus, { status: 'in_progress' });
+      const body = { ...range, bucketCount: 1, buckets: [0], versions };
+
+      expect(await phone.request(syncApi.compareVersions, { params, body })).toEqual({
+        changedIdBatches: [[appointment.id]],
+        removedIds: [unknownId],
+      });
     });
   });
 

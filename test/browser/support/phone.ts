@@ -22,7 +22,7 @@ export async function submitSignIn(page, { credentials, installationId }) {
 async function waitForFirstSync(page) {
   await expect(page.getByRole('heading', { name: 'Agenda', level: 1 })).toBeVisible();
   await page.waitForFunction(() =>
-    ['agenda.index', 'cache.currentTemplate', 'cache.announcedAlertIds'].every((suffix) =>
+    ['replica.index', 'cache.announcedAlertIds'].every((suffix) =>
       Object.keys(localStorage).some((key) => key.endsWith(suffix)),
     ),
   );

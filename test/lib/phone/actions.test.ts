@@ -122,8 +122,21 @@ test('a refused change is undone with a message', async () => {
 
   expect(findVisibleAppointment(phone, appointment).status).toBe('planned');
   expect(phone.state.notices[0].message).toBe(
-    'Mark done was undone for “Boiler service”. Submit a report before marking this done.',
+    'Mark done was undone for “Boiler service”. Submit a report before marking this done. Your hours on it are kept.',
   );
+});
+
+test('a refused Mark done still stops the clock', async () => {
+  const { manager, appointment, phone } = await createJobOnPhone(server);
+  await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
+  await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
+
+  await phone.engine.sync();
+
+  expect(await getServerAppointment(manager, appointment)).toMatchObject({
+    status: 'in_progress',
+    assignees: [{ clockStartedAt: null }],
+  });
 });
 
 test("a retry does not undo a manager's reopening", async () => {

@@ -9,6 +9,7 @@ import { createAppointment } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
+  DIGEST_REQUEST,
   dropRequest,
   interceptRequests,
   PHOTO_REQUEST,
@@ -156,25 +157,25 @@ test("a failure of the hub's first attempt reveals a suspension without a timer"
 test('a burst of triggers downloads the agenda once', async () => {
   const { phone } = await createJobOnPhone(server);
   await startSyncing(phone);
-  const getAgenda = vi.fn(fetch);
-  phone.sendRequest = interceptRequests(/\/agenda$/, getAgenda);
+  const compareDigests = vi.fn(fetch);
+  phone.sendRequest = interceptRequests(DIGEST_REQUEST, compareDigests);
 
   phone.networkEvents.emit(true);
   phone.foregroundEvents.emit();
   await waitForSync(phone);
 
-  expect(getAgenda).toHaveBeenCalledOnce();
+  expect(compareDigests).toHaveBeenCalledOnce();
 });
 
 test('a seen receipt is sent without downloading the agenda', async () => {
   const { appointment, phone } = await createJobOnPhone(server);
   await startSyncing(phone);
-  const getAgenda = vi.fn(fetch);
-  phone.sendRequest = interceptRequests(/\/agenda$/, getAgenda);
+  const compareDigests = vi.fn(fetch);
+  phone.sendRequest = interceptRequests(DIGEST_REQUEST, compareDigests);
 
   await queueSeenReceipt(phone.engine, appointment);
   await phone.engine.sync({ changedTypes: [] });
 
   expect(phone.state.actions).toEqual([]);
-  expect(getAgenda).not.toHaveBeenCalled();
+  expect(compareDigests).not.toHaveBeenCalled();
 });

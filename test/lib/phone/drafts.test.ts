@@ -65,13 +65,22 @@ test('an edit during Submit does not turn the report back into a draft', async (
   expect(phone.state.reports).toMatchObject([{ status: 'queued' }]);
 });
 
-test("a discarded draft's photos are deleted at the next launch", async () => {
+test("a discarded draft's photos are deleted", async () => {
   const { phone, localId } = await createDraft({ photos: await createPhotos(2) });
 
   await discardReport(phone.engine, localId);
-  await phone.launch();
 
   expect(phone.photoFiles.files.size).toBe(0);
+});
+
+test('a photo that another report holds survives a discard', async () => {
+  const photos = await createPhotos(1);
+  const { phone, appointment, localId } = await createDraft({ photos });
+  await submitStoredValues(phone, localId);
+
+  await discardReport(phone.engine, await fillDraft(phone, appointment, { photos }));
+
+  expect(phone.photoFiles.files.size).toBe(1);
 });
 
 test('a report in an unknown format stays in storage with its photos', async () => {
@@ -99,7 +108,7 @@ test('a report that storage cannot read does not prevent the launch', async () =
 
 test('a draft with a corrupt template can be submitted after the next sync', async () => {
   const { phone, localId } = await createDraft();
-  await phone.storage.setItem(findStorageKey(phone, phone.state.currentTemplate.id), '{');
+  await phone.storage.setItem(findStorageKey(phone, phone.state.reports[0].templateId), '{');
   await phone.launch();
 
   await phone.engine.sync();
@@ -128,7 +137,7 @@ describe('when the appointment changes', () => {
     await phone.engine.sync();
 
     expect(phone.state).toMatchObject({
-      agenda: { appointments: [] },
+      replica: { records: { appointments: [] } },
       reports: [{ status: 'draft' }],
     });
   });
@@ -156,7 +165,7 @@ describe('when storage is full', () => {
     await updateDraft(phone.engine, localId, { values });
     await phone.launch();
 
-    expect(phone.state).toMatchObject({ agenda: null, reports: [{ values }] });
+    expect(phone.state).toMatchObject({ replica: { coverage: null }, reports: [{ values }] });
   });
 
   test('a save that still fails rejects, and the text stays on screen', async () => {

@@ -142,7 +142,7 @@ describe('a new assignment', () => {
 
     await phone.engine.sync();
 
-    expect(phone.state.bannerAlertIds).toEqual([phone.state.alerts[0].id]);
+    expect(phone.state.bannerAlertIds).toEqual([phone.state.replica.records.alerts.at(-1).id]);
     expect(phone.notifications.shown).toEqual([]);
   });
 
@@ -153,7 +153,7 @@ describe('a new assignment', () => {
 
     await phone.engine.sync();
 
-    expect(phone.state.alerts).toHaveLength(2);
+    expect(phone.state.replica.records.alerts).toHaveLength(2);
     expect(phone.notifications.shown).toEqual([]);
   });
 });

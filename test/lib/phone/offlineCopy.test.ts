@@ -28,11 +28,11 @@ describe('the agenda copy', () => {
     phone.sendRequest = dropRequest;
     await phone.launch();
 
-    const { appointments, range } = phone.state.agenda;
-    expect(appointments).toHaveLength(2);
-    expect(containsRange(range, { from: getSpan(-30).startsAt, to: getSpan(61).endsAt })).toBe(
-      true,
-    );
+    const { records, coverage } = phone.state.replica;
+    expect(records.appointments).toHaveLength(2);
+    expect(
+      containsRange(coverage.range, { from: getSpan(-30).startsAt, to: getSpan(61).endsAt }),
+    ).toBe(true);
   });
 
   test('gains a range outside the stored one on demand', async () => {
@@ -46,11 +46,13 @@ describe('the agenda copy', () => {
 
   test('counts as not downloaded when a slice is corrupt', async () => {
     const { phone } = await createJobOnPhone(server);
-    await phone.storage.setItem(`crewdocket.user.${phone.engine.userId}.agenda.7`, '{"form');
+    const keys = await phone.storage.getAllKeys();
+    const sliceKey = keys.find((key) => key.includes('slice.appointments'));
+    await phone.storage.setItem(sliceKey, '{"form');
 
     await phone.launch();
 
-    expect(phone.state.agenda).toBeNull();
+    expect(phone.state.replica.coverage).toBeNull();
   });
 
   test('costs one write when a sync finds no change', async () => {

@@ -89,7 +89,7 @@ describe('a queued report', () => {
 
 test('a server that hangs fails the sync and leaves the sync time unchanged', async () => {
   const { phone } = await createJobOnPhone(server);
-  const { syncedAt } = phone.state.agenda;
+  const { syncedAt } = phone.state.replica.coverage;
   const services = phone.createServices();
   const request = (endpoint, input, options) =>
     services.backend.request(endpoint, input, { ...options, timeoutMs: 1 });
@@ -100,7 +100,7 @@ test('a server that hangs fails the sync and leaves the sync time unchanged', as
 
   await expect(phone.engine.sync()).rejects.toThrow(ConnectionError);
 
-  expect(phone.state).toMatchObject({ connection: 'offline', agenda: { syncedAt } });
+  expect(phone.state).toMatchObject({ connection: 'offline', replica: { coverage: { syncedAt } } });
 });
 
 test('a link that drops during a sync fails one of 50 queued reports, not each', async () => {
@@ -113,7 +113,7 @@ test('a link that drops during a sync fails one of 50 queued reports, not each',
   await expect(phone.engine.sync()).rejects.toThrow(ConnectionError);
 
   const paths = phone.sendRequest.mock.calls.map(([url]) => new URL(url).pathname);
-  expect(paths).toEqual(['/api/me/device', '/api/reports', '/api/alerts']);
+  expect(paths).toEqual(['/api/me/device', '/api/reports', '/api/sync/digests']);
 });
 
 describe('a refused report', () => {

@@ -103,14 +103,14 @@ test('no photo is uploaded while the licence is expired', async () => {
   phone.sendRequest = interceptRequests(PHOTO_REQUEST, dropRequest);
   await phone.engine.sync();
   const refuse = vi.fn(respondWithError('licence_expired'));
-  phone.sendRequest = interceptRequests(/photos|alerts/, refuse);
+  phone.sendRequest = interceptRequests(/photos|digests/, refuse);
   await phone.engine.sync();
   refuse.mockClear();
 
   await phone.engine.sync();
 
   expect(refuse).toHaveBeenCalledExactlyOnceWith(
-    expect.stringMatching(/alerts/),
+    expect.stringMatching(/digests/),
     expect.anything(),
   );
 });

@@ -8,6 +8,7 @@ import { createEmployee } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
+  DIGEST_REQUEST,
   dropRequest,
   dropResponse,
   interceptRequests,
@@ -123,11 +124,13 @@ describe('signing out', () => {
   test('discards the response of a sync in flight', async () => {
     const { phone } = await createJobOnPhone(server);
     const signOutMidway = (url, init) => fetch(url, init).finally(phone.session.signOut);
-    phone.sendRequest = interceptRequests(/\/agenda$/, signOutMidway);
+    phone.sendRequest = interceptRequests(DIGEST_REQUEST, signOutMidway);
 
     await Promise.allSettled([phone.engine.sync()]);
 
-    expect([...phone.storage.entries, ...phone.notifications.scheduled]).toEqual([]);
+    const keys = await phone.storage.getAllKeys();
+    const userKeys = keys.filter((key) => key !== 'crewdocket.errorLog');
+    expect([...userKeys, ...phone.notifications.scheduled]).toEqual([]);
   });
 
   test('keeps a queued report, and only for its author', async () => {

@@ -3,7 +3,8 @@ import { Platform } from 'react-native';
 
 import { device } from './device';
 
-const ANDROID_DATABASE_BYTES = 6 * 1024 * 1024;
+/** As set by plugins/withLargerStorage.cjs. */
+const ANDROID_DATABASE_BYTES = 64 * 1024 * 1024;
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 
 export const asyncStorage = {

@@ -7,10 +7,10 @@ const disk = {
 
 export const Paths = {
   get cache() {
-    return { uri: `${disk.containerUri}/cache` };
+    return new Directory(disk.containerUri, 'cache');
   },
   get document() {
-    return { uri: `${disk.containerUri}/documents` };
+    return new Directory(disk.containerUri, 'documents');
   },
 };
 
@@ -20,7 +20,9 @@ export function resetDisk() {
   disk.directoryUris = new Set([Paths.cache.uri, Paths.document.uri]);
 }
 
-function listFileUris(directory) {
+export const UploadType = { BINARY_CONTENT: 0, MULTIPART: 1 };
+
+export function listFileUris(directory) {
   return [...disk.bytesByUri.keys()].filter((uri) => uri.startsWith(`${directory.uri}/`));
 }
 
@@ -35,6 +37,10 @@ export function moveContainer() {
   const moveUri = (uri) => uri.replace(oldContainerUri, disk.containerUri);
   disk.bytesByUri = new Map([...disk.bytesByUri].map(([uri, bytes]) => [moveUri(uri), bytes]));
   disk.directoryUris = new Set([...disk.directoryUris].map(moveUri));
+}
+
+function getParentUri(uri) {
+  return uri.replace(/\/[^/]+$/, '');
 }
 
 function joinUri(segments) {
@@ -63,6 +69,19 @@ export class File extends Blob {
     return disk.bytesByUri.get(this.uri);
   }
 
+  async arrayBuffer() {
+    return new Uint8Array(await this.bytes()).buffer;
+  }
+
+  /** Like the native task, it resolves for every HTTP status and needs no JavaScript to proceed. */
+  async upload(url, { httpMethod, headers, uploadType, fieldName }) {
+    const form = new FormData();
+    form.append(fieldName, this);
+    const body = uploadType === UploadType.MULTIPART ? form : this;
+    const response = await fetch(url, { method: httpMethod, headers, body });
+    return { status: response.status, body: await response.text(), headers: {} };
+  }
+
   create({ overwrite } = {}) {
     if (this.exists && !overwrite) {
       throw new Error(`File already exists: ${this.uri}`);
@@ -71,7 +90,7 @@ export class File extends Blob {
   }
 
   write(bytes) {
-    if (!disk.directoryUris.has(this.uri.replace(/\/[^/]+$/, ''))) {
+    if (!disk.directoryUris.has(getParentUri(this.uri))) {
       throw new Error(`Parent directory does not exist: ${this.uri}`);
     }
     disk.bytesByUri.set(this.uri, bytes);
@@ -106,7 +125,20 @@ export class Directory {
     disk.directoryUris.add(this.uri);
   }
 
+  get name() {
+    return this.uri.split('/').at(-1);
+  }
+
   list() {
-    return listFileUris(this).map((uri) => new File(uri));
+    const isChild = (uri) => getParentUri(uri) === this.uri;
+    return [
+      ...[...disk.directoryUris].filter(isChild).map((uri) => new Directory(uri)),
+      ...[...disk.bytesByUri.keys()].filter(isChild).map((uri) => new File(uri)),
+    ];
+  }
+
+  delete() {
+    emptyDirectory(this);
+    disk.directoryUris.delete(this.uri);
   }
 }

@@ -2,6 +2,7 @@
 import { createFormatter } from '@crewdocket/domain/format';
 import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
+import appConfig from '@/app.json';
 import { FormatterContext } from '@/contexts/FormatterContext';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { getPhoneSession } from '@/lib/phone/session/phoneSession';
@@ -12,6 +13,8 @@ import { createInMemoryBackend } from '@/test/backend/inMemoryBackend';
 
 import { flushPendingWork } from './interactions';
 import { device } from '../doubles/device';
+
+export const PRIVACY_POLICY_URL = 'https://backend.invalid/privacy';
 
 /** The default formatter would follow the locale of the machine that runs the tests. */
 const FORMATTER = createFormatter({ locale: 'en-GB' });
@@ -35,7 +38,12 @@ function loadPhoneRoutes() {
 /** A new process has the device's storage and none of the previous process's memory. */
 function startProcess(backend) {
   globalThis.fetch = backend.sendRequest;
-  const phone = { ...createPhoneServices(backend.url), hub: SILENT_HUB };
+  const settings = {
+    apiUrl: backend.url,
+    appVersion: appConfig.expo.version,
+    privacyPolicyUrl: PRIVACY_POLICY_URL,
+  };
+  const phone = { ...createPhoneServices(settings), hub: SILENT_HUB };
   defineBackgroundTask(() => runBackgroundSync(phone));
   return phone;
 }

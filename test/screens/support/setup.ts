@@ -56,5 +56,6 @@ if (Platform.OS === 'android') {
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(TEST_START) });
   resetDevice();
+  mockFileSystem.resetDisk();
   dismissToast();
 });

@@ -24,11 +24,6 @@ import { CameraModal } from './CameraModal';
 import { PendingThumbnail } from './PhotoImage';
 import { PhotoThumbnails } from './PhotoThumbnails';
 
-const PERMISSION_EXPLANATIONS: Record<PhotoSource, string> = {
-  camera: 'Crewdocket may not use the camera. Allow it in Settings to take photos for reports.',
-  gallery: 'Crewdocket may not open your photos. Allow it in Settings to add them to reports.',
-};
-
 const SETTINGS_ACTION = {
   label: 'Open Settings',
   onPress: () => void Linking.openSettings().catch(showErrorToast),
@@ -36,25 +31,23 @@ const SETTINGS_ACTION = {
 
 export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
   const { localId, field, value, error, onChange } = props;
-  const services = usePhoneServices();
-  const { addCapturedPhoto, pickFromGallery, isAdding } = useAddPhotos({
+  const { camera } = usePhoneServices();
+  const { addCapturedPhoto, pickFromGallery, isAdding, wasPickLost } = useAddPhotos({
     localId,
     fieldKey: field.key,
   });
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [deniedSource, setDeniedSource] = useState<PhotoSource>();
+  const [isCameraDenied, setIsCameraDenied] = useState(false);
   const hashes = getPhotoHashes(value);
 
   async function openSource(source: PhotoSource): Promise<void> {
     Keyboard.dismiss();
-    if (!(await services[source].requestPermission())) {
-      setDeniedSource(source);
-      return;
-    }
-    setDeniedSource(undefined);
     if (source === 'camera') {
-      setIsCameraOpen(true);
+      const isGranted = await camera.requestPermission();
+      setIsCameraDenied(!isGranted);
+      setIsCameraOpen(isGranted);
     } else {
+      setIsCameraDenied(false);
       pickFromGallery();
     }
   }
@@ -71,8 +64,13 @@ export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
           />
         )}
       </Row>
-      {deniedSource && (
-        <Banner action={SETTINGS_ACTION}>{PERMISSION_EXPLANATIONS[deniedSource]}</Banner>
+      {isCameraDenied && (
+        <Banner action={SETTINGS_ACTION}>
+          Crewdocket may not use the camera. Allow it in Settings to take photos for reports.
+        </Banner>
+      )}
+      {wasPickLost && (
+        <Banner>The phone closed the app while you chose photos. Choose them again.</Banner>
       )}
       {isCameraOpen && (
         <CameraModal

@@ -95,15 +95,16 @@ export class FaultInjector {
       removeItem: wrapWrite(storage.removeItem, REMOVAL_FAULTS),
     });
 
+    const sendRequest = (url, init) =>
+      runOperation(init.method + removeIds(new URL(url).pathname), REQUEST_FAULTS, (fault) =>
+        this.sendRequest(fault, url, init),
+      );
+
     appProcess.services = {
       ...phone.createServices(),
       storage: wrapStorage(phone.storage),
       secureStorage: wrapStorage(phone.secureStorage),
-      backend: createHttpBackend(phone.serverUrl, (url, init) =>
-        runOperation(init.method + removeIds(new URL(url).pathname), REQUEST_FAULTS, (fault) =>
-          this.sendRequest(fault, url, init),
-        ),
-      ),
+      backend: createHttpBackend(phone.serverUrl, { sendRequest }),
     };
     return appProcess;
   }

@@ -26,4 +26,6 @@ export function interceptRequests(pattern, sendRequest) {
 
 export const REPORT_REQUEST = /^POST \/api\/reports$/;
 export const PHOTO_REQUEST = /^POST .*\/photos$/;
+export const DIGEST_REQUEST = /\/sync\/digests$/;
+export const RECORDS_REQUEST = /\/sync\/\w+\/records$/;
 export const REFRESH_REQUEST = /\/auth\/refresh$/;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { asyncNoop, noop } from 'es-toolkit';
 
+import appConfig from '@/app.json' with { type: 'json' };
 import { getPhoneSession } from '@/lib/phone/session/phoneSession';
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 
@@ -24,6 +25,7 @@ export class TestPhone {
   foregroundEvents = createEventSource();
   /** A hub that never connects. */
   hub = { subscribe: () => ({ reconnectNow: noop, close: noop }) };
+  appVersion = appConfig.expo.version;
   isForeground = true;
   /** Replace it to alter the network. */
   sendRequest = fetch;
@@ -43,7 +45,12 @@ export class TestPhone {
       notifications,
       clock,
       hub,
-      backend: createHttpBackend(this.serverUrl, (url, init) => this.sendRequest(url, init)),
+      appVersion: this.appVersion,
+      backend: createHttpBackend(this.serverUrl, {
+        appVersion: this.appVersion,
+        sendRequest: (url, init) => this.sendRequest(url, init),
+      }),
+      deleteTemporaryFiles: asyncNoop,
       installation: { getRegistration: async () => ({ installationId, platform: 'android' }) },
       network: { onChange: this.networkEvents.subscribe },
       lifecycle: {

@@ -80,6 +80,20 @@ export const PLANNING_SAMPLES = {
   'alerts.list': buildPageInput,
   'alerts.markRead': ({ alert }) => ({ body: { ids: [alert.id] } }),
 
+  'sync.compareDigests': () => ({ body: { ...RANGE, digests: { appointments: [0, 0] } } }),
+  'sync.compareVersions': ({ appointment }) => ({
+    params: { collection: 'appointments' },
+    body: { ...RANGE, bucketCount: 1, buckets: [0], versions: { [appointment.id]: 1 } },
+  }),
+  'sync.getRecords': ({ caller, activity, alert, appointment, report }) =>
+    Object.entries({
+      account: caller.user,
+      activities: activity,
+      alerts: alert,
+      appointments: appointment,
+      reports: report,
+    }).map(([collection, { id }]) => ({ params: { collection }, body: { ...RANGE, ids: [id] } })),
+
   'appointments.list': (fixture) => ({
     query: { ...buildWorkQuery(fixture), clientId: fixture.client.id, status: 'planned' },
   }),

@@ -1,0 +1,74 @@
+// The kinds of record that a phone keeps a copy of. docs/architecture.md shows how to add one.
+import { z } from 'zod';
+
+import { isWorkNeededIn } from './rules/workStatus';
+import { activitySchema } from './schemas/activity';
+import { syncedAlertSchema } from './schemas/alert';
+import { appointmentSchema } from './schemas/appointment';
+import type { RecordType } from './schemas/change';
+import { storedIdSchema } from './schemas/primitives';
+import type { TimeRange } from './schemas/query';
+import { reportSummarySchema } from './schemas/report';
+import { accountSchema } from './schemas/session';
+import { syncedTemplateSchema } from './schemas/template';
+
+export interface Collection<Item extends { id: string }> {
+  schema: z.ZodType<Item>;
+  /** The record types whose hub events can mean a change to this collection. */
+  dependsOn: RecordType[];
+  /** The number of storage entries that share the records. Each can hold 2 MB. */
+  sliceCount: number;
+  /** For dated records, of which a full phone keeps only what the nearest days need. */
+  isNeededIn?: (item: Item, range: TimeRange) => boolean;
+}
+
+function defineCollection<Item extends { id: string }>(collection: Collection<Item>) {
+  return collection;
+}
+
+const DEFINITIONS = {
+  /** One record, whose id is the user's. */
+  account: defineCollection({
+    schema: accountSchema.extend({ id: storedIdSchema }),
+    // `device` is listed because only a gated request reveals the server's verdict on the licence.
+    dependsOn: ['user', 'company', 'device'],
+    sliceCount: 1,
+  }),
+  activities: defineCollection({
+    schema: activitySchema,
+    dependsOn: ['activity', 'appointment', 'client', 'project', 'user'],
+    sliceCount: 16,
+    isNeededIn: isWorkNeededIn,
+  }),
+  alerts: defineCollection({
+    schema: syncedAlertSchema,
+    dependsOn: ['activity', 'appointment'],
+    sliceCount: 1,
+  }),
+  appointments: defineCollection({
+    schema: appointmentSchema,
+    dependsOn: ['appointment', 'client', 'project', 'report', 'time_entry', 'user'],
+    sliceCount: 64,
+    isNeededIn: isWorkNeededIn,
+  }),
+  deletedAppointments: defineCollection({
+    schema: z.object({ id: storedIdSchema }),
+    dependsOn: ['activity', 'appointment'],
+    sliceCount: 8,
+  }),
+  reports: defineCollection({ schema: reportSummarySchema, dependsOn: ['report'], sliceCount: 1 }),
+  templates: defineCollection({
+    schema: syncedTemplateSchema,
+    dependsOn: ['template'],
+    sliceCount: 16,
+  }),
+};
+
+export type CollectionName = keyof typeof DEFINITIONS;
+export type CollectionItems = {
+  [Name in CollectionName]: z.infer<(typeof DEFINITIONS)[Name]['schema']>;
+};
+
+export const COLLECTIONS: { [Name in CollectionName]: Collection<CollectionItems[Name]> } =
+  DEFINITIONS;
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];

@@ -1,0 +1,50 @@
+import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
+import type { ApiError } from '@crewdocket/domain/errors';
+import type { z } from 'zod';
+
+import type { Api } from '@/lib/sessionApi';
+
+/** A command's payload, with who gave it and when. `changeId` is its idempotency key. */
+export type Invocation<Payload> = Payload & {
+  changeId: string;
+  userId: string;
+  performedAt: string;
+};
+
+/** What a refusal means for the entry, and for the later entries that share an ordering key. */
+export type RefusalOutcome =
+  /** The local effect is undone, and the later entries are sent. */
+  | { type: 'undo'; notice: Notice }
+  /** The local effect stays until the next download, and the later entries are sent. */
+  | { type: 'ignore' }
+  /** `command` takes the entry's id, time and position, so the later entries wait for it. */
+  | { type: 'replace'; notice: Notice; command: { type: string; [name: string]: unknown } };
+
+interface Notice {
+  id: string;
+  message: string;
+}
+
+export interface CommandDefinition<Payload> {
+  /** The stored payload. Every later release must still parse it. */
+  schema: z.ZodType<Payload>;
+  /** True for a read receipt, which the user neither waits for nor is warned about. */
+  isReceipt: boolean;
+  /** The entry is sent only after every earlier entry that shares one of these keys. */
+  getOrderingKeys: (payload: Payload) => string[];
+  sendRequest: (api: Api, invocation: Invocation<Payload>) => Promise<unknown>;
+  /** The predicted result, by collection. Each must be idempotent and keep unchanged records. */
+  localEffects: {
+    [Name in CollectionName]?: (
+      records: CollectionItems[Name][],
+      invocation: Invocation<Payload>,
+    ) => CollectionItems[Name][];
+  };
+  resolveRefusal: (refusal: ApiError, invocation: Invocation<Payload>) => RefusalOutcome;
+}
+
+export function defineCommand<Payload>(
+  definition: { schema: z.ZodType<Payload> } & CommandDefinition<NoInfer<Payload>>,
+): CommandDefinition<Payload> {
+  return definition;
+}

@@ -1,0 +1,77 @@
+// Everything that a user can do offline, apart from reports. docs/architecture.md shows how to add one.
+import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
+import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
+import { z } from 'zod';
+
+import type { CommandDefinition, Invocation } from './commandDefinition';
+import { markAlertsRead, markSeen } from './receiptCommands';
+import {
+  completeActivity,
+  completeAppointment,
+  startAppointment,
+  startClock,
+  stopClock,
+} from './workCommands';
+
+/** A key is stored as the `type` of an outbox entry, so it can never be renamed. */
+const DEFINITIONS = {
+  completeActivity,
+  completeAppointment,
+  markAlertsRead,
+  markSeen,
+  startAppointment,
+  startClock,
+  stopClock,
+};
+
+type CommandType = keyof typeof DEFINITIONS;
+type Payloads = { [Type in CommandType]: z.infer<(typeof DEFINITIONS)[Type]['schema']> };
+export type Command = { [Type in CommandType]: { type: Type } & Payloads[Type] }[CommandType];
+
+const COMMANDS: { [Type in CommandType]: CommandDefinition<Payloads[Type]> } = DEFINITIONS;
+
+export const commandSchema = z.union(
+  Object.entries(COMMANDS).map(([type, { schema }]) =>
+    z.object({ type: z.literal(type) }).and(schema),
+  ),
+) as z.ZodType<Command>;
+
+/** An outbox entry other than a report. */
+export const outboxActionSchema = z.object({
+  id: idSchema,
+  sequence: z.int(),
+  performedAt: instantSchema,
+  command: commandSchema,
+});
+export type OutboxAction = z.infer<typeof outboxActionSchema>;
+
+export function getDefinition<Type extends CommandType>(command: {
+  type: Type;
+}): CommandDefinition<Payloads[Type]> {
+  return COMMANDS[command.type];
+}
+
+export function getInvocation(action: OutboxAction, userId: string): Invocation<Command> {
+  return { ...action.command, changeId: action.id, userId, performedAt: action.performedAt };
+}
+
+export function getOrderingKeys({ command }: OutboxAction): string[] {
+  return getDefinition(command).getOrderingKeys(command);
+}
+
+export function isReceipt({ command }: OutboxAction): boolean {
+  return getDefinition(command).isReceipt;
+}
+
+/** The records of the collection `name` as they will be once the server accepts `actions`. */
+export function applyActions<Name extends CollectionName>(
+  name: Name,
+  records: CollectionItems[Name][],
+  actions: OutboxAction[],
+  userId: string,
+): CollectionItems[Name][] {
+  return actions.reduce((result, action) => {
+    const applyEffect = getDefinition(action.command).localEffects[name];
+    return applyEffect?.(result, getInvocation(action, userId)) ?? result;
+  }, records);
+}

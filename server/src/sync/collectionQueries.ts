@@ -1,0 +1,30 @@
+// Which records of each collection a user's phone holds. A phone can read no others through sync.
+import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
+import { sql } from 'drizzle-orm';
+
+import {
+  selectActivitiesWithOverdue,
+  selectAppointmentsWithOverdue,
+  selectDeletedAppointments,
+  type AgendaScope,
+} from '../agenda/queries';
+import { selectSyncedAlerts } from '../alerts/queries';
+import { selectSyncedAccount } from '../auth/syncedAccount';
+import type { RecordQuery } from '../db/recordQuery';
+import { participants } from '../db/schema/appointments';
+import { selectSyncedReports } from '../reports/queries';
+import { selectSyncedTemplates } from '../templates/queries';
+
+const DELETION_JSON = sql<{ id: string }>`json_build_object('id', ${participants.appointmentId})`;
+
+export const COLLECTION_QUERIES: {
+  [Name in CollectionName]: RecordQuery<AgendaScope, CollectionItems[Name]>;
+} = {
+  account: selectSyncedAccount,
+  activities: selectActivitiesWithOverdue,
+  alerts: selectSyncedAlerts,
+  appointments: selectAppointmentsWithOverdue,
+  deletedAppointments: (tx, scope) => selectDeletedAppointments(tx, scope, DELETION_JSON),
+  reports: selectSyncedReports,
+  templates: selectSyncedTemplates,
+};
