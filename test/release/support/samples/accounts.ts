@@ -47,7 +47,15 @@ export const ACCOUNT_SAMPLES = {
   'auth.getAccount': buildEmptyInput,
 
   'company.get': buildEmptyInput,
-  'company.update': () => ({ body: { ...COMPANY_DETAILS, address: '1 Mill Lane' } }),
+  'company.update': () => ({
+    body: {
+      ...COMPANY_DETAILS,
+      address: '1 Mill Lane',
+      country: 'IT',
+      phone: '06 555 0123',
+      email: 'office@example.com',
+    },
+  }),
   'company.regenerateJoinCode': buildEmptyInput,
   'company.getLogo': buildEmptyInput,
   'company.setLogo': ({ missingPhoto }) => ({ file: missingPhoto.bytes }),
