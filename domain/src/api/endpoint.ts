@@ -2,6 +2,9 @@ import type { z } from 'zod';
 
 export const API_BASE_PATH = '/api';
 
+export const XLSX_CONTENT_TYPE =
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 /** The request header in which the phone app names its version. */
 export const APP_VERSION_HEADER = 'crewdocket-app-version';
 

@@ -1,0 +1,51 @@
+import { buffer } from 'node:stream/consumers';
+
+import readXlsxFile from 'read-excel-file/node';
+import { expect, test } from 'vitest';
+
+import { createXlsxStream, type XlsxCell, type XlsxSheet } from '../src/exports/xlsx';
+
+async function readBack(sheets: XlsxSheet[]) {
+  return readXlsxFile(await buffer(createXlsxStream(sheets)));
+}
+
+test.each<[XlsxCell, unknown]>([
+  [12.5, 12.5],
+  [true, true],
+  ['007', '007'],
+  ['=SUM(A1:A9)', '=SUM(A1:A9)'],
+  ['Zoë <b> & 李', 'Zoë <b> & 李'],
+  [{ dateTime: '2027-03-01' }, new Date('2027-03-01T00:00Z')],
+  [{ dateTime: '2027-03-01 18:00' }, new Date('2027-03-01T18:00Z')],
+])('the cell %j keeps its type and value', async (cell, expected) => {
+  const [sheet] = await readBack([{ name: 'Data', columns: [{ title: 'Value' }], rows: [[cell]] }]);
+
+  expect(sheet?.data).toEqual([['Value'], [expected]]);
+});
+
+test('sheet names are made valid and unique', async () => {
+  const names = ['Parts: used/left', 'Rooms', 'rooms', 'x'.repeat(40)];
+
+  const sheets = await readBack(
+    names.map((name) => ({ name, columns: [{ title: 'A' }], rows: [] })),
+  );
+
+  expect(sheets.map(({ sheet }) => sheet)).toEqual([
+    'Parts  used left',
+    'Rooms',
+    'rooms (2)',
+    'x'.repeat(31),
+  ]);
+});
+
+test('a failing row source fails the stream', async () => {
+  function* generateRows() {
+    yield [1];
+    throw new Error('Connection lost');
+  }
+  const stream = createXlsxStream([
+    { name: 'Data', columns: [{ title: 'A' }], rows: generateRows() },
+  ]);
+
+  await expect(buffer(stream)).rejects.toThrow('Connection lost');
+});
