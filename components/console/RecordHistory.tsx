@@ -10,7 +10,8 @@ import { QueryView } from '@/components/ui/QueryView';
 import { LoadingView } from '@/components/ui/States';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useRecordHistory } from '@/hooks/console/history';
-import { describeChange } from '@/lib/console/describeChange';
+import { useUsers } from '@/hooks/console/users';
+import { describeChange, describeValueChange } from '@/lib/console/describeChange';
 
 interface RecordHistoryProps {
   recordType: RecordType;
@@ -22,6 +23,7 @@ export function RecordHistory({ recordType, recordId }: RecordHistoryProps) {
   const styles = useStyles();
   const formatter = useFormatter();
   const history = useRecordHistory(recordType, recordId);
+  const { data: people } = useUsers();
 
   function renderEntries(entries: HistoryEntry[]) {
     if (entries.length === 0) {
@@ -34,6 +36,12 @@ export function RecordHistory({ recordType, recordId }: RecordHistoryProps) {
             <AppText variant="label" weight="semibold">
               {describeChange(entry, formatter)}
             </AppText>
+            {people &&
+              entry.details.values?.map((change) => (
+                <AppText key={change.field} variant="caption">
+                  {describeValueChange(change, formatter, people)}
+                </AppText>
+              ))}
             <AppText variant="caption" color="muted">
               {entry.actorName} · {formatter.formatInstant(entry.changedAt, 'dateTime')}
             </AppText>

@@ -1,8 +1,9 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import type { ChangeAction, RecordType } from '@crewdocket/domain/schemas/change';
+import type { ChangeAction, RecordType, ValueChange } from '@crewdocket/domain/schemas/change';
 import type { HistoryEntry } from '@crewdocket/domain/schemas/history';
 import { uniq } from 'es-toolkit/array/uniq';
 import { lowerCase } from 'es-toolkit/string/lowerCase';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 
 const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   clock_started: 'Clock started',
@@ -58,8 +59,45 @@ const FIELD_LABELS: Record<string, string> = {
   stoppedAt: 'end',
 };
 
+/** For a field's values, where `FIELD_LABELS` names a whole group of fields. */
+const VALUE_LABELS: Record<string, string> = {
+  endsAt: 'end',
+  lat: 'latitude',
+  lng: 'longitude',
+  projectName: 'project',
+  startsAt: 'start',
+};
+
+function getFieldLabel(field: string): string {
+  return FIELD_LABELS[field] ?? lowerCase(field);
+}
+
+/** "Start: Tue 9 Mar, 09:00 → Thu 11 Mar, 14:00". */
+export function describeValueChange(
+  { field, from, to }: ValueChange,
+  { formatInstant }: Formatter,
+  people: { id: string; displayName: string }[],
+): string {
+  const spansYears = String(from).slice(0, 4) !== String(to).slice(0, 4);
+  const getName = (id: string) =>
+    people.find((person) => person.id === id)?.displayName ?? 'Deleted user';
+  const [fromText, toText] = [from, to].map((value) => {
+    if (value === null || value === '') {
+      return 'none';
+    }
+    if (Array.isArray(value)) {
+      return value.map(getName).join(', ');
+    }
+    if (typeof value === 'boolean') {
+      return value ? 'yes' : 'no';
+    }
+    return field.endsWith('At') ? formatInstant(value, spansYears ? 'dateTime' : 'dayTime') : value;
+  });
+  return `${upperFirst(VALUE_LABELS[field] ?? getFieldLabel(field))}: ${fromText} → ${toText}`;
+}
+
 function describeEdit(fields: string[]): string {
-  const labels = uniq(fields.map((field) => FIELD_LABELS[field] ?? lowerCase(field)));
+  const labels = uniq(fields.map(getFieldLabel));
   return labels.length === 0
     ? 'Edited'
     : `Changed the ${new Intl.ListFormat('en-GB').format(labels)}`;

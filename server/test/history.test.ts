@@ -4,10 +4,11 @@ import { templatesApi } from '@crewdocket/domain/api/templates';
 import { createFormatter } from '@crewdocket/domain/format';
 import { expect, test } from 'vitest';
 
-import { describeChange } from '@/lib/console/describeChange';
-import { createAssignedJob, createCompany } from '@/test/support/factories';
+import { describeChange, describeValueChange } from '@/lib/console/describeChange';
+import { createActivity, createAssignedJob, createCompany } from '@/test/support/factories';
 import { TEST_TIME_ZONE } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
+import { editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 const formatter = createFormatter({ locale: 'en-GB', timeZone: TEST_TIME_ZONE });
@@ -30,6 +31,24 @@ test("an appointment's history says who changed what, newest first", async () =>
     'Luca Bell: Started',
     'Marta Reed: Changed the title and coordinates',
     'Marta Reed: Created',
+  ]);
+});
+
+async function readLatestValues(manager, employee, recordType, recordId) {
+  const { items } = await manager.request(historyApi.list, { query: { recordType, recordId } });
+  const people = [manager.user, employee.user];
+  return items[0].details.values.map((change) => describeValueChange(change, formatter, people));
+}
+
+test("an activity's history says from what to what", async () => {
+  const { manager, employee } = await createAssignedJob(server);
+  const activity = await createActivity(manager, [employee]);
+  const edits = { dueAt: '2027-03-12T09:00:00Z', assigneeIds: [manager.user.id] };
+  await editItem(manager, activity, { ...edits, description: 'Two of 22 mm' });
+  expect(await readLatestValues(manager, employee, 'activity', activity.id)).toEqual([
+    'Due date: Wed 10 Mar, 17:00 → Fri 12 Mar, 10:00',
+    'People: Luca Bell → Marta Reed',
+    'Description: none → Two of 22 mm',
   ]);
 });
 

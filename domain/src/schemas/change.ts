@@ -50,9 +50,24 @@ export const CHANGE_ACTIONS = [
 ] as const;
 export type ChangeAction = (typeof CHANGE_ACTIONS)[number];
 
+/** A field whose name ends in "At" holds an instant, and a list holds the ids of people. */
+const changedValueSchema = z
+  .union([z.string(), z.number(), z.boolean(), z.array(z.string())])
+  .nullable();
+export type ChangedValue = z.infer<typeof changedValueSchema>;
+
+const valueChangeSchema = z.object({
+  field: z.string(),
+  from: changedValueSchema,
+  to: changedValueSchema,
+});
+export type ValueChange = z.infer<typeof valueChangeSchema>;
+
 export const changeDetailsSchema = z.object({
   /** The names of the edited fields. */
   fields: z.array(z.string()).optional(),
+  /** The values before and after the change. Long text is shortened. */
+  values: z.array(valueChangeSchema).optional(),
   status: z.string().optional(),
   licenceExpiresAt: z.string().optional(),
   version: z.int().optional(),

@@ -7,7 +7,7 @@ import { union } from 'es-toolkit';
 
 import { findActivity, getActivity, lockActivity } from './queries';
 import { grantReportAccess } from '../appointments/participants';
-import { assertCurrentRevision, listEditedFields } from '../changes/edits';
+import { assertCurrentRevision, listEditedFields, listValueChanges } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Creation } from '../db/rows';
@@ -15,6 +15,15 @@ import { activities, activityAssignments } from '../db/schema/activities';
 import { buildAlerts, buildDeletionAlerts, buildEditAlerts } from '../work/alerts';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { assertValidReferences } from '../work/references';
+
+const HISTORY_FIELDS = [
+  'title',
+  'dueAt',
+  'assigneeIds',
+  'priority',
+  'projectName',
+  'description',
+] as const;
 
 /** Rewrites the assignments, which also resets `seen`, and returns the resulting activity. */
 async function replaceAssignments(
@@ -110,7 +119,7 @@ export async function updateActivity(
     recordType: 'activity',
     recordIds: [id],
     action: 'edited',
-    details: { fields: editedFields },
+    details: { fields: editedFields, values: listValueChanges(before, after, HISTORY_FIELDS) },
     phoneAudience: union(before.assigneeIds, after.assigneeIds),
     alerts: buildEditAlerts(before, after),
   });

@@ -15,7 +15,8 @@ export interface Change {
   recordType: RecordType;
   recordIds: string[];
   action: ChangeAction;
-  details?: ChangeDetails;
+  /** The same for every record, or one for each of `recordIds`. */
+  details?: ChangeDetails | ChangeDetails[];
   /** When the user made the change, if it was queued offline. Defaults to the current time. */
   performedAt?: string;
   /** The users whose phones are notified. The company's consoles always are. */
@@ -28,7 +29,7 @@ interface ChangeValues {
   recordType: RecordType;
   recordIds: string[];
   action: ChangeAction;
-  detailsJson: string;
+  detailsJson: string[];
   actorId: string;
   actorName: string;
   changedAt: string;
@@ -42,8 +43,9 @@ const writeChange = defineRawStatement(
       insert into ${changes}
         (company_id, record_type, record_id, action, details, actor_id, actor_name, changed_at)
       select ${values.companyId}, ${values.recordType}, record_id, ${values.action},
-        ${values.detailsJson}, ${values.actorId}, ${values.actorName}, ${values.changedAt}
-      from unnest(${values.recordIds}::uuid[]) as record_id
+        details, ${values.actorId}, ${values.actorName}, ${values.changedAt}
+      from unnest(${values.recordIds}::uuid[], ${values.detailsJson}::json[])
+        as record(record_id, details)
     )
     insert into ${alerts}
       (company_id, created_at, user_id, kind, item_type, item_id, title, scheduled_at, item_count)
@@ -58,13 +60,15 @@ const writeChange = defineRawStatement(
 /** Writes a change's history and alerts in the caller's transaction, and queues its hub events. */
 export async function recordChange(context: WriteContext, change: Change): Promise<void> {
   const { tx, companyId, actor, now } = context;
+  const { recordIds, details = {} } = change;
+  const detailsList = Array.isArray(details) ? details : recordIds.map(() => details);
   queueNotifications(tx, companyId, change);
   await writeChange(tx, {
     companyId,
     recordType: change.recordType,
-    recordIds: change.recordIds,
+    recordIds,
     action: change.action,
-    detailsJson: JSON.stringify(change.details ?? {}),
+    detailsJson: detailsList.map((recordDetails) => JSON.stringify(recordDetails)),
     actorId: actor.userId,
     actorName: actor.displayName,
     changedAt: change.performedAt ?? now.toISOString(),
