@@ -4,7 +4,13 @@ export const LIMITS = {
   shortTextLength: 500,
   longTextLength: 10_000,
   passwordLength: 200,
+  /** Per company, archived ones included. */
+  namedTemplateCount: 100,
   templateFieldCount: 150,
+  tableColumnCount: 6,
+  tableRowCount: 100,
+  /** The earlier reports of a site that a phone holds. */
+  earlierReportCount: 3,
   fieldOptionCount: 200,
   /** A whole template or report as UTF-8 JSON, without photos. */
   documentBytes: 500_000,

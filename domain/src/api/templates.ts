@@ -1,14 +1,21 @@
+import { z } from 'zod';
+
 import type { Endpoint } from './endpoint';
+import {
+  namedTemplateInputSchema,
+  namedTemplateSchema,
+  namedTemplateUpdateSchema,
+} from '../schemas/namedTemplate';
 import { idParamsSchema } from '../schemas/primitives';
-import { createPageSchema, pageQuerySchema } from '../schemas/query';
-import { templateInputSchema, templateSchema } from '../schemas/template';
+import { createPageSchema } from '../schemas/query';
+import { templateInputSchema, templateListQuerySchema, templateSchema } from '../schemas/template';
 
 export const templatesApi = {
   getCurrent: {
     method: 'GET',
     path: '/templates/current',
     access: 'member',
-    summary: 'Get the latest template version',
+    summary: 'Get the latest version of the default template',
     response: templateSchema,
   },
   get: {
@@ -23,8 +30,8 @@ export const templatesApi = {
     method: 'GET',
     path: '/templates',
     access: 'console',
-    summary: 'List template versions without their fields, newest first',
-    query: pageQuerySchema,
+    summary: "List a template's versions without their fields, newest first",
+    query: templateListQuerySchema,
     response: createPageSchema(templateSchema.omit({ fields: true })),
   },
   create: {
@@ -34,5 +41,29 @@ export const templatesApi = {
     summary: 'Save a new template version',
     body: templateInputSchema,
     response: templateSchema,
+  },
+  listNamed: {
+    method: 'GET',
+    path: '/named-templates',
+    access: 'console',
+    summary: 'List all templates, the default one first',
+    response: z.object({ items: z.array(namedTemplateSchema) }),
+  },
+  createNamed: {
+    method: 'POST',
+    path: '/named-templates',
+    access: 'console',
+    summary: 'Create a template with its first version: 201, or 200 for a repeated id',
+    body: namedTemplateInputSchema,
+    response: namedTemplateSchema,
+  },
+  updateNamed: {
+    method: 'PATCH',
+    path: '/named-templates/:id',
+    access: 'console',
+    summary: 'Rename, archive or restore a template, or make it the default',
+    params: idParamsSchema,
+    body: namedTemplateUpdateSchema,
+    response: namedTemplateSchema,
   },
 } as const satisfies Record<string, Endpoint>;

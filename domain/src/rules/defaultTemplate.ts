@@ -1,6 +1,8 @@
 import type { TemplateField } from '../schemas/template';
 
-/** Version 1 of every company's template. It suits any trade without editing. */
+export const DEFAULT_TEMPLATE_NAME = 'Work report';
+
+/** Version 1 of every company's first template. It suits any trade without editing. */
 export const DEFAULT_TEMPLATE_FIELDS: TemplateField[] = [
   { key: 'work_done', label: 'Work done', kind: 'longtext', required: true, options: [] },
   { key: 'materials', label: 'Materials used', kind: 'longtext', required: false, options: [] },

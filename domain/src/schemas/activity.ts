@@ -27,6 +27,8 @@ export const activitySchema = z.object({
   appointmentId: storedIdSchema.nullable(),
   /** Null when no appointment is linked or it was deleted: no report can then be started. */
   appointmentHeading: headingSchema.nullable(),
+  /** The template that the linked appointment names, if any. */
+  namedTemplateId: storedIdSchema.nullable().default(null),
   title: z.string(),
   description: z.string(),
   dueAt: instantSchema,

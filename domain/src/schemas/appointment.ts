@@ -41,6 +41,8 @@ export const appointmentSchema = z.object({
   clientPhone: z.string(),
   accessNotes: z.string(),
   seriesId: storedIdSchema.nullable(),
+  /** Null means the company's default template. */
+  namedTemplateId: storedIdSchema.nullable().default(null),
   title: z.string(),
   startsAt: instantSchema,
   endsAt: instantSchema,
@@ -83,6 +85,8 @@ const appointmentFieldsSchema = z.object({
   assigneeIds: assigneeIdsSchema,
   projectId: idSchema.nullish(),
   clientId: idSchema.nullish(),
+  /** Null means the default template. Omitted at creation, it is the client's usual one. */
+  namedTemplateId: idSchema.nullish(),
   clientName: optionalNameSchema.optional(),
   clientPhone: optionalNameSchema.optional(),
   address: addressSchema.optional(),

@@ -24,10 +24,12 @@ export const clientSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   accessNotes: z.string(),
+  /** The usual template, which new appointments for this client take. */
+  namedTemplateId: storedIdSchema.nullable(),
   revision: revisionSchema,
 });
 export type Client = z.infer<typeof clientSchema>;
-export type ClientDetails = Omit<Client, 'id' | 'companyId' | 'revision'>;
+export type ClientDetails = Omit<Client, 'id' | 'companyId' | 'namedTemplateId' | 'revision'>;
 
 export const BLANK_CLIENT: ClientDetails = {
   name: '',
@@ -55,12 +57,17 @@ export const clientDetailsSchema = clientFieldsSchema.refine(
   { path: ['lat'], error: 'Enter both latitude and longitude' },
 );
 
-export const clientInputSchema = clientFieldsSchema
+const clientEditsSchema = clientFieldsSchema
   .partial()
-  .extend({ id: idSchema.optional(), name: clientFieldsSchema.shape.name });
+  .extend({ namedTemplateId: idSchema.nullish() });
+
+export const clientInputSchema = clientEditsSchema.extend({
+  id: idSchema.optional(),
+  name: clientFieldsSchema.shape.name,
+});
 export type ClientInput = z.infer<typeof clientInputSchema>;
 
-export const clientUpdateSchema = clientFieldsSchema.partial().extend({ revision: revisionSchema });
+export const clientUpdateSchema = clientEditsSchema.extend({ revision: revisionSchema });
 export type ClientUpdate = z.infer<typeof clientUpdateSchema>;
 
 export const clientListQuerySchema = pageQuerySchema.extend({

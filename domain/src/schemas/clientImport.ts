@@ -43,7 +43,9 @@ export const importResultSchema = z.object({
   hasHeader: z.boolean(),
   columns: z.array(z.object({ header: z.string(), example: z.string(), field: importFieldSchema })),
   /** The first valid rows, as they were read. */
-  sample: z.array(clientSchema.omit({ id: true, companyId: true, revision: true })),
+  sample: z.array(
+    clientSchema.omit({ id: true, companyId: true, namedTemplateId: true, revision: true }),
+  ),
   newCount: z.int(),
   /** Valid rows that match an existing client or an earlier row. */
   duplicateCount: z.int(),

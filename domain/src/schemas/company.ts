@@ -22,6 +22,8 @@ export const companySchema = z.object({
   country: z.string().default(''),
   phone: z.string().default(''),
   email: z.string().default(''),
+  /** Whether a phone holds the latest reports of the sites that its user is assigned to. */
+  sharesEarlierReports: z.boolean().default(false),
   joinCode: z.string(),
   createdAt: instantSchema,
 });
@@ -52,6 +54,7 @@ export const companyDetailsSchema = z.object({
     .refine((value) => value === '' || isCountryCode(value), 'Choose a country'),
   phone: optionalNameSchema,
   email: optionalEmailSchema,
+  sharesEarlierReports: z.boolean().optional(),
 });
 export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
 

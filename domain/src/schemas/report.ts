@@ -42,6 +42,7 @@ export const reportSummarySchema = z.object({
   clientId: storedIdSchema.nullable(),
   authorId: storedIdSchema,
   authorName: z.string(),
+  namedTemplateId: storedIdSchema.nullable().default(null),
   templateId: storedIdSchema,
   templateVersion: z.int(),
   heading: headingSchema,

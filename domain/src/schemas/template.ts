@@ -4,10 +4,12 @@ import { LIMITS } from '../limits';
 import {
   createRequiredNameSchema,
   hasUniqueValues,
+  idSchema,
   storedIdSchema,
   instantSchema,
   isWithinDocumentLimit,
 } from './primitives';
+import { pageQuerySchema } from './query';
 
 export const FIELD_KINDS = [
   'text',
@@ -49,6 +51,8 @@ export type TemplateField = z.infer<typeof templateFieldSchema>;
 export const templateSchema = z.object({
   id: storedIdSchema,
   companyId: storedIdSchema,
+  /** Null only in a version that a phone stored before templates had names. */
+  namedTemplateId: storedIdSchema.nullable().default(null),
   version: z.int(),
   fields: z.array(templateFieldSchema),
   createdAt: instantSchema,
@@ -63,14 +67,24 @@ export const syncedTemplateSchema = templateSchema.extend({
   fields: z.array(templateFieldSchema.strict()),
 });
 
+export const templateFieldsSchema = z
+  .array(templateFieldSchema, 'Add at least one field')
+  .min(1)
+  .max(LIMITS.templateFieldCount, `A template has at most ${LIMITS.templateFieldCount} fields`)
+  .refine((fields) => hasUniqueValues(fields.map(({ key }) => key)), 'Field keys must differ')
+  .refine(isWithinDocumentLimit, 'A template holds at most 500 kB');
+
 export const templateInputSchema = z.object({
-  fields: z
-    .array(templateFieldSchema, 'Add at least one field')
-    .min(1)
-    .max(LIMITS.templateFieldCount, `A template has at most ${LIMITS.templateFieldCount} fields`)
-    .refine((fields) => hasUniqueValues(fields.map(({ key }) => key)), 'Field keys must differ')
-    .refine(isWithinDocumentLimit, 'A template holds at most 500 kB'),
+  /** Defaults to the company's default template. */
+  namedTemplateId: idSchema.optional(),
+  fields: templateFieldsSchema,
   /** The version that the edit started from. When given, a newer version causes a conflict. */
   baseVersion: z.int32().positive().optional(),
 });
 export type TemplateInput = z.infer<typeof templateInputSchema>;
+
+export const templateListQuerySchema = pageQuerySchema.extend({
+  /** Defaults to the company's default template. */
+  namedTemplateId: idSchema.optional(),
+});
+export type TemplateListQuery = z.infer<typeof templateListQuerySchema>;

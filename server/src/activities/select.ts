@@ -42,6 +42,10 @@ const FIELDS = {
   ...ASSIGNEES.fields,
   projectName: sql<string>`coalesce(${projects.name}, '')`,
   appointmentHeading: LINKED_HEADING,
+  namedTemplateId: sql<string | null>`(
+    select ${appointments.namedTemplateId} from ${appointments}
+    where ${appointments.id} = ${activities.appointmentId}
+  )`,
 };
 
 export const ACTIVITY_JSON = prerenderSql(

@@ -13,6 +13,7 @@ import type { Transaction } from '../db/database';
 import type { Creation } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { defineStatement, type Placeholders } from '../db/statement';
+import { applyUsualTemplate } from '../templates/usualTemplate';
 import { buildAlerts } from '../work/alerts';
 import { findReferenceError } from '../work/references';
 
@@ -27,6 +28,7 @@ export function toEditableColumns(input: AppointmentInput) {
     endsAt: input.endsAt,
     projectId: input.projectId ?? null,
     clientId: input.clientId ?? null,
+    namedTemplateId: input.namedTemplateId ?? null,
     clientPhone: input.clientPhone ?? '',
     lat: input.lat ?? null,
     lng: input.lng ?? null,
@@ -54,6 +56,7 @@ const insertAppointment = defineStatement((tx, row: Placeholders<NewAppointmentR
       endsAt: row.endsAt,
       projectId: row.projectId,
       clientId: row.clientId,
+      namedTemplateId: row.namedTemplateId,
       clientPhone: row.clientPhone,
       lat: row.lat,
       lng: row.lng,
@@ -75,13 +78,16 @@ export async function createAppointment(
 ): Promise<Creation<Appointment>> {
   const { tx, companyId, now } = context;
   const { id = randomUUID(), assigneeIds } = input;
-  const referenceError = await findReferenceError(tx, input);
+  const [referenceError, fields] = await Promise.all([
+    findReferenceError(tx, input),
+    applyUsualTemplate(tx, input),
+  ]);
   // A repeat is accepted regardless, because a record that it refers to may be gone by now.
   if (referenceError !== undefined && !(await isIdTaken(tx, id))) {
     throw createInputError(referenceError);
   }
 
-  const row = { ...toEditableColumns(input), id, companyId, createdAt: now.toISOString() };
+  const row = { ...toEditableColumns(fields), id, companyId, createdAt: now.toISOString() };
   const { rowCount } = await insertAppointment(tx, row);
   if (rowCount === 0) {
     return { record: await getAppointment(tx, id), isNew: false };

@@ -14,6 +14,7 @@ import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments, participants } from '../db/schema/appointments';
+import { refileReports } from '../reports/filing';
 import { buildDeletionAlerts, buildEditAlerts, mergeAlerts } from '../work/alerts';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { assertValidReferences } from '../work/references';
@@ -45,6 +46,7 @@ export async function updateAppointment(
     })
     .where(eq(appointments.id, id));
   await replaceAssignees(tx, [id], merged.assigneeIds);
+  await refileReports(context, eq(appointments.id, id));
 
   const after = await getAppointment(tx, id);
   const linkedUserIds = await listLinkedActivityAssignees(tx, [id]);

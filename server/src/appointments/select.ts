@@ -59,7 +59,8 @@ const FIELDS = {
     (select ${clients.accessNotes} from ${clients} where ${clients.id} = ${EFFECTIVE_CLIENT_ID}), ''
   )`,
   hasReport: sql<boolean>`(
-    select true from ${reports} where ${reports.appointmentId} = ${appointments.id} limit 1
+    select true from ${reports}
+    where ${reports.appointmentId} = ${appointments.id} and ${reports.voidedAt} is null limit 1
   ) is not null`,
 };
 

@@ -31,7 +31,7 @@ async function saveStatus(
   const { tx, now } = context;
   const { id, assigneeIds } = before;
   if (status === 'done') {
-    assertDoneAllowed(before, (await getCurrentTemplate(tx)).fields);
+    assertDoneAllowed(before, (await getCurrentTemplate(tx, before.namedTemplateId)).fields);
   }
 
   // A change that alerts the assignees is one that they have yet to see.

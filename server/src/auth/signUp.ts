@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_TEMPLATE_FIELDS } from '@crewdocket/domain/rules/defaultTemplate';
+import {
+  DEFAULT_TEMPLATE_FIELDS,
+  DEFAULT_TEMPLATE_NAME,
+} from '@crewdocket/domain/rules/defaultTemplate';
 import type { CompanySignUp } from '@crewdocket/domain/schemas/company';
 import { attemptAsync } from 'es-toolkit';
 
@@ -11,7 +14,7 @@ import { createUserIdentity, runAsUser } from './runAsUser';
 import { hashPassword } from './secrets';
 import { openSession, type IssuedSession } from './sessions';
 import { assertUsernameAvailable } from './usernames';
-import { createTemplate } from '../templates/queries';
+import { createNamedTemplate } from '../templates/namedTemplates';
 import { consumeAttempt } from '../throttling/counters';
 import { buildMailThrottles } from '../throttling/rules';
 import { createUser } from '../users/queries';
@@ -30,7 +33,10 @@ export async function signUpCompany(
   const { session, message } = await runAsUser(dependencies, manager, async (context) => {
     await createCompany(context, { name, sector, timeZone });
     const user = await createUser(context, { username, passwordHash, email, role: 'manager' });
-    await createTemplate(context, { fields: DEFAULT_TEMPLATE_FIELDS });
+    await createNamedTemplate(context, {
+      name: DEFAULT_TEMPLATE_NAME,
+      fields: DEFAULT_TEMPLATE_FIELDS,
+    });
     return {
       session: await openSession(context.tx, user, 'console', context.now),
       message: await issueConfirmationMessage(context, config.TOKEN_SECRET),

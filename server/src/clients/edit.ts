@@ -20,17 +20,19 @@ import { appointments } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
 import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
+import { assertValidReferences } from '../work/references';
 
 export async function createClient(
   context: WriteContext,
-  { id = randomUUID(), ...fields }: ClientInput,
+  { id = randomUUID(), namedTemplateId, ...fields }: ClientInput,
 ): Promise<Creation<Client>> {
   const { tx, companyId } = context;
   const details = parseInput(clientDetailsSchema, { ...BLANK_CLIENT, ...fields });
+  await assertValidReferences(tx, { namedTemplateId });
 
   const [client] = await tx
     .insert(clients)
-    .values({ ...addDerivedColumns(details), id, companyId })
+    .values({ ...addDerivedColumns(details), id, companyId, namedTemplateId })
     .onConflictDoNothing()
     .returning();
   if (client === undefined) {
@@ -54,9 +56,11 @@ export async function updateClient(
     return current;
   }
   const details = parseInput(clientDetailsSchema, { ...current, ...fields });
+  const { namedTemplateId } = fields;
+  await assertValidReferences(tx, { namedTemplateId });
   const rows = await tx
     .update(clients)
-    .set({ ...addDerivedColumns(details), revision: revision + 1 })
+    .set({ ...addDerivedColumns(details), namedTemplateId, revision: revision + 1 })
     .where(eq(clients.id, id))
     .returning();
   await recordChange(context, {

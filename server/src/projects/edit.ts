@@ -9,7 +9,9 @@ import { assertCurrentRevision, listEditedFields } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { requireRow, type Creation } from '../db/rows';
+import { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
+import { refileReports } from '../reports/filing';
 import { assertValidReferences } from '../work/references';
 
 export async function createProject(
@@ -59,6 +61,9 @@ export async function updateProject(
     .set({ ...fields, searchText: normalizeSearchText(name, client), revision: revision + 1 })
     .where(eq(projects.id, id))
     .returning();
+  if (editedFields.includes('client') || editedFields.includes('clientId')) {
+    await refileReports(context, eq(appointments.projectId, id));
+  }
   await recordChange(context, {
     recordType: 'project',
     recordIds: [id],

@@ -10,7 +10,8 @@ import { requireRow, type Creation } from '../db/rows';
 import { reportCounters, reports } from '../db/schema/reports';
 import { defineRawStatement, defineStatement, type Placeholders } from '../db/statement';
 
-export interface NewReport extends Omit<typeof reports.$inferSelect, 'number' | 'invoicedAt'> {
+export interface NewReport extends Omit<typeof reports.$inferInsert, 'number'> {
+  id: string;
   /** The appointment's assignees, whose phones must learn that it now has a report. */
   assigneeIds: string[];
 }
@@ -37,13 +38,13 @@ const insertUnlessStored = defineRawStatement<NewReport, { summary: ReportSummar
     insert into ${reports} (
       number, id, company_id, local_id,
       appointment_id, project_id, client_id, author_id, author_name,
-      template_id, template_version, heading, "values",
+      site_key, named_template_id, template_id, template_version, heading, "values",
       photo_hashes, missing_photos, search_text,
       submitted_at, received_at
     )
     select last_number, ${row.id}, ${row.companyId}, ${row.localId},
       ${row.appointmentId}, ${row.projectId}, ${row.clientId}, ${row.authorId}, ${row.authorName},
-      ${row.templateId}, ${row.templateVersion}, ${row.heading}, ${sql.param(row.values, reports.values)},
+      ${row.siteKey}, ${row.namedTemplateId}, ${row.templateId}, ${row.templateVersion}, ${row.heading}, ${sql.param(row.values, reports.values)},
       ${row.photoHashes}, ${row.missingPhotos}, ${row.searchText},
       ${row.submittedAt}, ${row.receivedAt}
     from counter

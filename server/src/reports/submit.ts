@@ -13,6 +13,7 @@ import {
   EFFECTIVE_CLIENT_ID,
 } from '../appointments/select';
 import type { RequestContext } from '../context';
+import { SITE_KEY } from './filing';
 import { insertReport, selectReportByKey, type NewReport } from './insert';
 import { requireRow, type Creation } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
@@ -30,6 +31,7 @@ const selectReportableAppointment = defineStatement(
         heading: APPOINTMENT_HEADING,
         projectId: appointments.projectId,
         clientId: EFFECTIVE_CLIENT_ID,
+        siteKey: SITE_KEY,
         assigneeIds: APPOINTMENT_ASSIGNEE_IDS,
       })
       .from(participants)
@@ -65,6 +67,8 @@ async function buildNewReport(
     companyId,
     projectId: appointment.projectId,
     clientId: appointment.clientId,
+    siteKey: appointment.siteKey,
+    namedTemplateId: template.namedTemplateId,
     assigneeIds: appointment.assigneeIds,
     authorId: actor.userId,
     authorName: actor.displayName,

@@ -14,6 +14,7 @@ import type { Transaction } from '../db/database';
 import type { Creation } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { series } from '../db/schema/series';
+import { applyUsualTemplate } from '../templates/usualTemplate';
 import { buildAlerts } from '../work/alerts';
 import { assertValidReferences } from '../work/references';
 
@@ -40,7 +41,8 @@ export async function createSeries(
   const [, ...laterSpans] = listVisitSpans(input, repeat, timeZone);
 
   const timestamps = { editedAt: now.toISOString(), updatedAt: now.toISOString() };
-  const firstRow = { ...toEditableColumns(input), ...timestamps, id, companyId, seriesId: id };
+  const columns = toEditableColumns(await applyUsualTemplate(tx, input));
+  const firstRow = { ...columns, ...timestamps, id, companyId, seriesId: id };
   const { rowCount } = await tx.insert(appointments).values(firstRow).onConflictDoNothing();
   if (rowCount === 0) {
     return { record: await getExistingSeries(tx, id), isNew: false };

@@ -1,12 +1,13 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { idSchema } from '@crewdocket/domain/schemas/primitives';
-import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
+import type { Page } from '@crewdocket/domain/schemas/query';
 import {
   templateSchema,
   type ReportTemplate,
   type TemplateInput,
+  type TemplateListQuery,
 } from '@crewdocket/domain/schemas/template';
-import { desc, eq, getTableColumns } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -17,9 +18,10 @@ import { buildJsonObject } from '../db/json';
 import { acquireTransactionLock } from '../db/locks';
 import { fetchPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
-import { templates } from '../db/schema/templates';
+import { namedTemplates, templates } from '../db/schema/templates';
 import { defineStatement, type Placeholders } from '../db/statement';
 
+type TemplateRow = typeof templates.$inferSelect;
 type TemplateSummary = Omit<ReportTemplate, 'fields'>;
 
 const NEWEST_FIRST: SortOrder<TemplateSummary> = {
@@ -29,8 +31,15 @@ const NEWEST_FIRST: SortOrder<TemplateSummary> = {
   getCursor: (template) => [template.version, template.id],
 };
 
-const selectCurrentTemplate = defineStatement((tx) =>
-  tx.select().from(templates).orderBy(desc(templates.version)).limit(1),
+const DEFAULT_ID = sql`(select id from ${namedTemplates} where is_default)`;
+
+const selectCurrentTemplate = defineStatement((tx, { id }: Placeholders<{ id: string | null }>) =>
+  tx
+    .select()
+    .from(templates)
+    .where(eq(templates.namedTemplateId, sql`(select coalesce(${id}::uuid, ${DEFAULT_ID}))`))
+    .orderBy(desc(templates.version))
+    .limit(1),
 );
 
 const selectTemplateById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
@@ -41,46 +50,71 @@ export function selectSyncedTemplates(tx: Transaction) {
   return tx
     .select({ id: templates.id, item: buildJsonObject(templateSchema, getTableColumns(templates)) })
     .from(templates)
+    .where(eq(templates.namedTemplateId, DEFAULT_ID))
     .orderBy(desc(templates.version))
     .limit(1);
 }
 
-export async function getCurrentTemplate(tx: Transaction): Promise<ReportTemplate> {
-  return requireRow(await selectCurrentTemplate(tx, {}));
+/** The latest version of a named template, or of the default one for a null `namedTemplateId`. */
+export async function getCurrentTemplate(
+  tx: Transaction,
+  namedTemplateId: string | null,
+): Promise<TemplateRow> {
+  return requireRow(await selectCurrentTemplate(tx, { id: namedTemplateId }));
 }
 
-export async function getTemplate(tx: Transaction, id: string): Promise<ReportTemplate> {
+export async function getTemplate(tx: Transaction, id: string): Promise<TemplateRow> {
   return requireRow(await selectTemplateById(tx, { id }));
 }
 
-export function listTemplates(tx: Transaction, page: PageQuery): Promise<Page<TemplateSummary>> {
+export async function listTemplates(
+  tx: Transaction,
+  query: TemplateListQuery,
+): Promise<Page<TemplateSummary>> {
   const columns = omit(getTableColumns(templates), ['fields']);
-  return fetchPage(tx.select(columns).from(templates), { order: NEWEST_FIRST, page });
+  return fetchPage(tx.select(columns).from(templates), {
+    where: eq(templates.namedTemplateId, query.namedTemplateId ?? DEFAULT_ID),
+    order: NEWEST_FIRST,
+    page: query,
+  });
 }
 
-export async function createTemplate(
+/** Serialises every write to a company's templates and their versions. */
+export async function lockTemplates({ tx, companyId }: WriteContext): Promise<void> {
+  await acquireTransactionLock(tx, { key: `template:${companyId}` });
+}
+
+export async function insertVersion(
   context: WriteContext,
-  { fields, baseVersion }: TemplateInput,
+  version: Pick<TemplateRow, 'namedTemplateId' | 'version' | 'fields'>,
 ): Promise<ReportTemplate> {
   const { tx, companyId, now } = context;
-  await acquireTransactionLock(tx, { key: `template:${companyId}` });
-  const [current] = await selectCurrentTemplate(tx, {});
-  if (baseVersion !== undefined && baseVersion !== current?.version) {
-    throw createApiError('stale_revision');
-  }
-
-  const version = (current?.version ?? 0) + 1;
   const rows = await tx
     .insert(templates)
-    .values({ companyId, version, fields, createdAt: now.toISOString() })
+    .values({ ...version, companyId, createdAt: now.toISOString() })
     .returning();
   const template = requireRow(rows);
   await recordChange(context, {
     recordType: 'template',
     recordIds: [template.id],
     action: 'created',
-    details: { version },
+    details: { version: template.version },
     phoneAudience: 'all',
   });
   return template;
+}
+
+export async function createTemplate(
+  context: WriteContext,
+  input: TemplateInput,
+): Promise<ReportTemplate> {
+  await lockTemplates(context);
+  const { namedTemplateId, version } = await getCurrentTemplate(
+    context.tx,
+    input.namedTemplateId ?? null,
+  );
+  if (input.baseVersion !== undefined && input.baseVersion !== version) {
+    throw createApiError('stale_revision');
+  }
+  return insertVersion(context, { namedTemplateId, version: version + 1, fields: input.fields });
 }

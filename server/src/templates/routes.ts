@@ -1,10 +1,12 @@
 import { templatesApi } from '@crewdocket/domain/api/templates';
 
+import { createNamedTemplate, listNamedTemplates, updateNamedTemplate } from './namedTemplates';
 import { createTemplate, getCurrentTemplate, getTemplate, listTemplates } from './queries';
+import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
 export function registerTemplateRoutes(router: Router): void {
-  router.handle(templatesApi.getCurrent, ({ tx }) => getCurrentTemplate(tx));
+  router.handle(templatesApi.getCurrent, ({ tx }) => getCurrentTemplate(tx, null));
 
   router.handle(templatesApi.get, ({ tx }, { params }) => getTemplate(tx, params.id));
 
@@ -14,4 +16,16 @@ export function registerTemplateRoutes(router: Router): void {
     reply.code(201);
     return createTemplate(context, body);
   });
+
+  router.handle(templatesApi.listNamed, async ({ tx }) => ({
+    items: await listNamedTemplates(tx),
+  }));
+
+  router.handle(templatesApi.createNamed, async (context, { body, reply }) =>
+    respondToCreation(reply, await createNamedTemplate(context, body)),
+  );
+
+  router.handle(templatesApi.updateNamed, (context, { params, body }) =>
+    updateNamedTemplate(context, params.id, body),
+  );
 }

@@ -8,6 +8,7 @@ import { appointments } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
 import { companies } from '../db/schema/companies';
 import { projects } from '../db/schema/projects';
+import { namedTemplates } from '../db/schema/templates';
 import { users } from '../db/schema/users';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { IS_ACTIVE_USER } from '../users/queries';
@@ -17,6 +18,7 @@ interface References {
   projectId?: string | null;
   clientId?: string | null;
   appointmentId?: string | null;
+  namedTemplateId?: string | null;
 }
 
 const countUsableRecords = defineStatement((tx, ids: Placeholders<References>) =>
@@ -25,6 +27,7 @@ const countUsableRecords = defineStatement((tx, ids: Placeholders<References>) =
       users: tx.$count(users, and(sql`${users.id} = any(${ids.assigneeIds})`, IS_ACTIVE_USER)),
       projects: tx.$count(projects, eq(projects.id, ids.projectId)),
       clients: tx.$count(clients, and(eq(clients.id, ids.clientId), isNull(clients.deletedAt))),
+      namedTemplates: tx.$count(namedTemplates, eq(namedTemplates.id, ids.namedTemplateId)),
       appointments: tx.$count(
         appointments,
         and(eq(appointments.id, ids.appointmentId), isNull(appointments.deletedAt)),
@@ -42,10 +45,16 @@ export async function findReferenceError(
   input: References,
   current: References = {},
 ): Promise<FieldErrors | undefined> {
-  const { projectId = null, clientId = null, appointmentId = null } = input;
+  const { projectId = null, clientId = null, appointmentId = null, namedTemplateId = null } = input;
   const assigneeIds = difference(input.assigneeIds ?? [], current.assigneeIds ?? []);
   const counts = requireRow(
-    await countUsableRecords(tx, { assigneeIds, projectId, clientId, appointmentId }),
+    await countUsableRecords(tx, {
+      assigneeIds,
+      projectId,
+      clientId,
+      appointmentId,
+      namedTemplateId,
+    }),
   );
 
   if (counts.users !== assigneeIds.length) {
@@ -56,6 +65,9 @@ export async function findReferenceError(
   }
   if (clientId && counts.clients === 0) {
     return { clientId: 'This client does not exist' };
+  }
+  if (namedTemplateId && counts.namedTemplates === 0) {
+    return { namedTemplateId: 'This template does not exist' };
   }
   if (appointmentId && appointmentId !== current.appointmentId && counts.appointments === 0) {
     return { appointmentId: 'This appointment does not exist' };

@@ -24,6 +24,7 @@ import {
 } from './columns';
 import { defineCompanyIdColumn, defineReference } from './companies';
 import { projects } from './projects';
+import { namedTemplates } from './templates';
 import { users } from './users';
 
 export const appointmentStatus = pgEnum('appointment_status', APPOINTMENT_STATUSES);
@@ -38,6 +39,7 @@ export const appointments = pgTable(
     projectId: uuid(),
     clientId: uuid(),
     seriesId: uuid(),
+    namedTemplateId: uuid(),
     title: text().notNull(),
     clientName: defineOptionalText(),
     clientPhone: defineOptionalText(),
@@ -58,6 +60,11 @@ export const appointments = pgTable(
     primaryKey({ columns: [table.companyId, table.id] }),
     defineReference('appointments_project_fk', [table.companyId, table.projectId], projects),
     defineReference('appointments_client_fk', [table.companyId, table.clientId], clients),
+    defineReference(
+      'appointments_named_template_fk',
+      [table.companyId, table.namedTemplateId],
+      namedTemplates,
+    ),
     check('appointments_time_span_check', sql`${table.endsAt} > ${table.startsAt}`),
     index('appointments_time_idx').on(table.companyId, table.startsAt, table.endsAt),
     index('appointments_ends_at_idx').on(table.companyId, table.endsAt, table.startsAt),

@@ -1,8 +1,17 @@
 import { isNull } from 'drizzle-orm';
-import { doublePrecision, index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
-import { defineCompanyIdColumn } from './companies';
+import { defineCompanyIdColumn, defineReference } from './companies';
+import { namedTemplates } from './templates';
 
 /** A deleted client keeps a blank row: deleting the row would cascade to work and reports. */
 export const clients = pgTable(
@@ -17,6 +26,7 @@ export const clients = pgTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     accessNotes: defineOptionalText(),
+    namedTemplateId: uuid(),
     sortName: text().notNull(),
     searchText: text().notNull(),
     /** Identifies the client to an import. See `computeMatchKey`. */
@@ -28,6 +38,11 @@ export const clients = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
+    defineReference(
+      'clients_named_template_fk',
+      [table.companyId, table.namedTemplateId],
+      namedTemplates,
+    ),
     index('clients_name_idx')
       .on(table.companyId, table.sortName, table.id)
       .where(isNull(table.deletedAt)),

@@ -1,4 +1,4 @@
-import { foreignKey, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import { boolean, foreignKey, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
 import { bytea, defineCompanyPolicy, defineOptionalText, instant } from './columns';
 
@@ -13,6 +13,7 @@ export const companies = pgTable(
     country: defineOptionalText(),
     phone: defineOptionalText(),
     email: defineOptionalText(),
+    sharesEarlierReports: boolean().notNull().default(false),
     joinCode: text().notNull().unique('companies_join_code_key'),
     /** The SHA-256 of the row in `company_logos`, or null when there is none. */
     logoHash: text(),

@@ -24,6 +24,8 @@ export const reportCounters = pgTable(
 /** `search_text` is computed before the report has its number. */
 export const REPORT_SEARCH_TEXT = sql`(number::text || ' ' || search_text)`;
 
+export const HAS_OPEN_FLAG = sql`(flagged_labels <> '{}' and flag_cleared_at is null and voided_at is null)`;
+
 export const reports = pgTable(
   'reports',
   {
@@ -34,18 +36,32 @@ export const reports = pgTable(
     appointmentId: uuid().notNull(),
     projectId: uuid(),
     clientId: uuid(),
+    /** Identifies the appointment's client and address. See `SITE_KEY`. */
+    siteKey: text(),
     authorId: uuid().notNull(),
     authorName: text().notNull(),
+    namedTemplateId: uuid().notNull(),
     templateId: uuid().notNull(),
     templateVersion: integer().notNull(),
     heading: json().$type<Heading>().notNull(),
     values: json().$type<ReportValues>().notNull(),
+    // Both are null until the first correction, which also rewrites `heading`.
+    submittedHeading: json().$type<Heading>(),
+    correctedValues: json().$type<ReportValues>(),
+    flaggedLabels: text().array().notNull().default([]),
     photoHashes: text().array().notNull(),
     missingPhotos: text().array().notNull(),
+    lostPhotos: text().array().notNull().default([]),
     searchText: text().notNull(),
     submittedAt: instant().notNull(),
     receivedAt: instant().notNull(),
     invoicedAt: instant(),
+    flagClearedAt: instant(),
+    correctedAt: instant(),
+    voidedAt: instant(),
+    voidedByName: text(),
+    voidReason: text(),
+    revision: integer().notNull().default(1),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
@@ -67,8 +83,37 @@ export const reports = pgTable(
     index('reports_uninvoiced_idx')
       .on(table.companyId, table.receivedAt, table.number)
       .where(isNull(table.invoicedAt)),
+    index('reports_named_template_idx').on(table.namedTemplateId, table.receivedAt, table.number),
+    index('reports_flagged_idx')
+      .on(table.companyId, table.receivedAt, table.number)
+      .where(HAS_OPEN_FLAG),
+    index('reports_site_idx')
+      .on(table.companyId, table.siteKey, table.submittedAt)
+      .where(isNotNull(table.siteKey)),
     index('reports_appointment_idx').on(table.appointmentId),
     defineSearchIndex('reports_search_idx', REPORT_SEARCH_TEXT),
+    defineCompanyPolicy(table.companyId),
+  ],
+);
+
+/** Append-only. `heading` and `values` hold only what the correction changed. */
+export const reportCorrections = pgTable(
+  'report_corrections',
+  {
+    id: defineIdColumn(),
+    companyId: uuid().notNull(),
+    reportId: uuid().notNull(),
+    /** The report's revision after this correction. */
+    revision: integer().notNull(),
+    heading: json().$type<Partial<Heading>>().notNull(),
+    values: json().$type<ReportValues>().notNull(),
+    reason: text().notNull(),
+    authorName: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.companyId, table.reportId, table.id] }),
+    defineReference('report_corrections_report_fk', [table.companyId, table.reportId], reports),
     defineCompanyPolicy(table.companyId),
   ],
 );

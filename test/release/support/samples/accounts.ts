@@ -52,6 +52,7 @@ export const ACCOUNT_SAMPLES = {
       ...COMPANY_DETAILS,
       address: '1 Mill Lane',
       country: 'IT',
+      sharesEarlierReports: true,
       phone: '06 555 0123',
       email: 'office@example.com',
     },

@@ -11,6 +11,10 @@ const CLIENT_FIELDS = {
   accessNotes: 'Ring twice',
 };
 
+function buildClientFields({ report }) {
+  return { ...CLIENT_FIELDS, namedTemplateId: report.namedTemplateId };
+}
+
 function buildImportInput() {
   return {
     query: { encoding: 'utf-8', hasHeader: true, fields: 'name,address' },
@@ -29,9 +33,10 @@ function buildHoursFilter({ employee, project }) {
 export const OFFICE_SAMPLES = {
   'clients.list': () => ({ query: { ...buildPageInput().query, search: 'marker' } }),
   'clients.suggest': () => ({ query: { search: 'marker' } }),
-  'clients.create': ({ client }) => buildCreateInputs(client, CLIENT_FIELDS),
+  'clients.create': (fixture) => buildCreateInputs(fixture.client, buildClientFields(fixture)),
   'clients.get': ({ client }) => buildRecordInput(client),
-  'clients.update': ({ client }) => buildRecordInput(client, { ...CLIENT_FIELDS, revision: 1 }),
+  'clients.update': (fixture) =>
+    buildRecordInput(fixture.client, { ...buildClientFields(fixture), revision: 1 }),
   'clients.delete': ({ client }) => buildRecordInput(client),
   'clients.previewImport': buildImportInput,
   'clients.import': buildImportInput,

@@ -24,7 +24,7 @@ function buildActivityFields({ employee, project, appointment }) {
   };
 }
 
-function buildAppointmentFields({ employee, project, client }) {
+function buildAppointmentFields({ employee, project, client, report }) {
   return {
     title: 'Inspection',
     startsAt: getTestInstant({ days: 2 }),
@@ -32,6 +32,7 @@ function buildAppointmentFields({ employee, project, client }) {
     assigneeIds: [employee.user.id],
     projectId: project.id,
     clientId: client.id,
+    namedTemplateId: report.namedTemplateId,
     clientName: 'Hotel Marina',
     clientPhone: '01632 960001',
     address: '4 Quay Road',
