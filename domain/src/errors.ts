@@ -17,7 +17,16 @@ const ERROR_CATALOG = {
   device_unregistered: { status: 403, message: 'This phone is not registered yet.' },
   device_pending: { status: 403, message: 'Your manager must approve this device.' },
   device_suspended: { status: 403, message: LICENCE_MESSAGE },
+  device_retired: { status: 403, message: 'This phone can only send the work that it holds.' },
   licence_expired: { status: 403, message: LICENCE_MESSAGE },
+  company_suspended: {
+    status: 403,
+    message: 'This company is suspended. Nothing was deleted. Ask whoever runs the server.',
+  },
+  storage_full: {
+    status: 403,
+    message: 'The company’s storage is full. Ask whoever runs the server for more room.',
+  },
 
   not_found: { status: 404, message: 'This record does not exist or was deleted.' },
   unknown_route: { status: 404, message: 'The server does not know this address.' },

@@ -17,6 +17,7 @@ afterAll(() => database.close());
 const { manager } = await createCompanyFixture(server);
 const { company: closedCompany } = await createCompany(server);
 await queryDatabase(DATABASE_URL, 'insert into closed_companies values ($1)', [closedCompany.id]);
+await queryDatabase(DATABASE_URL, `insert into purged_accounts values ('hash')`);
 
 function queryAsCompany(companyId, text, values = []) {
   return database.runInCompany(companyId, (tx) => tx.$client.query(text, values));

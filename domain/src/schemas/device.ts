@@ -16,6 +16,8 @@ export const deviceSchema = z.object({
   status: z.enum(DEVICE_STATUSES),
   licenceExpiresAt: instantSchema.nullable(),
   lastPaidAt: instantSchema.nullable(),
+  /** Until then, a replaced phone or a deactivated person's can still deliver its unsent work. */
+  deliveryEndsAt: instantSchema.nullable().default(null),
   registeredAt: instantSchema,
   lastSeenAt: instantSchema,
 });

@@ -20,6 +20,8 @@ export const userSchema = z.object({
   displayName: z.string(),
   email: z.string().nullable(),
   emailConfirmedAt: instantSchema.nullable(),
+  /** The address that replaces a confirmed `email` once it is confirmed too. */
+  pendingEmail: z.string().nullable().default(null),
   deactivatedAt: instantSchema.nullable(),
   createdAt: instantSchema,
 });

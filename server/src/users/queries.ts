@@ -14,12 +14,16 @@ import { users } from '../db/schema/users';
 
 type NewLogin = Pick<
   typeof users.$inferInsert,
-  'username' | 'passwordHash' | 'role' | 'email' | 'emailConfirmedAt'
+  'username' | 'passwordHash' | 'role' | 'email' | 'emailConfirmedAt' | 'invitationCodeHash'
 >;
 
 export const IS_ACTIVE_USER = and(isNull(users.deactivatedAt), isNull(users.deletedAt));
 
-const USER_COLUMNS = omit(getTableColumns(users), ['passwordHash', 'deletedAt']);
+const USER_COLUMNS = omit(getTableColumns(users), [
+  'passwordHash',
+  'invitationCodeHash',
+  'deletedAt',
+]);
 
 const BY_NAME: SortOrder<User> = {
   columns: [users.displayName, users.id],

@@ -1,6 +1,7 @@
 import { ALERT_KINDS } from '@crewdocket/domain/schemas/alert';
 import type { ChangeAction, ChangeDetails, RecordType } from '@crewdocket/domain/schemas/change';
 import { WORK_ITEM_TYPES } from '@crewdocket/domain/schemas/work';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigserial,
   index,
@@ -47,11 +48,16 @@ export const processedActions = pgTable(
     companyId: uuid().notNull(),
     userId: uuid().notNull(),
     changeId: uuid().notNull(),
+    /** Decides when the row is pruned, which a phone's clock must not. */
+    storedAt: instant()
+      .notNull()
+      .default(sql`now()`),
     performedAt: instant().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.changeId] }),
     defineReference('processed_actions_user_fk', [table.companyId, table.userId], users),
+    index('processed_actions_stored_at_idx').on(table.storedAt),
     defineCompanyPolicy(table.companyId),
   ],
 );
@@ -74,6 +80,7 @@ export const alerts = pgTable(
   (table) => [
     defineReference('alerts_user_fk', [table.companyId, table.userId], users),
     index('alerts_user_idx').on(table.userId, table.createdAt),
+    index('alerts_read_at_idx').on(table.readAt).where(isNotNull(table.readAt)),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -1,4 +1,12 @@
-import { boolean, foreignKey, pgTable, text, uuid, type AnyPgColumn } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  foreignKey,
+  pgTable,
+  text,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
 
 import { bytea, defineCompanyPolicy, defineOptionalText, instant } from './columns';
 
@@ -17,6 +25,10 @@ export const companies = pgTable(
     joinCode: text().notNull().unique('companies_join_code_key'),
     /** The SHA-256 of the row in `company_logos`, or null when there is none. */
     logoHash: text(),
+    /** Null when the company has no quota. */
+    storageQuotaBytes: bigint({ mode: 'number' }),
+    /** Set while the server's operator refuses all of the company's requests. */
+    suspendedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [defineCompanyPolicy(table.id)],

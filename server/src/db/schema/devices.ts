@@ -30,6 +30,7 @@ export const devices = pgTable(
     status: deviceStatus().notNull().default('pending'),
     licenceExpiresAt: instant(),
     lastPaidAt: instant(),
+    deliveryEndsAt: instant(),
     registeredAt: instant().notNull(),
     lastSeenAt: instant().notNull(),
   },

@@ -1,6 +1,6 @@
 import { USER_ROLES } from '@crewdocket/domain/schemas/user';
-import { isNull, sql } from 'drizzle-orm';
-import { pgEnum, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
+import { index, pgEnum, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
 import { defineCompanyPolicy, defineIdColumn, instant } from './columns';
 import { defineCompanyIdColumn } from './companies';
@@ -20,6 +20,9 @@ export const users = pgTable(
     displayName: text().notNull(),
     email: text(),
     emailConfirmedAt: instant(),
+    pendingEmail: text(),
+    /** Recognises a repeat of the request that accepted the invitation. */
+    invitationCodeHash: text(),
     deactivatedAt: instant(),
     deletedAt: instant(),
     createdAt: instant().notNull(),
@@ -29,6 +32,8 @@ export const users = pgTable(
     uniqueIndex('users_username_key')
       .on(sql`lower(${table.username})`)
       .where(isNull(table.deletedAt)),
+    index('users_email_idx').on(sql`lower(${table.email})`),
+    index('users_deleted_idx').on(table.id).where(isNotNull(table.deletedAt)),
     defineCompanyPolicy(table.companyId),
   ],
 );
