@@ -29,6 +29,10 @@ interface RecordFormOptions<Values, Fields, Saved> {
   toFormValues: (record: NoInfer<Saved>) => NoInfer<Values>;
   /** The labels of text fields by name. A conflict quotes the text that saving would replace. */
   textFieldLabels?: Record<string, string>;
+  /** Runs before every save, to store what the record will refer to. */
+  prepareSave?: (fields: NoInfer<Fields>, values: NoInfer<Values>) => Promise<void>;
+  /** Adds to `edits` the unchanged `fields` that must be sent with them. */
+  completeEdits?: NoInfer<(edits: Partial<Fields>, fields: Fields) => Partial<Fields>>;
   fetchRecord: (id: string) => Promise<Saved>;
   updateRecord: (
     id: string,
@@ -69,7 +73,8 @@ export function useRecordForm<
       return base;
     }
     try {
-      return await options.updateRecord(base.id, { ...edits, revision: base.revision });
+      const body = options.completeEdits?.(edits, fields) ?? edits;
+      return await options.updateRecord(base.id, { ...body, revision: base.revision });
     } catch (error) {
       if (!hasErrorCode(error, 'stale_revision')) {
         throw error;
@@ -100,6 +105,7 @@ export function useRecordForm<
     if (isSaved(source) && isSaved(base)) {
       assertFormIsCurrent(form, { latestValues: toFormValues(base), textFieldLabels });
     }
+    await options.prepareSave?.(fields, form.getValues());
     const saved = await (isSaved(base) ? saveEdits(base, fields) : saveNewRecord(base, fields));
     draft.clearDraft();
     options.onSaved(saved);

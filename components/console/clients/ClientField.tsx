@@ -1,32 +1,37 @@
 import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
-import type { Client, ClientDetails } from '@crewdocket/domain/schemas/client';
+import type { Client } from '@crewdocket/domain/schemas/client';
+import { useRef } from 'react';
 
 import { Combobox } from '@/components/console/Combobox';
 import type { Suggestion } from '@/components/console/SuggestionList';
 import { Icon } from '@/components/ui/Icon';
-import { useClientSuggestions, useCreateClient } from '@/hooks/console/clients';
-import { generateId } from '@/lib/console/generateId';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { useClientSuggestions } from '@/hooks/console/clients';
 
 interface ClientChoice {
   name: string;
   /** Null for plain text that names no client record. */
   clientId: string | null;
+  /** Set when saving the form will create the client. */
+  newClientId?: string;
 }
 
 interface ClientFieldProps {
   value: ClientChoice;
   placeholder?: string;
   error?: string;
-  /** Saved with a client that is created from this field. */
-  newClientDetails?: Partial<ClientDetails>;
-  /** `client` is set when a record was picked or created. */
-  onChange: (value: ClientChoice, client?: Client) => void;
+  onChangeText: (name: string) => void;
+  /** `source` is "typed" when the field was left holding the exact name of one client. */
+  onLink: (client: Client, source: 'picked' | 'typed') => void;
+  onAdd: (name: string) => void;
 }
 
-/** A suggestion without `client` creates one. */
+/** A suggestion without `client` adds one. */
 interface ClientSuggestion extends Suggestion {
   client?: Client;
+}
+
+function filterByName(clients: Client[], name: string): Client[] {
+  return clients.filter((client) => normalizeSearchText(client.name) === normalizeSearchText(name));
 }
 
 function buildSuggestions(name: string, matches: Client[]): ClientSuggestion[] {
@@ -39,40 +44,50 @@ function buildSuggestions(name: string, matches: Client[]): ClientSuggestion[] {
     description: client.address || client.phone || undefined,
     client,
   }));
-  const isKnownName = matches.some(
-    (client) => normalizeSearchText(client.name) === normalizeSearchText(name),
-  );
   const creation = { value: 'new', label: `Add “${name}” as a new client` };
-  return isKnownName ? suggestions : [...suggestions, creation];
+  return filterByName(matches, name).length > 0 ? suggestions : [...suggestions, creation];
+}
+
+function ChoiceIcon({ value }: { value: ClientChoice }) {
+  if (value.newClientId !== undefined) {
+    return <Icon name="user-plus" color="link" />;
+  }
+  return value.clientId === null ? <Icon name="search" /> : <Icon name="briefcase" color="link" />;
 }
 
 export function ClientField({
   value,
   placeholder = 'Find or add a client',
   error,
-  newClientDetails,
-  onChange,
+  onChangeText,
+  onLink,
+  onAdd,
 }: ClientFieldProps) {
   const name = value.name.trim();
-  const matches = useClientSuggestions(name).data?.items ?? [];
-  const createClient = useCreateClient();
-  const isLinked = value.clientId !== null;
+  const matches = useClientSuggestions(name);
+  // The name that was typed since the last choice. Moving through the field links nothing.
+  const typedNameRef = useRef('');
 
-  function linkClient(client: Client): void {
-    onChange({ name: client.name, clientId: client.id }, client);
+  async function linkTypedName(): Promise<void> {
+    if (typedNameRef.current === '') {
+      return;
+    }
+    const isLoaded = matches.isSuccess && !matches.isPlaceholderData;
+    const { data } = isLoaded ? matches : await matches.refetch({ cancelRefetch: false });
+    const [client, namesake] = filterByName(data?.items ?? [], typedNameRef.current);
+    if (client !== undefined && namesake === undefined) {
+      typedNameRef.current = '';
+      onLink(client, 'typed');
+    }
   }
 
-  function addClient(): void {
-    createClient.mutate(
-      { body: { ...newClientDetails, name, id: generateId() } },
-      {
-        onSuccess: (client) => {
-          linkClient(client);
-          showToast('Client added');
-        },
-        onError: showErrorToast,
-      },
-    );
+  function selectSuggestion({ client }: ClientSuggestion): void {
+    typedNameRef.current = '';
+    if (client === undefined) {
+      onAdd(name);
+    } else {
+      onLink(client, 'picked');
+    }
   }
 
   return (
@@ -80,11 +95,16 @@ export function ClientField({
       label="Client"
       value={value.name}
       placeholder={placeholder}
+      hint={value.newClientId && 'Saving adds this client, with the address and phone below.'}
       error={error}
-      leading={isLinked ? <Icon name="briefcase" color="link" /> : <Icon name="search" />}
-      suggestions={createClient.isPending ? [] : buildSuggestions(name, matches)}
-      onChangeText={(text) => onChange({ name: text, clientId: null })}
-      onSelect={({ client }) => (client ? linkClient(client) : addClient())}
+      leading={<ChoiceIcon value={value} />}
+      suggestions={buildSuggestions(name, matches.data?.items ?? [])}
+      onChangeText={(text) => {
+        typedNameRef.current = text.trim();
+        onChangeText(text);
+      }}
+      onSelect={selectSuggestion}
+      onBlur={() => void linkTypedName()}
     />
   );
 }

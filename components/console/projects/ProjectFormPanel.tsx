@@ -7,9 +7,11 @@ import { ClientField } from '@/components/console/clients/ClientField';
 import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { useApi } from '@/contexts/ApiContext';
+import { useCreateClient } from '@/hooks/console/clients';
 import { useAddProject, useUpdateProject } from '@/hooks/console/projects';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
-import { showToast } from '@/lib/toasts';
+import { generateId } from '@/lib/console/generateId';
+import { showErrorToast, showToast } from '@/lib/toasts';
 
 const formSchema = projectInputSchema.pick({ name: true, client: true, clientId: true }).required();
 
@@ -42,6 +44,19 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
   });
   const clientName = useController({ control: form.control, name: 'client' });
   const clientId = useController({ control: form.control, name: 'clientId' });
+  const createClient = useCreateClient();
+
+  function setClient({ name, id }: { name: string; id: string | null }): void {
+    clientName.field.onChange(name);
+    clientId.field.onChange(id);
+  }
+
+  async function addClient(name: string): Promise<void> {
+    if (!createClient.isPending) {
+      setClient(await createClient.mutateAsync({ body: { name, id: generateId() } }));
+      showToast('Client added');
+    }
+  }
 
   return (
     <FormPanel
@@ -60,10 +75,9 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
       <ClientField
         value={{ name: clientName.field.value, clientId: clientId.field.value }}
         error={clientName.fieldState.error?.message ?? clientId.fieldState.error?.message}
-        onChange={(value) => {
-          clientName.field.onChange(value.name);
-          clientId.field.onChange(value.clientId);
-        }}
+        onChangeText={(name) => setClient({ name, id: null })}
+        onLink={setClient}
+        onAdd={(name) => void addClient(name).catch(showErrorToast)}
       />
     </FormPanel>
   );

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeWords } from './searchText';
 import { latitudeSchema, longitudeSchema } from '../schemas/primitives';
 
 const DEGREES = String.raw`([-+]?\d+(?:\.\d+)?)`;
@@ -42,4 +43,31 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
     return '';
   }
   return `${degreesFormat.format(lat)}, ${degreesFormat.format(lng)}`;
+}
+
+/** Filling in a missing address, or correcting its case or punctuation, names the same site. */
+export function isOtherSite(oldAddress: string, newAddress: string): boolean {
+  return oldAddress !== '' && normalizeWords(oldAddress) !== normalizeWords(newAddress);
+}
+
+type SiteEdits = Partial<Coordinates & { address: string }>;
+
+/** Navigation prefers coordinates, so a new address drops them unless `edits` states them. */
+export function dropOldCoordinates<Edits extends SiteEdits>(
+  current: { address: string },
+  edits: Edits,
+): Edits {
+  const { address = current.address, lat, lng } = edits;
+  const areStated = lat !== undefined || lng !== undefined;
+  return !areStated && isOtherSite(current.address, address)
+    ? { ...edits, lat: null, lng: null }
+    : edits;
+}
+
+/** States the coordinates of `site` beside an edited address, which would otherwise drop them. */
+export function attachCoordinates<Site extends SiteEdits>(
+  edits: Partial<Site>,
+  { lat, lng }: Site,
+): Partial<Site> {
+  return edits.address === undefined ? edits : { ...edits, lat, lng };
 }

@@ -1,4 +1,5 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { attachCoordinates } from '@crewdocket/domain/rules/coordinates';
 import type { Appointment, AppointmentUpdate } from '@crewdocket/domain/schemas/appointment';
 import { useMemo, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -12,6 +13,7 @@ import {
   type BookingInput,
 } from '@/lib/console/planner/appointmentForm';
 import type { SeriesScope } from '@/lib/console/planner/repeatForm';
+import { saveNewClient } from '@/lib/console/planner/saveNewClient';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
@@ -47,6 +49,8 @@ export function useAppointmentForm(
     source: record ?? { initialValues: newValues, createRecord: createBooking.mutateAsync },
     toFormValues: (appointment) => toAppointmentFormValues(appointment, timeZone),
     textFieldLabels: TEXT_FIELD_LABELS,
+    prepareSave: (fields, { client }) => saveNewClient(api, client.newClientId, fields),
+    completeEdits: attachCoordinates,
     updateRecord,
     onSaved: (appointment) => {
       showToast(isSavingSeries() ? 'Visits saved' : 'Appointment saved');

@@ -2,12 +2,13 @@ import { coordinatesTextSchema, formatCoordinates } from '@crewdocket/domain/rul
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
 import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { appointmentInputSchema, type Appointment } from '@crewdocket/domain/schemas/appointment';
-import { BLANK_CLIENT, type Client, type ClientDetails } from '@crewdocket/domain/schemas/client';
+import { BLANK_CLIENT, type Client } from '@crewdocket/domain/schemas/client';
 import { repeatRuleSchema } from '@crewdocket/domain/schemas/series';
 import { millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { NO_REPEAT, repeatValuesSchema, toRepeatRule } from './repeatForm';
+import { getSiteValues } from './siteValues';
 import { createDateTimeSchema, selectedIdSchema } from './workForm';
 
 const bookingSchema = appointmentInputSchema.safeExtend({ repeat: repeatRuleSchema.optional() });
@@ -20,7 +21,12 @@ export function createAppointmentFormSchema(timeZone: string) {
   return z
     .object({
       title,
-      client: z.object({ name: z.string(), clientId: z.string().nullable() }),
+      client: z.object({
+        name: z.string(),
+        clientId: z.string().nullable(),
+        /** The id of a client that saving the form creates. */
+        newClientId: z.string().optional(),
+      }),
       address,
       startsAt: createDateTimeSchema(timeZone),
       endsAt: createDateTimeSchema(timeZone),
@@ -34,7 +40,7 @@ export function createAppointmentFormSchema(timeZone: string) {
     .transform(({ client, coordinates, ...fields }): BookingInput => ({
       ...fields,
       ...coordinates,
-      clientId: client.clientId,
+      clientId: client.newClientId ?? client.clientId,
       clientName: client.name,
     }))
     .pipe(bookingSchema);
@@ -58,15 +64,6 @@ export function toAppointmentFormValues(
     clientPhone: appointment.clientPhone,
     coordinates: formatCoordinates(appointment),
     notes: appointment.notes,
-  };
-}
-
-/** The values that choosing `client` fills in. */
-export function getSiteValues(client: ClientDetails) {
-  return {
-    address: client.address,
-    clientPhone: client.phone,
-    coordinates: formatCoordinates(client),
   };
 }
 

@@ -1,3 +1,4 @@
+import { dropOldCoordinates } from '@crewdocket/domain/rules/coordinates';
 import {
   appointmentInputSchema,
   type Appointment,
@@ -25,8 +26,8 @@ export async function updateAppointment(
   update: AppointmentUpdate,
 ): Promise<Appointment> {
   const { tx, now } = context;
-  const { revision, ...fields } = update;
   const before = await lockAppointment(tx, id);
+  const { revision, ...fields } = dropOldCoordinates(before, update);
   assertCurrentRevision(before, revision);
 
   const editedFields = listEditedFields(before, fields);

@@ -1,49 +1,102 @@
-import { coordinatesTextSchema } from '@crewdocket/domain/rules/coordinates';
+import { clientsApi } from '@crewdocket/domain/api/clients';
 import { BLANK_CLIENT, type Client, type ClientDetails } from '@crewdocket/domain/schemas/client';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { ClientField } from '@/components/console/clients/ClientField';
+import { useApi } from '@/contexts/ApiContext';
 import { useClient } from '@/hooks/console/clients';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { useProjects } from '@/hooks/console/projects';
-import { getSiteValues } from '@/lib/console/planner/appointmentForm';
+import { generateId } from '@/lib/console/generateId';
+import {
+  fillSiteValues,
+  SITE_FIELD_NAMES,
+  type SiteFieldName,
+} from '@/lib/console/planner/siteValues';
+import { showErrorToast } from '@/lib/toasts';
 
-const SITE_FIELD_NAMES = ['address', 'clientPhone', 'coordinates'] as const;
-
-/** Choosing a client fills in the address, phone and coordinates. */
+/** Choosing a client, or a project that has one, fills in the address, phone and coordinates. */
 export function AppointmentClientField({ form }: { form: AppointmentFormState }) {
-  const { control, getValues, setValue } = form;
+  const api = useApi();
+  const { control, getValues, setValue, subscribe, formState } = form;
   const { field, fieldState } = useController({ control, name: 'client' });
-  const [address, phone, coordinates] = useWatch({ control, name: SITE_FIELD_NAMES });
   const projectId = useWatch({ control, name: 'projectId' });
-  const project = useProjects().data?.find(({ id }) => id === projectId);
+  const { data: projects = [] } = useProjects();
   const linkedClient = useClient(field.value.clientId).data;
   const previousClientRef = useRef<ClientDetails>(BLANK_CLIENT);
+  // The client that a project brought in, which the next project may replace.
+  const projectClientIdRef = useRef<string>(undefined);
 
-  /** Where `client` has no value, typed text stays and the previous client's value is cleared. */
-  function fillSiteFields(client: Client): void {
-    const newValues = getSiteValues(client);
-    const previousValues = getSiteValues(previousClientRef.current);
+  function fillSiteFields(client: ClientDetails, protectedNames: readonly SiteFieldName[]): void {
+    const { address = '', clientPhone = '', coordinates } = getValues();
+    const previousClient = linkedClient ?? previousClientRef.current;
+    const values = fillSiteValues(
+      { address, clientPhone, coordinates },
+      { client, previousClient, protectedNames },
+    );
+    previousClientRef.current = client;
     for (const name of SITE_FIELD_NAMES) {
-      if (newValues[name] !== '' || getValues(name) === previousValues[name]) {
-        setValue(name, newValues[name], { shouldDirty: true });
-      }
+      setValue(name, values[name], { shouldDirty: true });
     }
   }
+
+  function linkClient(client: Client, protectedNames: readonly SiteFieldName[]): void {
+    field.onChange({ name: client.name, clientId: client.id });
+    fillSiteFields(client, protectedNames);
+  }
+
+  function listEditedNames(): SiteFieldName[] {
+    return SITE_FIELD_NAMES.filter((name) => getValues(name) !== formState.defaultValues?.[name]);
+  }
+
+  /** The id of the chosen project's client, unless the form names a client of its own. */
+  function getInheritedClientId(): string | null | undefined {
+    const { name, clientId } = getValues('client');
+    const isReplaceable = name === '' || clientId === projectClientIdRef.current;
+    return isReplaceable
+      ? projects.find(({ id }) => id === getValues('projectId'))?.clientId
+      : null;
+  }
+
+  const linkProjectClient = useEffectEvent(async () => {
+    const id = getInheritedClientId();
+    const client = id ? await api.request(clientsApi.get, { params: { id } }) : undefined;
+    // The project or the client may have been changed during the request.
+    if (client !== undefined && client.id === getInheritedClientId()) {
+      projectClientIdRef.current = client.id;
+      linkClient(client, SITE_FIELD_NAMES);
+    }
+  });
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ name, type }) => {
+          if (name === 'projectId' && type === 'change') {
+            linkProjectClient().catch(showErrorToast);
+          }
+        },
+      }),
+    [subscribe],
+  );
 
   return (
     <ClientField
       value={field.value}
-      placeholder={project?.client || undefined}
+      placeholder={projects.find(({ id }) => id === projectId)?.client || undefined}
       error={fieldState.error?.message}
-      newClientDetails={{ address, phone, ...coordinatesTextSchema.safeParse(coordinates).data }}
-      onChange={(value, client) => {
+      onChangeText={(name) => {
         previousClientRef.current = linkedClient ?? previousClientRef.current;
-        field.onChange(value);
-        if (client !== undefined) {
-          fillSiteFields(client);
-        }
+        // Correcting the name of a client that is about to be added does not withdraw it.
+        const newClientId = name.trim() === '' ? undefined : field.value.newClientId;
+        field.onChange({ name, clientId: null, ...(newClientId && { newClientId }) });
+      }}
+      onLink={(client, source) => linkClient(client, source === 'typed' ? listEditedNames() : [])}
+      onAdd={(name) => {
+        field.onChange({ name, clientId: null, newClientId: generateId() });
+        fillSiteFields(BLANK_CLIENT, []);
       }}
     />
   );

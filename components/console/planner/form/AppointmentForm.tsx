@@ -3,6 +3,7 @@ import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { StyleSheet } from 'react-native';
 
+import { AddressField } from '@/components/console/clients/AddressField';
 import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Banner } from '@/components/ui/Banner';
@@ -54,12 +55,7 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
         maxLength={LIMITS.nameLength}
       />
       <AppointmentClientField form={form} />
-      <FormTextField
-        control={control}
-        name="address"
-        label="Address"
-        maxLength={LIMITS.shortTextLength}
-      />
+      <AddressField control={control} name="address" coordinatesName="coordinates" />
       <SchedulingFields form={form} appointmentId={record?.id} />
       <ProjectField control={control} name="projectId" />
       {!record && <RepeatFields control={control} />}
