@@ -6,7 +6,7 @@ import pg from 'pg';
 import { installJobQueue } from '../jobs/install';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../startupError';
-import { activitySearch, appointmentSearch, reportSearch } from './schema/searchViews';
+import { activitySearch, appointmentSearch, phoneSearch, reportSearch } from './schema/searchViews';
 import { REQUEST_ROLE } from './transactionControl';
 
 export async function connectToDatabase(databaseUrl: string): Promise<pg.Client> {
@@ -62,7 +62,8 @@ async function assertTrigramsUsable(client: pg.Client): Promise<void> {
 
 /** Runs at every start, which also repairs a backup restored without its privileges. */
 async function grantPrivileges(client: pg.Client): Promise<void> {
-  const viewNames = [activitySearch, appointmentSearch, reportSearch].map(getViewName).join(', ');
+  const views = [activitySearch, appointmentSearch, phoneSearch, reportSearch];
+  const viewNames = views.map(getViewName).join(', ');
   await client.query(`
     grant select, insert, update, delete on all tables in schema public to ${REQUEST_ROLE};
     revoke insert, update, delete on ${viewNames} from ${REQUEST_ROLE};

@@ -30,6 +30,8 @@ import { users } from './users';
 export const appointmentStatus = pgEnum('appointment_status', APPOINTMENT_STATUSES);
 export const participantState = pgEnum('participant_state', ['assigned', 'unassigned', 'deleted']);
 
+export const PHONE_DIGITS = sql`regexp_replace(client_phone, '[^0-9]', '', 'g')`;
+
 /** A deleted appointment keeps its row, marked by `deletedAt`, so that late reports are accepted. */
 export const appointments = pgTable(
   'appointments',
@@ -87,6 +89,7 @@ export const appointments = pgTable(
       .on(table.seriesId, table.startsAt)
       .where(isNotNull(table.seriesId)),
     defineSearchIndex('appointments_search_idx', table.searchText),
+    defineSearchIndex('appointments_phone_idx', PHONE_DIGITS),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -1,4 +1,4 @@
-import { isNull } from 'drizzle-orm';
+import { isNotNull, isNull } from 'drizzle-orm';
 import {
   doublePrecision,
   index,
@@ -33,6 +33,9 @@ export const clients = pgTable(
     matchKey: text().notNull(),
     /** The match key at import, so that the same file adds no duplicate after an edit. */
     importKey: text(),
+    importId: uuid(),
+    /** A merged client is deleted but keeps its keys, so that no import brings it back. */
+    mergedIntoId: uuid(),
     revision: integer().notNull().default(1),
     deletedAt: instant(),
   },
@@ -43,6 +46,8 @@ export const clients = pgTable(
       [table.companyId, table.namedTemplateId],
       namedTemplates,
     ),
+    defineReference('clients_merged_into_fk', [table.companyId, table.mergedIntoId], table),
+    index('clients_merged_into_idx').on(table.mergedIntoId).where(isNotNull(table.mergedIntoId)),
     index('clients_name_idx')
       .on(table.companyId, table.sortName, table.id)
       .where(isNull(table.deletedAt)),

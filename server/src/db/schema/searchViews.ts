@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { pgView, text, uuid } from 'drizzle-orm/pg-core';
 
 import { activities } from './activities';
-import { appointments } from './appointments';
+import { appointments, PHONE_DIGITS } from './appointments';
 import { CURRENT_COMPANY_ID } from './columns';
 import { REPORT_SEARCH_TEXT, reports } from './reports';
 
@@ -16,6 +16,14 @@ function defineWorkSearchView(name: string, table: typeof appointments | typeof 
 
 export const appointmentSearch = defineWorkSearchView('appointment_search', appointments);
 export const activitySearch = defineWorkSearchView('activity_search', activities);
+
+/** Apart from the text, so that a search for "Flat 12" does not match 12 in a phone number. */
+export const phoneSearch = pgView('phone_search', {
+  id: uuid().notNull(),
+  searchText: text().notNull(),
+}).as(
+  sql`select id, ${PHONE_DIGITS} as search_text from ${appointments} where company_id = ${CURRENT_COMPANY_ID}`,
+);
 
 export const reportSearch = pgView('report_search', {
   id: uuid().notNull(),
