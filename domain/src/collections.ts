@@ -11,6 +11,7 @@ import type { TimeRange } from './schemas/query';
 import { reportSummarySchema } from './schemas/report';
 import { accountSchema } from './schemas/session';
 import { syncedTemplateSchema } from './schemas/template';
+import { timeOffSchema } from './schemas/timeOff';
 
 export interface Collection<Item extends { id: string }> {
   schema: z.ZodType<Item>;
@@ -61,6 +62,14 @@ const DEFINITIONS = {
     schema: syncedTemplateSchema,
     dependsOn: ['template'],
     sliceCount: 16,
+  }),
+  /** The user's own time off, and the company's closures. */
+  timeOff: defineCollection({
+    schema: timeOffSchema,
+    dependsOn: ['time_off'],
+    sliceCount: 1,
+    isNeededIn: ({ firstDate, lastDate }, { from, to }) =>
+      firstDate <= to.slice(0, 10) && lastDate >= from.slice(0, 10),
   }),
 };
 

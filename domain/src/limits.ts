@@ -28,6 +28,10 @@ export const LIMITS = {
   /** What a phone downloads in one request, so that a weak link still makes progress. */
   syncBatchBytes: 500_000,
   seriesVisitCount: 500,
+  /** How far ahead a series with no end is booked. */
+  seriesHorizonMonths: 13,
+  timeOffDays: 366,
+  bulkItemCount: 500,
   importFileBytes: 20_000_000,
   importRowCount: 50_000,
   logoBytes: 5_000_000,

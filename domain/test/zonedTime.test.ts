@@ -47,12 +47,19 @@ describe('ranges', () => {
   test.each(['2027-03-22', '2027-03-25', '2027-03-28'])(
     'the week of %s starts on Monday',
     (date) => {
-      expect(getWeekStartDate(date)).toBe('2027-03-22');
+      expect(getWeekStartDate(date, 1)).toBe('2027-03-22');
     },
   );
 
+  test.each([
+    [0, '2027-03-21'],
+    [6, '2027-03-27'],
+  ])('with first day %i, the week of Saturday 27 March starts on %s', (weekStartsOn, expected) => {
+    expect(getWeekStartDate('2027-03-27', weekStartsOn)).toBe(expected);
+  });
+
   test('a week with a clock change runs from local midnight to local midnight', () => {
-    expect(getWeekRange('2027-03-24', 'Europe/Paris')).toEqual({
+    expect(getWeekRange('2027-03-24', 'Europe/Paris', 1)).toEqual({
       from: '2027-03-21T23:00:00.000Z',
       to: '2027-03-28T22:00:00.000Z',
     });

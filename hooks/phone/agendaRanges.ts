@@ -1,5 +1,6 @@
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { useQuery } from '@tanstack/react-query';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
@@ -41,7 +42,13 @@ function useRangeStatus(range: TimeRange): RangeStatus {
 export function useAgendaDays(period: AgendaPeriod) {
   const { from, to } = getPeriodRange(period);
   const agenda = useStoredAgenda();
-  const days = useMemo(() => groupByDay(agenda, { from, to }), [agenda, from, to]);
+  const timeOff = useEngineState(({ replica, browsedReplica }) =>
+    unionBy(replica.records.timeOff, browsedReplica.records.timeOff, ({ id }) => id),
+  );
+  const days = useMemo(
+    () => groupByDay(agenda, { from, to }, timeOff),
+    [agenda, from, to, timeOff],
+  );
   return { status: useRangeStatus({ from, to }), days };
 }
 

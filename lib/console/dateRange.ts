@@ -1,6 +1,6 @@
 import type { Formatter } from '@crewdocket/domain/format';
 import { addCalendarDays, getDayRange, getWeekStartDate } from '@crewdocket/domain/rules/zonedTime';
-import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
+import { calendarDateSchema, MONDAY, type Weekday } from '@crewdocket/domain/schemas/primitives';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 
 /** Calendar dates such as "2027-03-01", both included. An undefined end is open. */
@@ -9,8 +9,8 @@ export interface DateRange {
   to: string | undefined;
 }
 
-function getWeekDates(date: string) {
-  const from = getWeekStartDate(date);
+function getWeekDates(date: string, weekStartsOn: Weekday) {
+  const from = getWeekStartDate(date, weekStartsOn);
   return { from, to: addCalendarDays(from, 6) };
 }
 
@@ -28,15 +28,16 @@ const PRESET_RANGES = {
   today: (today: string) => ({ from: today, to: today }),
   last7Days: (today: string) => ({ from: addCalendarDays(today, -6), to: today }),
   thisWeek: getWeekDates,
-  lastWeek: (today: string) => getWeekDates(addCalendarDays(today, -7)),
+  lastWeek: (today: string, weekStartsOn: Weekday) =>
+    getWeekDates(addCalendarDays(today, -7), weekStartsOn),
   thisMonth: getMonthDates,
   lastMonth: (today: string) => getMonthDates(addCalendarDays(getMonthStartDate(today), -1)),
 };
 
 export type DatePreset = keyof typeof PRESET_RANGES;
 
-export function getPresetRange(preset: DatePreset, today: string) {
-  return PRESET_RANGES[preset](today);
+export function getPresetRange(preset: DatePreset, today: string, weekStartsOn: Weekday = MONDAY) {
+  return PRESET_RANGES[preset](today, weekStartsOn);
 }
 
 /** Reads a range from URL parameters, ignoring a malformed date and an end before the start. */

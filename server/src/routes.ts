@@ -24,6 +24,7 @@ import { registerReportRoutes } from './reports/routes';
 import { registerSeriesRoutes } from './series/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTemplateRoutes } from './templates/routes';
+import { registerTimeOffRoutes } from './timeOff/routes';
 import { registerUserRoutes } from './users/routes';
 
 type RouteRegistrar = (router: Router, dependencies: Dependencies) => void;
@@ -53,6 +54,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerSeriesRoutes,
   registerSyncRoutes,
   registerTemplateRoutes,
+  registerTimeOffRoutes,
   registerUserRoutes,
 ];
 

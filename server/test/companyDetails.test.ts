@@ -16,6 +16,17 @@ test.for([
   expect(company.country).toBe(expectedCountry);
 });
 
+test.for([
+  ['Europe/Oslo', 1],
+  ['America/New_York', 0],
+  ['Africa/Cairo', 6],
+  ['UTC', 1],
+])('a new company in %s starts its week on day %i', async ([timeZone, expectedDay]) => {
+  const { company } = await createCompany(server, { timeZone });
+
+  expect(company.weekStartsOn).toBe(expectedDay);
+});
+
 test('the country, phone number and e-mail address can be edited', async () => {
   const manager = await createCompany(server);
   const body = { country: 'BE', phone: '02 555 01 23', email: 'office@example.com' };

@@ -28,6 +28,8 @@ const COLLECTION_QUERIES = {
     getSyncedAgenda(request).deletedAppointmentIds.map((id) => ({ id })),
   reports: (request) => listOwnReports(request).slice(-DEFAULT_PAGE_ROW_COUNT),
   templates: ({ state }) => state.templates.slice(-1),
+  timeOff: ({ state, user }) =>
+    state.timeOff.filter(({ userId }) => [null, user.id].includes(userId)),
 };
 
 function listEntries(request, name) {

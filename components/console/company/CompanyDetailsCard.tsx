@@ -3,6 +3,7 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { companyDetailsSchema } from '@crewdocket/domain/schemas/company';
 import { getAllCountries } from 'countries-and-timezones';
 import { pick } from 'es-toolkit/object/pick';
+import { Controller } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { FormSelectField } from '@/components/console/form/FormSelectField';
@@ -21,6 +22,8 @@ import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { pickEditedFields } from '@/lib/console/editedFields';
 import { assertFormIsCurrent } from '@/lib/console/rebaseForm';
 import { showToast } from '@/lib/toasts';
+
+import { WeekStartField } from './WeekStartField';
 
 const FIELD_NAMES = companyDetailsSchema.keyof().options;
 const TEXT_FIELD_LABELS = {
@@ -77,6 +80,11 @@ export function CompanyDetailsCard() {
           label="Country"
           emptyLabel="Not chosen"
           options={COUNTRY_OPTIONS}
+        />
+        <Controller
+          control={control}
+          name="weekStartsOn"
+          render={({ field }) => <WeekStartField value={field.value} onChange={field.onChange} />}
         />
         <FormTextField
           multiline

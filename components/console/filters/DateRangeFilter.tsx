@@ -41,12 +41,16 @@ interface DateRangeFilterProps {
 
 export function DateRangeFilter({ value, required = false, onChange }: DateRangeFilterProps) {
   const formatter = useFormatter();
-  const today = toCalendarDate(useCurrentTime(), useAccount().company.timeZone);
+  const { timeZone, weekStartsOn } = useAccount().company;
+  const today = toCalendarDate(useCurrentTime(), timeZone);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   const rangeOptions = [
     ...(required ? [] : [ANY_DATE_OPTION]),
-    ...PRESET_OPTIONS.map((option) => ({ ...option, range: getPresetRange(option.value, today) })),
+    ...PRESET_OPTIONS.map((option) => ({
+      ...option,
+      range: getPresetRange(option.value, today, weekStartsOn),
+    })),
   ];
   const matchingOption = rangeOptions.find(
     ({ range }) => range.from === value.from && range.to === value.to,

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/inputProps';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { EMPTY_LIST_FILTERS, type PlannerParams } from '@/lib/console/planner/plannerParams';
 
@@ -27,6 +28,7 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
   const guardLeave = useLeaveGuard();
   const { params, pushParams, openPanel } = usePlannerParams();
   const { view, date } = params;
+  const { weekStartsOn } = useAccount().company;
   const openNewItem = (type: WorkItemType) => guardLeave(() => openPanel({ [type]: 'new' }));
 
   function changeView(newView: PlannerParams['view']): void {
@@ -52,7 +54,7 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
         </Row>
       ) : (
         <PeriodNavigation
-          period={{ view, date }}
+          period={{ view, date, weekStartsOn }}
           onDateChange={(newDate) => pushParams({ date: newDate })}
         />
       )}

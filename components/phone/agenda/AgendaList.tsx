@@ -8,6 +8,7 @@ import type { AgendaRow } from '@/lib/phone/agenda/agendaRows';
 
 import { NextJobCard } from './NextJobCard';
 import { SyncedList } from './SyncedList';
+import { TimeOffCard } from './TimeOffCard';
 import { ActivityCard, AppointmentCard } from './WorkCards';
 
 interface AgendaListProps {
@@ -38,6 +39,9 @@ export function AgendaList({
           <SectionTitle>{formatDayTitle(row.date, now, formatter)}</SectionTitle>
         </View>
       );
+    }
+    if (row.type === 'timeOff') {
+      return <TimeOffCard timeOff={row.timeOff} date={row.date} />;
     }
     if (row.type === 'activity') {
       return <ActivityCard activity={row.activity} now={now} showDay={showDay} />;

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { PhonePage } from '@/components/phone/PhonePage';
 import { Column } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAccount } from '@/contexts/AccountContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getPeriodRange, type AgendaView } from '@/lib/phone/agenda/agendaPeriod';
 
@@ -24,7 +25,8 @@ function AgendaContent() {
   const [view, setView] = useState<AgendaView>('day');
   // Undefined means today, so an app left open overnight shows the new day.
   const [selectedDate, setSelectedDate] = useState<Date>();
-  const period = { view, date: selectedDate ?? now };
+  const { weekStartsOn } = useAccount().company;
+  const period = { view, date: selectedDate ?? now, weekStartsOn };
 
   function selectDate(date: Date): void {
     setSelectedDate(isSameDay(date, now) ? undefined : date);

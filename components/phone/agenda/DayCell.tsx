@@ -40,7 +40,7 @@ export function WeekdayLabel({ date, onBrand }: { date: Date; onBrand?: boolean 
 }
 
 export function DayCell({
-  day: { date, items },
+  day: { date, items, timeOff },
   now,
   isSelected,
   standalone,
@@ -53,10 +53,12 @@ export function DayCell({
   return (
     <Touchable
       aria-label={`${formatInstant(date, 'dayLong')}, ${formatCount(items.length, 'item')}`}
+      accessibilityHint={timeOff.length > 0 ? 'You have time off on this day.' : undefined}
       accessibilityState={{ selected: isSelected }}
       style={[
         styles.cell,
         standalone && styles.card,
+        timeOff.length > 0 && styles.timeOff,
         isSameDay(date, now) && styles.today,
         isSelected && styles.selected,
         style,
@@ -92,6 +94,12 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADII.chip,
   },
   card: { flex: 1, borderWidth: 1, borderColor: colors.border, backgroundColor: colors.card },
+  timeOff: {
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.muted,
+    backgroundColor: colors.field,
+  },
   today: { borderColor: colors.link },
   selected: { borderColor: colors.selected, backgroundColor: colors.selected },
   weekday: { fontSize: 11 },

@@ -1,6 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 
 import { Row } from '@/components/ui/Layout';
+import { useAccount } from '@/contexts/AccountContext';
 import { useAgendaDays } from '@/hooks/phone/agendaRanges';
 
 import { DayCell } from './DayCell';
@@ -12,7 +13,8 @@ interface DayStripProps {
 }
 
 export function DayStrip({ selectedDate, now, onSelectDate }: DayStripProps) {
-  const { days } = useAgendaDays({ view: 'week', date: selectedDate });
+  const { weekStartsOn } = useAccount().company;
+  const { days } = useAgendaDays({ view: 'week', date: selectedDate, weekStartsOn });
   return (
     <Row gap={4}>
       {days.map((day) => (

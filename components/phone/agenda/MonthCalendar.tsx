@@ -1,9 +1,9 @@
-import { getISODay } from 'date-fns/getISODay';
 import { isSameDay } from 'date-fns/isSameDay';
 import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { useAccount } from '@/contexts/AccountContext';
 import { getPeriodRange, listDays } from '@/lib/phone/agenda/agendaPeriod';
 import type { AgendaDay } from '@/lib/phone/agenda/agendaRows';
 
@@ -17,9 +17,9 @@ interface MonthCalendarProps {
 }
 
 export function MonthCalendar({ days, now, onSelectDate }: MonthCalendarProps) {
-  const weekdays = listDays(getPeriodRange({ view: 'week', date: now }));
-  const [firstDay] = days;
-  const leadingBlankCount = firstDay ? getISODay(firstDay.date) - 1 : 0;
+  const { weekStartsOn } = useAccount().company;
+  const weekdays = listDays(getPeriodRange({ view: 'week', date: now, weekStartsOn }));
+  const leadingBlankCount = weekdays.findIndex((date) => date.getDay() === days[0]?.date.getDay());
 
   return (
     <Card style={styles.grid}>
@@ -47,7 +47,7 @@ export function MonthCalendar({ days, now, onSelectDate }: MonthCalendarProps) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 8 },
-  // One seventh, rounded down so that a rounding error cannot wrap Sunday.
+  // One seventh, rounded down so that a rounding error cannot wrap the last day.
   column: { width: '14.28%' },
   heading: { paddingVertical: 4 },
 });

@@ -1,9 +1,11 @@
-import { isThisISOWeek } from 'date-fns/isThisISOWeek';
+import type { Weekday } from '@crewdocket/domain/schemas/primitives';
+import { isThisWeek } from 'date-fns/isThisWeek';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { BRAND, RADII } from '@/constants/theme';
+import { useAccount } from '@/contexts/AccountContext';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 
 interface SummaryBarProps {
@@ -12,10 +14,12 @@ interface SummaryBarProps {
   hasMore: boolean;
 }
 
-function buildFigures({ entries, hasMore }: SummaryBarProps) {
+function buildFigures({ entries, hasMore }: SummaryBarProps, weekStartsOn: Weekday) {
   const draftCount = entries.filter(({ status }) => status === 'draft').length;
   const sentEntries = entries.filter(({ status }) => status === 'submitted');
-  const weekCount = sentEntries.filter(({ updatedAt }) => isThisISOWeek(updatedAt)).length;
+  const weekCount = sentEntries.filter(({ updatedAt }) =>
+    isThisWeek(updatedAt, { weekStartsOn }),
+  ).length;
   const isLowerBound = hasMore && weekCount === sentEntries.length;
   return [
     { label: draftCount === 1 ? 'Draft' : 'Drafts', value: draftCount },
@@ -25,9 +29,10 @@ function buildFigures({ entries, hasMore }: SummaryBarProps) {
 }
 
 export function SummaryBar(props: SummaryBarProps) {
+  const { weekStartsOn } = useAccount().company;
   return (
     <Row gap={0} align="stretch" style={styles.bar}>
-      {buildFigures(props).map(({ label, value }, index) => (
+      {buildFigures(props, weekStartsOn).map(({ label, value }, index) => (
         <Column key={label} accessible fill style={[styles.figure, index > 0 && styles.divided]}>
           <AppText variant="title" color="onBrand" align="center">
             {value}

@@ -22,6 +22,7 @@ import { reportsApi } from './reports';
 import { seriesApi } from './series';
 import { syncApi } from './sync';
 import { templatesApi } from './templates';
+import { timeOffApi } from './timeOff';
 import { usersApi } from './users';
 
 /** The route table, by subject. The server refuses to start with an API route that is not here. */
@@ -49,6 +50,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   series: seriesApi,
   sync: syncApi,
   templates: templatesApi,
+  timeOff: timeOffApi,
   users: usersApi,
 };
 

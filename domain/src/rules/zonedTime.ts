@@ -2,6 +2,7 @@
 import { tzOffset } from '@date-fns/tz';
 import { daysInWeek, millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import type { Weekday } from '../schemas/primitives';
 import type { TimeRange } from '../schemas/query';
 
 type Instant = string | number | Date;
@@ -60,10 +61,14 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
-/** The Monday on or before `date`. */
-export function getWeekStartDate(date: string): string {
-  const daysSinceMonday = (new Date(date).getUTCDay() + daysInWeek - 1) % daysInWeek;
-  return addCalendarDays(date, -daysSinceMonday);
+export function getWeekday(date: string): Weekday {
+  return new Date(date).getUTCDay() as Weekday;
+}
+
+/** The first day of the week that contains `date`. */
+export function getWeekStartDate(date: string, weekStartsOn: Weekday): string {
+  const elapsedDayCount = (getWeekday(date) - weekStartsOn + daysInWeek) % daysInWeek;
+  return addCalendarDays(date, -elapsedDayCount);
 }
 
 /** The instants of `dayCount` calendar days, the first of which is `date`. */
@@ -74,6 +79,6 @@ export function getDayRange(date: string, timeZone: string, dayCount = 1): TimeR
   };
 }
 
-export function getWeekRange(date: string, timeZone: string): TimeRange {
-  return getDayRange(getWeekStartDate(date), timeZone, daysInWeek);
+export function getWeekRange(date: string, timeZone: string, weekStartsOn: Weekday): TimeRange {
+  return getDayRange(getWeekStartDate(date, weekStartsOn), timeZone, daysInWeek);
 }

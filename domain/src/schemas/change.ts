@@ -13,6 +13,7 @@ export const RECORD_TYPES = [
   'report',
   'template',
   'time_entry',
+  'time_off',
   'user',
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];

@@ -8,6 +8,8 @@ import {
   instantSchema,
   optionalEmailSchema,
   optionalNameSchema,
+  MONDAY,
+  weekdaySchema,
 } from './primitives';
 import { newPasswordSchema, usernameSchema } from './user';
 
@@ -22,6 +24,7 @@ export const companySchema = z.object({
   country: z.string().default(''),
   phone: z.string().default(''),
   email: z.string().default(''),
+  weekStartsOn: weekdaySchema.default(MONDAY),
   /** Whether a phone holds the latest reports of the sites that its user is assigned to. */
   sharesEarlierReports: z.boolean().default(false),
   joinCode: z.string(),
@@ -54,6 +57,7 @@ export const companyDetailsSchema = z.object({
     .refine((value) => value === '' || isCountryCode(value), 'Choose a country'),
   phone: optionalNameSchema,
   email: optionalEmailSchema,
+  weekStartsOn: weekdaySchema,
   sharesEarlierReports: z.boolean().optional(),
 });
 export type CompanyDetails = z.infer<typeof companyDetailsSchema>;

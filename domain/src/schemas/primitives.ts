@@ -29,6 +29,12 @@ export const calendarDateSchema = z.iso
   .date({ abort: true, error: 'Enter a valid date' })
   .regex(SUPPORTED_YEAR, YEAR_MESSAGE);
 
+/** 0 is Sunday and 1 is Monday, as in `Date.getDay`. */
+export const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6] as const;
+export type Weekday = (typeof WEEKDAYS)[number];
+export const MONDAY = 1;
+export const weekdaySchema = z.literal(WEEKDAYS, 'Use 0 for Sunday up to 6 for Saturday');
+
 export const revisionSchema = z.int32().positive();
 
 export function createTextSchema(maxLength: number) {

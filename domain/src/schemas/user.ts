@@ -18,6 +18,7 @@ export const userSchema = z.object({
   username: z.string(),
   role: z.enum(USER_ROLES),
   displayName: z.string(),
+  phone: z.string().default(''),
   email: z.string().nullable(),
   emailConfirmedAt: instantSchema.nullable(),
   /** The address that replaces a confirmed `email` once it is confirmed too. */

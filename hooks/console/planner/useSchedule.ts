@@ -29,12 +29,12 @@ function listItems({ appointments, activities }: CompanySchedule): WorkItem[] {
 }
 
 /** The company's work in a period. Once that has loaded, the adjacent periods are prefetched. */
-export function useSchedule({ view, date }: BoardPeriod) {
+export function useSchedule({ view, date, weekStartsOn }: BoardPeriod) {
   const api = useApi();
   const queryClient = useQueryClient();
   const { timeZone } = useAccount().company;
   const schedule = useQuery({
-    ...buildScheduleQuery(api, { view, date }, timeZone),
+    ...buildScheduleQuery(api, { view, date, weekStartsOn }, timeZone),
     select: listItems,
   });
   const isLoaded = schedule.isSuccess;
@@ -44,10 +44,10 @@ export function useSchedule({ view, date }: BoardPeriod) {
       return;
     }
     for (const periodCount of [1, -1]) {
-      const adjacentPeriod = shiftPeriod({ view, date }, periodCount);
+      const adjacentPeriod = shiftPeriod({ view, date, weekStartsOn }, periodCount);
       void queryClient.prefetchQuery(buildScheduleQuery(api, adjacentPeriod, timeZone));
     }
-  }, [api, queryClient, view, date, timeZone, isLoaded]);
+  }, [api, queryClient, view, date, weekStartsOn, timeZone, isLoaded]);
 
   return schedule;
 }

@@ -1,6 +1,7 @@
 // The Week and Day boards are one grid of people by time. A layout holds what differs between them.
 import type { Formatter } from '@crewdocket/domain/format';
 import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
+import type { Weekday } from '@crewdocket/domain/schemas/primitives';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 
 import type { BoardView } from './plannerParams';
@@ -49,6 +50,7 @@ export interface BoardLayout {
 
 export interface LayoutOptions {
   date: string;
+  weekStartsOn: Weekday;
   items: WorkItem[];
   timeZone: string;
   formatter: Formatter;

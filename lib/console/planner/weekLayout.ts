@@ -2,6 +2,7 @@ import { shiftSpanByDays } from '@crewdocket/domain/rules/timeSpan';
 import {
   addCalendarDays,
   getDayRange,
+  getWeekday,
   getWeekStartDate,
   toCalendarDate,
 } from '@crewdocket/domain/rules/zonedTime';
@@ -13,16 +14,16 @@ import type { BoardCard, BoardColumn, BoardLayout, BoardSlot, LayoutOptions } fr
 import { getDefaultInstant } from './defaultTimes';
 import { isAppointment, isInRange, type WorkItem } from './workItem';
 
-const WORKING_DAY_COUNT = 5;
+const WEEKEND_DAYS = [6, 0];
 const DAY_WIDTH = 108;
 const FREE_WEEKEND_DAY_WIDTH = 42;
 
 function buildColumn(dayIndex: number, options: LayoutOptions): BoardColumn {
   const { items, timeZone, formatter } = options;
-  const date = addCalendarDays(getWeekStartDate(options.date), dayIndex);
+  const date = addCalendarDays(getWeekStartDate(options.date, options.weekStartsOn), dayIndex);
   const dayRange = getDayRange(date, timeZone);
   const weekday = formatter.formatCalendarDate(date, 'weekday');
-  const isWeekend = dayIndex >= WORKING_DAY_COUNT;
+  const isWeekend = WEEKEND_DAYS.includes(getWeekday(date));
   const isNarrow = isWeekend && !items.some((item) => isInRange(item, dayRange));
   return {
     ...dayRange,

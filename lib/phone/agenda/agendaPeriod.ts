@@ -1,5 +1,6 @@
 // Calendar arithmetic in the phone's own time zone.
 import type { Formatter } from '@crewdocket/domain/format';
+import { MONDAY, type Weekday } from '@crewdocket/domain/schemas/primitives';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
@@ -7,12 +8,12 @@ import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
 import { startOfDay } from 'date-fns/startOfDay';
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 const VIEW_ARITHMETIC = {
   day: { getStart: startOfDay, addUnits: addDays },
-  week: { getStart: startOfISOWeek, addUnits: addWeeks },
+  week: { getStart: startOfWeek, addUnits: addWeeks },
   month: { getStart: startOfMonth, addUnits: addMonths },
 };
 
@@ -24,6 +25,8 @@ export type AgendaView = keyof typeof VIEW_ARITHMETIC;
 export interface AgendaPeriod {
   view: AgendaView;
   date: Date;
+  /** The company's setting, which only a week needs. */
+  weekStartsOn?: Weekday;
 }
 
 export function shiftPeriod({ view, date }: AgendaPeriod, periodCount: number): Date {
@@ -31,10 +34,11 @@ export function shiftPeriod({ view, date }: AgendaPeriod, periodCount: number): 
 }
 
 export function getPeriodRange(period: AgendaPeriod): TimeRange {
-  const { getStart } = VIEW_ARITHMETIC[period.view];
+  const { view, date, weekStartsOn = MONDAY } = period;
+  const getStart: typeof startOfWeek = VIEW_ARITHMETIC[view].getStart;
   return {
-    from: getStart(period.date).toISOString(),
-    to: getStart(shiftPeriod(period, 1)).toISOString(),
+    from: getStart(date, { weekStartsOn }).toISOString(),
+    to: getStart(shiftPeriod(period, 1), { weekStartsOn }).toISOString(),
   };
 }
 

@@ -1,5 +1,8 @@
+import { coversDate } from '@crewdocket/domain/rules/timeOff';
 import { getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
+import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
+import { formatISO } from 'date-fns/formatISO';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { getPeriodRange, listDays, type AgendaView } from './agendaPeriod';
@@ -7,15 +10,17 @@ import type { AgendaActivity, AgendaAppointment } from './overlay';
 
 export type AgendaItem = AgendaAppointment | AgendaActivity;
 
-/** A row of an agenda list: an item, or the day whose items follow. */
+/** A row of an agenda list: an item, time off, or the day whose items follow. */
 export type AgendaRow =
   | { type: 'day'; key: string; date: Date }
+  | { type: 'timeOff'; key: string; timeOff: TimeOff; date: string }
   | { type: 'appointment'; key: string; appointment: AgendaAppointment }
   | { type: 'activity'; key: string; activity: AgendaActivity };
 
 export interface AgendaDay {
   date: Date;
   items: AgendaItem[];
+  timeOff: TimeOff[];
 }
 
 interface AgendaWork {
@@ -36,12 +41,24 @@ function overlapsRange(item: AgendaItem, { from, to }: TimeRange): boolean {
   return reachesRange && getScheduledAt(item) < to;
 }
 
+function formatLocalDate(date: Date): string {
+  return formatISO(date, { representation: 'date' });
+}
+
 /** Every day of `range` with its items in time order. An appointment is on each day it overlaps. */
-export function groupByDay(work: AgendaWork, range: TimeRange): AgendaDay[] {
+export function groupByDay(
+  work: AgendaWork,
+  range: TimeRange,
+  timeOff: TimeOff[] = [],
+): AgendaDay[] {
   const items = listItems(work, (item) => overlapsRange(item, range));
   return listDays(range).map((date) => {
     const dayRange = getPeriodRange({ view: 'day', date });
-    return { date, items: items.filter((item) => overlapsRange(item, dayRange)) };
+    return {
+      date,
+      items: items.filter((item) => overlapsRange(item, dayRange)),
+      timeOff: timeOff.filter((entry) => coversDate(entry, formatLocalDate(date))),
+    };
   });
 }
 
@@ -52,12 +69,19 @@ function buildItemRow(item: AgendaItem, keyPrefix: string): AgendaRow {
     : { type: 'activity', key, activity: item };
 }
 
+function buildTimeOffRow(timeOff: TimeOff, date: string): AgendaRow {
+  return { type: 'timeOff', key: `${date}/${timeOff.id}`, timeOff, date };
+}
+
 export function buildAgendaRows(days: readonly AgendaDay[], view: AgendaView): AgendaRow[] {
-  return days.flatMap(({ date, items }): AgendaRow[] => {
+  return days.flatMap(({ date, items, timeOff }): AgendaRow[] => {
     const key = date.toISOString();
-    const itemRows = items.map((item) => buildItemRow(item, key));
-    const hasHeading = view !== 'day' && items.length > 0;
-    return hasHeading ? [{ type: 'day', key, date }, ...itemRows] : itemRows;
+    const rows = [
+      ...timeOff.map((entry) => buildTimeOffRow(entry, formatLocalDate(date))),
+      ...items.map((item) => buildItemRow(item, key)),
+    ];
+    const hasHeading = view !== 'day' && rows.length > 0;
+    return hasHeading ? [{ type: 'day', key, date }, ...rows] : rows;
   });
 }
 

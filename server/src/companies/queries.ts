@@ -2,8 +2,10 @@ import { randomInt } from 'node:crypto';
 
 import { JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@crewdocket/domain/rules/joinCode';
 import type { Company, CompanyDetails, NewCompany } from '@crewdocket/domain/schemas/company';
+import { weekdaySchema } from '@crewdocket/domain/schemas/primitives';
 import { getCountryForTimezone } from 'countries-and-timezones';
 import { eq } from 'drizzle-orm';
+import { getWeekStartByRegion } from 'weekstart';
 
 import { listEditedFields } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
@@ -30,10 +32,12 @@ export async function getCompany(tx: Transaction): Promise<typeof companies.$inf
 
 export async function createCompany(context: WriteContext, details: NewCompany): Promise<void> {
   const { tx, companyId, now } = context;
+  const country = getCountryForTimezone(details.timeZone)?.id ?? '';
   await tx.insert(companies).values({
     ...details,
     id: companyId,
-    country: getCountryForTimezone(details.timeZone)?.id,
+    country,
+    weekStartsOn: weekdaySchema.parse(getWeekStartByRegion(country)),
     joinCode: generateJoinCode(),
     createdAt: now.toISOString(),
   });

@@ -14,6 +14,7 @@ import type { RecordQuery } from '../db/recordQuery';
 import { participants } from '../db/schema/appointments';
 import { selectSyncedReports } from '../reports/queries';
 import { selectSyncedTemplates } from '../templates/queries';
+import { selectSyncedTimeOff } from '../timeOff/queries';
 
 const DELETION_JSON = sql<{ id: string }>`json_build_object('id', ${participants.appointmentId})`;
 
@@ -27,4 +28,5 @@ export const COLLECTION_QUERIES: {
   deletedAppointments: (tx, scope) => selectDeletedAppointments(tx, scope, DELETION_JSON),
   reports: selectSyncedReports,
   templates: selectSyncedTemplates,
+  timeOff: selectSyncedTimeOff,
 };

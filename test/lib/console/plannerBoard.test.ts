@@ -39,7 +39,7 @@ function buildAppointment(startTime, endTime, { assigneeIds = ['luca'], ...overr
 }
 
 function buildBoard(createLayout, items, search = '') {
-  const layout = createLayout({ date: '2027-03-26', items, timeZone, formatter });
+  const layout = createLayout({ date: '2027-03-26', weekStartsOn: 1, items, timeZone, formatter });
   return { layout, rows: buildBoardRows(layout, { users, items, search }) };
 }
 

@@ -28,6 +28,7 @@ import {
 } from '@/test/support/factories';
 import { createPhoto } from '@/test/support/photos';
 import { createSeries, listVisits } from '@/test/support/series';
+import { createTimeOff } from '@/test/support/timeOff';
 
 /** The release server uses the real clock, and refuses clock times in the future. */
 export const PAST_INSTANT = '2020-03-02T09:00:00.000Z';
@@ -65,6 +66,7 @@ export async function addEmployeeFixture(server, fixture) {
     appointment,
     plannedVisit,
     alert: alerts[0],
+    timeOff: await createTimeOff(manager, employee, { lastDate: '2027-03-31', note: marker }),
     resetCode: readLastCode(server, manager.user.email),
     activity: await createActivity(manager, [employee], fields),
     report: await submitReportWithPhoto(employee, appointment, fixture),

@@ -4,6 +4,7 @@ import { afterAll, afterEach, assert } from 'vitest';
 
 import { createReleaseEnvironment } from './environment';
 import { ACCOUNT_SAMPLES } from './samples/accounts';
+import { AVAILABILITY_SAMPLES } from './samples/availability';
 import { OFFICE_SAMPLES } from './samples/office';
 import { PLANNING_SAMPLES } from './samples/planning';
 import { REPORT_SAMPLES } from './samples/reports';
@@ -12,6 +13,7 @@ import { createDatabaseSnapshot } from './snapshot';
 /** Each builder takes a fixture with its `caller`, and returns one or several valid inputs. */
 const SAMPLE_BUILDERS = {
   ...ACCOUNT_SAMPLES,
+  ...AVAILABILITY_SAMPLES,
   ...OFFICE_SAMPLES,
   ...PLANNING_SAMPLES,
   ...REPORT_SAMPLES,

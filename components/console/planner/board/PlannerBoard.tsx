@@ -23,17 +23,17 @@ const LAYOUT_FACTORIES = { day: createDayLayout, week: createWeekLayout };
 export function PlannerBoard({ view }: { view: BoardView }) {
   const formatter = useFormatter();
   const guardLeave = useLeaveGuard();
-  const { timeZone } = useAccount().company;
+  const { timeZone, weekStartsOn } = useAccount().company;
   const { params, pushParams, openItem, openPanel } = usePlannerParams();
   const { date, search } = params;
   const users = useUsers();
-  const schedule = useSchedule({ view, date });
+  const schedule = useSchedule({ view, date, weekStartsOn });
   const { items, saveMove, undoLastMove } = useOptimisticMoves(schedule.data);
   useUndoShortcut(undoLastMove);
 
   const layout = useMemo(
-    () => LAYOUT_FACTORIES[view]({ date, items, timeZone, formatter }),
-    [view, date, items, timeZone, formatter],
+    () => LAYOUT_FACTORIES[view]({ date, weekStartsOn, items, timeZone, formatter }),
+    [view, date, weekStartsOn, items, timeZone, formatter],
   );
   const rows = useMemo(
     () => buildBoardRows(layout, { users: users.data ?? [], items, search }),
@@ -60,7 +60,7 @@ export function PlannerBoard({ view }: { view: BoardView }) {
   }
   return (
     <BoardGrid
-      label={formatPeriod({ view, date })}
+      label={formatPeriod({ view, date, weekStartsOn })}
       layout={layout}
       rows={rows}
       isLoading={schedule.isPending}
@@ -69,7 +69,9 @@ export function PlannerBoard({ view }: { view: BoardView }) {
       onOpen={(item) => guardLeave(() => openItem(item))}
       onBook={(slot) => guardLeave(() => openPanel({ appointment: 'new', ...slot }))}
       onMove={saveMove}
-      onShiftPeriod={(count) => pushParams({ date: shiftPeriod({ view, date }, count).date })}
+      onShiftPeriod={(count) =>
+        pushParams({ date: shiftPeriod({ view, date, weekStartsOn }, count).date })
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import { ALERT_KINDS } from '@crewdocket/domain/schemas/alert';
 import type { ChangeAction, ChangeDetails, RecordType } from '@crewdocket/domain/schemas/change';
 import { WORK_ITEM_TYPES } from '@crewdocket/domain/schemas/work';
-import { isNotNull, sql } from 'drizzle-orm';
+import { sql, isNotNull } from 'drizzle-orm';
 import {
   bigserial,
   index,
@@ -14,7 +14,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { defineCompanyPolicy, defineIdColumn, instant } from './columns';
+import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
 import { defineCompanyIdColumn, defineReference } from './companies';
 import { users } from './users';
 
@@ -74,12 +74,19 @@ export const alerts = pgTable(
     title: text().notNull(),
     scheduledAt: instant().notNull(),
     itemCount: integer().notNull(),
+    detail: text(),
+    detailValue: defineOptionalText(),
+    /** The items that the user was taken off. Reading the alert means that they have seen this. */
+    removedItemIds: uuid().array(),
     createdAt: instant().notNull(),
     readAt: instant(),
   },
   (table) => [
     defineReference('alerts_user_fk', [table.companyId, table.userId], users),
     index('alerts_user_idx').on(table.userId, table.createdAt),
+    index('alerts_unseen_removals_idx')
+      .on(table.companyId)
+      .where(sql`${table.readAt} is null and ${table.removedItemIds} is not null`),
     index('alerts_read_at_idx').on(table.readAt).where(isNotNull(table.readAt)),
     defineCompanyPolicy(table.companyId),
   ],

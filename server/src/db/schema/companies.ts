@@ -1,8 +1,10 @@
+import { MONDAY, type Weekday } from '@crewdocket/domain/schemas/primitives';
 import {
   bigint,
   boolean,
   foreignKey,
   pgTable,
+  smallint,
   text,
   uuid,
   type AnyPgColumn,
@@ -21,6 +23,7 @@ export const companies = pgTable(
     country: defineOptionalText(),
     phone: defineOptionalText(),
     email: defineOptionalText(),
+    weekStartsOn: smallint().$type<Weekday>().notNull().default(MONDAY),
     sharesEarlierReports: boolean().notNull().default(false),
     joinCode: text().notNull().unique('companies_join_code_key'),
     /** The SHA-256 of the row in `company_logos`, or null when there is none. */

@@ -2,7 +2,7 @@ import { USER_ROLES } from '@crewdocket/domain/schemas/user';
 import { isNotNull, isNull, sql } from 'drizzle-orm';
 import { index, pgEnum, pgTable, primaryKey, text, uniqueIndex } from 'drizzle-orm/pg-core';
 
-import { defineCompanyPolicy, defineIdColumn, instant } from './columns';
+import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
 import { defineCompanyIdColumn } from './companies';
 
 export const userRole = pgEnum('user_role', USER_ROLES);
@@ -18,6 +18,7 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     role: userRole().notNull(),
     displayName: text().notNull(),
+    phone: defineOptionalText(),
     email: text(),
     emailConfirmedAt: instant(),
     pendingEmail: text(),

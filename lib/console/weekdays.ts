@@ -1,0 +1,15 @@
+import type { Weekday } from '@crewdocket/domain/schemas/primitives';
+
+const WEEKDAY_NAMES = [
+  'Sunday',
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+] as const;
+
+export function formatWeekday(weekday: Weekday): string {
+  return WEEKDAY_NAMES[weekday];
+}
