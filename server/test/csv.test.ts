@@ -33,6 +33,27 @@ test.each(['007', '+44 1632 960809', '3/4', '12E3', '1.50', '4000123412341234'])
   },
 );
 
+test.each([
+  ['Sep 5', 'en-GB'],
+  ['5 September 2027', 'en-GB'],
+  ['9 am', 'en-GB'],
+  ['9:30 P.M.', 'en-US'],
+  ['£20', 'en-GB'],
+  ['20 €', 'de-DE'],
+  ['5. März', 'de-DE'],
+  ['true', 'en-GB'],
+  ['#N/A', 'en-GB'],
+])('"%s" stays text in a spreadsheet in %s', async (text, locale) => {
+  expect(await writeRow([text], locale)).toBe(`"\t${text}"`);
+});
+
+test.each(['4 Quay Road', '5 May Street', '10 m', 'May', '42'])(
+  '"%s" is written as it is',
+  async (text) => {
+    expect(await writeRow([text])).toBe(text);
+  },
+);
+
 test('a date cell is left for the spreadsheet to parse', async () => {
   expect(await writeRow([{ dateTime: '2027-03-10' }])).toBe('2027-03-10');
 });

@@ -3,6 +3,8 @@ import { Readable } from 'node:stream';
 import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { stringify, type Options } from 'csv-stringify/sync';
 
+import { isConvertibleText } from './convertibleText';
+
 /** A date, a time or both, which a spreadsheet should parse. A plain string stays text. */
 interface DateTimeCell {
   dateTime: string;
@@ -18,19 +20,14 @@ interface CsvContent {
 
 const CHUNK_ROW_COUNT = 50;
 
-/** Text that Excel would convert, such as "007", "+44 1632", "3/4", "12E3" or a long serial number. */
-const NUMBER_LIKE_TEXT = /^[-+(.]*\d[-+().,/:%e \d]*$/i;
-/** Excel displays these as they are written. */
-const PLAIN_INTEGER = /^(0|[1-9]\d{0,10})$/;
-
 /** As in Excel's own files, CRLF only ends a row. The console counts it to show progress. */
 function normalizeText(text: string): string {
   return text.replace(/\r\n?/g, '\n').trim();
 }
 
-function castText(rawText: string) {
+function castText(rawText: string, locale: string) {
   const text = normalizeText(rawText);
-  if (!NUMBER_LIKE_TEXT.test(text) || PLAIN_INTEGER.test(text)) {
+  if (!isConvertibleText(text, locale)) {
     return text;
   }
   // A leading tab marks the cell as text and, unlike the apostrophe of `escape_formulas`, is not
@@ -48,7 +45,7 @@ function createExcelOptions(locale: string): Options {
     quoted_match: /[\n\t;]/,
     cast: {
       number: (value) => (hasDecimalComma ? String(value).replace('.', ',') : String(value)),
-      string: castText,
+      string: (text) => castText(text, locale),
       object: ({ dateTime }) => normalizeText(String(dateTime)),
     },
   };
