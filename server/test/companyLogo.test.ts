@@ -8,8 +8,11 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
 
-function createTransparentPng(width, height) {
+/** A square of `color` in the bottom right corner of a transparent image. */
+function createTransparentPng(width, height, color = 'navy') {
+  const square = { create: { width: 8, height: 8, channels: 3, background: color } } as const;
   return sharp({ create: { width, height, channels: 4, background: 'transparent' } })
+    .composite([{ input: square, gravity: 'southeast' }])
     .png()
     .toBuffer();
 }
@@ -36,10 +39,16 @@ test('a new logo replaces the old one, as a reduced JPEG', async () => {
 test('transparency becomes white', async () => {
   const manager = await createCompany(server);
 
-  await setLogo(manager, await createTransparentPng(1, 1));
+  await setLogo(manager, await createTransparentPng(16, 16));
 
   const logo = await getLogo(manager);
-  expect([...(await logo.raw().toBuffer())]).toEqual([255, 255, 255]);
+  expect([...(await logo.raw().toBuffer())].slice(0, 3)).toEqual([255, 255, 255]);
+});
+
+test('a white logo on a transparent ground is refused with the reason', async () => {
+  const upload = setLogo(await createCompany(server), await createTransparentPng(16, 16, 'white'));
+
+  await expect(upload).rejects.toThrow('it would not show on a white page');
 });
 
 test.each([

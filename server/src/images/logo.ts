@@ -8,6 +8,18 @@ const LOGO_FORMATS = ['png', 'jpeg', 'webp'];
 /** About 400 dpi at the size that a PDF prints the logo. */
 const LOGO_SIZE = { width: 900, height: 300 };
 
+/** Out of 255. A logo with nothing darker than this cannot be seen on paper. */
+const MAX_INK_LEVEL = 240;
+const BLANK_LOGO_MESSAGE =
+  'This logo is white or transparent, so it would not show on a white page. Use a dark version.';
+
+async function assertVisibleOnWhite(jpeg: Buffer): Promise<void> {
+  const { channels } = await sharp(jpeg).stats();
+  if (channels.every(({ min }) => min > MAX_INK_LEVEL)) {
+    throw createApiError('invalid_file', { message: BLANK_LOGO_MESSAGE });
+  }
+}
+
 function throwUnreadableLogo(): never {
   throw createApiError('invalid_file', { message: 'A logo must be a PNG, JPEG or WebP image.' });
 }
@@ -27,11 +39,13 @@ export function convertLogo(upload: Buffer): Promise<Buffer> {
       const message = `A logo has at most ${LIMITS.logoMegapixels} megapixels.`;
       throw createApiError('invalid_file', { message });
     }
-    return image
+    const jpeg = await image
       .resize({ ...LOGO_SIZE, fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 92, chromaSubsampling: '4:4:4' })
       .toBuffer()
       .catch(throwUnreadableLogo);
+    await assertVisibleOnWhite(jpeg);
+    return jpeg;
   });
 }
