@@ -1,3 +1,4 @@
+import type { PhoneNumber } from '@crewdocket/domain/rules/phoneNumbers';
 import { useQuery } from '@tanstack/react-query';
 
 import { usePhoneServices } from '@/contexts/ServicesContext';
@@ -31,9 +32,9 @@ export function useExternalActions() {
       });
     },
 
-    startCall: (callUrl: string, phoneText: string): void => {
-      externalApps.openUrl(callUrl).catch(() => {
-        copyWithMessage(phoneText, 'The call did not start. Number copied.');
+    startCall: ({ dialString, text }: PhoneNumber): void => {
+      externalApps.openUrl(`tel:${dialString}`).catch(() => {
+        copyWithMessage(text, 'The call did not start. Number copied.');
       });
     },
   };

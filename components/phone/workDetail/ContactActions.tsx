@@ -1,31 +1,25 @@
+import { findPhoneNumbers } from '@crewdocket/domain/rules/phoneNumbers';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { StyleSheet } from 'react-native';
 
 import { NavigateButton } from '@/components/phone/agenda/NavigateButton';
-import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useExternalActions } from '@/hooks/phone/externalApps';
-import { buildCallUrl, formatDestination } from '@/lib/phone/agenda/externalLinks';
+import { useAccount } from '@/contexts/AccountContext';
+import { formatDestination } from '@/lib/phone/agenda/externalLinks';
+
+import { CallButton } from './CallButton';
 
 export function ContactActions({ appointment }: { appointment: Appointment }) {
-  const { startCall } = useExternalActions();
-  const callUrl = buildCallUrl(appointment.clientPhone);
-  if (callUrl === undefined && formatDestination(appointment) === '') {
+  const { clientPhone } = appointment;
+  const phoneNumbers = findPhoneNumbers(clientPhone, useAccount().company.country);
+  if (phoneNumbers.length === 0 && formatDestination(appointment) === '') {
     return null;
   }
 
   return (
     <Row wrap>
       <NavigateButton destination={appointment} variant="secondary" style={styles.button} />
-      {callUrl !== undefined && (
-        <Button
-          label="Call"
-          icon="phone"
-          variant="secondary"
-          style={styles.button}
-          onPress={() => startCall(callUrl, appointment.clientPhone)}
-        />
-      )}
+      <CallButton phoneNumbers={phoneNumbers} phoneText={clientPhone} style={styles.button} />
     </Row>
   );
 }

@@ -67,6 +67,7 @@ export const appointmentSummarySchema = appointmentSchema
     id: true,
     title: true,
     client: true,
+    clientPhone: true,
     address: true,
     projectName: true,
     startsAt: true,

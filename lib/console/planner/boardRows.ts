@@ -60,8 +60,8 @@ function filterBySearch({ personName, items }: PersonWork, search: string): Work
     return items;
   }
   return items.filter((item) => {
-    const address = isAppointment(item) ? item.address : '';
-    const itemTexts = [item.title, getItemSubtitle(item), item.projectName, address];
+    const siteTexts = isAppointment(item) ? [item.address, item.clientPhone] : [];
+    const itemTexts = [item.title, getItemSubtitle(item), item.projectName, ...siteTexts];
     return matchesSearch(search, personName, ...itemTexts);
   });
 }

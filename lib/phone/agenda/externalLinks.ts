@@ -14,9 +14,6 @@ export const MAP_APP_LABELS: Record<MapApp, string> = {
 /** About 10 cm. A fixed precision also avoids exponent notation near the prime meridian. */
 const COORDINATE_DECIMAL_COUNT = 6;
 
-/** The first number, without an extension. A slash is part of it only after an area code. */
-const PHONE_NUMBER = /\+?(\d{2,5}\/)?\d[\d\s().-]*/;
-
 function formatCoordinates({ lat, lng }: Destination): string | undefined {
   if (lat === null || lng === null) {
     return undefined;
@@ -53,11 +50,4 @@ export function findDefaultMapApp(
   return installedApps.length === 1
     ? installedApps[0]
     : installedApps.find((app) => app === preferredApp);
-}
-
-/** Returns undefined when the free text in `phoneText` contains no number. */
-export function buildCallUrl(phoneText: string): string | undefined {
-  // In "+44 (0)20 ..." the trunk prefix is not dialled.
-  const [phoneNumber] = PHONE_NUMBER.exec(phoneText.replace(/(\+\d+\s*)\(0\)/, '$1')) ?? [];
-  return phoneNumber && `tel:${phoneNumber.replace(/[^+\d]/g, '')}`;
 }

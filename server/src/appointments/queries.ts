@@ -2,6 +2,7 @@ import type { Appointment, AppointmentListQuery } from '@crewdocket/domain/schem
 import type { Page } from '@crewdocket/domain/schemas/query';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
+import { filterByTextOrPhone } from '../clients/phoneSearch';
 import type { RequestContext } from '../context';
 import { filterByClient, filterByOverlap, filterOverdueAppointments, IS_ASSIGNED } from './filters';
 import { APPOINTMENT_ASSIGNEE_IDS, APPOINTMENT_JSON, selectAppointments } from './select';
@@ -76,7 +77,11 @@ export async function listAppointments(
       filterByOverlap(timeTable, query),
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
-      await filterWorkBySearch(tx, { table: appointments, view: appointmentSearch }, query.search),
+      await filterByTextOrPhone(
+        tx,
+        { query: query.search, appointmentId: appointments.id },
+        (text) => filterWorkBySearch(tx, { table: appointments, view: appointmentSearch }, text),
+      ),
       query.clientId ? await filterByClient(tx, query.clientId) : undefined,
       query.overdue ? filterOverdueAppointments(now.toISOString()) : undefined,
     ),

@@ -1,6 +1,7 @@
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 import { and, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
 
+import { filterByTextOrPhone } from '../clients/phoneSearch';
 import type { Transaction } from '../db/database';
 import { filterByRange, filterByValue } from '../db/filters';
 import { REPORT_SEARCH_TEXT, reports } from '../db/schema/reports';
@@ -20,13 +21,16 @@ export async function filterReports(
   tx: Transaction,
   filter: BoundedReportFilter,
 ): Promise<SQL | undefined> {
-  const matchesSearch = await resolveSearch(tx, {
-    query: filter.search ?? '',
-    table: reports,
-    tableCondition: filterBySearch(REPORT_SEARCH_TEXT, filter.search),
-    view: reportSearch,
-    viewCondition: filterByIndexedSearch(reportSearch.searchText, filter.search),
-  });
+  const search = { query: filter.search, appointmentId: reports.appointmentId };
+  const matchesSearch = await filterByTextOrPhone(tx, search, (query) =>
+    resolveSearch(tx, {
+      query,
+      table: reports,
+      tableCondition: filterBySearch(REPORT_SEARCH_TEXT, query),
+      view: reportSearch,
+      viewCondition: filterByIndexedSearch(reportSearch.searchText, query),
+    }),
+  );
   return and(
     filterByValue(reports.authorId, filter.authorId),
     filterByValue(reports.projectId, filter.projectId),

@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { dropOldCoordinates } from '@crewdocket/domain/rules/coordinates';
 import { isStartedOrReported, moveFollowingVisit } from '@crewdocket/domain/rules/repeat';
 import {
   appointmentInputSchema,
@@ -103,10 +104,11 @@ function assertEditableAnchor(anchor: Appointment): void {
 export async function updateFollowingVisits(
   context: WriteContext,
   anchorId: string,
-  { revision, ...edits }: AppointmentUpdate,
+  update: AppointmentUpdate,
 ): Promise<SeriesResult> {
   const { tx } = context;
   const { unit, anchor, visits } = await lockFollowingVisits(tx, anchorId);
+  const { revision, ...edits } = dropOldCoordinates(anchor, update);
   assertCurrentRevision(anchor, revision);
   assertEditableAnchor(anchor);
 

@@ -26,7 +26,10 @@ const countUsableRecords = defineStatement((tx, ids: Placeholders<References>) =
     .select({
       users: tx.$count(users, and(sql`${users.id} = any(${ids.assigneeIds})`, IS_ACTIVE_USER)),
       projects: tx.$count(projects, eq(projects.id, ids.projectId)),
-      clients: tx.$count(clients, and(eq(clients.id, ids.clientId), isNull(clients.deletedAt))),
+      // The lock makes a concurrent merge or deletion wait, and then see the new reference.
+      clients: sql<number>`(select count(*)::integer from (
+        select from ${clients} where id = ${ids.clientId} and deleted_at is null for share
+      ) as client)`,
       namedTemplates: tx.$count(namedTemplates, eq(namedTemplates.id, ids.namedTemplateId)),
       appointments: tx.$count(
         appointments,
@@ -45,7 +48,8 @@ export async function findReferenceError(
   input: References,
   current: References = {},
 ): Promise<FieldErrors | undefined> {
-  const { projectId = null, clientId = null, appointmentId = null, namedTemplateId = null } = input;
+  const { projectId = null, appointmentId = null, namedTemplateId = null } = input;
+  const clientId = input.clientId === current.clientId ? null : (input.clientId ?? null);
   const assigneeIds = difference(input.assigneeIds ?? [], current.assigneeIds ?? []);
   const counts = requireRow(
     await countUsableRecords(tx, {
