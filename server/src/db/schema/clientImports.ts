@@ -10,7 +10,6 @@ export const clientImports = pgTable(
     id: defineIdColumn(),
     companyId: defineCompanyIdColumn(),
     fileName: defineOptionalText(),
-    actorName: text().notNull(),
     addedCount: integer().notNull(),
     /** Null until the import is undone. */
     removedCount: integer(),

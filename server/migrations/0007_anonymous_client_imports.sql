@@ -1,0 +1,1 @@
+ALTER TABLE "client_imports" DROP COLUMN "actor_name";
