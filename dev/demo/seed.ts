@@ -1,6 +1,8 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import type { ServerConfig } from '@crewdocket/server/config';
 
+import { signInToConsole } from './apiClient';
+import { DEMO_MANAGER, DEMO_PASSWORD } from './people';
 import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
 import { seedProgress } from './seedProgress';
@@ -9,12 +11,23 @@ import { confirmManagerEmail, seedTeam } from './seedTeam';
 import { seedActivities, seedAppointments } from './seedWork';
 import { runWithTemporaryServer } from '../server/temporaryServer';
 
+function canManagerSignIn(serverUrl: string): Promise<boolean> {
+  return signInToConsole(serverUrl, { ...DEMO_MANAGER, password: DEMO_PASSWORD }).then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Creates the demo company through the API of a temporary server, unless it already exists. */
 export async function seedDemoCompany(config: ServerConfig, present: Date): Promise<void> {
   const clock = new SeedClock(present);
   const options = { config, getCurrentTime: () => clock.currentTime };
   try {
     await runWithTemporaryServer(options, async (serverUrl, mailer) => {
+      // Repeating the sign-up would sign in, and the company would be seeded twice.
+      if (await canManagerSignIn(serverUrl)) {
+        return;
+      }
       const team = await seedTeam(serverUrl, clock);
       clock.setTime(clock.getInstant(-8, 16));
       await confirmManagerEmail(team, mailer);

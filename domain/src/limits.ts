@@ -41,5 +41,4 @@ export const LIMITS = {
   zipReportCount: 5_000,
   /** Per request. The ids of that many reports, which an undo sends, fit in `jsonBodyBytes`. */
   invoicingReportCount: 20_000,
-  dailyReportMailCount: 200,
 } as const;

@@ -36,6 +36,7 @@ const STATUS_DESCRIPTIONS: Record<string, string> = {
   active: 'Approved',
   suspended: 'Suspended',
   removed: 'Removed',
+  replaced: 'Replaced by a new phone',
   deactivated: 'Deactivated',
   reactivated: 'Reactivated',
 };
@@ -53,6 +54,7 @@ const FIELD_LABELS: Record<string, string> = {
   endsAt: 'time',
   lat: 'coordinates',
   lng: 'coordinates',
+  pendingEmail: 'e-mail address to confirm',
   projectId: 'project',
   startedAt: 'start',
   startsAt: 'time',

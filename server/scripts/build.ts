@@ -14,6 +14,7 @@ const { metafile } = await build({
     main: 'src/main.ts',
     'workers/clientImport': 'src/clientImport/worker/runTask.ts',
     'workers/pdf': 'src/pdf/worker/renderPdf.ts',
+    manageCompanies: 'src/manageCompanies.ts',
     resetManager: 'src/resetManager.ts',
   },
   outdir: 'dist',

@@ -7,6 +7,8 @@ import type { ServerConfig } from './config';
 import type { Database, Transaction } from './db/database';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
+import type { MeteredCompany, StorageMeter } from './quota/storageMeter';
+import type { RateLimiter } from './throttling/rateLimiter';
 import type { WorkerEntries } from './workerPool';
 
 /** Long-lived collaborators, created once per server and passed to the routes that need them. */
@@ -19,6 +21,8 @@ export interface Dependencies {
   logger: FastifyBaseLogger;
   backgroundTasks: BackgroundTasks;
   jobQueue: JobQueue;
+  rateLimiter: RateLimiter;
+  storageMeter: StorageMeter;
   getCurrentTime: () => Date;
 }
 
@@ -40,6 +44,8 @@ export interface Actor {
 }
 
 /** A transaction of an authorised request. */
-export interface RequestContext extends WriteContext {
+export interface RequestContext extends WriteContext, MeteredCompany {
   actor: Actor;
+  /** True for a retired phone, which may deliver its work and must learn nothing new. */
+  isDeliveryOnly: boolean;
 }

@@ -20,6 +20,7 @@ import { registerInvitationRoutes } from './invitations/routes';
 import { registerLicenceRoutes } from './licences/routes';
 import { registerOpenApiRoutes } from './openapi/routes';
 import { registerProjectRoutes } from './projects/routes';
+import { registerQuotaRoutes } from './quota/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSeriesRoutes } from './series/routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -50,6 +51,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerLicenceRoutes,
   registerOpenApiRoutes,
   registerProjectRoutes,
+  registerQuotaRoutes,
   registerReportRoutes,
   registerSeriesRoutes,
   registerSyncRoutes,

@@ -9,7 +9,9 @@ import { createHttpApp } from './http/app';
 import { Router } from './http/router';
 import { registerWebFiles } from './http/webFiles';
 import { JobQueue } from './jobs/jobQueue';
+import { StorageMeter } from './quota/storageMeter';
 import { registerRoutes } from './routes';
+import { RateLimiter } from './throttling/rateLimiter';
 
 export interface ServerOptions extends Pick<
   Dependencies,
@@ -43,6 +45,8 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     backgroundTasks,
     jobQueue,
     accessTokens: new AccessTokens(config.TOKEN_SECRET),
+    rateLimiter: new RateLimiter(config.COMPANY_REQUESTS_PER_MINUTE, getCurrentTime),
+    storageMeter: new StorageMeter({ database, backgroundTasks, getCurrentTime }),
     logger: app.log,
   };
   registerRoutes(new Router(app, dependencies), dependencies);

@@ -111,14 +111,14 @@ describe('the device gate', () => {
 });
 
 describe('approving as a replacement', () => {
-  test('moves the licence to the new installation and signs the old one out', async () => {
+  test('moves the licence to the new installation and retires the old one', async () => {
     const oldPhone = await createEmployee(manager);
     const newPhone = await signInOnPhone(server, oldPhone.credentials);
 
     await replaceDevice(oldPhone, newPhone);
 
     expect(await getGateOutcome(newPhone)).toBe('ok');
-    expect(await getGateOutcome(oldPhone)).toBe('unauthenticated');
+    expect(await getGateOutcome(oldPhone)).toBe('device_retired');
   });
 
   test("cannot take another person's licence", async () => {

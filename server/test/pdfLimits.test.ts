@@ -33,7 +33,9 @@ test('photos that exceed the size limit together are reduced to fit it', async (
 test('a full queue refuses the next job at once', async () => {
   const renderer = new PdfRenderer(SOURCE_WORKERS.pdf);
   onTestFinished(() => renderer.close());
-  const runStalledTransaction = () => new Promise(() => undefined);
+  const runStalledTransaction = Object.assign(() => new Promise(() => undefined), {
+    companyId: 'busy',
+  });
 
   const jobs = range(1000).map(() => renderer.renderReport(runStalledTransaction, '', 'en'));
 

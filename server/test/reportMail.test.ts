@@ -1,7 +1,5 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { LIMITS } from '@crewdocket/domain/limits';
-import { range } from 'es-toolkit';
-import { expect, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import {
@@ -10,6 +8,7 @@ import {
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
+import { getOutcome } from '@/test/support/outcomes';
 import { extractPageTexts } from '@/test/support/pdf';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -66,17 +65,54 @@ test('a failure of the mail server is reported', async () => {
   });
 });
 
-test('the daily cap holds on another server instance', async () => {
-  const manager = await createConfirmedManager(server);
-  const input = await buildMailInput(manager);
-  await Promise.all(
-    range(LIMITS.dailyReportMailCount).map(() =>
-      manager.request(reportsApi.mail, input, { timeoutMs: 120_000 }),
-    ),
-  );
-  const { backend } = await server.startInstance();
+describe('the daily caps, counted across server instances', async () => {
+  const settings = { DAILY_MAILS_PER_COMPANY: 2, DAILY_MAILS_PER_RECIPIENT: 1 };
+  const { backend } = await server.startInstance({ settings });
 
-  const request = backend.request(reportsApi.mail, input, { accessToken: manager.accessToken });
+  function sendCappedMail({ accessToken }, input, to = generateEmail()) {
+    return backend.request(
+      reportsApi.mail,
+      { ...input, body: { ...input.body, to } },
+      { accessToken },
+    );
+  }
 
-  await expect(request).rejects.toThrow('A company can mail 200 reports a day.');
+  test('limit a company', async () => {
+    const manager = await createConfirmedManager(server);
+    const input = await buildMailInput(manager);
+    await manager.request(reportsApi.mail, input);
+    await sendCappedMail(manager, input);
+
+    await expect(sendCappedMail(manager, input)).rejects.toThrow('can mail 2 reports a day.');
+  });
+
+  test('limit one mailbox, however its address is written', async () => {
+    const manager = await createConfirmedManager(server);
+    const input = await buildMailInput(manager);
+    await sendCappedMail(manager, input, 'desk@example.com');
+
+    const mail = sendCappedMail(manager, input, 'Desk+2@example.com');
+
+    await expect(mail).rejects.toThrow('a day to one address');
+  });
+
+  test("do not let one company use up another's mail to a shared client", async () => {
+    const first = await createConfirmedManager(server);
+    const second = await createConfirmedManager(server);
+    await sendCappedMail(first, await buildMailInput(first), 'desk@example.com');
+
+    const mail = sendCappedMail(second, await buildMailInput(second), 'desk@example.com');
+
+    expect(await getOutcome(mail)).toBe('ok');
+  });
+
+  test('are shared by the companies that one mailbox confirmed', async () => {
+    const first = await createConfirmedManager(server);
+    const second = await createConfirmedManager(server, { email: first.user.email });
+    await sendCappedMail(first, await buildMailInput(first), 'desk@example.com');
+
+    const mail = sendCappedMail(second, await buildMailInput(second), 'desk@example.com');
+
+    expect(await getOutcome(mail)).toBe('too_many_attempts');
+  });
 });

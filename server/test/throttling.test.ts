@@ -127,7 +127,9 @@ describe('joins', () => {
 test('sign-ups with a taken username are limited per address', async () => {
   const { credentials } = await createCompany(server);
 
-  const outcomes = await countOutcomes(range(101).map(() => createCompany(server, credentials)));
+  const outcomes = await countOutcomes(
+    range(101).map(() => createCompany(server, { ...credentials, name: 'Birch Lifts' })),
+  );
 
   expect(outcomes).toEqual({ username_taken: 100, too_many_attempts: 1 });
 });

@@ -121,7 +121,7 @@ test("an employee's reset code is mailed to the manager", async ({ server, openC
 
 test('an invitation is listed until it is revoked', async ({ server, openConsole }) => {
   const email = generateEmail();
-  const page = await openConsole(await createCompany(server), '/console/team');
+  const page = await openConsole(await createConfirmedManager(server), '/console/team');
 
   await pressButton(page, 'Invite a manager');
   await submitForm(page, 'Send invitation', { 'E-mail': email });

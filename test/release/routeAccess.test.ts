@@ -11,8 +11,10 @@ import { buildSamples, ROUTES, setUpRouteTable } from './support/routeTable';
 
 // These lists are not derived from the contract, so opening a route takes a deliberate edit here.
 const PUBLIC_ROUTES = [
+  'accounts.findDeletedAccounts',
   'accounts.requestResetCode',
   'accounts.resetPassword',
+  'auth.getSignUpStatus',
   'auth.join',
   'auth.login',
   'auth.logout',

@@ -32,15 +32,24 @@ export function logIn(server, credentials) {
   return server.backend.request(authApi.login, { body: credentials });
 }
 
+/** Confirms the address with the code that was mailed at sign-up, unless that is done already. */
+async function confirmManagerEmail(server, manager) {
+  const { user } = await manager.request(authApi.getAccount, {});
+  if (user.emailConfirmedAt === null) {
+    const code = readLastCode(server, user.email);
+    await manager.request(accountsApi.confirmEmail, { body: { code } });
+  }
+}
+
 /** Like `createCompany`, with the manager's e-mail address confirmed. */
-export async function createConfirmedManager(server) {
-  const manager = await createCompany(server);
-  const code = readLastCode(server, manager.user.email);
-  await manager.request(accountsApi.confirmEmail, { body: { code } });
+export async function createConfirmedManager(server, overrides = {}) {
+  const manager = await createCompany(server, overrides);
+  await confirmManagerEmail(server, manager);
   return manager;
 }
 
 export async function inviteManager(server, inviter, email = generateEmail()) {
+  await confirmManagerEmail(server, inviter);
   const invitation = await inviter.request(invitationsApi.create, { body: { email } });
   return { ...invitation, code: readLastLink(server, email).searchParams.get('code') };
 }

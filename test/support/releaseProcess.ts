@@ -5,6 +5,8 @@ import { createInterface } from 'node:readline';
 
 import { generateSecret } from '@crewdocket/server/auth/secrets';
 
+import { RAISED_LIMITS } from '@/dev/server/localConfig';
+
 import packageJson from '../../package.json' with { type: 'json' };
 
 const [, ...NODE_ARGUMENTS] = packageJson.scripts.start.split(' ');
@@ -15,6 +17,7 @@ type Settings = Record<string, string>;
 /** A complete environment. Processes that share one accept each other's tokens. */
 export function createReleaseSettings(databaseUrl: string, smtpUrl: string) {
   return {
+    ...RAISED_LIMITS,
     DATABASE_URL: databaseUrl,
     TOKEN_SECRET: generateSecret(),
     PUBLIC_URL: 'http://localhost',

@@ -6,6 +6,7 @@ import {
   passwordConfirmationSchema,
   passwordResetSchema,
   resetCodeRequestSchema,
+  userIdsSchema,
 } from '../schemas/account';
 import { idParamsSchema } from '../schemas/primitives';
 
@@ -14,8 +15,15 @@ export const accountsApi = {
     method: 'PUT',
     path: '/me/email',
     access: 'console',
-    summary: "Replace the caller's e-mail address, which is then unconfirmed",
+    summary:
+      "Change the caller's e-mail address; a confirmed one stays until the new one is confirmed",
     body: emailChangeSchema,
+  },
+  cancelEmailChange: {
+    method: 'DELETE',
+    path: '/me/email/pending',
+    access: 'console',
+    summary: "Discard the caller's new address, and keep the confirmed one",
   },
   sendEmailCode: {
     method: 'POST',
@@ -41,7 +49,8 @@ export const accountsApi = {
     method: 'POST',
     path: '/auth/reset-code',
     access: 'public',
-    summary: "Mail a reset code to a manager's confirmed address; the response is always the same",
+    summary:
+      'Mail a reset code to the manager with this username or confirmed address; always responds alike',
     body: resetCodeRequestSchema,
   },
   sendEmployeeResetCode: {
@@ -64,6 +73,14 @@ export const accountsApi = {
     access: 'session',
     summary: "Erase the caller's account; their reports stay with the company",
     body: passwordConfirmationSchema,
+  },
+  findDeletedAccounts: {
+    method: 'POST',
+    path: '/auth/deleted-accounts',
+    access: 'public',
+    summary: 'Find which of these accounts were deleted, alone or with their company',
+    body: userIdsSchema,
+    response: userIdsSchema,
   },
   deleteCompany: {
     method: 'POST',

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { Endpoint } from './endpoint';
 import { companySignUpSchema } from '../schemas/company';
 import {
@@ -9,6 +11,13 @@ import {
 } from '../schemas/session';
 
 export const authApi = {
+  getSignUpStatus: {
+    method: 'GET',
+    path: '/auth/sign-up',
+    access: 'public',
+    summary: 'Find out whether the server accepts new companies',
+    response: z.object({ isOpen: z.boolean() }),
+  },
   signUp: {
     method: 'POST',
     path: '/companies',

@@ -20,6 +20,7 @@ import { licencesApi } from './licences';
 import { projectsApi } from './projects';
 import { reportsApi } from './reports';
 import { seriesApi } from './series';
+import { storageApi } from './storage';
 import { syncApi } from './sync';
 import { templatesApi } from './templates';
 import { timeOffApi } from './timeOff';
@@ -48,6 +49,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   projects: projectsApi,
   reports: reportsApi,
   series: seriesApi,
+  storage: storageApi,
   sync: syncApi,
   templates: templatesApi,
   timeOff: timeOffApi,

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import type { Endpoint } from './endpoint';
-import { deviceRegistrationSchema, deviceSchema, deviceUpdateSchema } from '../schemas/device';
+import {
+  currentDeviceSchema,
+  deviceApprovalSchema,
+  deviceRegistrationSchema,
+  deviceSchema,
+  deviceUpdateSchema,
+} from '../schemas/device';
 import { idParamsSchema, idSchema } from '../schemas/primitives';
 import { createPageSchema, pageQuerySchema } from '../schemas/query';
 
@@ -19,7 +25,7 @@ export const devicesApi = {
     path: '/me/device',
     access: 'phone_session',
     summary: 'Get the device of this session',
-    response: deviceSchema,
+    response: currentDeviceSchema,
   },
   list: {
     method: 'GET',
@@ -37,6 +43,14 @@ export const devicesApi = {
     params: idParamsSchema,
     body: deviceUpdateSchema,
     response: deviceSchema,
+  },
+  approve: {
+    method: 'POST',
+    path: '/devices/approve',
+    access: 'console',
+    summary:
+      'Approve several devices, with one payment for unlicensed ones; idempotent on paymentId',
+    body: deviceApprovalSchema,
   },
   approveAsReplacement: {
     method: 'POST',

@@ -7,7 +7,7 @@ export const healthApi = {
     method: 'GET',
     path: '/health',
     access: 'public',
-    summary: 'Responds 200 while the database is reachable',
+    summary: 'Responds 200 while the database can store reports',
     response: z.object({ status: z.literal('ok') }),
   },
 } as const satisfies Record<string, Endpoint>;

@@ -23,7 +23,8 @@ export const invitationsApi = {
     method: 'POST',
     path: '/invitations',
     access: 'console',
-    summary: 'Mail an invitation to become a manager; it replaces an earlier one to that address',
+    summary:
+      "Mail an invitation that replaces any earlier one; the caller's address must be confirmed",
     body: invitationInputSchema,
     response: invitationSchema,
   },

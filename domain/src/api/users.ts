@@ -25,7 +25,7 @@ export const usersApi = {
     method: 'POST',
     path: '/users/:id/deactivate',
     access: 'console',
-    summary: "End a person's sessions and refuse new ones; their reports and work stay",
+    summary: "End a person's access; their phones can only deliver unsent work, for 14 days",
     params: idParamsSchema,
     response: userSchema,
   },

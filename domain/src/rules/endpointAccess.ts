@@ -1,6 +1,6 @@
 import type { Access } from '../api/endpoint';
 import { createApiError } from '../errors';
-import { assertDeviceAccess, type DeviceState } from './deviceAccess';
+import { assertDeviceAccess, getDeviceAccess, type DeviceState } from './deviceAccess';
 import type { ClientType } from '../schemas/session';
 
 type ProtectedAccess = Exclude<Access, 'public'>;
@@ -22,7 +22,8 @@ export function assertEndpointAccess(
   if (!clients.includes(caller.client)) {
     throw createApiError('forbidden');
   }
-  if (checksDevice && caller.client === 'phone') {
+  const isRetired = caller.device !== null && getDeviceAccess(caller.device, now) === 'retired';
+  if (isRetired || (checksDevice && caller.client === 'phone')) {
     assertDeviceAccess(caller.device, now);
   }
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { emailSchema, optionalNameSchema } from './primitives';
+import { LIMITS } from '../limits';
+import { createRequiredNameSchema, emailSchema, idSchema, optionalNameSchema } from './primitives';
 import { credentialsSchema } from './session';
 import { newPasswordSchema } from './user';
 
@@ -23,7 +24,12 @@ export const passwordChangeSchema = passwordConfirmationSchema.extend({
   newPassword: newPasswordSchema,
 });
 
-export const resetCodeRequestSchema = credentialsSchema.pick({ username: true });
+export const userIdsSchema = z.object({ userIds: z.array(idSchema).max(LIMITS.pageRowCount) });
+
+export const resetCodeRequestSchema = z.object({
+  /** A manager's confirmed e-mail address is accepted in place of the username. */
+  username: createRequiredNameSchema('Enter your username or e-mail address'),
+});
 
 export const passwordResetSchema = resetCodeRequestSchema.extend({
   code: verificationCodeSchema,

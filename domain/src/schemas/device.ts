@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { paymentRequestSchema } from './licence';
 import { storedIdSchema, instantSchema, optionalNameSchema } from './primitives';
 
 export const DEVICE_PLATFORMS = ['ios', 'android'] as const;
@@ -22,6 +23,16 @@ export const deviceSchema = z.object({
   lastSeenAt: instantSchema,
 });
 export type Device = z.infer<typeof deviceSchema>;
+
+export const currentDeviceSchema = deviceSchema.extend({
+  /** While true, the server refuses the company's photos. */
+  isStorageFull: z.boolean().default(false),
+});
+
+export const deviceApprovalSchema = paymentRequestSchema
+  .pick({ deviceIds: true })
+  .extend({ payment: paymentRequestSchema.optional() });
+export type DeviceApproval = z.infer<typeof deviceApprovalSchema>;
 
 export const deviceRegistrationSchema = z.object({
   installationId: optionalNameSchema.min(8, 'Use at least 8 characters'),

@@ -4,6 +4,8 @@ import { emailSchema, idSchema, instantSchema, optionalNameSchema } from './prim
 import { newPasswordSchema, usernameSchema } from './user';
 
 export const INVITATION_LIFETIME_DAYS = 7;
+export const UNCONFIRMED_INVITER_MESSAGE =
+  'Confirm your e-mail address before you invite a manager.';
 
 export const invitationSchema = z.object({
   id: idSchema,

@@ -1,15 +1,17 @@
 // The cache holds one entry per field of `cacheSchema`, and is cleared by a sign-out.
-import { deviceSchema } from '@crewdocket/domain/schemas/device';
+import { currentDeviceSchema } from '@crewdocket/domain/schemas/device';
 import { zipObject } from 'es-toolkit/array/zipObject';
 import { z } from 'zod';
 
 import type { UserStorage } from './userStorage';
 import { settingsSchema } from '../settings';
 
-export const cachedDeviceSchema = deviceSchema.pick({
+export const cachedDeviceSchema = currentDeviceSchema.pick({
   id: true,
   status: true,
   licenceExpiresAt: true,
+  deliveryEndsAt: true,
+  isStorageFull: true,
 });
 export type CachedDevice = z.infer<typeof cachedDeviceSchema>;
 

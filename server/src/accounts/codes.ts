@@ -14,6 +14,10 @@ const MAX_ATTEMPT_COUNT = 5;
 type StoredCode = typeof verificationCodes.$inferSelect;
 type CodeKey = Pick<StoredCode, 'userId' | 'purpose'>;
 
+function filterByKey({ userId, purpose }: CodeKey) {
+  return and(eq(verificationCodes.userId, userId), eq(verificationCodes.purpose, purpose));
+}
+
 /** Returns a new code, which replaces the user's previous one for `purpose`. */
 export async function issueCode(
   { tx, companyId, actor, now }: WriteContext,
@@ -47,7 +51,7 @@ export async function redeemCode(
   { userId, purpose, code }: CodeKey & { code: string },
 ): Promise<boolean> {
   const { attemptCount, codeHash, expiresAt } = verificationCodes;
-  const hasKey = and(eq(verificationCodes.userId, userId), eq(verificationCodes.purpose, purpose));
+  const hasKey = filterByKey({ userId, purpose });
   const [stored] = await tx
     .update(verificationCodes)
     .set({ attemptCount: sql`${attemptCount} + 1` })
@@ -56,8 +60,12 @@ export async function redeemCode(
   if (stored?.codeHash !== computeKeyedHash(secret, [purpose, userId, code])) {
     return false;
   }
-  await tx.delete(verificationCodes).where(hasKey);
+  await revokeCode(tx, { userId, purpose });
   return true;
+}
+
+export async function revokeCode(tx: Transaction, key: CodeKey): Promise<void> {
+  await tx.delete(verificationCodes).where(filterByKey(key));
 }
 
 /** Deletes the user's own codes and the employees' codes that were mailed to them. */

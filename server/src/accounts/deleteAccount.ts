@@ -16,6 +16,7 @@ const ERASED_PROFILE = {
   displayName: DELETED_USER_NAME,
   email: null,
   emailConfirmedAt: null,
+  pendingEmail: null,
 };
 
 async function eraseNameFromHistory(tx: Transaction, userId: string): Promise<void> {

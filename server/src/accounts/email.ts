@@ -3,30 +3,54 @@ import type { User } from '@crewdocket/domain/schemas/user';
 
 import type { Dependencies, WriteContext } from '../context';
 import type { Caller } from './caller';
-import { issueCode, redeemCode, revokeCodes } from './codes';
+import { issueCode, redeemCode, revokeCode, revokeCodes } from './codes';
 import { buildConfirmationMessage } from '../mail/accountMessages';
 import { deliverMail } from '../mail/deliverMail';
 import type { MailMessage } from '../mail/mailer';
 import { consumeAttempt, throttleFailures } from '../throttling/counters';
-import { buildMailThrottles, buildNetworkThrottle } from '../throttling/rules';
+import { buildConfirmationThrottles } from '../throttling/mailRules';
+import { buildNetworkThrottle } from '../throttling/rules';
 import { getUser, lockUser, recordUserChange, updateUser } from '../users/queries';
 
-function getUnconfirmedEmail({ email, emailConfirmedAt }: User): string {
-  if (email === null || emailConfirmedAt !== null) {
+export function getConfirmedEmail({ email, emailConfirmedAt }: User): string | null {
+  return emailConfirmedAt === null ? null : email;
+}
+
+function getUnconfirmedEmail(user: User): string {
+  const email = user.emailConfirmedAt === null ? user.email : user.pendingEmail;
+  if (email === null) {
     throw createApiError('conflict', { message: 'Your e-mail address is already confirmed.' });
   }
   return email;
 }
 
-export async function changeEmail(context: WriteContext, email: string): Promise<void> {
-  const { tx, actor } = context;
-  const user = await lockUser(tx, actor.userId);
-  if (user.email === email) {
-    return;
+async function setUnconfirmedEmail(
+  context: WriteContext,
+  user: User,
+  { field, email }: { field: 'email' | 'pendingEmail'; email: string | null },
+): Promise<void> {
+  if (user[field] !== email) {
+    await updateUser(context.tx, user.id, { [field]: email });
+    await revokeCode(context.tx, { userId: user.id, purpose: 'confirm_email' });
+    await recordUserChange(context, user.id, 'edited', { fields: [field] });
   }
-  await updateUser(tx, user.id, { email, emailConfirmedAt: null });
-  await revokeCodes(tx, user.id);
-  await recordUserChange(context, user.id, 'edited', { fields: ['email'] });
+}
+
+/** A confirmed address stays in use until `email` is confirmed. */
+export async function changeEmail(context: WriteContext, email: string): Promise<void> {
+  const user = await lockUser(context.tx, context.actor.userId);
+  await setUnconfirmedEmail(
+    context,
+    user,
+    user.emailConfirmedAt === null
+      ? { field: 'email', email }
+      : { field: 'pendingEmail', email: email === user.email ? null : email },
+  );
+}
+
+export async function cancelEmailChange(context: WriteContext): Promise<void> {
+  const user = await lockUser(context.tx, context.actor.userId);
+  await setUnconfirmedEmail(context, user, { field: 'pendingEmail', email: null });
 }
 
 /** Stores a new confirmation code for the actor, and returns the message that carries it. */
@@ -46,7 +70,8 @@ export async function sendEmailCode(
 ): Promise<void> {
   const { config, mailer } = dependencies;
   const user = await runTransaction(({ tx, actor }) => getUser(tx, actor.userId));
-  await consumeAttempt(dependencies, buildMailThrottles(getUnconfirmedEmail(user), ipAddress));
+  const mail = { companyId: user.companyId, recipient: getUnconfirmedEmail(user) };
+  await consumeAttempt(dependencies, buildConfirmationThrottles(mail, ipAddress));
   const message = await runTransaction((context) =>
     issueConfirmationMessage(context, config.TOKEN_SECRET),
   );
@@ -59,10 +84,16 @@ async function redeemConfirmationCode(
   code: string,
 ): Promise<boolean> {
   const { tx, actor, now } = context;
-  const { id: userId } = await lockUser(tx, actor.userId);
+  const { id: userId, email, pendingEmail } = await lockUser(tx, actor.userId);
   const isValid = await redeemCode(context, secret, { userId, purpose: 'confirm_email', code });
   if (isValid) {
-    await updateUser(tx, userId, { emailConfirmedAt: now.toISOString() });
+    await updateUser(tx, userId, {
+      email: pendingEmail ?? email,
+      pendingEmail: null,
+      emailConfirmedAt: now.toISOString(),
+    });
+    // Any other code went to the previous address.
+    await revokeCodes(tx, userId);
     await recordUserChange(context, userId, 'email_confirmed');
   }
   return isValid;

@@ -5,8 +5,9 @@ import type { PasswordReset } from '@crewdocket/domain/schemas/account';
 import type { User } from '@crewdocket/domain/schemas/user';
 
 import { issueCode, redeemCode } from './codes';
+import { getConfirmedEmail } from './email';
 import { replacePassword } from './password';
-import { findLoginByUsername } from '../auth/lookups';
+import { findLoginsByUsernameOrEmail, type Login } from '../auth/lookups';
 import { runAsUser } from '../auth/runAsUser';
 import { hashPassword } from '../auth/secrets';
 import type { Dependencies, WriteContext } from '../context';
@@ -14,31 +15,21 @@ import type { TransactionRunner } from '../http/router';
 import { buildEmployeeResetMessage, buildResetMessage } from '../mail/accountMessages';
 import { deliverMail } from '../mail/deliverMail';
 import { consumeAttempt, throttleFailures } from '../throttling/counters';
-import { buildEmployeeCodeThrottle, buildNetworkThrottle } from '../throttling/rules';
+import { buildEmployeeCodeThrottle } from '../throttling/mailRules';
+import { buildNetworkThrottle } from '../throttling/rules';
 import { getUser, lockUser } from '../users/queries';
 
 /** An unknown username runs the same queries as this user, so timing does not reveal it. */
 const DUMMY_USER = { companyId: randomUUID(), userId: randomUUID(), displayName: '' };
-
-function getConfirmedEmail({ email, emailConfirmedAt }: User): string | null {
-  return emailConfirmedAt === null ? null : email;
-}
 
 async function issueResetCode(context: WriteContext, secret: string, { id, username }: User) {
   const code = await issueCode(context, secret, { userId: id, purpose: 'reset_password' });
   return { username, code };
 }
 
-/** Does nothing unless `username` is an active account with a confirmed address. */
-export async function sendManagerResetCode(
-  dependencies: Dependencies,
-  username: string,
-): Promise<void> {
-  const { config, database, mailer } = dependencies;
-  const login = await findLoginByUsername(database, username);
-  if (login === undefined) {
-    return;
-  }
+/** Does nothing unless `login` is an active account with a confirmed address. */
+async function sendResetCode(dependencies: Dependencies, login: Login): Promise<void> {
+  const { config, mailer } = dependencies;
   const message = await runAsUser(dependencies, login, async (context) => {
     const user = await lockUser(context.tx, login.userId);
     const email = getConfirmedEmail(user);
@@ -49,6 +40,15 @@ export async function sendManagerResetCode(
   });
   if (message !== undefined) {
     await mailer.sendMail(message);
+  }
+}
+
+export async function sendManagerResetCodes(
+  dependencies: Dependencies,
+  usernameOrEmail: string,
+): Promise<void> {
+  for (const login of await findLoginsByUsernameOrEmail(dependencies.database, usernameOrEmail)) {
+    await sendResetCode(dependencies, login);
   }
 }
 
@@ -84,15 +84,22 @@ async function redeemResetCode(
 ): Promise<boolean> {
   const { config, database } = dependencies;
   const passwordHash = await hashPassword(newPassword);
-  const login = (await findLoginByUsername(database, username)) ?? DUMMY_USER;
-  return runAsUser(dependencies, login, async (context) => {
-    const attempt = { userId: login.userId, purpose: 'reset_password', code } as const;
+  const logins = await findLoginsByUsernameOrEmail(database, username);
+
+  async function redeemForActor(context: WriteContext): Promise<boolean> {
+    const attempt = { userId: context.actor.userId, purpose: 'reset_password', code } as const;
     const isValid = await redeemCode(context, config.TOKEN_SECRET, attempt);
     if (isValid) {
       await replacePassword(context, { passwordHash });
     }
     return isValid;
-  });
+  }
+
+  const candidates = logins.length > 0 ? logins : [DUMMY_USER];
+  const results = await Promise.all(
+    candidates.map((login) => runAsUser(dependencies, login, redeemForActor)),
+  );
+  return results.includes(true);
 }
 
 export async function resetPassword(

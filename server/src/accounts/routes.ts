@@ -4,13 +4,14 @@ import type { Dependencies } from '../context';
 import { assertCallerPassword } from './caller';
 import { deleteAccount } from './deleteAccount';
 import { closeCompany } from './deleteCompany';
-import { changeEmail, confirmEmail, sendEmailCode } from './email';
+import { findDeletedUserIds } from './deletedAccounts';
+import { cancelEmailChange, changeEmail, confirmEmail, sendEmailCode } from './email';
 import { replacePassword } from './password';
-import { resetPassword, sendEmployeeResetCode, sendManagerResetCode } from './passwordReset';
+import { resetPassword, sendEmployeeResetCode, sendManagerResetCodes } from './passwordReset';
 import { hashPassword } from '../auth/secrets';
 import type { Router } from '../http/router';
 import { consumeAttempt } from '../throttling/counters';
-import { buildResetCodeThrottles } from '../throttling/rules';
+import { buildResetCodeThrottles } from '../throttling/mailRules';
 
 function registerEmailRoutes(router: Router, dependencies: Dependencies): void {
   router.handleInSteps(accountsApi.changeEmail, async (runTransaction, { body, request }) => {
@@ -18,6 +19,8 @@ function registerEmailRoutes(router: Router, dependencies: Dependencies): void {
     await assertCallerPassword(dependencies, caller, body.password);
     await runTransaction((context) => changeEmail(context, body.email));
   });
+
+  router.handle(accountsApi.cancelEmailChange, cancelEmailChange);
 
   router.handleInSteps(accountsApi.sendEmailCode, (runTransaction, { request }) =>
     sendEmailCode(dependencies, { runTransaction, ipAddress: request.ip }),
@@ -41,7 +44,9 @@ function registerPasswordRoutes(router: Router, dependencies: Dependencies): voi
   router.handlePublic(accountsApi.requestResetCode, async ({ body, request }) => {
     await consumeAttempt(dependencies, buildResetCodeThrottles(body.username, request.ip));
     // Not awaited, so that neither the response nor its timing depends on the account.
-    dependencies.backgroundTasks.startTask(() => sendManagerResetCode(dependencies, body.username));
+    dependencies.backgroundTasks.startTask(() =>
+      sendManagerResetCodes(dependencies, body.username),
+    );
   });
 
   router.handleInSteps(accountsApi.sendEmployeeResetCode, (runTransaction, { params }) =>
@@ -63,8 +68,19 @@ function registerDeletionRoutes(router: Router, dependencies: Dependencies): voi
   router.handleInSteps(accountsApi.deleteCompany, async (runTransaction, { body, request }) => {
     const caller = { runTransaction, ipAddress: request.ip };
     await assertCallerPassword(dependencies, caller, body.password);
-    await runTransaction((context) => closeCompany(context, dependencies.jobQueue));
+    await runTransaction(async (context) => {
+      const { tx, companyId } = context;
+      await closeCompany(context);
+      await dependencies.jobQueue.enqueueJob(tx, 'purgeCompany', {
+        companyId,
+        recordId: companyId,
+      });
+    });
   });
+
+  router.handlePublic(accountsApi.findDeletedAccounts, async ({ body }) => ({
+    userIds: await findDeletedUserIds(dependencies.database, body.userIds),
+  }));
 }
 
 export function registerAccountRoutes(router: Router, dependencies: Dependencies): void {

@@ -1,46 +1,29 @@
-import { createFieldError, hasErrorCode } from '@crewdocket/domain/errors';
+import { createFieldError } from '@crewdocket/domain/errors';
 import type { JoinRequest } from '@crewdocket/domain/schemas/session';
 
 import type { Dependencies } from '../context';
-import { openVerifiedSession, verifyLoginPassword } from './login';
-import { findCompanyIdByJoinCode, findLoginByUsername } from './lookups';
+import { findCompanyIdByJoinCode } from './lookups';
+import { registerOnce } from './registration';
 import { createUserIdentity, runAsUser } from './runAsUser';
-import { hashPassword } from './secrets';
+import { hashPassword, passwordQueue } from './secrets';
 import { openSession, type IssuedSession } from './sessions';
+import { assertUsernameAvailable } from './usernames';
 import { throttleFailures } from '../throttling/counters';
 import { buildNetworkThrottle } from '../throttling/rules';
 import { createUser } from '../users/queries';
 
-interface JoinAttempt extends JoinRequest {
-  companyId: string;
-  ipAddress: string;
-}
-
 async function createEmployee(
   dependencies: Dependencies,
-  attempt: JoinAttempt,
+  input: JoinRequest & { companyId: string },
+  ipAddress: string,
 ): Promise<IssuedSession> {
-  const { companyId, username, password } = attempt;
-  const passwordHash = await hashPassword(password);
-  return runAsUser(dependencies, createUserIdentity(companyId, attempt), async (context) => {
-    const user = await createUser(context, { username, passwordHash, role: 'staff' });
-    return openSession(context.tx, user, 'phone', context.now);
+  const { companyId, username, password } = input;
+  await assertUsernameAvailable(dependencies, username, ipAddress);
+  const passwordHash = await passwordQueue.runTask(companyId, () => hashPassword(password));
+  return runAsUser(dependencies, createUserIdentity(companyId, input), async (context) => {
+    await createUser(context, { username, passwordHash, role: 'staff' });
+    return openSession(dependencies, context, 'phone');
   });
-}
-
-/** A repeat with the same credentials signs in, because the first response may have been lost. */
-async function resumeJoin(
-  dependencies: Dependencies,
-  { companyId, username, password, ipAddress }: JoinAttempt,
-): Promise<IssuedSession> {
-  const login = await findLoginByUsername(dependencies.database, username);
-  const passwordHash = login?.companyId === companyId ? login.passwordHash : undefined;
-  const attempt = { username, password, passwordHash, ipAddress };
-  const isPasswordValid = await verifyLoginPassword(dependencies, attempt);
-  if (login === undefined || !isPasswordValid) {
-    throw createFieldError('username_taken', 'username');
-  }
-  return openVerifiedSession(dependencies, login, 'phone');
 }
 
 export async function joinCompany(
@@ -54,14 +37,11 @@ export async function joinCompany(
   if (companyId === undefined) {
     throw createFieldError('invalid_join_code', 'companyCode');
   }
-
-  const attempt = { ...input, companyId, ipAddress };
-  try {
-    return await createEmployee(dependencies, attempt);
-  } catch (error) {
-    if (!hasErrorCode(error, 'username_taken')) {
-      throw error;
-    }
-    return resumeJoin(dependencies, attempt);
-  }
+  return registerOnce(dependencies, {
+    credentials: input,
+    ipAddress,
+    client: 'phone',
+    createAccount: () => createEmployee(dependencies, { ...input, companyId }, ipAddress),
+    isRepeatFor: (login) => login.companyId === companyId,
+  });
 }

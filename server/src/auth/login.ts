@@ -5,11 +5,11 @@ import { and, eq } from 'drizzle-orm';
 import type { Dependencies } from '../context';
 import { findLoginByUsername, type Login } from './lookups';
 import { runAsUser } from './runAsUser';
-import { verifyPassword } from './secrets';
+import { passwordQueue, verifyPassword } from './secrets';
 import { openSession, pruneExpiredSessions, type IssuedSession } from './sessions';
 import { users } from '../db/schema/users';
 import { throttleFailures } from '../throttling/counters';
-import { buildPasswordThrottles } from '../throttling/rules';
+import { buildPasswordThrottles, getNetwork } from '../throttling/rules';
 
 interface PasswordAttempt extends Credentials {
   /** Undefined when no account has this username. */
@@ -25,7 +25,7 @@ export function verifyLoginPassword(
   // The key includes the hash, so a new password starts with fresh counters.
   const accountKey = JSON.stringify([username.toLowerCase(), passwordHash]);
   return throttleFailures(dependencies, buildPasswordThrottles(accountKey, ipAddress), () =>
-    verifyPassword(passwordHash, password),
+    passwordQueue.runTask(getNetwork(ipAddress), () => verifyPassword(passwordHash, password)),
   );
 }
 
@@ -35,7 +35,8 @@ export function openVerifiedSession(
   login: Login,
   client: ClientType,
 ): Promise<IssuedSession> {
-  return runAsUser(dependencies, login, async ({ tx, now }) => {
+  return runAsUser(dependencies, login, async (context) => {
+    const { tx, now } = context;
     // The lock orders this sign-in with a concurrent password change, which must end it.
     const [user] = await tx
       .select()
@@ -56,7 +57,7 @@ export function openVerifiedSession(
       });
     }
     await pruneExpiredSessions(tx, user.id, now);
-    return openSession(tx, user, client, now);
+    return openSession(dependencies, context, client);
   });
 }
 

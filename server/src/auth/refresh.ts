@@ -4,10 +4,16 @@ import { and, eq, lt } from 'drizzle-orm';
 import type { Dependencies, WriteContext } from '../context';
 import { findRefreshToken } from './lookups';
 import { computeSha256 } from './secrets';
-import { endSession, issueRefreshToken, type IssuedSession, type Session } from './sessions';
+import {
+  endSession,
+  filterUsableSessions,
+  issueRefreshToken,
+  type IssuedSession,
+  type Session,
+} from './sessions';
+import { devices } from '../db/schema/devices';
 import { refreshTokens, sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
-import { IS_ACTIVE_USER } from '../users/queries';
 
 type StoredToken = typeof refreshTokens.$inferSelect;
 
@@ -29,7 +35,8 @@ async function runWithSession<Result>(
       .select({ session: sessions, actor: { userId: users.id, displayName: users.displayName } })
       .from(sessions)
       .innerJoin(users, eq(users.id, sessions.userId))
-      .where(and(eq(sessions.id, token.sessionId), IS_ACTIVE_USER))
+      .leftJoin(devices, eq(devices.id, sessions.deviceId))
+      .where(and(eq(sessions.id, token.sessionId), filterUsableSessions(now.toISOString())))
       .for('no key update', { of: sessions });
     return row && work({ tx, companyId, actor: row.actor, now }, row.session, token);
   });
@@ -40,6 +47,7 @@ async function runWithSession<Result>(
  * Using it after that indicates a stolen token, and ends the session.
  */
 async function rotateToken(
+  dependencies: Dependencies,
   context: WriteContext,
   session: Session,
   token: StoredToken,
@@ -59,14 +67,16 @@ async function rotateToken(
     .where(
       and(eq(refreshTokens.sessionId, session.id), lt(refreshTokens.expiresAt, now.toISOString())),
     );
-  return issueRefreshToken(tx, { ...session, lastUsedTokenHash: token.hash }, now);
+  return issueRefreshToken(dependencies, context, { ...session, lastUsedTokenHash: token.hash });
 }
 
 export async function refreshSession(
   dependencies: Dependencies,
   refreshToken: string,
 ): Promise<IssuedSession> {
-  const issued = await runWithSession(dependencies, refreshToken, rotateToken);
+  const issued = await runWithSession(dependencies, refreshToken, (context, session, token) =>
+    rotateToken(dependencies, context, session, token),
+  );
   // Thrown after the transaction, so that a revocation is committed.
   if (issued === undefined) {
     throw createApiError('unauthenticated');

@@ -3,6 +3,19 @@ import { createHash, createHmac, randomBytes } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { once } from 'es-toolkit';
 
+import { ConcurrencyLimiter } from '../concurrencyLimiter';
+
+/**
+ * For hashing that a caller can repeat at will. Argon2 shares Node's four-thread pool with the
+ * compression of everyone's responses.
+ */
+export const passwordQueue = new ConcurrencyLimiter({
+  keyConcurrency: 2,
+  concurrency: 2,
+  maxWaitingCount: 200,
+  fullQueueMessage: 'Too many people are signing in right now.',
+});
+
 export function generateSecret(): string {
   return randomBytes(32).toString('base64url');
 }

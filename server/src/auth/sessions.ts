@@ -1,16 +1,18 @@
+import { createApiError } from '@crewdocket/domain/errors';
 import type { Account, ClientType } from '@crewdocket/domain/schemas/session';
-import type { User } from '@crewdocket/domain/schemas/user';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt, notExists } from 'drizzle-orm';
+import { and, eq, gt, notExists, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { computeSha256, generateSecret } from './secrets';
 import { recordChange } from '../changes/recordChange';
 import { getCompany } from '../companies/queries';
-import type { WriteContext } from '../context';
+import type { Dependencies, WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { requireRow } from '../db/rows';
+import { devices } from '../db/schema/devices';
 import { refreshTokens, sessions } from '../db/schema/sessions';
+import { users } from '../db/schema/users';
 import { getUser } from '../users/queries';
 
 /** A session ends after this many days without a refresh. */
@@ -24,6 +26,19 @@ export interface IssuedSession {
   refreshToken: string;
 }
 
+/** For a query that joins a session's user and device. A retired phone's session ends by time. */
+export function filterUsableSessions(now: string | Placeholder): SQL {
+  return sql`${users.deletedAt} is null and (
+    (${users.deactivatedAt} is null and ${devices.status} is distinct from 'removed')
+    or ${devices.deliveryEndsAt} > ${now})`;
+}
+
+export function assertNotSuspended(company: { suspendedAt: string | null }): void {
+  if (company.suspendedAt !== null) {
+    throw createApiError('company_suspended');
+  }
+}
+
 export async function getAccount(
   tx: Transaction,
   { userId, client }: Pick<Session, 'userId' | 'client'>,
@@ -33,12 +48,20 @@ export async function getAccount(
   return { user, company: client === 'console' ? company : omit(company, ['joinCode']) };
 }
 
-/** Issues a successor of `session.lastUsedTokenHash`. */
+/**
+ * Issues a successor of `session.lastUsedTokenHash`. Every public route that adds rows to a company
+ * ends here, so this is where the company's limits apply to them.
+ */
 export async function issueRefreshToken(
-  tx: Transaction,
+  { rateLimiter, storageMeter }: Dependencies,
+  { tx, companyId, now }: WriteContext,
   session: Session,
-  now: Date,
 ): Promise<IssuedSession> {
+  const company = await getCompany(tx);
+  assertNotSuspended(company);
+  rateLimiter.countRequest(companyId, session.userId);
+  storageMeter.admitWrite({ companyId, storageQuotaBytes: company.storageQuotaBytes }, 'field');
+
   const refreshToken = generateSecret();
   await tx.insert(refreshTokens).values({
     hash: computeSha256(refreshToken),
@@ -50,17 +73,18 @@ export async function issueRefreshToken(
   return { session, refreshToken, account: await getAccount(tx, session) };
 }
 
+/** Signs `context.actor` in. */
 export async function openSession(
-  tx: Transaction,
-  user: User,
+  dependencies: Dependencies,
+  context: WriteContext,
   client: ClientType,
-  now: Date,
 ): Promise<IssuedSession> {
+  const { tx, companyId, actor, now } = context;
   const rows = await tx
     .insert(sessions)
-    .values({ companyId: user.companyId, userId: user.id, client, createdAt: now.toISOString() })
+    .values({ companyId, userId: actor.userId, client, createdAt: now.toISOString() })
     .returning();
-  return issueRefreshToken(tx, requireRow(rows), now);
+  return issueRefreshToken(dependencies, context, requireRow(rows));
 }
 
 export async function endSession(context: WriteContext, session: Session): Promise<void> {

@@ -5,6 +5,7 @@ import { secondsInDay } from 'date-fns/constants';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Dependencies } from '../context';
+import { revokeSession } from './refresh';
 import { REFRESH_TOKEN_DAYS, type IssuedSession } from './sessions';
 
 const COOKIE_NAME = 'crewdocket_refresh';
@@ -32,6 +33,19 @@ export function sendSessionGrant(
   });
   reply.setCookie(SESSION_HINT_COOKIE, '1', { ...cookieOptions, path: '/', sameSite: 'lax' });
   return { ...account, accessToken };
+}
+
+/** A browser holds one cookie, so nobody could sign out of the session whose cookie is replaced. */
+export async function sendNewSessionGrant(
+  dependencies: Dependencies,
+  reply: FastifyReply,
+  issued: IssuedSession,
+): Promise<SessionGrant> {
+  const replacedToken = reply.request.cookies[COOKIE_NAME];
+  if (issued.session.client === 'console' && replacedToken !== undefined) {
+    await revokeSession(dependencies, replacedToken);
+  }
+  return sendSessionGrant(dependencies, reply, issued);
 }
 
 /** Returns an empty string, which matches no session, when the request carries no token. */

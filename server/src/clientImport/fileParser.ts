@@ -12,9 +12,9 @@ const IDLE_TIMEOUT_MS = 2000;
 export class ClientFileParser {
   private readonly pool: WorkerPool<ClientFile, TaskResult>;
   private readonly queue = new ConcurrencyLimiter({
+    keyConcurrency: 1,
     concurrency: 1,
-    // Bounds the memory that waiting files hold.
-    maxTaskCount: 8,
+    maxWaitingCount: 8,
     fullQueueMessage: 'Too many files are being imported right now.',
   });
 
@@ -27,8 +27,8 @@ export class ClientFileParser {
     });
   }
 
-  async parseFile(file: ClientFile): Promise<ParsedClientFile> {
-    const result = await this.queue.runTask(() => this.pool.runJob(file));
+  async parseFile(companyId: string, file: ClientFile): Promise<ParsedClientFile> {
+    const result = await this.queue.runTask(companyId, () => this.pool.runJob(file));
     if ('errorMessage' in result) {
       throw createApiError('invalid_file', { message: result.errorMessage });
     }

@@ -12,18 +12,18 @@ export function registerClientImportRoutes(router: Router, { workers }: Dependen
   const parser = new ClientFileParser(workers.clientImport);
   router.onClose(() => parser.close());
 
-  async function parseUpload(request: FastifyRequest, options: ImportOptions) {
+  async function parseUpload(companyId: string, request: FastifyRequest, options: ImportOptions) {
     const bytes = await readUploadedFile(request, clientsApi.import.upload);
-    return parser.parseFile({ bytes, options });
+    return parser.parseFile(companyId, { bytes, options });
   }
 
   router.handleInSteps(clientsApi.previewImport, async (runTransaction, { request, query }) => {
-    const file = await parseUpload(request, query);
+    const file = await parseUpload(runTransaction.companyId, request, query);
     return runTransaction((context) => previewImport(context, file));
   });
 
   router.handleInSteps(clientsApi.import, async (runTransaction, { request, query }) => {
-    const file = await parseUpload(request, query);
+    const file = await parseUpload(runTransaction.companyId, request, query);
     return runTransaction((context) => importClients(context, file));
   });
 }

@@ -30,7 +30,10 @@ export async function getCompany(tx: Transaction): Promise<typeof companies.$inf
   return requireRow(await selectCompany(tx, {}));
 }
 
-export async function createCompany(context: WriteContext, details: NewCompany): Promise<void> {
+export async function createCompany(
+  context: WriteContext,
+  details: NewCompany & { storageQuotaBytes: number | null },
+): Promise<void> {
   const { tx, companyId, now } = context;
   const country = getCountryForTimezone(details.timeZone)?.id ?? '';
   await tx.insert(companies).values({

@@ -16,7 +16,8 @@ export function registerCompanyRoutes(router: Router): void {
   router.handle(companyApi.getLogo, ({ tx }) => getLogo(tx));
 
   router.handleInSteps(companyApi.setLogo, async (runTransaction, { request }) => {
-    const jpeg = await convertLogo(await readUploadedFile(request, companyApi.setLogo.upload));
+    const upload = await readUploadedFile(request, companyApi.setLogo.upload);
+    const jpeg = await convertLogo(runTransaction.companyId, upload);
     await runTransaction((context) => storeLogo(context, jpeg));
   });
 

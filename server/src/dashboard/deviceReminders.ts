@@ -18,11 +18,17 @@ export function selectWaitingDevices(registeredBefore: Placeholder) {
     order by ${devices.registeredAt}`);
 }
 
+/** Leaves out an old phone, whose owner has another one that stays licensed. */
 export function selectEndingLicences(expiresBy: Placeholder) {
   return aggregateRows<Dashboard['endingLicences']>(sql`
     select ${devices.id}, ${users.displayName} as "ownerName",
       ${formatIsoInstant(devices.licenceExpiresAt)} as "licenceExpiresAt"
     from ${DEVICES_OF_ACTIVE_USERS}
     where ${devices.status} = 'active' and ${devices.licenceExpiresAt} <= ${expiresBy}
+      and not exists (
+        select from ${devices} as other
+        where other.user_id = ${devices.userId} and other.status = 'active'
+          and other.licence_expires_at > ${expiresBy}
+      )
     order by ${devices.licenceExpiresAt}`);
 }

@@ -2,7 +2,8 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { asyncNoop } from 'es-toolkit';
 import pg from 'pg';
 
-import { isLostConnectionError, unwrapQueryError } from './errors';
+import { ConcurrencyLimiter } from '../concurrencyLimiter';
+import { isLostConnectionError, isReadOnlyError, unwrapQueryError } from './errors';
 import {
   beginTransaction,
   commitTransaction,
@@ -14,6 +15,11 @@ import {
 
 export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
+const POOL_SIZE = 10;
+/** Leaves connections for the other companies, however long one company's transactions take. */
+const COMPANY_CONNECTION_COUNT = 8;
+/** A connection keeps the database's settings from the time at which it was opened. */
+const CONNECTION_LIFETIME_SECONDS = 300;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 /** Enforced by the driver, so it also ends a query on a connection that died silently. */
@@ -39,6 +45,20 @@ export type Transaction = NodePgDatabase & {
   pendingNotifications: Notification[];
 };
 
+/** The driver would let an `options` parameter in `databaseUrl` replace `SESSION_SETTINGS`. */
+function getSessionConfig(databaseUrl: string): pg.ClientConfig {
+  const url = new URL(databaseUrl);
+  const ownOptions = SESSION_SETTINGS.map((setting) => `-c ${setting}`);
+  const options = [...url.searchParams.getAll('options'), ...ownOptions].join(' ');
+  url.searchParams.delete('options');
+  return {
+    connectionString: url.href,
+    options,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  };
+}
+
 export class Database {
   /**
    * Bypasses row-level security. Reserved for look-ups that precede knowing the company. It takes
@@ -47,20 +67,26 @@ export class Database {
   readonly unscoped: NodePgDatabase & { $client: pg.Pool };
 
   private readonly pool: pg.Pool;
+  private readonly companyQueue = new ConcurrencyLimiter({
+    keyConcurrency: COMPANY_CONNECTION_COUNT,
+    concurrency: POOL_SIZE,
+    maxWaitingCount: Infinity,
+    waitTimeoutMs: CONNECTION_TIMEOUT_MS,
+    fullQueueMessage: 'The server is busy.',
+  });
   // One Drizzle instance per connection, because prepared statements are cached per instance.
   private readonly transactions = new WeakMap<pg.PoolClient, Transaction>();
 
   constructor(private readonly databaseUrl: string) {
     this.pool = new pg.Pool({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      ...getSessionConfig(databaseUrl),
+      max: POOL_SIZE,
+      maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-      options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
       // Queries that are started together are sent at once, and still run in order.
       pipeline: true,
-      keepAlive: true,
     });
     this.pool.on('error', ignoreConnectionError);
     this.pool.on('connect', (client) => client.on('error', ignoreConnectionError));
@@ -75,14 +101,12 @@ export class Database {
   }
 
   /** Like `runInCompany`, but sends the read-only query `read` in the round trip of BEGIN. */
-  async runAfterRead<Rows, Result>(
+  runAfterRead<Rows, Result>(
     { companyId, mode }: { companyId: string; mode: TransactionMode },
     read: (tx: Transaction) => Promise<Rows>,
     work: (tx: Transaction, rows: Rows) => Promise<Result>,
   ): Promise<Result> {
-    const client = await this.pool.connect();
-    let isConnectionBroken = false;
-    try {
+    const runTransaction = async (client: pg.PoolClient) => {
       const tx = this.prepareTransaction(client);
       const [, rows] = await Promise.all([beginTransaction(client, companyId, mode), read(tx)]);
       const result = await work(tx, rows);
@@ -92,26 +116,19 @@ export class Database {
         await commitTransaction(client, tx.pendingNotifications);
       }
       return result;
-    } catch (error) {
-      isConnectionBroken =
-        isLostConnectionError(unwrapQueryError(error)) || !(await rollBackTransaction(client));
-      throw error;
-    } finally {
-      client.release(isConnectionBroken);
-    }
+    };
+    return this.companyQueue.runTask(companyId, () => this.runOnConnection(runTransaction));
   }
 
   /** Runs `work` on a connection of its own, without row-level security or a statement timeout. */
-  async runMaintenance(work: (connection: NodePgDatabase) => Promise<unknown>): Promise<void> {
-    const client = new pg.Client({
-      connectionString: this.databaseUrl,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-      keepAlive: true,
-    });
+  async runMaintenance<Result>(
+    work: (connection: NodePgDatabase) => Promise<Result>,
+  ): Promise<Result> {
+    const client = new pg.Client(getSessionConfig(this.databaseUrl));
     client.on('error', ignoreConnectionError);
     await client.connect();
     try {
-      await work(drizzle(client, DRIZZLE_OPTIONS));
+      return await work(drizzle(client, DRIZZLE_OPTIONS));
     } finally {
       await client.end();
     }
@@ -119,6 +136,27 @@ export class Database {
 
   async close(): Promise<void> {
     await this.pool.end();
+  }
+
+  /** Rolls back if `work` fails. */
+  private async runOnConnection<Result>(
+    work: (client: pg.PoolClient) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.connect();
+    let isUnusable = false;
+    try {
+      return await work(client);
+    } catch (error) {
+      const cause = unwrapQueryError(error);
+      // A new connection may reach a new primary, or find the database writable again.
+      isUnusable =
+        isLostConnectionError(cause) ||
+        !(await rollBackTransaction(client)) ||
+        isReadOnlyError(cause);
+      throw error;
+    } finally {
+      client.release(isUnusable);
+    }
   }
 
   private prepareTransaction(client: pg.PoolClient): Transaction {

@@ -29,10 +29,19 @@ export function isDataException(error: unknown): boolean {
   return error instanceof pg.DatabaseError && (error.code ?? '').startsWith('22');
 }
 
-/** True when the same request may succeed once the database is reachable again. */
+/** Raised by a standby, and by a database with `default_transaction_read_only`. */
+export function isReadOnlyError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '25006';
+}
+
+/** True when the same request may succeed once the database is usable again. */
 export function isTransientDatabaseError(error: unknown): boolean {
   if (error instanceof pg.DatabaseError) {
-    return error.severity === 'FATAL' || TRANSIENT_SQLSTATE.test(error.code ?? '');
+    return (
+      error.severity === 'FATAL' ||
+      isReadOnlyError(error) ||
+      TRANSIENT_SQLSTATE.test(error.code ?? '')
+    );
   }
   return isLostConnectionError(error);
 }

@@ -6,11 +6,21 @@ import pg from 'pg';
 import { installJobQueue } from '../jobs/install';
 import { MIGRATIONS_DIRECTORY } from '../paths';
 import { StartupError } from '../startupError';
+import { getConnectionRemedy } from './connectionErrors';
 import { activitySearch, appointmentSearch, phoneSearch, reportSearch } from './schema/searchViews';
 import { REQUEST_ROLE } from './transactionControl';
 
+function createClient(databaseUrl: string): pg.Client {
+  try {
+    return new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  } catch (error) {
+    // The constructor reads the certificate files that the address names.
+    throw new StartupError(`Cannot use DATABASE_URL (${(error as Error).message}).`);
+  }
+}
+
 export async function connectToDatabase(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const client = createClient(databaseUrl);
   try {
     await client.connect();
     return client;
@@ -19,7 +29,7 @@ export async function connectToDatabase(databaseUrl: string): Promise<pg.Client>
     const { message, code } = error as NodeJS.ErrnoException;
     throw new StartupError(
       `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${message || code}). ` +
-        'Start it, or set DATABASE_URL to its address as shown in .env.example.',
+        getConnectionRemedy(error as NodeJS.ErrnoException),
     );
   }
 }
@@ -39,6 +49,27 @@ async function assertDatabaseUsable(client: pg.Client): Promise<void> {
     throw new StartupError(
       `The role "${client.user}" does not own the database "${client.database}". ` +
         'Set DATABASE_URL to its owner, or run ALTER DATABASE ... OWNER TO.',
+    );
+  }
+}
+
+async function assertSchemaWritable(client: pg.Client): Promise<void> {
+  const { rows } = await client.query<{ isReadOnly: boolean; canUseSchema: boolean | null }>(`
+    select current_setting('transaction_read_only')::boolean as "isReadOnly",
+      has_schema_privilege(to_regnamespace('public'), 'create')
+        and has_schema_privilege('${REQUEST_ROLE}', to_regnamespace('public'), 'usage')
+        as "canUseSchema"
+  `);
+  if (rows[0]?.isReadOnly) {
+    throw new StartupError(
+      `The database "${client.database}" is read-only. ` +
+        'Set DATABASE_URL to the primary, or turn off default_transaction_read_only.',
+    );
+  }
+  if (!rows[0]?.canUseSchema) {
+    throw new StartupError(
+      `The role "${client.user}" cannot create and use tables in the schema "public". ` +
+        `As its owner or a superuser, run ALTER SCHEMA public OWNER TO ${REQUEST_ROLE} in the database "${client.database}".`,
     );
   }
 }
@@ -88,6 +119,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectToDatabase(databaseUrl);
   try {
     await assertDatabaseUsable(client);
+    await assertSchemaWritable(client);
     await assertTrigramsUsable(client);
     await client.query(`select pg_advisory_lock(hashtext('crewdocket_migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });

@@ -23,9 +23,11 @@ export function beginTransaction(
   mode: TransactionMode,
 ): Promise<unknown> {
   coalesceWrites(client);
+  // An explicit READ WRITE would override the operator's `default_transaction_read_only`.
+  const begin = mode === 'read only' ? 'begin read only' : 'begin';
   // A multi-statement query costs one round trip but cannot take parameters.
   return client.query(
-    `begin ${mode}; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
+    `${begin}; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,
   );
 }
 

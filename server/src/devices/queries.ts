@@ -11,7 +11,13 @@ import { fetchPage, INSTANT_CURSOR, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { devices } from '../db/schema/devices';
 
-type DeviceRow = typeof devices.$inferSelect;
+export type DeviceRow = typeof devices.$inferSelect;
+
+export const DEVICE_STATE_COLUMNS = {
+  status: devices.status,
+  licenceExpiresAt: devices.licenceExpiresAt,
+  deliveryEndsAt: devices.deliveryEndsAt,
+};
 
 const NEWEST_FIRST: SortOrder<Device> = {
   columns: [devices.registeredAt, devices.id],

@@ -61,9 +61,12 @@ export async function registerDevice(
 }
 
 /** Returns the session's device and updates its `lastSeenAt`. Every phone sync calls this. */
-export function touchCurrentDevice({ tx, actor, now }: RequestContext): Promise<Device> {
+export async function touchCurrentDevice(context: RequestContext): Promise<Device> {
+  const { tx, actor, now, isDeliveryOnly } = context;
   if (actor.deviceId === null) {
     throw createApiError('device_unregistered');
   }
-  return updateDevice(tx, actor.deviceId, { lastSeenAt: now.toISOString() });
+  const device = await updateDevice(tx, actor.deviceId, { lastSeenAt: now.toISOString() });
+  // The server's clock decides whether the period has ended, not the phone's.
+  return isDeliveryOnly ? device : { ...device, deliveryEndsAt: null };
 }

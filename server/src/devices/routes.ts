@@ -1,22 +1,35 @@
 import { devicesApi } from '@crewdocket/domain/api/devices';
 
-import { approveAsReplacement, changeDeviceStatus } from './approval';
+import type { Dependencies } from '../context';
+import { approveAsReplacement, approveDevices, changeDeviceStatus } from './approval';
 import { listDevices } from './queries';
 import { registerDevice, touchCurrentDevice } from './registration';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
+import { getLicencePrice } from '../licences/pay';
 
-export function registerDeviceRoutes(router: Router): void {
+export function registerDeviceRoutes(router: Router, { config, storageMeter }: Dependencies): void {
   router.handle(devicesApi.register, async (context, { body, reply }) =>
     respondToCreation(reply, await registerDevice(context, body)),
   );
 
-  router.handle(devicesApi.getCurrent, touchCurrentDevice, 'read write');
+  router.handle(
+    devicesApi.getCurrent,
+    async (context) => ({
+      ...(await touchCurrentDevice(context)),
+      isStorageFull: storageMeter.isFull(context),
+    }),
+    'read write',
+  );
 
   router.handle(devicesApi.list, ({ tx }, { query }) => listDevices(tx, query));
 
   router.handle(devicesApi.update, (context, { params, body }) =>
     changeDeviceStatus(context, params.id, body),
+  );
+
+  router.handle(devicesApi.approve, (context, { body }) =>
+    approveDevices(context, body, getLicencePrice(config)),
   );
 
   router.handle(devicesApi.approveAsReplacement, (context, { params, body }) =>

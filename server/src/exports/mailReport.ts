@@ -1,10 +1,8 @@
 import { createApiError } from '@crewdocket/domain/errors';
-import { LIMITS } from '@crewdocket/domain/limits';
 import {
   UNCONFIRMED_SENDER_MESSAGE,
   type ReportMail,
 } from '@crewdocket/domain/schemas/reportActions';
-import { minutesInDay } from 'date-fns/constants';
 import { compact } from 'es-toolkit';
 
 import { recordChange } from '../changes/recordChange';
@@ -15,15 +13,9 @@ import { deliverMail } from '../mail/deliverMail';
 import type { MailMessage } from '../mail/mailer';
 import type { PdfRenderer } from '../pdf/renderer';
 import { getReport } from '../reports/queries';
-import { consumeAttempt, type ThrottleRule } from '../throttling/counters';
+import { consumeAttempt } from '../throttling/counters';
+import { buildReportMailThrottles } from '../throttling/mailRules';
 import { getUser } from '../users/queries';
-
-const DAILY_MAIL_RULE: ThrottleRule = {
-  name: 'report_mail',
-  maxAttempts: LIMITS.dailyReportMailCount,
-  windowMinutes: minutesInDay,
-  message: `A company can mail ${LIMITS.dailyReportMailCount} reports a day.`,
-};
 
 interface MailRequest extends ReportMail {
   reportId: string;
@@ -64,7 +56,8 @@ export async function mailReport(
     companyId: context.companyId,
     mail: await composeMail(context, request),
   }));
-  await consumeAttempt(dependencies, [{ ...DAILY_MAIL_RULE, subject: companyId }]);
+  const envelope = { companyId, senderEmail: mail.replyTo, recipient: mail.to };
+  await consumeAttempt(dependencies, buildReportMailThrottles(dependencies.config, envelope));
 
   const pdf = await dependencies.renderer.renderReport(runTransaction, reportId, locale);
   await deliverMail(dependencies.mailer, {

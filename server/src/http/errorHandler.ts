@@ -5,6 +5,7 @@ import { ApiError, createApiError } from '@crewdocket/domain/errors';
 import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { isTransientDatabaseError, unwrapQueryError } from '../db/errors';
+import { ThrottleError } from '../throttling/throttleError';
 
 const RETRY_AFTER_SECONDS = 5;
 /** Lets a rejected client finish writing, so that it reads the response instead of a reset. */
@@ -54,6 +55,9 @@ export function handleError(
   }
   if (apiError.status === 503) {
     reply.header('retry-after', RETRY_AFTER_SECONDS);
+  }
+  if (apiError instanceof ThrottleError) {
+    reply.header('retry-after', apiError.retryAfterSeconds);
   }
   discardUnreadBody(request, reply);
   // The handler may already have set the headers of a cacheable download.

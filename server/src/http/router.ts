@@ -1,28 +1,23 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
 import { ALL_ENDPOINTS } from '@crewdocket/domain/api/contract';
-import {
-  API_BASE_PATH,
-  type Access,
-  type Endpoint,
-  type EndpointOutput,
-} from '@crewdocket/domain/api/endpoint';
+import { API_BASE_PATH, type Endpoint, type EndpointOutput } from '@crewdocket/domain/api/endpoint';
 import { parseInput } from '@crewdocket/domain/validation';
 import type { WebSocket } from '@fastify/websocket';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
-import { z } from 'zod';
 
+import { RequestQueues } from './requestQueues';
+import { createResultSender } from './responses';
 import { addWebSocketRoute } from './webSockets';
 import { readBearerToken, type SessionClaims } from '../auth/accessTokens';
-import { runAuthorized } from '../auth/authorize';
+import { runAuthorized, type ProtectedEndpoint } from '../auth/authorize';
 import type { Dependencies, RequestContext } from '../context';
-import { JsonStream, JsonText } from '../db/jsonText';
+import type { JsonStream, JsonText } from '../db/jsonText';
 import type { TransactionMode } from '../db/transactionControl';
-
-const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
+import { toDeliveryReceipt } from '../devices/deliveryEndpoints';
+import { getWriteKind } from '../quota/writeKinds';
 
 type PublicEndpoint = Endpoint & { access: 'public' };
-type ProtectedEndpoint = Endpoint & { access: Exclude<Access, 'public'> };
 
 /** The validated input of one call, with the Fastify objects for headers and status. */
 interface Call<Definition> {
@@ -45,10 +40,18 @@ type HandlerResult<Definition> = Promise<
  * Runs `work` in a new transaction, after checking the caller's access again. `mode` defaults to
  * read-only for a GET endpoint.
  */
-export type TransactionRunner = <Result>(
-  work: (context: RequestContext) => Promise<Result>,
-  mode?: TransactionMode,
-) => Promise<Result>;
+export interface TransactionRunner {
+  <Result>(
+    work: (context: RequestContext) => Promise<Result>,
+    mode?: TransactionMode,
+  ): Promise<Result>;
+  /** The key under which the request waits in a `ConcurrencyLimiter`. */
+  companyId: string;
+}
+
+function getDefaultMode({ method }: Endpoint): TransactionMode {
+  return method === 'GET' ? 'read only' : 'read write';
+}
 
 function assertInContract({ method, url }: RouteOptions): void {
   const isDeclared = ALL_ENDPOINTS.some(
@@ -61,9 +64,9 @@ function assertInContract({ method, url }: RouteOptions): void {
 
 function parseCall<Definition extends Endpoint>(
   endpoint: Definition,
-  request: FastifyRequest,
   reply: FastifyReply,
 ): Call<Definition> {
+  const { request } = reply;
   return {
     params: endpoint.params && parseInput(endpoint.params, request.params),
     query: endpoint.query && parseInput(endpoint.query, request.query),
@@ -75,6 +78,8 @@ function parseCall<Definition extends Endpoint>(
 
 /** Binds handlers to the endpoints of the contract. Access is checked before input is validated. */
 export class Router {
+  private readonly requestQueues = new RequestQueues();
+
   constructor(
     private readonly app: FastifyInstance,
     private readonly dependencies: Dependencies,
@@ -95,13 +100,15 @@ export class Router {
     ) => HandlerResult<Definition>,
     mode?: TransactionMode,
   ): void {
-    this.addRoute(endpoint, (request, reply) => {
-      const runTransaction = this.createTransactionRunner(endpoint, request);
-      return runTransaction(
-        (context) => handler(context, parseCall(endpoint, request, reply), runTransaction),
-        mode,
-      );
-    });
+    this.addProtectedRoute(endpoint, (runTransaction, reply) =>
+      runTransaction(async (context) => {
+        if (mode !== 'read only') {
+          this.admitWrite(endpoint, context);
+        }
+        const result = await handler(context, parseCall(endpoint, reply), runTransaction);
+        return context.isDeliveryOnly ? toDeliveryReceipt(endpoint, result) : result;
+      }, mode),
+    );
   }
 
   /** For handlers that hash, render, stream or send mail, which must not hold a transaction. */
@@ -112,13 +119,9 @@ export class Router {
       call: Call<Definition>,
     ) => HandlerResult<Definition>,
   ): void {
-    this.addRoute(endpoint, async (request, reply) => {
-      const runTransaction = this.createTransactionRunner(endpoint, request);
-      const call = await runTransaction(
-        async () => parseCall(endpoint, request, reply),
-        'read only',
-      );
-      return handler(runTransaction, call);
+    this.addProtectedRoute(endpoint, async (runTransaction, reply) => {
+      await runTransaction(async (context) => this.admitWrite(endpoint, context), 'read only');
+      return handler(runTransaction, parseCall(endpoint, reply));
     });
   }
 
@@ -126,7 +129,10 @@ export class Router {
     endpoint: Definition,
     handler: (call: Call<Definition>) => HandlerResult<Definition>,
   ): void {
-    this.addRoute(endpoint, (request, reply) => handler(parseCall(endpoint, request, reply)));
+    const sendResult = createResultSender(endpoint);
+    this.addRoute(endpoint, async (reply) =>
+      sendResult(reply, await handler(parseCall(endpoint, reply))),
+    );
   }
 
   /** Verifies only the hub token. `handler` must check the session for as long as it is open. */
@@ -147,50 +153,49 @@ export class Router {
     this.app.addHook('onClose', cleanUp);
   }
 
-  private createTransactionRunner(
-    { access, method }: ProtectedEndpoint,
-    request: FastifyRequest,
-  ): TransactionRunner {
-    const { accessTokens, getCurrentTime } = this.dependencies;
-    const claims = accessTokens.verifyToken(
-      readBearerToken(request.headers),
-      getCurrentTime(),
-      'api',
-    );
-    const defaultMode = method === 'GET' ? 'read only' : 'read write';
-    return (work, mode = defaultMode) =>
-      runAuthorized(this.dependencies, claims, { access, mode }, work);
+  private admitWrite(endpoint: Endpoint, context: RequestContext): void {
+    if (endpoint.method !== 'GET') {
+      const kind = getWriteKind(endpoint, context.actor.client);
+      this.dependencies.storageMeter.admitWrite(context, kind);
+    }
   }
 
-  private addRoute(
-    endpoint: Endpoint,
-    respond: (request: FastifyRequest, reply: FastifyReply) => Promise<unknown>,
+  private addProtectedRoute(
+    endpoint: ProtectedEndpoint,
+    respond: (runTransaction: TransactionRunner, reply: FastifyReply) => Promise<unknown>,
   ): void {
-    const responseSchema = endpoint.response && z.compile(endpoint.response);
+    const { accessTokens, rateLimiter, getCurrentTime } = this.dependencies;
+    const sendResult = createResultSender(endpoint);
+    this.addRoute(endpoint, (reply) => {
+      const token = readBearerToken(reply.request.headers);
+      const claims = accessTokens.verifyToken(token, getCurrentTime(), 'api');
+      const { companyId, sessionId } = claims;
+      rateLimiter.countRequest(companyId, sessionId);
+      return this.requestQueues.runRequest({ endpoint, companyId, reply }, async () => {
+        const result = await respond(this.createTransactionRunner(endpoint, claims), reply);
+        void sendResult(reply, result);
+      });
+    });
+  }
+
+  private createTransactionRunner(
+    endpoint: ProtectedEndpoint,
+    claims: SessionClaims,
+  ): TransactionRunner {
+    const runTransaction = <Result>(
+      work: (context: RequestContext) => Promise<Result>,
+      mode = getDefaultMode(endpoint),
+    ) => runAuthorized(this.dependencies, claims, { endpoint, mode }, work);
+    return Object.assign(runTransaction, { companyId: claims.companyId });
+  }
+
+  private addRoute(endpoint: Endpoint, handler: (reply: FastifyReply) => Promise<unknown>): void {
     this.app.route({
       method: endpoint.method,
       url: API_BASE_PATH + endpoint.path,
       exposeHeadRoute: false,
       compress: endpoint.download ? false : undefined,
-      handler: async (request, reply) => {
-        reply.header('cache-control', 'no-store');
-        const result = await respond(request, reply);
-        if (endpoint.download) {
-          return reply.type(endpoint.download.contentType).send(result);
-        }
-        if (result instanceof JsonText) {
-          return reply.type(JSON_CONTENT_TYPE).send(result.text);
-        }
-        if (result instanceof JsonStream) {
-          const body = Readable.from(result.chunks, { objectMode: false });
-          return reply.type(JSON_CONTENT_TYPE).send(body);
-        }
-        if (responseSchema) {
-          // Parsing strips every property that the contract does not declare.
-          return reply.send(responseSchema.parse(result));
-        }
-        return reply.code(204).send();
-      },
+      handler: async (_request, reply) => handler(reply.header('cache-control', 'no-store')),
     });
   }
 }

@@ -6,6 +6,10 @@ export async function readUploadedFile(
   request: FastifyRequest,
   { maxBytes }: { maxBytes: number },
 ): Promise<Buffer> {
+  // The parser would wait for ever on a request whose client has already disconnected.
+  if (request.socket.destroyed) {
+    throw createApiError('malformed_request');
+  }
   try {
     const part = await request.file({ limits: { fileSize: maxBytes, parts: 1 } });
     if (part?.fieldname === 'file') {

@@ -34,13 +34,17 @@ export function registerHubRoutes(router: Router, dependencies: Dependencies): v
   const hub = createHub(router, dependencies);
 
   // Stateless, so the socket may open on a different process. The protocol requires the two ids.
-  router.handle(hubApi.negotiate, async ({ companyId, actor: { sessionId }, now }) => ({
-    negotiateVersion: 1,
-    connectionId: randomUUID(),
-    connectionToken: randomUUID(),
-    accessToken: dependencies.accessTokens.signToken({ companyId, sessionId }, now, 'hub'),
-    availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
-  }));
+  router.handle(
+    hubApi.negotiate,
+    async ({ companyId, actor: { sessionId }, now }) => ({
+      negotiateVersion: 1,
+      connectionId: randomUUID(),
+      connectionToken: randomUUID(),
+      accessToken: dependencies.accessTokens.signToken({ companyId, sessionId }, now, 'hub'),
+      availableTransports: [{ transport: 'WebSockets', transferFormats: ['Text'] }],
+    }),
+    'read only',
+  );
 
   router.handleWebSocket(hubApi.connect, (socket, claims) =>
     hub.addSocket(new HubSocket(socket), claims),

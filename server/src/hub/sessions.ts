@@ -1,11 +1,13 @@
 import { getDeviceAccess } from '@crewdocket/domain/rules/deviceAccess';
-import { and, eq, exists, gt, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, isNull, sql } from 'drizzle-orm';
 
 import type { SessionClaims } from '../auth/accessTokens';
 import type { Database } from '../db/database';
+import { companies } from '../db/schema/companies';
 import { devices } from '../db/schema/devices';
 import { refreshTokens, sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
+import { DEVICE_STATE_COLUMNS } from '../devices/queries';
 import { IS_ACTIVE_USER } from '../users/queries';
 
 export type HubSession = Awaited<ReturnType<typeof findActiveSessions>>[number];
@@ -29,10 +31,11 @@ export function findActiveSessions({ unscoped }: Database, keys: SessionClaims[]
       userId: sessions.userId,
       client: sessions.client,
       deviceId: sessions.deviceId,
-      device: { status: devices.status, licenceExpiresAt: devices.licenceExpiresAt },
+      device: DEVICE_STATE_COLUMNS,
     })
     .from(sessions)
     .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
+    .innerJoin(companies, eq(companies.id, sessions.companyId))
     .leftJoin(
       devices,
       and(eq(devices.companyId, sessions.companyId), eq(devices.id, sessions.deviceId)),
@@ -41,6 +44,7 @@ export function findActiveSessions({ unscoped }: Database, keys: SessionClaims[]
       and(
         sql`(${sessions.companyId}, ${sessions.id}) in (${requestedKeys})`,
         IS_ACTIVE_USER,
+        isNull(companies.suspendedAt),
         exists(unexpiredTokens),
       ),
     );

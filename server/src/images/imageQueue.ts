@@ -7,7 +7,8 @@ sharp.cache(false);
 
 /** One per process: sharp shares Node's four-thread pool with password hashing and file reads. */
 export const imageQueue = new ConcurrencyLimiter({
+  keyConcurrency: 2,
   concurrency: 2,
-  maxTaskCount: 500,
+  maxWaitingCount: 500,
   fullQueueMessage: 'Too many images are being processed right now.',
 });

@@ -25,11 +25,11 @@ function throwUnreadableLogo(): never {
 }
 
 /** Re-encodes `upload` as a JPEG without metadata, which a PDF embeds without decoding. */
-export function convertLogo(upload: Buffer): Promise<Buffer> {
+export function convertLogo(companyId: string, upload: Buffer): Promise<Buffer> {
   if (upload.length === 0) {
     throwUnreadableLogo();
   }
-  return imageQueue.runTask(async () => {
+  return imageQueue.runTask(companyId, async () => {
     const image = sharp(upload, { autoOrient: true, failOn: 'error' });
     const { format, width, height } = await image.metadata().catch(throwUnreadableLogo);
     if (!LOGO_FORMATS.includes(format)) {

@@ -11,11 +11,11 @@ function throwUnreadablePhoto(): never {
 }
 
 /** Also validates `jpeg`: only a full decode detects a truncated file. */
-export function createThumbnail(jpeg: Buffer): Promise<Buffer> {
+export function createThumbnail(companyId: string, jpeg: Buffer): Promise<Buffer> {
   if (jpeg.length === 0) {
     throwUnreadablePhoto();
   }
-  return imageQueue.runTask(async () => {
+  return imageQueue.runTask(companyId, async () => {
     const image = sharp(jpeg, { autoOrient: true, failOn: 'error' });
     const { format, width, height } = await image.metadata().catch(throwUnreadablePhoto);
     if (format !== 'jpeg' || Math.max(width, height) > LIMITS.photoLongEdgePixels) {

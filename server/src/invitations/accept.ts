@@ -3,6 +3,7 @@ import type { InvitationAcceptance } from '@crewdocket/domain/schemas/invitation
 import { eq } from 'drizzle-orm';
 
 import { findOpenInvitation } from '../auth/lookups';
+import { registerOnce } from '../auth/registration';
 import { createUserIdentity, runAsUser } from '../auth/runAsUser';
 import { computeSha256, hashPassword } from '../auth/secrets';
 import { openSession, type IssuedSession } from '../auth/sessions';
@@ -32,7 +33,7 @@ export async function getInvitationByCode(
   return invitation;
 }
 
-export async function acceptInvitation(
+async function createInvitedManager(
   dependencies: Dependencies,
   input: InvitationAcceptance,
   ipAddress: string,
@@ -48,9 +49,29 @@ export async function acceptInvitation(
     if (rowCount === 0) {
       throw createApiError('invalid_code', INVALID_INVITATION);
     }
-    // Only the mail held the code, so using it proves the address.
-    const address = { email, emailConfirmedAt: now.toISOString() };
-    const user = await createUser(context, { ...address, username, passwordHash, role: 'manager' });
-    return openSession(tx, user, 'console', now);
+    await createUser(context, {
+      username,
+      passwordHash,
+      role: 'manager',
+      email,
+      // Only the mail held the code, so using it proves the address.
+      emailConfirmedAt: now.toISOString(),
+      invitationCodeHash: computeSha256(code),
+    });
+    return openSession(dependencies, context, 'console');
+  });
+}
+
+export function acceptInvitation(
+  dependencies: Dependencies,
+  input: InvitationAcceptance,
+  ipAddress: string,
+): Promise<IssuedSession> {
+  return registerOnce(dependencies, {
+    credentials: input,
+    ipAddress,
+    client: 'console',
+    createAccount: () => createInvitedManager(dependencies, input, ipAddress),
+    isRepeatFor: (login) => login.invitationCodeHash === computeSha256(input.code),
   });
 }

@@ -4,7 +4,7 @@ import type { Dependencies } from '../context';
 import { acceptInvitation, getInvitationByCode } from './accept';
 import { listInvitations, revokeInvitation } from './queries';
 import { sendInvitation } from './send';
-import { sendSessionGrant } from '../auth/tokenTransport';
+import { sendNewSessionGrant } from '../auth/tokenTransport';
 import type { Router } from '../http/router';
 
 export function registerInvitationRoutes(router: Router, dependencies: Dependencies): void {
@@ -25,6 +25,6 @@ export function registerInvitationRoutes(router: Router, dependencies: Dependenc
 
   router.handlePublic(invitationsApi.accept, async ({ body, request, reply }) => {
     const issued = await acceptInvitation(dependencies, body, request.ip);
-    return sendSessionGrant(dependencies, reply.code(201), issued);
+    return sendNewSessionGrant(dependencies, reply.code(201), issued);
   });
 }

@@ -12,16 +12,27 @@ import type {
 import { eq } from 'drizzle-orm';
 import { xor } from 'es-toolkit';
 
+import type { ServerConfig } from '../config';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { requireRow, type Creation } from '../db/rows';
 import { licencePayments } from '../db/schema/devices';
 import { lockDevices, recordDeviceChange, updateDevice } from '../devices/queries';
+import { getUser } from '../users/queries';
+
+export function getLicencePrice(config: ServerConfig): LicencePrice {
+  return { priceCents: config.LICENCE_PRICE_CENTS, currency: config.LICENCE_CURRENCY };
+}
 
 async function renewLicence(context: WriteContext, device: Device): Promise<void> {
   const { tx, now } = context;
   if (device.status === 'removed') {
     throw createApiError('conflict', { message: 'A removed device cannot be paid for.' });
+  }
+  const owner = await getUser(tx, device.userId);
+  if (owner.deactivatedAt !== null) {
+    const message = `${owner.displayName} is deactivated, so their device cannot be paid for.`;
+    throw createApiError('conflict', { message });
   }
   const licenceExpiresAt = computeRenewedExpiry(device.licenceExpiresAt, now);
   await updateDevice(tx, device.id, { licenceExpiresAt, lastPaidAt: now.toISOString() });

@@ -1,13 +1,13 @@
 import { licencesApi } from '@crewdocket/domain/api/licences';
 
 import type { Dependencies } from '../context';
-import { payLicences } from './pay';
+import { getLicencePrice, payLicences } from './pay';
 import { listPayments } from './queries';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
 export function registerLicenceRoutes(router: Router, { config }: Dependencies): void {
-  const price = { priceCents: config.LICENCE_PRICE_CENTS, currency: config.LICENCE_CURRENCY };
+  const price = getLicencePrice(config);
 
   router.handle(licencesApi.getPrice, () => Promise.resolve(price));
 

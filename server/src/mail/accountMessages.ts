@@ -1,7 +1,11 @@
 import { CODE_LIFETIME_MINUTES } from '@crewdocket/domain/schemas/account';
 import { INVITATION_LIFETIME_DAYS } from '@crewdocket/domain/schemas/invitation';
+import { truncate } from 'es-toolkit/compat';
 
 import type { MailMessage } from './mailer';
+
+/** Fits a real name, and leaves a stranger little room for a message of their own. */
+const QUOTED_NAME = { length: 60 };
 
 const CODE_VALIDITY = `It works once, for ${CODE_LIFETIME_MINUTES} minutes.`;
 const UNEXPECTED_MAIL_ADVICE = 'If you did not expect this e-mail, you can ignore it.';
@@ -9,6 +13,13 @@ const UNEXPECTED_MAIL_ADVICE = 'If you did not expect this e-mail, you can ignor
 interface ResetCodeDetails {
   username: string;
   code: string;
+}
+
+interface InvitationDetails {
+  inviterName: string;
+  senderEmail: string;
+  companyName: string;
+  link: string;
 }
 
 function buildMessage(to: string, subject: string, paragraphs: string[]): MailMessage {
@@ -27,7 +38,7 @@ export function buildConfirmationMessage(to: string, code: string): MailMessage 
 
 export function buildResetMessage(to: string, { username, code }: ResetCodeDetails): MailMessage {
   return buildMessage(to, 'Reset your Crewdocket password', [
-    `Enter this code to choose a new password for ${username}:`,
+    `Your username is ${username}. Enter this code to choose a new password:`,
     code,
     `${CODE_VALIDITY} ${UNEXPECTED_MAIL_ADVICE}`,
   ]);
@@ -46,10 +57,11 @@ export function buildEmployeeResetMessage(
 
 export function buildInvitationMessage(
   to: string,
-  { inviterName, companyName, link }: { inviterName: string; companyName: string; link: string },
+  { inviterName, senderEmail, companyName, link }: InvitationDetails,
 ): MailMessage {
+  const inviter = `${truncate(inviterName, QUOTED_NAME)} (${senderEmail})`;
   return buildMessage(to, 'You are invited to manage a team on Crewdocket', [
-    `${inviterName} invites you to manage "${companyName}" on Crewdocket. Create your account here:`,
+    `${inviter} invites you to manage "${truncate(companyName, QUOTED_NAME)}" on Crewdocket. Create your account here:`,
     link,
     `The link works once, for ${INVITATION_LIFETIME_DAYS} days. ${UNEXPECTED_MAIL_ADVICE}`,
   ]);

@@ -23,8 +23,9 @@ export class PdfRenderer {
   private readonly pool: WorkerPool<PdfContent, Uint8Array>;
   // A job loads its photos only once it runs, so a waiting job holds no memory.
   private readonly queue = new ConcurrencyLimiter({
+    keyConcurrency: WORKER_COUNT * 2,
     concurrency: WORKER_COUNT * 3,
-    maxTaskCount: 256,
+    maxWaitingCount: 256,
     fullQueueMessage: 'Too many PDFs are being made right now.',
   });
 
@@ -42,7 +43,7 @@ export class PdfRenderer {
     reportId: string,
     locale: string,
   ): Promise<PdfFile> {
-    return this.queue.runTask(async () => {
+    return this.queue.runTask(runTransaction.companyId, async () => {
       const content = await runTransaction((context) => loadPdfContent(context, reportId, locale));
       const { buffer, byteOffset, byteLength } = await this.pool.runJob(content);
       return { fileName: content.fileName, bytes: Buffer.from(buffer, byteOffset, byteLength) };

@@ -67,7 +67,7 @@ export async function receivePhoto(
   if (!report.missingPhotos.includes(hash)) {
     throw createApiError('invalid_photo', { message: 'This photo is not part of the report.' });
   }
-  const thumbnail = await createThumbnail(jpeg);
+  const thumbnail = await createThumbnail(runTransaction.companyId, jpeg);
   return runTransaction((context) =>
     storePhoto(context, { reportId, hash, full: jpeg, thumbnail }),
   );

@@ -1,27 +1,23 @@
 // Fixed-window counters. Each statement commits on its own connection, so a count survives the
 // failure of its request. Call these functions outside transactions.
-import { createApiError } from '@crewdocket/domain/errors';
 import { addMinutes } from 'date-fns/addMinutes';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { and, gt, inArray, lte, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
+import { ThrottleError } from './throttleError';
 import { computeKeyedHash } from '../auth/secrets';
 import type { Dependencies } from '../context';
 import { attemptCounters } from '../db/schema/attemptCounters';
 
 const PRUNE_BATCH_SIZE = 100;
 
-export interface ThrottleRule {
+export interface Throttle {
   /** Unique among the rules. */
   name: string;
   maxAttempts: number;
   windowMinutes: number;
   /** Shown to the user, followed by the time to wait. */
   message: string;
-}
-
-export interface Throttle extends ThrottleRule {
   /** Whose attempts are counted, such as a username, a network address or a company id. */
   subject: string;
 }
@@ -43,9 +39,7 @@ function assertCountersWithinLimits(
     const counter = counters.find(({ key }) => key === counterKey);
     if (counter !== undefined && counter.attemptCount + addedCount > throttle.maxAttempts) {
       const now = dependencies.getCurrentTime();
-      const delay = formatDistanceStrict(counter.expiresAt, now, { roundingMethod: 'ceil' });
-      const message = `${throttle.message} Try again in ${delay}.`;
-      throw createApiError('too_many_attempts', { message });
+      throw new ThrottleError(throttle.message, new Date(counter.expiresAt), now);
     }
   }
 }

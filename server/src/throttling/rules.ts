@@ -1,14 +1,16 @@
+import { minutesInDay } from 'date-fns/constants';
 import ipaddr from 'ipaddr.js';
 
+import type { ServerConfig } from '../config';
 import type { Throttle } from './counters';
 
 const FAILURE_WINDOW = { windowMinutes: 15, message: 'Too many attempts.' };
-const MAIL_WINDOW = { windowMinutes: 60, message: 'Too many e-mails were requested.' };
+export const DAILY_WINDOW = { windowMinutes: minutesInDay };
 
 const IPV6_PREFIX_GROUP_COUNT = 4;
 
 /** An IPv6 subscriber controls a whole /64 prefix, so the prefix counts as one address. */
-function getNetwork(ipAddress: string): string {
+export function getNetwork(ipAddress: string): string {
   // A trusted proxy can forward a value that is not an IP address.
   const address = ipaddr.isValid(ipAddress) ? ipaddr.process(ipAddress) : ipAddress;
   return address instanceof ipaddr.IPv6
@@ -31,25 +33,12 @@ export function buildPasswordThrottles(accountKey: string, ipAddress: string): T
   ];
 }
 
-function buildMailNetworkThrottle(ipAddress: string): Throttle {
-  return { ...MAIL_WINDOW, name: 'mail_network', subject: getNetwork(ipAddress), maxAttempts: 300 };
-}
-
-export function buildMailThrottles(recipient: string, ipAddress: string): Throttle[] {
-  return [
-    { ...MAIL_WINDOW, name: 'mail_recipient', subject: recipient.toLowerCase(), maxAttempts: 5 },
-    buildMailNetworkThrottle(ipAddress),
-  ];
-}
-
-/** Counted by username whether or not it exists, so that a refusal reveals nothing. */
-export function buildResetCodeThrottles(username: string, ipAddress: string): Throttle[] {
-  return [
-    { ...MAIL_WINDOW, name: 'reset_code', subject: username.toLowerCase(), maxAttempts: 5 },
-    buildMailNetworkThrottle(ipAddress),
-  ];
-}
-
-export function buildEmployeeCodeThrottle(managerId: string): Throttle {
-  return { ...MAIL_WINDOW, name: 'employee_reset_code', subject: managerId, maxAttempts: 30 };
+export function buildSignUpThrottle(config: ServerConfig, ipAddress: string): Throttle {
+  return {
+    ...DAILY_WINDOW,
+    name: 'sign_up',
+    subject: getNetwork(ipAddress),
+    maxAttempts: config.DAILY_SIGN_UPS_PER_ADDRESS,
+    message: 'Too many companies were created from this network.',
+  };
 }

@@ -7,8 +7,8 @@ import type { WriteContext } from '../context';
 import { getUser, IS_ACTIVE_USER, lockUser, recordUserChange, updateUser } from './queries';
 import { acquireTransactionLock } from '../db/locks';
 import { invitations } from '../db/schema/codes';
-import { sessions } from '../db/schema/sessions';
 import { users } from '../db/schema/users';
+import { reinstateUserDevices, retireUserDevices } from '../devices/retirement';
 import { stopUserClock } from '../hours/clock';
 
 async function assertAnotherManagerRemains(
@@ -30,7 +30,7 @@ export async function revokeUserAccess(context: WriteContext, userId: string): P
   await assertAnotherManagerRemains(context, userId);
   // Waits for a concurrent sign-in, whose session would otherwise be missed.
   await lockUser(tx, userId);
-  await tx.delete(sessions).where(eq(sessions.userId, userId));
+  await retireUserDevices(context, userId);
   await tx.delete(invitations).where(eq(invitations.inviterId, userId));
   await revokeCodes(tx, userId);
   await stopUserClock(context, userId);
@@ -52,6 +52,7 @@ export async function reactivateUser(context: WriteContext, id: string): Promise
   if (user.deactivatedAt === null) {
     return user;
   }
+  await reinstateUserDevices(context, id);
   await recordUserChange(context, id, 'status_changed', { status: 'reactivated' });
   return updateUser(context.tx, id, { deactivatedAt: null });
 }

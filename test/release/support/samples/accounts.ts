@@ -19,6 +19,7 @@ export const ACCOUNT_SAMPLES = {
   'accounts.changeEmail': ({ caller }) => ({
     body: { password: caller.credentials.password, email: generateEmail() },
   }),
+  'accounts.cancelEmailChange': ({ unconfirmedManager }) => ({ caller: unconfirmedManager }),
   'accounts.sendEmailCode': ({ unconfirmedManager }) => ({ caller: unconfirmedManager }),
   'accounts.confirmEmail': ({ unconfirmedManager, emailCode }) => ({
     caller: unconfirmedManager,
@@ -33,8 +34,10 @@ export const ACCOUNT_SAMPLES = {
     body: { username: employee.user.username, code: resetCode, newPassword: generatePassword() },
   }),
   'accounts.deleteAccount': ({ caller }) => ({ body: { password: caller.credentials.password } }),
+  'accounts.findDeletedAccounts': ({ employee }) => ({ body: { userIds: [employee.user.id] } }),
   'accounts.deleteCompany': ({ caller }) => ({ body: { password: caller.credentials.password } }),
 
+  'auth.getSignUpStatus': buildEmptyInput,
   'auth.signUp': () => ({
     body: { ...COMPANY_DETAILS, ...buildNewUser(), email: generateEmail() },
   }),
@@ -68,6 +71,9 @@ export const ACCOUNT_SAMPLES = {
   'devices.getCurrent': buildEmptyInput,
   'devices.list': buildPageInput,
   'devices.update': ({ employee }) => buildRecordInput(employee.device, { status: 'suspended' }),
+  'devices.approve': ({ pendingPhone: { device } }) => ({
+    body: { deviceIds: [device.id], payment: { paymentId: randomUUID(), deviceIds: [device.id] } },
+  }),
   'devices.approveAsReplacement': ({ employee, pendingPhone }) =>
     buildRecordInput(pendingPhone.device, { replacedDeviceId: employee.device.id }),
 
@@ -94,4 +100,5 @@ export const ACCOUNT_SAMPLES = {
   'documentation.getOpenApi': buildEmptyInput,
   'health.check': buildEmptyInput,
   'hub.negotiate': buildEmptyInput,
+  'storage.getUsage': buildEmptyInput,
 };
