@@ -1,14 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useContext, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
+
+import { ClockOffsetContext } from '@/contexts/ClockOffsetContext';
 
 const UPDATE_INTERVAL_MS = 30_000;
 
 /** The current time, updated periodically and when the app returns to the foreground. */
 export function useCurrentTime(): Date {
-  const [now, setNow] = useState(() => new Date());
+  const offsetMs = useContext(ClockOffsetContext);
+  const [deviceTime, setDeviceTime] = useState(() => new Date());
 
   useEffect(() => {
-    const updateTime = () => setNow(new Date());
+    const updateTime = () => setDeviceTime(new Date());
     const timer = setInterval(updateTime, UPDATE_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', updateTime);
     return () => {
@@ -17,5 +20,5 @@ export function useCurrentTime(): Date {
     };
   }, []);
 
-  return now;
+  return useMemo(() => new Date(deviceTime.getTime() + offsetMs), [deviceTime, offsetMs]);
 }

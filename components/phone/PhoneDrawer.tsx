@@ -10,6 +10,7 @@ import { useSignOut } from './useSignOut';
 const DESTINATIONS = [
   { path: '/', label: 'Agenda', icon: 'calendar' },
   { path: '/reports', label: 'My reports', icon: 'file-text' },
+  { path: '/my-hours', label: 'My hours', icon: 'clock' },
   { path: '/alerts', label: 'Alerts', icon: 'bell' },
   { path: '/settings', label: 'Settings', icon: 'settings' },
 ] as const;

@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 
 import { AlertBanner } from './AlertBanner';
 import { ConnectionBanner } from './ConnectionBanner';
+import { ClockBar } from './hours/ClockBar';
 import { NoticeBanner } from './NoticeBanner';
 import { PhoneTopBar } from './PhoneTopBar';
 import { SyncProblemBanner } from './SyncProblemBanner';
@@ -41,6 +42,7 @@ export function PhonePage({
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
       <PhoneTopBar title={title} back={back} />
       <Column fill role="main" style={{ paddingLeft: left, paddingRight: right }}>
+        <ClockBar />
         <ConnectionBanner offlineMessage={offlineMessage} />
         <SyncProblemBanner fullWidth />
         <NoticeBanner />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { AccountContext } from '@/contexts/AccountContext';
 import { ApiContext } from '@/contexts/ApiContext';
+import { ClockOffsetContext } from '@/contexts/ClockOffsetContext';
 import { PhoneEngineContext, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { StoredAgendaProvider } from '@/contexts/phone/StoredAgendaContext';
@@ -11,6 +12,11 @@ import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 function AccountProvider({ fallback, children }: { fallback: Account; children: ReactNode }) {
   const account = useEngineState(({ replica }) => replica.records.account[0] ?? fallback);
   return <AccountContext value={account}>{children}</AccountContext>;
+}
+
+function ClockOffsetProvider({ children }: { children: ReactNode }) {
+  const offsetMs = useEngineState(({ clock }) => clock.offsetMs);
+  return <ClockOffsetContext value={offsetMs}>{children}</ClockOffsetContext>;
 }
 
 /** Renders nothing between a sign-out and the navigator's switch to Welcome. */
@@ -25,7 +31,9 @@ export function SignedInProviders({ children }: { children: ReactNode }) {
       <ApiContext value={state.api}>
         <QueryCacheProvider key={state.engine.userId}>
           <AccountProvider fallback={state.initialAccount}>
-            <StoredAgendaProvider>{children}</StoredAgendaProvider>
+            <ClockOffsetProvider>
+              <StoredAgendaProvider>{children}</StoredAgendaProvider>
+            </ClockOffsetProvider>
           </AccountProvider>
         </QueryCacheProvider>
       </ApiContext>

@@ -1,8 +1,11 @@
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
+import { useRunningEntry } from '@/hooks/phone/hours';
 import { useUnsentCounts } from '@/hooks/phone/sync';
 import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { showErrorToast } from '@/lib/toasts';
+
+const CLOCK_WARNING = 'Your clock is still running, and signing out does not stop it.';
 
 function buildConfirmation(unsentWork: string) {
   if (unsentWork === '') {
@@ -23,10 +26,13 @@ function buildConfirmation(unsentWork: string) {
 export function useSignOut() {
   const session = usePhoneSession();
   const unsentWork = describeUnsentWork(useUnsentCounts());
+  const isClockRunning = useRunningEntry() !== undefined;
   const { confirm, confirmDialog } = useConfirmDialog();
 
   async function confirmAndSignOut(): Promise<void> {
-    if (await confirm({ ...buildConfirmation(unsentWork), destructive: true })) {
+    const prompt = buildConfirmation(unsentWork);
+    const message = isClockRunning ? `${CLOCK_WARNING}\n\n${prompt.message}` : prompt.message;
+    if (await confirm({ ...prompt, message, destructive: true })) {
       await session.signOut();
     }
   }

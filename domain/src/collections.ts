@@ -6,6 +6,7 @@ import { activitySchema } from './schemas/activity';
 import { syncedAlertSchema } from './schemas/alert';
 import { appointmentSchema } from './schemas/appointment';
 import type { RecordType } from './schemas/change';
+import { clockFactSchema } from './schemas/clockFact';
 import { storedIdSchema } from './schemas/primitives';
 import type { TimeRange } from './schemas/query';
 import { reportSummarySchema } from './schemas/report';
@@ -51,6 +52,13 @@ const DEFINITIONS = {
     dependsOn: ['appointment', 'client', 'project', 'report', 'time_entry', 'user'],
     sliceCount: 64,
     isNeededIn: isWorkNeededIn,
+  }),
+  clockFacts: defineCollection({
+    schema: clockFactSchema,
+    dependsOn: ['appointment', 'time_entry'],
+    sliceCount: 4,
+    // All or none, because a start without its stop would read as a running clock.
+    isNeededIn: () => true,
   }),
   deletedAppointments: defineCollection({
     schema: z.object({ id: storedIdSchema }),

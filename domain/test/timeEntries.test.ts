@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
-import { isClockLeftRunning } from '../src/rules/timeEntries';
+import { isClockLeftRunning } from '../src/rules/hours/checks';
 
 test.each([
   { hours: 12, appointmentStatus: 'in_progress', expected: false },
@@ -13,7 +13,12 @@ test.each([
 ])(
   'after $hours hours on a job with status $appointmentStatus, left running is $expected',
   ({ hours, appointmentStatus, expected }) => {
-    const entry = { startedAt: TEST_START, stoppedAt: null, appointmentStatus };
+    const entry = {
+      startedAt: TEST_START,
+      stoppedAt: null,
+      appointmentId: 'boiler',
+      appointmentStatus,
+    };
 
     expect(isClockLeftRunning(entry, new Date(getTestInstant({ hours })))).toBe(expected);
   },

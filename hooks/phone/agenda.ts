@@ -21,7 +21,6 @@ export function useWorkActions() {
   return useMemo(
     () => ({
       startAppointment: (id: string) => queueWorkCommand(engine, 'startAppointment', id),
-      stopClock: (id: string) => queueWorkCommand(engine, 'stopClock', id),
       completeAppointment: (id: string) => queueWorkCommand(engine, 'completeAppointment', id),
       completeActivity: (id: string) => queueWorkCommand(engine, 'completeActivity', id),
     }),

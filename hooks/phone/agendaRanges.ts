@@ -16,7 +16,7 @@ import { hasSyncFailed } from '@/lib/phone/sync/syncDelay';
 type RangeStatus = 'ready' | 'loading' | 'notDownloaded';
 
 /** Downloads `range` when it is outside the stored one. */
-function useRangeStatus(range: TimeRange): RangeStatus {
+export function useRangeStatus(range: TimeRange): RangeStatus {
   const engine = useEngine();
   const { isDownloaded, hasStoredCopy, hasFailed } = useEngineState((state) => ({
     isDownloaded: [state.replica, state.browsedReplica].some(({ coverage }) =>

@@ -11,9 +11,10 @@ const subscribeToNothing = () => noop;
 
 /** Returns undefined without an `engine`, that is, while nobody is signed in. */
 export function useDeviceAccess(engine: Engine | undefined): DeviceAccess | undefined {
-  const now = useCurrentTime();
+  // Only renders again as time passes. The engine's own clock is the one with the offset.
+  useCurrentTime();
   return useSyncExternalStore(
     engine?.store.subscribe ?? subscribeToNothing,
-    () => engine && resolveAccess(engine.store.getState(), now),
+    () => engine && resolveAccess(engine.store.getState(), engine.services.clock.getTime()),
   );
 }

@@ -8,6 +8,7 @@ import { upperFirst } from 'es-toolkit/string/upperFirst';
 const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   clock_started: 'Clock started',
   clock_stopped: 'Clock stopped',
+  confirmed: 'Confirmed',
   deleted: 'Deleted',
   email_confirmed: 'E-mail address confirmed',
   invited: 'Manager invited',
@@ -15,6 +16,7 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   join_code_regenerated: 'Join code regenerated',
   mailed: 'Sent by e-mail',
   password_changed: 'Password changed',
+  phone_times_used: 'Returned to the phone’s times',
   photo_received: 'Photo received',
   replaced: 'Approved as a replacement',
   uninvoiced: 'Marked as not invoiced',

@@ -1,9 +1,11 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { createStore } from 'zustand/vanilla';
 
 import type { Api } from '@/lib/sessionApi';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { createReminderReconciler } from './alerts/reminders';
+import { applyAdjustments, readClockState } from './clock/clockState';
 import type { EngineContext, EngineState } from './engineContext';
 import { createErrorLogger } from './errorLog';
 import { EMPTY_REPLICA } from './replica/replica';
@@ -30,15 +32,18 @@ export interface Engine extends EngineContext {
 }
 
 async function readState(storage: UserStorage, appVersion: string): Promise<EngineState> {
-  const [records, cache, replica] = await Promise.all([
+  const [records, cache, replica, clock] = await Promise.all([
     readRecords(storage),
     readCache(storage),
     readReplica(storage, appVersion),
+    readClockState(storage),
   ]);
   const sequences = [...records.reports, ...records.actions].map(({ sequence }) => sequence);
   return {
     ...records,
+    ...applyAdjustments(records, clock),
     ...cache,
+    clock,
     replica,
     browsedReplica: EMPTY_REPLICA,
     lastSequence: Math.max(0, ...sequences),
@@ -65,17 +70,20 @@ export async function openEngine(
   const storage = createUserStorage(services, userId);
   await migrateAgendaCopy(storage, services).catch(createErrorLogger(services, 'Migrate storage'));
   const initialState = await readState(storage, services.appVersion);
+  const store = createStore(() => initialState);
+  const getTime = () => addMilliseconds(services.clock.getTime(), store.getState().clock.offsetMs);
+  const engineServices = { ...services, clock: { ...services.clock, getTime } };
   const notificationQueue = createTaskQueue();
   const closeController = new AbortController();
 
   const context: EngineContext = {
     userId,
     api,
-    services,
+    services: engineServices,
     storage,
-    replicaWriter: createReplicaWriter(storage, services),
+    replicaWriter: createReplicaWriter(storage, engineServices),
     closeSignal: closeController.signal,
-    store: createStore(() => initialState),
+    store,
     enqueueRecordTask: createTaskQueue(),
     // A denied permission must not fail a sync, and the next sync repeats the task.
     enqueueNotificationTask: async (task) => {

@@ -5,6 +5,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Api } from '@/lib/sessionApi';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
+import type { ClockState } from './clock/clockState';
 import { createErrorLogger } from './errorLog';
 import type { Replica } from './replica/replica';
 import type { PhotoTarget } from './reports/draftPhotos';
@@ -15,6 +16,7 @@ import type { UserStorage } from './storage/userStorage';
 import type { TaskQueue } from './taskQueue';
 
 export interface EngineState extends Cache, StoredRecords {
+  clock: ClockState;
   replica: Replica;
   /** The range outside `replica` that the user browsed last. It is kept in memory only. */
   browsedReplica: Replica;
@@ -40,6 +42,7 @@ export interface EngineState extends Cache, StoredRecords {
 export interface EngineContext {
   userId: string;
   api: Api;
+  /** The device's services, except that `clock` tells the server's time. */
   services: PhoneServices;
   store: StoreApi<EngineState>;
   storage: UserStorage;

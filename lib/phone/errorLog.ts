@@ -16,7 +16,7 @@ const MAX_ENTRY_COUNT = 100;
 const MAX_TEXT_LENGTH = 300;
 
 const logSchema = z.array(z.object({ loggedAt: z.string(), text: z.string() })).catch([]);
-const queuesByServices = new WeakMap<PhoneServices, TaskQueue>();
+const queuesByStorage = new WeakMap<PhoneServices['storage'], TaskQueue>();
 
 /** Quotes only messages that this app composes. Any other can contain an answer or a token. */
 function summarizeError(error: unknown): string {
@@ -53,9 +53,9 @@ async function appendEntry(services: PhoneServices, text: string): Promise<void>
   }
 }
 
-function getLogQueue(services: PhoneServices): TaskQueue {
-  const queue = queuesByServices.get(services) ?? createTaskQueue();
-  queuesByServices.set(services, queue);
+function getLogQueue({ storage }: PhoneServices): TaskQueue {
+  const queue = queuesByStorage.get(storage) ?? createTaskQueue();
+  queuesByStorage.set(storage, queue);
   return queue;
 }
 

@@ -12,21 +12,20 @@ import {
   createAssignedJob,
   createEmployee,
 } from '@/test/support/factories';
-import { recordHours, startClock, stopClock } from '@/test/support/hours';
+import {
+  getYesterdayInstant as getInstant,
+  recordHours,
+  startClock,
+  stopClock,
+  YESTERDAY,
+} from '@/test/support/hours';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { deleteItem, editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 
-/** A time in the company's zone on the day before the test day. */
-function getInstant(time: string): string {
-  return new Date(`2027-03-09T${time}+01:00`).toISOString();
-}
-
-const PERIOD = { from: getInstant('00:00'), to: getInstant('24:00') };
-
-function getSummary(manager, query = PERIOD) {
+function getSummary(manager, query = YESTERDAY) {
   return manager.request(hoursApi.getSummary, { query });
 }
 
@@ -76,8 +75,8 @@ describe('totals', () => {
     const { manager, employee, appointment } = await createAssignedJob(server);
     await recordHours(employee, appointment, getInstant('11:00'), getInstant('12:30'));
 
-    const morning = await getSummary(manager, { ...PERIOD, to: getInstant('12:00') });
-    const afternoon = await getSummary(manager, { ...PERIOD, from: getInstant('12:00') });
+    const morning = await getSummary(manager, { ...YESTERDAY, to: getInstant('12:00') });
+    const afternoon = await getSummary(manager, { ...YESTERDAY, from: getInstant('12:00') });
 
     expect([morning.totalMinutes, afternoon.totalMinutes]).toEqual([60, 30]);
   });
@@ -200,7 +199,7 @@ describe('corrections', () => {
     const { manager, employee, appointment } = await createAssignedJob(server);
     await recordHours(employee, appointment, getInstant('08:00'), getInstant('09:00'));
     await recordHours(employee, appointment, getInstant('10:00'), getInstant('11:00'));
-    const [{ id, revision }] = (await manager.request(hoursApi.listEntries, { query: PERIOD }))
+    const [{ id, revision }] = (await manager.request(hoursApi.listEntries, { query: YESTERDAY }))
       .items;
 
     const correction = manager.request(hoursApi.correctEntry, {
@@ -217,12 +216,12 @@ test('the CSV has local times, and marks a running clock as not counted', async 
   await correctEntry({ stoppedAt: getInstant('10:30') });
   await startClock(employee, appointment, getInstant('14:00'));
 
-  const file = await manager.request(hoursApi.exportCsv, { query: PERIOD });
+  const file = await manager.request(hoursApi.exportCsv, { query: YESTERDAY });
 
   expect((await file.text()).trim().split('\r\n')).toEqual([
-    'Person,Job,Client,Project,Start,End,Minutes,Hours,Corrected by,Note',
-    'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 09:00,2027-03-09 10:30,90,1.5,Marta Reed,',
-    'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 14:00,,,,,"Clock still running, not counted"',
+    'Person,Job,Client,Project,Start,End,Minutes,Hours,Corrected by,Note,Kind,Description',
+    'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 09:00,2027-03-09 10:30,90,1.5,Marta Reed,,Job,',
+    'Luca Bell,Boiler service,Hotel Marina,,2027-03-09 14:00,,,,,"Clock still running, not counted",Job,',
   ]);
 });
 
@@ -230,7 +229,9 @@ test('the CSV marks a forgotten clock that the next Start ended', async () => {
   const { manager, employee } = await createRunningEntry();
   await startClock(employee, await createAppointment(manager, [employee]), getInstant('22:00'));
 
-  const file = await manager.request(hoursApi.exportCsv, { query: PERIOD });
+  const file = await manager.request(hoursApi.exportCsv, { query: YESTERDAY });
 
-  expect(await file.text()).toContain(',780,13,,Clock ran for over 12 hours');
+  expect(await file.text()).toContain(
+    ',0,0,,Clock ran for over 12 hours. Not counted until confirmed',
+  );
 });

@@ -86,14 +86,14 @@ function registerDevice({ state, session, user, body }) {
       registeredAt: state.getTimestamp(),
       lastSeenAt: state.getTimestamp(),
     });
-  return session.device;
+  return { ...session.device, serverTime: state.getTimestamp() };
 }
 
-function getCurrentDevice({ session }) {
+function getCurrentDevice({ state, session }) {
   if (session.device === null) {
     throw createApiError('device_unregistered');
   }
-  return session.device;
+  return { ...session.device, serverTime: state.getTimestamp() };
 }
 
 export function payLicences({ state, user, body: { paymentId, deviceIds } }) {

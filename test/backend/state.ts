@@ -26,6 +26,7 @@ export function createState(getCurrentTime: () => Date) {
     appointments: [],
     activities: [],
     alerts: [],
+    clockFacts: [],
     timeOff: [],
     templates: [],
     reports: [],

@@ -10,6 +10,7 @@ import {
 import { DEFAULT_PAGE_ROW_COUNT } from '@crewdocket/domain/schemas/query';
 import { chunk, mapValues, omit, pick, pickBy } from 'es-toolkit';
 
+import { listOwnFacts } from './hoursRoutes';
 import { listOwnReports } from './reportRoutes';
 import { getAgenda, listOwnAlerts } from './workRoutes';
 
@@ -24,6 +25,7 @@ const COLLECTION_QUERIES = {
   activities: (request) => getSyncedAgenda(request).activities,
   alerts: (request) => listOwnAlerts(request).slice(-DEFAULT_PAGE_ROW_COUNT),
   appointments: (request) => getSyncedAgenda(request).appointments,
+  clockFacts: listOwnFacts,
   deletedAppointments: (request) =>
     getSyncedAgenda(request).deletedAppointmentIds.map((id) => ({ id })),
   reports: (request) => listOwnReports(request).slice(-DEFAULT_PAGE_ROW_COUNT),

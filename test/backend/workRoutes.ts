@@ -5,8 +5,6 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import {
   applyActivityDone,
   applyAlertsRead,
-  applyClockStart,
-  applyClockStop,
   applySeenReceipt,
   applyStatusChange,
 } from '@crewdocket/domain/rules/workActions';
@@ -20,14 +18,11 @@ import {
 } from '@crewdocket/domain/rules/workStatus';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
+import { HOURS_ROUTES, storeWorkTap } from './hoursRoutes';
 import { buildNewestFirstPage, requireRecord } from './state';
 
-function listItemsIncludingDeleted(items, user) {
-  return items.filter((item) => item.assigneeIds.includes(user.id));
-}
-
 function listAssignedItems(items, user) {
-  return listItemsIncludingDeleted(items, user).filter(({ isDeleted }) => !isDeleted);
+  return items.filter(({ assigneeIds, isDeleted }) => assigneeIds.includes(user.id) && !isDeleted);
 }
 
 export function getAgenda({ state, user, query }) {
@@ -53,10 +48,10 @@ function storeResults(records, results) {
 }
 
 /** Builds a handler that applies a rule of the domain to the caller's items, once per `changeId`. */
-function createActionHandler(tableName, applyAction, listItems = listAssignedItems) {
+function createActionHandler(tableName, applyAction) {
   return (request) => {
     const { state, user, params, body } = request;
-    const items = listItems(state[tableName], user);
+    const items = listAssignedItems(state[tableName], user);
     const item = requireRecord(items, params.id);
     if (body.changeId === undefined || !state.changeIds.has(body.changeId)) {
       const performedAt = body.at ?? state.getTimestamp();
@@ -68,11 +63,15 @@ function createActionHandler(tableName, applyAction, listItems = listAssignedIte
   };
 }
 
-function changeAppointmentStatus(appointments, action, { state, session }) {
+function changeAppointmentStatus(appointments, action, request) {
+  const { state, session } = request;
   const appointment = requireRecord(appointments, action.itemId);
   assertStatusAllowed(action.status, session.client);
   if (action.status === 'done' && !isClosedStatus(appointment.status)) {
     assertDoneAllowed(appointment, state.templates.at(-1).fields);
+  }
+  if (!action.keepsClock) {
+    storeWorkTap(request, action.status === 'in_progress' ? 'start' : 'stop');
   }
   return applyStatusChange(appointments, action, action.status);
 }
@@ -100,14 +99,7 @@ export const WORK_ROUTES = [
     endpoint: appointmentsApi.changeStatus,
     handle: createActionHandler('appointments', changeAppointmentStatus),
   },
-  {
-    endpoint: appointmentsApi.startClock,
-    handle: createActionHandler('appointments', applyClockStart, listItemsIncludingDeleted),
-  },
-  {
-    endpoint: appointmentsApi.stopClock,
-    handle: createActionHandler('appointments', applyClockStop, listItemsIncludingDeleted),
-  },
+  ...HOURS_ROUTES,
   {
     endpoint: appointmentsApi.markSeen,
     handle: createActionHandler('appointments', applySeenReceipt),

@@ -42,6 +42,7 @@ const GATED_PHONE_ROUTES = [
   'appointments.markSeen',
   'appointments.startClock',
   'appointments.stopClock',
+  'hours.recordTap',
   'hub.negotiate',
   'reports.get',
   'reports.getPdf',

@@ -1,55 +1,83 @@
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { StyleSheet } from 'react-native';
+
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { DateRangeFilter } from '@/components/console/filters/DateRangeFilter';
-import { PersonFilter } from '@/components/console/filters/PersonFilter';
 import { ProjectFilter } from '@/components/console/filters/ProjectFilter';
+import { SelectFilter } from '@/components/console/filters/SelectFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useFormatter } from '@/contexts/FormatterContext';
-import { useExportHours } from '@/hooks/console/hours';
-import { useHoursParams } from '@/hooks/console/useHoursParams';
-import { formatDateRange } from '@/lib/console/dateRange';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useTimesheet } from '@/hooks/console/hours';
+import { useHoursParams, type HoursParams } from '@/hooks/console/useHoursParams';
+import { useUsers } from '@/hooks/console/users';
 
-import { CorrectionPanel } from './CorrectionPanel';
+import { EntryForm, EntryPanel } from './EntryPanel';
+import { ExportHoursButton } from './ExportHoursButton';
 import { HoursContent } from './HoursContent';
 
+const VIEW_OPTIONS = [
+  { value: 'timesheet', label: 'Timesheet' },
+  { value: 'entries', label: 'Entries' },
+  { value: 'totals', label: 'Totals' },
+] as const;
+
+/** The company's people, and those with hours in the period who have deleted their account. */
+function usePersonOptions({ filter }: HoursParams) {
+  const users = useUsers().data?.map(({ id, displayName }) => ({ id, name: displayName }));
+  const people = useTimesheet(filter).data?.people ?? [];
+  const everyone = users && uniqBy([...users, ...people], ({ id }) => id);
+  return everyone?.map(({ id, name }) => ({ value: id, label: name }));
+}
+
 export function HoursScreen() {
-  const formatter = useFormatter();
   const guardLeave = useLeaveGuard();
-  const { dateRange, filter, openEntryId, pushParams } = useHoursParams();
-  const exportHours = useExportHours(filter, `hours_${dateRange.from}_${dateRange.to}.csv`);
-  const closePanel = () => pushParams({ entry: undefined });
+  const params = useHoursParams();
+  const personOptions = usePersonOptions(params);
+  const { dateRange, filter, view, openEntryId, newEntry, pushParams, closePanel } = params;
+
+  const panel = openEntryId ? (
+    <EntryPanel key={openEntryId} entryId={openEntryId} onClose={closePanel} />
+  ) : (
+    newEntry && (
+      <EntryForm
+        key={JSON.stringify(newEntry)}
+        source={newEntry}
+        personOptions={personOptions}
+        onClose={closePanel}
+      />
+    )
+  );
 
   return (
-    <ConsolePage
-      title="Hours"
-      panel={
-        openEntryId && (
-          <CorrectionPanel key={openEntryId} entryId={openEntryId} onClose={closePanel} />
-        )
-      }
-    >
+    <ConsolePage title="Hours" panel={panel}>
       <Row wrap>
         <DateRangeFilter required value={dateRange} onChange={pushParams} />
-        <PersonFilter value={filter.userId} onChange={(userId) => pushParams({ userId })} />
+        <SelectFilter
+          label="Person"
+          emptyLabel="Everyone"
+          options={personOptions}
+          value={filter.userId}
+          onChange={(userId) => pushParams({ userId })}
+        />
         <ProjectFilter
           value={filter.projectId}
           onChange={(projectId) => pushParams({ projectId })}
         />
-        <Button
-          label="Export CSV"
-          icon="download"
-          variant="secondary"
-          loading={exportHours.isPending}
-          onPress={() => exportHours.mutate()}
+        <SegmentedControl
+          label="View"
+          options={VIEW_OPTIONS}
+          value={view}
+          style={styles.views}
+          onChange={(value) => pushParams({ view: value })}
         />
+        <ExportHoursButton params={params} />
+        <Button label="Add time" icon="plus" onPress={() => guardLeave(params.openNewEntry)} />
       </Row>
-      <HoursContent
-        filter={filter}
-        periodLabel={formatDateRange(dateRange, formatter)}
-        selectedId={openEntryId}
-        onOpen={({ id }) => guardLeave(() => pushParams({ entry: id }))}
-      />
+      <HoursContent params={params} />
     </ConsolePage>
   );
 }
+
+const styles = StyleSheet.create({ views: { flexGrow: 1 } });

@@ -1,10 +1,10 @@
+import { formatHours } from '@crewdocket/domain/rules/hours/entryText';
 import type { HoursSummary } from '@crewdocket/domain/schemas/timeEntry';
 import { StyleSheet } from 'react-native';
 
 import { RankedBars } from '@/components/console/RankedBars';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { formatMinutes } from '@/lib/console/hours/formatMinutes';
 
 const GROUPINGS = [
   { key: 'byPerson', title: 'By person', blankLabel: 'No name' },
@@ -24,7 +24,7 @@ export function HoursTotals({ summary }: { summary: HoursSummary }) {
               id,
               label: name || blankLabel,
               value: minutes,
-              valueText: formatMinutes(minutes),
+              valueText: formatHours(minutes),
             }))}
           />
         </Card>

@@ -1,8 +1,6 @@
-import {
-  isClockLeftRunning,
-  isCrossingPeriodEdge,
-  isOverlongEntry,
-} from '@crewdocket/domain/rules/timeEntries';
+import { isClockLeftRunning } from '@crewdocket/domain/rules/hours/checks';
+import { describeSubject, formatHours } from '@crewdocket/domain/rules/hours/entryText';
+import { isCrossingPeriodEdge } from '@crewdocket/domain/rules/hours/minutes';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 
@@ -14,13 +12,23 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatMinutes } from '@/lib/console/hours/formatMinutes';
 
 interface TimeEntriesTableProps {
   entries: TimeEntry[];
   period: TimeRange;
   selectedId: string | undefined;
   onOpen: (entry: TimeEntry) => void;
+}
+
+function describeSource({ origin, state, correctedByName }: TimeEntry): string | undefined {
+  if (correctedByName === null) {
+    return origin === 'gap' ? 'Gap between two jobs' : undefined;
+  }
+  if (state === 'deleted') {
+    return `Deleted by ${correctedByName}`;
+  }
+  const verbs = { clock: 'Corrected', gap: 'Corrected', phone: 'Accepted', office: 'Entered' };
+  return `${verbs[origin]} by ${correctedByName}`;
 }
 
 function HoursCell({ entry, period, now }: { entry: TimeEntry; period: TimeRange; now: Date }) {
@@ -31,18 +39,24 @@ function HoursCell({ entry, period, now }: { entry: TimeEntry; period: TimeRange
       <Chip dot label="Running" />
     );
   }
+  const isCounted = entry.state === 'counted';
+  const source = describeSource(entry);
   return (
     <Column align="flex-end">
-      <AppText weight="semibold">{formatMinutes(entry.minutes)}</AppText>
-      {isOverlongEntry(entry) && <Chip dot tone="danger" label="Over 12 hours" />}
-      {isCrossingPeriodEdge(entry, period) && (
+      <Row wrap justify="flex-end">
+        {entry.flag !== null && <Chip dot tone="warning" label="To check" />}
+        <AppText weight="semibold" color={isCounted ? 'text' : 'muted'}>
+          {isCounted ? formatHours(entry.minutes) : 'Not counted'}
+        </AppText>
+      </Row>
+      {isCounted && isCrossingPeriodEdge(entry, period) && (
         <AppText variant="caption" color="muted">
           in this period
         </AppText>
       )}
-      {entry.correctedByName !== null && (
-        <AppText variant="caption" color="warning" align="right" numberOfLines={2}>
-          Corrected by {entry.correctedByName}
+      {source !== undefined && (
+        <AppText variant="caption" color="muted" align="right" numberOfLines={2}>
+          {source}
         </AppText>
       )}
     </Column>
@@ -76,10 +90,10 @@ export function TimeEntriesTable({ entries, period, selectedId, onOpen }: TimeEn
       ),
     },
     {
-      title: 'Appointment',
+      title: 'Spent on',
       flex: 2,
       minTableWidth: 600,
-      renderCell: ({ title, client }) => <TitleCell title={title} subtitle={client} />,
+      renderCell: (entry) => <TitleCell title={describeSubject(entry)} subtitle={entry.client} />,
     },
     {
       title: 'Project',
@@ -89,7 +103,7 @@ export function TimeEntriesTable({ entries, period, selectedId, onOpen }: TimeEn
     },
     {
       title: 'Hours',
-      flex: 1.1,
+      flex: 1.4,
       align: 'end',
       renderCell: (entry) => <HoursCell entry={entry} period={period} now={now} />,
     },

@@ -1,6 +1,8 @@
 import { getHeading } from '@crewdocket/domain/schemas/heading';
 import { StyleSheet, View } from 'react-native';
 
+import { OnMyWayButton } from '@/components/phone/hours/OnMyWayButton';
+import { StartButton } from '@/components/phone/workDetail/StartButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -8,13 +10,11 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BRAND, RADII } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useWorkActions } from '@/hooks/phone/agenda';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 import { getClockStart, listOtherAssignees } from '@/lib/phone/agenda/assignees';
 import { describeNextJob } from '@/lib/phone/agenda/nextJob';
 import type { AgendaAppointment } from '@/lib/phone/agenda/overlay';
-import { showErrorToast } from '@/lib/toasts';
 
 import { IconLine, WaitingMark, WorkStatusChips } from './cardParts';
 import { NavigateButton } from './NavigateButton';
@@ -22,7 +22,6 @@ import { NavigateButton } from './NavigateButton';
 export function NextJobCard({ appointment, now }: { appointment: AgendaAppointment; now: Date }) {
   const { user } = useAccount();
   const { formatTimeSpan } = useFormatter();
-  const { startAppointment } = useWorkActions();
   const fillReport = useFillReport();
   const openItem = useOpenItem();
   const { id, title, startsAt, endsAt, client, address } = appointment;
@@ -62,13 +61,7 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
       <Row wrap style={styles.actions}>
         <NavigateButton destination={appointment} variant="light" style={styles.action} />
         {getClockStart(appointment, user.id) === null ? (
-          <Button
-            label="Start"
-            icon="play"
-            variant="translucent"
-            style={styles.action}
-            onPress={() => void startAppointment(id).catch(showErrorToast)}
-          />
+          <StartButton appointment={appointment} variant="translucent" style={styles.action} />
         ) : (
           <Button
             label="Fill report"
@@ -78,6 +71,7 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
             onPress={() => fillReport(id, getHeading(appointment))}
           />
         )}
+        <OnMyWayButton appointment={appointment} variant="translucent" style={styles.action} />
       </Row>
     </View>
   );

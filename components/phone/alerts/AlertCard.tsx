@@ -15,6 +15,7 @@ const KIND_DISPLAY: Record<SyncedAlert['kind'], { icon: IconName; tone: Tone }> 
   moved: { icon: 'clock', tone: 'warning' },
   cancelled: { icon: 'x-circle', tone: 'danger' },
   unassigned: { icon: 'user-minus', tone: 'neutral' },
+  completed: { icon: 'check-circle', tone: 'success' },
   unknown: { icon: 'bell', tone: 'info' },
 };
 

@@ -1,11 +1,10 @@
 import type { Weekday } from '@crewdocket/domain/schemas/primitives';
-import { isThisWeek } from 'date-fns/isThisWeek';
+import { isSameWeek } from 'date-fns/isSameWeek';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/Layout';
-import { BRAND, RADII } from '@/constants/theme';
+import { FigureBar } from '@/components/phone/FigureBar';
 import { useAccount } from '@/contexts/AccountContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 
 interface SummaryBarProps {
@@ -14,11 +13,11 @@ interface SummaryBarProps {
   hasMore: boolean;
 }
 
-function buildFigures({ entries, hasMore }: SummaryBarProps, weekStartsOn: Weekday) {
+function buildFigures({ entries, hasMore }: SummaryBarProps, now: Date, weekStartsOn: Weekday) {
   const draftCount = entries.filter(({ status }) => status === 'draft').length;
   const sentEntries = entries.filter(({ status }) => status === 'submitted');
   const weekCount = sentEntries.filter(({ updatedAt }) =>
-    isThisWeek(updatedAt, { weekStartsOn }),
+    isSameWeek(updatedAt, now, { weekStartsOn }),
   ).length;
   const isLowerBound = hasMore && weekCount === sentEntries.length;
   return [
@@ -30,29 +29,8 @@ function buildFigures({ entries, hasMore }: SummaryBarProps, weekStartsOn: Weekd
 
 export function SummaryBar(props: SummaryBarProps) {
   const { weekStartsOn } = useAccount().company;
-  return (
-    <Row gap={0} align="stretch" style={styles.bar}>
-      {buildFigures(props, weekStartsOn).map(({ label, value }, index) => (
-        <Column key={label} accessible fill style={[styles.figure, index > 0 && styles.divided]}>
-          <AppText variant="title" color="onBrand" align="center">
-            {value}
-          </AppText>
-          <AppText variant="label" color="onBrandMuted" align="center">
-            {label}
-          </AppText>
-        </Column>
-      ))}
-    </Row>
-  );
+  const now = useCurrentTime();
+  return <FigureBar figures={buildFigures(props, now, weekStartsOn)} style={styles.bar} />;
 }
 
-const styles = StyleSheet.create({
-  bar: {
-    marginTop: 12,
-    paddingVertical: 14,
-    borderRadius: RADII.card,
-    backgroundColor: BRAND.navy,
-  },
-  figure: { paddingHorizontal: 4 },
-  divided: { borderLeftWidth: 1, borderColor: BRAND.overlayBorder },
-});
+const styles = StyleSheet.create({ bar: { marginTop: 12 } });

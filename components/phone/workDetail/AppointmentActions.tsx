@@ -4,12 +4,15 @@ import { getHeading } from '@crewdocket/domain/schemas/heading';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useAccount } from '@/contexts/AccountContext';
 import { useWorkActions } from '@/hooks/phone/agenda';
 import { useCurrentTemplate } from '@/hooks/phone/reports';
 import { useFillReport } from '@/hooks/phone/useFillReport';
+import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { actionStyles } from './actionStyles';
+import { StartButton } from './StartButton';
 
 const REPORT_REQUIRED_PROMPT = {
   title: 'A report comes first',
@@ -18,14 +21,18 @@ const REPORT_REQUIRED_PROMPT = {
   cancelLabel: 'Not now',
 };
 
-const MARK_DONE_PROMPT = {
-  title: 'Mark this appointment done?',
-  message: 'This stops your clock. Only the office can reopen it.',
-  confirmLabel: 'Yes, mark done',
-};
+function buildDonePrompt(appointment: Appointment, userId: string) {
+  const names = listOtherAssignees(appointment, userId).map(({ displayName }) => displayName);
+  const message =
+    names.length === 0
+      ? 'This stops your clock. Only the office can reopen it.'
+      : `This closes it for ${names.join(', ')} too, who will be told. It stops only your own clock. Only the office can reopen it.`;
+  return { title: 'Mark this appointment done?', message, confirmLabel: 'Yes, mark done' };
+}
 
 export function AppointmentActions({ appointment }: { appointment: Appointment }) {
-  const { startAppointment, completeAppointment } = useWorkActions();
+  const { user } = useAccount();
+  const { completeAppointment } = useWorkActions();
   const template = useCurrentTemplate();
   const fillReport = useFillReport();
   const { confirm, confirmDialog } = useConfirmDialog();
@@ -37,7 +44,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
       if (await confirm(REPORT_REQUIRED_PROMPT)) {
         fillReport(id, getHeading(appointment));
       }
-    } else if (await confirm(MARK_DONE_PROMPT)) {
+    } else if (await confirm(buildDonePrompt(appointment, user.id))) {
       await completeAppointment(id);
       showToast('Appointment marked done');
     }
@@ -62,12 +69,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
         onPress={() => fillReport(id, getHeading(appointment))}
       />
       {status === 'planned' && (
-        <Button
-          label="Start"
-          icon="play"
-          style={actionStyles.primary}
-          onPress={() => void startAppointment(id).catch(showErrorToast)}
-        />
+        <StartButton appointment={appointment} style={actionStyles.primary} />
       )}
       {confirmDialog}
     </>

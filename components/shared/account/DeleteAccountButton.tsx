@@ -34,7 +34,7 @@ export function DeleteAccountButton({ unsentWarning, onDeleted }: DeleteAccountB
       {isOpen && (
         <DeletionDialog
           title="Delete your account?"
-          description="Your sign-in and your devices, with their licences, are erased for good. Reports that you submitted stay with the company."
+          description="Your sign-in and your devices, with their licences, are erased for good. Your submitted reports and your hours stay with the company, under your name."
           warning={unsentWarning}
           submitLabel={unsentWarning === undefined ? 'Delete account' : 'Discard and delete'}
           onConfirm={confirmDeletion}

@@ -8,8 +8,11 @@ import {
   deviceSchema,
   deviceUpdateSchema,
 } from '../schemas/device';
-import { idParamsSchema, idSchema } from '../schemas/primitives';
+import { idParamsSchema, idSchema, instantSchema } from '../schemas/primitives';
 import { createPageSchema, pageQuerySchema } from '../schemas/query';
+
+/** A phone corrects its clock by it. */
+const SERVER_TIME = { serverTime: instantSchema };
 
 export const devicesApi = {
   register: {
@@ -18,14 +21,14 @@ export const devicesApi = {
     access: 'phone_session',
     summary: 'Find or create the device of an installation, and bind the session to it',
     body: deviceRegistrationSchema,
-    response: deviceSchema,
+    response: deviceSchema.extend(SERVER_TIME),
   },
   getCurrent: {
     method: 'GET',
     path: '/me/device',
     access: 'phone_session',
     summary: 'Get the device of this session',
-    response: currentDeviceSchema,
+    response: currentDeviceSchema.extend(SERVER_TIME),
   },
   list: {
     method: 'GET',

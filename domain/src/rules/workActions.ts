@@ -1,4 +1,6 @@
 // What a phone's action does to a list of work items. An unchanged item keeps its identity.
+import type { DerivedEntry } from './hours/derivedEntry';
+import { findRunningEntry } from './hours/deriveEntries';
 import { resolveAppointmentStatus } from './workStatus';
 import type { Activity } from '../schemas/activity';
 import type { Alert } from '../schemas/alert';
@@ -33,29 +35,28 @@ function findAssignee({ assignees }: Appointment, userId: string) {
   return assignees.find((assignee) => assignee.userId === userId);
 }
 
-function stopClock(appointment: Appointment, userId: string): Appointment {
-  return findAssignee(appointment, userId)?.clockStartedAt
-    ? updateAssignee(appointment, userId, { clockStartedAt: null })
-    : appointment;
-}
-
-function startClock(appointment: Appointment, { userId, performedAt }: ItemAction): Appointment {
-  const assignee = findAssignee(appointment, userId);
-  return updateAssignee(appointment, userId, {
-    startedAt: assignee?.startedAt ?? performedAt,
-    clockStartedAt: assignee?.clockStartedAt ?? performedAt,
+/** Sets the user's `clockStartedAt` on each appointment from their time `entries`. */
+export function applyRunningClock(
+  appointments: Appointment[],
+  userId: string,
+  entries: readonly DerivedEntry[],
+): Appointment[] {
+  const entry = findRunningEntry(entries);
+  return appointments.map((appointment) => {
+    const isRunning = entry?.kind === 'work' && entry.appointmentId === appointment.id;
+    const clockStartedAt = isRunning ? entry.startedAt : null;
+    return findAssignee(appointment, userId)?.clockStartedAt === clockStartedAt
+      ? appointment
+      : updateAssignee(appointment, userId, { clockStartedAt });
   });
 }
 
-/** A user has one running clock, so this stops it on every other appointment. */
-export function applyClockStart(appointments: Appointment[], action: ItemAction): Appointment[] {
-  return appointments.map((item) =>
-    item.id === action.itemId ? startClock(item, action) : stopClock(item, action.userId),
-  );
-}
-
-export function applyClockStop(appointments: Appointment[], action: ItemAction): Appointment[] {
-  return updateItem(appointments, action.itemId, (item) => stopClock(item, action.userId));
+export function applyFirstStart(appointments: Appointment[], action: ItemAction): Appointment[] {
+  const { itemId, userId, performedAt } = action;
+  return updateItem(appointments, itemId, (item) => {
+    const startedAt = findAssignee(item, userId)?.startedAt ?? performedAt;
+    return updateAssignee(item, userId, { startedAt });
+  });
 }
 
 export function applyStatusChange(
@@ -63,8 +64,8 @@ export function applyStatusChange(
   action: ItemAction,
   status: 'in_progress' | 'done',
 ): Appointment[] {
-  const applyClockChange = status === 'in_progress' ? applyClockStart : applyClockStop;
-  return updateItem(applyClockChange(appointments, action), action.itemId, (item) => ({
+  const started = status === 'in_progress' ? applyFirstStart(appointments, action) : appointments;
+  return updateItem(started, action.itemId, (item) => ({
     ...item,
     status: resolveAppointmentStatus(item.status, status, 'phone'),
   }));

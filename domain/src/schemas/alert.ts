@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { storedIdSchema, instantSchema } from './primitives';
 import { WORK_ITEM_TYPES } from './work';
 
-export const ALERT_KINDS = ['assigned', 'moved', 'cancelled', 'unassigned'] as const;
+export const ALERT_KINDS = ['assigned', 'moved', 'cancelled', 'unassigned', 'completed'] as const;
 export type AlertKind = (typeof ALERT_KINDS)[number];
 
 export const alertSchema = z.object({

@@ -126,6 +126,8 @@ export const appointmentUpdateSchema = appointmentFieldsSchema.partial().extend(
 export type AppointmentUpdate = z.infer<typeof appointmentUpdateSchema>;
 
 export const appointmentStatusChangeSchema = queuedActionSchema.extend({
+  /** Set when the office had already ended the caller's clock, so that `done` is no Stop. */
+  keepsClock: z.boolean().optional(),
   status: z.enum(APPOINTMENT_STATUSES),
 });
 export type AppointmentStatusChange = z.infer<typeof appointmentStatusChangeSchema>;

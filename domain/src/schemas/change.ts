@@ -32,6 +32,7 @@ export type HubPayload = z.infer<typeof hubPayloadSchema>;
 export const CHANGE_ACTIONS = [
   'clock_started',
   'clock_stopped',
+  'confirmed',
   'created',
   'deleted',
   'edited',
@@ -42,6 +43,7 @@ export const CHANGE_ACTIONS = [
   'licence_paid',
   'mailed',
   'password_changed',
+  'phone_times_used',
   'photo_received',
   'replaced',
   'seen',

@@ -20,6 +20,8 @@ export const queuedActionSchema = z.object({
   changeId: idSchema.optional(),
   /** When the user performed the action. Defaults to the time of receipt. */
   at: instantInputSchema.optional(),
+  /** Set when the phone's clock changed and `at` may be wrong. A manager then checks the hours. */
+  isTimeDoubtful: z.boolean().optional(),
 });
 export type QueuedAction = z.infer<typeof queuedActionSchema>;
 

@@ -1,7 +1,11 @@
 import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
+import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
+import { deriveEntries } from '@crewdocket/domain/rules/hours/deriveEntries';
+import { applyRunningClock } from '@crewdocket/domain/rules/workActions';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { ClockFact } from '@crewdocket/domain/schemas/clockFact';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { unionBy } from 'es-toolkit/array/unionBy';
@@ -17,6 +21,7 @@ export type AgendaActivity = Activity & { isWaiting: boolean };
 export interface VisibleAgenda {
   appointments: AgendaAppointment[];
   activities: AgendaActivity[];
+  timeEntries: DerivedEntry[];
 }
 
 export type RecordSources = Pick<EngineState, 'replica' | 'browsedReplica' | 'actions'>;
@@ -39,6 +44,14 @@ function listVisibleRecords<Name extends CollectionName>(
   return applyActions(name, records, actions, userId);
 }
 
+export function listVisibleFacts(sources: RecordSources, userId: string): ClockFact[] {
+  return listVisibleRecords('clockFacts', sources, userId);
+}
+
+export function buildVisibleEntries(sources: RecordSources, userId: string): DerivedEntry[] {
+  return deriveEntries(listVisibleFacts(sources, userId));
+}
+
 /** The reports that count for Mark done: those that the server has or is about to receive. */
 export function listFiledReports(reports: LocalReport[]): LocalReport[] {
   return reports.filter((report) => !isEditable(report));
@@ -49,13 +62,16 @@ export function buildVisibleAgenda(
   sources: RecordSources & Pick<EngineState, 'reports'>,
   userId: string,
 ): VisibleAgenda {
+  const timeEntries = buildVisibleEntries(sources, userId);
   const appointments = listVisibleRecords('appointments', sources, userId);
   const activities = listVisibleRecords('activities', sources, userId);
   const waitingIds = new Set(sources.actions.flatMap(getOrderingKeys));
   const filedReports = listFiledReports(sources.reports);
   const reportedIds = new Set(filedReports.map(({ appointmentId }) => appointmentId));
+  const sortedAppointments = sortBy(appointments, ['startsAt', 'id']);
   return {
-    appointments: sortBy(appointments, ['startsAt', 'id']).map((appointment) => ({
+    timeEntries,
+    appointments: applyRunningClock(sortedAppointments, userId, timeEntries).map((appointment) => ({
       ...appointment,
       hasReport: appointment.hasReport || reportedIds.has(appointment.id),
       isWaiting: waitingIds.has(appointment.id),

@@ -8,6 +8,7 @@ export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], stri
     moved: 'Appointment moved',
     cancelled: 'Appointment cancelled',
     unassigned: 'Removed from appointment',
+    completed: 'Appointment marked done for you too',
     unknown: 'Appointment changed',
   },
   activity: {
@@ -15,6 +16,7 @@ export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], stri
     moved: 'Activity moved',
     cancelled: 'Activity cancelled',
     unassigned: 'Removed from activity',
+    completed: 'Activity marked done for you too',
     unknown: 'Activity changed',
   },
 };

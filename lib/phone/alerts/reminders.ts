@@ -1,5 +1,6 @@
 import { createFormatter, type Formatter } from '@crewdocket/domain/format';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { subMinutes } from 'date-fns/subMinutes';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
@@ -73,9 +74,12 @@ export function createReminderReconciler(context: EngineContext) {
   // Empty at launch, so that every reminder is scheduled again: a force stop on Android cancels
   // the alarms while the library still lists them.
   let appliedReminders = new Map<string, Reminder>();
+  let appliedOffsetMs = 0;
 
   async function reconcileReminders(rescheduleAll: boolean): Promise<void> {
     const now = clock.getTime();
+    const { offsetMs } = context.store.getState().clock;
+    const areAllStale = rescheduleAll || offsetMs !== appliedOffsetMs;
     const reminders = new Map(
       listReminders(context, now).map((item) => [item.notification.id, item]),
     );
@@ -88,11 +92,14 @@ export function createReminderReconciler(context: EngineContext) {
     for (const [id, reminder] of reminders) {
       const isCurrent = scheduledIds.includes(id) && isEqual(appliedReminders.get(id), reminder);
       // A reminder that is past due is left alone: an inexact alarm may still deliver it.
-      if ((rescheduleAll || !isCurrent) && reminder.triggerAt > now) {
-        await notifications.schedule(reminder.notification, reminder.triggerAt);
+      if ((areAllStale || !isCurrent) && reminder.triggerAt > now) {
+        // The system fires it by the device's own clock.
+        const deviceTime = subMilliseconds(reminder.triggerAt, offsetMs);
+        await notifications.schedule(reminder.notification, deviceTime);
       }
     }
     appliedReminders = reminders;
+    appliedOffsetMs = offsetMs;
   }
 
   return ({ rescheduleAll = false } = {}) =>

@@ -9,6 +9,7 @@ export type Invocation<Payload> = Payload & {
   changeId: string;
   userId: string;
   performedAt: string;
+  isTimeDoubtful: boolean | undefined;
 };
 
 /** What a refusal means for the entry, and for the later entries that share an ordering key. */

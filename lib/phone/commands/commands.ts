@@ -3,6 +3,7 @@ import type { CollectionItems, CollectionName } from '@crewdocket/domain/collect
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';
 
+import { proposeTime, startTimer, stopTimer } from './clockCommands';
 import type { CommandDefinition, Invocation } from './commandDefinition';
 import { markAlertsRead, markSeen } from './receiptCommands';
 import {
@@ -19,9 +20,12 @@ const DEFINITIONS = {
   completeAppointment,
   markAlertsRead,
   markSeen,
+  proposeTime,
   startAppointment,
   startClock,
+  startTimer,
   stopClock,
+  stopTimer,
 };
 
 type CommandType = keyof typeof DEFINITIONS;
@@ -41,6 +45,9 @@ export const outboxActionSchema = z.object({
   id: idSchema,
   sequence: z.int(),
   performedAt: instantSchema,
+  /** What the clock read, when `performedAt` had to be moved behind an earlier tap. */
+  clockReading: instantSchema.optional(),
+  isTimeDoubtful: z.boolean().optional(),
   command: commandSchema,
 });
 export type OutboxAction = z.infer<typeof outboxActionSchema>;
@@ -52,7 +59,8 @@ export function getDefinition<Type extends CommandType>(command: {
 }
 
 export function getInvocation(action: OutboxAction, userId: string): Invocation<Command> {
-  return { ...action.command, changeId: action.id, userId, performedAt: action.performedAt };
+  const { id: changeId, command, performedAt, isTimeDoubtful } = action;
+  return { ...command, changeId, userId, performedAt, isTimeDoubtful };
 }
 
 export function getOrderingKeys({ command }: OutboxAction): string[] {

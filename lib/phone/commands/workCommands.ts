@@ -3,19 +3,17 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import type { ApiError } from '@crewdocket/domain/errors';
 import {
   applyActivityDone,
-  applyClockStart,
-  applyClockStop,
+  applyFirstStart,
   applyStatusChange,
 } from '@crewdocket/domain/rules/workActions';
+import type { ClockFact } from '@crewdocket/domain/schemas/clockFact';
 import { idParamsSchema, idSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';
 
 import type { Api } from '@/lib/sessionApi';
 
+import { appendTap, CLOCK_KEY } from './clockCommands';
 import { defineCommand, type Invocation, type RefusalOutcome } from './commandDefinition';
-
-/** A user has one running clock, so its commands are also ordered across appointments. */
-const CLOCK_KEY = 'clock';
 
 // Only the id is parsed, so that a value which this app does not know cannot block the outbox.
 const CHANGE_APPOINTMENT_STATUS = { ...appointmentsApi.changeStatus, response: idParamsSchema };
@@ -25,16 +23,28 @@ const itemPayloadSchema = z.object({
   itemId: idSchema,
   /** Names the item in the message about a refusal, when it may have left the agenda. */
   title: z.string(),
+  client: z.string().optional(),
+  /** For Mark done, when the office has already ended the user's clock. */
+  keepsClock: z.boolean().optional(),
 });
 type ItemInvocation = Invocation<z.infer<typeof itemPayloadSchema>>;
 
-function buildInput({ itemId, changeId, performedAt }: ItemInvocation) {
-  return { params: { id: itemId }, body: { changeId, at: performedAt } };
+function buildInput({ itemId, changeId, performedAt, isTimeDoubtful }: ItemInvocation) {
+  return { params: { id: itemId }, body: { changeId, at: performedAt, isTimeDoubtful } };
+}
+
+function createTapEffect(type: 'start' | 'stop') {
+  return (facts: ClockFact[], invocation: ItemInvocation): ClockFact[] => {
+    const { itemId: appointmentId, performedAt: at, keepsClock } = invocation;
+    const request = { ...invocation, type, kind: 'work' as const, appointmentId, at };
+    return keepsClock ? facts : appendTap(facts, request);
+  };
 }
 
 function sendStatus(api: Api, invocation: ItemInvocation, status: 'in_progress' | 'done') {
   const { params, body } = buildInput(invocation);
-  return api.request(CHANGE_APPOINTMENT_STATUS, { params, body: { ...body, status } });
+  const { keepsClock } = invocation;
+  return api.request(CHANGE_APPOINTMENT_STATUS, { params, body: { ...body, status, keepsClock } });
 }
 
 function buildNotice(
@@ -70,6 +80,7 @@ export const startAppointment = defineCommand({
   sendRequest: (api, invocation) => sendStatus(api, invocation, 'in_progress'),
   localEffects: {
     appointments: (records, invocation) => applyStatusChange(records, invocation, 'in_progress'),
+    clockFacts: createTapEffect('start'),
   },
   resolveRefusal: (refusal, invocation) =>
     replaceWithClockChange({ label: 'Start', type: 'startClock' }, refusal, invocation),
@@ -82,6 +93,7 @@ export const completeAppointment = defineCommand({
   sendRequest: (api, invocation) => sendStatus(api, invocation, 'done'),
   localEffects: {
     appointments: (records, invocation) => applyStatusChange(records, invocation, 'done'),
+    clockFacts: createTapEffect('stop'),
   },
   resolveRefusal: (refusal, invocation) =>
     replaceWithClockChange({ label: 'Mark done', type: 'stopClock' }, refusal, invocation),
@@ -92,7 +104,7 @@ export const startClock = defineCommand({
   isReceipt: false,
   getOrderingKeys: ({ itemId }) => [itemId, CLOCK_KEY],
   sendRequest: (api, invocation) => api.request(appointmentsApi.startClock, buildInput(invocation)),
-  localEffects: { appointments: applyClockStart },
+  localEffects: { appointments: applyFirstStart, clockFacts: createTapEffect('start') },
   resolveRefusal: (refusal, invocation) => undoCommand('Start', refusal, invocation),
 });
 
@@ -101,7 +113,7 @@ export const stopClock = defineCommand({
   isReceipt: false,
   getOrderingKeys: ({ itemId }) => [itemId, CLOCK_KEY],
   sendRequest: (api, invocation) => api.request(appointmentsApi.stopClock, buildInput(invocation)),
-  localEffects: { appointments: applyClockStop },
+  localEffects: { clockFacts: createTapEffect('stop') },
   resolveRefusal: (refusal, invocation) => undoCommand('Stop', refusal, invocation),
 });
 

@@ -1,21 +1,34 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { buildVisibleAgenda, buildVisibleAlerts } from '../agenda/overlay';
+import { guardTap } from '../clock/guardTap';
 import type { Command } from '../commands/commands';
-import { getTimestamp, type EngineContext } from '../engineContext';
+import type { EngineContext } from '../engineContext';
 import { getRecordKey, writeRecord } from '../storage/recordStorage';
 
-function queueCommand(context: EngineContext, command: Command): Promise<void> {
+export function queueCommand(context: EngineContext, command: Command): Promise<void> {
   const { store, services } = context;
-  const performedAt = getTimestamp(context);
+  // The offset is added inside the task, because an earlier task may be about to change it.
+  const deviceTimeMs = services.clock.getTime().getTime() - store.getState().clock.offsetMs;
   return context.enqueueRecordTask(async () => {
     const sequence = store.getState().lastSequence + 1;
-    const action = { id: services.generateId(), sequence, performedAt, command };
+    const performedAt = new Date(deviceTimeMs + store.getState().clock.offsetMs).toISOString();
+    const action = guardTap(context, { id: services.generateId(), sequence, performedAt, command });
+    if (action === undefined) {
+      return;
+    }
     await writeRecord(context, getRecordKey('action', action.id), action);
     store.setState(({ actions }) => ({ actions: [...actions, action], lastSequence: sequence }));
   });
+}
+
+/** A later Mark done then says nothing about when the work ended. */
+function wasClockEndedByOffice(entries: DerivedEntry[], appointmentId: string): boolean {
+  const entry = entries.filter((candidate) => candidate.appointmentId === appointmentId).at(-1);
+  return entry !== undefined && (entry.correctedAt !== null || entry.flag === 'cut_off');
 }
 
 export async function queueWorkCommand(
@@ -23,12 +36,18 @@ export async function queueWorkCommand(
   type: Extract<Command, { itemId: string; title: string }>['type'],
   itemId: string,
 ): Promise<void> {
-  const { appointments, activities } = buildVisibleAgenda(context.store.getState(), context.userId);
-  const item = [...appointments, ...activities].find(({ id }) => id === itemId);
+  const agenda = buildVisibleAgenda(context.store.getState(), context.userId);
+  const item = [...agenda.appointments, ...agenda.activities].find(({ id }) => id === itemId);
   if (item === undefined) {
     throw createApiError('not_found');
   }
-  await queueCommand(context, { type, itemId, title: item.title });
+  await queueCommand(context, {
+    type,
+    itemId,
+    title: item.title,
+    client: 'client' in item ? item.client : undefined,
+    keepsClock: type === 'completeAppointment' && wasClockEndedByOffice(agenda.timeEntries, itemId),
+  });
 }
 
 /** Does nothing when `item` is already marked as seen by the user. */

@@ -1,5 +1,7 @@
 // Release 1 stored the agenda in 16 slices, and each other download as a cache entry.
 import type { CollectionName } from '@crewdocket/domain/collections';
+import { buildTap } from '@crewdocket/domain/rules/hours/taps';
+import type { SyncEntry } from '@crewdocket/domain/schemas/sync';
 import { noop } from 'es-toolkit/function/noop';
 import { z } from 'zod';
 
@@ -8,6 +10,7 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 import { INDEX_KEY } from './replicaEntries';
 import { createReplicaWriter } from './replicaWriter';
 import type { UserStorage } from './userStorage';
+import { getClockStart } from '../agenda/assignees';
 import {
   coverageSchema,
   EMPTY_REPLICA,
@@ -22,6 +25,18 @@ const SLICE_KEYS = [...'0123456789abcdef'].map((digit) => `agenda.${digit}`);
 const recordSchema = z.looseObject({ id: z.string() });
 const recordListSchema = z.array(recordSchema);
 const sliceSchema = z.object({ appointments: recordListSchema, activities: recordListSchema });
+
+/** Release 1 kept no taps, so the Start of a running clock is read from its appointment. */
+function listRunningStarts({ records }: Replica, userId: string): SyncEntry[] {
+  return records.appointments.flatMap((appointment) => {
+    const { id, title, client } = appointment;
+    const at = getClockStart(appointment, userId);
+    const start = { type: 'start', kind: 'work', changeId: id, appointmentId: id } as const;
+    return at === null
+      ? []
+      : { id, version: LOCAL_VERSION, record: buildTap({ ...start, at, title, client }, id) };
+  });
+}
 
 async function readRelease1Copy({ readEntry }: UserStorage): Promise<Replica> {
   const index = await readEntry('agenda.index', coverageSchema);
@@ -42,6 +57,7 @@ async function readRelease1Copy({ readEntry }: UserStorage): Promise<Replica> {
     const entries = records.map((record) => ({ id: record.id, version: LOCAL_VERSION, record }));
     replica = putEntries(replica, name, entries);
   }
+  replica = putEntries(replica, 'clockFacts', listRunningStarts(replica, account?.user.id ?? ''));
   return { ...replica, coverage: index && !slices.includes(undefined) ? index : null };
 }
 

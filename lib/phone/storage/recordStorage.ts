@@ -4,6 +4,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import type { z } from 'zod';
 
 import type { UserStorage } from './userStorage';
+import { saveClockState } from '../clock/clockState';
 import { outboxActionSchema } from '../commands/commands';
 import { saveReplica, type EngineContext } from '../engineContext';
 import { logError } from '../errorLog';
@@ -53,6 +54,8 @@ export async function writeRecord(
   data: unknown,
 ): Promise<void> {
   try {
+    // The times in `data` are right only together with the offset under which they were read.
+    await saveClockState(context);
     await context.storage.writeEntry(key, data);
   } catch (error) {
     logError(context.services, 'Save a record', error);

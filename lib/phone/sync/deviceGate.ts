@@ -1,14 +1,17 @@
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import { getDeviceAccess, type DeviceAccess } from '@crewdocket/domain/rules/deviceAccess';
+import { instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
+import { requestWithClockCheck } from '../clock/checkClock';
 import { updateCache, type EngineContext, type EngineState } from '../engineContext';
 import { cachedDeviceSchema, type CachedDevice } from '../storage/cacheStorage';
 
 // Parses only what is used, so that a value which this app does not know cannot block the sync.
-const REGISTER_DEVICE = { ...devicesApi.register, response: cachedDeviceSchema };
-const GET_DEVICE = { ...devicesApi.getCurrent, response: cachedDeviceSchema };
+const responseSchema = cachedDeviceSchema.extend({ serverTime: instantSchema });
+const REGISTER_DEVICE = { ...devicesApi.register, response: responseSchema };
+const GET_DEVICE = { ...devicesApi.getCurrent, response: responseSchema };
 
 /** Online, the server's clock decides on the licence. Offline, the last known expiry does. */
 export function resolveAccess(
@@ -27,12 +30,12 @@ export function resolveAccess(
   return connection === 'online' ? 'granted' : getDeviceAccess(device, now);
 }
 
-async function registerDevice({ api, services }: EngineContext): Promise<CachedDevice> {
+async function registerDevice({ api, services }: EngineContext) {
   return api.request(REGISTER_DEVICE, { body: await services.installation.getRegistration() });
 }
 
 /** Registers the device when the session has none, which resumes an interrupted join. */
-async function fetchDevice(context: EngineContext): Promise<CachedDevice> {
+async function fetchDevice(context: EngineContext) {
   if (context.store.getState().device === null) {
     return registerDevice(context);
   }
@@ -47,7 +50,8 @@ async function fetchDevice(context: EngineContext): Promise<CachedDevice> {
 }
 
 export async function refreshDevice(context: EngineContext): Promise<CachedDevice> {
-  const device = await fetchDevice(context);
+  const response = await requestWithClockCheck(context, () => fetchDevice(context));
+  const device = cachedDeviceSchema.parse(response);
   const state = context.store.getState();
   // For a changed device, the phone's clock decides until the server answers a gated request.
   const isAccessRefused = isEqual(device, state.device)

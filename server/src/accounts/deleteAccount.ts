@@ -33,12 +33,14 @@ async function eraseNameFromHistory(tx: Transaction, userId: string): Promise<vo
     .where(and(isOwnChange, isLastCorrection));
 }
 
-/** Erases the actor's personal data. Their reports are the company's evidence and keep the name. */
+/** Erases the actor's personal data. Their reports and hours are the company's, and keep the name. */
 export async function deleteAccount(context: WriteContext): Promise<void> {
   const { tx, actor, now } = context;
   const { userId } = actor;
   await revokeUserAccess(context, userId);
-  await updateUser(tx, userId, { ...ERASED_PROFILE, deletedAt: now.toISOString() });
+  const hasHours = (await tx.$count(timeEntries, eq(timeEntries.userId, userId))) > 0;
+  const payrollName = hasHours ? actor.displayName : null;
+  await updateUser(tx, userId, { ...ERASED_PROFILE, payrollName, deletedAt: now.toISOString() });
   await tx.delete(alerts).where(eq(alerts.userId, userId));
   const deletedDevices = await tx.delete(devices).where(eq(devices.userId, userId)).returning();
 

@@ -1,10 +1,11 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 
-import { changeAppointmentClock, markAppointmentSeen } from './assigneeActions';
+import { markAppointmentSeen } from './assigneeActions';
 import { createAppointment } from './create';
 import { deleteAppointment, updateAppointment } from './edit';
 import { getAppointment, listAppointments } from './queries';
 import { changeAppointmentStatus } from './status';
+import { buildWorkTap, recordOwnTap } from '../hours/clock';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
@@ -30,12 +31,12 @@ export function registerAppointmentRoutes(router: Router): void {
   );
 
   router.handle(appointmentsApi.startClock, async (context, { params, body }) => {
-    await changeAppointmentClock(context, params.id, 'clock_started', body);
+    await recordOwnTap(context, buildWorkTap('start', params.id, body, context.now));
     return params;
   });
 
   router.handle(appointmentsApi.stopClock, async (context, { params, body }) => {
-    await changeAppointmentClock(context, params.id, 'clock_stopped', body);
+    await recordOwnTap(context, buildWorkTap('stop', params.id, body, context.now));
     return params;
   });
 

@@ -47,7 +47,7 @@ const CLOCK_STARTED_AT = sql<string | null>`(
   select ${formatIsoInstant(timeEntries.startedAt)} from ${timeEntries}
   where ${timeEntries.userId} = ${participants.userId}
     and ${timeEntries.appointmentId} = ${participants.appointmentId}
-    and ${timeEntries.stoppedAt} is null
+    and ${timeEntries.stoppedAt} is null and ${timeEntries.kind} = 'work'
 )`;
 
 // Scalar subqueries, because a join or an EXISTS can be planned as a read of the whole table.

@@ -15,12 +15,22 @@ import type { RequestContext } from '../context';
 import { refreshAssignees } from './participants';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments } from '../db/schema/appointments';
-import { applyClockAction } from '../hours/clock';
+import { buildWorkTap, publishTap, storeTap } from '../hours/clock';
 import { getCurrentTemplate } from '../templates/queries';
-import { buildStatusAlerts } from '../work/alerts';
+import { buildAlerts, buildStatusAlerts } from '../work/alerts';
 import { assertVisibleTo } from '../work/assignees';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
+
+/** A colleague's Mark done is news to every other assignee, a manager's to those at work on it. */
+function buildCompletionAlerts({ actor }: RequestContext, appointment: Appointment) {
+  const userIds = appointment.assignees
+    .filter(({ userId, clockStartedAt }) =>
+      actor.client === 'phone' ? userId !== actor.userId : clockStartedAt !== null,
+    )
+    .map(({ userId }) => userId);
+  return buildAlerts('completed', appointment, userIds);
+}
 
 async function saveStatus(
   context: RequestContext,
@@ -55,7 +65,7 @@ async function saveStatus(
     details: { status },
     performedAt,
     phoneAudience: assigneeIds,
-    alerts,
+    alerts: status === 'done' ? buildCompletionAlerts(context, before) : alerts,
   });
 }
 
@@ -74,21 +84,15 @@ export async function changeAppointmentStatus(
 
   // The clock follows the request even when the status does not: the time was still worked.
   const performedAt = getPerformedAt(change, now);
-  const clockAction = change.status === 'in_progress' ? 'clock_started' : 'clock_stopped';
+  const tap = buildWorkTap(change.status === 'in_progress' ? 'start' : 'stop', id, change, now);
   const hasClockChanged =
-    actor.client === 'phone' && (await applyClockAction(context, clockAction, id, performedAt));
+    actor.client === 'phone' && !change.keepsClock && (await storeTap(context, actor.userId, tap));
 
   const status = resolveAppointmentStatus(before.status, change.status, actor.client);
   if (status !== before.status) {
     await saveStatus(context, before, status, performedAt);
   } else if (hasClockChanged) {
-    await recordChange(context, {
-      recordType: 'appointment',
-      recordIds: [id],
-      action: clockAction,
-      performedAt,
-      phoneAudience: before.assigneeIds,
-    });
+    await publishTap(context, tap, before.assigneeIds);
   }
   return getAppointment(tx, id);
 }

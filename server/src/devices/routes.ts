@@ -9,15 +9,17 @@ import type { Router } from '../http/router';
 import { getLicencePrice } from '../licences/pay';
 
 export function registerDeviceRoutes(router: Router, { config, storageMeter }: Dependencies): void {
-  router.handle(devicesApi.register, async (context, { body, reply }) =>
-    respondToCreation(reply, await registerDevice(context, body)),
-  );
+  router.handle(devicesApi.register, async (context, { body, reply }) => ({
+    ...respondToCreation(reply, await registerDevice(context, body)),
+    serverTime: context.now.toISOString(),
+  }));
 
   router.handle(
     devicesApi.getCurrent,
     async (context) => ({
       ...(await touchCurrentDevice(context)),
       isStorageFull: storageMeter.isFull(context),
+      serverTime: context.now.toISOString(),
     }),
     'read write',
   );

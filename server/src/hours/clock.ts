@@ -1,83 +1,105 @@
-// Each user has at most one running time entry. A phone only ever changes that one, so a late Stop
-// cannot undo a manager's correction.
-import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
+import { deriveEntries, findRunningEntry } from '@crewdocket/domain/rules/hours/deriveEntries';
+import { buildTap, checkTapTime, type TapRequest } from '@crewdocket/domain/rules/hours/taps';
+import { assertValidTap } from '@crewdocket/domain/rules/hours/validation';
+import type { TapInput } from '@crewdocket/domain/schemas/clockFact';
+import type { QueuedAction } from '@crewdocket/domain/schemas/work';
+import { and, isNotNull, sql } from 'drizzle-orm';
+
+import { lockFacts, storeEntries } from './storeEntries';
 import { filterByParticipant } from '../appointments/participants';
+import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
-import type { Transaction } from '../db/database';
+import { requireRow } from '../db/rows';
 import { participants } from '../db/schema/appointments';
-import { timeEntries } from '../db/schema/timeEntries';
+import { clockTaps } from '../db/schema/clockFacts';
+import { claimAction, getPerformedAt } from '../work/queuedActions';
 
-export type ClockAction = 'clock_started' | 'clock_stopped';
+/** Only an assignment copies the appointment's times. A linked activity leaves them null. */
+const WAS_EVER_ASSIGNED = isNotNull(participants.startsAt);
 
-/** Returns the appointment id of the stopped entry, or undefined if none matched. */
-async function stopRunningEntry(
-  tx: Transaction,
-  userId: string,
-  stoppedAt: string,
-  condition?: SQL,
-): Promise<string | undefined> {
-  const [entry] = await tx
-    .update(timeEntries)
-    .set({
-      // A phone's clock can be set back between Start and Stop.
-      stoppedAt: sql`greatest(${stoppedAt}, ${timeEntries.startedAt})`,
-      revision: sql`${timeEntries.revision} + 1`,
-    })
-    .where(and(eq(timeEntries.userId, userId), isNull(timeEntries.stoppedAt), condition))
-    .returning({ appointmentId: timeEntries.appointmentId });
-  return entry?.appointmentId;
-}
-
-async function stopClock(
-  { tx, actor }: WriteContext,
+/** The tap of a request to an appointment's own routes, where the id and the time are optional. */
+export function buildWorkTap(
+  type: 'start' | 'stop',
   appointmentId: string,
-  stoppedAt: string,
-): Promise<boolean> {
-  const isSameAppointment = eq(timeEntries.appointmentId, appointmentId);
-  return (await stopRunningEntry(tx, actor.userId, stoppedAt, isSameAppointment)) !== undefined;
+  action: QueuedAction,
+  now: Date,
+): TapInput {
+  const { changeId = randomUUID(), at = now.toISOString(), isTimeDoubtful } = action;
+  return { type, kind: 'work', appointmentId, changeId, at, isTimeDoubtful };
 }
 
-/** Also stops the actor's clock on any other appointment. */
-async function startClock(
-  { tx, companyId, actor }: WriteContext,
-  appointmentId: string,
-  startedAt: string,
-): Promise<boolean> {
-  const { userId } = actor;
-  await stopRunningEntry(tx, userId, startedAt, ne(timeEntries.appointmentId, appointmentId));
-  await tx
-    .update(participants)
-    .set({ firstStartedAt: sql`least(${participants.firstStartedAt}, ${startedAt})` })
-    .where(filterByParticipant(appointmentId, userId));
-
-  const { rowCount } = await tx
-    .insert(timeEntries)
-    .values({ companyId, appointmentId, userId, startedAt })
-    .onConflictDoNothing();
-  return rowCount === 1;
-}
-
-/** Returns false when the actor's clock was already in the requested state. */
-export function applyClockAction(
+/** Idempotent on `request.changeId`. Returns whether the user's entries changed. */
+export async function storeTap(
   context: WriteContext,
-  action: ClockAction,
-  appointmentId: string,
-  performedAt: string,
+  userId: string,
+  request: TapRequest,
 ): Promise<boolean> {
-  const updateClock = action === 'clock_started' ? startClock : stopClock;
-  return updateClock(context, appointmentId, performedAt);
+  const { tx, companyId, now } = context;
+  const requestedTap = buildTap(request, randomUUID());
+  assertValidTap(requestedTap, now);
+  const tap = checkTapTime(requestedTap, now);
+
+  if (tap.type === 'start' && tap.kind === 'work' && tap.appointmentId !== null) {
+    await tx
+      .update(participants)
+      .set({ firstStartedAt: sql`least(${participants.firstStartedAt}, ${tap.at})` })
+      .where(filterByParticipant(tap.appointmentId, userId));
+  }
+
+  const before = await lockFacts(tx, userId, tap.at);
+  const { rowCount } = await tx
+    .insert(clockTaps)
+    .values({ ...tap, companyId, userId })
+    .onConflictDoNothing();
+  return rowCount === 1 && storeEntries(context, userId, { before, after: [...before, tap] });
 }
 
-/** For a user who loses access, and whose phone can therefore send no Stop. */
+/** Work on an appointment is part of its history. Any other tap only changes the hours. */
+export async function publishTap(
+  context: WriteContext,
+  request: TapRequest,
+  phoneAudience: string[],
+): Promise<void> {
+  const { type, kind, appointmentId } = request;
+  if (type === 'proposal' || kind !== 'work' || !appointmentId) {
+    const change = { recordType: 'time_entry' as const, recordIds: [], phoneAudience };
+    queueNotifications(context.tx, context.companyId, change);
+    return;
+  }
+  await recordChange(context, {
+    recordType: 'appointment',
+    recordIds: [appointmentId],
+    action: type === 'start' ? 'clock_started' : 'clock_stopped',
+    performedAt: getPerformedAt(request, context.now),
+    phoneAudience,
+  });
+}
+
+/** Accepts former assignees, so that hours recorded offline survive a reassignment or deletion. */
+export async function recordOwnTap(context: WriteContext, request: TapInput): Promise<void> {
+  const { tx, actor } = context;
+  if (request.appointmentId) {
+    const isOwn = filterByParticipant(request.appointmentId, actor.userId);
+    requireRow(await tx.select().from(participants).where(and(isOwn, WAS_EVER_ASSIGNED)));
+  }
+  // A request that release 1.1.0 processed left no tap by which to recognize its repeat.
+  if ((await claimAction(context, request)) && (await storeTap(context, actor.userId, request))) {
+    await publishTap(context, request, [actor.userId]);
+  }
+}
+
+/** For a user who loses access. Their phone's Stop still takes precedence if it ever arrives. */
 export async function stopUserClock(context: WriteContext, userId: string): Promise<void> {
-  const appointmentId = await stopRunningEntry(context.tx, userId, context.now.toISOString());
-  if (appointmentId !== undefined) {
-    await recordChange(context, {
-      recordType: 'appointment',
-      recordIds: [appointmentId],
-      action: 'clock_stopped',
-    });
+  const { tx, now } = context;
+  const entry = findRunningEntry(deriveEntries(await lockFacts(tx, userId, now)));
+  if (entry !== undefined) {
+    const { kind, appointmentId } = entry;
+    const at = now.toISOString();
+    const request: TapRequest = { changeId: randomUUID(), type: 'cutoff', kind, appointmentId, at };
+    await storeTap(context, userId, request);
+    await publishTap(context, request, []);
   }
 }

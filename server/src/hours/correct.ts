@@ -1,82 +1,123 @@
-import { createApiError } from '@crewdocket/domain/errors';
-import { validateCorrectedTimes } from '@crewdocket/domain/rules/timeEntries';
-import type { TimeEntry, TimeEntryCorrection } from '@crewdocket/domain/schemas/timeEntry';
-import { and, eq, gt, isNull, ne, or, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 
-import { assertCurrentRevision, listEditedFields } from '../changes/edits';
-import { recordChange } from '../changes/recordChange';
-import type { WriteContext } from '../context';
+import { createApiError, createInputError } from '@crewdocket/domain/errors';
+import {
+  buildAddition,
+  buildCorrection,
+  buildDeletion,
+} from '@crewdocket/domain/rules/hours/corrections';
+import { deriveEntries } from '@crewdocket/domain/rules/hours/deriveEntries';
+import type {
+  TimeEntry,
+  TimeEntryCorrection,
+  TimeEntryDecision,
+  TimeEntryInput,
+} from '@crewdocket/domain/schemas/timeEntry';
+import { min } from 'date-fns/min';
+import { eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
+
 import { getTimeEntry } from './entries';
-import { countMinutes } from './period';
+import {
+  filterByCorrection,
+  saveCorrection,
+  withdrawCorrection,
+  type LockedEntry,
+} from './saveCorrection';
+import { lockFacts } from './storeEntries';
+import { assertCurrentRevision, listEditedFields } from '../changes/edits';
+import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
-import { acquireTransactionLock } from '../db/locks';
-import { requireRow } from '../db/rows';
+import { requireRow, type Creation } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
+import { timeCorrections } from '../db/schema/clockFacts';
 import { timeEntries } from '../db/schema/timeEntries';
+import { users } from '../db/schema/users';
 
-/** Throws when the entry shares a minute with another of its person, which would count twice. */
-async function assertNoOverlap(
-  tx: Transaction,
-  entry: { id: string; userId: string; startedAt: string; stoppedAt: string },
-): Promise<void> {
-  // Without the lock, concurrent corrections of two entries would not see each other.
-  await acquireTransactionLock(tx, { key: `hours:${entry.userId}` });
-
-  // least() ignores null, so a running clock overlaps everything after its start.
-  const sharedMinutes = countMinutes(
-    sql`greatest(${timeEntries.startedAt}, ${entry.startedAt})`,
-    sql`least(${timeEntries.stoppedAt}, ${entry.stoppedAt})`,
-  );
-  const isOverlap = and(
-    eq(timeEntries.userId, entry.userId),
-    ne(timeEntries.id, entry.id),
-    or(isNull(timeEntries.stoppedAt), gt(timeEntries.stoppedAt, entry.startedAt)),
-    gt(sharedMinutes, 0),
-  );
-  const [overlap] = await tx
-    .select({ title: appointments.title })
-    .from(timeEntries)
-    .innerJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
-    .where(isOverlap);
-  if (overlap !== undefined) {
-    const message = `These times overlap this person's hours on “${overlap.title}”.`;
-    throw createApiError('conflict', { message });
+/** A deleted appointment is accepted, because its hours still count. */
+async function assertAppointmentExists(tx: Transaction, id?: string | null): Promise<void> {
+  if (id && (await tx.$count(appointments, eq(appointments.id, id))) === 0) {
+    throw createInputError({ appointmentId: 'Choose the job' });
   }
+}
+
+async function lockEntry(
+  tx: Transaction,
+  id: string,
+  edit: { revision: number; startedAt?: string },
+): Promise<LockedEntry> {
+  const { userId, startedAt } = await getTimeEntry(tx, id);
+  const [stored] = await tx.select().from(timeCorrections).where(filterByCorrection(userId, id));
+  const changedFrom = min(compact([startedAt, edit.startedAt, stored?.replacedFrom]));
+  const facts = await lockFacts(tx, userId, changedFrom);
+
+  // Read again, because a tap or another manager may have held the lock.
+  assertCurrentRevision(await getTimeEntry(tx, id), edit.revision);
+  const entry = requireRow(deriveEntries(facts).filter((derived) => derived.id === id));
+  return { userId, facts, entry };
+}
+
+export async function createTimeEntry(
+  context: WriteContext,
+  { id = randomUUID(), userId, ...fields }: TimeEntryInput,
+): Promise<Creation<TimeEntry>> {
+  const { tx, now } = context;
+  // Someone who has left is accepted, because their last days may still be unpaid.
+  if ((await tx.$count(users, eq(users.id, userId))) === 0) {
+    throw createInputError({ userId: 'Choose a person' });
+  }
+  await assertAppointmentExists(tx, fields.appointmentId);
+
+  const facts = await lockFacts(tx, userId, fields.startedAt);
+  const isNew = (await tx.$count(timeEntries, eq(timeEntries.id, id))) === 0;
+  if (isNew) {
+    await saveCorrection(context, { userId, facts }, buildAddition(id, fields, { facts, now }));
+  }
+  return { record: await getTimeEntry(tx, id), isNew };
 }
 
 export async function correctTimeEntry(
   context: WriteContext,
   id: string,
-  { revision, ...fields }: TimeEntryCorrection,
+  { revision, isLengthConfirmed, ...fields }: TimeEntryCorrection,
 ): Promise<TimeEntry> {
-  const { tx, actor, now } = context;
-  const current = requireRow(
-    await tx.select().from(timeEntries).where(eq(timeEntries.id, id)).for('no key update'),
-  );
-  assertCurrentRevision(current, revision);
+  const { tx, now } = context;
+  const locked = await lockEntry(tx, id, { ...fields, revision });
+  const { entry, facts } = locked;
+  await assertAppointmentExists(tx, fields.appointmentId);
 
-  const editedFields = listEditedFields(current, fields);
-  if (editedFields.length === 0) {
-    return getTimeEntry(tx, id);
+  if (isLengthConfirmed || listEditedFields(entry, fields).length > 0) {
+    const correction = buildCorrection(entry, { ...fields, isLengthConfirmed }, { facts, now });
+    await saveCorrection(context, locked, correction);
   }
-  const times = validateCorrectedTimes({ ...current, ...fields }, now);
-  await assertNoOverlap(tx, { ...current, ...times });
-
-  await tx
-    .update(timeEntries)
-    .set({
-      ...times,
-      correctedAt: now.toISOString(),
-      correctedByName: actor.displayName,
-      revision: revision + 1,
-    })
-    .where(eq(timeEntries.id, id));
-  await recordChange(context, {
-    recordType: 'time_entry',
-    recordIds: [id],
-    action: 'edited',
-    details: { fields: editedFields },
-    phoneAudience: [current.userId],
-  });
   return getTimeEntry(tx, id);
+}
+
+export async function decideTimeEntry(
+  context: WriteContext,
+  id: string,
+  { decision, revision }: TimeEntryDecision,
+): Promise<void> {
+  const locked = await lockEntry(context.tx, id, { revision });
+  const { entry, facts } = locked;
+  const knowledge = { facts, now: context.now };
+
+  switch (decision) {
+    case 'confirm': {
+      // Only these two flags put the entry's length before the manager.
+      const isLengthConfirmed = entry.flag === 'overlong' || entry.flag === 'proposed';
+      const correction = buildCorrection(entry, { isLengthConfirmed }, knowledge);
+      return saveCorrection(context, locked, correction);
+    }
+    case 'delete':
+      return saveCorrection(context, locked, buildDeletion(entry, knowledge));
+    case 'use_phone':
+      if (entry.flag !== 'phone_disagrees') {
+        throw createApiError('conflict', { message: 'The phone has no other times for this.' });
+      }
+      // An entry that replaces no tap has no earlier form, so it gives way as a whole.
+      return entry.replacedTapId === null
+        ? saveCorrection(context, locked, buildDeletion(entry, knowledge))
+        : withdrawCorrection(context, locked);
+  }
 }

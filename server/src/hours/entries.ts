@@ -1,12 +1,12 @@
-import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
+import type { Page, PageQuery, TimeRange } from '@crewdocket/domain/schemas/query';
 import type { HoursFilter, TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, ne, sql } from 'drizzle-orm';
 
 import {
-  countMinutes,
   countMinutesInPeriod,
   filterRunningEntries,
   filterStoppedEntries,
+  PERSON_NAME,
 } from './period';
 import { DISPLAYED_CLIENT } from '../appointments/select';
 import type { Transaction } from '../db/database';
@@ -15,39 +15,43 @@ import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
 import { timeEntries } from '../db/schema/timeEntries';
-import { selectDisplayName } from '../work/assignees';
+import { users } from '../db/schema/users';
 
-const WHOLE_DURATION = countMinutes(timeEntries.startedAt, timeEntries.stoppedAt);
+const ALL_TIME = { from: '-infinity', to: 'infinity' };
+
 const APPOINTMENT_STATUS = sql<TimeEntry['appointmentStatus']>`
   case when ${appointments.deletedAt} is null then ${appointments.status} end`;
 
-function selectEntries(tx: Transaction, minutes: SQL<number | null> = WHOLE_DURATION) {
+function selectEntries(tx: Transaction, period: TimeRange) {
   return tx
     .select({
       ...getTableColumns(timeEntries),
-      personName: selectDisplayName(timeEntries.userId),
+      personName: sql<string>`(
+        select ${PERSON_NAME} from ${users} where ${users.id} = ${timeEntries.userId}
+      )`,
       appointmentStatus: APPOINTMENT_STATUS,
-      title: appointments.title,
+      title: sql<string>`coalesce(${appointments.title}, '')`,
       client: DISPLAYED_CLIENT,
       projectName: sql<string>`coalesce(${projects.name}, '')`,
-      minutes,
+      minutes: countMinutesInPeriod(period),
     })
     .from(timeEntries)
-    .innerJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
+    .leftJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
     .leftJoin(projects, eq(projects.id, appointments.projectId));
 }
 
 export async function getTimeEntry(tx: Transaction, id: string): Promise<TimeEntry> {
-  return requireRow(await selectEntries(tx).where(eq(timeEntries.id, id)));
+  return requireRow(await selectEntries(tx, ALL_TIME).where(eq(timeEntries.id, id)));
 }
 
 export function listStoppedEntries(
   tx: Transaction,
-  query: HoursFilter & PageQuery,
+  query: HoursFilter & PageQuery & { includeDeleted?: boolean },
   direction: 'asc' | 'desc',
 ): Promise<Page<TimeEntry>> {
-  return fetchPage(selectEntries(tx, countMinutesInPeriod(query)), {
-    where: filterStoppedEntries(query),
+  const isListed = query.includeDeleted ? undefined : ne(timeEntries.state, 'deleted');
+  return fetchPage(selectEntries(tx, query), {
+    where: and(filterStoppedEntries(query), isListed),
     order: {
       columns: [timeEntries.stoppedAt, timeEntries.id],
       direction,
@@ -59,5 +63,18 @@ export function listStoppedEntries(
 }
 
 export function listRunningEntries(tx: Transaction, filter: HoursFilter): Promise<TimeEntry[]> {
-  return selectEntries(tx).where(filterRunningEntries(filter)).orderBy(timeEntries.startedAt);
+  return selectEntries(tx, filter)
+    .where(filterRunningEntries(filter))
+    .orderBy(timeEntries.startedAt);
+}
+
+export function listFlaggedEntries(
+  tx: Transaction,
+  filter: HoursFilter,
+  limit: number,
+): Promise<TimeEntry[]> {
+  return selectEntries(tx, filter)
+    .where(and(filterStoppedEntries(filter), isNotNull(timeEntries.flag)))
+    .orderBy(timeEntries.stoppedAt)
+    .limit(limit);
 }

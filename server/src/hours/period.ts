@@ -1,25 +1,31 @@
-import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
-import { and, gt, isNull, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 
 import { filterByValue } from '../db/filters';
 import { appointments } from '../db/schema/appointments';
 import { timeEntries } from '../db/schema/timeEntries';
+import { users } from '../db/schema/users';
 
-/** Drops the seconds of both times, so that the result agrees with the displayed clock times. */
-export function countMinutes(start: SQLWrapper, end: SQLWrapper): SQL<number | null> {
-  const duration = sql`date_trunc('minute', ${end}) - date_trunc('minute', ${start})`;
-  return sql`(date_part('epoch', ${duration}) / 60)::integer`;
-}
+/** Hours keep the name of someone who has deleted their account. */
+export const PERSON_NAME = sql<string>`coalesce(${users.payrollName}, ${users.displayName})`;
 
-/** The part of an entry that lies inside the period. Null while its clock runs. */
-export function countMinutesInPeriod({ from, to }: TimeRange): SQL<number | null> {
-  const { startedAt, stoppedAt } = timeEntries;
-  return countMinutes(
-    sql`greatest(${startedAt}, ${from})`,
-    // Not least(), which would replace a null end with the end of the period.
-    sql`case when ${stoppedAt} > ${to} then ${to} else ${stoppedAt} end`,
-  );
+const PROJECT_ID = sql`(
+  select ${appointments.projectId} from ${appointments}
+  where ${appointments.id} = ${timeEntries.appointmentId}
+)`;
+
+/**
+ * The counted minutes of an entry that lie inside the period, or null while its clock runs. As in
+ * the domain's `countMinutes`, the seconds of both times are dropped.
+ */
+export function countMinutesInPeriod(period: Record<'from' | 'to', string | SQL>) {
+  const start = sql`date_trunc('minute', greatest(${timeEntries.startedAt}, ${period.from}))`;
+  const end = sql`date_trunc('minute', least(${timeEntries.stoppedAt}, ${period.to}))`;
+  return sql<number | null>`case ${timeEntries.state}
+    when 'counted' then (date_part('epoch', ${end} - ${start}) / 60)::integer
+    when 'running' then null
+    else 0
+  end`;
 }
 
 function filterEntries({ to, userId, projectId }: HoursFilter, endCondition: SQL) {
@@ -27,7 +33,7 @@ function filterEntries({ to, userId, projectId }: HoursFilter, endCondition: SQL
     endCondition,
     lt(timeEntries.startedAt, to),
     filterByValue(timeEntries.userId, userId),
-    filterByValue(appointments.projectId, projectId),
+    projectId === undefined ? undefined : eq(PROJECT_ID, projectId),
   );
 }
 

@@ -1,9 +1,9 @@
 import type { HoursFilter, HoursSummary } from '@crewdocket/domain/schemas/timeEntry';
-import { desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { groupBy, sumBy } from 'es-toolkit';
 
 import { listRunningEntries } from './entries';
-import { countMinutesInPeriod, filterStoppedEntries } from './period';
+import { countMinutesInPeriod, filterStoppedEntries, PERSON_NAME } from './period';
 import { DISPLAYED_CLIENT, EFFECTIVE_CLIENT_ID } from '../appointments/select';
 import type { Transaction } from '../db/database';
 import { appointments } from '../db/schema/appointments';
@@ -15,7 +15,7 @@ import { users } from '../db/schema/users';
 // Repeats each entry for the three totals that it adds to. A client that was typed as plain text
 // has no id, so its name groups the entries.
 const TOTALS_OF_ENTRY = sql`(values
-  ('byPerson', ${users.id}::text, ${users.displayName}),
+  ('byPerson', ${users.id}::text, ${PERSON_NAME}),
   ('byProject', ${projects.id}::text, ${projects.name}),
   ('byClient', coalesce(${clients.id}::text, lower(${DISPLAYED_CLIENT})),
     coalesce(nullif(${clients.name}, ''), ${DISPLAYED_CLIENT}))
@@ -30,11 +30,11 @@ function selectTotals(tx: Transaction, filter: HoursFilter) {
     .select({ dimension, id, name, minutes })
     .from(timeEntries)
     .innerJoin(users, eq(users.id, timeEntries.userId))
-    .innerJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
+    .leftJoin(appointments, eq(appointments.id, timeEntries.appointmentId))
     .leftJoin(projects, eq(projects.id, appointments.projectId))
     .leftJoin(clients, eq(clients.id, EFFECTIVE_CLIENT_ID))
     .crossJoinLateral(TOTALS_OF_ENTRY)
-    .where(filterStoppedEntries(filter))
+    .where(and(filterStoppedEntries(filter), eq(timeEntries.state, 'counted')))
     .groupBy(dimension, id)
     .orderBy(desc(minutes), name);
 }

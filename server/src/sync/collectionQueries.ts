@@ -12,6 +12,7 @@ import { selectSyncedAlerts } from '../alerts/queries';
 import { selectSyncedAccount } from '../auth/syncedAccount';
 import type { RecordQuery } from '../db/recordQuery';
 import { participants } from '../db/schema/appointments';
+import { selectClockFacts } from '../hours/facts';
 import { selectSyncedReports } from '../reports/queries';
 import { selectSyncedTemplates } from '../templates/queries';
 import { selectSyncedTimeOff } from '../timeOff/queries';
@@ -25,6 +26,7 @@ export const COLLECTION_QUERIES: {
   activities: selectActivitiesWithOverdue,
   alerts: selectSyncedAlerts,
   appointments: selectAppointmentsWithOverdue,
+  clockFacts: selectClockFacts,
   deletedAppointments: (tx, scope) => selectDeletedAppointments(tx, scope, DELETION_JSON),
   reports: selectSyncedReports,
   templates: selectSyncedTemplates,

@@ -1,8 +1,10 @@
-import { isNull, sql } from 'drizzle-orm';
+import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
+import { isNotNull, isNull, sql } from 'drizzle-orm';
 import {
   check,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -11,20 +13,26 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import { appointments } from './appointments';
-import { defineCompanyPolicy, defineIdColumn, instant } from './columns';
+import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
 import { defineReference } from './companies';
 import { users } from './users';
 
-/** One period of one user's work on an appointment. `stoppedAt` is null while the clock runs. */
+/** The stored result of `deriveEntries` over the tables of `clockFacts`, for totals and lists. */
 export const timeEntries = pgTable(
   'time_entries',
   {
     id: defineIdColumn(),
     companyId: uuid().notNull(),
-    appointmentId: uuid().notNull(),
+    appointmentId: uuid(),
     userId: uuid().notNull(),
     startedAt: instant().notNull(),
     stoppedAt: instant(),
+    kind: text().$type<TimeEntry['kind']>().notNull().default('work'),
+    note: defineOptionalText(),
+    origin: text().$type<TimeEntry['origin']>().notNull().default('clock'),
+    state: text().$type<TimeEntry['state']>().notNull().default('counted'),
+    flag: text().$type<TimeEntry['flag']>(),
+    phoneTimes: json().$type<TimeEntry['phoneTimes']>().notNull().default([]),
     correctedAt: instant(),
     correctedByName: text(),
     revision: integer().notNull().default(1),
@@ -42,6 +50,9 @@ export const timeEntries = pgTable(
     index('time_entries_appointment_idx').on(table.appointmentId),
     // An entry has no maximum duration, so only its end bounds a scan of recent periods.
     index('time_entries_period_idx').on(table.companyId, table.stoppedAt, table.startedAt),
+    index('time_entries_flagged_idx')
+      .on(table.companyId, table.stoppedAt)
+      .where(isNotNull(table.flag)),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -18,6 +18,8 @@ export const users = pgTable(
     passwordHash: text().notNull(),
     role: userRole().notNull(),
     displayName: text().notNull(),
+    /** The name that the hours of a deleted account keep. */
+    payrollName: text(),
     phone: defineOptionalText(),
     email: text(),
     emailConfirmedAt: instant(),

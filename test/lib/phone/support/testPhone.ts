@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { asyncNoop, noop } from 'es-toolkit';
 
 import appConfig from '@/app.json' with { type: 'json' };
@@ -27,13 +28,17 @@ export class TestPhone {
   hub = { subscribe: () => ({ reconnectNow: noop, close: noop }) };
   appVersion = appConfig.expo.version;
   isForeground = true;
+  /** How far the device's clock is ahead of the server's. */
+  clockErrorMs = 0;
   /** Replace it to alter the network. */
   sendRequest = fetch;
 
   constructor(server, installationId = randomUUID()) {
     this.serverUrl = server.url;
     this.installationId = installationId;
-    this.clock = createManualClock(() => server.clock.getTime());
+    this.clock = createManualClock(() =>
+      addMilliseconds(server.clock.getTime(), this.clockErrorMs),
+    );
   }
 
   createServices() {

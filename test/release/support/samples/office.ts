@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { PAST_INSTANT, PAST_RANGE } from '../fixtures';
 import { buildCreateInputs, buildEmptyInput, buildPageInput, buildRecordInput } from './helpers';
 
@@ -30,6 +32,12 @@ function buildHoursFilter({ employee, project }) {
   return { ...PAST_RANGE, userId: employee.user.id, projectId: project.id };
 }
 
+const PAST_END = '2020-03-02T11:00:00.000Z';
+
+function buildTimeSubject({ appointment }) {
+  return { kind: 'work', appointmentId: appointment.id, note: 'Forgot to start' };
+}
+
 export const OFFICE_SAMPLES = {
   'clients.list': () => ({ query: { ...buildPageInput().query, search: 'marker' } }),
   'clients.suggest': () => ({ query: { search: 'marker' } }),
@@ -51,14 +59,42 @@ export const OFFICE_SAMPLES = {
 
   'hours.getSummary': (fixture) => ({ query: buildHoursFilter(fixture) }),
   'hours.listEntries': (fixture) => ({
-    query: { ...buildHoursFilter(fixture), ...buildPageInput().query },
+    query: { ...buildHoursFilter(fixture), ...buildPageInput().query, includeDeleted: true },
   }),
+  'hours.getTimesheet': (fixture) => ({ query: buildHoursFilter(fixture) }),
+  'hours.listChecks': (fixture) => ({ query: buildHoursFilter(fixture) }),
+  'hours.createEntry': (fixture) =>
+    buildCreateInputs(fixture.timeEntry, {
+      ...buildTimeSubject(fixture),
+      userId: fixture.employee.user.id,
+      startedAt: PAST_RANGE.from,
+      stoppedAt: PAST_INSTANT,
+      isLengthConfirmed: true,
+    }),
+  'hours.decideEntry': ({ timeEntry }) =>
+    buildRecordInput(timeEntry, { decision: 'delete', revision: timeEntry.revision }),
+  'hours.recordTap': (fixture) =>
+    [randomUUID(), fixture.changeId].map((changeId) => ({
+      body: {
+        ...buildTimeSubject(fixture),
+        changeId,
+        type: 'proposal',
+        at: PAST_INSTANT,
+        endedAt: PAST_END,
+        isTimeDoubtful: false,
+      },
+    })),
+  'hours.getTravelRule': buildEmptyInput,
+  'hours.setTravelRule': () => ({ body: { maxGapMinutes: 30 } }),
+  'hours.exportXlsx': (fixture) => ({ query: buildHoursFilter(fixture) }),
   'hours.getEntry': ({ timeEntry }) => buildRecordInput(timeEntry),
-  'hours.correctEntry': ({ timeEntry }) =>
-    buildRecordInput(timeEntry, {
+  'hours.correctEntry': (fixture) =>
+    buildRecordInput(fixture.timeEntry, {
+      ...buildTimeSubject(fixture),
       startedAt: PAST_INSTANT,
-      stoppedAt: '2020-03-02T11:00:00.000Z',
-      revision: timeEntry.revision,
+      stoppedAt: PAST_END,
+      isLengthConfirmed: false,
+      revision: fixture.timeEntry.revision,
     }),
   'hours.exportCsv': (fixture) => ({ query: { ...buildHoursFilter(fixture), locale: 'en-GB' } }),
 

@@ -56,7 +56,7 @@ function buildAppointmentInput({ appointment }) {
 /** A new action, and one that repeats `processedChangeId`. */
 function buildQueuedActions(record, processedChangeId, fields = {}) {
   return [randomUUID(), processedChangeId].map((changeId) =>
-    buildRecordInput(record, { ...fields, changeId, at: PAST_INSTANT }),
+    buildRecordInput(record, { ...fields, changeId, at: PAST_INSTANT, isTimeDoubtful: false }),
   );
 }
 
@@ -104,7 +104,7 @@ export const PLANNING_SAMPLES = {
   'appointments.update': buildAppointmentUpdate,
   'appointments.delete': buildAppointmentInput,
   'appointments.changeStatus': ({ appointment, changeId }) =>
-    buildQueuedActions(appointment, changeId, { status: 'done' }),
+    buildQueuedActions(appointment, changeId, { status: 'done', keepsClock: false }),
   'appointments.startClock': ({ appointment, changeId }) =>
     buildQueuedActions(appointment, changeId),
   'appointments.stopClock': ({ appointment, changeId }) =>

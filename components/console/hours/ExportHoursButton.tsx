@@ -1,0 +1,79 @@
+import { formatCount } from '@crewdocket/domain/format';
+import { CHECK_TITLES } from '@crewdocket/domain/rules/hours/checks';
+import type { HoursCheckList } from '@crewdocket/domain/schemas/hoursCheck';
+import { countBy } from 'es-toolkit/array/countBy';
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Column, Row } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useExportHours, useHoursChecks } from '@/hooks/console/hours';
+import type { HoursParams } from '@/hooks/console/useHoursParams';
+import { formatDateRange } from '@/lib/console/dateRange';
+
+const FORMATS = [
+  { format: 'csv', label: 'Export CSV', variant: 'secondary' },
+  { format: 'xlsx', label: 'Export for Excel', variant: 'primary' },
+] as const;
+
+function OpenChecks({ items }: HoursCheckList) {
+  if (items.length === 0) {
+    return <Banner tone="success">Nothing is left to check.</Banner>;
+  }
+
+  const countsByTitle = countBy(items, ({ reason }) => CHECK_TITLES[reason]);
+  return (
+    <Column gap={8}>
+      <Banner title={`${formatCount(items.length, 'thing is', 'things are')} still to check.`}>
+        The totals may change.
+      </Banner>
+      {Object.entries(countsByTitle).map(([title, count]) => (
+        <Row key={title} justify="space-between">
+          <AppText>{title}</AppText>
+          <AppText weight="semibold">{count}</AppText>
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+export function ExportHoursButton({ params: { filter, dateRange } }: { params: HoursParams }) {
+  const formatter = useFormatter();
+  const checks = useHoursChecks(filter);
+  const exportHours = useExportHours(filter, `hours_${dateRange.from}_${dateRange.to}`);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
+
+  const buttons = FORMATS.map(({ format, ...buttonProps }) => (
+    <Button
+      key={format}
+      {...buttonProps}
+      loading={exportHours.isPending && exportHours.variables === format}
+      onPress={() => exportHours.mutate(format, { onSuccess: closeDialog })}
+    />
+  ));
+
+  return (
+    <>
+      <Button label="Export" icon="download" variant="secondary" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Dialog
+          title="Export hours"
+          overline={formatDateRange(dateRange, formatter)}
+          footer={buttons}
+          onClose={closeDialog}
+        >
+          <AppText color="muted">
+            The Excel workbook has the totals by person, the timesheet, every entry and what is
+            still to check. The CSV has the entries.
+          </AppText>
+          <QueryView query={checks}>{(list) => <OpenChecks {...list} />}</QueryView>
+        </Dialog>
+      )}
+    </>
+  );
+}

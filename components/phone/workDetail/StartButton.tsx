@@ -1,0 +1,48 @@
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { differenceInHours } from 'date-fns/differenceInHours';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useWorkActions } from '@/hooks/phone/agenda';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { showErrorToast } from '@/lib/toasts';
+
+/** Arriving this early for an appointment just after midnight is no mistake. */
+const EARLY_START_HOURS = 2;
+
+type StartButtonProps = { appointment: Appointment } & Pick<ButtonProps, 'variant' | 'style'>;
+
+/** Asks first when the appointment belongs to a later day, such as the next visit of a series. */
+export function StartButton({ appointment: { id, startsAt }, ...buttonProps }: StartButtonProps) {
+  const now = useCurrentTime();
+  const { formatInstant } = useFormatter();
+  const { startAppointment } = useWorkActions();
+  const { confirm, confirmDialog } = useConfirmDialog();
+
+  async function confirmAndStart(): Promise<void> {
+    const isLaterDay =
+      !isSameDay(startsAt, now) && differenceInHours(startsAt, now) >= EARLY_START_HOURS;
+    const prompt = {
+      title: 'This job is not for today',
+      message: `It is planned for ${formatInstant(startsAt, 'dateTime')}. Starting it now runs your clock and removes its reminder.`,
+      confirmLabel: 'Start anyway',
+    };
+    if (!isLaterDay || (await confirm(prompt))) {
+      await startAppointment(id);
+    }
+  }
+
+  return (
+    <>
+      <Button
+        {...buttonProps}
+        label="Start"
+        icon="play"
+        onPress={() => void confirmAndStart().catch(showErrorToast)}
+      />
+      {confirmDialog}
+    </>
+  );
+}

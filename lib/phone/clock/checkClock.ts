@@ -1,0 +1,80 @@
+// Learns how far the device's clock is from the server's.
+import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { zip } from 'es-toolkit/array/zip';
+
+import { applyAdjustments, getAdjustmentKey, saveClockState, type ClockState } from './clockState';
+import { judgeStamps } from './judgeStamps';
+import { updateCache, type EngineContext, type EngineState } from '../engineContext';
+import { createErrorLogger } from '../errorLog';
+
+/** A smaller error is left alone, so that the offset does not follow the network's jitter. */
+const TOLERANCE_MS = 10_000;
+
+/** Above the timeout of a request, so it means a suspended app or a clock that just changed. */
+const MAX_EXCHANGE_MS = 30_000;
+
+function listQueuedStamps({ actions, reports }: EngineState) {
+  const actionStamps = actions.map(({ id, sequence, performedAt, clockReading }) => ({
+    id,
+    sequence,
+    at: performedAt,
+    reading: clockReading ?? performedAt,
+  }));
+  const reportStamps = reports.flatMap(({ localId: id, sequence, status, submittedAt: at }) =>
+    status === 'queued' && at !== null ? { id, sequence, at, reading: at } : [],
+  );
+  return sortBy([...actionStamps, ...reportStamps], ['sequence']);
+}
+
+function shiftClock({ store, services }: EngineContext, shiftMs: number): void {
+  const state = store.getState();
+  const stamps = listQueuedStamps(state);
+  const verdicts = judgeStamps(
+    stamps.map(({ reading }) => Date.parse(reading)),
+    {
+      shiftMs,
+      earliestMs: state.clockCheckedAt === null ? undefined : Date.parse(state.clockCheckedAt),
+      latestMs: services.clock.getTime().getTime() + shiftMs,
+    },
+  );
+
+  const clock: ClockState = { offsetMs: state.clock.offsetMs + shiftMs, adjustments: {} };
+  for (const [stamp, { isShifted, isDoubtful }] of zip(stamps, verdicts)) {
+    const key = getAdjustmentKey(stamp.id, stamp.sequence);
+    clock.adjustments[key] = {
+      at: isShifted ? shiftInstant(stamp.reading, shiftMs) : stamp.at,
+      isDoubtful: isDoubtful || (state.clock.adjustments[key]?.isDoubtful ?? false),
+    };
+  }
+  store.setState({ clock, ...applyAdjustments(state, clock) });
+}
+
+/** Sends a request whose response has the server's time, and corrects the engine's clock by it. */
+export async function requestWithClockCheck<Response extends { serverTime: string }>(
+  context: EngineContext,
+  sendRequest: () => Promise<Response>,
+): Promise<Response> {
+  const { services, store } = context;
+  const sentAtMs = services.clock.getTime().getTime();
+  const response = await sendRequest();
+  const durationMs = services.clock.getTime().getTime() - sentAtMs;
+  if (durationMs < 0 || durationMs > MAX_EXCHANGE_MS) {
+    return requestWithClockCheck(context, sendRequest);
+  }
+
+  const { serverTime } = response;
+  const errorMs = Math.round(Date.parse(serverTime) - sentAtMs - durationMs / 2);
+  if (Math.abs(errorMs) > TOLERANCE_MS + durationMs / 2) {
+    await context.enqueueRecordTask(async () => shiftClock(context, errorMs));
+  }
+
+  // The check counts only once its result is stored, or a relaunch would trust the wrong offset.
+  const { clockCheckedAt } = store.getState();
+  const isRecent = clockCheckedAt !== null && differenceInMinutes(serverTime, clockCheckedAt) === 0;
+  await saveClockState(context)
+    .then(() => (isRecent ? undefined : updateCache(context, { clockCheckedAt: serverTime })))
+    .catch(createErrorLogger(services, 'Save the clock offset'));
+  return response;
+}

@@ -1,0 +1,71 @@
+import type { MissingHoursCheck } from '@crewdocket/domain/schemas/hoursCheck';
+import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+
+import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../../appointments/select';
+import type { WriteContext } from '../../context';
+import { filterByRange, filterByValue } from '../../db/filters';
+import { appointments } from '../../db/schema/appointments';
+import { projects } from '../../db/schema/projects';
+import { timeEntries } from '../../db/schema/timeEntries';
+import { users } from '../../db/schema/users';
+import { PERSON_NAME } from '../period';
+
+// Subqueries per appointment, because a join can be planned as a read of the whole history. Even a
+// deleted entry settles the question, since a manager has then decided it.
+const ASSIGNEES_WITHOUT_HOURS = sql`(
+  select unnest(${APPOINTMENT_ASSIGNEE_IDS})
+  except
+  select ${timeEntries.userId} from ${timeEntries}
+  where ${timeEntries.appointmentId} = ${appointments.id} and ${timeEntries.kind} = 'work'
+) as assignee(id)`;
+
+/** Looks a day ahead, which bounds the scan. Adding the entry checks for overlaps again. */
+const HAS_OVERLAPPING_ENTRY = sql`(
+  select true from ${timeEntries}
+  where ${timeEntries.userId} = ${users.id}
+    and ${timeEntries.state} in ('counted', 'unconfirmed') and ${timeEntries.origin} <> 'gap'
+    and ${timeEntries.startedAt} < ${appointments.endsAt}
+    and ${timeEntries.stoppedAt} >= ${appointments.startsAt} + interval '1 minute'
+    and ${timeEntries.stoppedAt} < ${appointments.endsAt} + interval '24 hours'
+  limit 1
+) is not null`;
+
+export async function listMissingHours(
+  { tx, now }: WriteContext,
+  filter: HoursFilter,
+  limit: number,
+): Promise<MissingHoursCheck[]> {
+  const rows = await tx
+    .select({
+      userId: users.id,
+      personName: PERSON_NAME,
+      appointmentId: appointments.id,
+      title: appointments.title,
+      client: DISPLAYED_CLIENT,
+      at: appointments.startsAt,
+      endsAt: appointments.endsAt,
+      isPlannedTimeFree: sql<boolean>`
+        ${appointments.endsAt} <= ${now.toISOString()} and not ${HAS_OVERLAPPING_ENTRY}`,
+    })
+    .from(appointments)
+    .crossJoinLateral(ASSIGNEES_WITHOUT_HOURS)
+    .innerJoin(users, eq(users.id, sql`assignee.id`))
+    .leftJoin(projects, eq(projects.id, appointments.projectId))
+    .where(
+      and(
+        filterByRange(appointments.startsAt, filter),
+        eq(appointments.status, 'done'),
+        isNull(appointments.deletedAt),
+        filterByValue(appointments.projectId, filter.projectId),
+        filterByValue(users.id, filter.userId),
+      ),
+    )
+    .orderBy(appointments.startsAt)
+    .limit(limit);
+  return rows.map((row) => ({
+    ...row,
+    id: `${row.appointmentId}/${row.userId}`,
+    reason: 'no_hours',
+  }));
+}
