@@ -15,6 +15,7 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   invoiced: 'Marked as invoiced',
   join_code_regenerated: 'Join code regenerated',
   mailed: 'Sent by e-mail',
+  merged: 'Merged with a duplicate',
   password_changed: 'Password changed',
   phone_times_used: 'Returned to the phone’s times',
   photo_received: 'Photo received',

@@ -5,17 +5,21 @@ import { RecordHeader } from '@/components/console/RecordHeader';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/States';
+import { pickClientFile } from '@/lib/console/clientFile';
 import { generateId } from '@/lib/console/generateId';
-import { pickCsvFile } from '@/lib/console/pickCsvFile';
 import { showErrorToast } from '@/lib/toasts';
 
+import { EarlierImports } from './EarlierImports';
 import { FileImport } from './FileImport';
 
 export function ClientImportScreen() {
   const [selection, setSelection] = useState<{ id: string; file: File }>();
 
   function chooseFile(): void {
-    pickCsvFile().then((file) => file && setSelection({ id: generateId(), file }), showErrorToast);
+    pickClientFile().then(
+      (file) => file && setSelection({ id: generateId(), file }),
+      showErrorToast,
+    );
   }
 
   return (
@@ -29,17 +33,22 @@ export function ClientImportScreen() {
         )}
       </RecordHeader>
       {selection ? (
-        <FileImport key={selection.id} file={selection.file} />
+        <FileImport
+          key={selection.id}
+          file={selection.file}
+          onUndone={() => setSelection(undefined)}
+        />
       ) : (
         <Card>
           <EmptyView
             icon="upload"
-            title="Choose a CSV file"
-            message="Save your list from Excel or your accounting program as CSV, with one client a row. You see a preview before anything is added."
+            title="Choose an Excel or CSV file"
+            message="Use your own list, or an export from Google Contacts, Outlook or your accounting program. You see a preview before anything is added."
             action={<Button label="Choose file" icon="file" onPress={chooseFile} />}
           />
         </Card>
       )}
+      {!selection && <EarlierImports />}
     </ConsolePage>
   );
 }

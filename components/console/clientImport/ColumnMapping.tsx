@@ -1,3 +1,4 @@
+import { formatCount } from '@crewdocket/domain/format';
 import {
   IMPORT_FIELDS,
   importFieldSchema,
@@ -5,12 +6,11 @@ import {
   type ImportOptions,
   type ImportResult,
 } from '@crewdocket/domain/schemas/clientImport';
-import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Checkbox } from '@/components/ui/Checkbox';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 
 const FIELD_LABELS: Record<ImportField, string> = {
@@ -21,6 +21,8 @@ const FIELD_LABELS: Record<ImportField, string> = {
   phone: 'Phone',
   email: 'E-mail',
   address: 'Address',
+  secondAddress: 'Address, second choice',
+  thirdAddress: 'Address, third choice',
   coordinates: 'Coordinates',
   lat: 'Latitude',
   lng: 'Longitude',
@@ -28,58 +30,49 @@ const FIELD_LABELS: Record<ImportField, string> = {
 };
 const FIELD_OPTIONS = IMPORT_FIELDS.map((value) => ({ value, label: FIELD_LABELS[value] }));
 
-const ENCODING_OPTIONS = [
-  { value: 'UTF-8', label: 'Unicode (UTF-8)' },
-  { value: 'windows-1252', label: 'Western European' },
-  { value: 'windows-1250', label: 'Central European' },
-  { value: 'windows-1251', label: 'Cyrillic' },
-  { value: 'macintosh', label: 'Western European (Mac)' },
-];
+type Column = ImportResult['columns'][number];
+
+export function getColumnLabel({ header }: Column, index: number): string {
+  return header || `Column ${index + 1}`;
+}
 
 interface ColumnMappingProps {
-  result: ImportResult;
-  /** The user's choices, which are displayed before `result` reflects them. */
+  columns: Column[];
+  /** The user's choices, which are displayed before `columns` reflects them. */
   options: ImportOptions;
   onChange: (update: ImportOptions) => void;
 }
 
-export function ColumnMapping({ result, options, onChange }: ColumnMappingProps) {
-  const fields = result.columns.map(({ field }, index) => options.fields?.[index] ?? field);
-  const detectedEncoding = { value: result.encoding, label: result.encoding };
+export function ColumnMapping({ columns, options, onChange }: ColumnMappingProps) {
+  const fields = columns.map(({ field }, index) => options.fields?.[index] ?? field);
+  const emptyCount = columns.filter(({ example }) => example === '').length;
+
+  function renderColumn(column: Column, index: number) {
+    return (
+      <SelectField
+        key={index}
+        label={getColumnLabel(column, index)}
+        hint={column.example}
+        options={FIELD_OPTIONS}
+        value={fields[index] ?? 'ignored'}
+        containerStyle={styles.field}
+        onChange={(value) =>
+          onChange({ fields: fields.with(index, importFieldSchema.parse(value)) })
+        }
+      />
+    );
+  }
 
   return (
     <Card title="Columns in your file">
       <Row wrap gap={16} align="flex-start">
-        {result.columns.map(({ header, example }, index) => (
-          <SelectField
-            key={index}
-            label={header || `Column ${index + 1}`}
-            hint={example || 'Empty'}
-            options={FIELD_OPTIONS}
-            value={fields[index] ?? 'ignored'}
-            containerStyle={styles.field}
-            onChange={(value) =>
-              onChange({ fields: fields.with(index, importFieldSchema.parse(value)) })
-            }
-          />
-        ))}
+        {columns.map((column, index) => column.example !== '' && renderColumn(column, index))}
       </Row>
-      <Divider />
-      <Row wrap gap={16}>
-        <SelectField
-          label="Character set"
-          hint="Change it if accents look wrong."
-          options={uniqBy([...ENCODING_OPTIONS, detectedEncoding], ({ value }) => value)}
-          value={options.encoding ?? result.encoding}
-          containerStyle={styles.field}
-          onChange={(encoding) => onChange({ encoding })}
-        />
-        <Checkbox
-          label="The file has a row of column names"
-          value={options.hasHeader ?? result.hasHeader}
-          onChange={(hasHeader) => onChange({ hasHeader })}
-        />
-      </Row>
+      {emptyCount > 0 && (
+        <AppText variant="label" color="muted">
+          Not shown: {formatCount(emptyCount, 'empty column')}.
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -4,62 +4,62 @@ import { useRouter } from 'expo-router';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { QueryView } from '@/components/ui/QueryView';
+import { Row } from '@/components/ui/Layout';
+import { LoadingView } from '@/components/ui/States';
 import { useClientImport } from '@/hooks/console/useClientImport';
 import { describeError } from '@/lib/errorMessages';
+import { isTransientError } from '@/lib/queryClient';
 
-import { ColumnMapping } from './ColumnMapping';
-import { ImportSample } from './ImportSample';
+import { FileFormatCard } from './FileFormatCard';
+import { ImportPreview } from './ImportPreview';
 import { ImportSummary } from './ImportSummary';
-import { RefusedRows } from './RefusedRows';
+import { RowNotes } from './RowNotes';
+import { UndoImportButton } from './UndoImportButton';
 
-const NAME_FIELDS = ['name', 'firstName', 'lastName'];
+interface FileImportProps {
+  file: File;
+  onUndone: () => void;
+}
 
-function FinishedImport({ result }: { result: ImportResult }) {
+function FinishedImport({ result, onUndone }: { result: ImportResult; onUndone: () => void }) {
   const router = useRouter();
+  const { importId, newCount } = result;
   return (
     <>
-      <ImportSummary title={`${formatCount(result.newCount, 'client')} imported`} result={result}>
-        <Button label="See clients" onPress={() => router.push('/console/clients')} />
+      <ImportSummary title={`${formatCount(newCount, 'client')} imported`} result={result}>
+        <Row wrap>
+          {importId !== null && (
+            <UndoImportButton id={importId} addedCount={newCount} onUndone={onUndone} />
+          )}
+          <Button label="See clients" onPress={() => router.push('/console/clients')} />
+        </Row>
       </ImportSummary>
-      <RefusedRows rows={result.refusedRows} />
+      <RowNotes result={result} />
     </>
   );
 }
 
-export function FileImport({ file }: { file: File }) {
-  const { preview, importMutation, options, updateOptions, startImport } = useClientImport(file);
+export function FileImport({ file, onUndone }: FileImportProps) {
+  const clientImport = useClientImport(file);
+  const { preview, lastResult, importMutation, options, updateOptions } = clientImport;
+  const error = preview.error ?? importMutation.error;
+  const retryAction = { label: 'Try again', onPress: () => void preview.refetch() };
+
   if (importMutation.data !== undefined) {
-    return <FinishedImport result={importMutation.data} />;
+    return <FinishedImport result={importMutation.data} onUndone={onUndone} />;
   }
-
-  function renderPreview(result: ImportResult) {
-    const hasNameColumn = result.columns.some(({ field }) => NAME_FIELDS.includes(field));
-    return (
-      <>
-        {importMutation.error && (
-          <Banner tone="danger">{describeError(importMutation.error)}</Banner>
-        )}
-        {hasNameColumn ? (
-          <ImportSummary title={formatCount(result.newCount, 'new client')} result={result}>
-            {result.newCount > 0 && (
-              <Button
-                label={`Import ${formatCount(result.newCount, 'client')}`}
-                icon="upload"
-                loading={importMutation.isPending || preview.isFetching}
-                onPress={startImport}
-              />
-            )}
-          </ImportSummary>
-        ) : (
-          <Banner>Choose which column holds the name.</Banner>
-        )}
-        <ColumnMapping result={result} options={options} onChange={updateOptions} />
-        <ImportSample sample={result.sample} />
-        {hasNameColumn && <RefusedRows rows={result.refusedRows} />}
-      </>
-    );
-  }
-
-  return <QueryView query={preview}>{renderPreview}</QueryView>;
+  return (
+    <>
+      {error && (
+        <Banner tone="danger" action={isTransientError(preview.error) ? retryAction : undefined}>
+          {describeError(error)}
+        </Banner>
+      )}
+      {preview.isPending && <LoadingView />}
+      {preview.data && <ImportPreview result={preview.data} clientImport={clientImport} />}
+      {lastResult && (
+        <FileFormatCard result={lastResult} options={options} onChange={updateOptions} />
+      )}
+    </>
+  );
 }

@@ -15,7 +15,7 @@ interface ImportSummaryProps {
 }
 
 export function ImportSummary({ title, result, children }: ImportSummaryProps) {
-  const { duplicateCount, refusedRows } = result;
+  const { duplicateCount, completedCount, refusedRows, remarks } = result;
   return (
     <Card>
       <Row wrap gap={12} justify="space-between">
@@ -23,6 +23,12 @@ export function ImportSummary({ title, result, children }: ImportSummaryProps) {
           <AppText variant="heading">{title}</AppText>
           {duplicateCount > 0 && (
             <Chip tone="neutral" label={`${formatCount(duplicateCount, 'duplicate')} skipped`} />
+          )}
+          {completedCount > 0 && (
+            <Chip tone="success" label={`${formatCount(completedCount, 'client')} filled in`} />
+          )}
+          {remarks.length > 0 && (
+            <Chip tone="warning" label={formatCount(remarks.length, 'remark')} />
           )}
           {refusedRows.length > 0 && (
             <Chip tone="danger" label={`${formatCount(refusedRows.length, 'row')} refused`} />

@@ -1,12 +1,18 @@
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import { LIMITS } from '@crewdocket/domain/limits';
-import { coordinatesTextSchema, formatCoordinates } from '@crewdocket/domain/rules/coordinates';
+import {
+  attachCoordinates,
+  coordinatesTextSchema,
+  formatCoordinates,
+} from '@crewdocket/domain/rules/coordinates';
 import {
   BLANK_CLIENT,
   clientFieldsSchema,
   type Client,
   type ClientDetails,
 } from '@crewdocket/domain/schemas/client';
+import { Fragment } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/shared/form/FormTextField';
@@ -14,6 +20,9 @@ import { useApi } from '@/contexts/ApiContext';
 import { useCreateClient, useUpdateClient } from '@/hooks/console/clients';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
 import { showToast } from '@/lib/toasts';
+
+import { AddressField } from './AddressField';
+import { DuplicateWarning } from './DuplicateWarning';
 
 const formSchema = clientFieldsSchema
   .omit({ lat: true, lng: true })
@@ -24,7 +33,7 @@ const FIELDS = [
   { name: 'name', label: 'Name', autoFocus: true },
   { name: 'phone', label: 'Phone', icon: 'phone', inputMode: 'tel' },
   { name: 'email', label: 'E-mail', icon: 'mail', inputMode: 'email' },
-  { name: 'address', label: 'Address', icon: 'map-pin', maxLength: LIMITS.shortTextLength },
+  { name: 'address', label: 'Address' },
   {
     name: 'coordinates',
     label: 'Coordinates',
@@ -67,12 +76,14 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
     },
     toFormValues,
     textFieldLabels: Object.fromEntries(FIELDS.map(({ name, label }) => [name, label])),
+    completeEdits: attachCoordinates,
     updateRecord: (id, body) => updateClient.mutateAsync({ params: { id }, body }),
     onSaved: (savedClient) => {
       showToast('Client saved');
       onSaved(savedClient);
     },
   });
+  const { name, phone, email, address } = useWatch({ control: form.control });
 
   return (
     <FormPanel
@@ -81,15 +92,22 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
       form={form}
       onClose={onClose}
     >
-      {FIELDS.map((field) => (
-        <FormTextField
-          key={field.name}
-          control={form.control}
-          autoComplete="off"
-          maxLength={LIMITS.nameLength}
-          {...field}
-        />
-      ))}
+      {FIELDS.map((field) =>
+        field.name === 'address' ? (
+          <Fragment key={field.name}>
+            <AddressField control={form.control} name="address" coordinatesName="coordinates" />
+            {!client && <DuplicateWarning details={{ name, phone, email, address }} />}
+          </Fragment>
+        ) : (
+          <FormTextField
+            key={field.name}
+            control={form.control}
+            autoComplete="off"
+            maxLength={LIMITS.nameLength}
+            {...field}
+          />
+        ),
+      )}
     </FormPanel>
   );
 }

@@ -1,5 +1,6 @@
 import type { Client } from '@crewdocket/domain/schemas/client';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 
 import { useOpenPage } from '@/components/console/LeaveGuard';
 import { RecordHeader } from '@/components/console/RecordHeader';
@@ -8,11 +9,14 @@ import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useDeleteClient } from '@/hooks/console/clients';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
+import { MergeDialog } from './MergeDialog';
+
 export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () => void }) {
   const router = useRouter();
   const openPage = useOpenPage();
   const deleteClient = useDeleteClient();
   const { confirm, confirmDialog } = useConfirmDialog();
+  const [isMerging, setIsMerging] = useState(false);
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirm({
@@ -41,9 +45,11 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
         loading={deleteClient.isPending}
         onPress={() => void confirmAndDelete().catch(showErrorToast)}
       />
+      <Button label="Merge" icon="copy" variant="secondary" onPress={() => setIsMerging(true)} />
       <Button label="Edit" icon="edit-2" variant="secondary" onPress={onEdit} />
       <Button label="Book a visit" icon="plus" onPress={bookVisit} />
       {confirmDialog}
+      {isMerging && <MergeDialog client={client} onClose={() => setIsMerging(false)} />}
     </RecordHeader>
   );
 }

@@ -1,7 +1,6 @@
 import type { Client } from '@crewdocket/domain/schemas/client';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { VisitLists } from '@/components/console/planner/VisitLists';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
 import { ReportsTable } from '@/components/console/reports/ReportsTable';
@@ -10,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useClient } from '@/hooks/console/clients';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 
+import { ClientAppointments } from './ClientAppointments';
 import { ClientDetailsCard } from './ClientDetailsCard';
 import { ClientFormPanel } from './ClientFormPanel';
 import { ClientHeader } from './ClientHeader';
@@ -23,7 +23,7 @@ function ClientTabs({ clientId }: { clientId: string }) {
   return (
     <RecordTabs
       tabs={[
-        { value: 'visits', label: 'Visits', content: <VisitLists filter={{ clientId }} /> },
+        { value: 'visits', label: 'Visits', content: <ClientAppointments clientId={clientId} /> },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ clientId }} /> },
         { value: 'history', label: 'History', content: history },
       ]}

@@ -8,7 +8,20 @@ import {
   clientSchema,
   clientUpdateSchema,
 } from '../schemas/client';
-import { importOptionsSchema, importResultSchema } from '../schemas/clientImport';
+import {
+  clientImportSchema,
+  importOptionsSchema,
+  importResultSchema,
+} from '../schemas/clientImport';
+import {
+  appointmentGroupQuerySchema,
+  appointmentGroupSchema,
+  appointmentLinkSchema,
+  clientMatchQuerySchema,
+  clientMatchSchema,
+  clientMergeSchema,
+  unlinkedGroupSchema,
+} from '../schemas/clientLinks';
 import { idParamsSchema } from '../schemas/primitives';
 import { createPageSchema, searchTextSchema } from '../schemas/query';
 
@@ -61,11 +74,55 @@ export const clientsApi = {
     summary: 'Delete a client; its projects, appointments and reports are kept',
     params: idParamsSchema,
   },
+  listMatches: {
+    method: 'GET',
+    path: '/clients/matches',
+    access: 'console',
+    summary: 'Get the few clients with a similar name or the same phone, e-mail or address',
+    query: clientMatchQuerySchema,
+    response: z.object({ items: z.array(clientMatchSchema) }),
+  },
+  merge: {
+    method: 'POST',
+    path: '/clients/:id/merge',
+    access: 'console',
+    summary: "Give this client a duplicate's work and missing details, and delete the duplicate",
+    params: idParamsSchema,
+    body: clientMergeSchema,
+    response: clientSchema,
+  },
+  listAppointments: {
+    method: 'GET',
+    path: '/clients/:id/appointments',
+    access: 'console',
+    summary: "List a client's appointments from now outwards, with each series as one row",
+    params: idParamsSchema,
+    query: appointmentGroupQuerySchema,
+    response: createPageSchema(appointmentGroupSchema),
+  },
+  listUnlinkedAppointments: {
+    method: 'GET',
+    path: '/clients/:id/unlinked-appointments',
+    access: 'console',
+    summary: 'Count the appointments that name this client, or `search`, only as text',
+    params: idParamsSchema,
+    query: z.object({ search: searchTextSchema.optional() }),
+    response: z.object({ items: z.array(unlinkedGroupSchema) }),
+  },
+  linkAppointments: {
+    method: 'POST',
+    path: '/clients/:id/link-appointments',
+    access: 'console',
+    summary: 'Link to this client the unlinked appointments with these names and addresses',
+    params: idParamsSchema,
+    body: appointmentLinkSchema,
+    response: z.object({ linkedCount: z.int() }),
+  },
   previewImport: {
     method: 'POST',
     path: '/clients/import/preview',
     access: 'console',
-    summary: 'Get the result that importing a CSV file would have, without saving anything',
+    summary: 'Get the result that importing a file would have, without saving anything',
     query: importOptionsSchema,
     upload: { maxBytes: LIMITS.importFileBytes },
     response: importResultSchema,
@@ -74,9 +131,24 @@ export const clientsApi = {
     method: 'POST',
     path: '/clients/import',
     access: 'console',
-    summary: 'Add the new clients of a CSV file; repeating it adds nothing',
+    summary: 'Add the new clients of a CSV or .xlsx file; repeating it adds nothing',
     query: importOptionsSchema,
     upload: { maxBytes: LIMITS.importFileBytes },
     response: importResultSchema,
+  },
+  listImports: {
+    method: 'GET',
+    path: '/clients/imports',
+    access: 'console',
+    summary: 'List the latest imports that added clients',
+    response: z.object({ items: z.array(clientImportSchema) }),
+  },
+  undoImport: {
+    method: 'POST',
+    path: '/clients/imports/:id/undo',
+    access: 'console',
+    summary: 'Delete the clients of an import, except those edited or used since',
+    params: idParamsSchema,
+    response: clientImportSchema,
   },
 } as const satisfies Record<string, Endpoint>;

@@ -42,6 +42,7 @@ export const CHANGE_ACTIONS = [
   'join_code_regenerated',
   'licence_paid',
   'mailed',
+  'merged',
   'password_changed',
   'phone_times_used',
   'photo_received',

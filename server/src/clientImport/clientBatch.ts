@@ -1,6 +1,10 @@
 import { deflateSync, inflateSync } from 'node:zlib';
 
-import type { addDerivedColumns } from '../clients/derivedColumns';
+import type { ClientDetails } from '@crewdocket/domain/schemas/client';
+
+import { addDerivedColumns } from '../clients/derivedColumns';
+
+export type BatchRow = ReturnType<typeof addDerivedColumns> & { rowNumber: number };
 
 /** The clients of one INSERT. Compressed, because a file's batches are all in memory at once. */
 export interface ClientBatch {
@@ -8,13 +12,17 @@ export interface ClientBatch {
   compressedJson: Uint8Array;
 }
 
-export function createBatch(clients: ReturnType<typeof addDerivedColumns>[]): ClientBatch {
+export function createBatch(rows: { rowNumber: number; client: ClientDetails }[]): ClientBatch {
+  const batchRows = rows.map(({ rowNumber, client }) => ({
+    ...addDerivedColumns(client),
+    rowNumber,
+  }));
   return {
-    matchKeys: clients.map(({ matchKey }) => matchKey),
-    compressedJson: deflateSync(JSON.stringify(clients), { level: 1 }),
+    matchKeys: batchRows.map(({ matchKey }) => matchKey),
+    compressedJson: deflateSync(JSON.stringify(batchRows), { level: 1 }),
   };
 }
 
-export function readBatchJson({ compressedJson }: ClientBatch): string {
-  return inflateSync(compressedJson).toString();
+export function readBatch({ compressedJson }: ClientBatch): BatchRow[] {
+  return JSON.parse(inflateSync(compressedJson).toString()) as BatchRow[];
 }

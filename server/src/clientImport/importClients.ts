@@ -1,76 +1,124 @@
-import type { ImportResult } from '@crewdocket/domain/schemas/clientImport';
-import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 
-import { readBatchJson, type ClientBatch } from './clientBatch';
+import { fillMissingDetails } from '@crewdocket/domain/rules/clientMerge';
+import type { ImportOptions, ImportResult } from '@crewdocket/domain/schemas/clientImport';
+import { sortBy } from 'es-toolkit';
+
+import { readBatch, type BatchRow } from './clientBatch';
+import { insertClients, updateContactDetails, type CompletedClient } from './saveClients';
+import { createClientMatcher, listStoredClients, type StoredClient } from './storedClients';
 import { recordChange } from '../changes/recordChange';
+import { addDerivedColumns } from '../clients/derivedColumns';
+import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
 import type { ParsedClientFile } from './worker/parseClientFile';
-import type { Transaction } from '../db/database';
 import { acquireTransactionLock } from '../db/locks';
-import { clients } from '../db/schema/clients';
+import { clientImports } from '../db/schema/clientImports';
 
-function listMatchKeys({ batches }: ParsedClientFile): string[] {
-  return batches.flatMap(({ matchKeys }) => matchKeys);
+const CONTACT_FIELDS = [
+  ['address', 'address'],
+  ['phone', 'phone number'],
+  ['email', 'e-mail address'],
+] as const;
+const LIST_FORMAT = new Intl.ListFormat('en-GB');
+
+type BatchWriter = (newRows: BatchRow[], completedClients: CompletedClient[]) => Promise<void>;
+
+/** The labels of the contact details that `row` has and `client` lacks. */
+function listMissingDetails(client: StoredClient, row: BatchRow): string[] {
+  const fields = client.mergedIntoId === null ? CONTACT_FIELDS : [];
+  return fields
+    .filter(([name]) => client[name] === '' && row[name] !== '')
+    .map(([, label]) => label);
 }
 
-/** The match keys of `file` that a stored client has, or had when it was imported. */
-async function findKnownKeys(tx: Transaction, file: ParsedClientFile): Promise<Set<string>> {
-  // Unlike a join, INTERSECT cannot be planned as a comparison of every pair.
-  const { rows } = await tx.execute<{ key: string }>(sql`
-    select unnest(${sql.param(listMatchKeys(file))}::text[]) as key
-    intersect
-    select unnest(array[${clients.matchKey}, ${clients.importKey}])
-    from ${clients} where ${clients.deletedAt} is null`);
-  return new Set(rows.map(({ key }) => key));
+function completeClient(client: StoredClient, row: BatchRow): CompletedClient {
+  const details = fillMissingDetails({ ...client, accessNotes: '' }, row);
+  return { ...addDerivedColumns(details), id: client.id, revision: client.revision };
 }
 
-/** Returns the ids of the new records. */
-async function insertClients(
-  { tx, companyId }: WriteContext,
-  batch: ClientBatch,
-  knownKeys: Set<string>,
-) {
-  const skippedKeys = batch.matchKeys.filter((key) => knownKeys.has(key));
-  const { rows } = await tx.execute<{ id: string }>(sql`
-    insert into ${clients} (company_id, import_key, name, phone, email, address, lat, lng,
-      access_notes, sort_name, search_text, match_key)
-    select ${companyId}, "matchKey", new_client.*
-    from json_to_recordset(${readBatchJson(batch)}) as new_client(
-      name text, phone text, email text, address text, lat float8, lng float8,
-      "accessNotes" text, "sortName" text, "searchText" text, "matchKey" text
-    )
-    where "matchKey" <> all(${sql.param(skippedKeys)}::text[])
-    returning id`);
-  return rows.map(({ id }) => id);
-}
-
-function buildResult(file: ParsedClientFile, newCount: number): ImportResult {
-  return { ...file, newCount, duplicateCount: file.validRowCount - newCount };
-}
-
-export async function previewImport(
+/** Sorts the rows of `file` into new and known clients. Saves nothing without `writeBatch`. */
+export async function compareWithClients(
   { tx }: WriteContext,
   file: ParsedClientFile,
+  writeBatch?: BatchWriter,
 ): Promise<ImportResult> {
-  const knownKeys = await findKnownKeys(tx, file);
-  return buildResult(file, listMatchKeys(file).length - knownKeys.size);
+  const [{ country }, storedClients] = await Promise.all([getCompany(tx), listStoredClients(tx)]);
+  const fileKeys = new Set(file.batches.flatMap(({ matchKeys }) => matchKeys));
+  const takeStoredClient = createClientMatcher(storedClients, fileKeys, country);
+  const duplicates = [...file.duplicates];
+  const counts = { newCount: 0, incompleteCount: 0 };
+
+  for (const batch of file.batches) {
+    const newRows: BatchRow[] = [];
+    const completedClients: CompletedClient[] = [];
+    for (const row of readBatch(batch)) {
+      const client = takeStoredClient(row);
+      if (client === undefined) {
+        newRows.push(row);
+        continue;
+      }
+      const missingText = LIST_FORMAT.format(listMissingDetails(client, row));
+      const reason = `Already a client${missingText && `, but without this ${missingText}`}`;
+      duplicates.push({ rowNumber: row.rowNumber, name: row.name, reason });
+      if (missingText !== '') {
+        completedClients.push(completeClient(client, row));
+      }
+    }
+    counts.newCount += newRows.length;
+    counts.incompleteCount += completedClients.length;
+    // A preview of a large file must also let other requests run.
+    await (writeBatch?.(newRows, completedClients) ?? setImmediate());
+  }
+
+  return {
+    ...file,
+    ...counts,
+    duplicates: sortBy(duplicates, ['rowNumber']),
+    duplicateCount: duplicates.length,
+    completedCount: 0,
+    importId: null,
+  };
+}
+
+/** Without it, two concurrent imports of one file would both find every row new. */
+export async function lockImports({ tx, companyId }: WriteContext): Promise<void> {
+  await acquireTransactionLock(tx, { key: `client-import:${companyId}` });
 }
 
 export async function importClients(
   context: WriteContext,
   file: ParsedClientFile,
+  { fileName, completeClients }: ImportOptions,
 ): Promise<ImportResult> {
-  const { tx, companyId } = context;
-  // Without the lock, two concurrent imports of one file would both find every row new.
-  await acquireTransactionLock(tx, { key: `client-import:${companyId}` });
-  const knownKeys = await findKnownKeys(tx, file);
+  const { tx, companyId, now } = context;
+  const importId = randomUUID();
+  const newIds: string[] = [];
+  const editedIds: string[] = [];
 
-  const recordIds: string[] = [];
-  for (const batch of file.batches) {
-    recordIds.push(...(await insertClients(context, batch, knownKeys)));
+  await lockImports(context);
+  const comparison = await compareWithClients(context, file, async (newRows, completedClients) => {
+    newIds.push(...(await insertClients(context, newRows, importId)));
+    if (completeClients) {
+      editedIds.push(...(await updateContactDetails(context, completedClients)));
+    }
+  });
+  const result = { ...comparison, completedCount: editedIds.length };
+
+  if (editedIds.length > 0) {
+    await recordChange(context, { recordType: 'client', recordIds: editedIds, action: 'edited' });
   }
-  if (recordIds.length > 0) {
-    await recordChange(context, { recordType: 'client', recordIds, action: 'created' });
+  if (newIds.length === 0) {
+    return result;
   }
-  return buildResult(file, recordIds.length);
+  await tx.insert(clientImports).values({
+    id: importId,
+    companyId,
+    fileName,
+    addedCount: newIds.length,
+    importedAt: now.toISOString(),
+  });
+  await recordChange(context, { recordType: 'client', recordIds: newIds, action: 'created' });
+  return { ...result, importId };
 }

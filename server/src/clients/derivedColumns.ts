@@ -1,15 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
+import {
+  extractDigits,
+  normalizeSearchText,
+  normalizeWords,
+} from '@crewdocket/domain/rules/searchText';
 import type { ClientDetails } from '@crewdocket/domain/schemas/client';
-
-function extractDigits(phone: string): string {
-  return phone.replace(/\D/g, '');
-}
-
-function normalizeWords(text: string): string {
-  return normalizeSearchText(text.replace(/\p{Punctuation}/gu, ' '));
-}
 
 /** Equal for clients with the same name and address or, without an address, phone or e-mail. */
 function computeMatchKey({ name, address, phone, email }: ClientDetails): string {

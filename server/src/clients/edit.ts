@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { dropOldCoordinates } from '@crewdocket/domain/rules/coordinates';
 import {
   BLANK_CLIENT,
   clientDetailsSchema,
@@ -8,18 +9,16 @@ import {
   type ClientUpdate,
 } from '@crewdocket/domain/schemas/client';
 import { parseInput } from '@crewdocket/domain/validation';
-import { eq } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import { assertCurrentRevision, listEditedFields } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { addDerivedColumns } from './derivedColumns';
 import { getClient, lockClient } from './queries';
+import { replaceReferences } from './references';
 import { requireRow, type Creation } from '../db/rows';
-import { appointments } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
-import { projects } from '../db/schema/projects';
-import { reports } from '../db/schema/reports';
 import { assertValidReferences } from '../work/references';
 
 export async function createClient(
@@ -45,10 +44,11 @@ export async function createClient(
 export async function updateClient(
   context: WriteContext,
   id: string,
-  { revision, ...fields }: ClientUpdate,
+  update: ClientUpdate,
 ): Promise<Client> {
   const { tx } = context;
   const current = await lockClient(tx, id);
+  const { revision, ...fields } = dropOldCoordinates(current, update);
   assertCurrentRevision(current, revision);
 
   const editedFields = listEditedFields(current, fields);
@@ -74,18 +74,26 @@ export async function updateClient(
   return requireRow(rows);
 }
 
-/** Erases the details and unlinks the work, which keeps its own copy of the client's name. */
-export async function deleteClient(context: WriteContext, id: string): Promise<void> {
-  const { tx, now } = context;
-  const { accessNotes } = await lockClient(tx, id);
-
+/** Blanks the clients that meet `condition`, apart from `keptColumns`, and marks them deleted. */
+export async function eraseClients(
+  { tx, now }: WriteContext,
+  condition: SQL,
+  keptColumns: Partial<typeof clients.$inferInsert> = {},
+): Promise<void> {
+  const blankColumns = { ...addDerivedColumns(BLANK_CLIENT), importKey: null };
   await tx
     .update(clients)
-    .set({ ...addDerivedColumns(BLANK_CLIENT), importKey: null, deletedAt: now.toISOString() })
-    .where(eq(clients.id, id));
-  for (const table of [projects, appointments, reports]) {
-    await tx.update(table).set({ clientId: null }).where(eq(table.clientId, id));
-  }
+    .set({ ...blankColumns, ...keptColumns, deletedAt: now.toISOString() })
+    .where(condition);
+}
+
+/** Erases the details and unlinks the work, which keeps its own copy of the client's name. */
+export async function deleteClient(context: WriteContext, id: string): Promise<void> {
+  const { tx } = context;
+  const { accessNotes } = await lockClient(tx, id);
+
+  await eraseClients(context, sql`${id} in (${clients.id}, ${clients.mergedIntoId})`);
+  await replaceReferences(tx, id, null);
   await recordChange(context, {
     recordType: 'client',
     recordIds: [id],

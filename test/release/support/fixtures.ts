@@ -87,6 +87,14 @@ async function createManagers(server, marker) {
   return { manager, unconfirmedManager, emailCode: readLastCode(server, body.email) };
 }
 
+async function importClient(manager, marker) {
+  const search = `${marker} imported`;
+  const file = new Blob([`Name\n${search}`]);
+  const { importId } = await manager.request(clientsApi.import, { file, query: {} });
+  const { items } = await manager.request(clientsApi.list, { query: { search } });
+  return { clientImport: { id: importId }, importedClient: items[0] };
+}
+
 /** Every text in the company contains `marker`. */
 export async function createCompanyFixture(server) {
   const marker = `marker${randomUUID().slice(0, 8)}`;
@@ -101,6 +109,7 @@ export async function createCompanyFixture(server) {
     photo,
     missingPhoto: await createPhoto({ width: 24, height: 32 }),
     client: await manager.request(clientsApi.create, { body: { name: marker } }),
+    ...(await importClient(manager, marker)),
     project: await manager.request(projectsApi.create, { body: { name: marker } }),
     invitation: await inviteManager(server, manager, `${marker}@example.com`),
   });

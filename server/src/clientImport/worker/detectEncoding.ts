@@ -1,20 +1,10 @@
-import { isAscii, isUtf8 } from 'node:buffer';
+import { chardet } from 'jschardet';
 
-import { detect } from 'chardet';
-
-const SAMPLE_RADIUS_BYTES = 100_000;
-
-/** chardet takes seconds on a whole large file, and only non-ASCII bytes tell encodings apart. */
-function extractSample(bytes: Uint8Array): Uint8Array {
-  const nonAsciiIndex = bytes.findIndex((byte) => byte > 0x7f);
-  const startIndex = Math.max(0, nonAsciiIndex - SAMPLE_RADIUS_BYTES);
-  return bytes.subarray(startIndex, nonAsciiIndex + SAMPLE_RADIUS_BYTES);
-}
+/** With more candidates, a short file is often taken for one of them. The user can choose those. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 
 export function detectEncoding(bytes: Uint8Array): string {
-  // chardet ranks Latin-1 above UTF-8 for English text with fewer than four accented letters.
-  if (isUtf8(bytes) && !isAscii(bytes)) {
-    return 'UTF-8';
-  }
-  return detect(extractSample(bytes)) ?? 'UTF-8';
+  const options = { maxBytes: bytes.length + 1, includeEncodings: ENCODINGS };
+  // "-SIG" marks a byte order mark, which the decoder removes by itself.
+  return (chardet.detect(bytes, options).encoding ?? 'UTF-8').replace('-SIG', '');
 }

@@ -1,72 +1,76 @@
 import { coordinatesTextSchema } from '@crewdocket/domain/rules/coordinates';
 import { clientFieldsSchema, type ClientDetails } from '@crewdocket/domain/schemas/client';
-import type { ImportField, RefusedRow } from '@crewdocket/domain/schemas/clientImport';
-import truncate from 'es-toolkit/compat/truncate';
+import type { ImportField, RowNote } from '@crewdocket/domain/schemas/clientImport';
+import { z } from 'zod';
 
-import type { TableRow } from './readTable';
+import type { MappedColumn } from './columns';
+import { describeFooterRow } from './footerRows';
+import { readRowValues } from './readRowValues';
+import { shortenText, type TableRow } from './tableRows';
 
 /** How a spreadsheet saves a long number whose last digits it has discarded. */
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?E\+\d+$/i;
-/** '0123 and ="0123" are the two ways to make a spreadsheet keep a leading zero or plus sign. */
-const TEXT_MARKERS = /^'|^="|"$/g;
+const NO_COORDINATES = { lat: null, lng: null };
 
-/** A total or a line of dashes, as found below an exported list. */
-const FOOTER_TEXT = /^((grand |sub)?totals?:?|[^\p{Letter}\p{Number}]+)$/iu;
-
-const rowSchema = clientFieldsSchema.omit({ lat: true, lng: true }).extend({
-  phone: clientFieldsSchema.shape.phone.refine(
+const { shape } = clientFieldsSchema;
+const phoneSchema = shape.phone
+  .regex(/\d/, 'It has no digits')
+  .refine(
     (phone) => !SCIENTIFIC_NOTATION.test(phone),
     'The spreadsheet shortened this phone number. Format its column as text and retype it',
-  ),
-  coordinates: coordinatesTextSchema,
-});
+  );
+const emailSchema = z.string().transform(extractFirstEmail).pipe(shape.email);
 
-export function shortenText(text: string): string {
-  return truncate(text, { length: 60, omission: '…' });
+export interface ParsedRow extends TableRow {
+  client: ClientDetails;
+  /** Which of the row's addresses was taken. */
+  addressField: ImportField;
+  remarks: string[];
 }
 
-/** Joins the columns of addresses and notes. Any other field takes its first value. */
-function mergeColumns(cells: string[], fields: ImportField[]): Record<string, string> {
-  const listValues = (field: ImportField) =>
-    cells.filter((cell, index) => fields[index] === field && cell !== '');
-  const getValue = (field: ImportField) => (listValues(field)[0] ?? '').replace(/\s+/g, ' ');
-  const degrees = [getValue('lat'), getValue('lng')].map((value) => value.replace(',', '.'));
+/** From "a@example.com; b@example.com", "Ann <a@example.com>" or "mailto:a@example.com". */
+function extractFirstEmail(text: string): string {
+  const [firstEntry = text] = text.split(/[,;:|/<>()\n]/).filter((entry) => entry.includes('@'));
+  // What precedes a space is kept, so that "ann smith@example.com" is invalid and not shortened.
+  return firstEntry.trim().replace(/(@\S+)\s.*/, '$1');
+}
 
-  return {
-    name: getValue('name') || `${getValue('firstName')} ${getValue('lastName')}`.trim(),
-    phone: getValue('phone').replace(TEXT_MARKERS, ''),
-    email: getValue('email'),
-    address: listValues('address').join('\n').replace(/,?\n+/g, ', ').replace(/\s+/g, ' '),
-    coordinates: (getValue('coordinates') || degrees.join(' ').trim()).replaceAll('−', '-'),
-    accessNotes: listValues('accessNotes').join('\n'),
+export function createRowNote(rowNumber: number, name: string, reason: string): RowNote {
+  return { rowNumber, name: shortenText(name), reason };
+}
+
+/** Only a bad name refuses a row. Any other bad value is left out, with a remark. */
+export function parseRow(row: TableRow, columns: MappedColumn[]): ParsedRow | RowNote {
+  const values = readRowValues(row.cells, columns);
+  const name = shape.name.safeParse(values.name);
+  const refusal = row.cells.slice(columns.length).some(Boolean)
+    ? 'There are more values than columns. Put quotes around text with a separator'
+    : (describeFooterRow(row) ?? name.error?.issues[0]?.message);
+  if (refusal !== undefined) {
+    return createRowNote(row.rowNumber, values.name, refusal);
+  }
+
+  const remarks: string[] = [];
+  function parseFirstValid<Value>(subject: string, schema: z.ZodType<Value>, texts: string[]) {
+    for (const text of texts.filter(Boolean)) {
+      const { data, error } = schema.safeParse(text);
+      if (error === undefined) {
+        return data;
+      }
+      remarks.push(`Left out the ${subject} “${shortenText(text)}”. ${error.issues[0]?.message}`);
+    }
+    return undefined;
+  }
+
+  const coordinates = parseFirstValid('coordinates', coordinatesTextSchema, [values.coordinates]);
+  const client = {
+    name: values.name,
+    phone: parseFirstValid('phone number', phoneSchema, values.phones) ?? '',
+    email: parseFirstValid('e-mail address', emailSchema, values.emails) ?? '',
+    address: parseFirstValid('address', shape.address, [values.address]) ?? '',
+    accessNotes: parseFirstValid('notes', shape.accessNotes, [values.accessNotes]) ?? '',
+    // Programs export 0, 0 for a site that they could not locate.
+    ...(coordinates?.lat || coordinates?.lng ? coordinates : NO_COORDINATES),
   };
-}
-
-export function parseRow(
-  { rowNumber, cells }: TableRow,
-  fields: ImportField[],
-): ClientDetails | RefusedRow {
-  const values = mergeColumns(cells, fields);
-  const refuseRow = (reason: string) => ({
-    rowNumber,
-    name: shortenText(values.name ?? ''),
-    reason,
-  });
-
-  if (cells.slice(fields.length).some(Boolean)) {
-    return refuseRow('There are more values than columns. Put quotes around text with a separator');
-  }
-  if (FOOTER_TEXT.test(Object.values(values).join(''))) {
-    return refuseRow('This looks like a total or a separator, not a client');
-  }
-  const result = rowSchema.safeParse(values);
-  if (!result.success) {
-    const reasons = result.error.issues.map(({ path, message }) => {
-      const value = values[String(path[0])];
-      return value ? `${message} (found “${shortenText(value)}”)` : message;
-    });
-    return refuseRow(reasons.join('. '));
-  }
-  const { coordinates, ...textFields } = result.data;
-  return { ...textFields, ...coordinates };
+  return { ...row, client, addressField: values.addressField, remarks };
 }

@@ -5,9 +5,9 @@ import { parseClientFile, type ClientFile, type ParsedClientFile } from './parse
 export type TaskResult = ParsedClientFile | { errorMessage: string };
 
 /** @public Piscina calls it. A thrown ApiError would lose its class between threads. */
-export default function runTask(file: ClientFile): TaskResult {
+export default async function runTask(file: ClientFile): Promise<TaskResult> {
   try {
-    return parseClientFile(file);
+    return await parseClientFile(file);
   } catch (error) {
     if (error instanceof ApiError) {
       return { errorMessage: error.message };

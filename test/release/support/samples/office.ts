@@ -19,7 +19,14 @@ function buildClientFields({ report }) {
 
 function buildImportInput() {
   return {
-    query: { encoding: 'utf-8', hasHeader: true, fields: 'name,address' },
+    query: {
+      encoding: 'utf-8',
+      sheet: 'Clients',
+      hasHeader: true,
+      fields: 'name,address',
+      completeClients: true,
+      fileName: 'clients.csv',
+    },
     file: Buffer.from('Name,Address\r\nCafé Roma,"4 Quay Road, Ashford"\r\n'),
   };
 }
@@ -48,6 +55,24 @@ export const OFFICE_SAMPLES = {
   'clients.delete': ({ client }) => buildRecordInput(client),
   'clients.previewImport': buildImportInput,
   'clients.import': buildImportInput,
+  'clients.listImports': buildEmptyInput,
+  'clients.undoImport': ({ clientImport }) => buildRecordInput(clientImport),
+  'clients.listMatches': ({ client }) => {
+    const { phone, email, address } = CLIENT_FIELDS;
+    return { query: { name: client.name, phone, email, address, excludedId: client.id } };
+  },
+  'clients.merge': ({ client, importedClient }) =>
+    buildRecordInput(client, { revision: 1, duplicateId: importedClient.id, duplicateRevision: 1 }),
+  'clients.listAppointments': ({ client, appointment }) => ({
+    ...buildRecordInput(client),
+    query: { ...buildPageInput().query, period: 'later', seriesId: appointment.seriesId },
+  }),
+  'clients.listUnlinkedAppointments': ({ client }) => ({
+    ...buildRecordInput(client),
+    query: { search: 'marker' },
+  }),
+  'clients.linkAppointments': ({ client }) =>
+    buildRecordInput(client, { groups: [{ clientName: 'Hotel Marina', address: '4 Quay Road' }] }),
 
   'dashboard.get': buildEmptyInput,
   'history.list': ({ appointment, employee, report }) =>

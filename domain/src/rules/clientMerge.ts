@@ -1,0 +1,32 @@
+import { isOtherSite } from './coordinates';
+import { containsPhoneNumber } from './searchText';
+import type { ClientDetails } from '../schemas/client';
+
+/** Fills the empty fields of `client` from `source`, but never with another site's coordinates. */
+export function fillMissingDetails(client: ClientDetails, source: ClientDetails): ClientDetails {
+  const address = client.address || source.address;
+  const { lat, lng } =
+    client.lat !== null || isOtherSite(source.address, address) ? client : source;
+  return {
+    name: client.name,
+    phone: client.phone || source.phone,
+    email: client.email || source.email,
+    address,
+    lat,
+    lng,
+    accessNotes: client.accessNotes || source.accessNotes,
+  };
+}
+
+/** Keeps the phone numbers and access notes of both. Of anything else, `client`'s value wins. */
+export function mergeClientDetails(client: ClientDetails, duplicate: ClientDetails): ClientDetails {
+  const details = fillMissingDetails(client, duplicate);
+  const { phone, accessNotes } = details;
+  const hasPhone = phone.includes(duplicate.phone) || containsPhoneNumber(phone, duplicate.phone);
+  const hasNotes = accessNotes.includes(duplicate.accessNotes);
+  return {
+    ...details,
+    phone: hasPhone ? phone : `${phone}, ${duplicate.phone}`,
+    accessNotes: hasNotes ? accessNotes : `${accessNotes}\n${duplicate.accessNotes}`,
+  };
+}

@@ -1,0 +1,85 @@
+import { LIMITS } from '@crewdocket/domain/limits';
+import { matchesSearch } from '@crewdocket/domain/rules/searchText';
+import type { TypedClient, UnlinkedGroup } from '@crewdocket/domain/schemas/clientLinks';
+import { and, count, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
+
+import { listNameWords } from './likelyMatches';
+import { getClient, lockClient } from './queries';
+import { recordChange } from '../changes/recordChange';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
+import { appointments } from '../db/schema/appointments';
+import { appointmentSearch } from '../db/schema/searchViews';
+import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
+import { refileReports } from '../reports/filing';
+
+const IS_UNLINKED = and(
+  isNull(appointments.clientId),
+  ne(appointments.clientName, ''),
+  isNull(appointments.deletedAt),
+);
+
+/** The appointments whose typed client matches `search`, or else the name of the client `id`. */
+export async function listUnlinkedGroups(
+  tx: Transaction,
+  id: string,
+  search: string | undefined,
+): Promise<UnlinkedGroup[]> {
+  const { name } = await getClient(tx, id);
+  const query = search || listNameWords(name).join(' ') || name;
+  const matchesQuery = await resolveSearch(tx, {
+    query,
+    table: appointments,
+    tableCondition: filterBySearch(appointments.searchText, query),
+    view: appointmentSearch,
+    viewCondition: filterByIndexedSearch(appointmentSearch.searchText, query),
+  });
+
+  const { clientName, address } = appointments;
+  const groups = await tx
+    .select({ clientName, address, appointmentCount: count() })
+    .from(appointments)
+    .where(and(IS_UNLINKED, matchesQuery))
+    .groupBy(clientName, address)
+    .orderBy(desc(count()), clientName, address);
+  // The search text also holds the title and the address.
+  return groups
+    .filter((group) => matchesSearch(query, group.clientName))
+    .slice(0, LIMITS.pageRowCount);
+}
+
+/** The appointments keep their typed name and address. Returns how many were linked. */
+export async function linkAppointments(
+  context: WriteContext,
+  id: string,
+  groups: TypedClient[],
+): Promise<number> {
+  const { tx, now } = context;
+  await lockClient(tx, id);
+  const conditions = groups.map(({ clientName, address }) =>
+    and(eq(appointments.clientName, clientName), eq(appointments.address, address)),
+  );
+  const rows = await tx
+    .update(appointments)
+    .set({
+      clientId: id,
+      revision: sql`${appointments.revision} + 1`,
+      updatedAt: now.toISOString(),
+    })
+    .where(and(IS_UNLINKED, or(...conditions)))
+    .returning({ id: appointments.id });
+
+  const recordIds = rows.map((row) => row.id);
+  if (recordIds.length > 0) {
+    await refileReports(context, filterByIds(appointments.id, recordIds));
+    await recordChange(context, {
+      recordType: 'appointment',
+      recordIds,
+      action: 'edited',
+      details: { fields: ['clientId'] },
+      phoneAudience: 'all',
+    });
+  }
+  return recordIds.length;
+}
