@@ -5,6 +5,7 @@ import { signInToConsole } from './apiClient';
 import { DEMO_MANAGER, DEMO_PASSWORD } from './people';
 import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
+import { seedHours } from './seedHours';
 import { seedProgress } from './seedProgress';
 import { seedSpecialCases } from './seedSpecialCases';
 import { confirmManagerEmail, seedTeam } from './seedTeam';
@@ -36,6 +37,7 @@ export async function seedDemoCompany(config: ServerConfig, present: Date): Prom
       await seedActivities(team, clock);
       await seedSpecialCases(team, clients, clock);
       await seedProgress(team, appointments, clock);
+      await seedHours(team, appointments, clock);
     });
   } catch (error) {
     if (!hasErrorCode(error, 'username_taken')) {

@@ -74,9 +74,11 @@ test('a month runs from the client list to the invoice', async ({
 
   await test.step('read and export the hours', async () => {
     await openMenuPage(page, 'Hours');
+    await page.getByRole('radio', { name: 'Totals' }).click();
     await expect(page.getByRole('group', { name: 'By client' })).toContainText(
-      /Café Lumière.*1 h 30 min/,
+      /Café Lumière.*1 h 30/,
     );
+    await getButton(page, 'Export').click();
     expect(await downloadText(page, 'Export CSV')).toContain(
       '2027-03-10 09:05,2027-03-10 10:35,90,1.5',
     );

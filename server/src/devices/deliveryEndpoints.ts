@@ -4,6 +4,7 @@ import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import type { Endpoint } from '@crewdocket/domain/api/endpoint';
+import { hoursApi } from '@crewdocket/domain/api/hours';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { idParamsSchema } from '@crewdocket/domain/schemas/primitives';
 
@@ -17,6 +18,7 @@ const RECEIPT_ENDPOINTS = new Set<Endpoint>([
   appointmentsApi.startClock,
   appointmentsApi.stopClock,
   devicesApi.getCurrent,
+  hoursApi.recordTap,
   reportsApi.submit,
   reportsApi.uploadPhoto,
 ]);
