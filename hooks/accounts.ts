@@ -19,6 +19,10 @@ export function useChangeEmail() {
   return useApiMutation(accountsApi.changeEmail, { changes: ['user'] });
 }
 
+export function useCancelEmailChange() {
+  return useApiMutation(accountsApi.cancelEmailChange, { changes: ['user'] });
+}
+
 export function useSendEmailCode() {
   return useApiMutation(accountsApi.sendEmailCode, { changes: [] });
 }

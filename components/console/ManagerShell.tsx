@@ -8,6 +8,7 @@ import { useConsoleSession } from '@/contexts/console/ConsoleSessionContext';
 import { QueryCacheProvider } from '@/contexts/QueryCacheProvider';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
+import { SuspensionBanner } from './account/SuspensionBanner';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConsoleMenu } from './ConsoleMenu';
 import { ManagerProviders } from './ManagerProviders';
@@ -40,6 +41,7 @@ export function ManagerShell() {
             )}
             <Column fill>
               <ConnectionBanner />
+              <SuspensionBanner />
               <PageOutlet />
             </Column>
           </Row>

@@ -16,6 +16,8 @@ export interface TableColumn<Item> {
   align?: 'start' | 'end';
   /** Hides the column while the table is narrower than this. */
   minTableWidth?: number;
+  /** Below `minTableWidth`, gives the cell a line of its own instead of hiding it. */
+  wraps?: boolean;
   /** Set when the cell contains controls, which then receive clicks in place of the row. */
   interactive?: boolean;
   renderCell: (item: Item) => ReactNode;
@@ -45,7 +47,9 @@ export function RecordTable<Item extends { id: string }>({
 }: RecordTableProps<Item>) {
   const styles = useStyles();
   const [tableWidth, setTableWidth] = useState(() => window.innerWidth);
-  const visibleColumns = columns.filter(({ minTableWidth = 0 }) => tableWidth >= minTableWidth);
+  const fitsTable = ({ minTableWidth = 0 }: TableColumn<Item>) => tableWidth >= minTableWidth;
+  const visibleColumns = columns.filter((column) => fitsTable(column) || column.wraps);
+  const wrapStyle = !visibleColumns.every(fitsTable) && styles.wrappedRow;
 
   function renderRow(item: Item) {
     const isSelected = item.id === selectedId;
@@ -53,10 +57,14 @@ export function RecordTable<Item extends { id: string }>({
       <View
         key={item.id}
         role="row"
-        style={[styles.row, styles.bodyRow, isSelected && styles.selectedRow]}
+        style={[styles.row, styles.bodyRow, wrapStyle, isSelected && styles.selectedRow]}
       >
         {visibleColumns.map((column, index) => (
-          <View key={column.title} role="cell" style={[styles.cell, getColumnStyle(column)]}>
+          <View
+            key={column.title}
+            role="cell"
+            style={[styles.cell, getColumnStyle(column), !fitsTable(column) && styles.wrappedCell]}
+          >
             {rowAction && index === 0 && (
               <Touchable
                 aria-label={rowAction.getLabel(item)}
@@ -86,7 +94,7 @@ export function RecordTable<Item extends { id: string }>({
           <View
             key={column.title}
             role="columnheader"
-            style={[styles.cell, getColumnStyle(column)]}
+            style={[styles.cell, getColumnStyle(column), !fitsTable(column) && styles.invisible]}
           >
             {column.header}
             <AppText
@@ -113,6 +121,8 @@ const useStyles = createStyles(({ colors, tones }) => ({
     paddingHorizontal: 16,
   },
   bodyRow: { minHeight: 60, paddingVertical: 8, borderTopWidth: 1, borderColor: colors.border },
+  wrappedRow: { flexWrap: 'wrap', alignContent: 'center', rowGap: 6 },
+  wrappedCell: { width: '100%' },
   selectedRow: { backgroundColor: tones.info.tint },
   hoveredRow: { backgroundColor: colors.field },
   // The cell is static so that the row button, a child of the first cell, covers the whole row.

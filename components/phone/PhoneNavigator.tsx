@@ -35,7 +35,7 @@ export function PhoneNavigator() {
       <Stack.Protected guard={access === 'granted'}>
         <Stack.Screen name="(staff)" />
       </Stack.Protected>
-      <Stack.Protected guard={access === 'pending' || access === 'removed'}>
+      <Stack.Protected guard={access === 'pending' || access === 'removed' || access === 'retired'}>
         <Stack.Screen name="(entry)/pending" />
       </Stack.Protected>
       <Stack.Protected guard={access === 'expired' || access === 'suspended'}>

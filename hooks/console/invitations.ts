@@ -25,7 +25,8 @@ export function useInvitationPreview(code: string) {
   return useQuery({
     queryKey: [invitationsApi.preview.path, code],
     queryFn: () => backend.request(invitationsApi.preview, { body: { code } }),
-    refetchOnWindowFocus: false,
+    // After an acceptance whose response was lost, a refetch would replace the form with an error.
+    staleTime: Infinity,
     gcTime: 0,
   });
 }

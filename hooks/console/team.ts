@@ -29,6 +29,10 @@ export function useUpdateDevice() {
   return useApiMutation(devicesApi.update, { changes: ['device'] });
 }
 
+export function useApproveDevices() {
+  return useApiMutation(devicesApi.approve, { changes: ['device'] });
+}
+
 export function useApproveAsReplacement() {
   return useApiMutation(devicesApi.approveAsReplacement, { changes: ['device'] });
 }

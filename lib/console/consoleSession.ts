@@ -41,6 +41,7 @@ export function createConsoleSession(backend: Backend) {
     async function refreshAccessToken(): Promise<string> {
       const grant = await requestRefresh();
       if (grant.user.id !== user.id) {
+        clearAllFormDrafts();
         location.reload();
         throw new Error('The refresh cookie belongs to a different user');
       }

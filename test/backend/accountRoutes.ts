@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { accountsApi } from '@crewdocket/domain/api/accounts';
 import { authApi } from '@crewdocket/domain/api/auth';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { licencesApi } from '@crewdocket/domain/api/licences';
@@ -69,6 +70,11 @@ function logOut({ state, body }) {
   state.sessions = state.sessions.filter(({ refreshToken }) => refreshToken !== body.refreshToken);
 }
 
+function findDeletedAccounts({ state, body }) {
+  const users = state.users.filter(({ id, deletedAt }) => deletedAt && body.userIds.includes(id));
+  return { userIds: users.map(({ id }) => id) };
+}
+
 function registerDevice({ state, session, user, body }) {
   const knownDevice = state.devices.find(
     (device) => device.userId === user.id && device.installationId === body.installationId,
@@ -117,6 +123,7 @@ export function payLicences({ state, user, body: { paymentId, deviceIds } }) {
 }
 
 export const ACCOUNT_ROUTES = [
+  { endpoint: accountsApi.findDeletedAccounts, handle: findDeletedAccounts },
   { endpoint: authApi.join, handle: joinCompany },
   { endpoint: authApi.login, handle: logIn },
   { endpoint: authApi.refresh, handle: refreshSession },

@@ -70,7 +70,7 @@ test('a manager resets a forgotten password with a mailed code', async ({
   const page = await openConsole(null);
 
   await page.getByRole('button', { name: 'Forgot your password?' }).click();
-  await submitForm(page, 'Send me a code', { Username: username });
+  await submitForm(page, 'Send me a code', { 'Username or e-mail address': email });
   await expect.poll(() => listMessagesTo(server, email)).toHaveLength(2);
   await expectAccessible(page);
   await submitForm(page, 'Set new password', {

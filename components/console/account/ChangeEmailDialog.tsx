@@ -14,7 +14,7 @@ export function ChangeEmailDialog({ onClose }: { onClose: () => void }) {
   const sendEmailCode = useSendEmailCode();
   const form = useValidatedForm({
     schema: emailChangeSchema,
-    defaultValues: { email: user.email ?? '', password: '' },
+    defaultValues: { email: user.pendingEmail ?? user.email ?? '', password: '' },
     async onSubmit(body) {
       await changeEmail.mutateAsync({ body });
       await sendEmailCode.mutateAsync({});
@@ -26,7 +26,7 @@ export function ChangeEmailDialog({ onClose }: { onClose: () => void }) {
   return (
     <FormDialog
       title="Change e-mail address"
-      description="We send a code to the new address, so that you can confirm it."
+      description="We send a code to the new address. A confirmed address stays in use until you enter that code."
       submitLabel="Save and send code"
       form={form}
       onClose={onClose}

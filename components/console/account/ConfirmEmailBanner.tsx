@@ -17,7 +17,8 @@ export function ConfirmEmailBanner() {
       title="Confirm your e-mail address."
       action={{ label: 'Confirm', onPress: () => router.navigate('/console/account') }}
     >
-      Until then, password reset codes cannot be sent to {email}.
+      Until then, you cannot mail invitations or reports, and password reset codes cannot be sent to{' '}
+      {email}.
     </Banner>
   );
 }

@@ -6,12 +6,13 @@ import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
-import { useConfirmEmail, useSendEmailCode } from '@/hooks/accounts';
+import { useCancelEmailChange, useConfirmEmail, useSendEmailCode } from '@/hooks/accounts';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 export function ConfirmEmailForm() {
-  const { email } = useAccount().user;
+  const { email, pendingEmail } = useAccount().user;
+  const cancelEmailChange = useCancelEmailChange();
   const confirmEmail = useConfirmEmail();
   const sendEmailCode = useSendEmailCode();
   const { control, submit, isSubmitting, formError } = useValidatedForm({
@@ -24,7 +25,9 @@ export function ConfirmEmailForm() {
   });
 
   function sendNewCode(): void {
-    sendEmailCode.mutateAsync({}).then(() => showToast(`Code sent to ${email}`), showErrorToast);
+    sendEmailCode
+      .mutateAsync({})
+      .then(() => showToast(`Code sent to ${pendingEmail ?? email}`), showErrorToast);
   }
 
   return (
@@ -38,6 +41,14 @@ export function ConfirmEmailForm() {
           loading={sendEmailCode.isPending}
           onPress={sendNewCode}
         />
+        {pendingEmail !== null && (
+          <Button
+            label="Keep the current address"
+            variant="plain"
+            loading={cancelEmailChange.isPending}
+            onPress={() => void cancelEmailChange.mutateAsync({}).catch(showErrorToast)}
+          />
+        )}
       </Row>
     </FormBody>
   );

@@ -8,11 +8,13 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Layout';
 import { useConsoleSession } from '@/contexts/console/ConsoleSessionContext';
 import { useConsoleServices } from '@/contexts/ServicesContext';
+import { useIsSignUpOpen } from '@/hooks/console/useIsSignUpOpen';
 
 export function ConsoleSignInScreen() {
   const router = useRouter();
   const { backend } = useConsoleServices();
   const { startSession } = useConsoleSession();
+  const isSignUpOpen = useIsSignUpOpen();
 
   async function signIn(credentials: Credentials): Promise<void> {
     startSession(
@@ -29,12 +31,16 @@ export function ConsoleSignInScreen() {
         variant="plain"
         onPress={() => router.push('/console/reset-password')}
       />
-      <Divider />
-      <Button
-        label="Create a company"
-        variant="secondary"
-        onPress={() => router.push('/console/sign-up')}
-      />
+      {isSignUpOpen && (
+        <>
+          <Divider />
+          <Button
+            label="Create a company"
+            variant="secondary"
+            onPress={() => router.push('/console/sign-up')}
+          />
+        </>
+      )}
     </EntryPage>
   );
 }

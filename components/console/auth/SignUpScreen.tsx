@@ -9,10 +9,12 @@ import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { EMAIL_INPUT } from '@/components/shared/form/inputPresets';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Layout';
 import { useConsoleSession } from '@/contexts/console/ConsoleSessionContext';
 import { useConsoleServices } from '@/contexts/ServicesContext';
+import { useIsSignUpOpen } from '@/hooks/console/useIsSignUpOpen';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 import { NewLoginFields } from './NewLoginFields';
@@ -27,8 +29,7 @@ const DEFAULT_VALUES = {
   password: '',
 };
 
-export function SignUpScreen() {
-  const router = useRouter();
+function SignUpForm() {
   const { backend } = useConsoleServices();
   const { startSession } = useConsoleSession();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
@@ -38,36 +39,49 @@ export function SignUpScreen() {
   });
 
   return (
+    <FormBody error={formError} onSubmit={submit}>
+      <FormTextField
+        autoFocus
+        control={control}
+        name="name"
+        label="Company name"
+        icon="briefcase"
+        autoComplete="organization"
+        maxLength={LIMITS.nameLength}
+      />
+      <FormTextField
+        control={control}
+        name="sector"
+        label="Sector"
+        icon="tool"
+        placeholder="Plumbing, cleaning, lifts…"
+        maxLength={LIMITS.nameLength}
+      />
+      <TimeZoneField control={control} name="timeZone" />
+      <Divider />
+      <FormTextField {...EMAIL_INPUT} control={control} name="email" label="E-mail" />
+      <FormProvider {...form}>
+        <NewLoginFields />
+      </FormProvider>
+      <Button label="Create company" loading={isSubmitting} onPress={submit} />
+    </FormBody>
+  );
+}
+
+export function SignUpScreen() {
+  const router = useRouter();
+  const isSignUpOpen = useIsSignUpOpen();
+
+  return (
     <EntryPage
       title="Create a company"
       subtitle="The console is free. Each phone needs a yearly licence."
     >
-      <FormBody error={formError} onSubmit={submit}>
-        <FormTextField
-          autoFocus
-          control={control}
-          name="name"
-          label="Company name"
-          icon="briefcase"
-          autoComplete="organization"
-          maxLength={LIMITS.nameLength}
-        />
-        <FormTextField
-          control={control}
-          name="sector"
-          label="Sector"
-          icon="tool"
-          placeholder="Plumbing, cleaning, lifts…"
-          maxLength={LIMITS.nameLength}
-        />
-        <TimeZoneField control={control} name="timeZone" />
-        <Divider />
-        <FormTextField {...EMAIL_INPUT} control={control} name="email" label="E-mail" />
-        <FormProvider {...form}>
-          <NewLoginFields />
-        </FormProvider>
-        <Button label="Create company" loading={isSubmitting} onPress={submit} />
-      </FormBody>
+      {isSignUpOpen ? (
+        <SignUpForm />
+      ) : (
+        <Banner>This server does not accept new companies. Ask whoever runs it.</Banner>
+      )}
       <Button
         small
         label="I already have an account"

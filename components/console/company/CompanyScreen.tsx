@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { DeleteCompanyCard } from '@/components/console/account/DeleteCompanyCard';
+import { StorageCard } from '@/components/console/account/StorageCard';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -18,6 +19,7 @@ export function CompanyScreen() {
         <QueryView query={company}>
           {({ logoHash }) => <LogoCard hasLogo={logoHash !== null} />}
         </QueryView>
+        <StorageCard />
         <DeleteCompanyCard />
       </Column>
     </ConsolePage>

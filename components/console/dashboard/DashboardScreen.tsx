@@ -1,6 +1,7 @@
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 
 import { ConfirmEmailBanner } from '@/components/console/account/ConfirmEmailBanner';
+import { StorageWarning } from '@/components/console/account/StorageWarning';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { QueryView } from '@/components/ui/QueryView';
 import { useDashboard } from '@/hooks/console/dashboard';
@@ -29,6 +30,7 @@ export function DashboardScreen() {
   return (
     <ConsolePage title="Dashboard">
       <DashboardHeader />
+      <StorageWarning />
       <ConfirmEmailBanner />
       <QueryView query={useDashboard()}>{renderDashboard}</QueryView>
     </ConsolePage>

@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useLicencePrice } from '@/hooks/console/licences';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { isPaymentDue } from '@/lib/console/team/licenceState';
+import { listDueDevices } from '@/lib/console/team/licenceState';
 import type { TeamDevice } from '@/lib/console/team/team';
 
 interface LicenceToolbarProps {
@@ -28,7 +28,7 @@ export function LicenceToolbar({
   const { data: price } = useLicencePrice();
   const { formatMoney } = useFormatter();
   const now = useCurrentTime();
-  const dueIds = devices.filter((device) => isPaymentDue(device, now)).map(({ id }) => id);
+  const dueIds = listDueDevices(devices, now).map(({ id }) => id);
 
   return (
     <Row wrap>

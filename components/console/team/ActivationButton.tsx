@@ -1,3 +1,4 @@
+import { DELIVERY_PERIOD_DAYS } from '@crewdocket/domain/rules/deviceAccess';
 import type { User } from '@crewdocket/domain/schemas/user';
 
 import { Button } from '@/components/ui/Button';
@@ -20,8 +21,7 @@ export function ActivationButton({ user }: { user: User }) {
   async function confirmDeactivation(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Deactivate ${user.displayName}?`,
-      message:
-        'They are signed out everywhere, so reports still on their phone cannot be sent. Submitted reports stay. You can then reassign their future work.',
+      message: `They lose access at once. For ${DELIVERY_PERIOD_DAYS} days their phone can still send the reports and hours that it holds, unless you remove it. You can then hand over their unfinished work.`,
       confirmLabel: 'Deactivate',
       destructive: true,
     });

@@ -29,7 +29,8 @@ const CONFIRMATIONS = {
   },
   removed: {
     verb: 'Remove',
-    message: 'The phone is signed out. If its owner signs in on it again, it needs your approval.',
+    message:
+      'The phone is signed out at once, so reports and hours that it has not sent yet will not reach the office. Use this for a lost or stolen phone. When someone only changes phones, approve the new one as a replacement instead.',
   },
 };
 
@@ -46,10 +47,10 @@ export function DeviceActions({ device, allDevices, now, justify }: DeviceAction
   const [dialog, setDialog] = useState<'replace' | 'approveAndPay' | 'pay'>();
   const closeDialog = () => setDialog(undefined);
 
-  function changeStatus(status: DeviceUpdate['status'], message = STATUS_MESSAGES[status]): void {
+  function changeStatus(status: DeviceUpdate['status']): void {
     updateDevice
       .mutateAsync({ params: { id: device.id }, body: { status } })
-      .then(() => showToast(message), showErrorToast);
+      .then(() => showToast(STATUS_MESSAGES[status]), showErrorToast);
   }
 
   async function confirmStatus(status: keyof typeof CONFIRMATIONS): Promise<void> {
@@ -57,13 +58,6 @@ export function DeviceActions({ device, allDevices, now, justify }: DeviceAction
     const title = `${verb} ${describeDevice(device)}?`;
     if (await confirm({ title, message, confirmLabel: `${verb} device`, destructive: true })) {
       changeStatus(status);
-    }
-  }
-
-  function handlePaid(): void {
-    closeDialog();
-    if (dialog === 'approveAndPay') {
-      changeStatus('active', 'Payment recorded and device approved');
     }
   }
 
@@ -79,11 +73,17 @@ export function DeviceActions({ device, allDevices, now, justify }: DeviceAction
   return (
     <Row wrap gap={6} justify={justify}>
       {listDeviceActions(device, allDevices, now).map((action, index) => {
-        const variant = index === 0 && action !== 'suspend' ? 'primary' : 'secondary';
+        const endsAccess = action === 'suspend' || action === 'remove';
+        const variant = index === 0 && !endsAccess ? 'primary' : 'secondary';
         return <Button key={action} small variant={variant} {...buttons[action]} />;
       })}
       {(dialog === 'pay' || dialog === 'approveAndPay') && (
-        <BillingDialog devices={[device]} onPaid={handlePaid} onCancel={closeDialog} />
+        <BillingDialog
+          devices={[device]}
+          approvedIds={dialog === 'approveAndPay' ? [device.id] : []}
+          onPaid={closeDialog}
+          onCancel={closeDialog}
+        />
       )}
       {dialog === 'replace' && (
         <ReplacementDialog

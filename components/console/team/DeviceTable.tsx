@@ -1,4 +1,5 @@
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
+import { useState } from 'react';
 
 import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import { LicenceExpiry } from '@/components/console/licences/LicenceExpiry';
@@ -7,10 +8,12 @@ import { AppText } from '@/components/ui/AppText';
 import { EmptyView } from '@/components/ui/States';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { listBulkApprovableDevices } from '@/lib/console/team/deviceActions';
 import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 
+import { ApprovalBar } from './ApprovalBar';
 import { DeviceActions } from './DeviceActions';
-import { OWNER_COLUMN, STATUS_COLUMN } from './deviceColumns';
+import { buildSelectColumn, OWNER_COLUMN, STATUS_COLUMN } from './deviceColumns';
 
 interface DeviceTableProps {
   devices: TeamDevice[];
@@ -22,6 +25,7 @@ interface DeviceTableProps {
 export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProps) {
   const { formatInstant } = useFormatter();
   const now = useCurrentTime();
+  const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const items = devices.filter(({ name, owner }) =>
     matchesSearch(search, name, owner.displayName, owner.username),
   );
@@ -39,7 +43,12 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
     return <NoMatchesView subject="devices" />;
   }
 
+  const approvableDevices = listBulkApprovableDevices(items, devices, now);
+  const isSelectable = approvableDevices.length > 1;
+  const checkedDevices = approvableDevices.filter(({ id }) => checkedIds.includes(id));
+
   const columns: TableColumn<TeamDevice>[] = [
+    ...(isSelectable ? [buildSelectColumn(approvableDevices, checkedIds, setCheckedIds)] : []),
     OWNER_COLUMN,
     STATUS_COLUMN,
     {
@@ -60,7 +69,8 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
       title: 'Actions',
       width: 400,
       align: 'end',
-      minTableWidth: 720,
+      minTableWidth: 800,
+      wraps: true,
       interactive: true,
       renderCell: (device) => (
         <DeviceActions device={device} allDevices={devices} now={now} justify="flex-end" />
@@ -69,12 +79,15 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
   ];
 
   return (
-    <RecordTable
-      label="Devices"
-      columns={columns}
-      items={items}
-      selectedId={openId}
-      rowAction={{ getLabel: (device) => `Open ${describeDevice(device)}`, onPress: onOpen }}
-    />
+    <>
+      <ApprovalBar isSelectable={isSelectable} checkedDevices={checkedDevices} now={now} />
+      <RecordTable
+        label="Devices"
+        columns={columns}
+        items={items}
+        selectedId={openId}
+        rowAction={{ getLabel: (device) => `Open ${describeDevice(device)}`, onPress: onOpen }}
+      />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import {
 } from '@crewdocket/domain/schemas/invitation';
 import { useState } from 'react';
 
+import { ConfirmEmailBanner } from '@/components/console/account/ConfirmEmailBanner';
 import { FormDialog } from '@/components/shared/form/FormDialog';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { EMAIL_INPUT } from '@/components/shared/form/inputPresets';
@@ -32,6 +33,7 @@ function InvitationDialog({ onClose }: { onClose: () => void }) {
       form={form}
       onClose={onClose}
     >
+      <ConfirmEmailBanner />
       <FormTextField
         {...EMAIL_INPUT}
         autoFocus

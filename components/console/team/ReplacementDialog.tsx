@@ -1,4 +1,5 @@
 import { devicesApi } from '@crewdocket/domain/api/devices';
+import { DELIVERY_PERIOD_DAYS } from '@crewdocket/domain/rules/deviceAccess';
 import type { Device } from '@crewdocket/domain/schemas/device';
 import { useController } from 'react-hook-form';
 
@@ -37,7 +38,7 @@ export function ReplacementDialog({ device, candidates, onClose }: ReplacementDi
   return (
     <FormDialog
       title="Approve as replacement"
-      description={`${describeDevice(device)} takes over the licence of the phone below, which is signed out. There is nothing to pay.`}
+      description={`${describeDevice(device)} takes over the licence of the phone below, so there is nothing to pay. For ${DELIVERY_PERIOD_DAYS} days the old phone can still send its submitted reports and hours, and read nothing. If it was stolen, remove it afterwards.`}
       submitLabel="Replace phone"
       form={form}
       onClose={onClose}

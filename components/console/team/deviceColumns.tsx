@@ -1,7 +1,12 @@
+import { LIMITS } from '@crewdocket/domain/limits';
+import { xor } from 'es-toolkit/array/xor';
+
 import type { TableColumn } from '@/components/console/RecordTable';
 import { PersonCell } from '@/components/console/tableCells';
-import { StatusChip } from '@/components/ui/StatusChip';
-import type { TeamDevice } from '@/lib/console/team/team';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
+
+import { DeviceStatusChip } from './DeviceStatusChip';
 
 export const OWNER_COLUMN: TableColumn<TeamDevice> = {
   title: 'Owner and device',
@@ -17,5 +22,36 @@ export const OWNER_COLUMN: TableColumn<TeamDevice> = {
 export const STATUS_COLUMN: TableColumn<TeamDevice> = {
   title: 'Status',
   width: 112,
-  renderCell: ({ status }) => <StatusChip status={status} />,
+  renderCell: (device) => <DeviceStatusChip device={device} />,
 };
+
+export function buildSelectColumn(
+  selectableDevices: TeamDevice[],
+  checkedIds: string[],
+  onCheckedIdsChange: (ids: string[]) => void,
+): TableColumn<TeamDevice> {
+  // One request covers at most `LIMITS.pageRowCount` devices.
+  const allIds = selectableDevices.slice(0, LIMITS.pageRowCount).map(({ id }) => id);
+  return {
+    title: 'Select',
+    width: 34,
+    interactive: true,
+    header: (
+      <Checkbox
+        hideLabel
+        label="Select all"
+        value={allIds.every((id) => checkedIds.includes(id))}
+        onChange={(isChecked) => onCheckedIdsChange(isChecked ? allIds : [])}
+      />
+    ),
+    renderCell: (device) =>
+      selectableDevices.includes(device) && (
+        <Checkbox
+          hideLabel
+          label={`Select ${describeDevice(device)}`}
+          value={checkedIds.includes(device.id)}
+          onChange={() => onCheckedIdsChange(xor(checkedIds, [device.id]))}
+        />
+      ),
+  };
+}

@@ -13,14 +13,34 @@ import { useRefresh, useSyncStatus, useUnsentCounts } from '@/hooks/phone/sync';
 import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { showToast } from '@/lib/toasts';
 
+interface DeviceGatePageProps {
+  title: string;
+  reason: string;
+  canDeleteAccount?: boolean;
+}
+
+function AccountDeletionOffer() {
+  const [isOpen, setIsOpen] = useState(false);
+  if (isOpen) {
+    return <DeletePhoneAccountButton />;
+  }
+  return (
+    <Button
+      small
+      label="No longer need this account?"
+      variant="plain"
+      onPress={() => setIsOpen(true)}
+    />
+  );
+}
+
 /** The only page of a signed-in device without access. The app leaves it once access is granted. */
-export function DeviceGatePage({ title, reason }: { title: string; reason: string }) {
+export function DeviceGatePage({ title, reason, canDeleteAccount = true }: DeviceGatePageProps) {
   const { user, company } = useAccount();
   const { isOffline } = useSyncStatus();
   const unsentWork = describeUnsentWork(useUnsentCounts());
   const { refresh, isRefreshing } = useRefresh({ onSuccess: () => showToast('No change yet') });
   const { signOut, signOutDialog } = useSignOut();
-  const [isDeletionOffered, setIsDeletionOffered] = useState(false);
 
   return (
     <EntryPage title={title} subtitle={reason}>
@@ -42,16 +62,7 @@ export function DeviceGatePage({ title, reason }: { title: string; reason: strin
       <AppText variant="caption" color="muted" align="center">
         Signed in as {user.username} · {company.name}
       </AppText>
-      {isDeletionOffered ? (
-        <DeletePhoneAccountButton />
-      ) : (
-        <Button
-          small
-          label="No longer need this account?"
-          variant="plain"
-          onPress={() => setIsDeletionOffered(true)}
-        />
-      )}
+      {canDeleteAccount && <AccountDeletionOffer />}
       {signOutDialog}
     </EntryPage>
   );

@@ -1,14 +1,31 @@
 import { SignedInProviders } from '@/components/phone/SignedInProviders';
+import { useEngine } from '@/contexts/phone/PhoneEngineContext';
+import { useDeviceAccess } from '@/hooks/phone/useDeviceAccess';
 
 import { DeviceGatePage } from './DeviceGatePage';
+
+function PendingPage() {
+  if (useDeviceAccess(useEngine()) === 'retired') {
+    return (
+      <DeviceGatePage
+        title="This phone is no longer in use"
+        reason="It is sending the work that it still holds, and then signs out by itself."
+        canDeleteAccount={false}
+      />
+    );
+  }
+  return (
+    <DeviceGatePage
+      title="Pending approval"
+      reason="Your manager must approve this device. The app opens by itself once that is done."
+    />
+  );
+}
 
 export function PendingScreen() {
   return (
     <SignedInProviders>
-      <DeviceGatePage
-        title="Pending approval"
-        reason="Your manager must approve this device. The app opens by itself once that is done."
-      />
+      <PendingPage />
     </SignedInProviders>
   );
 }

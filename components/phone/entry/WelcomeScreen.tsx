@@ -2,22 +2,17 @@ import { useRouter } from 'expo-router';
 
 import { PrivacyPolicyButton } from '@/components/phone/PrivacyPolicyButton';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
-import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
-import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
+
+import { SignedOutNotice } from './SignedOutNotice';
 
 export function WelcomeScreen() {
   const router = useRouter();
-  const { state } = usePhoneSession();
 
   return (
     <EntryPage title="Welcome" subtitle="Your jobs and work reports, with or without a signal.">
-      {state.status === 'signedOut' && state.wasEndedByServer && (
-        <Banner tone="info">
-          You were signed out. Unsent work stays on this phone until you sign in again.
-        </Banner>
-      )}
+      <SignedOutNotice />
       <Column gap={12}>
         <Button label="Sign in" icon="log-in" onPress={() => router.navigate('/sign-in')} />
         <Button

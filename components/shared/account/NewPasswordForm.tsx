@@ -26,7 +26,7 @@ export function NewPasswordForm({ username, onSubmit }: NewPasswordFormProps) {
         {...USERNAME_INPUT}
         control={control}
         name="username"
-        label="Username"
+        label={username.includes('@') ? 'Username or e-mail address' : 'Username'}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('code')}
       />

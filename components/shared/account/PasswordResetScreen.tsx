@@ -50,7 +50,8 @@ export function PasswordResetScreen({ backend, client, onClose }: PasswordResetS
     <EntryPage title="Reset password" subtitle={SUBTITLES[isRequesting ? 'console' : client]}>
       {!isRequesting && requestedUsername !== '' && (
         <Banner tone="info" icon="mail">
-          If this account has a confirmed e-mail address, a code is on its way.
+          If this account has a confirmed e-mail address, the code and your username are on their
+          way.
         </Banner>
       )}
       {isRequesting ? (

@@ -24,7 +24,7 @@ export function ResetCodeRequestForm({ username, onSubmit }: ResetCodeRequestFor
         {...USERNAME_INPUT}
         control={control}
         name="username"
-        label="Username"
+        label="Username or e-mail address"
         returnKeyType="send"
         onSubmitEditing={submit}
       />

@@ -1,6 +1,8 @@
-import { hasValidLicence } from '@crewdocket/domain/rules/deviceAccess';
+import { canDeliver, hasValidLicence } from '@crewdocket/domain/rules/deviceAccess';
 import type { Device } from '@crewdocket/domain/schemas/device';
 import { sortBy } from 'es-toolkit/array/sortBy';
+
+import type { TeamDevice } from './team';
 
 export type DeviceAction = 'replace' | 'approveAndPay' | 'approve' | 'pay' | 'suspend' | 'remove';
 
@@ -15,11 +17,35 @@ export function listReplaceableDevices(device: Device, allDevices: Device[], now
   return sortBy(licensedDevices, ['lastSeenAt']);
 }
 
+/** A retired phone that can still deliver its unsent work. */
+export function isSendOnly(device: Device, now: Date): boolean {
+  return device.status !== 'pending' && canDeliver(device, now);
+}
+
+/** The pending devices, except those that should rather take over a licence than get a new one. */
+export function listBulkApprovableDevices(
+  devices: TeamDevice[],
+  allDevices: Device[],
+  now: Date,
+): TeamDevice[] {
+  return devices.filter(
+    (device) =>
+      device.status === 'pending' && listDeviceActions(device, allDevices, now).includes('approve'),
+  );
+}
+
 /** The actions that apply to `device`. The first is the default. */
-export function listDeviceActions(device: Device, allDevices: Device[], now: Date): DeviceAction[] {
+export function listDeviceActions(
+  device: TeamDevice,
+  allDevices: Device[],
+  now: Date,
+): DeviceAction[] {
   const isLicensed = hasValidLicence(device, now);
   if (device.status === 'removed') {
-    return [];
+    return isSendOnly(device, now) ? ['remove'] : [];
+  }
+  if (device.owner.deactivatedAt !== null) {
+    return ['remove'];
   }
   if (device.status === 'active') {
     return isLicensed ? ['suspend', 'remove'] : ['pay', 'suspend', 'remove'];

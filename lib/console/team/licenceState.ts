@@ -24,13 +24,19 @@ export function wasRecentlyPaid({ lastPaidAt }: Device, now: Date): boolean {
   return lastPaidAt !== null && addDays(lastPaidAt, RECENT_PAYMENT_DAYS) > now;
 }
 
-export function isPaymentDue(device: TeamDevice, now: Date): boolean {
-  const isInUse = device.status === 'active' && device.owner.deactivatedAt === null;
-  return isInUse && getLicenceState(device, now) !== 'valid';
+/** Leaves out an old phone, whose owner has another one that stays licensed. */
+export function listDueDevices(payableDevices: TeamDevice[], now: Date): TeamDevice[] {
+  const activeDevices = payableDevices.filter(({ status }) => status === 'active');
+  const licensedUserIds = activeDevices
+    .filter((device) => getLicenceState(device, now) === 'valid')
+    .map(({ userId }) => userId);
+  return activeDevices.filter(({ userId }) => !licensedUserIds.includes(userId));
 }
 
 /** The devices that can be paid for: unpaid ones first, then by expiry. */
 export function listPayableDevices(devices: TeamDevice[]): TeamDevice[] {
-  const payableDevices = devices.filter(({ status }) => status !== 'removed');
+  const payableDevices = devices.filter(
+    ({ status, owner }) => status !== 'removed' && owner.deactivatedAt === null,
+  );
   return sortBy(payableDevices, [({ licenceExpiresAt }) => licenceExpiresAt ?? '']);
 }

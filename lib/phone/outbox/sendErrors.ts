@@ -1,4 +1,5 @@
 // Why an entry is still in the outbox, when the cause is not the network.
+import { createApiError } from '@crewdocket/domain/errors';
 import { omit } from 'es-toolkit/object/omit';
 
 import { ConnectionError } from '@/services/backend';
@@ -9,7 +10,11 @@ import { logError } from '../errorLog';
 import { probeServer } from './probeServer';
 import { listPendingPhotos, type LocalReport } from '../reports/localReport';
 
-type ErrorSources = Pick<EngineState, 'reports' | 'actions' | 'sendErrors'>;
+type ErrorSources = Pick<EngineState, 'reports' | 'actions' | 'sendErrors' | 'device'>;
+
+const STORAGE_FULL_ERROR = createApiError('storage_full', {
+  message: 'Your company’s storage is full. Photos wait on this phone until there is room.',
+});
 
 /**
  * Resolves with whether `send` succeeded, and records its error under `entryId`. Rejects when every
@@ -40,12 +45,16 @@ function listEntryIds(report: LocalReport): string[] {
 }
 
 /** The error of an unsent report or change. With `localId`, only that report's. */
-export function findSendError({ reports, actions, sendErrors }: ErrorSources, localId?: string) {
+export function findSendError(state: ErrorSources, localId?: string) {
+  const { actions, sendErrors, device } = state;
+  const reports = state.reports.filter(
+    (report) => localId === undefined || report.localId === localId,
+  );
+  if (device?.isStorageFull && reports.flatMap(listPendingPhotos).length > 0) {
+    return STORAGE_FULL_ERROR;
+  }
   const changeIds = actions.filter((action) => !isReceipt(action)).map(({ id }) => id);
-  const entryIds =
-    localId === undefined
-      ? [...reports.flatMap(listEntryIds), ...changeIds]
-      : reports.filter((report) => report.localId === localId).flatMap(listEntryIds);
+  const entryIds = [...reports.flatMap(listEntryIds), ...(localId === undefined ? changeIds : [])];
   return entryIds
     .map((id) => sendErrors[id])
     .find((error) => error !== undefined && !(error instanceof ConnectionError));

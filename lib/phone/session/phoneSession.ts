@@ -12,9 +12,11 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 import { openEngine, type Engine } from '../engine';
 import { createPhoneApi, type PhoneApi } from './phoneApi';
 import { createSessionStorage, extractTokens, type StoredTokens } from './sessionStorage';
+import type { EngineState } from '../engineContext';
 import { createErrorLogger } from '../errorLog';
+import { hasPendingEntries } from '../outbox/outbox';
 import { clearSyncedData, eraseUserData } from '../storage/cleanup';
-import { refreshDevice } from '../sync/deviceGate';
+import { refreshDevice, resolveAccess } from '../sync/deviceGate';
 import { createTaskQueue } from '../taskQueue';
 
 interface SignedInState {
@@ -24,10 +26,16 @@ interface SignedInState {
   engine: Engine;
 }
 
+/** A sign-out that the user did not ask for. */
+export interface ForcedSignOut {
+  userId: string;
+  reason: 'revoked' | 'retired' | 'retiredWithUnsentWork';
+}
+
 type PhoneSessionState =
   | { status: 'loading' }
   | { status: 'unreadable' }
-  | { status: 'signedOut'; wasEndedByServer: boolean }
+  | { status: 'signedOut'; forcedSignOut?: ForcedSignOut }
   | SignedInState;
 
 function createPhoneSession(services: PhoneServices) {
@@ -40,10 +48,22 @@ function createPhoneSession(services: PhoneServices) {
   let latestUserId: string | undefined;
 
   async function openSession(account: Account, tokens: StoredTokens): Promise<SignedInState> {
-    const onSessionEnded = () =>
-      void enqueueTransition(() => endRevokedSession(api)).catch(logFailure);
-    const api: PhoneApi = createPhoneApi(services, tokens, onSessionEnded);
+    function forceSignOut(reason: ForcedSignOut['reason']): void {
+      const signOut = { userId: account.user.id, reason };
+      enqueueTransition(() => endSessionOf(api, signOut)).catch(logFailure);
+    }
+
+    function signOutOnceDelivered(state: EngineState): void {
+      const isRetired = resolveAccess(state, services.clock.getTime()) === 'retired';
+      if (isRetired && !hasPendingEntries(state)) {
+        const isAllSent = state.reports.every(({ status }) => status === 'submitted');
+        forceSignOut(isAllSent ? 'retired' : 'retiredWithUnsentWork');
+      }
+    }
+
+    const api: PhoneApi = createPhoneApi(services, tokens, () => forceSignOut('revoked'));
     const engine = await openEngine(services, account.user.id, api);
+    engine.store.subscribe(signOutOnceDelivered);
     latestUserId = account.user.id;
     return { status: 'signedIn', initialAccount: account, api, engine };
   }
@@ -67,7 +87,7 @@ function createPhoneSession(services: PhoneServices) {
       }
       await clearSessionData(account.user.id).catch(logFailure);
     }
-    return { status: 'signedOut', wasEndedByServer: false };
+    return { status: 'signedOut' };
   }
 
   async function restoreSession(): Promise<void> {
@@ -91,7 +111,7 @@ function createPhoneSession(services: PhoneServices) {
     setState(state);
   }
 
-  async function endSession({ wasEndedByServer = false } = {}): Promise<void> {
+  async function endSession(forcedSignOut?: ForcedSignOut): Promise<void> {
     const state = store.getState();
     if (state.status !== 'signedIn') {
       return;
@@ -101,21 +121,21 @@ function createPhoneSession(services: PhoneServices) {
     // Signing out must work offline. Without its tokens, the server's session is unusable.
     state.api.revokeSession().catch(logFailure);
     await clearSessionData(state.engine.userId).catch(logFailure);
-    setState({ status: 'signedOut', wasEndedByServer });
+    setState({ status: 'signedOut', forcedSignOut });
   }
 
-  async function endRevokedSession(api: PhoneApi): Promise<void> {
+  async function endSessionOf(api: PhoneApi, signOut: ForcedSignOut): Promise<void> {
     const state = store.getState();
     // A late 401 for an earlier session must not end the current one.
     if (state.status === 'signedIn' && state.api === api) {
-      await endSession({ wasEndedByServer: true });
+      await endSession(signOut);
     }
   }
 
   async function eraseAccount(): Promise<void> {
     // A 401 for the deleted account may have ended the session already.
     await endSession();
-    setState({ status: 'signedOut', wasEndedByServer: false });
+    setState({ status: 'signedOut' });
     if (latestUserId !== undefined) {
       await eraseUserData(services, latestUserId);
     }

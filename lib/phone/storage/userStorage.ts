@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array/uniq';
 import type { z } from 'zod';
 
 import { StorageError } from '@/services/keyValueStore';
@@ -10,6 +11,7 @@ import { createTaskQueue } from '../taskQueue';
 /** Android writes a larger entry without an error, and then cannot read it. */
 const MAX_ENTRY_BYTES = 2_000_000;
 const MAX_BYTES_PER_CHARACTER = 3;
+const KEY_PREFIX = 'crewdocket.user.';
 
 function assertReadableSize(text: string): void {
   const mayBeTooLarge = text.length * MAX_BYTES_PER_CHARACTER > MAX_ENTRY_BYTES;
@@ -18,12 +20,18 @@ function assertReadableSize(text: string): void {
   }
 }
 
+/** The users who have an entry on this phone. */
+export async function listStoredUserIds({ storage }: PhoneServices): Promise<string[]> {
+  const userKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  return uniq(userKeys.flatMap((key) => key.slice(KEY_PREFIX.length).split('.', 1)));
+}
+
 export type UserStorage = ReturnType<typeof createUserStorage>;
 
 /** One user's entries in the phone's storage. Writes are applied in call order. */
 export function createUserStorage(services: PhoneServices, userId: string) {
   const { storage } = services;
-  const userPrefix = `crewdocket.user.${userId}.`;
+  const userPrefix = `${KEY_PREFIX}${userId}.`;
   const enqueue = createTaskQueue();
   // Lets a sync that changed nothing write nothing.
   const storedTexts = new Map<string, string | null>();

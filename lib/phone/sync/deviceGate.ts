@@ -21,13 +21,14 @@ export function resolveAccess(
   if (device === null) {
     return 'pending';
   }
-  if (device.status !== 'active') {
-    return device.status;
+  const access = getDeviceAccess(device, now);
+  if (access !== 'granted' && access !== 'expired') {
+    return access;
   }
   if (isAccessRefused) {
     return 'expired';
   }
-  return connection === 'online' ? 'granted' : getDeviceAccess(device, now);
+  return connection === 'online' ? 'granted' : access;
 }
 
 async function registerDevice({ api, services }: EngineContext) {
@@ -36,14 +37,15 @@ async function registerDevice({ api, services }: EngineContext) {
 
 /** Registers the device when the session has none, which resumes an interrupted join. */
 async function fetchDevice(context: EngineContext) {
-  if (context.store.getState().device === null) {
-    return registerDevice(context);
-  }
+  const getDevice = () => context.api.request(GET_DEVICE, {});
   try {
-    return await context.api.request(GET_DEVICE, {});
+    return await (context.store.getState().device === null ? registerDevice(context) : getDevice());
   } catch (error) {
     if (hasErrorCode(error, 'device_unregistered')) {
       return registerDevice(context);
+    }
+    if (hasErrorCode(error, 'device_retired')) {
+      return getDevice();
     }
     throw error;
   }

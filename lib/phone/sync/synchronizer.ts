@@ -33,14 +33,21 @@ export function createSynchronizer(
   let photoUpload = Promise.resolve();
   let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
+  async function deliverWork(): Promise<void> {
+    await sendOutbox(context);
+    // Each refused photo would use up mobile data again at every retry.
+    if (!store.getState().device?.isStorageFull) {
+      // Not awaited, so that a slow upload delays neither the agenda nor the next sync.
+      photoUpload = uploadPhotos();
+    }
+  }
+
   async function exchangeRecords(): Promise<void> {
     if (store.getState().isAccessRefused) {
       await probeServer(context);
       staleTypes = RECORD_TYPES;
     }
-    await sendOutbox(context);
-    // Not awaited, so that a slow upload delays neither the agenda nor the next sync.
-    photoUpload = uploadPhotos();
+    await deliverWork();
     const requestedTypes = staleTypes;
     staleTypes = [];
     await downloadChanges(context, requestedTypes);
@@ -57,7 +64,9 @@ export function createSynchronizer(
   const syncRecords = coalesceRuns(async () => {
     try {
       const device = await refreshDevice(context);
-      if (device.status === 'active') {
+      if (device.deliveryEndsAt !== null) {
+        await deliverWork();
+      } else if (device.status === 'active') {
         await exchangeRecords().catch(recordAccessRefusal);
       }
       store.setState({ connection: 'online', syncError: undefined });

@@ -1,12 +1,47 @@
 import { expect, test } from 'vitest';
 
-import { listDeviceActions } from '@/lib/console/team/deviceActions';
-import { getLicenceState } from '@/lib/console/team/licenceState';
+import { listBulkApprovableDevices, listDeviceActions } from '@/lib/console/team/deviceActions';
+import {
+  getLicenceState,
+  listDueDevices,
+  listPayableDevices,
+} from '@/lib/console/team/licenceState';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
 const NOW = new Date(TEST_START);
 const NEXT_YEAR = getTestInstant({ days: 365 });
 const YESTERDAY = getTestInstant({ days: -1 });
+
+function buildDevice(status, licenceExpiresAt, overrides = {}) {
+  const owner = { deactivatedAt: null };
+  return { userId: 'luca', owner, status, licenceExpiresAt, deliveryEndsAt: null, ...overrides };
+}
+
+test('a replaced phone can be removed while it may still deliver', () => {
+  const device = buildDevice('removed', null, { deliveryEndsAt: NEXT_YEAR });
+
+  expect(listDeviceActions(device, [device], NOW)).toEqual(['remove']);
+});
+
+test("a leaver's phone is not offered for payment", () => {
+  const device = buildDevice('active', YESTERDAY, { owner: { deactivatedAt: YESTERDAY } });
+
+  expect(listDeviceActions(device, [device], NOW)).toEqual(['remove']);
+  expect(listPayableDevices([device])).toEqual([]);
+});
+
+test("an expired phone is not due once its owner's new one is paid", () => {
+  const colleaguePhone = buildDevice('active', YESTERDAY, { userId: 'sara' });
+  const devices = [buildDevice('active', YESTERDAY), buildDevice('active', NEXT_YEAR)];
+
+  expect(listDueDevices([...devices, colleaguePhone], NOW)).toEqual([colleaguePhone]);
+});
+
+test('a phone that can take over a licence is left out of a bulk approval', () => {
+  const devices = [buildDevice('pending', null), buildDevice('active', NEXT_YEAR)];
+
+  expect(listBulkApprovableDevices(devices, devices, NOW)).toEqual([]);
+});
 
 test.each([
   ['pending', null, ['approveAndPay', 'approve', 'remove']],
@@ -16,7 +51,7 @@ test.each([
   ['suspended', NEXT_YEAR, ['approve', 'remove']],
   ['removed', NEXT_YEAR, []],
 ])('a %s device licensed until %s offers %j', (status, licenceExpiresAt, expected) => {
-  const device = { userId: 'luca', status, licenceExpiresAt };
+  const device = buildDevice(status, licenceExpiresAt);
 
   expect(listDeviceActions(device, [device], NOW)).toEqual(expected);
 });
@@ -28,8 +63,8 @@ test.each([
 ])(
   "beside %s's device licensed until %s, luca's new one defaults to %s",
   (userId, licenceExpiresAt, expected) => {
-    const newDevice = { userId: 'luca', status: 'pending', licenceExpiresAt: null };
-    const otherDevice = { userId, status: 'active', licenceExpiresAt };
+    const newDevice = buildDevice('pending', null);
+    const otherDevice = buildDevice('active', licenceExpiresAt, { userId });
 
     const [defaultAction] = listDeviceActions(newDevice, [newDevice, otherDevice], NOW);
 

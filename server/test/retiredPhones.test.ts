@@ -1,0 +1,109 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { authApi } from '@crewdocket/domain/api/auth';
+import { devicesApi } from '@crewdocket/domain/api/devices';
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { describe, expect, test } from 'vitest';
+
+import { PHONE_RETIREMENTS, replacePhone, setDeviceStatus } from '@/test/support/devices';
+import { buildSubmission, createAssignedJob, signInOnPhone } from '@/test/support/factories';
+import { getOutcome } from '@/test/support/outcomes';
+import { getTestInstant } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+
+async function createJobWithUnsentReport() {
+  const job = await createAssignedJob(server);
+  const body = await buildSubmission(job.employee, job.appointment);
+  const sendReport = (phone = job.employee) => phone.request(reportsApi.submit, { body });
+  return { ...job, sendReport };
+}
+
+describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePhone) => {
+  test.each([
+    [13, 'ok'],
+    [15, 'unauthenticated'],
+  ])('that delivers a report after %i days gets %s', async (days, expected) => {
+    const job = await createJobWithUnsentReport();
+    await retirePhone(job);
+
+    server.clock.setTime(getTestInstant({ days }));
+
+    expect(await getOutcome(job.sendReport())).toBe(expected);
+  });
+
+  test('learns nothing but the id from a status change', async () => {
+    const { employee, appointment, manager } = await createAssignedJob(server);
+    await retirePhone({ manager, employee });
+
+    const response = await server.app.inject({
+      method: appointmentsApi.changeStatus.method,
+      url: `/api/appointments/${appointment.id}/status`,
+      headers: { authorization: `Bearer ${employee.accessToken}` },
+      body: { status: 'in_progress' },
+    });
+
+    expect(response.json()).toEqual({ id: appointment.id });
+  });
+
+  test('is signed out at once by Remove', async () => {
+    const job = await createJobWithUnsentReport();
+    await retirePhone(job);
+
+    await setDeviceStatus(
+      job.manager,
+      await job.employee.request(devicesApi.getCurrent, {}),
+      'removed',
+    );
+
+    expect(await getOutcome(job.sendReport())).toBe('unauthenticated');
+  });
+
+  test('cannot deliver if it was suspended before', async () => {
+    const job = await createJobWithUnsentReport();
+    await setDeviceStatus(job.manager, job.employee.device, 'suspended');
+
+    await retirePhone(job);
+
+    expect(await getOutcome(job.sendReport())).toBe('unauthenticated');
+  });
+
+  test('cannot refresh its session after the period', async () => {
+    const job = await createAssignedJob(server);
+    await retirePhone(job);
+    server.clock.setTime(getTestInstant({ days: 15 }));
+
+    const body = { refreshToken: job.employee.refreshToken };
+
+    expect(await getOutcome(server.backend.request(authApi.refresh, { body }))).toBe(
+      'unauthenticated',
+    );
+  });
+});
+
+test('a replaced phone that signs in again awaits approval, and still delivers', async () => {
+  const job = await createJobWithUnsentReport();
+  await replacePhone(job);
+
+  const oldPhone = await signInOnPhone(
+    server,
+    job.employee.credentials,
+    job.employee.installationId,
+  );
+
+  expect(oldPhone.device.status).toBe('pending');
+  expect(await getOutcome(job.sendReport(oldPhone))).toBe('ok');
+});
+
+test('removing a replaced phone leaves its successor signed in', async () => {
+  const job = await createJobWithUnsentReport();
+  const newPhone = await replacePhone(job);
+
+  await setDeviceStatus(
+    job.manager,
+    await job.employee.request(devicesApi.getCurrent, {}),
+    'removed',
+  );
+
+  expect(await getOutcome(job.sendReport(newPhone))).toBe('ok');
+});

@@ -1,0 +1,116 @@
+import { randomBytes } from 'node:crypto';
+
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { describe, expect, onTestFinished, test } from 'vitest';
+
+import { queryDatabase } from '@/test/support/databaseQueries';
+import { setDeviceStatus } from '@/test/support/devices';
+import {
+  createAppointment,
+  createAssignedJob,
+  createCompany,
+  submitReport,
+} from '@/test/support/factories';
+import { getStorageUsage, setStorageQuota } from '@/test/support/operator';
+import { getOutcome } from '@/test/support/outcomes';
+import { createPhoto, describePhoto } from '@/test/support/photos';
+import { submitPhotoReport, uploadPhoto } from '@/test/support/reportFixtures';
+import { startTestServer } from '@/test/support/testServer';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+const photo = describePhoto(Buffer.concat([(await createPhoto()).bytes, randomBytes(1_000_000)]));
+
+// Stands for any table that a later version adds.
+await queryDatabase(
+  server.config.DATABASE_URL,
+  `create table extra_files (company_id uuid, content bytea);
+   alter table extra_files alter content set storage external;
+   grant select on extra_files to pg_database_owner`,
+);
+
+async function createFullCompany() {
+  const job = await createAssignedJob(server);
+  await setStorageQuota(server, job.manager, 1);
+  return job;
+}
+
+test("the server's first company has no quota, and later ones get the configured one", async () => {
+  const emptyServer = await startTestServer();
+  onTestFinished(emptyServer.stop);
+  emptyServer.config.STORAGE_QUOTA_GB = { bytes: 5000 };
+
+  const managers = [await createCompany(emptyServer), await createCompany(emptyServer)];
+
+  expect(await Promise.all(managers.map(getStorageUsage))).toMatchObject([
+    null,
+    { quotaBytes: 5000 },
+  ]);
+});
+
+test("a company's usage counts its own photos and no other company's", async () => {
+  const job = await createAssignedJob(server);
+  await submitPhotoReport(await createAssignedJob(server), [photo]);
+  await submitPhotoReport(job, [photo]);
+
+  const { usedBytes } = await setStorageQuota(server, job.manager, 5_000_000);
+
+  expect(usedBytes / photo.bytes.length).toBeCloseTo(1, 1);
+});
+
+test('uploads are refused from the one after that which fills the quota', async () => {
+  const job = await createAssignedJob(server);
+  await setStorageQuota(server, job.manager, 500_000);
+  await submitPhotoReport(job, [photo]);
+  await getStorageUsage(job.manager);
+
+  expect(await getOutcome(submitPhotoReport(job, [photo]))).toBe('storage_full');
+});
+
+describe('a full company', () => {
+  test('still receives answers and hours', async () => {
+    const { employee, appointment } = await createFullCompany();
+    const start = { params: { id: appointment.id }, body: { status: 'in_progress' } };
+
+    expect(await getOutcome(employee.request(appointmentsApi.changeStatus, start))).toBe('ok');
+    expect(await getOutcome(submitReport(employee, appointment))).toBe('ok');
+  });
+
+  test('can still book work', async () => {
+    const { manager, employee } = await createFullCompany();
+
+    expect(await getOutcome(createAppointment(manager, [employee]))).toBe('ok');
+  });
+
+  test('receives a waiting photo once its quota is raised', async () => {
+    const job = await createFullCompany();
+    const report = await submitPhotoReport(job, [photo], 0);
+
+    await setStorageQuota(server, job.manager, 5_000_000);
+
+    expect(await uploadPhoto(job.employee, report, photo)).toMatchObject({ missingPhotos: [] });
+  });
+});
+
+describe('a full company that has grown by 11 MB in a day', async () => {
+  const { manager, employee, appointment } = await createFullCompany();
+  await createAppointment(manager, [employee]);
+  await queryDatabase(
+    server.config.DATABASE_URL,
+    `insert into extra_files values ($1, convert_to(repeat('x', 11000000), 'UTF8'))`,
+    [manager.company.id],
+  );
+  await getStorageUsage(manager);
+
+  test('can book no more', async () => {
+    expect(await getOutcome(createAppointment(manager, [employee]))).toBe('storage_full');
+  });
+
+  test('still receives answers', async () => {
+    expect(await getOutcome(submitReport(employee, appointment))).toBe('ok');
+  });
+
+  test('can still remove a phone', async () => {
+    expect(await getOutcome(setDeviceStatus(manager, employee.device, 'removed'))).toBe('ok');
+  });
+});
