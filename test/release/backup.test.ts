@@ -16,7 +16,7 @@ import { createReleaseEnvironment } from './support/environment';
 const runCommand = promisify(execFile);
 
 // The options in docs/deployment.md.
-const DUMP_OPTIONS = ['--format=custom'];
+const DUMP_OPTIONS = ['--format=custom', '--compress=0'];
 const RESTORE_OPTIONS = ['--no-owner', '--no-privileges', '--no-comments', '--single-transaction'];
 
 /** Backs up `sourceUrl`, restores it into an empty database, and returns a backend for the copy. */
