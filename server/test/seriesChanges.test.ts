@@ -5,8 +5,9 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { describe, expect, test } from 'vitest';
 
 import { createCompany, createEmployee, submitReport } from '@/test/support/factories';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, editFollowing, listVisits } from '@/test/support/series';
 import { setUpTestServer } from '@/test/support/vitestServer';
+import { editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 
@@ -17,14 +18,6 @@ async function setUpSeries() {
   const employee = await createEmployee(manager);
   await createSeries(manager, [employee]);
   return { manager, employee, visits: await listVisits(manager) };
-}
-
-function editVisit(manager, { id, revision }, edits, endpoint = appointmentsApi.update) {
-  return manager.request(endpoint, { params: { id }, body: { revision, ...edits } });
-}
-
-function editFollowing(manager, visit, edits) {
-  return editVisit(manager, visit, edits, seriesApi.updateFollowing);
 }
 
 function startVisit(employee, { id }) {
@@ -52,7 +45,7 @@ describe('editing this and the following visits', () => {
 
   test("keeps a later visit's own value of a field that was not edited", async () => {
     const { manager, visits } = await setUpSeries();
-    await editVisit(manager, visits[2], { address: 'Mill Lane' });
+    await editItem(manager, visits[2], { address: 'Mill Lane' });
 
     await editFollowing(manager, visits[0], { title: 'Pump check' });
 
@@ -64,7 +57,7 @@ describe('editing this and the following visits', () => {
 
   test('copies both coordinates when only one was edited', async () => {
     const { manager, visits } = await setUpSeries();
-    const first = await editVisit(manager, visits[0], { lat: 51, lng: 1 });
+    const first = await editItem(manager, visits[0], { lat: 51, lng: 1 });
 
     await editFollowing(manager, first, { lat: 52 });
 

@@ -59,7 +59,7 @@ test('a repeated create returns the series after its assignee was deactivated', 
 test.each([
   [{ count: 501 }, { 'repeat.count': 'A series has 2 to 500 visits' }],
   [{ until: '2030-01-01' }, { 'repeat.until': 'A series has at most 500 visits' }],
-  [{}, { 'repeat.count': 'Give either a number of visits or a last date' }],
+  [{}, { 'repeat.count': 'Give either a number of visits, a last date or no end' }],
   [{ count: 3, interval: 0 }, { 'repeat.interval': 'Enter a whole number from 1 to 365' }],
 ])('a daily rule with %j is refused', async (rule, fields) => {
   const manager = await createCompany(server);
@@ -83,5 +83,7 @@ test("the summary gives the rule and the visit's position", async () => {
     visitNumber: 2,
     visitCount: 4,
     lastStartsAt: visits[3].startsAt,
+    plannedDate: '2027-03-29',
+    repeat: { unit: 'week', interval: 1, weekdays: [1], until: '2027-04-12' },
   });
 });

@@ -17,6 +17,7 @@ import { hoursApi } from './hours';
 import { hubApi } from './hub';
 import { invitationsApi } from './invitations';
 import { licencesApi } from './licences';
+import { planningApi } from './planning';
 import { projectsApi } from './projects';
 import { reportsApi } from './reports';
 import { seriesApi } from './series';
@@ -46,6 +47,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   hub: hubApi,
   invitations: invitationsApi,
   licences: licencesApi,
+  planning: planningApi,
   projects: projectsApi,
   reports: reportsApi,
   series: seriesApi,

@@ -1,7 +1,6 @@
 import type { Endpoint } from './endpoint';
-import { appointmentUpdateSchema } from '../schemas/appointment';
 import { idParamsSchema } from '../schemas/primitives';
-import { seriesInputSchema, seriesResultSchema, seriesSummarySchema } from '../schemas/series';
+import { seriesInputSchema, seriesDraftSchema, seriesPreviewSchema, seriesResultSchema, seriesSummarySchema, seriesUpdateSchema } from '../schemas/series';
 
 const visitCountSchema = seriesResultSchema.pick({ visitCount: true });
 
@@ -13,6 +12,14 @@ export const seriesApi = {
     summary: 'Create repeat visits as ordinary appointments; idempotent on id',
     body: seriesInputSchema,
     response: seriesResultSchema,
+  },
+  preview: {
+    method: 'POST',
+    path: '/series/preview',
+    access: 'console',
+    summary: 'Count the visits of a series and check each for conflicts, without saving it',
+    body: seriesDraftSchema,
+    response: seriesPreviewSchema,
   },
   getSummary: {
     method: 'GET',
@@ -28,8 +35,17 @@ export const seriesApi = {
     access: 'console',
     summary: 'Edit a visit and the following ones, except those started or reported',
     params: idParamsSchema,
-    body: appointmentUpdateSchema,
+    body: seriesUpdateSchema,
     response: seriesResultSchema,
+  },
+  previewFollowing: {
+    method: 'POST',
+    path: '/appointments/:id/following/preview',
+    access: 'console',
+    summary: 'Get the outcome of editing a visit and the following ones, without saving it',
+    params: idParamsSchema,
+    body: seriesUpdateSchema,
+    response: seriesPreviewSchema,
   },
   cancelFollowing: {
     method: 'POST',

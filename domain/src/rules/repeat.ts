@@ -1,89 +1,66 @@
-import { daysInWeek, daysInYear, monthsInYear } from 'date-fns/constants';
+// What the form and the server both need of a pattern. Only the server turns one into dates.
+import { daysInWeek } from 'date-fns/constants';
 
-import { createInputError } from '../errors';
-import { LIMITS } from '../limits';
-import { shiftSpanByDays, type TimeSpan } from './timeSpan';
-import { addCalendarDays, addCalendarMonths, countDaysBetween, toCalendarDate } from './zonedTime';
+import { addCalendarDays, getWeekday } from './zonedTime';
 import type { Appointment } from '../schemas/appointment';
-import { calendarDateSchema } from '../schemas/primitives';
-import type { RepeatRule, RepeatUnit } from '../schemas/series';
+import { WEEKDAYS, type Weekday } from '../schemas/primitives';
+import { LAST_WEEK_OF_MONTH, type RepeatPattern } from '../schemas/series';
 
-const AVERAGE_DAYS_IN_MONTH = daysInYear / monthsInYear;
+type WeekOfMonth = NonNullable<RepeatPattern['weekOfMonth']>;
 
-function addUnits(date: string, unitCount: number, unit: RepeatUnit): string {
+const NUMBERED_WEEKS = [1, 2, 3, 4] as const;
+
+/** How the weekday of `date` can be named in its month: as the fourth, as the last, or as both. */
+export function listWeeksOfMonth(date: string): WeekOfMonth[] {
+  const weekNumber = Math.ceil(new Date(date).getUTCDate() / daysInWeek);
+  const isLast = addCalendarDays(date, daysInWeek).slice(0, 7) !== date.slice(0, 7);
+  const numberedWeeks = NUMBERED_WEEKS.filter((week) => week === weekNumber);
+  return isLast ? [...numberedWeeks, LAST_WEEK_OF_MONTH] : numberedWeeks;
+}
+
+/** Takes the omitted parts from `firstDate`. Equivalent patterns then compare as equal. */
+export function completePattern(pattern: RepeatPattern, firstDate: string): RepeatPattern {
+  const { unit, interval, weekOfMonth } = pattern;
+  const {
+    weekdays: chosenDays = [getWeekday(firstDate)],
+    dayOfMonth = new Date(firstDate).getUTCDate(),
+    month = new Date(firstDate).getUTCMonth() + 1,
+  } = pattern;
+  const weekdays = WEEKDAYS.filter((weekday) => chosenDays.includes(weekday));
   switch (unit) {
     case 'day':
-      return addCalendarDays(date, unitCount);
+      return { unit, interval };
     case 'week':
-      return addCalendarDays(date, unitCount * daysInWeek);
+      return { unit, interval, weekdays };
     case 'month':
-      return addCalendarMonths(date, unitCount);
+      return weekOfMonth ? { unit, interval, weekdays, weekOfMonth } : { unit, interval, dayOfMonth };
     case 'year':
-      return addCalendarMonths(date, unitCount * monthsInYear);
+      return { unit, interval, dayOfMonth, month };
   }
-}
-
-/** Throws a field error when `rule` gives too few visits, too many, or one too far ahead. */
-export function listVisitDates(firstDate: string, rule: RepeatRule): string[] {
-  const { unit, interval, count, until } = rule;
-  const errorPath = until === undefined ? 'repeat.count' : 'repeat.until';
-  const dates: string[] = [];
-
-  while (dates.length !== count) {
-    // Counted from `firstDate` each time, so that the 31st returns after a short month.
-    const date = addUnits(firstDate, dates.length * interval, unit);
-    if (until !== undefined && date > until) {
-      break;
-    }
-    if (dates.length === LIMITS.seriesVisitCount) {
-      const message = `A series has at most ${LIMITS.seriesVisitCount} visits`;
-      throw createInputError({ [errorPath]: message });
-    }
-    if (!calendarDateSchema.safeParse(date).success) {
-      throw createInputError({ [errorPath]: 'The last visit must be in 2199 or earlier' });
-    }
-    dates.push(date);
-  }
-
-  if (dates.length < 2) {
-    throw createInputError({ [errorPath]: 'Choose a date that leaves room for a second visit' });
-  }
-  return dates;
-}
-
-export function listVisitSpans(first: TimeSpan, rule: RepeatRule, timeZone: string): TimeSpan[] {
-  const firstDate = toCalendarDate(first.startsAt, timeZone);
-  return listVisitDates(firstDate, rule).map((date) =>
-    shiftSpanByDays(first, countDaysBetween(firstDate, date), timeZone),
-  );
-}
-
-interface SeriesMove {
-  before: TimeSpan;
-  after: TimeSpan;
-  unit: RepeatUnit;
-  timeZone: string;
 }
 
 /**
- * The span of a following `visit` once an earlier one has moved from `before` to `after`. It takes
- * the new local times, and moves by as many days or, in a monthly or yearly series, to the new
- * day of the month.
+ * The pattern after one of its appointments, and with it the following ones, has moved to
+ * `newDate`. Of several weekdays only that appointment's changes, which is `oldWeekday`.
  */
-export function moveFollowingVisit(visit: TimeSpan, move: SeriesMove): TimeSpan {
-  const { before, after, unit, timeZone } = move;
-  const oldDate = toCalendarDate(before.startsAt, timeZone);
-  const newDate = toCalendarDate(after.startsAt, timeZone);
-  const dayDistance = countDaysBetween(oldDate, toCalendarDate(visit.startsAt, timeZone));
-  if (unit === 'day' || unit === 'week' || newDate === oldDate) {
-    return shiftSpanByDays(after, dayDistance, timeZone);
+export function movePattern(
+  pattern: RepeatPattern,
+  newDate: string,
+  oldWeekday?: Weekday,
+): RepeatPattern {
+  const { unit, interval, weekdays = [], weekOfMonth } = pattern;
+  const newWeekday = getWeekday(newDate);
+  if (weekdays.length > 1) {
+    const replacedDays = weekdays.map((weekday) => (weekday === oldWeekday ? newWeekday : weekday));
+    const newDays = weekdays.includes(newWeekday) ? weekdays : replacedDays;
+    return completePattern({ ...pattern, weekdays: newDays }, newDate);
   }
-  // Rounded, because either visit may have been moved across a month boundary on its own.
-  const visitDate = addCalendarMonths(newDate, Math.round(dayDistance / AVERAGE_DAYS_IN_MONTH));
-  return shiftSpanByDays(after, countDaysBetween(newDate, visitDate), timeZone);
+  const weeks = listWeeksOfMonth(newDate);
+  const newWeek = weekOfMonth && (weeks.includes(weekOfMonth) ? weekOfMonth : weeks[0]);
+  return completePattern({ unit, interval, weekOfMonth: newWeek }, newDate);
 }
 
-/** A change to a series never alters such a visit. */
+/** A change to a series never alters such an appointment. */
 export function isStartedOrReported({ status, hasReport, assignees }: Appointment): boolean {
   const hasProgressed = status === 'in_progress' || status === 'done';
   return hasProgressed || hasReport || assignees.some(({ startedAt }) => startedAt !== null);

@@ -10,6 +10,11 @@ export function shiftInstant(instant: string, offsetMs: number): string {
   return new Date(Date.parse(instant) + offsetMs).toISOString();
 }
 
+/** Spans that only touch do not overlap. */
+export function spansOverlap(first: TimeSpan, second: TimeSpan): boolean {
+  return first.startsAt < second.endsAt && second.startsAt < first.endsAt;
+}
+
 function getDurationMs({ startsAt, endsAt }: TimeSpan): number {
   return Date.parse(endsAt) - Date.parse(startsAt);
 }

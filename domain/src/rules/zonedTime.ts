@@ -13,14 +13,24 @@ export interface LocalDateTime {
   time: string;
 }
 
+const WEEKEND_DAYS = [6, 0];
+
+function toClockMs({ date, time }: LocalDateTime): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
+function fromClockMs(clockMs: number): LocalDateTime {
+  const text = new Date(clockMs).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
 function getOffsetMs(epochMs: number, timeZone: string): number {
   return Math.round(tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute);
 }
 
 export function toLocalDateTime(instant: Instant, timeZone: string): LocalDateTime {
   const epochMs = new Date(instant).getTime();
-  const localIso = new Date(epochMs + getOffsetMs(epochMs, timeZone)).toISOString();
-  return { date: localIso.slice(0, 10), time: localIso.slice(11, 16) };
+  return fromClockMs(epochMs + getOffsetMs(epochMs, timeZone));
 }
 
 /** With the current time as `instant`, this is today's date in `timeZone`. */
@@ -32,8 +42,8 @@ export function toCalendarDate(instant: Instant, timeZone: string): string {
  * As in iCalendar (RFC 5545), a time that a clock change repeats means its first occurrence, and
  * a time that it skips is read with the offset from before the change.
  */
-export function toInstant({ date, time }: LocalDateTime, timeZone: string): string {
-  const localMs = Date.parse(`${date}T${time}:00Z`);
+export function toInstant(dateTime: LocalDateTime, timeZone: string): string {
+  const localMs = toClockMs(dateTime);
   const earlierOffsetMs = getOffsetMs(localMs - millisecondsInDay, timeZone);
   const laterOffsetMs = getOffsetMs(localMs + millisecondsInDay, timeZone);
   const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
@@ -59,6 +69,19 @@ export function addCalendarMonths(date: string, monthCount: number): string {
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
+}
+
+/** As the local clock shows them, whatever a clock change adds or takes away. */
+export function countClockMinutes(start: LocalDateTime, end: LocalDateTime): number {
+  return (toClockMs(end) - toClockMs(start)) / millisecondsInMinute;
+}
+
+export function addClockMinutes(dateTime: LocalDateTime, minuteCount: number): LocalDateTime {
+  return fromClockMs(toClockMs(dateTime) + minuteCount * millisecondsInMinute);
+}
+
+export function isWeekendDate(date: string): boolean {
+  return WEEKEND_DAYS.includes(getWeekday(date));
 }
 
 export function getWeekday(date: string): Weekday {

@@ -58,6 +58,8 @@ export type ActivityInput = z.infer<typeof activityInputSchema>;
 
 export const activityUpdateSchema = activityFieldsSchema.partial().extend({
   revision: revisionSchema,
+  /** The status that the edit started from. It is a conflict if the activity is done since. */
+  expectedStatus: z.enum(ACTIVITY_STATUSES).optional(),
 });
 export type ActivityUpdate = z.infer<typeof activityUpdateSchema>;
 

@@ -122,6 +122,8 @@ export type AppointmentInput = z.infer<typeof appointmentInputSchema>;
 
 export const appointmentUpdateSchema = appointmentFieldsSchema.partial().extend({
   revision: revisionSchema,
+  /** The status that the edit started from. It is a conflict if the appointment has closed since. */
+  expectedStatus: z.enum(APPOINTMENT_STATUSES).optional(),
 });
 export type AppointmentUpdate = z.infer<typeof appointmentUpdateSchema>;
 
@@ -133,6 +135,8 @@ export const appointmentStatusChangeSchema = queuedActionSchema.extend({
 export type AppointmentStatusChange = z.infer<typeof appointmentStatusChangeSchema>;
 
 export const appointmentListQuerySchema = workListQuerySchema.extend({
+  /** The complement of `from`: only the appointments that end at this instant or earlier. */
+  endsBy: instantInputSchema.optional(),
   clientId: idSchema.optional(),
   status: z.enum(APPOINTMENT_STATUSES).optional(),
 });

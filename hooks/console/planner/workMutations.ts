@@ -4,7 +4,6 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
 import { generateId } from '@/lib/console/generateId';
 import type { BookingInput } from '@/lib/console/planner/appointmentForm';
@@ -20,9 +19,8 @@ const ACTIVITY_CHANGE = { changes: ['activity'] } as const;
 export function useCreateBooking() {
   const api = useApi();
   const queryClient = useQueryClient();
-  const { timeZone } = useAccount().company;
   return useMutation({
-    mutationFn: (booking: BookingInput) => createBooking(api, booking, timeZone),
+    mutationFn: (booking: BookingInput) => createBooking(api, booking),
     onSettled: () => void invalidateRecords(queryClient, APPOINTMENT_CHANGE.changes),
   });
 }

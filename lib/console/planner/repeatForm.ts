@@ -1,6 +1,6 @@
-import { ApiError } from '@crewdocket/domain/errors';
-import { formatCount, type Formatter } from '@crewdocket/domain/format';
-import { listVisitDates } from '@crewdocket/domain/rules/repeat';
+import { formatCount } from '@crewdocket/domain/format';
+import { completePattern } from '@crewdocket/domain/rules/repeat';
+import { describePattern } from '@crewdocket/domain/rules/repeatText';
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import { REPEAT_UNITS, repeatRuleSchema, type RepeatRule } from '@crewdocket/domain/schemas/series';
 import { z } from 'zod';
@@ -44,20 +44,10 @@ export function formatFrequency({ unit, interval }: RepeatRule): string {
 export function describeVisits(
   firstDate: string,
   values: RepeatValues,
-  formatter: Formatter,
 ): string | undefined {
   const rule = repeatRuleSchema.safeParse(toRepeatRule(values)).data;
   if (rule === undefined || !calendarDateSchema.safeParse(firstDate).success) {
     return undefined;
   }
-  try {
-    const dates = listVisitDates(firstDate, rule);
-    const lastDate = formatter.formatCalendarDate(dates.at(-1) ?? firstDate);
-    return `${formatFrequency(rule)}: ${formatCount(dates.length, 'visit')}, the last on ${lastDate}`;
-  } catch (error) {
-    if (error instanceof ApiError) {
-      return error.message;
-    }
-    throw error;
-  }
+  return describePattern(completePattern(rule, firstDate));
 }

@@ -7,14 +7,15 @@ import { union } from 'es-toolkit';
 
 import { findActivity, getActivity, lockActivity } from './queries';
 import { grantReportAccess } from '../appointments/participants';
-import { assertCurrentRevision, listEditedFields, listValueChanges } from '../changes/edits';
-import { recordChange } from '../changes/recordChange';
+import { listEditedFields, listValueChanges } from '../changes/edits';
+import { recordChange, type Change } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Creation } from '../db/rows';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { buildAlerts, buildDeletionAlerts, buildEditAlerts } from '../work/alerts';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { assertValidReferences } from '../work/references';
+import { assertCurrentVersion } from '../work/versions';
 
 const HISTORY_FIELDS = [
   'title',
@@ -87,22 +88,15 @@ export async function createActivity(
   return { record: activity, isNew: true };
 }
 
-export async function updateActivity(
+/** `before` must be locked, and `fields` must differ from it. Record the returned change. */
+export async function writeActivityEdit(
   context: WriteContext,
-  id: string,
-  update: ActivityUpdate,
-): Promise<Activity> {
+  before: Activity,
+  fields: Omit<ActivityUpdate, 'revision' | 'expectedStatus'>,
+): Promise<Change> {
   const { tx, now } = context;
-  const { revision, ...fields } = update;
-  const before = await lockActivity(tx, id);
-  assertCurrentRevision(before, revision);
-
+  const { id, revision } = before;
   const editedFields = listEditedFields(before, fields);
-  if (editedFields.length === 0) {
-    return before;
-  }
-  await assertValidReferences(tx, fields, before);
-
   const merged = { ...before, ...fields };
   await tx
     .update(activities)
@@ -115,15 +109,30 @@ export async function updateActivity(
     .where(eq(activities.id, id));
   const after = await replaceAssignments(context, merged);
 
-  await recordChange(context, {
+  return {
     recordType: 'activity',
     recordIds: [id],
     action: 'edited',
     details: { fields: editedFields, values: listValueChanges(before, after, HISTORY_FIELDS) },
     phoneAudience: union(before.assigneeIds, after.assigneeIds),
     alerts: buildEditAlerts(before, after),
-  });
-  return after;
+  };
+}
+
+export async function updateActivity(
+  context: WriteContext,
+  id: string,
+  { revision, expectedStatus, ...fields }: ActivityUpdate,
+): Promise<Activity> {
+  const { tx } = context;
+  const before = await lockActivity(tx, id);
+  assertCurrentVersion(before, { revision, expectedStatus });
+  if (listEditedFields(before, fields).length === 0) {
+    return before;
+  }
+  await assertValidReferences(tx, fields, before);
+  await recordChange(context, await writeActivityEdit(context, before, fields));
+  return getActivity(tx, id);
 }
 
 export async function deleteActivity(context: WriteContext, id: string): Promise<void> {

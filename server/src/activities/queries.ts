@@ -1,6 +1,6 @@
 import type { Activity, ActivityListQuery } from '@crewdocket/domain/schemas/activity';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql, type SQL } from 'drizzle-orm';
 
 import type { RequestContext } from '../context';
 import {
@@ -10,11 +10,12 @@ import {
   selectActivities,
 } from './select';
 import type { Transaction } from '../db/database';
-import { filterByRange, filterByValue } from '../db/filters';
+import { filterByIds, filterByRange, filterByValue } from '../db/filters';
 import { toJsonText, type JsonText } from '../db/jsonText';
 import { fetchJsonPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { activities, activityAssignments } from '../db/schema/activities';
+import { appointments } from '../db/schema/appointments';
 import { activitySearch } from '../db/schema/searchViews';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { filterWorkBySearch } from '../work/search';
@@ -34,14 +35,32 @@ export async function findActivity(tx: Transaction, id: string): Promise<Activit
   return row?.item;
 }
 
-export async function lockActivity(tx: Transaction, id: string): Promise<Activity> {
+/** Without the deleted ones. */
+export async function lockActivities(tx: Transaction, ids: string[]): Promise<Activity[]> {
+  const isListed = and(filterByIds(activities.id, ids), isNull(activities.deletedAt));
   // Two statements: the second takes a new snapshot, which includes the previous holder's writes.
   await tx
     .select({ id: activities.id })
     .from(activities)
-    .where(eq(activities.id, id))
+    .where(isListed)
     .for('no key update');
-  return getActivity(tx, id);
+  const rows = await selectActivities(tx, ACTIVITY_JSON).where(isListed);
+  return rows.map(({ item }) => item);
+}
+
+export async function lockActivity(tx: Transaction, id: string): Promise<Activity> {
+  return requireRow(await lockActivities(tx, [id]));
+}
+
+/** An activity also belongs to the project of its appointment. */
+function filterByProject(projectId: string): SQL | undefined {
+  const appointmentIds = sql`array(
+    select ${appointments.id} from ${appointments} where ${appointments.projectId} = ${projectId}
+  )`;
+  return or(
+    eq(activities.projectId, projectId),
+    sql`${activities.appointmentId} = any(${appointmentIds})`,
+  );
 }
 
 /** `dueAt` is the column whose index yields the rows in order. */
@@ -76,7 +95,7 @@ export async function listActivities(
       isAssigned,
       isNull(activities.deletedAt),
       filterByRange(dueAt, query),
-      filterByValue(activities.projectId, query.projectId),
+      query.projectId ? filterByProject(query.projectId) : undefined,
       filterByValue(activities.appointmentId, query.appointmentId),
       filterByValue(activities.status, query.status),
       await filterWorkBySearch(tx, { table: activities, view: activitySearch }, query.search),

@@ -6,6 +6,7 @@ import {
 } from '@crewdocket/domain/schemas/query';
 import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 
+import { queueNotifications } from '../changes/notifications';
 import type { RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { buildJsonObject } from '../db/json';
@@ -39,13 +40,30 @@ export function selectSyncedAlerts(tx: Transaction, { userId }: Placeholders<{ u
 
 /** Returns the subset of `ids` that belongs to the actor. */
 export async function markAlertsRead(
-  { tx, actor, now }: RequestContext,
+  { tx, companyId, actor, now }: RequestContext,
   ids: string[],
 ): Promise<string[]> {
   const rows = await tx
     .update(alerts)
     .set({ readAt: sql`coalesce(${alerts.readAt}, ${now.toISOString()})` })
     .where(and(eq(alerts.userId, actor.userId), inArray(alerts.id, ids)))
-    .returning({ id: alerts.id });
+    .returning();
+  for (const { itemType, removedItemIds } of rows) {
+    if (removedItemIds !== null) {
+      queueNotifications(tx, companyId, { recordType: itemType, recordIds: removedItemIds });
+    }
+  }
   return rows.map(({ id }) => id);
+}
+
+/** The users who have not read the alert that took them off the item `itemId`. */
+export async function listUnseenRemovals(tx: Transaction, itemId: string): Promise<string[]> {
+  const rows = await tx
+    .selectDistinct({ userId: alerts.userId })
+    .from(alerts)
+    .where(
+      sql`${alerts.readAt} is null and ${alerts.removedItemIds} is not null
+        and ${itemId} = any(${alerts.removedItemIds})`,
+    );
+  return rows.map(({ userId }) => userId);
 }

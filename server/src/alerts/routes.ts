@@ -1,6 +1,7 @@
 import { alertsApi } from '@crewdocket/domain/api/alerts';
+import { planningApi } from '@crewdocket/domain/api/planning';
 
-import { listAlerts, markAlertsRead } from './queries';
+import { listAlerts, listUnseenRemovals, markAlertsRead } from './queries';
 import type { Router } from '../http/router';
 
 export function registerAlertRoutes(router: Router): void {
@@ -8,5 +9,9 @@ export function registerAlertRoutes(router: Router): void {
 
   router.handle(alertsApi.markRead, async (context, { body }) => ({
     ids: await markAlertsRead(context, body.ids),
+  }));
+
+  router.handle(planningApi.listUnseenRemovals, async ({ tx }, { query }) => ({
+    userIds: await listUnseenRemovals(tx, query.itemId),
   }));
 }

@@ -68,7 +68,7 @@ const insertAppointment = defineStatement((tx, row: Placeholders<NewAppointmentR
     .onConflictDoNothing(),
 );
 
-async function isIdTaken(tx: Transaction, id: string): Promise<boolean> {
+export async function isIdTaken(tx: Transaction, id: string): Promise<boolean> {
   return (await tx.$count(appointments, eq(appointments.id, id))) > 0;
 }
 

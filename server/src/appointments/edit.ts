@@ -5,87 +5,44 @@ import {
   type AppointmentUpdate,
 } from '@crewdocket/domain/schemas/appointment';
 import { parseInput } from '@crewdocket/domain/validation';
-import { eq, inArray } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 
-import { toEditableColumns } from './create';
-import { listLinkedActivityAssignees, replaceAssignees } from './participants';
-import { assertCurrentRevision, listEditedFields } from '../changes/edits';
-import { recordChange } from '../changes/recordChange';
-import type { WriteContext } from '../context';
 import { getAppointment, lockAppointment } from './queries';
-import { appointments, participants } from '../db/schema/appointments';
-import { refileReports } from '../reports/filing';
-import { buildDeletionAlerts, buildEditAlerts, mergeAlerts } from '../work/alerts';
-import { buildEditTimestamps } from '../work/editTimestamps';
+import { writeAppointmentDeletions, writeAppointmentEdits } from './write';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { recordWorkChanges } from '../work/recordWorkChanges';
 import { assertValidReferences } from '../work/references';
+import { assertCurrentVersion } from '../work/versions';
+
+/** Returns `before` with the fields of `update`, or throws if they are not valid for it. */
+export async function applyUpdate(
+  tx: Transaction,
+  before: Appointment,
+  update: AppointmentUpdate,
+): Promise<Appointment> {
+  const fields = omit(dropOldCoordinates(before, update), ['revision', 'expectedStatus']);
+  const after = { ...before, ...fields };
+  // Rules that span fields apply to the merged record, not to the partial update.
+  parseInput(appointmentInputSchema, after);
+  await assertValidReferences(tx, fields, before);
+  return after;
+}
 
 export async function updateAppointment(
   context: WriteContext,
   id: string,
   update: AppointmentUpdate,
 ): Promise<Appointment> {
-  const { tx, now } = context;
+  const { tx } = context;
   const before = await lockAppointment(tx, id);
-  const { revision, ...fields } = dropOldCoordinates(before, update);
-  assertCurrentRevision(before, revision);
-
-  const editedFields = listEditedFields(before, fields);
-  if (editedFields.length === 0) {
-    return before;
-  }
-  // Rules that span fields apply to the merged record, not to the partial update.
-  const merged = parseInput(appointmentInputSchema, { ...before, ...fields });
-  await assertValidReferences(tx, fields, before);
-
-  await tx
-    .update(appointments)
-    .set({
-      ...toEditableColumns(merged),
-      ...buildEditTimestamps([before], now),
-      revision: revision + 1,
-    })
-    .where(eq(appointments.id, id));
-  await replaceAssignees(tx, [id], merged.assigneeIds);
-  await refileReports(context, eq(appointments.id, id));
-
-  const after = await getAppointment(tx, id);
-  const linkedUserIds = await listLinkedActivityAssignees(tx, [id]);
-  await recordChange(context, {
-    recordType: 'appointment',
-    recordIds: [id],
-    action: 'edited',
-    details: { fields: editedFields },
-    phoneAudience: uniq([...before.assigneeIds, ...after.assigneeIds, ...linkedUserIds]),
-    alerts: buildEditAlerts(before, after),
-  });
-  return after;
-}
-
-export async function deleteLockedAppointments(
-  context: WriteContext,
-  lockedAppointments: Appointment[],
-): Promise<void> {
-  const { tx, now } = context;
-  const ids = lockedAppointments.map(({ id }) => id);
-  const deletedAt = now.toISOString();
-  await tx.update(appointments).set({ deletedAt }).where(inArray(appointments.id, ids));
-  await tx
-    .update(participants)
-    .set({ state: 'deleted', deletedAt })
-    .where(inArray(participants.appointmentId, ids));
-
-  const assigneeIds = lockedAppointments.flatMap((appointment) => appointment.assigneeIds);
-  const linkedUserIds = await listLinkedActivityAssignees(tx, ids);
-  await recordChange(context, {
-    recordType: 'appointment',
-    recordIds: ids,
-    action: 'deleted',
-    phoneAudience: uniq([...assigneeIds, ...linkedUserIds]),
-    alerts: mergeAlerts(lockedAppointments.flatMap(buildDeletionAlerts)),
-  });
+  assertCurrentVersion(before, update);
+  const after = await applyUpdate(tx, before, update);
+  await recordWorkChanges(context, await writeAppointmentEdits(context, [{ before, after }]));
+  return getAppointment(tx, id);
 }
 
 export async function deleteAppointment(context: WriteContext, id: string): Promise<void> {
-  await deleteLockedAppointments(context, [await lockAppointment(context.tx, id)]);
+  const appointment = await lockAppointment(context.tx, id);
+  await recordWorkChanges(context, [await writeAppointmentDeletions(context, [appointment])]);
 }

@@ -1,8 +1,10 @@
-import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 
 import type { WriteContext } from '../context';
 import { IS_ASSIGNED } from './filters';
 import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
 import { activities, activityAssignments } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
 import { defineRawStatement, type Placeholders } from '../db/statement';
@@ -25,21 +27,25 @@ export const upsertAssignees = defineRawStatement(
   `,
 );
 
+/** Gives each appointment its `assigneeIds`, with its current times, and resets `seen`. */
 export async function replaceAssignees(
   tx: Transaction,
-  appointmentIds: string[],
-  assigneeIds: string[],
+  assignments: { id: string; assigneeIds: string[] }[],
 ): Promise<void> {
+  const ids = assignments.map(({ id }) => id);
   await tx
     .update(participants)
     .set({ state: 'unassigned' })
-    .where(
-      and(
-        inArray(participants.appointmentId, appointmentIds),
-        notInArray(participants.userId, assigneeIds),
-      ),
-    );
-  await upsertAssignees(tx, { appointmentIds, assigneeIds });
+    .where(filterByIds(participants.appointmentId, ids));
+  const crews = Object.entries(groupBy(assignments, ({ assigneeIds }) => assigneeIds.join()));
+  await Promise.all(
+    crews.map(([joinedIds, group]) =>
+      upsertAssignees(tx, {
+        appointmentIds: group.map(({ id }) => id),
+        assigneeIds: joinedIds.split(','),
+      }),
+    ),
+  );
 }
 
 /** Copies each appointment's current times to its assignees, and resets `seen`. */
@@ -81,6 +87,6 @@ export async function listLinkedActivityAssignees(
     .selectDistinct({ userId: activityAssignments.userId })
     .from(activities)
     .innerJoin(activityAssignments, eq(activityAssignments.activityId, activities.id))
-    .where(inArray(activities.appointmentId, appointmentIds));
+    .where(filterByIds(activities.appointmentId, appointmentIds));
   return rows.map(({ userId }) => userId);
 }

@@ -1,13 +1,13 @@
 import type { Appointment, AppointmentListQuery } from '@crewdocket/domain/schemas/appointment';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 
 import { filterByTextOrPhone } from '../clients/phoneSearch';
 import type { RequestContext } from '../context';
 import { filterByClient, filterByOverlap, filterOverdueAppointments, IS_ASSIGNED } from './filters';
 import { APPOINTMENT_ASSIGNEE_IDS, APPOINTMENT_JSON, selectAppointments } from './select';
 import type { Transaction } from '../db/database';
-import { filterByValue } from '../db/filters';
+import { filterByIds, filterByValue } from '../db/filters';
 import { toJsonText, type JsonText } from '../db/jsonText';
 import { fetchJsonPage, INSTANT_CURSOR } from '../db/pagination';
 import { requireRow } from '../db/rows';
@@ -34,13 +34,25 @@ export async function findAppointment(
   return row?.item;
 }
 
-export async function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
-  // Two statements: the second takes a new snapshot, which includes the previous holder's writes.
+/** In time order, without the deleted ones. */
+export async function listAppointmentsByIds(tx: Transaction, ids: string[]): Promise<Appointment[]> {
+  const rows = await selectAppointments(tx, APPOINTMENT_JSON)
+    .where(and(filterByIds(appointments.id, ids), isNull(appointments.deletedAt)))
+    .orderBy(appointments.startsAt, appointments.id);
+  return rows.map(({ item }) => item);
+}
+
+/** Read the rows with a second statement, whose snapshot includes the previous holder's writes. */
+export async function lockAppointmentRows(tx: Transaction, ids: string[]): Promise<void> {
   await tx
     .select({ id: appointments.id })
     .from(appointments)
-    .where(eq(appointments.id, id))
+    .where(filterByIds(appointments.id, ids))
     .for('no key update');
+}
+
+export async function lockAppointment(tx: Transaction, id: string): Promise<Appointment> {
+  await lockAppointmentRows(tx, [id]);
   return getAppointment(tx, id);
 }
 
@@ -74,7 +86,8 @@ export async function listAppointments(
     where: and(
       isAssigned,
       isNull(appointments.deletedAt),
-      filterByOverlap(timeTable, query),
+      filterByOverlap(timeTable, { from: query.from, to: query.to ?? query.endsBy }),
+      query.endsBy ? lte(timeTable.endsAt, query.endsBy) : undefined,
       filterByValue(appointments.projectId, query.projectId),
       filterByValue(appointments.status, query.status),
       await filterByTextOrPhone(

@@ -1,4 +1,5 @@
 import type { HubPayload, RecordEvent } from '@crewdocket/domain/schemas/change';
+import { uniq } from 'es-toolkit';
 
 import type { Change } from './recordChange';
 import type { Transaction } from '../db/database';
@@ -19,8 +20,9 @@ export interface ChangeNotification {
 }
 
 function getEventForUser({ alerts = [] }: ChangeSummary, userId: string): RecordEvent {
-  const alertKind = alerts.find((alert) => alert.userId === userId)?.kind;
-  return alertKind === 'assigned' || alertKind === 'moved' ? alertKind : 'changed';
+  const { kind, detail } = alerts.find((alert) => alert.userId === userId) ?? {};
+  const isNewTime = kind === 'moved' && detail !== 'address';
+  return kind === 'assigned' || isNewTime ? kind : 'changed';
 }
 
 function buildNotifications(companyId: string, change: ChangeSummary): ChangeNotification[] {
@@ -36,7 +38,7 @@ function buildNotifications(companyId: string, change: ChangeSummary): ChangeNot
   if (phoneAudience === 'all') {
     return [toConsoles, createNotification({ type: 'phones' }, 'changed')];
   }
-  const toPhones = phoneAudience.map((userId) =>
+  const toPhones = uniq(phoneAudience).map((userId) =>
     createNotification({ type: 'phone', userId }, getEventForUser(change, userId)),
   );
   return [toConsoles, ...toPhones];

@@ -9,6 +9,8 @@ import { defineRawStatement, type Placeholders } from '../db/statement';
 
 export interface NewAlert extends Omit<Alert, 'id' | 'createdAt' | 'readAt'> {
   userId: string;
+  /** The items that the user was taken off. */
+  removedItemIds?: string[];
 }
 
 export interface Change {
@@ -48,11 +50,13 @@ const writeChange = defineRawStatement(
         as record(record_id, details)
     )
     insert into ${alerts}
-      (company_id, created_at, user_id, kind, item_type, item_id, title, scheduled_at, item_count)
+      (company_id, created_at, user_id, kind, item_type, item_id, title, scheduled_at, item_count,
+        detail, detail_value, removed_item_ids)
     select ${values.companyId}, ${values.changedAt}, new_alert.*
     from json_to_recordset(${values.alertsJson}) as new_alert(
       "userId" uuid, kind alert_kind, "itemType" work_item_type, "itemId" uuid, title text,
-      "scheduledAt" timestamptz, "itemCount" integer
+      "scheduledAt" timestamptz, "itemCount" integer, detail text, "detailValue" text,
+      "removedItemIds" uuid[]
     )
   `,
 );

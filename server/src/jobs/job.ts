@@ -1,6 +1,6 @@
 import type { Dependencies } from '../context';
 
-export const JOB_NAMES = ['pruneCompany', 'purgeCompany'] as const;
+export const JOB_NAMES = ['pruneCompany', 'extendSeries', 'purgeCompany'] as const;
 export type JobName = (typeof JOB_NAMES)[number];
 
 /** A job holds only ids. What is left to do is always read from the product's own tables. */

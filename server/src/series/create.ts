@@ -1,68 +1,78 @@
 import { randomUUID } from 'node:crypto';
 
-import { listVisitSpans } from '@crewdocket/domain/rules/repeat';
+import { createInputError } from '@crewdocket/domain/errors';
+import { completePattern } from '@crewdocket/domain/rules/repeat';
+import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { SeriesInput, SeriesResult } from '@crewdocket/domain/schemas/series';
 
-import { listVisitStarts } from './queries';
-import { toEditableColumns } from '../appointments/create';
-import { upsertAssignees } from '../appointments/participants';
-import { findAppointment, getAppointment } from '../appointments/queries';
-import { recordChange } from '../changes/recordChange';
+import { applyClosedDays } from './closedDays';
+import { assertDateCount, getHorizonDate, listDates } from './dates';
+import { createOccurrence, type Occurrence } from './occurrence';
+import { listAppointmentStarts } from './queries';
+import { saveOccurrences, saveSeriesEnd } from './save';
+import { toSeriesValues } from './values';
+import { isIdTaken, toEditableColumns } from '../appointments/create';
+import { getAppointment } from '../appointments/queries';
 import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import type { Creation } from '../db/rows';
-import { appointments } from '../db/schema/appointments';
 import { series } from '../db/schema/series';
 import { applyUsualTemplate } from '../templates/usualTemplate';
-import { buildAlerts } from '../work/alerts';
+import { lockPlanning } from '../work/planningLock';
+import { recordWorkChanges } from '../work/recordWorkChanges';
 import { assertValidReferences } from '../work/references';
 
-async function getExistingSeries(tx: Transaction, id: string): Promise<SeriesResult> {
+async function getSeriesResult(tx: Transaction, id: string): Promise<SeriesResult> {
   const appointment = await getAppointment(tx, id);
   const { seriesId } = appointment;
-  const visitCount = seriesId === null ? 1 : (await listVisitStarts(tx, seriesId)).length;
+  const visitCount = seriesId === null ? 1 : (await listAppointmentStarts(tx, seriesId)).length;
   return { appointment, visitCount };
+}
+
+/** The occurrences of a new series. The first one that is booked gets `seriesId` as its id. */
+export async function planSeries(
+  { tx, now }: WriteContext,
+  seriesId: string,
+  input: SeriesInput,
+): Promise<Occurrence[]> {
+  const { assigneeIds, repeat, startsAt } = input;
+  const { timeZone } = await getCompany(tx);
+  const firstDate = toCalendarDate(startsAt, timeZone);
+  const pattern = completePattern(repeat, firstDate);
+  const dates = listDates(pattern, firstDate, repeat, getHorizonDate(now, timeZone));
+  assertDateCount(dates.length, repeat, repeat.endless ? 1 : 2);
+
+  const seriesValues = toSeriesValues({ ...toEditableColumns(input), assigneeIds }, timeZone);
+  const model = { seriesId, seriesValues, skipClosedDays: repeat.skipClosedDays ?? null };
+  const occurrences = await applyClosedDays(
+    tx,
+    dates.map((date, position) => createOccurrence(model, { date, pattern }, position)),
+  );
+  const first = occurrences.find(({ isSkipped }) => !isSkipped);
+  if (first === undefined) {
+    throw createInputError({ startsAt: 'The company is closed on every date of this series' });
+  }
+  const exactSpan = first.date === firstDate ? { startsAt, endsAt: input.endsAt } : undefined;
+  return occurrences.with(first.position, { ...first, newAppointmentId: seriesId, exactSpan });
 }
 
 export async function createSeries(
   context: WriteContext,
   input: SeriesInput,
 ): Promise<Creation<SeriesResult>> {
-  const { tx, companyId, now } = context;
-  const { id = randomUUID(), assigneeIds, repeat } = input;
-
+  const { tx, companyId } = context;
+  const { id = randomUUID(), repeat } = input;
+  await lockPlanning(context);
   // A repeat is not validated again, because a record that it refers to may be gone by now.
-  if (input.id && (await findAppointment(tx, id))) {
-    return { record: await getExistingSeries(tx, id), isNew: false };
+  if (await isIdTaken(tx, id)) {
+    return { record: await getSeriesResult(tx, id), isNew: false };
   }
   await assertValidReferences(tx, input);
-  const { timeZone } = await getCompany(tx);
-  const [, ...laterSpans] = listVisitSpans(input, repeat, timeZone);
+  const occurrences = await planSeries(context, id, await applyUsualTemplate(tx, input));
 
-  const timestamps = { editedAt: now.toISOString(), updatedAt: now.toISOString() };
-  const columns = toEditableColumns(await applyUsualTemplate(tx, input));
-  const firstRow = { ...columns, ...timestamps, id, companyId, seriesId: id };
-  const { rowCount } = await tx.insert(appointments).values(firstRow).onConflictDoNothing();
-  if (rowCount === 0) {
-    return { record: await getExistingSeries(tx, id), isNew: false };
-  }
-
-  const laterRows = laterSpans.map((span) => ({ ...firstRow, ...span, id: randomUUID() }));
-  const appointmentIds = [id, ...laterRows.map((row) => row.id)];
-  await tx.insert(series).values({ id, companyId, unit: repeat.unit, interval: repeat.interval });
-  await tx.insert(appointments).values(laterRows);
-  await upsertAssignees(tx, { appointmentIds, assigneeIds });
-
-  const appointment = await getAppointment(tx, id);
-  const visitCount = appointmentIds.length;
-  const alerts = buildAlerts('assigned', appointment);
-  await recordChange(context, {
-    recordType: 'appointment',
-    recordIds: appointmentIds,
-    action: 'created',
-    phoneAudience: assigneeIds,
-    alerts: alerts.map((alert) => ({ ...alert, itemCount: visitCount })),
-  });
-  return { record: { appointment, visitCount }, isNew: true };
+  await tx.insert(series).values({ id, companyId, skipClosedDays: repeat.skipClosedDays });
+  await saveSeriesEnd(tx, occurrences, repeat);
+  await recordWorkChanges(context, await saveOccurrences(context, [], occurrences));
+  return { record: await getSeriesResult(tx, id), isNew: true };
 }

@@ -1,135 +1,133 @@
-import { createApiError } from '@crewdocket/domain/errors';
-import { dropOldCoordinates } from '@crewdocket/domain/rules/coordinates';
-import { isStartedOrReported, moveFollowingVisit } from '@crewdocket/domain/rules/repeat';
-import {
-  appointmentInputSchema,
-  type Appointment,
-  type AppointmentUpdate,
-} from '@crewdocket/domain/schemas/appointment';
-import type { SeriesResult } from '@crewdocket/domain/schemas/series';
-import { parseInput } from '@crewdocket/domain/validation';
-import { eq, sql } from 'drizzle-orm';
-import { omit, pick, uniq } from 'es-toolkit';
+import { createApiError, createInputError } from '@crewdocket/domain/errors';
+import { completePattern, isStartedOrReported } from '@crewdocket/domain/rules/repeat';
+import { describePattern } from '@crewdocket/domain/rules/repeatText';
+import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { RepeatRule, SeriesResult, SeriesUpdate } from '@crewdocket/domain/schemas/series';
+import { eq } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 
-import { lockFollowingVisits } from './queries';
-import { toEditableColumns } from '../appointments/create';
-import {
-  listLinkedActivityAssignees,
-  refreshAssignees,
-  replaceAssignees,
-} from '../appointments/participants';
-import { getAppointment } from '../appointments/queries';
-import { assertCurrentRevision, listEditedFields } from '../changes/edits';
-import { recordChange } from '../changes/recordChange';
+import { applyClosedDays } from './closedDays';
+import { getHorizonDate, type SeriesEnd } from './dates';
+import { createOccurrence, type Occurrence } from './occurrence';
+import { planSeriesEdit, type SeriesEditRequest } from './planEdit';
+import { getSeriesTail, lockSeries, type SeriesTail } from './queries';
+import { saveOccurrences, saveSeriesEnd } from './save';
+import { toSeriesValues } from './values';
+import { applyUpdate } from '../appointments/edit';
+import { getAppointment, lockAppointment } from '../appointments/queries';
+import { listValueChanges } from '../changes/edits';
 import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
+import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
-import { buildEditAlerts, mergeAlerts } from '../work/alerts';
-import { buildEditTimestamps } from '../work/editTimestamps';
-import { assertValidReferences } from '../work/references';
+import { series } from '../db/schema/series';
+import { lockPlanning } from '../work/planningLock';
+import { recordWorkChanges } from '../work/recordWorkChanges';
+import { assertCurrentVersion } from '../work/versions';
 
-type Edits = Omit<AppointmentUpdate, 'revision'>;
-
-/** Fields that only make sense together: editing one copies its whole group to the other visits. */
-const FIELD_GROUPS = [
-  ['lat', 'lng'],
-  ['clientId', 'clientName'],
-] as const;
-
-/** The edits that are the same for every visit, which excludes the times. */
-function buildSharedEdits(anchor: Appointment, edits: Edits): Edits {
-  const groupedNames = FIELD_GROUPS.filter((group) => group.some((name) => name in edits)).flat();
-  return { ...pick(anchor, groupedNames), ...omit(edits, ['startsAt', 'endsAt']) };
-}
-
-async function saveVisits(
+/** A single appointment as a series of one, which `rule` then extends. */
+async function createTail(
   { tx, now }: WriteContext,
-  visits: Appointment[],
-  { assigneeIds, ...sharedColumns }: Edits,
-): Promise<void> {
-  const rows = visits.map((visit) => ({
-    ...pick(toEditableColumns(visit), ['startsAt', 'endsAt', 'searchText']),
-    id: visit.id,
-  }));
-  await tx
-    .update(appointments)
-    .set({
-      ...sharedColumns,
-      ...buildEditTimestamps(visits, now),
-      startsAt: sql`visit."startsAt"`,
-      endsAt: sql`visit."endsAt"`,
-      searchText: sql`visit."searchText"`,
-      revision: sql`${appointments.revision} + 1`,
-    })
-    .from(
-      sql`json_to_recordset(${JSON.stringify(rows)})
-        as visit(id uuid, "startsAt" timestamptz, "endsAt" timestamptz, "searchText" text)`,
-    )
-    .where(eq(appointments.id, sql`visit.id`));
-
-  const ids = visits.map(({ id }) => id);
-  await (assigneeIds ? replaceAssignees(tx, ids, assigneeIds) : refreshAssignees(tx, ids));
+  appointment: Appointment,
+  rule: RepeatRule,
+): Promise<SeriesTail> {
+  const { timeZone } = await getCompany(tx);
+  const date = toCalendarDate(appointment.startsAt, timeZone);
+  const pattern = completePattern({ unit: rule.unit, interval: rule.interval }, date);
+  const seriesValues = toSeriesValues(appointment, timeZone);
+  const model = { seriesId: appointment.id, seriesValues, skipClosedDays: null };
+  const anchor = { ...createOccurrence(model, { date, pattern }, 0), isSkipped: false, appointment };
+  return {
+    appointment,
+    anchor,
+    timeZone,
+    occurrences: [anchor],
+    rule: { ...pattern, until: date },
+    earlierDates: [],
+    horizonDate: getHorizonDate(now, timeZone),
+  };
 }
 
-async function recordSeriesEdit(
+/** What `planSeriesEdit` needs to apply `update` to `appointment` and the following ones. */
+export async function prepareSeriesEdit(
   context: WriteContext,
-  versions: { before: Appointment; after: Appointment }[],
-  editedFields: string[],
-): Promise<void> {
-  const recordIds = versions.map(({ after }) => after.id);
-  const userIds = versions.flatMap(({ before, after }) => [
-    ...before.assigneeIds,
-    ...after.assigneeIds,
-  ]);
-  const linkedUserIds = await listLinkedActivityAssignees(context.tx, recordIds);
-  const alerts = versions.flatMap(({ before, after }) => buildEditAlerts(before, after));
-  await recordChange(context, {
-    recordType: 'appointment',
-    recordIds,
-    action: 'edited',
-    details: { fields: editedFields },
-    phoneAudience: uniq([...userIds, ...linkedUserIds]),
-    alerts: mergeAlerts(alerts),
-  });
-}
-
-/** The other visits move relative to `anchor`, so a retry would move them twice if it stayed. */
-function assertEditableAnchor(anchor: Appointment): void {
-  if (isStartedOrReported(anchor)) {
+  appointment: Appointment,
+  { repeat: rule, overwrite = false, ...update }: SeriesUpdate,
+): Promise<[SeriesTail, SeriesEditRequest]> {
+  const edited = await applyUpdate(context.tx, appointment, update);
+  const tail =
+    appointment.seriesId === null && rule !== undefined
+      ? await createTail(context, appointment, rule)
+      : await getSeriesTail(context, appointment);
+  // The others change relative to `appointment`, so a retry would change them twice if it stayed.
+  if (isStartedOrReported(appointment)) {
     const message = 'Work on this visit has begun. Change the series from a later visit.';
     throw createApiError('conflict', { message });
   }
+  return [tail, { edited, rule, overwrite }];
 }
 
-export async function updateFollowingVisits(
+function listRuleChanges({ appointment, rule }: SeriesTail, after: Occurrence[], end: SeriesEnd = rule) {
+  const regular = after.filter(({ isInPattern }) => isInPattern);
+  const { pattern, skipClosedDays } = regular[0] ?? requireRow(after);
+  const isNew = appointment.seriesId === null;
+  const oldValues = {
+    repeat: isNew ? null : describePattern(rule),
+    lastDate: isNew ? null : (rule.until ?? null),
+    skipClosedDays: rule.skipClosedDays ?? false,
+  };
+  const newValues = {
+    repeat: describePattern(pattern),
+    lastDate: end.endless ? null : (end.until ?? regular.at(-1)?.date ?? null),
+    skipClosedDays: skipClosedDays ?? false,
+  };
+  return listValueChanges(oldValues, newValues, ['repeat', 'lastDate', 'skipClosedDays']);
+}
+
+async function saveSeriesRow({ tx, companyId }: WriteContext, tail: SeriesTail, rule?: RepeatRule) {
+  const { seriesId: id } = tail.anchor;
+  const skipClosedDays = rule?.skipClosedDays ?? tail.anchor.skipClosedDays;
+  if (tail.appointment.seriesId === null) {
+    await tx.insert(series).values({ id, companyId, skipClosedDays });
+    await tx.update(appointments).set({ seriesId: id }).where(eq(appointments.id, id));
+  } else {
+    await tx.update(series).set({ skipClosedDays }).where(eq(series.id, id));
+  }
+}
+
+export async function updateFollowing(
   context: WriteContext,
-  anchorId: string,
-  update: AppointmentUpdate,
+  id: string,
+  update: SeriesUpdate,
 ): Promise<SeriesResult> {
   const { tx } = context;
-  const { unit, anchor, visits } = await lockFollowingVisits(tx, anchorId);
-  const { revision, ...edits } = dropOldCoordinates(anchor, update);
-  assertCurrentRevision(anchor, revision);
-  assertEditableAnchor(anchor);
-
-  const editedFields = listEditedFields(anchor, edits);
-  if (editedFields.length === 0) {
-    return { appointment: anchor, visitCount: 0 };
+  await lockPlanning(context);
+  const appointment = await lockAppointment(tx, id);
+  assertCurrentVersion(appointment, update);
+  if (appointment.seriesId !== null) {
+    await lockSeries(context, appointment.seriesId);
   }
-  const editedAnchor = parseInput(appointmentInputSchema, { ...anchor, ...edits });
-  await assertValidReferences(tx, edits, anchor);
+  const [tail, request] = await prepareSeriesEdit(context, appointment, update);
+  const plan = planSeriesEdit(tail, request);
+  const occurrences = await applyClosedDays(tx, plan.occurrences);
 
-  const { timeZone } = await getCompany(tx);
-  const move = { before: anchor, after: editedAnchor, unit, timeZone };
-  const hasMoved = editedFields.includes('startsAt') || editedFields.includes('endsAt');
-  const sharedEdits = buildSharedEdits(anchor, edits);
-  const versions = visits.map((before) => ({
-    before,
-    after: { ...before, ...sharedEdits, ...(hasMoved && moveFollowingVisit(before, move)) },
-  }));
+  // A new pattern can leave no date for `appointment` itself.
+  const remainingIds = occurrences.flatMap((each) => each.appointment?.id ?? each.newAppointmentId ?? []);
+  const resultId = remainingIds.includes(id) ? id : remainingIds[0];
+  if (resultId === undefined) {
+    throw createInputError({ startsAt: 'This rule leaves no visit. Delete the visits instead' });
+  }
 
-  const editedVisits = versions.map(({ after }) => after);
-  await saveVisits(context, editedVisits, sharedEdits);
-  await recordSeriesEdit(context, versions, editedFields);
-  return { appointment: await getAppointment(tx, anchorId), visitCount: visits.length };
+  await saveSeriesRow(context, tail, request.rule);
+  if (plan.end !== undefined) {
+    await saveSeriesEnd(tx, occurrences, plan.end);
+  }
+  const ruleChange = listRuleChanges(tail, occurrences, plan.end);
+  const changes = await saveOccurrences(context, tail.occurrences, occurrences, ruleChange);
+  await recordWorkChanges(context, changes);
+  return {
+    appointment: await getAppointment(tx, resultId),
+    visitCount: sumBy(changes, ({ recordIds }) => recordIds.length),
+  };
 }

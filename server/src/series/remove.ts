@@ -1,52 +1,52 @@
-import { inArray } from 'drizzle-orm';
-import { uniq } from 'es-toolkit';
+// Ending a series goes by where its appointments are now, not by the dates that the rule gave them.
+import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { and, eq, isNull } from 'drizzle-orm';
 
-import { lockFollowingVisits } from './queries';
-import { deleteLockedAppointments } from '../appointments/edit';
-import { refreshAssignees } from '../appointments/participants';
-import { recordChange } from '../changes/recordChange';
+import { filterFollowing, listAppointmentStarts, lockSeries, requireSeriesId } from './queries';
+import { selectOccurrenceRows } from './storage';
+import { listAppointmentsByIds, lockAppointment } from '../appointments/queries';
+import { writeAppointmentDeletions, writeAppointmentEdits } from '../appointments/write';
 import type { WriteContext } from '../context';
-import { appointments } from '../db/schema/appointments';
-import { buildAlerts, mergeAlerts } from '../work/alerts';
-import { buildEditTimestamps } from '../work/editTimestamps';
+import { filterByIds } from '../db/filters';
+import { occurrences, series } from '../db/schema/series';
+import { lockPlanning } from '../work/planningLock';
+import { recordWorkChanges } from '../work/recordWorkChanges';
 
-/** Returns the number of visits cancelled. */
-export async function cancelFollowingVisits(
-  context: WriteContext,
-  anchorId: string,
-): Promise<number> {
-  const { tx, now } = context;
-  const { visits } = await lockFollowingVisits(tx, anchorId);
-  const plannedVisits = visits.filter(({ status }) => status === 'planned');
-  const ids = plannedVisits.map(({ id }) => id);
-  if (ids.length === 0) {
-    return 0;
-  }
+/** Stops the series from booking or reopening anything from the appointment `id` on. */
+async function endSeries(context: WriteContext, id: string) {
+  const { tx } = context;
+  await lockPlanning(context);
+  const anchor = await lockAppointment(tx, id);
+  const seriesId = requireSeriesId(anchor);
+  await lockSeries(context, seriesId);
 
-  await tx
-    .update(appointments)
-    .set({ status: 'cancelled', ...buildEditTimestamps(plannedVisits, now) })
-    .where(inArray(appointments.id, ids));
-  await refreshAssignees(tx, ids);
-  await recordChange(context, {
-    recordType: 'appointment',
-    recordIds: ids,
-    action: 'status_changed',
-    details: { status: 'cancelled' },
-    phoneAudience: uniq(plannedVisits.flatMap(({ assigneeIds }) => assigneeIds)),
-    alerts: mergeAlerts(plannedVisits.flatMap((visit) => buildAlerts('cancelled', visit))),
-  });
-  return ids.length;
+  const rows = await selectOccurrenceRows(tx, filterFollowing(anchor));
+  const isFollowing = filterByIds(occurrences.id, rows.map((row) => row.id));
+  await tx.update(series).set({ until: null, nextDate: null }).where(eq(series.id, seriesId));
+  await tx.update(occurrences).set({ isSkipped: false }).where(isFollowing);
+
+  const starts = await listAppointmentStarts(tx, seriesId);
+  const ids = starts.filter(({ startsAt }) => startsAt >= anchor.startsAt).map((each) => each.id);
+  const following = await listAppointmentsByIds(tx, ids);
+  return { isFollowing, alterable: following.filter((each) => !isStartedOrReported(each)) };
 }
 
-/** Returns the number of visits deleted. */
-export async function deleteFollowingVisits(
-  context: WriteContext,
-  anchorId: string,
-): Promise<number> {
-  const { visits } = await lockFollowingVisits(context.tx, anchorId);
-  if (visits.length > 0) {
-    await deleteLockedAppointments(context, visits);
-  }
-  return visits.length;
+/** Returns the number of appointments cancelled. */
+export async function cancelFollowing(context: WriteContext, id: string): Promise<number> {
+  const { alterable } = await endSeries(context, id);
+  const edits = alterable
+    .filter(({ status }) => status === 'planned')
+    .map((before) => ({ before, after: { ...before, status: 'cancelled' } satisfies Appointment }));
+  await recordWorkChanges(context, await writeAppointmentEdits(context, edits));
+  return edits.length;
+}
+
+/** Returns the number of appointments deleted. */
+export async function deleteFollowing(context: WriteContext, id: string): Promise<number> {
+  const { isFollowing, alterable } = await endSeries(context, id);
+  await recordWorkChanges(context, [await writeAppointmentDeletions(context, alterable)]);
+  // The series is now shorter, so a later end may book these dates again.
+  await context.tx.delete(occurrences).where(and(isFollowing, isNull(occurrences.appointmentId)));
+  return alterable.length;
 }

@@ -1,28 +1,42 @@
 import { seriesApi } from '@crewdocket/domain/api/series';
 
 import { createSeries } from './create';
-import { updateFollowingVisits } from './edit';
+import { updateFollowing } from './edit';
+import { previewFollowing, previewSeries } from './preview';
 import { getSeriesSummary } from './queries';
-import { cancelFollowingVisits, deleteFollowingVisits } from './remove';
+import { cancelFollowing, deleteFollowing } from './remove';
+import { registerAvailabilityRoutes } from '../availability/routes';
+import { registerBulkRoutes } from '../bulk/routes';
+import { registerCoverRoutes } from '../cover/routes';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
 export function registerSeriesRoutes(router: Router): void {
+  registerAvailabilityRoutes(router);
+  registerBulkRoutes(router);
+  registerCoverRoutes(router);
   router.handle(seriesApi.create, async (context, { body, reply }) =>
     respondToCreation(reply, await createSeries(context, body)),
   );
 
+  router.handle(seriesApi.preview, (context, { body }) => previewSeries(context, body));
+
   router.handle(seriesApi.getSummary, ({ tx }, { params }) => getSeriesSummary(tx, params.id));
 
   router.handle(seriesApi.updateFollowing, (context, { params, body }) =>
-    updateFollowingVisits(context, params.id, body),
+    updateFollowing(context, params.id, body),
+  );
+
+  router.handle(
+    seriesApi.previewFollowing,
+    (context, { params, body }) => previewFollowing(context, params.id, body),
   );
 
   router.handle(seriesApi.cancelFollowing, async (context, { params }) => ({
-    visitCount: await cancelFollowingVisits(context, params.id),
+    visitCount: await cancelFollowing(context, params.id),
   }));
 
   router.handle(seriesApi.deleteFollowing, async (context, { params }) => ({
-    visitCount: await deleteFollowingVisits(context, params.id),
+    visitCount: await deleteFollowing(context, params.id),
   }));
 }

@@ -19,6 +19,7 @@ import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { requireRow, type Creation } from '../db/rows';
 import { timeOff } from '../db/schema/timeOff';
+import { applyClosureChanges } from '../series/closures';
 import { getUser } from '../users/queries';
 import { lockPlanning } from '../work/planningLock';
 
@@ -58,6 +59,7 @@ export async function createTimeOff(
     return { record: await getTimeOff(tx, id), isNew: false };
   }
   await recordTimeOffChange(context, record, 'created');
+  await applyClosureChanges(context, [record]);
   return { record, isNew: true };
 }
 
@@ -85,6 +87,7 @@ export async function addClosures(context: WriteContext, input: ClosuresInput): 
     action: 'created',
     phoneAudience: 'all',
   });
+  await applyClosureChanges(context, closures);
   return closures;
 }
 
@@ -108,6 +111,7 @@ export async function updateTimeOff(
   const after = { ...before, ...columns };
   const values = listValueChanges(before, after, HISTORY_FIELDS);
   await recordTimeOffChange(context, after, 'edited', { fields: editedFields, values });
+  await applyClosureChanges(context, [before, after]);
   return after;
 }
 
@@ -120,4 +124,5 @@ export async function deleteTimeOff(context: WriteContext, id: string): Promise<
     .set({ note: '', deletedAt: now.toISOString() })
     .where(eq(timeOff.id, id));
   await recordTimeOffChange(context, record, 'deleted');
+  await applyClosureChanges(context, [record]);
 }

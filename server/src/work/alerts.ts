@@ -2,7 +2,7 @@ import { getDeadline, getScheduledAt, isClosedStatus } from '@crewdocket/domain/
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { AlertKind } from '@crewdocket/domain/schemas/alert';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { difference, intersection } from 'es-toolkit';
+import { difference, groupBy, intersection, sortBy } from 'es-toolkit';
 
 import type { NewAlert } from '../changes/recordChange';
 
@@ -21,7 +21,26 @@ export function buildAlerts(
     title: item.title,
     scheduledAt: getScheduledAt(item),
     itemCount: 1,
+    detail: null,
+    detailValue: '',
+    removedItemIds: kind === 'unassigned' ? [item.id] : undefined,
   }));
+}
+
+type MoveDetail = Pick<NewAlert, 'detail' | 'detailValue'>;
+
+/** Undefined when neither the time nor the address has changed. */
+function describeMove(before: WorkItem, after: WorkItem): MoveDetail | undefined {
+  const hasNewStart = getScheduledAt(before) !== getScheduledAt(after);
+  const hasNewEnd = getDeadline(before) !== getDeadline(after);
+  if ('address' in before && 'address' in after && before.address !== after.address) {
+    const detail = hasNewStart || hasNewEnd ? 'time_and_address' : 'address';
+    return { detail, detailValue: after.address };
+  }
+  if (hasNewStart) {
+    return { detail: null, detailValue: '' };
+  }
+  return hasNewEnd ? { detail: 'end', detailValue: getDeadline(after) } : undefined;
 }
 
 export function buildEditAlerts(before: WorkItem, after: WorkItem): NewAlert[] {
@@ -31,13 +50,12 @@ export function buildEditAlerts(before: WorkItem, after: WorkItem): NewAlert[] {
   const addedIds = difference(after.assigneeIds, before.assigneeIds);
   const removedIds = difference(before.assigneeIds, after.assigneeIds);
   const retainedIds = intersection(before.assigneeIds, after.assigneeIds);
-  const hasMoved =
-    getScheduledAt(before) !== getScheduledAt(after) || getDeadline(before) !== getDeadline(after);
+  const move = isClosedStatus(after.status) ? undefined : describeMove(before, after);
 
   return [
     ...buildAlerts('assigned', after, addedIds),
     ...buildAlerts('unassigned', before, removedIds),
-    ...buildAlerts('moved', after, hasMoved && !isClosedStatus(after.status) ? retainedIds : []),
+    ...buildAlerts('moved', after, move ? retainedIds : []).map((alert) => ({ ...alert, ...move })),
   ];
 }
 
@@ -50,15 +68,21 @@ export function buildStatusAlerts(before: WorkItem, after: WorkItem): NewAlert[]
   return isReopened ? buildAlerts('assigned', after) : [];
 }
 
-/** One alert per user and kind, which names the first of its items and counts them all. */
+function combineAlerts(earlier: NewAlert, later: NewAlert): NewAlert {
+  const isAlike = earlier.kind === later.kind && earlier.detail === later.detail;
+  const removedItemIds = [...(earlier.removedItemIds ?? []), ...(later.removedItemIds ?? [])];
+  return {
+    ...earlier,
+    ...(!isAlike && { kind: 'moved', detail: 'several', detailValue: '' }),
+    itemCount: earlier.itemCount + later.itemCount,
+    removedItemIds: removedItemIds.length > 0 ? removedItemIds : undefined,
+  };
+}
+
+/** One alert per user, which names the earliest of its items and counts them all. */
 export function mergeAlerts(alerts: NewAlert[]): NewAlert[] {
-  const mergedAlerts = new Map<string, NewAlert>();
-  for (const alert of alerts) {
-    const key = `${alert.userId} ${alert.kind}`;
-    const earlier = mergedAlerts.get(key);
-    mergedAlerts.set(key, earlier ? { ...earlier, itemCount: earlier.itemCount + 1 } : alert);
-  }
-  return [...mergedAlerts.values()];
+  const alertsByUser = groupBy(sortBy(alerts, ['scheduledAt']), ({ userId }) => userId);
+  return Object.values(alertsByUser).map((userAlerts) => userAlerts.reduce(combineAlerts));
 }
 
 export function buildDeletionAlerts(item: WorkItem): NewAlert[] {

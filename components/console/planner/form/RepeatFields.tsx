@@ -6,7 +6,6 @@ import { FormDateField } from '@/components/console/FormDateField';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
-import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { describeVisits } from '@/lib/console/planner/repeatForm';
 
@@ -27,7 +26,6 @@ const NUMBER_INPUT = { inputMode: 'numeric', maxLength: 4, selectTextOnFocus: tr
 type RepeatFieldsProps = Pick<AppointmentFormState, 'control'>;
 
 function RepeatEndFields({ control }: RepeatFieldsProps) {
-  const formatter = useFormatter();
   const [start, repeat] = useWatch({ control, name: ['startsAt', 'repeat'] });
   const { errors } = useFormState({ control });
 
@@ -59,7 +57,7 @@ function RepeatEndFields({ control }: RepeatFieldsProps) {
         )}
       </Row>
       <AppText aria-live="polite" variant="caption" color="muted">
-        {errors.repeat === undefined && describeVisits(start.date, repeat, formatter)}
+        {errors.repeat === undefined && describeVisits(start.date, repeat)}
       </AppText>
     </Column>
   );

@@ -1,4 +1,4 @@
-import { ALERT_KINDS } from '@crewdocket/domain/schemas/alert';
+import { ALERT_KINDS, type AlertDetail } from '@crewdocket/domain/schemas/alert';
 import type { ChangeAction, ChangeDetails, RecordType } from '@crewdocket/domain/schemas/change';
 import { WORK_ITEM_TYPES } from '@crewdocket/domain/schemas/work';
 import { sql, isNotNull } from 'drizzle-orm';
@@ -74,7 +74,7 @@ export const alerts = pgTable(
     title: text().notNull(),
     scheduledAt: instant().notNull(),
     itemCount: integer().notNull(),
-    detail: text(),
+    detail: text().$type<AlertDetail>(),
     detailValue: defineOptionalText(),
     /** The items that the user was taken off. Reading the alert means that they have seen this. */
     removedItemIds: uuid().array(),

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { PAST_INSTANT } from '../fixtures';
+import { buildRuleUpdates } from './availability';
 import { buildCreateInputs, buildPageInput, buildRecordInput } from './helpers';
 
 const RANGE = { from: getTestInstant(), to: getTestInstant({ days: 60 }) };
@@ -120,7 +121,7 @@ export const PLANNING_SAMPLES = {
       }),
     ),
   'series.getSummary': buildAppointmentInput,
-  'series.updateFollowing': buildAppointmentUpdate,
+  'series.updateFollowing': (fixture) => [buildAppointmentUpdate(fixture), ...buildRuleUpdates(fixture.plannedVisit)],
   'series.cancelFollowing': buildAppointmentInput,
   'series.deleteFollowing': buildAppointmentInput,
 };

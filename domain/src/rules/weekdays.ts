@@ -1,4 +1,4 @@
-import type { Weekday } from '@crewdocket/domain/schemas/primitives';
+import type { Weekday } from '../schemas/primitives';
 
 const WEEKDAY_NAMES = [
   'Sunday',

@@ -1,0 +1,68 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import { isConflict } from '@crewdocket/domain/rules/availability';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { BulkChange, BulkResult } from '@crewdocket/domain/schemas/bulkChange';
+import { difference, pick, sumBy, uniq } from 'es-toolkit';
+
+import {
+  lockActivityEdits,
+  lockAppointmentEdits,
+  reverseActivityEdit,
+  reverseAppointmentEdit,
+} from './edits';
+import { writeActivityEdit } from '../activities/edit';
+import { writeAppointmentEdits } from '../appointments/write';
+import { listCommitments } from '../availability/queries';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { handOverSeries } from '../series/handOver';
+import { lockPlanning } from '../work/planningLock';
+import { recordWorkChanges } from '../work/recordWorkChanges';
+import { assertValidReferences } from '../work/references';
+
+const STALE_MESSAGE = 'Nothing was changed, because some of this work has just changed. Check it and try again.';
+
+async function countConflicts(tx: Transaction, changed: Appointment[]): Promise<number> {
+  const unfinished = changed.filter(({ status }) => status !== 'cancelled');
+  const commitments = await listCommitments(tx, unfinished);
+  const hasConflict = (item: Appointment) => commitments.some((each) => isConflict(item, each));
+  return unfinished.filter(hasConflict).length;
+}
+
+export async function applyBulkChange(context: WriteContext, request: BulkChange): Promise<BulkResult> {
+  const { tx } = context;
+  const { handOvers = [], skipChanged = false } = request;
+  await lockPlanning(context);
+  const appointments = await lockAppointmentEdits(tx, request.appointments);
+  const activities = await lockActivityEdits(tx, request.activities);
+  const skippedCount = appointments.staleCount + activities.staleCount;
+  if (skippedCount > 0 && !skipChanged) {
+    throw createApiError('stale_revision', { message: STALE_MESSAGE });
+  }
+
+  const addedIds = [...appointments.edits, ...activities.edits].flatMap(({ before, after }) =>
+    difference(after.assigneeIds, before.assigneeIds),
+  );
+  const successorIds = handOvers.flatMap(({ toUserId }) => toUserId ?? []);
+  await assertValidReferences(tx, { assigneeIds: uniq([...addedIds, ...successorIds]) });
+
+  const changes = await writeAppointmentEdits(context, appointments.edits);
+  for (const { before, after } of activities.edits) {
+    changes.push(await writeActivityEdit(context, before, pick(after, ['dueAt', 'assigneeIds'])));
+  }
+  for (const handOver of handOvers) {
+    changes.push(...(await handOverSeries(context, handOver)));
+  }
+  await recordWorkChanges(context, changes);
+
+  return {
+    skippedCount,
+    changedCount: sumBy(changes, ({ recordIds }) => recordIds.length),
+    conflictCount: await countConflicts(tx, appointments.edits.map(({ after }) => after)),
+    undo: {
+      appointments: appointments.edits.map(reverseAppointmentEdit),
+      activities: activities.edits.map(reverseActivityEdit),
+      skipChanged: true,
+    },
+  };
+}

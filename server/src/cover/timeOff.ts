@@ -1,0 +1,53 @@
+import { findClosure, getTimeOffSpan } from '@crewdocket/domain/rules/timeOff';
+import { addCalendarDays, isWeekendDate } from '@crewdocket/domain/rules/zonedTime';
+import type { Cover, CoverItem } from '@crewdocket/domain/schemas/cover';
+import { LIMITS } from '@crewdocket/domain/limits';
+import { pick } from 'es-toolkit';
+
+import { limitVacancies, proposeCover, toActivityVacancy } from './proposal';
+import { listOpenActivities, listUnfinishedAppointments } from './queries';
+import { listAppointmentsByIds } from '../appointments/queries';
+import { getCompany } from '../companies/queries';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { getTimeOff, listTimeOff } from '../timeOff/queries';
+
+const NO_COLLEAGUES = { busyIds: [], awayIds: [], familiarIds: [], proposedUserId: null };
+
+async function findNextOpenDate(tx: Transaction, closedDate: string): Promise<string> {
+  const timeOff = await listTimeOff(tx, { firstDate: closedDate });
+  let date = closedDate;
+  while (isWeekendDate(date) || findClosure(timeOff, date)) {
+    date = addCalendarDays(date, 1);
+  }
+  return date;
+}
+
+export async function getTimeOffCover(context: WriteContext, id: string): Promise<Cover> {
+  const { tx } = context;
+  const timeOff = await getTimeOff(tx, id);
+  const { startsAt: from, endsAt: to } = getTimeOffSpan(timeOff, (await getCompany(tx)).timeZone);
+  const filter = { userId: timeOff.userId, from, to };
+  const rows = await listUnfinishedAppointments(tx, filter).limit(LIMITS.bulkItemCount + 1);
+  const appointments = await listAppointmentsByIds(tx, rows.map((row) => row.id));
+  const vacancies = [
+    ...appointments.map((work) => ({ work, series: null, spans: [pick(work, ['startsAt', 'endsAt'])] })),
+    ...(await listOpenActivities(tx, filter)).map(toActivityVacancy),
+  ];
+  if (timeOff.userId !== null) {
+    return proposeCover(context, vacancies);
+  }
+
+  // Work that is under way, reaches beyond the closure, or is of a series that keeps closed days stays.
+  const keptIds = new Set(rows.filter((row) => row.skipClosedDays === false).map((row) => row.id));
+  const isCancellable = (work: CoverItem['work']) =>
+    work.status === 'planned' && work.startsAt >= from && work.endsAt <= to && !keptIds.has(work.id);
+  const { listed, hasMore } = limitVacancies(vacancies);
+  const items = listed.map(({ work, series }): CoverItem => ({
+    ...NO_COLLEAGUES,
+    work,
+    series,
+    proposedAction: isCancellable(work) ? 'cancel' : 'keep',
+  }));
+  return { items, hasMore, nextOpenDate: await findNextOpenDate(tx, timeOff.lastDate) };
+}

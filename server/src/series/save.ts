@@ -1,0 +1,116 @@
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { chunk, differenceBy, keyBy } from 'es-toolkit';
+
+import { findNextDate, type SeriesEnd } from './dates';
+import type { Occurrence } from './occurrence';
+import { INSERT_BATCH_SIZE, replaceOccurrenceRows } from './storage';
+import { toAppointmentFields } from './values';
+import { toEditableColumns } from '../appointments/create';
+import { replaceAssignees } from '../appointments/participants';
+import { listAppointmentsByIds } from '../appointments/queries';
+import { writeAppointmentDeletions, writeAppointmentEdits, type AppointmentEdit } from '../appointments/write';
+import type { Change } from '../changes/recordChange';
+import { getCompany } from '../companies/queries';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
+import { appointments } from '../db/schema/appointments';
+import { clients } from '../db/schema/clients';
+import { series } from '../db/schema/series';
+import { buildAlerts } from '../work/alerts';
+
+/** A series can still name a client that has been deleted, or merged into another. */
+async function mapDeletedClients(tx: Transaction, occurrences: Occurrence[]) {
+  const ids = occurrences.flatMap(({ seriesValues }) => seriesValues.client.clientId ?? []);
+  const rows = await tx
+    .select({ id: clients.id, successorId: clients.mergedIntoId })
+    .from(clients)
+    .where(and(filterByIds(clients.id, ids), isNotNull(clients.deletedAt)));
+  return new Map(rows.map(({ id, successorId }) => [id, { clientId: successorId }]));
+}
+
+async function insertAppointments(
+  { tx, companyId, now }: WriteContext,
+  occurrences: Occurrence[],
+): Promise<Appointment[]> {
+  const { timeZone } = await getCompany(tx);
+  const deletedClients = await mapDeletedClients(tx, occurrences);
+  const timestamps = { editedAt: now.toISOString(), updatedAt: now.toISOString() };
+  const rows = occurrences.flatMap((occurrence) => {
+    const { newAppointmentId: id, seriesId, seriesValues, date, exactSpan } = occurrence;
+    if (id === undefined) {
+      return [];
+    }
+    const { assigneeIds, client } = seriesValues;
+    const columns = toEditableColumns({
+      ...toAppointmentFields(seriesValues, date, timeZone),
+      ...deletedClients.get(client.clientId ?? ''),
+      ...exactSpan,
+    });
+    return { ...columns, ...timestamps, id, companyId, seriesId, assigneeIds };
+  });
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
+    await tx.insert(appointments).values(batch);
+  }
+  await replaceAssignees(tx, rows);
+  return listAppointmentsByIds(tx, rows.map(({ id }) => id));
+}
+
+/**
+ * Replaces the locked occurrences `before` with `after`, and creates, edits and deletes their
+ * appointments to match. Returns the changes for `recordWorkChanges`.
+ */
+export async function saveOccurrences(
+  context: WriteContext,
+  before: Occurrence[],
+  after: Occurrence[],
+  /** Recorded with the first appointment of `before`. */
+  ruleChange?: AppointmentEdit['ruleChange'],
+): Promise<Change[]> {
+  const beforeById = keyBy(before, ({ id }) => id);
+  const edits = after.flatMap(({ id, appointment }) => {
+    const previous = beforeById[id]?.appointment;
+    const ownRuleChange = id === before[0]?.id ? ruleChange : undefined;
+    return previous && appointment
+      ? { before: previous, after: appointment, ruleChange: ownRuleChange }
+      : [];
+  });
+  const removed = differenceBy(before, after, ({ id }) => id);
+
+  const created = await insertAppointments(context, after);
+  const changes = [
+    ...(await writeAppointmentEdits(context, edits)),
+    await writeAppointmentDeletions(context, removed.flatMap(({ appointment }) => appointment ?? [])),
+  ];
+  const createdById = keyBy(created, ({ id }) => id);
+  const saved = after.map((occurrence) => ({
+    ...occurrence,
+    appointment: createdById[occurrence.newAppointmentId ?? ''] ?? occurrence.appointment,
+  }));
+  await replaceOccurrenceRows(context, before, saved);
+
+  const creation: Change = {
+    recordType: 'appointment',
+    recordIds: created.map(({ id }) => id),
+    action: 'created',
+    phoneAudience: created.flatMap(({ assigneeIds }) => assigneeIds),
+    alerts: created.flatMap((appointment) => buildAlerts('assigned', appointment)),
+  };
+  return [creation, ...changes];
+}
+
+/** `occurrences` must include the last one of the series. */
+export async function saveSeriesEnd(
+  tx: Transaction,
+  occurrences: Occurrence[],
+  end: SeriesEnd,
+): Promise<void> {
+  const last = occurrences.findLast(({ isInPattern }) => isInPattern);
+  if (last !== undefined) {
+    await tx
+      .update(series)
+      .set({ until: end.until ?? null, nextDate: end.endless ? findNextDate(last) : null })
+      .where(eq(series.id, last.seriesId));
+  }
+}

@@ -1,0 +1,111 @@
+// Reads and writes the rows of `occurrences`.
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { chunk, keyBy } from 'es-toolkit';
+
+import type { Occurrence } from './occurrence';
+import { pickDifferingValues, toSeriesValues, type SeriesValues } from './values';
+import { listAppointmentsByIds, lockAppointmentRows } from '../appointments/queries';
+import { getCompany } from '../companies/queries';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
+import { occurrences, series } from '../db/schema/series';
+
+/** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
+export const INSERT_BATCH_SIZE = 1000;
+
+/** Matches the occurrence from which an endless series continues. */
+export const IS_LAST_OCCURRENCE = sql`${occurrences.position} = (
+  select later.position from ${occurrences} as later
+  where later.series_id = ${series.id} and later.is_in_pattern
+  order by later.position desc limit 1
+)`;
+
+/** `condition` can also refer to the table `series`. */
+export function selectOccurrenceRows(tx: Transaction, condition: SQL | undefined) {
+  return tx
+    .select({ ...getTableColumns(occurrences), skipClosedDays: series.skipClosedDays })
+    .from(occurrences)
+    .innerJoin(series, eq(series.id, occurrences.seriesId))
+    .where(condition)
+    .orderBy(occurrences.position);
+}
+
+export async function listOccurrences(
+  tx: Transaction,
+  condition: SQL | undefined,
+): Promise<Occurrence[]> {
+  const { timeZone } = await getCompany(tx);
+  const rows = await selectOccurrenceRows(tx, condition);
+  const ids = rows.flatMap(({ appointmentId }) => appointmentId ?? []);
+  const appointmentsById = keyBy(await listAppointmentsByIds(tx, ids), ({ id }) => id);
+  return rows.map((row) => {
+    const appointment = appointmentsById[row.appointmentId ?? ''] ?? null;
+    const sharedValues = appointment && toSeriesValues(appointment, timeZone);
+    const seriesValues = { ...sharedValues, ...row.seriesValues } as SeriesValues;
+    return { ...row, appointment, seriesValues };
+  });
+}
+
+/** Locks the appointments, whose edits also write their occurrences. Requires `lockPlanning`. */
+export async function lockOccurrences(tx: Transaction, condition: SQL | undefined) {
+  const rows = await selectOccurrenceRows(tx, condition);
+  await lockAppointmentRows(tx, rows.flatMap(({ appointmentId }) => appointmentId ?? []));
+  return listOccurrences(tx, condition);
+}
+
+/** Replaces the rows of `before` with those of `after`, whose appointments must be saved. */
+export async function replaceOccurrenceRows(
+  { tx, companyId }: WriteContext,
+  before: Occurrence[],
+  after: Occurrence[],
+): Promise<void> {
+  const { timeZone } = await getCompany(tx);
+  const rows = after.map(({ appointment, seriesValues, ...columns }) => ({
+    ...columns,
+    companyId,
+    appointmentId: appointment?.id ?? null,
+    seriesValues: appointment
+      ? pickDifferingValues(seriesValues, toSeriesValues(appointment, timeZone))
+      : seriesValues,
+  }));
+  await tx.delete(occurrences).where(filterByIds(occurrences.id, before.map(({ id }) => id)));
+  for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
+    await tx.insert(occurrences).values(batch);
+  }
+}
+
+/**
+ * Call when appointments are edited, or with a null `after` deleted. Their occurrences then keep
+ * the series' values that the appointments no longer hold.
+ */
+export async function preserveSeriesValues(
+  tx: Transaction,
+  versions: { before: Appointment; after: Appointment | null }[],
+): Promise<void> {
+  const seriesVersions = versions.filter(({ before }) => before.seriesId !== null);
+  if (seriesVersions.length === 0) {
+    return;
+  }
+  const { timeZone } = await getCompany(tx);
+  const rows = seriesVersions.map(({ before, after }) => {
+    const values = toSeriesValues(before, timeZone);
+    const lost = after ? pickDifferingValues(values, toSeriesValues(after, timeZone)) : values;
+    return { id: before.id, remaining_id: after?.id, lost_values: lost };
+  });
+  await tx
+    .update(occurrences)
+    .set({
+      appointmentId: sql`edit.remaining_id`,
+      // A deleted appointment must not return when its closure is deleted.
+      isSkipped: sql`${occurrences.isSkipped} and edit.remaining_id is not null`,
+      // A value that is stored already is the series', and the lost one an earlier single edit.
+      seriesValues: sql`edit.lost_values || ${occurrences.seriesValues}`,
+    })
+    .from(
+      sql`json_to_recordset(${JSON.stringify(rows)})
+        as edit(id uuid, remaining_id uuid, lost_values jsonb)`,
+    )
+    .where(eq(occurrences.appointmentId, sql`edit.id`));
+}
