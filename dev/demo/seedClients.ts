@@ -58,7 +58,16 @@ const CLIENTS: ClientInput[] = [
   },
 ];
 
-export function seedClients({ manager }: DemoTeam): Promise<Client[]> {
+/** Its first row is a second record of Birch Dental, to be merged. */
+const EXPORTED_CLIENTS = `Display Name,Main Phone #s,E-mails,Service Street 1,Service City
+Birch Dental Ltd,01632 960118,,,
+Abbey Inn,"01632 960411, 07700 900411",bar@abbey-inn.example,7 Abbey Way,Ashford
+O’Brien Joinery,01632 960655,,12 Cobbs Wood Road,Ashford`;
+
+/** Returns the clients to book work for. */
+export async function seedClients({ manager }: DemoTeam): Promise<Client[]> {
+  const file = new Blob([EXPORTED_CLIENTS]);
+  await manager.request(clientsApi.import, { file, query: { fileName: 'customers.csv' } });
   return Promise.all(CLIENTS.map((body) => manager.request(clientsApi.create, { body })));
 }
 

@@ -126,10 +126,11 @@ test('finds text that is common only among old appointments', async () => {
 });
 
 describe.each([
-  ['appointment_search', 'appointments'],
-  ['activity_search', 'activities'],
-  ['report_search', 'reports'],
-])('the view %s', (view, table) => {
+  ['appointment_search', 'appointments', 'appointments_search_idx'],
+  ['phone_search', 'appointments', 'appointments_phone_idx'],
+  ['activity_search', 'activities', 'activities_search_idx'],
+  ['report_search', 'reports', 'reports_search_idx'],
+])('the view %s', (view, table, indexName) => {
   const database = new Database(DATABASE_URL);
   afterAll(() => database.close());
 
@@ -160,6 +161,6 @@ describe.each([
 
     const plan = await queryAsCompany(largeCompany, query);
 
-    expect(JSON.stringify(plan)).toContain(`${table}_search_idx`);
+    expect(JSON.stringify(plan)).toContain(indexName);
   });
 });

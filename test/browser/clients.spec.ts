@@ -102,6 +102,7 @@ test('a wrong character set can be corrected, and the import undone', async ({
   await page.getByLabel('Character set').selectOption('Western European');
   await expect(page.getByRole('alert')).toContainText('in that character set');
   await page.getByLabel('Character set').selectOption('Unicode (UTF-16)');
+  await expect(getButton(page, 'Import 1 client')).not.toHaveAttribute('aria-busy', 'true');
   await getButton(page, 'Import 1 client').click();
   await getButton(page, 'Undo').click();
   await getButton(page, 'Delete the clients').click();

@@ -77,4 +77,4 @@ export function ColumnMapping({ columns, options, onChange }: ColumnMappingProps
   );
 }
 
-const styles = StyleSheet.create({ field: { width: 260, maxWidth: '100%' } });
+const styles = StyleSheet.create({ field: { width: 224, maxWidth: '100%' } });

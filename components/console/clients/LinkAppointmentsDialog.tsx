@@ -97,7 +97,7 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
           items.length === 0 ? (
             <AppText color="muted">No unlinked job has this client name.</AppText>
           ) : (
-            <Column>{items.map(renderGroup)}</Column>
+            <Column gap={8}>{items.map(renderGroup)}</Column>
           )
         }
       </QueryView>

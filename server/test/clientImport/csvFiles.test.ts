@@ -34,6 +34,7 @@ describe('file formats', () => {
     ["Excel's separator line", `sep=;\n${SEMICOLON_FILE}`],
     ['empty rows', SEMICOLON_FILE.replaceAll('\r\n', '\r\n\r\n;;\r\n')],
     ['a repeated header', `${SEMICOLON_FILE}Name;Phone;Address`],
+    ['a date alone in the last row', `${SEMICOLON_FILE}09.01.2027`],
     ['carriage returns alone', SEMICOLON_FILE.replaceAll('\n', '')],
   ])('a file with %s is read', async (_description, text) => {
     expect(await parseText(text)).toMatchObject({ sample: [CAFE], refusedRows: [] });

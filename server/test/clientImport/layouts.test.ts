@@ -21,12 +21,19 @@ describe.each([
   ['in uppercase', (header) => header.toUpperCase()],
 ])('with its header %s', (_description, convertCase) => {
   test.each([
-    ['Organization Name,Phone 1 - Value,E-mail 1 - Value,Address 1 - Formatted', OAK_FARM_ROW],
-    ['*ContactName,PhoneNumber,EmailAddress,POAddressLine1', OAK_FARM_ROW],
-    ['Customer,Phone Numbers,Email,Billing Address', OAK_FARM_ROW],
-    ['Display Name,Main Phone #s,E-mails,Service Street 1', OAK_FARM_ROW],
-    ['Kundenname,Telefonnummer,E-Mail-Adresse,Lieferanschrift', OAK_FARM_ROW],
-    ['Nom,Tél. mobile,Adresse de messagerie,Rue (bureau)', OAK_FARM_ROW],
+    'Organization Name,Phone 1 - Value,E-mail 1 - Value,Address 1 - Formatted',
+    '*ContactName,PhoneNumber,EmailAddress,POAddressLine1',
+    'Customer,Phone Numbers,Email,Billing Address',
+    'Display Name,Main Phone #s,E-mails,Service Street 1',
+    'Kundenname,Telefonnummer,E-Mail-Adresse,Lieferanschrift',
+    'Nom,Tél. mobile,Adresse de messagerie,Rue (bureau)',
+  ])('%s gives all four fields, even where the values do not tell', async (header) => {
+    const [client] = await readClients(convertCase(header), OAK_FARM_ROW, 'Elm Court,n/a,n/a,Kent');
+
+    expect(client).toMatchObject(OAK_FARM);
+  });
+
+  test.each([
     ['Asiakas,Puhelin,Sähköposti,Osoite', OAK_FARM_ROW],
     ['Customer #,Customer Name,Phone,Email,Address', `1001,${OAK_FARM_ROW}`],
     ['Contact,Company,Phone,Email,Address', `Ann Bell,${OAK_FARM_ROW}`],

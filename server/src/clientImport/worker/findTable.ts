@@ -1,7 +1,9 @@
+import { dropRightWhile } from 'es-toolkit/array/dropRightWhile';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { detectContent, sampleColumn } from './columnContent';
+import { isTimestampRow } from './footerRows';
 import { countKnownHeaders } from './headers';
 import {
   assertRowCount,
@@ -41,7 +43,8 @@ function isHeader({ cells }: TableRow, rowsBelow: TableRow[]): boolean {
 }
 
 /** Without a header row, `headers` are empty strings and all rows are data. */
-export function findTable(allRows: TableRow[], hasHeader: boolean | undefined) {
+export function findTable(fileRows: TableRow[], hasHeader: boolean | undefined) {
+  const allRows = dropRightWhile(fileRows, isTimestampRow);
   const headerRow = findHeaderRow(allRows);
   if (headerRow === undefined) {
     throw createFileError('This file is empty.');

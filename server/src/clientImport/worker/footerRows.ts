@@ -9,11 +9,15 @@ const EXPORT_NOTE = /^(report )?(exported|generated|printed|created|stand)\b/i;
 const TOTAL_WORD =
   /^(grand|(sub)?total[es]?|summe|gesamt|count|(client|customer|contact|record|row)s|page|of)$/;
 
-function isTimestamp(text: string): boolean {
+/** True for the date of the export, alone in its row. */
+export function isTimestampRow(row: TableRow): boolean {
+  const text = row.cells.join('');
   const isDateWord = (word: string) =>
     TIMESTAMP_WORD.test(word) || DATE_LOCALES.some((locale) => getDateWords(locale).has(word));
   return (
-    DATE_DIGITS.test(text) && (EXPORT_NOTE.test(text) || listLetterWords(text).every(isDateWord))
+    countFilledCells(row) === 1 &&
+    DATE_DIGITS.test(text) &&
+    (EXPORT_NOTE.test(text) || listLetterWords(text).every(isDateWord))
   );
 }
 
@@ -26,7 +30,7 @@ export function describeFooterRow(row: TableRow): string | undefined {
   if (text.length > MAX_FOOTER_LENGTH) {
     return undefined;
   }
-  if (countFilledCells(row) === 1 && isTimestamp(text)) {
+  if (isTimestampRow(row)) {
     return 'This looks like the date of the export, not a client';
   }
   const words = listLetterWords(text);

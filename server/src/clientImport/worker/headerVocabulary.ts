@@ -47,7 +47,7 @@ const WORDS_BY_TAG = {
 
   number: 'number no num nr n numero nummer',
   /** Words that leave the meaning of a column name unchanged. */
-  filler: `s main primary default preferred display full formatted value line zeile ligne to of and
+  filler: `e s main primary default preferred display full formatted value line zeile ligne to of and
     or the incl including required optional daytime evening d de du del di des et und`,
   /** Words that make a column something else, as in "Phone type" and "Web address". */
   exclusion: `id code ref reference type label status date title fax telefax telecopie pager ip web website url opt ext
