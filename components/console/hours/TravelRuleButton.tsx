@@ -4,7 +4,9 @@ import { z } from 'zod';
 
 import { FormSelectField } from '@/components/console/form/FormSelectField';
 import { FormDialog } from '@/components/shared/form/FormDialog';
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { useSetTravelRule, useTravelRule } from '@/hooks/console/hours';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -16,7 +18,7 @@ const formSchema = z.object({ maxGapMinutes: z.string().transform(Number) });
 
 function describeRule(maxGapMinutes: number): string {
   return maxGapMinutes === 0
-    ? 'Travel counts from a tap on On my way'
+    ? 'Travel counts from a tap on “On my way”'
     : `Gaps of up to ${maxGapMinutes} minutes count as travel`;
 }
 
@@ -39,7 +41,7 @@ function TravelRuleDialog({ minutes, onClose }: { minutes: number; onClose: () =
   return (
     <FormDialog
       title="Travel time"
-      description="Your team can tap On my way, or a short gap between two jobs can count as travel by itself. A change applies from today, and earlier days keep their hours."
+      description="Your team can tap “On my way”, or a short gap between two jobs can count as travel by itself. A change applies from today, and earlier days keep their hours."
       submitLabel="Save"
       form={form}
       onClose={onClose}
@@ -58,12 +60,15 @@ export function TravelRuleButton() {
 
   return (
     <Row>
+      <Icon name="truck" />
+      <AppText variant="label" color="muted">
+        {describeRule(minutes)}.
+      </AppText>
       <Button
         small
-        label={`${describeRule(minutes)}…`}
-        icon="truck"
+        label="Change"
+        aria-label="Change the travel rule"
         variant="plain"
-        style={{ flexShrink: 1 }}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <TravelRuleDialog minutes={minutes} onClose={() => setIsOpen(false)} />}

@@ -42,6 +42,7 @@
 .table tr > :last-child {
   position: sticky;
   right: 0;
+  border-left: 1px solid var(--border);
   font-weight: 700;
 }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { DeletePhoneAccountButton } from '@/components/phone/DeletePhoneAccountButton';
+import { ClockBar } from '@/components/phone/hours/ClockBar';
 import { SyncProblemBanner } from '@/components/phone/SyncProblemBanner';
 import { useSignOut } from '@/components/phone/useSignOut';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
@@ -50,6 +51,7 @@ export function DeviceGatePage({ title, reason, canDeleteAccount = true }: Devic
         </Banner>
       )}
       <SyncProblemBanner />
+      <ClockBar />
       {unsentWork !== '' && (
         <Banner tone="info" icon="upload-cloud">
           Not yet sent: {unsentWork}. Your work is safe on this phone.

@@ -13,7 +13,7 @@ export function describeSubject({ kind, title, note }: TimeSubject): string {
     case 'work':
       return title;
     case 'travel':
-      return title === '' ? KIND_LABELS.travel : `Travel to ${title}`;
+      return title === '' ? KIND_LABELS.travel : `Travel: ${title}`;
     case 'other':
       return note || KIND_LABELS.other;
   }

@@ -20,14 +20,15 @@ const ASSIGNEES_WITHOUT_HOURS = sql`(
   where ${timeEntries.appointmentId} = ${appointments.id} and ${timeEntries.kind} = 'work'
 ) as assignee(id)`;
 
-/** Looks a day ahead, which bounds the scan. Adding the entry checks for overlaps again. */
+// Looks a day ahead, which bounds the scan. Adding the entry checks for overlaps again. Under
+// row-level security, a sum bounds an index scan only as a subquery of its own.
 const HAS_OVERLAPPING_ENTRY = sql`(
   select true from ${timeEntries}
   where ${timeEntries.userId} = ${users.id}
     and ${timeEntries.state} in ('counted', 'unconfirmed') and ${timeEntries.origin} <> 'gap'
     and ${timeEntries.startedAt} < ${appointments.endsAt}
-    and ${timeEntries.stoppedAt} >= ${appointments.startsAt} + interval '1 minute'
-    and ${timeEntries.stoppedAt} < ${appointments.endsAt} + interval '24 hours'
+    and ${timeEntries.stoppedAt} >= (select ${appointments.startsAt} + interval '1 minute')
+    and ${timeEntries.stoppedAt} < (select ${appointments.endsAt} + interval '24 hours')
   limit 1
 ) is not null`;
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { addMinutes } from 'date-fns';
+import { addMinutes, hoursToMilliseconds } from 'date-fns';
 import { noop } from 'es-toolkit';
 
 import { createHttpBackend } from '@/services/implementations/httpBackend';
@@ -18,6 +18,11 @@ const REQUEST_FAULTS = {
 };
 const WRITE_FAULTS = { failedWrite: 0.1, killBefore: 0.02, killAfter: 0.02 };
 const REMOVAL_FAULTS = { failedWrite: 0.02, killBefore: 0.005, killAfter: 0.005 };
+
+const CLOCK_FAULTS = { changedClock: 0.3 };
+
+/** Days apart, so that a change between two syncs has one reading and the minutes must be exact. */
+const CLOCK_ERRORS_HOURS = [0, 9 * 24 + 0.12, -20 * 24 - 1, -365 * 24];
 
 const NETWORK_BEHAVIOURS = {
   lostRequest: dropRequest,
@@ -56,6 +61,14 @@ export class FaultInjector {
       }
     }
     return undefined;
+  }
+
+  /** May set the phone's clock wrong, or right again, without the app being told. */
+  changeClock(phone) {
+    if (this.drawFault('clock', CLOCK_FAULTS) !== undefined) {
+      const index = Math.floor(this.drawNumber('clockError') * CLOCK_ERRORS_HOURS.length);
+      phone.clockErrorMs = hoursToMilliseconds(CLOCK_ERRORS_HOURS[index]);
+    }
   }
 
   private sendRequest(fault, url, init) {

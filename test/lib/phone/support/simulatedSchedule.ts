@@ -1,5 +1,8 @@
 import { noop } from 'es-toolkit';
 
+import { buildVisibleEntries } from '@/lib/phone/agenda/overlay';
+import { buildSubject, queueClockStop, queueTimerStart } from '@/lib/phone/hours/queueTime';
+import { hasPendingEntries } from '@/lib/phone/outbox/outbox';
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 import { StorageError } from '@/services/keyValueStore';
 
@@ -9,11 +12,17 @@ const SYNC_OPTIONS = { changedTypes: ['appointment'] };
 const SYNC_PROBABILITY = 0.25;
 const FINAL_FAULTY_SYNC_COUNT = 2;
 
+const STATUS_CHANGES = {
+  start: { commandType: 'startAppointment', status: 'in_progress' },
+  stop: { commandType: 'completeAppointment', status: 'done' },
+};
+
 /** A technician who works through jobs on a phone whose faults come from `injector`. */
 export class SimulatedSchedule {
   constructor(
-    private phone,
+    readonly phone,
     private injector,
+    private expectedHours,
   ) {}
 
   private async launchIfKilled() {
@@ -56,30 +65,62 @@ export class SimulatedSchedule {
     return result;
   }
 
-  /** Taps a button unless the screen already shows `expectedStatus`. */
-  private async changeStatus(appointment, commandType, expectedStatus) {
-    const { engine } = this.phone;
-    // A failed save sacrifices the agenda copy, which then has to be downloaded again.
-    while (findVisibleAppointment({ engine }, appointment) === undefined) {
+  /** A failed save sacrifices the replica, which then has to be downloaded again. */
+  private async syncUntilVisible(engine, findRecord) {
+    while (findRecord() === undefined) {
       await engine.sync(SYNC_OPTIONS).catch(noop);
     }
-    if (findVisibleAppointment({ engine }, appointment).status !== expectedStatus) {
-      await queueWorkCommand(engine, commandType, appointment.id);
-    }
+    return findRecord();
   }
 
-  async performJob({ appointment, ...content }) {
-    await this.performStep(() => this.changeStatus(appointment, 'startAppointment', 'in_progress'));
+  /** Taps Start or Mark done, unless the screen already shows its result. */
+  changeStatus(appointment, tapType: 'start' | 'stop') {
+    const { commandType, status } = STATUS_CHANGES[tapType];
+    return this.performStep(async () => {
+      const { engine } = this.phone;
+      const visible = await this.syncUntilVisible(engine, () =>
+        findVisibleAppointment({ engine }, appointment),
+      );
+      if (visible.status !== status) {
+        this.expectedHours.noteTap(appointment.id, tapType);
+        await queueWorkCommand(engine, commandType, appointment.id);
+      }
+    });
+  }
+
+  async submitReport({ appointment, ...content }) {
     const localId = await this.performStep(() => fillDraft(this.phone, appointment, content));
     await this.performStep(() => submitStoredValues(this.phone, localId));
-    await this.performStep(() => this.changeStatus(appointment, 'completeAppointment', 'done'));
   }
 
-  /** Syncs under faults, and then exactly once without them. */
+  async performOtherWork(note) {
+    const findEntry = ({ store, userId }) =>
+      buildVisibleEntries(store.getState(), userId).find((entry) => entry.note === note);
+
+    await this.performStep(async () => {
+      const { engine } = this.phone;
+      if (findEntry(engine) === undefined) {
+        this.expectedHours.noteTap(note, 'start');
+        await queueTimerStart(engine, buildSubject('other', undefined, note));
+      }
+    });
+    await this.performStep(async () => {
+      const { engine } = this.phone;
+      const { state } = await this.syncUntilVisible(engine, () => findEntry(engine));
+      if (state === 'running') {
+        this.expectedHours.noteTap(note, 'stop');
+        await queueClockStop(engine);
+      }
+    });
+  }
+
+  /** Syncs under faults while anything waits, and then exactly once without them. */
   async drainOutbox() {
     for (let syncCount = 0; syncCount < FINAL_FAULTY_SYNC_COUNT; syncCount += 1) {
       await this.launchIfKilled();
-      await this.attemptSync();
+      if (hasPendingEntries(this.phone.state)) {
+        await this.attemptSync();
+      }
     }
     this.injector.isEnabled = false;
     await this.repeatUntilAcknowledged(() => this.phone.engine.sync(SYNC_OPTIONS));
