@@ -8,9 +8,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useBannerAlerts } from '@/hooks/phone/alerts';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
-import { describeAlert } from '@/lib/phone/alerts/alertText';
+import { describeAlert, keepsDraft } from '@/lib/phone/alerts/alertText';
 
 /** Announces the newest alert that arrived while the app was in front. */
 export function AlertBanner() {
@@ -20,6 +21,7 @@ export function AlertBanner() {
   const openItem = useOpenItem();
   const { alerts, dismissBanner } = useBannerAlerts();
   const [newestAlert, ...otherAlerts] = alerts;
+  const isDraftKept = useEngineState((state) => newestAlert && keepsDraft(newestAlert, state));
   if (newestAlert === undefined) {
     return null;
   }
@@ -34,7 +36,7 @@ export function AlertBanner() {
     }
   }
 
-  const { title, body } = describeAlert(newestAlert, formatter);
+  const { title, body } = describeAlert(newestAlert, formatter, isDraftKept);
   return (
     <Row role="alert" aria-live="polite" gap={0} style={styles.banner}>
       <Touchable style={styles.message} onPress={() => openAlert(newestAlert)}>

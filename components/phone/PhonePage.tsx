@@ -10,6 +10,7 @@ import { ConnectionBanner } from './ConnectionBanner';
 import { ClockBar } from './hours/ClockBar';
 import { NoticeBanner } from './NoticeBanner';
 import { PhoneTopBar } from './PhoneTopBar';
+import { UnsavedDraftBanner } from './report/UnsavedDraftBanner';
 import { SyncProblemBanner } from './SyncProblemBanner';
 
 interface PhonePageProps {
@@ -45,6 +46,7 @@ export function PhonePage({
         <ClockBar />
         <ConnectionBanner offlineMessage={offlineMessage} />
         <SyncProblemBanner fullWidth />
+        <UnsavedDraftBanner />
         <NoticeBanner />
         <AlertBanner />
         {scroll ? (

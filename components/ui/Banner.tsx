@@ -52,6 +52,7 @@ export function Banner({
       </AppText>
       {action && (
         <Touchable
+          actionName={action.label}
           style={[styles.action, { minHeight: control.smallHeight }]}
           onPress={action.onPress}
         >

@@ -45,6 +45,7 @@ export function Button({
 
   return (
     <Touchable
+      actionName={label}
       aria-busy={loading}
       onPress={loading ? undefined : onPress}
       style={[styles.button, styles[variant], small && styles.small, style]}

@@ -2,14 +2,18 @@ import { useEffect, useId, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   StyleSheet,
   View,
+  type GestureResponderEvent,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 import { BRAND } from '@/constants/theme';
+
+import { acceptPress } from './repeatedPress';
 
 interface OverlayProps {
   /** The accessible name of the dialog. */
@@ -33,6 +37,23 @@ function useIsCovered(): boolean {
   return useStore(overlayStack, ({ ids }) => ids.includes(id) && ids.at(-1) !== id);
 }
 
+/** Not a Touchable, which would take the dialog's initial focus. */
+function Scrim({ onPress }: { onPress: () => void }) {
+  const actionId = useId();
+
+  function handlePress(event: GestureResponderEvent): void {
+    event.stopPropagation();
+    if (acceptPress(actionId, event)) {
+      onPress();
+    }
+  }
+
+  // In a browser, only the click event tells whether it is the second of a double click.
+  const pressProps =
+    Platform.OS === 'web' ? { onClick: handlePress } : { onResponderRelease: handlePress };
+  return <View style={styles.scrim} onStartShouldSetResponder={() => true} {...pressProps} />;
+}
+
 /** Visible while mounted. On iOS a second overlay must be rendered inside the first. */
 export function Overlay({ label, style, onClose, children }: OverlayProps) {
   const isCovered = useIsCovered();
@@ -46,11 +67,7 @@ export function Overlay({ label, style, onClose, children }: OverlayProps) {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <View
-        style={styles.scrim}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={onClose}
-      />
+      <Scrim onPress={onClose} />
       <KeyboardAvoidingView behavior="padding" style={styles.layer}>
         <View style={[styles.layer, style]}>{children}</View>
       </KeyboardAvoidingView>

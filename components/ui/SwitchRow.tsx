@@ -1,9 +1,10 @@
-import { Pressable, StyleSheet, Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 
 import { BRAND, CHART_COLORS, MIN_TOUCH_SIZE } from '@/constants/theme';
 
 import { AppText } from './AppText';
 import { Row } from './Layout';
+import { Touchable } from './Touchable';
 
 interface SwitchRowProps {
   label: string;
@@ -20,7 +21,8 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
   return (
     <Row gap={16}>
       {/* Enlarges the touch target. Keyboards and screen readers use the switch. */}
-      <Pressable
+      <Touchable
+        role={undefined}
         accessible={false}
         tabIndex={-1}
         style={styles.label}
@@ -32,7 +34,7 @@ export function SwitchRow({ label, description, value, onChange }: SwitchRowProp
             {description}
           </AppText>
         )}
-      </Pressable>
+      </Touchable>
       <Switch
         aria-label={label}
         value={value}

@@ -7,6 +7,7 @@ import { syncedAlertSchema } from './schemas/alert';
 import { appointmentSchema } from './schemas/appointment';
 import type { RecordType } from './schemas/change';
 import { clockFactSchema } from './schemas/clockFact';
+import { earlierReportSchema } from './schemas/earlierReport';
 import { storedIdSchema } from './schemas/primitives';
 import type { TimeRange } from './schemas/query';
 import { reportSummarySchema } from './schemas/report';
@@ -65,10 +66,17 @@ const DEFINITIONS = {
     dependsOn: ['activity', 'appointment'],
     sliceCount: 8,
   }),
+  earlierReports: defineCollection({
+    schema: earlierReportSchema,
+    dependsOn: ['appointment', 'client', 'company', 'project', 'report'],
+    sliceCount: 32,
+    isNeededIn: ({ neededAt }, range) => neededAt < range.to,
+  }),
   reports: defineCollection({ schema: reportSummarySchema, dependsOn: ['report'], sliceCount: 1 }),
   templates: defineCollection({
     schema: syncedTemplateSchema,
-    dependsOn: ['template'],
+    // Work can name an archived template, which a phone holds only then.
+    dependsOn: ['template', 'appointment', 'activity'],
     sliceCount: 16,
   }),
   /** The user's own time off, and the company's closures. */

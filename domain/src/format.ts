@@ -40,6 +40,10 @@ export function createFormatter({ locale, timeZone }: { locale?: string; timeZon
   const getZonedFormat = memoizeDateFormats(timeZone);
   const getUtcFormat = memoizeDateFormats('UTC');
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 20 });
+  const ungroupedFormat = new Intl.NumberFormat(locale, {
+    maximumFractionDigits: 20,
+    useGrouping: false,
+  });
 
   function formatInstant(instant: Instant, style: DateStyle): string {
     return getZonedFormat(style).format(new Date(instant));
@@ -66,6 +70,8 @@ export function createFormatter({ locale, timeZone }: { locale?: string; timeZon
       getUtcFormat('time').format(new Date(`1970-01-01T${time}:00Z`)),
 
     formatNumber: (value: number): string => numberFormat.format(value),
+
+    formatUngroupedNumber: (value: number): string => ungroupedFormat.format(value),
 
     formatMoney: (amountCents: number, currency: string): string =>
       (amountCents / 100).toLocaleString(locale, { style: 'currency', currency }),

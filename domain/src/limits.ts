@@ -9,8 +9,9 @@ export const LIMITS = {
   templateFieldCount: 150,
   tableColumnCount: 6,
   tableRowCount: 100,
-  /** The earlier reports of a site that a phone holds. */
+  /** A phone holds this many earlier reports for each of its nearest unfinished appointments. */
   earlierReportCount: 3,
+  earlierReportAppointmentCount: 100,
   fieldOptionCount: 200,
   /** A whole template or report as UTF-8 JSON, without photos. */
   documentBytes: 500_000,
@@ -39,6 +40,8 @@ export const LIMITS = {
   /** Photos beyond this total are embedded in a PDF at thumbnail size. */
   pdfPhotoBytes: 12_000_000,
   zipReportCount: 5_000,
+  /** The full tables of that many reports fit in the 1,048,576 rows of a sheet. */
+  xlsxReportCount: 10_000,
   /** Per request. The ids of that many reports, which an undo sends, fit in `jsonBodyBytes`. */
   invoicingReportCount: 20_000,
 } as const;

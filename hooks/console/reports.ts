@@ -21,7 +21,11 @@ export function useReportCount(filter: ReportFilter) {
 }
 
 export function useReport(id: string) {
-  return useApiQuery(reportsApi.get, { params: { id } }, { dependsOn: ['report'] });
+  return useApiQuery(
+    reportsApi.get,
+    { params: { id } },
+    { dependsOn: ['report', 'appointment', 'project', 'time_entry'] },
+  );
 }
 
 /** A photo is addressed by its content, so it is never refetched. */

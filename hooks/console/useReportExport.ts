@@ -13,6 +13,8 @@ const EXPORT_TIMEOUT_MS = 6 * millisecondsInHour;
 /** The size of an export is unknown until it ends, so progress counts CSV rows or ZIP entries. */
 const EXPORT_FORMATS = {
   csv: { endpoint: exportsApi.getReportsCsv, recordMarker: '\r\n' },
+  // A workbook's rows are compressed, so they cannot be counted.
+  xlsx: { endpoint: exportsApi.getReportsXlsx, recordMarker: undefined },
   zip: { endpoint: exportsApi.getReportsZip, recordMarker: 'PK\x03\x04' },
 };
 
@@ -27,7 +29,7 @@ export function useReportExport(filter: ReportFilter) {
 
   function downloadExport(format: ExportFormat): Promise<Blob> {
     const { endpoint, recordMarker } = EXPORT_FORMATS[format];
-    const countMarkers = createMarkerCounter(recordMarker);
+    const countMarkers = recordMarker === undefined ? undefined : createMarkerCounter(recordMarker);
     const input = { query: { ...filter, locale: getRuntimeLocale() } };
     controllerRef.current = new AbortController();
     setReceivedCount(0);
@@ -35,7 +37,7 @@ export function useReportExport(filter: ReportFilter) {
       signal: controllerRef.current.signal,
       timeoutMs: EXPORT_TIMEOUT_MS,
       // One marker belongs to the CSV header, or to the ZIP entry that is still arriving.
-      onChunk: (chunk) => setReceivedCount(Math.max(countMarkers(chunk) - 1, 0)),
+      onChunk: countMarkers && ((chunk) => setReceivedCount(Math.max(countMarkers(chunk) - 1, 0))),
     });
   }
 

@@ -14,6 +14,8 @@ export const REPORT_FILTER_PARAMS = [
   'from',
   'to',
   'invoiced',
+  'namedTemplateId',
+  'flagged',
 ] as const;
 
 /** The state of the Reports page, which lives in the URL. A malformed filter value is ignored. */
@@ -28,6 +30,8 @@ export function useReportParams() {
     authorId: parseId(params.authorId),
     projectId: parseId(params.projectId),
     invoiced: queryFlagSchema.safeParse(params.invoiced).data,
+    namedTemplateId: parseId(params.namedTemplateId),
+    flagged: params.flagged === 'true' || undefined,
   };
 
   return {

@@ -12,6 +12,7 @@ import {
   hasChanges,
   normalizeField,
   templateFormSchema,
+  toEditableField,
   type TemplateFormValues,
 } from '@/lib/console/templateForm';
 import { dismissToast, showToast } from '@/lib/toasts';
@@ -22,7 +23,7 @@ import { useFormDraft } from './useFormDraft';
 
 export type TemplateControl = Control<TemplateFormValues, unknown, TemplateInput>;
 
-export function useTemplateEditor(latest: ReportTemplate) {
+export function useTemplateEditor(namedTemplateId: string, latest: ReportTemplate) {
   const createTemplate = useCreateTemplate();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm<
     TemplateFormValues,
@@ -32,7 +33,7 @@ export function useTemplateEditor(latest: ReportTemplate) {
     defaultValues: buildFormValues(latest),
     onSubmit: saveVersion,
   });
-  const { clearDraft } = useFormDraft(form, 'template');
+  const { clearDraft } = useFormDraft(form, `template.${namedTemplateId}`);
   const { reset, getValues } = form;
   const baseVersion = useWatch({ control, name: 'base.version' });
   const isEdited = useWatch({ control, compute: hasChanges });
@@ -45,7 +46,7 @@ export function useTemplateEditor(latest: ReportTemplate) {
   }, [isOutdated, latest, getValues, reset]);
 
   async function saveVersion(body: TemplateInput): Promise<void> {
-    const template = await createTemplate.mutateAsync({ body });
+    const template = await createTemplate.mutateAsync({ body: { ...body, namedTemplateId } });
     reset(buildFormValues(template));
     clearDraft();
     showToast(`Version ${template.version} saved. New reports use it from now on.`);
@@ -56,7 +57,10 @@ export function useTemplateEditor(latest: ReportTemplate) {
     // A pending Undo of a removal would insert its field a second time.
     dismissToast();
     reset(buildFormValues(latest));
-    reset({ ...buildFormValues(latest), fields }, { keepDefaultValues: true });
+    reset(
+      { ...buildFormValues(latest), fields: fields.map(toEditableField) },
+      { keepDefaultValues: true },
+    );
   }
 
   function mergeWithLatest(): void {
@@ -66,7 +70,16 @@ export function useTemplateEditor(latest: ReportTemplate) {
     showToast('Changes combined. Check the fields, then save.');
   }
 
-  const listError = form.formState.errors.fields;
+  /** Names the first faulty field too, because it may be scrolled out of view. */
+  function describeListError(): string | undefined {
+    const listError = form.formState.errors.fields;
+    const faultyField = listError && getValues('fields').find((_field, index) => listError[index]);
+    const fieldMessage = faultyField?.label
+      ? `Check “${faultyField.label}”, then save again.`
+      : undefined;
+    return listError?.root?.message ?? listError?.message ?? fieldMessage;
+  }
+
   return {
     control,
     baseVersion,
@@ -74,7 +87,7 @@ export function useTemplateEditor(latest: ReportTemplate) {
     isSubmitting,
     // During a save, the newer version may be the one being saved.
     hasConflict: isOutdated && !isSubmitting,
-    error: formError ?? listError?.root?.message ?? listError?.message,
+    error: formError ?? describeListError(),
     submit,
     replaceFields,
     mergeWithLatest,

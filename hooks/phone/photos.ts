@@ -58,7 +58,7 @@ export function useAddPhotos(target: PhotoTarget) {
   });
   const pick = useMutation({ ...options, mutationFn: () => pickPhotos(engine, target) });
   return {
-    addCapturedPhoto: capture.mutate,
+    addCapturedPhoto: capture.mutateAsync,
     pickFromGallery: pick.mutate,
     isAdding: capture.isPending || pick.isPending,
     wasPickLost: useEngineState(({ lostPick }) => isEqual(lostPick, target)),

@@ -2,9 +2,9 @@ import type { FieldErrors } from '@crewdocket/domain/errors';
 import { formatCount } from '@crewdocket/domain/format';
 import { parseDraftValues } from '@crewdocket/domain/rules/draftValues';
 import { getDecimalMark } from '@crewdocket/domain/rules/numberInput';
-import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
+import type { ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import { useFormatter } from '@/contexts/FormatterContext';
@@ -12,13 +12,16 @@ import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { describeError } from '@/lib/errorMessages';
 import type { EngineContext } from '@/lib/phone/engineContext';
 import { isEditable, type LocalReport } from '@/lib/phone/reports/localReport';
-import { findReport } from '@/lib/phone/reports/reportRecords';
+import { findReport, retryFailedSaves } from '@/lib/phone/reports/reportRecords';
 import { dismissToast, showToast } from '@/lib/toasts';
 
 import { useReportActions } from './reports';
 
 /** The parts of an editable report that typing does not change. */
-export type Draft = Pick<LocalReport, 'localId' | 'templateId' | 'heading' | 'problem'>;
+export type Draft = Pick<
+  LocalReport,
+  'localId' | 'appointmentId' | 'templateId' | 'heading' | 'problem'
+>;
 
 /** The answers of the last Submit, and the errors found in them. */
 export interface Validation {
@@ -37,8 +40,8 @@ export function useDraft(localId: string): Draft | undefined {
     if (report === undefined || !isEditable(report)) {
       return undefined;
     }
-    const { templateId, heading, problem } = report;
-    return { localId, templateId, heading, problem };
+    const { appointmentId, templateId, heading, problem } = report;
+    return { localId, appointmentId, templateId, heading, problem };
   });
 }
 
@@ -56,43 +59,55 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
   const engine = useEngine();
   const { updateDraft, submitDraft } = useReportActions();
   const formatter = useFormatter();
-  const [saveError, setSaveError] = useState<string>();
+  const isUnsaved = useEngineState(({ saveErrors }) => localId in saveErrors);
+  const [refusal, setRefusal] = useState<string>();
   const [validation, setValidation] = useState<Validation>({
     values: readValues(engine, localId),
     errors: problem?.fields ?? {},
   });
 
+  useEffect(() => void retryFailedSaves(engine), [engine]);
+
   function trackSave(save: Promise<void>, onSaved?: () => void): void {
     save.then(
       () => {
-        setSaveError(undefined);
+        setRefusal(undefined);
         onSaved?.();
       },
-      (error: unknown) => setSaveError(describeError(error)),
+      (error: unknown) => {
+        // The engine retries a failed write, and every screen warns of it meanwhile.
+        const isRetried = localId in engine.store.getState().saveErrors;
+        setRefusal(isRetried ? undefined : describeError(error));
+      },
     );
   }
 
-  function setAnswer(key: string, value: ReportValue): void {
-    trackSave(updateDraft(localId, { values: { [key]: value } }));
+  function setAnswers(values: ReportValues): void {
+    trackSave(updateDraft(localId, { values }));
   }
 
   function saveDraft(): void {
-    trackSave(updateDraft(localId, {}), () => showToast('Draft saved on this phone'));
+    trackSave(updateDraft(localId, { isSavedByUser: true }), () =>
+      showToast('Draft saved on this phone'),
+    );
   }
 
-  function submit({ onInvalid }: { onInvalid: (firstFieldKey: string) => void }): void {
-    const values = readValues(engine, localId);
-    const result = parseDraftValues(fields, values, getDecimalMark(formatter));
-    const invalidFields = fields.filter(({ key }) => key in result.errors);
-    setValidation({ values, errors: result.errors });
-    if (invalidFields[0] === undefined) {
-      trackSave(submitDraft(localId, result.values), dismissToast);
-      return;
+  /** Shows the errors. Returns the values to submit, and the first field that prevents it. */
+  function validateAnswers(): { values: ReportValues; invalidField: TemplateField | undefined } {
+    const draftValues = readValues(engine, localId);
+    const { values, errors } = parseDraftValues(fields, draftValues, getDecimalMark(formatter));
+    const invalidFields = fields.filter(({ key }) => key in errors);
+    setValidation({ values: draftValues, errors });
+    if (invalidFields.length > 0) {
+      const answerCount = formatCount(invalidFields.length, 'answer');
+      AccessibilityInfo.announceForAccessibility(`Not submitted. Check ${answerCount}.`);
     }
-    const answerCount = formatCount(invalidFields.length, 'answer');
-    AccessibilityInfo.announceForAccessibility(`Not submitted. Check ${answerCount}.`);
-    onInvalid(invalidFields[0].key);
+    return { values, invalidField: invalidFields[0] };
   }
 
-  return { validation, saveError, setAnswer, saveDraft, submit };
+  function submitValues(values: ReportValues): void {
+    trackSave(submitDraft(localId, values), dismissToast);
+  }
+
+  return { validation, isUnsaved, refusal, setAnswers, saveDraft, validateAnswers, submitValues };
 }

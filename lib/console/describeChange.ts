@@ -9,8 +9,10 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   clock_started: 'Clock started',
   clock_stopped: 'Clock stopped',
   confirmed: 'Confirmed',
+  corrected: 'Corrected',
   deleted: 'Deleted',
   email_confirmed: 'E-mail address confirmed',
+  flag_cleared: 'Flag cleared',
   invited: 'Manager invited',
   invoiced: 'Marked as invoiced',
   join_code_regenerated: 'Join code regenerated',
@@ -19,8 +21,11 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   password_changed: 'Password changed',
   phone_times_used: 'Returned to the phone’s times',
   photo_received: 'Photo received',
+  photos_lost: 'Photos left out',
   replaced: 'Approved as a replacement',
   uninvoiced: 'Marked as not invoiced',
+  unvoided: 'Restored',
+  voided: 'Made void',
 };
 
 const CREATION_DESCRIPTIONS: Partial<Record<RecordType, string>> = {
@@ -58,6 +63,7 @@ const FIELD_LABELS: Record<string, string> = {
   lat: 'coordinates',
   lng: 'coordinates',
   pendingEmail: 'e-mail address to confirm',
+  namedTemplateId: 'template',
   projectId: 'project',
   startedAt: 'start',
   startsAt: 'time',

@@ -9,6 +9,7 @@ import { applyAdjustments, readClockState } from './clock/clockState';
 import type { EngineContext, EngineState } from './engineContext';
 import { createErrorLogger } from './errorLog';
 import { EMPTY_REPLICA } from './replica/replica';
+import { startSaveRetries } from './reports/reportRecords';
 import type { Settings } from './settings';
 import { readCache, writeCache } from './storage/cacheStorage';
 import { pruneRecords } from './storage/cleanup';
@@ -54,6 +55,8 @@ async function readState(storage: UserStorage, appVersion: string): Promise<Engi
     isLive: false,
     bannerAlertIds: [],
     lostPick: null,
+    blankDrafts: [],
+    saveErrors: {},
   };
 }
 
@@ -98,6 +101,7 @@ export async function openEngine(
     await notificationQueue(() => context.enqueueRecordTask(storage.close));
   }
 
+  startSaveRetries(context);
   const reconcileReminders = createReminderReconciler(context);
   const sync = createSynchronizer(context, reconcileReminders);
   return { ...context, sync, reconcileReminders, close };

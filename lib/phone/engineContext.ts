@@ -36,6 +36,10 @@ export interface EngineState extends Cache, StoredRecords {
   bannerAlertIds: string[];
   /** The field whose selection was lost when Android ended the app behind the photo picker. */
   lostPick: PhotoTarget | null;
+  /** Forms that were opened and hold nothing yet. They are kept in memory only. */
+  blankDrafts: StoredRecords['reports'];
+  /** Why the latest edit of a draft is not in storage, by `localId`. */
+  saveErrors: Record<string, unknown>;
 }
 
 /** The dependencies of every operation on one signed-in user's data. */

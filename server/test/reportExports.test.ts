@@ -116,8 +116,8 @@ describe('the ZIP of PDFs', () => {
     const files = unzipSync(await download(manager, exportsApi.getReportsZip));
 
     expect(await Promise.all(Object.values(files).map(extractPageTexts))).toEqual([
-      [expect.stringContaining('Part valve')],
-      [expect.stringContaining('Part pump')],
+      [expect.stringContaining('Part\nvalve')],
+      [expect.stringContaining('Part\npump')],
     ]);
   });
 

@@ -8,7 +8,7 @@ import { generateCredentials } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { payLicences } from './accountRoutes';
-import { insertRecord, insertUser, requireRecord } from './state';
+import { getCurrentTemplate, insertRecord, insertUser, requireRecord } from './state';
 
 const APPOINTMENT_DEFAULTS = {
   title: 'Boiler service',
@@ -90,9 +90,14 @@ export function createManagerActions(state) {
     payLicence: (deviceId) =>
       payLicences({ state, body: { paymentId: randomUUID(), deviceIds: [deviceId] } }),
 
-    saveTemplate(fields) {
-      const version = state.templates.length + 1;
-      return insertRecord(state, 'templates', { version, fields, createdAt: state.getTimestamp() });
+    saveTemplate(fields, namedTemplateId = null) {
+      return insertRecord(state, 'templates', {
+        namedTemplateId,
+        fields,
+        isDefault: namedTemplateId === null,
+        version: (getCurrentTemplate(state, namedTemplateId)?.version ?? 0) + 1,
+        createdAt: state.getTimestamp(),
+      });
     },
 
     createAppointment: (users, fields = {}) =>

@@ -4,11 +4,12 @@ import { buildEndpointUrl } from '@crewdocket/domain/api/endpoint';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { createApiError } from '@crewdocket/domain/errors';
+import { listPhotoHashes } from '@crewdocket/domain/rules/answers';
 import { assertValidSubmission } from '@crewdocket/domain/rules/reportSubmission';
-import { listPhotoHashes } from '@crewdocket/domain/rules/reportValues';
 import { getHeading } from '@crewdocket/domain/schemas/heading';
+import { difference, intersection } from 'es-toolkit';
 
-import { buildNewestFirstPage, insertRecord, requireRecord } from './state';
+import { buildNewestFirstPage, getCurrentTemplate, insertRecord, requireRecord } from './state';
 
 export function listOwnReports({ state, user }) {
   return state.reports.filter(({ authorId }) => authorId === user.id);
@@ -16,6 +17,28 @@ export function listOwnReports({ state, user }) {
 
 function getReport(request) {
   return requireRecord(listOwnReports(request), request.params.id);
+}
+
+/** No manager corrects a report here. */
+function getReportDetails(request) {
+  const report = getReport(request);
+  return {
+    ...report,
+    submittedHeading: report.heading,
+    correctedValues: null,
+    corrections: [],
+    appointmentHeading: null,
+    timeOnSite: { startedAt: report.submittedAt, endedAt: null },
+    voidedByName: null,
+    voidReason: null,
+    revision: 1,
+  };
+}
+
+function markPhotosLost(request) {
+  const report = getReport(request);
+  report.lostPhotos.push(...intersection(report.missingPhotos, request.body.hashes));
+  report.missingPhotos = difference(report.missingPhotos, request.body.hashes);
 }
 
 function submitReport(request) {
@@ -42,6 +65,7 @@ function submitReport(request) {
     authorName: user.displayName,
     status: 'submitted',
     photoUrls: [],
+    lostPhotos: [],
     missingPhotos: listPhotoHashes(template.fields, body.values),
     receivedAt: state.getTimestamp(),
     invoicedAt: null,
@@ -64,13 +88,14 @@ async function uploadPhoto(request) {
 }
 
 export const REPORT_ROUTES = [
-  { endpoint: templatesApi.getCurrent, handle: ({ state }) => state.templates.at(-1) },
+  { endpoint: templatesApi.getCurrent, handle: ({ state }) => getCurrentTemplate(state) },
   {
     endpoint: templatesApi.get,
     handle: ({ state, params }) => requireRecord(state.templates, params.id),
   },
   { endpoint: reportsApi.submit, handle: submitReport },
-  { endpoint: reportsApi.get, handle: getReport },
+  { endpoint: reportsApi.get, handle: getReportDetails },
+  { endpoint: reportsApi.markPhotosLost, handle: markPhotosLost },
   { endpoint: reportsApi.uploadPhoto, handle: uploadPhoto },
   {
     endpoint: reportsApi.list,

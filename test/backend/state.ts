@@ -30,6 +30,7 @@ export function createState(getCurrentTime: () => Date) {
     timeOff: [],
     templates: [],
     reports: [],
+    earlierReports: [],
     changeIds: new Set(),
   };
 }
@@ -46,6 +47,11 @@ export function requireRecord(records, id: string) {
     throw createApiError('not_found');
   }
   return record;
+}
+
+/** The latest version of a named template. The default template's id is null. */
+export function getCurrentTemplate(state, namedTemplateId = null) {
+  return state.templates.findLast((template) => template.namedTemplateId === namedTemplateId);
 }
 
 export function insertUser(state, { username, password, displayName = username, role = 'staff' }) {

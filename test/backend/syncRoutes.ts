@@ -8,7 +8,7 @@ import {
   listStaleBuckets,
 } from '@crewdocket/domain/rules/versions';
 import { DEFAULT_PAGE_ROW_COUNT } from '@crewdocket/domain/schemas/query';
-import { chunk, mapValues, omit, pick, pickBy } from 'es-toolkit';
+import { chunk, mapValues, omit, pick, pickBy, uniqBy } from 'es-toolkit';
 
 import { listOwnFacts } from './hoursRoutes';
 import { listOwnReports } from './reportRoutes';
@@ -28,8 +28,10 @@ const COLLECTION_QUERIES = {
   clockFacts: listOwnFacts,
   deletedAppointments: (request) =>
     getSyncedAgenda(request).deletedAppointmentIds.map((id) => ({ id })),
+  earlierReports: ({ state }) => state.earlierReports,
   reports: (request) => listOwnReports(request).slice(-DEFAULT_PAGE_ROW_COUNT),
-  templates: ({ state }) => state.templates.slice(-1),
+  templates: ({ state }) =>
+    uniqBy(state.templates.toReversed(), ({ namedTemplateId }) => namedTemplateId),
   timeOff: ({ state, user }) =>
     state.timeOff.filter(({ userId }) => [null, user.id].includes(userId)),
 };

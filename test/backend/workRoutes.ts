@@ -19,7 +19,7 @@ import {
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { HOURS_ROUTES, storeWorkTap } from './hoursRoutes';
-import { buildNewestFirstPage, requireRecord } from './state';
+import { buildNewestFirstPage, getCurrentTemplate, requireRecord } from './state';
 
 function listAssignedItems(items, user) {
   return items.filter(({ assigneeIds, isDeleted }) => assigneeIds.includes(user.id) && !isDeleted);
@@ -68,7 +68,7 @@ function changeAppointmentStatus(appointments, action, request) {
   const appointment = requireRecord(appointments, action.itemId);
   assertStatusAllowed(action.status, session.client);
   if (action.status === 'done' && !isClosedStatus(appointment.status)) {
-    assertDoneAllowed(appointment, state.templates.at(-1).fields);
+    assertDoneAllowed(appointment, getCurrentTemplate(state, appointment.namedTemplateId).fields);
   }
   if (!action.keepsClock) {
     storeWorkTap(request, action.status === 'in_progress' ? 'start' : 'stop');

@@ -48,6 +48,7 @@ const GATED_PHONE_ROUTES = [
   'reports.getPdf',
   'reports.getPhoto',
   'reports.list',
+  'reports.markPhotosLost',
   'reports.submit',
   'reports.uploadPhoto',
   'sync.compareDigests',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { Modal, Platform } from 'react-native';
 
@@ -9,7 +9,13 @@ import { buildField } from '@/test/support/templateFields';
 
 import { asyncStorage } from './doubles/asyncStorage';
 import { pressControl, setConnected } from './support/interactions';
-import { openDraft, relaunchOnMyReports, typeAnswer } from './support/reportForm';
+import {
+  openDraft,
+  relaunchOnMyReports,
+  sendPadTouch,
+  submitDraft,
+  typeAnswer,
+} from './support/reportForm';
 
 const NOTES = buildField('Notes');
 const PRESSURE = buildField('Pressure', 'number');
@@ -57,7 +63,7 @@ test('the last field of a long form can be answered', async () => {
   const { backend } = await openDraft(...fields, NOTES);
 
   await typeAnswer('Notes', 'valve');
-  await pressControl('Submit');
+  await submitDraft();
 
   expect(backend.state.reports[0].values).toEqual({ notes: 'valve' });
 });
@@ -68,7 +74,7 @@ test('"12,5" is submitted as 12.5 after a relaunch', async () => {
 
   await relaunchOnMyReports(backend);
   await pressControl(/Draft/);
-  await pressControl('Submit');
+  await submitDraft();
 
   expect(backend.state.reports[0].values).toEqual({ pressure: 12.5 });
 });
@@ -105,7 +111,7 @@ test.each([
     'confirm',
     new Date(2027, 2, 1, 0, 30),
   );
-  await pressControl('Submit');
+  await submitDraft();
 
   expect(backend.state.reports[0].values).toEqual({ when: expectedValue });
 });
@@ -116,7 +122,7 @@ test('a long list of options is chosen in a sheet', async () => {
 
   await pressControl(/^Fuel/);
   await pressControl('Wood', 'radio');
-  await pressControl('Submit');
+  await submitDraft();
 
   expect(backend.state.reports[0].values).toEqual({ fuel: 'Wood' });
 });
@@ -133,26 +139,15 @@ test('pressing the selected answer of an optional field clears it', async () => 
 test('a second touch adds no point to a signature stroke', async () => {
   const { backend } = await openDraft(buildField('Signature', 'signature'));
   await pressControl(/tap to sign/);
-  function sendTouch(handlerName, identifier, position) {
-    const touch = {
-      identifier,
-      pageX: position,
-      pageY: position,
-      locationX: position,
-      locationY: position,
-    };
-    const nativeEvent = { ...touch, changedTouches: [touch] };
-    act(() => screen.getByLabelText('Signing area').props[handlerName]({ nativeEvent }));
-  }
 
-  sendTouch('onResponderGrant', 'finger', 10);
-  sendTouch('onResponderMove', 'palm', 300);
-  sendTouch('onResponderMove', 'finger', 20);
-  sendTouch('onResponderRelease', 'finger', 20);
+  sendPadTouch('onResponderGrant', 10);
+  sendPadTouch('onResponderMove', 300, 'palm');
+  sendPadTouch('onResponderMove', 60);
+  sendPadTouch('onResponderRelease', 60);
   await pressControl('Done');
-  await pressControl('Submit');
+  await submitDraft();
 
-  expect(backend.state.reports[0].values.signature.strokes).toEqual([[10, 10, 20, 20]]);
+  expect(backend.state.reports[0].values.signature.strokes).toEqual([[10, 10, 60, 60]]);
 });
 
 if (Platform.OS === 'android') {
@@ -170,7 +165,7 @@ test('a report submitted offline is read-only', async () => {
   const { backend } = await openDraft(NOTES);
   await setConnected(backend, false);
   await typeAnswer('Notes', 'valve');
-  await pressControl('Submit');
+  await submitDraft();
 
   await relaunchOnMyReports(backend);
   await pressControl(/Queued/);
@@ -181,7 +176,7 @@ test('a report submitted offline is read-only', async () => {
 
 test('Mark done is offered after Submit', async () => {
   const { appointment } = await openDraft(NOTES);
-  await pressControl('Submit');
+  await submitDraft();
   expect(appointment.status).toBe('planned');
 
   await pressControl('Mark done');
@@ -192,14 +187,14 @@ test('Mark done is offered after Submit', async () => {
 test('a refused report can be edited and sent again', async () => {
   const { backend } = await openDraft(NOTES);
   backend.failRequests('invalid_input', { endpoint: reportsApi.submit, count: 1 });
-  await pressControl('Submit');
+  await submitDraft();
 
   await pressControl('Back');
   await pressControl('Back');
   await pressControl('1 report needs attention');
   await pressControl(/Needs attention/);
   await typeAnswer('Notes', 'valve');
-  await pressControl('Submit');
+  await submitDraft();
 
   expect(backend.state.reports).toMatchObject([{ values: { notes: 'valve' } }]);
 });
@@ -225,7 +220,7 @@ test('a draft is discarded after a confirmation', async () => {
 
 test('a report known to phone and server is listed once', async () => {
   const { backend } = await openDraft(NOTES);
-  await pressControl('Submit');
+  await submitDraft();
 
   await relaunchOnMyReports(backend);
 
@@ -234,7 +229,7 @@ test('a report known to phone and server is listed once', async () => {
 
 test('reports older than the stored page are loaded on request', async () => {
   const { backend } = await openDraft(NOTES);
-  await pressControl('Submit');
+  await submitDraft();
   const { reports } = backend.state;
   while (reports.length < 60) {
     reports.push({ ...reports[0], id: randomUUID(), localId: randomUUID() });

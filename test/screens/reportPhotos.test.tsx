@@ -17,7 +17,7 @@ import {
 import { media, readImage, resetMedia } from './doubles/photoModules';
 import { closeApp, launchApp } from './support/app';
 import { pressControl, setConnected } from './support/interactions';
-import { openDraft, relaunchOnMyReports, typeAnswer } from './support/reportForm';
+import { openDraft, relaunchOnMyReports, submitDraft, typeAnswer } from './support/reportForm';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -39,7 +39,16 @@ function countThumbnails() {
 async function takePhoto() {
   await pressControl('Camera');
   await pressControl('Take photo');
+  await pressControl('Done');
 }
+
+test('the camera stays open for the next photo', async () => {
+  await pressControl('Camera');
+
+  await pressControl('Take photo');
+
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
 
 test('a rotated HEIC photo is stored as an upright JPEG of 1200 × 1600', async () => {
   media.selectedImages = [{ format: 'heic', width: 4000, height: 3000, orientation: 6 }];
@@ -56,7 +65,7 @@ test.each([
 ])('a photo submitted offline uploads after %s', async (_description, changeDisk) => {
   await setConnected(backend, false);
   await takePhoto();
-  await pressControl('Submit');
+  await submitDraft();
 
   changeDisk();
   await relaunchOnMyReports(backend);
@@ -150,7 +159,7 @@ describe('after Submit, while no upload has finished', () => {
     media.selectedImages = [1, 2, 3].map(buildImage);
     await pressControl('Gallery');
     upload = jest.spyOn(File.prototype, 'upload').mockReturnValue(new Promise(jest.fn()));
-    await pressControl('Submit');
+    await submitDraft();
   });
 
   afterEach(() => upload.mockRestore());
@@ -199,7 +208,7 @@ test('My reports shows how many photos were sent', async () => {
   media.selectedImages = [1, 2, 3].map(buildImage);
   await pressControl('Gallery');
   backend.failRequests('unreachable', { endpoint: reportsApi.uploadPhoto, count: 1 });
-  await pressControl('Submit');
+  await submitDraft();
 
   backend.failRequests('unreachable', { endpoint: reportsApi.uploadPhoto });
   await relaunchOnMyReports(backend);
@@ -210,13 +219,16 @@ test('My reports shows how many photos were sent', async () => {
 test('a photo whose file is gone can be left out', async () => {
   await takePhoto();
   emptyDirectory(Paths.document);
-  await pressControl('Submit');
+  await submitDraft();
 
   await pressControl('Leave them out');
   await pressControl('Stop sending');
   await relaunchOnMyReports(backend);
 
   expect(screen.getByText('Submitted')).toBeVisible();
+  expect(backend.state.reports).toMatchObject([
+    { missingPhotos: [], lostPhotos: [expect.any(String)] },
+  ]);
 });
 
 test('sharing a PDF again replaces its file', async () => {

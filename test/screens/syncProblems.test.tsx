@@ -31,6 +31,7 @@ test('a report that the server keeps failing is not blamed on the connection', a
   backend.failRequests('internal_error', { endpoint: reportsApi.submit });
 
   await pressControl('Submit');
+  await pressControl('Send report');
 
   expect(screen.getByText(/Something went wrong on the server/)).toBeVisible();
   expect(screen.queryByText(/connection/)).toBeNull();

@@ -16,13 +16,22 @@ import { describeError } from '@/lib/errorMessages';
 import { showToast } from '@/lib/toasts';
 
 const EXPORT_CHOICES = [
-  { format: 'csv', title: 'Spreadsheet', description: 'A row for each report, with every answer' },
+  {
+    format: 'xlsx',
+    title: 'Excel workbook',
+    description: 'Every answer, with a sheet for each table',
+  },
+  {
+    format: 'csv',
+    title: 'Plain spreadsheet',
+    description: 'A row for each report, for other programs',
+  },
   { format: 'zip', title: 'PDFs', description: 'One file for each report, with its photos' },
 ] as const;
 
 export function ExportDialog({ onClose }: { onClose: () => void }) {
   const { filter, isFiltered, dateRange } = useReportParams();
-  const matches = useReportCount(filter);
+  const matches = useReportCount({ ...filter, voided: false });
   const { download, receivedCount } = useReportExport(filter);
 
   function saveExport(file: Blob, format: ExportFormat): void {
@@ -53,12 +62,13 @@ export function ExportDialog({ onClose }: { onClose: () => void }) {
             <Button
               label={`Download ${format.toUpperCase()}`}
               variant="secondary"
+              loading={download.isPending && download.variables === format}
               disabled={count === 0 || download.isPending}
               onPress={() => download.mutate(format, { onSuccess: saveExport })}
             />
           </Row>
         ))}
-        {download.isPending && (
+        {download.isPending && download.variables !== 'xlsx' && (
           <Column gap={6}>
             <ProgressBar label="Export progress" value={receivedCount} max={count} />
             <AppText variant="label" color="muted">

@@ -1,8 +1,8 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
-import type { Report } from '@crewdocket/domain/schemas/report';
 import { reportMailSchema, type ReportMail } from '@crewdocket/domain/schemas/reportActions';
+import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { FormDialog } from '@/components/shared/form/FormDialog';
@@ -16,8 +16,10 @@ import { useFormDraft } from '@/hooks/console/useFormDraft';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/lib/toasts';
 
+import { HeadingBanner } from './reportBanners';
+
 interface MailReportDialogProps {
-  report: Report;
+  report: ReportDetails;
   clientEmail: string;
   onClose: () => void;
 }
@@ -50,6 +52,7 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
       form={validatedForm}
       onClose={() => guardLeave(onClose)}
     >
+      <HeadingBanner report={report} />
       {report.missingPhotos.length > 0 && (
         <Banner>Not all photos have arrived, and the PDF will say so.</Banner>
       )}

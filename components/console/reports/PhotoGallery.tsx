@@ -35,8 +35,9 @@ function Thumbnail({ reportId, hash, label, onPress }: ThumbnailProps) {
 export function PhotoGallery({ report, hashes }: { report: Report; hashes: string[] }) {
   const styles = useStyles();
   const [openIndex, setOpenIndex] = useState<number>();
-  const [missingHashes, receivedHashes] = partition(hashes, (hash) =>
-    report.missingPhotos.includes(hash),
+  const [missingHashes, receivedHashes] = partition(
+    hashes,
+    (hash) => report.missingPhotos.includes(hash) || report.lostPhotos.includes(hash),
   );
 
   return (
@@ -52,9 +53,9 @@ export function PhotoGallery({ report, hashes }: { report: Report; hashes: strin
       ))}
       {missingHashes.map((hash) => (
         <View key={hash} style={styles.tile}>
-          <Icon name="clock" size={20} />
+          <Icon name={report.lostPhotos.includes(hash) ? 'x-circle' : 'clock'} size={20} />
           <AppText variant="caption" color="muted">
-            Not received
+            {report.lostPhotos.includes(hash) ? 'Left out' : 'Not received'}
           </AppText>
         </View>
       ))}

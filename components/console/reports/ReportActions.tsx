@@ -1,5 +1,5 @@
-import type { Report } from '@crewdocket/domain/schemas/report';
 import { UNCONFIRMED_SENDER_MESSAGE } from '@crewdocket/domain/schemas/reportActions';
+import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
@@ -17,7 +17,7 @@ const UNCONFIRMED_SENDER_PROMPT = {
   confirmLabel: 'Open Account',
 };
 
-export function ReportActions({ report }: { report: Report }) {
+export function ReportActions({ report }: { report: ReportDetails }) {
   const router = useRouter();
   const { user } = useAccount();
   const { confirm, confirmDialog } = useConfirmDialog();

@@ -2,6 +2,7 @@ import { ConsolePage } from '@/components/console/ConsolePage';
 import { useReports } from '@/hooks/console/reports';
 import { useReportParams } from '@/hooks/console/useReportParams';
 
+import { FlaggedReportsBanner } from './FlaggedReportsBanner';
 import { ReportPanel } from './ReportPanel';
 import { ReportResults } from './ReportResults';
 import { ReportsToolbar } from './ReportsToolbar';
@@ -21,6 +22,7 @@ export function ReportListScreen() {
       }
     >
       <ReportsToolbar />
+      <FlaggedReportsBanner />
       {/* The key clears the selection when the filter changes. */}
       <ReportResults key={JSON.stringify(filter)} reports={reports} />
     </ConsolePage>

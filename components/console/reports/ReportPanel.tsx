@@ -6,7 +6,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useDownloadPdf, useReport } from '@/hooks/console/reports';
 
 import { ReportActions } from './ReportActions';
-import { ReportDetails } from './ReportDetails';
+import { ReportReader } from './ReportReader';
 
 function ExportPdfButton({ report }: { report: Report }) {
   const downloadPdf = useDownloadPdf();
@@ -31,11 +31,11 @@ export function ReportPanel({ reportId, onClose }: { reportId: string; onClose: 
       title={report?.heading.title || 'Report'}
       overline={report && `Report ${report.number}`}
       titleAction={report && <ExportPdfButton report={report} />}
-      footer={report && <ReportActions report={report} />}
+      footer={report?.voidedAt === null && <ReportActions report={report} />}
       onClose={onClose}
     >
       <QueryView query={query}>
-        {(loadedReport) => <ReportDetails report={loadedReport} />}
+        {(loadedReport) => <ReportReader report={loadedReport} />}
       </QueryView>
     </SidePanel>
   );

@@ -25,9 +25,10 @@ function createSelectionColumn(selection: ReportSelectionState): TableColumn<Rep
         onChange={selection.isListSelected ? selection.clear : selection.selectList}
       />
     ),
-    renderCell: ({ id, number }) => (
+    renderCell: ({ id, number, voidedAt }) => (
       <Checkbox
         hideLabel
+        disabled={voidedAt !== null}
         label={`Select report ${number}`}
         value={selection.isSelected(id)}
         onChange={() => selection.toggleReport(id)}
@@ -38,7 +39,7 @@ function createSelectionColumn(selection: ReportSelectionState): TableColumn<Rep
 
 export function ReportResults({ reports }: { reports: ReturnType<typeof useReports> }) {
   const { filter, isFiltered, openReportId, pushParams } = useReportParams();
-  const listedReports = reports.data ?? [];
+  const listedReports = (reports.data ?? []).filter(({ voidedAt }) => voidedAt === null);
   const selection = useReportSelection(filter, listedReports);
 
   const noMatchesView = <NoMatchesView subject="reports" paramNames={REPORT_FILTER_PARAMS} />;

@@ -5,8 +5,10 @@ import { PersonFilter } from '@/components/console/filters/PersonFilter';
 import { ProjectFilter } from '@/components/console/filters/ProjectFilter';
 import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { SelectFilter } from '@/components/console/filters/SelectFilter';
+import { listTemplateOptions } from '@/components/console/template/templateOptions';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { useNamedTemplates } from '@/hooks/console/templates';
 import { useReportParams } from '@/hooks/console/useReportParams';
 
 import { ExportDialog } from './ExportDialog';
@@ -18,6 +20,7 @@ const INVOICED_OPTIONS = [
 
 export function ReportsToolbar() {
   const { filter, dateRange, pushParams } = useReportParams();
+  const templates = useNamedTemplates();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   return (
@@ -26,6 +29,15 @@ export function ReportsToolbar() {
       <DateRangeFilter value={dateRange} onChange={pushParams} />
       <PersonFilter value={filter.authorId} onChange={(authorId) => pushParams({ authorId })} />
       <ProjectFilter value={filter.projectId} onChange={(projectId) => pushParams({ projectId })} />
+      {(templates.length > 1 || filter.namedTemplateId !== undefined) && (
+        <SelectFilter
+          label="Template"
+          emptyLabel="All templates"
+          options={listTemplateOptions(templates)}
+          value={filter.namedTemplateId}
+          onChange={(namedTemplateId) => pushParams({ namedTemplateId })}
+        />
+      )}
       <SelectFilter
         label="Invoicing"
         emptyLabel="Invoiced or not"

@@ -16,7 +16,7 @@ interface SelectionBarProps {
 
 /** Counting reads every match, so it starts only once all listed reports are selected. */
 function SelectMatchesButton({ filter, selection }: SelectionBarProps) {
-  const { data: matches, isFetchedAfterMount } = useReportCount(filter);
+  const { data: matches, isFetchedAfterMount } = useReportCount({ ...filter, voided: false });
   if (!isFetchedAfterMount || matches === undefined || matches.count <= selection.count) {
     return null;
   }

@@ -1,4 +1,3 @@
-import { formatCount } from '@crewdocket/domain/format';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { ReportSummary } from '@crewdocket/domain/schemas/report';
 
@@ -6,21 +5,18 @@ import type { TableColumn } from '@/components/console/RecordTable';
 import { TitleCell } from '@/components/console/tableCells';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 
+import { ReportChips } from './ReportChips';
+
 function JobCell({ report }: { report: ReportSummary }) {
-  const { heading, photoUrls, missingPhotos, invoicedAt } = report;
-  const photoTotal = formatCount(photoUrls.length + missingPhotos.length, 'photo');
+  const { heading } = report;
   return (
     <Row wrap gap={10} style={{ rowGap: 4 }}>
       <TitleCell title={heading.title} subtitle={heading.client} />
-      {missingPhotos.length > 0 && (
-        <Chip dot tone="warning" label={`${photoUrls.length} of ${photoTotal}`} />
-      )}
-      {invoicedAt !== null && <Chip dot tone="success" label="Invoiced" />}
+      <ReportChips report={report} />
     </Row>
   );
 }

@@ -1,7 +1,12 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import { FIELD_KINDS, type TemplateField } from '@crewdocket/domain/schemas/template';
-import { memo } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import {
+  FIELD_KINDS,
+  hasOptions,
+  MAX_INSTRUCTIONS_LENGTH,
+  NUMBER_BOUNDS,
+} from '@crewdocket/domain/schemas/templateField';
+import { memo, useState } from 'react';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormTextField } from '@/components/shared/form/FormTextField';
@@ -10,15 +15,16 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
+import { normalizeField, type EditableField } from '@/lib/console/templateForm';
 
-import { FIELD_KIND_DISPLAY, getFieldName } from './fieldKinds';
+import { ColumnsField } from './ColumnsField';
+import { getFieldName, listKindOptions } from './fieldKinds';
+import { FieldSettings, SettingsSummary } from './FieldSettings';
 import { OptionsField } from './OptionsField';
 import { SortableCard } from './SortableList';
 
-const KIND_OPTIONS = FIELD_KINDS.map((kind) => ({
-  value: kind,
-  label: FIELD_KIND_DISPLAY[kind].label,
-}));
+const KIND_OPTIONS = listKindOptions(FIELD_KINDS);
+const FOLDED_SETTINGS = [...NUMBER_BOUNDS, 'unit', 'flaggedAnswers', 'condition'] as const;
 
 interface FieldCardProps {
   id: string;
@@ -26,7 +32,7 @@ interface FieldCardProps {
   index: number;
   isLast: boolean;
   onMove: (fromIndex: number, toIndex: number) => void;
-  onRemove: (index: number, field: TemplateField) => void;
+  onRemove: (index: number, field: EditableField) => void;
 }
 
 export const FieldCard = memo(function FieldCard(props: FieldCardProps) {
@@ -34,10 +40,17 @@ export const FieldCard = memo(function FieldCard(props: FieldCardProps) {
   const field = useWatch({ control, name: `fields.${index}` });
   const { field: kind } = useController({ control, name: `fields.${index}.kind` });
   const { field: required } = useController({ control, name: `fields.${index}.required` });
+  const errors = useFormState({ control, name: `fields.${index}` }).errors.fields?.[index];
+  const [areSettingsOpen, setAreSettingsOpen] = useState(false);
   const name = getFieldName(field.label);
+  const isSection = kind.value === 'section';
+
+  if (!areSettingsOpen && FOLDED_SETTINGS.some((setting) => errors?.[setting])) {
+    setAreSettingsOpen(true);
+  }
 
   return (
-    <SortableCard id={id} name={name}>
+    <SortableCard id={id} name={name} isHeading={isSection}>
       <Column fill gap={8}>
         <Row wrap align="flex-start">
           <FormTextField
@@ -58,8 +71,17 @@ export const FieldCard = memo(function FieldCard(props: FieldCardProps) {
               containerStyle={styles.kind}
               onChange={kind.onChange}
             />
-            <Checkbox label="Required" value={required.value} onChange={required.onChange} />
+            {!isSection && (
+              <Checkbox label="Required" value={required.value} onChange={required.onChange} />
+            )}
             <Row gap={0} style={styles.actions}>
+              <IconButton
+                icon="settings"
+                label={`Settings of ${name}`}
+                aria-expanded={areSettingsOpen}
+                color={areSettingsOpen ? 'link' : 'muted'}
+                onPress={() => setAreSettingsOpen(!areSettingsOpen)}
+              />
               <IconButton
                 icon="arrow-up"
                 label={`Move ${name} up`}
@@ -83,7 +105,26 @@ export const FieldCard = memo(function FieldCard(props: FieldCardProps) {
             </Row>
           </Row>
         </Row>
-        {kind.value === 'choice' && <OptionsField control={control} index={index} />}
+        {hasOptions(kind.value) && (
+          <OptionsField control={control} name={`fields.${index}.options`} />
+        )}
+        {/* The key remounts the nested field array, whose name must not change. */}
+        {kind.value === 'table' && <ColumnsField key={index} control={control} index={index} />}
+        {isSection && (
+          <FormTextField
+            hideLabel
+            control={control}
+            name={`fields.${index}.instructions`}
+            label="Instructions"
+            placeholder="Instructions for your team (optional)"
+            maxLength={MAX_INSTRUCTIONS_LENGTH}
+          />
+        )}
+        {areSettingsOpen ? (
+          <FieldSettings control={control} index={index} field={normalizeField(field)} />
+        ) : (
+          <SettingsSummary field={normalizeField(field)} />
+        )}
       </Column>
     </SortableCard>
   );

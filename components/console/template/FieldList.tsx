@@ -1,9 +1,5 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import {
-  FIELD_KINDS,
-  type FieldKind,
-  type TemplateField,
-} from '@crewdocket/domain/schemas/template';
+import { FIELD_KINDS, type FieldKind } from '@crewdocket/domain/schemas/templateField';
 import { memo, useCallback } from 'react';
 import { useFieldArray } from 'react-hook-form';
 
@@ -12,11 +8,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
-import { generateId } from '@/lib/console/generateId';
+import { toEditableField, type EditableField } from '@/lib/console/templateForm';
 import { showToast } from '@/lib/toasts';
 
 import { FieldCard } from './FieldCard';
-import { FIELD_KIND_DISPLAY, getFieldName } from './fieldKinds';
+import { createBlankField, FIELD_KIND_DISPLAY, getFieldName } from './fieldKinds';
 import { SortableList } from './SortableList';
 
 const LIST_STYLE = { display: 'grid', gridTemplateColumns: '100%', gap: 8 };
@@ -25,13 +21,13 @@ export const FieldList = memo(function FieldList({ control }: { control: Templat
   const { fields, append, insert, move, remove } = useFieldArray({ control, name: 'fields' });
 
   function addField(kind: FieldKind): void {
-    // A random key is never that of a removed field, whose answers exports keep in their own column.
-    const field = { key: generateId(), label: '', kind, required: false, options: [] };
+    const columns = kind === 'table' ? [createBlankField('text')] : [];
+    const field = toEditableField({ ...createBlankField(kind), columns });
     append(field, { focusName: `fields.${fields.length}.label` });
   }
 
   const removeField = useCallback(
-    (index: number, field: TemplateField) => {
+    (index: number, field: EditableField) => {
       remove(index);
       showToast(`${getFieldName(field.label)} removed`, {
         label: 'Undo',

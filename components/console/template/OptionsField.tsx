@@ -5,9 +5,14 @@ import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
 
 const MAX_VISIBLE_LINE_COUNT = 10;
 
+interface OptionsFieldProps {
+  control: TemplateControl;
+  name: `fields.${number}.options` | `fields.${number}.columns.${number}.options`;
+}
+
 /** One text area for all options, so that a list can be pasted from a spreadsheet. */
-export function OptionsField({ control, index }: { control: TemplateControl; index: number }) {
-  const { field, fieldState } = useController({ control, name: `fields.${index}.options` });
+export function OptionsField({ control, name }: OptionsFieldProps) {
+  const { field, fieldState } = useController({ control, name });
   const { ref, value: lines, onChange, onBlur } = field;
   // Either one error about the list, or a sparse array of errors about its lines.
   const [error] = [fieldState.error].flat().filter(Boolean);

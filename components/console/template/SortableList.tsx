@@ -67,11 +67,13 @@ export function SortableList({ ids, onMove, children }: SortableListProps) {
 interface SortableCardProps {
   id: string;
   name: string;
+  /** Marks the card as the start of a group. */
+  isHeading: boolean;
   children: ReactNode;
 }
 
-export function SortableCard({ id, name, children }: SortableCardProps) {
-  const { control } = useAppTheme();
+export function SortableCard({ id, name, isHeading, children }: SortableCardProps) {
+  const { control, colors } = useAppTheme();
   const {
     attributes,
     listeners,
@@ -98,7 +100,9 @@ export function SortableCard({ id, name, children }: SortableCardProps) {
 
   return (
     <div ref={setNodeRef} role="listitem" aria-label={name} style={itemStyle}>
-      <Card style={styles.card}>
+      <Card
+        style={[styles.card, isHeading && [styles.heading, { borderLeftColor: colors.selected }]]}
+      >
         <div
           {...attributes}
           {...listeners}
@@ -114,4 +118,7 @@ export function SortableCard({ id, name, children }: SortableCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', gap: 4, padding: 8 } });
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', gap: 4, padding: 8 },
+  heading: { marginTop: 8, paddingLeft: 5, borderLeftWidth: 4 },
+});

@@ -2,7 +2,6 @@ import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
-import { FormBody } from '@/components/shared/form/FormBody';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -19,8 +18,14 @@ import { LivePreview } from './TemplatePreview';
 import { VersionDialog } from './VersionDialog';
 import { VersionList } from './VersionList';
 
-export function TemplateEditor({ latest }: { latest: ReportTemplate }) {
-  const editor = useTemplateEditor(latest);
+interface TemplateEditorProps {
+  namedTemplateId: string;
+  latest: ReportTemplate;
+}
+
+/** Enter submits nothing here, because saving sends the template to every phone. */
+export function TemplateEditor({ namedTemplateId, latest }: TemplateEditorProps) {
+  const editor = useTemplateEditor(namedTemplateId, latest);
   const guardLeave = useLeaveGuard();
   const isWide = useBreakpoint() === 'wide';
   const { params, pushParams } = useUrlParams<'version'>();
@@ -80,11 +85,13 @@ export function TemplateEditor({ latest }: { latest: ReportTemplate }) {
       )}
       <Row fill gap={24} align="stretch">
         <ScrollView style={styles.editor} contentContainerStyle={styles.editorContent}>
-          <FormBody onSubmit={saveChanges}>
-            <FieldList control={editor.control} />
-          </FormBody>
+          <FieldList control={editor.control} />
           {!isWide && <LivePreview control={editor.control} />}
-          <VersionList latest={latest} onOpen={(id) => pushParams({ version: id })} />
+          <VersionList
+            namedTemplateId={namedTemplateId}
+            latest={latest}
+            onOpen={(id) => pushParams({ version: id })}
+          />
         </ScrollView>
         {isWide && <LivePreview control={editor.control} style={styles.preview} />}
       </Row>

@@ -1,13 +1,11 @@
-import type { ReportValue } from '@crewdocket/domain/schemas/report';
+import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { uniq } from 'es-toolkit/array/uniq';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { memo, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { ANSWER_INPUTS } from '@/components/shared/report/inputs/answerInputs';
-import { answerLayout, getFieldLayout } from '@/components/shared/report/inputs/answerLayout';
+import { AnswerForm } from '@/components/console/AnswerForm';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { createStyles } from '@/components/ui/createStyles';
@@ -15,41 +13,36 @@ import { GradientFill } from '@/components/ui/GradientFill';
 import { BRAND, GRADIENTS, RADII } from '@/constants/theme';
 import { DensityContext } from '@/contexts/AppearanceContext';
 import type { TemplateControl } from '@/hooks/console/useTemplateEditor';
-import { normalizeField } from '@/lib/console/templateForm';
+import { normalizeField, type EditableField } from '@/lib/console/templateForm';
 
 import { getFieldName } from './fieldKinds';
 
-// Compared by value, because every edit rebuilds all field objects.
-const PreviewField = memo(function PreviewField({ field }: { field: TemplateField }) {
-  const [value, setValue] = useState<ReportValue>();
-  const Input = ANSWER_INPUTS[field.kind];
-  return (
-    <View style={getFieldLayout(field)}>
-      <Input field={field} value={value} error={undefined} onChange={setValue} />
-    </View>
-  );
-}, isEqual);
-
 /** The phone's inputs, with answers that are kept only while they are mounted. */
 export function TemplatePreview({ fields }: { fields: TemplateField[] }) {
+  const [values, setValues] = useState<ReportValues>({});
+  const setAnswer = useCallback(
+    (key: string, value: ReportValue) => setValues((previous) => ({ ...previous, [key]: value })),
+    [],
+  );
   return (
     <DensityContext value="comfortable">
-      <View style={answerLayout.grid}>
-        {fields.map((field) => (
-          <PreviewField key={`${field.key}.${field.kind}`} field={field} />
-        ))}
-      </View>
+      <AnswerForm fields={fields} values={values} onChange={setAnswer} />
     </DensityContext>
   );
 }
 
-/** Makes fields that are still being edited drawable. */
-function buildPreviewFields(fields: TemplateField[]): TemplateField[] {
-  return fields.map(normalizeField).map((field) => ({
+/** Makes a field or column that is still being edited drawable. */
+function completeField<Field extends TemplateField>(field: Field): Field {
+  return {
     ...field,
     label: getFieldName(field.label),
     options: uniq(field.options),
-  }));
+    ...(field.columns && { columns: field.columns.map(completeField) }),
+  };
+}
+
+function buildPreviewFields(fields: EditableField[]): TemplateField[] {
+  return fields.map(normalizeField).map(completeField);
 }
 
 /** The only part of the preview that a keystroke in the editor renders. */

@@ -11,12 +11,13 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useTemplateVersions } from '@/hooks/console/templates';
 
 interface VersionListProps {
+  namedTemplateId: string;
   latest: ReportTemplate;
   onOpen: (templateId: string) => void;
 }
 
-export function VersionList({ latest, onOpen }: VersionListProps) {
-  const versions = useTemplateVersions();
+export function VersionList({ namedTemplateId, latest, onOpen }: VersionListProps) {
+  const versions = useTemplateVersions(namedTemplateId);
   const { formatInstant } = useFormatter();
 
   return (

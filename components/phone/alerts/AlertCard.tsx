@@ -8,7 +8,8 @@ import { Column, Row } from '@/components/ui/Layout';
 import { BRAND, RADII, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { describeAlert } from '@/lib/phone/alerts/alertText';
+import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { describeAlert, keepsDraft } from '@/lib/phone/alerts/alertText';
 
 const KIND_DISPLAY: Record<SyncedAlert['kind'], { icon: IconName; tone: Tone }> = {
   assigned: { icon: 'calendar', tone: 'info' },
@@ -23,7 +24,8 @@ export function AlertCard({ alert, onPress }: { alert: SyncedAlert; onPress: () 
   const { tones } = useAppTheme();
   const formatter = useFormatter();
   const { icon, tone } = KIND_DISPLAY[alert.kind];
-  const { title, body } = describeAlert(alert, formatter);
+  const isDraftKept = useEngineState((state) => keepsDraft(alert, state));
+  const { title, body } = describeAlert(alert, formatter, isDraftKept);
   const isUnread = alert.readAt === null;
 
   return (

@@ -9,14 +9,14 @@ import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
-import { useReportActions } from '@/hooks/phone/reports';
+import { useReceivedReports, useReportActions } from '@/hooks/phone/reports';
 import { useDeliveryObstacle } from '@/hooks/phone/sync';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
 
 const ABANDON_CONFIRMATION = {
   title: 'Stop sending these photos?',
-  message: 'The office keeps the report and sees that photos are missing.',
+  message: 'The office keeps the report and reads that these photos will not come.',
   confirmLabel: 'Stop sending',
   destructive: true,
 };
@@ -52,12 +52,12 @@ export function PhotoProgress({ entry: { photoCount, receipt } }: { entry: Repor
 }
 
 function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
-  const { retryPhotos, discardReport } = useReportActions();
+  const { retryPhotos, abandonFailedPhotos } = useReportActions();
   const { confirm, confirmDialog } = useConfirmDialog();
 
   async function abandonPhotos(): Promise<void> {
     if (await confirm(ABANDON_CONFIRMATION)) {
-      await discardReport(localId);
+      await abandonFailedPhotos(localId);
     }
   }
 
@@ -86,6 +86,17 @@ function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
   );
 }
 
+/** The answers on the phone stay as submitted, so it says when the office's differ. */
+function OfficeChangeBanner({ reportId }: { reportId: string }) {
+  const report = useReceivedReports().find(({ id }) => id === reportId);
+  if (report?.voidedAt) {
+    return <Banner>The office made this report void.</Banner>;
+  }
+  return report?.correctedAt ? (
+    <Banner tone="info">The office corrected this report. Its PDF shows the changes.</Banner>
+  ) : null;
+}
+
 /** How much of a submitted report has reached the office. */
 export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
   const { formatInstant } = useFormatter();
@@ -104,6 +115,7 @@ export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
       <Banner tone="success" title="Received by the office.">
         No. {receipt.number}, {formatInstant(receipt.receivedAt, 'dateTime')}
       </Banner>
+      <OfficeChangeBanner reportId={receipt.id} />
       {status !== 'submitted' && <PhotoProgress entry={entry} />}
       {status === 'sending' && obstacle === undefined && <UploadAdvice />}
       {status === 'needs_attention' && <FailedPhotos entry={entry} />}

@@ -1,17 +1,26 @@
+import { listUnansweredFields } from '@crewdocket/domain/rules/answers';
+import type { ReportValues } from '@crewdocket/domain/schemas/report';
+import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PhonePage } from '@/components/phone/PhonePage';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useIsAddingPhotos } from '@/hooks/phone/photos';
 import { useReportForm } from '@/hooks/phone/useReportForm';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
-import { DraftFields, DraftHeading, type DraftProps } from './draftParts';
+import { DraftFields } from './DraftFields';
+import { DraftHeading, type DraftProps } from './draftParts';
+import { buildSubmitPrompt, SIGNED_EDIT_PROMPT } from './draftPrompts';
+import { KeptDraftBanner } from './KeptDraftBanner';
 import { useFieldScrolling } from './useFieldScrolling';
 
-export function DraftScreen({ draft, fields }: DraftProps) {
-  const { validation, saveError, setAnswer, saveDraft, submit } = useReportForm(draft, fields);
+export function DraftScreen({ draft, template }: DraftProps) {
+  const { fields } = template;
+  const form = useReportForm(draft, fields);
+  const { confirm, confirmDialog } = useConfirmDialog();
   const { scrollRef, contentRef, scrollProps, registerView, scrollToField } = useFieldScrolling();
   // A report submitted during an import would lack that photo.
   const isAddingPhotos = useIsAddingPhotos(draft.localId);
@@ -19,12 +28,30 @@ export function DraftScreen({ draft, fields }: DraftProps) {
   function confirmSave(): void {
     // The keyboard would cover the confirmation.
     Keyboard.dismiss();
-    saveDraft();
+    form.saveDraft();
   }
 
-  function submitReport(): void {
+  async function editSignedAnswer(field: TemplateField, edits: ReportValues): Promise<void> {
     Keyboard.dismiss();
-    submit({ onInvalid: scrollToField });
+    if (await confirm(SIGNED_EDIT_PROMPT)) {
+      const signatures = fields
+        .slice(fields.indexOf(field))
+        .filter(({ kind }) => kind === 'signature');
+      form.setAnswers({
+        ...edits,
+        ...Object.fromEntries(signatures.map(({ key }) => [key, null])),
+      });
+    }
+  }
+
+  async function submitReport(): Promise<void> {
+    Keyboard.dismiss();
+    const { values, invalidField } = form.validateAnswers();
+    if (invalidField !== undefined) {
+      scrollToField(invalidField.key);
+    } else if (await confirm(buildSubmitPrompt(listUnansweredFields(fields, values)))) {
+      form.submitValues(values);
+    }
   }
 
   return (
@@ -32,7 +59,7 @@ export function DraftScreen({ draft, fields }: DraftProps) {
       back
       title="Report"
       scroll={false}
-      offlineMessage={saveError === undefined ? 'Saved on this phone' : undefined}
+      offlineMessage={form.isUnsaved ? undefined : 'Saved on this phone'}
       footer={
         <>
           <Button
@@ -46,19 +73,20 @@ export function DraftScreen({ draft, fields }: DraftProps) {
             icon="send"
             disabled={isAddingPhotos}
             style={styles.submit}
-            onPress={submitReport}
+            onPress={() => void submitReport()}
           />
         </>
       }
     >
-      {saveError !== undefined && (
+      {form.refusal !== undefined && (
         <Banner fullWidth tone="danger">
-          {saveError}
+          {form.refusal}
         </Banner>
       )}
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled" {...scrollProps}>
         <View ref={contentRef} collapsable={false} style={styles.content}>
-          <DraftHeading draft={draft} fields={fields} />
+          <DraftHeading draft={draft} template={template} />
+          <KeptDraftBanner appointmentId={draft.appointmentId} />
           {draft.problem && (
             <Banner tone="danger" title="Not sent.">
               {draft.problem.message}
@@ -66,14 +94,16 @@ export function DraftScreen({ draft, fields }: DraftProps) {
           )}
           <DraftFields
             draft={draft}
-            fields={fields}
-            validation={validation}
+            template={template}
+            validation={form.validation}
             registerView={registerView}
-            onChange={setAnswer}
+            onEdit={form.setAnswers}
+            onSignedEdit={(field, edits) => void editSignedAnswer(field, edits)}
           />
           <DiscardDraftButton localId={draft.localId} />
         </View>
       </ScrollView>
+      {confirmDialog}
     </PhonePage>
   );
 }

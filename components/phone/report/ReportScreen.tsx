@@ -55,7 +55,7 @@ export function ReportScreen() {
   const template = useReportTemplate(draft?.templateId ?? '');
 
   if (draft && template) {
-    return <DraftScreen key={localId} draft={draft} fields={template.fields} />;
+    return <DraftScreen key={localId} draft={draft} template={template} />;
   }
   return <ReadOnlyScreen localId={localId} reportId={reportId} />;
 }

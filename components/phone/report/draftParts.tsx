@@ -1,31 +1,34 @@
-// The only parts of the draft screen that subscribe to its answers.
+// Parts of the draft screen that each subscribe to as little of its answers as they show.
+
 import { formatCount } from '@crewdocket/domain/format';
-import { countRequiredAnswers } from '@crewdocket/domain/rules/draftValues';
+import { readSignature } from '@crewdocket/domain/rules/answers';
+import { countAnswers, countRequiredAnswers } from '@crewdocket/domain/rules/draftValues';
 import type { ReportValue } from '@crewdocket/domain/schemas/report';
-import type { TemplateField } from '@crewdocket/domain/schemas/template';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useDeferredValue } from 'react';
+import type { ReportTemplate, TemplateField } from '@crewdocket/domain/schemas/template';
+import { compact } from 'es-toolkit/array/compact';
 import { View } from 'react-native';
 
-import { ANSWER_INPUTS } from '@/components/shared/report/inputs/answerInputs';
-import { answerLayout, getFieldLayout } from '@/components/shared/report/inputs/answerLayout';
+import type { AnswerInputProps } from '@/components/shared/report/inputs/answerInputProps';
+import { answerLayout } from '@/components/shared/report/inputs/answerLayout';
+import { SignatureInput } from '@/components/shared/report/inputs/SignatureInput';
+import { SectionHeading } from '@/components/shared/report/SectionHeading';
+import { AnswerSummary } from '@/components/shared/report/signature/AnswerSummary';
 import { AppText } from '@/components/ui/AppText';
-import { useDraftValues, type Draft, type Validation } from '@/hooks/phone/useReportForm';
+import { Row } from '@/components/ui/Layout';
+import { useEngine } from '@/contexts/phone/PhoneEngineContext';
+import { useDraftValues, type Draft } from '@/hooks/phone/useReportForm';
+import { getTimestamp } from '@/lib/phone/engineContext';
 
-import { DraftPhotoInput } from './photos/DraftPhotoInput';
-
-const PHONE_INPUTS = { ...ANSWER_INPUTS, photo: DraftPhotoInput };
-/** Enough to fill a screen. A longer form shows these first and mounts the rest afterwards. */
-const FIRST_SCREEN_FIELD_COUNT = 16;
+import { PhotoThumbnails } from './photos/PhotoThumbnails';
 
 export interface DraftProps {
   draft: Draft;
-  fields: TemplateField[];
+  template: ReportTemplate;
 }
 
-export function DraftHeading({ draft: { localId, heading }, fields }: DraftProps) {
+export function DraftHeading({ draft: { localId, heading }, template }: DraftProps) {
   const { answeredCount, requiredCount } = useDraftValues(localId, (values) =>
-    countRequiredAnswers(fields, values),
+    countRequiredAnswers(template.fields, values),
   );
   const progress =
     requiredCount > 0 && `${answeredCount} of ${formatCount(requiredCount, 'required answer')}`;
@@ -41,41 +44,59 @@ export function DraftHeading({ draft: { localId, heading }, fields }: DraftProps
   );
 }
 
-interface FormProps {
-  validation: Validation;
-  onChange: (key: string, value: ReportValue) => void;
-  registerView: (key: string, view: View | null) => void;
+interface DraftSectionHeadingProps {
+  localId: string;
+  heading: TemplateField;
+  /** The section's shown fields. */
+  fields: TemplateField[];
 }
 
-/** Subscribes to its own answer, so a keystroke renders no other field. */
-function DraftField(props: FormProps & { localId: string; field: TemplateField }) {
-  const { localId, field, validation, onChange, registerView } = props;
-  const { key, kind } = field;
-  const value = useDraftValues(localId, (values) => values[key]);
-  // An error is shown until its answer changes.
-  const error = isEqual(value, validation.values[key]) ? validation.errors[key] : undefined;
-  const Input = PHONE_INPUTS[kind];
-
+export function DraftSectionHeading({ localId, heading, fields }: DraftSectionHeadingProps) {
+  const answeredCount = useDraftValues(localId, (values) => countAnswers(fields, values));
+  const progress = fields.length > 0 ? `${answeredCount} of ${fields.length}` : undefined;
   return (
-    <View ref={(view) => registerView(key, view)} collapsable={false} style={getFieldLayout(field)}>
-      <Input
-        localId={localId}
-        field={field}
-        value={value}
-        error={error}
-        onChange={(newValue) => onChange(key, newValue)}
-      />
+    <View style={answerLayout.fullRow}>
+      <SectionHeading field={heading} progress={progress} />
     </View>
   );
 }
 
-export function DraftFields({ draft, fields, ...formProps }: DraftProps & FormProps) {
-  const mountedFields = useDeferredValue(fields, fields.slice(0, FIRST_SCREEN_FIELD_COUNT));
+function DraftSummary({ draft, template, signatureKey }: DraftProps & { signatureKey: string }) {
   return (
-    <View style={answerLayout.grid}>
-      {mountedFields.map((field) => (
-        <DraftField key={field.key} localId={draft.localId} field={field} {...formProps} />
-      ))}
-    </View>
+    <AnswerSummary
+      fields={template.fields}
+      values={useDraftValues(draft.localId, (values) => values)}
+      signatureKey={signatureKey}
+      renderPhotos={(hashes) => (
+        <Row wrap>
+          <PhotoThumbnails hashes={hashes} />
+        </Row>
+      )}
+    />
+  );
+}
+
+export function DraftSignatureInput({
+  draft,
+  template,
+  ...inputProps
+}: DraftProps & AnswerInputProps) {
+  const engine = useEngine();
+  const { title, client, address } = draft.heading;
+
+  function saveSignature(value: ReportValue): void {
+    const signature = readSignature(value);
+    inputProps.onChange(signature && { ...signature, signedAt: getTimestamp(engine) });
+  }
+
+  return (
+    <SignatureInput
+      {...inputProps}
+      subtitle={compact([title, client, address]).join(' · ')}
+      summary={
+        <DraftSummary draft={draft} template={template} signatureKey={inputProps.field.key} />
+      }
+      onChange={saveSignature}
+    />
   );
 }

@@ -1,4 +1,3 @@
-import { isReportRequiredForDone } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { getHeading } from '@crewdocket/domain/schemas/heading';
 
@@ -6,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useAccount } from '@/contexts/AccountContext';
 import { useWorkActions } from '@/hooks/phone/agenda';
-import { useCurrentTemplate } from '@/hooks/phone/reports';
+import { useReportRequirement } from '@/hooks/phone/reports';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
 import { showErrorToast, showToast } from '@/lib/toasts';
@@ -33,14 +32,14 @@ function buildDonePrompt(appointment: Appointment, userId: string) {
 export function AppointmentActions({ appointment }: { appointment: Appointment }) {
   const { user } = useAccount();
   const { completeAppointment } = useWorkActions();
-  const template = useCurrentTemplate();
+  const isReportRequired = useReportRequirement();
   const fillReport = useFillReport();
   const { confirm, confirmDialog } = useConfirmDialog();
   const { id, status } = appointment;
   const reportVariant = status === 'in_progress' ? 'primary' : 'secondary';
 
   async function markDone(): Promise<void> {
-    if (isReportRequiredForDone(appointment, template?.fields ?? [])) {
+    if (isReportRequired(appointment)) {
       if (await confirm(REPORT_REQUIRED_PROMPT)) {
         fillReport(id, getHeading(appointment));
       }

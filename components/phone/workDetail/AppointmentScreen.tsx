@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PhonePage } from '@/components/phone/PhonePage';
+import { EarlierReports } from '@/components/phone/report/EarlierReports';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment, useMarkSeen } from '@/hooks/phone/agenda';
@@ -41,6 +42,7 @@ export function AppointmentScreen() {
       <TextSection title="Access notes" text={appointment.accessNotes} />
       <TextSection title="Notes" text={appointment.notes} />
       <AppointmentReports appointmentId={id} />
+      <EarlierReports appointmentId={id} />
     </PhonePage>
   );
 }

@@ -3,11 +3,12 @@ import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { BRAND, MIN_TOUCH_SIZE } from '@/constants/theme';
 
 interface FullScreenModalProps {
   title: string;
+  subtitle?: string;
   /** Buttons opposite the title. */
   actions: ReactNode;
   /** Called for Escape and Android's Back. */
@@ -18,6 +19,7 @@ interface FullScreenModalProps {
 /** The frame of the camera, the photo viewer and the signature pad. Visible while mounted. */
 export function FullScreenModal({
   title,
+  subtitle,
   actions,
   onRequestClose,
   children,
@@ -34,15 +36,16 @@ export function FullScreenModal({
       <SafeAreaProvider>
         <SafeAreaView style={styles.page}>
           <Row style={styles.header}>
-            <AppText
-              variant="heading"
-              color="onBrand"
-              headingLevel={2}
-              numberOfLines={2}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
+            <Column fill>
+              <AppText variant="heading" color="onBrand" headingLevel={2} numberOfLines={2}>
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="label" color="onBrandMuted" aria-live="polite" numberOfLines={3}>
+                  {subtitle}
+                </AppText>
+              )}
+            </Column>
             {actions}
           </Row>
           {children}
@@ -55,5 +58,4 @@ export function FullScreenModal({
 const styles = StyleSheet.create({
   page: { flex: 1, gap: 12, padding: 16, backgroundColor: BRAND.drawer },
   header: { minHeight: MIN_TOUCH_SIZE },
-  title: { flex: 1 },
 });

@@ -1,51 +1,102 @@
-import { formatAnswer } from '@crewdocket/domain/rules/answerText';
-import { isAnswered } from '@crewdocket/domain/rules/reportValues';
-import { isSignature } from '@crewdocket/domain/rules/signaturePath';
+import {
+  listAnsweredSections,
+  listUnansweredFields,
+  type Answer,
+} from '@crewdocket/domain/rules/answers';
+import { formatAnswer, formatFlaggedAnswer } from '@crewdocket/domain/rules/answerText';
+import { findFlag } from '@crewdocket/domain/rules/flags';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/Layout';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 
+import { AnswerTable } from './AnswerTable';
+import { answerLayout, getReadingLayout } from './inputs/answerLayout';
+import { SectionHeading } from './SectionHeading';
 import { SignatureImage } from './signature/SignatureImage';
 
-interface ReportAnswersProps {
+export interface ReportAnswersProps {
   fields: readonly TemplateField[];
   values: ReportValues;
   /** Called once for each photo field that has photos. */
-  renderPhotos: (hashes: string[]) => ReactNode;
+  renderPhotos?: (hashes: string[]) => ReactNode;
 }
 
-/** The read-only answers of a submitted report, in template order. */
-export function ReportAnswers({ fields, values, renderPhotos }: ReportAnswersProps) {
+export function AnswerText({ answer }: { answer: Answer }) {
   const formatter = useFormatter();
+  const flag = findFlag(answer);
+  return (
+    <Row gap={6}>
+      {flag && <Icon name="flag" size={14} color="warning" />}
+      <AppText
+        selectable
+        color={flag ? 'warning' : 'text'}
+        weight={answer.kind === 'longtext' ? 'regular' : 'semibold'}
+      >
+        {flag ? formatFlaggedAnswer(flag, formatter) : formatAnswer(answer, formatter)}
+      </AppText>
+    </Row>
+  );
+}
 
-  function renderAnswer(field: TemplateField): ReactNode {
-    const value = values[field.key];
-    if (!isAnswered(value)) {
-      return <AppText color="muted">Not answered</AppText>;
+function ChecklistItem({ text, isTicked }: { text: string; isTicked: boolean }) {
+  return (
+    <Row accessible role="checkbox" aria-disabled aria-checked={isTicked} aria-label={text}>
+      <Icon name={isTicked ? 'check-square' : 'square'} color={isTicked ? 'link' : 'muted'} />
+      <AppText color={isTicked ? 'text' : 'muted'}>{text}</AppText>
+    </Row>
+  );
+}
+
+/** The read-only answers of a report, in template order. */
+export function ReportAnswers({ fields, values, renderPhotos }: ReportAnswersProps) {
+  const unansweredLabels = listUnansweredFields(fields, values).map(({ label }) => label);
+
+  function renderValue(answer: Answer): ReactNode {
+    const { kind, value, field } = answer;
+    switch (kind) {
+      case 'photo':
+        return renderPhotos?.(value);
+      case 'signature':
+        return <SignatureImage label={field.label} signature={value} />;
+      case 'table':
+        return <AnswerTable field={field} rows={value} />;
+      case 'checklist':
+        return field.options.map((option) => (
+          <ChecklistItem key={option} text={option} isTicked={value.includes(option)} />
+        ));
+      default:
+        return <AnswerText answer={answer} />;
     }
-    if (Array.isArray(value)) {
-      return renderPhotos(value);
-    }
-    if (isSignature(value)) {
-      return <SignatureImage label={field.label} signature={value} />;
-    }
-    return <AppText selectable>{formatAnswer(field, value, formatter)}</AppText>;
   }
 
   return (
     <Column gap={14}>
-      {fields.map((field) => (
-        <Column key={field.key} gap={4}>
-          <AppText variant="label" color="muted">
-            {field.label}
-          </AppText>
-          {renderAnswer(field)}
+      {listAnsweredSections(fields, values).map(({ heading, answers }) => (
+        <Column key={heading?.key ?? ''} gap={10}>
+          {heading && <SectionHeading field={{ label: heading.label }} />}
+          <View style={[answerLayout.grid, answerLayout.readings]}>
+            {answers.map((answer) => (
+              <Column key={answer.field.key} gap={4} style={getReadingLayout(answer)}>
+                <AppText variant="label" color="muted">
+                  {answer.field.label}
+                </AppText>
+                {renderValue(answer)}
+              </Column>
+            ))}
+          </View>
         </Column>
       ))}
+      {unansweredLabels.length > 0 && (
+        <AppText variant="label" color="muted">
+          Not answered: {unansweredLabels.join(' · ')}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -1,4 +1,4 @@
-import type { Endpoint } from './endpoint';
+import { XLSX_CONTENT_TYPE, type Endpoint } from './endpoint';
 import { reportExportQuerySchema } from '../schemas/reportActions';
 
 export const exportsApi = {
@@ -9,6 +9,14 @@ export const exportsApi = {
     summary: 'Stream the matching reports as CSV, oldest first',
     query: reportExportQuerySchema,
     download: { contentType: 'text/csv' },
+  },
+  getReportsXlsx: {
+    method: 'GET',
+    path: '/reports/export.xlsx',
+    access: 'console',
+    summary: 'Stream the matching reports as a workbook, with a sheet for each table',
+    query: reportExportQuerySchema,
+    download: { contentType: XLSX_CONTENT_TYPE },
   },
   getReportsZip: {
     method: 'GET',

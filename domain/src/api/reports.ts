@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import type { Endpoint } from './endpoint';
 import { localeQuerySchema } from '../schemas/locale';
-import { idParamsSchema, idSchema } from '../schemas/primitives';
+import { idParamsSchema, idSchema, revisionSchema } from '../schemas/primitives';
 import { createPageSchema } from '../schemas/query';
 import {
   photoHashSchema,
@@ -18,6 +18,11 @@ import {
   reportCountSchema,
   reportMailSchema,
 } from '../schemas/reportActions';
+import {
+  correctionInputSchema,
+  reportDetailsSchema,
+  voidInputSchema,
+} from '../schemas/reportDetails';
 
 export const reportsApi = {
   submit: {
@@ -48,9 +53,51 @@ export const reportsApi = {
     method: 'GET',
     path: '/reports/:id',
     access: 'member',
-    summary: 'Get a report with its answers',
+    summary: 'Get a report with its answers and corrections',
     params: idParamsSchema,
-    response: reportSchema,
+    response: reportDetailsSchema,
+  },
+  correct: {
+    method: 'POST',
+    path: '/reports/:id/corrections',
+    access: 'console',
+    summary: 'Add a correction of the heading or the answers; idempotent on id',
+    params: idParamsSchema,
+    body: correctionInputSchema,
+    response: reportDetailsSchema,
+  },
+  clearFlag: {
+    method: 'POST',
+    path: '/reports/:id/clear-flag',
+    access: 'console',
+    summary: "Clear a report's flag",
+    params: idParamsSchema,
+    body: z.object({ revision: revisionSchema }),
+  },
+  markVoid: {
+    method: 'PUT',
+    path: '/reports/:id/void',
+    access: 'console',
+    summary: 'Make a report void; it keeps its number',
+    params: idParamsSchema,
+    body: voidInputSchema,
+  },
+  restore: {
+    method: 'DELETE',
+    path: '/reports/:id/void',
+    access: 'console',
+    summary: 'Restore a void report',
+    params: idParamsSchema,
+  },
+  markPhotosLost: {
+    method: 'POST',
+    path: '/reports/:id/lost-photos',
+    access: 'phone',
+    summary: 'Declare that missing photos will not come; idempotent',
+    params: idParamsSchema,
+    body: z.object({
+      hashes: z.array(photoHashSchema).max(LIMITS.templateFieldCount * LIMITS.photosPerField),
+    }),
   },
   uploadPhoto: {
     method: 'POST',

@@ -2,8 +2,13 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { calendarDateSchema, createTextSchema, hasUniqueValues } from '../schemas/primitives';
-import { photoHashSchema, signatureSchema, type Signature } from '../schemas/report';
-import type { FieldKind } from '../schemas/template';
+import {
+  photoHashSchema,
+  signatureSchema,
+  tableRowSchema,
+  type Signature,
+} from '../schemas/report';
+import type { FieldKind } from '../schemas/templateField';
 
 /** Larger than any screen, and small enough for SVG and PDF renderers. */
 const MAX_CANVAS_COORDINATE = 100_000;
@@ -34,6 +39,13 @@ export const ANSWER_SCHEMAS = {
   time: z.iso.time({ precision: z.TimePrecision.Minute, error: 'Enter a valid time' }),
   bool: z.boolean('Choose yes or no'),
   choice: z.string('Choose one of the options'),
+  checklist: z
+    .array(z.string('Choose one of the options'), 'Not a valid list of options')
+    .refine(hasUniqueValues, 'Tick each item once'),
+  table: z
+    .array(tableRowSchema, 'Not a valid list of rows')
+    .max(LIMITS.tableRowCount, `A table holds at most ${LIMITS.tableRowCount} rows`),
+  section: z.never('A section takes no answer'),
   photo: z
     .array(photoHashSchema, 'Not a valid list of photos')
     .max(LIMITS.photosPerField, `Add at most ${LIMITS.photosPerField} photos`)

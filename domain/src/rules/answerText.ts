@@ -1,28 +1,99 @@
+// Every word with which answers and flags are shown on a screen or printed.
 import { formatCount, type Formatter } from '../format';
-import { isAnswered } from './reportValues';
-import type { ReportValue } from '../schemas/report';
+import { readAnswer, readAnswers, type Answer } from './answers';
+import type { Flag } from './flags';
+import type { ReportValue, TableRow } from '../schemas/report';
 import type { TemplateField } from '../schemas/template';
+import type { FixedAnswer } from '../schemas/templateField';
 
-/** An answer as display text, or the empty string when there is no answer. */
-export function formatAnswer(
-  { kind }: Pick<TemplateField, 'kind'>,
+export function appendUnit(numberText: string, { unit }: TemplateField): string {
+  return unit === undefined ? numberText : `${numberText} ${unit}`;
+}
+
+/** Without thousands separators, because a number may be a year or a serial number. */
+function formatReading(value: number, field: TemplateField, formatter: Formatter): string {
+  return appendUnit(formatter.formatUngroupedNumber(value), field);
+}
+
+export function formatFixedAnswer(answer: FixedAnswer): string {
+  if (typeof answer === 'string') {
+    return answer;
+  }
+  return answer ? 'Yes' : 'No';
+}
+
+/** "Burner seal · Quantity: 2". Leading text names the row, so it needs no label. */
+export function formatRow(table: TemplateField, row: TableRow, formatter: Formatter): string {
+  const { columns = [] } = table;
+  const cellTexts = readAnswers(columns, row).map((cell) => {
+    const text = formatAnswer(cell, formatter);
+    const namesRow = cell.field === columns[0] && cell.kind === 'text';
+    return namesRow ? text : `${cell.field.label}: ${text}`;
+  });
+  return cellTexts.join(' · ');
+}
+
+export function formatAnswer({ kind, value, field }: Answer, formatter: Formatter): string {
+  switch (kind) {
+    case 'text':
+    case 'longtext':
+    case 'choice':
+      return value;
+    case 'number':
+      return formatReading(value, field, formatter);
+    case 'date':
+      return formatter.formatCalendarDate(value);
+    case 'time':
+      return formatter.formatClockTime(value);
+    case 'bool':
+      return formatFixedAnswer(value);
+    case 'checklist':
+      return value.join(', ');
+    case 'table':
+      return value.map((row) => formatRow(field, row, formatter)).join('\n');
+    case 'photo':
+      return formatCount(value.length, 'photo');
+    case 'signature':
+      return 'Signed';
+  }
+}
+
+/** The empty string when there is no answer. */
+export function formatValue(
+  field: TemplateField,
   value: ReportValue | undefined,
   formatter: Formatter,
 ): string {
-  if (!isAnswered(value)) {
-    return '';
+  const answer = readAnswer(field, value);
+  return answer ? formatAnswer(answer, formatter) : '';
+}
+
+/** The empty string for a field without a normal range. */
+export function describeNormalRange(field: TemplateField, formatter: Formatter): string {
+  const { normalMin, normalMax } = field;
+  if (normalMax === undefined) {
+    return normalMin === undefined
+      ? ''
+      : `Normal is at least ${formatReading(normalMin, field, formatter)}.`;
   }
-  switch (typeof value) {
-    case 'boolean':
-      return value ? 'Yes' : 'No';
-    case 'number':
-      return formatter.formatNumber(value);
-    case 'string':
-      if (kind === 'date') {
-        return formatter.formatCalendarDate(value);
-      }
-      return kind === 'time' ? formatter.formatClockTime(value) : value;
-    default:
-      return Array.isArray(value) ? formatCount(value.length, 'photo') : 'Signed';
+  const upperBound = formatReading(normalMax, field, formatter);
+  return normalMin === undefined
+    ? `Normal is up to ${upperBound}.`
+    : `Normal is ${formatter.formatUngroupedNumber(normalMin)} to ${upperBound}.`;
+}
+
+/** "CO is 450 ppm. Normal is up to 200 ppm." */
+export function describeFlag({ answer, reason }: Flag, formatter: Formatter): string {
+  const { label } = answer.field;
+  const text = formatAnswer(answer, formatter);
+  if (reason === 'answer') {
+    return /[?:]$/.test(label) ? `${label} ${text}` : `${label}: ${text}`;
   }
+  return `${label} is ${text}. ${describeNormalRange(answer.field, formatter)}`;
+}
+
+/** "450 ppm, above normal". */
+export function formatFlaggedAnswer({ answer, reason }: Flag, formatter: Formatter): string {
+  const text = formatAnswer(answer, formatter);
+  return { answer: text, above: `${text}, above normal`, below: `${text}, below normal` }[reason];
 }

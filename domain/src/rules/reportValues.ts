@@ -1,28 +1,64 @@
 import type { FieldErrors } from '../errors';
-import { ANSWER_SCHEMAS, countSignaturePoints } from './answerSchemas';
+import { isAnswered, isBlankRow, listShownFields, readAnswer, type Answer } from './answers';
+import { ANSWER_SCHEMAS } from './answerSchemas';
+import { appendUnit } from './answerText';
 import { isWithinDocumentLimit } from '../schemas/primitives';
-import type { ReportValue, ReportValues } from '../schemas/report';
-import type { FieldKind, TemplateField } from '../schemas/template';
+import type { ReportValue, ReportValues, TableRow } from '../schemas/report';
+import type { TemplateField } from '../schemas/template';
+import type { FieldKind } from '../schemas/templateField';
 
 const REQUIRED_MESSAGES: Partial<Record<FieldKind, string>> = {
   bool: 'Choose yes or no',
   choice: 'Choose an option',
+  checklist: 'Tick at least one item',
+  table: 'Add at least one row',
   photo: 'A photo is required',
   signature: 'A signature is required',
 };
 
-/** `false` and `0` are answers. Blank text, no photos and an empty signature are not. */
-export function isAnswered(value: ReportValue | undefined): boolean {
-  if (value === undefined || value === null) {
-    return false;
+export function describeCellError(rowIndex: number, column: TemplateField, error: string): string {
+  return `Row ${rowIndex + 1}, ${column.label}: ${error}`;
+}
+
+function findTableError({ columns = [] }: TemplateField, rows: TableRow[]): string | undefined {
+  for (const [index, row] of rows.entries()) {
+    if (isBlankRow(row)) {
+      return `Row ${index + 1} is empty`;
+    }
+    const [key, error] = Object.entries(findReportErrors(columns, row))[0] ?? [];
+    if (error !== undefined) {
+      const column = columns.find((each) => each.key === key);
+      return column
+        ? describeCellError(index, column, error)
+        : `Row ${index + 1} has a column that is not in the template`;
+    }
   }
-  if (typeof value === 'string') {
-    return value.trim() !== '';
+  return undefined;
+}
+
+function findLimitError(field: TemplateField, value: number): string | undefined {
+  const { min = -Infinity, max = Infinity } = field;
+  if (value < min) {
+    return `Enter at least ${appendUnit(String(min), field)}`;
   }
-  if (Array.isArray(value)) {
-    return value.length > 0;
+  return value > max ? `Enter at most ${appendUnit(String(max), field)}` : undefined;
+}
+
+/** Checks an answer of the right type against the settings of its field. */
+function findSettingError({ kind, value, field }: Answer): string | undefined {
+  switch (kind) {
+    case 'choice':
+    case 'checklist': {
+      const isOffered = [value].flat().every((option) => field.options.includes(option));
+      return isOffered ? undefined : 'Choose one of the options';
+    }
+    case 'number':
+      return findLimitError(field, value);
+    case 'table':
+      return findTableError(field, value);
+    default:
+      return undefined;
   }
-  return typeof value !== 'object' || countSignaturePoints(value) > 0;
 }
 
 export function findAnswerError(
@@ -33,10 +69,9 @@ export function findAnswerError(
     const requiredMessage = REQUIRED_MESSAGES[field.kind] ?? 'An answer is required';
     return field.required ? requiredMessage : undefined;
   }
-  if (field.kind === 'choice' && !field.options.some((option) => option === value)) {
-    return 'Choose one of the options';
-  }
-  return ANSWER_SCHEMAS[field.kind].safeParse(value).error?.issues[0]?.message;
+  const typeError = ANSWER_SCHEMAS[field.kind].safeParse(value).error?.issues[0]?.message;
+  const answer = readAnswer(field, value);
+  return typeError ?? (answer && findSettingError(answer));
 }
 
 /** Validates `values` against one template version. The result is keyed by field key. */
@@ -46,11 +81,18 @@ export function findReportErrors(
 ): FieldErrors {
   const errors: FieldErrors = {};
   const unknownKeys = new Set(Object.keys(values));
+  const shownFields = new Set(listShownFields(fields, values));
+
   for (const field of fields) {
+    const value = values[field.key];
     unknownKeys.delete(field.key);
-    const message = findAnswerError(field, values[field.key]);
-    if (message !== undefined) {
-      errors[field.key] = message;
+    if (shownFields.has(field)) {
+      const message = findAnswerError(field, value);
+      if (message !== undefined) {
+        errors[field.key] = message;
+      }
+    } else if (isAnswered(value)) {
+      errors[field.key] = 'This field does not apply to the other answers';
     }
   }
   for (const key of unknownKeys) {
@@ -61,13 +103,4 @@ export function findReportErrors(
 
 export function findReportSizeError(values: ReportValues): string | undefined {
   return isWithinDocumentLimit(values) ? undefined : 'A report holds at most 500 kB of answers';
-}
-
-/** The distinct hashes of all photo fields, in template order. */
-export function listPhotoHashes(fields: readonly TemplateField[], values: ReportValues): string[] {
-  const hashes = fields.flatMap((field) => {
-    const value = values[field.key];
-    return field.kind === 'photo' && Array.isArray(value) ? value : [];
-  });
-  return [...new Set(hashes)];
 }

@@ -1,14 +1,22 @@
 import { chunk } from 'es-toolkit/array/chunk';
 
-import type { ReportValue, Signature } from '../schemas/report';
+import type { Signature } from '../schemas/report';
 
 /** Keeps a dot or a short stroke from being magnified to fill its frame. */
 const MIN_VIEW_BOX_SIZE = 120;
 const STROKE_WIDTH_RATIO = 1 / 110;
 const MARGIN_RATIO = 1 / 25;
 
-export function isSignature(value: ReportValue | undefined): value is Signature {
-  return typeof value === 'object' && value !== null && !Array.isArray(value);
+/** In canvas points. A finger moves less than this during a tap. */
+const MIN_STROKE_REACH = 20;
+
+/** False for a signature of nothing but dots. */
+export function hasRealStroke(signature: Signature | null): boolean {
+  return (signature?.strokes ?? []).some(([startX = 0, startY = 0, ...coordinates]) =>
+    chunk(coordinates, 2).some(
+      ([x = 0, y = 0]) => Math.hypot(x - startX, y - startY) >= MIN_STROKE_REACH,
+    ),
+  );
 }
 
 function buildStrokePath(stroke: number[]): string {

@@ -1,4 +1,5 @@
 import { intersection } from 'es-toolkit/array/intersection';
+import { omit } from 'es-toolkit/object/omit';
 import { pickBy } from 'es-toolkit/object/pickBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
@@ -48,7 +49,10 @@ function mergeField({
   if (!base || !local || !remote) {
     return local ?? remote;
   }
-  return { ...remote, ...pickBy(local, (value, setting) => !isEqual(value, base[setting])) };
+  const editedSettings = pickBy(local, (value, setting) => !isEqual(value, base[setting]));
+  const baseSettings = Object.keys(base) as (keyof TemplateField)[];
+  const removedSettings = baseSettings.filter((setting) => !(setting in local));
+  return { ...omit(remote, removedSettings), ...editedSettings } as TemplateField;
 }
 
 /** A three-way merge by field key. Where both edits changed one setting, `local` wins. */

@@ -33,10 +33,12 @@ export const CHANGE_ACTIONS = [
   'clock_started',
   'clock_stopped',
   'confirmed',
+  'corrected',
   'created',
   'deleted',
   'edited',
   'email_confirmed',
+  'flag_cleared',
   'invited',
   'invoiced',
   'join_code_regenerated',
@@ -46,11 +48,14 @@ export const CHANGE_ACTIONS = [
   'password_changed',
   'phone_times_used',
   'photo_received',
+  'photos_lost',
   'replaced',
   'seen',
   'signed_out',
   'status_changed',
   'uninvoiced',
+  'unvoided',
+  'voided',
 ] as const;
 export type ChangeAction = (typeof CHANGE_ACTIONS)[number];
 

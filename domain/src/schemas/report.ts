@@ -9,21 +9,42 @@ import {
   optionalNameSchema,
 } from './primitives';
 import { pageQuerySchema, queryFlagSchema, searchTextSchema } from './query';
-import { fieldKeySchema } from './template';
+import { fieldKeySchema } from './templateField';
 
 /** The lowercase hexadecimal SHA-256 of a JPEG. */
 export const photoHashSchema = z.string('Not a valid photo').regex(/^[0-9a-f]{64}$/);
 
 /** Each stroke is a flat list of x, y pairs on a canvas of `width` by `height`. */
 export const signatureSchema = z.object(
-  { width: z.number(), height: z.number(), strokes: z.array(z.array(z.number())) },
+  {
+    width: z.number(),
+    height: z.number(),
+    strokes: z.array(z.array(z.number())),
+    signedAt: instantInputSchema.optional(),
+  },
   'Not a valid signature',
 );
 export type Signature = z.infer<typeof signatureSchema>;
 
+/** A table's row, keyed by column key. */
+export const tableRowSchema = z.record(
+  fieldKeySchema,
+  z.union([z.string(), z.number(), z.boolean(), z.null()]),
+  'Not a valid row',
+);
+export type TableRow = z.infer<typeof tableRowSchema>;
+
 /** Structure only: `findReportErrors` checks each value against its template field. */
 const reportValueSchema = z.union(
-  [z.string(), z.number(), z.boolean(), z.array(z.string()), signatureSchema, z.null()],
+  [
+    z.string(),
+    z.number(),
+    z.boolean(),
+    z.array(z.string()),
+    z.array(tableRowSchema),
+    signatureSchema,
+    z.null(),
+  ],
   'Not a valid answer',
 );
 export type ReportValue = z.infer<typeof reportValueSchema>;
@@ -31,7 +52,10 @@ export type ReportValue = z.infer<typeof reportValueSchema>;
 export const reportValuesSchema = z.record(fieldKeySchema, reportValueSchema);
 export type ReportValues = z.infer<typeof reportValuesSchema>;
 
-/** A list row. It omits `values`, which can be 500 kB per report. */
+/**
+ * A list row. It omits `values`, which can be 500 kB per report. The defaults apply to rows that a
+ * phone stored before these fields existed.
+ */
 export const reportSummarySchema = z.object({
   id: storedIdSchema,
   companyId: storedIdSchema,
@@ -45,17 +69,26 @@ export const reportSummarySchema = z.object({
   namedTemplateId: storedIdSchema.nullable().default(null),
   templateId: storedIdSchema,
   templateVersion: z.int(),
+  /** With its corrections. */
   heading: headingSchema,
   status: z.literal('submitted'),
   /** Server-relative URLs of the photos received so far. */
   photoUrls: z.array(z.string()),
+  /** The photos that are still to come, and those that the author has given up. */
   missingPhotos: z.array(photoHashSchema),
+  lostPhotos: z.array(photoHashSchema).default([]),
+  /** The labels of the fields whose answers flag the report. */
+  flaggedLabels: z.array(z.string()).default([]),
   submittedAt: instantSchema,
   receivedAt: instantSchema,
   invoicedAt: instantSchema.nullable(),
+  flagClearedAt: instantSchema.nullable().default(null),
+  correctedAt: instantSchema.nullable().default(null),
+  voidedAt: instantSchema.nullable().default(null),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
+/** `values` is always as submitted. */
 export const reportSchema = reportSummarySchema.extend({ values: reportValuesSchema });
 export type Report = z.infer<typeof reportSchema>;
 
@@ -77,9 +110,14 @@ export const reportFilterSchema = z.object({
   projectId: idSchema.optional(),
   clientId: idSchema.optional(),
   appointmentId: idSchema.optional(),
+  namedTemplateId: idSchema.optional(),
   from: instantInputSchema.optional(),
   to: instantInputSchema.optional(),
+  /** False selects the reports that are still to invoice, which no void report is. */
   invoiced: queryFlagSchema.optional(),
+  /** Whether the report has a flag that no manager has cleared. */
+  flagged: queryFlagSchema.optional(),
+  voided: queryFlagSchema.optional(),
   search: searchTextSchema.optional(),
 });
 export type ReportFilter = z.infer<typeof reportFilterSchema>;

@@ -1,53 +1,18 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import {
-  createRequiredNameSchema,
-  hasUniqueValues,
-  idSchema,
-  storedIdSchema,
-  instantSchema,
-  isWithinDocumentLimit,
-} from './primitives';
+import { idSchema, instantSchema, isWithinDocumentLimit, storedIdSchema } from './primitives';
 import { pageQuerySchema } from './query';
+import {
+  hasUniqueKeys,
+  listFixedAnswers,
+  templateFieldSchema,
+  type TemplateField,
+} from './templateField';
 
-export const FIELD_KINDS = [
-  'text',
-  'longtext',
-  'number',
-  'date',
-  'time',
-  'bool',
-  'choice',
-  'photo',
-  'signature',
-] as const;
-export type FieldKind = (typeof FIELD_KINDS)[number];
+export type { TemplateField };
 
-// Keys index plain objects, so names such as "constructor" would read inherited properties.
-export const fieldKeySchema = z
-  .string('Use 1 to 64 letters, digits, hyphens or underscores')
-  .regex(/^[\w-]{1,64}$/)
-  .refine((key) => !(key in Object.prototype), 'This key is reserved');
-
-const templateFieldSchema = z
-  .object({
-    key: fieldKeySchema,
-    label: createRequiredNameSchema('Enter a label'),
-    kind: z.enum(FIELD_KINDS),
-    required: z.boolean().default(false),
-    options: z
-      .array(createRequiredNameSchema('Enter an option'))
-      .max(LIMITS.fieldOptionCount, `A field has at most ${LIMITS.fieldOptionCount} options`)
-      .refine(hasUniqueValues, 'Each option must be different')
-      .default([]),
-  })
-  .refine((field) => field.kind !== 'choice' || field.options.length > 0, {
-    path: ['options'],
-    error: 'Add at least one option',
-  });
-export type TemplateField = z.infer<typeof templateFieldSchema>;
-
+/** One version of a named template. */
 export const templateSchema = z.object({
   id: storedIdSchema,
   companyId: storedIdSchema,
@@ -59,20 +24,44 @@ export const templateSchema = z.object({
 });
 export type ReportTemplate = z.infer<typeof templateSchema>;
 
-/**
- * Strict, because an app that ignored a field's option would collect wrong answers. The server
- * must therefore leave out an option that a field does not use.
- */
+/** A current version with its named template. The defaults describe what release 1 stored. */
 export const syncedTemplateSchema = templateSchema.extend({
+  // Strict, because an app that ignored a field's setting would collect wrong answers.
   fields: z.array(templateFieldSchema.strict()),
+  name: z.string().default(''),
+  durationMinutes: z.int().nullable().default(null),
+  isDefault: z.boolean().default(true),
+  archived: z.boolean().default(false),
 });
+export type SyncedTemplate = z.infer<typeof syncedTemplateSchema>;
+
+function checkConditions(fields: TemplateField[], context: z.RefinementCtx): void {
+  for (const [index, { condition }] of fields.entries()) {
+    if (condition === undefined) {
+      continue;
+    }
+    const source = fields.slice(0, index).find(({ key }) => key === condition.key);
+    const offeredAnswers = source ? listFixedAnswers(source) : [];
+    if (offeredAnswers.length === 0) {
+      const message = 'Choose a yes/no or choice field that comes before this one';
+      context.addIssue({ code: 'custom', path: [index, 'condition', 'key'], message });
+    } else if (condition.answers.some((answer) => !offeredAnswers.includes(answer))) {
+      const message = 'Choose among the answers that the field offers';
+      context.addIssue({ code: 'custom', path: [index, 'condition', 'answers'], message });
+    }
+  }
+}
 
 export const templateFieldsSchema = z
   .array(templateFieldSchema, 'Add at least one field')
-  .min(1)
-  .max(LIMITS.templateFieldCount, `A template has at most ${LIMITS.templateFieldCount} fields`)
-  .refine((fields) => hasUniqueValues(fields.map(({ key }) => key)), 'Field keys must differ')
-  .refine(isWithinDocumentLimit, 'A template holds at most 500 kB');
+  .max(LIMITS.templateFieldCount, {
+    abort: true,
+    error: `A template has at most ${LIMITS.templateFieldCount} fields`,
+  })
+  .refine((fields) => fields.some(({ kind }) => kind !== 'section'), 'Add at least one field')
+  .refine(hasUniqueKeys, 'Field keys must differ')
+  .refine(isWithinDocumentLimit, 'A template holds at most 500 kB')
+  .superRefine(checkConditions);
 
 export const templateInputSchema = z.object({
   /** Defaults to the company's default template. */

@@ -2,6 +2,9 @@ import type { Formatter } from '@crewdocket/domain/format';
 import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
+import type { EngineState } from '../engineContext';
+import { isEditable } from '../reports/localReport';
+
 export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], string>> = {
   appointment: {
     assigned: 'New appointment',
@@ -32,12 +35,27 @@ function describeTime(
   return itemType === 'activity' ? `Due ${time}` : time;
 }
 
+/** True when `alert` takes away an appointment for which the phone keeps a draft. */
+export function keepsDraft(
+  { kind, itemId }: SyncedAlert,
+  { reports, replica }: EngineState,
+): boolean {
+  // A deletion has the same alert as a cancellation, and removes the draft.
+  const isDeleted = replica.records.deletedAppointments.some(({ id }) => id === itemId);
+  const hasDraft = reports.some((report) => report.appointmentId === itemId && isEditable(report));
+  return hasDraft && !isDeleted && (kind === 'cancelled' || kind === 'unassigned');
+}
+
 export function describeAlert(
   alert: SyncedAlert,
   formatter: Formatter,
+  isDraftKept = false,
 ): { title: string; body: string } {
+  const lastLine = isDraftKept
+    ? 'Your draft is kept in My reports.'
+    : describeTime(alert, formatter);
   return {
     title: ALERT_TITLES[alert.itemType][alert.kind],
-    body: `${alert.title}\n${describeTime(alert, formatter)}`,
+    body: `${alert.title}\n${lastLine}`,
   };
 }

@@ -3,7 +3,7 @@ import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 
 import { buildVisibleAlerts } from '../agenda/overlay';
 import { updateCache, type EngineContext } from '../engineContext';
-import { describeAlert } from './alertText';
+import { describeAlert, keepsDraft } from './alertText';
 
 /** One notification per item, so that the latest news about it replaces the earlier. */
 export function getAlertNotificationId(itemId: string): string {
@@ -11,14 +11,14 @@ export function getAlertNotificationId(itemId: string): string {
 }
 
 async function showNotifications(
-  { services }: EngineContext,
+  { services, store }: EngineContext,
   alerts: SyncedAlert[],
 ): Promise<void> {
   const formatter = createFormatter({});
   const oldestFirst = [...alerts].reverse();
   for (const alert of oldestFirst) {
     await services.notifications.show({
-      ...describeAlert(alert, formatter),
+      ...describeAlert(alert, formatter, keepsDraft(alert, store.getState())),
       id: getAlertNotificationId(alert.itemId),
       channel: 'alerts',
       item: { itemType: alert.itemType, itemId: alert.itemId },

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { proposeTime, startTimer, stopTimer } from './clockCommands';
 import type { CommandDefinition, Invocation } from './commandDefinition';
 import { markAlertsRead, markSeen } from './receiptCommands';
+import { markPhotosLost } from './reportCommands';
 import {
   completeActivity,
   completeAppointment,
@@ -19,6 +20,7 @@ const DEFINITIONS = {
   completeActivity,
   completeAppointment,
   markAlertsRead,
+  markPhotosLost,
   markSeen,
   proposeTime,
   startAppointment,

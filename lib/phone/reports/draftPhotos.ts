@@ -1,6 +1,6 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
-import type { ReportValue } from '@crewdocket/domain/schemas/report';
+import { readStrings } from '@crewdocket/domain/rules/answers';
 import { union } from 'es-toolkit/array/union';
 
 import type { EngineContext } from '../engineContext';
@@ -18,12 +18,8 @@ export interface PhotoTarget {
   fieldKey: string;
 }
 
-export function getPhotoHashes(value: ReportValue | undefined): string[] {
-  return Array.isArray(value) ? value : [];
-}
-
 function readHashes(context: EngineContext, { localId, fieldKey }: PhotoTarget): string[] {
-  return getPhotoHashes(findReport(context, localId)?.values[fieldKey]);
+  return readStrings(findReport(context, localId)?.values[fieldKey]);
 }
 
 export async function addPhoto(

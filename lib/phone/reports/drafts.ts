@@ -1,21 +1,32 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { listPhotoHashes } from '@crewdocket/domain/rules/answers';
+import { applyDraftEdits } from '@crewdocket/domain/rules/draftValues';
 import { assertValidSubmission } from '@crewdocket/domain/rules/reportSubmission';
 import { findReportSizeError } from '@crewdocket/domain/rules/reportValues';
 import { reportSubmissionSchema, type ReportValues } from '@crewdocket/domain/schemas/report';
 import { parseInput } from '@crewdocket/domain/validation';
-import { difference } from 'es-toolkit/array/difference';
 
+import { buildVisibleAgenda } from '../agenda/overlay';
 import { getTimestamp, type EngineContext } from '../engineContext';
 import { createErrorLogger } from '../errorLog';
 import { requireCurrentTemplate } from './currentTemplate';
-import { isEditable, listReferencedPhotos, type LocalReport } from './localReport';
+import { isEditable, type LocalReport } from './localReport';
+import { findReferencedPhotos } from './photoReferences';
 import { findPinnedTemplate, pinTemplate } from './pinnedTemplates';
-import { findReport, removeReport, saveReportEdit, saveReport } from './reportRecords';
+import {
+  findReport,
+  publishReport,
+  removeReport,
+  saveReportEdit,
+  saveReport,
+} from './reportRecords';
 
 export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
 
 /** `values` is merged into the existing answers by field key. */
-export type DraftChanges = Partial<Pick<LocalReport, 'values' | 'pendingPhotoFieldKey'>>;
+export type DraftChanges = Partial<
+  Pick<LocalReport, 'values' | 'pendingPhotoFieldKey' | 'isSavedByUser'>
+>;
 
 function requireReport(context: EngineContext, localId: string): LocalReport {
   const report = findReport(context, localId);
@@ -25,27 +36,46 @@ function requireReport(context: EngineContext, localId: string): LocalReport {
   return report;
 }
 
-/** Resolves with the `localId` of the appointment's editable report, or else of a new draft. */
+function requirePinnedTemplate(context: EngineContext, { templateId, localId }: LocalReport) {
+  const template = findPinnedTemplate(context, templateId);
+  if (template === undefined) {
+    throw new Error(`Template ${templateId} of report ${localId} is not stored`);
+  }
+  return template;
+}
+
+/** The assignee of a linked activity reports on an appointment that their phone does not hold. */
+function requireAppointmentTemplate({ store, userId }: EngineContext, appointmentId: string) {
+  const state = store.getState();
+  const { appointments, activities } = buildVisibleAgenda(state, userId);
+  const item =
+    appointments.find(({ id }) => id === appointmentId) ??
+    activities.find((activity) => activity.appointmentId === appointmentId);
+  return requireCurrentTemplate(state.replica, item?.namedTemplateId ?? null);
+}
+
+/** Resolves with the `localId` of the appointment's editable report, or else of a blank draft. */
 export function openDraft(context: EngineContext, target: DraftTarget): Promise<string> {
   return context.enqueueRecordTask(async () => {
-    const { reports, replica } = context.store.getState();
-    const existingDraft = reports.find(
-      (report) => report.appointmentId === target.appointmentId && isEditable(report),
-    );
+    const { reports, blankDrafts } = context.store.getState();
+    const isForTarget = (report: LocalReport) => report.appointmentId === target.appointmentId;
+    const existingDraft = reports.filter(isEditable).find(isForTarget);
     if (existingDraft !== undefined) {
       return existingDraft.localId;
     }
 
-    const template = requireCurrentTemplate(replica);
+    const template = requireAppointmentTemplate(context, target.appointmentId);
     await pinTemplate(context, template);
-    const localId = context.services.generateId();
-    await saveReport(context, {
+
+    const localId = blankDrafts.find(isForTarget)?.localId ?? context.services.generateId();
+    publishReport(context, {
       ...target,
       localId,
       templateId: template.id,
       templateVersion: template.version,
       values: {},
       status: 'draft',
+      isSavedByUser: false,
       sequence: 0,
       updatedAt: getTimestamp(context),
       submittedAt: null,
@@ -67,7 +97,8 @@ export async function updateDraft(
   if (!isEditable(report)) {
     throw createApiError('conflict', { message: 'This report was already submitted.' });
   }
-  const values = { ...report.values, ...changes.values };
+  const { fields } = requirePinnedTemplate(context, report);
+  const values = applyDraftEdits(fields, report.values, changes.values ?? {});
   const sizeError = findReportSizeError(values);
   if (sizeError !== undefined) {
     throw createApiError('payload_too_large', { message: sizeError });
@@ -91,10 +122,7 @@ export function submitDraft(
     if (!isEditable(report)) {
       return;
     }
-    const template = findPinnedTemplate(context, report.templateId);
-    if (template === undefined) {
-      throw new Error(`Template ${report.templateId} of report ${localId} is not stored`);
-    }
+    const template = requirePinnedTemplate(context, report);
     const submittedAt = getTimestamp(context);
     const submission = parseInput(reportSubmissionSchema, { ...report, values, submittedAt });
     assertValidSubmission(submission, template);
@@ -112,22 +140,18 @@ export function submitDraft(
   });
 }
 
-async function deletePhotosOf(
-  { store, services, userId }: EngineContext,
-  removedReport: LocalReport,
-): Promise<void> {
-  const { reports, unreadableReportCount } = store.getState();
-  if (unreadableReportCount > 0) {
-    // An unreadable report may refer to the same photos.
-    return;
-  }
-  const keptHashes = reports.flatMap(listReferencedPhotos);
-  for (const hash of difference(listReferencedPhotos(removedReport), keptHashes)) {
-    await services.photoFiles.deletePhoto(userId, hash);
+async function deletePhotosOf(context: EngineContext, removedReport: LocalReport): Promise<void> {
+  const { store, services, userId } = context;
+  const keptHashes = findReferencedPhotos(store.getState());
+  const { fields } = requirePinnedTemplate(context, removedReport);
+  for (const hash of listPhotoHashes(fields, removedReport.values)) {
+    if (keptHashes?.has(hash) === false) {
+      await services.photoFiles.deletePhoto(userId, hash);
+    }
   }
 }
 
-/** Deletes an editable report, or abandons the failed photos of a received one. */
+/** Deletes a report that is still editable, with its photos. */
 export function discardReport(context: EngineContext, localId: string): Promise<void> {
   return context.enqueueRecordTask(async () => {
     const report = requireReport(context, localId);
@@ -136,13 +160,6 @@ export function discardReport(context: EngineContext, localId: string): Promise<
       await deletePhotosOf(context, report).catch(
         createErrorLogger(context.services, 'Delete photos'),
       );
-    } else if (report.status === 'needs_attention') {
-      await saveReport(context, {
-        ...report,
-        status: 'submitted',
-        failedPhotos: [],
-        problem: null,
-      });
     }
   });
 }

@@ -1,3 +1,4 @@
+import { isAnswered } from '@crewdocket/domain/rules/answers';
 import { headingSchema } from '@crewdocket/domain/schemas/heading';
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { reportSummarySchema, reportValuesSchema } from '@crewdocket/domain/schemas/report';
@@ -22,6 +23,8 @@ export const localReportSchema = z.object({
   values: reportValuesSchema,
   /** `sending` means that the server has the answers and still lacks photos. */
   status: z.enum(['draft', 'queued', 'sending', 'needs_attention', 'submitted']),
+  /** Set by Save draft, after which even an empty draft is kept. */
+  isSavedByUser: z.boolean().default(true),
   /** The position in the outbox, assigned by Submit. */
   sequence: z.int(),
   /** The user's last edit or Submit. */
@@ -44,10 +47,11 @@ export function isEditable({ status, receipt }: LocalReport): boolean {
   return status === 'draft' || (status === 'needs_attention' && receipt === null);
 }
 
-export function listReferencedPhotos({ values }: LocalReport): string[] {
-  return Object.values(values)
-    .filter((answer) => Array.isArray(answer))
-    .flat();
+/** True for a form that holds nothing worth keeping. It is neither stored nor listed. */
+export function isBlankDraft(report: LocalReport): boolean {
+  const { status, isSavedByUser, pendingPhotoFieldKey, values } = report;
+  const isEmpty = pendingPhotoFieldKey === null && !Object.values(values).some(isAnswered);
+  return status === 'draft' && isEmpty && !isSavedByUser;
 }
 
 export interface PendingPhoto {

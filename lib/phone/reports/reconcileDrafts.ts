@@ -1,15 +1,17 @@
+import { findLastSignedIndex } from '@crewdocket/domain/rules/draftValues';
 import type { Schedule } from '@crewdocket/domain/schemas/agenda';
 import { getHeading, type Heading } from '@crewdocket/domain/schemas/heading';
-import { signatureSchema } from '@crewdocket/domain/schemas/report';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { EngineContext } from '../engineContext';
 import { addNotice } from '../notices';
-import type { LocalReport } from './localReport';
+import { isBlankDraft, type LocalReport } from './localReport';
+import { findPinnedTemplate } from './pinnedTemplates';
 import { removeReport, saveReportEdit } from './reportRecords';
 
 function listDrafts({ store }: EngineContext): LocalReport[] {
-  return store.getState().reports.filter(({ status }) => status === 'draft');
+  const { reports, blankDrafts } = store.getState();
+  return [...reports.filter(({ status }) => status === 'draft'), ...blankDrafts];
 }
 
 function findHeading(agenda: Schedule, appointmentId: string): Heading | undefined {
@@ -22,12 +24,15 @@ function findHeading(agenda: Schedule, appointmentId: string): Heading | undefin
 }
 
 async function removeDeletedDrafts(context: EngineContext, deletedIds: string[]): Promise<void> {
-  for (const { localId, appointmentId, heading } of listDrafts(context)) {
-    if (deletedIds.includes(appointmentId)) {
-      const message = `The office deleted “${heading.title}”, so your draft report was removed.`;
-      await addNotice(context, localId, message);
-      await removeReport(context, localId);
+  const drafts = listDrafts(context).filter(({ appointmentId }) =>
+    deletedIds.includes(appointmentId),
+  );
+  for (const draft of drafts) {
+    if (!isBlankDraft(draft)) {
+      const message = `The office deleted “${draft.heading.title}”, so your draft report was removed.`;
+      await addNotice(context, draft.localId, message);
     }
+    await removeReport(context, draft.localId);
   }
 }
 
@@ -37,13 +42,15 @@ async function refreshHeading(
   agenda: Schedule,
 ): Promise<void> {
   const heading = findHeading(agenda, draft.appointmentId);
-  if (heading !== undefined && !isEqual(heading, draft.heading) && !isSigned(draft)) {
+  if (heading !== undefined && !isEqual(heading, draft.heading) && !mayBeSigned(context, draft)) {
     await saveReportEdit(context, { ...draft, heading });
   }
 }
 
-function isSigned({ values }: LocalReport): boolean {
-  return Object.values(values).some((value) => signatureSchema.safeParse(value).success);
+/** A draft whose template cannot be read may be signed. */
+function mayBeSigned(context: EngineContext, { templateId, values }: LocalReport): boolean {
+  const template = findPinnedTemplate(context, templateId);
+  return template === undefined || findLastSignedIndex(template.fields, values) !== -1;
 }
 
 /**

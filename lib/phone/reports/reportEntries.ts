@@ -1,4 +1,4 @@
-import { listPhotoHashes } from '@crewdocket/domain/rules/reportValues';
+import { listPhotoHashes } from '@crewdocket/domain/rules/answers';
 import type { ReportSummary } from '@crewdocket/domain/schemas/report';
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { orderBy } from 'es-toolkit/array/orderBy';

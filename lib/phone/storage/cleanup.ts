@@ -5,14 +5,13 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { getRecordKey, isRecordKey, readRecords } from './recordStorage';
 import { createUserStorage } from './userStorage';
-import { listReferencedPhotos, type LocalReport } from '../reports/localReport';
+import { findReferencedPhotos } from '../reports/photoReferences';
 
 async function deleteUnreferencedPhotos(
   { photoFiles }: PhoneServices,
   userId: string,
-  reports: LocalReport[],
+  referencedHashes: Set<string>,
 ): Promise<void> {
-  const referencedHashes = new Set(reports.flatMap(listReferencedPhotos));
   for (const hash of await photoFiles.listPhotos(userId)) {
     if (!referencedHashes.has(hash)) {
       await photoFiles.deletePhoto(userId, hash);
@@ -35,7 +34,12 @@ export async function pruneRecords(
   }
 
   const keptReports = reports.filter((report) => !expiredReports.includes(report));
-  if (unreadableReportCount > 0) {
+  const referencedHashes = findReferencedPhotos({
+    reports: keptReports,
+    templates,
+    unreadableReportCount,
+  });
+  if (referencedHashes === undefined) {
     // An unreadable report may refer to any template or photo.
     return;
   }
@@ -44,7 +48,7 @@ export async function pruneRecords(
       await storage.removeEntry(getRecordKey('template', id));
     }
   }
-  await deleteUnreferencedPhotos(services, userId, keptReports);
+  await deleteUnreferencedPhotos(services, userId, referencedHashes);
 }
 
 /** Removes everything except the drafts and the outbox, with their templates and photos. */
@@ -60,5 +64,5 @@ export async function eraseUserData(services: PhoneServices, userId: string): Pr
   const storage = createUserStorage(services, userId);
   const keys = await storage.listKeys();
   await Promise.all(keys.map(storage.removeEntry));
-  await deleteUnreferencedPhotos(services, userId, []);
+  await deleteUnreferencedPhotos(services, userId, new Set());
 }

@@ -32,6 +32,11 @@ interface PageOptions<Row> {
   page: PageQuery;
 }
 
+interface LeadingRows<Row> {
+  /** Rows that precede the ordered ones. Their cursor must lie before every other row's. */
+  leadingRows?: Row[];
+}
+
 function decodeCursor(encodedCursor: string, schema: z.ZodType<Cursor>): Cursor {
   try {
     return schema.parse(JSON.parse(Buffer.from(encodedCursor, 'base64url').toString()));
@@ -53,17 +58,18 @@ function filterAfterCursor<Row>(order: SortOrder<Row>, encodedCursor: string): S
 
 export async function fetchPage<Row>(
   select: SelectBuilder<Row>,
-  options: PageOptions<NoInfer<Row>>,
+  options: PageOptions<NoInfer<Row>> & LeadingRows<NoInfer<Row>>,
 ): Promise<Page<Row>> {
-  const { where, order, page } = options;
+  const { where, order, page, leadingRows = [] } = options;
   const afterCursor = page.cursor ? filterAfterCursor(order, page.cursor) : undefined;
   const applyDirection = order.direction === 'asc' ? asc : desc;
 
-  const rows = await select
+  const orderedRows = await select
     .where(and(where, afterCursor))
     .orderBy(...order.columns.map(applyDirection))
     .limit(page.limit + 1);
 
+  const rows = [...leadingRows, ...orderedRows];
   const items = rows.slice(0, page.limit);
   const lastItem = items.at(-1);
   const hasNextPage = rows.length > page.limit && lastItem !== undefined;
@@ -73,7 +79,7 @@ export async function fetchPage<Row>(
 /** Like `fetchPage`, but parses only the item from which the cursor is taken. */
 export async function fetchJsonPage<Item>(
   select: SelectBuilder<{ item: JsonText<Item> }>,
-  { order, ...options }: PageOptions<NoInfer<Item>>,
+  { order, ...options }: PageOptions<NoInfer<Item>> & LeadingRows<{ item: JsonText<Item> }>,
 ): Promise<JsonText<Page<Item>>> {
   const { items, nextCursor } = await fetchPage(select, {
     ...options,

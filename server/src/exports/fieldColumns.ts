@@ -1,40 +1,53 @@
+import type { Answer } from '@crewdocket/domain/rules/answers';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
-import { desc } from 'drizzle-orm';
-import { uniqBy } from 'es-toolkit';
+import { groupBy, uniq } from 'es-toolkit';
 
-import type { Transaction } from '../db/database';
-import { templates } from '../db/schema/templates';
+/** The column of each field object. Fields with the same title share one. */
+type ColumnTitles = Map<TemplateField, string>;
 
-interface FieldColumn extends Pick<TemplateField, 'key' | 'kind'> {
-  title: string;
-}
-
-function findUnusedTitle(label: string, usedTitles: Set<string>): string {
+/** Returns `label`, numbered if necessary, and adds the result to `usedTitles`. */
+export function reserveTitle(label: string, usedTitles: Set<string>): string {
   let title = label;
   for (let suffix = 2; usedTitles.has(title); suffix += 1) {
     title = `${label} (${suffix})`;
   }
+  usedTitles.add(title);
   return title;
 }
 
 /**
- * One column for every field of every template version: current fields first, then removed ones.
- * A column's title is its field's latest label, made distinct from the others and `reservedTitles`.
+ * Each of `histories` lists the fields of one template's or table's versions, newest first. Within
+ * it a key keeps one column under its latest label, unless its unit changes.
  */
-export async function listFieldColumns(
-  tx: Transaction,
+export function assignColumnTitles(
+  histories: TemplateField[][],
   reservedTitles: string[],
-): Promise<FieldColumn[]> {
-  const versions = await tx
-    .select({ fields: templates.fields })
-    .from(templates)
-    .orderBy(desc(templates.version));
-  const allFields = versions.flatMap(({ fields }) => fields);
+): ColumnTitles {
+  const titles: ColumnTitles = new Map();
+  for (const history of histories) {
+    const usedTitles = new Set(reservedTitles);
+    for (const versions of Object.values(groupBy(history, ({ key, unit }) => `${key} ${unit}`))) {
+      const [{ label, unit }] = versions as [TemplateField];
+      const title = reserveTitle(unit === undefined ? label : `${label} (${unit})`, usedTitles);
+      versions.forEach((field) => titles.set(field, title));
+    }
+  }
+  return titles;
+}
 
-  const usedTitles = new Set(reservedTitles);
-  return uniqBy(allFields, ({ key }) => key).map(({ key, kind, label }) => {
-    const title = findUnusedTitle(label, usedTitles);
-    usedTitles.add(title);
-    return { key, kind, title };
-  });
+/** The distinct titles, and a function that puts a row's answers in their order. */
+export function createColumnLayout<Cell>(
+  columnTitles: ColumnTitles,
+  toCell: (answer: Answer) => Cell,
+) {
+  const titles = uniq([...columnTitles.values()]);
+
+  function buildCells(answers: Answer[]): (Cell | null)[] {
+    const cells = new Map(
+      answers.map((answer) => [columnTitles.get(answer.field), toCell(answer)]),
+    );
+    return titles.map((title) => cells.get(title) ?? null);
+  }
+
+  return { titles, buildCells };
 }

@@ -13,6 +13,7 @@ import { deliverMail } from '../mail/deliverMail';
 import type { MailMessage } from '../mail/mailer';
 import type { PdfRenderer } from '../pdf/renderer';
 import { getReport } from '../reports/queries';
+import { assertNotVoid } from '../reports/review';
 import { consumeAttempt } from '../throttling/counters';
 import { buildReportMailThrottles } from '../throttling/mailRules';
 import { getUser } from '../users/queries';
@@ -26,7 +27,9 @@ async function composeMail(
   context: RequestContext,
   { reportId, to, message }: MailRequest,
 ): Promise<MailMessage> {
-  const { number, heading } = await getReport(context, reportId);
+  const report = await getReport(context, reportId);
+  assertNotVoid(report);
+  const { number, heading } = report;
   const sender = await getUser(context.tx, context.actor.userId);
   if (sender.email === null || sender.emailConfirmedAt === null) {
     throw createApiError('forbidden', { message: UNCONFIRMED_SENDER_MESSAGE });

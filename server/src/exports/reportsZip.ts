@@ -13,7 +13,7 @@ import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
 import type { PdfFile, PdfRenderer } from '../pdf/renderer';
-import { filterReports } from '../reports/filters';
+import { filterExportedReports } from '../reports/filters';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
@@ -25,7 +25,7 @@ async function listEntries(tx: Transaction, filter: ReportFilter) {
   const entries = await tx
     .select(pick(getTableColumns(reports), ['id', 'number', 'heading', 'receivedAt']))
     .from(reports)
-    .where(await filterReports(tx, filter))
+    .where(await filterExportedReports(tx, filter))
     .orderBy(reports.receivedAt, reports.number)
     .limit(LIMITS.zipReportCount + 1);
   if (entries.length > LIMITS.zipReportCount) {

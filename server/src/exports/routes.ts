@@ -4,6 +4,7 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { setAttachmentName } from './attachment';
 import { mailReport } from './mailReport';
 import { createReportsCsv } from './reportsCsv';
+import { createReportsXlsx } from './reportsXlsx';
 import { createReportsZip } from './reportsZip';
 import type { Dependencies } from '../context';
 import type { Router } from '../http/router';
@@ -28,6 +29,12 @@ export function registerExportRoutes(router: Router, dependencies: Dependencies)
     const csv = await createReportsCsv(runTransaction, query);
     setAttachmentName(reply, 'reports.csv');
     return csv;
+  });
+
+  router.handleInSteps(exportsApi.getReportsXlsx, async (runTransaction, { query, reply }) => {
+    const workbook = await createReportsXlsx(runTransaction, query);
+    setAttachmentName(reply, 'reports.xlsx');
+    return workbook;
   });
 
   router.handleInSteps(exportsApi.getReportsZip, async (runTransaction, { query, reply }) => {

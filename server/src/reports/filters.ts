@@ -1,20 +1,31 @@
+import { parseReportNumber } from '@crewdocket/domain/rules/reportSearch';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
-import { and, isNotNull, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 
 import { filterByTextOrPhone } from '../clients/phoneSearch';
 import type { Transaction } from '../db/database';
 import { filterByRange, filterByValue } from '../db/filters';
-import { REPORT_SEARCH_TEXT, reports } from '../db/schema/reports';
+import { HAS_OPEN_FLAG, REPORT_SEARCH_TEXT, reports } from '../db/schema/reports';
 import { reportSearch } from '../db/schema/searchViews';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 
-export interface BoundedReportFilter extends ReportFilter {
+interface BoundedReportFilter extends ReportFilter {
   /** Leaves out the reports that were received after the one with this number. */
   maxNumber?: number;
 }
 
-export function filterByInvoiced(isInvoiced: boolean): SQL {
-  return isInvoiced ? isNotNull(reports.invoicedAt) : isNull(reports.invoicedAt);
+/** A void report is never among those that are still to invoice. */
+export function filterByInvoiced(isInvoiced: boolean): SQL | undefined {
+  return isInvoiced
+    ? isNotNull(reports.invoicedAt)
+    : and(isNull(reports.invoicedAt), isNull(reports.voidedAt));
+}
+
+function filterByTruth(condition: SQL, expected: boolean | undefined): SQL | undefined {
+  if (expected === undefined) {
+    return undefined;
+  }
+  return expected ? condition : not(condition);
 }
 
 export async function filterReports(
@@ -31,14 +42,26 @@ export async function filterReports(
       viewCondition: filterByIndexedSearch(reportSearch.searchText, query),
     }),
   );
+  const number = parseReportNumber(filter.search);
   return and(
     filterByValue(reports.authorId, filter.authorId),
     filterByValue(reports.projectId, filter.projectId),
     filterByValue(reports.clientId, filter.clientId),
     filterByValue(reports.appointmentId, filter.appointmentId),
     filterByRange(reports.receivedAt, filter),
-    matchesSearch,
+    filterByValue(reports.namedTemplateId, filter.namedTemplateId),
+    filterByTruth(HAS_OPEN_FLAG, filter.flagged),
+    filterByTruth(isNotNull(reports.voidedAt), filter.voided),
+    number === undefined ? matchesSearch : or(eq(reports.number, number), matchesSearch),
     filter.invoiced === undefined ? undefined : filterByInvoiced(filter.invoiced),
     filter.maxNumber === undefined ? undefined : lte(reports.number, filter.maxNumber),
   );
+}
+
+/** An export leaves out void reports unless `filter` asks for them. */
+export function filterExportedReports(
+  tx: Transaction,
+  filter: BoundedReportFilter,
+): Promise<SQL | undefined> {
+  return filterReports(tx, { ...filter, voided: filter.voided ?? false });
 }

@@ -42,7 +42,10 @@ async function storePhoto(context: RequestContext, photo: NewPhoto): Promise<Rep
   if (rowCount === 1) {
     await tx
       .update(reports)
-      .set({ missingPhotos: sql`array_remove(${reports.missingPhotos}, ${photo.hash})` })
+      .set({
+        missingPhotos: sql`array_remove(${reports.missingPhotos}, ${photo.hash})`,
+        lostPhotos: sql`array_remove(${reports.lostPhotos}, ${photo.hash})`,
+      })
       .where(eq(reports.id, photo.reportId));
     await recordChange(context, {
       recordType: 'report',
@@ -64,7 +67,7 @@ export async function receivePhoto(
   if (report.photoUrls.some((url) => url.endsWith(hash))) {
     return report;
   }
-  if (!report.missingPhotos.includes(hash)) {
+  if (![...report.missingPhotos, ...report.lostPhotos].includes(hash)) {
     throw createApiError('invalid_photo', { message: 'This photo is not part of the report.' });
   }
   const thumbnail = await createThumbnail(runTransaction.companyId, jpeg);

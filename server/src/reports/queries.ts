@@ -1,3 +1,4 @@
+import { parseReportNumber } from '@crewdocket/domain/rules/reportSearch';
 import { instantInputSchema } from '@crewdocket/domain/schemas/primitives';
 import { DEFAULT_PAGE_ROW_COUNT, type Page } from '@crewdocket/domain/schemas/query';
 import type {
@@ -7,18 +8,22 @@ import type {
   ReportSummary,
 } from '@crewdocket/domain/schemas/report';
 import type { ReportCount } from '@crewdocket/domain/schemas/reportActions';
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
+import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
 import { filterReports } from './filters';
-import { REPORT_JSON, REPORT_SUMMARY_JSON } from './select';
-import type { RequestContext } from '../context';
+import { REPORT_DETAILS_JSON, REPORT_JSON, REPORT_SUMMARY_JSON } from './select';
+import type { Actor, RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { toJsonText, type JsonText } from '../db/jsonText';
 import { fetchJsonPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { reportCounters, reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
+
+/** The latest instant that a cursor can hold. */
+const MAX_INSTANT = '2199-12-31T23:59:59.999Z';
 
 export const NEWEST_FIRST: SortOrder<Pick<Report, 'receivedAt' | 'number'>> = {
   columns: [reports.receivedAt, reports.number],
@@ -31,13 +36,29 @@ const selectReportById = defineStatement((tx, { id }: Placeholders<{ id: string 
   tx.select({ report: REPORT_JSON }).from(reports).where(eq(reports.id, id)),
 );
 
+const selectDetailsById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
+  tx.select({ report: REPORT_DETAILS_JSON }).from(reports).where(eq(reports.id, id)),
+);
+
 /** A phone reads only its own user's reports. */
-export async function getReport({ tx, actor }: RequestContext, id: string): Promise<Report> {
-  const rows = await selectReportById(tx, { id });
+function requireReadable<Item extends Report>(actor: Actor, rows: { report: Item }[]): Item {
   const readableRows = rows.filter(
     ({ report }) => actor.client === 'console' || report.authorId === actor.userId,
   );
   return requireRow(readableRows).report;
+}
+
+export async function getReport({ tx, actor }: RequestContext, id: string): Promise<Report> {
+  return requireReadable(actor, await selectReportById(tx, { id }));
+}
+
+export async function getReportDetails(
+  { tx, actor }: RequestContext,
+  id: string,
+): Promise<ReportDetails> {
+  const report = requireReadable(actor, await selectDetailsById(tx, { id }));
+  // The author may no longer be assigned to the appointment.
+  return actor.client === 'console' ? report : { ...report, appointmentHeading: null };
 }
 
 export function selectSyncedReports(tx: Transaction, { userId }: Placeholders<{ userId: string }>) {
@@ -67,14 +88,29 @@ export async function getLastReportNumber(tx: Transaction): Promise<number> {
   return requireRow(await tx.select().from(reportCounters)).lastNumber;
 }
 
+/** Newest first, except that a report which the search names by its number leads the first page. */
 export async function listReports(
   { tx, actor }: RequestContext,
   query: ReportListQuery,
 ): Promise<JsonText<Page<ReportSummary>>> {
   const isReadable = actor.client === 'phone' ? eq(reports.authorId, actor.userId) : undefined;
-  return fetchJsonPage(tx.select({ item: toJsonText(REPORT_SUMMARY_JSON) }).from(reports), {
-    where: and(isReadable, await filterReports(tx, query)),
-    order: NEWEST_FIRST,
+  const where = and(isReadable, await filterReports(tx, query));
+  const selectItems = () => tx.select({ item: toJsonText(REPORT_SUMMARY_JSON) }).from(reports);
+  const number = parseReportNumber(query.search);
+  if (number === undefined) {
+    return fetchJsonPage(selectItems(), { where, order: NEWEST_FIRST, page: query });
+  }
+
+  return fetchJsonPage(selectItems(), {
+    leadingRows: query.cursor
+      ? []
+      : await selectItems().where(and(where, eq(reports.number, number))),
+    where: and(where, ne(reports.number, number)),
+    order: {
+      ...NEWEST_FIRST,
+      getCursor: (report) =>
+        report.number === number ? [MAX_INSTANT, number] : NEWEST_FIRST.getCursor(report),
+    },
     page: query,
   });
 }

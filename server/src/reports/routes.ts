@@ -1,22 +1,18 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import type { Report } from '@crewdocket/domain/schemas/report';
 
 import { setInvoiced } from './invoicing';
+import { markPhotosLost } from './lostPhotos';
 import { getPhoto, receivePhoto } from './photos';
-import { countReports, getReport, listReports } from './queries';
+import { countReports, getReportDetails, listReports } from './queries';
+import { clearFlag, correctReport, restoreReport, voidReport } from './review';
 import { submitReport } from './submit';
-import type { Dependencies } from '../context';
-import type { Creation } from '../db/rows';
-import { TransactionBatcher } from '../db/transactionBatcher';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 import { readUploadedFile } from '../http/upload';
 
-export function registerReportRoutes(router: Router, { database }: Dependencies): void {
-  const batcher = new TransactionBatcher<Creation<Report>>(database);
-
-  router.handleInSteps(reportsApi.submit, async (runTransaction, { body, reply }) =>
-    respondToCreation(reply, await submitReport(runTransaction, batcher, body)),
+export function registerReportRoutes(router: Router): void {
+  router.handle(reportsApi.submit, async (context, { body, reply }) =>
+    respondToCreation(reply, await submitReport(context, body)),
   );
 
   router.handle(reportsApi.list, (context, { query }) => listReports(context, query));
@@ -27,7 +23,25 @@ export function registerReportRoutes(router: Router, { database }: Dependencies)
     changedIds: await setInvoiced(context, body),
   }));
 
-  router.handle(reportsApi.get, (context, { params }) => getReport(context, params.id));
+  router.handle(reportsApi.get, (context, { params }) => getReportDetails(context, params.id));
+
+  router.handle(reportsApi.correct, (context, { params, body }) =>
+    correctReport(context, params.id, body),
+  );
+
+  router.handle(reportsApi.clearFlag, (context, { params, body }) =>
+    clearFlag(context, params.id, body.revision),
+  );
+
+  router.handle(reportsApi.markVoid, (context, { params, body }) =>
+    voidReport(context, params.id, body.reason),
+  );
+
+  router.handle(reportsApi.restore, (context, { params }) => restoreReport(context, params.id));
+
+  router.handle(reportsApi.markPhotosLost, (context, { params, body }) =>
+    markPhotosLost(context, params.id, body.hashes),
+  );
 
   router.handleInSteps(reportsApi.uploadPhoto, async (runTransaction, { params, request }) => {
     const jpeg = await readUploadedFile(request, reportsApi.uploadPhoto.upload);

@@ -1,100 +1,132 @@
 import { randomUUID } from 'node:crypto';
 
+import { listPhotoHashes } from '@crewdocket/domain/rules/answers';
+import { listFlaggedLabels } from '@crewdocket/domain/rules/flags';
+import { buildReportSearchText } from '@crewdocket/domain/rules/reportSearch';
 import { assertValidSubmission } from '@crewdocket/domain/rules/reportSubmission';
-import { listPhotoHashes } from '@crewdocket/domain/rules/reportValues';
-import { normalizeSearchText } from '@crewdocket/domain/rules/searchText';
-import type { Heading } from '@crewdocket/domain/schemas/heading';
-import type { Report, ReportSubmission, ReportValues } from '@crewdocket/domain/schemas/report';
+import type { Report, ReportSubmission } from '@crewdocket/domain/schemas/report';
 import { and, eq } from 'drizzle-orm';
+import { without } from 'es-toolkit';
 
+import { SITE_KEY } from './filing';
+import { insertNumberedReport, type NewReport } from './insert';
+import { REPORT_JSON } from './select';
 import {
   APPOINTMENT_ASSIGNEE_IDS,
   APPOINTMENT_HEADING,
   EFFECTIVE_CLIENT_ID,
 } from '../appointments/select';
+import { queueNotifications } from '../changes/notifications';
+import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
-import { SITE_KEY } from './filing';
-import { insertReport, selectReportByKey, type NewReport } from './insert';
 import { requireRow, type Creation } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
+import { reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
-import type { TransactionBatcher } from '../db/transactionBatcher';
-import type { TransactionRunner } from '../http/router';
-import { getTemplate } from '../templates/queries';
+import { selectTemplateById, type TemplateRow } from '../templates/queries';
 
-// Any participant may report, even after the appointment was reassigned, cancelled or deleted.
-const selectReportableAppointment = defineStatement(
-  (tx, key: Placeholders<{ appointmentId: string; userId: string }>) =>
-    tx
-      .select({
-        heading: APPOINTMENT_HEADING,
-        projectId: appointments.projectId,
-        clientId: EFFECTIVE_CLIENT_ID,
-        siteKey: SITE_KEY,
-        assigneeIds: APPOINTMENT_ASSIGNEE_IDS,
-      })
-      .from(participants)
-      .innerJoin(appointments, eq(appointments.id, participants.appointmentId))
-      .leftJoin(projects, eq(projects.id, appointments.projectId))
-      .where(
-        and(eq(participants.appointmentId, key.appointmentId), eq(participants.userId, key.userId)),
-      ),
-);
-
-function buildSearchText(heading: Heading, authorName: string, values: ReportValues): string {
-  const { title, client, address, project } = heading;
-  const textAnswers = Object.values(values).filter((value) => typeof value === 'string');
-  return normalizeSearchText(title, client, address, project, authorName, ...textAnswers);
+interface SubmissionKey {
+  appointmentId: string;
+  authorId: string;
+  localId: string;
 }
 
-async function buildNewReport(
-  { tx, companyId, actor, now }: RequestContext,
-  submission: ReportSubmission,
-): Promise<NewReport> {
-  const { appointmentId, values } = submission;
-  const [appointment, template] = await Promise.all([
-    selectReportableAppointment(tx, { appointmentId, userId: actor.userId }).then(requireRow),
-    getTemplate(tx, submission.templateId),
-  ]);
-  assertValidSubmission(submission, template);
+/** Makes a concurrent repeat wait for this submission, and an edit wait to refile its report. */
+const lockAppointment = defineStatement((tx, key: Placeholders<SubmissionKey>) =>
+  tx
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(eq(appointments.id, key.appointmentId))
+    .for('no key update'),
+);
 
-  const heading = submission.heading ?? appointment.heading;
-  const photoHashes = listPhotoHashes(template.fields, values);
+const selectStoredReport = defineStatement((tx, key: Placeholders<SubmissionKey>) =>
+  tx
+    .select({ report: REPORT_JSON })
+    .from(reports)
+    .where(and(eq(reports.authorId, key.authorId), eq(reports.localId, key.localId))),
+);
+
+// Any participant may report, even after the appointment was reassigned, cancelled or deleted.
+const selectReportableAppointment = defineStatement((tx, key: Placeholders<SubmissionKey>) =>
+  tx
+    .select({
+      heading: APPOINTMENT_HEADING,
+      projectId: appointments.projectId,
+      clientId: EFFECTIVE_CLIENT_ID,
+      siteKey: SITE_KEY,
+      assigneeIds: APPOINTMENT_ASSIGNEE_IDS,
+    })
+    .from(participants)
+    .innerJoin(appointments, eq(appointments.id, participants.appointmentId))
+    .leftJoin(projects, eq(projects.id, appointments.projectId))
+    .where(
+      and(eq(participants.appointmentId, key.appointmentId), eq(participants.userId, key.authorId)),
+    ),
+);
+
+function buildNewReport(
+  { companyId, actor, now }: RequestContext,
+  submission: ReportSubmission,
+  appointment: Pick<NewReport, 'heading' | 'projectId' | 'clientId' | 'siteKey'>,
+  { fields, namedTemplateId }: TemplateRow,
+): NewReport {
+  const { values, heading = appointment.heading } = submission;
+  const authorName = actor.displayName;
+  const photoHashes = listPhotoHashes(fields, values);
   return {
+    ...appointment,
     ...submission,
     id: randomUUID(),
     companyId,
-    projectId: appointment.projectId,
-    clientId: appointment.clientId,
-    siteKey: appointment.siteKey,
-    namedTemplateId: template.namedTemplateId,
-    assigneeIds: appointment.assigneeIds,
+    namedTemplateId,
     authorId: actor.userId,
-    authorName: actor.displayName,
+    authorName,
     heading,
     photoHashes,
     missingPhotos: photoHashes,
-    searchText: buildSearchText(heading, actor.displayName, values),
+    flaggedLabels: listFlaggedLabels(fields, values),
+    searchText: buildReportSearchText(fields, { heading, authorName, values }),
     receivedAt: now.toISOString(),
   };
 }
 
 /** Stores a report exactly once per author and `localId`. A repeat returns the stored report. */
 export async function submitReport(
-  runTransaction: TransactionRunner,
-  batcher: TransactionBatcher<Creation<Report>>,
+  context: RequestContext,
   submission: ReportSubmission,
 ): Promise<Creation<Report>> {
-  const { storedReport, newReport } = await runTransaction(async (context) => {
-    const key = { authorId: context.actor.userId, localId: submission.localId };
-    const [row] = await selectReportByKey(context.tx, key);
-    return row
-      ? { storedReport: row.report }
-      : { newReport: await buildNewReport(context, submission) };
-  }, 'read only');
-  if (storedReport !== undefined) {
-    return { record: storedReport, isNew: false };
+  const { tx, companyId, actor } = context;
+  const key = { ...submission, authorId: actor.userId };
+  await lockAppointment(tx, key);
+  const [[stored], appointmentRows, templateRows] = await Promise.all([
+    selectStoredReport(tx, key),
+    selectReportableAppointment(tx, key),
+    selectTemplateById(tx, { id: submission.templateId }),
+  ]);
+  if (stored !== undefined) {
+    return { record: stored.report, isNew: false };
   }
-  return batcher.runInCompany(newReport.companyId, (tx) => insertReport(tx, newReport));
+
+  const { assigneeIds, ...appointment } = requireRow(appointmentRows);
+  const template = requireRow(templateRows);
+  assertValidSubmission(submission, template);
+  const row = buildNewReport(context, submission, appointment, template);
+
+  await recordChange(context, {
+    recordType: 'report',
+    recordIds: [row.id],
+    action: 'created',
+    phoneAudience: [row.authorId],
+  });
+  // The other assignees' phones must learn that the appointment now has a report.
+  queueNotifications(tx, companyId, {
+    recordType: 'appointment',
+    recordIds: [row.appointmentId],
+    phoneAudience: without(assigneeIds, row.authorId),
+  });
+  // Last, because the company's other submissions wait from here until the commit.
+  const { summary } = requireRow(await insertNumberedReport(tx, row));
+  return { record: { ...summary, values: row.values }, isNew: true };
 }

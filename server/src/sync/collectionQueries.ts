@@ -13,8 +13,9 @@ import { selectSyncedAccount } from '../auth/syncedAccount';
 import type { RecordQuery } from '../db/recordQuery';
 import { participants } from '../db/schema/appointments';
 import { selectClockFacts } from '../hours/facts';
+import { selectEarlierReports } from '../reports/earlierReports';
 import { selectSyncedReports } from '../reports/queries';
-import { selectSyncedTemplates } from '../templates/queries';
+import { selectSyncedTemplates } from '../templates/syncedTemplates';
 import { selectSyncedTimeOff } from '../timeOff/queries';
 
 const DELETION_JSON = sql<{ id: string }>`json_build_object('id', ${participants.appointmentId})`;
@@ -28,6 +29,7 @@ export const COLLECTION_QUERIES: {
   appointments: selectAppointmentsWithOverdue,
   clockFacts: selectClockFacts,
   deletedAppointments: (tx, scope) => selectDeletedAppointments(tx, scope, DELETION_JSON),
+  earlierReports: selectEarlierReports,
   reports: selectSyncedReports,
   templates: selectSyncedTemplates,
   timeOff: selectSyncedTimeOff,

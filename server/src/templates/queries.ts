@@ -1,11 +1,10 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { idSchema } from '@crewdocket/domain/schemas/primitives';
 import type { Page } from '@crewdocket/domain/schemas/query';
-import {
-  templateSchema,
-  type ReportTemplate,
-  type TemplateInput,
-  type TemplateListQuery,
+import type {
+  ReportTemplate,
+  TemplateInput,
+  TemplateListQuery,
 } from '@crewdocket/domain/schemas/template';
 import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -14,14 +13,13 @@ import { z } from 'zod';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
-import { buildJsonObject } from '../db/json';
 import { acquireTransactionLock } from '../db/locks';
 import { fetchPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
 import { namedTemplates, templates } from '../db/schema/templates';
 import { defineStatement, type Placeholders } from '../db/statement';
 
-type TemplateRow = typeof templates.$inferSelect;
+export type TemplateRow = typeof templates.$inferSelect;
 type TemplateSummary = Omit<ReportTemplate, 'fields'>;
 
 const NEWEST_FIRST: SortOrder<TemplateSummary> = {
@@ -42,18 +40,9 @@ const selectCurrentTemplate = defineStatement((tx, { id }: Placeholders<{ id: st
     .limit(1),
 );
 
-const selectTemplateById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
+export const selectTemplateById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
   tx.select().from(templates).where(eq(templates.id, id)),
 );
-
-export function selectSyncedTemplates(tx: Transaction) {
-  return tx
-    .select({ id: templates.id, item: buildJsonObject(templateSchema, getTableColumns(templates)) })
-    .from(templates)
-    .where(eq(templates.namedTemplateId, DEFAULT_ID))
-    .orderBy(desc(templates.version))
-    .limit(1);
-}
 
 /** The latest version of a named template, or of the default one for a null `namedTemplateId`. */
 export async function getCurrentTemplate(

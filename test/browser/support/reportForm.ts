@@ -45,10 +45,14 @@ export async function signReport(page) {
 export async function takePhoto(page) {
   await page.getByRole('button', { name: 'Camera' }).click();
   await page.getByRole('button', { name: 'Take photo' }).click();
+  await expect(page.getByRole('dialog').getByText('1 of 5 photos')).toBeVisible();
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
 }
 
-export function pressSubmit(page) {
-  return page.getByRole('button', { name: 'Submit' }).click();
+/** Presses Submit and confirms. */
+export async function pressSubmit(page) {
+  await page.getByRole('button', { name: 'Submit' }).click();
+  await page.getByRole('button', { name: 'Send report' }).click();
 }
 
 /** Waits until the server has exactly one report, with all its photos, and returns it. */

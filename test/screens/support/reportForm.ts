@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { closeApp, createTestCompany, launchApp, launchSignedInApp } from './app';
 import { flushPendingWork, pressControl } from './interactions';
@@ -16,6 +16,31 @@ export async function openDraft(...fields) {
 export async function relaunchOnMyReports(backend) {
   closeApp();
   await launchApp(backend, '/reports');
+}
+
+export async function submitDraft() {
+  await pressControl('Submit');
+  await pressControl('Send report');
+}
+
+export function sendPadTouch(handlerName: string, position: number, identifier = 'finger') {
+  const touch = {
+    identifier,
+    pageX: position,
+    pageY: position,
+    locationX: position,
+    locationY: position,
+  };
+  const nativeEvent = { ...touch, changedTouches: [touch] };
+  act(() => screen.getByLabelText('Signing area').props[handlerName]({ nativeEvent }));
+}
+
+export async function signDraft() {
+  await pressControl(/tap to sign/);
+  sendPadTouch('onResponderGrant', 10);
+  sendPadTouch('onResponderMove', 60);
+  sendPadTouch('onResponderRelease', 60);
+  await pressControl('Done');
 }
 
 /** Leaves the field focused. */

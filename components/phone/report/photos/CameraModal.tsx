@@ -1,9 +1,12 @@
+import { LIMITS } from '@crewdocket/domain/limits';
 import { useCallback, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { FullScreenModal } from '@/components/shared/report/FullScreenModal';
+import { describePhotoCount } from '@/components/shared/report/inputs/photoTiles';
 import { TopBarButton } from '@/components/shared/shell/TopBarButton';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { BRAND, RADII } from '@/constants/theme';
 import { usePhoneServices } from '@/contexts/ServicesContext';
@@ -11,11 +14,13 @@ import type { ViewfinderHandle } from '@/services/phone/photoSources';
 
 interface CameraModalProps {
   title: string;
-  onCapture: (uri: string) => void;
+  photoCount: number;
+  onCapture: (uri: string) => Promise<void>;
   onClose: () => void;
 }
 
-export function CameraModal({ title, onCapture, onClose }: CameraModalProps) {
+/** Stays open until Done, even once the field is full, so no press of the shutter hits the form. */
+export function CameraModal({ title, photoCount, onCapture, onClose }: CameraModalProps) {
   const { camera } = usePhoneServices();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -23,18 +28,17 @@ export function CameraModal({ title, onCapture, onClose }: CameraModalProps) {
   const handleReady = useCallback(() => setStatus('ready'), []);
   const handleError = () => setStatus('failed');
   const isBusy = status === 'starting' || status === 'capturing';
+  const isFull = photoCount >= LIMITS.photosPerField;
 
   function takePhoto(): void {
     setStatus('capturing');
-    viewfinderRef.current?.takePicture().then((uri) => {
-      onCapture(uri);
-      onClose();
-    }, handleError);
+    viewfinderRef.current?.takePicture().then(onCapture).then(handleReady, handleError);
   }
 
   return (
     <FullScreenModal
       title={title}
+      subtitle={describePhotoCount(photoCount)}
       actions={
         <>
           <TopBarButton
@@ -42,7 +46,7 @@ export function CameraModal({ title, onCapture, onClose }: CameraModalProps) {
             label={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
-          <TopBarButton icon="x" label="Close" onPress={onClose} />
+          <Button small label="Done" icon="check" variant="light" onPress={onClose} />
         </>
       }
       onRequestClose={onClose}
@@ -56,11 +60,12 @@ export function CameraModal({ title, onCapture, onClose }: CameraModalProps) {
         />
       </View>
       {status === 'failed' && (
-        <Banner tone="danger">The camera did not work. Try again, or use the gallery.</Banner>
+        <Banner tone="danger">No photo was added. Try again, or use the gallery.</Banner>
       )}
+      {isFull && <Banner tone="success">This field is full.</Banner>}
       <Touchable
         aria-label="Take photo"
-        disabled={isBusy}
+        disabled={isBusy || isFull}
         style={styles.shutter}
         onPress={takePhoto}
       >

@@ -1,4 +1,5 @@
 import { LIMITS } from '@crewdocket/domain/limits';
+import { readStrings } from '@crewdocket/domain/rules/answers';
 import { without } from 'es-toolkit/array/without';
 import { useState } from 'react';
 import { Keyboard, Linking } from 'react-native';
@@ -17,7 +18,6 @@ import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useAddPhotos } from '@/hooks/phone/photos';
-import { getPhotoHashes } from '@/lib/phone/reports/draftPhotos';
 import { showErrorToast } from '@/lib/toasts';
 
 import { CameraModal } from './CameraModal';
@@ -38,7 +38,7 @@ export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
   });
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const hashes = getPhotoHashes(value);
+  const hashes = readStrings(value);
 
   async function openSource(source: PhotoSource): Promise<void> {
     Keyboard.dismiss();
@@ -75,6 +75,7 @@ export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
       {isCameraOpen && (
         <CameraModal
           title={field.label}
+          photoCount={hashes.length}
           onCapture={addCapturedPhoto}
           onClose={() => setIsCameraOpen(false)}
         />

@@ -3,12 +3,14 @@ import { formatNumberInput, getDecimalMark } from '@crewdocket/domain/rules/numb
 import { useState } from 'react';
 import { Platform } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { TextField } from '@/components/ui/TextField';
 import { useFormatter } from '@/contexts/FormatterContext';
 
 import { getFieldProps, getStringValue, type AnswerInputProps } from './answerInputProps';
 
 const MAX_LENGTH = 32;
+const UNIT_STYLE = { marginRight: 8 };
 // The decimal pad of iOS has no minus sign.
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
@@ -25,6 +27,13 @@ export function NumberInput(props: AnswerInputProps) {
   return (
     <TextField
       {...getFieldProps(props)}
+      accessory={
+        field.unit && (
+          <AppText variant="label" color="muted" style={UNIT_STYLE}>
+            {field.unit}
+          </AppText>
+        )
+      }
       autoCorrect={false}
       keyboardType={KEYBOARD_TYPE}
       maxLength={MAX_LENGTH}

@@ -1,4 +1,4 @@
-import { isSignature } from '@crewdocket/domain/rules/signaturePath';
+import { readSignature } from '@crewdocket/domain/rules/answers';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 
 import { getFieldProps, type AnswerInputProps } from './answerInputProps';
 import { SIGNATURE_BOX_HEIGHT, SignatureImage } from '../signature/SignatureImage';
-import { SignaturePad } from '../signature/SignaturePad';
+import { SignaturePad, type SignaturePadProps } from '../signature/SignaturePad';
 
 function EmptySignatureBox({ isInvalid }: { isInvalid: boolean }) {
   const inputStyles = useInputStyles();
@@ -27,10 +27,12 @@ function EmptySignatureBox({ isInvalid }: { isInvalid: boolean }) {
   );
 }
 
-export function SignatureInput(props: AnswerInputProps) {
-  const { field, value, error, onChange } = props;
+export function SignatureInput(
+  props: AnswerInputProps & Pick<SignaturePadProps, 'subtitle' | 'summary'>,
+) {
+  const { field, value, error, subtitle, summary, onChange } = props;
   const [isPadOpen, setIsPadOpen] = useState(false);
-  const signature = isSignature(value) ? value : null;
+  const signature = readSignature(value);
 
   function openPad(): void {
     Keyboard.dismiss();
@@ -52,6 +54,8 @@ export function SignatureInput(props: AnswerInputProps) {
       {isPadOpen && (
         <SignaturePad
           label={field.label}
+          subtitle={subtitle}
+          summary={summary}
           signature={signature}
           onChange={onChange}
           onClose={() => setIsPadOpen(false)}

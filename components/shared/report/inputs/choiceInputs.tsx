@@ -6,7 +6,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { getFieldProps, getStringValue, type AnswerInputProps } from './answerInputProps';
 
 /** Up to this many options are listed in the form, which saves a tap. */
-const MAX_INLINE_OPTION_COUNT = 4;
+export const MAX_INLINE_OPTION_COUNT = 4;
 
 const YES_NO_OPTIONS = [
   { value: 'true', label: 'Yes' },

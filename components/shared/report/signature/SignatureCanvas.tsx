@@ -75,9 +75,9 @@ const useStyles = createStyles(({ colors }) => ({
   ink: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   baseline: {
     position: 'absolute',
-    top: '68%',
-    left: 24,
-    right: 24,
+    bottom: 12,
+    left: 16,
+    right: 16,
     paddingTop: 8,
     borderTopWidth: 1,
     borderColor: colors.muted,

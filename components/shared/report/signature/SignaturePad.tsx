@@ -1,35 +1,57 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { countSignaturePoints } from '@crewdocket/domain/rules/answerSchemas';
+import { hasRealStroke } from '@crewdocket/domain/rules/signaturePath';
 import type { Signature } from '@crewdocket/domain/schemas/report';
-import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { TopBarButton } from '@/components/shared/shell/TopBarButton';
+import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 
 import { FullScreenModal } from '../FullScreenModal';
 import { SignatureCanvas } from './SignatureCanvas';
 
-interface SignaturePadProps {
+export interface SignaturePadProps {
+  /** The statement above the line. */
   label: string;
+  /** Names the parties and the day. */
+  subtitle?: string;
+  /** The answers that the signature covers. */
+  summary?: ReactNode;
   signature: Signature | null;
   /** Called after every stroke, so that closing the app loses none. */
   onChange: (signature: Signature | null) => void;
   onClose: () => void;
 }
 
-export function SignaturePad({ label, signature, onChange, onClose }: SignaturePadProps) {
+export function SignaturePad(props: SignaturePadProps) {
+  const { label, subtitle, summary, signature, onChange, onClose } = props;
+  const { width, height } = useWindowDimensions();
   const [undoStack, setUndoStack] = useState<(Signature | null)[]>([]);
-  const isFull = signature && countSignaturePoints(signature) >= LIMITS.signaturePointCount;
+  // Dots are drawn, but become part of the answer only together with a real stroke.
+  const [dots, setDots] = useState<Signature | null>(null);
+  const [areDotsRefused, setAreDotsRefused] = useState(false);
+  const ink = signature ?? dots;
+  const isFull = ink !== null && countSignaturePoints(ink) >= LIMITS.signaturePointCount;
 
-  function changeSignature(newSignature: Signature | null): void {
-    setUndoStack([...undoStack, signature]);
+  function setInk(newInk: Signature | null): void {
+    const newSignature = hasRealStroke(newInk) ? newInk : null;
+    setDots(newSignature ? null : newInk);
+    setAreDotsRefused(false);
     onChange(newSignature);
   }
 
+  function changeInk(newInk: Signature | null): void {
+    setUndoStack([...undoStack, ink]);
+    setInk(newInk);
+  }
+
   function undoChange(): void {
-    onChange(undoStack.at(-1) ?? null);
+    setInk(undoStack.at(-1) ?? null);
     setUndoStack(undoStack.slice(0, -1));
   }
 
@@ -42,33 +64,63 @@ export function SignaturePad({ label, signature, onChange, onClose }: SignatureP
 
   return (
     <FullScreenModal
-      title={label}
-      // At the top, because at the bottom a double tap would also press Submit beneath the pad.
-      actions={<Button small label="Done" icon="check" variant="light" onPress={onClose} />}
+      title="Please read and sign"
+      subtitle={subtitle}
+      actions={<TopBarButton icon="x" label="Close" onPress={onClose} />}
       onRequestClose={handleCloseRequest}
     >
-      <SignatureCanvas signature={signature} onChange={changeSignature} />
+      <View style={[styles.cards, width > height && styles.sideBySide]}>
+        <Card flush style={styles.card}>
+          <ScrollView tabIndex={0} contentContainerStyle={styles.summary}>
+            {summary}
+          </ScrollView>
+        </Card>
+        <Card flush style={styles.card}>
+          <ScrollView
+            tabIndex={0}
+            style={styles.statementFrame}
+            contentContainerStyle={styles.statement}
+          >
+            <AppText>{label}</AppText>
+          </ScrollView>
+          <SignatureCanvas signature={ink} onChange={changeInk} />
+        </Card>
+      </View>
+      {areDotsRefused && (
+        <Banner tone="danger">A dot is not a signature. Please sign your name.</Banner>
+      )}
       {isFull && <Banner>The signature has reached its limit of 10,000 points.</Banner>}
       <Row>
         <Button
-          small
           label="Undo"
           variant="translucent"
-          style={styles.action}
           disabled={undoStack.length === 0}
           onPress={undoChange}
         />
         <Button
-          small
           label="Clear"
           variant="translucent"
-          style={styles.action}
-          disabled={signature === null}
-          onPress={() => changeSignature(null)}
+          disabled={ink === null}
+          onPress={() => changeInk(null)}
+        />
+        <Button
+          label="Done"
+          icon="check"
+          variant="light"
+          style={styles.done}
+          onPress={dots === null ? onClose : () => setAreDotsRefused(true)}
         />
       </Row>
     </FullScreenModal>
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({
+  cards: { flex: 1, gap: 12 },
+  sideBySide: { flexDirection: 'row' },
+  card: { flex: 1 },
+  summary: { padding: 16 },
+  statementFrame: { flexGrow: 0, maxHeight: '50%' },
+  statement: { paddingHorizontal: 16, paddingTop: 12 },
+  done: { flex: 1 },
+});

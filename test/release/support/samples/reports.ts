@@ -5,16 +5,19 @@ import { pick } from 'es-toolkit';
 import { buildCreateInputs, buildEmptyInput, buildPageInput, buildRecordInput } from './helpers';
 
 const LOCALE = { locale: 'en-GB' };
+const CORRECTION_ID = randomUUID();
 const FIELDS = [{ key: 'fuel', label: 'Fuel', kind: 'choice', required: true, options: ['Gas'] }];
 const TEMPLATE_DETAILS = { name: 'Boiler service', durationMinutes: 90 };
 const SIGNATURE = { width: 300, height: 100, strokes: [[1, 2, 30, 40]] };
 
 function buildFilter({ report }) {
   return {
-    ...pick(report, ['authorId', 'projectId', 'clientId', 'appointmentId']),
+    ...pick(report, ['authorId', 'projectId', 'clientId', 'appointmentId', 'namedTemplateId']),
     from: '2000-01-01T00:00:00.000Z',
     to: '2199-01-01T00:00:00.000Z',
     invoiced: false,
+    flagged: false,
+    voided: false,
     search: 'marker',
   };
 }
@@ -35,12 +38,26 @@ function buildSubmissions({ report }) {
 
 export const REPORT_SAMPLES = {
   'exports.getReportsCsv': buildExportInput,
+  'exports.getReportsXlsx': buildExportInput,
   'exports.getReportsZip': buildExportInput,
 
   'reports.submit': buildSubmissions,
   'reports.list': (fixture) => ({ query: { ...buildFilter(fixture), ...buildPageInput().query } }),
   'reports.count': (fixture) => ({ query: buildFilter(fixture) }),
   'reports.get': ({ report }) => buildRecordInput(report),
+  'reports.correct': ({ report }) =>
+    buildRecordInput(report, {
+      id: CORRECTION_ID,
+      revision: 1,
+      heading: { title: 'Flue check' },
+      values: { work_done: 'Resealed the flue' },
+      reason: 'Wrong job',
+    }),
+  'reports.clearFlag': ({ report }) => buildRecordInput(report, { revision: 1 }),
+  'reports.markVoid': ({ report }) => buildRecordInput(report, { reason: 'Sent twice' }),
+  'reports.restore': ({ report }) => buildRecordInput(report),
+  'reports.markPhotosLost': ({ report, missingPhoto }) =>
+    buildRecordInput(report, { hashes: [missingPhoto.hash] }),
   'reports.uploadPhoto': ({ report, missingPhoto }) => ({
     ...buildRecordInput(report),
     file: missingPhoto.bytes,

@@ -1,0 +1,1 @@
+export { EarlierReportScreen as default } from '@/components/phone/report/EarlierReportScreen';

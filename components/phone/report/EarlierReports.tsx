@@ -1,0 +1,81 @@
+import type { Formatter } from '@crewdocket/domain/format';
+import { listAnswers } from '@crewdocket/domain/rules/answers';
+import { describeFlag } from '@crewdocket/domain/rules/answerText';
+import { listFlags } from '@crewdocket/domain/rules/flags';
+import type { EarlierReport } from '@crewdocket/domain/schemas/earlierReport';
+import { useRouter } from 'expo-router';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card, SectionTitle } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Divider } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useEarlierReports } from '@/hooks/phone/reports';
+
+/** The first flag, or else the first long text, or else the title. */
+function getExcerpt({ fields, values, title }: EarlierReport, formatter: Formatter) {
+  const [flag] = listFlags(fields, values);
+  const [longText = title] = listAnswers(fields, values).flatMap(({ kind, value }) =>
+    kind === 'longtext' ? value : [],
+  );
+  return { isFlagged: flag !== undefined, text: flag ? describeFlag(flag, formatter) : longText };
+}
+
+function EarlierReportRow({ report }: { report: EarlierReport }) {
+  const router = useRouter();
+  const formatter = useFormatter();
+  const { isFlagged, text } = getExcerpt(report, formatter);
+
+  return (
+    <Touchable style={styles.row} onPress={() => router.navigate(`/earlier-reports/${report.id}`)}>
+      <Icon
+        name={isFlagged ? 'flag' : 'file-text'}
+        size={18}
+        color={isFlagged ? 'warning' : 'link'}
+      />
+      <Column fill>
+        <AppText weight="semibold" numberOfLines={2}>
+          {formatter.formatInstant(report.submittedAt, 'date')} · {report.authorName}
+        </AppText>
+        <AppText variant="label" color={isFlagged ? 'warning' : 'muted'} numberOfLines={2}>
+          {text}
+        </AppText>
+      </Column>
+      <Icon name="chevron-right" />
+    </Touchable>
+  );
+}
+
+export function EarlierReports({ appointmentId }: { appointmentId: string }) {
+  const reports = useEarlierReports(appointmentId);
+
+  if (reports.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>Earlier visits</SectionTitle>
+      <Card flush>
+        {reports.map((report, index) => (
+          <Fragment key={report.id}>
+            {index > 0 && <Divider />}
+            <EarlierReportRow report={report} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+});

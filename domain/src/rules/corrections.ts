@@ -1,0 +1,132 @@
+import { union } from 'es-toolkit/array/union';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+
+import { createApiError, createInputError } from '../errors';
+import type { Formatter } from '../format';
+import { listAnswers } from './answers';
+import { formatValue } from './answerText';
+import { assertValidValues } from './reportSubmission';
+import { headingSchema, type Heading } from '../schemas/heading';
+import type { ReportValues } from '../schemas/report';
+import type { Correction, ReportDetails } from '../schemas/reportDetails';
+import type { TemplateField } from '../schemas/template';
+
+export const HEADING_LABELS = {
+  title: 'Title',
+  client: 'Client',
+  address: 'Address',
+  project: 'Project',
+} satisfies Heading;
+
+export const HEADING_KEYS = headingSchema.keyof().options;
+
+type Edits = Pick<Correction, 'heading' | 'values'>;
+
+/** `before` or `after` is the empty string where there was or is no answer. */
+interface CorrectedText {
+  label: string;
+  before: string;
+  after: string;
+}
+
+export function getCurrentValues(
+  report: Pick<ReportDetails, 'values' | 'correctedValues'>,
+): ReportValues {
+  return report.correctedValues ?? report.values;
+}
+
+/** Photos and signatures come only from the site. */
+export function isCorrectable({ kind }: TemplateField): boolean {
+  return kind !== 'photo' && kind !== 'signature';
+}
+
+/** The parts of `after` that differ from `before`. */
+export function diffHeadings(before: Heading, after: Heading): Partial<Heading> {
+  return pick(
+    after,
+    HEADING_KEYS.filter((key) => before[key] !== after[key]),
+  );
+}
+
+/** The answers of `after` that differ from `before`, with null for a removed one. */
+export function diffValues(before: ReportValues, after: ReportValues): ReportValues {
+  const changedKeys = union(Object.keys(before), Object.keys(after)).filter(
+    (key) => !isEqual(before[key], after[key]),
+  );
+  return Object.fromEntries(changedKeys.map((key) => [key, after[key] ?? null]));
+}
+
+export function pickShownAnswers(
+  fields: readonly TemplateField[],
+  values: ReportValues,
+): ReportValues {
+  const answers = listAnswers(fields, values);
+  return Object.fromEntries(answers.map(({ field, value }) => [field.key, value]));
+}
+
+/** Returns the report's content after `edits` and what differs in it, or throws the refusal. */
+export function applyCorrection(
+  fields: readonly TemplateField[],
+  report: Pick<ReportDetails, 'heading' | 'values' | 'correctedValues'>,
+  edits: Edits,
+): { heading: Heading; values: ReportValues; changes: Edits } {
+  const fixedKeys = fields.filter((field) => !isCorrectable(field)).map(({ key }) => key);
+  const editedFixedKey = fixedKeys.find((key) => key in edits.values);
+  if (editedFixedKey !== undefined) {
+    throw createInputError({
+      [`values.${editedFixedKey}`]: 'Photos and signatures cannot be corrected',
+    });
+  }
+
+  // A photo or signature that one correction hid returns when another shows its field again.
+  const currentValues = pickShownAnswers(fields, getCurrentValues(report));
+  const mergedValues = { ...pick(report.values, fixedKeys), ...currentValues, ...edits.values };
+  const values = pickShownAnswers(fields, mergedValues);
+  assertValidValues(
+    fields.map((field) => (isCorrectable(field) ? field : { ...field, required: false })),
+    { ...values, ...edits.values },
+  );
+
+  const heading = { ...report.heading, ...edits.heading };
+  const changes = {
+    heading: diffHeadings(report.heading, heading),
+    values: diffValues(currentValues, values),
+  };
+  if (isEqual(changes, { heading: {}, values: {} })) {
+    throw createApiError('invalid_input', { message: 'Change an answer or the heading first.' });
+  }
+  return { heading, values, changes };
+}
+
+export function describeCorrectedText({ label, before, after }: CorrectedText): string {
+  return `${label}: ${before || '(empty)'} → ${after || '(empty)'}`;
+}
+
+/** Each correction, oldest first, with the texts that it changed. */
+export function describeCorrections(
+  fields: readonly TemplateField[],
+  report: Pick<ReportDetails, 'submittedHeading' | 'values' | 'corrections'>,
+  formatter: Formatter,
+): (Correction & { texts: CorrectedText[] })[] {
+  let heading = report.submittedHeading;
+  let { values } = report;
+
+  return report.corrections.map((correction) => {
+    const headingTexts = HEADING_KEYS.filter((key) => key in correction.heading).map((key) => ({
+      label: HEADING_LABELS[key],
+      before: heading[key],
+      after: correction.heading[key] ?? '',
+    }));
+    const answerTexts = fields
+      .filter(({ key }) => key in correction.values)
+      .map((field) => ({
+        label: field.label,
+        before: formatValue(field, values[field.key], formatter),
+        after: formatValue(field, correction.values[field.key], formatter),
+      }));
+    heading = { ...heading, ...correction.heading };
+    values = { ...values, ...correction.values };
+    return { ...correction, texts: [...headingTexts, ...answerTexts] };
+  });
+}

@@ -1,0 +1,136 @@
+import type { Readable } from 'node:stream';
+
+import { createApiError } from '@crewdocket/domain/errors';
+import { formatCount } from '@crewdocket/domain/format';
+import { LIMITS } from '@crewdocket/domain/limits';
+import { readAnswers, type Answer } from '@crewdocket/domain/rules/answers';
+import type { ReportFilter } from '@crewdocket/domain/schemas/report';
+import type { TemplateField } from '@crewdocket/domain/schemas/template';
+import { and } from 'drizzle-orm';
+import { pick, uniq } from 'es-toolkit';
+
+import type { CsvCell } from './csv';
+import { assignColumnTitles, createColumnLayout } from './fieldColumns';
+import {
+  BASIC_COLUMNS,
+  createFixedGroup,
+  createReportColumns,
+  DETAIL_COLUMNS,
+  generateReportRows,
+  toAnswerCell,
+} from './reportColumns';
+import {
+  iterateReports,
+  listFieldHistories,
+  loadExportScope,
+  type ExportScope,
+  type TemplateVersion,
+} from './reportRows';
+import { createXlsxStream, type XlsxSheet } from './xlsx';
+import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
+import { reports } from '../db/schema/reports';
+import type { TransactionRunner } from '../http/router';
+
+const LIMIT_MESSAGE = `A workbook holds at most ${LIMITS.xlsxReportCount.toLocaleString('en')} reports. Choose a shorter period, or CSV.`;
+
+/** What identifies the report on each row of a table's sheet. */
+const ROW_COLUMNS = pick({ ...BASIC_COLUMNS, ...DETAIL_COLUMNS }, [
+  'Report',
+  'Visit date',
+  'Author',
+  'Client',
+  'Address',
+  'Project',
+]);
+
+function narrowScope(
+  scope: ExportScope,
+  isKept: (version: TemplateVersion) => boolean,
+): ExportScope {
+  const versions = scope.versions.filter(isKept);
+  const hasKeptVersion = filterByIds(
+    reports.templateId,
+    versions.map(({ id }) => id),
+  );
+  return { ...scope, versions, where: and(scope.where, hasKeptVersion) };
+}
+
+/** Leaves out the versions that no matching report uses, and with them their empty columns. */
+async function loadWorkbookScope(tx: Transaction, filter: ReportFilter): Promise<ExportScope> {
+  const scope = await loadExportScope(tx, filter);
+  const rows = await tx
+    .select({ templateId: reports.templateId })
+    .from(reports)
+    .where(scope.where)
+    .limit(LIMITS.xlsxReportCount + 1);
+  if (rows.length > LIMITS.xlsxReportCount) {
+    throw createApiError('invalid_input', { message: LIMIT_MESSAGE });
+  }
+  const usedIds = new Set(rows.map(({ templateId }) => templateId));
+  return narrowScope(scope, ({ id }) => usedIds.has(id));
+}
+
+function toSummaryCell(answer: Answer): CsvCell {
+  return answer.kind === 'table' ? formatCount(answer.value.length, 'row') : toAnswerCell(answer);
+}
+
+function buildReportsSheet(runTransaction: TransactionRunner, scope: ExportScope): XlsxSheet {
+  const { basics, details, answers } = createReportColumns(scope, toSummaryCell);
+  const groups = [basics, details, answers];
+  return {
+    name: 'Reports',
+    columns: groups.flatMap(({ titles }) => titles).map((title) => ({ title })),
+    rows: generateReportRows(iterateReports(runTransaction, scope), groups),
+  };
+}
+
+/** `isOnSheet` selects the table in each template version that has it. */
+function buildTableSheet(
+  runTransaction: TransactionRunner,
+  fullScope: ExportScope,
+  name: string,
+  isOnSheet: (field: TemplateField) => boolean,
+): XlsxSheet {
+  const scope = narrowScope(fullScope, ({ fields }) => fields.some(isOnSheet));
+  const origin = createFixedGroup(ROW_COLUMNS, scope.timeZone);
+  const histories = listFieldHistories(scope.versions).map((fields) =>
+    fields.filter(isOnSheet).flatMap(({ columns = [] }) => columns),
+  );
+  const { titles, buildCells } = createColumnLayout(
+    assignColumnTitles(histories, origin.titles),
+    toAnswerCell,
+  );
+
+  async function* generateRows(): AsyncGenerator<CsvCell[]> {
+    for await (const report of iterateReports(runTransaction, scope)) {
+      const table = report.answers.find(({ field }) => isOnSheet(field));
+      if (table?.kind === 'table') {
+        const originCells = origin.getCells(report);
+        const { columns = [] } = table.field;
+        yield* table.value.map((row) => [...originCells, ...buildCells(readAnswers(columns, row))]);
+      }
+    }
+  }
+
+  return {
+    name,
+    columns: [...origin.titles, ...titles].map((title) => ({ title })),
+    rows: generateRows(),
+  };
+}
+
+export async function createReportsXlsx(
+  runTransaction: TransactionRunner,
+  filter: ReportFilter,
+): Promise<Readable> {
+  const scope = await runTransaction(({ tx }) => loadWorkbookScope(tx, filter));
+  const tableHistories = listFieldHistories(scope.versions).map((fields) =>
+    fields.filter(({ kind }) => kind === 'table'),
+  );
+  const sheetNames = assignColumnTitles(tableHistories, []);
+  const tableSheets = uniq([...sheetNames.values()]).map((name) =>
+    buildTableSheet(runTransaction, scope, name, (field) => sheetNames.get(field) === name),
+  );
+  return createXlsxStream([buildReportsSheet(runTransaction, scope), ...tableSheets]);
+}
