@@ -2,6 +2,7 @@ import { accountsApi } from '@crewdocket/domain/api/accounts';
 import { authApi } from '@crewdocket/domain/api/auth';
 import { companyApi } from '@crewdocket/domain/api/company';
 import { devicesApi } from '@crewdocket/domain/api/devices';
+import type { DeviceRegistration } from '@crewdocket/domain/schemas/device';
 
 import { approveAndPay, createApiClient, signInToConsole, type ApiClient } from './apiClient';
 import {
@@ -23,7 +24,19 @@ export interface DemoTeam {
   employees: ApiClient[];
 }
 
-type DemoEmployee = (typeof DEMO_EMPLOYEES)[number] | typeof DEMO_PENDING_EMPLOYEE;
+interface DemoEmployee extends Pick<DeviceRegistration, 'platform'> {
+  username: string;
+  displayName: string;
+  deviceName: string;
+  installationId?: string;
+}
+
+/** The phone that the first employee replaced three days ago. */
+const EARLIER_PHONE = {
+  deviceName: 'Galaxy A34',
+  platform: 'android',
+  installationId: 'earlier-phone',
+} as const;
 
 async function joinWithDevice(serverUrl: string, companyCode: string, employee: DemoEmployee) {
   const { username, displayName, platform, deviceName } = employee;
@@ -32,7 +45,11 @@ async function joinWithDevice(serverUrl: string, companyCode: string, employee: 
     backend.request(authApi.join, { body }),
   );
   const device = await client.request(devicesApi.register, {
-    body: { installationId: PREVIEW_INSTALLATION_ID, platform, name: deviceName },
+    body: {
+      installationId: employee.installationId ?? PREVIEW_INSTALLATION_ID,
+      platform,
+      name: deviceName,
+    },
   });
   return { client, device };
 }
@@ -63,21 +80,29 @@ export async function confirmManagerEmail({ manager }: DemoTeam, mailer: Recordi
 
 export async function seedTeam(serverUrl: string, clock: SeedClock): Promise<DemoTeam> {
   clock.setTime(clock.getInstant(FOUNDING_DAY_OFFSET, 8));
-  const { manager, joinCode } = await signUpCompany(serverUrl, clock.timeZone);
-  for (const [index, employee] of DEMO_EMPLOYEES.toReversed().entries()) {
+  const { manager: founder, joinCode } = await signUpCompany(serverUrl, clock.timeZone);
+  const [firstEmployee, ...colleagues] = DEMO_EMPLOYEES;
+  const withEarlierPhone = { ...firstEmployee, ...EARLIER_PHONE };
+  for (const [index, employee] of [withEarlierPhone, ...colleagues].toReversed().entries()) {
     clock.setTime(clock.getInstant(FOUNDING_DAY_OFFSET + index * HIRING_INTERVAL_DAYS, 9));
     const { device } = await joinWithDevice(serverUrl, joinCode, employee);
-    await approveAndPay(manager, device.id);
+    await approveAndPay(founder, device.id);
   }
 
-  clock.setTime(clock.getInstant(-3, 9));
-  await joinWithDevice(serverUrl, joinCode, DEMO_PENDING_EMPLOYEE);
-
   // The first sessions have expired by now. Repeating a join signs in.
+  clock.setTime(clock.getInstant(-3, 9));
+  const manager = await signInToConsole(serverUrl, { ...DEMO_MANAGER, password: DEMO_PASSWORD });
+  await joinWithDevice(serverUrl, joinCode, DEMO_PENDING_EMPLOYEE);
+  const earlierPhone = await joinWithDevice(serverUrl, joinCode, withEarlierPhone);
+  const newPhone = await joinWithDevice(serverUrl, joinCode, firstEmployee);
+  await manager.request(devicesApi.approveAsReplacement, {
+    params: { id: newPhone.device.id },
+    body: { replacedDeviceId: earlierPhone.device.id },
+  });
+
   const employees: ApiClient[] = [];
   for (const employee of DEMO_EMPLOYEES) {
     employees.push((await joinWithDevice(serverUrl, joinCode, employee)).client);
   }
-  const credentials = { username: DEMO_MANAGER.username, password: DEMO_PASSWORD };
-  return { manager: await signInToConsole(serverUrl, credentials), employees };
+  return { manager, employees };
 }

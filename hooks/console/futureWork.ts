@@ -1,10 +1,9 @@
 import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
-import { getScheduledAt, isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
-import { useState } from 'react';
 
 import { useApi } from '@/contexts/ApiContext';
 import { isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
@@ -14,19 +13,20 @@ import { useCompleteList } from '../useApiList';
 
 const RECORD_TYPES = ['appointment', 'activity'] as const;
 
-/** A person's open activities and their unfinished appointments that have not ended, by time. */
+/** A person's open activities and their unfinished appointments, overdue ones included, by time. */
 export function useFutureWork(assigneeId: string) {
-  const [from] = useState(() => new Date().toISOString());
   const options = { dependsOn: RECORD_TYPES };
-  const appointments = useCompleteList(appointmentsApi.list, { assigneeId, from }, options);
-  const activities = useCompleteList(activitiesApi.list, { assigneeId, status: 'open' }, options);
+  const queries = [
+    useCompleteList(appointmentsApi.list, { assigneeId, status: 'planned' }, options),
+    useCompleteList(appointmentsApi.list, { assigneeId, status: 'in_progress' }, options),
+    useCompleteList(activitiesApi.list, { assigneeId, status: 'open' }, options),
+  ];
 
-  const items = appointments.data && activities.data && [...appointments.data, ...activities.data];
-  const unfinishedItems = items?.filter(({ status }) => !isClosedStatus(status));
+  const items = queries.flatMap<WorkItem>(({ data = [] }) => data);
   return {
-    data: unfinishedItems && sortBy(unfinishedItems, [getScheduledAt]),
-    error: appointments.error ?? activities.error,
-    refetch: () => Promise.all([appointments.refetch(), activities.refetch()]),
+    data: queries.every(({ data }) => data) ? sortBy(items, [getScheduledAt]) : undefined,
+    error: queries.find(({ error }) => error)?.error ?? null,
+    refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
   };
 }
 

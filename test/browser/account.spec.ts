@@ -7,12 +7,13 @@ import {
   logIn,
   readLastCode,
 } from '@/test/support/accounts';
-import { createCompany, createPendingEmployee } from '@/test/support/factories';
+import { createAssignedJob, createCompany, createPendingEmployee } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 
 import { expectAccessible } from './support/accessibility';
 import { submitForm } from './support/controls';
 import { expect, test } from './support/fixtures';
+import { signInAs } from './support/phone';
 
 test('a manager changes their password', async ({ server, openConsole }) => {
   const manager = await createCompany(server);
@@ -51,6 +52,23 @@ test('the last manager deletes the company', async ({ server, openConsole }) => 
 
   await expect(page.getByText('The company was deleted')).toBeVisible();
   expect(await getOutcome(logIn(server, manager.credentials))).toBe('invalid_credentials');
+});
+
+test('a phone offers to erase the work of a deleted company', async ({ server, openPhone }) => {
+  const { manager, employee } = await createAssignedJob(server);
+  const page = await signInAs(openPhone, employee);
+  await page.getByText('Boiler service').first().click();
+  await page.getByRole('button', { name: 'Fill report' }).click();
+  await page.getByLabel('Work done').fill('Replaced the valve');
+
+  await manager.request(accountsApi.deleteCompany, { body: manager.credentials });
+  await page.getByRole('button', { name: 'Erase this work' }).click();
+  await page.getByRole('button', { name: 'Erase', exact: true }).click();
+
+  await expect(page.getByText('The work was erased.')).toBeVisible();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    'Replaced the valve',
+  );
 });
 
 test("an employee sets a new password on the phone with their manager's code", async ({

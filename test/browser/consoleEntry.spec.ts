@@ -102,6 +102,24 @@ test('an invited manager creates an account, even where a colleague is signed in
   await expect(page.getByRole('navigation').getByText('Nina Holt')).toBeVisible();
 });
 
+test("signing out after an invitation also signs out the colleague's open tab", async ({
+  server,
+  openConsole,
+}) => {
+  const manager = await createCompany(server);
+  const { email } = await inviteManager(server, manager);
+  const { username, password } = generateCredentials();
+  const colleaguePage = await openConsole(manager, '/console/account');
+  await expect(colleaguePage.getByText('Manager of Alder Heating')).toBeVisible();
+  const page = await colleaguePage.context().newPage();
+  await page.goto(readLastLink(server, email).href);
+  await submitForm(page, 'Accept invitation', { Username: username, Password: password });
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(colleaguePage).toHaveTitle('Sign in · Crewdocket');
+});
+
 test('a tab reloads when another manager has signed in to the same browser', async ({
   server,
   openConsole,

@@ -47,6 +47,26 @@ test('each payment adds 12 months once, despite a double click', async ({
   }
 });
 
+test('a payment that outlasts its dialog shows its outcome, and the next one is new', async ({
+  server,
+  openConsole,
+}) => {
+  const page = await openLicences(server, openConsole);
+  const heldRoute = new Promise((resolve) =>
+    page.route('**/api/licences/pay', resolve, { times: 1 }),
+  );
+  await openBillingStep(page);
+  await page.getByRole('button', { name: 'Confirm payment' }).click();
+  await page.getByRole('button', { name: 'Hide', exact: true }).click();
+
+  await (await heldRoute).continue();
+
+  await expect(page.getByText('Payment recorded')).toBeVisible();
+  await page.getByRole('button', { name: 'Pay for 1 device' }).click();
+  await page.getByRole('button', { name: 'Confirm payment' }).click();
+  await expect(page.getByText('Until 10 Mar 2030')).toBeVisible();
+});
+
 test('a payment whose response was lost is not repeated after a reload', async ({
   server,
   openConsole,

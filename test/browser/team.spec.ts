@@ -2,6 +2,8 @@ import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { companyApi } from '@crewdocket/domain/api/company';
 import { devicesApi } from '@crewdocket/domain/api/devices';
+import { licencesApi } from '@crewdocket/domain/api/licences';
+import { range } from 'es-toolkit';
 
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import {
@@ -57,6 +59,35 @@ test('each decision about a device appears in its history', async ({ server, ope
     'Licence paid until',
     'Registered',
   ]);
+});
+
+test('several phones are approved with one payment, in three clicks', async ({
+  server,
+  openConsole,
+}) => {
+  const manager = await createCompany(server);
+  await Promise.all(range(3).map(() => createPendingEmployee(manager)));
+  const page = await openConsole(manager, '/console/team');
+
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await pressButton(page, 'Approve and pay selected');
+  await pressButton(page, 'Confirm payment');
+
+  await expect(page.getByRole('table').getByText('Active')).toHaveCount(3);
+  const { items } = await manager.request(licencesApi.listPayments, { query: {} });
+  expect(items).toMatchObject([{ amountCents: 18_000 }]);
+});
+
+test('at phone width, a pending device shows its action', async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  await createPendingEmployee(manager);
+
+  const page = await openConsole(manager, '/console/team', {
+    viewport: { width: 390, height: 844 },
+  });
+
+  await expect(page.getByRole('button', { name: 'Approve and pay' })).toBeInViewport();
+  await expectAccessible(page);
 });
 
 test("a new phone takes over its owner's licence", async ({ server, openConsole }) => {

@@ -3,6 +3,7 @@ import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
 import { ConfirmEmailBanner } from '@/components/console/account/ConfirmEmailBanner';
 import { StorageWarning } from '@/components/console/account/StorageWarning';
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { LeaverNotices } from '@/components/console/team/LeaverNotices';
 import { QueryView } from '@/components/ui/QueryView';
 import { useDashboard } from '@/hooks/console/dashboard';
 
@@ -32,6 +33,7 @@ export function DashboardScreen() {
       <DashboardHeader />
       <StorageWarning />
       <ConfirmEmailBanner />
+      <LeaverNotices />
       <QueryView query={useDashboard()}>{renderDashboard}</QueryView>
     </ConsolePage>
   );

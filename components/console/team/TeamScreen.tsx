@@ -9,9 +9,11 @@ import type { Team } from '@/lib/console/team/team';
 
 import { DevicePanel } from './DevicePanel';
 import { DeviceTable } from './DeviceTable';
+import { HandOverPanel } from './HandOverPanel';
 import { InvitationsCard } from './InvitationsCard';
 import { InviteManagerButton } from './InviteManagerButton';
 import { JoinCodeCard } from './JoinCodeCard';
+import { LeaverNotices } from './LeaverNotices';
 import { PeopleTable } from './PeopleTable';
 import { PersonPanel } from './PersonPanel';
 
@@ -22,13 +24,23 @@ const VIEW_OPTIONS = [
 
 export function TeamScreen() {
   const team = useTeam();
-  const { params, pushParams } = useUrlParams<'view' | 'search' | 'open'>();
+  const { params, pushParams } = useUrlParams<'view' | 'search' | 'open' | 'handOver'>();
   const { search = '', open: openId } = params;
   const view = params.view === 'people' ? 'people' : 'devices';
-  const openPanel = ({ id }: { id: string }) => pushParams({ open: id });
-  const closePanel = () => pushParams({ open: undefined });
+  const openPanel = ({ id }: { id: string }) => pushParams({ open: id, handOver: undefined });
+  const closePanel = () => pushParams({ open: undefined, handOver: undefined });
 
   function renderPanel({ users, devices }: Team) {
+    if (params.handOver !== undefined) {
+      return (
+        <HandOverPanel
+          key={params.handOver}
+          leaverId={params.handOver}
+          users={users}
+          onClose={closePanel}
+        />
+      );
+    }
     const device = devices.find(({ id }) => id === openId);
     if (device !== undefined) {
       return <DevicePanel key={openId} device={device} allDevices={devices} onClose={closePanel} />;
@@ -48,6 +60,7 @@ export function TeamScreen() {
 
   return (
     <ConsolePage title="Team and devices" panel={team.data && renderPanel(team.data)}>
+      <LeaverNotices />
       <JoinCodeCard />
       <InvitationsCard />
       <Row wrap>

@@ -1,7 +1,9 @@
+import { z } from 'zod';
+
 import type { Endpoint } from './endpoint';
 import { idParamsSchema } from '../schemas/primitives';
 import { createPageSchema, pageQuerySchema } from '../schemas/query';
-import { userSchema, userUpdateSchema } from '../schemas/user';
+import { leaverSchema, userSchema, userUpdateSchema } from '../schemas/user';
 
 export const usersApi = {
   list: {
@@ -11,6 +13,13 @@ export const usersApi = {
     summary: 'List the people of the company by name',
     query: pageQuerySchema,
     response: createPageSchema(userSchema),
+  },
+  listLeavers: {
+    method: 'GET',
+    path: '/users/leavers',
+    access: 'console',
+    summary: 'List the deactivated and deleted people who still have unfinished work',
+    response: z.object({ leavers: z.array(leaverSchema) }),
   },
   update: {
     method: 'PATCH',

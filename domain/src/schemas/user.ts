@@ -28,6 +28,15 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
+export const leaverSchema = userSchema.pick({ id: true, displayName: true }).extend({
+  /** False for a person who was deactivated. */
+  isDeleted: z.boolean(),
+  leftAt: instantSchema,
+  /** Appointments and activities, overdue ones included. */
+  unfinishedCount: z.int(),
+});
+export type Leaver = z.infer<typeof leaverSchema>;
+
 export const usernameSchema = z
   .string('Use 4 to 30 characters')
   .trim()

@@ -1,11 +1,14 @@
 import { usersApi } from '@crewdocket/domain/api/users';
 
 import { deactivateUser, reactivateUser } from './deactivation';
+import { listLeavers } from './leavers';
 import { listUsers, renameUser } from './queries';
 import type { Router } from '../http/router';
 
 export function registerUserRoutes(router: Router): void {
   router.handle(usersApi.list, ({ tx }, { query }) => listUsers(tx, query));
+
+  router.handle(usersApi.listLeavers, async (context) => ({ leavers: await listLeavers(context) }));
 
   router.handle(usersApi.update, (context, { params, body }) =>
     renameUser(context, params.id, body.displayName),

@@ -93,6 +93,7 @@ export const ACCOUNT_SAMPLES = {
   'licences.listPayments': buildPageInput,
 
   'users.list': buildPageInput,
+  'users.listLeavers': buildEmptyInput,
   'users.update': ({ employee }) => buildRecordInput(employee.user, { displayName: 'Ana Moss' }),
   'users.deactivate': ({ employee }) => buildRecordInput(employee.user),
   'users.reactivate': ({ employee }) => buildRecordInput(employee.user),
