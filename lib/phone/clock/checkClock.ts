@@ -15,6 +15,9 @@ const TOLERANCE_MS = 10_000;
 /** Above the timeout of a request, so it means a suspended app or a clock that just changed. */
 const MAX_EXCHANGE_MS = 30_000;
 
+/** How stale `clockCheckedAt` may get, so that most syncs need not write it. */
+const CHECK_RESOLUTION_MINUTES = 15;
+
 function listQueuedStamps({ actions, reports }: EngineState) {
   const actionStamps = actions.map(({ id, sequence, performedAt, clockReading }) => ({
     id,
@@ -51,12 +54,24 @@ function shiftClock({ store, services }: EngineContext, shiftMs: number): void {
   store.setState({ clock, ...applyAdjustments(state, clock) });
 }
 
+/** `clockCheckedAt` must precede every queued entry, so it advances only while there is none. */
+async function saveCheck(context: EngineContext, serverTime: string): Promise<void> {
+  await saveClockState(context);
+  const state = context.store.getState();
+  const isRecent =
+    state.clockCheckedAt !== null &&
+    Math.abs(differenceInMinutes(serverTime, state.clockCheckedAt)) < CHECK_RESOLUTION_MINUTES;
+  if (!isRecent && listQueuedStamps(state).length === 0) {
+    await updateCache(context, { clockCheckedAt: serverTime });
+  }
+}
+
 /** Sends a request whose response has the server's time, and corrects the engine's clock by it. */
 export async function requestWithClockCheck<Response extends { serverTime: string }>(
   context: EngineContext,
   sendRequest: () => Promise<Response>,
 ): Promise<Response> {
-  const { services, store } = context;
+  const { services } = context;
   const sentAtMs = services.clock.getTime().getTime();
   const response = await sendRequest();
   const durationMs = services.clock.getTime().getTime() - sentAtMs;
@@ -69,12 +84,6 @@ export async function requestWithClockCheck<Response extends { serverTime: strin
   if (Math.abs(errorMs) > TOLERANCE_MS + durationMs / 2) {
     await context.enqueueRecordTask(async () => shiftClock(context, errorMs));
   }
-
-  // The check counts only once its result is stored, or a relaunch would trust the wrong offset.
-  const { clockCheckedAt } = store.getState();
-  const isRecent = clockCheckedAt !== null && differenceInMinutes(serverTime, clockCheckedAt) === 0;
-  await saveClockState(context)
-    .then(() => (isRecent ? undefined : updateCache(context, { clockCheckedAt: serverTime })))
-    .catch(createErrorLogger(services, 'Save the clock offset'));
+  await saveCheck(context, serverTime).catch(createErrorLogger(services, 'Save the clock offset'));
   return response;
 }

@@ -1,12 +1,12 @@
 import { range } from 'es-toolkit/math/range';
 
-/** Covers the error of measuring the clock, and the age of `earliestMs`. */
+/** Covers the error of measuring the clock. */
 const SLACK_MS = 60_000;
 
 interface ClockChange {
   /** What must be added to a time that was read after the device's clock changed. */
   shiftMs: number;
-  /** When the clock was last known to be right, if ever. */
+  /** A time before all the readings at which the clock was known to be right, if there is one. */
   earliestMs: number | undefined;
   latestMs: number;
 }

@@ -1,5 +1,6 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
+import { findRunningEntry } from '@crewdocket/domain/rules/hours/deriveEntries';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
@@ -27,7 +28,8 @@ export function queueCommand(context: EngineContext, command: Command): Promise<
 
 /** A later Mark done then says nothing about when the work ended. */
 function wasClockEndedByOffice(entries: DerivedEntry[], appointmentId: string): boolean {
-  const entry = entries.filter((candidate) => candidate.appointmentId === appointmentId).at(-1);
+  const ownEntries = entries.filter((candidate) => candidate.appointmentId === appointmentId);
+  const entry = findRunningEntry(ownEntries) ?? ownEntries.at(-1);
   return entry !== undefined && (entry.correctedAt !== null || entry.flag === 'cut_off');
 }
 

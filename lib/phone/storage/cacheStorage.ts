@@ -19,7 +19,7 @@ const cacheSchema = z.object({
   device: cachedDeviceSchema.nullable().catch(null),
   /** Whether the server's device and licence check refused the latest sync. */
   isAccessRefused: z.boolean().catch(false),
-  /** The server's time when the clock offset was last found to be right, to the minute. */
+  /** A recent time, before every queued entry, at which the clock offset was right. */
   clockCheckedAt: z.string().nullable().catch(null),
   /** Null until the first download of alerts. */
   announcedAlertIds: z.array(z.string()).nullable().catch(null),

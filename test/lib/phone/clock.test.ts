@@ -13,6 +13,7 @@ import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { deleteItem, editItem } from '@/test/support/workItems';
 
+import { dropRequest, interceptRequests } from './support/networkFaults';
 import {
   createJobOnPhone,
   findVisibleAppointment,
@@ -136,6 +137,19 @@ describe('a clock that is set back between Start and Stop', () => {
   test('changes no hours', async () => {
     expect(await syncAndGetMinutes()).toBe(120);
   });
+});
+
+test('a clock that changes while a Start still waits to be sent changes no hours', async () => {
+  await startAt(0);
+  setMinute(60);
+  phone.sendRequest = interceptRequests(/\/status$/, dropRequest);
+  await phone.engine.sync();
+  phone.sendRequest = fetch;
+
+  phone.clockErrorMs = millisecondsInDay;
+  await stopAt(120);
+
+  expect(await syncAndGetMinutes()).toBe(120);
 });
 
 test('times that a changed clock leaves open to two readings go to the office for a check', async () => {

@@ -43,6 +43,13 @@ async function startClock(manager, employee, { id }) {
   return { changeId, timeEntry: runningEntries[0] };
 }
 
+async function storeOfficeHours(manager, marker) {
+  const times = { startedAt: PAST_RANGE.from, stoppedAt: PAST_INSTANT };
+  const body = { ...times, userId: manager.user.id, kind: 'other', note: marker };
+  await manager.request(hoursApi.createEntry, { body });
+  await manager.request(hoursApi.setTravelRule, { body: { maxGapMinutes: 20 } });
+}
+
 async function submitReportWithPhoto(employee, appointment, { marker, photo, missingPhoto }) {
   const values = { work_done: marker, photos: [photo.hash, missingPhoto.hash] };
   const { id } = await submitReport(employee, appointment, { values });
@@ -102,6 +109,7 @@ export async function createCompanyFixture(server) {
   const { manager } = managers;
   const photo = await createPhoto({ width: 32, height: 24 });
   await manager.request(companyApi.setLogo, { file: photo.file });
+  await storeOfficeHours(manager, marker);
 
   const fixture = await addEmployeeFixture(server, {
     ...managers,
