@@ -19,6 +19,7 @@ import { getClient, lockClient } from './queries';
 import { replaceReferences } from './references';
 import { requireRow, type Creation } from '../db/rows';
 import { clients } from '../db/schema/clients';
+import { lockPlanning } from '../work/planningLock';
 import { assertValidReferences } from '../work/references';
 
 export async function createClient(
@@ -90,6 +91,7 @@ export async function eraseClients(
 /** Erases the details and unlinks the work, which keeps its own copy of the client's name. */
 export async function deleteClient(context: WriteContext, id: string): Promise<void> {
   const { tx } = context;
+  await lockPlanning(context);
   const { accessNotes } = await lockClient(tx, id);
 
   await eraseClients(context, sql`${id} in (${clients.id}, ${clients.mergedIntoId})`);

@@ -17,6 +17,7 @@ import { requireRow } from '../db/rows';
 import { clients } from '../db/schema/clients';
 import { reports } from '../db/schema/reports';
 import { refileReports } from '../reports/filing';
+import { lockPlanning } from '../work/planningLock';
 
 async function moveWork(context: WriteContext, duplicateId: string, id: string): Promise<void> {
   const { tx, companyId } = context;
@@ -37,12 +38,11 @@ export async function mergeClients(
   if (duplicateId === id) {
     throw createInputError({ duplicateId: 'Choose another client' });
   }
-  // Locked in order of id, so that merges in opposite directions cannot deadlock.
+  await lockPlanning(context);
   const rows = await tx
     .select()
     .from(clients)
     .where(inArray(clients.id, [id, duplicateId]))
-    .orderBy(clients.id)
     .for('no key update');
   const client = await getClient(tx, id);
   const { matchKey, importKey, mergedIntoId } = requireRow(rows.filter((row) => row.id !== id));

@@ -13,6 +13,7 @@ import { appointments } from '../db/schema/appointments';
 import { appointmentSearch } from '../db/schema/searchViews';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 import { refileReports } from '../reports/filing';
+import { lockPlanning } from '../work/planningLock';
 
 const IS_UNLINKED = and(
   isNull(appointments.clientId),
@@ -56,6 +57,7 @@ export async function linkAppointments(
   groups: TypedClient[],
 ): Promise<number> {
   const { tx, now } = context;
+  await lockPlanning(context);
   await lockClient(tx, id);
   const conditions = groups.map(({ clientName, address }) =>
     and(eq(appointments.clientName, clientName), eq(appointments.address, address)),
