@@ -7,6 +7,7 @@ import { useConnectionState } from '@/hooks/console/liveUpdates';
 import { hasUnsavedForm } from '@/lib/console/formDrafts';
 import { showErrorToast } from '@/lib/toasts';
 
+import { FoldedMenu } from './FoldedMenu';
 import { useLeaveGuard, useOpenPage } from './LeaveGuard';
 
 const DESTINATIONS = [
@@ -24,7 +25,19 @@ const DESTINATIONS = [
 
 type DestinationPath = (typeof DESTINATIONS)[number]['path'];
 
-export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
+const FOLD = { icon: 'chevrons-left', label: 'Fold the menu' } as const;
+const UNFOLD = { icon: 'chevrons-right', label: 'Unfold the menu' } as const;
+
+interface ConsoleMenuProps {
+  isFolded?: boolean;
+  /** Omitted in a drawer, which does not fold. */
+  onToggleFolding?: () => void;
+  onNavigate?: () => void;
+}
+
+export function ConsoleMenu({ isFolded, onToggleFolding, onNavigate }: ConsoleMenuProps) {
+  const Menu = isFolded ? FoldedMenu : NavigationMenu;
+  const toggle = isFolded ? UNFOLD : FOLD;
   const openPage = useOpenPage();
   const pathname = usePathname();
   const guardLeave = useLeaveGuard();
@@ -42,21 +55,27 @@ export function ConsoleMenu({ onNavigate }: { onNavigate?: () => void }) {
   }
 
   return (
-    <NavigationMenu
+    <Menu
       isLive={isLive}
       onSignOut={() => guardLeave(() => void signOut().catch(showErrorToast))}
     >
       {DESTINATIONS.map(({ path, label, icon }) => (
-        <Link key={path} asChild push href={path}>
+        <div key={path} title={isFolded ? label : undefined}><Link asChild push href={path}>
           {/* On the Link, `onPress` would replace its own handler and cause a full page load. */}
           <NavigationItem
+            iconOnly={isFolded}
             icon={icon}
             label={label}
             variant={path === activePath ? 'active' : 'normal'}
             onPress={(event) => handleLinkPress(event, path)}
           />
-        </Link>
+        </Link></div>
       ))}
-    </NavigationMenu>
+      {onToggleFolding && (
+        <div title={toggle.label} style={{ marginTop: 'auto' }}>
+          <NavigationItem {...toggle} iconOnly={isFolded} variant="normal" onPress={onToggleFolding} />
+        </div>
+      )}
+    </Menu>
   );
 }

@@ -13,11 +13,13 @@ import { InputFocusTarget } from './InputFocusTarget';
 interface FormDateFieldProps<Values extends FieldValues, Output> extends FieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  mode?: 'date' | 'time';
 }
 
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
+  mode = 'date',
   ...fieldProps
 }: FormDateFieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
@@ -26,7 +28,7 @@ export function FormDateField<Values extends FieldValues, Output>({
     <InputFocusTarget ref={ref}>
       <DateTimeField
         {...fieldProps}
-        mode="date"
+        mode={mode}
         value={value}
         error={fieldState.error?.message}
         onChange={onChange}

@@ -1,5 +1,4 @@
 import { Redirect } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Layout';
 import { ErrorView, LoadingView } from '@/components/ui/States';
@@ -10,7 +9,7 @@ import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { SuspensionBanner } from './account/SuspensionBanner';
 import { ConnectionBanner } from './ConnectionBanner';
-import { ConsoleMenu } from './ConsoleMenu';
+import { ConsoleSidebar } from './ConsoleSidebar';
 import { ManagerProviders } from './ManagerProviders';
 import { PageOutlet } from './PageOutlet';
 
@@ -35,9 +34,7 @@ export function ManagerShell() {
         <ManagerProviders initialAccount={state.initialAccount}>
           <Row fill gap={0} align="stretch">
             {hasSidebar && (
-              <View style={styles.sidebar}>
-                <ConsoleMenu />
-              </View>
+<ConsoleSidebar />
             )}
             <Column fill>
               <ConnectionBanner />
@@ -51,4 +48,3 @@ export function ManagerShell() {
   );
 }
 
-const styles = StyleSheet.create({ sidebar: { width: 240 } });

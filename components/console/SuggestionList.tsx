@@ -1,8 +1,10 @@
 import { useLayoutEffect, useRef, type CSSProperties, type RefObject } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { Column } from '@/components/ui/Layout';
 import type { Option } from '@/components/ui/inputProps';
-import { RADII } from '@/constants/theme';
+import { RADII, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 
 const MAX_HEIGHT = 248;
@@ -10,6 +12,7 @@ const ANCHOR_GAP = 6;
 
 export interface Suggestion extends Option {
   description?: string;
+  chip?: { label: string; tone: Tone };
 }
 
 interface SuggestionListProps<Item> {
@@ -63,8 +66,9 @@ export function SuggestionList<Item extends Suggestion>(props: SuggestionListPro
     boxShadow: shadows.overlay,
   };
   const optionStyle: CSSProperties = {
-    display: 'grid',
-    alignContent: 'center',
+    display: 'flex',
+    alignItems: 'center',
+    gap: 8,
     boxSizing: 'border-box',
     minHeight: control.smallHeight,
     padding: '4px 10px',
@@ -94,14 +98,15 @@ export function SuggestionList<Item extends Suggestion>(props: SuggestionListPro
           onMouseMove={() => onHighlight(index)}
           onClick={() => onSelect(suggestion)}
         >
-          <AppText weight="semibold" numberOfLines={1}>
+          <Column fill><AppText weight="semibold" numberOfLines={1}>
             {suggestion.label}
           </AppText>
           {Boolean(suggestion.description) && (
             <AppText variant="caption" color="muted" numberOfLines={1}>
               {suggestion.description}
             </AppText>
-          )}
+          )}</Column>
+          {suggestion.chip && <Chip dot {...suggestion.chip} />}
         </div>
       ))}
     </div>

@@ -37,7 +37,7 @@ export function useApproveAsReplacement() {
   return useApiMutation(devicesApi.approveAsReplacement, { changes: ['device'] });
 }
 
-export function useRenameUser() {
+export function useUpdateUser() {
   return useApiMutation(usersApi.update, { changes: ['user'] });
 }
 

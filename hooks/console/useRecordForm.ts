@@ -1,11 +1,13 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useStore } from 'zustand';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { pickEditedFields } from '@/lib/console/editedFields';
 import { generateId } from '@/lib/console/generateId';
-import { assertFormIsCurrent, rebaseForm } from '@/lib/console/rebaseForm';
+import { isOwnUpdate, ownRevisionStore } from '@/lib/console/ownRevisions';
+import { assertFormIsCurrent, rebaseForm, type MergeOptions } from '@/lib/console/rebaseForm';
 
 import { useValidatedForm } from '../useValidatedForm';
 import { useFormDraft } from './useFormDraft';
@@ -20,24 +22,24 @@ interface NewRecord<Values, Fields, Saved> {
   createRecord: (body: Fields & { id: string }) => Promise<Saved>;
 }
 
-interface RecordFormOptions<Values, Fields, Saved> {
+interface RecordFormOptions<Values, Fields, Saved> extends MergeOptions<NoInfer<Values>> {
   /** Identifies the form's draft, together with the id of the edited record. */
   name: string;
   schema: z.ZodType<Fields, Values>;
   /** The record to edit, or the means to create one. */
   source: NoInfer<Saved> | NewRecord<NoInfer<Values>, NoInfer<Fields>, NoInfer<Saved>>;
   toFormValues: (record: NoInfer<Saved>) => NoInfer<Values>;
-  /** The labels of text fields by name. A conflict quotes the text that saving would replace. */
-  textFieldLabels?: Record<string, string>;
   /** Runs before every save, to store what the record will refer to. */
   prepareSave?: (fields: NoInfer<Fields>, values: NoInfer<Values>) => Promise<void>;
   /** Adds to `edits` the unchanged `fields` that must be sent with them. */
   completeEdits?: NoInfer<(edits: Partial<Fields>, fields: Fields) => Partial<Fields>>;
   fetchRecord: (id: string) => Promise<Saved>;
+  /** `base` is the version that was edited. Resolving with undefined leaves the form unsaved. */
   updateRecord: (
     id: string,
     body: Partial<NoInfer<Fields>> & { revision: number },
-  ) => Promise<NoInfer<Saved>>;
+    base: NoInfer<Saved>,
+  ) => Promise<NoInfer<Saved> | undefined>;
   onSaved: (record: NoInfer<Saved>) => void;
 }
 
@@ -50,7 +52,7 @@ export function useRecordForm<
   Fields extends FieldValues,
   Saved extends RevisedRecord,
 >(options: RecordFormOptions<Values, Fields, Saved>) {
-  const { name, schema, source, toFormValues, textFieldLabels = {} } = options;
+  const { name, schema, source, toFormValues } = options;
   const isSaved = (candidate: typeof source): candidate is Saved => 'revision' in candidate;
   // The version that the edits apply to. A refetch of `source` must not replace it unnoticed.
   const baseRef = useRef(source);
@@ -66,7 +68,22 @@ export function useRecordForm<
   const { form } = validatedForm;
   const draft = useFormDraft(form, `${name}.${isSaved(source) ? source.id : 'new'}`);
 
-  async function saveEdits(base: Saved, fields: Fields): Promise<Saved> {
+  const ownRevisions = useStore(ownRevisionStore).revisions;
+
+  function adoptVersion(base: Saved, latest: Saved, reason?: string): Error {
+    baseRef.current = latest;
+    return rebaseForm(form, { ...options, reason, baseValues: toFormValues(base), latestValues: toFormValues(latest) });
+  }
+
+  const adoptOwnUpdate = useEffectEvent(() => {
+    const base = baseRef.current;
+    if (isSaved(source) && isSaved(base) && isOwnUpdate(base, source, ownRevisions)) {
+      adoptVersion(base, source);
+    }
+  });
+  useEffect(() => adoptOwnUpdate(), [source, ownRevisions]);
+
+  async function saveEdits(base: Saved, fields: Fields): Promise<Saved | undefined> {
     const baseValues = toFormValues(base);
     const edits = pickEditedFields(schema.safeParse(baseValues).data, fields);
     if (Object.keys(edits).length === 0) {
@@ -74,21 +91,19 @@ export function useRecordForm<
     }
     try {
       const body = options.completeEdits?.(edits, fields) ?? edits;
-      return await options.updateRecord(base.id, { ...body, revision: base.revision });
+      return await options.updateRecord(base.id, { ...body, revision: base.revision }, base);
     } catch (error) {
       if (!hasErrorCode(error, 'stale_revision')) {
         throw error;
       }
-      const latest = await options.fetchRecord(base.id);
-      baseRef.current = latest;
-      throw rebaseForm(form, { baseValues, latestValues: toFormValues(latest), textFieldLabels });
+      throw adoptVersion(base, await options.fetchRecord(base.id), error.message);
     }
   }
 
   async function saveNewRecord(
     { createRecord }: NewRecord<Values, Fields, Saved>,
     fields: Fields,
-  ): Promise<Saved> {
+  ): Promise<Saved | undefined> {
     const attemptedId = attemptedIdRef.current ?? draft.readAttemptedId();
     const id = attemptedId ?? generateId();
     attemptedIdRef.current = id;
@@ -103,12 +118,14 @@ export function useRecordForm<
   async function saveRecord(fields: Fields): Promise<void> {
     const base = baseRef.current;
     if (isSaved(source) && isSaved(base)) {
-      assertFormIsCurrent(form, { latestValues: toFormValues(base), textFieldLabels });
+      assertFormIsCurrent(form, { ...options, latestValues: toFormValues(base) });
     }
     await options.prepareSave?.(fields, form.getValues());
     const saved = await (isSaved(base) ? saveEdits(base, fields) : saveNewRecord(base, fields));
-    draft.clearDraft();
-    options.onSaved(saved);
+    if (saved !== undefined) {
+      draft.clearDraft();
+      options.onSaved(saved);
+    }
   }
 
   return validatedForm;

@@ -65,6 +65,7 @@ const FIELD_LABELS: Record<string, string> = {
   pendingEmail: 'e-mail address to confirm',
   namedTemplateId: 'template',
   projectId: 'project',
+  repeat: 'repeat rule',
   startedAt: 'start',
   startsAt: 'time',
   stoppedAt: 'end',
@@ -86,7 +87,7 @@ function getFieldLabel(field: string): string {
 /** "Start: Tue 9 Mar, 09:00 → Thu 11 Mar, 14:00". */
 export function describeValueChange(
   { field, from, to }: ValueChange,
-  { formatInstant }: Formatter,
+  { formatInstant, formatCalendarDate }: Formatter,
   people: { id: string; displayName: string }[],
 ): string {
   const spansYears = String(from).slice(0, 4) !== String(to).slice(0, 4);
@@ -101,6 +102,9 @@ export function describeValueChange(
     }
     if (typeof value === 'boolean') {
       return value ? 'yes' : 'no';
+    }
+    if (field.endsWith('Date')) {
+      return formatCalendarDate(String(value), 'date');
     }
     return field.endsWith('At') ? formatInstant(value, spansYears ? 'dateTime' : 'dayTime') : value;
   });

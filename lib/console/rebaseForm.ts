@@ -4,26 +4,43 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 
 import { pickEditedFields, rebaseEdits } from './editedFields';
 
-interface RebaseOptions<Values> {
+/** How a form combines its edits with someone else's. A conflict quotes what saving would replace. */
+export interface MergeOptions<Values> {
+  /** The labels of text fields by name. */
+  textFieldLabels?: Record<string, string>;
+  /** Other values as text, by label. */
+  quoteValues?: (values: Values) => Record<string, string>;
+  /** Replaces `rebaseEdits`, for fields whose parts merge separately. */
+  mergeValues?: (base: Values, edited: Values, latest: Values) => Values;
+}
+
+interface RebaseOptions<Values> extends MergeOptions<Values> {
   baseValues: Values;
   latestValues: Values;
-  /** The labels of text fields by name. The message quotes the text that saving would replace. */
-  textFieldLabels: Record<string, string>;
+  /** The first sentence of the message. */
+  reason?: string;
 }
 
 const REBASE_ADVICE =
   'The form now shows their version with your changes on top. Check it and save again.';
 
-function describeConflict(
-  typedValues: FieldValues,
-  { baseValues, latestValues, textFieldLabels }: RebaseOptions<FieldValues>,
+function describeConflict<Values extends FieldValues>(
+  typedValues: Values,
+  options: RebaseOptions<Values>,
 ): string {
-  const ownEdits = pickEditedFields(baseValues, typedValues);
-  const otherEdits = pickEditedFields(baseValues, latestValues);
-  const replacements = Object.entries(textFieldLabels)
-    .filter(([name]) => name in ownEdits && otherEdits[name] && ownEdits[name] !== otherEdits[name])
-    .map(([name, label]) => `Your text would replace theirs in ${label}: “${otherEdits[name]}”.`);
-  return [getErrorMessage('stale_revision'), REBASE_ADVICE, ...replacements].join(' ');
+  const { textFieldLabels = {}, quoteValues, reason = getErrorMessage('stale_revision') } = options;
+
+  function quoteAll(values: Values): Record<string, string> {
+    const texts = Object.entries(textFieldLabels).map(([name, label]) => [label, String(values[name] ?? '')] as const);
+    return { ...Object.fromEntries(texts), ...quoteValues?.(values) };
+  }
+
+  const baseTexts = quoteAll(options.baseValues);
+  const ownEdits = pickEditedFields(baseTexts, quoteAll(typedValues));
+  const replacements = Object.entries(pickEditedFields(baseTexts, quoteAll(options.latestValues)))
+    .filter(([label, text]) => label in ownEdits && text !== '' && ownEdits[label] !== text)
+    .map(([label, text]) => `Your text would replace theirs in ${label}: “${text}”.`);
+  return [reason, REBASE_ADVICE, ...replacements].join(' ');
 }
 
 /** Reapplies the edits in `form` to `latestValues`, and returns the error that explains this. */
@@ -31,11 +48,11 @@ export function rebaseForm<Values extends FieldValues, Output>(
   form: UseFormReturn<Values, unknown, Output>,
   options: RebaseOptions<Values>,
 ): ApiError {
-  const { baseValues, latestValues } = options;
+  const { baseValues, latestValues, mergeValues = rebaseEdits<Values> } = options;
   const typedValues = form.getValues();
   const message = describeConflict(typedValues, options);
   form.reset(latestValues);
-  form.reset(rebaseEdits(baseValues, typedValues, latestValues), { keepDefaultValues: true });
+  form.reset(mergeValues(baseValues, typedValues, latestValues), { keepDefaultValues: true });
   return createApiError('stale_revision', { message });
 }
 

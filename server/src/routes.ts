@@ -4,6 +4,9 @@ import { registerAgendaRoutes } from './agenda/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAppointmentRoutes } from './appointments/routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerAvailabilityRoutes } from './availability/routes';
+import { registerBulkRoutes } from './bulk/routes';
+import { registerCoverRoutes } from './cover/routes';
 import { registerClientImportRoutes } from './clientImport/routes';
 import { registerClientRoutes } from './clients/routes';
 import { registerCompanyRoutes } from './companies/routes';
@@ -37,9 +40,12 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerAlertRoutes,
   registerAppointmentRoutes,
   registerAuthRoutes,
+  registerAvailabilityRoutes,
+  registerBulkRoutes,
   registerClientImportRoutes,
   registerClientRoutes,
   registerCompanyRoutes,
+  registerCoverRoutes,
   registerDashboardRoutes,
   registerDeviceRoutes,
   registerExportRoutes,

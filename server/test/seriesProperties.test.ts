@@ -8,7 +8,7 @@ import { createCompany, createEmployee } from '@/test/support/factories';
 import { buildSpan, createSeries, editFollowing, extendEndlessSeries, listVisits } from '@/test/support/series';
 import { createClosure, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { deleteItem, editItem, reloadItem } from '@/test/support/workItems';
+import { deleteItem, editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 const RUN_COUNT = Number(process.env.SERIES_RUN_COUNT ?? 12);
@@ -35,6 +35,10 @@ class SeriesModel {
   toFields({ date, hour, hourCount, person, notes }) {
     const span = buildSpan(date, `${hour}:00`, `${hour + hourCount}:00`);
     return { ...span, notes, assigneeIds: [this.people[person].user.id] };
+  }
+
+  getStored(visit) {
+    return this.stored.find(({ id }) => id === visit.id);
   }
 
   getDate(index) {
@@ -67,7 +71,7 @@ class SeriesModel {
 
   async editOne(visit, name, value) {
     visit.own[name] = value;
-    await editItem(this.manager, await reloadItem(this.manager, visit), this.toFields(visit.own));
+    await editItem(this.manager, this.getStored(visit), this.toFields(visit.own));
   }
 
   async editFollowing(anchor, name, value, overwrite = false) {
@@ -88,7 +92,7 @@ class SeriesModel {
     }
     anchor.own[name] = value;
     const edits = { ...this.toFields(anchor.own), overwrite };
-    await editFollowing(this.manager, await reloadItem(this.manager, anchor), edits);
+    await editFollowing(this.manager, this.getStored(anchor), edits);
   }
 
   overwriteFollowing(anchor, name, value) {
@@ -96,7 +100,7 @@ class SeriesModel {
   }
 
   async deleteOne(visit) {
-    await deleteItem(this.manager, visit);
+    await deleteItem(this.manager, this.getStored(visit));
     Object.assign(visit, { own: undefined, isSkipped: false });
   }
 
@@ -123,15 +127,15 @@ class SeriesModel {
   /** Also learns the ids of new visits, which every later comparison then requires. */
   async expectServerToMatch() {
     this.applyClosures();
-    const stored = await listVisits(this.manager);
+    this.stored = await listVisits(this.manager);
     const booked = this.visits.filter(({ own }) => own !== undefined);
-    const newOnes = stored.filter(({ id }) => !this.visits.some((visit) => visit.id === id));
+    const newOnes = this.stored.filter(({ id }) => !this.visits.some((visit) => visit.id === id));
     const expected = booked.map((visit) => {
       const fields = this.toFields(visit.own);
       visit.id ??= newOnes.find(({ startsAt }) => startsAt === fields.startsAt)?.id;
       return { ...fields, id: visit.id, title: 'Filter change', status: visit.isSkipped ? 'cancelled' : 'planned' };
     });
-    expect(sortBy(stored, ['id'])).toMatchObject(sortBy(expected, ['id']));
+    expect(sortBy(this.stored, ['id'])).toMatchObject(sortBy(expected, ['id']));
     return booked;
   }
 }

@@ -81,7 +81,7 @@ test('Page Down moves a picked-up card to the next day', async ({ server, openCo
 test('a move shows at once and is reverted if saving fails', async ({ server, openConsole }) => {
   const { page } = await openBoard(server, openConsole);
   const heldRoutes = [];
-  await page.route('**/api/appointments/*', (route) => heldRoutes.push(route));
+  await page.route('**/api/bulk-changes', (route) => heldRoutes.push(route));
 
   await getCard(page, 'Luca Bell').dragTo(getButton(page, 'Book Sara Conti on Friday 12 March'));
   await expect(getCard(page, 'Sara Conti')).toBeVisible();
@@ -112,6 +112,7 @@ test('the keyboard moves a card in the Day view and undoes it', async ({ server,
 
   await page.keyboard.press('Control+z');
   await expect.poll(fetchSaved).toMatchObject({ startsAt: '2027-03-10T09:00:00.000Z' });
+  await expect(getCard(page, 'Luca Bell')).toBeFocused();
 });
 
 test('the focus goes from a card to its form and back', async ({ server, openConsole }) => {

@@ -1,6 +1,7 @@
 import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { clientsApi } from '@crewdocket/domain/api/clients';
+import { usersApi } from '@crewdocket/domain/api/users';
 
 import { createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
 import { listVisits } from '@/test/support/series';
@@ -85,6 +86,7 @@ test('saving again after a lost reply and a reload books once', async ({ server,
 test('the details show who has seen and started the job', async ({ server, openConsole }) => {
   const { manager, luca, sara } = await createTeam(server);
   const { id, editedAt } = await createAppointment(manager, [luca, sara]);
+  await manager.request(usersApi.update, { params: { id: sara.user.id }, body: { phone: '07700 900101' } });
   const start = { status: 'in_progress', at: '2027-03-10T08:45:00+01:00' };
   await luca.request(appointmentsApi.markSeen, { params: { id }, body: { editedAt } });
   await luca.request(appointmentsApi.changeStatus, { params: { id }, body: start });
@@ -93,7 +95,7 @@ test('the details show who has seen and started the job', async ({ server, openC
 
   await expect(page.getByRole('list', { name: 'Assignees' }).getByRole('listitem')).toHaveText([
     /Luca Bell.*Started 10 Mar, 08:45.*Seen/,
-    /Sara Conti.*Not started.*Not seen/,
+    /Sara Conti.*Not started.*07700 900101.*Not seen/,
   ]);
   await expectAccessible(page);
 });

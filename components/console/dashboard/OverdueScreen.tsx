@@ -25,8 +25,9 @@ function renderOverdueWork({ overdueAppointmentCount, overdueActivityCount }: Da
           message="Work appears here when it is unfinished after its end or due time."
         />
       )}
-      {overdueAppointmentCount > 0 && <WorkTable type="appointments" filter={OVERDUE_FILTER} />}
-      {overdueActivityCount > 0 && <WorkTable type="activities" filter={OVERDUE_FILTER} />}
+      {/* Work becomes overdue with no event, so a new count reloads its table. */}
+      {overdueAppointmentCount > 0 && <WorkTable key={`appointments ${overdueAppointmentCount}`} type="appointments" filter={OVERDUE_FILTER} />}
+      {overdueActivityCount > 0 && <WorkTable key={`activities ${overdueActivityCount}`} type="activities" filter={OVERDUE_FILTER} />}
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { union } from 'es-toolkit/array/union';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import {
   useController,
@@ -8,6 +9,7 @@ import {
 } from 'react-hook-form';
 
 import { SelectField } from '@/components/ui/SelectField';
+import { formatTimeZone } from '@/lib/console/timeZoneNames';
 
 interface TimeZoneFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -16,8 +18,9 @@ interface TimeZoneFieldProps<Values extends FieldValues, Output> {
 
 function listTimeZoneOptions(selectedZone: string) {
   // The browser's list omits aliases, such as "UTC", that another browser may have stored.
-  const zones = union(Intl.supportedValuesOf('timeZone'), [selectedZone]).sort();
-  return zones.map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }));
+  const zones = [selectedZone, ...Intl.supportedValuesOf('timeZone')];
+  const options = zones.map((zone) => ({ value: zone, label: formatTimeZone(zone) }));
+  return sortBy(uniqBy(options, ({ label }) => label), ['label']);
 }
 
 /** For the console only: Hermes has no `Intl.supportedValuesOf`. */

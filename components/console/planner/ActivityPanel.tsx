@@ -1,5 +1,6 @@
 import { PendingPanel } from '@/components/console/PendingPanel';
 import { useAccount } from '@/contexts/AccountContext';
+import { useCopiedValues } from '@/hooks/console/planner/useCopiedValues';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useActivity } from '@/hooks/console/planner/workQueries';
 import { useUsers } from '@/hooks/console/users';
@@ -30,13 +31,15 @@ function NewActivityPanel() {
 
 function SavedActivityPanel({ id }: { id: string }) {
   const { timeZone } = useAccount().company;
+  const { copyValues, isReady } = useCopiedValues();
   return (
     <SavedItemPanel
+      isFormReady={isReady}
       title="Activity"
       query={useActivity(id)}
       renderDetails={(activity) => <ActivityDetails activity={activity} />}
       renderForm={(source, formProps) => (
-        <ActivityForm {...formProps} newValues={toActivityFormValues(source, timeZone)} />
+        <ActivityForm {...formProps} newValues={copyValues(toActivityFormValues(source, timeZone))} />
       )}
     />
   );

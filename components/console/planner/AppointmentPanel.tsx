@@ -2,13 +2,14 @@ import { PendingPanel } from '@/components/console/PendingPanel';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClient } from '@/hooks/console/clients';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
-import { useAppointment } from '@/hooks/console/planner/workQueries';
+import { useCopiedValues } from '@/hooks/console/planner/useCopiedValues';
+import { useAppointment, useSeriesSummary } from '@/hooks/console/planner/workQueries';
 import { useProjects } from '@/hooks/console/projects';
 import { useUsers } from '@/hooks/console/users';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import {
   createNewAppointmentValues,
-  toAppointmentFormValues,
+  copyAppointmentValues,
 } from '@/lib/console/planner/appointmentForm';
 import { getDefaultInstant } from '@/lib/console/planner/defaultTimes';
 import { getDefaultAssigneeIds } from '@/lib/console/planner/workForm';
@@ -44,13 +45,23 @@ function NewAppointmentPanel() {
 
 function SavedAppointmentPanel({ id }: { id: string }) {
   const { timeZone } = useAccount().company;
+  const { params, closePanel } = usePlannerParams();
+  const { copyValues, isReady } = useCopiedValues();
+  const appointment = useAppointment(id);
+  const series = useSeriesSummary({ id, seriesId: appointment.data?.seriesId ?? null });
+  const isRuleReady = !series.isEnabled || (series.data !== undefined && series.isFetchedAfterMount);
+  if (params.mode !== undefined && series.isLoadingError) {
+    return <PendingPanel title="Appointment" query={series} onClose={closePanel} />;
+  }
+
   return (
     <SavedItemPanel
+      isFormReady={isReady && isRuleReady}
       title="Appointment"
-      query={useAppointment(id)}
+      query={appointment}
       renderDetails={(appointment) => <AppointmentDetails appointment={appointment} />}
       renderForm={(source, formProps) => (
-        <AppointmentForm {...formProps} newValues={toAppointmentFormValues(source, timeZone)} />
+        <AppointmentForm {...formProps} series={series.data} newValues={copyValues(copyAppointmentValues(source, timeZone, series.data))} />
       )}
     />
   );

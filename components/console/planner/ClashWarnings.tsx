@@ -1,37 +1,25 @@
-import { formatCount } from '@crewdocket/domain/format';
-import type { Booking } from '@crewdocket/domain/rules/clashes';
+import type { PlannedSpan } from '@crewdocket/domain/rules/availability';
+import type { Conflict } from '@crewdocket/domain/schemas/availability';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useClashes } from '@/hooks/console/planner/workQueries';
+import { useConflicts } from '@/hooks/console/planner/workQueries';
+import { useUsers } from '@/hooks/console/users';
+import { describeConflict, filterConflicts } from '@/lib/console/planner/conflictText';
+import { getPersonName } from '@/lib/console/planner/timeOffText';
 
-function AssigneeClashWarning({ assigneeId, booking }: { assigneeId: string; booking: Booking }) {
+export function ConflictBanners({ conflicts, isSeries }: { conflicts: Conflict[]; isSeries: boolean }) {
   const formatter = useFormatter();
-  const [clash, ...otherClashes] = useClashes(assigneeId, booking);
-  const assignee = clash?.assignees.find(({ userId }) => userId === assigneeId);
-  if (clash === undefined || assignee === undefined) {
-    return null;
-  }
-
-  const job = clash.client === '' ? clash.title : `${clash.title} at ${clash.client}`;
-  const times = formatter.formatTimeSpan(clash.startsAt, clash.endsAt, { showDay: false });
-  return (
-    <Banner>
-      {assignee.displayName} already has {job}, {times}
-      {otherClashes.length > 0 && `, and ${formatCount(otherClashes.length, 'other job')}`}.
+  const { data: users } = useUsers();
+  return conflicts.map((conflict) => (
+    <Banner key={`${conflict.kind} ${conflict.userId}`}>
+      {describeConflict(conflict, { personName: getPersonName(conflict.userId, users), isSeries }, formatter)}
     </Banner>
-  );
+  ));
 }
 
-/** One warning for each assignee whom `booking` books twice. Saving stays allowed. */
-export function ClashWarnings({
-  assigneeIds,
-  booking,
-}: {
-  assigneeIds: string[];
-  booking: Booking;
-}) {
-  return assigneeIds.map((id) => (
-    <AssigneeClashWarning key={id} assigneeId={id} booking={booking} />
-  ));
+/** Warns of a closed day, and of each assignee who is busy or away. Saving stays allowed. */
+export function ClashWarnings({ appointment }: { appointment: PlannedSpan & { assigneeIds: string[] } }) {
+  const conflicts = filterConflicts(useConflicts(appointment), appointment.assigneeIds);
+  return <ConflictBanners conflicts={conflicts} isSeries={false} />;
 }

@@ -1,29 +1,53 @@
+import { StyleSheet } from 'react-native';
+
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { Column } from '@/components/ui/Layout';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
-import type { PlannerParams } from '@/lib/console/planner/plannerParams';
+import { useUndoShortcut } from '@/hooks/console/planner/useUndoShortcut';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { ActivityPanel } from './ActivityPanel';
 import { AppointmentPanel } from './AppointmentPanel';
 import { PlannerBoard } from './board/PlannerBoard';
+import { LeaverCoverPanel, TimeOffCoverPanel } from './cover/coverPanels';
 import { PlannerList } from './PlannerList';
 import { PlannerToolbar } from './PlannerToolbar';
+import { TimeOffPanel } from './timeOff/TimeOffPanel';
 
-function renderPanel({ appointment, activity }: PlannerParams, key: string) {
+function renderPanel({ params, panelKey, closePanel }: ReturnType<typeof usePlannerParams>) {
+  const { appointment, activity, timeOff, cover, leaver } = params;
   if (appointment !== undefined) {
-    return <AppointmentPanel key={key} id={appointment} />;
+    return <AppointmentPanel key={panelKey} id={appointment} />;
   }
-  return activity === undefined ? undefined : <ActivityPanel key={key} id={activity} />;
+  if (activity !== undefined) {
+    return <ActivityPanel key={panelKey} id={activity} />;
+  }
+  if (timeOff !== undefined) {
+    return <TimeOffPanel key={timeOff} id={timeOff} />;
+  }
+  if (cover !== undefined) {
+    return <TimeOffCoverPanel key={cover} timeOffId={cover} onClose={closePanel} />;
+  }
+  return leaver && <LeaverCoverPanel key={leaver} userId={leaver} onClose={closePanel} />;
 }
 
 export function PlannerScreen() {
-  const { params, panelKey } = usePlannerParams();
-  const { view } = params;
-  const panel = renderPanel(params, panelKey);
+  const plannerParams = usePlannerParams();
+  const isWide = useBreakpoint() === 'wide';
+  const { view } = plannerParams.params;
+  const panel = renderPanel(plannerParams);
+  const isBoard = view !== 'list';
+  useUndoShortcut();
 
   return (
-    <ConsolePage title="Planner" scrollable={view === 'list'} panel={panel}>
-      <PlannerToolbar isPanelOpen={panel !== undefined} />
-      {view === 'list' ? <PlannerList /> : <PlannerBoard view={view} />}
+    <ConsolePage title="Planner" scrollable={!isBoard} panel={panel}>
+      <Column fill={isBoard} gap={12} style={isWide && styles.wideContent}>
+        <PlannerToolbar isPanelOpen={panel !== undefined} />
+        {isBoard ? <PlannerBoard view={view} /> : <PlannerList />}
+      </Column>
     </ConsolePage>
   );
 }
+
+// Narrower margins than other pages have, so that eight people fit on a laptop's screen.
+const styles = StyleSheet.create({ wideContent: { margin: -8 } });

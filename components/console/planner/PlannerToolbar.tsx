@@ -9,6 +9,8 @@ import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { getPeriodDates } from '@/lib/console/planner/boardPeriod';
 import { EMPTY_LIST_FILTERS, type PlannerParams } from '@/lib/console/planner/plannerParams';
 
 import { PeriodNavigation } from './PeriodNavigation';
@@ -20,6 +22,7 @@ const VIEW_OPTIONS: Option<PlannerParams['view']>[] = [
 ];
 
 const TYPE_OPTIONS: Option<PlannerParams['type']>[] = [
+  { value: 'all', label: 'All' },
   { value: 'appointments', label: 'Appointments' },
   { value: 'activities', label: 'Activities' },
 ];
@@ -27,16 +30,18 @@ const TYPE_OPTIONS: Option<PlannerParams['type']>[] = [
 export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
   const guardLeave = useLeaveGuard();
   const { params, pushParams, openPanel } = usePlannerParams();
+  const small = useBreakpoint() === 'narrow';
   const { view, date } = params;
   const { weekStartsOn } = useAccount().company;
-  const openNewItem = (type: WorkItemType) => guardLeave(() => openPanel({ [type]: 'new' }));
+  const openNewItem = (type: WorkItemType | 'timeOff') => guardLeave(() => openPanel({ [type]: 'new' }));
 
   function changeView(newView: PlannerParams['view']): void {
     if (newView !== view) {
       pushParams({
         ...EMPTY_LIST_FILTERS,
         view: newView,
-        ...(newView === 'list' && { from: date }),
+        // The List begins where the board did.
+        ...(view !== 'list' && newView === 'list' && { from: getPeriodDates({ view, date, weekStartsOn }).firstDate }),
       });
     }
   }
@@ -61,9 +66,10 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
       <SearchFilter label="Search the planner" minWidth={140} />
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={changeView} />
       {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
-      <Row style={isPanelOpen && styles.hidden}>
-        <Button label="New activity" variant="secondary" onPress={() => openNewItem('activity')} />
-        <Button label="New appointment" icon="plus" onPress={() => openNewItem('appointment')} />
+      <Row wrap style={isPanelOpen && styles.hidden}>
+        <Button small={small} label="Time off" variant="secondary" onPress={() => openNewItem('timeOff')} />
+        <Button small={small} label="New activity" variant="secondary" onPress={() => openNewItem('activity')} />
+        <Button small={small} label="New appointment" icon={small ? undefined : 'plus'} onPress={() => openNewItem('appointment')} />
       </Row>
     </Row>
   );

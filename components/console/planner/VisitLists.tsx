@@ -26,7 +26,7 @@ export function VisitLists({ filter }: { filter: { clientId: string } | { projec
       <SectionTitle>Earlier</SectionTitle>
       <WorkTable
         type="appointments"
-        filter={{ ...filter, to: today.from, order: 'desc' }}
+        filter={{ ...filter, endsBy: today.from, order: 'desc' }}
         emptyView={<AppText color="muted">No earlier visits.</AppText>}
       />
     </Column>

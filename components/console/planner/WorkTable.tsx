@@ -10,6 +10,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { EmptyView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useWorkSelection } from '@/hooks/console/planner/useWorkSelection';
 import {
   useActivityList,
   useAppointmentList,
@@ -19,10 +20,14 @@ import {
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
+import { BulkActionBar } from './list/BulkActionBar';
+import { buildSelectionColumn } from './list/selectionColumn';
 import { buildWorkColumns } from './workColumns';
 
 interface TableOptions {
   selectedId?: string;
+  /** Adds tick boxes and the actions for several items at once. */
+  selectable?: boolean;
   emptyView?: ReactNode;
   /** By default a row opens its item in the planner. */
   onOpen?: (item: WorkItem) => void;
@@ -36,12 +41,14 @@ function PagedTable({
   type,
   query,
   selectedId,
+  selectable,
   emptyView,
   onOpen,
 }: WorkTableProps & { query: UseInfiniteQueryResult<WorkItem[]> }) {
   const openPage = useOpenPage();
   const { timeZone } = useAccount().company;
   const columns = buildWorkColumns(type, useFormatter(), useCurrentTime());
+  const selection = useWorkSelection(query);
 
   function openInPlanner(item: WorkItem): void {
     const date = toCalendarDate(getScheduledAt(item), timeZone);
@@ -63,9 +70,10 @@ function PagedTable({
     }
     return (
       <>
+        {selectable && <BulkActionBar selection={selection} subject={type} />}
         <RecordTable
           label={type === 'activities' ? 'Activities' : 'Appointments'}
-          columns={columns}
+          columns={selectable ? [buildSelectionColumn(selection, type), ...columns] : columns}
           items={items}
           selectedId={selectedId}
           rowAction={{ getLabel: ({ title }) => `Open ${title}`, onPress: onOpen ?? openInPlanner }}
@@ -78,12 +86,13 @@ function PagedTable({
   return <QueryView query={query}>{renderItems}</QueryView>;
 }
 
+// The key drops the ticks when the filter changes.
 function AppointmentTable(props: AppointmentTableProps) {
-  return <PagedTable {...props} query={useAppointmentList(props.filter)} />;
+  return <PagedTable key={JSON.stringify(props.filter)} {...props} query={useAppointmentList(props.filter)} />;
 }
 
 function ActivityTable(props: ActivityTableProps) {
-  return <PagedTable {...props} query={useActivityList(props.filter)} />;
+  return <PagedTable key={JSON.stringify(props.filter)} {...props} query={useActivityList(props.filter)} />;
 }
 
 /** Appointments or activities, filtered and paged on the server. */

@@ -6,6 +6,7 @@ import { TitleCell } from '@/components/console/tableCells';
 import { AppText } from '@/components/ui/AppText';
 import { PriorityTag, StatusChip } from '@/components/ui/StatusChip';
 import {
+  formatTimeOfDay,
   getDisplayedStatus,
   getItemSubtitle,
   isAppointment,
@@ -18,12 +19,6 @@ const PRIORITY_COLUMN: TableColumn<WorkItem> = {
   minTableWidth: 720,
   renderCell: (item) => !isAppointment(item) && <PriorityTag priority={item.priority} />,
 };
-
-function formatTimeOfDay(item: WorkItem, formatter: Formatter): string {
-  return isAppointment(item)
-    ? formatter.formatTimeSpan(item.startsAt, item.endsAt, { showDay: false })
-    : formatter.formatInstant(item.dueAt, 'time');
-}
 
 export function buildWorkColumns(
   type: 'appointments' | 'activities',

@@ -2,7 +2,6 @@ import type { Project } from '@crewdocket/domain/schemas/project';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { VisitLists } from '@/components/console/planner/VisitLists';
-import { WorkTable } from '@/components/console/planner/WorkTable';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
 import { ReportsTable } from '@/components/console/reports/ReportsTable';
@@ -11,11 +10,13 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useProject } from '@/hooks/console/projects';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 
+import { ProjectActivities } from './ProjectActivities';
 import { ProjectFormPanel } from './ProjectFormPanel';
 import { ProjectHeader } from './ProjectHeader';
 
-function ProjectTabs({ projectId }: { projectId: string }) {
-  const activities = <WorkTable type="activities" filter={{ projectId, order: 'desc' }} />;
+function ProjectTabs({ project }: { project: Project }) {
+  const projectId = project.id;
+  const activities = <ProjectActivities project={project} />;
   const history = (
     <Card>
       <RecordHistory recordType="project" recordId={projectId} />
@@ -42,7 +43,7 @@ export function ProjectScreen() {
     return (
       <>
         <ProjectHeader project={project} onEdit={() => pushParams({ edit: 'true' })} />
-        <ProjectTabs projectId={project.id} />
+        <ProjectTabs project={project} />
       </>
     );
   }

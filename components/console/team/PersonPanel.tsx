@@ -11,6 +11,7 @@ import { ROLE_LABELS } from '@/lib/console/team/team';
 import { ActivationButton } from './ActivationButton';
 import { FutureWorkSection } from './FutureWorkSection';
 import { PersonStatusChip } from './PersonStatusChip';
+import { PhoneNumberButton } from './PhoneNumberButton';
 import { RenameButton } from './RenameButton';
 import { ResetCodeSection } from './ResetCodeSection';
 
@@ -31,12 +32,14 @@ export function PersonPanel({ user, allUsers, onClose }: PersonPanelProps) {
         details={[
           { icon: 'activity', label: 'Status', value: <PersonStatusChip user={user} /> },
           { icon: 'user', label: 'Username', value: user.username },
+          { icon: 'phone', label: 'Phone', value: user.phone },
           { icon: 'mail', label: 'E-mail', value: user.email },
           { icon: 'calendar', label: 'Joined', value: formatInstant(user.createdAt, 'date') },
         ]}
       />
       <Row wrap>
         <RenameButton small user={user} />
+        <PhoneNumberButton user={user} />
         {!isCurrentUser && <ActivationButton user={user} />}
       </Row>
       <Divider />

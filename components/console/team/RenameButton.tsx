@@ -5,12 +5,12 @@ import { useState } from 'react';
 import { FormDialog } from '@/components/shared/form/FormDialog';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Button } from '@/components/ui/Button';
-import { useRenameUser } from '@/hooks/console/team';
+import { useUpdateUser } from '@/hooks/console/team';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/lib/toasts';
 
 function RenameDialog({ user, onClose }: { user: User; onClose: () => void }) {
-  const renameUser = useRenameUser();
+  const renameUser = useUpdateUser();
   const form = useValidatedForm({
     schema: userUpdateSchema,
     defaultValues: { displayName: user.displayName },

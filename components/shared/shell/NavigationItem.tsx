@@ -15,24 +15,27 @@ const LABEL_COLORS = {
 interface NavigationItemProps extends Omit<TouchableProps, 'children'> {
   icon: IconName;
   label: string;
+  /** Keeps `label` as the accessible name only. */
+  iconOnly?: boolean;
   variant: keyof typeof LABEL_COLORS;
 }
 
-export function NavigationItem({ icon, label, variant, ...touchableProps }: NavigationItemProps) {
+export function NavigationItem({ icon, label, iconOnly, variant, ...touchableProps }: NavigationItemProps) {
   const color = LABEL_COLORS[variant];
   const isActive = variant === 'active';
   return (
     <Touchable
       {...touchableProps}
+      aria-label={iconOnly ? label : undefined}
       aria-current={isActive ? 'page' : undefined}
       style={[styles.row, styles[variant]]}
       hoverStyle={styles.active}
     >
       <Icon name={icon} size={18} color={color} />
-      <AppText weight="semibold" color={color} style={styles.label}>
+      {!iconOnly && <AppText weight="semibold" color={color} style={styles.label}>
         {label}
-      </AppText>
-      {isActive && <Icon name="chevron-right" color={color} />}
+      </AppText>}
+      {isActive && !iconOnly && <Icon name="chevron-right" color={color} />}
     </Touchable>
   );
 }

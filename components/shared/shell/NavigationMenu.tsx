@@ -12,7 +12,7 @@ import { NavigationItem } from './NavigationItem';
 
 const DRAWER_WIDTH = 288;
 
-interface NavigationMenuProps {
+export interface NavigationMenuProps {
   isLive: boolean;
   onSignOut: () => void;
   /** One NavigationItem per destination. */

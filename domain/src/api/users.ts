@@ -25,7 +25,7 @@ export const usersApi = {
     method: 'PATCH',
     path: '/users/:id',
     access: 'console',
-    summary: 'Rename a person',
+    summary: "Edit a person's name or phone number",
     params: idParamsSchema,
     body: userUpdateSchema,
     response: userSchema,

@@ -6,6 +6,7 @@ import {
   createTextSchema,
   storedIdSchema,
   instantSchema,
+  optionalNameSchema,
 } from './primitives';
 
 export const USER_ROLES = ['manager', 'staff'] as const;
@@ -49,5 +50,6 @@ export const newPasswordSchema = createTextSchema(LIMITS.passwordLength)
   .refine((value) => /\p{L}/u.test(value) && /\d/.test(value), 'Use both letters and digits');
 
 export const userUpdateSchema = z.object({
-  displayName: createRequiredNameSchema('Enter a name'),
+  displayName: createRequiredNameSchema('Enter a name').optional(),
+  phone: optionalNameSchema.optional(),
 });

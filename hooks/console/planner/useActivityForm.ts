@@ -6,9 +6,12 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
 import {
   createActivityFormSchema,
+  mergeActivityValues,
   toActivityFormValues,
   type ActivityFormValues,
 } from '@/lib/console/planner/activityForm';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { quoteDateTime } from '@/lib/console/planner/workForm';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
@@ -17,6 +20,7 @@ import { useCreateActivity, useUpdateActivity } from './workMutations';
 
 export function useActivityForm(record: Activity | undefined, newValues: ActivityFormValues) {
   const api = useApi();
+  const formatter = useFormatter();
   const { timeZone } = useAccount().company;
   const { panelKey, showSavedItem } = usePlannerParams();
   const createActivity = useCreateActivity();
@@ -32,7 +36,9 @@ export function useActivityForm(record: Activity | undefined, newValues: Activit
     },
     toFormValues: (activity) => toActivityFormValues(activity, timeZone),
     textFieldLabels: { title: 'Title', description: 'Description' },
-    updateRecord: (id, body) => updateActivity.mutateAsync({ params: { id }, body }),
+    quoteValues: ({ dueAt, appointment }) => ({ ...quoteDateTime('Due', dueAt, formatter), Appointment: appointment.text }),
+    mergeValues: mergeActivityValues,
+    updateRecord: (id, edits, { status }) => updateActivity.mutateAsync({ params: { id }, body: { ...edits, expectedStatus: status } }),
     onSaved: (activity) => {
       showToast('Activity saved');
       showSavedItem(activity);

@@ -1,6 +1,8 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { attachCoordinates } from '@crewdocket/domain/rules/coordinates';
-import type { Appointment, AppointmentUpdate } from '@crewdocket/domain/schemas/appointment';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { SeriesSummary, SeriesUpdate } from '@crewdocket/domain/schemas/series';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -12,13 +14,15 @@ import {
   type AppointmentFormValues,
   type BookingInput,
 } from '@/lib/console/planner/appointmentForm';
-import type { SeriesScope } from '@/lib/console/planner/repeatForm';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { mergeAppointmentValues, quoteAppointmentValues } from '@/lib/console/planner/appointmentMerge';
 import { saveNewClient } from '@/lib/console/planner/saveNewClient';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
 import { usePlannerParams } from './usePlannerParams';
-import { useCreateBooking, useUpdateAppointment, useUpdateFollowingVisits } from './workMutations';
+import { useSeriesUpdate } from './useSeriesUpdate';
+import { useCreateBooking, useUpdateAppointment } from './workMutations';
 
 export type AppointmentFormState = UseFormReturn<AppointmentFormValues, unknown, BookingInput>;
 
@@ -30,24 +34,33 @@ const TEXT_FIELD_LABELS = {
   notes: 'Notes',
 };
 
+/** An untouched rule is not sent, so that it cannot undo another manager's change of the series. */
+export function keepsStoredRule({ getValues, formState }: AppointmentFormState): boolean {
+  return getValues('scope') !== null && isEqual(getValues('repeat'), formState.defaultValues?.repeat);
+}
+
 export function useAppointmentForm(
   record: Appointment | undefined,
   newValues: AppointmentFormValues,
+  series: SeriesSummary | undefined,
 ) {
+  const formatter = useFormatter();
   const api = useApi();
   const { timeZone } = useAccount().company;
   const { panelKey, showSavedItem } = usePlannerParams();
   const createBooking = useCreateBooking();
   const updateAppointment = useUpdateAppointment();
-  const updateFollowingVisits = useUpdateFollowingVisits();
-  const [scope, setScope] = useState<SeriesScope>('single');
+  const { updateSeries, overwriteQuestion } = useSeriesUpdate();
+  const [initialSeries] = useState(record && series);
 
   const recordForm = useRecordForm({
     name: `appointment.${panelKey}`,
     schema: useMemo(() => createAppointmentFormSchema(timeZone), [timeZone]),
-    fetchRecord: (id) => api.request(appointmentsApi.get, { params: { id } }),
+    fetchRecord: (id: string) => api.request(appointmentsApi.get, { params: { id } }),
     source: record ?? { initialValues: newValues, createRecord: createBooking.mutateAsync },
-    toFormValues: (appointment) => toAppointmentFormValues(appointment, timeZone),
+    toFormValues: (appointment) => toAppointmentFormValues(appointment, timeZone, initialSeries),
+    mergeValues: mergeAppointmentValues,
+    quoteValues: (values) => quoteAppointmentValues(values, formatter),
     textFieldLabels: TEXT_FIELD_LABELS,
     prepareSave: (fields, { client }) => saveNewClient(api, client.newClientId, fields),
     completeEdits: attachCoordinates,
@@ -59,15 +72,16 @@ export function useAppointmentForm(
   });
 
   function isSavingSeries(): boolean {
-    return scope === 'following' || recordForm.form.getValues('repeat.unit') !== '';
+    const { scope, repeat } = recordForm.form.getValues();
+    return scope !== 'single' && repeat.unit !== '';
   }
 
-  async function updateRecord(id: string, body: AppointmentUpdate): Promise<Appointment> {
-    const input = { params: { id }, body };
+  function updateRecord(id: string, { repeat, ...edits }: SeriesUpdate, base: Appointment): Promise<Appointment | undefined> {
+    const body = { ...edits, expectedStatus: base.status };
     return isSavingSeries()
-      ? (await updateFollowingVisits.mutateAsync(input)).appointment
-      : updateAppointment.mutateAsync(input);
+      ? updateSeries(id, keepsStoredRule(recordForm.form) ? body : { ...body, repeat })
+      : updateAppointment.mutateAsync({ params: { id }, body });
   }
 
-  return { ...recordForm, scope, setScope };
+  return { ...recordForm, overwriteQuestion };
 }

@@ -1,6 +1,8 @@
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { useState, type FocusEvent, type KeyboardEvent, type MouseEvent } from 'react';
+import type { KeyboardEvent, MouseEvent } from 'react';
+import type { Commitment } from '@crewdocket/domain/schemas/availability';
+import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 
 import {
   ARROW_DIRECTIONS,
@@ -24,6 +26,7 @@ import { usePointerMove } from './usePointerMove';
 
 export interface BoardActions {
   onOpen: (item: WorkItem) => void;
+  onOpenTimeOff: (timeOff: TimeOff) => void;
   onBook: (slot: { personId: string; startsAt: string }) => void;
   onMove: (result: MoveResult) => void;
   /** Follows a card that was moved off the board. */
@@ -31,13 +34,12 @@ export interface BoardActions {
 }
 
 /** Turns the pointer and keyboard events of the whole board into `actions`. */
-export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: BoardActions) {
+export function useBoardInput(layout: BoardLayout, rows: BoardRow[], commitments: Commitment[], actions: BoardActions) {
   const pointer = usePointerMove(layout, rows, completeMove);
   const keyboard = useKeyboardMove(layout, rows, completeMove);
-  const [focusedPersonId, setFocusedPersonId] = useState<string>();
 
   function completeMove(move: BoardMove): void {
-    const result = resolveMove(move, layout);
+    const result = resolveMove(move, layout, commitments);
     if (!isEqual(getMovableFields(result.before), getMovableFields(result.after))) {
       actions.onMove(result);
     }
@@ -46,10 +48,12 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
     }
   }
 
-  function activateTarget({ row, card, columnIndex }: BoardTarget): void {
+  function activateTarget({ row, card, absence, columnIndex }: BoardTarget): void {
     const column = layout.columns[columnIndex];
     if (card !== undefined) {
       actions.onOpen(card.item);
+    } else if (absence !== undefined) {
+      actions.onOpenTimeOff(absence.timeOff);
     } else if (column !== undefined && row.isAssignable) {
       const startsAt = layout.getSlotStart({ column, items: row.items }, new Date());
       actions.onBook({ personId: row.personId, startsAt });
@@ -95,14 +99,11 @@ export function useBoardInput(layout: BoardLayout, rows: BoardRow[], actions: Bo
   const gridHandlers = {
     onClick: handleClick,
     onKeyDown: keyboard.move ? keyboard.handleKeyDown : handleKeyDown,
-    onFocus: ({ target }: FocusEvent) =>
-      setFocusedPersonId(findBoardTarget(target, rows)?.row.personId),
+    onPointerDown: pointer.handlePointerDown,
     onBlur: keyboard.cancelMove,
   };
   return {
     gridHandlers,
-    focusedPersonId,
-    dragHandlers: pointer.dragHandlers,
     move: pointer.move ?? keyboard.move,
     isKeyboardMove: keyboard.move !== undefined,
   };

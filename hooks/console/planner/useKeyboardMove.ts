@@ -1,16 +1,18 @@
 import { useState, type KeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
 
-import { ARROW_DIRECTIONS, focusCard, type Direction } from '@/lib/console/planner/boardElements';
+import { ARROW_DIRECTIONS, findCardElement, type Direction } from '@/lib/console/planner/boardElements';
 import type { BoardCard, BoardLayout } from '@/lib/console/planner/boardLayout';
 import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
+import { isAppointment } from '@/lib/console/planner/workItem';
 
 const PERIOD_COUNTS: Partial<Record<string, number>> = { PageUp: -1, PageDown: 1 };
 
 /**
  * Once a card is picked up, the arrow keys move it, Space or Enter drops it and Escape cancels.
- * Page Up and Page Down drop it in the previous or next period.
+ * Page Up and Page Down drop it in the previous or next period. In the Day view, the arrow keys
+ * with Shift move its end.
  */
 export function useKeyboardMove(
   layout: BoardLayout,
@@ -24,11 +26,14 @@ export function useKeyboardMove(
     setMove({ card, sourceRow: row, targetRow: row, stepCount: 0 });
   }
 
-  function stepMove(current: BoardMove, { x, y }: Direction): void {
+  function stepMove(current: BoardMove, { x, y }: Direction, isShiftHeld: boolean): void {
+    const isResizing = isShiftHeld && layout.view === 'day' && isAppointment(current.card.item);
+    const edge = isResizing ? 'end' : undefined;
+    const stepCount = (edge === current.edge ? current.stepCount : 0) + x;
     const eligibleRows = rows.filter((row) => canReceive(row, current));
     const index = eligibleRows.findIndex(({ personId }) => personId === current.targetRow.personId);
     const row = eligibleRows[index + y] ?? current.targetRow;
-    setMove(retargetMove(current, { row, stepCount: current.stepCount + x }, layout));
+    setMove(retargetMove({ ...current, edge }, { row, stepCount }, layout));
   }
 
   function dropCard(current: BoardMove, board: HTMLElement): void {
@@ -37,7 +42,7 @@ export function useKeyboardMove(
       cancelMove();
       onDrop(current);
     });
-    focusCard(board, current.targetRow.personId, current.card.item.id);
+    findCardElement(board, current.card.item.id, current.targetRow.personId)?.focus();
   }
 
   function handleKeyDown(event: KeyboardEvent<HTMLElement>): void {
@@ -48,7 +53,7 @@ export function useKeyboardMove(
     }
     event.preventDefault();
     if (direction !== undefined) {
-      stepMove(move, direction);
+      stepMove(move, direction, event.shiftKey);
     } else if (event.key === ' ' || event.key === 'Enter') {
       dropCard(move, event.currentTarget);
     } else if (periodCount !== undefined) {

@@ -1,24 +1,35 @@
 import { createApiError, hasErrorCode } from '@crewdocket/domain/errors';
 import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
-import { useMutation } from '@tanstack/react-query';
+import type { BulkResult } from '@crewdocket/domain/schemas/bulkChange';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { omit } from 'es-toolkit/object/omit';
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useFormatter } from '@/contexts/FormatterContext';
-import {
-  describeDestination,
-  getMovableFields,
-  type MoveResult,
-} from '@/lib/console/planner/boardMove';
-import { isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
+import { describeDestination, type MoveResult } from '@/lib/console/planner/boardMove';
+import { buildBulkChange } from '@/lib/console/planner/bulkChanges';
+import { getItemSpan, type WorkItem } from '@/lib/console/planner/workItem';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
-import { useUpdateActivity, useUpdateAppointment } from './workMutations';
+import { useBulkChange } from './useBulkChange';
 
 const STALE_MOVE_MESSAGE = 'Not moved: someone else has just changed this. Check it and try again.';
 
-type Versions = Pick<MoveResult, 'before' | 'after'>;
+/** The request that saves each optimistic item, whose own `revision` is only a prediction. */
+const savesByItem = new WeakMap<WorkItem, Promise<BulkResult>>();
+
+/** Rejects if `item` shows an earlier move that fails. */
+async function getSavedRevision(item: WorkItem): Promise<number> {
+  const result = await savesByItem.get(item);
+  if (result === undefined) {
+    return item.revision;
+  }
+  const saved = result.undo.appointments?.[0] ?? result.undo.activities?.[0];
+  if (saved === undefined) {
+    throw createApiError('stale_revision');
+  }
+  return saved.revision;
+}
 
 /** A moved item stands in for the fetched one until that reaches the same revision. */
 function applyMoves(items: WorkItem[], movedItems: Record<string, WorkItem>): WorkItem[] {
@@ -32,54 +43,37 @@ function applyMoves(items: WorkItem[], movedItems: Record<string, WorkItem>): Wo
 /** Shows a move at once and saves it in the background. A failed move is reverted. */
 export function useOptimisticMoves(fetchedItems: WorkItem[] | undefined) {
   const formatter = useFormatter();
-  const updateAppointment = useUpdateAppointment();
-  const updateActivity = useUpdateActivity();
+  const { sendChange, createUndoAction } = useBulkChange();
   const [movedItems, setMovedItems] = useState<Record<string, WorkItem>>({});
-  const undoRef = useRef<Versions>(undefined);
-  const items = useMemo(
-    () => applyMoves(fetchedItems ?? [], movedItems),
-    [fetchedItems, movedItems],
-  );
+  const items = useMemo(() => applyMoves(fetchedItems ?? [], movedItems), [fetchedItems, movedItems]);
 
-  const { mutate: sendMove } = useMutation({
-    // Moves are sent one at a time, because each depends on the revision that the last produced.
-    scope: { id: 'planner-moves' },
-    mutationFn: ({ before, after }: Versions): Promise<WorkItem> => {
-      const body = { ...getMovableFields(after), revision: before.revision };
-      const update = isAppointment(before) ? updateAppointment : updateActivity;
-      return update.mutateAsync({ params: { id: before.id }, body });
-    },
-    onError: (error, { before }) => {
-      undoRef.current = undefined;
-      setMovedItems((current) => omit(current, [before.id]));
-      const isStale = hasErrorCode(error, 'stale_revision');
-      showErrorToast(isStale ? createApiError('conflict', { message: STALE_MOVE_MESSAGE }) : error);
-    },
-  });
-
-  /** Returns the item as it will be once saved. */
-  function applyMove({ before, after }: Versions, onSuccess: () => void): WorkItem {
-    const moved = { ...after, revision: before.revision + 1 };
-    setMovedItems((current) => ({ ...current, [moved.id]: moved }));
-    sendMove({ before, after }, { onSuccess });
-    return moved;
+  async function sendMove({ before, after }: MoveResult): Promise<BulkResult> {
+    const item = { ...before, revision: await getSavedRevision(before) };
+    return sendChange(buildBulkChange([{ item, span: getItemSpan(after), assigneeIds: after.assigneeIds }]));
   }
 
-  function undoLastMove(): void {
-    const undo = undoRef.current;
-    undoRef.current = undefined;
-    if (undo !== undefined) {
-      applyMove(undo, () => showToast('Move undone'));
-    }
+  function revertMove(id: string, error: unknown): void {
+    setMovedItems((current) => omit(current, [id]));
+    const isStale = hasErrorCode(error, 'stale_revision');
+    showErrorToast(isStale ? createApiError('conflict', { message: STALE_MOVE_MESSAGE }) : error);
   }
 
   function saveMove(result: MoveResult): void {
-    const message = `Moved to ${describeDestination(result, formatter)}`;
-    const moved = applyMove(result, () =>
-      showToast(message, { label: 'Undo', onPress: undoLastMove }),
+    const moved = { ...result.after, revision: result.before.revision + 1 };
+    const save = sendMove(result);
+    const undoAction = createUndoAction(save, 'Move undone');
+    savesByItem.set(moved, save);
+    setMovedItems((current) => ({ ...current, [moved.id]: moved }));
+
+    save.then(
+      ({ conflictCount }) => {
+        // The server also knows the work that is not on this board.
+        const conflictKind = conflictCount > 0 ? (result.conflictKind ?? 'unknown') : undefined;
+        showToast(`Moved to ${describeDestination({ ...result, conflictKind }, formatter)}`, undoAction);
+      },
+      (error: unknown) => revertMove(moved.id, error),
     );
-    undoRef.current = { before: moved, after: result.before };
   }
 
-  return { items, saveMove, undoLastMove };
+  return { items, saveMove };
 }

@@ -8,14 +8,15 @@ import {
   type PanelMode,
   type PlannerParamName,
 } from '@/lib/console/planner/plannerParams';
-import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
+import { getPeriodRange } from '@/lib/console/planner/boardPeriod';
+import { getItemType, isInRange, type WorkItem } from '@/lib/console/planner/workItem';
 
 import { useCurrentTime } from '../../useCurrentTime';
 import { useUrlParams } from '../useUrlParams';
 
 /** The planner's view, filters and open panel, all of which live in the URL. */
 export function usePlannerParams() {
-  const { timeZone } = useAccount().company;
+  const { timeZone, weekStartsOn } = useAccount().company;
   const today = toCalendarDate(useCurrentTime(), timeZone);
   const { params: rawParams, pushParams, replaceParams } = useUrlParams<PlannerParamName>();
   const { date = today, ...params } = plannerParamsSchema.parse(rawParams);
@@ -36,6 +37,14 @@ export function usePlannerParams() {
     openItem: (item: WorkItem, panelMode?: PanelMode) =>
       openPanel({ [getItemType(item)]: item.id, mode: panelMode }),
 
+    /** For a link that names an item but no date: turns the board to the item, unless it is there. */
+    revealItem: (item: WorkItem) => {
+      const { view } = params;
+      const isOffBoard = view !== 'list' && !isInRange(item, getPeriodRange({ view, date, weekStartsOn }, timeZone));
+      if (rawParams.date === undefined && isOffBoard) {
+        replaceParams({ date: getItemDate(item) });
+      }
+    },
     /** Turns the board to `item`. An edit returns to its details, and a new item closes the panel. */
     showSavedItem: (item: WorkItem) => {
       const details = mode === 'edit' && { [getItemType(item)]: item.id };

@@ -1,81 +1,66 @@
-import { useRef, useState, type DragEvent } from 'react';
+import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import { noop } from 'es-toolkit/function/noop';
+import { useEffect, useState, type PointerEvent } from 'react';
 
-import {
-  findBoardTarget,
-  getPointerPosition,
-  readPeriodCount,
-  type BoardTarget,
-} from '@/lib/console/planner/boardElements';
+import { findBoardTarget, findCellAt, getPointerPosition, readCardEdge, readPeriodCount, type BoardTarget } from '@/lib/console/planner/boardElements';
 import type { BoardLayout } from '@/lib/console/planner/boardLayout';
 import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
+import { trackDrag, type Point } from '@/lib/console/planner/pointerDrag';
 
 const DESTINATION_KEYS = ['targetRow', 'stepCount', 'periodCount'] as const;
 
-/** Moves cards with the browser's drag and drop, which also scrolls the board at its edges. */
-export function usePointerMove(
-  layout: BoardLayout,
-  rows: BoardRow[],
-  onDrop: (move: BoardMove) => void,
-) {
+/** Moves a card, or one of its edges, with the mouse or a finger. */
+export function usePointerMove(layout: BoardLayout, rows: BoardRow[], onDrop: (move: BoardMove) => void) {
   const [move, setMove] = useState<BoardMove>();
-  const initialStepRef = useRef(0);
 
-  function getPointerStep(target: BoardTarget, event: DragEvent): number {
-    return Math.floor(getPointerPosition(target, event.clientX) * layout.stepsPerColumn);
+  // A touch can be kept from scrolling only if a blocking listener existed when it began.
+  useEffect(() => {
+    window.addEventListener('touchmove', noop, { passive: false });
+    return () => window.removeEventListener('touchmove', noop);
+  }, []);
+
+  function getPointerStep(target: BoardTarget, { clientX }: Point): number {
+    return Math.floor(getPointerPosition(target, clientX) * layout.stepsPerColumn);
   }
 
-  /** Undefined where the card cannot be dropped. */
-  function getMoveAtPointer(event: DragEvent): BoardMove | undefined {
-    const periodCount = readPeriodCount(event.target);
-    if (move !== undefined && periodCount !== undefined) {
-      return { ...move, targetRow: move.sourceRow, stepCount: 0, periodCount };
+  /** Returns `initialMove`, which changes nothing, where the card cannot be dropped. */
+  function getMoveAt(point: Point, initialMove: BoardMove, initialStep: number): BoardMove {
+    const periodCount = readPeriodCount(point);
+    if (periodCount !== undefined && initialMove.edge === undefined) {
+      return { ...initialMove, periodCount };
     }
+    const target = findBoardTarget(findCellAt(point), rows);
+    if (target === undefined || !canReceive(target.row, initialMove)) {
+      return initialMove;
+    }
+    const stepCount = getPointerStep(target, point) - initialStep;
+    return retargetMove(initialMove, { row: target.row, stepCount }, layout);
+  }
+
+  function showMove(nextMove: BoardMove): void {
+    setMove((current) => (DESTINATION_KEYS.every((key) => nextMove[key] === current?.[key]) ? current : nextMove));
+  }
+
+  function handlePointerDown(event: PointerEvent<HTMLElement>): void {
     const target = findBoardTarget(event.target, rows);
-    if (move === undefined || target === undefined || !canReceive(target.row, move)) {
-      return undefined;
-    }
-    const stepCount = getPointerStep(target, event) - initialStepRef.current;
-    return retargetMove(move, { row: target.row, stepCount }, layout);
-  }
-
-  function handleDragStart(event: DragEvent): void {
-    const target = findBoardTarget(event.target, rows);
-    if (target?.card !== undefined) {
-      event.dataTransfer.effectAllowed = 'move';
-      // Safari starts no drag without data.
-      event.dataTransfer.setData('application/x-crewdocket-item', target.card.item.id);
-      initialStepRef.current = getPointerStep(target, event);
-      setMove({ card: target.card, sourceRow: target.row, targetRow: target.row, stepCount: 0 });
-    }
-  }
-
-  function handleDragOver(event: DragEvent): void {
-    const nextMove = getMoveAtPointer(event);
-    if (nextMove === undefined) {
+    const isMainButton = event.isPrimary && event.button === 0;
+    if (!isMainButton || target?.card === undefined || isClosedStatus(target.card.item.status)) {
       return;
     }
-    event.preventDefault();
-    if (DESTINATION_KEYS.some((key) => nextMove[key] !== move?.[key])) {
-      setMove(nextMove);
-    }
+    const { card, row } = target;
+    const initialMove = { card, edge: readCardEdge(event.target), sourceRow: row, targetRow: row, stepCount: 0 };
+    const initialStep = getPointerStep(target, event);
+    trackDrag(event.nativeEvent, event.currentTarget, {
+      onMove: (point) => showMove(getMoveAt(point, initialMove, initialStep)),
+      onEnd(point) {
+        setMove(undefined);
+        if (point !== undefined) {
+          onDrop(getMoveAt(point, initialMove, initialStep));
+        }
+      },
+    });
   }
 
-  function handleDrop(event: DragEvent): void {
-    const finalMove = getMoveAtPointer(event);
-    if (finalMove !== undefined) {
-      event.preventDefault();
-      setMove(undefined);
-      onDrop(finalMove);
-    }
-  }
-
-  const dragHandlers = {
-    onDragStart: handleDragStart,
-    onDragEnter: handleDragOver,
-    onDragOver: handleDragOver,
-    onDrop: handleDrop,
-    onDragEnd: () => setMove(undefined),
-  };
-  return { move, dragHandlers };
+  return { move, handlePointerDown };
 }

@@ -1,19 +1,23 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 
-/** Calls `onUndo` for Ctrl+Z or Command+Z, unless a text field has the focus. */
-export function useUndoShortcut(onUndo: () => void): void {
-  const handleUndo = useEffectEvent(onUndo);
+let undoAction: (() => void) | undefined;
 
+export function setUndoAction(action: typeof undoAction): void {
+  undoAction = action;
+}
+
+/** Ctrl+Z or Command+Z runs the last undo action set on this page, unless a field has the focus. */
+export function useUndoShortcut(): void {
   useEffect(() => {
     function handleKeyDown(event: KeyboardEvent): void {
       const isShortcut = event.key === 'z' && (event.ctrlKey || event.metaKey) && !event.shiftKey;
       const isTyping = event.target instanceof Element && event.target.matches('input, textarea');
       if (isShortcut && !isTyping) {
         event.preventDefault();
-        handleUndo();
+        undoAction?.();
       }
     }
-
+    setUndoAction(undefined);
     window.addEventListener('keydown', handleKeyDown);
     return () => window.removeEventListener('keydown', handleKeyDown);
   }, []);

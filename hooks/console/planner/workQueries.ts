@@ -2,7 +2,8 @@ import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import type { EndpointInput } from '@crewdocket/domain/api/endpoint';
 import { seriesApi } from '@crewdocket/domain/api/series';
-import { findClashes, type Booking } from '@crewdocket/domain/rules/clashes';
+import { planningApi } from '@crewdocket/domain/api/planning';
+import type { PlannedSpan } from '@crewdocket/domain/rules/availability';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { usePagedList } from '../../useApiList';
@@ -25,8 +26,9 @@ export function useAppointmentList(filter: AppointmentFilter) {
   return usePagedList(appointmentsApi.list, filter, { dependsOn: WORK_DEPENDENCIES });
 }
 
-export function useActivityList(filter: ActivityFilter) {
-  return usePagedList(activitiesApi.list, filter, { dependsOn: WORK_DEPENDENCIES });
+/** Stays idle without a `filter`. */
+export function useActivityList(filter: ActivityFilter | undefined) {
+  return usePagedList(activitiesApi.list, filter ?? {}, { dependsOn: WORK_DEPENDENCIES, enabled: filter !== undefined });
 }
 
 export function useAppointment(id: string) {
@@ -38,7 +40,7 @@ export function useActivity(id: string) {
 }
 
 /** Stays idle for an appointment that does not repeat. */
-export function useSeriesSummary({ id, seriesId }: Appointment) {
+export function useSeriesSummary({ id, seriesId }: Pick<Appointment, 'id' | 'seriesId'>) {
   return useApiQuery(
     seriesApi.getSummary,
     { params: { id } },
@@ -46,11 +48,13 @@ export function useSeriesSummary({ id, seriesId }: Appointment) {
   );
 }
 
-export function useClashes(assigneeId: string, booking: Booking): Appointment[] {
-  const { data = [] } = useAppointmentList({
-    assigneeId,
-    from: booking.startsAt,
-    to: booking.endsAt,
-  });
-  return findClashes(booking, data);
+/** Everyone's conflicts with `span`. Undefined while they load, and without a `span`. */
+export function useConflicts(span: PlannedSpan | undefined) {
+  const { id, startsAt = '', endsAt = '' } = span ?? {};
+  const options = { dependsOn: ['appointment', 'time_off'], enabled: span !== undefined } as const;
+  return useApiQuery(planningApi.listConflicts, { query: { id, startsAt, endsAt } }, options).data?.conflicts;
+}
+
+export function useUnseenRemovals(itemId: string) {
+  return useApiQuery(planningApi.listUnseenRemovals, { query: { itemId } }, { dependsOn: ['appointment', 'activity'] });
 }

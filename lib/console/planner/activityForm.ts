@@ -5,9 +5,11 @@ import {
   type Activity,
   type ActivityInput,
 } from '@crewdocket/domain/schemas/activity';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
-import { createDateTimeSchema, selectedIdSchema } from './workForm';
+import { rebaseEdits } from '../editedFields';
+import { assigneeSearchSchema, createDateTimeSchema, selectedIdSchema } from './workForm';
 
 const appointmentLinkSchema = z
   .object({ id: z.string().nullable(), text: z.string() })
@@ -24,13 +26,14 @@ export function createActivityFormSchema(timeZone: string) {
       title,
       dueAt: createDateTimeSchema(timeZone),
       assigneeIds,
+      assigneeSearch: assigneeSearchSchema,
       priority: z.enum(PRIORITIES),
       projectId: selectedIdSchema,
       appointment: appointmentLinkSchema,
       description,
     })
     .transform(({ appointment, ...fields }): ActivityInput => ({
-      ...fields,
+      ...omit(fields, ['assigneeSearch']),
       appointmentId: appointment.id,
     }));
 }
@@ -45,6 +48,7 @@ export function toActivityFormValues(activity: Activity, timeZone: string): Acti
     title: activity.title,
     dueAt: toLocalDateTime(activity.dueAt, timeZone),
     assigneeIds: activity.assigneeIds,
+    assigneeSearch: '',
     priority: activity.priority,
     projectId: activity.projectId ?? '',
     appointment: appointmentHeading
@@ -52,6 +56,12 @@ export function toActivityFormValues(activity: Activity, timeZone: string): Acti
       : NO_APPOINTMENT,
     description: activity.description,
   };
+}
+
+/** The due date and the due time count as separate values. */
+export function mergeActivityValues(base: ActivityFormValues, edited: ActivityFormValues, latest: ActivityFormValues): ActivityFormValues {
+  const dueAt = rebaseEdits({ ...base.dueAt }, edited.dueAt, latest.dueAt);
+  return { ...rebaseEdits(base, edited, latest), dueAt };
 }
 
 interface NewActivityOptions {
@@ -68,6 +78,7 @@ export function createNewActivityValues(
     title: '',
     dueAt: toLocalDateTime(dueAt, timeZone),
     assigneeIds,
+    assigneeSearch: '',
     priority: 'normal',
     projectId,
     appointment: NO_APPOINTMENT,

@@ -1,15 +1,16 @@
 import { coordinatesTextSchema, formatCoordinates } from '@crewdocket/domain/rules/coordinates';
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
-import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
+import { toCalendarDate, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { appointmentInputSchema, type Appointment } from '@crewdocket/domain/schemas/appointment';
 import { BLANK_CLIENT, type Client } from '@crewdocket/domain/schemas/client';
-import { repeatRuleSchema } from '@crewdocket/domain/schemas/series';
+import { repeatRuleSchema, type SeriesSummary } from '@crewdocket/domain/schemas/series';
 import { millisecondsInHour } from 'date-fns/constants';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
-import { NO_REPEAT, repeatValuesSchema, toRepeatRule } from './repeatForm';
+import { copyRepeatValues, NO_REPEAT, repeatValuesSchema, seriesScopeSchema, toRepeatRule, toRepeatValues } from './repeatForm';
 import { getSiteValues } from './siteValues';
-import { createDateTimeSchema, selectedIdSchema } from './workForm';
+import { assigneeSearchSchema, createDateTimeSchema, selectedIdSchema } from './workForm';
 
 const bookingSchema = appointmentInputSchema.safeExtend({ repeat: repeatRuleSchema.optional() });
 
@@ -32,13 +33,17 @@ export function createAppointmentFormSchema(timeZone: string) {
       endsAt: createDateTimeSchema(timeZone),
       assigneeIds,
       projectId: selectedIdSchema,
-      repeat: repeatValuesSchema.transform(toRepeatRule),
+      assigneeSearch: assigneeSearchSchema,
+      /** Null unless the form edits an appointment of a series. */
+      scope: seriesScopeSchema.nullable(),
+      repeat: repeatValuesSchema,
       clientPhone,
       coordinates: coordinatesTextSchema,
       notes,
     })
-    .transform(({ client, coordinates, ...fields }): BookingInput => ({
-      ...fields,
+    .transform(({ client, coordinates, scope, repeat, ...fields }): BookingInput => ({
+      ...omit(fields, ['assigneeSearch']),
+      repeat: scope === 'single' ? undefined : toRepeatRule(repeat, toCalendarDate(fields.startsAt, timeZone)),
       ...coordinates,
       clientId: client.newClientId ?? client.clientId,
       clientName: client.name,
@@ -51,20 +56,30 @@ export type AppointmentFormValues = z.input<ReturnType<typeof createAppointmentF
 export function toAppointmentFormValues(
   appointment: Appointment,
   timeZone: string,
+  series: SeriesSummary | undefined,
 ): AppointmentFormValues {
+  const startsAt = toLocalDateTime(appointment.startsAt, timeZone);
   return {
     title: appointment.title,
     client: { name: appointment.clientName, clientId: appointment.clientId },
     address: appointment.address,
-    startsAt: toLocalDateTime(appointment.startsAt, timeZone),
+    startsAt,
     endsAt: toLocalDateTime(appointment.endsAt, timeZone),
     assigneeIds: appointment.assigneeIds,
     projectId: appointment.projectId ?? '',
-    repeat: NO_REPEAT,
+    assigneeSearch: '',
+    scope: appointment.seriesId === null ? null : 'single',
+    repeat: series ? toRepeatValues(series, startsAt.date) : NO_REPEAT,
     clientPhone: appointment.clientPhone,
     coordinates: formatCoordinates(appointment),
     notes: appointment.notes,
   };
+}
+
+/** A duplicate repeats like its original. */
+export function copyAppointmentValues(appointment: Appointment, timeZone: string, series: SeriesSummary | undefined): AppointmentFormValues {
+  const values = toAppointmentFormValues(appointment, timeZone, undefined);
+  return { ...values, scope: null, repeat: series ? copyRepeatValues(series, values.startsAt.date) : NO_REPEAT };
 }
 
 interface NewAppointmentOptions {
@@ -86,6 +101,8 @@ export function createNewAppointmentValues(
     endsAt: toLocalDateTime(shiftInstant(startsAt, millisecondsInHour), timeZone),
     assigneeIds,
     projectId,
+    assigneeSearch: '',
+    scope: null,
     repeat: NO_REPEAT,
     notes: '',
   };

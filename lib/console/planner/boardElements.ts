@@ -1,8 +1,10 @@
 // The board has one handler for each event rather than one for each card. These functions map its
 // elements back to data, through the attributes that its components set.
-import type { BoardCard } from './boardLayout';
+import type { BoardAbsence, BoardCard, CardEdge } from './boardLayout';
 import type { BoardRow } from './boardRows';
+import type { Point } from './pointerDrag';
 
+export const CARD_SELECTOR = '[data-item-id]';
 const CELL_SELECTOR = '[role="gridcell"]';
 const CONTROL_SELECTOR = '[role="button"]';
 
@@ -22,11 +24,12 @@ export interface BoardTarget {
   cell: HTMLElement;
   row: BoardRow;
   columnIndex: number;
-  /** Undefined for the free space of the cell. */
+  /** Both are undefined for the free space of the cell. */
   card: BoardCard | undefined;
+  absence: BoardAbsence | undefined;
 }
 
-export function findBoardTarget(element: EventTarget, rows: BoardRow[]): BoardTarget | undefined {
+export function findBoardTarget(element: EventTarget | null, rows: BoardRow[]): BoardTarget | undefined {
   if (!(element instanceof Element)) {
     return undefined;
   }
@@ -36,15 +39,28 @@ export function findBoardTarget(element: EventTarget, rows: BoardRow[]): BoardTa
     return undefined;
   }
   const columnIndex = Number(cell.dataset.columnIndex);
-  const itemId = element.closest<HTMLElement>('[data-item-id]')?.dataset.itemId;
+  const itemId = element.closest<HTMLElement>(CARD_SELECTOR)?.dataset.itemId;
   const card = row.cards.find(
     ({ item, start }) => item.id === itemId && Math.floor(start) === columnIndex,
   );
-  return { cell, row, columnIndex, card };
+  const timeOffId = element.getAttribute('data-time-off-id');
+  const absence = row.absences.find(({ timeOff }) => timeOff.id === timeOffId);
+  return { cell, row, columnIndex, card, absence };
 }
 
-/** Undefined unless `element` is a drop zone. */
-export function readPeriodCount(element: EventTarget): number | undefined {
+export function findCellAt({ clientX, clientY }: Point): Element | null {
+  return document.elementFromPoint(clientX, clientY)?.closest(CELL_SELECTOR) ?? null;
+}
+
+/** Undefined unless `element` is the handle at a card's edge. */
+export function readCardEdge(element: EventTarget): CardEdge | undefined {
+  const edge = element instanceof HTMLElement ? element.dataset.edge : undefined;
+  return edge === 'start' || edge === 'end' ? edge : undefined;
+}
+
+/** Undefined unless a drop zone is at this point. */
+export function readPeriodCount({ clientX, clientY }: Point): number | undefined {
+  const element = document.elementFromPoint(clientX, clientY);
   const periodCount = element instanceof HTMLElement ? element.dataset.periodCount : undefined;
   return periodCount === undefined ? undefined : Number(periodCount);
 }
@@ -63,9 +79,10 @@ export function focusFirstControl(board: HTMLElement): void {
   listControls(board, CELL_SELECTOR)[0]?.focus();
 }
 
-export function focusCard(board: HTMLElement, personId: string, itemId: string): void {
-  const controls = listControls(board, `[data-person-id="${personId}"]`);
-  controls.find(({ dataset }) => dataset.itemId === itemId)?.focus();
+/** Without `personId`, the item's card in any row. */
+export function findCardElement(board: HTMLElement, itemId: string, personId?: string) {
+  const controls = listControls(board, personId ? `[data-person-id="${personId}"]` : CELL_SELECTOR);
+  return controls.find(({ dataset }) => dataset.itemId === itemId);
 }
 
 function isFocused(control: Element): boolean {
@@ -75,7 +92,7 @@ function isFocused(control: Element): boolean {
 /** One control for each cell of the row: the focused one in `cell`, and elsewhere the first. */
 function listRowStops(board: HTMLElement, { cell, row }: BoardTarget): HTMLElement[] {
   return listControls(board, `[data-person-id="${row.personId}"]`).filter((control) =>
-    cell.contains(control) ? isFocused(control) : control.matches(':first-child'),
+    cell.contains(control) ? isFocused(control) : control === control.parentElement?.querySelector(CONTROL_SELECTOR),
   );
 }
 

@@ -1,18 +1,23 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import { findClashes } from '@crewdocket/domain/rules/clashes';
+import { isConflict } from '@crewdocket/domain/rules/availability';
+import type { Commitment } from '@crewdocket/domain/schemas/availability';
 import { clamp } from 'es-toolkit/math/clamp';
 
-import type { BoardCard, BoardExtent, BoardLayout } from './boardLayout';
+import type { BoardExtent, BoardLayout, CardShift } from './boardLayout';
 import type { BoardRow } from './boardRows';
 import { formatItemTime, getItemSpan, isAppointment, type WorkItem } from './workItem';
 
+const CONFLICT_WARNINGS = {
+  busy: 'It clashes with other work.',
+  away: 'Someone on it is away then.',
+  closed: 'The company is closed then.',
+  unknown: 'It clashes with other work, time off or a closed day.',
+};
+
 /** A card that is being moved, by pointer or by keyboard. */
-export interface BoardMove {
-  card: BoardCard;
+export interface BoardMove extends CardShift {
   sourceRow: BoardRow;
   targetRow: BoardRow;
-  /** Negative for a move to an earlier time. */
-  stepCount: number;
   /** 1 for a move to the next week or day, and -1 for the previous one. */
   periodCount?: number;
 }
@@ -22,23 +27,20 @@ export interface MoveResult {
   after: WorkItem;
   personName: string;
   extent: BoardExtent;
-  hasClash: boolean;
+  conflictKind: keyof typeof CONFLICT_WARNINGS | undefined;
 }
 
-/** Limits `stepCount` so that the card stays on the board. */
+/** Limits `stepCount` so that the card stays on the board. An edge stays in its row. */
 export function retargetMove(
-  move: BoardMove,
+  { card, sourceRow, edge }: BoardMove,
   { row, stepCount }: { row: BoardRow; stepCount: number },
   { columns, stepsPerColumn }: BoardLayout,
 ): BoardMove {
-  const cardStep = Math.floor(move.card.start * stepsPerColumn);
-  const targetStep = clamp(cardStep + stepCount, 0, columns.length * stepsPerColumn - 1);
-  return {
-    card: move.card,
-    sourceRow: move.sourceRow,
-    targetRow: row,
-    stepCount: targetStep - cardStep,
-  };
+  const position = edge === 'end' ? card.start + card.length : card.start;
+  const lastStep = columns.length * stepsPerColumn - (edge === 'end' ? 0 : 1);
+  const cardStep = Math.floor(position * stepsPerColumn);
+  const targetStep = clamp(cardStep + stepCount, 0, lastStep);
+  return { card, sourceRow, edge, targetRow: edge ? sourceRow : row, stepCount: targetStep - cardStep };
 }
 
 export function canReceive(row: BoardRow, { sourceRow }: BoardMove): boolean {
@@ -60,33 +62,29 @@ function reassign<Assignee extends { userId: string; displayName: string }>(
   return { assignees: newAssignees, assigneeIds: newAssignees.map(({ userId }) => userId) };
 }
 
-export function resolveMove(move: BoardMove, layout: BoardLayout): MoveResult {
-  const { card, sourceRow, targetRow, stepCount, periodCount } = move;
+/** `commitments` are everyone's, because a shared appointment can clash in any of its rows. */
+export function resolveMove(move: BoardMove, layout: BoardLayout, commitments: Commitment[]): MoveResult {
+  const { card, sourceRow, targetRow, periodCount } = move;
   const before = card.item;
-  const spanOnBoard = layout.shiftSpan(getItemSpan(before), stepCount);
+  const { span: spanOnBoard, extent } = layout.shiftCard(move);
   const span = periodCount ? layout.shiftSpanByPeriods(spanOnBoard, periodCount) : spanOnBoard;
   const after = isAppointment(before)
     ? { ...before, ...reassign(before.assignees, move), ...span }
     : { ...before, ...reassign(before.assignees, move), dueAt: span.startsAt };
-  const finalRow = after.assigneeIds.includes(sourceRow.personId) ? sourceRow : targetRow;
-  const otherAppointments = finalRow.items.filter(isAppointment);
-  return {
-    before,
-    after,
-    personName: finalRow.personName,
-    extent: { start: card.start + stepCount / layout.stepsPerColumn, length: card.length },
-    hasClash: isAppointment(after) && findClashes(after, otherAppointments).length > 0,
-  };
+
+  const { personName } = after.assigneeIds.includes(sourceRow.personId) ? sourceRow : targetRow;
+  const conflict = commitments.find((each) => isAppointment(after) && isConflict(after, each));
+  return { before, after, personName, extent, conflictKind: conflict?.kind };
 }
 
 /** The fields that a move can change. */
 export function getMovableFields(item: WorkItem) {
-  const times = isAppointment(item) ? getItemSpan(item) : { dueAt: item.dueAt };
-  return { ...times, assigneeIds: item.assigneeIds };
+  return { ...getItemSpan(item), assigneeIds: item.assigneeIds };
 }
 
-/** "Sara Conti, Thu 11 Mar, 10:00 – 11:00", with a warning if that is a double booking. */
+/** "Sara Conti, Thu 11 Mar, 10:00 – 11:00", with a warning if there is a conflict. */
 export function describeDestination(result: MoveResult, formatter: Formatter): string {
-  const destination = `${result.personName}, ${formatItemTime(result.after, formatter)}`;
-  return result.hasClash ? `${destination}. It clashes with other work.` : destination;
+  const { personName, after, conflictKind } = result;
+  const destination = `${personName}, ${formatItemTime(after, formatter)}`;
+  return conflictKind ? `${destination}. ${CONFLICT_WARNINGS[conflictKind]}` : destination;
 }

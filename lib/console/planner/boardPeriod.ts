@@ -30,11 +30,17 @@ export function shiftPeriod(period: BoardPeriod, periodCount: number): BoardPeri
   return { ...period, date: addCalendarDays(period.date, dayCount) };
 }
 
-export function formatPeriod({ view, date, weekStartsOn }: BoardPeriod): string {
+export function getPeriodDates({ view, date, weekStartsOn }: BoardPeriod) {
   if (view === 'day') {
-    return dayFormat.format(new Date(date));
+    return { firstDate: date, lastDate: date };
   }
   const firstDate = getWeekStartDate(date, weekStartsOn);
-  const lastDate = addCalendarDays(firstDate, daysInWeek - 1);
-  return weekFormat.formatRange(new Date(firstDate), new Date(lastDate));
+  return { firstDate, lastDate: addCalendarDays(firstDate, daysInWeek - 1) };
+}
+
+export function formatPeriod(period: BoardPeriod): string {
+  const { firstDate, lastDate } = getPeriodDates(period);
+  return period.view === 'day'
+    ? dayFormat.format(new Date(firstDate))
+    : weekFormat.formatRange(new Date(firstDate), new Date(lastDate));
 }

@@ -20,7 +20,7 @@ export const plannerParamsSchema = z.object({
   search: z.string().catch(''),
 
   // The List's filters.
-  type: z.enum(['appointments', 'activities']).catch('appointments'),
+  type: z.enum(['all', 'appointments', 'activities']).catch('all'),
   status: ignoreInvalid(z.enum([...APPOINTMENT_STATUSES, ...ACTIVITY_STATUSES])),
   assigneeId: ignoreInvalid(idSchema),
   overdue: z.stringbool().catch(false),
@@ -30,6 +30,11 @@ export const plannerParamsSchema = z.object({
   // The open panel.
   appointment: openItemSchema,
   activity: openItemSchema,
+  timeOff: ignoreInvalid(z.union([z.enum(['new', 'holidays']), idSchema])),
+  /** The time off or closure whose work the cover panel lists. */
+  cover: ignoreInvalid(idSchema),
+  /** The person whose work the cover panel hands over. */
+  leaver: ignoreInvalid(idSchema),
   mode: ignoreInvalid(z.enum(['edit', 'duplicate'])),
 
   // Initial values of a new item.
@@ -45,6 +50,7 @@ export type PanelMode = PlannerParams['mode'];
 export type BoardView = Exclude<PlannerParams['view'], 'list'>;
 
 export const EMPTY_LIST_FILTERS = {
+  type: undefined,
   status: undefined,
   overdue: undefined,
   assigneeId: undefined,
@@ -55,6 +61,9 @@ export const EMPTY_LIST_FILTERS = {
 export const CLOSED_PANEL_PARAMS = {
   appointment: undefined,
   activity: undefined,
+  timeOff: undefined,
+  cover: undefined,
+  leaver: undefined,
   mode: undefined,
   personId: undefined,
   startsAt: undefined,

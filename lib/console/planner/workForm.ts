@@ -1,6 +1,7 @@
 // What the appointment form and the activity form have in common.
-import { shiftInstant, type TimeSpan } from '@crewdocket/domain/rules/timeSpan';
-import { toInstant, toLocalDateTime, type LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
+import type { Formatter } from '@crewdocket/domain/format';
+import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
+import { addClockMinutes, countClockMinutes, toInstant, type LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import type { User } from '@crewdocket/domain/schemas/user';
 import { z } from 'zod';
@@ -36,8 +37,26 @@ export function shiftDateTime(
   dateTime: LocalDateTime,
   { from, to }: { from: LocalDateTime; to: LocalDateTime },
 ): LocalDateTime {
-  const offsetMs = Date.parse(toInstant(to, 'UTC')) - Date.parse(toInstant(from, 'UTC'));
-  return toLocalDateTime(shiftInstant(toInstant(dateTime, 'UTC'), offsetMs), 'UTC');
+  return addClockMinutes(dateTime, countClockMinutes(from, to));
+}
+
+/** The two parts of `dateTime` as text, by the labels of their inputs. */
+export function quoteDateTime(label: string, dateTime: LocalDateTime, formatter: Formatter) {
+  const isComplete = isCompleteDateTime(dateTime);
+  return {
+    [`${label} date`]: isComplete ? formatter.formatCalendarDate(dateTime.date, 'day') : '',
+    [`${label} time`]: isComplete ? formatter.formatClockTime(dateTime.time) : '',
+  };
+}
+
+/** Text that is left in the Assignees field names someone who would be silently dropped. */
+export const assigneeSearchSchema = z.string().trim().max(0, 'Choose this person from the list, or clear the text');
+
+/** The people who can be given work. */
+export function listPersonOptions(users: User[] = []) {
+  return users
+    .filter(({ deactivatedAt }) => deactivatedAt === null)
+    .map(({ id, displayName }) => ({ value: id, label: displayName }));
 }
 
 /** A select holds the empty string when nothing is chosen. */

@@ -34,6 +34,16 @@ export function formatItemTime(item: WorkItem, formatter: Formatter): string {
     : formatter.formatInstant(item.dueAt, 'dayTime');
 }
 
+export function formatTimeOfDay(item: WorkItem, formatter: Formatter): string {
+  return isAppointment(item)
+    ? formatter.formatTimeSpan(item.startsAt, item.endsAt, { showDay: false })
+    : formatter.formatInstant(item.dueAt, 'time');
+}
+
+export function listAssigneeNames({ assignees }: WorkItem): string[] {
+  return assignees.map(({ displayName }) => displayName);
+}
+
 /** An activity's span starts and ends at its due time. */
 export function getItemSpan(item: WorkItem): TimeSpan {
   return { startsAt: getScheduledAt(item), endsAt: getDeadline(item) };

@@ -1,5 +1,5 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
+import type { AlertDetail, SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
 import type { EngineState } from '../engineContext';
@@ -24,13 +24,30 @@ export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], stri
   },
 };
 
+const DETAIL_TITLES: Record<AlertDetail, string> = {
+  end: 'End time changed',
+  address: 'Address changed',
+  time_and_address: 'Time and address changed',
+  several: 'Your work has changed',
+};
+
+function describeNewValue(alert: SyncedAlert, formatter: Formatter): string | undefined {
+  const { detail, detailValue } = alert;
+  if (detailValue === '') {
+    return undefined;
+  }
+  return detail === 'end'
+    ? `New end: ${formatter.formatInstant(detailValue, 'dayTime')}`
+    : `New address: ${detailValue}`;
+}
+
 function describeTime(
   { itemType, itemCount, scheduledAt }: SyncedAlert,
   formatter: Formatter,
 ): string {
   const time = formatter.formatInstant(scheduledAt, 'dayTime');
   if (itemCount > 1) {
-    return `${itemCount} visits from ${time}`;
+    return itemType === 'activity' ? `${itemCount} items from ${time}` : `${itemCount} visits from ${time}`;
   }
   return itemType === 'activity' ? `Due ${time}` : time;
 }
@@ -55,7 +72,7 @@ export function describeAlert(
     ? 'Your draft is kept in My reports.'
     : describeTime(alert, formatter);
   return {
-    title: ALERT_TITLES[alert.itemType][alert.kind],
-    body: `${alert.title}\n${lastLine}`,
+    title: alert.detail ? DETAIL_TITLES[alert.detail] : ALERT_TITLES[alert.itemType][alert.kind],
+    body: [alert.title, describeNewValue(alert, formatter), lastLine].filter(Boolean).join('\n'),
   };
 }

@@ -7,6 +7,7 @@ import type { Transaction } from '../db/database';
 import { alerts, changes } from '../db/schema/changes';
 import { devices } from '../db/schema/devices';
 import { timeEntries } from '../db/schema/timeEntries';
+import { timeOff } from '../db/schema/timeOff';
 import { revokeUserAccess } from '../users/deactivation';
 import { recordUserChange, updateUser } from '../users/queries';
 
@@ -14,6 +15,7 @@ const ERASED_PROFILE = {
   username: '',
   passwordHash: '',
   displayName: DELETED_USER_NAME,
+  phone: '',
   email: null,
   emailConfirmedAt: null,
   pendingEmail: null,
@@ -41,6 +43,7 @@ export async function deleteAccount(context: WriteContext): Promise<void> {
   const hasHours = (await tx.$count(timeEntries, eq(timeEntries.userId, userId))) > 0;
   const payrollName = hasHours ? actor.displayName : null;
   await updateUser(tx, userId, { ...ERASED_PROFILE, payrollName, deletedAt: now.toISOString() });
+  await tx.update(timeOff).set({ note: '' }).where(eq(timeOff.userId, userId));
   await tx.delete(alerts).where(eq(alerts.userId, userId));
   const deletedDevices = await tx.delete(devices).where(eq(devices.userId, userId)).returning();
 

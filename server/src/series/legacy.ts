@@ -5,7 +5,7 @@ import { addCalendarDays, addCalendarMonths, toCalendarDate } from '@crewdocket/
 import type { RepeatPattern } from '@crewdocket/domain/schemas/series';
 import { daysInWeek, monthsInYear } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
-import { dropRightWhile, groupBy, keyBy, mapValues, maxBy } from 'es-toolkit';
+import { difference, dropRightWhile, groupBy, keyBy, mapValues, maxBy } from 'es-toolkit';
 
 import { createOccurrence, type Occurrence } from './occurrence';
 import { replaceOccurrenceRows } from './storage';
@@ -75,11 +75,16 @@ export async function inferOccurrences(
   const firstDate = getMostFrequent(firstDates.sort().reverse());
   const pattern = completePattern({ unit, interval }, firstDate);
   const seriesValues = getCommonValues(samples.map((sample) => toSeriesValues(sample, timeZone)));
-  return entries.map((appointment, position) => {
-    const slot = { date: addIntervals(firstDate, pattern, position), pattern };
-    const model = { seriesId, seriesValues, skipClosedDays: null };
-    return { ...createOccurrence(model, slot, position), isSkipped: false, appointment };
-  });
+  const model = { seriesId, seriesValues, skipClosedDays: null };
+  const dates = entries.map((_entry, position) => addIntervals(firstDate, pattern, position));
+  const appointmentsByDate = keyBy(existing, ({ startsAt }) => toCalendarDate(startsAt, timeZone));
+  // The moved and the deleted ones take the remaining dates in order.
+  const displaced = difference(entries, dates.map((date) => appointmentsByDate[date]));
+  return dates.map((date, position) => ({
+    ...createOccurrence(model, { date, pattern }, position),
+    isSkipped: false,
+    appointment: appointmentsByDate[date] ?? displaced.shift() ?? null,
+  }));
 }
 
 /** Stores the inferred occurrences, if the series needs any. Requires `lockPlanning`. */

@@ -5,16 +5,10 @@ import { updateFollowing } from './edit';
 import { previewFollowing, previewSeries } from './preview';
 import { getSeriesSummary } from './queries';
 import { cancelFollowing, deleteFollowing } from './remove';
-import { registerAvailabilityRoutes } from '../availability/routes';
-import { registerBulkRoutes } from '../bulk/routes';
-import { registerCoverRoutes } from '../cover/routes';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
 export function registerSeriesRoutes(router: Router): void {
-  registerAvailabilityRoutes(router);
-  registerBulkRoutes(router);
-  registerCoverRoutes(router);
   router.handle(seriesApi.create, async (context, { body, reply }) =>
     respondToCreation(reply, await createSeries(context, body)),
   );

@@ -5,6 +5,7 @@ import type { User } from '@crewdocket/domain/schemas/user';
 import { and, eq, getTableColumns, isNull } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
+import { listEditedFields } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
@@ -101,12 +102,16 @@ export async function createUser(context: WriteContext, login: NewLogin): Promis
   return user;
 }
 
-export async function renameUser(
+export async function editUser(
   context: WriteContext,
   id: string,
-  displayName: string,
+  edits: Partial<Pick<User, 'displayName' | 'phone'>>,
 ): Promise<User> {
-  const user = await updateUser(context.tx, id, { displayName });
-  await recordUserChange(context, id, 'edited', { fields: ['displayName'] });
-  return user;
+  const user = await lockUser(context.tx, id);
+  const fields = listEditedFields(user, edits);
+  if (fields.length === 0) {
+    return user;
+  }
+  await recordUserChange(context, id, 'edited', { fields });
+  return updateUser(context.tx, id, edits);
 }

@@ -2,7 +2,7 @@ import { usersApi } from '@crewdocket/domain/api/users';
 
 import { deactivateUser, reactivateUser } from './deactivation';
 import { listLeavers } from './leavers';
-import { listUsers, renameUser } from './queries';
+import { editUser, listUsers } from './queries';
 import type { Router } from '../http/router';
 
 export function registerUserRoutes(router: Router): void {
@@ -11,7 +11,7 @@ export function registerUserRoutes(router: Router): void {
   router.handle(usersApi.listLeavers, async (context) => ({ leavers: await listLeavers(context) }));
 
   router.handle(usersApi.update, (context, { params, body }) =>
-    renameUser(context, params.id, body.displayName),
+    editUser(context, params.id, body),
   );
 
   router.handle(usersApi.deactivate, (context, { params }) => deactivateUser(context, params.id));

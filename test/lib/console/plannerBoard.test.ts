@@ -3,7 +3,7 @@ import { toInstant } from '@crewdocket/domain/rules/zonedTime';
 import { describe, expect, test } from 'vitest';
 
 import { resolveMove, retargetMove } from '@/lib/console/planner/boardMove';
-import { buildBoardRows } from '@/lib/console/planner/boardRows';
+import { buildBoardRows, listBoardCommitments } from '@/lib/console/planner/boardRows';
 import { createDayLayout } from '@/lib/console/planner/dayLayout';
 import { createWeekLayout } from '@/lib/console/planner/weekLayout';
 
@@ -38,9 +38,15 @@ function buildAppointment(startTime, endTime, { assigneeIds = ['luca'], ...overr
   };
 }
 
-function buildBoard(createLayout, items, search = '') {
-  const layout = createLayout({ date: '2027-03-26', weekStartsOn: 1, items, timeZone, formatter });
-  return { layout, rows: buildBoardRows(layout, { users, items, search }) };
+function buildBoard(createLayout, items, search = '', timeOff = []) {
+  const commitments = listBoardCommitments(items, timeOff, timeZone);
+  const layout = createLayout({ date: '2027-03-26', weekStartsOn: 1, items, timeOff, timeZone, formatter });
+  return { layout, commitments, rows: buildBoardRows(layout, { users, items, timeOff, commitments, search }) };
+}
+
+function moveFirstCard({ layout, rows, commitments }, { rowIndex = 0, stepCount, edge }) {
+  const move = { card: rows[0].cards[0], sourceRow: rows[0], targetRow: rows[0], stepCount: 0, edge };
+  return resolveMove(retargetMove(move, { row: rows[rowIndex], stepCount }, layout), layout, commitments);
 }
 
 describe('rows', () => {
@@ -56,6 +62,12 @@ describe('rows', () => {
     const { rows } = buildBoard(createWeekLayout, [item]);
 
     expect(rows[2]).toMatchObject({ personId, isAssignable: false, cards: [{ item }] });
+  });
+
+  test.each(['done', 'cancelled'])('a %s appointment frees its time', (status) => {
+    const items = [buildAppointment('09:00', '10:00', { status }), buildAppointment('09:30', '11:00')];
+
+    expect(buildBoard(createWeekLayout, items).rows[0].clashingIds).toEqual(new Set());
   });
 
   test('a card still shows its clash with one that the search hides', () => {
@@ -114,12 +126,37 @@ describe('the Day layout', () => {
 });
 
 describe('a move', () => {
-  function moveLucasCard(item, { rowIndex, stepCount }) {
-    const { layout, rows } = buildBoard(createWeekLayout, [item]);
-    const move = { card: rows[0].cards[0], sourceRow: rows[0], targetRow: rows[0], stepCount: 0 };
-    return resolveMove(retargetMove(move, { row: rows[rowIndex], stepCount }, layout), layout)
-      .after;
+  function moveLucasCard(item, target) {
+    return moveFirstCard(buildBoard(createWeekLayout, [item]), target).after;
   }
+
+  test.each([
+    [undefined, 11, '11:45', '12:45'],
+    ['end', 2, '09:10', '10:30'],
+    ['end', -9, '09:10', '09:25'],
+    ['start', -2, '08:30', '10:10'],
+  ])('of a 09:10 card by the edge %s and %i steps gives %s to %s', (edge, stepCount, start, end) => {
+    const board = buildBoard(createDayLayout, [buildAppointment('09:10', '10:10')]);
+
+    expect(moveFirstCard(board, { edge, stepCount }).after).toMatchObject({ startsAt: getMarchInstant(26, start), endsAt: getMarchInstant(26, end) });
+  });
+
+  test("of a shared job warns of the other assignee's work", () => {
+    const board = buildBoard(createDayLayout, [
+      buildAppointment('09:00', '10:00', { assigneeIds: ['luca', 'sara'] }),
+      buildAppointment('11:00', '12:00', { assigneeIds: ['sara'] }),
+    ]);
+
+    expect(moveFirstCard(board, { stepCount: 8 }).conflictKind).toBe('busy');
+  });
+
+  test('into time off warns of it', () => {
+    const afternoon = { id: 'off', userId: 'luca', firstDate: '2027-03-26', lastDate: '2027-03-26', startTime: '13:00', endTime: null };
+    const board = buildBoard(createDayLayout, [buildAppointment('12:00', '13:00')], '', [afternoon]);
+
+    expect(board.rows[0]).toMatchObject({ absences: [{ label: 'Away from 13:00', start: 6 }] });
+    expect(moveFirstCard(board, { stepCount: 1 }).conflictKind).toBe('away');
+  });
 
   test('keeps the local time across a clock change', () => {
     const moved = moveLucasCard(buildAppointment('09:00', '10:00'), { rowIndex: 0, stepCount: 2 });

@@ -1,14 +1,14 @@
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { useConflicts } from '@/hooks/console/planner/workQueries';
+import { isAppointment } from '@/lib/console/planner/workItem';
 import { describeDestination } from '@/lib/console/planner/boardMove';
 import type { BoardView } from '@/lib/console/planner/plannerParams';
 
 import styles from './board.module.css';
 import type { DropMarkerProps } from './DropMarker';
 
-const DESKTOP_HINT =
-  'Click free space to book. Drag to move. Keys: arrows to select, Enter to open, Space to pick up and drop.';
-const TOUCH_HINT = 'Tap free space to book, or a card to open it.';
+const USAGE_HINT =
+  'Click free space to book. Drag to move; by touch, hold first. Keys: arrows select, Enter opens, Space picks up and drops.';
 
 const DROP_ZONES = [
   { periodCount: -1, direction: 'Previous', keyName: 'Page Up' },
@@ -35,13 +35,19 @@ export function BoardFooter({
   targetPeriodCount,
 }: BoardFooterProps) {
   const formatter = useFormatter();
-  const usageHint = useBreakpoint() === 'narrow' ? TOUCH_HINT : DESKTOP_HINT;
-  const idleText = isLoading ? 'Loading…' : usageHint;
+  const idleText = isLoading ? 'Loading…' : USAGE_HINT;
+  const item = move?.result.after;
+  // The board does not hold the work of the adjacent periods.
+  const isOffBoard = item !== undefined && isAppointment(item) && targetPeriodCount !== undefined;
+  const offBoardConflict = useConflicts(isOffBoard ? item : undefined)?.find(
+    ({ userId }) => userId === null || item?.assigneeIds.includes(userId),
+  );
+  const conflictKind = offBoardConflict?.kind ?? move?.result.conflictKind;
 
   return (
     <div className={styles.statusBar}>
       <div id={statusId} aria-live="polite" className={styles.status}>
-        {move ? `Move to ${describeDestination(move.result, formatter)}` : idleText}
+        {move ? `Move to ${describeDestination({ ...move.result, conflictKind }, formatter)}` : idleText}
       </div>
       {move &&
         DROP_ZONES.map(({ periodCount, direction, keyName }) => (

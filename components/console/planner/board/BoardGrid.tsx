@@ -1,7 +1,9 @@
+import type { Commitment } from '@crewdocket/domain/schemas/availability';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { useId } from 'react';
 
 import { useAppTheme } from '@/contexts/AppearanceContext';
+import { useBoardFocus } from '@/hooks/console/planner/useBoardFocus';
 import { useBoardInput, type BoardActions } from '@/hooks/console/planner/useBoardInput';
 import { useRowWindow } from '@/hooks/console/planner/useRowWindow';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -14,11 +16,13 @@ import { BoardFooter } from './BoardFooter';
 import { BoardHeader } from './BoardHeader';
 import { BoardRowView } from './BoardRowView';
 import { getBoardStyle } from './boardStyle';
+import { CardPreview } from './CardPreview';
 
 interface BoardGridProps extends BoardActions {
   label: string;
   layout: BoardLayout;
   rows: BoardRow[];
+  commitments: Commitment[];
   isLoading: boolean;
   openItemId: string | undefined;
   /** The slot from which the open form was started, if it was. */
@@ -27,21 +31,21 @@ interface BoardGridProps extends BoardActions {
 
 /** An ARIA grid with one tab stop. Only the rows near the visible area are rendered. */
 export function BoardGrid(props: BoardGridProps) {
-  const { label, layout, rows, isLoading, openItemId, openSlot, ...actions } = props;
+  const { label, layout, rows, commitments, isLoading, openItemId, openSlot, ...actions } = props;
   const theme = useAppTheme();
   const now = useCurrentTime();
   const statusId = useId();
   const { handleScroll, isInWindow } = useRowWindow();
-  const input = useBoardInput(layout, rows, actions);
-  const { gridHandlers, dragHandlers, focusedPersonId, move, isKeyboardMove } = input;
-  const dropMarker = move && { result: resolveMove(move, layout), isKeyboardMove };
+  const { boardRef, handleFocus, pinnedPersonIds } = useBoardFocus(rows, openItemId);
+  const { gridHandlers, move, isKeyboardMove } = useBoardInput(layout, rows, commitments, actions);
+  const dropMarker = move && { result: resolveMove(move, layout, commitments), isKeyboardMove };
 
   function renderRow(row: BoardRow, index: number) {
     const { personId } = row;
     const isSource = personId === move?.sourceRow.personId;
     const isTarget = personId === move?.targetRow.personId && move.periodCount === undefined;
     // Removing one of these rows would drop the focus or end the drag.
-    const isInUse = isSource || isTarget || personId === focusedPersonId;
+    const isInUse = isSource || isTarget || pinnedPersonIds.includes(personId);
     return (
       (isInUse || isInWindow(row)) && (
         <BoardRowView
@@ -60,13 +64,10 @@ export function BoardGrid(props: BoardGridProps) {
   }
 
   return (
-    <div
-      {...dragHandlers}
-      className={styles.container}
-      style={getBoardStyle(theme, layout.columns, now)}
-    >
+    <div data-moving={move !== undefined} className={styles.container} style={getBoardStyle(theme, layout.columns, now)}>
       <div
         {...gridHandlers}
+        ref={boardRef}
         role="grid"
         tabIndex={0}
         aria-label={label}
@@ -75,24 +76,16 @@ export function BoardGrid(props: BoardGridProps) {
         aria-busy={isLoading}
         data-view={layout.view}
         className={styles.board}
+        onFocus={handleFocus}
         onScroll={handleScroll}
       >
-        <BoardHeader columns={layout.columns} now={now} />
-        <div
-          role="rowgroup"
-          className={styles.body}
-          style={{ height: sumBy(rows, ({ height }) => height) }}
-        >
+        <BoardHeader layout={layout} now={now} onOpenClosure={actions.onOpenTimeOff} />
+        <div role="rowgroup" className={styles.body} style={{ height: sumBy(rows, ({ height }) => height) }}>
           {rows.map(renderRow)}
         </div>
       </div>
-      <BoardFooter
-        statusId={statusId}
-        view={layout.view}
-        isLoading={isLoading}
-        move={dropMarker}
-        targetPeriodCount={move?.periodCount}
-      />
+      {move === undefined && <CardPreview boardRef={boardRef} rows={rows} now={now} />}
+      <BoardFooter statusId={statusId} view={layout.view} isLoading={isLoading} move={dropMarker} targetPeriodCount={move?.periodCount} />
     </div>
   );
 }

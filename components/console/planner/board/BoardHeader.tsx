@@ -1,4 +1,6 @@
-import type { BoardColumn } from '@/lib/console/planner/boardLayout';
+import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
+
+import type { BoardLayout } from '@/lib/console/planner/boardLayout';
 
 import styles from './board.module.css';
 import { containsInstant } from './boardStyle';
@@ -11,13 +13,30 @@ function revealColumn(header: HTMLElement | null): void {
   }
 }
 
-export function BoardHeader({ columns, now }: { columns: BoardColumn[]; now: Date }) {
+interface BoardHeaderProps {
+  layout: BoardLayout;
+  now: Date;
+  onOpenClosure: (closure: TimeOff) => void;
+}
+
+export function BoardHeader({ layout: { view, columns }, now, onOpenClosure }: BoardHeaderProps) {
   const currentColumn = columns.find((column) => containsInstant(column, now.toISOString()));
+
+  function renderTitle(title: string, closure: TimeOff | undefined) {
+    if (closure === undefined) {
+      return title;
+    }
+    return (
+      <button type="button" title={closure.note} className={styles.closure} onClick={() => onOpenClosure(closure)}>
+        {title} · Closed
+      </button>
+    );
+  }
 
   return (
     <div role="row" aria-rowindex={1} className={styles.header}>
       <div role="columnheader" className={styles.columnTitle}>
-        Team
+        {renderTitle('Team', view === 'day' ? columns[0]?.closure : undefined)}
       </div>
       {columns.map((column) => (
         <div
@@ -27,7 +46,7 @@ export function BoardHeader({ columns, now }: { columns: BoardColumn[]; now: Dat
           aria-current={column === currentColumn}
           className={styles.columnTitle}
         >
-          {column.title}
+          {renderTitle(column.title, view === 'week' && !column.isNarrow ? column.closure : undefined)}
         </div>
       ))}
     </div>

@@ -1,13 +1,11 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 
-import { Avatar } from '@/components/ui/Avatar';
-import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useFormatter } from '@/contexts/FormatterContext';
-import type { BoardColumn, BoardExtent, BoardLayout } from '@/lib/console/planner/boardLayout';
+import type { BoardAbsence, BoardColumn, BoardExtent, BoardLayout } from '@/lib/console/planner/boardLayout';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 import styles from './board.module.css';
-import { containsInstant } from './boardStyle';
+import { containsInstant, getExtentStyle } from './boardStyle';
 import { DropMarker, type DropMarkerProps } from './DropMarker';
 import { WorkCard } from './WorkCard';
 
@@ -24,12 +22,23 @@ interface BoardRowViewProps {
   dropMarker: DropMarkerProps | undefined;
 }
 
+function renderAbsence(absence: BoardAbsence) {
+  const { timeOff, label, isWholeDay } = absence;
+  return (
+    <Fragment key={timeOff.id}>
+      <div data-whole-day={isWholeDay} className={styles.hatching} style={getExtentStyle(absence, 0)} />
+      <div role="button" tabIndex={-1} title={timeOff.note || label} data-time-off-id={timeOff.id} className={styles.absence} style={getExtentStyle(absence)}>
+        {label}
+      </div>
+    </Fragment>
+  );
+}
+
 export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps) {
   const { row, rowNumber, layout, now, openItemId, openSlotStart, movingItemId, dropMarker } =
     props;
   const { personId, personName, isAssignable, top, height } = row;
   const { view, columns } = layout;
-  const { tones } = useAppTheme();
   const formatter = useFormatter();
 
   function renderCell(column: BoardColumn, columnIndex: number) {
@@ -42,12 +51,14 @@ export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps)
         data-column-index={columnIndex}
         data-shaded={column.isShaded || !isAssignable}
         data-current={containsInstant(column, now.toISOString())}
+        data-closed={column.closure !== undefined}
         className={styles.cell}
       >
+        {row.absences.filter(startsInCell).map(renderAbsence)}
         {row.cards.filter(startsInCell).map((card) => (
           <WorkCard
             key={card.item.id}
-            {...{ card, view, row, column, now, formatter, tones }}
+            {...{ card, view, row, column, now, formatter }}
             isOpen={card.item.id === openItemId}
             isMoving={card.item.id === movingItemId}
           />
@@ -69,11 +80,10 @@ export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps)
   return (
     <div role="row" aria-rowindex={rowNumber} className={styles.row} style={{ top, height }}>
       <div role="rowheader" className={styles.person}>
-        <Avatar name={personName} />
-        {!isAssignable && 'Inactive'}
         <div title={personName} className={styles.personName}>
           {personName}
         </div>
+        {row.summary}
       </div>
       {columns.map(renderCell)}
     </div>

@@ -1,15 +1,15 @@
-import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import { useEffect, useRef } from 'react';
 
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { MoveResult } from '@/lib/console/planner/boardMove';
+import { formatTimeOfDay } from '@/lib/console/planner/workItem';
 
 import styles from './board.module.css';
 import { getExtentStyle } from './boardStyle';
 
 export interface DropMarkerProps {
   result: MoveResult;
-  /** The board then scrolls to the marker. During a drag the browser does the scrolling. */
+  /** The board then scrolls to the marker. A drag scrolls it by the pointer's position. */
   isKeyboardMove: boolean;
 }
 
@@ -28,12 +28,12 @@ export function DropMarker({ result, isKeyboardMove }: DropMarkerProps) {
     <div
       ref={markerRef}
       aria-hidden
-      data-clash={result.hasClash}
+      data-clash={result.conflictKind !== undefined}
       className={styles.dropMarker}
       style={getExtentStyle(result.extent)}
     >
-      {formatter.formatInstant(getScheduledAt(result.after), 'time')}
-      {result.hasClash && ' Clash'}
+      {formatTimeOfDay(result.after, formatter)}
+      {result.conflictKind && ' Clash'}
     </div>
   );
 }

@@ -1,3 +1,4 @@
+import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 import { useMemo } from 'react';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
@@ -5,50 +6,59 @@ import { Button } from '@/components/ui/Button';
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useTimeOffList } from '@/hooks/console/planner/timeOff';
 import { useOptimisticMoves } from '@/hooks/console/planner/useOptimisticMoves';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useSchedule } from '@/hooks/console/planner/useSchedule';
-import { useUndoShortcut } from '@/hooks/console/planner/useUndoShortcut';
 import { useUsers } from '@/hooks/console/users';
-import { formatPeriod, shiftPeriod } from '@/lib/console/planner/boardPeriod';
-import { buildBoardRows } from '@/lib/console/planner/boardRows';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
+import { formatPeriod, getPeriodDates, shiftPeriod } from '@/lib/console/planner/boardPeriod';
+import { buildBoardRows, listBoardCommitments } from '@/lib/console/planner/boardRows';
 import { createDayLayout } from '@/lib/console/planner/dayLayout';
 import type { BoardView } from '@/lib/console/planner/plannerParams';
 import { createWeekLayout } from '@/lib/console/planner/weekLayout';
+import type { WorkItem } from '@/lib/console/planner/workItem';
 
 import { BoardGrid } from './BoardGrid';
+import { DayList } from './DayList';
 
 const LAYOUT_FACTORIES = { day: createDayLayout, week: createWeekLayout };
+const NO_TIME_OFF: TimeOff[] = [];
 
 export function PlannerBoard({ view }: { view: BoardView }) {
   const formatter = useFormatter();
   const guardLeave = useLeaveGuard();
+  const isNarrow = useBreakpoint() === 'narrow';
   const { timeZone, weekStartsOn } = useAccount().company;
   const { params, pushParams, openItem, openPanel } = usePlannerParams();
   const { date, search } = params;
+  const period = { view, date, weekStartsOn };
   const users = useUsers();
-  const schedule = useSchedule({ view, date, weekStartsOn });
-  const { items, saveMove, undoLastMove } = useOptimisticMoves(schedule.data);
-  useUndoShortcut(undoLastMove);
+  const schedule = useSchedule(period);
+  const timeOffList = useTimeOffList(getPeriodDates(period));
+  const timeOff = timeOffList.data ?? NO_TIME_OFF;
+  const { items, saveMove } = useOptimisticMoves(schedule.data);
+  const openWork = (item: WorkItem) => guardLeave(() => openItem(item));
 
   const layout = useMemo(
-    () => LAYOUT_FACTORIES[view]({ date, weekStartsOn, items, timeZone, formatter }),
-    [view, date, weekStartsOn, items, timeZone, formatter],
+    () => LAYOUT_FACTORIES[view]({ date, weekStartsOn, items, timeOff, timeZone, formatter }),
+    [view, date, weekStartsOn, items, timeOff, timeZone, formatter],
   );
+  const commitments = useMemo(() => listBoardCommitments(items, timeOff, timeZone), [items, timeOff, timeZone]);
   const rows = useMemo(
-    () => buildBoardRows(layout, { users: users.data ?? [], items, search }),
-    [layout, users.data, items, search],
+    () => buildBoardRows(layout, { users: users.data ?? [], items, timeOff, commitments, search }),
+    [layout, users.data, items, timeOff, commitments, search],
   );
 
-  const failedQuery = [users, schedule].find(({ isLoadingError }) => isLoadingError);
+  const failedQuery = [users, schedule, timeOffList].find(({ isLoadingError }) => isLoadingError);
   if (failedQuery !== undefined) {
     return <ErrorView error={failedQuery.error} onRetry={() => void failedQuery.refetch()} />;
   }
-  if (users.isPending) {
+  if (users.isPending || (isNarrow && (schedule.isPending || timeOffList.isPending))) {
     return <LoadingView />;
   }
   if (rows.length === 0 && !schedule.isPending) {
-    const searchAllDates = () => pushParams({ view: 'list', from: undefined, to: undefined });
+    const searchAllDates = () => pushParams({ view: 'list', type: undefined, from: undefined, to: undefined });
     return (
       <EmptyView
         icon="search"
@@ -58,20 +68,24 @@ export function PlannerBoard({ view }: { view: BoardView }) {
       />
     );
   }
+  if (isNarrow) {
+    const dates = [...new Set(layout.columns.map((column) => column.date))];
+    return <DayList key={dates.join()} {...{ dates, items, timeOff, search }} onOpen={openWork} />;
+  }
   return (
     <BoardGrid
-      label={formatPeriod({ view, date, weekStartsOn })}
+      label={formatPeriod(period)}
       layout={layout}
       rows={rows}
+      commitments={commitments}
       isLoading={schedule.isPending}
       openItemId={params.appointment ?? params.activity}
       openSlot={params}
-      onOpen={(item) => guardLeave(() => openItem(item))}
+      onOpen={openWork}
+      onOpenTimeOff={({ id }) => guardLeave(() => openPanel({ timeOff: id }))}
       onBook={(slot) => guardLeave(() => openPanel({ appointment: 'new', ...slot }))}
       onMove={saveMove}
-      onShiftPeriod={(count) =>
-        pushParams({ date: shiftPeriod({ view, date, weekStartsOn }, count).date })
-      }
+      onShiftPeriod={(count) => pushParams({ date: shiftPeriod(period, count).date })}
     />
   );
 }

@@ -1,17 +1,20 @@
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import type { CSSProperties } from 'react';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { STATUS_DISPLAY } from '@/constants/statuses';
-import type { Theme } from '@/constants/theme';
+import { CHART_COLORS } from '@/constants/theme';
 import type { BoardCard } from '@/lib/console/planner/boardLayout';
-import { LANE_HEIGHT } from '@/lib/console/planner/boardRows';
 import { getCardContent, type CardContext } from '@/lib/console/planner/cardContent';
-import { getItemType } from '@/lib/console/planner/workItem';
+import { DAY_ROW_PADDING } from '@/lib/console/planner/dayLayout';
+import { LINE_HEIGHT } from '@/lib/console/planner/weekLayout';
+import { getItemType, isAppointment } from '@/lib/console/planner/workItem';
 
-import styles from './board.module.css';
 import { getExtentStyle } from './boardStyle';
+import styles from './card.module.css';
 
 const ICON_SIZE = 12;
+const LANE_GAP = 2;
 
 /** So that colour is not the only sign of a status. */
 const STATUS_ICONS: Partial<Record<keyof typeof STATUS_DISPLAY, IconName>> = {
@@ -22,46 +25,47 @@ const STATUS_ICONS: Partial<Record<keyof typeof STATUS_DISPLAY, IconName>> = {
 
 interface WorkCardProps extends CardContext {
   card: BoardCard;
-  tones: Theme['tones'];
   isOpen: boolean;
   isMoving: boolean;
 }
 
+function getLaneStyle({ laneIndex, laneCount }: BoardCard, rowHeight: number): CSSProperties {
+  const laneHeight = laneCount === undefined ? LINE_HEIGHT : (rowHeight - DAY_ROW_PADDING) / laneCount;
+  return { top: laneIndex * laneHeight, height: laneHeight - LANE_GAP };
+}
+
 /** Has no hooks and no handlers, because a screen holds a few hundred of these. */
-export function WorkCard({ card, tones, isOpen, isMoving, ...context }: WorkCardProps) {
-  const { item, laneIndex } = card;
-  const { status, hasClash, isUnseen, heading, detail, label } = getCardContent(item, context);
+export function WorkCard({ card, isOpen, isMoving, ...context }: WorkCardProps) {
+  const { item } = card;
+  const { status, warnings, time, heading, detail, label } = getCardContent(item, context);
   const { tone } = STATUS_DISPLAY[status];
   const statusIcon = STATUS_ICONS[status];
+  const isResizable = context.view === 'day' && isAppointment(item) && !isClosedStatus(item.status);
 
   return (
     <div
       role="button"
       tabIndex={-1}
-      title={label}
       aria-label={label}
       aria-current={isOpen}
-      draggable={!isClosedStatus(item.status)}
       data-item-id={item.id}
       data-type={getItemType(item)}
       data-status={status}
-      data-clash={hasClash}
       data-moving={isMoving}
+      data-lanes={card.laneCount}
       className={styles.card}
-      style={{
-        ...getExtentStyle(card),
-        top: laneIndex * LANE_HEIGHT,
-        color: tones[tone].text,
-        backgroundColor: tones[tone].tint,
-      }}
+      style={{ ...getExtentStyle(card), ...getLaneStyle(card, context.row.height), borderColor: CHART_COLORS[tone] }}
     >
-      <div className={styles.heading}>{heading}</div>
-      <div className={styles.footer}>
-        <div className={styles.detail}>{detail}</div>
-        {hasClash && <Icon name="alert-triangle" size={ICON_SIZE} color="danger" />}
-        {isUnseen && <Icon name="eye-off" size={ICON_SIZE} color={tone} />}
-        {statusIcon && <Icon name={statusIcon} size={ICON_SIZE} color={tone} />}
+      <div className={styles.text}>
+        <span className={styles.time}>{time} </span>
+        <span className={styles.heading}>{heading} </span>
+        <span>{detail}</span>
       </div>
+      {warnings.map((warning) => (
+        <Icon key={warning.label} name={warning.icon} size={ICON_SIZE} color={warning.tone} />
+      ))}
+      {statusIcon && <Icon name={statusIcon} size={ICON_SIZE} color={tone} />}
+      {isResizable && ['start', 'end'].map((edge) => <div key={edge} data-edge={edge} className={styles.edge} />)}
     </div>
   );
 }

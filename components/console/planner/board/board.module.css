@@ -4,14 +4,19 @@
   display: flex;
   flex: 1;
   flex-direction: column;
-  gap: 6px;
+  gap: 4px;
+  min-width: 0;
   min-height: 0;
   font-size: 12px;
   line-height: 16px;
 }
 
+.container[data-moving='true'] * {
+  cursor: grabbing;
+}
+
 .board {
-  --header-height: 38px;
+  --header-height: 32px;
   box-sizing: border-box;
   min-height: 0;
   overflow: auto;
@@ -76,6 +81,18 @@
   color: var(--on-selected);
 }
 
+.closure {
+  padding: 0;
+  border: 0;
+  background: none;
+  color: inherit;
+  font: inherit;
+  letter-spacing: inherit;
+  text-transform: inherit;
+  white-space: nowrap;
+  cursor: pointer;
+}
+
 .body {
   position: relative;
 }
@@ -97,10 +114,8 @@
   left: 0;
   z-index: 4;
   display: flex;
-  flex-wrap: wrap;
-  align-content: flex-start;
-  align-items: center;
-  gap: 4px 6px;
+  flex-direction: column;
+  gap: 2px;
   padding: 9px 4px 0 10px;
   background: var(--card);
   box-shadow: 1px 0 var(--border);
@@ -112,11 +127,6 @@
   color: var(--text);
   font-size: 13px;
   font-weight: 600;
-}
-
-.personName,
-.heading,
-.detail {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -131,7 +141,21 @@
   background: var(--field);
 }
 
-/* The line at the current time. */
+.cell[data-closed='true'],
+.hatching {
+  background-image: repeating-linear-gradient(135deg, var(--hatch) 0 3px, transparent 3px 9px);
+}
+
+.hatching {
+  position: absolute;
+  inset-block: 0;
+}
+
+.board[data-view='week'] .hatching[data-whole-day='false'] {
+  height: 27px;
+}
+
+/* The line at the current time. Cards are above it. */
 .board[data-view='day'] .cell[data-current='true']::before {
   content: '';
   position: absolute;
@@ -160,57 +184,30 @@
   content: '+';
 }
 
-.card {
+.absence {
   position: absolute;
-  z-index: 1;
-  height: 40px;
-  margin: 5px 0 0 4px;
   overflow: hidden;
-  padding: 4px 5px 4px 6px;
-  border-left: 3px solid;
-  border-radius: 8px;
-  cursor: pointer;
-  user-select: none;
-}
-
-.card:hover {
-  box-shadow: 0 0 0 1px;
-}
-
-.card[data-type='activity'] {
-  padding: 3px 4px 3px 7px;
-  border: 1px dashed;
-}
-
-.card[data-status='cancelled'] .heading {
-  text-decoration: line-through;
-}
-
-.card[data-clash='true'] {
-  box-shadow: 0 0 0 1.5px var(--danger);
-}
-
-.card[aria-current='true'] {
-  box-shadow: 0 0 0 2px var(--link);
-}
-
-.card[data-moving='true'] {
-  opacity: 0.45;
-}
-
-.heading {
+  padding: 0 6px;
+  color: var(--muted);
   font-weight: 600;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+  cursor: pointer;
 }
 
-.footer {
-  display: flex;
-  align-items: center;
-  gap: 3px;
-  height: 16px;
+.absence:hover {
+  color: var(--link);
 }
 
-.detail {
-  flex: 1;
+.board[data-view='week'] .absence {
+  position: relative;
+  top: 3px;
+  margin-left: 4px;
+  line-height: 24px;
+}
+
+.board[data-view='day'] .absence {
+  bottom: 0;
 }
 
 .dropMarker {
@@ -234,14 +231,14 @@
   color: var(--danger);
 }
 
-/* As high as its drop zones, because a layout shift at the start of a drag cancels the drag. */
+/* As high as its drop zones, so that nothing moves when a drag starts. */
 .statusBar {
   display: flex;
   flex-shrink: 0;
   align-items: center;
   gap: 8px;
-  height: 34px;
-  margin-bottom: -10px;
+  height: 28px;
+  margin-bottom: -8px;
 }
 
 .status {
@@ -255,7 +252,7 @@
   border-radius: 8px;
   color: var(--link);
   font-weight: 600;
-  line-height: 32px;
+  line-height: 26px;
   text-align: center;
 }
 

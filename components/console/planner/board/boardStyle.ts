@@ -30,17 +30,20 @@ export function getBoardStyle(theme: Theme, columns: BoardColumn[], now: Date): 
   return {
     ...FONT_STYLES.regular,
     '--person-width': `${PERSON_COLUMN_WIDTH}px`,
-    '--columns': columns.map(({ minWidth }) => `minmax(0, ${minWidth}fr)`).join(' '),
+    '--columns': columns.map(({ minWidth, isNarrow }) => (isNarrow ? `${minWidth}px` : 'minmax(0, 1fr)')).join(' '),
     '--min-width': `${PERSON_COLUMN_WIDTH + sumBy(columns, ({ minWidth }) => minWidth)}px`,
     '--current-offset': `${getElapsedFraction(columns, now) * 100}%`,
     '--accent': BRAND.blue,
     '--border': colors.border,
     '--card': colors.card,
+    '--card-fill': `color-mix(in srgb, ${colors.field}, ${colors.border} 35%)`,
     '--danger': tones.danger.text,
     '--field': colors.field,
+    '--hatch': `color-mix(in srgb, ${colors.muted} 14%, transparent)`,
     '--link': colors.link,
     '--muted': colors.muted,
     '--on-selected': BRAND.onBrand,
+    '--overlay-shadow': shadows.overlay,
     '--selected': colors.selected,
     '--shadow': shadows.card,
     '--text': colors.text,
@@ -48,6 +51,6 @@ export function getBoardStyle(theme: Theme, columns: BoardColumn[], now: Date): 
 }
 
 /** Positions an element relative to the cell in which `extent` starts. */
-export function getExtentStyle({ start, length }: BoardExtent): CSSProperties {
-  return { left: `${(start % 1) * 100}%`, width: `calc(${length * 100}% - ${CARD_GAP}px)` };
+export function getExtentStyle({ start, length }: BoardExtent, gap = CARD_GAP): CSSProperties {
+  return { left: `${(start % 1) * 100}%`, width: `calc(${length * 100}% - ${gap}px)` };
 }

@@ -62,7 +62,7 @@ export function ActivityDetails({ activity }: { activity: Activity }) {
         />
       )}
       <TextSection title="Description" text={activity.description} />
-      <AssigneeList assignees={activity.assignees} />
+      <AssigneeList item={activity} />
       {confirmDialog}
     </DetailsPanel>
   );

@@ -34,10 +34,10 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
         )}
       </WorkStatusBar>
       {isUnfinished && (
-        <ClashWarnings assigneeIds={appointment.assigneeIds} booking={appointment} />
+        <ClashWarnings appointment={appointment} />
       )}
       <AppointmentSummary appointment={appointment} />
-      <AssigneeList assignees={appointment.assignees} />
+      <AssigneeList item={appointment} />
       <TextSection title="Notes" text={appointment.notes} />
       <TextSection title="Access notes" text={appointment.accessNotes} />
       <Column gap={8}>

@@ -5,17 +5,18 @@ import { DetailList } from '@/components/console/DetailList';
 import { Card } from '@/components/ui/Card';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useSeriesSummary } from '@/hooks/console/planner/workQueries';
-import { formatFrequency } from '@/lib/console/planner/repeatForm';
+import { describeRule } from '@/lib/console/planner/repeatForm';
 
 export function AppointmentSummary({ appointment }: { appointment: Appointment }) {
   const { startsAt, endsAt } = appointment;
-  const { formatInstant, formatTimeSpan } = useFormatter();
+  const formatter = useFormatter();
+  const { formatInstant, formatTimeSpan } = formatter;
   const { data: series } = useSeriesSummary(appointment);
   const date = `${formatInstant(startsAt, 'weekday')} ${formatInstant(startsAt, 'dateLong')}`;
   const times = formatTimeSpan(startsAt, endsAt, { showDay: false });
   const repeatRule =
-    series && `${formatFrequency(series)} until ${formatInstant(series.lastStartsAt, 'date')}`;
-  const visitPosition = series && `${series.visitNumber} of ${series.visitCount}`;
+    series && describeRule(series.repeat, formatter);
+  const visitPosition = series && (series.repeat.endless ? `Number ${series.visitNumber}` : `${series.visitNumber} of ${series.visitCount}`);
 
   return (
     <Card>

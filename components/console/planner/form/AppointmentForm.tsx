@@ -1,6 +1,8 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import type { SeriesSummary } from '@crewdocket/domain/schemas/series';
+import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { AddressField } from '@/components/console/clients/AddressField';
@@ -9,10 +11,12 @@ import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Layout';
 import { useAppointmentForm } from '@/hooks/console/planner/useAppointmentForm';
+import { useSeriesPreview } from '@/hooks/console/planner/useSeriesPreview';
 import type { AppointmentFormValues } from '@/lib/console/planner/appointmentForm';
 
 import { SeriesScopeField } from '../SeriesScopeField';
 import { AppointmentClientField } from './AppointmentClientField';
+import { OverwriteDialog } from './OverwriteDialog';
 import { ProjectField } from './ProjectField';
 import { RepeatFields } from './RepeatFields';
 import { SchedulingFields } from './SchedulingFields';
@@ -20,15 +24,20 @@ import { SchedulingFields } from './SchedulingFields';
 interface AppointmentFormProps {
   /** Omitted for a new appointment, which starts from `newValues`. */
   record?: Appointment;
+  /** The series of `record`. */
+  series?: SeriesSummary;
   newValues: AppointmentFormValues;
   onClose: () => void;
 }
 
-export function AppointmentForm({ record, newValues, onClose }: AppointmentFormProps) {
-  const { form, control, scope, setScope, ...submission } = useAppointmentForm(record, newValues);
+export function AppointmentForm({ record, series, newValues, onClose }: AppointmentFormProps) {
+  const { form, control, overwriteQuestion, ...submission } = useAppointmentForm(record, newValues, series);
+  const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
+  const seriesPreview = useSeriesPreview(form, record);
+  const hasBegun = record !== undefined && isStartedOrReported(record);
 
-  function renderSeriesScope(visit: Appointment) {
-    if (isStartedOrReported(visit) && scope === 'single') {
+  function renderSeriesScope() {
+    if (hasBegun && scope === 'single') {
       return (
         <Banner tone="info" icon="repeat">
           Work on this visit has begun, so your changes apply to it alone. To change the series,
@@ -36,7 +45,7 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
         </Banner>
       );
     }
-    return <SeriesScopeField value={scope} onChange={setScope} />;
+    return scope && <SeriesScopeField value={scope} onChange={setScope} />;
   }
 
   return (
@@ -46,7 +55,8 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
       form={submission}
       onClose={onClose}
     >
-      {record?.seriesId && renderSeriesScope(record)}
+      {record?.status === 'cancelled' && <Banner>This appointment is cancelled. Saving does not reopen it.</Banner>}
+      {renderSeriesScope()}
       <FormTextField
         autoFocus
         control={control}
@@ -56,9 +66,10 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
       />
       <AppointmentClientField form={form} />
       <AddressField control={control} name="address" coordinatesName="coordinates" />
-      <SchedulingFields form={form} appointmentId={record?.id} />
+      <SchedulingFields form={form} appointmentId={record?.id} isSeries={seriesPreview.rule !== undefined} />
+      <FormTextField multiline control={control} name="notes" label="Notes" maxLength={LIMITS.longTextLength} />
+      {scope !== 'single' && !hasBegun && <RepeatFields form={form} series={seriesPreview} />}
       <ProjectField control={control} name="projectId" />
-      {!record && <RepeatFields control={control} />}
       <Row align="flex-start">
         <FormTextField
           control={control}
@@ -78,13 +89,7 @@ export function AppointmentForm({ record, newValues, onClose }: AppointmentFormP
           containerStyle={styles.halfField}
         />
       </Row>
-      <FormTextField
-        multiline
-        control={control}
-        name="notes"
-        label="Notes"
-        maxLength={LIMITS.longTextLength}
-      />
+      {overwriteQuestion && <OverwriteDialog {...overwriteQuestion} />}
     </FormPanel>
   );
 }

@@ -1,13 +1,25 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { describePatternDays } from '@crewdocket/domain/rules/repeatText';
+import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
+import type { RepeatPattern } from '@crewdocket/domain/schemas/series';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { FormSelectField } from '@/components/console/form/FormSelectField';
 import { FormDateField } from '@/components/console/FormDateField';
 import { FormTextField } from '@/components/shared/form/FormTextField';
-import { AppText } from '@/components/ui/AppText';
-import { Column, Row } from '@/components/ui/Layout';
+import { Banner } from '@/components/ui/Banner';
+import { Checkbox } from '@/components/ui/Checkbox';
+import { Row } from '@/components/ui/Layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
+import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
-import { describeVisits } from '@/lib/console/planner/repeatForm';
+import type { SeriesPreviewState } from '@/hooks/console/planner/useSeriesPreview';
+import { chooseDays, describePreview, describeRule, listMonthlyPatterns, toRepeatRule } from '@/lib/console/planner/repeatForm';
+import { describeError } from '@/lib/errorMessages';
+
+import { WeekdayPicker } from './WeekdayPicker';
+import { ConflictBanners } from '../ClashWarnings';
 
 const UNIT_OPTIONS = [
   { value: 'day', label: 'Daily' },
@@ -15,57 +27,74 @@ const UNIT_OPTIONS = [
   { value: 'month', label: 'Monthly' },
   { value: 'year', label: 'Yearly' },
 ];
-
 const END_OPTIONS = [
-  { value: 'count', label: 'After a number' },
-  { value: 'until', label: 'On a date' },
-];
-
+  { value: 'count', label: 'A set number' },
+  { value: 'until', label: 'Until a date' },
+  { value: 'endless', label: 'No end' },
+] as const;
 const NUMBER_INPUT = { inputMode: 'numeric', maxLength: 4, selectTextOnFocus: true } as const;
 
-type RepeatFieldsProps = Pick<AppointmentFormState, 'control'>;
+function PatternDaysField({ form: { control, setValue } }: { form: AppointmentFormState }) {
+  const [{ date }, values] = useWatch({ control, name: ['startsAt', 'repeat'] });
+  const rule = calendarDateSchema.safeParse(date).success ? toRepeatRule(values, date) : undefined;
+  const choosePattern = (pattern: RepeatPattern) => setValue('repeat', chooseDays(values, pattern, date));
 
-function RepeatEndFields({ control }: RepeatFieldsProps) {
-  const [start, repeat] = useWatch({ control, name: ['startsAt', 'repeat'] });
-  const { errors } = useFormState({ control });
-
+  if (rule?.unit === 'week') {
+    return <WeekdayPicker value={rule.weekdays ?? []} onChange={(weekdays) => choosePattern({ ...rule, weekdays })} />;
+  }
+  if (rule?.unit !== 'month') {
+    return null;
+  }
+  const patterns = listMonthlyPatterns(rule, date);
   return (
-    <Column gap={6}>
-      <Row align="flex-start">
-        <FormSelectField
-          control={control}
-          name="repeat.end"
-          label="Series ends"
-          options={END_OPTIONS}
-          containerStyle={styles.field}
-        />
-        {repeat.end === 'count' ? (
-          <FormTextField
-            {...NUMBER_INPUT}
-            control={control}
-            name="repeat.count"
-            label="Number of visits"
-            containerStyle={styles.field}
-          />
-        ) : (
-          <FormDateField
-            control={control}
-            name="repeat.until"
-            label="Last date"
-            containerStyle={styles.field}
-          />
-        )}
-      </Row>
-      <AppText aria-live="polite" variant="caption" color="muted">
-        {errors.repeat === undefined && describeVisits(start.date, repeat)}
-      </AppText>
-    </Column>
+    <SelectField
+      hideLabel
+      label="Day of the month"
+      options={patterns.map(describePatternDays).map((value) => ({ value, label: `On ${value}` }))}
+      value={describePatternDays(rule)}
+      onChange={(value) => choosePattern(patterns.find((each) => describePatternDays(each) === value) ?? rule)}
+    />
   );
 }
 
-export function RepeatFields({ control }: RepeatFieldsProps) {
+function SeriesEndFields({ form: { control, setValue } }: { form: AppointmentFormState }) {
+  const { end, skipClosedDays } = useWatch({ control, name: 'repeat' });
+  return (
+    <>
+      <SegmentedControl label="Series ends" options={END_OPTIONS} value={end} onChange={(value) => setValue('repeat.end', value)} />
+      {end === 'count' && <FormTextField {...NUMBER_INPUT} control={control} name="repeat.count" label="Number of visits" />}
+      {end === 'until' && <FormDateField control={control} name="repeat.until" label="Last date" />}
+      <Checkbox
+        label="Skip the days when we are closed"
+        value={skipClosedDays === true}
+        onChange={(value) => setValue('repeat.skipClosedDays', value)}
+      />
+    </>
+  );
+}
+
+/** The rule in words, what it books, and the conflicts of all its visits. */
+function SeriesOutcome({ rule, preview, error }: SeriesPreviewState) {
+  const formatter = useFormatter();
+  if (rule === undefined) {
+    return null;
+  }
+  return (
+    <>
+      <Banner tone={error ? 'warning' : 'info'} icon="repeat" title={`${describeRule(rule, formatter)}.`}>
+        {error ? describeError(error) : preview && describePreview(rule, preview, formatter)}
+      </Banner>
+      {preview && <ConflictBanners isSeries conflicts={preview.conflicts} />}
+    </>
+  );
+}
+
+export function RepeatFields({ form, series }: { form: AppointmentFormState; series: SeriesPreviewState }) {
+  const { control } = form;
   const unit = useWatch({ control, name: 'repeat.unit' });
   const isRepeating = unit !== '';
+  // A stored series ends by its last date, and cannot turn back into a single appointment.
+  const isStoredSeries = form.getValues('scope') !== null;
 
   return (
     <>
@@ -74,21 +103,21 @@ export function RepeatFields({ control }: RepeatFieldsProps) {
           control={control}
           name="repeat.unit"
           label="Repeat"
-          emptyLabel="Does not repeat"
+          emptyLabel={isStoredSeries ? undefined : 'Does not repeat'}
           options={UNIT_OPTIONS}
           containerStyle={styles.field}
         />
         {isRepeating && (
-          <FormTextField
-            {...NUMBER_INPUT}
-            control={control}
-            name="repeat.interval"
-            label={`Every (${unit}s)`}
-            containerStyle={styles.field}
-          />
+          <FormTextField {...NUMBER_INPUT} control={control} name="repeat.interval" label={`Every (${unit}s)`} containerStyle={styles.field} />
         )}
       </Row>
-      {isRepeating && <RepeatEndFields control={control} />}
+      {isRepeating && (
+        <>
+          <PatternDaysField form={form} />
+          <SeriesEndFields form={form} />
+          <SeriesOutcome {...series} />
+        </>
+      )}
     </>
   );
 }

@@ -1,30 +1,35 @@
 import type { LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { useRef } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { LocalDateTimeField } from '@/components/console/LocalDateTimeField';
 import { useAccount } from '@/contexts/AccountContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
+import { useConflicts } from '@/hooks/console/planner/workQueries';
+import { filterConflicts } from '@/lib/console/planner/conflictText';
 import { isCompleteDateTime, parseSpan, shiftDateTime } from '@/lib/console/planner/workForm';
 
-import { ClashWarnings } from '../ClashWarnings';
+import { ConflictBanners } from '../ClashWarnings';
 import { AssigneesField } from './AssigneesField';
 
 interface SchedulingFieldsProps {
   form: AppointmentFormState;
   appointmentId: string | undefined;
+  /** A series shows the warnings for all its appointments beside its rule instead. */
+  isSeries: boolean;
 }
 
-/** When and who, with a warning for each person who is busy then. */
-export function SchedulingFields({ form, appointmentId }: SchedulingFieldsProps) {
+/** When and who, with a warning for each person who is busy or away then. */
+export function SchedulingFields({ form, appointmentId, isSeries }: SchedulingFieldsProps) {
   const { timeZone } = useAccount().company;
   const { control } = form;
   const start = useController({ control, name: 'startsAt' });
   const end = useController({ control, name: 'endsAt' });
-  const assignees = useController({ control, name: 'assigneeIds' });
+  const assigneeIds = useWatch({ control, name: 'assigneeIds' });
   // Typing a date passes through incomplete values, from which no length can be read.
   const lastCompleteStartRef = useRef(start.field.value);
   const span = parseSpan(start.field.value, end.field.value, timeZone);
+  const conflicts = useConflicts(span && { ...span, id: appointmentId });
 
   /** Moves the end together with the start, so that the appointment keeps its length. */
   function changeStart(newStart: LocalDateTime): void {
@@ -47,13 +52,8 @@ export function SchedulingFields({ form, appointmentId }: SchedulingFieldsProps)
         onChange={changeStart}
       />
       <LocalDateTimeField {...end.field} label="End" error={end.fieldState.error?.message} />
-      <AssigneesField {...assignees.field} error={assignees.fieldState.error?.message} />
-      {span && (
-        <ClashWarnings
-          assigneeIds={assignees.field.value}
-          booking={{ ...span, id: appointmentId }}
-        />
-      )}
+      <AssigneesField control={control} name="assigneeIds" searchName="assigneeSearch" conflicts={conflicts} />
+      {!isSeries && <ConflictBanners isSeries={false} conflicts={filterConflicts(conflicts, assigneeIds)} />}
     </>
   );
 }

@@ -53,6 +53,7 @@ export const ACCOUNT_SAMPLES = {
   'company.update': () => ({
     body: {
       ...COMPANY_DETAILS,
+      weekStartsOn: 0,
       address: '1 Mill Lane',
       country: 'IT',
       sharesEarlierReports: true,
@@ -94,7 +95,7 @@ export const ACCOUNT_SAMPLES = {
 
   'users.list': buildPageInput,
   'users.listLeavers': buildEmptyInput,
-  'users.update': ({ employee }) => buildRecordInput(employee.user, { displayName: 'Ana Moss' }),
+  'users.update': ({ employee }) => buildRecordInput(employee.user, { displayName: 'Ana Moss', phone: '07700 900101' }),
   'users.deactivate': ({ employee }) => buildRecordInput(employee.user),
   'users.reactivate': ({ employee }) => buildRecordInput(employee.user),
 

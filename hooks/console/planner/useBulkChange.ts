@@ -1,0 +1,55 @@
+import { planningApi } from '@crewdocket/domain/api/planning';
+import { createApiError } from '@crewdocket/domain/errors';
+import { formatCount } from '@crewdocket/domain/format';
+import type { BulkChange, BulkResult } from '@crewdocket/domain/schemas/bulkChange';
+import { noop } from 'es-toolkit/function/noop';
+import { once } from 'es-toolkit/function/once';
+
+import { addOwnRevisions } from '@/lib/console/ownRevisions';
+import { describeBulkResult } from '@/lib/console/planner/bulkChanges';
+import { showErrorToast, showToast } from '@/lib/toasts';
+
+import { setUndoAction } from './useUndoShortcut';
+import { useApiMutation } from '../../useApiMutation';
+
+function showUndoResult({ changedCount, skippedCount }: BulkResult, message: string): void {
+  if (skippedCount === 0) {
+    showToast(message);
+    return;
+  }
+  const reason = `${formatCount(skippedCount, 'job has', 'jobs have')} changed since.`;
+  const outcome = changedCount === 0 ? 'Not undone' : 'Undone in part';
+  showErrorToast(createApiError('conflict', { message: `${outcome}: ${reason}` }));
+}
+
+export function useBulkChange() {
+  const { mutateAsync, isPending } = useApiMutation(planningApi.applyBulkChange, {
+    changes: ['appointment', 'activity'],
+  });
+
+  async function sendChange(body: BulkChange): Promise<BulkResult> {
+    const result = await mutateAsync({ body });
+    const { appointments = [], activities = [] } = result.undo;
+    addOwnRevisions([...appointments, ...activities]);
+    return result;
+  }
+
+  /** Makes `change` the one that Ctrl+Z reverses, also while it is being saved. */
+  function createUndoAction(change: Promise<BulkResult>, undoneMessage: string) {
+    const sendUndo = ({ undo }: BulkResult) =>
+      sendChange(undo).then((result) => showUndoResult(result, undoneMessage), showErrorToast);
+    // A change that failed has been reported already, and leaves nothing to undo.
+    const onPress = once(() => void change.then(sendUndo, noop));
+    setUndoAction(onPress);
+    return { label: 'Undo', onPress };
+  }
+
+  /** Sends `body`, and acknowledges it with `verb` as in "5 jobs moved". Rejects if it fails. */
+  async function applyChange(body: BulkChange, verb: string, { canUndo = true } = {}): Promise<void> {
+    const change = sendChange(body);
+    const message = describeBulkResult(await change, verb);
+    showToast(message, canUndo ? createUndoAction(change, 'Change undone') : undefined);
+  }
+
+  return { sendChange, createUndoAction, applyChange, isPending };
+}

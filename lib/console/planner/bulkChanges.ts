@@ -1,0 +1,38 @@
+import { formatCount } from '@crewdocket/domain/format';
+import { shiftSpanByDays, type TimeSpan } from '@crewdocket/domain/rules/timeSpan';
+import type { BulkChange, BulkResult } from '@crewdocket/domain/schemas/bulkChange';
+
+import { getItemSpan, isAppointment, type WorkItem } from './workItem';
+
+/** What a manager wants changed in `item`. An activity is due at the start of `span`. */
+export interface ItemEdit {
+  item: WorkItem;
+  span?: TimeSpan;
+  assigneeIds?: string[];
+  /** Only for an appointment. */
+  status?: 'cancelled';
+}
+
+export function buildBulkChange(edits: ItemEdit[]): BulkChange {
+  return {
+    appointments: edits.flatMap(({ item, span, ...fields }) =>
+      isAppointment(item) && item.status !== 'done'
+        ? { ...fields, ...span, id: item.id, revision: item.revision, expectedStatus: item.status }
+        : [],
+    ),
+    activities: edits.flatMap(({ item, span, assigneeIds }) =>
+      isAppointment(item) ? [] : { id: item.id, revision: item.revision, dueAt: span?.startsAt, assigneeIds },
+    ),
+  };
+}
+
+export function moveByDays(item: WorkItem, dayCount: number, timeZone: string): ItemEdit {
+  return { item, span: shiftSpanByDays(getItemSpan(item), dayCount, timeZone) };
+}
+
+/** "5 jobs moved", with a warning about those that now have a conflict. */
+export function describeBulkResult({ changedCount, conflictCount }: BulkResult, verb: string): string {
+  const outcome = `${formatCount(changedCount, 'job')} ${verb}`;
+  const clashes = formatCount(conflictCount, 'clashes', 'clash');
+  return conflictCount === 0 ? outcome : `${outcome}. ${clashes} with other work, time off or a closed day.`;
+}

@@ -1,0 +1,42 @@
+import { formatCount, type Formatter } from '@crewdocket/domain/format';
+import type { Conflict } from '@crewdocket/domain/schemas/availability';
+
+import type { Tone } from '@/constants/theme';
+
+export const AVAILABILITY_DISPLAY = {
+  free: { label: 'Free', tone: 'success' },
+  busy: { label: 'Busy', tone: 'warning' },
+  away: { label: 'Away', tone: 'danger' },
+} satisfies Record<string, { label: string; tone: Tone }>;
+
+export function describeOtherWork(conflict: Conflict, formatter: Formatter, showDay = false): string {
+  const { title, client, startsAt, endsAt } = conflict;
+  const times = formatter.formatTimeSpan(startsAt, endsAt, { showDay });
+  return `${client === '' ? title : `${title} at ${client}`}, ${times}`;
+}
+
+/** A warning about one appointment or, with `isSeries`, about the visits of a series. */
+export function describeConflict(
+  conflict: Conflict,
+  { personName, isSeries }: { personName: string; isSeries: boolean },
+  formatter: Formatter,
+): string {
+  const { kind, title, startsAt, commitmentCount, appointmentCount } = conflict;
+  const visits = formatCount(appointmentCount, 'visit');
+  if (kind !== 'busy') {
+    const absence = kind === 'away' ? `${personName} is away` : 'The company is closed';
+    const when = isSeries ? `during ${visits}, first from ${formatter.formatInstant(startsAt, 'day')}` : 'then';
+    return title === '' ? `${absence} ${when}.` : `${absence} ${when} (${title}).`;
+  }
+  const otherWork = describeOtherWork(conflict, formatter, isSeries);
+  if (isSeries) {
+    return `${personName} has other work during ${visits}, first ${otherWork}.`;
+  }
+  const more = commitmentCount > 1 ? `, and ${formatCount(commitmentCount - 1, 'other job')}` : '';
+  return `${personName} already has ${otherWork}${more}.`;
+}
+
+/** The closures, and the conflicts of these people. */
+export function filterConflicts(conflicts: Conflict[] | undefined, assigneeIds: string[]): Conflict[] {
+  return conflicts?.filter(({ userId }) => userId === null || assigneeIds.includes(userId)) ?? [];
+}

@@ -1,0 +1,48 @@
+import { activitiesApi } from '@crewdocket/domain/api/activities';
+import { projectsApi } from '@crewdocket/domain/api/projects';
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { createActivity, createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
+import { createSeries, listVisits } from '@/test/support/series';
+import { getTestInstant } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+
+async function listActivities(manager, query) {
+  return (await manager.request(activitiesApi.list, { query })).items;
+}
+
+test("a search finds work by its assignee's name", async () => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  const activity = await createActivity(manager, [employee]);
+  await createAppointment(manager, [manager]);
+
+  expect(await listVisits(manager, { search: 'luca boiler' })).toEqual([appointment]);
+  expect(await listActivities(manager, { search: 'Luca Bell' })).toEqual([activity]);
+});
+
+test('a search by name also holds for people with thousands of jobs', async () => {
+  const { manager } = await createAssignedJob(server);
+  const crew = await Promise.all(range(5).map(() => createEmployee(manager, { displayName: 'Sara Conti' })));
+  await createSeries(manager, crew, { repeat: { unit: 'day', interval: 1, count: 401 } });
+
+  expect(await listVisits(manager, { search: 'conti', limit: 1 })).toMatchObject([{ title: 'Filter change' }]);
+});
+
+test("a project's activities include one that is linked to its appointment", async () => {
+  const { manager, employee } = await createAssignedJob(server);
+  const { id: projectId } = await manager.request(projectsApi.create, { body: { name: 'Refit' } });
+  const { id: appointmentId } = await createAppointment(manager, [employee], { projectId });
+  const activity = await createActivity(manager, [employee], { appointmentId });
+
+  expect(await listActivities(manager, { projectId })).toEqual([activity]);
+});
+
+test('an appointment that spans an instant does not end by it', async () => {
+  const { manager, appointment } = await createAssignedJob(server);
+
+  expect(await listVisits(manager, { endsBy: getTestInstant({ minutes: 90 }) })).toEqual([]);
+  expect(await listVisits(manager, { endsBy: appointment.endsAt })).toEqual([appointment]);
+});
