@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 
 import { approveAndPay } from '@/dev/demo/apiClient';
 import { queryDatabase } from '@/test/support/databaseQueries';
+import { replacePhone } from '@/test/support/devices';
 import { createEmployee, signInOnPhone } from '@/test/support/factories';
 
 import { createCompanyFixture } from './support/fixtures';
@@ -86,14 +87,20 @@ async function createBlockedPhones({ databaseUrl }, { manager, pendingPhone }) {
   };
 }
 
-const { server, snapshot, fixture, managerPhone, blockedPhones } = await setUpRouteTable(
-  async (server) => {
+const { server, snapshot, fixture, managerPhone, replacedPhone, blockedPhones } =
+  await setUpRouteTable(async (server) => {
     const fixture = await createCompanyFixture(server);
     const managerPhone = await signInOnPhone(server, fixture.manager.credentials);
     await approveAndPay(fixture.manager, managerPhone.device.id);
-    return { fixture, managerPhone, blockedPhones: await createBlockedPhones(server, fixture) };
-  },
-);
+    const replacedPhone = await createEmployee(fixture.manager);
+    await replacePhone({ manager: fixture.manager, employee: replacedPhone });
+    return {
+      fixture,
+      managerPhone,
+      replacedPhone,
+      blockedPhones: await createBlockedPhones(server, fixture),
+    };
+  });
 
 async function getErrorCode(route, accessToken) {
   const [sample] = buildSamples(route, fixture);
@@ -137,6 +144,29 @@ test.each(protectedRoutes)('$name refuses a request without a token', async (rou
 test.each(consoleRoutes)("$name refuses an employee's and a manager's phone", async (route) => {
   expect(await getErrorCode(route, fixture.employee.accessToken)).toBe('forbidden');
   expect(await getErrorCode(route, managerPhone.accessToken)).toBe('forbidden');
+});
+
+describe('a replaced phone', () => {
+  const isOutboxRoute = ({ name, endpoint }) =>
+    name === 'devices.getCurrent' ||
+    (GATED_PHONE_ROUTES.includes(name) && endpoint.method !== 'GET' && !/^(hub|sync)\./.test(name));
+
+  test.each(protectedRoutes.filter(isOutboxRoute))('may call $name', async (route) => {
+    // The samples name another person's work.
+    expect(await getErrorCode(route, replacedPhone.accessToken)).toBeOneOf([
+      undefined,
+      'not_found',
+    ]);
+  });
+
+  test.each(protectedRoutes.filter((route) => !isOutboxRoute(route)))(
+    'is refused $name',
+    async (route) => {
+      const errorCode = await getErrorCode(route, replacedPhone.accessToken);
+
+      expect(errorCode).toBeOneOf(['device_retired', 'forbidden']);
+    },
+  );
 });
 
 describe.each(Object.entries(blockedPhones))('%s', (expectedCode, { accessToken }) => {

@@ -19,6 +19,7 @@ const RECEIPT_ENDPOINTS = new Set<Endpoint>([
   appointmentsApi.stopClock,
   devicesApi.getCurrent,
   hoursApi.recordTap,
+  reportsApi.markPhotosLost,
   reportsApi.submit,
   reportsApi.uploadPhoto,
 ]);

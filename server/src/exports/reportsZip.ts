@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import type { Readable } from 'node:stream';
 
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
@@ -6,18 +6,18 @@ import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
 import { getTableColumns } from 'drizzle-orm';
-import { noop, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
+import { createPdfSequence } from './pdfSequence';
 import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
-import type { PdfFile, PdfRenderer } from '../pdf/renderer';
+import type { PdfRenderer } from '../pdf/renderer';
 import { filterExportedReports } from '../reports/filters';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
-const CONCURRENT_PDF_COUNT = 3;
 
 const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleString('en')} reports. Choose a shorter period.`;
 
@@ -32,22 +32,6 @@ async function listEntries(tx: Transaction, filter: ReportFilter) {
     throw createApiError('invalid_input', { message: ZIP_LIMIT_MESSAGE });
   }
   return entries;
-}
-
-/** Returns a function that yields the PDFs in order, while it renders the next ones. */
-function createPdfSequence(reportIds: string[], renderPdf: (id: string) => Promise<PdfFile>) {
-  const waitingIds = [...reportIds];
-  const startedPdfs: Promise<PdfFile>[] = [];
-
-  return function takeNextPdf(): Promise<PdfFile> {
-    for (const id of waitingIds.splice(0, CONCURRENT_PDF_COUNT - startedPdfs.length)) {
-      const pdf = renderPdf(id);
-      // A cancelled download never takes it, and an unhandled rejection ends the process.
-      pdf.catch(noop);
-      startedPdfs.push(pdf);
-    }
-    return startedPdfs.shift() ?? Promise.reject(new Error('No report id is left'));
-  };
 }
 
 /** Renders only just ahead of the reader, so a cancelled download stops the work. */
@@ -74,7 +58,7 @@ export async function createReportsZip(
         return;
       }
       takeNextPdf()
-        .then(({ bytes }) => provideStream(null, Readable.from(bytes)))
+        .then((stream) => provideStream(null, stream))
         .catch(abortOutput);
     });
   }
