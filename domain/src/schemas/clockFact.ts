@@ -68,7 +68,6 @@ export const travelRuleSchema = z.object({
   /** Zero counts no gap. */
   maxGapMinutes: z.int(),
 });
-export type TravelRule = z.infer<typeof travelRuleSchema>;
 
 export const clockFactSchema = z.discriminatedUnion('type', [
   tapSchema,
