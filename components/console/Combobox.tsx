@@ -24,6 +24,7 @@ interface ComboboxProps<Item> extends FieldProps {
   value: string;
   suggestions: readonly Item[];
   placeholder?: string;
+  autoFocus?: boolean;
   /** Shown in the box before the text: an icon, or chips of the chosen values. */
   leading?: ReactNode;
   /** Lets Enter pick the first suggestion. Leave it unset where free text is a valid value. */
@@ -40,6 +41,7 @@ export function Combobox<Item extends Suggestion>({
   value,
   suggestions,
   placeholder,
+  autoFocus,
   leading,
   highlightFirst,
   ref,
@@ -104,6 +106,7 @@ export function Combobox<Item extends Suggestion>({
               isExpanded && activeIndex !== NO_HIGHLIGHT ? `${listId}-${activeIndex}` : undefined
             }
             autoComplete="off"
+            autoFocus={autoFocus}
             maxLength={LIMITS.nameLength}
             placeholder={placeholder}
             value={value}

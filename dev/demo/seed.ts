@@ -7,6 +7,7 @@ import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
 import { seedHours } from './seedHours';
 import { seedProgress } from './seedProgress';
+import { seedServiceReports } from './seedServiceReports';
 import { seedSpecialCases } from './seedSpecialCases';
 import { confirmManagerEmail, seedTeam } from './seedTeam';
 import { seedActivities, seedAppointments } from './seedWork';
@@ -36,6 +37,7 @@ export async function seedDemoCompany(config: ServerConfig, present: Date): Prom
       const appointments = await seedAppointments(team, clients, clock);
       await seedActivities(team, clock);
       await seedSpecialCases(team, clients, clock);
+      await seedServiceReports(team, clients, clock);
       await seedProgress(team, appointments, clock);
       await seedHours(team, appointments, clock);
     });

@@ -124,3 +124,45 @@ test('an earlier version can be saved as the newest', async ({ server, openConso
 
   expect(await saveFields(page, manager)).toEqual([serial, model, notes]);
 });
+
+test('Enter in a label publishes nothing', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+
+  await renameField(page, 'Serial', 'Tag');
+  await page.keyboard.press('Enter');
+  await renameField(page, 'Model', 'Type');
+
+  await saveFields(page, manager);
+  expect((await manager.request(templatesApi.getCurrent, {})).version).toBe(3);
+});
+
+test('a double click on a bin removes one field', async ({ server, openConsole }) => {
+  const { page, manager } = await openEditor(server, openConsole);
+
+  await page.getByLabel('Remove Serial').dblclick();
+
+  expect(await saveFields(page, manager)).toEqual([model, notes]);
+});
+
+test('a table is saved only while its condition holds together', async ({
+  server,
+  openConsole,
+}) => {
+  const { page, manager } = await openEditor(server, openConsole);
+  await getCard(page, 'Model').getByLabel('Kind').selectOption('Yes or no');
+  await getCard(page, 'Notes').getByLabel('Kind').selectOption('Table');
+  await page.getByRole('button', { name: 'Add a column' }).click();
+  await page.getByLabel('Column title').fill('Item');
+  await page.getByLabel('Settings of Notes').click();
+  await page.getByLabel('Shown').selectOption('Depending on “Model”');
+
+  await page.getByLabel('Move Notes up').click();
+  await page.getByRole('button', { name: 'Save new version' }).click();
+  await expect(getCard(page, 'Notes').getByRole('alert')).toContainText('comes before this one');
+  await page.getByLabel('Move Notes down').click();
+
+  expect((await saveFields(page, manager)).at(-1)).toMatchObject({
+    condition: { key: 'model', answers: [true] },
+    columns: [{ label: 'Item', kind: 'text' }],
+  });
+});

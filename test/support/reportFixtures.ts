@@ -1,8 +1,11 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
+import { HEATING_SERVICE } from '@crewdocket/domain/starterTemplates/routineWork';
+
+import { HEATING_SERVICE_VALUES } from '@/dev/demo/seedServiceReports';
 
 import { queryDatabase } from './databaseQueries';
-import { submitReport } from './factories';
+import { createAppointment, createCompany, createEmployee, submitReport } from './factories';
 
 /** Saves a template version. `fields` maps each key to its label and kind. */
 export function saveTemplate(manager, fields) {
@@ -10,6 +13,57 @@ export function saveTemplate(manager, fields) {
     fields: Object.entries(fields).map(([key, [label, kind]]) => ({ key, label, kind })),
   };
   return manager.request(templatesApi.create, { body });
+}
+
+/** The starter for a heating service, unless overridden. */
+export function createNamedTemplate(manager, overrides = {}) {
+  return manager.request(templatesApi.createNamed, { body: { ...HEATING_SERVICE, ...overrides } });
+}
+
+export function editNamedTemplate(manager, { id, revision }, edits) {
+  return manager.request(templatesApi.updateNamed, {
+    params: { id },
+    body: { revision, ...edits },
+  });
+}
+
+/** `createAssignedJob`, with a `template` that the appointment names. */
+export async function createServiceJob(server) {
+  const manager = await createCompany(server);
+  const employee = await createEmployee(manager);
+  const template = await createNamedTemplate(manager);
+  const appointment = await createAppointment(manager, [employee], {
+    namedTemplateId: template.id,
+  });
+  return { manager, employee, template, appointment };
+}
+
+export function submitServiceReport(
+  { employee, appointment, template },
+  values = {},
+  overrides = {},
+) {
+  return submitReport(employee, appointment, {
+    templateId: template.currentVersionId,
+    templateVersion: template.currentVersion,
+    values: { ...HEATING_SERVICE_VALUES, ...values },
+    ...overrides,
+  });
+}
+
+export function getReport(reader, { id }) {
+  return reader.request(reportsApi.get, { params: { id } });
+}
+
+export function correctReport(manager, { id, revision = 1 }, edits) {
+  return manager.request(reportsApi.correct, {
+    params: { id },
+    body: { revision, reason: 'Misread', ...edits },
+  });
+}
+
+export function voidReport(manager, { id }) {
+  return manager.request(reportsApi.markVoid, { params: { id }, body: { reason: 'Sent twice' } });
 }
 
 export function uploadPhoto(author, report, { file }) {

@@ -1,5 +1,6 @@
 import { companyApi } from '@crewdocket/domain/api/company';
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import { templatesApi } from '@crewdocket/domain/api/templates';
 import { computeSha256 } from '@crewdocket/server/auth/secrets';
 import { expect, test } from 'vitest';
 
@@ -30,6 +31,18 @@ test('a photo keeps its bytes', async () => {
   const photo = await manager.request(reportsApi.getPhoto, { params: { id, hash }, query: {} });
 
   expect(await hashFile(photo)).toBe(hash);
+});
+
+test('the versions and reports belong to one default template', async () => {
+  const manager = await signInAsManager(await startUpgradedServer());
+
+  const { items } = await manager.request(templatesApi.listNamed, {});
+  const { count } = await manager.request(reportsApi.count, {
+    query: { namedTemplateId: items[0].id },
+  });
+
+  expect(items).toMatchObject([{ name: 'Work report', isDefault: true, currentVersion: 2 }]);
+  expect(count).toBe(2);
 });
 
 test('the logo keeps its bytes', async () => {

@@ -12,13 +12,15 @@ import {
   type ClientDetails,
 } from '@crewdocket/domain/schemas/client';
 import { Fragment } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { FormPanel } from '@/components/console/FormPanel';
+import { TemplateSelect } from '@/components/console/template/TemplateSelect';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { useApi } from '@/contexts/ApiContext';
 import { useCreateClient, useUpdateClient } from '@/hooks/console/clients';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
+import { selectedIdSchema } from '@/lib/console/planner/workForm';
 import { showToast } from '@/lib/toasts';
 
 import { AddressField } from './AddressField';
@@ -26,7 +28,7 @@ import { DuplicateWarning } from './DuplicateWarning';
 
 const formSchema = clientFieldsSchema
   .omit({ lat: true, lng: true })
-  .extend({ coordinates: coordinatesTextSchema })
+  .extend({ coordinates: coordinatesTextSchema, namedTemplateId: selectedIdSchema })
   .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
 
 const FIELDS = [
@@ -49,9 +51,17 @@ const FIELDS = [
   },
 ] as const;
 
-function toFormValues(client: ClientDetails) {
+function toFormValues(client: ClientDetails & Pick<Client, 'namedTemplateId'>) {
   const { name, phone, email, address, accessNotes } = client;
-  return { name, phone, email, address, accessNotes, coordinates: formatCoordinates(client) };
+  return {
+    name,
+    phone,
+    email,
+    address,
+    accessNotes,
+    coordinates: formatCoordinates(client),
+    namedTemplateId: client.namedTemplateId ?? '',
+  };
 }
 
 interface ClientFormPanelProps {
@@ -71,7 +81,7 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
     schema: formSchema,
     fetchRecord: (id: string) => api.request(clientsApi.get, { params: { id } }),
     source: client ?? {
-      initialValues: toFormValues(BLANK_CLIENT),
+      initialValues: toFormValues({ ...BLANK_CLIENT, namedTemplateId: null }),
       createRecord: (body) => createClient.mutateAsync({ body }),
     },
     toFormValues,
@@ -84,6 +94,7 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
     },
   });
   const { name, phone, email, address } = useWatch({ control: form.control });
+  const { field: template } = useController({ control: form.control, name: 'namedTemplateId' });
 
   return (
     <FormPanel
@@ -108,6 +119,12 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
           />
         ),
       )}
+      <TemplateSelect
+        label="Usual template"
+        hint="New appointments for this client start with it."
+        value={template.value}
+        onChange={template.onChange}
+      />
     </FormPanel>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { DeleteCompanyCard } from '@/components/console/account/DeleteCompanyCard';
 import { StorageCard } from '@/components/console/account/StorageCard';
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { EarlierReportsCard } from '@/components/console/reports/EarlierReportsCard';
 import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { useCompany } from '@/hooks/console/company';
@@ -17,7 +18,12 @@ export function CompanyScreen() {
       <Column gap={16} style={styles.content}>
         <CompanyDetailsCard />
         <QueryView query={company}>
-          {({ logoHash }) => <LogoCard hasLogo={logoHash !== null} />}
+          {({ logoHash, sharesEarlierReports }) => (
+            <>
+              <LogoCard hasLogo={logoHash !== null} />
+              <EarlierReportsCard isEnabled={sharesEarlierReports} />
+            </>
+          )}
         </QueryView>
         <StorageCard />
         <DeleteCompanyCard />

@@ -91,12 +91,6 @@ function ReportContent({ report, fields }: { report: ReportDetails; fields: Temp
         report={report}
         heading={isOriginalShown ? report.submittedHeading : report.heading}
       />
-      <Divider />
-      <ReportAnswers
-        fields={fields}
-        values={isOriginalShown ? report.values : getCurrentValues(report)}
-        renderPhotos={(hashes) => <PhotoGallery report={report} hashes={hashes} />}
-      />
       {report.voidedAt === null && (
         <Row>
           <Button
@@ -115,6 +109,12 @@ function ReportContent({ report, fields }: { report: ReportDetails; fields: Temp
           />
         </Row>
       )}
+      <Divider />
+      <ReportAnswers
+        fields={fields}
+        values={isOriginalShown ? report.values : getCurrentValues(report)}
+        renderPhotos={(hashes) => <PhotoGallery report={report} hashes={hashes} />}
+      />
       <Divider />
       <RecordHistory recordType="report" recordId={report.id} />
       {proposedHeading && (

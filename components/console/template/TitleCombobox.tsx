@@ -8,6 +8,7 @@ import { useNamedTemplates } from '@/hooks/console/templates';
 
 interface TitleComboboxProps extends FieldProps {
   value: string;
+  autoFocus?: boolean;
   ref?: Ref<HTMLInputElement>;
   onChangeText: (text: string) => void;
   onPick: (template: NamedTemplate) => void;

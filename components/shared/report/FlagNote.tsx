@@ -3,11 +3,11 @@ import { describeNormalRange } from '@crewdocket/domain/rules/answerText';
 import { parseDraftAnswer } from '@crewdocket/domain/rules/draftValues';
 import { findFlag } from '@crewdocket/domain/rules/flags';
 import { getDecimalMark } from '@crewdocket/domain/rules/numberInput';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
 import { RADII } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 
@@ -24,19 +24,15 @@ export function FlagNote({ field, value }: Pick<AnswerInputProps, 'field' | 'val
     return null;
   }
   return (
-    <Row role="status" aria-live="polite" style={styles.note}>
-      <Icon name="flag" size={14} color="warning" />
-      <Column fill>
-        {flag.reason !== 'answer' && (
-          <AppText variant="caption" weight="semibold" color="warning">
-            {describeNormalRange(field, formatter)}
-          </AppText>
-        )}
-        <AppText variant="caption" color="warning">
-          The office will be told.
-        </AppText>
-      </Column>
-    </Row>
+    <View role="status" aria-live="polite" style={styles.note}>
+      <AppText variant="caption" color="warning">
+        <Icon name="flag" size={13} color="warning" />{' '}
+        <AppText variant="caption" weight="semibold" color="warning">
+          {describeNormalRange(field, formatter)}
+        </AppText>{' '}
+        The office will be told.
+      </AppText>
+    </View>
   );
 }
 

@@ -32,6 +32,7 @@ export async function filterReports(
   tx: Transaction,
   filter: BoundedReportFilter,
 ): Promise<SQL | undefined> {
+  const number = parseReportNumber(filter.search);
   const search = { query: filter.search, appointmentId: reports.appointmentId };
   const matchesSearch = await filterByTextOrPhone(tx, search, (query) =>
     resolveSearch(tx, {
@@ -42,7 +43,6 @@ export async function filterReports(
       viewCondition: filterByIndexedSearch(reportSearch.searchText, query),
     }),
   );
-  const number = parseReportNumber(filter.search);
   return and(
     filterByValue(reports.authorId, filter.authorId),
     filterByValue(reports.projectId, filter.projectId),

@@ -9,7 +9,8 @@ import { timeEntries } from '../db/schema/timeEntries';
 const { startedAt, stoppedAt } = timeEntries;
 
 const PRECEDES_REPORT = sql`${timeEntries.appointmentId} = ${reports.appointmentId}
-  and ${timeEntries.kind} = 'work' and ${startedAt} < ${reports.submittedAt}`;
+  and ${timeEntries.kind} = 'work' and ${timeEntries.state} not in ('proposed', 'deleted')
+  and ${startedAt} < ${reports.submittedAt}`;
 
 /** An appointment of several days has a report for each, so only the latest shift counts. */
 const IS_IN_LATEST_SHIFT = sql`${startedAt} > (

@@ -12,10 +12,12 @@ import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { insertVersion, lockTemplates } from './queries';
 import { assertCurrentRevision, listEditedFields } from '../changes/edits';
+import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { requireRow, type Creation } from '../db/rows';
+import { clients } from '../db/schema/clients';
 import { namedTemplates, templates } from '../db/schema/templates';
 
 /** Joins `templates` to `namedTemplates`. */
@@ -117,6 +119,10 @@ export async function updateNamedTemplate(
   }
   if (!after.archived) {
     assertNameAvailable(existing, after);
+  }
+  if (after.archived) {
+    await tx.update(clients).set({ namedTemplateId: null }).where(eq(clients.namedTemplateId, id));
+    queueNotifications(tx, context.companyId, { recordType: 'client', recordIds: [] });
   }
   if (editedFields.includes('isDefault')) {
     await clearDefault(tx);

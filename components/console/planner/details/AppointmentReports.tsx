@@ -2,6 +2,7 @@ import type { ReportSummary } from '@crewdocket/domain/schemas/report';
 import { useRouter } from 'expo-router';
 
 import { LoadMoreButton } from '@/components/console/LoadMoreButton';
+import { ReportChips } from '@/components/console/reports/ReportChips';
 import { TitleCell } from '@/components/console/tableCells';
 import { PressableCard } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -16,7 +17,8 @@ export function AppointmentReports({ appointmentId }: { appointmentId: string })
   const formatter = useFormatter();
   const reports = useReports({ appointmentId });
 
-  function renderReport({ id, number, authorName, receivedAt }: ReportSummary) {
+  function renderReport(report: ReportSummary) {
+    const { id, number, authorName, receivedAt } = report;
     const openReport = () => router.push({ pathname: '/console/reports', params: { report: id } });
     return (
       <PressableCard key={id} aria-label={`Open report ${number}`} onPress={openReport}>
@@ -27,6 +29,9 @@ export function AppointmentReports({ appointmentId }: { appointmentId: string })
               title={`Report ${number}`}
               subtitle={`${authorName} · ${formatter.formatInstant(receivedAt, 'dateTime')}`}
             />
+            <Row wrap gap={4}>
+              <ReportChips report={report} />
+            </Row>
           </Column>
           <Icon name="chevron-right" />
         </Row>

@@ -38,6 +38,9 @@ export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogPr
   const { mutate, isPending, error } = useRemoveAppointment(appointment, scope);
   const { title, message, confirmLabel } = TEXTS[removal];
   const canCancelInstead = removal === 'delete' && !isClosedStatus(appointment.status);
+  const startedNames = appointment.assignees
+    .filter(({ startedAt }) => startedAt !== null)
+    .map(({ displayName }) => displayName);
 
   return (
     <Dialog
@@ -64,6 +67,11 @@ export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogPr
       }
     >
       {error && <Banner tone="danger">{describeError(error)}</Banner>}
+      {removal === 'delete' && startedNames.length > 0 && (
+        <Banner title={`Started by ${startedNames.join(', ')}.`}>
+          They may have a draft report, which deleting would erase.
+        </Banner>
+      )}
       <AppText color="muted">{message}</AppText>
       {appointment.seriesId !== null && <SeriesScopeField value={scope} onChange={setScope} />}
     </Dialog>

@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@crewdocket/domain/errors';
 import { isClosedStatus, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import { capitalize } from 'es-toolkit/string/capitalize';
 import type { ReactNode } from 'react';
@@ -15,18 +16,28 @@ const REOPEN = { label: 'Reopen', icon: 'rotate-ccw', outcome: 'reopened' } as c
 
 interface WorkStatusBarProps {
   item: WorkItem;
+  /** Called in place of an error toast when Done needs a report. */
+  onReportRequired?: () => void;
   /** Further buttons. */
   children?: ReactNode;
 }
 
-export function WorkStatusBar({ item, children }: WorkStatusBarProps) {
+export function WorkStatusBar({ item, onReportRequired, children }: WorkStatusBarProps) {
   const now = useCurrentTime();
   const toggleDone = useToggleDone();
   const { label, icon, outcome } = isClosedStatus(item.status) ? REOPEN : MARK_DONE;
 
+  function showRefusal(error: unknown): void {
+    if (onReportRequired && hasErrorCode(error, 'report_required')) {
+      onReportRequired();
+    } else {
+      showErrorToast(error);
+    }
+  }
+
   function saveStatus(): void {
     const message = `${capitalize(getItemType(item))} ${outcome}`;
-    toggleDone.mutateAsync(item).then(() => showToast(message), showErrorToast);
+    toggleDone.mutateAsync(item).then(() => showToast(message), showRefusal);
   }
 
   return (

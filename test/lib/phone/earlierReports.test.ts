@@ -1,0 +1,84 @@
+import { companyApi } from '@crewdocket/domain/api/company';
+import { listEarlierReports } from '@crewdocket/domain/rules/earlierReports';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { createAppointment, createEmployee } from '@/test/support/factories';
+import {
+  copyReport,
+  correctReport,
+  createServiceJob,
+  submitServiceReport,
+  voidReport,
+} from '@/test/support/reportFixtures';
+import { setUpTestServer } from '@/test/support/vitestServer';
+import { changeStatus, editItem } from '@/test/support/workItems';
+
+import { createSignedInPhone } from './support/testPhone';
+
+const server = await setUpTestServer();
+let job, report, appointment, phone;
+
+// A colleague's report, and the phone of someone who is assigned to the same site.
+beforeEach(async () => {
+  job = await createServiceJob(server);
+  report = await submitServiceReport(job);
+  const employee = await createEmployee(job.manager);
+  appointment = await createAppointment(job.manager, [employee], {
+    address: '4 quay road Ashford',
+  });
+  phone = await createSignedInPhone(server, employee);
+});
+
+function setSharing(sharesEarlierReports) {
+  return job.manager.request(companyApi.update, { body: { sharesEarlierReports } });
+}
+
+async function readAfterSync() {
+  await phone.engine.sync();
+  await phone.launch();
+  return phone.state.replica.records.earlierReports;
+}
+
+test('a phone holds no earlier report until a manager chooses it', async () => {
+  expect(await readAfterSync()).toEqual([]);
+});
+
+describe('with the setting on', () => {
+  beforeEach(async () => {
+    await setSharing(true);
+  });
+
+  test('it holds the last three', async () => {
+    await copyReport(server, report, 3);
+
+    expect(listEarlierReports(await readAfterSync(), appointment.id)).toMatchObject([
+      { number: 4 },
+      { number: 3 },
+      { number: 2 },
+    ]);
+  });
+
+  test('it holds the corrected answers without the signature', async () => {
+    await correctReport(job.manager, report, { values: { co: 24 } });
+
+    const [{ values }] = await readAfterSync();
+
+    expect(values).toEqual({ ...report.values, co: 24, signature: undefined });
+  });
+
+  test.each([
+    [
+      'a reassignment',
+      () => editItem(job.manager, appointment, { assigneeIds: [job.employee.user.id] }),
+    ],
+    ['a cancellation', () => changeStatus(job.manager, appointment, 'cancelled')],
+    ['another address', () => editItem(job.manager, appointment, { address: '9 Dock Road' })],
+    ['another client', () => editItem(job.manager, appointment, { clientName: 'Birch Dental' })],
+    ['voiding', () => voidReport(job.manager, report)],
+    ['the setting', () => setSharing(false)],
+  ])('%s ends the access', async (_description, endAccess) => {
+    expect(await readAfterSync()).toHaveLength(1);
+    await endAccess();
+    expect(await readAfterSync()).toEqual([]);
+  });
+});
