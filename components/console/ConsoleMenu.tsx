@@ -55,25 +55,29 @@ export function ConsoleMenu({ isFolded, onToggleFolding, onNavigate }: ConsoleMe
   }
 
   return (
-    <Menu
-      isLive={isLive}
-      onSignOut={() => guardLeave(() => void signOut().catch(showErrorToast))}
-    >
+    <Menu isLive={isLive} onSignOut={() => guardLeave(() => void signOut().catch(showErrorToast))}>
       {DESTINATIONS.map(({ path, label, icon }) => (
-        <div key={path} title={isFolded ? label : undefined}><Link asChild push href={path}>
-          {/* On the Link, `onPress` would replace its own handler and cause a full page load. */}
-          <NavigationItem
-            iconOnly={isFolded}
-            icon={icon}
-            label={label}
-            variant={path === activePath ? 'active' : 'normal'}
-            onPress={(event) => handleLinkPress(event, path)}
-          />
-        </Link></div>
+        <div key={path} title={isFolded ? label : undefined}>
+          <Link asChild push href={path}>
+            {/* On the Link, `onPress` would replace its own handler and cause a full page load. */}
+            <NavigationItem
+              iconOnly={isFolded}
+              icon={icon}
+              label={label}
+              variant={path === activePath ? 'active' : 'normal'}
+              onPress={(event) => handleLinkPress(event, path)}
+            />
+          </Link>
+        </div>
       ))}
       {onToggleFolding && (
         <div title={toggle.label} style={{ marginTop: 'auto' }}>
-          <NavigationItem {...toggle} iconOnly={isFolded} variant="normal" onPress={onToggleFolding} />
+          <NavigationItem
+            {...toggle}
+            iconOnly={isFolded}
+            variant="normal"
+            onPress={onToggleFolding}
+          />
         </div>
       )}
     </Menu>

@@ -1,6 +1,6 @@
 import { usePathname } from 'expo-router';
-import { View } from 'react-native';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { ConsoleMenu } from './ConsoleMenu';
 

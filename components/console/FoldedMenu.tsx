@@ -14,13 +14,24 @@ export function FoldedMenu({ isLive, onSignOut, children }: NavigationMenuProps)
       <ScrollView contentContainerStyle={styles.content}>
         <Column gap={4} align="center">
           <Icon name="clipboard" size={20} color="gold" />
-          <AppText role="status" variant="caption" align="center" color={isLive ? 'onBrandSuccess' : 'gold'}>
+          <AppText
+            role="status"
+            variant="caption"
+            align="center"
+            color={isLive ? 'onBrandSuccess' : 'gold'}
+          >
             {isLive ? 'Live' : 'Not live'}
           </AppText>
         </Column>
         <Column style={styles.rows}>{children}</Column>
         <div title="Sign out">
-          <NavigationItem iconOnly icon="log-out" label="Sign out" variant="danger" onPress={onSignOut} />
+          <NavigationItem
+            iconOnly
+            icon="log-out"
+            label="Sign out"
+            variant="danger"
+            onPress={onSignOut}
+          />
         </div>
       </ScrollView>
     </Column>

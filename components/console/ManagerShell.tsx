@@ -33,9 +33,7 @@ export function ManagerShell() {
       <QueryCacheProvider key={state.initialAccount.user.id}>
         <ManagerProviders initialAccount={state.initialAccount}>
           <Row fill gap={0} align="stretch">
-            {hasSidebar && (
-<ConsoleSidebar />
-            )}
+            {hasSidebar && <ConsoleSidebar />}
             <Column fill>
               <ConnectionBanner />
               <SuspensionBanner />
@@ -47,4 +45,3 @@ export function ManagerShell() {
     </ApiContext>
   );
 }
-

@@ -2,8 +2,8 @@ import { useLayoutEffect, useRef, type CSSProperties, type RefObject } from 'rea
 
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { Column } from '@/components/ui/Layout';
 import type { Option } from '@/components/ui/inputProps';
+import { Column } from '@/components/ui/Layout';
 import { RADII, type Tone } from '@/constants/theme';
 import { useAppTheme } from '@/contexts/AppearanceContext';
 
@@ -98,14 +98,16 @@ export function SuggestionList<Item extends Suggestion>(props: SuggestionListPro
           onMouseMove={() => onHighlight(index)}
           onClick={() => onSelect(suggestion)}
         >
-          <Column fill><AppText weight="semibold" numberOfLines={1}>
-            {suggestion.label}
-          </AppText>
-          {Boolean(suggestion.description) && (
-            <AppText variant="caption" color="muted" numberOfLines={1}>
-              {suggestion.description}
+          <Column fill>
+            <AppText weight="semibold" numberOfLines={1}>
+              {suggestion.label}
             </AppText>
-          )}</Column>
+            {Boolean(suggestion.description) && (
+              <AppText variant="caption" color="muted" numberOfLines={1}>
+                {suggestion.description}
+              </AppText>
+            )}
+          </Column>
           {suggestion.chip && <Chip dot {...suggestion.chip} />}
         </div>
       ))}

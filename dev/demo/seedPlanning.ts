@@ -11,9 +11,16 @@ import type { DemoTeam } from './seedTeam';
 import { getCyclicItem } from './seedWork';
 
 /** Phone numbers, time off that needs cover, a closed day, and a contract with no end. */
-export async function seedPlanning({ manager, employees }: DemoTeam, clients: Client[], clock: SeedClock): Promise<void> {
+export async function seedPlanning(
+  { manager, employees }: DemoTeam,
+  clients: Client[],
+  clock: SeedClock,
+): Promise<void> {
   for (const [index, { user }] of employees.entries()) {
-    await manager.request(usersApi.update, { params: { id: user.id }, body: { phone: `07700 90010${index}` } });
+    await manager.request(usersApi.update, {
+      params: { id: user.id },
+      body: { phone: `07700 90010${index}` },
+    });
   }
 
   const workingDates = range(1, 15)
@@ -39,7 +46,13 @@ export async function seedPlanning({ manager, employees }: DemoTeam, clients: Cl
       ...clock.getTimeSpan(1, 7, 7.75),
       ...getClientFields(getCyclicItem(clients, 2)),
       assigneeIds: [getUserId(4)],
-      repeat: { unit: 'week', interval: 1, weekdays: [1, 3, 5], endless: true, skipClosedDays: true },
+      repeat: {
+        unit: 'week',
+        interval: 1,
+        weekdays: [1, 3, 5],
+        endless: true,
+        skipClosedDays: true,
+      },
     },
   });
 }

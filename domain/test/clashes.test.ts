@@ -30,5 +30,7 @@ test('an appointment does not clash with itself', () => {
 });
 
 test("another person's appointment is no clash", () => {
-  expect(isConflict({ ...buildSpan('09:00', '10:00'), assigneeIds: ['sara'] }, existing)).toBe(false);
+  expect(isConflict({ ...buildSpan('09:00', '10:00'), assigneeIds: ['sara'] }, existing)).toBe(
+    false,
+  );
 });

@@ -1,8 +1,8 @@
 import { hasErrorCode } from '@crewdocket/domain/errors';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useStore } from 'zustand';
 import type { DefaultValues, FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
+import { useStore } from 'zustand';
 
 import { pickEditedFields } from '@/lib/console/editedFields';
 import { generateId } from '@/lib/console/generateId';
@@ -72,7 +72,12 @@ export function useRecordForm<
 
   function adoptVersion(base: Saved, latest: Saved, reason?: string): Error {
     baseRef.current = latest;
-    return rebaseForm(form, { ...options, reason, baseValues: toFormValues(base), latestValues: toFormValues(latest) });
+    return rebaseForm(form, {
+      ...options,
+      reason,
+      baseValues: toFormValues(base),
+      latestValues: toFormValues(latest),
+    });
   }
 
   const adoptOwnUpdate = useEffectEvent(() => {

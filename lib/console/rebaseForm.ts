@@ -31,7 +31,9 @@ function describeConflict<Values extends FieldValues>(
   const { textFieldLabels = {}, quoteValues, reason = getErrorMessage('stale_revision') } = options;
 
   function quoteAll(values: Values): Record<string, string> {
-    const texts = Object.entries(textFieldLabels).map(([name, label]) => [label, String(values[name] ?? '')] as const);
+    const texts = Object.entries(textFieldLabels).map(
+      ([name, label]) => [label, String(values[name] ?? '')] as const,
+    );
     return { ...Object.fromEntries(texts), ...quoteValues?.(values) };
   }
 

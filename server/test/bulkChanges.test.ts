@@ -5,7 +5,12 @@ import { pick } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { describeAlert } from '@/lib/phone/alerts/alertText';
-import { createActivity, createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedJob,
+  submitReport,
+} from '@/test/support/factories';
 import { buildSpan, listVisits } from '@/test/support/series';
 import { TEST_TIME_ZONE } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -29,7 +34,9 @@ function applyChange(body) {
 }
 
 function changeBoth(firstFields, secondFields = firstFields) {
-  return applyChange({ appointments: [buildChange(first, firstFields), buildChange(second, secondFields)] });
+  return applyChange({
+    appointments: [buildChange(first, firstFields), buildChange(second, secondFields)],
+  });
 }
 
 /** The alerts after those of the two bookings, newest first. */
@@ -58,7 +65,9 @@ describe('a bulk change', () => {
   });
 
   test('changes nothing when one item would be invalid', async () => {
-    await expect(changeBoth(FRIDAY, { endsAt: first.endsAt })).rejects.toMatchObject({ status: 400 });
+    await expect(changeBoth(FRIDAY, { endsAt: first.endsAt })).rejects.toMatchObject({
+      status: 400,
+    });
     expect(await reloadItem(manager, first)).toEqual(first);
   });
 
@@ -78,7 +87,10 @@ describe('Undo', () => {
     const activity = await createActivity(manager, [employee]);
     const assigneeIds = [manager.user.id];
     const { undo } = await applyChange({
-      appointments: [buildChange(first, { status: 'cancelled' }), buildChange(second, { ...FRIDAY, assigneeIds })],
+      appointments: [
+        buildChange(first, { status: 'cancelled' }),
+        buildChange(second, { ...FRIDAY, assigneeIds }),
+      ],
       activities: [{ id: activity.id, revision: 1, dueAt: FRIDAY.endsAt, assigneeIds }],
     });
 
@@ -103,7 +115,8 @@ describe('Undo', () => {
 });
 
 test('someone taken off several jobs is listed on each until they read the alert', async () => {
-  const listRemovals = () => manager.request(planningApi.listUnseenRemovals, { query: { itemId: second.id } });
+  const listRemovals = () =>
+    manager.request(planningApi.listUnseenRemovals, { query: { itemId: second.id } });
   await changeBoth({ assigneeIds: [manager.user.id] });
   expect(await listRemovals()).toEqual({ userIds: [employee.user.id] });
 

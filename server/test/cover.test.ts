@@ -2,7 +2,13 @@ import { planningApi } from '@crewdocket/domain/api/planning';
 import { usersApi } from '@crewdocket/domain/api/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createActivity, createAppointment, createAssignedJob, createEmployee, submitReport } from '@/test/support/factories';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedJob,
+  createEmployee,
+  submitReport,
+} from '@/test/support/factories';
 import { buildSpan, createSeries, extendEndlessSeries, listVisits } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff } from '@/test/support/timeOff';
@@ -80,7 +86,9 @@ describe('a leaver with an endless series', () => {
   });
 
   test('has all unfinished work offered, with the series as one item', async () => {
-    const { items } = await manager.request(planningApi.getLeaverCover, { params: { id: luca.user.id } });
+    const { items } = await manager.request(planningApi.getLeaverCover, {
+      params: { id: luca.user.id },
+    });
 
     expect(items).toMatchObject([
       { work: YESTERDAY, series: null },

@@ -3,7 +3,12 @@ import { projectsApi } from '@crewdocket/domain/api/projects';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { createActivity, createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedJob,
+  createEmployee,
+} from '@/test/support/factories';
 import { createSeries, listVisits } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -25,10 +30,14 @@ test("a search finds work by its assignee's name", async () => {
 
 test('a search by name also holds for people with thousands of jobs', async () => {
   const { manager } = await createAssignedJob(server);
-  const crew = await Promise.all(range(5).map(() => createEmployee(manager, { displayName: 'Sara Conti' })));
+  const crew = await Promise.all(
+    range(5).map(() => createEmployee(manager, { displayName: 'Sara Conti' })),
+  );
   await createSeries(manager, crew, { repeat: { unit: 'day', interval: 1, count: 401 } });
 
-  expect(await listVisits(manager, { search: 'conti', limit: 1 })).toMatchObject([{ title: 'Filter change' }]);
+  expect(await listVisits(manager, { search: 'conti', limit: 1 })).toMatchObject([
+    { title: 'Filter change' },
+  ]);
 });
 
 test("a project's activities include one that is linked to its appointment", async () => {

@@ -3,7 +3,14 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { createAppointment, createCompany } from '@/test/support/factories';
-import { buildSpan, createSeries, extendEndlessSeries, formatSpan, listDays, listVisits } from '@/test/support/series';
+import {
+  buildSpan,
+  createSeries,
+  extendEndlessSeries,
+  formatSpan,
+  listDays,
+  listVisits,
+} from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -22,7 +29,9 @@ describe('an endless monthly series', () => {
   let visits;
 
   beforeEach(async () => {
-    await createSeries(manager, [manager], { repeat: { unit: 'month', interval: 1, endless: true } });
+    await createSeries(manager, [manager], {
+      repeat: { unit: 'month', interval: 1, endless: true },
+    });
     visits = await listVisits(manager);
   });
 
@@ -59,7 +68,9 @@ describe('an endless monthly series', () => {
     await server.startInstance();
 
     const text = 'select from appointments where series_id = $1';
-    await expect.poll(() => queryDatabase(server.config.DATABASE_URL, text, [visits[0].id])).toHaveLength(14);
+    await expect
+      .poll(() => queryDatabase(server.config.DATABASE_URL, text, [visits[0].id]))
+      .toHaveLength(14);
   });
 });
 
@@ -101,7 +112,11 @@ test('a preview checks every visit for other work, time off and closures', async
   await createClosure(manager, '2027-03-22');
   await createTimeOff(manager, manager, { firstDate: '2027-03-29', lastDate: '2027-04-05' });
   await createAppointment(manager, [manager], buildSpan('2027-04-05', '09:30', '11:00'));
-  const body = { ...buildSpan('2027-03-22', '09:00', '10:00'), assigneeIds: [manager.user.id], repeat: WEEKLY };
+  const body = {
+    ...buildSpan('2027-03-22', '09:00', '10:00'),
+    assigneeIds: [manager.user.id],
+    repeat: WEEKLY,
+  };
 
   const { conflicts } = await manager.request(seriesApi.preview, { body });
 

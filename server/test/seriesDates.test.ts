@@ -1,12 +1,11 @@
-import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
-
 import { completePattern } from '@crewdocket/domain/rules/repeat';
-import { assertDateCount, expandPattern } from '@crewdocket/server/series/dates';
-import { toAppointmentFields, toSeriesValues } from '@crewdocket/server/series/values';
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
 import { addCalendarDays, toCalendarDate, toInstant } from '@crewdocket/domain/rules/zonedTime';
 import { REPEAT_UNITS } from '@crewdocket/domain/schemas/series';
+import { assertDateCount, expandPattern } from '@crewdocket/server/series/dates';
+import { toAppointmentFields, toSeriesValues } from '@crewdocket/server/series/values';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
 
 const PARIS = 'Europe/Paris';
 
@@ -87,7 +86,6 @@ describe('visit dates', () => {
     expect(() => listVisitDates('2027-01-01', rule)).toThrow(message);
   });
 });
-
 
 describe('for any rule', () => {
   const PARAMETERS = { seed: 2027, numRuns: 100 };

@@ -3,7 +3,14 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createAppointment, createCompany, createEmployee } from '@/test/support/factories';
-import { buildSpan, createSeries, editFollowing, formatSpan, listDays, listVisits } from '@/test/support/series';
+import {
+  buildSpan,
+  createSeries,
+  editFollowing,
+  formatSpan,
+  listDays,
+  listVisits,
+} from '@/test/support/series';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { deleteItem, editItem, reloadItem } from '@/test/support/workItems';
 
@@ -40,7 +47,10 @@ describe('a weekly series whose fourth visit is at 14:00 with a cover', () => {
   test('gains a third person beside its cover', async () => {
     await editFollowing(manager, second, { assigneeIds: [luca.user.id, manager.user.id] });
 
-    expect((await reloadItem(manager, fourth)).assigneeIds).toEqual([sara.user.id, manager.user.id]);
+    expect((await reloadItem(manager, fourth)).assigneeIds).toEqual([
+      sara.user.id,
+      manager.user.id,
+    ]);
   });
 
   test('is untouched by a new start and a new person', async () => {
@@ -51,7 +61,10 @@ describe('a weekly series whose fourth visit is at 14:00 with a cover', () => {
   });
 
   test('is overwritten on request, in the edited field alone', async () => {
-    await editFollowing(manager, second, { ...buildSpan('2027-03-29', '08:00', '09:00'), overwrite: true });
+    await editFollowing(manager, second, {
+      ...buildSpan('2027-03-29', '08:00', '09:00'),
+      overwrite: true,
+    });
 
     const saved = await reloadItem(manager, fourth);
     expect([formatSpan(saved), saved.assigneeIds]).toEqual(['04-12 08:00-09:00', [sara.user.id]]);
@@ -69,7 +82,11 @@ describe('a weekly series whose fourth visit is at 14:00 with a cover', () => {
   test('replacing the cover from there on replaces the covered person too', async () => {
     await editFollowing(manager, fourth, { assigneeIds: [manager.user.id] });
 
-    expect(await listDays(manager, { assigneeId: luca.user.id })).toEqual(['03-22', '03-29', '04-05']);
+    expect(await listDays(manager, { assigneeId: luca.user.id })).toEqual([
+      '03-22',
+      '03-29',
+      '04-05',
+    ]);
   });
 });
 
@@ -89,32 +106,42 @@ describe('a new date', () => {
     ['month', '2027-01-31', 0, '2027-02-01', '03-01'],
     ['month', '2027-01-31', 1, '2027-02-28', '03-31'],
     ['year', '2027-02-20', 0, '2027-03-05', '03-05'],
-  ])('by %s from %s: index %i at %s puts the next on %s', async (unit, firstDate, index, newDate, expected) => {
-    const visits = await bookSeries(firstDate, { unit, interval: 1, count: 3 });
+  ])(
+    'by %s from %s: index %i at %s puts the next on %s',
+    async (unit, firstDate, index, newDate, expected) => {
+      const visits = await bookSeries(firstDate, { unit, interval: 1, count: 3 });
 
-    await editFollowing(manager, visits[index], buildSpan(newDate, '08:00', '09:00'));
+      await editFollowing(manager, visits[index], buildSpan(newDate, '08:00', '09:00'));
 
-    expect(formatSpan(await reloadItem(manager, visits[index + 1]))).toBe(`${expected} 08:00-09:00`);
-  });
+      expect(formatSpan(await reloadItem(manager, visits[index + 1]))).toBe(
+        `${expected} 08:00-09:00`,
+      );
+    },
+  );
 
   test.each([
     [0, '2027-03-25', ['03-24', '03-25', '03-26', '03-31', '04-01', '04-02']],
     [2, '2027-03-23', ['03-22', '03-23', '03-24', '03-29', '03-30', '03-31']],
     [2, '2027-03-27', ['03-22', '03-24', '03-27', '03-29', '03-31', '04-03']],
-  ])('among three weekdays, index %i at %s moves only its weekday', async (index, newDate, expected) => {
-    const visits = await bookSeries('2027-03-22', { ...WEEKLY, weekdays: [1, 3, 5], count: 6 });
+  ])(
+    'among three weekdays, index %i at %s moves only its weekday',
+    async (index, newDate, expected) => {
+      const visits = await bookSeries('2027-03-22', { ...WEEKLY, weekdays: [1, 3, 5], count: 6 });
 
-    await editFollowing(manager, visits[index], buildSpan(newDate, '09:00', '10:00'));
+      await editFollowing(manager, visits[index], buildSpan(newDate, '09:00', '10:00'));
 
-    expect(await listDays(manager)).toEqual(expected);
-  });
+      expect(await listDays(manager)).toEqual(expected);
+    },
+  );
 });
 
 describe('a new rule', () => {
   test('adds a weekday and leaves the later visits untouched', async () => {
     const visits = await bookSeries('2027-03-22', { ...WEEKLY, count: 3 });
 
-    await editFollowing(manager, visits[1], { repeat: { ...WEEKLY, weekdays: [1, 5], until: '2027-04-05' } });
+    await editFollowing(manager, visits[1], {
+      repeat: { ...WEEKLY, weekdays: [1, 5], until: '2027-04-05' },
+    });
 
     expect(await listDays(manager)).toEqual(['03-22', '03-29', '04-02', '04-05']);
     expect(await reloadItem(manager, visits[2])).toEqual(visits[2]);
@@ -124,7 +151,9 @@ describe('a new rule', () => {
     const visits = await bookSeries('2027-03-22', { ...WEEKLY, weekdays: [1, 5], count: 5 });
     await editItem(manager, visits[3], { notes: 'Agreed with the caretaker' });
 
-    await editFollowing(manager, visits[1], { repeat: { ...WEEKLY, weekdays: [1], until: '2027-04-05' } });
+    await editFollowing(manager, visits[1], {
+      repeat: { ...WEEKLY, weekdays: [1], until: '2027-04-05' },
+    });
 
     expect(await listDays(manager)).toEqual(['03-22', '03-29', '04-02', '04-05']);
   });
@@ -147,6 +176,10 @@ describe('a new rule', () => {
     expect(await listDays(manager)).toEqual(['03-10', '03-17', '03-24']);
     const query = { recordType: 'appointment', recordId: appointment.id };
     const { items } = await manager.request(historyApi.list, { query });
-    expect(items[0].details.values[0]).toEqual({ field: 'repeat', from: null, to: 'Every week on Wednesday' });
+    expect(items[0].details.values[0]).toEqual({
+      field: 'repeat',
+      from: null,
+      to: 'Every week on Wednesday',
+    });
   });
 });

@@ -5,7 +5,13 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createCompany, createEmployee } from '@/test/support/factories';
-import { buildSpan, createSeries, editFollowing, extendEndlessSeries, listVisits } from '@/test/support/series';
+import {
+  buildSpan,
+  createSeries,
+  editFollowing,
+  extendEndlessSeries,
+  listVisits,
+} from '@/test/support/series';
 import { createClosure, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { deleteItem, editItem } from '@/test/support/workItems';
@@ -16,8 +22,14 @@ const RUN_COUNT = Number(process.env.SERIES_RUN_COUNT ?? 12);
 const FIRST_DATE = '2028-02-07';
 
 const PATTERNS = [
-  { rule: { unit: 'day', interval: 5 }, getDate: (first, index) => addCalendarDays(first, index * 5) },
-  { rule: { unit: 'week', interval: 2 }, getDate: (first, index) => addCalendarDays(first, index * 14) },
+  {
+    rule: { unit: 'day', interval: 5 },
+    getDate: (first, index) => addCalendarDays(first, index * 5),
+  },
+  {
+    rule: { unit: 'week', interval: 2 },
+    getDate: (first, index) => addCalendarDays(first, index * 14),
+  },
   { rule: { unit: 'month', interval: 1 }, getDate: addCalendarMonths },
 ];
 
@@ -47,14 +59,18 @@ class SeriesModel {
 
   addVisits(values, lastDate) {
     while (this.getDate(this.visits.length) <= lastDate) {
-      this.visits.push({ series: { ...values, date: this.getDate(this.visits.length) }, isSkipped: true });
+      this.visits.push({
+        series: { ...values, date: this.getDate(this.visits.length) },
+        isSkipped: true,
+      });
     }
   }
 
   applyClosures() {
     for (const visit of this.visits) {
       const { series, own, isSkipped } = visit;
-      const isClosed = this.skipClosedDays && this.closures.some((each) => each.firstDate === series.date);
+      const isClosed =
+        this.skipClosedDays && this.closures.some((each) => each.firstDate === series.date);
       visit.isSkipped = isClosed && (isSkipped || own?.date === series.date);
       visit.own ??= isSkipped && !isClosed ? { ...series } : undefined;
     }
@@ -133,7 +149,12 @@ class SeriesModel {
     const expected = booked.map((visit) => {
       const fields = this.toFields(visit.own);
       visit.id ??= newOnes.find(({ startsAt }) => startsAt === fields.startsAt)?.id;
-      return { ...fields, id: visit.id, title: 'Filter change', status: visit.isSkipped ? 'cancelled' : 'planned' };
+      return {
+        ...fields,
+        id: visit.id,
+        title: 'Filter change',
+        status: visit.isSkipped ? 'cancelled' : 'planned',
+      };
     });
     expect(sortBy(this.stored, ['id'])).toMatchObject(sortBy(expected, ['id']));
     return booked;

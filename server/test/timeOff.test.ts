@@ -17,11 +17,21 @@ test("a phone gets its user's time off and the closures, and nothing of a collea
     await createTimeOff(manager, await createEmployee(manager), { note: 'Sick' }),
     await createClosure(manager, '2027-03-12'),
   ];
-  const body = { from: getTestInstant(), to: getTestInstant({ days: 7 }), ids: entries.map(({ id }) => id) };
+  const body = {
+    from: getTestInstant(),
+    to: getTestInstant({ days: 7 }),
+    ids: entries.map(({ id }) => id),
+  };
 
-  const response = await employee.request(syncApi.getRecords, { params: { collection: 'timeOff' }, body });
+  const response = await employee.request(syncApi.getRecords, {
+    params: { collection: 'timeOff' },
+    body,
+  });
 
-  expect(response.entries.map(({ record }) => record.note).sort()).toEqual(['Stocktaking', 'Training']);
+  expect(response.entries.map(({ record }) => record.note).sort()).toEqual([
+    'Stocktaking',
+    'Training',
+  ]);
 });
 
 test.each([
@@ -30,14 +40,19 @@ test.each([
   [{ startTime: '13:00', endTime: '12:00' }, 'endTime'],
   [{ userId: null, startTime: '13:00' }, 'startTime'],
 ])('%j is refused', async (fields, fieldName) => {
-  await expect(createTimeOff(manager, employee, fields)).rejects.toHaveProperty(['fields', fieldName]);
+  await expect(createTimeOff(manager, employee, fields)).rejects.toHaveProperty([
+    'fields',
+    fieldName,
+  ]);
 });
 
 test('a retried create does not restore deleted time off', async () => {
   const { id } = await createTimeOff(manager, employee);
   await deleteTimeOff(manager, { id });
 
-  await expect(createTimeOff(manager, employee, { id })).rejects.toMatchObject({ code: 'not_found' });
+  await expect(createTimeOff(manager, employee, { id })).rejects.toMatchObject({
+    code: 'not_found',
+  });
 });
 
 describe('public holidays', () => {
@@ -51,7 +66,10 @@ describe('public holidays', () => {
   });
 
   test('can last several days', async () => {
-    expect((await listHolidays('TR'))[0]).toMatchObject({ firstDate: '2027-03-09', lastDate: '2027-03-11' });
+    expect((await listHolidays('TR'))[0]).toMatchObject({
+      firstDate: '2027-03-09',
+      lastDate: '2027-03-11',
+    });
   });
 
   test('of an unknown region are refused', async () => {

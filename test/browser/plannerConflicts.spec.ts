@@ -4,7 +4,13 @@ import { changeStatus, editItem } from '@/test/support/workItems';
 
 import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createTeam, fetchAppointment, getCard, PLANNER_PATH, saveAppointment } from './support/planner';
+import {
+  createTeam,
+  fetchAppointment,
+  getCard,
+  PLANNER_PATH,
+  saveAppointment,
+} from './support/planner';
 
 /** Luca has an appointment on Wednesday 10 March from 10:00 to 11:00. */
 async function openPlanner(server, openConsole, { isEditing = false } = {}) {
@@ -21,7 +27,9 @@ function dragCard(page, day) {
 }
 
 test("one manager's new day and another's new time both hold", async ({ server, openConsole }) => {
-  const { page, manager, appointment, fetchSpan } = await openPlanner(server, openConsole, { isEditing: true });
+  const { page, manager, appointment, fetchSpan } = await openPlanner(server, openConsole, {
+    isEditing: true,
+  });
   await getField(page, 'Start time').fill('14:00');
   await editItem(manager, appointment, buildSpan('2027-03-11', '10:00', '11:00'));
 
@@ -43,7 +51,10 @@ test('dragging a card whose form is open blames nobody', async ({ server, openCo
   expect(await fetchSpan()).toBe('03-12 10:00-12:00');
 });
 
-test("two drags on a slow link do not overwrite a colleague's edit", async ({ server, openConsole }) => {
+test("two drags on a slow link do not overwrite a colleague's edit", async ({
+  server,
+  openConsole,
+}) => {
   const { page, manager, appointment, fetchSpan } = await openPlanner(server, openConsole);
   const heldRoutes = [];
   await page.route('**/api/bulk-changes', (route) => heldRoutes.push(route));
@@ -90,7 +101,10 @@ test("a finger drags a card's edge in the Day view", async ({ server, openConsol
   const { x, y, width } = await getCard(page, 'Luca Bell').boundingBox();
   const session = await page.context().newCDPSession(page);
   const sendTouch = (type, ...offsets) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints: offsets.map((offset) => ({ x: x + offset, y: y + 20 })) });
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset) => ({ x: x + offset, y: y + 20 })),
+    });
 
   await sendTouch('touchStart', width - 5);
   await expect(page.getByText('Move to Luca Bell')).toBeVisible();
@@ -100,7 +114,10 @@ test("a finger drags a card's edge in the Day view", async ({ server, openConsol
   await expect(page.getByText('Moved to Luca Bell, Wed 10 Mar, 10:00 – 12:00')).toBeVisible();
 });
 
-test('an edit of the following survives a reload, and counts the own changes', async ({ server, openConsole }) => {
+test('an edit of the following survives a reload, and counts the own changes', async ({
+  server,
+  openConsole,
+}) => {
   const { manager, luca } = await createTeam(server);
   await createSeries(manager, [luca]);
   const [, second, third] = await listVisits(manager);
@@ -118,5 +135,9 @@ test('an edit of the following survives a reload, and counts the own changes', a
   await getButton(page, 'Keep those changes').click();
 
   await expect(page.getByText('Visits saved')).toBeVisible();
-  expect((await listVisits(manager)).slice(1).map(formatSpan)).toEqual(['03-29 08:00-09:00', '04-05 11:00-12:00', '04-12 08:00-09:00']);
+  expect((await listVisits(manager)).slice(1).map(formatSpan)).toEqual([
+    '03-29 08:00-09:00',
+    '04-05 11:00-12:00',
+    '04-12 08:00-09:00',
+  ]);
 });

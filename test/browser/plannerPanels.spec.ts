@@ -86,7 +86,10 @@ test('saving again after a lost reply and a reload books once', async ({ server,
 test('the details show who has seen and started the job', async ({ server, openConsole }) => {
   const { manager, luca, sara } = await createTeam(server);
   const { id, editedAt } = await createAppointment(manager, [luca, sara]);
-  await manager.request(usersApi.update, { params: { id: sara.user.id }, body: { phone: '07700 900101' } });
+  await manager.request(usersApi.update, {
+    params: { id: sara.user.id },
+    body: { phone: '07700 900101' },
+  });
   const start = { status: 'in_progress', at: '2027-03-10T08:45:00+01:00' };
   await luca.request(appointmentsApi.markSeen, { params: { id }, body: { editedAt } });
   await luca.request(appointmentsApi.changeStatus, { params: { id }, body: start });

@@ -1,5 +1,5 @@
-import { seriesApi } from '@crewdocket/domain/api/series';
 import { clientsApi } from '@crewdocket/domain/api/clients';
+import { seriesApi } from '@crewdocket/domain/api/series';
 import { range } from 'es-toolkit';
 
 import { createActivity, createAppointment, createEmployee } from '@/test/support/factories';
@@ -16,13 +16,21 @@ async function startClickCount(page) {
   await page.evaluate(() => {
     window.clickCount = 0;
     addEventListener('click', () => (window.clickCount += 1), true);
-    addEventListener('change', ({ target }) => (window.clickCount += target.matches('select') ? 2 : 0), true);
+    addEventListener(
+      'change',
+      ({ target }) => (window.clickCount += target.matches('select') ? 2 : 0),
+      true,
+    );
   });
   return () => page.evaluate(() => window.clickCount);
 }
 
 function bookHours(manager, employee, date, hours) {
-  return Promise.all(hours.map((hour) => createAppointment(manager, [employee], buildSpan(date, `${hour}:00`, `${hour}:45`))));
+  return Promise.all(
+    hours.map((hour) =>
+      createAppointment(manager, [employee], buildSpan(date, `${hour}:00`, `${hour}:45`)),
+    ),
+  );
 }
 
 test('a three-day contract with no end takes nine clicks', async ({ server, openConsole }) => {
@@ -40,14 +48,19 @@ test('a three-day contract with no end takes nine clicks', async ({ server, open
   await page.getByRole('checkbox', { name: 'Wednesday' }).click();
   await page.getByRole('checkbox', { name: 'Friday' }).click();
   await page.getByRole('radio', { name: 'No end' }).click();
-  await expect(page.getByText('Every week on Monday, Wednesday and Friday, with no end.')).toBeVisible();
+  await expect(
+    page.getByText('Every week on Monday, Wednesday and Friday, with no end.'),
+  ).toBeVisible();
   await getButton(page, 'Save appointment').click();
 
   await expect(getCard(page, 'Luca Bell', 'Office clean')).toHaveCount(3);
   expect(await getClickCount()).toBe(9);
   const [{ id }] = await listVisits(manager, { limit: 1 });
   const summary = await manager.request(seriesApi.getSummary, { params: { id } });
-  expect(summary).toMatchObject({ repeat: { endless: true }, lastStartsAt: '2028-04-10T07:00:00.000Z' });
+  expect(summary).toMatchObject({
+    repeat: { endless: true },
+    lastStartsAt: '2028-04-10T07:00:00.000Z',
+  });
 });
 
 test('a sick day with five jobs is covered in five clicks', async ({ server, openConsole }) => {
@@ -70,7 +83,12 @@ test('a sick day with five jobs is covered in five clicks', async ({ server, ope
 
 test("a closed day's 48 visits are cancelled in five clicks", async ({ server, openConsole }) => {
   const { manager, luca } = await createTeam(server);
-  await bookHours(manager, luca, '2027-03-12', range(48).map((index) => 10 + (index % 8)));
+  await bookHours(
+    manager,
+    luca,
+    '2027-03-12',
+    range(48).map((index) => 10 + (index % 8)),
+  );
   const page = await openConsole(manager, PLANNER_PATH);
   const getClickCount = await startClickCount(page);
 
@@ -86,11 +104,20 @@ test("a closed day's 48 visits are cancelled in five clicks", async ({ server, o
   expect(await listVisits(manager, { status: 'cancelled' })).toHaveLength(48);
 });
 
-test('eight people with three jobs a day fit, and the week stays whole beside a panel', async ({ server, openConsole }) => {
+test('eight people with three jobs a day fit, and the week stays whole beside a panel', async ({
+  server,
+  openConsole,
+}) => {
   const { manager, luca, sara } = await createTeam(server);
-  const others = await Promise.all(range(6).map((index) => createEmployee(manager, { displayName: `Ana ${index}` })));
+  const others = await Promise.all(
+    range(6).map((index) => createEmployee(manager, { displayName: `Ana ${index}` })),
+  );
   for (const hour of [10, 12, 14]) {
-    await createAppointment(manager, [luca, sara, ...others], buildSpan('2027-03-14', `${hour}:00`, `${hour}:45`));
+    await createAppointment(
+      manager,
+      [luca, sara, ...others],
+      buildSpan('2027-03-14', `${hour}:00`, `${hour}:45`),
+    );
   }
   const page = await openConsole(manager, PLANNER_PATH);
   const lastCard = getCard(page, 'Sara Conti').last();
@@ -100,10 +127,15 @@ test('eight people with three jobs a day fit, and the week stays whole beside a 
   await getButton(page, 'New appointment').click();
 
   await expect(getField(page, 'Notes')).toBeInViewport();
-  expect(await page.getByRole('grid').evaluate((grid) => grid.scrollWidth - grid.clientWidth)).toBe(0);
+  expect(await page.getByRole('grid').evaluate((grid) => grid.scrollWidth - grid.clientWidth)).toBe(
+    0,
+  );
 });
 
-test('the List shows what the board did, and moves many with Undo', async ({ server, openConsole }) => {
+test('the List shows what the board did, and moves many with Undo', async ({
+  server,
+  openConsole,
+}) => {
   const { manager, luca, sara } = await createTeam(server);
   await bookHours(manager, luca, '2027-03-15', [10, 11]);
   await bookHours(manager, sara, '2027-03-16', [10]);
@@ -123,10 +155,16 @@ test('the List shows what the board did, and moves many with Undo', async ({ ser
   await expect.poll(() => listDays(manager)).toEqual(['03-15', '03-15', '03-16']);
 });
 
-test('the picker shows who is away, and a typed name is never dropped', async ({ server, openConsole }) => {
+test('the picker shows who is away, and a typed name is never dropped', async ({
+  server,
+  openConsole,
+}) => {
   const { manager, luca, sara } = await createTeam(server);
   await createTimeOff(manager, sara);
-  const page = await openConsole(manager, `${PLANNER_PATH}?appointment=new&personId=${luca.user.id}`);
+  const page = await openConsole(
+    manager,
+    `${PLANNER_PATH}?appointment=new&personId=${luca.user.id}`,
+  );
   await getField(page, 'Title').fill('Flue check');
 
   await getField(page, 'Assignees').fill('Sar');

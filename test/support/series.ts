@@ -20,16 +20,25 @@ export function createSeries(manager, assignees, overrides = {}) {
 }
 
 export async function listVisits(manager, query = {}) {
-  const { items } = await manager.request(appointmentsApi.list, { query: { limit: 200, ...query } });
+  const { items } = await manager.request(appointmentsApi.list, {
+    query: { limit: 200, ...query },
+  });
   return items;
 }
 
-export function editFollowing(manager, { id, revision }, edits, endpoint = seriesApi.updateFollowing) {
+export function editFollowing(
+  manager,
+  { id, revision },
+  edits,
+  endpoint = seriesApi.updateFollowing,
+) {
   return manager.request(endpoint, { params: { id }, body: { revision, ...edits } });
 }
 
 export function buildSpan(date, startTime, endTime) {
-  const [startsAt, endsAt] = [startTime, endTime].map((time) => toInstant({ date, time }, TEST_TIME_ZONE));
+  const [startsAt, endsAt] = [startTime, endTime].map((time) =>
+    toInstant({ date, time }, TEST_TIME_ZONE),
+  );
   return { startsAt, endsAt };
 }
 
@@ -51,6 +60,8 @@ export async function extendEndlessSeries(server, { company }, instant) {
   const jobs = await extendSeriesJob.listDueJobs(dependencies);
   const ownJobs = jobs.filter(({ companyId }) => companyId === company.id);
   // Twice, because the queue may run a job twice at once.
-  await Promise.all([...ownJobs, ...ownJobs].map((job) => extendSeriesJob.runJob(dependencies, job)));
+  await Promise.all(
+    [...ownJobs, ...ownJobs].map((job) => extendSeriesJob.runJob(dependencies, job)),
+  );
   await database.close();
 }

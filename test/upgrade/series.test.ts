@@ -32,6 +32,8 @@ test("a stored series on the 31st stays on the month's last day when it is prolo
 
   await editFollowing(manager, april, { repeat: { ...repeat, until: '2027-09-30' } });
 
-  const days = (await listSeries(manager, MONTH_END_SERIES_ID)).map(({ startsAt }) => startsAt.slice(5, 10));
+  const days = (await listSeries(manager, MONTH_END_SERIES_ID)).map(({ startsAt }) =>
+    startsAt.slice(5, 10),
+  );
   expect(days).toEqual(['04-30', '05-04', '05-31', '06-30', '07-31', '08-31', '09-30']);
 });

@@ -1,7 +1,7 @@
+import { formatWeekday } from '@crewdocket/domain/rules/weekdays';
 import { weekdaySchema, WEEKDAYS, type Weekday } from '@crewdocket/domain/schemas/primitives';
 
 import { SelectField } from '@/components/ui/SelectField';
-import { formatWeekday } from '@crewdocket/domain/rules/weekdays';
 
 const OPTIONS = WEEKDAYS.map((weekday) => ({
   value: String(weekday),

@@ -26,8 +26,20 @@ function renderOverdueWork({ overdueAppointmentCount, overdueActivityCount }: Da
         />
       )}
       {/* Work becomes overdue with no event, so a new count reloads its table. */}
-      {overdueAppointmentCount > 0 && <WorkTable key={`appointments ${overdueAppointmentCount}`} type="appointments" filter={OVERDUE_FILTER} />}
-      {overdueActivityCount > 0 && <WorkTable key={`activities ${overdueActivityCount}`} type="activities" filter={OVERDUE_FILTER} />}
+      {overdueAppointmentCount > 0 && (
+        <WorkTable
+          key={`appointments ${overdueAppointmentCount}`}
+          type="appointments"
+          filter={OVERDUE_FILTER}
+        />
+      )}
+      {overdueActivityCount > 0 && (
+        <WorkTable
+          key={`activities ${overdueActivityCount}`}
+          type="activities"
+          filter={OVERDUE_FILTER}
+        />
+      )}
     </>
   );
 }

@@ -20,7 +20,10 @@ function listTimeZoneOptions(selectedZone: string) {
   // The browser's list omits aliases, such as "UTC", that another browser may have stored.
   const zones = [selectedZone, ...Intl.supportedValuesOf('timeZone')];
   const options = zones.map((zone) => ({ value: zone, label: formatTimeZone(zone) }));
-  return sortBy(uniqBy(options, ({ label }) => label), ['label']);
+  return sortBy(
+    uniqBy(options, ({ label }) => label),
+    ['label'],
+  );
 }
 
 /** For the console only: Hermes has no `Intl.supportedValuesOf`. */

@@ -39,7 +39,10 @@ function SavedActivityPanel({ id }: { id: string }) {
       query={useActivity(id)}
       renderDetails={(activity) => <ActivityDetails activity={activity} />}
       renderForm={(source, formProps) => (
-        <ActivityForm {...formProps} newValues={copyValues(toActivityFormValues(source, timeZone))} />
+        <ActivityForm
+          {...formProps}
+          newValues={copyValues(toActivityFormValues(source, timeZone))}
+        />
       )}
     />
   );

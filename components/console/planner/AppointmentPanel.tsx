@@ -1,8 +1,8 @@
 import { PendingPanel } from '@/components/console/PendingPanel';
 import { useAccount } from '@/contexts/AccountContext';
 import { useClient } from '@/hooks/console/clients';
-import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useCopiedValues } from '@/hooks/console/planner/useCopiedValues';
+import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useAppointment, useSeriesSummary } from '@/hooks/console/planner/workQueries';
 import { useProjects } from '@/hooks/console/projects';
 import { useUsers } from '@/hooks/console/users';
@@ -49,7 +49,8 @@ function SavedAppointmentPanel({ id }: { id: string }) {
   const { copyValues, isReady } = useCopiedValues();
   const appointment = useAppointment(id);
   const series = useSeriesSummary({ id, seriesId: appointment.data?.seriesId ?? null });
-  const isRuleReady = !series.isEnabled || (series.data !== undefined && series.isFetchedAfterMount);
+  const isRuleReady =
+    !series.isEnabled || (series.data !== undefined && series.isFetchedAfterMount);
   if (params.mode !== undefined && series.isLoadingError) {
     return <PendingPanel title="Appointment" query={series} onClose={closePanel} />;
   }
@@ -61,7 +62,11 @@ function SavedAppointmentPanel({ id }: { id: string }) {
       query={appointment}
       renderDetails={(appointment) => <AppointmentDetails appointment={appointment} />}
       renderForm={(source, formProps) => (
-        <AppointmentForm {...formProps} series={series.data} newValues={copyValues(copyAppointmentValues(source, timeZone, series.data))} />
+        <AppointmentForm
+          {...formProps}
+          series={series.data}
+          newValues={copyValues(copyAppointmentValues(source, timeZone, series.data))}
+        />
       )}
     />
   );

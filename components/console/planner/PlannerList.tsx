@@ -38,7 +38,9 @@ function buildFilters(params: PlannerParams, timeZone: string) {
   function buildFilter<Status extends string>(ownType: typeof type, statuses: readonly Status[]) {
     const ownStatus = statuses.find((each) => each === status);
     const isListed = type === ownType || (type === 'all' && ownStatus === status);
-    return isListed ? ({ ...bounds, assigneeId, overdue, search, order, status: ownStatus } as const) : undefined;
+    return isListed
+      ? ({ ...bounds, assigneeId, overdue, search, order, status: ownStatus } as const)
+      : undefined;
   }
 
   return {
@@ -65,12 +67,19 @@ function ListFilters() {
   return (
     <Row wrap style={styles.filters}>
       <DateRangeFilter value={parseDateRange(params)} onChange={pushParams} />
-      <PersonFilter value={params.assigneeId} onChange={(assigneeId) => pushParams({ assigneeId })} />
+      <PersonFilter
+        value={params.assigneeId}
+        onChange={(assigneeId) => pushParams({ assigneeId })}
+      />
       <SelectFilter
         label="Status"
         emptyLabel="Any status"
         options={statusOptions}
-        value={params.overdue ? 'overdue' : statusOptions.find(({ value }) => value === params.status)?.value}
+        value={
+          params.overdue
+            ? 'overdue'
+            : statusOptions.find(({ value }) => value === params.status)?.value
+        }
         onChange={changeStatus}
       />
     </Row>
@@ -85,7 +94,10 @@ export function PlannerList() {
   const activityCount = useActivityList(activities).data?.length ?? 0;
   const hasActivities = activities !== undefined && activityCount > 0;
   const noMatchesView = FILTER_PARAMS.some((name) => Boolean(params[name])) ? (
-    <NoMatchesView subject={params.type === 'all' ? 'appointments or activities' : params.type} paramNames={FILTER_PARAMS} />
+    <NoMatchesView
+      subject={params.type === 'all' ? 'appointments or activities' : params.type}
+      paramNames={FILTER_PARAMS}
+    />
   ) : undefined;
   const tableProps = {
     selectable: true,
@@ -97,10 +109,20 @@ export function PlannerList() {
     <>
       <ListFilters />
       {appointments && (
-        <WorkTable {...tableProps} type="appointments" filter={appointments} emptyView={!hasActivities && noMatchesView} />
+        <WorkTable
+          {...tableProps}
+          type="appointments"
+          filter={appointments}
+          emptyView={!hasActivities && noMatchesView}
+        />
       )}
       {activities && (
-        <WorkTable {...tableProps} type="activities" filter={activities} emptyView={appointments === undefined && noMatchesView} />
+        <WorkTable
+          {...tableProps}
+          type="activities"
+          filter={activities}
+          emptyView={appointments === undefined && noMatchesView}
+        />
       )}
     </>
   );

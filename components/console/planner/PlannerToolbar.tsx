@@ -33,7 +33,8 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
   const small = useBreakpoint() === 'narrow';
   const { view, date } = params;
   const { weekStartsOn } = useAccount().company;
-  const openNewItem = (type: WorkItemType | 'timeOff') => guardLeave(() => openPanel({ [type]: 'new' }));
+  const openNewItem = (type: WorkItemType | 'timeOff') =>
+    guardLeave(() => openPanel({ [type]: 'new' }));
 
   function changeView(newView: PlannerParams['view']): void {
     if (newView !== view) {
@@ -41,7 +42,8 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
         ...EMPTY_LIST_FILTERS,
         view: newView,
         // The List begins where the board did.
-        ...(view !== 'list' && newView === 'list' && { from: getPeriodDates({ view, date, weekStartsOn }).firstDate }),
+        ...(view !== 'list' &&
+          newView === 'list' && { from: getPeriodDates({ view, date, weekStartsOn }).firstDate }),
       });
     }
   }
@@ -67,9 +69,24 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={changeView} />
       {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
       <Row wrap style={isPanelOpen && styles.hidden}>
-        <Button small={small} label="Time off" variant="secondary" onPress={() => openNewItem('timeOff')} />
-        <Button small={small} label="New activity" variant="secondary" onPress={() => openNewItem('activity')} />
-        <Button small={small} label="New appointment" icon={small ? undefined : 'plus'} onPress={() => openNewItem('appointment')} />
+        <Button
+          small={small}
+          label="Time off"
+          variant="secondary"
+          onPress={() => openNewItem('timeOff')}
+        />
+        <Button
+          small={small}
+          label="New activity"
+          variant="secondary"
+          onPress={() => openNewItem('activity')}
+        />
+        <Button
+          small={small}
+          label="New appointment"
+          icon={small ? undefined : 'plus'}
+          onPress={() => openNewItem('appointment')}
+        />
       </Row>
     </Row>
   );

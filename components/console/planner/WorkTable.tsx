@@ -88,11 +88,23 @@ function PagedTable({
 
 // The key drops the ticks when the filter changes.
 function AppointmentTable(props: AppointmentTableProps) {
-  return <PagedTable key={JSON.stringify(props.filter)} {...props} query={useAppointmentList(props.filter)} />;
+  return (
+    <PagedTable
+      key={JSON.stringify(props.filter)}
+      {...props}
+      query={useAppointmentList(props.filter)}
+    />
+  );
 }
 
 function ActivityTable(props: ActivityTableProps) {
-  return <PagedTable key={JSON.stringify(props.filter)} {...props} query={useActivityList(props.filter)} />;
+  return (
+    <PagedTable
+      key={JSON.stringify(props.filter)}
+      {...props}
+      query={useActivityList(props.filter)}
+    />
+  );
 }
 
 /** Appointments or activities, filtered and paged on the server. */

@@ -8,7 +8,8 @@ import { Row } from '@/components/ui/Layout';
 /** The project's own activities, and those that are linked to its appointments. */
 export function ProjectActivities({ project: { id: projectId, archived } }: { project: Project }) {
   const openPage = useOpenPage();
-  const openForm = () => openPage({ pathname: '/console/planner', params: { activity: 'new', projectId } });
+  const openForm = () =>
+    openPage({ pathname: '/console/planner', params: { activity: 'new', projectId } });
   return (
     <>
       {!archived && (

@@ -22,8 +22,21 @@ function PhoneNumberDialog({ user: { id, phone }, onClose }: { user: User; onClo
   });
 
   return (
-    <FormDialog title="Phone number" description="Shown beside work that this person has not seen." submitLabel="Save number" form={form} onClose={onClose}>
-      <FormTextField autoFocus control={form.control} name="phone" label="Number" inputMode="tel" maxLength={LIMITS.nameLength} />
+    <FormDialog
+      title="Phone number"
+      description="Shown beside work that this person has not seen."
+      submitLabel="Save number"
+      form={form}
+      onClose={onClose}
+    >
+      <FormTextField
+        autoFocus
+        control={form.control}
+        name="phone"
+        label="Number"
+        inputMode="tel"
+        maxLength={LIMITS.nameLength}
+      />
     </FormDialog>
   );
 }
@@ -32,7 +45,13 @@ export function PhoneNumberButton({ user }: { user: User }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button small label="Phone number" icon="phone" variant="secondary" onPress={() => setIsOpen(true)} />
+      <Button
+        small
+        label="Phone number"
+        icon="phone"
+        variant="secondary"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <PhoneNumberDialog user={user} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -20,7 +20,13 @@ interface NavigationItemProps extends Omit<TouchableProps, 'children'> {
   variant: keyof typeof LABEL_COLORS;
 }
 
-export function NavigationItem({ icon, label, iconOnly, variant, ...touchableProps }: NavigationItemProps) {
+export function NavigationItem({
+  icon,
+  label,
+  iconOnly,
+  variant,
+  ...touchableProps
+}: NavigationItemProps) {
   const color = LABEL_COLORS[variant];
   const isActive = variant === 'active';
   return (
@@ -32,9 +38,11 @@ export function NavigationItem({ icon, label, iconOnly, variant, ...touchablePro
       hoverStyle={styles.active}
     >
       <Icon name={icon} size={18} color={color} />
-      {!iconOnly && <AppText weight="semibold" color={color} style={styles.label}>
-        {label}
-      </AppText>}
+      {!iconOnly && (
+        <AppText weight="semibold" color={color} style={styles.label}>
+          {label}
+        </AppText>
+      )}
       {isActive && !iconOnly && <Icon name="chevron-right" color={color} />}
     </Touchable>
   );

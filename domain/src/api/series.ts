@@ -1,6 +1,13 @@
 import type { Endpoint } from './endpoint';
 import { idParamsSchema } from '../schemas/primitives';
-import { seriesInputSchema, seriesDraftSchema, seriesPreviewSchema, seriesResultSchema, seriesSummarySchema, seriesUpdateSchema } from '../schemas/series';
+import {
+  seriesInputSchema,
+  seriesDraftSchema,
+  seriesPreviewSchema,
+  seriesResultSchema,
+  seriesSummarySchema,
+  seriesUpdateSchema,
+} from '../schemas/series';
 
 const visitCountSchema = seriesResultSchema.pick({ visitCount: true });
 

@@ -33,7 +33,9 @@ export function completePattern(pattern: RepeatPattern, firstDate: string): Repe
     case 'week':
       return { unit, interval, weekdays };
     case 'month':
-      return weekOfMonth ? { unit, interval, weekdays, weekOfMonth } : { unit, interval, dayOfMonth };
+      return weekOfMonth
+        ? { unit, interval, weekdays, weekOfMonth }
+        : { unit, interval, dayOfMonth };
     case 'year':
       return { unit, interval, dayOfMonth, month };
   }

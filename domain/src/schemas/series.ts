@@ -3,13 +3,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { appointmentInputSchema, appointmentSchema, appointmentUpdateSchema } from './appointment';
 import { conflictSchema } from './availability';
-import {
-  calendarDateSchema,
-  idSchema,
-  instantSchema,
-  weekdaySchema,
-  WEEKDAYS,
-} from './primitives';
+import { calendarDateSchema, idSchema, instantSchema, weekdaySchema, WEEKDAYS } from './primitives';
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type RepeatUnit = (typeof REPEAT_UNITS)[number];

@@ -4,13 +4,13 @@ import { useMemo } from 'react';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import {
   createActivityFormSchema,
   mergeActivityValues,
   toActivityFormValues,
   type ActivityFormValues,
 } from '@/lib/console/planner/activityForm';
-import { useFormatter } from '@/contexts/FormatterContext';
 import { quoteDateTime } from '@/lib/console/planner/workForm';
 import { showToast } from '@/lib/toasts';
 
@@ -36,9 +36,13 @@ export function useActivityForm(record: Activity | undefined, newValues: Activit
     },
     toFormValues: (activity) => toActivityFormValues(activity, timeZone),
     textFieldLabels: { title: 'Title', description: 'Description' },
-    quoteValues: ({ dueAt, appointment }) => ({ ...quoteDateTime('Due', dueAt, formatter), Appointment: appointment.text }),
+    quoteValues: ({ dueAt, appointment }) => ({
+      ...quoteDateTime('Due', dueAt, formatter),
+      Appointment: appointment.text,
+    }),
     mergeValues: mergeActivityValues,
-    updateRecord: (id, edits, { status }) => updateActivity.mutateAsync({ params: { id }, body: { ...edits, expectedStatus: status } }),
+    updateRecord: (id, edits, { status }) =>
+      updateActivity.mutateAsync({ params: { id }, body: { ...edits, expectedStatus: status } }),
     onSaved: (activity) => {
       showToast('Activity saved');
       showSavedItem(activity);

@@ -8,14 +8,17 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import {
   createAppointmentFormSchema,
   toAppointmentFormValues,
   type AppointmentFormValues,
   type BookingInput,
 } from '@/lib/console/planner/appointmentForm';
-import { useFormatter } from '@/contexts/FormatterContext';
-import { mergeAppointmentValues, quoteAppointmentValues } from '@/lib/console/planner/appointmentMerge';
+import {
+  mergeAppointmentValues,
+  quoteAppointmentValues,
+} from '@/lib/console/planner/appointmentMerge';
 import { saveNewClient } from '@/lib/console/planner/saveNewClient';
 import { showToast } from '@/lib/toasts';
 
@@ -36,7 +39,9 @@ const TEXT_FIELD_LABELS = {
 
 /** An untouched rule is not sent, so that it cannot undo another manager's change of the series. */
 export function keepsStoredRule({ getValues, formState }: AppointmentFormState): boolean {
-  return getValues('scope') !== null && isEqual(getValues('repeat'), formState.defaultValues?.repeat);
+  return (
+    getValues('scope') !== null && isEqual(getValues('repeat'), formState.defaultValues?.repeat)
+  );
 }
 
 export function useAppointmentForm(
@@ -76,7 +81,11 @@ export function useAppointmentForm(
     return scope !== 'single' && repeat.unit !== '';
   }
 
-  function updateRecord(id: string, { repeat, ...edits }: SeriesUpdate, base: Appointment): Promise<Appointment | undefined> {
+  function updateRecord(
+    id: string,
+    { repeat, ...edits }: SeriesUpdate,
+    base: Appointment,
+  ): Promise<Appointment | undefined> {
     const body = { ...edits, expectedStatus: base.status };
     return isSavingSeries()
       ? updateSeries(id, keepsStoredRule(recordForm.form) ? body : { ...body, repeat })

@@ -14,7 +14,10 @@ export function useBoardFocus(rows: BoardRow[], openItemId: string | undefined) 
 
   useEffect(() => {
     if (boardRef.current && openItemId && openPersonId) {
-      findCardElement(boardRef.current, openItemId, openPersonId)?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+      findCardElement(boardRef.current, openItemId, openPersonId)?.scrollIntoView({
+        block: 'nearest',
+        inline: 'nearest',
+      });
     }
   }, [openItemId, openPersonId]);
 

@@ -1,8 +1,8 @@
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
-import { isEqual } from 'es-toolkit/predicate/isEqual';
-import type { KeyboardEvent, MouseEvent } from 'react';
 import type { Commitment } from '@crewdocket/domain/schemas/availability';
 import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import type { KeyboardEvent, MouseEvent } from 'react';
 
 import {
   ARROW_DIRECTIONS,
@@ -34,7 +34,12 @@ export interface BoardActions {
 }
 
 /** Turns the pointer and keyboard events of the whole board into `actions`. */
-export function useBoardInput(layout: BoardLayout, rows: BoardRow[], commitments: Commitment[], actions: BoardActions) {
+export function useBoardInput(
+  layout: BoardLayout,
+  rows: BoardRow[],
+  commitments: Commitment[],
+  actions: BoardActions,
+) {
   const pointer = usePointerMove(layout, rows, completeMove);
   const keyboard = useKeyboardMove(layout, rows, completeMove);
 

@@ -1,7 +1,11 @@
 import { useState, type KeyboardEvent } from 'react';
 import { flushSync } from 'react-dom';
 
-import { ARROW_DIRECTIONS, findCardElement, type Direction } from '@/lib/console/planner/boardElements';
+import {
+  ARROW_DIRECTIONS,
+  findCardElement,
+  type Direction,
+} from '@/lib/console/planner/boardElements';
 import type { BoardCard, BoardLayout } from '@/lib/console/planner/boardLayout';
 import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';

@@ -45,11 +45,16 @@ export function useOptimisticMoves(fetchedItems: WorkItem[] | undefined) {
   const formatter = useFormatter();
   const { sendChange, createUndoAction } = useBulkChange();
   const [movedItems, setMovedItems] = useState<Record<string, WorkItem>>({});
-  const items = useMemo(() => applyMoves(fetchedItems ?? [], movedItems), [fetchedItems, movedItems]);
+  const items = useMemo(
+    () => applyMoves(fetchedItems ?? [], movedItems),
+    [fetchedItems, movedItems],
+  );
 
   async function sendMove({ before, after }: MoveResult): Promise<BulkResult> {
     const item = { ...before, revision: await getSavedRevision(before) };
-    return sendChange(buildBulkChange([{ item, span: getItemSpan(after), assigneeIds: after.assigneeIds }]));
+    return sendChange(
+      buildBulkChange([{ item, span: getItemSpan(after), assigneeIds: after.assigneeIds }]),
+    );
   }
 
   function revertMove(id: string, error: unknown): void {
@@ -69,7 +74,10 @@ export function useOptimisticMoves(fetchedItems: WorkItem[] | undefined) {
       ({ conflictCount }) => {
         // The server also knows the work that is not on this board.
         const conflictKind = conflictCount > 0 ? (result.conflictKind ?? 'unknown') : undefined;
-        showToast(`Moved to ${describeDestination({ ...result, conflictKind }, formatter)}`, undoAction);
+        showToast(
+          `Moved to ${describeDestination({ ...result, conflictKind }, formatter)}`,
+          undoAction,
+        );
       },
       (error: unknown) => revertMove(moved.id, error),
     );

@@ -2,13 +2,13 @@ import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 
 import { useAccount } from '@/contexts/AccountContext';
+import { getPeriodRange } from '@/lib/console/planner/boardPeriod';
 import {
   CLOSED_PANEL_PARAMS,
   plannerParamsSchema,
   type PanelMode,
   type PlannerParamName,
 } from '@/lib/console/planner/plannerParams';
-import { getPeriodRange } from '@/lib/console/planner/boardPeriod';
 import { getItemType, isInRange, type WorkItem } from '@/lib/console/planner/workItem';
 
 import { useCurrentTime } from '../../useCurrentTime';
@@ -40,7 +40,8 @@ export function usePlannerParams() {
     /** For a link that names an item but no date: turns the board to the item, unless it is there. */
     revealItem: (item: WorkItem) => {
       const { view } = params;
-      const isOffBoard = view !== 'list' && !isInRange(item, getPeriodRange({ view, date, weekStartsOn }, timeZone));
+      const isOffBoard =
+        view !== 'list' && !isInRange(item, getPeriodRange({ view, date, weekStartsOn }, timeZone));
       if (rawParams.date === undefined && isOffBoard) {
         replaceParams({ date: getItemDate(item) });
       }

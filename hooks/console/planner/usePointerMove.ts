@@ -2,7 +2,14 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { noop } from 'es-toolkit/function/noop';
 import { useEffect, useState, type PointerEvent } from 'react';
 
-import { findBoardTarget, findCellAt, getPointerPosition, readCardEdge, readPeriodCount, type BoardTarget } from '@/lib/console/planner/boardElements';
+import {
+  findBoardTarget,
+  findCellAt,
+  getPointerPosition,
+  readCardEdge,
+  readPeriodCount,
+  type BoardTarget,
+} from '@/lib/console/planner/boardElements';
 import type { BoardLayout } from '@/lib/console/planner/boardLayout';
 import { canReceive, retargetMove, type BoardMove } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
@@ -11,7 +18,11 @@ import { trackDrag, type Point } from '@/lib/console/planner/pointerDrag';
 const DESTINATION_KEYS = ['targetRow', 'stepCount', 'periodCount'] as const;
 
 /** Moves a card, or one of its edges, with the mouse or a finger. */
-export function usePointerMove(layout: BoardLayout, rows: BoardRow[], onDrop: (move: BoardMove) => void) {
+export function usePointerMove(
+  layout: BoardLayout,
+  rows: BoardRow[],
+  onDrop: (move: BoardMove) => void,
+) {
   const [move, setMove] = useState<BoardMove>();
 
   // A touch can be kept from scrolling only if a blocking listener existed when it began.
@@ -39,7 +50,9 @@ export function usePointerMove(layout: BoardLayout, rows: BoardRow[], onDrop: (m
   }
 
   function showMove(nextMove: BoardMove): void {
-    setMove((current) => (DESTINATION_KEYS.every((key) => nextMove[key] === current?.[key]) ? current : nextMove));
+    setMove((current) =>
+      DESTINATION_KEYS.every((key) => nextMove[key] === current?.[key]) ? current : nextMove,
+    );
   }
 
   function handlePointerDown(event: PointerEvent<HTMLElement>): void {
@@ -49,7 +62,13 @@ export function usePointerMove(layout: BoardLayout, rows: BoardRow[], onDrop: (m
       return;
     }
     const { card, row } = target;
-    const initialMove = { card, edge: readCardEdge(event.target), sourceRow: row, targetRow: row, stepCount: 0 };
+    const initialMove = {
+      card,
+      edge: readCardEdge(event.target),
+      sourceRow: row,
+      targetRow: row,
+      stepCount: 0,
+    };
     const initialStep = getPointerStep(target, event);
     trackDrag(event.nativeEvent, event.currentTarget, {
       onMove: (point) => showMove(getMoveAt(point, initialMove, initialStep)),

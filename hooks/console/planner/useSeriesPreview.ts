@@ -34,7 +34,11 @@ export function useSeriesPreview(form: AppointmentFormState, record: Appointment
       assigneeIds: body.assigneeIds.length > 0 ? body.assigneeIds : undefined,
       repeat: isRuleKept ? undefined : body.repeat,
     };
-    return api.request(seriesApi.previewFollowing, { params: { id: record.id }, body: update }, { signal });
+    return api.request(
+      seriesApi.previewFollowing,
+      { params: { id: record.id }, body: update },
+      { signal },
+    );
   }
 
   const { data, error } = useQuery({

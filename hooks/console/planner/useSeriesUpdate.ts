@@ -35,7 +35,10 @@ export function useSeriesUpdate() {
     if (overwrite === undefined) {
       return undefined;
     }
-    const result = await updateFollowingVisits.mutateAsync({ params, body: { ...body, overwrite } });
+    const result = await updateFollowingVisits.mutateAsync({
+      params,
+      body: { ...body, overwrite },
+    });
     return result.appointment;
   }
 

@@ -1,8 +1,8 @@
 import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import type { EndpointInput } from '@crewdocket/domain/api/endpoint';
-import { seriesApi } from '@crewdocket/domain/api/series';
 import { planningApi } from '@crewdocket/domain/api/planning';
+import { seriesApi } from '@crewdocket/domain/api/series';
 import type { PlannedSpan } from '@crewdocket/domain/rules/availability';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
@@ -28,7 +28,10 @@ export function useAppointmentList(filter: AppointmentFilter) {
 
 /** Stays idle without a `filter`. */
 export function useActivityList(filter: ActivityFilter | undefined) {
-  return usePagedList(activitiesApi.list, filter ?? {}, { dependsOn: WORK_DEPENDENCIES, enabled: filter !== undefined });
+  return usePagedList(activitiesApi.list, filter ?? {}, {
+    dependsOn: WORK_DEPENDENCIES,
+    enabled: filter !== undefined,
+  });
 }
 
 export function useAppointment(id: string) {
@@ -52,9 +55,14 @@ export function useSeriesSummary({ id, seriesId }: Pick<Appointment, 'id' | 'ser
 export function useConflicts(span: PlannedSpan | undefined) {
   const { id, startsAt = '', endsAt = '' } = span ?? {};
   const options = { dependsOn: ['appointment', 'time_off'], enabled: span !== undefined } as const;
-  return useApiQuery(planningApi.listConflicts, { query: { id, startsAt, endsAt } }, options).data?.conflicts;
+  return useApiQuery(planningApi.listConflicts, { query: { id, startsAt, endsAt } }, options).data
+    ?.conflicts;
 }
 
 export function useUnseenRemovals(itemId: string) {
-  return useApiQuery(planningApi.listUnseenRemovals, { query: { itemId } }, { dependsOn: ['appointment', 'activity'] });
+  return useApiQuery(
+    planningApi.listUnseenRemovals,
+    { query: { itemId } },
+    { dependsOn: ['appointment', 'activity'] },
+  );
 }

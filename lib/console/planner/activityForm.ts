@@ -59,7 +59,11 @@ export function toActivityFormValues(activity: Activity, timeZone: string): Acti
 }
 
 /** The due date and the due time count as separate values. */
-export function mergeActivityValues(base: ActivityFormValues, edited: ActivityFormValues, latest: ActivityFormValues): ActivityFormValues {
+export function mergeActivityValues(
+  base: ActivityFormValues,
+  edited: ActivityFormValues,
+  latest: ActivityFormValues,
+): ActivityFormValues {
   const dueAt = rebaseEdits({ ...base.dueAt }, edited.dueAt, latest.dueAt);
   return { ...rebaseEdits(base, edited, latest), dueAt };
 }

@@ -8,7 +8,14 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
-import { copyRepeatValues, NO_REPEAT, repeatValuesSchema, seriesScopeSchema, toRepeatRule, toRepeatValues } from './repeatForm';
+import {
+  copyRepeatValues,
+  NO_REPEAT,
+  repeatValuesSchema,
+  seriesScopeSchema,
+  toRepeatRule,
+  toRepeatValues,
+} from './repeatForm';
 import { getSiteValues } from './siteValues';
 import { assigneeSearchSchema, createDateTimeSchema, selectedIdSchema } from './workForm';
 
@@ -43,7 +50,10 @@ export function createAppointmentFormSchema(timeZone: string) {
     })
     .transform(({ client, coordinates, scope, repeat, ...fields }): BookingInput => ({
       ...omit(fields, ['assigneeSearch']),
-      repeat: scope === 'single' ? undefined : toRepeatRule(repeat, toCalendarDate(fields.startsAt, timeZone)),
+      repeat:
+        scope === 'single'
+          ? undefined
+          : toRepeatRule(repeat, toCalendarDate(fields.startsAt, timeZone)),
       ...coordinates,
       clientId: client.newClientId ?? client.clientId,
       clientName: client.name,
@@ -77,9 +87,17 @@ export function toAppointmentFormValues(
 }
 
 /** A duplicate repeats like its original. */
-export function copyAppointmentValues(appointment: Appointment, timeZone: string, series: SeriesSummary | undefined): AppointmentFormValues {
+export function copyAppointmentValues(
+  appointment: Appointment,
+  timeZone: string,
+  series: SeriesSummary | undefined,
+): AppointmentFormValues {
   const values = toAppointmentFormValues(appointment, timeZone, undefined);
-  return { ...values, scope: null, repeat: series ? copyRepeatValues(series, values.startsAt.date) : NO_REPEAT };
+  return {
+    ...values,
+    scope: null,
+    repeat: series ? copyRepeatValues(series, values.startsAt.date) : NO_REPEAT,
+  };
 }
 
 interface NewAppointmentOptions {

@@ -21,11 +21,18 @@ export function mergeAppointmentValues(base: Values, edited: Values, latest: Val
   if (!hasSchedule(edited)) {
     return { ...merged, coordinates };
   }
-  const { minuteCount, ...startsAt } = rebaseEdits(toSchedule(base), toSchedule(edited), toSchedule(latest));
+  const { minuteCount, ...startsAt } = rebaseEdits(
+    toSchedule(base),
+    toSchedule(edited),
+    toSchedule(latest),
+  );
   return { ...merged, coordinates, startsAt, endsAt: addClockMinutes(startsAt, minuteCount) };
 }
 
-export function quoteAppointmentValues(values: Values, formatter: Formatter): Record<string, string> {
+export function quoteAppointmentValues(
+  values: Values,
+  formatter: Formatter,
+): Record<string, string> {
   return {
     ...quoteDateTime('Start', values.startsAt, formatter),
     Length: hasSchedule(values) ? formatCount(toSchedule(values).minuteCount, 'minute') : '',

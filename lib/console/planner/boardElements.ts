@@ -29,7 +29,10 @@ export interface BoardTarget {
   absence: BoardAbsence | undefined;
 }
 
-export function findBoardTarget(element: EventTarget | null, rows: BoardRow[]): BoardTarget | undefined {
+export function findBoardTarget(
+  element: EventTarget | null,
+  rows: BoardRow[],
+): BoardTarget | undefined {
   if (!(element instanceof Element)) {
     return undefined;
   }
@@ -92,7 +95,9 @@ function isFocused(control: Element): boolean {
 /** One control for each cell of the row: the focused one in `cell`, and elsewhere the first. */
 function listRowStops(board: HTMLElement, { cell, row }: BoardTarget): HTMLElement[] {
   return listControls(board, `[data-person-id="${row.personId}"]`).filter((control) =>
-    cell.contains(control) ? isFocused(control) : control === control.parentElement?.querySelector(CONTROL_SELECTOR),
+    cell.contains(control)
+      ? isFocused(control)
+      : control === control.parentElement?.querySelector(CONTROL_SELECTOR),
   );
 }
 

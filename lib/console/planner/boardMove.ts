@@ -40,7 +40,13 @@ export function retargetMove(
   const lastStep = columns.length * stepsPerColumn - (edge === 'end' ? 0 : 1);
   const cardStep = Math.floor(position * stepsPerColumn);
   const targetStep = clamp(cardStep + stepCount, 0, lastStep);
-  return { card, sourceRow, edge, targetRow: edge ? sourceRow : row, stepCount: targetStep - cardStep };
+  return {
+    card,
+    sourceRow,
+    edge,
+    targetRow: edge ? sourceRow : row,
+    stepCount: targetStep - cardStep,
+  };
 }
 
 export function canReceive(row: BoardRow, { sourceRow }: BoardMove): boolean {
@@ -63,7 +69,11 @@ function reassign<Assignee extends { userId: string; displayName: string }>(
 }
 
 /** `commitments` are everyone's, because a shared appointment can clash in any of its rows. */
-export function resolveMove(move: BoardMove, layout: BoardLayout, commitments: Commitment[]): MoveResult {
+export function resolveMove(
+  move: BoardMove,
+  layout: BoardLayout,
+  commitments: Commitment[],
+): MoveResult {
   const { card, sourceRow, targetRow, periodCount } = move;
   const before = card.item;
   const { span: spanOnBoard, extent } = layout.shiftCard(move);

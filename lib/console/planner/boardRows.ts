@@ -63,15 +63,30 @@ function listUnfinishedAppointments(items: WorkItem[]) {
   return items.filter(isAppointment).filter(({ status }) => !isClosedStatus(status));
 }
 
-export function listBoardCommitments(items: WorkItem[], timeOff: TimeOff[], timeZone: string): Commitment[] {
-  const busyTimes = listUnfinishedAppointments(items).flatMap(({ id, title, client, startsAt, endsAt, assigneeIds }) =>
-    assigneeIds.map((userId): Commitment => ({ kind: 'busy', id, userId, title, client, startsAt, endsAt })),
+export function listBoardCommitments(
+  items: WorkItem[],
+  timeOff: TimeOff[],
+  timeZone: string,
+): Commitment[] {
+  const busyTimes = listUnfinishedAppointments(items).flatMap(
+    ({ id, title, client, startsAt, endsAt, assigneeIds }) =>
+      assigneeIds.map((userId): Commitment => ({
+        kind: 'busy',
+        id,
+        userId,
+        title,
+        client,
+        startsAt,
+        endsAt,
+      })),
   );
   return [...timeOff.map((entry) => toCommitment(entry, timeZone)), ...busyTimes];
 }
 
 function findConflictingIds(items: WorkItem[], commitments: Commitment[] = []): Set<string> {
-  const conflicting = listUnfinishedAppointments(items).filter((item) => commitments.some((each) => isConflict(item, each)));
+  const conflicting = listUnfinishedAppointments(items).filter((item) =>
+    commitments.some((each) => isConflict(item, each)),
+  );
   return new Set(conflicting.map(({ id }) => id));
 }
 
@@ -81,8 +96,15 @@ export function matchesItem(search: string, item: WorkItem, personNames: string[
   return search === '' || matchesSearch(search, ...personNames, ...itemTexts);
 }
 
-function summarizeWork({ isAssignable, items }: PersonWork, absences: BoardAbsence[], { columns }: BoardLayout): string {
-  const awayDayCount = uniqBy(absences.filter(({ isWholeDay }) => isWholeDay), ({ start }) => start).length;
+function summarizeWork(
+  { isAssignable, items }: PersonWork,
+  absences: BoardAbsence[],
+  { columns }: BoardLayout,
+): string {
+  const awayDayCount = uniqBy(
+    absences.filter(({ isWholeDay }) => isWholeDay),
+    ({ start }) => start,
+  ).length;
   if (!isAssignable) {
     return 'Inactive';
   }
@@ -92,7 +114,8 @@ function summarizeWork({ isAssignable, items }: PersonWork, absences: BoardAbsen
   const [fromMs, toMs] = [Date.parse(columns[0]?.from ?? ''), Date.parse(columns.at(-1)?.to ?? '')];
   const bookedMs = sumBy(
     items.filter(isAppointment).filter(({ status }) => status !== 'cancelled'),
-    ({ startsAt, endsAt }) => Math.max(Math.min(Date.parse(endsAt), toMs) - Math.max(Date.parse(startsAt), fromMs), 0),
+    ({ startsAt, endsAt }) =>
+      Math.max(Math.min(Date.parse(endsAt), toMs) - Math.max(Date.parse(startsAt), fromMs), 0),
   );
   return bookedMs === 0 ? 'Nothing booked' : `${round(bookedMs / millisecondsInHour, 1)} h booked`;
 }
@@ -108,7 +131,10 @@ interface BoardContent {
 
 export function buildBoardRows(layout: BoardLayout, content: BoardContent): BoardRow[] {
   const { users, items, timeOff, search } = content;
-  const commitments = groupBy(content.commitments, ({ kind, userId }): string => `${kind} ${userId}`);
+  const commitments = groupBy(
+    content.commitments,
+    ({ kind, userId }): string => `${kind} ${userId}`,
+  );
   const rows: BoardRow[] = [];
   let top = 0;
   for (const work of groupByPerson(users, items)) {
@@ -117,7 +143,9 @@ export function buildBoardRows(layout: BoardLayout, content: BoardContent): Boar
     const matchingItems = work.items.filter((item) => matchesItem(search, item, [personName]));
     const cards = layout.arrangeCards(matchingItems, absences);
     if (cards.length > 0 || matchesSearch(search, personName)) {
-      const height = layout.getRowHeight(Math.max(0, ...cards.map(({ laneIndex }) => laneIndex + 1)));
+      const height = layout.getRowHeight(
+        Math.max(0, ...cards.map(({ laneIndex }) => laneIndex + 1)),
+      );
       rows.push({
         ...work,
         ...{ cards, absences, top, height },

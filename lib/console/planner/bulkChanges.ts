@@ -21,7 +21,9 @@ export function buildBulkChange(edits: ItemEdit[]): BulkChange {
         : [],
     ),
     activities: edits.flatMap(({ item, span, assigneeIds }) =>
-      isAppointment(item) ? [] : { id: item.id, revision: item.revision, dueAt: span?.startsAt, assigneeIds },
+      isAppointment(item)
+        ? []
+        : { id: item.id, revision: item.revision, dueAt: span?.startsAt, assigneeIds },
     ),
   };
 }
@@ -31,8 +33,13 @@ export function moveByDays(item: WorkItem, dayCount: number, timeZone: string): 
 }
 
 /** "5 jobs moved", with a warning about those that now have a conflict. */
-export function describeBulkResult({ changedCount, conflictCount }: BulkResult, verb: string): string {
+export function describeBulkResult(
+  { changedCount, conflictCount }: BulkResult,
+  verb: string,
+): string {
   const outcome = `${formatCount(changedCount, 'job')} ${verb}`;
   const clashes = formatCount(conflictCount, 'clashes', 'clash');
-  return conflictCount === 0 ? outcome : `${outcome}. ${clashes} with other work, time off or a closed day.`;
+  return conflictCount === 0
+    ? outcome
+    : `${outcome}. ${clashes} with other work, time off or a closed day.`;
 }

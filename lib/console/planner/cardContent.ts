@@ -44,7 +44,10 @@ export function listWarnings(item: WorkItem, row: BoardRow, now: Date) {
   if (row.uncoveredIds.has(item.id)) {
     return [WARNINGS.away];
   }
-  return compact([row.clashingIds.has(item.id) && WARNINGS.clash, isUnseenAndImminent(item, row, now) && WARNINGS.unseen]);
+  return compact([
+    row.clashingIds.has(item.id) && WARNINGS.clash,
+    isUnseenAndImminent(item, row, now) && WARNINGS.unseen,
+  ]);
 }
 
 /** An appointment is known by its client, and an activity by its title. */

@@ -9,7 +9,11 @@ export const AVAILABILITY_DISPLAY = {
   away: { label: 'Away', tone: 'danger' },
 } satisfies Record<string, { label: string; tone: Tone }>;
 
-export function describeOtherWork(conflict: Conflict, formatter: Formatter, showDay = false): string {
+export function describeOtherWork(
+  conflict: Conflict,
+  formatter: Formatter,
+  showDay = false,
+): string {
   const { title, client, startsAt, endsAt } = conflict;
   const times = formatter.formatTimeSpan(startsAt, endsAt, { showDay });
   return `${client === '' ? title : `${title} at ${client}`}, ${times}`;
@@ -25,7 +29,9 @@ export function describeConflict(
   const visits = formatCount(appointmentCount, 'visit');
   if (kind !== 'busy') {
     const absence = kind === 'away' ? `${personName} is away` : 'The company is closed';
-    const when = isSeries ? `during ${visits}, first from ${formatter.formatInstant(startsAt, 'day')}` : 'then';
+    const when = isSeries
+      ? `during ${visits}, first from ${formatter.formatInstant(startsAt, 'day')}`
+      : 'then';
     return title === '' ? `${absence} ${when}.` : `${absence} ${when} (${title}).`;
   }
   const otherWork = describeOtherWork(conflict, formatter, isSeries);
@@ -37,6 +43,9 @@ export function describeConflict(
 }
 
 /** The closures, and the conflicts of these people. */
-export function filterConflicts(conflicts: Conflict[] | undefined, assigneeIds: string[]): Conflict[] {
+export function filterConflicts(
+  conflicts: Conflict[] | undefined,
+  assigneeIds: string[],
+): Conflict[] {
   return conflicts?.filter(({ userId }) => userId === null || assigneeIds.includes(userId)) ?? [];
 }

@@ -1,9 +1,9 @@
 // A choice in the cover panel is the id of a colleague, or the name of one of `ACTIONS`.
+import type { Formatter } from '@crewdocket/domain/format';
 import { replaceAssignee } from '@crewdocket/domain/rules/assignees';
 import { spansOverlap } from '@crewdocket/domain/rules/timeSpan';
 import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import { countDaysBetween, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
-import type { Formatter } from '@crewdocket/domain/format';
 import type { BulkChange } from '@crewdocket/domain/schemas/bulkChange';
 import type { CoverItem } from '@crewdocket/domain/schemas/cover';
 import type { User } from '@crewdocket/domain/schemas/user';
@@ -30,7 +30,8 @@ export const KEEP = 'keep';
 
 /** Each returns its label, or false where the action is not on offer. */
 const ACTIONS: Record<string, (item: CoverItem, context: CoverContext) => string | false> = {
-  remove: ({ work }, { absentId }) => absentId !== null && work.assigneeIds.length > 1 && 'Leave it to the others',
+  remove: ({ work }, { absentId }) =>
+    absentId !== null && work.assigneeIds.length > 1 && 'Leave it to the others',
   postpone: (_item, { nextOpenDate, formatter }) =>
     nextOpenDate !== null && `Move to ${formatter.formatCalendarDate(nextOpenDate, 'day')}`,
   cancel: ({ work, series }) => isAppointment(work) && series === null && 'Cancel it',
@@ -49,7 +50,11 @@ function getAvailability(item: CoverItem, userId: string, decisions: CoverDecisi
   }
   const isChosenElsewhere = decisions.some(
     ({ item: { work: other }, choice }) =>
-      choice === userId && other.id !== work.id && isAppointment(other) && isAppointment(work) && spansOverlap(other, work),
+      choice === userId &&
+      other.id !== work.id &&
+      isAppointment(other) &&
+      isAppointment(work) &&
+      spansOverlap(other, work),
   );
   return isChosenElsewhere || busyIds.includes(userId) ? 'busy' : 'free';
 }
@@ -57,16 +62,25 @@ function getAvailability(item: CoverItem, userId: string, decisions: CoverDecisi
 /** The people who could take `item`: the free ones first, and among them who knows the client. */
 export function listColleagues(item: CoverItem, decisions: CoverDecision[], context: CoverContext) {
   const colleagues = context.users
-    .filter(({ id, deactivatedAt }) => deactivatedAt === null && id !== context.absentId && !item.work.assigneeIds.includes(id))
-    .map(({ id, displayName }) => ({
-      id,
-      displayName,
-      availability: getAvailability(item, id, decisions),
-      knowsClient: item.familiarIds.includes(id),
-    }) as const);
+    .filter(
+      ({ id, deactivatedAt }) =>
+        deactivatedAt === null && id !== context.absentId && !item.work.assigneeIds.includes(id),
+    )
+    .map(
+      ({ id, displayName }) =>
+        ({
+          id,
+          displayName,
+          availability: getAvailability(item, id, decisions),
+          knowsClient: item.familiarIds.includes(id),
+        }) as const,
+    );
   return context.absentId === null
     ? []
-    : sortBy(colleagues, [({ availability }) => availability !== 'free', ({ knowsClient }) => !knowsClient]);
+    : sortBy(colleagues, [
+        ({ availability }) => availability !== 'free',
+        ({ knowsClient }) => !knowsClient,
+      ]);
 }
 
 export function listActionOptions(item: CoverItem, context: CoverContext) {
@@ -89,15 +103,22 @@ function toItemEdit({ item: { work }, choice }: CoverDecision, context: CoverCon
     const date = toCalendarDate(getScheduledAt(work), timeZone);
     return moveByDays(work, countDaysBetween(date, nextOpenDate), timeZone);
   }
-  return { item: work, assigneeIds: replaceAssignee(work.assigneeIds, absentId ?? '', getSuccessorId(choice)) };
+  return {
+    item: work,
+    assigneeIds: replaceAssignee(work.assigneeIds, absentId ?? '', getSuccessorId(choice)),
+  };
 }
 
 /** `decisions` must not include `KEEP`. */
 export function buildCoverChange(decisions: CoverDecision[], context: CoverContext): BulkChange {
   const { absentId: fromUserId } = context;
-  const edits = decisions.filter(({ item }) => item.series === null).map((decision) => toItemEdit(decision, context));
+  const edits = decisions
+    .filter(({ item }) => item.series === null)
+    .map((decision) => toItemEdit(decision, context));
   const handOvers = decisions.flatMap(({ item: { series }, choice }) =>
-    series && fromUserId ? { seriesId: series.id, fromUserId, toUserId: getSuccessorId(choice) } : [],
+    series && fromUserId
+      ? { seriesId: series.id, fromUserId, toUserId: getSuccessorId(choice) }
+      : [],
   );
   return { ...buildBulkChange(edits), handOvers };
 }

@@ -14,7 +14,10 @@ const SAVED_AS_SERIES_MESSAGE =
  * Creates an appointment or a series, and returns its first appointment. A retry returns what the
  * first attempt stored, which an edit can then correct unless a series should not have been one.
  */
-export async function createBooking(api: Api, { repeat, ...body }: BookingInput): Promise<Appointment> {
+export async function createBooking(
+  api: Api,
+  { repeat, ...body }: BookingInput,
+): Promise<Appointment> {
   if (repeat !== undefined) {
     return (await api.request(seriesApi.create, { body: { ...body, repeat } })).appointment;
   }

@@ -5,7 +5,14 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { clamp } from 'es-toolkit/math/clamp';
 import { range } from 'es-toolkit/math/range';
 
-import type { BoardCard, BoardColumn, BoardExtent, BoardLayout, CardShift, LayoutOptions } from './boardLayout';
+import type {
+  BoardCard,
+  BoardColumn,
+  BoardExtent,
+  BoardLayout,
+  CardShift,
+  LayoutOptions,
+} from './boardLayout';
 import { describeDayOff } from './timeOffText';
 import { getItemSpan, type WorkItem } from './workItem';
 
@@ -101,11 +108,17 @@ function shiftSpan({ card, stepCount, edge }: CardShift): TimeSpan {
   const maxShorteningMs = Math.max(endMs - startMs - STEP_MS, 0);
   switch (edge) {
     case 'start':
-      return { ...span, startsAt: shiftInstant(span.startsAt, Math.min(offsetMs, maxShorteningMs)) };
+      return {
+        ...span,
+        startsAt: shiftInstant(span.startsAt, Math.min(offsetMs, maxShorteningMs)),
+      };
     case 'end':
       return { ...span, endsAt: shiftInstant(span.endsAt, Math.max(offsetMs, -maxShorteningMs)) };
     default:
-      return { startsAt: shiftInstant(span.startsAt, offsetMs), endsAt: shiftInstant(span.endsAt, offsetMs) };
+      return {
+        startsAt: shiftInstant(span.startsAt, offsetMs),
+        endsAt: shiftInstant(span.endsAt, offsetMs),
+      };
   }
 }
 
@@ -116,7 +129,8 @@ export function createDayLayout(options: LayoutOptions): BoardLayout {
     view: 'day',
     columns,
     stepsPerColumn: STEPS_PER_HOUR,
-    getRowHeight: (laneCount) => Math.max(laneCount, MIN_LANE_COUNT) * LANE_HEIGHT + DAY_ROW_PADDING,
+    getRowHeight: (laneCount) =>
+      Math.max(laneCount, MIN_LANE_COUNT) * LANE_HEIGHT + DAY_ROW_PADDING,
     shiftCard(shift) {
       const span = shiftSpan(shift);
       return { span, extent: getCardExtent(columns, span) };
@@ -125,7 +139,10 @@ export function createDayLayout(options: LayoutOptions): BoardLayout {
     arrangeAbsences: (timeOff) =>
       timeOff
         .filter((entry) => coversDate(entry, date))
-        .map((entry) => ({ ...describeDayOff(entry, date, formatter), ...getExtent(columns, getTimeOffSpan(entry, timeZone)) }))
+        .map((entry) => ({
+          ...describeDayOff(entry, date, formatter),
+          ...getExtent(columns, getTimeOffSpan(entry, timeZone)),
+        }))
         .filter(({ length }) => length > 0),
     arrangeCards: (items) => arrangeCards(columns, items),
     getSlotStart: ({ column }) => column.from,

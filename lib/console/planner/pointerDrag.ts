@@ -93,7 +93,11 @@ export function trackDrag(press: PointerEvent, container: HTMLElement, drag: Dra
   }
 
   window.addEventListener('pointermove', handlePointerMove, options);
-  window.addEventListener('pointerup', (event) => endDrag(event.isPrimary ? event : undefined), options);
+  window.addEventListener(
+    'pointerup',
+    (event) => endDrag(event.isPrimary ? event : undefined),
+    options,
+  );
   window.addEventListener('pointercancel', () => endDrag(), options);
   window.addEventListener('keydown', handleKeyDown, options);
   window.addEventListener('touchmove', preventWhileDragging, options);

@@ -56,7 +56,11 @@ export function toRepeatRule(values: RepeatValues, startDate: string): RepeatRul
   if (unit === '') {
     return undefined;
   }
-  const chosenPattern = { ...(days?.unit === unit && days), unit, interval: Number(values.interval) };
+  const chosenPattern = {
+    ...(days?.unit === unit && days),
+    unit,
+    interval: Number(values.interval),
+  };
   const pattern =
     startDate === daysDate
       ? completePattern(chosenPattern, startDate)
@@ -66,7 +70,11 @@ export function toRepeatRule(values: RepeatValues, startDate: string): RepeatRul
 }
 
 /** `values` with the days of `pattern`, as chosen while the series starts on `startDate`. */
-export function chooseDays(values: RepeatValues, pattern: RepeatPattern, startDate: string): RepeatValues {
+export function chooseDays(
+  values: RepeatValues,
+  pattern: RepeatPattern,
+  startDate: string,
+): RepeatValues {
   return { ...values, days: patternDaysSchema.parse(pattern), daysDate: startDate };
 }
 
@@ -111,9 +119,15 @@ export function describeRule(rule: RepeatRule, { formatCalendarDate }: Formatter
 }
 
 /** What saving would book, skip and delete. */
-export function describePreview(rule: RepeatRule, preview: SeriesPreview, formatter: Formatter): string {
+export function describePreview(
+  rule: RepeatRule,
+  preview: SeriesPreview,
+  formatter: Formatter,
+): string {
   const { visitCount, firstStartsAt, lastStartsAt, skippedCount, removedCount } = preview;
-  const [first, last] = [firstStartsAt, lastStartsAt].map((instant) => instant && formatter.formatInstant(instant, 'date'));
+  const [first, last] = [firstStartsAt, lastStartsAt].map(
+    (instant) => instant && formatter.formatInstant(instant, 'date'),
+  );
   const extent = rule.endless
     ? `Starts on ${first}, and stays booked ${LIMITS.seriesHorizonMonths} months ahead.`
     : `${formatCount(visitCount, 'visit')} from ${first} to ${last}.`;

@@ -1,4 +1,8 @@
-import { timeOffInputSchema, type TimeOff, type TimeOffInput } from '@crewdocket/domain/schemas/timeOff';
+import {
+  timeOffInputSchema,
+  type TimeOff,
+  type TimeOffInput,
+} from '@crewdocket/domain/schemas/timeOff';
 import { z } from 'zod';
 
 export const timeOffFormSchema = z

@@ -32,6 +32,9 @@ function formatTimeLimits(
   { startTime, endTime }: Pick<TimeOff, 'startTime' | 'endTime'>,
   { formatClockTime }: Formatter,
 ): string {
-  const limits = [startTime && `from ${formatClockTime(startTime)}`, endTime && `until ${formatClockTime(endTime)}`];
+  const limits = [
+    startTime && `from ${formatClockTime(startTime)}`,
+    endTime && `until ${formatClockTime(endTime)}`,
+  ];
   return limits.filter(Boolean).join(' ');
 }

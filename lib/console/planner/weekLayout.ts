@@ -1,11 +1,23 @@
 import { coversDate, findClosure } from '@crewdocket/domain/rules/timeOff';
 import { shiftSpanByDays } from '@crewdocket/domain/rules/timeSpan';
-import { addCalendarDays, getDayRange, getWeekStartDate, isWeekendDate } from '@crewdocket/domain/rules/zonedTime';
+import {
+  addCalendarDays,
+  getDayRange,
+  getWeekStartDate,
+  isWeekendDate,
+} from '@crewdocket/domain/rules/zonedTime';
 import { daysInWeek } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { range } from 'es-toolkit/math/range';
 
-import type { BoardAbsence, BoardCard, BoardColumn, BoardLayout, BoardSlot, LayoutOptions } from './boardLayout';
+import type {
+  BoardAbsence,
+  BoardCard,
+  BoardColumn,
+  BoardLayout,
+  BoardSlot,
+  LayoutOptions,
+} from './boardLayout';
 import { getDefaultInstant } from './defaultTimes';
 import { describeDayOff } from './timeOffText';
 import { getItemSpan, isAppointment, isInRange, type WorkItem } from './workItem';
@@ -38,7 +50,11 @@ function buildColumn(dayIndex: number, options: LayoutOptions): BoardColumn {
 }
 
 /** An appointment of several days gets a card on each of them, below the day's absences. */
-function arrangeCards(columns: BoardColumn[], items: WorkItem[], absences: BoardAbsence[]): BoardCard[] {
+function arrangeCards(
+  columns: BoardColumn[],
+  items: WorkItem[],
+  absences: BoardAbsence[],
+): BoardCard[] {
   return columns.flatMap((column, start) => {
     const absenceCount = absences.filter((absence) => absence.start === start).length;
     return items
@@ -69,7 +85,8 @@ export function createWeekLayout(options: LayoutOptions): BoardLayout {
       span: shiftSpanByDays(getItemSpan(card.item), stepCount, timeZone),
       extent: { start: card.start + stepCount, length: 1 },
     }),
-    shiftSpanByPeriods: (span, weekCount) => shiftSpanByDays(span, weekCount * daysInWeek, timeZone),
+    shiftSpanByPeriods: (span, weekCount) =>
+      shiftSpanByDays(span, weekCount * daysInWeek, timeZone),
     arrangeAbsences: (timeOff) =>
       columns.flatMap(({ date }, start) =>
         timeOff

@@ -1,7 +1,12 @@
 // What the appointment form and the activity form have in common.
 import type { Formatter } from '@crewdocket/domain/format';
 import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
-import { addClockMinutes, countClockMinutes, toInstant, type LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
+import {
+  addClockMinutes,
+  countClockMinutes,
+  toInstant,
+  type LocalDateTime,
+} from '@crewdocket/domain/rules/zonedTime';
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import type { User } from '@crewdocket/domain/schemas/user';
 import { z } from 'zod';
@@ -50,7 +55,10 @@ export function quoteDateTime(label: string, dateTime: LocalDateTime, formatter:
 }
 
 /** Text that is left in the Assignees field names someone who would be silently dropped. */
-export const assigneeSearchSchema = z.string().trim().max(0, 'Choose this person from the list, or clear the text');
+export const assigneeSearchSchema = z
+  .string()
+  .trim()
+  .max(0, 'Choose this person from the list, or clear the text');
 
 /** The people who can be given work. */
 export function listPersonOptions(users: User[] = []) {

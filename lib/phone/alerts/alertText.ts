@@ -47,7 +47,9 @@ function describeTime(
 ): string {
   const time = formatter.formatInstant(scheduledAt, 'dayTime');
   if (itemCount > 1) {
-    return itemType === 'activity' ? `${itemCount} items from ${time}` : `${itemCount} visits from ${time}`;
+    return itemType === 'activity'
+      ? `${itemCount} items from ${time}`
+      : `${itemCount} visits from ${time}`;
   }
   return itemType === 'activity' ? `Due ${time}` : time;
 }

@@ -39,11 +39,7 @@ export async function findActivity(tx: Transaction, id: string): Promise<Activit
 export async function lockActivities(tx: Transaction, ids: string[]): Promise<Activity[]> {
   const isListed = and(filterByIds(activities.id, ids), isNull(activities.deletedAt));
   // Two statements: the second takes a new snapshot, which includes the previous holder's writes.
-  await tx
-    .select({ id: activities.id })
-    .from(activities)
-    .where(isListed)
-    .for('no key update');
+  await tx.select({ id: activities.id }).from(activities).where(isListed).for('no key update');
   const rows = await selectActivities(tx, ACTIVITY_JSON).where(isListed);
   return rows.map(({ item }) => item);
 }

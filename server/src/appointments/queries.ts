@@ -35,7 +35,10 @@ export async function findAppointment(
 }
 
 /** In time order, without the deleted ones. */
-export async function listAppointmentsByIds(tx: Transaction, ids: string[]): Promise<Appointment[]> {
+export async function listAppointmentsByIds(
+  tx: Transaction,
+  ids: string[],
+): Promise<Appointment[]> {
   const rows = await selectAppointments(tx, APPOINTMENT_JSON)
     .where(and(filterByIds(appointments.id, ids), isNull(appointments.deletedAt)))
     .orderBy(appointments.startsAt, appointments.id);

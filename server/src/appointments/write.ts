@@ -44,7 +44,10 @@ export interface AppointmentEdit {
 }
 
 function listFields({ before, after, ruleChange = [] }: AppointmentEdit): string[] {
-  const fields = { ...omit(toEditableColumns(after), ['searchText']), assigneeIds: after.assigneeIds };
+  const fields = {
+    ...omit(toEditableColumns(after), ['searchText']),
+    assigneeIds: after.assigneeIds,
+  };
   return [...listEditedFields(before, fields), ...(ruleChange.length > 0 ? ['repeat'] : [])];
 }
 
@@ -60,7 +63,9 @@ async function updateRows({ tx, now }: WriteContext, edits: AppointmentEdit[]): 
     status: edit.after.status,
     revision: edit.before.revision + (listFields(edit).length > 0 ? 1 : 0),
   }));
-  const rowsJson = JSON.stringify(rows.map((row) => mapKeys(row, (_value, name) => snakeCase(name))));
+  const rowsJson = JSON.stringify(
+    rows.map((row) => mapKeys(row, (_value, name) => snakeCase(name))),
+  );
   const columns = mapValues(
     omit(requireRow(rows), ['id']),
     (_value, name) => sql`edited.${sql.identifier(snakeCase(name))}`,
@@ -81,17 +86,27 @@ function describeEdit(edit: AppointmentEdit): ChangeDetails {
 }
 
 async function listAudience(tx: Transaction, versions: Appointment[]): Promise<string[]> {
-  const linkedUserIds = await listLinkedActivityAssignees(tx, versions.map(({ id }) => id));
+  const linkedUserIds = await listLinkedActivityAssignees(
+    tx,
+    versions.map(({ id }) => id),
+  );
   return [...versions.flatMap(({ assigneeIds }) => assigneeIds), ...linkedUserIds];
 }
 
-async function buildChange(tx: Transaction, action: Change['action'], edits: AppointmentEdit[]): Promise<Change> {
+async function buildChange(
+  tx: Transaction,
+  action: Change['action'],
+  edits: AppointmentEdit[],
+): Promise<Change> {
   return {
     action,
     recordType: 'appointment',
     recordIds: edits.map(({ after }) => after.id),
     details: edits.map(describeEdit),
-    phoneAudience: await listAudience(tx, edits.flatMap(({ before, after }) => [before, after])),
+    phoneAudience: await listAudience(
+      tx,
+      edits.flatMap(({ before, after }) => [before, after]),
+    ),
     alerts: edits.flatMap(({ before, after }) =>
       before.status === after.status
         ? buildEditAlerts(before, after)
@@ -112,7 +127,10 @@ export async function writeAppointmentEdits(
     return [];
   }
   await updateRows(context, edits);
-  await replaceAssignees(tx, edits.map(({ after }) => after));
+  await replaceAssignees(
+    tx,
+    edits.map(({ after }) => after),
+  );
   await preserveSeriesValues(tx, edits);
   await refileReports(context, filterByIds(appointments.id, ids));
 
@@ -139,7 +157,10 @@ export async function writeAppointmentDeletions(
     .update(participants)
     .set({ state: 'deleted', deletedAt })
     .where(filterByIds(participants.appointmentId, ids));
-  await preserveSeriesValues(tx, deleted.map((before) => ({ before, after: null })));
+  await preserveSeriesValues(
+    tx,
+    deleted.map((before) => ({ before, after: null })),
+  );
   return {
     recordType: 'appointment',
     recordIds: ids,

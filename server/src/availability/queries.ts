@@ -14,7 +14,10 @@ import { projects } from '../db/schema/projects';
 import { listTimeOff } from '../timeOff/queries';
 
 /** The commitments that can conflict with `spans`, each kind in time order. */
-export async function listCommitments(tx: Transaction, spans: PlannedSpan[]): Promise<Commitment[]> {
+export async function listCommitments(
+  tx: Transaction,
+  spans: PlannedSpan[],
+): Promise<Commitment[]> {
   const from = spans.map(({ startsAt }) => startsAt).sort()[0];
   const to = spans.map(({ endsAt }) => endsAt).sort()[spans.length - 1];
   if (from === undefined || to === undefined) {
@@ -47,7 +50,10 @@ export async function listCommitments(tx: Transaction, spans: PlannedSpan[]): Pr
     .orderBy(appointments.startsAt, appointments.id);
 
   const { timeZone } = await getCompany(tx);
-  const period = { firstDate: toCalendarDate(from, timeZone), lastDate: toCalendarDate(to, timeZone) };
+  const period = {
+    firstDate: toCalendarDate(from, timeZone),
+    lastDate: toCalendarDate(to, timeZone),
+  };
   const timeOff = await listTimeOff(tx, period);
   return [...timeOff.map((entry) => toCommitment(entry, timeZone)), ...busyTimes];
 }

@@ -20,7 +20,8 @@ import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
 import { assertValidReferences } from '../work/references';
 
-const STALE_MESSAGE = 'Nothing was changed, because some of this work has just changed. Check it and try again.';
+const STALE_MESSAGE =
+  'Nothing was changed, because some of this work has just changed. Check it and try again.';
 
 async function countConflicts(tx: Transaction, changed: Appointment[]): Promise<number> {
   const unfinished = changed.filter(({ status }) => status !== 'cancelled');
@@ -29,7 +30,10 @@ async function countConflicts(tx: Transaction, changed: Appointment[]): Promise<
   return unfinished.filter(hasConflict).length;
 }
 
-export async function applyBulkChange(context: WriteContext, request: BulkChange): Promise<BulkResult> {
+export async function applyBulkChange(
+  context: WriteContext,
+  request: BulkChange,
+): Promise<BulkResult> {
   const { tx } = context;
   const { handOvers = [], skipChanged = false } = request;
   await lockPlanning(context);
@@ -58,7 +62,10 @@ export async function applyBulkChange(context: WriteContext, request: BulkChange
   return {
     skippedCount,
     changedCount: sumBy(changes, ({ recordIds }) => recordIds.length),
-    conflictCount: await countConflicts(tx, appointments.edits.map(({ after }) => after)),
+    conflictCount: await countConflicts(
+      tx,
+      appointments.edits.map(({ after }) => after),
+    ),
     undo: {
       appointments: appointments.edits.map(reverseAppointmentEdit),
       activities: activities.edits.map(reverseActivityEdit),

@@ -52,13 +52,18 @@ export async function lockAppointmentEdits(tx: Transaction, changes: Appointment
 export async function lockActivityEdits(tx: Transaction, changes: ActivityChange[] = []) {
   return resolveEdits(
     changes,
-    await lockActivities(tx, changes.map(({ id }) => id)),
+    await lockActivities(
+      tx,
+      changes.map(({ id }) => id),
+    ),
     (item, change) => ({ ...item, ...pick(change, ACTIVITY_FIELDS) }),
     (item, { revision }) => item.revision === revision && item.status === 'open',
   );
 }
 
-export function reverseAppointmentEdit(edit: Edit<Appointment, AppointmentChange>): AppointmentChange {
+export function reverseAppointmentEdit(
+  edit: Edit<Appointment, AppointmentChange>,
+): AppointmentChange {
   const { before, after, change } = edit;
   const isStatusOnly = isEqual(before, { ...after, status: before.status });
   return {

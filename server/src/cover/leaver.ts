@@ -23,10 +23,16 @@ export async function getLeaverCover(context: WriteContext, userId: string): Pro
   const rows = await listUnfinishedAppointments(tx, { userId });
   const rowsByGroup = groupBy(rows, getGroupId);
   const firstRows = uniqBy(rows, getGroupId).slice(0, LIMITS.bulkItemCount + 1);
-  const firstAppointments = await listAppointmentsByIds(tx, firstRows.map(({ id }) => id));
+  const firstAppointments = await listAppointmentsByIds(
+    tx,
+    firstRows.map(({ id }) => id),
+  );
 
   // An endless series goes on booking the leaver even when nothing of theirs is booked now.
-  const endlessTails = await listOccurrences(tx, and(isNotNull(series.nextDate), IS_LAST_OCCURRENCE));
+  const endlessTails = await listOccurrences(
+    tx,
+    and(isNotNull(series.nextDate), IS_LAST_OCCURRENCE),
+  );
   const lastAppointments = endlessTails
     .filter(({ seriesValues }) => seriesValues.assigneeIds.includes(userId))
     .flatMap(({ appointment }) => appointment ?? []);
@@ -37,7 +43,10 @@ export async function getLeaverCover(context: WriteContext, userId: string): Pro
     return {
       work,
       spans: spans.slice(0, CHECKED_APPOINTMENT_COUNT),
-      series: work.seriesId === null ? null : { id: work.seriesId, appointmentCount: spans.length, isEndless },
+      series:
+        work.seriesId === null
+          ? null
+          : { id: work.seriesId, appointmentCount: spans.length, isEndless },
     };
   });
   const activities = await listOpenActivities(tx, { userId });

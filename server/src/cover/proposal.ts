@@ -23,13 +23,20 @@ type BusyTime = TimeSpan & Pick<Commitment, 'kind' | 'userId'>;
 
 /** An activity takes no time, so only being away at its due time rules a person out. */
 export function toActivityVacancy(work: Activity): Vacancy {
-  return { work, series: null, spans: [{ startsAt: work.dueAt, endsAt: shiftInstant(work.dueAt, 1) }] };
+  return {
+    work,
+    series: null,
+    spans: [{ startsAt: work.dueAt, endsAt: shiftInstant(work.dueAt, 1) }],
+  };
 }
 
 /** The earliest vacancies, as many as one bulk change can hold. */
 export function limitVacancies(vacancies: Vacancy[]) {
   const sorted = sortBy(vacancies, [({ work }) => getScheduledAt(work)]);
-  return { listed: sorted.slice(0, LIMITS.bulkItemCount), hasMore: sorted.length > LIMITS.bulkItemCount };
+  return {
+    listed: sorted.slice(0, LIMITS.bulkItemCount),
+    hasMore: sorted.length > LIMITS.bulkItemCount,
+  };
 }
 
 function getClientName({ work }: Vacancy): string {
@@ -37,7 +44,10 @@ function getClientName({ work }: Vacancy): string {
 }
 
 function addLoadMargin({ startsAt, endsAt }: TimeSpan): TimeSpan {
-  return { startsAt: shiftInstant(startsAt, -LOAD_MARGIN_MS), endsAt: shiftInstant(endsAt, LOAD_MARGIN_MS) };
+  return {
+    startsAt: shiftInstant(startsAt, -LOAD_MARGIN_MS),
+    endsAt: shiftInstant(endsAt, LOAD_MARGIN_MS),
+  };
 }
 
 /** A person's id once for each of their `busyTimes` of `kind` that overlaps `spans`. */
@@ -69,7 +79,10 @@ export async function proposeCover(context: WriteContext, vacancies: Vacancy[]):
   const { tx } = context;
   const { listed, hasMore } = limitVacancies(vacancies);
   const [commitments, candidateIds, familiarPeople] = await Promise.all([
-    listCommitments(tx, listed.flatMap(({ spans }) => spans.map(addLoadMargin))),
+    listCommitments(
+      tx,
+      listed.flatMap(({ spans }) => spans.map(addLoadMargin)),
+    ),
     listFieldWorkerIds(tx),
     listFamiliarPeople(context, compact(uniq(listed.map(getClientName)))),
   ]);

@@ -3,7 +3,12 @@ import type { Activity } from '@crewdocket/domain/schemas/activity';
 import { subYears } from 'date-fns/subYears';
 import { and, count, desc, eq, gt, inArray, sql } from 'drizzle-orm';
 
-import { ACTIVITY_ASSIGNEE_IDS, ACTIVITY_JSON, IS_OPEN_ACTIVITY, selectActivities } from '../activities/select';
+import {
+  ACTIVITY_ASSIGNEE_IDS,
+  ACTIVITY_JSON,
+  IS_OPEN_ACTIVITY,
+  selectActivities,
+} from '../activities/select';
 import { filterByOverlap, IS_ASSIGNED, IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
 import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../appointments/select';
 import type { WriteContext } from '../context';
@@ -23,7 +28,8 @@ interface WorkFilter extends RangeBounds {
 }
 
 export function listUnfinishedAppointments(tx: Transaction, { userId, ...range }: WorkFilter) {
-  const isAssigned = userId === null ? undefined : sql`${userId} = any(${APPOINTMENT_ASSIGNEE_IDS})`;
+  const isAssigned =
+    userId === null ? undefined : sql`${userId} = any(${APPOINTMENT_ASSIGNEE_IDS})`;
   return tx
     .select({
       id: appointments.id,
@@ -39,7 +45,10 @@ export function listUnfinishedAppointments(tx: Transaction, { userId, ...range }
 }
 
 /** At most one more than a bulk change can hold. */
-export async function listOpenActivities(tx: Transaction, { userId, ...range }: WorkFilter): Promise<Activity[]> {
+export async function listOpenActivities(
+  tx: Transaction,
+  { userId, ...range }: WorkFilter,
+): Promise<Activity[]> {
   const isAssigned = userId === null ? undefined : sql`${userId} = any(${ACTIVITY_ASSIGNEE_IDS})`;
   const rows = await selectActivities(tx, ACTIVITY_JSON)
     .where(and(IS_OPEN_ACTIVITY, filterByRange(activities.dueAt, range), isAssigned))
@@ -50,7 +59,10 @@ export async function listOpenActivities(tx: Transaction, { userId, ...range }: 
 
 /** The people with an approved phone. An office manager is always free, but does no field work. */
 export async function listFieldWorkerIds(tx: Transaction): Promise<string[]> {
-  const approvedIds = tx.select({ id: devices.userId }).from(devices).where(eq(devices.status, 'active'));
+  const approvedIds = tx
+    .select({ id: devices.userId })
+    .from(devices)
+    .where(eq(devices.status, 'active'));
   const rows = await tx
     .select({ id: users.id })
     .from(users)

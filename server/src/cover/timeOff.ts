@@ -1,7 +1,7 @@
+import { LIMITS } from '@crewdocket/domain/limits';
 import { findClosure, getTimeOffSpan } from '@crewdocket/domain/rules/timeOff';
 import { addCalendarDays, isWeekendDate } from '@crewdocket/domain/rules/zonedTime';
 import type { Cover, CoverItem } from '@crewdocket/domain/schemas/cover';
-import { LIMITS } from '@crewdocket/domain/limits';
 import { pick } from 'es-toolkit';
 
 import { limitVacancies, proposeCover, toActivityVacancy } from './proposal';
@@ -29,9 +29,16 @@ export async function getTimeOffCover(context: WriteContext, id: string): Promis
   const { startsAt: from, endsAt: to } = getTimeOffSpan(timeOff, (await getCompany(tx)).timeZone);
   const filter = { userId: timeOff.userId, from, to };
   const rows = await listUnfinishedAppointments(tx, filter).limit(LIMITS.bulkItemCount + 1);
-  const appointments = await listAppointmentsByIds(tx, rows.map((row) => row.id));
+  const appointments = await listAppointmentsByIds(
+    tx,
+    rows.map((row) => row.id),
+  );
   const vacancies = [
-    ...appointments.map((work) => ({ work, series: null, spans: [pick(work, ['startsAt', 'endsAt'])] })),
+    ...appointments.map((work) => ({
+      work,
+      series: null,
+      spans: [pick(work, ['startsAt', 'endsAt'])],
+    })),
     ...(await listOpenActivities(tx, filter)).map(toActivityVacancy),
   ];
   if (timeOff.userId !== null) {
@@ -41,7 +48,10 @@ export async function getTimeOffCover(context: WriteContext, id: string): Promis
   // Work that is under way, reaches beyond the closure, or is of a series that keeps closed days stays.
   const keptIds = new Set(rows.filter((row) => row.skipClosedDays === false).map((row) => row.id));
   const isCancellable = (work: CoverItem['work']) =>
-    work.status === 'planned' && work.startsAt >= from && work.endsAt <= to && !keptIds.has(work.id);
+    work.status === 'planned' &&
+    work.startsAt >= from &&
+    work.endsAt <= to &&
+    !keptIds.has(work.id);
   const { listed, hasMore } = limitVacancies(vacancies);
   const items = listed.map(({ work, series }): CoverItem => ({
     ...NO_COLLEAGUES,

@@ -10,7 +10,11 @@ import { listTimeOff } from '../timeOff/queries';
 /** An appointment that a manager has moved, or has reopened since it was skipped, stays. */
 function skipOccurrence(occurrence: Occurrence, timeZone: string): Occurrence {
   const appointment = getAlterableAppointment(occurrence);
-  if (occurrence.isSkipped || appointment?.status !== 'planned' || hasOwnDate(occurrence, timeZone)) {
+  if (
+    occurrence.isSkipped ||
+    appointment?.status !== 'planned' ||
+    hasOwnDate(occurrence, timeZone)
+  ) {
     return occurrence;
   }
   // Cancelled and not deleted, because a deletion would also delete drafts on the phones.

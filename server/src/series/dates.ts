@@ -53,7 +53,9 @@ export function assertDateCount(dateCount: number, end: SeriesEnd, minCount: num
   const path = end.count === undefined ? 'repeat.until' : 'repeat.count';
   if (dateCount > LIMITS.seriesVisitCount) {
     const message = `A series has at most ${LIMITS.seriesVisitCount} visits`;
-    throw createInputError(end.endless ? { startsAt: 'Choose a later start' } : { [path]: message });
+    throw createInputError(
+      end.endless ? { startsAt: 'Choose a later start' } : { [path]: message },
+    );
   }
   if (dateCount < (end.count ?? 0)) {
     throw createInputError({ [path]: 'The last visit must be in 2199 or earlier' });
@@ -72,5 +74,7 @@ export function listDates(
   horizonDate: string,
 ): string[] {
   const dates = expandPattern(pattern, firstDate, end.endless ? { until: horizonDate } : end);
-  return end.endless && dates.length === 0 ? expandPattern(pattern, firstDate, { count: 1 }) : dates;
+  return end.endless && dates.length === 0
+    ? expandPattern(pattern, firstDate, { count: 1 })
+    : dates;
 }

@@ -37,7 +37,11 @@ async function createTail(
   const pattern = completePattern({ unit: rule.unit, interval: rule.interval }, date);
   const seriesValues = toSeriesValues(appointment, timeZone);
   const model = { seriesId: appointment.id, seriesValues, skipClosedDays: null };
-  const anchor = { ...createOccurrence(model, { date, pattern }, 0), isSkipped: false, appointment };
+  const anchor = {
+    ...createOccurrence(model, { date, pattern }, 0),
+    isSkipped: false,
+    appointment,
+  };
   return {
     appointment,
     anchor,
@@ -68,7 +72,11 @@ export async function prepareSeriesEdit(
   return [tail, { edited, rule, overwrite }];
 }
 
-function listRuleChanges({ appointment, rule }: SeriesTail, after: Occurrence[], end: SeriesEnd = rule) {
+function listRuleChanges(
+  { appointment, rule }: SeriesTail,
+  after: Occurrence[],
+  end: SeriesEnd = rule,
+) {
   const regular = after.filter(({ isInPattern }) => isInPattern);
   const { pattern, skipClosedDays } = regular[0] ?? requireRow(after);
   const isNew = appointment.seriesId === null;
@@ -113,7 +121,9 @@ export async function updateFollowing(
   const occurrences = await applyClosedDays(tx, plan.occurrences);
 
   // A new pattern can leave no date for `appointment` itself.
-  const remainingIds = occurrences.flatMap((each) => each.appointment?.id ?? each.newAppointmentId ?? []);
+  const remainingIds = occurrences.flatMap(
+    (each) => each.appointment?.id ?? each.newAppointmentId ?? [],
+  );
   const resultId = remainingIds.includes(id) ? id : remainingIds[0];
   if (resultId === undefined) {
     throw createInputError({ startsAt: 'This rule leaves no visit. Delete the visits instead' });

@@ -35,13 +35,19 @@ async function extendSeries(context: WriteContext, seriesId: string, horizonDate
         ? { ...leftover, pattern, isInPattern: true }
         : createOccurrence(last, { date, pattern }, last.position);
     });
-  const numbered = numberByDate(unionBy(regular, leftovers, ({ id }) => id), last.position + 1);
+  const numbered = numberByDate(
+    unionBy(regular, leftovers, ({ id }) => id),
+    last.position + 1,
+  );
   const extension = await applyClosedDays(tx, numbered);
 
   await saveSeriesEnd(tx, [last, ...extension], { endless: true });
   const changes = await saveOccurrences(context, leftovers, extension);
   // Work that is more than a year away is no news to anyone.
-  await recordWorkChanges(context, changes.map((change) => ({ ...change, alerts: [] })));
+  await recordWorkChanges(
+    context,
+    changes.map((change) => ({ ...change, alerts: [] })),
+  );
 }
 
 export const extendSeriesJob: JobDefinition = {

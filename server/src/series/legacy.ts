@@ -1,7 +1,11 @@
 // Release 1.1.0 stored only a series' unit and interval. Its occurrences are inferred: what most of
 // the appointments still to come have in common is the series', and the rest is their own.
 import { completePattern, isStartedOrReported } from '@crewdocket/domain/rules/repeat';
-import { addCalendarDays, addCalendarMonths, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  toCalendarDate,
+} from '@crewdocket/domain/rules/zonedTime';
 import type { RepeatPattern } from '@crewdocket/domain/schemas/series';
 import { daysInWeek, monthsInYear } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
@@ -58,7 +62,9 @@ export async function inferOccurrences(
   tx: Transaction,
   seriesId: string,
 ): Promise<Occurrence[] | undefined> {
-  const { unit, interval } = requireRow(await tx.select().from(series).where(eq(series.id, seriesId)));
+  const { unit, interval } = requireRow(
+    await tx.select().from(series).where(eq(series.id, seriesId)),
+  );
   if (unit === null || interval === null) {
     return undefined;
   }
@@ -69,7 +75,11 @@ export async function inferOccurrences(
   const samples = upcoming.length > 0 ? upcoming : existing;
 
   const firstDates = samples.map((sample) =>
-    addIntervals(toCalendarDate(sample.startsAt, timeZone), { unit, interval }, -entries.indexOf(sample)),
+    addIntervals(
+      toCalendarDate(sample.startsAt, timeZone),
+      { unit, interval },
+      -entries.indexOf(sample),
+    ),
   );
   // Latest first, because the 30th of a short month may stand for the 31st.
   const firstDate = getMostFrequent(firstDates.sort().reverse());
@@ -79,7 +89,10 @@ export async function inferOccurrences(
   const dates = entries.map((_entry, position) => addIntervals(firstDate, pattern, position));
   const appointmentsByDate = keyBy(existing, ({ startsAt }) => toCalendarDate(startsAt, timeZone));
   // The moved and the deleted ones take the remaining dates in order.
-  const displaced = difference(entries, dates.map((date) => appointmentsByDate[date]));
+  const displaced = difference(
+    entries,
+    dates.map((date) => appointmentsByDate[date]),
+  );
   return dates.map((date, position) => ({
     ...createOccurrence(model, { date, pattern }, position),
     isSkipped: false,

@@ -99,7 +99,12 @@ function changePattern(tail: SeriesTail, first: Slot, anchorDate: string, end: S
 }
 
 /** Moves one weekday of several, and leaves the appointments on the others where they are. */
-function moveWeekday(tail: SeriesTail, pattern: RepeatPattern, newDate: string, newEnd?: SeriesEnd) {
+function moveWeekday(
+  tail: SeriesTail,
+  pattern: RepeatPattern,
+  newDate: string,
+  newEnd?: SeriesEnd,
+) {
   const { anchor, rule } = tail;
   const last = listRegularOccurrences(tail).findLast(
     ({ date }) => getWeekday(date) === getWeekday(anchor.date),

@@ -89,8 +89,14 @@ function editOccurrence(before: Occurrence, slot: Slot, edit: SeriesEdit): Occur
     pickOwnValues(appointment, before.seriesValues, timeZone),
     (_value, name) => edit.overwrite && name in values,
   );
-  const ownAssignees = ownValues.assigneeIds && { assigneeIds: editAssignees(ownValues.assigneeIds) };
-  const fields = toAppointmentFields({ ...seriesValues, ...ownValues, ...ownAssignees }, date, timeZone);
+  const ownAssignees = ownValues.assigneeIds && {
+    assigneeIds: editAssignees(ownValues.assigneeIds),
+  };
+  const fields = toAppointmentFields(
+    { ...seriesValues, ...ownValues, ...ownAssignees },
+    date,
+    timeZone,
+  );
   const isRescheduled =
     date !== toCalendarDate(appointment.startsAt, timeZone) ||
     ['time', 'minuteCount'].some((name) => name in values && !(name in ownValues));

@@ -43,7 +43,10 @@ async function describeOutcome(tx: Transaction, before: Occurrence[], after: Occ
   };
 }
 
-export async function previewSeries(context: WriteContext, draft: SeriesDraft): Promise<SeriesPreview> {
+export async function previewSeries(
+  context: WriteContext,
+  draft: SeriesDraft,
+): Promise<SeriesPreview> {
   const occurrences = await planSeries(context, randomUUID(), { ...draft, title: '' });
   return { ...(await describeOutcome(context.tx, [], occurrences)), ownChangeCount: 0 };
 }

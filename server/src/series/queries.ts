@@ -1,8 +1,8 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
 import { addCalendarMonths } from '@crewdocket/domain/rules/zonedTime';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { RepeatRule, SeriesSummary } from '@crewdocket/domain/schemas/series';
-import { LIMITS } from '@crewdocket/domain/limits';
 import { and, eq, gte, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
 import { dropWhile } from 'es-toolkit';
 

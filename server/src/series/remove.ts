@@ -22,7 +22,10 @@ async function endSeries(context: WriteContext, id: string) {
   await lockSeries(context, seriesId);
 
   const rows = await selectOccurrenceRows(tx, filterFollowing(anchor));
-  const isFollowing = filterByIds(occurrences.id, rows.map((row) => row.id));
+  const isFollowing = filterByIds(
+    occurrences.id,
+    rows.map((row) => row.id),
+  );
   await tx.update(series).set({ until: null, nextDate: null }).where(eq(series.id, seriesId));
   await tx.update(occurrences).set({ isSkipped: false }).where(isFollowing);
 

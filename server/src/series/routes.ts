@@ -21,9 +21,8 @@ export function registerSeriesRoutes(router: Router): void {
     updateFollowing(context, params.id, body),
   );
 
-  router.handle(
-    seriesApi.previewFollowing,
-    (context, { params, body }) => previewFollowing(context, params.id, body),
+  router.handle(seriesApi.previewFollowing, (context, { params, body }) =>
+    previewFollowing(context, params.id, body),
   );
 
   router.handle(seriesApi.cancelFollowing, async (context, { params }) => ({

@@ -9,7 +9,11 @@ import { toAppointmentFields } from './values';
 import { toEditableColumns } from '../appointments/create';
 import { replaceAssignees } from '../appointments/participants';
 import { listAppointmentsByIds } from '../appointments/queries';
-import { writeAppointmentDeletions, writeAppointmentEdits, type AppointmentEdit } from '../appointments/write';
+import {
+  writeAppointmentDeletions,
+  writeAppointmentEdits,
+  type AppointmentEdit,
+} from '../appointments/write';
 import type { Change } from '../changes/recordChange';
 import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
@@ -54,7 +58,10 @@ async function insertAppointments(
     await tx.insert(appointments).values(batch);
   }
   await replaceAssignees(tx, rows);
-  return listAppointmentsByIds(tx, rows.map(({ id }) => id));
+  return listAppointmentsByIds(
+    tx,
+    rows.map(({ id }) => id),
+  );
 }
 
 /**
@@ -81,7 +88,10 @@ export async function saveOccurrences(
   const created = await insertAppointments(context, after);
   const changes = [
     ...(await writeAppointmentEdits(context, edits)),
-    await writeAppointmentDeletions(context, removed.flatMap(({ appointment }) => appointment ?? [])),
+    await writeAppointmentDeletions(
+      context,
+      removed.flatMap(({ appointment }) => appointment ?? []),
+    ),
   ];
   const createdById = keyBy(created, ({ id }) => id);
   const saved = after.map((occurrence) => ({

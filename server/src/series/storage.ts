@@ -51,7 +51,10 @@ export async function listOccurrences(
 /** Locks the appointments, whose edits also write their occurrences. Requires `lockPlanning`. */
 export async function lockOccurrences(tx: Transaction, condition: SQL | undefined) {
   const rows = await selectOccurrenceRows(tx, condition);
-  await lockAppointmentRows(tx, rows.flatMap(({ appointmentId }) => appointmentId ?? []));
+  await lockAppointmentRows(
+    tx,
+    rows.flatMap(({ appointmentId }) => appointmentId ?? []),
+  );
   return listOccurrences(tx, condition);
 }
 
@@ -70,7 +73,12 @@ export async function replaceOccurrenceRows(
       ? pickDifferingValues(seriesValues, toSeriesValues(appointment, timeZone))
       : seriesValues,
   }));
-  await tx.delete(occurrences).where(filterByIds(occurrences.id, before.map(({ id }) => id)));
+  await tx.delete(occurrences).where(
+    filterByIds(
+      occurrences.id,
+      before.map(({ id }) => id),
+    ),
+  );
   for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
     await tx.insert(occurrences).values(batch);
   }

@@ -10,9 +10,7 @@ export function registerUserRoutes(router: Router): void {
 
   router.handle(usersApi.listLeavers, async (context) => ({ leavers: await listLeavers(context) }));
 
-  router.handle(usersApi.update, (context, { params, body }) =>
-    editUser(context, params.id, body),
-  );
+  router.handle(usersApi.update, (context, { params, body }) => editUser(context, params.id, body));
 
   router.handle(usersApi.deactivate, (context, { params }) => deactivateUser(context, params.id));
 

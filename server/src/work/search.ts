@@ -2,9 +2,9 @@ import { splitSearchTerms } from '@crewdocket/domain/rules/searchText';
 import { and, getTableName, or, type SQL, type View } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
+import { buildAssigneeFilter, type AssigneeFilter, type WorkTableName } from './personSearch';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
-import { buildAssigneeFilter, type AssigneeFilter, type WorkTableName } from './personSearch';
 import type { activities } from '../db/schema/activities';
 import type { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
@@ -19,7 +19,11 @@ interface SearchTerm {
   filterByAssignee: AssigneeFilter | undefined;
 }
 
-async function listSearchTerms(tx: Transaction, tableName: WorkTableName, query: string): Promise<SearchTerm[]> {
+async function listSearchTerms(
+  tx: Transaction,
+  tableName: WorkTableName,
+  query: string,
+): Promise<SearchTerm[]> {
   const texts = splitSearchTerms(query);
   if (texts.length === 0) {
     return [];
@@ -28,7 +32,9 @@ async function listSearchTerms(tx: Transaction, tableName: WorkTableName, query:
     .select({ id: projects.id, searchText: projects.searchText })
     .from(projects)
     .where(or(...texts.map((text) => filterBySearch(projects.searchText, text))));
-  const assigneeFilters = await Promise.all(texts.map((text) => buildAssigneeFilter(tx, tableName, text)));
+  const assigneeFilters = await Promise.all(
+    texts.map((text) => buildAssigneeFilter(tx, tableName, text)),
+  );
   return texts.map((text, index) => ({
     text,
     filterByAssignee: assigneeFilters[index],

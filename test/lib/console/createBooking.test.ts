@@ -35,12 +35,15 @@ test.each([
   [undefined, WEEKLY],
   [WEEKLY, { ...WEEKLY, unit: 'month' }],
   [WEEKLY, { ...WEEKLY, count: 4 }],
-])('a retry from %j to %j returns what was stored, for the form to edit', async (firstRule, secondRule) => {
-  const sendBooking = await setUpBooking();
-  const first = await sendBooking(firstRule);
+])(
+  'a retry from %j to %j returns what was stored, for the form to edit',
+  async (firstRule, secondRule) => {
+    const sendBooking = await setUpBooking();
+    const first = await sendBooking(firstRule);
 
-  expect(await sendBooking(secondRule)).toEqual(first);
-});
+    expect(await sendBooking(secondRule)).toEqual(first);
+  },
+);
 
 test('a retry of a series as a single appointment is a conflict', async () => {
   const sendBooking = await setUpBooking();

@@ -40,13 +40,34 @@ function buildAppointment(startTime, endTime, { assigneeIds = ['luca'], ...overr
 
 function buildBoard(createLayout, items, search = '', timeOff = []) {
   const commitments = listBoardCommitments(items, timeOff, timeZone);
-  const layout = createLayout({ date: '2027-03-26', weekStartsOn: 1, items, timeOff, timeZone, formatter });
-  return { layout, commitments, rows: buildBoardRows(layout, { users, items, timeOff, commitments, search }) };
+  const layout = createLayout({
+    date: '2027-03-26',
+    weekStartsOn: 1,
+    items,
+    timeOff,
+    timeZone,
+    formatter,
+  });
+  return {
+    layout,
+    commitments,
+    rows: buildBoardRows(layout, { users, items, timeOff, commitments, search }),
+  };
 }
 
 function moveFirstCard({ layout, rows, commitments }, { rowIndex = 0, stepCount, edge }) {
-  const move = { card: rows[0].cards[0], sourceRow: rows[0], targetRow: rows[0], stepCount: 0, edge };
-  return resolveMove(retargetMove(move, { row: rows[rowIndex], stepCount }, layout), layout, commitments);
+  const move = {
+    card: rows[0].cards[0],
+    sourceRow: rows[0],
+    targetRow: rows[0],
+    stepCount: 0,
+    edge,
+  };
+  return resolveMove(
+    retargetMove(move, { row: rows[rowIndex], stepCount }, layout),
+    layout,
+    commitments,
+  );
 }
 
 describe('rows', () => {
@@ -65,7 +86,10 @@ describe('rows', () => {
   });
 
   test.each(['done', 'cancelled'])('a %s appointment frees its time', (status) => {
-    const items = [buildAppointment('09:00', '10:00', { status }), buildAppointment('09:30', '11:00')];
+    const items = [
+      buildAppointment('09:00', '10:00', { status }),
+      buildAppointment('09:30', '11:00'),
+    ];
 
     expect(buildBoard(createWeekLayout, items).rows[0].clashingIds).toEqual(new Set());
   });
@@ -135,11 +159,17 @@ describe('a move', () => {
     ['end', 2, '09:10', '10:30'],
     ['end', -9, '09:10', '09:25'],
     ['start', -2, '08:30', '10:10'],
-  ])('of a 09:10 card by the edge %s and %i steps gives %s to %s', (edge, stepCount, start, end) => {
-    const board = buildBoard(createDayLayout, [buildAppointment('09:10', '10:10')]);
+  ])(
+    'of a 09:10 card by the edge %s and %i steps gives %s to %s',
+    (edge, stepCount, start, end) => {
+      const board = buildBoard(createDayLayout, [buildAppointment('09:10', '10:10')]);
 
-    expect(moveFirstCard(board, { edge, stepCount }).after).toMatchObject({ startsAt: getMarchInstant(26, start), endsAt: getMarchInstant(26, end) });
-  });
+      expect(moveFirstCard(board, { edge, stepCount }).after).toMatchObject({
+        startsAt: getMarchInstant(26, start),
+        endsAt: getMarchInstant(26, end),
+      });
+    },
+  );
 
   test("of a shared job warns of the other assignee's work", () => {
     const board = buildBoard(createDayLayout, [
@@ -151,8 +181,17 @@ describe('a move', () => {
   });
 
   test('into time off warns of it', () => {
-    const afternoon = { id: 'off', userId: 'luca', firstDate: '2027-03-26', lastDate: '2027-03-26', startTime: '13:00', endTime: null };
-    const board = buildBoard(createDayLayout, [buildAppointment('12:00', '13:00')], '', [afternoon]);
+    const afternoon = {
+      id: 'off',
+      userId: 'luca',
+      firstDate: '2027-03-26',
+      lastDate: '2027-03-26',
+      startTime: '13:00',
+      endTime: null,
+    };
+    const board = buildBoard(createDayLayout, [buildAppointment('12:00', '13:00')], '', [
+      afternoon,
+    ]);
 
     expect(board.rows[0]).toMatchObject({ absences: [{ label: 'Away from 13:00', start: 6 }] });
     expect(moveFirstCard(board, { stepCount: 1 }).conflictKind).toBe('away');

@@ -3,22 +3,41 @@ import { createFormControl } from 'react-hook-form';
 import { expect, test } from 'vitest';
 
 import { mergeActivityValues } from '@/lib/console/planner/activityForm';
-import { mergeAppointmentValues, quoteAppointmentValues } from '@/lib/console/planner/appointmentMerge';
+import {
+  mergeAppointmentValues,
+  quoteAppointmentValues,
+} from '@/lib/console/planner/appointmentMerge';
 import { copyRepeatValues, toRepeatRule } from '@/lib/console/planner/repeatForm';
 import { rebaseForm } from '@/lib/console/rebaseForm';
 import { formatTimeZone } from '@/lib/console/timeZoneNames';
 
 function buildValues(day, startTime, endTime, clientName = 'Oak Farm') {
   const date = `2027-03-${day}`;
-  return { startsAt: { date, time: startTime }, endsAt: { date, time: endTime }, client: { name: clientName, clientId: null } };
+  return {
+    startsAt: { date, time: startTime },
+    endsAt: { date, time: endTime },
+    client: { name: clientName, clientId: null },
+  };
 }
 
 const BASE_VALUES = buildValues(16, '09:00', '10:00');
 
 test.each([
-  [[16, '14:00', '15:00'], [18, '09:00', '10:00'], [18, '14:00', '15:00']],
-  [[16, '09:00', '11:00'], [15, '09:00', '10:00'], [15, '09:00', '11:00']],
-  [[18, '09:00', '10:00'], [16, '08:00', '12:00'], [18, '08:00', '12:00']],
+  [
+    [16, '14:00', '15:00'],
+    [18, '09:00', '10:00'],
+    [18, '14:00', '15:00'],
+  ],
+  [
+    [16, '09:00', '11:00'],
+    [15, '09:00', '10:00'],
+    [15, '09:00', '11:00'],
+  ],
+  [
+    [18, '09:00', '10:00'],
+    [16, '08:00', '12:00'],
+    [18, '08:00', '12:00'],
+  ],
 ])('my %j and their %j merge to %j', (mine, theirs, expected) => {
   const merged = mergeAppointmentValues(BASE_VALUES, buildValues(...mine), buildValues(...theirs));
 
@@ -34,18 +53,31 @@ test('a true conflict quotes their time and their client', () => {
     quoteValues: (values) => quoteAppointmentValues(values, createFormatter({ locale: 'en-GB' })),
   });
 
-  expect(message.match(/theirs in .*?”/g)).toEqual(['theirs in Start time: “11:00”', 'theirs in Client: “Elm Court”']);
+  expect(message.match(/theirs in .*?”/g)).toEqual([
+    'theirs in Start time: “11:00”',
+    'theirs in Client: “Elm Court”',
+  ]);
 });
 
 test('my due time and their due date both hold', () => {
-  const [base, mine, theirs] = [BASE_VALUES, buildValues(16, '14:00'), buildValues(18, '09:00')].map(({ startsAt }) => ({ dueAt: startsAt }));
+  const [base, mine, theirs] = [
+    BASE_VALUES,
+    buildValues(16, '14:00'),
+    buildValues(18, '09:00'),
+  ].map(({ startsAt }) => ({ dueAt: startsAt }));
 
-  expect(mergeActivityValues(base, mine, theirs).dueAt).toEqual({ date: '2027-03-18', time: '14:00' });
+  expect(mergeActivityValues(base, mine, theirs).dueAt).toEqual({
+    date: '2027-03-18',
+    time: '14:00',
+  });
 });
 
 test('a duplicate keeps the weekdays and the number of visits on another start date', () => {
   const repeat = { unit: 'week', interval: 2, weekdays: [1, 3, 5], until: '2027-04-30' };
-  const values = copyRepeatValues({ repeat, visitCount: 12, plannedDate: '2027-03-15' }, '2027-03-15');
+  const values = copyRepeatValues(
+    { repeat, visitCount: 12, plannedDate: '2027-03-15' },
+    '2027-03-15',
+  );
 
   expect(toRepeatRule(values, '2027-06-01')).toEqual({ ...repeat, until: undefined, count: 12 });
 });

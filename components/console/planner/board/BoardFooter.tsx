@@ -1,8 +1,8 @@
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useConflicts } from '@/hooks/console/planner/workQueries';
-import { isAppointment } from '@/lib/console/planner/workItem';
 import { describeDestination } from '@/lib/console/planner/boardMove';
 import type { BoardView } from '@/lib/console/planner/plannerParams';
+import { isAppointment } from '@/lib/console/planner/workItem';
 
 import styles from './board.module.css';
 import type { DropMarkerProps } from './DropMarker';
@@ -47,7 +47,9 @@ export function BoardFooter({
   return (
     <div className={styles.statusBar}>
       <div id={statusId} aria-live="polite" className={styles.status}>
-        {move ? `Move to ${describeDestination({ ...move.result, conflictKind }, formatter)}` : idleText}
+        {move
+          ? `Move to ${describeDestination({ ...move.result, conflictKind }, formatter)}`
+          : idleText}
       </div>
       {move &&
         DROP_ZONES.map(({ periodCount, direction, keyName }) => (

@@ -64,7 +64,11 @@ export function BoardGrid(props: BoardGridProps) {
   }
 
   return (
-    <div data-moving={move !== undefined} className={styles.container} style={getBoardStyle(theme, layout.columns, now)}>
+    <div
+      data-moving={move !== undefined}
+      className={styles.container}
+      style={getBoardStyle(theme, layout.columns, now)}
+    >
       <div
         {...gridHandlers}
         ref={boardRef}
@@ -80,12 +84,22 @@ export function BoardGrid(props: BoardGridProps) {
         onScroll={handleScroll}
       >
         <BoardHeader layout={layout} now={now} onOpenClosure={actions.onOpenTimeOff} />
-        <div role="rowgroup" className={styles.body} style={{ height: sumBy(rows, ({ height }) => height) }}>
+        <div
+          role="rowgroup"
+          className={styles.body}
+          style={{ height: sumBy(rows, ({ height }) => height) }}
+        >
           {rows.map(renderRow)}
         </div>
       </div>
       {move === undefined && <CardPreview boardRef={boardRef} rows={rows} now={now} />}
-      <BoardFooter statusId={statusId} view={layout.view} isLoading={isLoading} move={dropMarker} targetPeriodCount={move?.periodCount} />
+      <BoardFooter
+        statusId={statusId}
+        view={layout.view}
+        isLoading={isLoading}
+        move={dropMarker}
+        targetPeriodCount={move?.periodCount}
+      />
     </div>
   );
 }

@@ -27,7 +27,12 @@ export function BoardHeader({ layout: { view, columns }, now, onOpenClosure }: B
       return title;
     }
     return (
-      <button type="button" title={closure.note} className={styles.closure} onClick={() => onOpenClosure(closure)}>
+      <button
+        type="button"
+        title={closure.note}
+        className={styles.closure}
+        onClick={() => onOpenClosure(closure)}
+      >
         {title} · Closed
       </button>
     );
@@ -46,7 +51,10 @@ export function BoardHeader({ layout: { view, columns }, now, onOpenClosure }: B
           aria-current={column === currentColumn}
           className={styles.columnTitle}
         >
-          {renderTitle(column.title, view === 'week' && !column.isNarrow ? column.closure : undefined)}
+          {renderTitle(
+            column.title,
+            view === 'week' && !column.isNarrow ? column.closure : undefined,
+          )}
         </div>
       ))}
     </div>

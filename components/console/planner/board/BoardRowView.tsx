@@ -1,7 +1,12 @@
 import { Fragment, memo } from 'react';
 
 import { useFormatter } from '@/contexts/FormatterContext';
-import type { BoardAbsence, BoardColumn, BoardExtent, BoardLayout } from '@/lib/console/planner/boardLayout';
+import type {
+  BoardAbsence,
+  BoardColumn,
+  BoardExtent,
+  BoardLayout,
+} from '@/lib/console/planner/boardLayout';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 import styles from './board.module.css';
@@ -26,8 +31,19 @@ function renderAbsence(absence: BoardAbsence) {
   const { timeOff, label, isWholeDay } = absence;
   return (
     <Fragment key={timeOff.id}>
-      <div data-whole-day={isWholeDay} className={styles.hatching} style={getExtentStyle(absence, 0)} />
-      <div role="button" tabIndex={-1} title={timeOff.note || label} data-time-off-id={timeOff.id} className={styles.absence} style={getExtentStyle(absence)}>
+      <div
+        data-whole-day={isWholeDay}
+        className={styles.hatching}
+        style={getExtentStyle(absence, 0)}
+      />
+      <div
+        role="button"
+        tabIndex={-1}
+        title={timeOff.note || label}
+        data-time-off-id={timeOff.id}
+        className={styles.absence}
+        style={getExtentStyle(absence)}
+      >
         {label}
       </div>
     </Fragment>

@@ -9,7 +9,12 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { CARD_SELECTOR, findBoardTarget } from '@/lib/console/planner/boardElements';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
 import { getCardHeadings, listWarnings } from '@/lib/console/planner/cardContent';
-import { formatItemTime, getDisplayedStatus, isAppointment, listAssigneeNames } from '@/lib/console/planner/workItem';
+import {
+  formatItemTime,
+  getDisplayedStatus,
+  isAppointment,
+  listAssigneeNames,
+} from '@/lib/console/planner/workItem';
 
 import styles from './card.module.css';
 
@@ -35,7 +40,8 @@ function usePointedCard(boardRef: RefObject<HTMLElement | null>) {
     const addListener = (name: string, selector?: string) =>
       boardRef.current?.addEventListener(
         name,
-        ({ target }) => setElement(selector && target instanceof Element ? target.closest(selector) : null),
+        ({ target }) =>
+          setElement(selector && target instanceof Element ? target.closest(selector) : null),
         { signal: controller.signal },
       );
     addListener('pointerover', CARD_SELECTOR);
@@ -62,10 +68,20 @@ export function CardPreview({ boardRef, rows, now }: CardPreviewProps) {
   }
   const { item } = target.card;
   const { heading, detail } = getCardHeadings(item);
-  const lines = [formatItemTime(item, formatter), isAppointment(item) && item.address, listAssigneeNames(item).join(', ')];
+  const lines = [
+    formatItemTime(item, formatter),
+    isAppointment(item) && item.address,
+    listAssigneeNames(item).join(', '),
+  ];
 
   return (
-    <div key={item.id} ref={(preview) => showBesideCard(preview, element)} aria-hidden popover="manual" className={styles.preview}>
+    <div
+      key={item.id}
+      ref={(preview) => showBesideCard(preview, element)}
+      aria-hidden
+      popover="manual"
+      className={styles.preview}
+    >
       <AppText weight="bold">{heading}</AppText>
       {detail !== '' && <AppText variant="label">{detail}</AppText>}
       <AppText variant="caption" color="muted">

@@ -15,7 +15,13 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { matchesItem } from '@/lib/console/planner/boardRows';
 import { getCardHeadings } from '@/lib/console/planner/cardContent';
-import { formatTimeOfDay, getDisplayedStatus, isInRange, listAssigneeNames, type WorkItem } from '@/lib/console/planner/workItem';
+import {
+  formatTimeOfDay,
+  getDisplayedStatus,
+  isInRange,
+  listAssigneeNames,
+  type WorkItem,
+} from '@/lib/console/planner/workItem';
 
 import { TimeOffRow } from '../timeOff/UpcomingTimeOff';
 
@@ -49,7 +55,10 @@ export function DayList({ dates, items, timeOff, search, onOpen }: DayListProps)
           </AppText>
           <StatusChip status={getDisplayedStatus(item, now)} />
         </Row>
-        <TitleCell title={heading} subtitle={[detail, listAssigneeNames(item).join(', ')].filter(Boolean).join(' · ')} />
+        <TitleCell
+          title={heading}
+          subtitle={[detail, listAssigneeNames(item).join(', ')].filter(Boolean).join(' · ')}
+        />
       </PressableCard>
     );
   }
@@ -61,7 +70,11 @@ export function DayList({ dates, items, timeOff, search, onOpen }: DayListProps)
     return (
       <Column key={date} gap={8}>
         <SectionTitle>{formatter.formatCalendarDate(date, 'dayLong')}</SectionTitle>
-        {timeOff.filter((entry) => coversDate(entry, date)).map((entry) => <TimeOffRow key={entry.id} timeOff={entry} />)}
+        {timeOff
+          .filter((entry) => coversDate(entry, date))
+          .map((entry) => (
+            <TimeOffRow key={entry.id} timeOff={entry} />
+          ))}
         {pastItems.map(renderItem)}
         {date === toCalendarDate(now, timeZone) && (
           <div ref={scrollToTop}>
@@ -83,4 +96,7 @@ export function DayList({ dates, items, timeOff, search, onOpen }: DayListProps)
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 20, paddingBottom: 8 }, card: { gap: 2, padding: 12 } });
+const styles = StyleSheet.create({
+  list: { gap: 20, paddingBottom: 8 },
+  card: { gap: 2, padding: 12 },
+});

@@ -44,7 +44,10 @@ export function PlannerBoard({ view }: { view: BoardView }) {
     () => LAYOUT_FACTORIES[view]({ date, weekStartsOn, items, timeOff, timeZone, formatter }),
     [view, date, weekStartsOn, items, timeOff, timeZone, formatter],
   );
-  const commitments = useMemo(() => listBoardCommitments(items, timeOff, timeZone), [items, timeOff, timeZone]);
+  const commitments = useMemo(
+    () => listBoardCommitments(items, timeOff, timeZone),
+    [items, timeOff, timeZone],
+  );
   const rows = useMemo(
     () => buildBoardRows(layout, { users: users.data ?? [], items, timeOff, commitments, search }),
     [layout, users.data, items, timeOff, commitments, search],
@@ -58,7 +61,8 @@ export function PlannerBoard({ view }: { view: BoardView }) {
     return <LoadingView />;
   }
   if (rows.length === 0 && !schedule.isPending) {
-    const searchAllDates = () => pushParams({ view: 'list', type: undefined, from: undefined, to: undefined });
+    const searchAllDates = () =>
+      pushParams({ view: 'list', type: undefined, from: undefined, to: undefined });
     return (
       <EmptyView
         icon="search"

@@ -30,7 +30,8 @@ interface WorkCardProps extends CardContext {
 }
 
 function getLaneStyle({ laneIndex, laneCount }: BoardCard, rowHeight: number): CSSProperties {
-  const laneHeight = laneCount === undefined ? LINE_HEIGHT : (rowHeight - DAY_ROW_PADDING) / laneCount;
+  const laneHeight =
+    laneCount === undefined ? LINE_HEIGHT : (rowHeight - DAY_ROW_PADDING) / laneCount;
   return { top: laneIndex * laneHeight, height: laneHeight - LANE_GAP };
 }
 
@@ -54,7 +55,11 @@ export function WorkCard({ card, isOpen, isMoving, ...context }: WorkCardProps) 
       data-moving={isMoving}
       data-lanes={card.laneCount}
       className={styles.card}
-      style={{ ...getExtentStyle(card), ...getLaneStyle(card, context.row.height), borderColor: CHART_COLORS[tone] }}
+      style={{
+        ...getExtentStyle(card),
+        ...getLaneStyle(card, context.row.height),
+        borderColor: CHART_COLORS[tone],
+      }}
     >
       <div className={styles.text}>
         <span className={styles.time}>{time} </span>
@@ -65,7 +70,8 @@ export function WorkCard({ card, isOpen, isMoving, ...context }: WorkCardProps) 
         <Icon key={warning.label} name={warning.icon} size={ICON_SIZE} color={warning.tone} />
       ))}
       {statusIcon && <Icon name={statusIcon} size={ICON_SIZE} color={tone} />}
-      {isResizable && ['start', 'end'].map((edge) => <div key={edge} data-edge={edge} className={styles.edge} />)}
+      {isResizable &&
+        ['start', 'end'].map((edge) => <div key={edge} data-edge={edge} className={styles.edge} />)}
     </div>
   );
 }

@@ -30,7 +30,9 @@ export function getBoardStyle(theme: Theme, columns: BoardColumn[], now: Date): 
   return {
     ...FONT_STYLES.regular,
     '--person-width': `${PERSON_COLUMN_WIDTH}px`,
-    '--columns': columns.map(({ minWidth, isNarrow }) => (isNarrow ? `${minWidth}px` : 'minmax(0, 1fr)')).join(' '),
+    '--columns': columns
+      .map(({ minWidth, isNarrow }) => (isNarrow ? `${minWidth}px` : 'minmax(0, 1fr)'))
+      .join(' '),
     '--min-width': `${PERSON_COLUMN_WIDTH + sumBy(columns, ({ minWidth }) => minWidth)}px`,
     '--current-offset': `${getElapsedFraction(columns, now) * 100}%`,
     '--accent': BRAND.blue,

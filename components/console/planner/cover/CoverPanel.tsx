@@ -16,7 +16,12 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useBulkChange } from '@/hooks/console/planner/useBulkChange';
 import { useUsers } from '@/hooks/console/users';
-import { buildCoverChange, getProposedChoice, KEEP, listActionOptions } from '@/lib/console/planner/coverChoices';
+import {
+  buildCoverChange,
+  getProposedChoice,
+  KEEP,
+  listActionOptions,
+} from '@/lib/console/planner/coverChoices';
 import { listPersonOptions } from '@/lib/console/planner/workForm';
 import { showErrorToast } from '@/lib/toasts';
 
@@ -35,7 +40,14 @@ interface CoverPanelProps {
 }
 
 /** One choice for each affected item, preset to the server's proposal, and one button for all. */
-export function CoverPanel({ title, subtitle, absentId, query, canUndo, onClose }: CoverPanelProps) {
+export function CoverPanel({
+  title,
+  subtitle,
+  absentId,
+  query,
+  canUndo,
+  onClose,
+}: CoverPanelProps) {
   const formatter = useFormatter();
   const { timeZone } = useAccount().company;
   const { data: users = [] } = useUsers();
@@ -43,22 +55,35 @@ export function CoverPanel({ title, subtitle, absentId, query, canUndo, onClose 
   const [choices, setChoices] = useState<Record<string, string>>({});
   const { items = [], hasMore = false, nextOpenDate = null } = query.data ?? {};
   const context = { absentId, nextOpenDate, users, timeZone, formatter };
-  const decisions = items.map((item) => ({ item, choice: choices[item.work.id] ?? getProposedChoice(item) }));
+  const decisions = items.map((item) => ({
+    item,
+    choice: choices[item.work.id] ?? getProposedChoice(item),
+  }));
   const changes = decisions.filter(({ choice }) => choice !== KEEP);
-  const personOptions = absentId === null ? [] : listPersonOptions(users).filter(({ value }) => value !== absentId);
-  const actionOptions = uniqBy(items.flatMap((item) => listActionOptions(item, context)), ({ value }) => value);
+  const personOptions =
+    absentId === null ? [] : listPersonOptions(users).filter(({ value }) => value !== absentId);
+  const actionOptions = uniqBy(
+    items.flatMap((item) => listActionOptions(item, context)),
+    ({ value }) => value,
+  );
 
   function chooseForAll(choice: string): void {
     const eligibleItems = items.filter((item) =>
       [...personOptions, ...listActionOptions(item, context)].some(({ value }) => value === choice),
     );
-    const entries = eligibleItems.map(({ work }) => [work.id, work.assigneeIds.includes(choice) ? 'remove' : choice] as const);
+    const entries = eligibleItems.map(
+      ({ work }) => [work.id, work.assigneeIds.includes(choice) ? 'remove' : choice] as const,
+    );
     setChoices({ ...choices, ...Object.fromEntries(entries) });
   }
 
   async function applyChoices(): Promise<void> {
     const isCancellation = changes.every(({ choice }) => choice === 'cancel');
-    await applyChange(buildCoverChange(changes, context), isCancellation ? 'cancelled' : 'changed', { canUndo });
+    await applyChange(
+      buildCoverChange(changes, context),
+      isCancellation ? 'cancelled' : 'changed',
+      { canUndo },
+    );
     if (!hasMore && changes.length === items.length) {
       onClose();
     }
@@ -101,7 +126,11 @@ export function CoverPanel({ title, subtitle, absentId, query, canUndo, onClose 
 
   const footer = (
     <>
-      <Button label={items.length > 0 ? 'Decide later' : 'Done'} variant="secondary" onPress={onClose} />
+      <Button
+        label={items.length > 0 ? 'Decide later' : 'Done'}
+        variant="secondary"
+        onPress={onClose}
+      />
       {changes.length > 0 && (
         <Button
           label={`Apply to ${formatCount(changes.length, 'job')}`}

@@ -6,7 +6,13 @@ import { Chip } from '@/components/ui/Chip';
 import { Column, Divider, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { AVAILABILITY_DISPLAY } from '@/lib/console/planner/conflictText';
-import { KEEP, listActionOptions, listColleagues, type CoverContext, type CoverDecision } from '@/lib/console/planner/coverChoices';
+import {
+  KEEP,
+  listActionOptions,
+  listColleagues,
+  type CoverContext,
+  type CoverDecision,
+} from '@/lib/console/planner/coverChoices';
 import { formatItemTime, getItemSubtitle } from '@/lib/console/planner/workItem';
 
 interface CoverRowProps {
@@ -22,17 +28,26 @@ function describeTime({ work, series }: CoverItem, formatter: Formatter): string
   if (series === null) {
     return time;
   }
-  const extent = series.isEndless ? 'A series with no end' : formatCount(series.appointmentCount, 'visit');
+  const extent = series.isEndless
+    ? 'A series with no end'
+    : formatCount(series.appointmentCount, 'visit');
   return `${extent}, from ${time}`;
 }
 
-export function CoverRow({ decision: { item, choice }, decisions, context, onChange }: CoverRowProps) {
+export function CoverRow({
+  decision: { item, choice },
+  decisions,
+  context,
+  onChange,
+}: CoverRowProps) {
   const heading = [getItemSubtitle(item.work), item.work.title].filter(Boolean).join(' · ');
   const time = describeTime(item, context.formatter);
   const colleagues = listColleagues(item, decisions, context);
   const colleagueOptions = colleagues.map(({ id, displayName, availability, knowsClient }) => ({
     value: id,
-    label: [displayName, availability !== 'free' && availability, knowsClient && 'knows the client'].filter(Boolean).join(' · '),
+    label: [displayName, availability !== 'free' && availability, knowsClient && 'knows the client']
+      .filter(Boolean)
+      .join(' · '),
   }));
   const chosenColleague = colleagues.find(({ id }) => id === choice);
   const isUncovered = context.absentId !== null && choice === KEEP && item.proposedUserId === null;

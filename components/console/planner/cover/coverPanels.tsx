@@ -7,7 +7,13 @@ import { describeAbsence, formatTimeOffPeriod } from '@/lib/console/planner/time
 import { CoverPanel } from './CoverPanel';
 
 /** Covers a person's time off, or clears the days of a closure. */
-export function TimeOffCoverPanel({ timeOffId, onClose }: { timeOffId: string; onClose: () => void }) {
+export function TimeOffCoverPanel({
+  timeOffId,
+  onClose,
+}: {
+  timeOffId: string;
+  onClose: () => void;
+}) {
   const formatter = useFormatter();
   const users = useUsers();
   const timeOff = useTimeOff(timeOffId);

@@ -33,9 +33,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
           />
         )}
       </WorkStatusBar>
-      {isUnfinished && (
-        <ClashWarnings appointment={appointment} />
-      )}
+      {isUnfinished && <ClashWarnings appointment={appointment} />}
       <AppointmentSummary appointment={appointment} />
       <AssigneeList item={appointment} />
       <TextSection title="Notes" text={appointment.notes} />

@@ -14,9 +14,12 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
   const { data: series } = useSeriesSummary(appointment);
   const date = `${formatInstant(startsAt, 'weekday')} ${formatInstant(startsAt, 'dateLong')}`;
   const times = formatTimeSpan(startsAt, endsAt, { showDay: false });
-  const repeatRule =
-    series && describeRule(series.repeat, formatter);
-  const visitPosition = series && (series.repeat.endless ? `Number ${series.visitNumber}` : `${series.visitNumber} of ${series.visitCount}`);
+  const repeatRule = series && describeRule(series.repeat, formatter);
+  const visitPosition =
+    series &&
+    (series.repeat.endless
+      ? `Number ${series.visitNumber}`
+      : `${series.visitNumber} of ${series.visitCount}`);
 
   return (
     <Card>

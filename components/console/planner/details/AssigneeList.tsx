@@ -42,7 +42,11 @@ function PersonRow({ name, subtitle, phone, seen }: PersonRowProps) {
           {phone}
         </AppText>
       )}
-      {seen ? <Chip icon="eye" tone="success" label="Seen" /> : <Chip icon="eye-off" tone="warning" label="Not seen" />}
+      {seen ? (
+        <Chip icon="eye" tone="success" label="Seen" />
+      ) : (
+        <Chip icon="eye-off" tone="warning" label="Not seen" />
+      )}
     </Row>
   );
 }
@@ -53,7 +57,8 @@ export function AssigneeList({ item }: { item: WorkItem }) {
   const { data: users = [] } = useUsers();
   const removedIds = useUnseenRemovals(item.id).data?.userIds ?? [];
   const removedUsers = users.filter(
-    ({ id, deactivatedAt }) => removedIds.includes(id) && deactivatedAt === null && !item.assigneeIds.includes(id),
+    ({ id, deactivatedAt }) =>
+      removedIds.includes(id) && deactivatedAt === null && !item.assigneeIds.includes(id),
   );
 
   return (

@@ -1,6 +1,6 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import { PRIORITIES, type Activity } from '@crewdocket/domain/schemas/activity';
 import { addClockMinutes } from '@crewdocket/domain/rules/zonedTime';
+import { PRIORITIES, type Activity } from '@crewdocket/domain/schemas/activity';
 import { Controller, useWatch } from 'react-hook-form';
 
 import { FormPanel } from '@/components/console/FormPanel';
@@ -9,12 +9,12 @@ import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Field } from '@/components/ui/Field';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { PRIORITY_DISPLAY } from '@/constants/statuses';
-import { useActivityForm } from '@/hooks/console/planner/useActivityForm';
 import { useAccount } from '@/contexts/AccountContext';
+import { useActivityForm } from '@/hooks/console/planner/useActivityForm';
 import { useConflicts } from '@/hooks/console/planner/workQueries';
+import type { ActivityFormValues } from '@/lib/console/planner/activityForm';
 import { filterConflicts } from '@/lib/console/planner/conflictText';
 import { isCompleteDateTime, parseSpan } from '@/lib/console/planner/workForm';
-import type { ActivityFormValues } from '@/lib/console/planner/activityForm';
 
 import { ConflictBanners } from '../ClashWarnings';
 import { AppointmentLinkField } from './AppointmentLinkField';
@@ -37,7 +37,9 @@ export function ActivityForm({ record, newValues, onClose }: ActivityFormProps) 
   const { control, ...submission } = useActivityForm(record, newValues);
   const { timeZone } = useAccount().company;
   const [dueAt, assigneeIds] = useWatch({ control, name: ['dueAt', 'assigneeIds'] });
-  const dueMinute = isCompleteDateTime(dueAt) ? parseSpan(dueAt, addClockMinutes(dueAt, 1), timeZone) : undefined;
+  const dueMinute = isCompleteDateTime(dueAt)
+    ? parseSpan(dueAt, addClockMinutes(dueAt, 1), timeZone)
+    : undefined;
   // An activity takes no time, so other work is no obstacle to it.
   const absences = useConflicts(dueMinute)?.filter(({ kind }) => kind !== 'busy');
 
@@ -62,7 +64,12 @@ export function ActivityForm({ record, newValues, onClose }: ActivityFormProps) 
           <LocalDateTimeField {...field} label="Due" error={fieldState.error?.message} />
         )}
       />
-      <AssigneesField control={control} name="assigneeIds" searchName="assigneeSearch" conflicts={absences} />
+      <AssigneesField
+        control={control}
+        name="assigneeIds"
+        searchName="assigneeSearch"
+        conflicts={absences}
+      />
       <ConflictBanners isSeries={false} conflicts={filterConflicts(absences, assigneeIds)} />
       <Controller
         control={control}

@@ -31,7 +31,11 @@ interface AppointmentFormProps {
 }
 
 export function AppointmentForm({ record, series, newValues, onClose }: AppointmentFormProps) {
-  const { form, control, overwriteQuestion, ...submission } = useAppointmentForm(record, newValues, series);
+  const { form, control, overwriteQuestion, ...submission } = useAppointmentForm(
+    record,
+    newValues,
+    series,
+  );
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
   const seriesPreview = useSeriesPreview(form, record);
   const hasBegun = record !== undefined && isStartedOrReported(record);
@@ -55,7 +59,9 @@ export function AppointmentForm({ record, series, newValues, onClose }: Appointm
       form={submission}
       onClose={onClose}
     >
-      {record?.status === 'cancelled' && <Banner>This appointment is cancelled. Saving does not reopen it.</Banner>}
+      {record?.status === 'cancelled' && (
+        <Banner>This appointment is cancelled. Saving does not reopen it.</Banner>
+      )}
       {renderSeriesScope()}
       <FormTextField
         autoFocus
@@ -66,8 +72,18 @@ export function AppointmentForm({ record, series, newValues, onClose }: Appointm
       />
       <AppointmentClientField form={form} />
       <AddressField control={control} name="address" coordinatesName="coordinates" />
-      <SchedulingFields form={form} appointmentId={record?.id} isSeries={seriesPreview.rule !== undefined} />
-      <FormTextField multiline control={control} name="notes" label="Notes" maxLength={LIMITS.longTextLength} />
+      <SchedulingFields
+        form={form}
+        appointmentId={record?.id}
+        isSeries={seriesPreview.rule !== undefined}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="notes"
+        label="Notes"
+        maxLength={LIMITS.longTextLength}
+      />
       {scope !== 'single' && !hasBegun && <RepeatFields form={form} series={seriesPreview} />}
       <ProjectField control={control} name="projectId" />
       <Row align="flex-start">

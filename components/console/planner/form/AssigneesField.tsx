@@ -2,7 +2,12 @@ import type { Formatter } from '@crewdocket/domain/format';
 import { matchesSearch, normalizeSearchText } from '@crewdocket/domain/rules/searchText';
 import type { Conflict } from '@crewdocket/domain/schemas/availability';
 import type { User } from '@crewdocket/domain/schemas/user';
-import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { Combobox } from '@/components/console/Combobox';
 import type { Suggestion } from '@/components/console/SuggestionList';
@@ -36,8 +41,13 @@ function AssigneeChip({ name, onRemove }: { name: string; onRemove: () => void }
   );
 }
 
-function toSuggestion(user: User, conflicts: Conflict[] | undefined, formatter: Formatter): Suggestion {
-  const findConflict = (kind: Conflict['kind']) => conflicts?.find((each) => each.userId === user.id && each.kind === kind);
+function toSuggestion(
+  user: User,
+  conflicts: Conflict[] | undefined,
+  formatter: Formatter,
+): Suggestion {
+  const findConflict = (kind: Conflict['kind']) =>
+    conflicts?.find((each) => each.userId === user.id && each.kind === kind);
   const otherWork = findConflict('busy');
   const availability = (['away', 'busy'] as const).find(findConflict) ?? 'free';
   return {
@@ -48,7 +58,9 @@ function toSuggestion(user: User, conflicts: Conflict[] | undefined, formatter: 
   };
 }
 
-export function AssigneesField<Values extends FieldValues, Output>(props: AssigneesFieldProps<Values, Output>) {
+export function AssigneesField<Values extends FieldValues, Output>(
+  props: AssigneesFieldProps<Values, Output>,
+) {
   const { control, name, searchName, conflicts } = props;
   const formatter = useFormatter();
   const { data: users = [] } = useUsers();
@@ -75,7 +87,9 @@ export function AssigneesField<Values extends FieldValues, Output>(props: Assign
   }
 
   function renderChip(assigneeId: string) {
-    const isInactive = users.some(({ id, deactivatedAt }) => id === assigneeId && deactivatedAt !== null);
+    const isInactive = users.some(
+      ({ id, deactivatedAt }) => id === assigneeId && deactivatedAt !== null,
+    );
     const personName = getPersonName(assigneeId, users);
     return (
       <AssigneeChip

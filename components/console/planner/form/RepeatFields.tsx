@@ -15,7 +15,13 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import type { SeriesPreviewState } from '@/hooks/console/planner/useSeriesPreview';
-import { chooseDays, describePreview, describeRule, listMonthlyPatterns, toRepeatRule } from '@/lib/console/planner/repeatForm';
+import {
+  chooseDays,
+  describePreview,
+  describeRule,
+  listMonthlyPatterns,
+  toRepeatRule,
+} from '@/lib/console/planner/repeatForm';
 import { describeError } from '@/lib/errorMessages';
 
 import { WeekdayPicker } from './WeekdayPicker';
@@ -37,10 +43,16 @@ const NUMBER_INPUT = { inputMode: 'numeric', maxLength: 4, selectTextOnFocus: tr
 function PatternDaysField({ form: { control, setValue } }: { form: AppointmentFormState }) {
   const [{ date }, values] = useWatch({ control, name: ['startsAt', 'repeat'] });
   const rule = calendarDateSchema.safeParse(date).success ? toRepeatRule(values, date) : undefined;
-  const choosePattern = (pattern: RepeatPattern) => setValue('repeat', chooseDays(values, pattern, date));
+  const choosePattern = (pattern: RepeatPattern) =>
+    setValue('repeat', chooseDays(values, pattern, date));
 
   if (rule?.unit === 'week') {
-    return <WeekdayPicker value={rule.weekdays ?? []} onChange={(weekdays) => choosePattern({ ...rule, weekdays })} />;
+    return (
+      <WeekdayPicker
+        value={rule.weekdays ?? []}
+        onChange={(weekdays) => choosePattern({ ...rule, weekdays })}
+      />
+    );
   }
   if (rule?.unit !== 'month') {
     return null;
@@ -52,7 +64,9 @@ function PatternDaysField({ form: { control, setValue } }: { form: AppointmentFo
       label="Day of the month"
       options={patterns.map(describePatternDays).map((value) => ({ value, label: `On ${value}` }))}
       value={describePatternDays(rule)}
-      onChange={(value) => choosePattern(patterns.find((each) => describePatternDays(each) === value) ?? rule)}
+      onChange={(value) =>
+        choosePattern(patterns.find((each) => describePatternDays(each) === value) ?? rule)
+      }
     />
   );
 }
@@ -61,8 +75,20 @@ function SeriesEndFields({ form: { control, setValue } }: { form: AppointmentFor
   const { end, skipClosedDays } = useWatch({ control, name: 'repeat' });
   return (
     <>
-      <SegmentedControl label="Series ends" options={END_OPTIONS} value={end} onChange={(value) => setValue('repeat.end', value)} />
-      {end === 'count' && <FormTextField {...NUMBER_INPUT} control={control} name="repeat.count" label="Number of visits" />}
+      <SegmentedControl
+        label="Series ends"
+        options={END_OPTIONS}
+        value={end}
+        onChange={(value) => setValue('repeat.end', value)}
+      />
+      {end === 'count' && (
+        <FormTextField
+          {...NUMBER_INPUT}
+          control={control}
+          name="repeat.count"
+          label="Number of visits"
+        />
+      )}
       {end === 'until' && <FormDateField control={control} name="repeat.until" label="Last date" />}
       <Checkbox
         label="Skip the days when we are closed"
@@ -81,7 +107,11 @@ function SeriesOutcome({ rule, preview, error }: SeriesPreviewState) {
   }
   return (
     <>
-      <Banner tone={error ? 'warning' : 'info'} icon="repeat" title={`${describeRule(rule, formatter)}.`}>
+      <Banner
+        tone={error ? 'warning' : 'info'}
+        icon="repeat"
+        title={`${describeRule(rule, formatter)}.`}
+      >
         {error ? describeError(error) : preview && describePreview(rule, preview, formatter)}
       </Banner>
       {preview && <ConflictBanners isSeries conflicts={preview.conflicts} />}
@@ -89,7 +119,13 @@ function SeriesOutcome({ rule, preview, error }: SeriesPreviewState) {
   );
 }
 
-export function RepeatFields({ form, series }: { form: AppointmentFormState; series: SeriesPreviewState }) {
+export function RepeatFields({
+  form,
+  series,
+}: {
+  form: AppointmentFormState;
+  series: SeriesPreviewState;
+}) {
   const { control } = form;
   const unit = useWatch({ control, name: 'repeat.unit' });
   const isRepeating = unit !== '';
@@ -108,7 +144,13 @@ export function RepeatFields({ form, series }: { form: AppointmentFormState; ser
           containerStyle={styles.field}
         />
         {isRepeating && (
-          <FormTextField {...NUMBER_INPUT} control={control} name="repeat.interval" label={`Every (${unit}s)`} containerStyle={styles.field} />
+          <FormTextField
+            {...NUMBER_INPUT}
+            control={control}
+            name="repeat.interval"
+            label={`Every (${unit}s)`}
+            containerStyle={styles.field}
+          />
         )}
       </Row>
       {isRepeating && (

@@ -52,8 +52,15 @@ export function SchedulingFields({ form, appointmentId, isSeries }: SchedulingFi
         onChange={changeStart}
       />
       <LocalDateTimeField {...end.field} label="End" error={end.fieldState.error?.message} />
-      <AssigneesField control={control} name="assigneeIds" searchName="assigneeSearch" conflicts={conflicts} />
-      {!isSeries && <ConflictBanners isSeries={false} conflicts={filterConflicts(conflicts, assigneeIds)} />}
+      <AssigneesField
+        control={control}
+        name="assigneeIds"
+        searchName="assigneeSearch"
+        conflicts={conflicts}
+      />
+      {!isSeries && (
+        <ConflictBanners isSeries={false} conflicts={filterConflicts(conflicts, assigneeIds)} />
+      )}
     </>
   );
 }

@@ -14,7 +14,13 @@ import { showErrorToast } from '@/lib/toasts';
 import { MoveDialog, ReassignDialog } from './bulkDialogs';
 
 /** Stays in view above its table. It keeps its height, so that ticking a row moves nothing. */
-export function BulkActionBar({ selection, subject }: { selection: WorkSelection; subject: string }) {
+export function BulkActionBar({
+  selection,
+  subject,
+}: {
+  selection: WorkSelection;
+  subject: string;
+}) {
   const { items, isIncomplete, clearSelection } = selection;
   const { colors, control } = useAppTheme();
   const { applyChange, isPending } = useBulkChange();
@@ -47,10 +53,25 @@ export function BulkActionBar({ selection, subject }: { selection: WorkSelection
               {isIncomplete && '. More match than are listed.'}
             </AppText>
             <Row wrap>
-              <Button {...buttonProps} label="Reassign" icon="users" onPress={() => setOpenDialog('reassign')} />
-              <Button {...buttonProps} label="Move" icon="calendar" onPress={() => setOpenDialog('move')} />
+              <Button
+                {...buttonProps}
+                label="Reassign"
+                icon="users"
+                onPress={() => setOpenDialog('reassign')}
+              />
+              <Button
+                {...buttonProps}
+                label="Move"
+                icon="calendar"
+                onPress={() => setOpenDialog('move')}
+              />
               {items.every(isAppointment) && (
-                <Button {...buttonProps} label="Cancel jobs" variant="danger" onPress={cancelItems} />
+                <Button
+                  {...buttonProps}
+                  label="Cancel jobs"
+                  variant="danger"
+                  onPress={cancelItems}
+                />
               )}
             </Row>
           </>

@@ -19,9 +19,16 @@ const DIRECTION_OPTIONS = [
   { value: 'earlier', label: 'Earlier' },
 ];
 
-const reassignmentSchema = z.object({ oldId: z.string(), newId: z.string().min(1, 'Choose a person') });
+const reassignmentSchema = z.object({
+  oldId: z.string(),
+  newId: z.string().min(1, 'Choose a person'),
+});
 const moveSchema = z.object({
-  dayCount: z.coerce.number<string>(`Enter a whole number from 1 to ${MAX_DAY_COUNT}`).int().min(1).max(MAX_DAY_COUNT),
+  dayCount: z.coerce
+    .number<string>(`Enter a whole number from 1 to ${MAX_DAY_COUNT}`)
+    .int()
+    .min(1)
+    .max(MAX_DAY_COUNT),
   direction: z.string(),
 });
 
@@ -34,10 +41,14 @@ interface BulkDialogProps {
 export function ReassignDialog({ items, onApply, onClose }: BulkDialogProps) {
   const { data: users } = useUsers();
   const assigneeOptions = uniqBy(
-    items.flatMap(({ assignees }) => assignees.map(({ userId, displayName }) => ({ value: userId, label: displayName }))),
+    items.flatMap(({ assignees }) =>
+      assignees.map(({ userId, displayName }) => ({ value: userId, label: displayName })),
+    ),
     ({ value }) => value,
   );
-  const commonAssignee = assigneeOptions.find(({ value }) => items.every(({ assigneeIds }) => assigneeIds.includes(value)));
+  const commonAssignee = assigneeOptions.find(({ value }) =>
+    items.every(({ assigneeIds }) => assigneeIds.includes(value)),
+  );
   const form = useValidatedForm({
     schema: reassignmentSchema,
     defaultValues: { oldId: commonAssignee?.value ?? '', newId: '' },
@@ -51,9 +62,26 @@ export function ReassignDialog({ items, onApply, onClose }: BulkDialogProps) {
   });
 
   return (
-    <FormDialog title={`Reassign ${formatCount(items.length, 'job')}`} submitLabel="Reassign" form={form} onClose={onClose}>
-      <FormSelectField control={form.control} name="oldId" label="From" emptyLabel="Everyone on them" options={assigneeOptions} />
-      <FormSelectField control={form.control} name="newId" label="To" emptyLabel="Choose a person" options={listPersonOptions(users)} />
+    <FormDialog
+      title={`Reassign ${formatCount(items.length, 'job')}`}
+      submitLabel="Reassign"
+      form={form}
+      onClose={onClose}
+    >
+      <FormSelectField
+        control={form.control}
+        name="oldId"
+        label="From"
+        emptyLabel="Everyone on them"
+        options={assigneeOptions}
+      />
+      <FormSelectField
+        control={form.control}
+        name="newId"
+        label="To"
+        emptyLabel="Choose a person"
+        options={listPersonOptions(users)}
+      />
     </FormDialog>
   );
 }
@@ -65,7 +93,10 @@ export function MoveDialog({ items, onApply, onClose }: BulkDialogProps) {
     defaultValues: { dayCount: '1', direction: 'later' },
     onSubmit({ dayCount, direction }) {
       const signedCount = direction === 'later' ? dayCount : -dayCount;
-      return onApply(items.map((item) => moveByDays(item, signedCount, timeZone)), 'moved');
+      return onApply(
+        items.map((item) => moveByDays(item, signedCount, timeZone)),
+        'moved',
+      );
     },
   });
 
@@ -77,8 +108,21 @@ export function MoveDialog({ items, onApply, onClose }: BulkDialogProps) {
       form={form}
       onClose={onClose}
     >
-      <FormTextField autoFocus selectTextOnFocus control={form.control} name="dayCount" label="Days" inputMode="numeric" maxLength={3} />
-      <FormSelectField control={form.control} name="direction" label="Direction" options={DIRECTION_OPTIONS} />
+      <FormTextField
+        autoFocus
+        selectTextOnFocus
+        control={form.control}
+        name="dayCount"
+        label="Days"
+        inputMode="numeric"
+        maxLength={3}
+      />
+      <FormSelectField
+        control={form.control}
+        name="direction"
+        label="Direction"
+        options={DIRECTION_OPTIONS}
+      />
     </FormDialog>
   );
 }

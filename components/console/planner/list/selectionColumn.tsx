@@ -6,7 +6,10 @@ import type { WorkSelection } from '@/hooks/console/planner/useWorkSelection';
 import type { WorkItem } from '@/lib/console/planner/workItem';
 import { showErrorToast } from '@/lib/toasts';
 
-export function buildSelectionColumn(selection: WorkSelection, subject: string): TableColumn<WorkItem> {
+export function buildSelectionColumn(
+  selection: WorkSelection,
+  subject: string,
+): TableColumn<WorkItem> {
   const { items, selectableItems, selectAll, clearSelection, toggleItem } = selection;
   return {
     title: 'Select',
@@ -18,7 +21,9 @@ export function buildSelectionColumn(selection: WorkSelection, subject: string):
         label={`Select all ${subject}`}
         disabled={selectableItems.length === 0}
         value={items.length > 0 && items.length === selectableItems.length}
-        onChange={(isChecked) => (isChecked ? void selectAll().catch(showErrorToast) : clearSelection())}
+        onChange={(isChecked) =>
+          isChecked ? void selectAll().catch(showErrorToast) : clearSelection()
+        }
       />
     ),
     renderCell: (item) =>

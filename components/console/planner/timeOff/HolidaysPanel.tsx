@@ -31,7 +31,13 @@ function NoHolidaysView() {
       icon="calendar"
       title="No public holidays known"
       message="Check your company's country, or enter closed days under Time off."
-      action={<Button label="Open Company" variant="secondary" onPress={() => openPage('/console/company')} />}
+      action={
+        <Button
+          label="Open Company"
+          variant="secondary"
+          onPress={() => openPage('/console/company')}
+        />
+      }
     />
   );
 }
@@ -46,9 +52,11 @@ export function HolidaysPanel() {
   const { data: timeOff = [] } = useTimeOffList({ firstDate: today });
   const addClosures = useAddClosures();
 
-  const isClosed = ({ firstDate, lastDate }: Holiday) => [firstDate, lastDate].every((date) => findClosure(timeOff, date));
+  const isClosed = ({ firstDate, lastDate }: Holiday) =>
+    [firstDate, lastDate].every((date) => findClosure(timeOff, date));
   const isTicked = ({ firstDate }: Holiday) => !untickedDates.includes(firstDate);
-  const closures = calendar.data?.holidays.filter((holiday) => isTicked(holiday) && !isClosed(holiday)) ?? [];
+  const closures =
+    calendar.data?.holidays.filter((holiday) => isTicked(holiday) && !isClosed(holiday)) ?? [];
   const showTimeOff = () => openPanel({ timeOff: 'new' });
 
   async function saveClosures(): Promise<void> {
@@ -88,7 +96,8 @@ export function HolidaysPanel() {
         )}
         <Column>{holidays.map(renderHoliday)}</Column>
         <AppText variant="caption" color="muted">
-          Dates from the date-holidays project, under CC BY-SA 4.0. Check them before you rely on them.
+          Dates from the date-holidays project, under CC BY-SA 4.0. Check them before you rely on
+          them.
         </AppText>
       </>
     );

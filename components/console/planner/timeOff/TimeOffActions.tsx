@@ -26,7 +26,9 @@ export function TimeOffActions({ timeOff: { id, userId } }: { timeOff: TimeOff }
 
   async function confirmDeletion(): Promise<void> {
     const texts = isClosure ? CLOSURE_TEXTS : TIME_OFF_TEXTS;
-    if (await confirm({ ...texts, confirmLabel: 'Delete', cancelLabel: 'Keep it', destructive: true })) {
+    if (
+      await confirm({ ...texts, confirmLabel: 'Delete', cancelLabel: 'Keep it', destructive: true })
+    ) {
       await deleteTimeOff.mutateAsync({ params: { id } });
       showToast(isClosure ? 'Closed days deleted' : 'Time off deleted');
       closePanel();
@@ -42,7 +44,12 @@ export function TimeOffActions({ timeOff: { id, userId } }: { timeOff: TimeOff }
         variant="secondary"
         onPress={() => guardLeave(() => openPanel({ cover: id }))}
       />
-      <Button small label="Delete" variant="danger" onPress={() => void confirmDeletion().catch(showErrorToast)} />
+      <Button
+        small
+        label="Delete"
+        variant="danger"
+        onPress={() => void confirmDeletion().catch(showErrorToast)}
+      />
       {confirmDialog}
     </Row>
   );

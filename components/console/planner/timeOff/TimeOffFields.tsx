@@ -42,23 +42,53 @@ export function TimeOffFields({ control, record }: TimeOffFieldsProps) {
     <>
       {record?.userId && <PersonCell name={getPersonName(record.userId, users)} />}
       {!record && (
-        <SegmentedControl label="Who" options={SUBJECT_OPTIONS} value={subject.value} onChange={subject.onChange} />
+        <SegmentedControl
+          label="Who"
+          options={SUBJECT_OPTIONS}
+          value={subject.value}
+          onChange={subject.onChange}
+        />
       )}
       {!record && isForPerson && (
-        <FormSelectField control={control} name="userId" label="Who is away" emptyLabel="Choose a person" options={listPersonOptions(users)} />
+        <FormSelectField
+          control={control}
+          name="userId"
+          label="Who is away"
+          emptyLabel="Choose a person"
+          options={listPersonOptions(users)}
+        />
       )}
       <Row align="flex-start">
         <FormDateField {...halfProps} name="firstDate" label="First day" />
         <FormDateField {...halfProps} name="lastDate" label="Last day" hint="Empty for one day" />
       </Row>
-      {isForPerson && <Checkbox label="Part of a day" value={isPartial.value} onChange={isPartial.onChange} />}
+      {isForPerson && (
+        <Checkbox label="Part of a day" value={isPartial.value} onChange={isPartial.onChange} />
+      )}
       {isForPerson && isPartial.value && (
         <Row align="flex-start">
-          <FormDateField {...halfProps} mode="time" name="startTime" label="Away from" hint="On the first day" />
-          <FormDateField {...halfProps} mode="time" name="endTime" label="Back at" hint="On the last day" />
+          <FormDateField
+            {...halfProps}
+            mode="time"
+            name="startTime"
+            label="Away from"
+            hint="On the first day"
+          />
+          <FormDateField
+            {...halfProps}
+            mode="time"
+            name="endTime"
+            label="Back at"
+            hint="On the last day"
+          />
         </Row>
       )}
-      <FormTextField {...NOTE_TEXTS[subject.value]} control={control} name="note" maxLength={LIMITS.nameLength} />
+      <FormTextField
+        {...NOTE_TEXTS[subject.value]}
+        control={control}
+        name="note"
+        maxLength={LIMITS.nameLength}
+      />
     </>
   );
 }

@@ -10,7 +10,11 @@ import { useCreateTimeOff, useTimeOff, useUpdateTimeOff } from '@/hooks/console/
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
 import { CLOSED_PANEL_PARAMS } from '@/lib/console/planner/plannerParams';
-import { createNewTimeOffValues, timeOffFormSchema, toTimeOffFormValues } from '@/lib/console/planner/timeOffForm';
+import {
+  createNewTimeOffValues,
+  timeOffFormSchema,
+  toTimeOffFormValues,
+} from '@/lib/console/planner/timeOffForm';
 import { showToast } from '@/lib/toasts';
 
 import { HolidaysPanel } from './HolidaysPanel';
@@ -41,7 +45,12 @@ function TimeOffForm({ record }: { record?: TimeOff }) {
   });
 
   return (
-    <FormPanel title={record?.userId === null ? 'Closed days' : 'Time off'} submitLabel="Save" form={submission} onClose={closePanel}>
+    <FormPanel
+      title={record?.userId === null ? 'Closed days' : 'Time off'}
+      submitLabel="Save"
+      form={submission}
+      onClose={closePanel}
+    >
       <TimeOffFields control={control} record={record} />
       {record && <TimeOffActions timeOff={record} />}
       <Divider />

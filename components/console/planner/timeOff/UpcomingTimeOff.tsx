@@ -35,7 +35,10 @@ export function TimeOffRow({ timeOff }: { timeOff: TimeOff }) {
     <Touchable style={styles.row} onPress={() => guardLeave(() => openPanel({ timeOff: id }))}>
       <Icon name={userId === null ? 'lock' : 'user-minus'} />
       <Column fill>
-        <TitleCell title={note === '' ? subject : `${subject} · ${note}`} subtitle={formatTimeOffPeriod(timeOff, formatter)} />
+        <TitleCell
+          title={note === '' ? subject : `${subject} · ${note}`}
+          subtitle={formatTimeOffPeriod(timeOff, formatter)}
+        />
       </Column>
       <Icon name="chevron-right" />
     </Touchable>

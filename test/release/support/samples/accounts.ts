@@ -95,7 +95,8 @@ export const ACCOUNT_SAMPLES = {
 
   'users.list': buildPageInput,
   'users.listLeavers': buildEmptyInput,
-  'users.update': ({ employee }) => buildRecordInput(employee.user, { displayName: 'Ana Moss', phone: '07700 900101' }),
+  'users.update': ({ employee }) =>
+    buildRecordInput(employee.user, { displayName: 'Ana Moss', phone: '07700 900101' }),
   'users.deactivate': ({ employee }) => buildRecordInput(employee.user),
   'users.reactivate': ({ employee }) => buildRecordInput(employee.user),
 

@@ -11,7 +11,12 @@ const REPEAT_RULES = [
 
 export function buildRuleUpdates(appointment) {
   return REPEAT_RULES.map((repeat) =>
-    buildRecordInput(appointment, { revision: 1, expectedStatus: 'planned', overwrite: true, repeat }),
+    buildRecordInput(appointment, {
+      revision: 1,
+      expectedStatus: 'planned',
+      overwrite: true,
+      repeat,
+    }),
   );
 }
 
@@ -21,7 +26,9 @@ function buildBulkChange({ manager, employee, plannedVisit, activity }) {
   return {
     appointments: [{ ...common, ...expected, ...SPAN, id: plannedVisit.id, status: 'cancelled' }],
     activities: [{ ...common, id: activity.id, dueAt: SPAN.endsAt }],
-    handOvers: [{ seriesId: plannedVisit.seriesId, fromUserId: employee.user.id, toUserId: manager.user.id }],
+    handOvers: [
+      { seriesId: plannedVisit.seriesId, fromUserId: employee.user.id, toUserId: manager.user.id },
+    ],
     skipChanged: false,
   };
 }

@@ -121,7 +121,10 @@ export const PLANNING_SAMPLES = {
       }),
     ),
   'series.getSummary': buildAppointmentInput,
-  'series.updateFollowing': (fixture) => [buildAppointmentUpdate(fixture), ...buildRuleUpdates(fixture.plannedVisit)],
+  'series.updateFollowing': (fixture) => [
+    buildAppointmentUpdate(fixture),
+    ...buildRuleUpdates(fixture.plannedVisit),
+  ],
   'series.cancelFollowing': buildAppointmentInput,
   'series.deleteFollowing': buildAppointmentInput,
 };
