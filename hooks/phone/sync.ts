@@ -37,10 +37,15 @@ export function useDeliveryObstacle(localId: string): 'offline' | 'error' | unde
 
 /** A sync that the user asked for. A failure is shown as a toast. */
 export function useRefresh({ onSuccess }: { onSuccess?: () => void } = {}) {
-  const { sync } = useEngine();
+  const { sync, closeSignal } = useEngine();
   const { mutate, isPending } = useMutation({
     mutationFn: () => sync({ waitForPhotos: false }),
-    onError: showErrorToast,
+    onError(error) {
+      // Welcome explains a sync that ended the session.
+      if (!closeSignal.aborted) {
+        showErrorToast(error);
+      }
+    },
   });
   // A callback passed to `mutate` is skipped once the calling screen has unmounted.
   return { refresh: () => mutate(undefined, { onSuccess }), isRefreshing: isPending };

@@ -15,6 +15,9 @@ const STATE_DISPLAY: Record<LicenceState, { prefix: string; color: TextColor }> 
 export function LicenceExpiry({ device, now }: { device: Device; now: Date }) {
   const { formatInstant } = useFormatter();
   const { licenceExpiresAt } = device;
+  if (device.status === 'removed' && licenceExpiresAt === null) {
+    return <AppText color="muted">None</AppText>;
+  }
   const { prefix, color } = STATE_DISPLAY[getLicenceState(device, now)];
   return (
     <AppText color={color}>

@@ -9,7 +9,6 @@ import type { Team } from '@/lib/console/team/team';
 
 import { DevicePanel } from './DevicePanel';
 import { DeviceTable } from './DeviceTable';
-import { HandOverPanel } from './HandOverPanel';
 import { InvitationsCard } from './InvitationsCard';
 import { InviteManagerButton } from './InviteManagerButton';
 import { JoinCodeCard } from './JoinCodeCard';
@@ -24,23 +23,13 @@ const VIEW_OPTIONS = [
 
 export function TeamScreen() {
   const team = useTeam();
-  const { params, pushParams } = useUrlParams<'view' | 'search' | 'open' | 'handOver'>();
+  const { params, pushParams } = useUrlParams<'view' | 'search' | 'open'>();
   const { search = '', open: openId } = params;
   const view = params.view === 'people' ? 'people' : 'devices';
-  const openPanel = ({ id }: { id: string }) => pushParams({ open: id, handOver: undefined });
-  const closePanel = () => pushParams({ open: undefined, handOver: undefined });
+  const openPanel = ({ id }: { id: string }) => pushParams({ open: id });
+  const closePanel = () => pushParams({ open: undefined });
 
   function renderPanel({ users, devices }: Team) {
-    if (params.handOver !== undefined) {
-      return (
-        <HandOverPanel
-          key={params.handOver}
-          leaverId={params.handOver}
-          users={users}
-          onClose={closePanel}
-        />
-      );
-    }
     const device = devices.find(({ id }) => id === openId);
     if (device !== undefined) {
       return <DevicePanel key={openId} device={device} allDevices={devices} onClose={closePanel} />;

@@ -8,7 +8,7 @@ function PendingPage() {
   if (useDeviceAccess(useEngine()) === 'retired') {
     return (
       <DeviceGatePage
-        title="This phone is no longer in use"
+        title="Phone no longer in use"
         reason="It is sending the work that it still holds, and then signs out by itself."
         canDeleteAccount={false}
       />
