@@ -40,6 +40,7 @@ export function createAppointmentFormSchema(timeZone: string) {
       endsAt: createDateTimeSchema(timeZone),
       assigneeIds,
       projectId: selectedIdSchema,
+      namedTemplateId: selectedIdSchema.optional(),
       assigneeSearch: assigneeSearchSchema,
       /** Null unless the form edits an appointment of a series. */
       scope: seriesScopeSchema.nullable(),
@@ -77,6 +78,7 @@ export function toAppointmentFormValues(
     endsAt: toLocalDateTime(appointment.endsAt, timeZone),
     assigneeIds: appointment.assigneeIds,
     projectId: appointment.projectId ?? '',
+    namedTemplateId: appointment.namedTemplateId ?? '',
     assigneeSearch: '',
     scope: appointment.seriesId === null ? null : 'single',
     repeat: series ? toRepeatValues(series, startsAt.date) : NO_REPEAT,
@@ -114,6 +116,7 @@ export function createNewAppointmentValues(
   return {
     ...getSiteValues(client ?? BLANK_CLIENT),
     title: '',
+    namedTemplateId: client?.namedTemplateId ?? '',
     client: { name: client?.name ?? '', clientId: client?.id ?? null },
     startsAt: toLocalDateTime(startsAt, timeZone),
     endsAt: toLocalDateTime(shiftInstant(startsAt, millisecondsInHour), timeZone),

@@ -2,6 +2,7 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { useState } from 'react';
 
+import { ReportRequiredDialog } from '@/components/console/template/ReportRequiredDialog';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
@@ -19,11 +20,12 @@ import { WorkStatusBar } from './WorkStatusBar';
 
 export function AppointmentDetails({ appointment }: { appointment: Appointment }) {
   const [removal, setRemoval] = useState<Removal>();
+  const [isReportRequired, setIsReportRequired] = useState(false);
   const isUnfinished = !isClosedStatus(appointment.status);
 
   return (
     <DetailsPanel item={appointment} onDelete={() => setRemoval('delete')}>
-      <WorkStatusBar item={appointment}>
+      <WorkStatusBar item={appointment} onReportRequired={() => setIsReportRequired(true)}>
         {isUnfinished && (
           <Button
             small
@@ -46,6 +48,16 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
           <AppText color="muted">No report yet.</AppText>
         )}
       </Column>
+      {isReportRequired && (
+        <ReportRequiredDialog
+          appointment={appointment}
+          onCancelAppointment={() => {
+            setIsReportRequired(false);
+            setRemoval('cancel');
+          }}
+          onClose={() => setIsReportRequired(false)}
+        />
+      )}
       {removal && (
         <RemovalDialog
           appointment={appointment}

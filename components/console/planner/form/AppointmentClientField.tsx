@@ -28,6 +28,17 @@ export function AppointmentClientField({ form }: { form: AppointmentFormState })
   // The client that a project brought in, which the next project may replace.
   const projectClientIdRef = useRef<string>(undefined);
 
+  // The template that a client brought in, which the next client may replace.
+  const usualTemplateIdRef = useRef('');
+
+  function fillUsualTemplate({ namedTemplateId }: Client): void {
+    const chosenId = getValues('namedTemplateId');
+    if (!chosenId || chosenId === usualTemplateIdRef.current) {
+      usualTemplateIdRef.current = namedTemplateId ?? '';
+      setValue('namedTemplateId', usualTemplateIdRef.current, { shouldDirty: true });
+    }
+  }
+
   function fillSiteFields(client: ClientDetails, protectedNames: readonly SiteFieldName[]): void {
     const { address = '', clientPhone = '', coordinates } = getValues();
     const previousClient = linkedClient ?? previousClientRef.current;
@@ -44,6 +55,7 @@ export function AppointmentClientField({ form }: { form: AppointmentFormState })
   function linkClient(client: Client, protectedNames: readonly SiteFieldName[]): void {
     field.onChange({ name: client.name, clientId: client.id });
     fillSiteFields(client, protectedNames);
+    fillUsualTemplate(client);
   }
 
   function listEditedNames(): SiteFieldName[] {

@@ -20,6 +20,7 @@ import { OverwriteDialog } from './OverwriteDialog';
 import { ProjectField } from './ProjectField';
 import { RepeatFields } from './RepeatFields';
 import { SchedulingFields } from './SchedulingFields';
+import { TemplateField, TitleField } from './templateFields';
 
 interface AppointmentFormProps {
   /** Omitted for a new appointment, which starts from `newValues`. */
@@ -63,13 +64,7 @@ export function AppointmentForm({ record, series, newValues, onClose }: Appointm
         <Banner>This appointment is cancelled. Saving does not reopen it.</Banner>
       )}
       {renderSeriesScope()}
-      <FormTextField
-        autoFocus
-        control={control}
-        name="title"
-        label="Title"
-        maxLength={LIMITS.nameLength}
-      />
+      <TitleField form={form} />
       <AppointmentClientField form={form} />
       <AddressField control={control} name="address" coordinatesName="coordinates" />
       <SchedulingFields
@@ -86,6 +81,7 @@ export function AppointmentForm({ record, series, newValues, onClose }: Appointm
       />
       {scope !== 'single' && !hasBegun && <RepeatFields form={form} series={seriesPreview} />}
       <ProjectField control={control} name="projectId" />
+      <TemplateField form={form} />
       <Row align="flex-start">
         <FormTextField
           control={control}
