@@ -1,15 +1,17 @@
 import type { User } from '@crewdocket/domain/schemas/user';
+import { useRouter } from 'expo-router';
 
 import { DetailList } from '@/components/console/DetailList';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { SidePanel } from '@/components/console/SidePanel';
+import { Button } from '@/components/ui/Button';
 import { Divider, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
 import { ROLE_LABELS } from '@/lib/console/team/team';
 
 import { ActivationButton } from './ActivationButton';
-import { FutureWorkSection } from './FutureWorkSection';
 import { PersonStatusChip } from './PersonStatusChip';
 import { PhoneNumberButton } from './PhoneNumberButton';
 import { RenameButton } from './RenameButton';
@@ -17,11 +19,11 @@ import { ResetCodeSection } from './ResetCodeSection';
 
 interface PersonPanelProps {
   user: User;
-  allUsers: User[];
   onClose: () => void;
 }
 
-export function PersonPanel({ user, allUsers, onClose }: PersonPanelProps) {
+export function PersonPanel({ user, onClose }: PersonPanelProps) {
+  const router = useRouter();
   const { formatInstant } = useFormatter();
   const isCurrentUser = useAccount().user.id === user.id;
   const isDeactivated = user.deactivatedAt !== null;
@@ -45,7 +47,11 @@ export function PersonPanel({ user, allUsers, onClose }: PersonPanelProps) {
       <Divider />
       {isDeactivated && (
         <>
-          <FutureWorkSection leaverId={user.id} users={allUsers} />
+          <Button
+            label="Hand over their work"
+            icon="users"
+            onPress={() => router.push(buildPlannerLink({ leaver: user.id }))}
+          />
           <Divider />
         </>
       )}

@@ -35,7 +35,7 @@ export function TeamScreen() {
       return <DevicePanel key={openId} device={device} allDevices={devices} onClose={closePanel} />;
     }
     const user = users.find(({ id }) => id === openId);
-    return user && <PersonPanel key={openId} user={user} allUsers={users} onClose={closePanel} />;
+    return user && <PersonPanel key={openId} user={user} onClose={closePanel} />;
   }
 
   function renderTable(loadedTeam: Team) {
