@@ -9,6 +9,7 @@ import { range, uniq } from 'es-toolkit';
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import {
   createActivity,
+  createAppointment,
   createAssignedJob,
   createCompany,
   createEmployee,
