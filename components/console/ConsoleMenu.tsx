@@ -71,7 +71,7 @@ export function ConsoleMenu({ isFolded, onToggleFolding, onNavigate }: ConsoleMe
         </div>
       ))}
       {onToggleFolding && (
-        <div title={toggle.label} style={{ marginTop: 'auto' }}>
+        <div title={toggle.label} style={{ display: 'grid', marginTop: 'auto' }}>
           <NavigationItem
             {...toggle}
             iconOnly={isFolded}

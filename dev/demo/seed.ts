@@ -6,6 +6,7 @@ import { DEMO_MANAGER, DEMO_PASSWORD } from './people';
 import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
 import { seedHours } from './seedHours';
+import { seedPlanning } from './seedPlanning';
 import { seedProgress } from './seedProgress';
 import { seedServiceReports } from './seedServiceReports';
 import { seedSpecialCases } from './seedSpecialCases';
@@ -38,6 +39,7 @@ export async function seedDemoCompany(config: ServerConfig, present: Date): Prom
       await seedActivities(team, clock);
       await seedSpecialCases(team, clients, clock);
       await seedServiceReports(team, clients, clock);
+      await seedPlanning(team, clients, clock);
       await seedProgress(team, appointments, clock);
       await seedHours(team, appointments, clock);
     });

@@ -40,6 +40,15 @@ async function readLatestValues(manager, employee, recordType, recordId) {
   return items[0].details.values.map((change) => describeValueChange(change, formatter, people));
 }
 
+test("an appointment's history says from what to what", async () => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  await editItem(manager, appointment, { endsAt: '2027-03-10T11:30:00Z', address: '9 Mill Lane' });
+  expect(await readLatestValues(manager, employee, 'appointment', appointment.id)).toEqual([
+    'End: Wed 10 Mar, 11:00 → Wed 10 Mar, 12:30',
+    'Address: 4 Quay Road, Ashford → 9 Mill Lane',
+  ]);
+});
+
 test("an activity's history says from what to what", async () => {
   const { manager, employee } = await createAssignedJob(server);
   const activity = await createActivity(manager, [employee]);

@@ -6,7 +6,6 @@ import { conflictSchema } from './availability';
 import { calendarDateSchema, idSchema, instantSchema, weekdaySchema, WEEKDAYS } from './primitives';
 
 export const REPEAT_UNITS = ['day', 'week', 'month', 'year'] as const;
-export type RepeatUnit = (typeof REPEAT_UNITS)[number];
 
 export const LAST_WEEK_OF_MONTH = -1;
 const MAX_INTERVAL = 365;

@@ -30,7 +30,9 @@ export function useBulkChange() {
   async function sendChange(body: BulkChange): Promise<BulkResult> {
     const result = await mutateAsync({ body });
     const { appointments = [], activities = [] } = result.undo;
-    addOwnRevisions([...appointments, ...activities]);
+    // A cancellation makes no revision, so the one that it names may be someone else's.
+    const edited = appointments.filter(({ status, expectedStatus }) => status === expectedStatus);
+    addOwnRevisions([...edited, ...activities]);
     return result;
   }
 

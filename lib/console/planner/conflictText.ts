@@ -30,13 +30,14 @@ export function describeConflict(
   if (kind !== 'busy') {
     const absence = kind === 'away' ? `${personName} is away` : 'The company is closed';
     const when = isSeries
-      ? `during ${visits}, first from ${formatter.formatInstant(startsAt, 'day')}`
+      ? `during ${visits}, from ${formatter.formatInstant(startsAt, 'day')}`
       : 'then';
     return title === '' ? `${absence} ${when}.` : `${absence} ${when} (${title}).`;
   }
   const otherWork = describeOtherWork(conflict, formatter, isSeries);
   if (isSeries) {
-    return `${personName} has other work during ${visits}, first ${otherWork}.`;
+    const lead = commitmentCount > 1 ? ', starting with' : ':';
+    return `${personName} has other work during ${visits}${lead} ${otherWork}.`;
   }
   const more = commitmentCount > 1 ? `, and ${formatCount(commitmentCount - 1, 'other job')}` : '';
   return `${personName} already has ${otherWork}${more}.`;

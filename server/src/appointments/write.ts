@@ -51,7 +51,7 @@ function listFields({ before, after, ruleChange = [] }: AppointmentEdit): string
   return [...listEditedFields(before, fields), ...(ruleChange.length > 0 ? ['repeat'] : [])];
 }
 
-export function isEffectiveEdit(edit: AppointmentEdit): boolean {
+function isEffectiveEdit(edit: AppointmentEdit): boolean {
   return edit.before.status !== edit.after.status || listFields(edit).length > 0;
 }
 

@@ -32,7 +32,7 @@ export interface SeriesTail {
   timeZone: string;
 }
 
-export function filterBySeries(seriesId: string): SQL | undefined {
+function filterBySeries(seriesId: string): SQL | undefined {
   return and(eq(appointments.seriesId, seriesId), isNull(appointments.deletedAt));
 }
 

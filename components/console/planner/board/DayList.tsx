@@ -34,8 +34,16 @@ interface DayListProps {
   onOpen: (item: WorkItem) => void;
 }
 
-function scrollToTop(element: HTMLElement | null): void {
-  element?.scrollIntoView({ block: 'start' });
+/** Waits until `element` has a size, because an open panel hides the list. */
+function scrollToTop(element: HTMLDivElement): () => void {
+  const observer = new ResizeObserver(() => {
+    if (element.offsetHeight > 0) {
+      observer.disconnect();
+      element.scrollIntoView({ block: 'start' });
+    }
+  });
+  observer.observe(element);
+  return () => observer.disconnect();
 }
 
 /** The board at phone width: the team's work by day, scrolled to the current time. */

@@ -1,6 +1,7 @@
 /* The colours are custom properties, which boardStyle.ts sets from the theme. */
 
 .card {
+  container-type: inline-size;
   position: absolute;
   z-index: 1;
   display: flex;
@@ -75,6 +76,13 @@
 
 .card[data-lanes]:not([data-lanes='1']) .text .time {
   display: none;
+}
+
+/* On a narrow card, who it is for matters more than when. */
+@container (max-width: 90px) {
+  .card[data-type] .text .time {
+    display: none;
+  }
 }
 
 .edge {
