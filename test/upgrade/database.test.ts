@@ -2,6 +2,9 @@ import { companyApi } from '@crewdocket/domain/api/company';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { computeSha256 } from '@crewdocket/server/auth/secrets';
+import { Database } from '@crewdocket/server/db/database';
+import { refileReports } from '@crewdocket/server/reports/filing';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 
 import consoleReads from './fixtures/1.1.0/consoleReads.json';
@@ -43,6 +46,20 @@ test('the versions and reports belong to one default template', async () => {
 
   expect(items).toMatchObject([{ name: 'Work report', isDefault: true, currentVersion: 2 }]);
   expect(count).toBe(2);
+});
+
+test('stored reports are filed exactly as the server files them', async () => {
+  const server = await startUpgradedServer();
+  const { company } = await signInAsManager(server);
+  const database = new Database(server.config.DATABASE_URL);
+
+  const notifications = await database.runInCompany(company.id, async (tx) => {
+    await refileReports({ tx, companyId: company.id }, sql`true`);
+    return tx.pendingNotifications;
+  });
+  await database.close();
+
+  expect(notifications).toEqual([]);
 });
 
 test('the logo keeps its bytes', async () => {

@@ -24,7 +24,7 @@ export const correctionSchema = z.object({
 export type Correction = z.infer<typeof correctionSchema>;
 
 /** Without a clock, `endedAt` is null and only the day of `startedAt` has a meaning. */
-export const timeOnSiteSchema = z.object({
+const timeOnSiteSchema = z.object({
   startedAt: instantSchema,
   endedAt: instantSchema.nullable(),
 });

@@ -76,11 +76,7 @@ export function SignaturePad(props: SignaturePadProps) {
           </ScrollView>
         </Card>
         <Card flush style={styles.card}>
-          <ScrollView
-            tabIndex={0}
-            style={styles.statementFrame}
-            contentContainerStyle={styles.statement}
-          >
+          <ScrollView style={styles.statementFrame} contentContainerStyle={styles.statement}>
             <AppText>{label}</AppText>
           </ScrollView>
           <SignatureCanvas signature={ink} onChange={changeInk} />

@@ -16,7 +16,7 @@ export interface Band {
   compact?: Band;
 }
 
-export function measureBands(bands: Band[]): number {
+function measureBands(bands: Band[]): number {
   return sumBy(bands, ({ height }) => height);
 }
 
