@@ -20,6 +20,14 @@ export const LIMITS = {
   photoBytes: 5_000_000,
   photoLongEdgePixels: 1600,
   photosPerField: 5,
+  attachmentBytes: 10_000_000,
+  /** Per appointment, series, request or client. */
+  attachmentCount: 10,
+  /** A phone fetches the attachments of this many days ahead, up to `phoneAttachmentBytes`. */
+  attachmentPrefetchDays: 7,
+  phoneAttachmentBytes: 200_000_000,
+  /** How long after a finished appointment's end its assignees can still read its attachments. */
+  attachmentAccessDays: 7,
   signaturePointCount: 10_000,
   appointmentDays: 366,
   rangeDays: 100,

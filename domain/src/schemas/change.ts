@@ -6,6 +6,7 @@ import { idSchema } from './primitives';
 export const RECORD_TYPES = [
   'activity',
   'appointment',
+  'attachment',
   'client',
   'company',
   'device',
@@ -15,6 +16,7 @@ export const RECORD_TYPES = [
   'time_entry',
   'time_off',
   'user',
+  'work_request',
 ] as const;
 export type RecordType = (typeof RECORD_TYPES)[number];
 
@@ -30,6 +32,9 @@ export const hubPayloadSchema = z.object({
 export type HubPayload = z.infer<typeof hubPayloadSchema>;
 
 export const CHANGE_ACTIONS = [
+  'attachment_added',
+  'attachment_removed',
+  'booked',
   'clock_started',
   'clock_stopped',
   'confirmed',
@@ -45,10 +50,12 @@ export const CHANGE_ACTIONS = [
   'licence_paid',
   'mailed',
   'merged',
+  'note_added',
   'password_changed',
   'phone_times_used',
   'photo_received',
   'photos_lost',
+  'postponed',
   'replaced',
   'seen',
   'signed_out',
@@ -80,5 +87,6 @@ export const changeDetailsSchema = z.object({
   status: z.string().optional(),
   licenceExpiresAt: z.string().optional(),
   version: z.int().optional(),
+  fileName: z.string().optional(),
 });
 export type ChangeDetails = z.infer<typeof changeDetailsSchema>;

@@ -18,6 +18,7 @@ import { addDerivedColumns } from './derivedColumns';
 import { getClient, lockClient } from './queries';
 import { replaceReferences } from './references';
 import { requireRow, type Creation } from '../db/rows';
+import { attachments } from '../db/schema/attachments';
 import { clients } from '../db/schema/clients';
 import { lockPlanning } from '../work/planningLock';
 import { assertValidReferences } from '../work/references';
@@ -88,18 +89,19 @@ export async function eraseClients(
     .where(condition);
 }
 
-/** Erases the details and unlinks the work, which keeps its own copy of the client's name. */
+/** Erases the details and attachments, and unlinks the work, which keeps its copy of the name. */
 export async function deleteClient(context: WriteContext, id: string): Promise<void> {
   const { tx } = context;
   await lockPlanning(context);
   const { accessNotes } = await lockClient(tx, id);
 
   await eraseClients(context, sql`${id} in (${clients.id}, ${clients.mergedIntoId})`);
+  const { rowCount } = await tx.delete(attachments).where(eq(attachments.clientId, id));
   await replaceReferences(tx, id, null);
   await recordChange(context, {
     recordType: 'client',
     recordIds: [id],
     action: 'deleted',
-    phoneAudience: accessNotes === '' ? [] : 'all',
+    phoneAudience: accessNotes === '' && rowCount === 0 ? [] : 'all',
   });
 }

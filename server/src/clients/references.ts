@@ -5,9 +5,11 @@ import { findKey } from 'es-toolkit';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import { appointments } from '../db/schema/appointments';
+import { attachments } from '../db/schema/attachments';
 import { clients } from '../db/schema/clients';
 import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
+import { workRequests } from '../db/schema/workRequests';
 
 /**
  * Every column that refers to a client. A merge moves these, a deletion sets them to null, and
@@ -17,6 +19,8 @@ export const CLIENT_REFERENCES: PgColumn[] = [
   projects.clientId,
   appointments.clientId,
   reports.clientId,
+  workRequests.clientId,
+  attachments.clientId,
   clients.mergedIntoId,
 ];
 

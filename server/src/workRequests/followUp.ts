@@ -1,0 +1,99 @@
+import type { QueuedAction } from '@crewdocket/domain/schemas/work';
+import type { FollowUpReason } from '@crewdocket/domain/schemas/workRequest';
+import { and, eq, isNull, ne } from 'drizzle-orm';
+
+import { copyWorkDetails } from './details';
+import { APPOINTMENT_ASSIGNEE_IDS, selectAppointments } from '../appointments/select';
+import { recordChange } from '../changes/recordChange';
+import type { WriteContext } from '../context';
+import type { Transaction } from '../db/database';
+import { requireRow } from '../db/rows';
+import { appointments } from '../db/schema/appointments';
+import { followUpNotes, workRequests } from '../db/schema/workRequests';
+import { getPerformedAt } from '../work/queuedActions';
+
+export interface FollowUp extends QueuedAction {
+  reason: FollowUpReason;
+  note: string;
+}
+
+/** Undefined when the appointment `id` was cancelled or deleted. */
+async function findBookedAssigneeIds(tx: Transaction, id: string): Promise<string[] | undefined> {
+  const [row] = await selectAppointments(tx, APPOINTMENT_ASSIGNEE_IDS).where(
+    and(
+      eq(appointments.id, id),
+      ne(appointments.status, 'cancelled'),
+      isNull(appointments.deletedAt),
+    ),
+  );
+  return row?.item;
+}
+
+/** Creates the request of the appointment `sourceAppointmentId` unless it has one, and locks it. */
+async function lockFollowUpRequest(
+  { tx, companyId, now }: WriteContext,
+  sourceAppointmentId: string,
+  reason: FollowUpReason,
+) {
+  const source = requireRow(
+    await tx.select().from(appointments).where(eq(appointments.id, sourceAppointmentId)),
+  );
+  const openedAt = now.toISOString();
+  const { rowCount } = await tx
+    .insert(workRequests)
+    .values({ ...copyWorkDetails(source), companyId, sourceAppointmentId, reason, openedAt })
+    .onConflictDoNothing();
+  const rows = await tx
+    .select()
+    .from(workRequests)
+    .where(eq(workRequests.sourceAppointmentId, sourceAppointmentId))
+    .for('no key update');
+  return { ...requireRow(rows), isNew: rowCount === 1 };
+}
+
+/**
+ * Opens the one request that follows an appointment, even a deleted one, and adds the actor's note
+ * to it. A repeated `changeId` has no effect. The caller checks the actor's access.
+ */
+export async function openFollowUpRequest(
+  context: WriteContext,
+  appointmentId: string,
+  followUp: FollowUp,
+): Promise<void> {
+  const { tx, companyId, actor, now } = context;
+  const { changeId, reason, note } = followUp;
+  const request = await lockFollowUpRequest(context, appointmentId, reason);
+  const { rowCount } = await tx
+    .insert(followUpNotes)
+    .values({
+      companyId,
+      reason,
+      id: changeId,
+      workRequestId: request.id,
+      authorId: actor.userId,
+      text: note,
+      createdAt: getPerformedAt(followUp, now),
+    })
+    .onConflictDoNothing();
+  if (rowCount === 0) {
+    return;
+  }
+
+  const assigneeIds =
+    request.appointmentId === null
+      ? undefined
+      : await findBookedAssigneeIds(tx, request.appointmentId);
+  // Without a booked appointment, nobody would read a note on a closed request.
+  if (request.status !== 'open' && assigneeIds === undefined) {
+    await tx
+      .update(workRequests)
+      .set({ reason, status: 'open', openedAt: now.toISOString() })
+      .where(eq(workRequests.id, request.id));
+  }
+  await recordChange(context, {
+    recordType: 'work_request',
+    recordIds: [request.id],
+    action: request.isNew ? 'created' : 'note_added',
+    phoneAudience: assigneeIds,
+  });
+}
