@@ -42,7 +42,6 @@ export const AVAILABILITY_SAMPLES = {
 
   'series.preview': ({ employee }) =>
     REPEAT_RULES.map((repeat) => ({ body: { ...SPAN, assigneeIds: [employee.user.id], repeat } })),
-  'series.previewFollowing': ({ plannedVisit }) => buildRuleUpdates(plannedVisit),
 
   'timeOff.list': () => ({ query: { ...buildPageInput().query, ...PERIOD } }),
   'timeOff.create': ({ timeOff, employee }) =>

@@ -47,7 +47,12 @@ function buildAppointmentUpdate(fixture) {
   return buildRecordInput(fixture.plannedVisit, {
     ...buildAppointmentFields(fixture),
     revision: 1,
+    expectedStatus: 'planned',
   });
+}
+
+function buildSeriesUpdates(fixture) {
+  return [buildAppointmentUpdate(fixture), ...buildRuleUpdates(fixture.plannedVisit)];
 }
 
 function buildAppointmentInput({ appointment }) {
@@ -70,7 +75,11 @@ export const PLANNING_SAMPLES = {
     buildCreateInputs(fixture.activity, buildActivityFields(fixture)),
   'activities.get': ({ activity }) => buildRecordInput(activity),
   'activities.update': (fixture) =>
-    buildRecordInput(fixture.activity, { ...buildActivityFields(fixture), revision: 1 }),
+    buildRecordInput(fixture.activity, {
+      ...buildActivityFields(fixture),
+      revision: 1,
+      expectedStatus: 'open',
+    }),
   'activities.delete': ({ activity }) => buildRecordInput(activity),
   'activities.changeStatus': ({ activity, changeId }) =>
     buildQueuedActions(activity, changeId, { status: 'done' }),
@@ -97,7 +106,12 @@ export const PLANNING_SAMPLES = {
     }).map(([collection, { id }]) => ({ params: { collection }, body: { ...RANGE, ids: [id] } })),
 
   'appointments.list': (fixture) => ({
-    query: { ...buildWorkQuery(fixture), clientId: fixture.client.id, status: 'planned' },
+    query: {
+      ...buildWorkQuery(fixture),
+      clientId: fixture.client.id,
+      status: 'planned',
+      endsBy: RANGE.to,
+    },
   }),
   'appointments.create': (fixture) =>
     buildCreateInputs(fixture.appointment, buildAppointmentFields(fixture)),
@@ -121,10 +135,8 @@ export const PLANNING_SAMPLES = {
       }),
     ),
   'series.getSummary': buildAppointmentInput,
-  'series.updateFollowing': (fixture) => [
-    buildAppointmentUpdate(fixture),
-    ...buildRuleUpdates(fixture.plannedVisit),
-  ],
+  'series.updateFollowing': buildSeriesUpdates,
+  'series.previewFollowing': buildSeriesUpdates,
   'series.cancelFollowing': buildAppointmentInput,
   'series.deleteFollowing': buildAppointmentInput,
 };
