@@ -21,6 +21,10 @@ import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work'
 export const APPOINTMENT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
+/** How a visit can end, other than finished. */
+const VISIT_OUTCOMES = ['return_visit', 'no_access'] as const;
+export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
+
 export const appointmentAssigneeSchema = assigneeSchema.extend({
   /** This assignee's first Start. */
   startedAt: instantSchema.nullable(),
@@ -54,6 +58,13 @@ export const appointmentSchema = z.object({
   assignees: z.array(appointmentAssigneeSchema),
   status: z.enum(APPOINTMENT_STATUSES),
   hasReport: z.boolean(),
+  /** The user who created it on a phone. Null for an appointment that the office booked. */
+  authorId: storedIdSchema.nullable().default(null),
+  /** True while the office has yet to review an appointment from a phone. */
+  awaitsReview: z.boolean().default(false),
+  /** Reported by an assignee, and cleared when the appointment is reopened. */
+  outcome: z.enum(VISIT_OUTCOMES).nullable().default(null),
+  outcomeNote: z.string().default(''),
   revision: revisionSchema,
   /** A manager's last edit, cancellation or reopening. `updatedAt` also follows progress. */
   editedAt: instantSchema,

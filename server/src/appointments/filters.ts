@@ -23,6 +23,8 @@ export const IS_ASSIGNED = sql`${participants.state} = 'assigned'`;
 export const IS_UNFINISHED_APPOINTMENT = sql`
   ${appointments.status} in ('planned', 'in_progress') and ${appointments.deletedAt} is null`;
 
+export const AWAITS_REVIEW = sql`${appointments.awaitsReview} and ${appointments.deletedAt} is null`;
+
 export function filterOverdueAppointments(now: string | Placeholder): SQL {
   return sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.endsAt} < ${now}`;
 }

@@ -1,4 +1,4 @@
-import { APPOINTMENT_STATUSES } from '@crewdocket/domain/schemas/appointment';
+import { APPOINTMENT_STATUSES, type VisitOutcome } from '@crewdocket/domain/schemas/appointment';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
@@ -53,6 +53,10 @@ export const appointments = pgTable(
     notes: defineOptionalText(),
     searchText: text().notNull(),
     status: appointmentStatus().notNull().default('planned'),
+    authorId: uuid(),
+    awaitsReview: boolean().notNull().default(false),
+    outcome: text().$type<VisitOutcome>(),
+    outcomeNote: defineOptionalText(),
     revision: integer().notNull().default(1),
     editedAt: instant().notNull(),
     updatedAt: instant().notNull(),
@@ -67,6 +71,7 @@ export const appointments = pgTable(
       [table.companyId, table.namedTemplateId],
       namedTemplates,
     ),
+    defineReference('appointments_author_fk', [table.companyId, table.authorId], users),
     check('appointments_time_span_check', sql`${table.endsAt} > ${table.startsAt}`),
     index('appointments_time_idx').on(table.companyId, table.startsAt, table.endsAt),
     index('appointments_ends_at_idx').on(table.companyId, table.endsAt, table.startsAt),
@@ -79,6 +84,10 @@ export const appointments = pgTable(
     index('appointments_cancelled_idx')
       .on(table.companyId, table.startsAt)
       .where(sql`${table.status} = 'cancelled'`),
+    index('appointments_review_idx')
+      .on(table.companyId, table.startsAt)
+      .where(sql`${table.awaitsReview} and ${table.deletedAt} is null`),
+    index('appointments_author_idx').on(table.authorId).where(isNotNull(table.authorId)),
     index('appointments_project_idx')
       .on(table.projectId, table.startsAt)
       .where(isNotNull(table.projectId)),

@@ -1,7 +1,7 @@
 import { ALERT_KINDS, type AlertDetail } from '@crewdocket/domain/schemas/alert';
 import type { ChangeAction, ChangeDetails, RecordType } from '@crewdocket/domain/schemas/change';
 import { WORK_ITEM_TYPES } from '@crewdocket/domain/schemas/work';
-import { sql, isNotNull } from 'drizzle-orm';
+import { sql, isNotNull, isNull } from 'drizzle-orm';
 import {
   bigserial,
   index,
@@ -72,6 +72,7 @@ export const alerts = pgTable(
     itemType: workItemType().notNull(),
     itemId: uuid().notNull(),
     title: text().notNull(),
+    client: defineOptionalText(),
     scheduledAt: instant().notNull(),
     itemCount: integer().notNull(),
     detail: text().$type<AlertDetail>(),
@@ -84,6 +85,7 @@ export const alerts = pgTable(
   (table) => [
     defineReference('alerts_user_fk', [table.companyId, table.userId], users),
     index('alerts_user_idx').on(table.userId, table.createdAt),
+    index('alerts_unread_idx').on(table.userId, table.createdAt).where(isNull(table.readAt)),
     index('alerts_unseen_removals_idx')
       .on(table.companyId)
       .where(sql`${table.readAt} is null and ${table.removedItemIds} is not null`),
