@@ -10,13 +10,12 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { openDraft, submitDraft, updateDraft } from '@/lib/phone/reports/drafts';
 import { findReport } from '@/lib/phone/reports/reportRecords';
+import { createJobOnPhone } from '@/test/lib/phone/support/scenarios';
 import { createAppointment } from '@/test/support/factories';
 import { filledForm } from '@/test/support/formArbitraries';
 import { extractPageTexts } from '@/test/support/pdf';
 import { createNamedTemplate, getReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
-
-import { createJobOnPhone } from './support/scenarios';
 
 const FORMS = fc.sample(filledForm, { seed: 1, numRuns: 12 });
 
