@@ -48,6 +48,7 @@ function insertAlerts(state, kind, item) {
       title: item.title,
       scheduledAt: getScheduledAt(item),
       itemCount: 1,
+      detail: null,
       createdAt: state.getTimestamp(),
       readAt: null,
     });

@@ -28,7 +28,7 @@ async function approveAndPay(office, phone) {
   await getButton(office, 'Review phones').click();
   await getButton(office, 'Approve and pay').click();
   await getButton(office, 'Confirm payment').click();
-  await expect(office.getByText('Payment recorded and device approved')).toBeVisible();
+  await expect(office.getByText('Payment recorded and 1 device approved')).toBeVisible();
   await phone.reload();
   await expect(phone.getByText('Nothing planned')).toBeVisible();
 }
