@@ -46,7 +46,7 @@ const DEFINITIONS = {
   alerts: defineCollection({
     schema: syncedAlertSchema,
     dependsOn: ['activity', 'appointment'],
-    sliceCount: 1,
+    sliceCount: 4,
   }),
   appointments: defineCollection({
     schema: appointmentSchema,

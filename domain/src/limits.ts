@@ -36,6 +36,9 @@ export const LIMITS = {
   pageRowCount: 200,
   /** What a phone downloads in one request, so that a weak link still makes progress. */
   syncBatchBytes: 500_000,
+  /** A phone holds the newest alerts, and beyond those the newest that are still unread. */
+  syncedAlertCount: 100,
+  syncedUnreadAlertCount: 1_000,
   seriesVisitCount: 500,
   /** How far ahead a series with no end is booked. */
   seriesHorizonMonths: 13,

@@ -5,11 +5,14 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { lowerCase } from 'es-toolkit/string/lowerCase';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 
+import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+
 const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   clock_started: 'Clock started',
   clock_stopped: 'Clock stopped',
   confirmed: 'Confirmed',
   corrected: 'Corrected',
+  created_on_phone: 'Added on a phone',
   deleted: 'Deleted',
   email_confirmed: 'E-mail address confirmed',
   flag_cleared: 'Flag cleared',
@@ -23,6 +26,7 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   photo_received: 'Photo received',
   photos_lost: 'Photos left out',
   replaced: 'Approved as a replacement',
+  reviewed: 'Checked by the office',
   uninvoiced: 'Marked as not invoiced',
   unvoided: 'Restored',
   voided: 'Made void',
@@ -128,6 +132,9 @@ export function describeChange(
   }
   if (version !== undefined) {
     return `Saved version ${version}`;
+  }
+  if (details.outcome !== undefined) {
+    return [OUTCOME_DISPLAY[details.outcome].label, details.note].filter(Boolean).join(': ');
   }
   if (status !== undefined) {
     return STATUS_DESCRIPTIONS[status] ?? 'Status changed';

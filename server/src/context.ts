@@ -1,4 +1,5 @@
 import type { ClientType } from '@crewdocket/domain/schemas/session';
+import type { User } from '@crewdocket/domain/schemas/user';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { AccessTokens } from './auth/accessTokens';
@@ -38,8 +39,9 @@ export interface Actor {
   userId: string;
   displayName: string;
   sessionId: string;
-  /** Rights follow the client, not the role: a manager on a phone has an employee's rights. */
+  /** Rights follow the client. On a phone, `role` adds only a few over the user's own work. */
   client: ClientType;
+  role: User['role'];
   deviceId: string | null;
 }
 

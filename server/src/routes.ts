@@ -22,6 +22,7 @@ import { registerHubRoutes } from './hub/routes';
 import { registerInvitationRoutes } from './invitations/routes';
 import { registerLicenceRoutes } from './licences/routes';
 import { registerOpenApiRoutes } from './openapi/routes';
+import { registerPhoneAppointmentRoutes } from './phoneAppointments/routes';
 import { registerProjectRoutes } from './projects/routes';
 import { registerQuotaRoutes } from './quota/routes';
 import { registerReportRoutes } from './reports/routes';
@@ -56,6 +57,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerInvitationRoutes,
   registerLicenceRoutes,
   registerOpenApiRoutes,
+  registerPhoneAppointmentRoutes,
   registerProjectRoutes,
   registerQuotaRoutes,
   registerReportRoutes,

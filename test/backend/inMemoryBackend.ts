@@ -6,6 +6,7 @@ import { parseInput } from '@crewdocket/domain/validation';
 
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import { createManagerActions } from './managerActions';
+import { PHONE_APPOINTMENT_ROUTES } from './phoneAppointmentRoutes';
 import { REPORT_ROUTES } from './reportRoutes';
 import { createState } from './state';
 import { SYNC_ROUTES } from './syncRoutes';
@@ -14,12 +15,16 @@ import { WORK_ROUTES } from './workRoutes';
 /** `unreachable` rejects at once, `timeout` never responds, and an error code is the response. */
 type Failure = 'unreachable' | 'timeout' | ErrorCode;
 
-const ROUTES = [...ACCOUNT_ROUTES, ...WORK_ROUTES, ...REPORT_ROUTES, ...SYNC_ROUTES].map(
-  (route) => {
-    const pathPattern = route.endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)');
-    return { ...route, pattern: new RegExp(`^${API_BASE_PATH}${pathPattern}$`) };
-  },
-);
+const ROUTES = [
+  ...ACCOUNT_ROUTES,
+  ...WORK_ROUTES,
+  ...PHONE_APPOINTMENT_ROUTES,
+  ...REPORT_ROUTES,
+  ...SYNC_ROUTES,
+].map((route) => {
+  const pathPattern = route.endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)');
+  return { ...route, pattern: new RegExp(`^${API_BASE_PATH}${pathPattern}$`) };
+});
 
 function findRoute(method, { pathname }: URL) {
   const route = ROUTES.find(
@@ -40,7 +45,7 @@ function authorizeRequest(state, endpoint, headers) {
   if (session === undefined) {
     throw createApiError('unauthenticated');
   }
-  assertEndpointAccess(endpoint.access, session, now);
+  assertEndpointAccess(endpoint.access, { ...session, role: session.user.role }, now);
   return session;
 }
 

@@ -26,6 +26,8 @@ const APPOINTMENT_DEFAULTS = {
   accessNotes: '',
   seriesId: null,
   hasReport: false,
+  outcome: null,
+  outcomeNote: '',
 };
 
 const ACTIVITY_DEFAULTS = {
@@ -38,6 +40,22 @@ const ACTIVITY_DEFAULTS = {
   appointmentHeading: null,
 };
 
+function getLinkedFields(appointment) {
+  const { isDeleted, status, lat, lng } = appointment;
+  return {
+    appointmentHeading: isDeleted ? null : getHeading(appointment),
+    appointmentState: isDeleted ? null : { isCancelled: status === 'cancelled', lat, lng },
+  };
+}
+
+function refreshLinkedActivities(state, appointment) {
+  for (const activity of state.activities) {
+    if (activity.appointmentId === appointment.id) {
+      Object.assign(activity, getLinkedFields(appointment));
+    }
+  }
+}
+
 function insertAlerts(state, kind, item) {
   for (const userId of item.assigneeIds) {
     insertRecord(state, 'alerts', {
@@ -46,6 +64,7 @@ function insertAlerts(state, kind, item) {
       itemType: 'startsAt' in item ? 'appointment' : 'activity',
       itemId: item.id,
       title: item.title,
+      client: item.client,
       scheduledAt: getScheduledAt(item),
       itemCount: 1,
       detail: null,
@@ -109,7 +128,7 @@ export function createManagerActions(state) {
       if (activityFields.appointmentId !== null) {
         const appointment = requireRecord(state.appointments, activityFields.appointmentId);
         appointment.participantIds.push(...users.map(({ id }) => id));
-        activityFields.appointmentHeading = getHeading(appointment);
+        Object.assign(activityFields, getLinkedFields(appointment));
       }
       return insertWorkItem(state, 'activities', users, activityFields);
     },
@@ -121,17 +140,14 @@ export function createManagerActions(state) {
 
     cancelAppointment(appointment) {
       editItem(appointment, { status: 'cancelled' });
+      refreshLinkedActivities(state, appointment);
       insertAlerts(state, 'cancelled', appointment);
     },
 
     deleteAppointment(appointment) {
       editItem(appointment, { isDeleted: true });
       insertAlerts(state, 'cancelled', appointment);
-      for (const activity of state.activities) {
-        if (activity.appointmentId === appointment.id) {
-          activity.appointmentHeading = null;
-        }
-      }
+      refreshLinkedActivities(state, appointment);
     },
   };
 }

@@ -8,7 +8,7 @@ import {
   listStaleBuckets,
 } from '@crewdocket/domain/rules/versions';
 import { DEFAULT_PAGE_ROW_COUNT } from '@crewdocket/domain/schemas/query';
-import { chunk, mapValues, omit, pick, pickBy, uniqBy } from 'es-toolkit';
+import { chunk, mapValues, omit, pick, pickBy, union, uniqBy } from 'es-toolkit';
 
 import { listOwnFacts } from './hoursRoutes';
 import { listOwnReports } from './reportRoutes';
@@ -18,12 +18,21 @@ function getSyncedAgenda(request) {
   return getAgenda({ ...request, query: { ...request.body, includeOverdue: true } });
 }
 
+function listSyncedAlerts(request) {
+  const alerts = listOwnAlerts(request);
+  const unreadAlerts = alerts.filter(({ readAt }) => readAt === null);
+  return union(
+    alerts.slice(-LIMITS.syncedAlertCount),
+    unreadAlerts.slice(-LIMITS.syncedUnreadAlertCount),
+  );
+}
+
 const COLLECTION_QUERIES = {
   account: ({ state, user }) => [
     { id: user.id, user: omit(user, ['password']), company: omit(state.company, ['joinCode']) },
   ],
   activities: (request) => getSyncedAgenda(request).activities,
-  alerts: (request) => listOwnAlerts(request).slice(-DEFAULT_PAGE_ROW_COUNT),
+  alerts: listSyncedAlerts,
   appointments: (request) => getSyncedAgenda(request).appointments,
   clockFacts: listOwnFacts,
   deletedAppointments: (request) =>

@@ -48,7 +48,7 @@ function storeResults(records, results) {
 }
 
 /** Builds a handler that applies a rule of the domain to the caller's items, once per `changeId`. */
-function createActionHandler(tableName, applyAction) {
+export function createActionHandler(tableName, applyAction) {
   return (request) => {
     const { state, user, params, body } = request;
     const items = listAssignedItems(state[tableName], user);

@@ -1,10 +1,9 @@
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { describe, expect, test } from 'vitest';
 
-import { approveAndPay } from '@/dev/demo/apiClient';
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { replacePhone } from '@/test/support/devices';
-import { createEmployee, signInOnPhone } from '@/test/support/factories';
+import { replacePhone, setDeviceStatus } from '@/test/support/devices';
+import { createEmployee } from '@/test/support/factories';
 
 import { createCompanyFixture } from './support/fixtures';
 import { sendRequest } from './support/requests';
@@ -45,6 +44,11 @@ const GATED_PHONE_ROUTES = [
   'appointments.stopClock',
   'hours.recordTap',
   'hub.negotiate',
+  'phoneAppointments.create',
+  'phoneAppointments.edit',
+  'phoneAppointments.reportNoAccess',
+  'phoneAppointments.requestReturnVisit',
+  'phoneAppointments.withdraw',
   'reports.get',
   'reports.getPdf',
   'reports.getPhoto',
@@ -59,11 +63,13 @@ const GATED_PHONE_ROUTES = [
   'templates.getCurrent',
 ];
 
+const MANAGER_PHONE_ROUTES = ['phoneAppointments.searchClients'];
+const PHONE_ROUTES = [...UNGATED_PHONE_ROUTES, ...GATED_PHONE_ROUTES, ...MANAGER_PHONE_ROUTES];
+
+const managerPhoneRoutes = ROUTES.filter(({ name }) => MANAGER_PHONE_ROUTES.includes(name));
 const protectedRoutes = ROUTES.filter(({ name }) => !PUBLIC_ROUTES.includes(name));
 const gatedRoutes = ROUTES.filter(({ name }) => GATED_PHONE_ROUTES.includes(name));
-const consoleRoutes = protectedRoutes.filter(
-  ({ name }) => !GATED_PHONE_ROUTES.includes(name) && !UNGATED_PHONE_ROUTES.includes(name),
-);
+const consoleRoutes = protectedRoutes.filter(({ name }) => !PHONE_ROUTES.includes(name));
 const jsonReadRoutes = ROUTES.filter(
   ({ endpoint }) => endpoint.method === 'GET' && endpoint.response,
 );
@@ -87,20 +93,18 @@ async function createBlockedPhones({ databaseUrl }, { manager, pendingPhone }) {
   };
 }
 
-const { server, snapshot, fixture, managerPhone, replacedPhone, blockedPhones } =
-  await setUpRouteTable(async (server) => {
+const { server, snapshot, fixture, replacedPhone, blockedPhones } = await setUpRouteTable(
+  async (server) => {
     const fixture = await createCompanyFixture(server);
-    const managerPhone = await signInOnPhone(server, fixture.manager.credentials);
-    await approveAndPay(fixture.manager, managerPhone.device.id);
     const replacedPhone = await createEmployee(fixture.manager);
     await replacePhone({ manager: fixture.manager, employee: replacedPhone });
     return {
       fixture,
-      managerPhone,
       replacedPhone,
       blockedPhones: await createBlockedPhones(server, fixture),
     };
-  });
+  },
+);
 
 async function getErrorCode(route, accessToken) {
   const [sample] = buildSamples(route, fixture);
@@ -143,7 +147,20 @@ test.each(protectedRoutes)('$name refuses a request without a token', async (rou
 
 test.each(consoleRoutes)("$name refuses an employee's and a manager's phone", async (route) => {
   expect(await getErrorCode(route, fixture.employee.accessToken)).toBe('forbidden');
-  expect(await getErrorCode(route, managerPhone.accessToken)).toBe('forbidden');
+  expect(await getErrorCode(route, fixture.managerPhone.accessToken)).toBe('forbidden');
+});
+
+describe.each(managerPhoneRoutes)('$name', (route) => {
+  test("refuses an employee's phone", async () => {
+    expect(await getErrorCode(route, fixture.employee.accessToken)).toBe('forbidden');
+  });
+
+  test("refuses a manager's suspended phone", async () => {
+    const { manager, managerPhone } = fixture;
+    await setDeviceStatus(manager, managerPhone.device, 'suspended');
+
+    expect(await getErrorCode(route, managerPhone.accessToken)).toBe('device_suspended');
+  });
 });
 
 describe('a replaced phone', () => {

@@ -67,6 +67,14 @@ test.each(ROUTES.flatMap((route) => listSwaps(route, otherCompany)))(
   },
 );
 
+const colleagueIds = [
+  colleague.employee.user,
+  colleague.appointment,
+  colleague.phoneAppointment,
+  colleague.activity,
+  colleague.report,
+].map(({ id }) => id);
+
 const phoneSwaps = ROUTES.flatMap((route) => listSwaps(route, colleague)).filter(
   ([_title, { role }]) => role === 'employee',
 );
@@ -74,10 +82,20 @@ const phoneSwaps = ROUTES.flatMap((route) => listSwaps(route, colleague)).filter
 test.each(phoneSwaps)(
   "%s: a colleague's id has the effect of an unknown id",
   async (_title, foreignRequest, unknownRequest) => {
-    const { employee, appointment, activity, report } = colleague;
-    const protectedIds = [employee.user.id, appointment.id, activity.id, report.id];
+    await expectSameOutcome(foreignRequest, unknownRequest, colleagueIds);
+  },
+);
 
-    await expectSameOutcome(foreignRequest, unknownRequest, protectedIds);
+test.each(phoneSwaps)(
+  "%s: on a manager's phone, an employee's id has the effect of an unknown id",
+  async (_title, foreignRequest, unknownRequest) => {
+    const { accessToken } = own.managerPhone;
+
+    await expectSameOutcome(
+      { ...foreignRequest, accessToken },
+      { ...unknownRequest, accessToken },
+      colleagueIds,
+    );
   },
 );
 

@@ -17,6 +17,7 @@ import { hoursApi } from './hours';
 import { hubApi } from './hub';
 import { invitationsApi } from './invitations';
 import { licencesApi } from './licences';
+import { phoneAppointmentsApi } from './phoneAppointments';
 import { planningApi } from './planning';
 import { projectsApi } from './projects';
 import { reportsApi } from './reports';
@@ -47,6 +48,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   hub: hubApi,
   invitations: invitationsApi,
   licences: licencesApi,
+  phoneAppointments: phoneAppointmentsApi,
   planning: planningApi,
   projects: projectsApi,
   reports: reportsApi,

@@ -14,10 +14,12 @@ export const APP_VERSION_HEADER = 'crewdocket-app-version';
  * - `session`: any signed-in client, whatever the state of its device.
  * - `phone_session`: a phone, whatever the state of its device.
  * - `phone`: a phone with an active, licensed device.
+ * - `manager_phone`: a `phone` whose user is a manager.
  * - `console`: a manager in the console.
  * - `member`: `phone` or `console`.
  */
-export type Access = 'public' | 'session' | 'phone_session' | 'phone' | 'console' | 'member';
+export type Access =
+  'public' | 'session' | 'phone_session' | 'phone' | 'manager_phone' | 'console' | 'member';
 
 /** One API route. Server validation, the OpenAPI document and client types derive from it. */
 export interface Endpoint {

@@ -12,7 +12,7 @@ export interface ItemAction {
   performedAt: string;
 }
 
-function updateItem<Item extends { id: string }>(
+export function updateItem<Item extends { id: string }>(
   items: Item[],
   itemId: string,
   transform: (item: Item) => Item,

@@ -19,6 +19,13 @@ export type ActivityStatus = (typeof ACTIVITY_STATUSES)[number];
 export const PRIORITIES = ['low', 'normal', 'high'] as const;
 export type Priority = (typeof PRIORITIES)[number];
 
+/** What an activity's assignee may know of its appointment, besides the heading. */
+export const linkedAppointmentStateSchema = z.object({
+  isCancelled: z.boolean(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+
 export const activitySchema = z.object({
   id: storedIdSchema,
   companyId: storedIdSchema,
@@ -27,6 +34,7 @@ export const activitySchema = z.object({
   appointmentId: storedIdSchema.nullable(),
   /** Null when no appointment is linked or it was deleted: no report can then be started. */
   appointmentHeading: headingSchema.nullable(),
+  appointmentState: linkedAppointmentStateSchema.nullable().default(null),
   /** The template that the linked appointment names, if any. */
   namedTemplateId: storedIdSchema.nullable().default(null),
   title: z.string(),

@@ -15,6 +15,8 @@ export const alertSchema = z.object({
   itemType: z.enum(WORK_ITEM_TYPES),
   itemId: storedIdSchema,
   title: z.string(),
+  /** The client of the item, or those of all the items that the alert covers. */
+  client: z.string().default(''),
   /** The item's start or due time when the alert was created. */
   scheduledAt: instantSchema,
   /** Greater than 1 when the alert covers a series or a bulk change; `itemId` is then the first. */

@@ -22,7 +22,7 @@ export const APPOINTMENT_STATUSES = ['planned', 'in_progress', 'done', 'cancelle
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
 /** How a visit can end, other than finished. */
-const VISIT_OUTCOMES = ['return_visit', 'no_access'] as const;
+export const VISIT_OUTCOMES = ['return_visit', 'no_access'] as const;
 export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
 export const appointmentAssigneeSchema = assigneeSchema.extend({

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { VISIT_OUTCOMES } from './appointment';
 import { idSchema } from './primitives';
 
 /** The record types whose changes are written to the history and published to the hub. */
@@ -40,6 +41,7 @@ export const CHANGE_ACTIONS = [
   'confirmed',
   'corrected',
   'created',
+  'created_on_phone',
   'deleted',
   'edited',
   'email_confirmed',
@@ -51,12 +53,14 @@ export const CHANGE_ACTIONS = [
   'mailed',
   'merged',
   'note_added',
+  'outcome_reported',
   'password_changed',
   'phone_times_used',
   'photo_received',
   'photos_lost',
   'postponed',
   'replaced',
+  'reviewed',
   'seen',
   'signed_out',
   'status_changed',
@@ -85,6 +89,8 @@ export const changeDetailsSchema = z.object({
   /** The values before and after the change. Long text is shortened. */
   values: z.array(valueChangeSchema).optional(),
   status: z.string().optional(),
+  outcome: z.enum(VISIT_OUTCOMES).optional(),
+  note: z.string().optional(),
   licenceExpiresAt: z.string().optional(),
   version: z.int().optional(),
   fileName: z.string().optional(),

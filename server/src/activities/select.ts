@@ -1,5 +1,9 @@
 // The one definition of how an Activity is read from its tables.
-import { activitySchema } from '@crewdocket/domain/schemas/activity';
+import {
+  activitySchema,
+  linkedAppointmentStateSchema,
+  type Activity,
+} from '@crewdocket/domain/schemas/activity';
 import type { Heading } from '@crewdocket/domain/schemas/heading';
 import { assigneeSchema } from '@crewdocket/domain/schemas/work';
 import { eq, getTableColumns, sql, type Placeholder, type SQL } from 'drizzle-orm';
@@ -37,11 +41,22 @@ const LINKED_HEADING = sql<Heading | null>`(
   where ${appointments.id} = ${activities.appointmentId} and ${appointments.deletedAt} is null
 )`;
 
+const APPOINTMENT_STATE = buildJsonObject(linkedAppointmentStateSchema, {
+  ...getTableColumns(appointments),
+  isCancelled: sql<boolean>`${appointments.status} = 'cancelled'`,
+});
+
+const LINKED_STATE = sql<Activity['appointmentState']>`(
+  select ${APPOINTMENT_STATE} from ${appointments}
+  where ${appointments.id} = ${activities.appointmentId} and ${appointments.deletedAt} is null
+)`;
+
 const FIELDS = {
   ...getTableColumns(activities),
   ...ASSIGNEES.fields,
   projectName: sql<string>`coalesce(${projects.name}, '')`,
   appointmentHeading: LINKED_HEADING,
+  appointmentState: LINKED_STATE,
   namedTemplateId: sql<string | null>`(
     select ${appointments.namedTemplateId} from ${appointments}
     where ${appointments.id} = ${activities.appointmentId}

@@ -1,10 +1,7 @@
+import { LIMITS } from '@crewdocket/domain/limits';
 import { alertSchema, type Alert } from '@crewdocket/domain/schemas/alert';
-import {
-  DEFAULT_PAGE_ROW_COUNT,
-  type Page,
-  type PageQuery,
-} from '@crewdocket/domain/schemas/query';
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
+import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 
 import { queueNotifications } from '../changes/notifications';
 import type { RequestContext } from '../context';
@@ -30,12 +27,19 @@ export function listAlerts({ tx, actor }: RequestContext, page: PageQuery): Prom
 }
 
 export function selectSyncedAlerts(tx: Transaction, { userId }: Placeholders<{ userId: string }>) {
+  const selectNewestIds = (count: number, condition?: SQL) =>
+    tx
+      .select({ id: alerts.id })
+      .from(alerts)
+      .where(and(eq(alerts.userId, userId), condition))
+      .orderBy(...NEWEST_FIRST.columns.map(desc))
+      .limit(count);
+  const newestIds = selectNewestIds(LIMITS.syncedAlertCount);
+  const unreadIds = selectNewestIds(LIMITS.syncedUnreadAlertCount, isNull(alerts.readAt));
   return tx
     .select({ id: alerts.id, item: buildJsonObject(alertSchema, getTableColumns(alerts)) })
     .from(alerts)
-    .where(eq(alerts.userId, userId))
-    .orderBy(...NEWEST_FIRST.columns.map(desc))
-    .limit(DEFAULT_PAGE_ROW_COUNT);
+    .where(sql`${alerts.id} = any(array(${newestIds} union ${unreadIds}))`);
 }
 
 /** Returns the subset of `ids` that belongs to the actor. */

@@ -1,11 +1,8 @@
 // Actions that change one assignee's state and leave the appointment itself unchanged.
-import { and, not } from 'drizzle-orm';
-
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
-import { filterByParticipant } from './participants';
+import { setSeen } from './participants';
 import { lockAppointment } from './queries';
-import { participants } from '../db/schema/appointments';
 import { assertVisibleTo } from '../work/assignees';
 
 export async function markAppointmentSeen(
@@ -19,11 +16,7 @@ export async function markAppointmentSeen(
   if (appointment.editedAt !== editedAt) {
     return;
   }
-  const { rowCount } = await tx
-    .update(participants)
-    .set({ seen: true })
-    .where(and(filterByParticipant(id, actor.userId), not(participants.seen)));
-  if (rowCount === 1) {
+  if (await setSeen(tx, id, actor.userId)) {
     await recordChange(context, { recordType: 'appointment', recordIds: [id], action: 'seen' });
   }
 }

@@ -25,6 +25,9 @@ export const IS_UNFINISHED_APPOINTMENT = sql`
 
 export const AWAITS_REVIEW = sql`${appointments.awaitsReview} and ${appointments.deletedAt} is null`;
 
+/** Only an assignment copies the appointment's times. A linked activity leaves them null. */
+export const WAS_EVER_ASSIGNED = sql`${participants.startsAt} is not null`;
+
 export function filterOverdueAppointments(now: string | Placeholder): SQL {
   return sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.endsAt} < ${now}`;
 }

@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { WriteContext } from '../context';
@@ -61,6 +62,30 @@ export async function refreshAssignees(tx: Transaction, appointmentIds: string[]
         IS_ASSIGNED,
       ),
     );
+}
+
+/** Returns false when the appointment was marked as seen already. */
+export async function setSeen(
+  tx: Transaction,
+  appointmentId: string,
+  userId: string,
+): Promise<boolean> {
+  const { rowCount } = await tx
+    .update(participants)
+    .set({ seen: true })
+    .where(and(filterByParticipant(appointmentId, userId), not(participants.seen)));
+  return rowCount === 1;
+}
+
+/** Call after a user's own change, which resets `seen` although it is no news to them. */
+export async function restoreSeen(
+  tx: Transaction,
+  before: Appointment,
+  userId: string,
+): Promise<void> {
+  if (before.assignees.some((assignee) => assignee.userId === userId && assignee.seen)) {
+    await setSeen(tx, before.id, userId);
+  }
 }
 
 /** Lets the assignees of a linked activity report on the appointment without seeing it. */

@@ -1,3 +1,4 @@
+import { getOutcomeForStatus } from '@crewdocket/domain/rules/visitOutcome';
 import {
   assertDoneAllowed,
   assertStatusAllowed,
@@ -12,7 +13,7 @@ import { eq } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
-import { refreshAssignees } from './participants';
+import { listLinkedActivityAssignees, refreshAssignees } from './participants';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments } from '../db/schema/appointments';
 import { buildWorkTap, publishTap, storeTap } from '../hours/clock';
@@ -22,50 +23,54 @@ import { assertVisibleTo } from '../work/assignees';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
 
-/** A colleague's Mark done is news to every other assignee, a manager's to those at work on it. */
+/** A colleague's Mark done is news to every assignee, a manager's to those at work on it. */
 function buildCompletionAlerts({ actor }: RequestContext, appointment: Appointment) {
   const userIds = appointment.assignees
-    .filter(({ userId, clockStartedAt }) =>
-      actor.client === 'phone' ? userId !== actor.userId : clockStartedAt !== null,
-    )
+    .filter(({ clockStartedAt }) => actor.client === 'phone' || clockStartedAt !== null)
     .map(({ userId }) => userId);
   return buildAlerts('completed', appointment, userIds);
 }
 
-async function saveStatus(
+/** `before` must be locked. */
+export async function saveStatus(
   context: RequestContext,
   before: Appointment,
   status: AppointmentStatus,
   performedAt: string,
 ): Promise<void> {
-  const { tx, now } = context;
+  const { tx, actor, now } = context;
   const { id, assigneeIds } = before;
   if (status === 'done') {
     assertDoneAllowed(before, (await getCurrentTemplate(tx, before.namedTemplateId)).fields);
   }
 
   // A change that alerts the assignees is one that they have yet to see.
-  const alerts = buildStatusAlerts(before, { ...before, status });
-  const resetsSeen = alerts.length > 0;
+  const statusAlerts = buildStatusAlerts(before, { ...before, status });
+  const resetsSeen = statusAlerts.length > 0;
   const timestamps = resetsSeen
     ? buildEditTimestamps([before], now)
     : { updatedAt: now.toISOString() };
   await tx
     .update(appointments)
-    .set({ status, ...timestamps })
+    .set({ status, ...getOutcomeForStatus(before, status), ...timestamps })
     .where(eq(appointments.id, id));
   if (resetsSeen) {
     await refreshAssignees(tx, [id]);
   }
 
+  const alerts = status === 'done' ? buildCompletionAlerts(context, before) : statusAlerts;
+  // A linked activity displays whether its appointment is cancelled.
+  const linkedUserIds = [before.status, status].includes('cancelled')
+    ? await listLinkedActivityAssignees(tx, [id])
+    : [];
   await recordChange(context, {
     recordType: 'appointment',
     recordIds: [id],
     action: 'status_changed',
     details: { status },
     performedAt,
-    phoneAudience: assigneeIds,
-    alerts: status === 'done' ? buildCompletionAlerts(context, before) : alerts,
+    phoneAudience: [...assigneeIds, ...linkedUserIds],
+    alerts: alerts.filter(({ userId }) => actor.client !== 'phone' || userId !== actor.userId),
   });
 }
 

@@ -1,5 +1,6 @@
 // Every edit and deletion of appointments goes through here, whether of one or of hundreds. The
 // appointments must be locked. Pass the returned changes to `recordWorkChanges`.
+import { getOutcomeForStatus } from '@crewdocket/domain/rules/visitOutcome';
 import { appointmentInputSchema, type Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { ChangeDetails, ValueChange } from '@crewdocket/domain/schemas/change';
 import { parseInput } from '@crewdocket/domain/validation';
@@ -59,6 +60,7 @@ async function updateRows({ tx, now }: WriteContext, edits: AppointmentEdit[]): 
   const rows = edits.map((edit) => ({
     ...toEditableColumns(parseInput(appointmentInputSchema, edit.after)),
     ...buildEditTimestamps([edit.before], now),
+    ...getOutcomeForStatus(edit.before, edit.after.status),
     id: edit.before.id,
     status: edit.after.status,
     revision: edit.before.revision + (listFields(edit).length > 0 ? 1 : 0),

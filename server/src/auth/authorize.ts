@@ -28,6 +28,7 @@ const selectSession = defineStatement(
           displayName: users.displayName,
           sessionId: sessions.id,
           client: sessions.client,
+          role: users.role,
           deviceId: sessions.deviceId,
         },
         device: DEVICE_STATE_COLUMNS,
@@ -60,7 +61,7 @@ export function runAuthorized<Result>(
     const now = getCurrentTime();
     const isDeliveryOnly = device !== null && canDeliver(device, now);
     if (!(isDeliveryOnly && isDeliveryEndpoint(endpoint))) {
-      assertEndpointAccess(endpoint.access, { client: actor.client, device }, now);
+      assertEndpointAccess(endpoint.access, { ...actor, device }, now);
     }
     return work({ tx, companyId, actor, now, storageQuotaBytes, isDeliveryOnly });
   });

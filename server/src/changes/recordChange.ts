@@ -51,12 +51,12 @@ const writeChange = defineRawStatement(
     )
     insert into ${alerts}
       (company_id, created_at, user_id, kind, item_type, item_id, title, scheduled_at, item_count,
-        detail, detail_value, removed_item_ids)
+        detail, detail_value, removed_item_ids, client)
     select ${values.companyId}, ${values.changedAt}, new_alert.*
     from json_to_recordset(${values.alertsJson}) as new_alert(
       "userId" uuid, kind alert_kind, "itemType" work_item_type, "itemId" uuid, title text,
       "scheduledAt" timestamptz, "itemCount" integer, detail text, "detailValue" text,
-      "removedItemIds" uuid[]
+      "removedItemIds" uuid[], client text
     )
   `,
 );

@@ -5,6 +5,7 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import type { Endpoint } from '@crewdocket/domain/api/endpoint';
 import { hoursApi } from '@crewdocket/domain/api/hours';
+import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { idParamsSchema } from '@crewdocket/domain/schemas/primitives';
 
@@ -19,6 +20,11 @@ const RECEIPT_ENDPOINTS = new Set<Endpoint>([
   appointmentsApi.stopClock,
   devicesApi.getCurrent,
   hoursApi.recordTap,
+  phoneAppointmentsApi.create,
+  phoneAppointmentsApi.edit,
+  phoneAppointmentsApi.reportNoAccess,
+  phoneAppointmentsApi.requestReturnVisit,
+  phoneAppointmentsApi.withdraw,
   reportsApi.markPhotosLost,
   reportsApi.submit,
   reportsApi.uploadPhoto,

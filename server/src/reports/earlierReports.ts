@@ -15,6 +15,7 @@ import { companies } from '../db/schema/companies';
 import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
 import { templates } from '../db/schema/templates';
+import { users } from '../db/schema/users';
 import type { Placeholders } from '../db/statement';
 
 type Scope = Placeholders<AgendaScope>;
@@ -46,11 +47,14 @@ function selectOpenWork(tx: Transaction, scope: Scope): SQL {
   const { id, startsAt, endsAt } = appointments;
   const heldIds = sql`select id from ${aliasRecords(selectAppointmentsWithOverdue(tx, scope))}`;
   const now = sql`${scope.now}::timestamptz`;
+  // Otherwise an employee could read any site's reports by typing its name and address.
+  const isSiteTrusted = sql`(not ${appointments.awaitsReview}
+    or (select ${users.role} = 'manager' from ${users} where ${users.id} = ${scope.userId}))`;
   return sql`
     select ${id}, ${startsAt}, ${SITE_KEY} as site_key
     from ${appointments} left join ${projects} on ${projects.id} = ${appointments.projectId}
     where (select ${companies.sharesEarlierReports} from ${companies})
-      and ${id} = any(array(${heldIds})) and ${IS_UNFINISHED_APPOINTMENT}
+      and ${id} = any(array(${heldIds})) and ${IS_UNFINISHED_APPOINTMENT} and ${isSiteTrusted}
     order by greatest(${startsAt} - ${now}, ${now} - ${endsAt}), ${id}
     limit ${sql.raw(String(LIMITS.earlierReportAppointmentCount))}`;
 }

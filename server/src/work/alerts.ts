@@ -1,8 +1,10 @@
+import { LIMITS } from '@crewdocket/domain/limits';
 import { getDeadline, getScheduledAt, isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { AlertKind } from '@crewdocket/domain/schemas/alert';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { difference, groupBy, intersection, sortBy } from 'es-toolkit';
+import { compact, difference, groupBy, intersection, sortBy, uniq } from 'es-toolkit';
+import { truncate } from 'es-toolkit/compat';
 
 import type { NewAlert } from '../changes/recordChange';
 
@@ -19,6 +21,7 @@ export function buildAlerts(
     itemType: 'startsAt' in item ? 'appointment' : 'activity',
     itemId: item.id,
     title: item.title,
+    client: 'startsAt' in item ? item.client : (item.appointmentHeading?.client ?? ''),
     scheduledAt: getScheduledAt(item),
     itemCount: 1,
     detail: null,
@@ -43,14 +46,15 @@ function describeMove(before: WorkItem, after: WorkItem): MoveDetail | undefined
   return hasNewEnd ? { detail: 'end', detailValue: getDeadline(after) } : undefined;
 }
 
+/** An edit of closed work only corrects the record, so it alerts nobody. */
 export function buildEditAlerts(before: WorkItem, after: WorkItem): NewAlert[] {
-  if (after.status === 'cancelled') {
+  if (isClosedStatus(after.status)) {
     return [];
   }
   const addedIds = difference(after.assigneeIds, before.assigneeIds);
   const removedIds = difference(before.assigneeIds, after.assigneeIds);
   const retainedIds = intersection(before.assigneeIds, after.assigneeIds);
-  const move = isClosedStatus(after.status) ? undefined : describeMove(before, after);
+  const move = describeMove(before, after);
 
   return [
     ...buildAlerts('assigned', after, addedIds),
@@ -79,10 +83,18 @@ function combineAlerts(earlier: NewAlert, later: NewAlert): NewAlert {
   };
 }
 
+function joinClients(alerts: NewAlert[]): string {
+  const clients = uniq(compact(alerts.map(({ client }) => client)));
+  return truncate(clients.join(', '), { length: LIMITS.nameLength, omission: '…' });
+}
+
 /** One alert per user, which names the earliest of its items and counts them all. */
 export function mergeAlerts(alerts: NewAlert[]): NewAlert[] {
   const alertsByUser = groupBy(sortBy(alerts, ['scheduledAt']), ({ userId }) => userId);
-  return Object.values(alertsByUser).map((userAlerts) => userAlerts.reduce(combineAlerts));
+  return Object.values(alertsByUser).map((userAlerts) => ({
+    ...userAlerts.reduce(combineAlerts),
+    client: joinClients(userAlerts),
+  }));
 }
 
 export function buildDeletionAlerts(item: WorkItem): NewAlert[] {

@@ -26,6 +26,7 @@ import {
   signInOnPhone,
   submitReport,
 } from '@/test/support/factories';
+import { createManagerPhone, createOnPhone } from '@/test/support/phoneAppointments';
 import { createPhoto } from '@/test/support/photos';
 import { createSeries, listVisits } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
@@ -72,6 +73,7 @@ export async function addEmployeeFixture(server, fixture) {
     employee,
     appointment,
     plannedVisit,
+    phoneAppointment: await createOnPhone(employee, { title: marker }),
     alert: alerts[0],
     timeOff: await createTimeOff(manager, employee, { lastDate: '2027-03-31', note: marker }),
     resetCode: readLastCode(server, manager.user.email),
@@ -113,6 +115,7 @@ export async function createCompanyFixture(server) {
 
   const fixture = await addEmployeeFixture(server, {
     ...managers,
+    managerPhone: await createManagerPhone(manager),
     marker,
     photo,
     missingPhoto: await createPhoto({ width: 24, height: 32 }),

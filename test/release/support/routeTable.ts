@@ -6,6 +6,7 @@ import { createReleaseEnvironment } from './environment';
 import { ACCOUNT_SAMPLES } from './samples/accounts';
 import { AVAILABILITY_SAMPLES } from './samples/availability';
 import { OFFICE_SAMPLES } from './samples/office';
+import { PHONE_APPOINTMENT_SAMPLES } from './samples/phoneAppointments';
 import { PLANNING_SAMPLES } from './samples/planning';
 import { REPORT_SAMPLES } from './samples/reports';
 import { createDatabaseSnapshot } from './snapshot';
@@ -15,6 +16,7 @@ const SAMPLE_BUILDERS = {
   ...ACCOUNT_SAMPLES,
   ...AVAILABILITY_SAMPLES,
   ...OFFICE_SAMPLES,
+  ...PHONE_APPOINTMENT_SAMPLES,
   ...PLANNING_SAMPLES,
   ...REPORT_SAMPLES,
 };
@@ -23,6 +25,7 @@ const ROLES_BY_ACCESS = {
   public: ['anonymous'],
   console: ['manager'],
   phone: ['employee'],
+  manager_phone: ['managerPhone'],
   phone_session: ['employee'],
   member: ['manager', 'employee'],
   session: ['manager', 'employee'],

@@ -1,0 +1,59 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import { appointmentInputSchema } from '@crewdocket/domain/schemas/appointment';
+import type { PhoneAppointmentInput } from '@crewdocket/domain/schemas/phoneAppointment';
+import { parseInput } from '@crewdocket/domain/validation';
+import { and, eq } from 'drizzle-orm';
+
+import { resolveReferences } from './references';
+import { needsReview } from './review';
+import { toEditableColumns } from '../appointments/create';
+import { setSeen, upsertAssignees } from '../appointments/participants';
+import { recordChange } from '../changes/recordChange';
+import type { RequestContext } from '../context';
+import { appointments } from '../db/schema/appointments';
+import { getPerformedAt } from '../work/queuedActions';
+
+async function assertIsAuthor({ tx, actor }: RequestContext, id: string): Promise<void> {
+  const isOwn = and(eq(appointments.id, id), eq(appointments.authorId, actor.userId));
+  if ((await tx.$count(appointments, isOwn)) === 0) {
+    throw createApiError('conflict');
+  }
+}
+
+/** A repeat changes nothing, whatever has become of the appointment. Returns false for one. */
+export async function createPhoneAppointment(
+  context: RequestContext,
+  input: PhoneAppointmentInput,
+): Promise<boolean> {
+  const { tx, companyId, actor, now } = context;
+  const { id } = input;
+  const assigneeIds = [actor.userId];
+  const fields = await resolveReferences(context, input);
+  const { rowCount } = await tx
+    .insert(appointments)
+    .values({
+      ...toEditableColumns(parseInput(appointmentInputSchema, { ...fields, assigneeIds })),
+      id,
+      companyId,
+      authorId: actor.userId,
+      awaitsReview: needsReview(actor, fields),
+      editedAt: now.toISOString(),
+      updatedAt: now.toISOString(),
+    })
+    .onConflictDoNothing();
+  if (rowCount === 0) {
+    await assertIsAuthor(context, id);
+    return false;
+  }
+
+  await upsertAssignees(tx, { appointmentIds: [id], assigneeIds });
+  await setSeen(tx, id, actor.userId);
+  await recordChange(context, {
+    recordType: 'appointment',
+    recordIds: [id],
+    action: 'created_on_phone',
+    performedAt: getPerformedAt(input, now),
+    phoneAudience: assigneeIds,
+  });
+  return true;
+}
