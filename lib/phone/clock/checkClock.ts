@@ -4,8 +4,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { zip } from 'es-toolkit/array/zip';
 
+import { classifyReadings } from './classifyReadings';
 import { applyAdjustments, getAdjustmentKey, saveClockState, type ClockState } from './clockState';
-import { judgeStamps } from './judgeStamps';
 import { updateCache, type EngineContext, type EngineState } from '../engineContext';
 import { createErrorLogger } from '../errorLog';
 
@@ -34,17 +34,17 @@ function listQueuedStamps({ actions, reports }: EngineState) {
 function shiftClock({ store, services }: EngineContext, shiftMs: number): void {
   const state = store.getState();
   const stamps = listQueuedStamps(state);
-  const verdicts = judgeStamps(
+  const classifications = classifyReadings(
     stamps.map(({ reading }) => Date.parse(reading)),
     {
       shiftMs,
       earliestMs: state.clockCheckedAt === null ? undefined : Date.parse(state.clockCheckedAt),
-      latestMs: services.clock.getTime().getTime() + shiftMs,
+      nowMs: services.clock.getTime().getTime() + shiftMs,
     },
   );
 
   const clock: ClockState = { offsetMs: state.clock.offsetMs + shiftMs, adjustments: {} };
-  for (const [stamp, { isShifted, isDoubtful }] of zip(stamps, verdicts)) {
+  for (const [stamp, { isShifted, isDoubtful }] of zip(stamps, classifications)) {
     const key = getAdjustmentKey(stamp.id, stamp.sequence);
     clock.adjustments[key] = {
       at: isShifted ? shiftInstant(stamp.reading, shiftMs) : stamp.at,

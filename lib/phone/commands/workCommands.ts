@@ -96,7 +96,9 @@ export const completeAppointment = defineCommand({
     clockFacts: createTapEffect('stop'),
   },
   resolveRefusal: (refusal, invocation) =>
-    replaceWithClockChange({ label: 'Mark done', type: 'stopClock' }, refusal, invocation),
+    invocation.keepsClock
+      ? undoCommand('Mark done', refusal, invocation)
+      : replaceWithClockChange({ label: 'Mark done', type: 'stopClock' }, refusal, invocation),
 });
 
 export const startClock = defineCommand({

@@ -1,5 +1,5 @@
 import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
-import { countSharedMinutes } from '@crewdocket/domain/rules/hours/minutes';
+import { countMinutes, countSharedMinutes, toRange } from '@crewdocket/domain/rules/hours/minutes';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { TimeKind } from '@crewdocket/domain/schemas/clockFact';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
@@ -33,9 +33,15 @@ function listDayEntries(entries: DerivedEntry[], day: TimeRange, now: Date): Day
   });
 }
 
+function isEmptyRun(entry: DerivedEntry): boolean {
+  return entry.correctedAt === null && countMinutes(toRange(entry)) === 0;
+}
+
 /** The days of `range` that have anything to show, latest first. */
 export function listHoursDays(agenda: VisibleAgenda, range: TimeRange, now: Date): HoursDay[] {
-  const workEntries = agenda.timeEntries.filter(({ kind }) => kind === 'work');
+  const workEntries = agenda.timeEntries.filter(
+    (entry) => entry.kind === 'work' && !isEmptyRun(entry),
+  );
   const workedIds = new Set(workEntries.map(({ appointmentId }) => appointmentId));
   const withoutHours = agenda.appointments.filter(
     ({ id, status }) => status === 'done' && !workedIds.has(id),

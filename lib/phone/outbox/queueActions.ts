@@ -28,7 +28,9 @@ export function queueCommand(context: EngineContext, command: Command): Promise<
 
 /** A later Mark done then says nothing about when the work ended. */
 function wasClockEndedByOffice(entries: DerivedEntry[], appointmentId: string): boolean {
-  const ownEntries = entries.filter((candidate) => candidate.appointmentId === appointmentId);
+  const ownEntries = entries.filter(
+    (candidate) => candidate.appointmentId === appointmentId && candidate.origin === 'clock',
+  );
   const entry = findRunningEntry(ownEntries) ?? ownEntries.at(-1);
   return entry !== undefined && (entry.correctedAt !== null || entry.flag === 'cut_off');
 }

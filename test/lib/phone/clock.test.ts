@@ -4,8 +4,9 @@ import { findRunningEntry } from '@crewdocket/domain/rules/hours/deriveEntries';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { buildVisibleEntries } from '@/lib/phone/agenda/overlay';
-import { queueClockStop } from '@/lib/phone/hours/queueTime';
+import { buildVisibleAgenda, buildVisibleEntries } from '@/lib/phone/agenda/overlay';
+import { buildSubject, queueClockStop, queueProposal } from '@/lib/phone/hours/queueTime';
+import { listHoursDays } from '@/lib/phone/hours/weekHours';
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 import { createAppointment } from '@/test/support/factories';
 import { correctEntry, getTotalMinutes, listChecks } from '@/test/support/hours';
@@ -51,6 +52,13 @@ function stopAt(minute) {
 
 function findRunningClock() {
   return findRunningEntry(buildVisibleEntries(phone.state, phone.engine.userId));
+}
+
+async function deactivateAndSignInAgain() {
+  const input = { params: { id: employee.user.id } };
+  await manager.request(usersApi.deactivate, input);
+  await manager.request(usersApi.reactivate, input);
+  await phone.session.signIn(employee.credentials);
 }
 
 async function syncAndGetMinutes() {
@@ -163,6 +171,64 @@ test('times that a changed clock leaves open to two readings go to the office fo
   expect(await listChecks(manager, TODAY)).toMatchObject([{ reason: 'doubtful_time' }]);
 });
 
+test('a clock that drifts by 12 seconds raises no doubt', async () => {
+  await startAt(0);
+  phone.clockErrorMs = 12_000;
+  await stopAt(60);
+  await phone.engine.sync();
+
+  expect(await listChecks(manager, TODAY)).toEqual([]);
+});
+
+test('a clock that fell an hour behind before an online Start changes no hours', async () => {
+  phone.clockErrorMs = -millisecondsInHour;
+  await startAt(180);
+  await phone.engine.sync();
+  await stopAt(300);
+
+  expect(await syncAndGetMinutes()).toBe(120);
+});
+
+test('My hours asks for the time of a job that was started and done within a minute', async () => {
+  await startAt(0);
+  await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
+
+  const agenda = buildVisibleAgenda(phone.state, phone.engine.userId);
+  const [day] = listHoursDays(agenda, TODAY, server.clock.getTime());
+
+  expect(day.appointmentsWithoutHours).toMatchObject([{ id: appointment.id }]);
+});
+
+describe('a clock that a deactivation ended', () => {
+  beforeEach(async () => {
+    await startAt(0);
+    await phone.engine.sync();
+    setMinute(60);
+    await deactivateAndSignInAgain();
+    await phone.engine.sync();
+    setMinute(420);
+  });
+
+  test('is not extended by a refused Mark done', async () => {
+    await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
+
+    expect(await syncAndGetMinutes()).toBe(60);
+  });
+
+  test('is not extended by Mark done after added time', async () => {
+    const [startedAt, stoppedAt] = [getTestInstant({ hours: 2 }), getTestInstant({ hours: 3 })];
+    await queueProposal(phone.engine, {
+      ...buildSubject('work', appointment),
+      startedAt,
+      stoppedAt,
+    });
+    await queueReport(phone, appointment);
+    await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
+
+    expect(await syncAndGetMinutes()).toBe(60);
+  });
+});
+
 test('a Start 150 ms after Stop leaves the clock stopped', async () => {
   await startAt(0);
   const stoppedAtMs = Date.parse(getTestInstant({ hours: 1 }));
@@ -203,11 +269,7 @@ test("a deactivation's end of the clock yields to the Stop that was queued", asy
   await phone.engine.sync();
   await stopAt(1);
   setMinute(360);
-  const params = { id: employee.user.id };
-  await manager.request(usersApi.deactivate, { params });
-  await manager.request(usersApi.reactivate, { params });
-
-  await phone.session.signIn(employee.credentials);
+  await deactivateAndSignInAgain();
 
   expect(await syncAndGetMinutes()).toBe(1);
 });
