@@ -53,6 +53,7 @@ export const correctionSchema = timeSubjectSchema.extend({
   correctedAt: instantSchema.nullable(),
   /** The part of a start's span that this replaces. A null `replacedTo` means all the rest. */
   replacedTapId: storedIdSchema.nullable(),
+  /** Also set for a gap, so that the correction is found there after it was moved. */
   replacedFrom: instantSchema.nullable(),
   replacedTo: instantSchema.nullable(),
   /** The related taps that had arrived by `correctedAt`. Only a later one can disagree. */

@@ -7,7 +7,8 @@ import type { TapInput } from '@crewdocket/domain/schemas/clockFact';
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
 import { and, isNotNull, sql } from 'drizzle-orm';
 
-import { lockFacts, storeEntries } from './storeEntries';
+import { lockFacts } from './lockFacts';
+import { storeEntries } from './storeEntries';
 import { filterByParticipant } from '../appointments/participants';
 import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
@@ -49,7 +50,7 @@ export async function storeTap(
       .where(filterByParticipant(tap.appointmentId, userId));
   }
 
-  const before = await lockFacts(tx, userId, tap.at);
+  const before = await lockFacts(tx, userId, [tap.at]);
   const { rowCount } = await tx
     .insert(clockTaps)
     .values({ ...tap, companyId, userId })
@@ -91,15 +92,18 @@ export async function recordOwnTap(context: WriteContext, request: TapInput): Pr
   }
 }
 
-/** For a user who loses access. Their phone's Stop still takes precedence if it ever arrives. */
+/**
+ * For a user who loses access. The cutoff is stored even when no clock runs, because their phone may
+ * still deliver an earlier Start. Its Stop takes precedence if it ever arrives.
+ */
 export async function stopUserClock(context: WriteContext, userId: string): Promise<void> {
   const { tx, now } = context;
-  const entry = findRunningEntry(deriveEntries(await lockFacts(tx, userId, now)));
-  if (entry !== undefined) {
-    const { kind, appointmentId } = entry;
-    const at = now.toISOString();
-    const request: TapRequest = { changeId: randomUUID(), type: 'cutoff', kind, appointmentId, at };
-    await storeTap(context, userId, request);
+  const entry = findRunningEntry(deriveEntries(await lockFacts(tx, userId, [now])));
+  const { kind = 'other', appointmentId } = entry ?? {};
+  const at = now.toISOString();
+  const request: TapRequest = { changeId: randomUUID(), type: 'cutoff', kind, appointmentId, at };
+
+  if (await storeTap(context, userId, request)) {
     await publishTap(context, request, []);
   }
 }

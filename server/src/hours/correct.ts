@@ -13,18 +13,17 @@ import type {
   TimeEntryDecision,
   TimeEntryInput,
 } from '@crewdocket/domain/schemas/timeEntry';
-import { min } from 'date-fns/min';
 import { eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 
 import { getTimeEntry } from './entries';
+import { lockFacts } from './lockFacts';
 import {
   filterByCorrection,
   saveCorrection,
   withdrawCorrection,
   type LockedEntry,
 } from './saveCorrection';
-import { lockFacts } from './storeEntries';
 import { assertCurrentRevision, listEditedFields } from '../changes/edits';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
@@ -44,12 +43,12 @@ async function assertAppointmentExists(tx: Transaction, id?: string | null): Pro
 async function lockEntry(
   tx: Transaction,
   id: string,
-  edit: { revision: number; startedAt?: string },
+  edit: Pick<TimeEntryCorrection, 'revision' | 'startedAt' | 'stoppedAt'>,
 ): Promise<LockedEntry> {
-  const { userId, startedAt } = await getTimeEntry(tx, id);
+  const { userId, startedAt, stoppedAt } = await getTimeEntry(tx, id);
   const [stored] = await tx.select().from(timeCorrections).where(filterByCorrection(userId, id));
-  const changedFrom = min(compact([startedAt, edit.startedAt, stored?.replacedFrom]));
-  const facts = await lockFacts(tx, userId, changedFrom);
+  const instants = [startedAt, stoppedAt, edit.startedAt, edit.stoppedAt, stored?.replacedFrom];
+  const facts = await lockFacts(tx, userId, compact(instants));
 
   // Read again, because a tap or another manager may have held the lock.
   assertCurrentRevision(await getTimeEntry(tx, id), edit.revision);
@@ -68,7 +67,7 @@ export async function createTimeEntry(
   }
   await assertAppointmentExists(tx, fields.appointmentId);
 
-  const facts = await lockFacts(tx, userId, fields.startedAt);
+  const facts = await lockFacts(tx, userId, [fields.startedAt, fields.stoppedAt]);
   const isNew = (await tx.$count(timeEntries, eq(timeEntries.id, id))) === 0;
   if (isNew) {
     await saveCorrection(context, { userId, facts }, buildAddition(id, fields, { facts, now }));
@@ -100,24 +99,24 @@ export async function decideTimeEntry(
 ): Promise<void> {
   const locked = await lockEntry(context.tx, id, { revision });
   const { entry, facts } = locked;
-  const knowledge = { facts, now: context.now };
+  const correctionContext = { facts, now: context.now };
 
   switch (decision) {
     case 'confirm': {
       // Only these two flags put the entry's length before the manager.
       const isLengthConfirmed = entry.flag === 'overlong' || entry.flag === 'proposed';
-      const correction = buildCorrection(entry, { isLengthConfirmed }, knowledge);
+      const correction = buildCorrection(entry, { isLengthConfirmed }, correctionContext);
       return saveCorrection(context, locked, correction);
     }
     case 'delete':
-      return saveCorrection(context, locked, buildDeletion(entry, knowledge));
+      return saveCorrection(context, locked, buildDeletion(entry, correctionContext));
     case 'use_phone':
       if (entry.flag !== 'phone_disagrees') {
         throw createApiError('conflict', { message: 'The phone has no other times for this.' });
       }
       // An entry that replaces no tap has no earlier form, so it gives way as a whole.
       return entry.replacedTapId === null
-        ? saveCorrection(context, locked, buildDeletion(entry, knowledge))
+        ? saveCorrection(context, locked, buildDeletion(entry, correctionContext))
         : withdrawCorrection(context, locked);
   }
 }

@@ -1,22 +1,13 @@
 // Every change to a person's hours locks their facts, stores one, and stores the entries that differ.
 import { deriveEntries } from '@crewdocket/domain/rules/hours/deriveEntries';
 import type { ClockFact } from '@crewdocket/domain/schemas/clockFact';
-import { subDays } from 'date-fns/subDays';
 import { sql } from 'drizzle-orm';
 import { differenceBy, isEqual, keyBy, omit, sortBy } from 'es-toolkit';
 
 import type { WriteContext } from '../context';
-import { selectClockFacts } from './facts';
-import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
-import { acquireTransactionLock } from '../db/locks';
 import { timeEntries } from '../db/schema/timeEntries';
-import { defineRawStatement, defineStatement, type Placeholders } from '../db/statement';
-
-/** Covers the entry before a travel gap, and the other taps within a corrected entry. */
-const CONTEXT_DAYS = 1;
-
-const listFacts = defineStatement(selectClockFacts);
+import { defineRawStatement, type Placeholders } from '../db/statement';
 
 const upsertEntries = defineRawStatement(
   (values: Placeholders<{ companyId: string; userId: string; entriesJson: string }>) => sql`
@@ -36,24 +27,17 @@ const upsertEntries = defineRawStatement(
   `,
 );
 
-/** Locks the user's hours, and returns the facts that a change from `changedFrom` on can concern. */
-export async function lockFacts(
-  tx: Transaction,
-  userId: string,
-  changedFrom: string | Date,
-): Promise<ClockFact[]> {
-  await acquireTransactionLock(tx, { key: `hours:${userId}` });
-  const from = subDays(changedFrom, CONTEXT_DAYS).toISOString();
-  const rows = await listFacts(tx, { userId, from, to: 'infinity' });
-  return rows.map(({ item }) => item);
-}
-
 function deriveRows(facts: ClockFact[]) {
   return deriveEntries(facts).map((entry) => omit(entry, ['title', 'client']));
 }
 
+/** Shared by all the entries that follow from one start. */
+function getRunId({ id, replacedTapId }: { id: string; replacedTapId: string | null }): string {
+  return replacedTapId ?? id;
+}
+
 /**
- * `before` comes from `lockFacts`. The earliest entries may lack some of their facts, but equally
+ * `before` comes from `lockFacts`. The outermost entries may lack some of their facts, but equally
  * on both sides, so they are never written. Returns whether any entry changed.
  */
 export async function storeEntries(
@@ -64,8 +48,12 @@ export async function storeEntries(
   const oldRows = deriveRows(facts.before);
   const newRows = deriveRows(facts.after);
   const oldRowsById = keyBy(oldRows, ({ id }) => id);
-  const changedRows = newRows.filter((row) => !isEqual(row, oldRowsById[row.id]));
-  const removedIds = differenceBy(oldRows, newRows, ({ id }) => id).map(({ id }) => id);
+  const differingRows = newRows.filter((row) => !isEqual(row, oldRowsById[row.id]));
+  const removedRows = differenceBy(oldRows, newRows, ({ id }) => id);
+  // A run is written whole, because release 1.1.0 stored one entry even where others split it.
+  const changedRunIds = new Set([...differingRows, ...removedRows].map(getRunId));
+  const changedRows = newRows.filter((row) => changedRunIds.has(getRunId(row)));
+  const removedIds = removedRows.map(({ id }) => id);
 
   if (removedIds.length > 0) {
     await tx.delete(timeEntries).where(filterByIds(timeEntries.id, removedIds));

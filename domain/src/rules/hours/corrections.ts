@@ -11,15 +11,15 @@ import { assertNoOverlap, assertValidSubject, validateTimes } from './validation
 import type { ClockFact, Correction } from '../../schemas/clockFact';
 import type { TimeEntryFields } from '../../schemas/timeEntry';
 
-/** What the manager knew: the person's facts around the entry, at the time `now`. */
-interface Knowledge {
+/** The facts around the entry that had arrived by `now`. */
+interface CorrectionContext {
   facts: readonly ClockFact[];
   now: Date;
 }
 
 function toCorrection(
   entry: DerivedEntry & Pick<Correction, 'state' | 'stoppedAt'>,
-  { facts, now }: Knowledge,
+  { facts, now }: CorrectionContext,
 ): Correction {
   return {
     ...omit(entry, ['flag', 'phoneTimes']),
@@ -35,28 +35,28 @@ function toCorrection(
 export function buildCorrection(
   entry: DerivedEntry,
   { isLengthConfirmed = false, ...fields }: Partial<TimeEntryFields>,
-  knowledge: Knowledge,
+  context: CorrectionContext,
 ): Correction {
   const edited = { ...entry, ...fields };
   assertValidSubject(edited);
-  const times = validateTimes(edited, knowledge.now);
+  const times = validateTimes(edited, context.now);
 
   const hasSameTimes = times.startedAt === entry.startedAt && times.stoppedAt === entry.stoppedAt;
   if (!hasSameTimes || !isOccupyingTime(entry)) {
-    const otherEntries = deriveEntries(knowledge.facts).filter(({ id }) => id !== entry.id);
+    const otherEntries = deriveEntries(context.facts).filter(({ id }) => id !== entry.id);
     assertNoOverlap(times, otherEntries);
   }
 
   const isCounted =
     !isOverlong(times) || isLengthConfirmed || (hasSameTimes && entry.state === 'counted');
   const state = isCounted ? 'counted' : 'unconfirmed';
-  return toCorrection({ ...edited, ...times, state }, knowledge);
+  return toCorrection({ ...edited, ...times, state }, context);
 }
 
 export function buildAddition(
   id: string,
   fields: TimeEntryFields,
-  knowledge: Knowledge,
+  context: CorrectionContext,
 ): Correction {
   const { kind, startedAt, stoppedAt } = fields;
   const subject = { kind, appointmentId: null, note: '', title: '', client: '' };
@@ -67,11 +67,11 @@ export function buildAddition(
     startedAt,
     stoppedAt,
   });
-  return buildCorrection(entry, fields, knowledge);
+  return buildCorrection(entry, fields, context);
 }
 
 /** Also ends a running entry. */
-export function buildDeletion(entry: DerivedEntry, knowledge: Knowledge): Correction {
-  const stoppedAt = entry.stoppedAt ?? max([entry.startedAt, knowledge.now]).toISOString();
-  return toCorrection({ ...entry, stoppedAt, state: 'deleted' }, knowledge);
+export function buildDeletion(entry: DerivedEntry, context: CorrectionContext): Correction {
+  const stoppedAt = entry.stoppedAt ?? max([entry.startedAt, context.now]).toISOString();
+  return toCorrection({ ...entry, stoppedAt, state: 'deleted' }, context);
 }

@@ -42,10 +42,11 @@ function buildSpanEntries(span: TapSpan, corrections: Correction[]): DerivedEntr
   }
 
   const { entryId } = span.start;
+  const isEntryIdFree = corrections.every(({ id }) => id !== entryId);
   const { state, flag } = getSpanStatus(span);
-  return parts.map(toEntryTimes).map(({ startedAt, stoppedAt }) =>
+  return parts.map(toEntryTimes).map(({ startedAt, stoppedAt }, index) =>
     buildEntry(span.start, {
-      id: startedAt === span.startedAt ? entryId : deriveId(entryId, Date.parse(startedAt)),
+      id: index === 0 && isEntryIdFree ? entryId : deriveId(entryId, Date.parse(startedAt)),
       origin: 'clock',
       state: stoppedAt === null ? 'running' : state,
       flag,

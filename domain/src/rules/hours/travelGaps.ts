@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { maxBy } from 'es-toolkit/array/maxBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
@@ -24,22 +25,26 @@ function buildGapEntry(previous: DerivedEntry, next: DerivedEntry): DerivedEntry
   if (!isBetweenAppointments || previous.state !== 'counted' || previous.stoppedAt === null) {
     return undefined;
   }
+  // An entry that is moved to another day must not take the id of its earlier gap's correction.
+  const dayIndex = Math.floor(Date.parse(next.startedAt) / millisecondsInDay);
   return buildEntry(next, {
-    id: deriveId(next.id, GAP_ID_OFFSET),
+    id: deriveId(next.id, GAP_ID_OFFSET + dayIndex),
     kind: 'travel',
     note: '',
     origin: 'gap',
     state: 'counted',
     startedAt: previous.stoppedAt,
     stoppedAt: next.startedAt,
+    replacedFrom: previous.stoppedAt,
   });
 }
 
 /** The gaps between `entries` that the company's rule counts, unless a manager decided otherwise. */
 export function listGapEntries(entries: DerivedEntry[], facts: ClockFact[]): DerivedEntry[] {
   const rules = facts.filter(({ type }) => type === 'travel_rule');
+  // Declining time that was added on a phone says nothing about the gap around it.
   const deletedTravel = entries.filter(
-    ({ kind, state }) => kind === 'travel' && state === 'deleted',
+    ({ kind, state, origin }) => kind === 'travel' && state === 'deleted' && origin !== 'phone',
   );
   const entryIds = new Set(entries.map(({ id }) => id));
 
