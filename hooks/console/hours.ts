@@ -1,6 +1,7 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { timeOffApi } from '@crewdocket/domain/api/timeOff';
+import type { HoursCheckQuery } from '@crewdocket/domain/schemas/hoursCheck';
 import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type {
@@ -33,9 +34,9 @@ export function useTimesheet(filter: HoursFilter) {
   return useApiQuery(hoursApi.getTimesheet, { query: filter }, { dependsOn });
 }
 
-export function useHoursChecks(filter: HoursFilter) {
+export function useHoursChecks(query: HoursCheckQuery) {
   const options = { dependsOn, refetchInterval: CHECK_INTERVAL_MS };
-  return useApiQuery(hoursApi.listChecks, { query: filter }, options);
+  return useApiQuery(hoursApi.listChecks, { query }, options);
 }
 
 export function useTimeEntries(filter: HoursFilter) {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { hoursApi } from '@crewdocket/domain/api/hours';
+import { usersApi } from '@crewdocket/domain/api/users';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -155,6 +156,24 @@ test('a done appointment is listed until its assignee has an entry on it', async
   await manager.request(hoursApi.createEntry, { body });
 
   expect(await listChecks(manager)).toEqual([]);
+});
+
+test('an appointment that was started and done within a minute has no hours', async () => {
+  await recordHours(employee, appointment, getInstant('08:00:10'), getInstant('08:00:40'));
+  await submitReport(employee, appointment);
+  await changeStatus(employee, appointment, 'done');
+
+  expect(await listChecks(manager, BOTH_DAYS)).toMatchObject([{ reason: 'no_hours' }]);
+});
+
+test('a Start that arrives after the deactivation runs only until then', async () => {
+  await manager.request(usersApi.deactivate, { params: { id: employee.user.id } });
+
+  const at = getTestInstant({ hours: -1 });
+  const body = { changeId: randomUUID(), type: 'start', kind: 'other', at };
+  await employee.request(hoursApi.recordTap, { body });
+
+  expect(await listChecks(manager, BOTH_DAYS)).toMatchObject([{ reason: 'cut_off' }]);
 });
 
 test("a phone is listed until it syncs after the period's last appointment", async () => {

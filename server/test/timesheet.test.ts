@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { accountsApi } from '@crewdocket/domain/api/accounts';
+import { companyApi } from '@crewdocket/domain/api/company';
 import { historyApi } from '@crewdocket/domain/api/history';
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { parse } from 'csv-parse/sync';
@@ -19,6 +20,7 @@ import {
   decideEntry,
   getTotalMinutes,
   getYesterdayInstant as getInstant,
+  listChecks,
   recordHours,
   startClock,
   stopClock,
@@ -83,6 +85,14 @@ test('hours keep the name of a deleted account', async () => {
   expect(await csv.text()).toContain('Luca Bell');
 });
 
+test('hours that are added after the account was deleted have its name', async () => {
+  const [startsAt, endsAt] = [getInstant('08:00'), getInstant('10:00')];
+  await createAppointment(manager, [employee], { startsAt, endsAt });
+  await employee.request(accountsApi.deleteAccount, { body: employee.credentials });
+
+  expect(await addEntry(startsAt, endsAt)).toMatchObject({ personName: 'Luca Bell' });
+});
+
 test("a colleague's Mark done alerts only the other assignee", async () => {
   const colleague = await createEmployee(manager);
   const shared = await createAppointment(manager, [employee, colleague]);
@@ -140,6 +150,28 @@ describe('travel', () => {
     server.clock.setTime(getTestInstant({ days: 1 }));
 
     await setRule(0);
+
+    expect((await getPersonRow()).minutesByKind.travel).toBe(30);
+  });
+
+  test('in gaps follows the newest rule after a change of time zone', async () => {
+    await setRule(30);
+    await recordDaysWithGaps();
+    await manager.request(companyApi.update, { body: { timeZone: 'Europe/Athens' } });
+
+    await setRule(0);
+
+    expect((await getPersonRow()).minutesByKind.travel).toBe(0);
+  });
+
+  test('in a gap stays when the same travel, added on a phone, is declined', async () => {
+    await setRule(30);
+    await recordDaysWithGaps();
+    const times = { at: getTestInstant({ hours: -2 }), endedAt: getTestInstant({ hours: -1.5 }) };
+    const body = { ...times, changeId: randomUUID(), type: 'proposal', kind: 'travel' };
+    await employee.request(hoursApi.recordTap, { body });
+
+    await decideEntry(manager, (await listChecks(manager, BOTH_DAYS))[0].entry, 'delete');
 
     expect((await getPersonRow()).minutesByKind.travel).toBe(30);
   });
@@ -238,6 +270,12 @@ describe('the export', () => {
       360,
       6,
     ]);
+  });
+
+  test('names a night shift that still runs, whose minutes it lacks', async () => {
+    await startClock(employee, appointment, getInstant('22:00'));
+
+    expect((await readExportedSheet('To check'))[1]).toContain('Luca Bell');
   });
 
   test('says what is still to check', async () => {

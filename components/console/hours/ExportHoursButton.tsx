@@ -1,6 +1,7 @@
 import { formatCount } from '@crewdocket/domain/format';
 import { CHECK_TITLES } from '@crewdocket/domain/rules/hours/checks';
 import type { HoursCheckList } from '@crewdocket/domain/schemas/hoursCheck';
+import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
 import { countBy } from 'es-toolkit/array/countBy';
 import { useState } from 'react';
 
@@ -41,9 +42,13 @@ function OpenChecks({ items }: HoursCheckList) {
   );
 }
 
+function ExportChecks({ filter }: { filter: HoursFilter }) {
+  const checks = useHoursChecks({ ...filter, includeRunning: true });
+  return <QueryView query={checks}>{(list) => <OpenChecks {...list} />}</QueryView>;
+}
+
 export function ExportHoursButton({ params: { filter, dateRange } }: { params: HoursParams }) {
   const formatter = useFormatter();
-  const checks = useHoursChecks(filter);
   const exportHours = useExportHours(filter, `hours_${dateRange.from}_${dateRange.to}`);
   const [isOpen, setIsOpen] = useState(false);
   const closeDialog = () => setIsOpen(false);
@@ -71,7 +76,7 @@ export function ExportHoursButton({ params: { filter, dateRange } }: { params: H
             The Excel workbook has the totals by person, the timesheet, every entry and what is
             still to check. The CSV has the entries.
           </AppText>
-          <QueryView query={checks}>{(list) => <OpenChecks {...list} />}</QueryView>
+          <ExportChecks filter={filter} />
         </Dialog>
       )}
     </>

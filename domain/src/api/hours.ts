@@ -1,6 +1,6 @@
 import { XLSX_CONTENT_TYPE, type Endpoint } from './endpoint';
 import { tapInputSchema, travelRuleInputSchema } from '../schemas/clockFact';
-import { hoursCheckListSchema } from '../schemas/hoursCheck';
+import { hoursCheckListSchema, hoursCheckQuerySchema } from '../schemas/hoursCheck';
 import { localeQuerySchema } from '../schemas/locale';
 import { idParamsSchema } from '../schemas/primitives';
 import { createPageSchema, pageQuerySchema, queryFlagSchema } from '../schemas/query';
@@ -36,7 +36,7 @@ export const hoursApi = {
     path: '/hours/checks',
     access: 'console',
     summary: 'List what a manager should settle before paying a period',
-    query: hoursFilterSchema,
+    query: hoursCheckQuerySchema,
     response: hoursCheckListSchema,
   },
   listEntries: {

@@ -2,7 +2,14 @@
 import { z } from 'zod';
 
 import { instantSchema, storedIdSchema } from './primitives';
-import { ENTRY_FLAGS, timeEntrySchema } from './timeEntry';
+import { queryFlagSchema } from './query';
+import { ENTRY_FLAGS, hoursFilterSchema, timeEntrySchema } from './timeEntry';
+
+export const hoursCheckQuerySchema = hoursFilterSchema.safeExtend({
+  /** Lists every running clock as left running, because an export lacks its minutes. */
+  includeRunning: queryFlagSchema.optional(),
+});
+export type HoursCheckQuery = z.infer<typeof hoursCheckQuerySchema>;
 
 const checkSchema = z.object({
   id: z.string(),

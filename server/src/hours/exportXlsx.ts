@@ -84,7 +84,7 @@ export async function exportHoursXlsx(
   const { timeZone, timesheet, checks } = await runTransaction(async (context) => ({
     timeZone: (await getCompany(context.tx)).timeZone,
     timesheet: await getTimesheet(context.tx, filter),
-    checks: await listHoursChecks(context, filter),
+    checks: await listHoursChecks(context, { ...filter, includeRunning: true }),
   }));
   const { header, rows } = buildEntryTable(runTransaction, filter, timeZone);
   const columns = header.map((title) => (title === 'Hours' ? defineHoursColumn(title) : { title }));

@@ -1,7 +1,7 @@
 import { isClockLeftRunning } from '@crewdocket/domain/rules/hours/checks';
 import { countMinutes, isOverlong } from '@crewdocket/domain/rules/hours/minutes';
-import type { EntryCheck } from '@crewdocket/domain/schemas/hoursCheck';
-import type { HoursFilter, TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
+import type { EntryCheck, HoursCheckQuery } from '@crewdocket/domain/schemas/hoursCheck';
+import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { and, eq, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import { compact, groupBy, orderBy } from 'es-toolkit';
@@ -61,12 +61,12 @@ function getOverrunAppointmentId({ kind, flag, state, appointmentId }: TimeEntry
 
 export async function listEntryChecks(
   { tx, now }: WriteContext,
-  filter: HoursFilter,
+  { includeRunning, ...filter }: HoursCheckQuery,
   limit: number,
 ): Promise<EntryCheck[]> {
   const runningEntries = await listRunningEntries(tx, filter);
   const entries = [
-    ...runningEntries.filter((entry) => isClockLeftRunning(entry, now)),
+    ...runningEntries.filter((entry) => includeRunning || isClockLeftRunning(entry, now)),
     ...(await listFlaggedEntries(tx, filter, limit)),
   ];
   const possibleEnds = await listPossibleEnds(tx, compact(entries.map(getOverrunAppointmentId)));

@@ -1,5 +1,8 @@
-import type { HoursCheck, HoursCheckList } from '@crewdocket/domain/schemas/hoursCheck';
-import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
+import type {
+  HoursCheck,
+  HoursCheckList,
+  HoursCheckQuery,
+} from '@crewdocket/domain/schemas/hoursCheck';
 import { sortBy } from 'es-toolkit';
 
 import { listEntryChecks } from './entryChecks';
@@ -12,7 +15,7 @@ const MAX_CHECK_COUNT = 1000;
 /** Entries come first, because they alone hold time that is at stake. Each group is by time. */
 export async function listHoursChecks(
   context: WriteContext,
-  filter: HoursFilter,
+  filter: HoursCheckQuery,
 ): Promise<HoursCheckList> {
   const groups: HoursCheck[][] = [
     await listEntryChecks(context, filter, MAX_CHECK_COUNT + 1),

@@ -11,6 +11,10 @@ import { timeEntries } from '../../db/schema/timeEntries';
 import { users } from '../../db/schema/users';
 import { PERSON_NAME } from '../period';
 
+/** Start and Mark done within one minute, which no manager has confirmed or deleted. */
+const IS_EMPTY_RUN = sql`${timeEntries.correctedAt} is null and ${timeEntries.stoppedAt} is not null
+  and date_trunc('minute', ${timeEntries.stoppedAt}) <= ${timeEntries.startedAt}`;
+
 // Subqueries per appointment, because a join can be planned as a read of the whole history. Even a
 // deleted entry settles the question, since a manager has then decided it.
 const ASSIGNEES_WITHOUT_HOURS = sql`(
@@ -18,6 +22,7 @@ const ASSIGNEES_WITHOUT_HOURS = sql`(
   except
   select ${timeEntries.userId} from ${timeEntries}
   where ${timeEntries.appointmentId} = ${appointments.id} and ${timeEntries.kind} = 'work'
+    and not (${IS_EMPTY_RUN})
 ) as assignee(id)`;
 
 // Looks a day ahead, which bounds the scan. Adding the entry checks for overlaps again. Under

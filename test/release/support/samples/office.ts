@@ -87,7 +87,9 @@ export const OFFICE_SAMPLES = {
     query: { ...buildHoursFilter(fixture), ...buildPageInput().query, includeDeleted: true },
   }),
   'hours.getTimesheet': (fixture) => ({ query: buildHoursFilter(fixture) }),
-  'hours.listChecks': (fixture) => ({ query: buildHoursFilter(fixture) }),
+  'hours.listChecks': (fixture) => ({
+    query: { ...buildHoursFilter(fixture), includeRunning: true },
+  }),
   'hours.createEntry': (fixture) =>
     buildCreateInputs(fixture.timeEntry, {
       ...buildTimeSubject(fixture),
