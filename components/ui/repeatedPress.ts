@@ -5,16 +5,19 @@
 const DOUBLE_TAP_INTERVAL_MS = 400;
 const DOUBLE_TAP_RADIUS = 24;
 
-/** A touch on a phone or a click in a browser. A key or a screen reader supplies no position. */
+/** A touch on a phone or a click in a browser. A screen reader may supply no position. */
+interface NativePressEvent {
+  pageX?: number;
+  pageY?: number;
+  timestamp?: number;
+  detail?: number;
+  pointerType?: string;
+}
+
 interface PressEvent {
   timeStamp: number;
-  nativeEvent: {
-    pageX?: number;
-    pageY?: number;
-    timestamp?: number;
-    detail?: number;
-    pointerType?: string;
-  };
+  /** Absent for Enter on a row or a checkbox, where react-native-web passes the DOM's own event. */
+  nativeEvent?: NativePressEvent;
 }
 
 interface Press {
@@ -26,8 +29,8 @@ interface Press {
 
 let previousPress: Press | undefined;
 
-function continuesGesture(event: PressEvent, press: Press, previous: Press): boolean {
-  const { detail: clickCount, pointerType } = event.nativeEvent;
+function continuesGesture(event: NativePressEvent, press: Press, previous: Press): boolean {
+  const { detail: clickCount, pointerType } = event;
   // A browser counts the clicks of a mouse itself, by the user's own double-click setting.
   if (clickCount !== undefined && pointerType !== 'touch') {
     return clickCount > 1;
@@ -43,7 +46,7 @@ function continuesGesture(event: PressEvent, press: Press, previous: Press): boo
  * else. `actionId` identifies a control with its current meaning, so "Next week" can be repeated.
  */
 export function acceptPress(actionId: string, event: PressEvent | undefined): boolean {
-  if (event === undefined) {
+  if (event?.nativeEvent === undefined) {
     return true;
   }
   const { pageX = NaN, pageY = NaN, timestamp = event.timeStamp } = event.nativeEvent;
@@ -51,7 +54,7 @@ export function acceptPress(actionId: string, event: PressEvent | undefined): bo
   if (
     previousPress &&
     previousPress.actionId !== actionId &&
-    continuesGesture(event, press, previousPress)
+    continuesGesture(event.nativeEvent, press, previousPress)
   ) {
     return false;
   }
