@@ -5,7 +5,11 @@ import { buildField } from '@/test/support/templateFields';
 import { createFormatter } from '../src/format';
 import { listPhotoHashes } from '../src/rules/answers';
 import { describeFlag } from '../src/rules/answerText';
-import { applyCorrection } from '../src/rules/corrections';
+import {
+  applyCorrection,
+  describeCorrectedText,
+  describeCorrections,
+} from '../src/rules/corrections';
 import { applyDraftEdits, parseDraftAnswer } from '../src/rules/draftValues';
 import { findLastAnswer } from '../src/rules/earlierReports';
 import { listFlags } from '../src/rules/flags';
@@ -69,6 +73,22 @@ test.each([
   expect(listFlags([CO2, SAFE], values).map((flag) => describeFlag(flag, formatter))).toEqual(
     expectedTexts,
   );
+});
+
+test.each([
+  ['Parts, row 2: Valve → Pump', ['Seal', 'Pump', 'Hose']],
+  ['Parts, row 1: Seal → (empty)', ['Valve', 'Hose']],
+  ['Parts, row 4: (empty) → Pump', ['Seal', 'Valve', 'Hose', 'Pump']],
+])('the correction of a table reads "%s"', (expectedText, correctedItems) => {
+  const buildValues = (items) => ({ parts: items.map((item) => ({ item })) });
+  const report = {
+    values: buildValues(['Seal', 'Valve', 'Hose']),
+    corrections: [{ heading: {}, values: buildValues(correctedItems) }],
+  };
+
+  const [{ texts }] = describeCorrections([PARTS], report, createFormatter({ locale: 'en-GB' }));
+
+  expect(texts.map(describeCorrectedText)).toEqual([expectedText]);
 });
 
 test('the ticks of a checklist are no photos', () => {

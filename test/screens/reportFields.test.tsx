@@ -95,6 +95,32 @@ describe('signing', () => {
   });
 });
 
+test('a screen reader cannot add a photo to a signed report without the question', async () => {
+  await openDraft(buildField('Photos', 'photo'), SIGNATURE);
+
+  await signDraft();
+
+  expect(screen.queryByRole('button', { name: 'Camera' })).toBeNull();
+  await pressControl('Change the signed answer to “Photos”');
+  await pressControl('Clear signature');
+  expect(screen.getByRole('button', { name: 'Camera' })).toBeVisible();
+});
+
+test('a draft says when its appointment was given another template', async () => {
+  const { backend, manager, user } = createTestCompany();
+  const { namedTemplateId } = manager.saveTemplate([NOTES], randomUUID());
+  const appointment = manager.createAppointment([user], { namedTemplateId });
+  await launchSignedInApp(backend, user, `/appointments/${appointment.id}`);
+  await pressControl('Fill report');
+  await typeAnswer('Notes', 'valve');
+  expect(screen.queryByText(/To fill in the other form instead/)).toBeNull();
+
+  appointment.namedTemplateId = manager.saveTemplate([SIGNATURE], randomUUID()).namedTemplateId;
+  await setAppState('active');
+
+  expect(screen.getByText(/To fill in the other form instead/)).toBeVisible();
+});
+
 test("last time's text is copied by a tap, and not before", async () => {
   const { backend, appointment } = await openDraft(NOTES);
   backend.state.earlierReports.push({

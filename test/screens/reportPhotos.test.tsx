@@ -16,7 +16,7 @@ import {
 } from './doubles/fileSystem';
 import { media, readImage, resetMedia } from './doubles/photoModules';
 import { closeApp, launchApp } from './support/app';
-import { pressControl, setConnected } from './support/interactions';
+import { flushPendingWork, pressControl, setConnected } from './support/interactions';
 import { openDraft, relaunchOnMyReports, submitDraft, typeAnswer } from './support/reportForm';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -48,6 +48,17 @@ test('the camera stays open for the next photo', async () => {
   await pressControl('Take photo');
 
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeEnabled();
+});
+
+test('Done straight after the shutter does not lose the photo', async () => {
+  let endExposure;
+  media.exposure = new Promise((resolve) => (endExposure = resolve));
+  await takePhoto();
+
+  endExposure();
+  await flushPendingWork();
+
+  expect(countThumbnails()).toBe(1);
 });
 
 test('a rotated HEIC photo is stored as an upright JPEG of 1200 × 1600', async () => {

@@ -6,20 +6,20 @@ import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/repor
 import type { FieldKind, TemplateField } from '@crewdocket/domain/schemas/templateField';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { Fragment, memo, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FlagNote } from '@/components/shared/report/FlagNote';
 import type { AnswerInputProps } from '@/components/shared/report/inputs/answerInputProps';
 import { ANSWER_INPUTS } from '@/components/shared/report/inputs/answerInputs';
 import { answerLayout, getFieldLayout } from '@/components/shared/report/inputs/answerLayout';
 import { MAX_INLINE_OPTION_COUNT } from '@/components/shared/report/inputs/choiceInputs';
-import { Touchable } from '@/components/ui/Touchable';
 import { useEarlierReports } from '@/hooks/phone/reports';
 import { useDraftValues, type Validation } from '@/hooks/phone/useReportForm';
 
 import { DraftSectionHeading, DraftSignatureInput, type DraftProps } from './draftParts';
 import { LastAnswer } from './LastAnswer';
 import { DraftPhotoInput } from './photos/DraftPhotoInput';
+import { SignedInputGuard } from './SignedInputGuard';
 
 /** Enough to fill a screen. A longer form shows these first and mounts the rest afterwards. */
 const FIRST_SCREEN_FIELD_COUNT = 16;
@@ -68,7 +68,7 @@ const DraftField = memo(function DraftField(props: DraftFieldProps) {
   const error = isEqual(value, validation.values[key]) ? validation.errors[key] : undefined;
   const lastAnswer = findLastAnswer(props.earlierReports, field, template.namedTemplateId);
   // iOS cannot show the question over another modal, so such an input asks before it opens.
-  const isCovered = isSigned && isEditedInModal(field);
+  const isGuarded = isSigned && isEditedInModal(field);
 
   function changeValue(newValue: ReportValue): void {
     if (isSigned) {
@@ -80,18 +80,18 @@ const DraftField = memo(function DraftField(props: DraftFieldProps) {
 
   return (
     <View ref={(view) => registerView(key, view)} collapsable={false} style={getFieldLayout(field)}>
-      <DraftInput {...{ draft, template, field, value, error }} onChange={changeValue} />
+      <SignedInputGuard
+        isActive={isGuarded}
+        field={field}
+        value={value}
+        onPress={() => onSignedEdit(field, {})}
+      >
+        <DraftInput {...{ draft, template, field, value, error }} onChange={changeValue} />
+      </SignedInputGuard>
       {lastAnswer && (
         <LastAnswer answer={lastAnswer} isFieldEmpty={!isAnswered(value)} onCopy={changeValue} />
       )}
       <FlagNote field={field} value={value} />
-      {isCovered && (
-        <Touchable
-          aria-label="Change this signed answer"
-          style={StyleSheet.absoluteFill}
-          onPress={() => onSignedEdit(field, {})}
-        />
-      )}
     </View>
   );
 });

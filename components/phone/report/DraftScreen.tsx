@@ -15,6 +15,7 @@ import { DraftFields } from './DraftFields';
 import { DraftHeading, type DraftProps } from './draftParts';
 import { buildSubmitPrompt, SIGNED_EDIT_PROMPT } from './draftPrompts';
 import { KeptDraftBanner } from './KeptDraftBanner';
+import { OtherTemplateBanner } from './OtherTemplateBanner';
 import { useFieldScrolling } from './useFieldScrolling';
 
 export function DraftScreen({ draft, template }: DraftProps) {
@@ -87,6 +88,7 @@ export function DraftScreen({ draft, template }: DraftProps) {
         <View ref={contentRef} collapsable={false} style={styles.content}>
           <DraftHeading draft={draft} template={template} />
           <KeptDraftBanner appointmentId={draft.appointmentId} />
+          <OtherTemplateBanner draft={draft} template={template} />
           {draft.problem && (
             <Banner tone="danger" title="Not sent.">
               {draft.problem.message}

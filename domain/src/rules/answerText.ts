@@ -22,15 +22,17 @@ export function formatFixedAnswer(answer: FixedAnswer): string {
   return answer ? 'Yes' : 'No';
 }
 
-/** "Burner seal · Quantity: 2". Leading text names the row, so it needs no label. */
+/** "Quantity: 2". Text in the first column names the row, so it needs no label. */
+export function labelCell(columns: TemplateField[], column: TemplateField, text: string): string {
+  return column === columns[0] && column.kind === 'text' ? text : `${column.label}: ${text}`;
+}
+
+/** "Burner seal · Quantity: 2". */
 export function formatRow(table: TemplateField, row: TableRow, formatter: Formatter): string {
   const { columns = [] } = table;
-  const cellTexts = readAnswers(columns, row).map((cell) => {
-    const text = formatAnswer(cell, formatter);
-    const namesRow = cell.field === columns[0] && cell.kind === 'text';
-    return namesRow ? text : `${cell.field.label}: ${text}`;
-  });
-  return cellTexts.join(' · ');
+  return readAnswers(columns, row)
+    .map((cell) => labelCell(columns, cell.field, formatAnswer(cell, formatter)))
+    .join(' · ');
 }
 
 export function formatAnswer({ kind, value, field }: Answer, formatter: Formatter): string {

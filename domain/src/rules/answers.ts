@@ -116,6 +116,10 @@ export function readAnswers(fields: readonly TemplateField[], values: ReportValu
   return fields.flatMap((field) => readAnswer(field, values[field.key]) ?? []);
 }
 
+export function hasSignature(fields: readonly TemplateField[], values: ReportValues): boolean {
+  return listAnswers(fields, values).some(({ kind }) => kind === 'signature');
+}
+
 export function listUnansweredFields(
   fields: readonly TemplateField[],
   values: ReportValues,

@@ -1,14 +1,15 @@
 import { union } from 'es-toolkit/array/union';
+import { zip } from 'es-toolkit/array/zip';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { createApiError, createInputError } from '../errors';
 import type { Formatter } from '../format';
-import { listAnswers } from './answers';
-import { formatValue } from './answerText';
+import { listAnswers, readRows } from './answers';
+import { formatRow, formatValue } from './answerText';
 import { assertValidValues } from './reportSubmission';
 import { headingSchema, type Heading } from '../schemas/heading';
-import type { ReportValues } from '../schemas/report';
+import type { ReportValue, ReportValues } from '../schemas/report';
 import type { Correction, ReportDetails } from '../schemas/reportDetails';
 import type { TemplateField } from '../schemas/template';
 
@@ -103,6 +104,35 @@ export function describeCorrectedText({ label, before, after }: CorrectedText): 
   return `${label}: ${before || '(empty)'} → ${after || '(empty)'}`;
 }
 
+function listCorrectedRows(label: string, rowsBefore: string[], rowsAfter: string[]) {
+  const [remainingBefore, remainingAfter] = [[...rowsBefore], [...rowsAfter]];
+  // Equal last rows are dropped, so that a removed row does not count as a change to all below it.
+  while (remainingBefore.length > 0 && remainingBefore.at(-1) === remainingAfter.at(-1)) {
+    remainingBefore.pop();
+    remainingAfter.pop();
+  }
+  return zip(remainingBefore, remainingAfter).flatMap(([before = '', after = ''], index) =>
+    before === after ? [] : { label: `${label}, row ${index + 1}`, before, after },
+  );
+}
+
+/** One text for an answer, or one for each changed row of a table. */
+function listCorrectedTexts(
+  field: TemplateField,
+  before: ReportValue | undefined,
+  after: ReportValue | undefined,
+  formatter: Formatter,
+): CorrectedText[] {
+  const { kind, label } = field;
+  const formatRows = (value?: ReportValue) =>
+    readRows(value).map((row) => formatRow(field, row, formatter));
+  const formatText = (value?: ReportValue) => formatValue(field, value, formatter);
+
+  return kind === 'table'
+    ? listCorrectedRows(label, formatRows(before), formatRows(after))
+    : [{ label, before: formatText(before), after: formatText(after) }];
+}
+
 /** Each correction, oldest first, with the texts that it changed. */
 export function describeCorrections(
   fields: readonly TemplateField[],
@@ -120,11 +150,9 @@ export function describeCorrections(
     }));
     const answerTexts = fields
       .filter(({ key }) => key in correction.values)
-      .map((field) => ({
-        label: field.label,
-        before: formatValue(field, values[field.key], formatter),
-        after: formatValue(field, correction.values[field.key], formatter),
-      }));
+      .flatMap((field) =>
+        listCorrectedTexts(field, values[field.key], correction.values[field.key], formatter),
+      );
     heading = { ...heading, ...correction.heading };
     values = { ...values, ...correction.values };
     return { ...correction, texts: [...headingTexts, ...answerTexts] };

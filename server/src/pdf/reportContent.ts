@@ -1,5 +1,5 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import { listAnswers } from '@crewdocket/domain/rules/answers';
+import { hasSignature } from '@crewdocket/domain/rules/answers';
 import { describeFlag } from '@crewdocket/domain/rules/answerText';
 import {
   describeCorrectedText,
@@ -21,10 +21,6 @@ interface Source {
   fields: TemplateField[];
   photos: Map<string, PrintablePhoto>;
   formatter: Formatter;
-}
-
-function wasSigned({ report, fields }: Source): boolean {
-  return listAnswers(fields, report.values).some(({ kind }) => kind === 'signature');
 }
 
 function listFacts({ report, formatter }: Source): Fact[] {
@@ -59,7 +55,7 @@ function listNotices(source: Source): Notice[] {
     notices.push({ type: 'flag', text: describeFlag(flag, formatter) });
   }
   if (report.corrections.length > 0) {
-    const text = wasSigned(source)
+    const text = hasSignature(fields, report.values)
       ? PDF_LABELS.signedCorrectionsNotice
       : PDF_LABELS.unsignedCorrectionsNotice;
     notices.push({ type: 'correction', text });
@@ -78,7 +74,7 @@ function buildCorrectionBlocks(source: Source): PdfBlock[] {
       ];
     },
   );
-  const text = wasSigned(source)
+  const text = hasSignature(fields, report.values)
     ? PDF_LABELS.signedCorrectionsHeading
     : PDF_LABELS.unsignedCorrectionsHeading;
   return blocks.length === 0 ? [] : [{ type: 'heading', text }, ...blocks];

@@ -12,6 +12,8 @@ export const media = {};
 export function resetMedia() {
   Object.assign(media, {
     isPermissionGranted: true,
+    /** A picture is taken once this resolves. */
+    exposure: Promise.resolve(),
     /** What the user selects in the picker. */
     selectedImages: [{ format: 'jpeg', width: 800, height: 600 }],
     isKilledBehindPicker: false,
@@ -71,6 +73,10 @@ function CameraView({ ref, onCameraReady }) {
     async takePictureAsync() {
       if (!isReady) {
         throw new Error('Camera is not ready yet');
+      }
+      await media.exposure;
+      if (ref.current === null) {
+        throw new Error('Camera unmounted during taking photo process');
       }
       const image = { format: 'jpeg', width: 4000, height: 3000, scene: randomUUID() };
       return { uri: writeCachedImage('Camera', image) };

@@ -46,7 +46,15 @@ export function CameraModal({ title, photoCount, onCapture, onClose }: CameraMod
             label={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
-          <Button small label="Done" icon="check" variant="light" onPress={onClose} />
+          {/* Unmounting the camera would discard the picture that it is taking. */}
+          <Button
+            small
+            label="Done"
+            icon="check"
+            variant="light"
+            loading={status === 'capturing'}
+            onPress={onClose}
+          />
         </>
       }
       onRequestClose={onClose}

@@ -1,6 +1,6 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { isAnswered, isBlankRow, readRows } from '@crewdocket/domain/rules/answers';
-import { formatValue } from '@crewdocket/domain/rules/answerText';
+import { formatValue, labelCell } from '@crewdocket/domain/rules/answerText';
 import type { TableRow } from '@crewdocket/domain/schemas/report';
 import type { TableColumn } from '@crewdocket/domain/schemas/templateField';
 import { memo, useState } from 'react';
@@ -32,7 +32,7 @@ const RowButton = memo(function RowButton({ columns, row, index, onOpen }: RowBu
     .map((column) => {
       // A draft's number is still the text that was typed.
       const text = formatValue(column, row[column.key], formatter) || String(row[column.key]);
-      return column === columns[0] && column.kind === 'text' ? text : `${column.label}: ${text}`;
+      return labelCell(columns, column, text);
     });
 
   return (

@@ -57,9 +57,16 @@ function groupBands(bands: Band[]): Band[][] {
   return groups;
 }
 
+/** Moving a tall group would leave much of a page empty, which only a lead-in is worth. */
+function isTooTallToMove(group: Band[], pageHeight: number): boolean {
+  const hasLeadIn = group.some(({ leadInHeight }) => leadInHeight !== undefined);
+  const maxHeight = hasLeadIn ? pageHeight - measureBands(group[0]?.header ?? []) : pageHeight / 2;
+  return measureBands(group) > maxHeight;
+}
+
 function fillPages(bands: Band[], pageHeight: number): Band[][] {
   const groups = groupBands(bands).flatMap((group) =>
-    measureBands(group) > pageHeight / 2 ? group.map((band) => [band]) : [group],
+    isTooTallToMove(group, pageHeight) ? group.map((band) => [band]) : [group],
   );
   let page: Band[] = [];
   const pages = [page];
