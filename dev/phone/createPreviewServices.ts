@@ -12,6 +12,7 @@ import { createSignalRHub } from '@/services/implementations/signalRHub';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 import type { Installation, Network } from '@/services/phone/system';
 
+import { browserAttachmentFiles } from './browserAttachmentFiles';
 import { browserCamera } from './browserCamera';
 import { browserPhotoFiles } from './browserPhotoFiles';
 import { addHubPushChannel } from './hubPushChannel';
@@ -49,6 +50,7 @@ export function createPreviewServices(serverUrl: string): PhoneServices {
     storage: AsyncStorage,
     secureStorage: AsyncStorage,
     photoFiles: browserPhotoFiles,
+    attachmentFiles: browserAttachmentFiles,
     installation: previewInstallation,
     clock: systemClock,
     network: browserNetwork,

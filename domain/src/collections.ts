@@ -5,6 +5,7 @@ import { isWorkNeededIn } from './rules/workStatus';
 import { activitySchema } from './schemas/activity';
 import { syncedAlertSchema } from './schemas/alert';
 import { appointmentSchema } from './schemas/appointment';
+import { syncedAttachmentSchema } from './schemas/attachment';
 import type { RecordType } from './schemas/change';
 import { clockFactSchema } from './schemas/clockFact';
 import { earlierReportSchema } from './schemas/earlierReport';
@@ -14,6 +15,7 @@ import { reportSummarySchema } from './schemas/report';
 import { accountSchema } from './schemas/session';
 import { syncedTemplateSchema } from './schemas/template';
 import { timeOffSchema } from './schemas/timeOff';
+import { syncedReturnVisitSchema } from './schemas/workRequest';
 
 export interface Collection<Item extends { id: string }> {
   schema: z.ZodType<Item>;
@@ -54,6 +56,13 @@ const DEFINITIONS = {
     sliceCount: 64,
     isNeededIn: isWorkNeededIn,
   }),
+  /** Without their content, which the phone's attachment cache holds. */
+  attachments: defineCollection({
+    schema: syncedAttachmentSchema,
+    dependsOn: ['appointment', 'attachment', 'client', 'project'],
+    sliceCount: 8,
+    isNeededIn: () => true,
+  }),
   clockFacts: defineCollection({
     schema: clockFactSchema,
     dependsOn: ['appointment', 'time_entry'],
@@ -73,6 +82,12 @@ const DEFINITIONS = {
     isNeededIn: ({ neededAt }, range) => neededAt < range.to,
   }),
   reports: defineCollection({ schema: reportSummarySchema, dependsOn: ['report'], sliceCount: 1 }),
+  returnVisits: defineCollection({
+    schema: syncedReturnVisitSchema,
+    dependsOn: ['appointment', 'user', 'work_request'],
+    sliceCount: 4,
+    isNeededIn: () => true,
+  }),
   templates: defineCollection({
     schema: syncedTemplateSchema,
     // Work can name an archived template, which a phone holds only then.

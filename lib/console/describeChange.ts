@@ -8,6 +8,7 @@ import { upperFirst } from 'es-toolkit/string/upperFirst';
 import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
 
 const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
+  booked: 'Booked',
   clock_started: 'Clock started',
   clock_stopped: 'Clock stopped',
   confirmed: 'Confirmed',
@@ -21,10 +22,12 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   join_code_regenerated: 'Join code regenerated',
   mailed: 'Sent by e-mail',
   merged: 'Merged with a duplicate',
+  note_added: 'Note added from a phone',
   password_changed: 'Password changed',
   phone_times_used: 'Returned to the phone’s times',
   photo_received: 'Photo received',
   photos_lost: 'Photos left out',
+  postponed: 'Moved to To schedule',
   replaced: 'Approved as a replacement',
   reviewed: 'Checked by the office',
   uninvoiced: 'Marked as not invoiced',
@@ -62,6 +65,8 @@ const FIELD_LABELS: Record<string, string> = {
   clientName: 'client',
   displayName: 'name',
   dueAt: 'due date',
+  dueDate: 'date to do it by',
+  durationMinutes: 'length in minutes',
   email: 'e-mail address',
   endsAt: 'time',
   lat: 'coordinates',
@@ -129,6 +134,9 @@ export function describeChange(
   const { fields = [], status, licenceExpiresAt, version } = details;
   if (licenceExpiresAt !== undefined) {
     return `Licence paid until ${formatInstant(licenceExpiresAt, 'date')}`;
+  }
+  if (details.fileName !== undefined) {
+    return `${action === 'attachment_added' ? 'Added' : 'Removed'} the file ${details.fileName}`;
   }
   if (version !== undefined) {
     return `Saved version ${version}`;

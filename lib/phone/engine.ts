@@ -5,6 +5,7 @@ import type { Api } from '@/lib/sessionApi';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { createReminderReconciler } from './alerts/reminders';
+import { createAttachmentCache, type AttachmentCache } from './attachments/attachmentCache';
 import { applyAdjustments, readClockState } from './clock/clockState';
 import type { EngineContext, EngineState } from './engineContext';
 import { createErrorLogger } from './errorLog';
@@ -28,16 +29,22 @@ const RETAINED_REPORT_COUNT = 30;
 export interface Engine extends EngineContext {
   sync: ReturnType<typeof createSynchronizer>;
   reconcileReminders: ReturnType<typeof createReminderReconciler>;
+  attachmentCache: AttachmentCache;
   /** After it resolves, the engine changes neither storage nor notifications. */
   close: () => Promise<void>;
 }
 
-async function readState(storage: UserStorage, appVersion: string): Promise<EngineState> {
-  const [records, cache, replica, clock] = await Promise.all([
+async function readState(
+  storage: UserStorage,
+  { appVersion, attachmentFiles }: PhoneServices,
+  userId: string,
+): Promise<EngineState> {
+  const [records, cache, replica, clock, attachmentSizes] = await Promise.all([
     readRecords(storage),
     readCache(storage),
     readReplica(storage, appVersion),
     readClockState(storage),
+    attachmentFiles.listFileSizes(userId),
   ]);
   const sequences = [...records.reports, ...records.actions].map(({ sequence }) => sequence);
   return {
@@ -52,6 +59,8 @@ async function readState(storage: UserStorage, appVersion: string): Promise<Engi
     syncError: undefined,
     sendErrors: {},
     waitingUploadCount: 0,
+    attachmentSizes,
+    downloadingAttachmentIds: [],
     isLive: false,
     bannerAlertIds: [],
     lostPick: null,
@@ -72,7 +81,7 @@ export async function openEngine(
   );
   const storage = createUserStorage(services, userId);
   await migrateAgendaCopy(storage, services).catch(createErrorLogger(services, 'Migrate storage'));
-  const initialState = await readState(storage, services.appVersion);
+  const initialState = await readState(storage, services, userId);
   const store = createStore(() => initialState);
   const getTime = () => addMilliseconds(services.clock.getTime(), store.getState().clock.offsetMs);
   const engineServices = { ...services, clock: { ...services.clock, getTime } };
@@ -103,8 +112,9 @@ export async function openEngine(
 
   startSaveRetries(context);
   const reconcileReminders = createReminderReconciler(context);
-  const sync = createSynchronizer(context, reconcileReminders);
-  return { ...context, sync, reconcileReminders, close };
+  const attachmentCache = createAttachmentCache(context);
+  const sync = createSynchronizer(context, reconcileReminders, attachmentCache);
+  return { ...context, sync, reconcileReminders, attachmentCache, close };
 }
 
 export async function updateSettings(engine: Engine, changes: Partial<Settings>): Promise<void> {

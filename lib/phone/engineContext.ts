@@ -30,6 +30,9 @@ export interface EngineState extends Cache, StoredRecords {
   sendErrors: Record<string, unknown>;
   /** The photos that wait for their turn, and so need the app to stay open. */
   waitingUploadCount: number;
+  /** How many bytes of each attachment are on the phone, by id. */
+  attachmentSizes: Record<string, number>;
+  downloadingAttachmentIds: string[];
   /** Whether the hub is connected. */
   isLive: boolean;
   /** Alerts announced in the foreground and not yet dismissed. */
@@ -53,7 +56,7 @@ export interface EngineContext {
   replicaWriter: ReplicaWriter;
   /** Aborted when the session ends. */
   closeSignal: AbortSignal;
-  /** Serializes the read-modify-write cycles on reports and outbox actions. */
+  /** Serializes the read-modify-write cycles on reports, outbox actions and attachments. */
   enqueueRecordTask: TaskQueue;
   /** Serializes changes to notifications, and skips them once the engine is closed. */
   enqueueNotificationTask: (task: () => Promise<void>) => Promise<void>;

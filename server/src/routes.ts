@@ -3,6 +3,7 @@ import { registerActivityRoutes } from './activities/routes';
 import { registerAgendaRoutes } from './agenda/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAppointmentRoutes } from './appointments/routes';
+import { registerAttachmentRoutes } from './attachments/routes';
 import { registerAuthRoutes } from './auth/routes';
 import { registerAvailabilityRoutes } from './availability/routes';
 import { registerBulkRoutes } from './bulk/routes';
@@ -31,6 +32,7 @@ import { registerSyncRoutes } from './sync/routes';
 import { registerTemplateRoutes } from './templates/routes';
 import { registerTimeOffRoutes } from './timeOff/routes';
 import { registerUserRoutes } from './users/routes';
+import { registerWorkRequestRoutes } from './workRequests/routes';
 
 type RouteRegistrar = (router: Router, dependencies: Dependencies) => void;
 
@@ -40,6 +42,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerAgendaRoutes,
   registerAlertRoutes,
   registerAppointmentRoutes,
+  registerAttachmentRoutes,
   registerAuthRoutes,
   registerAvailabilityRoutes,
   registerBulkRoutes,
@@ -66,6 +69,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerTemplateRoutes,
   registerTimeOffRoutes,
   registerUserRoutes,
+  registerWorkRequestRoutes,
 ];
 
 export function registerRoutes(router: Router, dependencies: Dependencies): void {

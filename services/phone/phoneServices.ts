@@ -1,6 +1,7 @@
 import type { Backend } from '../backend';
 import type { Hub } from '../hub';
 import type { KeyValueStore } from '../keyValueStore';
+import type { AttachmentFiles } from './attachmentFiles';
 import type { ExternalApps } from './externalApps';
 import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photoFiles';
@@ -31,6 +32,7 @@ export interface PhoneServices {
   secureStorage: SecureStorage;
   photoFiles: PhotoFiles;
 
+  attachmentFiles: AttachmentFiles;
   installation: Installation;
   clock: Clock;
   network: Network;

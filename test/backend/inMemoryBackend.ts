@@ -5,6 +5,7 @@ import { assertEndpointAccess } from '@crewdocket/domain/rules/endpointAccess';
 import { parseInput } from '@crewdocket/domain/validation';
 
 import { ACCOUNT_ROUTES } from './accountRoutes';
+import { ATTACHMENT_ROUTES } from './attachmentRoutes';
 import { createManagerActions } from './managerActions';
 import { PHONE_APPOINTMENT_ROUTES } from './phoneAppointmentRoutes';
 import { REPORT_ROUTES } from './reportRoutes';
@@ -20,6 +21,7 @@ const ROUTES = [
   ...WORK_ROUTES,
   ...PHONE_APPOINTMENT_ROUTES,
   ...REPORT_ROUTES,
+  ...ATTACHMENT_ROUTES,
   ...SYNC_ROUTES,
 ].map((route) => {
   const pathPattern = route.endpoint.path.replace(/:(\w+)/g, '(?<$1>[^/]+)');
@@ -61,6 +63,9 @@ async function runRoute(state, { endpoint, pattern, handle }, url: URL, init) {
     body: endpoint.body && parseInput(endpoint.body, JSON.parse(init.body)),
     file: endpoint.upload && init.body.get('file'),
   });
+  if (endpoint.download) {
+    return new Response(result, { headers: { 'content-type': endpoint.download.contentType } });
+  }
   // Parsing removes the fields that only the state holds, such as passwords.
   return endpoint.response
     ? Response.json(endpoint.response.parse(result))

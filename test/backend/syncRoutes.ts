@@ -10,6 +10,7 @@ import {
 import { DEFAULT_PAGE_ROW_COUNT } from '@crewdocket/domain/schemas/query';
 import { chunk, mapValues, omit, pick, pickBy, union, uniqBy } from 'es-toolkit';
 
+import { listOwnAttachments } from './attachmentRoutes';
 import { listOwnFacts } from './hoursRoutes';
 import { listOwnReports } from './reportRoutes';
 import { getAgenda, listOwnAlerts } from './workRoutes';
@@ -34,11 +35,16 @@ const COLLECTION_QUERIES = {
   activities: (request) => getSyncedAgenda(request).activities,
   alerts: listSyncedAlerts,
   appointments: (request) => getSyncedAgenda(request).appointments,
+  attachments: listOwnAttachments,
   clockFacts: listOwnFacts,
   deletedAppointments: (request) =>
     getSyncedAgenda(request).deletedAppointmentIds.map((id) => ({ id })),
   earlierReports: ({ state }) => state.earlierReports,
   reports: (request) => listOwnReports(request).slice(-DEFAULT_PAGE_ROW_COUNT),
+  returnVisits: (request) =>
+    getSyncedAgenda(request).appointments.flatMap(({ id, returnVisit }) =>
+      returnVisit ? { id, ...returnVisit } : [],
+    ),
   templates: ({ state }) =>
     uniqBy(state.templates.toReversed(), ({ namedTemplateId }) => namedTemplateId),
   timeOff: ({ state, user }) =>

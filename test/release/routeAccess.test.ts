@@ -42,6 +42,7 @@ const GATED_PHONE_ROUTES = [
   'appointments.markSeen',
   'appointments.startClock',
   'appointments.stopClock',
+  'attachments.getContent',
   'hours.recordTap',
   'hub.negotiate',
   'phoneAppointments.create',

@@ -5,13 +5,12 @@ import { listFlags } from '@crewdocket/domain/rules/flags';
 import type { EarlierReport } from '@crewdocket/domain/schemas/earlierReport';
 import { useRouter } from 'expo-router';
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { CardRow } from '@/components/phone/CardRow';
 import { AppText } from '@/components/ui/AppText';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Divider } from '@/components/ui/Layout';
-import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEarlierReports } from '@/hooks/phone/reports';
 
@@ -30,7 +29,7 @@ function EarlierReportRow({ report }: { report: EarlierReport }) {
   const { isFlagged, text } = getExcerpt(report, formatter);
 
   return (
-    <Touchable style={styles.row} onPress={() => router.navigate(`/earlier-reports/${report.id}`)}>
+    <CardRow onPress={() => router.navigate(`/earlier-reports/${report.id}`)}>
       <Icon
         name={isFlagged ? 'flag' : 'file-text'}
         size={18}
@@ -45,7 +44,7 @@ function EarlierReportRow({ report }: { report: EarlierReport }) {
         </AppText>
       </Column>
       <Icon name="chevron-right" />
-    </Touchable>
+    </CardRow>
   );
 }
 
@@ -69,13 +68,3 @@ export function EarlierReports({ appointmentId }: { appointmentId: string }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
-});

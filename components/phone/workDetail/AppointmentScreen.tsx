@@ -8,11 +8,13 @@ import { useAppointment, useMarkSeen } from '@/hooks/phone/agenda';
 import { formatDestination } from '@/lib/phone/agenda/externalLinks';
 
 import { AppointmentActions } from './AppointmentActions';
+import { AppointmentAttachments } from './AppointmentAttachments';
 import { AppointmentReports } from './AppointmentReports';
 import { ClockCard } from './ClockCard';
 import { ContactActions } from './ContactActions';
 import { TextSection, WorkSummary } from './detailParts';
 import { MissingItemPage } from './MissingItemPage';
+import { ReturnVisitCard } from './ReturnVisitCard';
 
 export function AppointmentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -39,8 +41,10 @@ export function AppointmentScreen() {
         <ClockCard appointment={appointment} />
       </WorkSummary>
       <ContactActions appointment={appointment} />
+      <ReturnVisitCard appointmentId={id} />
       <TextSection title="Access notes" text={appointment.accessNotes} />
       <TextSection title="Notes" text={appointment.notes} />
+      <AppointmentAttachments appointmentId={id} />
       <AppointmentReports appointmentId={id} />
       <EarlierReports appointmentId={id} />
     </PhonePage>

@@ -3,6 +3,7 @@ import { activitiesApi } from './activities';
 import { agendaApi } from './agenda';
 import { alertsApi } from './alerts';
 import { appointmentsApi } from './appointments';
+import { attachmentsApi } from './attachments';
 import { authApi } from './auth';
 import { clientsApi } from './clients';
 import { companyApi } from './company';
@@ -27,6 +28,7 @@ import { syncApi } from './sync';
 import { templatesApi } from './templates';
 import { timeOffApi } from './timeOff';
 import { usersApi } from './users';
+import { workRequestsApi } from './workRequests';
 
 /** The route table, by subject. The server refuses to start with an API route that is not here. */
 export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
@@ -35,6 +37,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   agenda: agendaApi,
   alerts: alertsApi,
   appointments: appointmentsApi,
+  attachments: attachmentsApi,
   auth: authApi,
   clients: clientsApi,
   company: companyApi,
@@ -58,6 +61,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   templates: templatesApi,
   timeOff: timeOffApi,
   users: usersApi,
+  workRequests: workRequestsApi,
 };
 
 export const ALL_ENDPOINTS = Object.values(API_CONTRACT).flatMap((group) => Object.values(group));

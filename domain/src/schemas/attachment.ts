@@ -1,6 +1,7 @@
 // A document or picture that the office attaches to work. Users see these as "Files".
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
 import { createRequiredNameSchema, idSchema, instantSchema, storedIdSchema } from './primitives';
 
 export const ATTACHMENT_CONTENT_TYPES = [
@@ -45,3 +46,15 @@ export const attachmentUploadSchema = attachmentOwnerSchema.extend({
   name: createRequiredNameSchema('Enter a file name'),
 });
 export type AttachmentUpload = z.infer<typeof attachmentUploadSchema>;
+
+const byteCountSchema = z.coerce
+  .number<number>(`Use a number of bytes up to ${LIMITS.attachmentBytes}`)
+  .int()
+  .max(LIMITS.attachmentBytes);
+
+/** A slice that reaches past the end of the content ends there. */
+export const attachmentSliceSchema = z.object({
+  offset: byteCountSchema.min(0).default(0),
+  length: byteCountSchema.min(1).default(LIMITS.attachmentBytes),
+});
+export type AttachmentSlice = z.infer<typeof attachmentSliceSchema>;

@@ -24,7 +24,8 @@ const appointmentChangeSchema = itemChangeSchema.extend({
   expectedHasReport: z.boolean().optional(),
   startsAt: instantInputSchema.optional(),
   endsAt: instantInputSchema.optional(),
-  status: statusSchema.optional(),
+  /** `postponed` cancels an unstarted appointment, and opens a request that books it again. */
+  status: z.enum([...statusSchema.options, 'postponed']).optional(),
 });
 export type AppointmentChange = z.infer<typeof appointmentChangeSchema>;
 

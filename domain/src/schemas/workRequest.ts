@@ -3,7 +3,7 @@ import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { appointmentInputSchema, appointmentSchema } from './appointment';
+import { appointmentInputSchema, appointmentSchema, VISIT_OUTCOMES } from './appointment';
 import {
   calendarDateSchema,
   idSchema,
@@ -14,13 +14,9 @@ import {
 
 export const WORK_REQUEST_STATUSES = ['open', 'booked', 'deleted'] as const;
 
-/** The reasons that a phone can give at the end of an appointment. */
-export const FOLLOW_UP_REASONS = ['return_visit', 'no_access'] as const;
-export type FollowUpReason = (typeof FOLLOW_UP_REASONS)[number];
-
 export const WORK_REQUEST_REASONS = [
   'new',
-  ...FOLLOW_UP_REASONS,
+  ...VISIT_OUTCOMES,
   'waiting_for_parts',
   'postponed',
 ] as const;
@@ -46,7 +42,7 @@ export const WORK_DETAIL_NAMES = Object.keys(DETAIL_MASK) as (keyof typeof DETAI
 export const followUpNoteSchema = z.object({
   id: storedIdSchema,
   authorName: z.string(),
-  reason: z.enum(FOLLOW_UP_REASONS),
+  reason: z.enum(VISIT_OUTCOMES),
   text: z.string(),
   createdAt: instantSchema,
 });
@@ -111,3 +107,10 @@ export const workRequestBookingSchema = z
   .partial({ title: true })
   .extend({ revision: revisionSchema });
 export type WorkRequestBooking = z.infer<typeof workRequestBookingSchema>;
+
+/** What a phone learns of the request behind a return visit. `id` is that of the return visit. */
+export const syncedReturnVisitSchema = workRequestSchema.pick({
+  id: true,
+  sourceAppointment: true,
+  followUpNotes: true,
+});

@@ -5,6 +5,7 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { getRecordKey, isRecordKey, readRecords } from './recordStorage';
 import { createUserStorage } from './userStorage';
+import { deleteAttachmentFiles } from '../attachments/storedFiles';
 import { findReferencedPhotos } from '../reports/photoReferences';
 
 async function deleteUnreferencedPhotos(
@@ -57,6 +58,7 @@ export async function clearSyncedData(services: PhoneServices, userId: string): 
   const keys = await storage.listKeys();
   await Promise.all(keys.filter((key) => !isRecordKey(key)).map(storage.removeEntry));
   await pruneRecords(services, userId, 0);
+  await deleteAttachmentFiles(services, userId);
   await services.deleteTemporaryFiles();
 }
 
@@ -65,4 +67,5 @@ export async function eraseUserData(services: PhoneServices, userId: string): Pr
   const keys = await storage.listKeys();
   await Promise.all(keys.map(storage.removeEntry));
   await deleteUnreferencedPhotos(services, userId, new Set());
+  await deleteAttachmentFiles(services, userId);
 }

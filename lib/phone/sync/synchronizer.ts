@@ -4,6 +4,7 @@ import { union } from 'es-toolkit/array/union';
 
 import { ConnectionError } from '@/services/backend';
 
+import type { AttachmentCache } from '../attachments/attachmentCache';
 import { updateCache, type EngineContext } from '../engineContext';
 import { refreshDevice } from './deviceGate';
 import { downloadChanges } from './downloads';
@@ -16,7 +17,7 @@ import { coalesceRuns } from '../taskQueue';
 interface SyncOptions {
   /** The record types that may have changed on the server. Defaults to all. */
   changedTypes?: readonly RecordType[];
-  /** With false, the promise settles while photos are still uploading. */
+  /** With false, the promise settles while photos still upload and attachments download. */
   waitForPhotos?: boolean;
 }
 
@@ -27,10 +28,12 @@ interface SyncOptions {
 export function createSynchronizer(
   context: EngineContext,
   reconcileReminders: () => Promise<void>,
+  attachmentCache: AttachmentCache,
 ) {
   const { store } = context;
   const uploadPhotos = createPhotoUploader(context);
   let photoUpload = Promise.resolve();
+  let attachmentPrefetch = Promise.resolve();
   let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
   async function deliverWork(): Promise<void> {
@@ -70,6 +73,9 @@ export function createSynchronizer(
         await exchangeRecords().catch(recordAccessRefusal);
       }
       store.setState({ connection: 'online', syncError: undefined });
+      await attachmentCache.pruneFiles();
+      // Photos get a weak link first, because they exist only on this phone.
+      attachmentPrefetch = photoUpload.then(attachmentCache.prefetchFiles);
     } catch (error) {
       staleTypes = RECORD_TYPES;
       logError(context.services, 'Sync', error);
@@ -93,7 +99,7 @@ export function createSynchronizer(
       await syncRecords();
     } finally {
       if (waitForPhotos) {
-        await photoUpload;
+        await Promise.all([photoUpload, attachmentPrefetch]);
       }
     }
   };

@@ -1,6 +1,6 @@
 import type { Agenda, CompanySchedule } from '@crewdocket/domain/schemas/agenda';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, isNull, not, sql } from 'drizzle-orm';
 
 import {
   selectActivitiesWithOverdue,
@@ -17,6 +17,7 @@ import { filterByRange } from '../db/filters';
 import { defineJsonLists } from '../db/jsonLists';
 import { activities } from '../db/schema/activities';
 import { appointments, participants } from '../db/schema/appointments';
+import { IS_POSTPONED } from '../workRequests/select';
 
 // Each is a few megabytes with the longest notes and the most assignees.
 const WORK_ITEM_BATCH_SIZE = 100;
@@ -48,7 +49,13 @@ export const readSchedule = defineJsonLists<TimeRange, CompanySchedule>({
   appointments: {
     query: (tx, range) =>
       selectAppointments(tx, APPOINTMENT_SUMMARY_JSON)
-        .where(and(filterByOverlap(appointments, range), isNull(appointments.deletedAt)))
+        .where(
+          and(
+            filterByOverlap(appointments, range),
+            isNull(appointments.deletedAt),
+            not(IS_POSTPONED),
+          ),
+        )
         .orderBy(appointments.startsAt, appointments.id),
     batchSize: SUMMARY_BATCH_SIZE,
   },

@@ -9,6 +9,7 @@ import { omit } from 'es-toolkit';
 
 import { getAppointment, lockAppointment } from './queries';
 import { writeAppointmentDeletions, writeAppointmentEdits } from './write';
+import { deleteEmptySeriesAttachments } from '../attachments/remove';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { recordWorkChanges } from '../work/recordWorkChanges';
@@ -45,4 +46,7 @@ export async function updateAppointment(
 export async function deleteAppointment(context: WriteContext, id: string): Promise<void> {
   const appointment = await lockAppointment(context.tx, id);
   await recordWorkChanges(context, [await writeAppointmentDeletions(context, [appointment])]);
+  if (appointment.seriesId !== null) {
+    await deleteEmptySeriesAttachments(context.tx, appointment.seriesId);
+  }
 }

@@ -22,6 +22,7 @@ import { buildAlerts, buildStatusAlerts } from '../work/alerts';
 import { assertVisibleTo } from '../work/assignees';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
+import { closeRedundantRequests } from '../workRequests/postponement';
 
 /** A colleague's Mark done is news to every assignee, a manager's to those at work on it. */
 function buildCompletionAlerts({ actor }: RequestContext, appointment: Appointment) {
@@ -57,6 +58,7 @@ export async function saveStatus(
   if (resetsSeen) {
     await refreshAssignees(tx, [id]);
   }
+  await closeRedundantRequests(context, [{ before, after: { id, status } }]);
 
   const alerts = status === 'done' ? buildCompletionAlerts(context, before) : statusAlerts;
   // A linked activity displays whether its appointment is cancelled.

@@ -19,6 +19,7 @@ import { handOverSeries } from '../series/handOver';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
 import { assertValidReferences } from '../work/references';
+import { openPostponedRequests } from '../workRequests/postponement';
 
 const STALE_MESSAGE =
   'Nothing was changed, because some of this work has just changed. Check it and try again.';
@@ -51,6 +52,12 @@ export async function applyBulkChange(
   await assertValidReferences(tx, { assigneeIds: uniq([...addedIds, ...successorIds]) });
 
   const changes = await writeAppointmentEdits(context, appointments.edits);
+  await openPostponedRequests(
+    context,
+    appointments.edits.flatMap(({ before, change }) =>
+      change.status === 'postponed' ? before : [],
+    ),
+  );
   for (const { before, after } of activities.edits) {
     changes.push(await writeActivityEdit(context, before, pick(after, ['dueAt', 'assigneeIds'])));
   }

@@ -8,7 +8,7 @@ import { lockActivities } from '../activities/queries';
 import { listAppointmentsByIds, lockAppointmentRows } from '../appointments/queries';
 import type { Transaction } from '../db/database';
 
-const APPOINTMENT_FIELDS = ['startsAt', 'endsAt', 'assigneeIds', 'status'] as const;
+const APPOINTMENT_FIELDS = ['startsAt', 'endsAt', 'assigneeIds'] as const;
 const ACTIVITY_FIELDS = ['dueAt', 'assigneeIds'] as const;
 
 interface Edit<Item, Change> {
@@ -35,13 +35,21 @@ function resolveEdits<Item extends { id: string }, Change extends { id: string }
   return { edits, staleCount: deletedCount + effectiveEdits.length - edits.length };
 }
 
+function getNewStatus({ status }: AppointmentChange) {
+  return status === 'postponed' ? 'cancelled' : status;
+}
+
 export async function lockAppointmentEdits(tx: Transaction, changes: AppointmentChange[] = []) {
   const ids = changes.map(({ id }) => id);
   await lockAppointmentRows(tx, ids);
   return resolveEdits(
     changes,
     await listAppointmentsByIds(tx, ids),
-    (item, change) => ({ ...item, ...pick(change, APPOINTMENT_FIELDS) }),
+    (item, change) => ({
+      ...item,
+      ...pick(change, APPOINTMENT_FIELDS),
+      status: getNewStatus(change) ?? item.status,
+    }),
     (item, { revision, expectedStatus, expectedHasReport = item.hasReport }) =>
       item.revision === revision &&
       item.status === expectedStatus &&
@@ -70,7 +78,7 @@ export function reverseAppointmentEdit(
     ...pick(before, ['id', 'startsAt', 'endsAt', 'assigneeIds']),
     status: change.expectedStatus,
     revision: before.revision + (isStatusOnly ? 0 : 1),
-    expectedStatus: change.status ?? change.expectedStatus,
+    expectedStatus: getNewStatus(change) ?? change.expectedStatus,
     expectedHasReport: before.hasReport,
   };
 }

@@ -1,9 +1,13 @@
 import type { FastifyReply } from 'fastify';
 
-/** `fileName` may hold any letters, digits, hyphens and dots (RFC 6266). */
-export function setAttachmentName(reply: FastifyReply, fileName: string): void {
-  reply.header(
-    'content-disposition',
-    `attachment; filename*=UTF-8''${encodeURIComponent(fileName)}`,
+/** RFC 8187 reserves four characters that `encodeURIComponent` leaves as they are. */
+function encodeFileName(fileName: string): string {
+  return encodeURIComponent(fileName).replaceAll(
+    /['()*]/g,
+    (character) => `%${character.charCodeAt(0).toString(16)}`,
   );
+}
+
+export function setAttachmentName(reply: FastifyReply, fileName: string): void {
+  reply.header('content-disposition', `attachment; filename*=UTF-8''${encodeFileName(fileName)}`);
 }

@@ -7,6 +7,7 @@ import { filterFollowing, listAppointmentStarts, lockSeries, requireSeriesId } f
 import { selectOccurrenceRows } from './storage';
 import { listAppointmentsByIds, lockAppointment } from '../appointments/queries';
 import { writeAppointmentDeletions, writeAppointmentEdits } from '../appointments/write';
+import { deleteEmptySeriesAttachments } from '../attachments/remove';
 import type { WriteContext } from '../context';
 import { filterByIds } from '../db/filters';
 import { occurrences, series } from '../db/schema/series';
@@ -32,7 +33,11 @@ async function endSeries(context: WriteContext, id: string) {
   const starts = await listAppointmentStarts(tx, seriesId);
   const ids = starts.filter(({ startsAt }) => startsAt >= anchor.startsAt).map((each) => each.id);
   const following = await listAppointmentsByIds(tx, ids);
-  return { isFollowing, alterable: following.filter((each) => !isStartedOrReported(each)) };
+  return {
+    seriesId,
+    isFollowing,
+    alterable: following.filter((each) => !isStartedOrReported(each)),
+  };
 }
 
 /** Returns the number of appointments cancelled. */
@@ -47,8 +52,9 @@ export async function cancelFollowing(context: WriteContext, id: string): Promis
 
 /** Returns the number of appointments deleted. */
 export async function deleteFollowing(context: WriteContext, id: string): Promise<number> {
-  const { isFollowing, alterable } = await endSeries(context, id);
+  const { seriesId, isFollowing, alterable } = await endSeries(context, id);
   await recordWorkChanges(context, [await writeAppointmentDeletions(context, alterable)]);
+  await deleteEmptySeriesAttachments(context.tx, seriesId);
   // The series is now shorter, so a later end may book these dates again.
   await context.tx.delete(occurrences).where(and(isFollowing, isNull(occurrences.appointmentId)));
   return alterable.length;

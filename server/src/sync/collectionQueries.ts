@@ -9,6 +9,7 @@ import {
   type AgendaScope,
 } from '../agenda/queries';
 import { selectSyncedAlerts } from '../alerts/queries';
+import { selectSyncedAttachments } from '../attachments/queries';
 import { selectSyncedAccount } from '../auth/syncedAccount';
 import type { RecordQuery } from '../db/recordQuery';
 import { participants } from '../db/schema/appointments';
@@ -17,6 +18,7 @@ import { selectEarlierReports } from '../reports/earlierReports';
 import { selectSyncedReports } from '../reports/queries';
 import { selectSyncedTemplates } from '../templates/syncedTemplates';
 import { selectSyncedTimeOff } from '../timeOff/queries';
+import { selectSyncedReturnVisits } from '../workRequests/queries';
 
 const DELETION_JSON = sql<{ id: string }>`json_build_object('id', ${participants.appointmentId})`;
 
@@ -27,10 +29,12 @@ export const COLLECTION_QUERIES: {
   activities: selectActivitiesWithOverdue,
   alerts: selectSyncedAlerts,
   appointments: selectAppointmentsWithOverdue,
+  attachments: selectSyncedAttachments,
   clockFacts: selectClockFacts,
   deletedAppointments: (tx, scope) => selectDeletedAppointments(tx, scope, DELETION_JSON),
   earlierReports: selectEarlierReports,
   reports: selectSyncedReports,
+  returnVisits: selectSyncedReturnVisits,
   templates: selectSyncedTemplates,
   timeOff: selectSyncedTimeOff,
 };

@@ -1,8 +1,9 @@
+import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
-import type { FollowUpReason } from '@crewdocket/domain/schemas/workRequest';
-import { and, eq, isNull, ne } from 'drizzle-orm';
+import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
 
 import { copyWorkDetails } from './details';
+import { IS_OPEN_REQUEST } from './select';
 import { APPOINTMENT_ASSIGNEE_IDS, selectAppointments } from '../appointments/select';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
@@ -13,7 +14,7 @@ import { followUpNotes, workRequests } from '../db/schema/workRequests';
 import { getPerformedAt } from '../work/queuedActions';
 
 export interface FollowUp extends QueuedAction {
-  reason: FollowUpReason;
+  reason: VisitOutcome;
   note: string;
 }
 
@@ -29,12 +30,25 @@ async function findBookedAssigneeIds(tx: Transaction, id: string): Promise<strin
   return row?.item;
 }
 
+function lockRequestRows(tx: Transaction, condition: SQL | undefined) {
+  return tx.select().from(workRequests).where(condition).for('no key update');
+}
+
 /** Creates the request of the appointment `sourceAppointmentId` unless it has one, and locks it. */
 async function lockFollowUpRequest(
   { tx, companyId, now }: WriteContext,
   sourceAppointmentId: string,
-  reason: FollowUpReason,
+  reason: VisitOutcome,
 ) {
+  // The office may have postponed the appointment while the phone was offline.
+  const [postponement] = await lockRequestRows(
+    tx,
+    and(eq(workRequests.appointmentId, sourceAppointmentId), IS_OPEN_REQUEST),
+  );
+  if (postponement !== undefined) {
+    return { ...postponement, isNew: false };
+  }
+
   const source = requireRow(
     await tx.select().from(appointments).where(eq(appointments.id, sourceAppointmentId)),
   );
@@ -43,11 +57,7 @@ async function lockFollowUpRequest(
     .insert(workRequests)
     .values({ ...copyWorkDetails(source), companyId, sourceAppointmentId, reason, openedAt })
     .onConflictDoNothing();
-  const rows = await tx
-    .select()
-    .from(workRequests)
-    .where(eq(workRequests.sourceAppointmentId, sourceAppointmentId))
-    .for('no key update');
+  const rows = await lockRequestRows(tx, eq(workRequests.sourceAppointmentId, sourceAppointmentId));
   return { ...requireRow(rows), isNew: rowCount === 1 };
 }
 

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 
 import { appStateLifecycle } from './appStateLifecycle';
 import type { BuildSettings } from './buildSettings';
+import { expoAttachmentFiles } from './expoAttachmentFiles';
 import { expoBackgroundTask } from './expoBackgroundTask';
 import { expoCamera } from './expoCamera';
 import { expoGallery } from './expoGallery';
@@ -34,6 +35,7 @@ export function createPhoneServices(settings: BuildSettings): PhoneServices {
     storage: AsyncStorage,
     secureStorage: expoSecureStorage,
     photoFiles: expoPhotoFiles,
+    attachmentFiles: expoAttachmentFiles,
     installation: expoInstallation,
     clock: systemClock,
     network: createNetInfoNetwork(apiUrl),

@@ -19,6 +19,7 @@ import {
   listMessagesTo,
   readLastCode,
 } from '@/test/support/accounts';
+import { attachFile } from '@/test/support/attachments';
 import {
   createActivity,
   createCompany,
@@ -30,6 +31,7 @@ import { createManagerPhone, createOnPhone } from '@/test/support/phoneAppointme
 import { createPhoto } from '@/test/support/photos';
 import { createSeries, listVisits } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
+import { createWorkRequest } from '@/test/support/workRequests';
 
 /** The release server uses the real clock, and refuses clock times in the future. */
 export const PAST_INSTANT = '2020-03-02T09:00:00.000Z';
@@ -74,6 +76,7 @@ export async function addEmployeeFixture(server, fixture) {
     appointment,
     plannedVisit,
     phoneAppointment: await createOnPhone(employee, { title: marker }),
+    attachment: await attachFile(manager, 'appointment', appointment, { name: marker }),
     alert: alerts[0],
     timeOff: await createTimeOff(manager, employee, { lastDate: '2027-03-31', note: marker }),
     resetCode: readLastCode(server, manager.user.email),
@@ -121,6 +124,7 @@ export async function createCompanyFixture(server) {
     missingPhoto: await createPhoto({ width: 24, height: 32 }),
     client: await manager.request(clientsApi.create, { body: { name: marker } }),
     ...(await importClient(manager, marker)),
+    workRequest: await createWorkRequest(manager, { title: marker }),
     project: await manager.request(projectsApi.create, { body: { name: marker } }),
     invitation: await inviteManager(server, manager, `${marker}@example.com`),
   });

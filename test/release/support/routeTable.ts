@@ -9,6 +9,7 @@ import { OFFICE_SAMPLES } from './samples/office';
 import { PHONE_APPOINTMENT_SAMPLES } from './samples/phoneAppointments';
 import { PLANNING_SAMPLES } from './samples/planning';
 import { REPORT_SAMPLES } from './samples/reports';
+import { UNPLANNED_WORK_SAMPLES } from './samples/unplannedWork';
 import { createDatabaseSnapshot } from './snapshot';
 
 /** Each builder takes a fixture with its `caller`, and returns one or several valid inputs. */
@@ -19,6 +20,7 @@ const SAMPLE_BUILDERS = {
   ...PHONE_APPOINTMENT_SAMPLES,
   ...PLANNING_SAMPLES,
   ...REPORT_SAMPLES,
+  ...UNPLANNED_WORK_SAMPLES,
 };
 
 const ROLES_BY_ACCESS = {

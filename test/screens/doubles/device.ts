@@ -14,6 +14,8 @@ function createDeviceState() {
     installedPackages: [],
     openedUrls: [],
     startedActivities: [],
+    hasDocumentViewer: true,
+    viewedDocuments: [],
     clipboardText: '',
 
     notificationPermission: 'undetermined',

@@ -6,6 +6,7 @@ const disk = {
 };
 
 export const Paths = {
+  availableDiskSpace: 8_000_000_000,
   get cache() {
     return new Directory(disk.containerUri, 'cache');
   },
@@ -89,11 +90,12 @@ export class File extends Blob {
     this.write(new Uint8Array());
   }
 
-  write(bytes) {
+  write(bytes, { append } = {}) {
     if (!disk.directoryUris.has(getParentUri(this.uri))) {
       throw new Error(`Parent directory does not exist: ${this.uri}`);
     }
-    disk.bytesByUri.set(this.uri, bytes);
+    const storedBytes = append && disk.bytesByUri.get(this.uri);
+    disk.bytesByUri.set(this.uri, storedBytes ? new Uint8Array([...storedBytes, ...bytes]) : bytes);
   }
 
   async move(destination, options) {
@@ -118,7 +120,15 @@ export class Directory {
     return disk.directoryUris.has(this.uri);
   }
 
-  create({ idempotent } = {}) {
+  get size() {
+    return listFileUris(this).reduce((sum, uri) => sum + disk.bytesByUri.get(uri).length, 0);
+  }
+
+  create({ idempotent, intermediates } = {}) {
+    const parent = new Directory(getParentUri(this.uri));
+    if (intermediates && !parent.exists) {
+      parent.create({ intermediates });
+    }
     if (this.exists && !idempotent) {
       throw new Error(`Directory already exists: ${this.uri}`);
     }

@@ -62,6 +62,23 @@ export const intentLauncher = {
   },
 };
 
+const NO_VIEWER_CODE = 'UNABLE_TO_OPEN_FILE_TYPE';
+
+export const documentViewer = {
+  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: NO_VIEWER_CODE },
+  isErrorWithCode: (error) => error instanceof Error && 'code' in error,
+
+  async viewDocument(options) {
+    if (!device.hasDocumentViewer) {
+      throw Object.assign(new Error('No activity found to handle the intent'), {
+        code: NO_VIEWER_CODE,
+      });
+    }
+    device.viewedDocuments.push(options);
+    return null;
+  },
+};
+
 export const clipboard = {
   async setStringAsync(text: string) {
     device.clipboardText = text;

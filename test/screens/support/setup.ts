@@ -19,6 +19,7 @@ const ANDROID_API_LEVEL = 35;
 jest.mock('@react-native-async-storage/async-storage', () => mockAsyncStorage);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => mockSystem.netInfo);
+jest.mock('@react-native-documents/viewer', () => mockOtherApps.documentViewer);
 jest.mock('expo-background-task', () => mockSystem.backgroundTask);
 jest.mock('expo-camera', () => mockPhotoModules.camera);
 jest.mock('expo-clipboard', () => mockOtherApps.clipboard);

@@ -1,7 +1,7 @@
+import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
 import {
   WORK_REQUEST_REASONS,
   WORK_REQUEST_STATUSES,
-  type FollowUpReason,
 } from '@crewdocket/domain/schemas/workRequest';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
@@ -93,7 +93,7 @@ export const followUpNotes = pgTable(
     companyId: uuid().notNull(),
     workRequestId: uuid().notNull(),
     authorId: uuid().notNull(),
-    reason: workRequestReason().$type<FollowUpReason>().notNull(),
+    reason: workRequestReason().$type<VisitOutcome>().notNull(),
     text: text().notNull(),
     createdAt: instant().notNull(),
   },

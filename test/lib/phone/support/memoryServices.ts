@@ -49,6 +49,31 @@ export function createMemoryPhotoFiles() {
   };
 }
 
+export function createMemoryAttachmentFiles() {
+  const files = new Map();
+  const viewedFiles = [];
+  return {
+    files,
+    viewedFiles,
+    listFileSizes: async (userId) =>
+      Object.fromEntries(
+        [...files]
+          .filter(([path]) => path.startsWith(userId))
+          .map(([path, { size }]) => [path.split('/')[1], size]),
+      ),
+    async appendToFile(userId, { id }, chunk) {
+      const path = `${userId}/${id}`;
+      files.set(path, new Blob([files.get(path) ?? '', chunk]));
+    },
+    async viewFile(userId, { id }) {
+      viewedFiles.push(files.get(`${userId}/${id}`));
+      return true;
+    },
+    deleteFile: async (userId, id) => void files.delete(`${userId}/${id}`),
+    getFreeBytes: () => Infinity,
+  };
+}
+
 export function createMemoryNotifications() {
   const shown = [];
   const scheduled = new Map();

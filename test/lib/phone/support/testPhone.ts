@@ -10,6 +10,7 @@ import { createHttpBackend } from '@/services/implementations/httpBackend';
 import {
   createEventSource,
   createManualClock,
+  createMemoryAttachmentFiles,
   createMemoryNotifications,
   createMemoryPhotoFiles,
   createMemorySecureStorage,
@@ -21,6 +22,7 @@ export class TestPhone {
   storage = createMemoryStorage();
   secureStorage = createMemorySecureStorage();
   photoFiles = createMemoryPhotoFiles();
+  attachmentFiles = createMemoryAttachmentFiles();
   notifications = createMemoryNotifications();
   networkEvents = createEventSource();
   foregroundEvents = createEventSource();
@@ -55,6 +57,7 @@ export class TestPhone {
         appVersion: this.appVersion,
         sendRequest: (url, init) => this.sendRequest(url, init),
       }),
+      attachmentFiles: this.attachmentFiles,
       deleteTemporaryFiles: asyncNoop,
       installation: { getRegistration: async () => ({ installationId, platform: 'android' }) },
       network: { onChange: this.networkEvents.subscribe },

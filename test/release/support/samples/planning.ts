@@ -96,12 +96,13 @@ export const PLANNING_SAMPLES = {
     params: { collection: 'appointments' },
     body: { ...RANGE, bucketCount: 1, buckets: [0], versions: { [appointment.id]: 1 } },
   }),
-  'sync.getRecords': ({ caller, activity, alert, appointment, report }) =>
+  'sync.getRecords': ({ caller, activity, alert, appointment, attachment, report }) =>
     Object.entries({
       account: caller.user,
       activities: activity,
       alerts: alert,
       appointments: appointment,
+      attachments: attachment,
       reports: report,
     }).map(([collection, { id }]) => ({ params: { collection }, body: { ...RANGE, ids: [id] } })),
 

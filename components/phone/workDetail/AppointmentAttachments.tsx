@@ -1,0 +1,74 @@
+import { formatFileSize } from '@crewdocket/domain/rules/storageQuota';
+import type { SyncedAttachment } from '@crewdocket/domain/schemas/attachment';
+import { Fragment } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { CardRow } from '@/components/phone/CardRow';
+import { AppText } from '@/components/ui/AppText';
+import { Card, SectionTitle } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Divider } from '@/components/ui/Layout';
+import { BRAND } from '@/constants/theme';
+import { useAttachments, useAttachmentState, useOpenAttachment } from '@/hooks/phone/attachments';
+
+function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
+  const { name, byteCount, contentType } = attachment;
+  const { storedBytes, isDownloading } = useAttachmentState(attachment);
+  const { mutate: openAttachment, isPending } = useOpenAttachment();
+  const isStored = storedBytes >= byteCount;
+
+  function describeState(): string {
+    if (isStored) {
+      return 'On this phone';
+    }
+    return isDownloading
+      ? `Downloading, ${Math.floor((100 * storedBytes) / byteCount)}%`
+      : 'Not on this phone yet';
+  }
+
+  return (
+    <CardRow
+      aria-busy={isPending}
+      onPress={isPending ? undefined : () => openAttachment(attachment)}
+    >
+      <Icon
+        name={contentType === 'application/pdf' ? 'paperclip' : 'image'}
+        size={18}
+        color="link"
+      />
+      <Column fill>
+        <AppText weight="semibold" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="label" color="muted">
+          {describeState()} · {formatFileSize(byteCount)}
+        </AppText>
+      </Column>
+      {isDownloading && !isStored ? (
+        <ActivityIndicator aria-hidden color={BRAND.blue} />
+      ) : (
+        <Icon name={isStored ? 'chevron-right' : 'download'} />
+      )}
+    </CardRow>
+  );
+}
+
+export function AppointmentAttachments({ appointmentId }: { appointmentId: string }) {
+  const attachments = useAttachments(appointmentId);
+  if (attachments.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>Files</SectionTitle>
+      <Card flush>
+        {attachments.map((attachment, index) => (
+          <Fragment key={attachment.id}>
+            {index > 0 && <Divider />}
+            <AttachmentRow attachment={attachment} />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}

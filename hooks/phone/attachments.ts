@@ -1,0 +1,49 @@
+import { createApiError } from '@crewdocket/domain/errors';
+import type { SyncedAttachment } from '@crewdocket/domain/schemas/attachment';
+import { useMutation } from '@tanstack/react-query';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { showErrorToast } from '@/lib/toasts';
+import { ConnectionError } from '@/services/backend';
+
+const NO_VIEWER_MESSAGE = 'No app on this phone can open this file. Install a viewer for it.';
+const OFFLINE_MESSAGE = 'This file is not on this phone yet. Open it again when you have a signal.';
+
+/** Oldest first. */
+export function useAttachments(appointmentId: string): SyncedAttachment[] {
+  return useEngineState(({ replica, browsedReplica }) => {
+    const shown = [...replica.records.attachments, ...browsedReplica.records.attachments].filter(
+      ({ appointmentIds }) => appointmentIds.includes(appointmentId),
+    );
+    return sortBy(
+      uniqBy(shown, ({ id }) => id),
+      ['createdAt', 'id'],
+    );
+  });
+}
+
+export function useAttachmentState({ id }: SyncedAttachment) {
+  return useEngineState(({ attachmentSizes, downloadingAttachmentIds }) => ({
+    storedBytes: attachmentSizes[id] ?? 0,
+    isDownloading: downloadingAttachmentIds.includes(id),
+  }));
+}
+
+export function useOpenAttachment() {
+  const { attachmentCache } = useEngine();
+
+  async function openAttachment(attachment: SyncedAttachment): Promise<void> {
+    if (!(await attachmentCache.openAttachment(attachment))) {
+      throw createApiError('invalid_file', { message: NO_VIEWER_MESSAGE });
+    }
+  }
+
+  function showFailure(error: unknown): void {
+    const isOffline = error instanceof ConnectionError;
+    showErrorToast(isOffline ? createApiError('unavailable', { message: OFFLINE_MESSAGE }) : error);
+  }
+
+  return useMutation({ mutationFn: openAttachment, onError: showFailure });
+}

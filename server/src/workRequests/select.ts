@@ -1,0 +1,63 @@
+// The one definition of how a WorkRequest is read from its tables.
+import {
+  appointmentLinkSchema,
+  followUpNoteSchema,
+  syncedReturnVisitSchema,
+  workRequestSchema,
+  type FollowUpNote,
+} from '@crewdocket/domain/schemas/workRequest';
+import { eq, getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+
+import type { Transaction } from '../db/database';
+import { buildJsonObject, prerenderSql } from '../db/json';
+import { appointments } from '../db/schema/appointments';
+import { projects } from '../db/schema/projects';
+import { followUpNotes, workRequests } from '../db/schema/workRequests';
+import { selectDisplayName } from '../work/assignees';
+
+// A literal, not a parameter: PostgreSQL matches partial indexes against the text of a condition.
+export const IS_OPEN_REQUEST = sql`${workRequests.status} = 'open'`;
+
+/** True for an appointment that went back to its request. */
+export const IS_POSTPONED = sql`(${appointments.status} = 'cancelled' and (
+  select true from ${workRequests}
+  where ${workRequests.appointmentId} = ${appointments.id} and ${IS_OPEN_REQUEST}
+) is not null)`;
+
+function selectAppointmentLink(id: Column) {
+  const source = sql`${appointments}
+    where ${appointments.id} = ${id} and ${appointments.deletedAt} is null`;
+  return buildJsonObject(appointmentLinkSchema, getTableColumns(appointments), source);
+}
+
+const NOTE_JSON = buildJsonObject(followUpNoteSchema, {
+  ...getTableColumns(followUpNotes),
+  authorName: selectDisplayName(followUpNotes.authorId),
+});
+
+const FIELDS = {
+  ...getTableColumns(workRequests),
+  client: sql<string>`coalesce(nullif(${workRequests.clientName}, ''), ${projects.client}, '')`,
+  sourceAppointment: selectAppointmentLink(workRequests.sourceAppointmentId),
+  appointment: selectAppointmentLink(workRequests.appointmentId),
+  followUpNotes: sql<FollowUpNote[]>`array(
+    select ${NOTE_JSON} from ${followUpNotes}
+    where ${followUpNotes.workRequestId} = ${workRequests.id}
+    order by ${followUpNotes.createdAt}, ${followUpNotes.id}
+  )`,
+};
+
+export const WORK_REQUEST_JSON = prerenderSql(buildJsonObject(workRequestSchema, FIELDS));
+
+export const RETURN_VISIT_ID = sql<string>`${workRequests.appointmentId}`;
+export const RETURN_VISIT_JSON = prerenderSql(
+  buildJsonObject(syncedReturnVisitSchema, { ...FIELDS, id: RETURN_VISIT_ID }),
+);
+
+/** Includes booked and deleted requests unless the caller filters them. */
+export function selectWorkRequests<Item>(tx: Transaction, item: SQL<Item>) {
+  return tx
+    .select({ item })
+    .from(workRequests)
+    .leftJoin(projects, eq(projects.id, workRequests.projectId));
+}
