@@ -16,7 +16,7 @@ interface NativePressEvent {
 
 interface PressEvent {
   timeStamp: number;
-  /** Absent for Enter on a row or a checkbox, where react-native-web passes the DOM's own event. */
+  /** Absent for Enter on a checkbox or a radio, where react-native-web passes the DOM's own event. */
   nativeEvent?: NativePressEvent;
 }
 

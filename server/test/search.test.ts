@@ -62,6 +62,7 @@ describe.each([
     ['in any order', 'Flush radiators', 'radiators flush'],
     ['without spaces', '更换锅炉阀门', '锅炉阀'],
     ['of two letters', 'Unit QZ', 'qz'],
+    ['of a sign and two digits', 'Flat #15', '#15'],
     ['with a backslash', 'Folder plans\\north', 'plans\\n'],
   ])('finds text %s', async (_case, title, search) => {
     const { id } = await createAppointment(manager, [employee], { title });

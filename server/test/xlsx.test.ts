@@ -23,6 +23,14 @@ test.each<[XlsxCell, unknown]>([
   expect(sheet?.data).toEqual([['Value'], [expected]]);
 });
 
+test('text is cut at the 32,767 characters that a cell holds', async () => {
+  const rows = [['x'.repeat(40_000)]];
+
+  const [sheet] = await readBack([{ name: 'Data', columns: [{ title: 'Value' }], rows }]);
+
+  expect(sheet?.data[1]).toEqual([`${'x'.repeat(32_766)}…`]);
+});
+
 test('sheet names are made valid and unique', async () => {
   const names = ['Parts: used/left', 'Rooms', 'rooms', 'x'.repeat(40)];
 

@@ -13,7 +13,7 @@ test.each([
   ['the second click of a double click', false, 'stop', buildClick(2)],
   ['a separate click, however quick', true, 'stop', buildClick(1)],
   ['Enter on a button', true, 'stop', buildClick(0)],
-  ['Enter on a row', true, 'stop', { timeStamp: 150, key: 'Enter' }],
+  ['Enter on a checkbox', true, 'stop', { timeStamp: 150, key: 'Enter' }],
   ['a press by screen reader', true, 'stop', { timeStamp: 150, nativeEvent: {} }],
 ])('%s is accepted: %s', (_description, isAccepted, actionId, event) => {
   acceptPress('start', buildClick(1));

@@ -1,4 +1,4 @@
-import { findLastSignedIndex } from '@crewdocket/domain/rules/draftValues';
+import { hasSignature } from '@crewdocket/domain/rules/answers';
 import type { Schedule } from '@crewdocket/domain/schemas/agenda';
 import { getHeading, type Heading } from '@crewdocket/domain/schemas/heading';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -50,7 +50,7 @@ async function refreshHeading(
 /** A draft whose template cannot be read may be signed. */
 function mayBeSigned(context: EngineContext, { templateId, values }: LocalReport): boolean {
   const template = findPinnedTemplate(context, templateId);
-  return template === undefined || findLastSignedIndex(template.fields, values) !== -1;
+  return template === undefined || hasSignature(template.fields, values);
 }
 
 /**

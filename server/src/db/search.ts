@@ -6,8 +6,8 @@ import type { Transaction } from './database';
 import { filterByIds } from './filters';
 import { requireRow } from './rows';
 
-/** The trigram index cannot serve a query that lacks three consecutive letters or digits. */
-const TRIGRAM = /[\p{Letter}\p{Number}]{3}/u;
+/** The trigram index needs three letters or digits, or two that begin a word, as in "#15". */
+const TRIGRAM = /\S[\p{Letter}\p{Number}]{2}/u;
 const SAMPLE_ROW_COUNT = 1000;
 /** From this many matches in the sample, reading rows in order fills a page sooner than the index. */
 const COMMON_MATCH_COUNT = 5;

@@ -24,6 +24,8 @@ export interface XlsxSheet {
 }
 
 const DEFAULT_COLUMN_WIDTH = 18;
+/** Excel reports a workbook with a longer cell as damaged. */
+const MAX_CELL_LENGTH = 32_767;
 const MAX_SHEET_NAME_LENGTH = 31;
 const FORBIDDEN_NAME_CHARACTERS = /[*?:/\\[\]']/g;
 const RESERVED_SHEET_NAME = 'history';
@@ -58,6 +60,8 @@ function writeRow(worksheet: Worksheet, columns: XlsxColumn[], values: XlsxCell[
     const numberFormat = columns[index]?.numberFormat;
     if (value !== null && typeof value === 'object') {
       setDateTimeValue(cell, value.dateTime);
+    } else if (typeof value === 'string' && value.length > MAX_CELL_LENGTH) {
+      cell.value = `${value.slice(0, MAX_CELL_LENGTH - 1)}…`;
     } else if (value !== '') {
       cell.value = value;
     }

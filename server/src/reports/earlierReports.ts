@@ -42,6 +42,10 @@ const EARLIER_REPORT_JSON = buildJsonObject(earlierReportSchema, {
   neededAt: formatIsoInstant(sql`needed.needed_at`),
 });
 
+/** Everything in the record that can change. A sync hashes this, and so parses no answers. */
+const FINGERPRINT = sql<string>`concat_ws(' ', ${reports.id}, ${reports.revision},
+  ${reports.correctedAt}, needed.appointment_ids, needed.needed_at)`;
+
 /** The user's unfinished appointments that are nearest in time. None unless the company opts in. */
 function selectOpenWork(tx: Transaction, scope: Scope): SQL {
   const { id, startsAt, endsAt } = appointments;
@@ -75,7 +79,11 @@ export function selectEarlierReports(tx: Transaction, scope: Scope) {
   ) as needed`;
 
   return tx
-    .select({ id: reports.id, item: EARLIER_REPORT_JSON })
+    .select({
+      id: reports.id,
+      item: EARLIER_REPORT_JSON,
+      fingerprint: FINGERPRINT.as('fingerprint'),
+    })
     .from(reports)
     .innerJoin(neededReports, eq(reports.id, sql`needed.id`));
 }

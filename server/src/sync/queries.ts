@@ -29,26 +29,37 @@ interface SummaryRow {
 
 // A hash of what the phone would receive. Unlike a counter, it needs no upkeep when a joined row
 // changes, and stays right after a late commit or a restored backup.
-const VERSION = sql.raw(`hashtextextended(item_text, 0) & ${VERSION_MODULUS - 1}`);
+function computeVersion(text: SQL): SQL {
+  return sql`hashtextextended(${text}, 0) & ${sql.raw(String(VERSION_MODULUS - 1))}`;
+}
 
-/** Evaluates `expression` with `item_text`. OFFSET makes PostgreSQL compute that only once. */
+/** For records that are costly to build, a short text that changes whenever the record does. */
+const FINGERPRINTS: Partial<Record<CollectionName, SQL>> = {
+  earlierReports: sql`record.fingerprint`,
+};
+
+/** Evaluates `expression` with `item_text`. OFFSET makes PostgreSQL compute that at most once. */
 function selectFromItemText<Value>(expression: SQL<Value>): SQL<Value> {
   return sql`(select ${expression} from (select ${ITEM_TEXT} as item_text offset 0) as source)`;
 }
 
-const SUMMARY = selectFromItemText<SummaryRow['value']>(
-  sql`json_build_array(${VERSION}, octet_length(item_text))`,
-);
-const ENTRY_TEXT = selectFromItemText<string>(
-  sql`format('{"id":"%s","version":%s,"record":%s}', record.id, ${VERSION}, item_text)`,
-);
+const STATEMENTS = mapValues(COLLECTION_QUERIES, (query: RecordQuery<AgendaScope>, name) => {
+  const version = computeVersion(FINGERPRINTS[name] ?? sql`item_text`);
+  const defineStatements = <Value>(expression: SQL<Value>) =>
+    defineRecordStatements(query, selectFromItemText(expression));
 
-const STATEMENTS = mapValues(COLLECTION_QUERIES, (query: RecordQuery<AgendaScope>) => ({
-  summaries: defineRecordStatements(query, SUMMARY),
-  entries: defineRecordStatements(query, ENTRY_TEXT),
-}));
+  return {
+    versions: defineStatements<[number]>(sql`json_build_array(${version})`),
+    summaries: defineStatements<SummaryRow['value']>(
+      sql`json_build_array(${version}, octet_length(item_text))`,
+    ),
+    entries: defineStatements<string>(
+      sql`format('{"id":"%s","version":%s,"record":%s}', record.id, ${version}, item_text)`,
+    ),
+  };
+});
 
-function toVersions(rows: SummaryRow[]): Versions {
+function toVersions(rows: { id: string; value: [version: number, ...number[]] }[]): Versions {
   return Object.fromEntries(rows.map(({ id, value: [version] }) => [id, version]));
 }
 
@@ -77,7 +88,7 @@ export async function compareDigests(context: RequestContext, comparison: Digest
   for (const name of COLLECTION_NAMES) {
     const digests = comparison.digests[name];
     if (digests !== undefined) {
-      const rows = await STATEMENTS[name].summaries.listAll(context.tx, scope);
+      const rows = await STATEMENTS[name].versions.listAll(context.tx, scope);
       const buckets = listStaleBuckets(toVersions(rows), digests);
       if (buckets.length > 0) {
         staleBuckets[name] = buckets;

@@ -16,13 +16,13 @@ import { changeStatus, editItem } from '@/test/support/workItems';
 import { createSignedInPhone } from './support/testPhone';
 
 const server = await setUpTestServer();
-let job, report, appointment, phone;
+let job, report, employee, appointment, phone;
 
 // A colleague's report, and the phone of someone who is assigned to the same site.
 beforeEach(async () => {
   job = await createServiceJob(server);
   report = await submitServiceReport(job);
-  const employee = await createEmployee(job.manager);
+  employee = await createEmployee(job.manager);
   appointment = await createAppointment(job.manager, [employee], {
     address: '4 quay road Ashford',
   });
@@ -64,6 +64,22 @@ describe('with the setting on', () => {
     const [{ values }] = await readAfterSync();
 
     expect(values).toEqual({ ...report.values, co: 24, signature: undefined });
+  });
+
+  test('a correction replaces the answers that it already holds', async () => {
+    await readAfterSync();
+
+    await correctReport(job.manager, report, { values: { co: 24 } });
+
+    expect(await readAfterSync()).toMatchObject([{ values: { co: 24 } }]);
+  });
+
+  test('a report that it already holds is shown for a second appointment there', async () => {
+    await readAfterSync();
+
+    const { id } = await createAppointment(job.manager, [employee]);
+
+    expect(listEarlierReports(await readAfterSync(), id)).toHaveLength(1);
   });
 
   test.each([
