@@ -1,5 +1,5 @@
+import { hasSignature } from '@crewdocket/domain/rules/answers';
 import { getCurrentValues } from '@crewdocket/domain/rules/corrections';
-import { findLastSignedIndex } from '@crewdocket/domain/rules/draftValues';
 import type { Heading } from '@crewdocket/domain/schemas/heading';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
@@ -63,7 +63,7 @@ function ReportContent({ report, fields }: { report: ReportDetails; fields: Temp
   const [isVoidOpen, setIsVoidOpen] = useState(false);
   // Set while the correction dialog is open, to the heading that it proposes.
   const [proposedHeading, setProposedHeading] = useState<Heading>();
-  const wasSigned = findLastSignedIndex(fields, report.values) !== -1;
+  const wasSigned = hasSignature(fields, report.values);
   const correctedMessage = wasSigned ? 'Corrected after signing.' : 'Corrected after submission.';
 
   return (

@@ -19,7 +19,7 @@ import { showToast } from '@/lib/toasts';
 
 const USE_OPTIONS = [
   { value: 'offered', label: 'Offered when booking' },
-  { value: 'default', label: 'The default, for appointments that name no template' },
+  { value: 'default', label: 'The default, also for booked work that names no template' },
   { value: 'archived', label: 'Archived: booked work and reports keep it' },
 ] as const;
 
