@@ -55,3 +55,14 @@ test('an appointment that spans an instant does not end by it', async () => {
   expect(await listVisits(manager, { endsBy: getTestInstant({ minutes: 90 }) })).toEqual([]);
   expect(await listVisits(manager, { endsBy: appointment.endsAt })).toEqual([appointment]);
 });
+
+test("a search finds an activity by its appointment's client", async () => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { id: appointmentId } = await createAppointment(manager, [employee], {
+    clientName: 'Quince Yard',
+  });
+  const activity = await createActivity(manager, [employee], { appointmentId });
+  await createActivity(manager, [employee], { appointmentId: appointment.id });
+
+  expect(await listActivities(manager, { search: 'valves quince' })).toEqual([activity]);
+});

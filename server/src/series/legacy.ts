@@ -93,11 +93,16 @@ export async function inferOccurrences(
     entries,
     dates.map((date) => appointmentsByDate[date]),
   );
-  return dates.map((date, position) => ({
+  const inferred = dates.map((date, position) => ({
     ...createOccurrence(model, { date, pattern }, position),
     isSkipped: false,
     appointment: appointmentsByDate[date] ?? displaced.shift() ?? null,
   }));
+  // Cancelling the following appointments ends the rule before them.
+  const lastPosition = inferred.findLastIndex(
+    ({ appointment }) => appointment !== null && appointment.status !== 'cancelled',
+  );
+  return inferred.map((each) => ({ ...each, isInPattern: each.position <= lastPosition }));
 }
 
 /** Stores the inferred occurrences, if the series needs any. Requires `lockPlanning`. */

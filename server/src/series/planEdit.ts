@@ -15,8 +15,9 @@ import {
   type Occurrence,
   type Slot,
 } from './occurrence';
-import { placeOccurrences, type Placement } from './placement';
+import { placeOccurrences } from './placement';
 import type { SeriesTail } from './queries';
+import type { Placement } from './ruleChange';
 import {
   pickDifferingValues,
   toAppointmentFields,
@@ -111,6 +112,10 @@ function isKeptOutsidePattern(occurrence: Occurrence, edit: SeriesEdit): boolean
   const appointment = getAlterableAppointment(occurrence);
   if (appointment === null) {
     return occurrence.appointment !== null || !occurrence.isSkipped;
+  }
+  // A manager's cancellation stays on record, and a later rule must not book its date again.
+  if (appointment.status === 'cancelled' && !occurrence.isSkipped) {
+    return true;
   }
   const ownValues = pickOwnValues(appointment, occurrence.seriesValues, timeZone);
   const hasOwnChanges = hasOwnDate(occurrence, timeZone) || Object.keys(ownValues).length > 0;

@@ -1,13 +1,20 @@
 import { splitSearchTerms } from '@crewdocket/domain/rules/searchText';
 import { and, getTableName, or, type SQL, type View } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { compact } from 'es-toolkit';
 
-import { buildAssigneeFilter, type AssigneeFilter, type WorkTableName } from './personSearch';
+import {
+  buildAssigneeFilter,
+  buildLinkedActivityFilter,
+  type IdFilter,
+  type WorkTableName,
+} from './relatedSearch';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import type { activities } from '../db/schema/activities';
 import type { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
+import { appointmentSearch } from '../db/schema/searchViews';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 
 type SearchColumns = Record<'id' | 'projectId' | 'searchText', PgColumn>;
@@ -16,7 +23,8 @@ interface SearchTerm {
   text: string;
   /** The projects that contain `text`. */
   projectIds: string[];
-  filterByAssignee: AssigneeFilter | undefined;
+  /** Match the work whose assignee or linked appointment contains `text`. */
+  relatedFilters: IdFilter[];
 }
 
 async function listSearchTerms(
@@ -32,14 +40,18 @@ async function listSearchTerms(
     .select({ id: projects.id, searchText: projects.searchText })
     .from(projects)
     .where(or(...texts.map((text) => filterBySearch(projects.searchText, text))));
-  const assigneeFilters = await Promise.all(
-    texts.map((text) => buildAssigneeFilter(tx, tableName, text)),
+  return Promise.all(
+    texts.map(async (text) => {
+      const projectIds = rows.filter((row) => row.searchText.includes(text)).map(({ id }) => id);
+      const term = { text, projectIds, relatedFilters: [] };
+      const isInAppointment = filterByTerms(appointmentSearch, [term], filterByIndexedSearch);
+      const relatedFilters = compact([
+        await buildAssigneeFilter(tx, tableName, text),
+        tableName === 'activities' && (await buildLinkedActivityFilter(tx, isInAppointment)),
+      ]);
+      return { ...term, relatedFilters };
+    }),
   );
-  return texts.map((text, index) => ({
-    text,
-    filterByAssignee: assigneeFilters[index],
-    projectIds: rows.filter(({ searchText }) => searchText.includes(text)).map(({ id }) => id),
-  }));
 }
 
 function filterByTerms(
@@ -47,17 +59,17 @@ function filterByTerms(
   terms: SearchTerm[],
   filterByText: typeof filterBySearch,
 ): SQL | undefined {
-  const conditions = terms.map(({ text, projectIds, filterByAssignee }) =>
+  const conditions = terms.map(({ text, projectIds, relatedFilters }) =>
     or(
       filterByText(columns.searchText, text),
       projectIds.length > 0 ? filterByIds(columns.projectId, projectIds) : undefined,
-      filterByAssignee?.(columns.id),
+      ...relatedFilters.map((filterById) => filterById(columns.id)),
     ),
   );
   return and(...conditions);
 }
 
-/** Requires every term of `query` in the item's own text, its project's or an assignee's name. */
+/** Requires every term of `query` in the item's own text, or in a record that it refers to. */
 export async function filterWorkBySearch(
   tx: Transaction,
   { table, view }: { table: typeof appointments | typeof activities; view: View & SearchColumns },
