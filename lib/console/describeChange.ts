@@ -28,6 +28,7 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   photo_received: 'Photo received',
   photos_lost: 'Photos left out',
   postponed: 'Moved to To schedule',
+  recovered: 'Recovered from a phone',
   replaced: 'Approved as a replacement',
   reviewed: 'Checked by the office',
   uninvoiced: 'Marked as not invoiced',

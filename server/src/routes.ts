@@ -26,6 +26,7 @@ import { registerOpenApiRoutes } from './openapi/routes';
 import { registerPhoneAppointmentRoutes } from './phoneAppointments/routes';
 import { registerProjectRoutes } from './projects/routes';
 import { registerQuotaRoutes } from './quota/routes';
+import { registerRecoveryRoutes } from './recovery/routes';
 import { registerReportRoutes } from './reports/routes';
 import { registerSeriesRoutes } from './series/routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -63,6 +64,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerPhoneAppointmentRoutes,
   registerProjectRoutes,
   registerQuotaRoutes,
+  registerRecoveryRoutes,
   registerReportRoutes,
   registerSeriesRoutes,
   registerSyncRoutes,

@@ -21,6 +21,7 @@ import { licencesApi } from './licences';
 import { phoneAppointmentsApi } from './phoneAppointments';
 import { planningApi } from './planning';
 import { projectsApi } from './projects';
+import { recoveryApi } from './recovery';
 import { reportsApi } from './reports';
 import { seriesApi } from './series';
 import { storageApi } from './storage';
@@ -54,6 +55,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   phoneAppointments: phoneAppointmentsApi,
   planning: planningApi,
   projects: projectsApi,
+  recovery: recoveryApi,
   reports: reportsApi,
   series: seriesApi,
   storage: storageApi,

@@ -11,8 +11,12 @@ import {
 import { idParamsSchema, idSchema, instantSchema } from '../schemas/primitives';
 import { createPageSchema, pageQuerySchema } from '../schemas/query';
 
-/** A phone corrects its clock by it. */
-const SERVER_TIME = { serverTime: instantSchema };
+const SERVER_STATE = {
+  /** A phone corrects its clock by it. */
+  serverTime: instantSchema,
+  /** Changes whenever the database may have been restored. A phone then sends its inventory. */
+  databaseEpoch: z.string().default(''),
+};
 
 export const devicesApi = {
   register: {
@@ -21,14 +25,14 @@ export const devicesApi = {
     access: 'phone_session',
     summary: 'Find or create the device of an installation, and bind the session to it',
     body: deviceRegistrationSchema,
-    response: deviceSchema.extend(SERVER_TIME),
+    response: deviceSchema.extend(SERVER_STATE),
   },
   getCurrent: {
     method: 'GET',
     path: '/me/device',
     access: 'phone_session',
     summary: 'Get the device of this session',
-    response: currentDeviceSchema.extend(SERVER_TIME),
+    response: currentDeviceSchema.extend(SERVER_STATE),
   },
   list: {
     method: 'GET',

@@ -6,7 +6,7 @@ import {
   namedTemplateSchema,
   namedTemplateUpdateSchema,
 } from '../schemas/namedTemplate';
-import { idParamsSchema } from '../schemas/primitives';
+import { idParamsSchema, instantSchema } from '../schemas/primitives';
 import { createPageSchema } from '../schemas/query';
 import { templateInputSchema, templateListQuerySchema, templateSchema } from '../schemas/template';
 
@@ -32,7 +32,9 @@ export const templatesApi = {
     access: 'console',
     summary: "List a template's versions without their fields, newest first",
     query: templateListQuerySchema,
-    response: createPageSchema(templateSchema.omit({ fields: true })),
+    response: createPageSchema(
+      templateSchema.omit({ fields: true }).extend({ recoveredAt: instantSchema.nullable() }),
+    ),
   },
   create: {
     method: 'POST',

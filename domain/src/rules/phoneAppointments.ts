@@ -87,6 +87,7 @@ export function predictAppointment(
     assignees: [{ userId: authorId, displayName: '', ...progress }],
     status: 'planned',
     hasReport: false,
+    recoveredAt: null,
     awaitsReview: true,
     outcome: null,
     outcomeNote: '',

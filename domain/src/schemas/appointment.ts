@@ -58,6 +58,8 @@ export const appointmentSchema = z.object({
   assignees: z.array(appointmentAssigneeSchema),
   status: z.enum(APPOINTMENT_STATUSES),
   hasReport: z.boolean(),
+  /** When a phone's copy replaced the appointment that a restored backup had lost. */
+  recoveredAt: instantSchema.nullable().default(null),
   /** The user who created it on a phone. Null for an appointment that the office booked. */
   authorId: storedIdSchema.nullable().default(null),
   /** True while the office has yet to review an appointment from a phone. */

@@ -59,6 +59,7 @@ export const CHANGE_ACTIONS = [
   'photo_received',
   'photos_lost',
   'postponed',
+  'recovered',
   'replaced',
   'reviewed',
   'seen',

@@ -39,6 +39,7 @@ export type PhoneFields = z.infer<typeof phoneFieldsSchema>;
 
 export const phoneAppointmentInputSchema = phoneFieldsSchema.extend({
   id: idSchema,
+  changeId: queuedActionSchema.shape.changeId,
   at: queuedActionSchema.shape.at,
 });
 export type PhoneAppointmentInput = z.infer<typeof phoneAppointmentInputSchema>;

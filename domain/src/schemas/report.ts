@@ -85,12 +85,24 @@ export const reportSummarySchema = z.object({
   flagClearedAt: instantSchema.nullable().default(null),
   correctedAt: instantSchema.nullable().default(null),
   voidedAt: instantSchema.nullable().default(null),
+  /** When the author's phone sent it again, because a restored backup had lost it. */
+  recoveredAt: instantSchema.nullable().default(null),
+  /** A recovered report's first number, if another report had taken that. */
+  originalNumber: z.int().nullable().default(null),
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
 /** `values` is always as submitted. */
 export const reportSchema = reportSummarySchema.extend({ values: reportValuesSchema });
 export type Report = z.infer<typeof reportSchema>;
+
+const lostReceiptSchema = z.object({
+  number: z.int32().positive(),
+  receivedAt: instantInputSchema,
+  /** The highest number among all the receipts that the phone holds. */
+  highestNumber: z.int32().positive(),
+});
+export type LostReceipt = z.infer<typeof lostReceiptSchema>;
 
 export const reportSubmissionSchema = z.object({
   /** Idempotency key, unique per author. */
@@ -101,6 +113,8 @@ export const reportSubmissionSchema = z.object({
   values: reportValuesSchema,
   submittedAt: instantInputSchema,
   heading: headingSchema.optional(),
+  /** Set for a report that the server had acknowledged before its database was restored. */
+  lostReceipt: lostReceiptSchema.optional(),
 });
 export type ReportSubmission = z.infer<typeof reportSubmissionSchema>;
 
@@ -118,6 +132,7 @@ export const reportFilterSchema = z.object({
   /** Whether the report has a flag that no manager has cleared. */
   flagged: queryFlagSchema.optional(),
   voided: queryFlagSchema.optional(),
+  recovered: queryFlagSchema.optional(),
   search: searchTextSchema.optional(),
 });
 export type ReportFilter = z.infer<typeof reportFilterSchema>;

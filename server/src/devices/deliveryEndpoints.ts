@@ -6,6 +6,7 @@ import { devicesApi } from '@crewdocket/domain/api/devices';
 import type { Endpoint } from '@crewdocket/domain/api/endpoint';
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
+import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { idParamsSchema } from '@crewdocket/domain/schemas/primitives';
 
@@ -25,6 +26,9 @@ const RECEIPT_ENDPOINTS = new Set<Endpoint>([
   phoneAppointmentsApi.reportNoAccess,
   phoneAppointmentsApi.requestReturnVisit,
   phoneAppointmentsApi.withdraw,
+  recoveryApi.findMissing,
+  recoveryApi.restoreAppointment,
+  recoveryApi.restoreTemplate,
   reportsApi.markPhotosLost,
   reportsApi.submit,
   reportsApi.uploadPhoto,

@@ -7,10 +7,12 @@ import { registerDevice, touchCurrentDevice } from './registration';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 import { getLicencePrice } from '../licences/pay';
+import { getDatabaseEpoch } from '../recovery/databaseEpoch';
 
 export function registerDeviceRoutes(router: Router, { config, storageMeter }: Dependencies): void {
   router.handle(devicesApi.register, async (context, { body, reply }) => ({
     ...respondToCreation(reply, await registerDevice(context, body)),
+    databaseEpoch: await getDatabaseEpoch(context.tx),
     serverTime: context.now.toISOString(),
   }));
 
@@ -19,6 +21,7 @@ export function registerDeviceRoutes(router: Router, { config, storageMeter }: D
     async (context) => ({
       ...(await touchCurrentDevice(context)),
       isStorageFull: storageMeter.isFull(context),
+      databaseEpoch: await getDatabaseEpoch(context.tx),
       serverTime: context.now.toISOString(),
     }),
     'read write',

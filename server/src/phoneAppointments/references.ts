@@ -1,6 +1,6 @@
 // A phone's ids can be weeks old. One that is no longer usable is dropped, so that the work arrives.
 import type { PhoneFields } from '@crewdocket/domain/schemas/phoneAppointment';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import { APPOINTMENT_ASSIGNEE_IDS } from '../appointments/select';
 import type { RequestContext } from '../context';
@@ -19,13 +19,11 @@ async function findCurrentClientId(tx: Transaction, id: string | null): Promise<
   return client.deletedAt === null ? client.id : findCurrentClientId(tx, client.mergedIntoId);
 }
 
-async function isAssignedToClient({ tx, actor }: RequestContext, id: string): Promise<boolean> {
+async function hasAssignment({ tx, actor }: RequestContext, condition: SQL): Promise<boolean> {
   const rows = await tx
     .select({ id: appointments.id })
     .from(appointments)
-    .where(
-      and(eq(appointments.clientId, id), sql`${actor.userId} = any(${APPOINTMENT_ASSIGNEE_IDS})`),
-    )
+    .where(and(condition, sql`${actor.userId} = any(${APPOINTMENT_ASSIGNEE_IDS})`))
     .limit(1);
   return rows.length > 0;
 }
@@ -36,7 +34,15 @@ async function resolveClientId(context: RequestContext, id: string): Promise<str
   if (currentId === null || context.actor.role === 'manager') {
     return currentId;
   }
-  return (await isAssignedToClient(context, currentId)) ? currentId : null;
+  return (await hasAssignment(context, eq(appointments.clientId, currentId))) ? currentId : null;
+}
+
+/** A project brings its client with it, so a phone can link only one that its user works on. */
+export async function resolveProjectId(
+  context: RequestContext,
+  id: string,
+): Promise<string | null> {
+  return (await hasAssignment(context, eq(appointments.projectId, id))) ? id : null;
 }
 
 async function resolveTemplateId(tx: Transaction, id: string): Promise<string | null> {

@@ -52,7 +52,9 @@ function selectOpenWork(tx: Transaction, scope: Scope): SQL {
   const heldIds = sql`select id from ${aliasRecords(selectAppointmentsWithOverdue(tx, scope))}`;
   const now = sql`${scope.now}::timestamptz`;
   // Otherwise an employee could read any site's reports by typing its name and address.
-  const isSiteTrusted = sql`(not ${appointments.awaitsReview}
+  const isSiteFromPhone = sql`(${appointments.awaitsReview}
+    or (${appointments.recoveredAt} is not null and ${appointments.clientId} is null))`;
+  const isSiteTrusted = sql`(not ${isSiteFromPhone}
     or (select ${users.role} = 'manager' from ${users} where ${users.id} = ${scope.userId}))`;
   return sql`
     select ${id}, ${startsAt}, ${SITE_KEY} as site_key

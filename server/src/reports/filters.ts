@@ -28,6 +28,12 @@ function filterByTruth(condition: SQL, expected: boolean | undefined): SQL | und
   return expected ? condition : not(condition);
 }
 
+const IS_RECOVERED = isNotNull(reports.recoveredAt);
+
+function filterByNumber(number: number): SQL | undefined {
+  return or(eq(reports.number, number), and(IS_RECOVERED, eq(reports.originalNumber, number)));
+}
+
 export async function filterReports(
   tx: Transaction,
   filter: BoundedReportFilter,
@@ -52,7 +58,8 @@ export async function filterReports(
     filterByValue(reports.namedTemplateId, filter.namedTemplateId),
     filterByTruth(HAS_OPEN_FLAG, filter.flagged),
     filterByTruth(isNotNull(reports.voidedAt), filter.voided),
-    number === undefined ? matchesSearch : or(eq(reports.number, number), matchesSearch),
+    filterByTruth(IS_RECOVERED, filter.recovered),
+    number === undefined ? matchesSearch : or(filterByNumber(number), matchesSearch),
     filter.invoiced === undefined ? undefined : filterByInvoiced(filter.invoiced),
     filter.maxNumber === undefined ? undefined : lte(reports.number, filter.maxNumber),
   );

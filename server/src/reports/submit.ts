@@ -24,6 +24,7 @@ import { appointments, participants } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
+import { insertRecoveredReport } from '../recovery/insertRecoveredReport';
 import { selectTemplateById, type TemplateRow } from '../templates/queries';
 
 interface SubmissionKey {
@@ -117,7 +118,7 @@ export async function submitReport(
   await recordChange(context, {
     recordType: 'report',
     recordIds: [row.id],
-    action: 'created',
+    action: submission.lostReceipt ? 'recovered' : 'created',
     phoneAudience: [row.authorId],
   });
   // The other assignees' phones must learn that the appointment now has a report.
@@ -127,6 +128,8 @@ export async function submitReport(
     phoneAudience: without(assigneeIds, row.authorId),
   });
   // Last, because the company's other submissions wait from here until the commit.
-  const { summary } = requireRow(await insertNumberedReport(tx, row));
+  const { summary } = submission.lostReceipt
+    ? await insertRecoveredReport(context, row, submission.lostReceipt)
+    : requireRow(await insertNumberedReport(tx, row));
   return { record: { ...summary, values: row.values }, isNew: true };
 }

@@ -8,9 +8,9 @@ import type {
   NamedTemplateInput,
   NamedTemplateUpdate,
 } from '@crewdocket/domain/schemas/namedTemplate';
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 
-import { insertVersion, lockTemplates } from './queries';
+import { CURRENT_VERSION_FIRST, insertVersion, lockTemplates } from './queries';
 import { assertCurrentRevision, listEditedFields } from '../changes/edits';
 import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
@@ -24,8 +24,11 @@ import { namedTemplates, templates } from '../db/schema/templates';
 export const IS_CURRENT_VERSION = sql`${templates.id} = (
   select latest.id from ${templates} as latest
   where latest.named_template_id = ${namedTemplates.id}
-  order by latest.version desc limit 1
+  order by ${CURRENT_VERSION_FIRST} limit 1
 )`;
+
+/** Each template that a manager created has one. Those that phones restored have none. */
+const IS_FIRST_SAVED_VERSION = and(eq(templates.version, 1), isNull(templates.recoveredAt));
 
 function selectNamedTemplates(tx: Transaction) {
   return tx
@@ -78,7 +81,7 @@ export async function createNamedTemplate(
   if (stored !== undefined) {
     return { record: stored, isNew: false };
   }
-  if (existing.length >= LIMITS.namedTemplateCount) {
+  if ((await tx.$count(templates, IS_FIRST_SAVED_VERSION)) >= LIMITS.namedTemplateCount) {
     const message = `A company has at most ${LIMITS.namedTemplateCount} templates. Reuse an archived one.`;
     throw createApiError('conflict', { message });
   }

@@ -6,7 +6,7 @@ import type {
   TemplateInput,
   TemplateListQuery,
 } from '@crewdocket/domain/schemas/template';
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -20,7 +20,10 @@ import { namedTemplates, templates } from '../db/schema/templates';
 import { defineStatement, type Placeholders } from '../db/statement';
 
 export type TemplateRow = typeof templates.$inferSelect;
-type TemplateSummary = Omit<ReportTemplate, 'fields'>;
+type TemplateSummary = Omit<TemplateRow, 'fields'>;
+
+/** A version that a phone restored never displaces the current one. */
+export const CURRENT_VERSION_FIRST = sql`recovered_at nulls first, version desc`;
 
 const NEWEST_FIRST: SortOrder<TemplateSummary> = {
   columns: [templates.version, templates.id],
@@ -36,7 +39,7 @@ const selectCurrentTemplate = defineStatement((tx, { id }: Placeholders<{ id: st
     .select()
     .from(templates)
     .where(eq(templates.namedTemplateId, sql`(select coalesce(${id}::uuid, ${DEFAULT_ID}))`))
-    .orderBy(desc(templates.version))
+    .orderBy(CURRENT_VERSION_FIRST)
     .limit(1),
 );
 

@@ -8,6 +8,7 @@ import { AVAILABILITY_SAMPLES } from './samples/availability';
 import { OFFICE_SAMPLES } from './samples/office';
 import { PHONE_APPOINTMENT_SAMPLES } from './samples/phoneAppointments';
 import { PLANNING_SAMPLES } from './samples/planning';
+import { RECOVERY_SAMPLES } from './samples/recovery';
 import { REPORT_SAMPLES } from './samples/reports';
 import { UNPLANNED_WORK_SAMPLES } from './samples/unplannedWork';
 import { createDatabaseSnapshot } from './snapshot';
@@ -19,6 +20,7 @@ const SAMPLE_BUILDERS = {
   ...OFFICE_SAMPLES,
   ...PHONE_APPOINTMENT_SAMPLES,
   ...PLANNING_SAMPLES,
+  ...RECOVERY_SAMPLES,
   ...REPORT_SAMPLES,
   ...UNPLANNED_WORK_SAMPLES,
 };

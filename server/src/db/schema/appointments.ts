@@ -60,6 +60,7 @@ export const appointments = pgTable(
     revision: integer().notNull().default(1),
     editedAt: instant().notNull(),
     updatedAt: instant().notNull(),
+    recoveredAt: instant(),
     deletedAt: instant(),
   },
   (table) => [

@@ -61,6 +61,8 @@ export const reports = pgTable(
     voidedAt: instant(),
     voidedByName: text(),
     voidReason: text(),
+    recoveredAt: instant(),
+    originalNumber: integer(),
     revision: integer().notNull().default(1),
   },
   (table) => [
@@ -90,6 +92,9 @@ export const reports = pgTable(
     index('reports_site_idx')
       .on(table.companyId, table.siteKey, table.submittedAt)
       .where(isNotNull(table.siteKey)),
+    index('reports_recovered_idx')
+      .on(table.companyId, table.originalNumber)
+      .where(isNotNull(table.recoveredAt)),
     index('reports_appointment_idx').on(table.appointmentId),
     defineSearchIndex('reports_search_idx', REPORT_SEARCH_TEXT),
     defineCompanyPolicy(table.companyId),

@@ -1,13 +1,13 @@
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
-import { sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import {
   boolean,
+  index,
   integer,
   json,
   pgTable,
   primaryKey,
   text,
-  unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -46,6 +46,8 @@ export const templates = pgTable(
     version: integer().notNull(),
     fields: json().$type<TemplateField[]>().notNull(),
     createdAt: instant().notNull(),
+    /** Set for a version that a phone restored. The office may have reused its number. */
+    recoveredAt: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
@@ -54,7 +56,15 @@ export const templates = pgTable(
       [table.companyId, table.namedTemplateId],
       namedTemplates,
     ),
-    unique('templates_version_key').on(table.companyId, table.namedTemplateId, table.version),
+    uniqueIndex('templates_saved_version_key')
+      .on(table.companyId, table.namedTemplateId, table.version)
+      .where(isNull(table.recoveredAt)),
+    index('templates_current_idx').on(
+      table.companyId,
+      table.namedTemplateId,
+      table.recoveredAt.nullsFirst(),
+      table.version.desc().nullsFirst(),
+    ),
     defineCompanyPolicy(table.companyId),
   ],
 );

@@ -19,7 +19,12 @@ function buildAction(appointment, fields = {}) {
 
 export const PHONE_APPOINTMENT_SAMPLES = {
   'phoneAppointments.create': (fixture) => ({
-    body: { ...buildLinkedFields(fixture), id: randomUUID(), at: PAST_INSTANT },
+    body: {
+      ...buildLinkedFields(fixture),
+      id: randomUUID(),
+      changeId: randomUUID(),
+      at: PAST_INSTANT,
+    },
   }),
   'phoneAppointments.edit': (fixture) =>
     buildAction(fixture.phoneAppointment, {

@@ -18,6 +18,7 @@ function buildFilter({ report }) {
     invoiced: false,
     flagged: false,
     voided: false,
+    recovered: false,
     search: 'marker',
   };
 }
@@ -31,6 +32,7 @@ function buildSubmissions({ report }) {
     body: {
       ...pick(report, ['appointmentId', 'templateId', 'templateVersion', 'submittedAt', 'heading']),
       localId,
+      lostReceipt: { number: 7, highestNumber: 9, receivedAt: report.receivedAt },
       values: { ...report.values, follow_up: false, signed_by: 'Ana Moss', signature: SIGNATURE },
     },
   }));
