@@ -2,6 +2,7 @@ import { planningApi } from '@crewdocket/domain/api/planning';
 import { usersApi } from '@crewdocket/domain/api/users';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { canTakeOver } from '@/lib/console/planner/coverChoices';
 import {
   createActivity,
   createAppointment,
@@ -13,7 +14,7 @@ import { buildSpan, createSeries, extendEndlessSeries, listVisits } from '@/test
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { changeStatus } from '@/test/support/workItems';
+import { changeStatus, editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 const YESTERDAY = buildSpan('2027-03-09', '10:00', '11:00');
@@ -57,6 +58,12 @@ describe('the cover for time off', () => {
     expect(await listProposedIds()).toEqual([sara.user.id, null]);
   });
 
+  test('leaves out a past job that is reported but not marked done', async () => {
+    await submitReport(luca, await createAppointment(manager, [luca], YESTERDAY));
+
+    expect(await listProposedIds({ firstDate: '2027-03-09', lastDate: '2027-03-09' })).toEqual([]);
+  });
+
   test('of an afternoon leaves out the morning', async () => {
     expect(await listProposedIds({ startTime: '11:00' })).toEqual([]);
   });
@@ -72,6 +79,15 @@ test('a closure proposes to cancel, except in a series that keeps closed days', 
     items: [{ proposedAction: 'cancel' }, { proposedAction: 'keep' }],
     nextOpenDate: '2027-03-15',
   });
+});
+
+test('a closure does not propose to cancel a reported job', async () => {
+  const [appointment] = await listVisits(manager);
+  await submitReport(luca, appointment);
+
+  const { items } = await getCover(await createClosure(manager, '2027-03-10'));
+
+  expect(items).toMatchObject([{ proposedAction: 'keep' }]);
 });
 
 describe('a leaver with an endless series', () => {
@@ -96,6 +112,15 @@ describe('a leaver with an endless series', () => {
       { work: { title: 'Collect valves' } },
       { series: { id: seriesId, appointmentCount: 13, isEndless: true } },
     ]);
+  });
+
+  test('can hand it to a colleague who helps on its first visit', async () => {
+    const [first] = await listVisits(manager, { search: 'Filter change' });
+    await editItem(manager, first, { assigneeIds: [luca.user.id, sara.user.id] });
+    const params = { id: luca.user.id };
+    const { items } = await manager.request(planningApi.getLeaverCover, { params });
+
+    expect(canTakeOver(items.at(-1), sara.user.id)).toBe(true);
   });
 
   test('hands over the visits that are booked later too', async () => {

@@ -1,7 +1,9 @@
 // Changes of a rule that meet what earlier changes left behind.
 import { companyApi } from '@crewdocket/domain/api/company';
+import { seriesApi } from '@crewdocket/domain/api/series';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { queryDatabase } from '@/test/support/databaseQueries';
 import { createCompany } from '@/test/support/factories';
 import {
   buildSpan,
@@ -100,6 +102,37 @@ describe('a new pattern', () => {
     await changeRule(appointments.at(-2), { weekdays: [4], endless: true });
 
     expect(formatSpan(await reloadItem(manager, appointments.at(-1)))).toBe('04-13 15:00-16:00');
+  });
+});
+
+describe('a series that was cancelled from its third visit', () => {
+  let first;
+
+  beforeEach(async () => {
+    const appointments = await bookSeries({ count: 5 });
+    first = appointments[0];
+    await manager.request(seriesApi.cancelFollowing, { params: { id: appointments[2].id } });
+  });
+
+  async function addWednesdays() {
+    const { repeat } = await manager.request(seriesApi.getSummary, { params: { id: first.id } });
+    await changeRule(first, { ...repeat, weekdays: [1, 3] });
+    return listDays(manager, { status: 'planned' });
+  }
+
+  test('gets a new weekday only before the cancellation', async () => {
+    expect(await addWednesdays()).toEqual(['03-22', '03-24', '03-29']);
+  });
+
+  test('does so too when release 1.1.0 stored it', async () => {
+    await queryDatabase(
+      server.config.DATABASE_URL,
+      `with deleted as (delete from occurrences where series_id = $1)
+       update series set unit = 'week', interval = 1 where id = $1`,
+      [first.id],
+    );
+
+    expect(await addWednesdays()).toEqual(['03-22', '03-24', '03-29']);
   });
 });
 

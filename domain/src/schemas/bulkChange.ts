@@ -42,6 +42,20 @@ const handOverSchema = z.object({
 });
 export type HandOver = z.infer<typeof handOverSchema>;
 
+/** Restores the people that a series had before a hand-over. Take it from the result's `undo`. */
+const handOverReversalSchema = z.object({
+  seriesId: idSchema,
+  expectedHash: z.hash('sha256'),
+  crews: z.array(
+    z.object({
+      positions: z.array(z.int()),
+      assigneeIds: assigneeIdsSchema,
+      seriesAssigneeIds: assigneeIdsSchema,
+    }),
+  ),
+});
+export type HandOverReversal = z.infer<typeof handOverReversalSchema>;
+
 function createListSchema<Item extends z.ZodType>(
   itemSchema: Item,
   getId: (item: z.output<Item>) => string,
@@ -57,6 +71,9 @@ export const bulkChangeSchema = z.object({
   appointments: createListSchema(appointmentChangeSchema, ({ id }) => id),
   activities: createListSchema(activityChangeSchema, ({ id }) => id),
   handOvers: createListSchema(handOverSchema, ({ seriesId }) => seriesId),
+  handOverReversals: createListSchema(handOverReversalSchema, ({ seriesId }) => seriesId),
+  /** Accepts assignees who have left, so that Undo can give them their work back. */
+  allowLeavers: z.boolean().optional(),
   /** Leaves out the items that have changed meanwhile. By default one of them refuses the whole. */
   skipChanged: z.boolean().optional(),
 });
@@ -67,7 +84,7 @@ export const bulkResultSchema = z.object({
   skippedCount: z.int(),
   /** The changed appointments that now overlap other work, time off or a closure. */
   conflictCount: z.int(),
-  /** The request that reverses this one, apart from its hand-overs. */
+  /** The request that reverses this one. */
   undo: bulkChangeSchema,
 });
 export type BulkResult = z.infer<typeof bulkResultSchema>;

@@ -47,14 +47,10 @@ export function useBulkChange() {
   }
 
   /** Sends `body`, and acknowledges it with `verb` as in "5 jobs moved". Rejects if it fails. */
-  async function applyChange(
-    body: BulkChange,
-    verb: string,
-    { canUndo = true } = {},
-  ): Promise<void> {
+  async function applyChange(body: BulkChange, verb: string): Promise<void> {
     const change = sendChange(body);
     const message = describeBulkResult(await change, verb);
-    showToast(message, canUndo ? createUndoAction(change, 'Change undone') : undefined);
+    showToast(message, createUndoAction(change, 'Change undone'));
   }
 
   return { sendChange, createUndoAction, applyChange, isPending };

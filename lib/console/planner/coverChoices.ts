@@ -59,12 +59,17 @@ function getAvailability(item: CoverItem, userId: string, decisions: CoverDecisi
   return isChosenElsewhere || busyIds.includes(userId) ? 'busy' : 'free';
 }
 
+/** Someone who is on the first appointment of a series may be missing from the others. */
+export function canTakeOver({ work, series }: CoverItem, userId: string): boolean {
+  return series !== null || !work.assigneeIds.includes(userId);
+}
+
 /** The people who could take `item`: the free ones first, and among them who knows the client. */
 export function listColleagues(item: CoverItem, decisions: CoverDecision[], context: CoverContext) {
   const colleagues = context.users
     .filter(
       ({ id, deactivatedAt }) =>
-        deactivatedAt === null && id !== context.absentId && !item.work.assigneeIds.includes(id),
+        deactivatedAt === null && id !== context.absentId && canTakeOver(item, id),
     )
     .map(
       ({ id, displayName }) =>

@@ -10,12 +10,13 @@ import {
   reverseActivityEdit,
   reverseAppointmentEdit,
 } from './edits';
+import { listRecipientIds, writeHandOvers } from './handOvers';
 import { writeActivityEdit } from '../activities/edit';
 import { writeAppointmentEdits } from '../appointments/write';
 import { listCommitments } from '../availability/queries';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
-import { handOverSeries } from '../series/handOver';
+import { users } from '../db/schema/users';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
 import { assertValidReferences } from '../work/references';
@@ -31,25 +32,24 @@ async function countConflicts(tx: Transaction, changed: Appointment[]): Promise<
   return unfinished.filter(hasConflict).length;
 }
 
+async function assertAssignable(tx: Transaction, assigneeIds: string[], allowLeavers = false) {
+  const exemptUsers = allowLeavers ? await tx.select({ id: users.id }).from(users) : [];
+  const exemptIds = exemptUsers.map(({ id }) => id);
+  await assertValidReferences(tx, { assigneeIds: uniq(assigneeIds) }, { assigneeIds: exemptIds });
+}
+
 export async function applyBulkChange(
   context: WriteContext,
   request: BulkChange,
 ): Promise<BulkResult> {
   const { tx } = context;
-  const { handOvers = [], skipChanged = false } = request;
   await lockPlanning(context);
   const appointments = await lockAppointmentEdits(tx, request.appointments);
   const activities = await lockActivityEdits(tx, request.activities);
-  const skippedCount = appointments.staleCount + activities.staleCount;
-  if (skippedCount > 0 && !skipChanged) {
-    throw createApiError('stale_revision', { message: STALE_MESSAGE });
-  }
-
   const addedIds = [...appointments.edits, ...activities.edits].flatMap(({ before, after }) =>
     difference(after.assigneeIds, before.assigneeIds),
   );
-  const successorIds = handOvers.flatMap(({ toUserId }) => toUserId ?? []);
-  await assertValidReferences(tx, { assigneeIds: uniq([...addedIds, ...successorIds]) });
+  await assertAssignable(tx, [...addedIds, ...listRecipientIds(request)], request.allowLeavers);
 
   const changes = await writeAppointmentEdits(context, appointments.edits);
   await openPostponedRequests(
@@ -61,8 +61,12 @@ export async function applyBulkChange(
   for (const { before, after } of activities.edits) {
     changes.push(await writeActivityEdit(context, before, pick(after, ['dueAt', 'assigneeIds'])));
   }
-  for (const handOver of handOvers) {
-    changes.push(...(await handOverSeries(context, handOver)));
+  const handOvers = await writeHandOvers(context, request);
+  changes.push(...handOvers.changes);
+
+  const skippedCount = appointments.staleCount + activities.staleCount + handOvers.staleCount;
+  if (skippedCount > 0 && !request.skipChanged) {
+    throw createApiError('stale_revision', { message: STALE_MESSAGE });
   }
   await recordWorkChanges(context, changes);
 
@@ -76,6 +80,8 @@ export async function applyBulkChange(
     undo: {
       appointments: appointments.edits.map(reverseAppointmentEdit),
       activities: activities.edits.map(reverseActivityEdit),
+      handOverReversals: handOvers.reversals,
+      allowLeavers: true,
       skipChanged: true,
     },
   };

@@ -1,4 +1,5 @@
 import { LIMITS } from '@crewdocket/domain/limits';
+import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import { findClosure, getTimeOffSpan } from '@crewdocket/domain/rules/timeOff';
 import { addCalendarDays, isWeekendDate } from '@crewdocket/domain/rules/zonedTime';
 import type { Cover, CoverItem } from '@crewdocket/domain/schemas/cover';
@@ -33,8 +34,11 @@ export async function getTimeOffCover(context: WriteContext, id: string): Promis
     tx,
     rows.map((row) => row.id),
   );
+  // Work that has taken place lacks only its Mark done.
+  const now = context.now.toISOString();
+  const pending = appointments.filter((each) => each.endsAt > now || !isStartedOrReported(each));
   const vacancies = [
-    ...appointments.map((work) => ({
+    ...pending.map((work) => ({
       work,
       series: null,
       spans: [pick(work, ['startsAt', 'endsAt'])],
@@ -45,13 +49,16 @@ export async function getTimeOffCover(context: WriteContext, id: string): Promis
     return proposeCover(context, vacancies);
   }
 
-  // Work that is under way, reaches beyond the closure, or is of a series that keeps closed days stays.
-  const keptIds = new Set(rows.filter((row) => row.skipClosedDays === false).map((row) => row.id));
+  // Work that has begun, reaches beyond the closure, or is of a series that keeps closed days stays.
+  const keptIds = [
+    ...pending.filter(isStartedOrReported),
+    ...rows.filter((row) => row.skipClosedDays === false),
+  ].map((kept) => kept.id);
   const isCancellable = (work: CoverItem['work']) =>
     work.status === 'planned' &&
     work.startsAt >= from &&
     work.endsAt <= to &&
-    !keptIds.has(work.id);
+    !keptIds.includes(work.id);
   const { listed, hasMore } = limitVacancies(vacancies);
   const items = listed.map(({ work, series }): CoverItem => ({
     ...NO_COLLEAGUES,

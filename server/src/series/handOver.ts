@@ -1,14 +1,20 @@
+// Both directions require `lockPlanning`, and return the changes for `recordWorkChanges`.
+import { createHash } from 'node:crypto';
+
 import { replaceAssignee } from '@crewdocket/domain/rules/assignees';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
-import type { HandOver } from '@crewdocket/domain/schemas/bulkChange';
+import type { HandOver, HandOverReversal } from '@crewdocket/domain/schemas/bulkChange';
 import { and, eq, gte, or, sql } from 'drizzle-orm';
+import { groupBy, pick } from 'es-toolkit';
 
 import { upgradeSeries } from './legacy';
+import type { Occurrence } from './occurrence';
 import { saveOccurrences } from './save';
 import { IS_LAST_OCCURRENCE, lockOccurrences } from './storage';
 import { IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
 import type { Change } from '../changes/recordChange';
 import type { WriteContext } from '../context';
+import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { occurrences, series } from '../db/schema/series';
 
@@ -17,15 +23,43 @@ const IS_UNFINISHED = sql`(
   where ${appointments.id} = ${occurrences.appointmentId}
 )`;
 
-/** Requires `lockPlanning`. Returns the changes for `recordWorkChanges`. */
+async function lockRemainingOccurrences(context: WriteContext, seriesId: string) {
+  const today = context.now.toISOString().slice(0, 10);
+  const isRemaining = or(gte(occurrences.date, today), IS_UNFINISHED, IS_LAST_OCCURRENCE);
+  await upgradeSeries(context, seriesId);
+  return lockOccurrences(context.tx, and(eq(series.id, seriesId), isRemaining));
+}
+
+/** Differs once any of `remaining` has been booked, moved, reassigned, started or closed. */
+function hashOccurrences(remaining: Occurrence[]): string {
+  const states = remaining.map(({ id, position, seriesValues, appointment }) => [
+    id,
+    position,
+    seriesValues.assigneeIds,
+    appointment && pick(appointment, ['startsAt', 'endsAt', 'assigneeIds', 'status', 'hasReport']),
+  ]);
+  return createHash('sha256').update(JSON.stringify(states)).digest('hex');
+}
+
+function getCrew({ seriesValues, appointment }: Occurrence) {
+  const { assigneeIds } = appointment ?? seriesValues;
+  return { assigneeIds, seriesAssigneeIds: seriesValues.assigneeIds };
+}
+
+function listCrews(remaining: Occurrence[]): HandOverReversal['crews'] {
+  const groups = groupBy(remaining, (occurrence) => JSON.stringify(getCrew(occurrence)));
+  return Object.values(groups).map((group) => ({
+    ...getCrew(requireRow(group)),
+    positions: group.map(({ position }) => position),
+  }));
+}
+
 export async function handOverSeries(
   context: WriteContext,
   { seriesId, fromUserId, toUserId }: HandOver,
-): Promise<Change[]> {
+): Promise<{ changes: Change[]; reversal: HandOverReversal }> {
   const now = context.now.toISOString();
-  await upgradeSeries(context, seriesId);
-  const isAhead = or(gte(occurrences.date, now.slice(0, 10)), IS_UNFINISHED, IS_LAST_OCCURRENCE);
-  const before = await lockOccurrences(context.tx, and(eq(series.id, seriesId), isAhead));
+  const before = await lockRemainingOccurrences(context, seriesId);
 
   function handOver<Item extends { assigneeIds: string[] }>(item: Item): Item {
     return { ...item, assigneeIds: replaceAssignee(item.assigneeIds, fromUserId, toUserId) };
@@ -39,6 +73,30 @@ export async function handOverSeries(
       ...occurrence,
       seriesValues: handOver(seriesValues),
       appointment: isOpen ? handOver(appointment) : appointment,
+    };
+  });
+  return {
+    changes: await saveOccurrences(context, before, after),
+    reversal: { seriesId, expectedHash: hashOccurrences(after), crews: listCrews(before) },
+  };
+}
+
+/** Undefined, with nothing written, when the series has changed since the hand-over. */
+export async function reverseHandOver(
+  context: WriteContext,
+  { seriesId, expectedHash, crews }: HandOverReversal,
+): Promise<Change[] | undefined> {
+  const before = await lockRemainingOccurrences(context, seriesId);
+  if (hashOccurrences(before) !== expectedHash) {
+    return undefined;
+  }
+  const after = before.map((occurrence) => {
+    const { appointment, position, seriesValues } = occurrence;
+    const crew = crews.find(({ positions }) => positions.includes(position)) ?? getCrew(occurrence);
+    return {
+      ...occurrence,
+      seriesValues: { ...seriesValues, assigneeIds: crew.seriesAssigneeIds },
+      appointment: appointment && { ...appointment, assigneeIds: crew.assigneeIds },
     };
   });
   return saveOccurrences(context, before, after);

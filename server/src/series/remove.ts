@@ -1,7 +1,7 @@
 // Ending a series goes by where its appointments are now, not by the dates that the rule gave them.
 import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, or } from 'drizzle-orm';
 
 import { filterFollowing, listAppointmentStarts, lockSeries, requireSeriesId } from './queries';
 import { selectOccurrenceRows } from './storage';
@@ -42,7 +42,15 @@ async function endSeries(context: WriteContext, id: string) {
 
 /** Returns the number of appointments cancelled. */
 export async function cancelFollowing(context: WriteContext, id: string): Promise<number> {
-  const { alterable } = await endSeries(context, id);
+  const { isFollowing, alterable } = await endSeries(context, id);
+  const cancelledIds = alterable.map((appointment) => appointment.id);
+  const { appointmentId } = occurrences;
+  // The rule ends before them, so that a new pattern books nothing in the cancelled period.
+  await context.tx
+    .update(occurrences)
+    .set({ isInPattern: false })
+    .where(and(isFollowing, or(isNull(appointmentId), filterByIds(appointmentId, cancelledIds))));
+
   const edits = alterable
     .filter(({ status }) => status === 'planned')
     .map((before) => ({ before, after: { ...before, status: 'cancelled' } satisfies Appointment }));

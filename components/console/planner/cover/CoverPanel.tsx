@@ -18,6 +18,7 @@ import { useBulkChange } from '@/hooks/console/planner/useBulkChange';
 import { useUsers } from '@/hooks/console/users';
 import {
   buildCoverChange,
+  canTakeOver,
   getProposedChoice,
   KEEP,
   listActionOptions,
@@ -35,19 +36,11 @@ interface CoverPanelProps {
   /** The person who is away or has left. Null for a closure. */
   absentId: string | null;
   query: UseQueryResult<Cover>;
-  canUndo: boolean;
   onClose: () => void;
 }
 
 /** One choice for each affected item, preset to the server's proposal, and one button for all. */
-export function CoverPanel({
-  title,
-  subtitle,
-  absentId,
-  query,
-  canUndo,
-  onClose,
-}: CoverPanelProps) {
+export function CoverPanel({ title, subtitle, absentId, query, onClose }: CoverPanelProps) {
   const formatter = useFormatter();
   const { timeZone } = useAccount().company;
   const { data: users = [] } = useUsers();
@@ -72,18 +65,14 @@ export function CoverPanel({
       [...personOptions, ...listActionOptions(item, context)].some(({ value }) => value === choice),
     );
     const entries = eligibleItems.map(
-      ({ work }) => [work.id, work.assigneeIds.includes(choice) ? 'remove' : choice] as const,
+      (item) => [item.work.id, canTakeOver(item, choice) ? choice : 'remove'] as const,
     );
     setChoices({ ...choices, ...Object.fromEntries(entries) });
   }
 
   async function applyChoices(): Promise<void> {
     const isCancellation = changes.every(({ choice }) => choice === 'cancel');
-    await applyChange(
-      buildCoverChange(changes, context),
-      isCancellation ? 'cancelled' : 'changed',
-      { canUndo },
-    );
+    await applyChange(buildCoverChange(changes, context), isCancellation ? 'cancelled' : 'changed');
     if (!hasMore && changes.length === items.length) {
       onClose();
     }

@@ -23,7 +23,6 @@ export function TimeOffCoverPanel({
   }
   return (
     <CoverPanel
-      canUndo
       title={describeAbsence(timeOff.data, users.data)}
       subtitle={formatTimeOffPeriod(timeOff.data, formatter)}
       absentId={timeOff.data.userId}
@@ -38,8 +37,6 @@ export function LeaverCoverPanel({ userId, onClose }: { userId: string; onClose:
   const leaver = useUsers().data?.find(({ id }) => id === userId);
   return (
     <CoverPanel
-      // Work cannot be given back to someone who has left.
-      canUndo={false}
       title={leaver ? `Hand over the work of ${leaver.displayName}` : 'Hand over work'}
       subtitle="A series is handed over with all its visits to come"
       absentId={userId}

@@ -33,9 +33,19 @@ function buildBulkChange({ manager, employee, plannedVisit, activity }) {
   };
 }
 
+function buildHandOverUndo({ employee, plannedVisit: { seriesId } }) {
+  const assigneeIds = [employee.user.id];
+  const crews = [{ positions: [0], assigneeIds, seriesAssigneeIds: [...assigneeIds] }];
+  const handOverReversals = [{ seriesId, expectedHash: '0'.repeat(64), crews }];
+  return { handOverReversals, allowLeavers: true, skipChanged: true };
+}
+
 export const AVAILABILITY_SAMPLES = {
   'planning.listConflicts': ({ plannedVisit }) => ({ query: { ...SPAN, id: plannedVisit.id } }),
-  'planning.applyBulkChange': (fixture) => ({ body: buildBulkChange(fixture) }),
+  'planning.applyBulkChange': (fixture) => [
+    { body: buildBulkChange(fixture) },
+    { body: buildHandOverUndo(fixture) },
+  ],
   'planning.getTimeOffCover': ({ timeOff }) => buildRecordInput(timeOff),
   'planning.getLeaverCover': ({ employee }) => buildRecordInput(employee.user),
   'planning.listUnseenRemovals': ({ appointment }) => ({ query: { itemId: appointment.id } }),
