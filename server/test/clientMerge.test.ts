@@ -7,6 +7,7 @@ import { getTableName } from 'drizzle-orm';
 import { range, snakeCase } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
+import { createClient, mergeClients } from '@/test/support/clients';
 import { queryDatabase } from '@/test/support/databaseQueries';
 import {
   createAppointment,
@@ -20,19 +21,9 @@ const server = await setUpTestServer();
 
 async function createDuplicates(clientFields = {}, duplicateFields = {}) {
   const manager = await createCompany(server);
-  const createClient = (body) => manager.request(clientsApi.create, { body });
-  const client = await createClient({ name: 'Oak Farm', ...clientFields });
-  const duplicate = await createClient({ name: 'Oak Farm Ltd', ...duplicateFields });
+  const client = await createClient(manager, { name: 'Oak Farm', ...clientFields });
+  const duplicate = await createClient(manager, { name: 'Oak Farm Ltd', ...duplicateFields });
   return { manager, client, duplicate };
-}
-
-function mergeClients({ manager, client, duplicate }) {
-  const body = {
-    revision: client.revision,
-    duplicateId: duplicate.id,
-    duplicateRevision: duplicate.revision,
-  };
-  return manager.request(clientsApi.merge, { params: { id: client.id }, body });
 }
 
 async function listItems(manager, { list }) {

@@ -16,6 +16,7 @@ export function createState(getCurrentTime: () => Date) {
       sector: 'Heating',
       timeZone: TEST_TIME_ZONE,
       address: '',
+      country: 'FR',
       joinCode: 'K7P2QX9M',
       createdAt: getTimestamp(),
     },

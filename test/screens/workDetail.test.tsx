@@ -129,13 +129,13 @@ describe('Appointment', () => {
     expect(device.openedUrls).toEqual(['tel:+441233555010']);
   });
 
-  test('Call offers a choice of two numbers', async () => {
+  test("Call offers a choice of two numbers, and adds the company's country code", async () => {
     await openAppointment({ clientPhone: '01 63 29 60 34, Ann: 06 39 98 12 34' });
 
     await pressControl('Call');
     await pressControl('06 39 98 12 34');
 
-    expect(device.openedUrls).toEqual(['tel:0639981234']);
+    expect(device.openedUrls).toEqual(['tel:+33639981234']);
   });
 });
 

@@ -18,15 +18,20 @@ export function fillMissingDetails(client: ClientDetails, source: ClientDetails)
   };
 }
 
+/** Appends `addedText` to the text of a phone field, unless that has its number already. */
+export function appendPhone(text: string, addedText: string): string {
+  const isKnown = text.includes(addedText) || containsPhoneNumber(text, addedText);
+  return isKnown ? text : [text, addedText].filter(Boolean).join(', ');
+}
+
 /** Keeps the phone numbers and access notes of both. Of anything else, `client`'s value wins. */
 export function mergeClientDetails(client: ClientDetails, duplicate: ClientDetails): ClientDetails {
   const details = fillMissingDetails(client, duplicate);
   const { phone, accessNotes } = details;
-  const hasPhone = phone.includes(duplicate.phone) || containsPhoneNumber(phone, duplicate.phone);
   const hasNotes = accessNotes.includes(duplicate.accessNotes);
   return {
     ...details,
-    phone: hasPhone ? phone : `${phone}, ${duplicate.phone}`,
+    phone: appendPhone(phone, duplicate.phone),
     accessNotes: hasNotes ? accessNotes : `${accessNotes}\n${duplicate.accessNotes}`,
   };
 }

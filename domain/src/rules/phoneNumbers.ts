@@ -23,6 +23,8 @@ const ANNOTATIONS = [
   /(?<![a-z])(ext|x|poste|int|dw|#)[.: ]*\d{1,5}(?![ /.-]*\d)/gi, // ext. 12
   /\b\d\d?([:.]\d\d)? ?([-–] ?\d\d?([:.]\d\d)? ?)?(h|hrs?|am|pm|uhr)\b/gi, // 24h, 8-17 Uhr
   /\b\d\d?:\d\d\b|\b24\/7\b|\(\d\d?[-–]\d\d?\)/g, // 9:30, 24/7, (9-5)
+  /\(\d{1,4}\)(?![\s/.–-]*\d)/g, // (2)
+  /\s\d(\.|st|nd|rd|th) ?(?=[a-z])/gi, // 2. OG, 1st floor
 ];
 const DIGIT_RUN = /(\(?\+ ?)?\(?\d[\d\t \u00a0\u202f()./+‐‑‒–—−-]*/g;
 const DIGIT_GROUP = /(\(?\+ ?)?[^\s/]+[\s/‐‑‒–—−-]*/g;

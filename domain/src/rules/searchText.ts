@@ -4,18 +4,22 @@ import { deburr } from 'es-toolkit/string/deburr';
 const APOSTROPHES = /['’‘ʼ`´]/g;
 const DASHES = /[‐‑‒–—−]/g;
 const QUOTATION_MARKS = /[“”„«»]/g;
+const PLAIN_ASCII = /^[ -~]*$/;
 const PHONE_CHARACTERS = /^[\d\s+()./-]+$/;
 /** The end of a phone number, which no country code or trunk prefix changes. */
 export const SUBSCRIBER_DIGIT_COUNT = 7;
+
+function removeDiacritics(text: string): string {
+  // `deburr` decomposes only Latin letters, so Greek accents are separated first.
+  return PLAIN_ASCII.test(text) ? text : deburr(text.normalize('NFD')).normalize('NFC');
+}
 
 /**
  * Removes case, diacritics and typography, so that "café" matches "CAFE". Apply to text and query
  * alike. A change to it needs a migration of the stored `search_text` columns.
  */
 export function normalizeSearchText(...parts: string[]): string {
-  // `deburr` decomposes only Latin letters, so Greek accents are separated first.
-  const unaccented = deburr(parts.join(' ').normalize('NFD')).normalize('NFC');
-  const plainText = unaccented
+  const plainText = removeDiacritics(parts.join(' '))
     .replace(APOSTROPHES, '')
     .replace(DASHES, '-')
     .replace(QUOTATION_MARKS, '"');

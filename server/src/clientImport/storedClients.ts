@@ -40,6 +40,8 @@ function isFullerAddress(first: ContactDetails, second: ContactDetails): boolean
   const [firstWords, secondWords] = [first.address.split(' '), second.address.split(' ')];
   const extraWords = [difference(firstWords, secondWords), difference(secondWords, firstWords)];
   return (
+    first.address !== '' &&
+    firstWords[0] === secondWords[0] &&
     extraWords.some(({ length }) => length === 0) &&
     !extraWords.flat().some((word) => UNIT_WORD.test(word)) &&
     isSameContact(first, second) !== false

@@ -11,6 +11,7 @@ import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import { appointments } from '../db/schema/appointments';
 import { appointmentSearch } from '../db/schema/searchViews';
+import { occurrences } from '../db/schema/series';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 import { refileReports } from '../reports/filing';
 import { lockPlanning } from '../work/planningLock';
@@ -50,6 +51,21 @@ export async function listUnlinkedGroups(
     .slice(0, LIMITS.pageRowCount);
 }
 
+/** An occurrence without an appointment holds its own values, from which a series can continue. */
+async function linkOccurrences(tx: Transaction, clientId: string, groups: TypedClient[]) {
+  const { seriesValues } = occurrences;
+  const conditions = groups.map(({ clientName, address }) => {
+    const typedValues = { client: { clientId: null, clientName }, site: { address } };
+    return sql`${seriesValues} @> ${JSON.stringify(typedValues)}::jsonb`;
+  });
+  await tx
+    .update(occurrences)
+    .set({
+      seriesValues: sql`jsonb_set(${seriesValues}, '{client,clientId}', to_jsonb(${clientId}::text))`,
+    })
+    .where(and(isNull(occurrences.appointmentId), or(...conditions)));
+}
+
 /** The appointments keep their typed name and address. Returns how many were linked. */
 export async function linkAppointments(
   context: WriteContext,
@@ -74,6 +90,7 @@ export async function linkAppointments(
 
   const recordIds = rows.map((row) => row.id);
   if (recordIds.length > 0) {
+    await linkOccurrences(tx, id, groups);
     await refileReports(context, filterByIds(appointments.id, recordIds));
     await recordChange(context, {
       recordType: 'appointment',

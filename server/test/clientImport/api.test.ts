@@ -125,6 +125,7 @@ describe('importing a changed file', () => {
 
   test.each([
     ['another phone number', 'J Smith,0163296034,', 'J Smith,0163296035,12 Elm St'],
+    ['a named house in the same lane', 'J Smith,,Mill Lane', 'J Smith,,Rose Cottage Mill Lane'],
     ['a flat in the same house', 'Lettings,,12 Elm St', 'Lettings,,Flat 2 12 Elm St'],
     [
       'a second site',
@@ -147,6 +148,15 @@ describe('importing a changed file', () => {
 
     expect(await listClients(manager)).toMatchObject([{ address }]);
   });
+});
+
+test('a namesake who shares no detail with a client is added', async () => {
+  const manager = await createCompany(server);
+  await uploadFile(manager, 'Name,Phone\nJ Smith,0163296034');
+
+  const { newCount } = await uploadFile(manager, 'Name,Email\nJ Smith,smith@example.com');
+
+  expect(newCount).toBe(1);
 });
 
 test('rows that differ only in an ignored column are added once each', async () => {

@@ -25,6 +25,7 @@ describe.each([
     '*ContactName,PhoneNumber,EmailAddress,POAddressLine1',
     'Customer,Phone Numbers,Email,Billing Address',
     'Display Name,Main Phone #s,E-mails,Service Street 1',
+    'Co./Last Name,Home Number,EmailID,Addr 1 - Line 1',
     'Kundenname,Telefonnummer,E-Mail-Adresse,Lieferanschrift',
     'Nom,Tél. mobile,Adresse de messagerie,Rue (bureau)',
   ])('%s gives all four fields, even where the values do not tell', async (header) => {
@@ -67,10 +68,35 @@ test.each([
   ['Straße,Hausnummer,PLZ,Ort', 'Ring,4,24103,Kiel', 'Ring 4, 24103 Kiel'],
   ['Ort,Straße,Nr.', 'Kiel,Ring,4', 'Ring 4, Kiel'],
   ['Street,City,State,ZIP', '12 Elm St,Salem,OR,97301', '12 Elm St, Salem, OR 97301'],
+  ['Street,City,ST,ZIP', '12 Elm St,Salem,OR,97301', '12 Elm St, Salem, OR 97301'],
+  [
+    'Shipping Address,Shipping City,Shipping Code',
+    '1 Elm St,Salem,97301',
+    '1 Elm St, Salem, 97301',
+  ],
+  ['Straatnaam,Huisnr,Plaats', 'Kerkstraat,4,Gouda', 'Kerkstraat 4, Gouda'],
+  ['Address,OPTIN_IP,REGION', '12 Elm St,192.0.2.1,LND', '12 Elm St'],
   ['City,State', 'Salem,OR', 'Salem, OR'],
   ['State', 'Active', ''],
 ])('the address columns %s with %j give "%s"', async (headers, cells, address) => {
   expect(await readClients(`Name,${headers}`, `Oak Farm,${cells}`)).toMatchObject([{ address }]);
+});
+
+test('a billing name serves where the file has no other', async () => {
+  const clients = await readClients('billing_first_name,billing_last_name,city', 'Ann,Bell,York');
+
+  expect(clients).toMatchObject([{ name: 'Ann Bell' }]);
+});
+
+test.each([
+  ['Home Phone,Mobile Phone', `${phone},07700 900411`, `${phone}, 07700 900411`],
+  ['Phone,Primary Phone', `${phone},+44 1632 960342`, phone],
+  ['Phone,Mobile', `n/a,${phone}`, phone],
+  ['Phone,Phoned', `${phone},2027-03-01`, phone],
+])('the columns %s with %s give the phone "%s"', async (headers, cells, expected) => {
+  const [client] = await readClients(`Name,${headers}`, `Oak Farm,${cells}`);
+
+  expect(client.phone).toBe(expected);
 });
 
 test('a row without the preferred address takes its next one', async () => {
@@ -117,6 +143,16 @@ describe('rows with the same name', () => {
     const { remarks } = await parseText('Name,Wing\nOak Farm,North\nOak Farm,South');
 
     expect(remarks).toMatchObject([{ rowNumber: 3, reason: expect.stringContaining('“Wing”') }]);
+  });
+
+  test('and address keep both phone numbers', async () => {
+    const clients = await readClients(
+      'Name,Address,Phone',
+      `Oak Farm,12 Elm St,${phone}`,
+      'Oak Farm,12 Elm St,07700 900411',
+    );
+
+    expect(clients).toMatchObject([{ phone: `${phone}, 07700 900411` }]);
   });
 
   test('and phone number become one client with the details of both', async () => {

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 
 import { createXlsxStream } from '@crewdocket/server/exports/xlsx';
+import ExcelJS from 'exceljs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
@@ -34,6 +35,25 @@ test('text and number cells are read', async () => {
   expect(sample).toMatchObject([
     { name: 'Café Lumière', phone: '01632 960809', address: '9 Bank Street, 97301', lng: -0.87 },
   ]);
+});
+
+test.each([
+  ['00000', 2134, '02134'],
+  ['0#" "##" "##" "##" "##', 163296034, '01 63 29 60 34'],
+  ['\\+0', 441632960342, '+441632960342'],
+  ['#,##0.000', 5035550123, '5035550123'],
+])('with the format %s, the number %i is read as %s', async (numFmt, value, expected) => {
+  const workbook = new ExcelJS.Workbook();
+  const sheet = workbook.addWorksheet('Clients');
+  sheet.addRows([
+    ['Name', 'Phone'],
+    ['Café Lumière', value],
+  ]);
+  sheet.getCell('B2').numFmt = numFmt;
+
+  const { sample } = await parseBytes(Buffer.from(await workbook.xlsx.writeBuffer()));
+
+  expect(sample).toMatchObject([{ name: 'Café Lumière', phone: expected }]);
 });
 
 test('the sheet with the clients is found behind a cover sheet', async () => {

@@ -10,6 +10,12 @@ export const STREET_ROLES: Role[] = ['address', 'street'];
 export const LOCALITY_ROLES: Role[] = ['leadingPostcode', 'city', 'state', 'postcode', 'country'];
 export const ADDRESS_ROLES: Role[] = [...STREET_ROLES, 'houseNumber', 'unit', ...LOCALITY_ROLES];
 
+const ABBREVIATED_ROLES = new Map<string, Role>([
+  ['st', 'state'],
+  ['billing code', 'postcode'],
+  ['shipping code', 'postcode'],
+]);
+
 export interface Column extends HeaderMeaning {
   index: number;
   header: string;
@@ -37,7 +43,18 @@ function isHouseNumber({ words, index }: Column, columns: Column[]): boolean {
   );
 }
 
+/** "ST" and "Shipping Code" are parts of an address only beside that address's city. */
+function findAbbreviatedRole({ words, group }: Column, columns: Column[]): Role | undefined {
+  const role = ABBREVIATED_ROLES.get(words.join(' '));
+  const groupRoles = columns.filter((other) => other.group === group).map((other) => other.role);
+  return groupRoles.includes('city') && !groupRoles.includes(role) ? role : undefined;
+}
+
 function correctRole(column: Column, columns: Column[]): Column {
+  const abbreviatedRole = findAbbreviatedRole(column, columns);
+  if (abbreviatedRole !== undefined) {
+    return { ...column, role: abbreviatedRole };
+  }
   if (column.role === 'address' && column.content === 'email') {
     return { ...column, role: 'email' };
   }

@@ -2,18 +2,21 @@ import { countFilledCells, type TableRow } from './tableRows';
 import { getDateWords, listLetterWords } from '../../dateWords';
 
 const MAX_FOOTER_LENGTH = 120;
+const TOTAL_MESSAGE = 'This looks like a total or a separator, not a client';
 const DATE_LOCALES = ['en-US', 'en-GB', 'de', 'es', 'fr', 'it', 'nl'];
 const DATE_DIGITS = /\d\d?[-./]\d\d?[-./]\d\d|\D(19|20)\d\d\b/;
 const TIMESTAMP_WORD = /^([ap]m|t|z|st|nd|rd|th|gmt|utc|[a-z]{1,2}[sd]t|cet|uhr|at|on|as|of|date)$/;
 const EXPORT_NOTE = /^(report )?(exported|generated|printed|created|stand)\b/i;
-const TOTAL_WORD =
-  /^(grand|(sub)?total[es]?|summe|gesamt|count|(client|customer|contact|record|row)s|page|of)$/;
+const TOTAL_TEXT =
+  /^\P{L}*((grand|(sub)?total[es]?|summe|gesamt|count|(client|customer|contact|record|row)s|page|of)(\P{L}+|$))+$/iu;
+
+function isDateWord(word: string): boolean {
+  return TIMESTAMP_WORD.test(word) || DATE_LOCALES.some((locale) => getDateWords(locale).has(word));
+}
 
 /** True for the date of the export, alone in its row. */
 export function isTimestampRow(row: TableRow): boolean {
-  const text = row.cells.join('');
-  const isDateWord = (word: string) =>
-    TIMESTAMP_WORD.test(word) || DATE_LOCALES.some((locale) => getDateWords(locale).has(word));
+  const text = row.cells.find(Boolean) ?? '';
   return (
     countFilledCells(row) === 1 &&
     DATE_DIGITS.test(text) &&
@@ -25,7 +28,7 @@ export function isTimestampRow(row: TableRow): boolean {
 export function describeFooterRow(row: TableRow): string | undefined {
   const text = row.cells.join(' ').trim();
   if (!/[\p{Letter}\p{Number}]/u.test(text)) {
-    return 'This looks like a total or a separator, not a client';
+    return TOTAL_MESSAGE;
   }
   if (text.length > MAX_FOOTER_LENGTH) {
     return undefined;
@@ -33,7 +36,5 @@ export function describeFooterRow(row: TableRow): string | undefined {
   if (isTimestampRow(row)) {
     return 'This looks like the date of the export, not a client';
   }
-  const words = listLetterWords(text);
-  const isTotal = words.length > 0 && words.every((word) => TOTAL_WORD.test(word));
-  return isTotal ? 'This looks like a total or a separator, not a client' : undefined;
+  return TOTAL_TEXT.test(text) ? TOTAL_MESSAGE : undefined;
 }

@@ -14,15 +14,15 @@ const WORDS_BY_TAG = {
     apellido achternaam`,
   phone: `phone telephone tel ph mobile mob cell cellular landline contactnumber contactno portable
     fixe gsm telefon fon handy mobil festnetz rufnummer telefono cellulare movil celular telefoon
-    mobiel`,
-  email: 'email mail courriel messagerie postaelettronica correo correoelectronico',
+    mobiel homenumber homeno worknumber workno daytimenumber eveningnumber`,
+  email: 'email emailid mail courriel messagerie postaelettronica correo correoelectronico',
 
   address: 'address addresses addr adresse anschrift indirizzo direccion domicilio adres',
   street: 'street streetname road rue voie strasse str via calle straat',
   houseNumber: `housenumber houseno streetnumber streetno buildingnumber hausnummer hausnr hnr civico
-    huisnummer`,
+    huisnummer huisnr`,
   unit: `unit flat apartment apt suite floor building buildingname house housename extended
-    complement zusatz adresszusatz`,
+    complement zusatz adresszusatz toevoeging`,
   city: `city town posttown postaltown suburb locality village ville commune ort wohnort stadt citta
     comune localita ciudad poblacion localidad municipio plaats woonplaats`,
   state: 'state statecode county province provincecode prov region bundesland kanton provincia',
@@ -48,7 +48,7 @@ const WORDS_BY_TAG = {
   number: 'number no num nr n numero nummer',
   /** Words that leave the meaning of a column name unchanged. */
   filler: `e s main primary default preferred display full formatted value line zeile ligne to of and
-    or the incl including required optional daytime evening d de du del di des et und`,
+    or the incl including required optional daytime evening co st d de du del di des et und`,
   /** Words that make a column something else, as in "Phone type" and "Web address". */
   exclusion: `id code ref reference type label status date title fax telefax telecopie pager ip web website url opt ext
     extension prefix suffix middle nick phonetic yomi user bank tax vat pobox shipvia by owner rep siret iva`,

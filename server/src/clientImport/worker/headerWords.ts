@@ -13,7 +13,9 @@ function splitCompound(text: string): string[] | undefined {
   }
   for (let length = text.length; length > 0; length -= 1) {
     const word = text.slice(0, length);
-    const laterWords = TAGS_BY_WORD.has(word) ? splitCompound(text.slice(length)) : undefined;
+    // With other single letters, "phoned" would be a kind of phone.
+    const isPart = TAGS_BY_WORD.has(word) && (length > 1 || word === 's');
+    const laterWords = isPart ? splitCompound(text.slice(length)) : undefined;
     if (laterWords !== undefined) {
       return [word, ...laterWords];
     }

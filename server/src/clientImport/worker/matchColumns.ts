@@ -7,7 +7,7 @@ import { holdsNames } from './columnContent';
 import { ADDRESS_ROLES, hasRole, STREET_ROLES, type Column } from './columns';
 import { NAME_RANKS, type Role } from './headers';
 
-/** A mailing list or survey that has such a column estimates its coordinates from it. */
+/** A mailing list or survey that has such a column estimates coordinates and region from it. */
 const VISITOR_IP_HEADER = /^(optin|confirm|signup|subscribe|last|user)?ip(address|opt|signup)?$/;
 
 /** The first of `alternatives` that has any value, or else the first. */
@@ -32,12 +32,23 @@ function findContactColumns(columns: Column[], role: 'phone' | 'email'): Column[
   );
 }
 
+/** "Billing first name" counts only in a file that has no plainer name. */
+function findNamePart(columns: Column[], role: 'firstName' | 'lastName'): Column[] {
+  const hasCertainName = columns.some(
+    (column) => column.isCertain && hasRole(column, ['name', 'firstName', 'lastName']),
+  );
+  const qualifiedParts = columns.filter(
+    (column) => column.role === role && column.words.some((word) => word.endsWith('name')),
+  );
+  return hasCertainName ? filterCertain(columns, role) : qualifiedParts.slice(0, 1);
+}
+
 function findNameColumns(columns: Column[]) {
-  const firstName = filterCertain(columns, 'firstName');
+  const firstName = findNamePart(columns, 'firstName');
   // Beside a first name, "Name" or "Nom" can hold the last name.
   const bareNames = columns.filter(({ words }) => /^(name|nom)$/.test(words.join(' ')));
   const lastName = preferFilled(
-    filterCertain(columns, 'lastName'),
+    findNamePart(columns, 'lastName'),
     firstName.length > 0 ? bareNames : [],
   );
   const hasPersonName = firstName.length + lastName.length > 0;
@@ -92,14 +103,18 @@ function findAddressGroups(columns: Column[]): Column[][] {
   return [[...addedStreets, ...firstGroup], ...otherGroups];
 }
 
-function findCoordinateColumns(columns: Column[], role: Role): Column[] {
+function removeEstimatedColumns(columns: Column[]): Column[] {
   const hasVisitorIp = columns.some(({ words }) => VISITOR_IP_HEADER.test(words.join('')));
   const namesSite = ({ group, words }: Column) => group !== '' && !words.includes('location');
-  return filterCertain(columns, role).filter((column) => !hasVisitorIp || namesSite(column));
+  const isEstimate = (column: Column) =>
+    (hasRole(column, ['coordinates', 'lat', 'lng']) || column.words.join() === 'region') &&
+    !namesSite(column);
+  return hasVisitorIp ? columns.filter((column) => !isEstimate(column)) : columns;
 }
 
 /** Chooses the field of each column. */
-export function matchColumns(columns: Column[]): ImportField[] {
+export function matchColumns(allColumns: Column[]): ImportField[] {
+  const columns = removeEstimatedColumns(allColumns);
   const addressGroups = findAddressGroups(columns);
   const { name, firstName, lastName } = findNameColumns(columns);
   const matches: (readonly [ImportField, Column[]])[] = [
@@ -109,16 +124,16 @@ export function matchColumns(columns: Column[]): ImportField[] {
     ['phone', findContactColumns(columns, 'phone')],
     ['email', findContactColumns(columns, 'email')],
     ...ADDRESS_FIELDS.map((field, index) => [field, addressGroups[index] ?? []] as const),
-    ['coordinates', findCoordinateColumns(columns, 'coordinates')],
-    ['lat', findCoordinateColumns(columns, 'lat')],
-    ['lng', findCoordinateColumns(columns, 'lng')],
+    ['coordinates', filterCertain(columns, 'coordinates')],
+    ['lat', filterCertain(columns, 'lat')],
+    ['lng', filterCertain(columns, 'lng')],
     // Phones show these, so notes that may be private need the user's choice.
     [
       'accessNotes',
       filterCertain(columns, 'accessNotes').filter(({ group }) => group !== 'billing'),
     ],
   ];
-  return columns.map(
+  return allColumns.map(
     (column) => matches.find(([, matched]) => matched.includes(column))?.[0] ?? 'ignored',
   );
 }

@@ -1,3 +1,4 @@
+import { appendPhone } from '@crewdocket/domain/rules/clientMerge';
 import { coordinatesTextSchema } from '@crewdocket/domain/rules/coordinates';
 import { clientFieldsSchema, type ClientDetails } from '@crewdocket/domain/schemas/client';
 import type { ImportField, RowNote } from '@crewdocket/domain/schemas/clientImport';
@@ -63,9 +64,13 @@ export function parseRow(row: TableRow, columns: MappedColumn[]): ParsedRow | Ro
   }
 
   const coordinates = parseFirstValid('coordinates', coordinatesTextSchema, [values.coordinates]);
+  const phones = values.phones.flatMap(
+    (text) => parseFirstValid('phone number', phoneSchema, [text]) ?? [],
+  );
+  const phoneTexts = [phones.reduce(appendPhone, ''), ...phones];
   const client = {
     name: values.name,
-    phone: parseFirstValid('phone number', phoneSchema, values.phones) ?? '',
+    phone: parseFirstValid('further numbers in', shape.phone, phoneTexts) ?? '',
     email: parseFirstValid('e-mail address', emailSchema, values.emails) ?? '',
     address: parseFirstValid('address', shape.address, [values.address]) ?? '',
     accessNotes: parseFirstValid('notes', shape.accessNotes, [values.accessNotes]) ?? '',

@@ -59,8 +59,8 @@ function normalizeDegrees(text: string): string {
 function readCoordinates(cells: Cell[], otherGroups: string[]): string {
   const ownCells = cells.filter(({ column }) => !otherGroups.includes(column.group));
   const getText = (field: ImportField) => filterByField(ownCells, field)[0]?.text ?? '';
-  const degrees = [getText('lat'), getText('lng')].map(normalizeDegrees);
-  return (getText('coordinates') || degrees.join(' ').trim()).replaceAll('−', '-');
+  const degrees = [getText('lat'), getText('lng')].filter(Boolean).map(normalizeDegrees);
+  return (getText('coordinates') || degrees.join(' ')).replaceAll('−', '-');
 }
 
 /** Combines the cells of a row by field. Nothing is validated yet. */

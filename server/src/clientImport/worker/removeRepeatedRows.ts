@@ -1,5 +1,6 @@
-import { fillMissingDetails } from '@crewdocket/domain/rules/clientMerge';
+import { fillMissingDetails, mergeClientDetails } from '@crewdocket/domain/rules/clientMerge';
 import { normalizeWords } from '@crewdocket/domain/rules/searchText';
+import { clientFieldsSchema, type ClientDetails } from '@crewdocket/domain/schemas/client';
 import type { ImportField, RowNote } from '@crewdocket/domain/schemas/clientImport';
 import { groupBy } from 'es-toolkit/array/groupBy';
 
@@ -49,6 +50,12 @@ function describeDifference(earlier: Entry, later: Entry, columns: MappedColumn[
   return `Looks like row ${earlier.row.rowNumber}, but “${header}” differs, so it is kept apart`;
 }
 
+/** Keeps the phone numbers and notes of both, if together they fit their fields. */
+function combineDetails(first: ClientDetails, second: ClientDetails): ClientDetails {
+  const { data } = clientFieldsSchema.safeParse(mergeClientDetails(first, second));
+  return data ?? fillMissingDetails(first, second);
+}
+
 /** Folds each row that repeats an earlier one into that row, whose `client` gains what it lacked. */
 export function removeRepeatedRows(rows: ParsedRow[], columns: MappedColumn[], country: string) {
   const duplicates = new Map<ParsedRow, RowNote>();
@@ -73,7 +80,7 @@ export function removeRepeatedRows(rows: ParsedRow[], columns: MappedColumn[], c
         const similar = similarEntries.findMatch(entry);
         row.remarks.push(...(similar ? [describeDifference(similar, entry, columns)] : []));
       } else {
-        original.row.client = fillMissingDetails(original.row.client, row.client);
+        original.row.client = combineDetails(original.row.client, row.client);
         original.details = normalizeContactDetails(original.row.client, country);
         const reason = `Repeats row ${original.row.rowNumber}`;
         duplicates.set(row, createRowNote(row.rowNumber, row.client.name, reason));

@@ -7,6 +7,7 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import yauzl from 'yauzl';
 import yazl from 'yazl';
 
+import { createLeadingZeroKeeper } from './leadingZeros';
 import { assertColumnCount, createFileError, MAX_COLUMN_COUNT } from './tableRows';
 
 const MAX_UNPACKED_BYTES = 100_000_000;
@@ -40,10 +41,9 @@ function measureSheet(xml: string) {
   return { rowCount: filledRowCount, cellCount: filledRowCount * columnCount + rowCount };
 }
 
-/** Returns the XML parts of the workbook in `bytes` as an uncompressed archive. */
-export async function unpackWorkbook(bytes: Buffer): Promise<Readable> {
+async function readCheckedParts(bytes: Buffer): Promise<Map<string, Buffer>> {
   const archive = await yauzl.fromBufferPromise(bytes);
-  const checkedArchive = new yazl.ZipFile();
+  const parts = new Map<string, Buffer>();
   const totals = { byteCount: 0, rowCount: 0, cellCount: 0 };
 
   for await (const entry of archive.eachEntry()) {
@@ -62,7 +62,18 @@ export async function unpackWorkbook(bytes: Buffer): Promise<Readable> {
     if (totals.rowCount > MAX_ROW_COUNT || totals.cellCount > MAX_CELL_COUNT) {
       throw createFileError(TOO_LARGE_MESSAGE);
     }
-    checkedArchive.addBuffer(part, entry.fileName, { compress: false });
+    parts.set(entry.fileName, part);
+  }
+  return parts;
+}
+
+/** Returns the XML parts of the workbook in `bytes` as an uncompressed archive. */
+export async function unpackWorkbook(bytes: Buffer): Promise<Readable> {
+  const parts = await readCheckedParts(bytes);
+  const keepLeadingZeros = createLeadingZeroKeeper(parts);
+  const checkedArchive = new yazl.ZipFile();
+  for (const [path, part] of parts) {
+    checkedArchive.addBuffer(keepLeadingZeros(part), path, { compress: false });
   }
   checkedArchive.end();
   return checkedArchive.outputStream as Readable;

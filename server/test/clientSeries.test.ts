@@ -1,0 +1,65 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { clientsApi } from '@crewdocket/domain/api/clients';
+import { templatesApi } from '@crewdocket/domain/api/templates';
+import { HEATING_SERVICE } from '@crewdocket/domain/starterTemplates/routineWork';
+import { uniq } from 'es-toolkit';
+import { expect, test } from 'vitest';
+
+import { createClient, mergeClients } from '@/test/support/clients';
+import { createCompany } from '@/test/support/factories';
+import { createSeries, extendEndlessSeries, listVisits } from '@/test/support/series';
+import { getTestInstant } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+
+const server = await setUpTestServer();
+
+/** Its last visit is deleted, so the series continues from values that no appointment holds. */
+async function createEndlessSeries(manager, fields) {
+  const repeat = { unit: 'month', interval: 1, endless: true };
+  await createSeries(manager, [manager], { ...fields, repeat });
+  const lastVisit = (await listVisits(manager)).at(-1);
+  await manager.request(appointmentsApi.delete, { params: { id: lastVisit.id } });
+  return lastVisit;
+}
+
+async function listClientIdsAfterExtension(manager, lastVisit) {
+  await extendEndlessSeries(server, manager, getTestInstant({ days: 100 }));
+  const newVisits = await listVisits(manager, { from: lastVisit.endsAt });
+  return uniq(newVisits.map(({ clientId }) => clientId));
+}
+
+test('an endless series of a merged client continues with the kept one', async () => {
+  const manager = await createCompany(server);
+  const client = await createClient(manager);
+  const duplicate = await createClient(manager);
+  const lastVisit = await createEndlessSeries(manager, { clientId: duplicate.id });
+
+  await mergeClients({ manager, client, duplicate });
+
+  expect(await listClientIdsAfterExtension(manager, lastVisit)).toEqual([client.id]);
+});
+
+test('an endless series that was linked continues with its client', async () => {
+  const manager = await createCompany(server);
+  const { id, name } = await createClient(manager);
+  const typedClient = { clientName: name, address: '12 Elm St' };
+  const lastVisit = await createEndlessSeries(manager, typedClient);
+
+  await manager.request(clientsApi.linkAppointments, {
+    params: { id },
+    body: { groups: [typedClient] },
+  });
+
+  expect(await listClientIdsAfterExtension(manager, lastVisit)).toEqual([id]);
+});
+
+test("a merge gives a client without a usual template the duplicate's", async () => {
+  const manager = await createCompany(server);
+  const template = await manager.request(templatesApi.createNamed, { body: HEATING_SERVICE });
+  const client = await createClient(manager);
+  const duplicate = await createClient(manager, { namedTemplateId: template.id });
+
+  const merged = await mergeClients({ manager, client, duplicate });
+
+  expect(merged.namedTemplateId).toBe(template.id);
+});
