@@ -1,6 +1,6 @@
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
 import {
-  buildSelectColumn,
+  buildDeviceSelectionColumn,
   OWNER_COLUMN,
   STATUS_COLUMN,
 } from '@/components/console/team/deviceColumns';
@@ -22,7 +22,7 @@ export function LicenceTable(props: LicenceTableProps) {
   const now = useCurrentTime();
 
   const columns: TableColumn<TeamDevice>[] = [
-    buildSelectColumn(devices, checkedIds, onCheckedIdsChange),
+    buildDeviceSelectionColumn(devices, checkedIds, onCheckedIdsChange),
     OWNER_COLUMN,
     { ...STATUS_COLUMN, minTableWidth: 560 },
     { title: 'Licence', renderCell: (device) => <LicenceExpiry device={device} now={now} /> },

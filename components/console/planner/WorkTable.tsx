@@ -21,7 +21,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
 import { BulkActionBar } from './list/BulkActionBar';
-import { buildSelectionColumn } from './list/selectionColumn';
+import { buildWorkSelectionColumn } from './list/selectionColumn';
 import { buildWorkColumns } from './workColumns';
 
 interface TableOptions {
@@ -73,7 +73,7 @@ function PagedTable({
         {selectable && <BulkActionBar selection={selection} subject={type} />}
         <RecordTable
           label={type === 'activities' ? 'Activities' : 'Appointments'}
-          columns={selectable ? [buildSelectionColumn(selection, type), ...columns] : columns}
+          columns={selectable ? [buildWorkSelectionColumn(selection, type), ...columns] : columns}
           items={items}
           selectedId={selectedId}
           rowAction={{ getLabel: ({ title }) => `Open ${title}`, onPress: onOpen ?? openInPlanner }}

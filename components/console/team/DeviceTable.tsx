@@ -13,7 +13,7 @@ import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 
 import { ApprovalBar } from './ApprovalBar';
 import { DeviceActions } from './DeviceActions';
-import { buildSelectColumn, OWNER_COLUMN, STATUS_COLUMN } from './deviceColumns';
+import { buildDeviceSelectionColumn, OWNER_COLUMN, STATUS_COLUMN } from './deviceColumns';
 
 interface DeviceTableProps {
   devices: TeamDevice[];
@@ -48,7 +48,9 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
   const checkedDevices = approvableDevices.filter(({ id }) => checkedIds.includes(id));
 
   const columns: TableColumn<TeamDevice>[] = [
-    ...(isSelectable ? [buildSelectColumn(approvableDevices, checkedIds, setCheckedIds)] : []),
+    ...(isSelectable
+      ? [buildDeviceSelectionColumn(approvableDevices, checkedIds, setCheckedIds)]
+      : []),
     OWNER_COLUMN,
     STATUS_COLUMN,
     {

@@ -2,8 +2,8 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { xor } from 'es-toolkit/array/xor';
 
 import type { TableColumn } from '@/components/console/RecordTable';
+import { buildSelectionColumn } from '@/components/console/selectionColumn';
 import { PersonCell } from '@/components/console/tableCells';
-import { Checkbox } from '@/components/ui/Checkbox';
 import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 
 import { DeviceStatusChip } from './DeviceStatusChip';
@@ -25,33 +25,24 @@ export const STATUS_COLUMN: TableColumn<TeamDevice> = {
   renderCell: (device) => <DeviceStatusChip device={device} />,
 };
 
-export function buildSelectColumn(
+export function buildDeviceSelectionColumn(
   selectableDevices: TeamDevice[],
   checkedIds: string[],
   onCheckedIdsChange: (ids: string[]) => void,
 ): TableColumn<TeamDevice> {
   // One request covers at most `LIMITS.pageRowCount` devices.
   const allIds = selectableDevices.slice(0, LIMITS.pageRowCount).map(({ id }) => id);
-  return {
-    title: 'Select',
-    width: 34,
-    interactive: true,
-    header: (
-      <Checkbox
-        hideLabel
-        label="Select all"
-        value={allIds.every((id) => checkedIds.includes(id))}
-        onChange={(isChecked) => onCheckedIdsChange(isChecked ? allIds : [])}
-      />
-    ),
-    renderCell: (device) =>
-      selectableDevices.includes(device) && (
-        <Checkbox
-          hideLabel
-          label={`Select ${describeDevice(device)}`}
-          value={checkedIds.includes(device.id)}
-          onChange={() => onCheckedIdsChange(xor(checkedIds, [device.id]))}
-        />
-      ),
-  };
+  return buildSelectionColumn(
+    {
+      label: 'Select all',
+      value: allIds.every((id) => checkedIds.includes(id)),
+      onChange: (isChecked) => onCheckedIdsChange(isChecked ? allIds : []),
+    },
+    (device) =>
+      selectableDevices.includes(device) && {
+        label: `Select ${describeDevice(device)}`,
+        value: checkedIds.includes(device.id),
+        onChange: () => onCheckedIdsChange(xor(checkedIds, [device.id])),
+      },
+  );
 }
