@@ -9,8 +9,10 @@ import {
   createAppointment,
   createAssignedJob,
   createCompany,
+  signInOnPhone,
   submitReport,
 } from '@/test/support/factories';
+import { startClock } from '@/test/support/hours';
 import { getStorageUsage, setStorageQuota } from '@/test/support/operator';
 import { getOutcome } from '@/test/support/outcomes';
 import { createPhoto, describePhoto } from '@/test/support/photos';
@@ -24,10 +26,21 @@ const photo = describePhoto(Buffer.concat([(await createPhoto()).bytes, randomBy
 // Stands for any table that a later version adds.
 await queryDatabase(
   server.config.DATABASE_URL,
-  `create table extra_files (company_id uuid, content bytea);
+  `create unlogged table extra_files (company_id uuid, content bytea);
    alter table extra_files alter content set storage external;
    grant select on extra_files to pg_database_owner`,
 );
+
+/** The booking makes the server measure the company again. */
+async function storeExtraBytes({ manager, employee }, byteCount) {
+  await createAppointment(manager, [employee]);
+  await queryDatabase(
+    server.config.DATABASE_URL,
+    `insert into extra_files values ($1, convert_to(repeat('x', $2), 'UTF8'))`,
+    [manager.company.id, byteCount],
+  );
+  await getStorageUsage(manager);
+}
 
 async function createFullCompany() {
   const job = await createAssignedJob(server);
@@ -92,15 +105,35 @@ describe('a full company', () => {
   });
 });
 
+test('the files that overshot the quota do not stop other work', async () => {
+  const job = await createAssignedJob(server);
+  await setStorageQuota(server, job.manager, 1_000_000);
+
+  await storeExtraBytes(job, 12_000_000);
+
+  expect(await getOutcome(createAppointment(job.manager, [job.employee]))).toBe('ok');
+});
+
+describe('a full company that has grown by 101 MB in a day', async () => {
+  const { manager, employee, appointment } = await createFullCompany();
+  await storeExtraBytes({ manager, employee }, 101_000_000);
+
+  test('has to wait with its reports', async () => {
+    expect(await getOutcome(submitReport(employee, appointment))).toBe('storage_full');
+  });
+
+  test('still receives hours', async () => {
+    expect(await getOutcome(startClock(employee, appointment))).toBe('ok');
+  });
+
+  test('can still sign in', async () => {
+    expect(await getOutcome(signInOnPhone(server, employee.credentials))).toBe('ok');
+  });
+});
+
 describe('a full company that has grown by 11 MB in a day', async () => {
   const { manager, employee, appointment } = await createFullCompany();
-  await createAppointment(manager, [employee]);
-  await queryDatabase(
-    server.config.DATABASE_URL,
-    `insert into extra_files values ($1, convert_to(repeat('x', 11000000), 'UTF8'))`,
-    [manager.company.id],
-  );
-  await getStorageUsage(manager);
+  await storeExtraBytes({ manager, employee }, 11_000_000);
 
   test('can book no more', async () => {
     expect(await getOutcome(createAppointment(manager, [employee]))).toBe('storage_full');

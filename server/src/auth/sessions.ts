@@ -60,7 +60,7 @@ export async function issueRefreshToken(
   const company = await getCompany(tx);
   assertNotSuspended(company);
   rateLimiter.countRequest(companyId, session.userId);
-  storageMeter.admitWrite({ companyId, storageQuotaBytes: company.storageQuotaBytes }, 'field');
+  storageMeter.admitWrite({ companyId, storageQuotaBytes: company.storageQuotaBytes }, 'small');
 
   const refreshToken = generateSecret();
   await tx.insert(refreshTokens).values({

@@ -9,10 +9,24 @@ import type { WriteKind } from './writeKinds';
 import type { Dependencies } from '../context';
 
 /** Five times what one request can store, because other server processes write too. */
-const ASSUMED_WRITE_BYTES = 100_000_000;
+const ASSUMED_WRITE_BYTES: Record<WriteKind, number> = {
+  upload: 100_000_000,
+  office: 100_000_000,
+  field: 5_000_000,
+  small: 10_000,
+  essential: 100_000_000,
+};
+
+/** A measurement reads all of a company's rows, so a full company must not cause one per tap. */
+const MIN_MEASUREMENT_STEP_BYTES = 50_000_000;
 
 /** How much a full company can still grow in a day. Real records need about a tenth of it. */
-const DAILY_EXCESS_BYTES = { office: 10_000_000, field: 100_000_000, essential: Infinity };
+const DAILY_EXCESS_BYTES = {
+  office: 10_000_000,
+  field: 100_000_000,
+  small: 200_000_000,
+  essential: Infinity,
+};
 
 export interface MeteredCompany {
   companyId: string;
@@ -21,25 +35,27 @@ export interface MeteredCompany {
 
 interface Measurement {
   usedBytes: number;
+  /** Under the quota of that time. */
+  wasFull: boolean;
   measuredAtMs: number;
 }
 
 interface MeterState {
   latest: Measurement;
-  /** The measurement that started the current 24 hours. */
+  /** The measurement that found the company full, renewed every 24 hours. Else `latest`. */
   baseline: Measurement;
-  /** The writes admitted since the latest measurement started. */
-  writeCount: number;
+  /** The assumed size of the writes admitted since the latest measurement started. */
+  unmeasuredBytes: number;
   runningMeasurement?: Promise<void>;
 }
 
-const NO_MEASUREMENT: Measurement = { usedBytes: 0, measuredAtMs: -Infinity };
+const NO_MEASUREMENT: Measurement = { usedBytes: 0, wasFull: false, measuredAtMs: -Infinity };
 
 function hasRoom({ latest, baseline }: MeterState, quotaBytes: number, kind: WriteKind): boolean {
   if (kind === 'upload') {
     return latest.usedBytes < quotaBytes;
   }
-  return latest.usedBytes < Math.max(quotaBytes, baseline.usedBytes) + DAILY_EXCESS_BYTES[kind];
+  return latest.usedBytes < baseline.usedBytes + DAILY_EXCESS_BYTES[kind];
 }
 
 export class StorageMeter {
@@ -61,7 +77,7 @@ export class StorageMeter {
     if (!hasRoom(state, storageQuotaBytes, kind)) {
       throw createApiError('storage_full');
     }
-    state.writeCount += 1;
+    state.unmeasuredBytes += ASSUMED_WRITE_BYTES[kind];
   }
 
   isFull({ companyId, storageQuotaBytes }: MeteredCompany): boolean {
@@ -89,17 +105,16 @@ export class StorageMeter {
     const state = this.states.get(companyId) ?? {
       latest: NO_MEASUREMENT,
       baseline: NO_MEASUREMENT,
-      writeCount: 0,
+      unmeasuredBytes: 0,
     };
     this.states.set(companyId, state);
 
     const { usedBytes, measuredAtMs } = state.latest;
-    const roomBytes = Math.max(quotaBytes - usedBytes, 0);
     const isDue =
-      state.writeCount * ASSUMED_WRITE_BYTES > roomBytes ||
+      state.unmeasuredBytes > Math.max(quotaBytes - usedBytes, MIN_MEASUREMENT_STEP_BYTES) ||
       getCurrentTime().getTime() - measuredAtMs >= millisecondsInHour;
     if (isDue && state.runningMeasurement === undefined) {
-      const measurement = this.measureCompany(companyId, state).finally(() => {
+      const measurement = this.measureCompany(companyId, quotaBytes, state).finally(() => {
         state.runningMeasurement = undefined;
       });
       state.runningMeasurement = measurement;
@@ -108,13 +123,19 @@ export class StorageMeter {
     return state;
   }
 
-  private async measureCompany(companyId: string, state: MeterState): Promise<void> {
+  private async measureCompany(
+    companyId: string,
+    quotaBytes: number,
+    state: MeterState,
+  ): Promise<void> {
     const { database, getCurrentTime } = this.dependencies;
-    const measuredWriteCount = state.writeCount;
+    const { unmeasuredBytes, latest: previous } = state;
     const usedBytes = (await database.runInCompany(companyId, measureStorage)).get(companyId) ?? 0;
-    state.writeCount -= measuredWriteCount;
-    state.latest = { usedBytes, measuredAtMs: getCurrentTime().getTime() };
-    if (state.latest.measuredAtMs - state.baseline.measuredAtMs >= millisecondsInDay) {
+    const measuredAtMs = getCurrentTime().getTime();
+    state.unmeasuredBytes -= unmeasuredBytes;
+    state.latest = { usedBytes, wasFull: usedBytes >= quotaBytes, measuredAtMs };
+    // The photos that filled the quota, or came before it was lowered, are no excess.
+    if (!previous.wasFull || measuredAtMs - state.baseline.measuredAtMs >= millisecondsInDay) {
       state.baseline = state.latest;
     }
   }
