@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from './AppText';
@@ -13,13 +13,14 @@ export interface PanelContentProps {
   titleAction?: ReactNode;
   /** Buttons that stay visible below the scrolling content. */
   footer?: ReactNode;
+  scrollRef?: Ref<ScrollView>;
   onClose: () => void;
   children: ReactNode;
 }
 
 /** The header, scrolling body and footer that dialogs, sheets and side panels share. */
 export function PanelContent(props: PanelContentProps) {
-  const { title, overline, titleAction, footer, onClose, children } = props;
+  const { title, overline, titleAction, footer, scrollRef, onClose, children } = props;
   return (
     <>
       <Row style={styles.header}>
@@ -37,6 +38,7 @@ export function PanelContent(props: PanelContentProps) {
         <IconButton icon="x" label="Close" style={styles.close} onPress={onClose} />
       </Row>
       <ScrollView
+        ref={scrollRef}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.body}

@@ -44,6 +44,7 @@ export function createPreviewServices(serverUrl: string): PhoneServices {
   const services: PhoneServices = {
     appVersion,
     privacyPolicyUrl: 'https://example.com/privacy',
+    consoleUrl: `${location.origin}/console`,
     backend: createHttpBackend(serverUrl, { appVersion }),
     hasBackgroundUpload: false,
     hub: createSignalRHub(serverUrl),

@@ -17,6 +17,7 @@ const DATE_STYLES = {
   date: { dateStyle: 'medium' }, // 7 Jan 2027
   dateLong: { dateStyle: 'long' }, // 7 January 2027
   dateTime: { dateStyle: 'medium', timeStyle: 'short' }, // 7 Jan 2027, 09:30
+  year: { year: 'numeric' }, // 2027
   monthYear: { month: 'long', year: 'numeric' }, // January 2027
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
@@ -26,19 +27,40 @@ type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-/** An undefined `locale` or `timeZone` means that of the runtime. */
-export function createFormatter({ locale, timeZone }: { locale?: string; timeZone?: string }) {
+/** Each defaults to that of the runtime. */
+interface FormatterOptions {
+  locale?: string;
+  timeZone?: string;
+  getCurrentTime?: () => Date;
+}
+
+export function createFormatter(options: FormatterOptions) {
+  const { locale, timeZone, getCurrentTime = () => new Date() } = options;
+
   // Constructing an Intl formatter costs about 100 times as much as using one.
-  function memoizeDateFormats(zone: string | undefined) {
+  function memoizeDateFormats(zone: string | undefined, addedParts?: Intl.DateTimeFormatOptions) {
     return memoize(
       (style: DateStyle) =>
-        new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: zone }),
+        new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], ...addedParts, timeZone: zone }),
       // A format keeps the zone that it was constructed in, while a device's zone can change.
       { getCacheKey: (style) => `${style} ${zone ?? new Date().getTimezoneOffset()}` },
     );
   }
-  const getZonedFormat = memoizeDateFormats(timeZone);
-  const getUtcFormat = memoizeDateFormats('UTC');
+
+  /** Every style that names a day also names its year, unless that is the current one. */
+  function createDateFormatter(zone: string | undefined) {
+    const getFormat = memoizeDateFormats(zone);
+    const getFormatWithYear = memoizeDateFormats(zone, DATE_STYLES.year);
+    return function formatDate(date: Date, style: DateStyle): string {
+      const needsYear =
+        'day' in DATE_STYLES[style] &&
+        getFormat('year').format(date) !== formatInstant(getCurrentTime(), 'year');
+      return (needsYear ? getFormatWithYear(style) : getFormat(style)).format(date);
+    };
+  }
+
+  const formatZonedDate = createDateFormatter(timeZone);
+  const formatUtcDate = createDateFormatter('UTC');
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 20 });
   const ungroupedFormat = new Intl.NumberFormat(locale, {
     maximumFractionDigits: 20,
@@ -46,7 +68,7 @@ export function createFormatter({ locale, timeZone }: { locale?: string; timeZon
   });
 
   function formatInstant(instant: Instant, style: DateStyle): string {
-    return getZonedFormat(style).format(new Date(instant));
+    return formatZonedDate(new Date(instant), style);
   }
 
   return {
@@ -63,11 +85,11 @@ export function createFormatter({ locale, timeZone }: { locale?: string; timeZon
 
     /** Formats a zoneless date such as "2027-03-01". */
     formatCalendarDate: (date: string, style: DateStyle = 'dateLong'): string =>
-      getUtcFormat(style).format(new Date(`${date}T00:00:00Z`)),
+      formatUtcDate(new Date(`${date}T00:00:00Z`), style),
 
     /** Formats a zoneless time such as "14:30". */
     formatClockTime: (time: string): string =>
-      getUtcFormat('time').format(new Date(`1970-01-01T${time}:00Z`)),
+      formatUtcDate(new Date(`1970-01-01T${time}:00Z`), 'time'),
 
     formatNumber: (value: number): string => numberFormat.format(value),
 

@@ -1,11 +1,16 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
-import { useEngine } from '@/contexts/phone/PhoneEngineContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import type { AgendaActivity, AgendaAppointment } from '@/lib/phone/agenda/overlay';
 import { createErrorLogger } from '@/lib/phone/errorLog';
-import { queueSeenReceipt, queueWorkCommand } from '@/lib/phone/outbox/queueActions';
+import { findHeldAction } from '@/lib/phone/outbox/heldEntries';
+import {
+  queueAlertsRead,
+  queueSeenReceipt,
+  queueWorkCommand,
+} from '@/lib/phone/outbox/queueActions';
 
 export function useAppointment(id: string): AgendaAppointment | undefined {
   return useStoredAgenda().appointments.find((appointment) => appointment.id === id);
@@ -15,13 +20,22 @@ export function useActivity(id: string): AgendaActivity | undefined {
   return useStoredAgenda().activities.find((activity) => activity.id === id);
 }
 
+/** Why the server refused the new appointment `id`, while it is held in the outbox. */
+export function useRefusalMessage(id: string): string | undefined {
+  return useEngineState(({ actions }) => findHeldAction(actions, id)?.refusalMessage);
+}
+
 /** Each action resolves once it is stored in the outbox. */
 export function useWorkActions() {
   const engine = useEngine();
   return useMemo(
     () => ({
       startAppointment: (id: string) => queueWorkCommand(engine, 'startAppointment', id),
-      completeAppointment: (id: string) => queueWorkCommand(engine, 'completeAppointment', id),
+      /** For acting on an item without opening it, which also means that the user has seen it. */
+      acknowledgeItem: (item: AgendaAppointment | AgendaActivity) =>
+        void Promise.all([queueSeenReceipt(engine, item), queueAlertsRead(engine, item.id)]).catch(
+          createErrorLogger(engine.services, 'Mark as seen'),
+        ),
       completeActivity: (id: string) => queueWorkCommand(engine, 'completeActivity', id),
     }),
     [engine],

@@ -32,7 +32,13 @@ export function useExternalActions() {
       });
     },
 
-    startCall: ({ dialString, text }: PhoneNumber): void => {
+    openLink: ({ url, text }: { url: string; text: string }): void => {
+      externalApps.openUrl(url).catch(() => {
+        copyWithMessage(text, 'The link did not open. Link copied.');
+      });
+    },
+
+    startCall: ({ dialString, text }: Pick<PhoneNumber, 'dialString' | 'text'>): void => {
       externalApps.openUrl(`tel:${dialString}`).catch(() => {
         copyWithMessage(text, 'The call did not start. Number copied.');
       });

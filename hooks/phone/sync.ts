@@ -2,9 +2,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { findHeldAction } from '@/lib/phone/outbox/heldEntries';
 import { findSendError } from '@/lib/phone/outbox/sendErrors';
 import { countUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { hasUnreadableRecords } from '@/lib/phone/replica/replica';
+import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
 
 export function useSyncStatus() {
@@ -25,9 +27,15 @@ export function useSyncProblems() {
   return { syncError, sendError, hasUnreadableRecords: isUnreadable };
 }
 
-/** What keeps the report `localId` from being sent right now, if anything. */
-export function useDeliveryObstacle(localId: string): 'offline' | 'error' | undefined {
+/** What keeps a report from being sent right now, if anything. */
+export function useDeliveryObstacle({
+  localId,
+  appointmentId,
+}: ReportEntry): 'held' | 'offline' | 'error' | undefined {
   return useEngineState((state) => {
+    if (findHeldAction(state.actions, appointmentId) !== undefined) {
+      return 'held';
+    }
     if (state.syncError !== undefined || findSendError(state, localId) !== undefined) {
       return 'error';
     }

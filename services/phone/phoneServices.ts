@@ -21,6 +21,7 @@ export interface PhoneServices {
   appVersion: string;
   /** The operator's policy. Only a development build has none. */
   privacyPolicyUrl?: string;
+  consoleUrl: string;
   backend: Backend;
   /** Whether the system finishes an upload of `backend` after the app has left the screen. */
   hasBackgroundUpload: boolean;

@@ -180,6 +180,8 @@ test('Mark done is offered after Submit', async () => {
   expect(appointment.status).toBe('planned');
 
   await pressControl('Mark done');
+  expect(screen.getByText('How did the visit end?')).toBeOnTheScreen();
+  await pressControl('Mark done');
 
   expect(appointment.status).toBe('done');
 });

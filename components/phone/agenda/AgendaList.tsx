@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { SectionTitle } from '@/components/ui/Card';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { formatDayTitle } from '@/lib/phone/agenda/agendaPeriod';
@@ -18,6 +19,9 @@ interface AgendaListProps {
   nextJobId?: string;
   /** Adds the date to each card, for a list without day headings. */
   showDay?: boolean;
+  /** The row at which the list opens. */
+  initialIndex?: number;
+  bottomPadding?: number;
   header?: ReactElement;
   emptyView: ReactElement;
 }
@@ -27,6 +31,8 @@ export function AgendaList({
   now,
   nextJobId,
   showDay = false,
+  initialIndex,
+  bottomPadding,
   header,
   emptyView,
 }: AgendaListProps) {
@@ -37,6 +43,7 @@ export function AgendaList({
       return (
         <View style={styles.dayHeading}>
           <SectionTitle>{formatDayTitle(row.date, now, formatter)}</SectionTitle>
+          {row.isEmpty && <AppText color="muted">No work today</AppText>}
         </View>
       );
     }
@@ -58,10 +65,12 @@ export function AgendaList({
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}
       renderRow={renderRow}
+      initialIndex={initialIndex}
+      contentContainerStyle={{ paddingBottom: bottomPadding }}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
     />
   );
 }
 
-const styles = StyleSheet.create({ dayHeading: { paddingTop: 8 } });
+const styles = StyleSheet.create({ dayHeading: { gap: 4, paddingTop: 8 } });

@@ -10,6 +10,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getPeriodRange, type AgendaView } from '@/lib/phone/agenda/agendaPeriod';
 
 import { DayStrip } from './DayStrip';
+import { NewJobButton } from './NewJobButton';
 import { PeriodList } from './PeriodList';
 import { PeriodNavigator } from './PeriodNavigator';
 
@@ -58,6 +59,7 @@ function AgendaContent() {
         now={now}
         onOpenDay={openDay}
       />
+      <NewJobButton day={selectedDate} onShowDate={openDay} />
     </>
   );
 }

@@ -16,16 +16,19 @@ import { MapAppChooser } from './MapAppChooser';
 
 interface NavigateButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
   destination: Destination;
+  /** Called in addition to the navigation. */
+  onPress?: () => void;
 }
 
 /** Draws nothing when `destination` has neither an address nor coordinates. */
-export function NavigateButton({ destination, ...buttonProps }: NavigateButtonProps) {
+export function NavigateButton({ destination, onPress, ...buttonProps }: NavigateButtonProps) {
   const { externalApps } = usePhoneServices();
   const { settings } = useSettings();
   const { openDirections, copyDestination } = useExternalActions();
   const [offeredApps, setOfferedApps] = useState<MapApp[]>();
 
   async function startNavigation(): Promise<void> {
+    onPress?.();
     const installedApps = await externalApps.listMapApps();
     const defaultApp = findDefaultMapApp(installedApps, settings.preferredMapApp);
     if (defaultApp) {

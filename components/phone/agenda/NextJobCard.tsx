@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { BRAND, RADII } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useWorkActions } from '@/hooks/phone/agenda';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 import { getClockStart, listOtherAssignees } from '@/lib/phone/agenda/assignees';
@@ -24,11 +25,18 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
   const { formatTimeSpan } = useFormatter();
   const fillReport = useFillReport();
   const openItem = useOpenItem();
+  const { acknowledgeItem } = useWorkActions();
   const { id, title, startsAt, endsAt, client, address } = appointment;
   const timeSpan = formatTimeSpan(startsAt, endsAt, { showDay: false });
   const otherNames = listOtherAssignees(appointment, user.id)
     .map(({ displayName }) => displayName)
     .join(', ');
+  const markSeen = () => acknowledgeItem(appointment);
+
+  function openReport(): void {
+    markSeen();
+    fillReport(id, getHeading(appointment));
+  }
 
   return (
     <View style={styles.card}>
@@ -59,19 +67,34 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
         {appointment.isWaiting && <WaitingMark color="gold" />}
       </Touchable>
       <Row wrap style={styles.actions}>
-        <NavigateButton destination={appointment} variant="light" style={styles.action} />
+        <NavigateButton
+          destination={appointment}
+          variant="light"
+          style={styles.action}
+          onPress={markSeen}
+        />
         {getClockStart(appointment, user.id) === null ? (
-          <StartButton appointment={appointment} variant="translucent" style={styles.action} />
+          <StartButton
+            appointment={appointment}
+            variant="translucent"
+            style={styles.action}
+            onStarted={markSeen}
+          />
         ) : (
           <Button
             label="Fill report"
             icon="edit-3"
             variant="translucent"
             style={styles.action}
-            onPress={() => fillReport(id, getHeading(appointment))}
+            onPress={openReport}
           />
         )}
-        <OnMyWayButton appointment={appointment} variant="translucent" style={styles.action} />
+        <OnMyWayButton
+          appointment={appointment}
+          variant="translucent"
+          style={styles.action}
+          onStarted={markSeen}
+        />
       </Row>
     </View>
   );

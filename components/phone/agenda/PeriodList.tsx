@@ -1,16 +1,21 @@
 import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { EmptyView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
 import { useAgendaDays } from '@/hooks/phone/agendaRanges';
 import { isCurrentPeriod, type AgendaPeriod } from '@/lib/phone/agenda/agendaPeriod';
-import { buildAgendaRows } from '@/lib/phone/agenda/agendaRows';
+import { buildAgendaRows, getDayKey } from '@/lib/phone/agenda/agendaRows';
 import { findNextJob } from '@/lib/phone/agenda/nextJob';
 
 import { AgendaList } from './AgendaList';
-import { FailedReportsLink, OverdueLink } from './attentionLinks';
+import { FailedReportsLink, OverdueLink, RefusedAppointmentLinks } from './attentionLinks';
 import { MonthCalendar } from './MonthCalendar';
+import { NEW_JOB_BUTTON_CLEARANCE } from './NewJobButton';
+
+/** In a lower window, a fixed calendar would leave no room for the list. */
+const MIN_HEIGHT_FOR_FIXED_CALENDAR = 760;
 
 interface PeriodListProps {
   period: AgendaPeriod;
@@ -40,27 +45,42 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
   const { user } = useAccount();
   const { view } = period;
   const { status, days } = useAgendaDays(period);
-  const rows = useMemo(() => buildAgendaRows(days, view), [days, view]);
+  const { height, fontScale } = useWindowDimensions();
+  const todayKey = getDayKey(now);
+  const rows = useMemo(() => buildAgendaRows(days, view, todayKey), [days, view, todayKey]);
   const isToday = view === 'day' && isCurrentPeriod(period, now);
   const appointments = rows.flatMap((row) => (row.type === 'appointment' ? row.appointment : []));
   const nextJob = isToday ? findNextJob(appointments, user.id, now) : undefined;
 
+  const calendar = view === 'month' && (
+    <MonthCalendar days={days} now={now} onSelectDate={onOpenDay} />
+  );
+  const isCalendarFixed = view === 'month' && height / fontScale >= MIN_HEIGHT_FOR_FIXED_CALENDAR;
+
   return (
-    <AgendaList
-      rows={rows}
-      now={now}
-      nextJobId={nextJob?.id}
-      emptyView={EMPTY_VIEW_BY_STATUS[status]}
-      header={
-        <>
-          {view === 'month' && <MonthCalendar days={days} now={now} onSelectDate={onOpenDay} />}
-          <FailedReportsLink />
-          <OverdueLink now={now} />
-          {status === 'notDownloaded' && rows.length > 0 && (
-            <Banner icon="cloud-off">Part of this {view} is not downloaded yet.</Banner>
-          )}
-        </>
-      }
-    />
+    <>
+      {isCalendarFixed && <View style={styles.fixedCalendar}>{calendar}</View>}
+      <AgendaList
+        initialIndex={rows.findIndex(({ key }) => key === todayKey)}
+        bottomPadding={NEW_JOB_BUTTON_CLEARANCE}
+        rows={rows}
+        now={now}
+        nextJobId={nextJob?.id}
+        emptyView={EMPTY_VIEW_BY_STATUS[status]}
+        header={
+          <>
+            {!isCalendarFixed && calendar}
+            <RefusedAppointmentLinks />
+            <FailedReportsLink />
+            <OverdueLink now={now} />
+            {status === 'notDownloaded' && rows.length > 0 && (
+              <Banner icon="cloud-off">Part of this {view} is not downloaded yet.</Banner>
+            )}
+          </>
+        }
+      />
+    </>
   );
 }
+
+const styles = StyleSheet.create({ fixedCalendar: { paddingHorizontal: 16, paddingVertical: 4 } });

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -10,15 +10,35 @@ const DRAW_DISTANCE = 250;
 
 interface SyncedListProps<Row> extends Omit<FlashListProps<Row>, 'renderItem'> {
   renderRow: (row: Row) => ReactElement;
+  /** The row at which the list opens. */
+  initialIndex?: number;
+}
+
+/** FlashList's own `initialScrollIndex` leaves the rows above blank in a list too short to scroll. */
+function scrollToRow<Row>(list: FlashListRef<Row> | null, index: number): void {
+  if (list === null || index <= 0) {
+    return;
+  }
+  const contentHeight = list.getFirstItemOffset() + list.getChildContainerDimensions().height;
+  if (contentHeight > list.getWindowSize().height) {
+    void list.scrollToIndex({ index, animated: false });
+  }
 }
 
 /** A full-screen list of stored data. Its button is the accessible form of pull-to-refresh. */
-export function SyncedList<Row>({ renderRow, ...listProps }: SyncedListProps<Row>) {
+export function SyncedList<Row>({
+  renderRow,
+  initialIndex = 0,
+  ...listProps
+}: SyncedListProps<Row>) {
+  const listRef = useRef<FlashListRef<Row>>(null);
   const { refresh, isRefreshing } = useRefresh();
 
   return (
     <FlashList
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      ref={listRef}
+      onLoad={() => scrollToRow(listRef.current, initialIndex)}
       drawDistance={DRAW_DISTANCE}
       // By default a row inserted at the top stays above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

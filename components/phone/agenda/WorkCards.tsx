@@ -6,6 +6,7 @@ import { PressableCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { PriorityTag } from '@/components/ui/StatusChip';
+import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
@@ -64,6 +65,7 @@ export function AppointmentCard({
   const { formatTimeSpan } = useFormatter();
   const openItem = useOpenItem();
   const { id, startsAt, endsAt, client, address } = appointment;
+  const outcome = appointment.outcome && OUTCOME_DISPLAY[appointment.outcome];
 
   return (
     <WorkCard
@@ -73,6 +75,7 @@ export function AppointmentCard({
       onPress={() => openItem({ itemType: 'appointment', itemId: id })}
     >
       <IconLine icon="map-pin" parts={[client, address]} />
+      {outcome && <IconLine icon={outcome.icon} parts={[outcome.label]} color="warning" />}
       {getClockStart(appointment, user.id) !== null && (
         <IconLine icon="play-circle" parts={['Your clock is running']} color="success" />
       )}
@@ -98,6 +101,9 @@ export function ActivityCard({
       onPress={() => openItem({ itemType: 'activity', itemId: id })}
     >
       <IconLine icon="folder" parts={[projectName]} />
+      {activity.appointmentState?.isCancelled && (
+        <IconLine icon="x-circle" parts={['Its appointment was cancelled']} color="warning" />
+      )}
     </WorkCard>
   );
 }

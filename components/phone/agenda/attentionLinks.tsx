@@ -9,6 +9,7 @@ import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { buildOverdueRows } from '@/lib/phone/agenda/agendaRows';
+import { listHeldKeys } from '@/lib/phone/outbox/heldEntries';
 
 function AttentionLink({ label, href }: { label: string; href: Href }) {
   const router = useRouter();
@@ -38,6 +39,14 @@ export function FailedReportsLink() {
   );
   const label = formatCount(reportCount, 'report needs attention', 'reports need attention');
   return reportCount > 0 && <AttentionLink label={label} href="/reports" />;
+}
+
+export function RefusedAppointmentLinks() {
+  const heldIds = useEngineState(({ actions }) => listHeldKeys(actions));
+  const appointments = useStoredAgenda().appointments.filter(({ id }) => heldIds.includes(id));
+  return appointments.map(({ id, title }) => (
+    <AttentionLink key={id} label={`“${title}” was not sent`} href={`/appointments/${id}`} />
+  ));
 }
 
 const useStyles = createStyles(({ tones }) => ({

@@ -10,6 +10,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
+import { usePhoneServices } from '@/contexts/ServicesContext';
+import { useExternalActions } from '@/hooks/phone/externalApps';
 import { useRefresh, useSyncStatus, useUnsentCounts } from '@/hooks/phone/sync';
 import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { showToast } from '@/lib/toasts';
@@ -17,7 +19,27 @@ import { showToast } from '@/lib/toasts';
 interface DeviceGatePageProps {
   title: string;
   reason: string;
+  /** Replaces `reason` for a manager, who unlocks the phone on the console's page `consolePath`. */
+  managerHelp?: { reason: string; consolePath: string };
   canDeleteAccount?: boolean;
+}
+
+function ConsoleLink({ path }: { path: string }) {
+  const url = usePhoneServices().consoleUrl + path;
+  const { openLink } = useExternalActions();
+  return (
+    <Column gap={6}>
+      <Button
+        label="Open the console"
+        icon="external-link"
+        variant="secondary"
+        onPress={() => openLink({ url, text: url })}
+      />
+      <AppText selectable variant="caption" color="muted" align="center">
+        {url}
+      </AppText>
+    </Column>
+  );
 }
 
 function AccountDeletionOffer() {
@@ -36,15 +58,18 @@ function AccountDeletionOffer() {
 }
 
 /** The only page of a signed-in device without access. The app leaves it once access is granted. */
-export function DeviceGatePage({ title, reason, canDeleteAccount = true }: DeviceGatePageProps) {
+export function DeviceGatePage(props: DeviceGatePageProps) {
+  const { title, reason, canDeleteAccount = true } = props;
   const { user, company } = useAccount();
+  const managerHelp = user.role === 'manager' ? props.managerHelp : undefined;
   const { isOffline } = useSyncStatus();
   const unsentWork = describeUnsentWork(useUnsentCounts());
   const { refresh, isRefreshing } = useRefresh({ onSuccess: () => showToast('No change yet') });
   const { signOut, signOutDialog } = useSignOut();
 
   return (
-    <EntryPage title={title} subtitle={reason}>
+    <EntryPage title={title} subtitle={managerHelp?.reason ?? reason}>
+      {managerHelp && <ConsoleLink path={managerHelp.consolePath} />}
       {isOffline && (
         <Banner icon="wifi-off" title="Offline">
           · Connect to check again.

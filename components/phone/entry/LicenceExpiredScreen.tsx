@@ -8,6 +8,17 @@ import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 
 import { DeviceGatePage } from './DeviceGatePage';
 
+const SUSPENSION_HELP = {
+  reason:
+    'This phone is suspended. As a manager, you can approve it again in the console, under Team and devices.',
+  consolePath: '/team',
+};
+const PAYMENT_HELP = {
+  reason:
+    'This phone has no paid licence. As a manager, you pay for it yourself: in the console, under Licences.',
+  consolePath: '/licences',
+};
+
 function describeReason(device: DeviceState | null, { formatInstant }: Formatter): string {
   if (device?.status === 'suspended') {
     return 'Your manager suspended this device.';
@@ -20,7 +31,13 @@ function describeReason(device: DeviceState | null, { formatInstant }: Formatter
 function LicenceExpiredPage() {
   const device = useEngineState((state) => state.device);
   const reason = describeReason(device, useFormatter());
-  return <DeviceGatePage title={getErrorMessage('licence_expired')} reason={reason} />;
+  return (
+    <DeviceGatePage
+      title={getErrorMessage('licence_expired')}
+      reason={reason}
+      managerHelp={device?.status === 'suspended' ? SUSPENSION_HELP : PAYMENT_HELP}
+    />
+  );
 }
 
 export function LicenceExpiredScreen() {

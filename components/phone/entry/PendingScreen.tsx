@@ -4,6 +4,12 @@ import { useDeviceAccess } from '@/hooks/phone/useDeviceAccess';
 
 import { DeviceGatePage } from './DeviceGatePage';
 
+const MANAGER_HELP = {
+  reason:
+    'As a manager, you approve this phone yourself: in the console, under Team and devices. The app then opens by itself.',
+  consolePath: '/team',
+};
+
 function PendingPage() {
   if (useDeviceAccess(useEngine()) === 'retired') {
     return (
@@ -18,6 +24,7 @@ function PendingPage() {
     <DeviceGatePage
       title="Pending approval"
       reason="Your manager must approve this device. The app opens by itself once that is done."
+      managerHelp={MANAGER_HELP}
     />
   );
 }

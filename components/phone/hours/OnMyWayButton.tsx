@@ -6,13 +6,19 @@ import { useIsTravelOffered } from '@/hooks/phone/hours';
 import { buildSubject, queueTimerStart } from '@/lib/phone/hours/queueTime';
 import { showErrorToast } from '@/lib/toasts';
 
-type OnMyWayButtonProps = { appointment: Appointment } & Pick<ButtonProps, 'variant' | 'style'>;
+interface OnMyWayButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+  appointment: Appointment;
+  onStarted?: () => void;
+}
 
 /** Starts a travel entry, which the next Start or Stop ends. */
-export function OnMyWayButton({ appointment, ...buttonProps }: OnMyWayButtonProps) {
+export function OnMyWayButton({ appointment, onStarted, ...buttonProps }: OnMyWayButtonProps) {
   const engine = useEngine();
   const startTravel = () =>
-    void queueTimerStart(engine, buildSubject('travel', appointment)).catch(showErrorToast);
+    void queueTimerStart(engine, buildSubject('travel', appointment)).then(
+      onStarted,
+      showErrorToast,
+    );
 
   return (
     useIsTravelOffered(appointment) && (

@@ -24,6 +24,7 @@ const ABANDON_CONFIRMATION = {
 const WAITING_MESSAGES = {
   offline: 'The report is safe on this phone and is sent as soon as there is a connection.',
   error: 'The report is safe on this phone and is sent once the problem above is solved.',
+  held: 'The report is safe on this phone. Its job was not accepted, so open the job and send it again.',
   sending: 'Keep the app open until the office has the report.',
 };
 
@@ -101,7 +102,7 @@ function OfficeChangeBanner({ reportId }: { reportId: string }) {
 export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
   const { formatInstant } = useFormatter();
   const { receipt, status } = entry;
-  const obstacle = useDeliveryObstacle(entry.localId);
+  const obstacle = useDeliveryObstacle(entry);
 
   if (receipt === null) {
     return (

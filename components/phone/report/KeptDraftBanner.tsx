@@ -12,14 +12,14 @@ export function KeptDraftBanner({ appointmentId }: { appointmentId: string }) {
   if (isOnAgenda && appointment?.status !== 'cancelled') {
     return null;
   }
+  const cancellation =
+    appointment?.outcome === 'no_access'
+      ? 'This visit ended with no access.'
+      : 'The office cancelled this appointment.';
   return (
     <Banner
       tone="info"
-      title={
-        isOnAgenda
-          ? 'The office cancelled this appointment.'
-          : 'This appointment is no longer on your agenda.'
-      }
+      title={isOnAgenda ? cancellation : 'This appointment is no longer on your agenda.'}
     >
       Your draft is kept, and you can still submit it.
     </Banner>

@@ -2,37 +2,29 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { useRouter } from 'expo-router';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhonePage } from '@/components/phone/PhonePage';
+import { VisitEndSheet } from '@/components/phone/workDetail/VisitEndSheet';
 import { ReportAnswers } from '@/components/shared/report/ReportAnswers';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
-import { useAppointment, useWorkActions } from '@/hooks/phone/agenda';
+import { useAppointment } from '@/hooks/phone/agenda';
 import { useSharePdf } from '@/hooks/phone/receivedReport';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
-import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { DeliveryStatus } from './DeliveryStatus';
 import { PhotoThumbnails } from './photos/PhotoThumbnails';
 
 /** Not in the action bar, where the second tap of a double tap on Submit would press it. */
-function MarkDoneCard({ appointmentId }: { appointmentId: string }) {
-  const router = useRouter();
-  const { completeAppointment } = useWorkActions();
-
-  function markDone(): void {
-    completeAppointment(appointmentId).then(() => {
-      router.dismissTo('/');
-      showToast('Marked done');
-    }, showErrorToast);
-  }
+function MarkDoneCard({ onPress }: { onPress: () => void }) {
   return (
     <Card>
-      <AppText weight="semibold">Is the job finished?</AppText>
-      <Button label="Mark done" icon="check" onPress={markDone} />
+      <AppText weight="semibold">Is the visit over?</AppText>
+      <Button label="Mark done" icon="check" onPress={onPress} />
     </Card>
   );
 }
@@ -47,6 +39,8 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
   const { appointmentId, heading, receipt } = entry;
   const appointment = useAppointment(appointmentId);
   const sharePdf = useSharePdf();
+  const router = useRouter();
+  const [isEnding, setIsEnding] = useState(false);
   const canMarkDone = appointment !== undefined && !isClosedStatus(appointment.status);
 
   const footer = receipt && (
@@ -71,7 +65,14 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
         </AppText>
       </Column>
       <DeliveryStatus entry={entry} />
-      {canMarkDone && <MarkDoneCard appointmentId={appointmentId} />}
+      {canMarkDone && <MarkDoneCard onPress={() => setIsEnding(true)} />}
+      {isEnding && appointment && (
+        <VisitEndSheet
+          appointment={appointment}
+          onEnded={() => router.dismissTo('/')}
+          onClose={() => setIsEnding(false)}
+        />
+      )}
       <Card>
         <ReportAnswers
           fields={fields}

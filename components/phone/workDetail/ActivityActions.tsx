@@ -1,31 +1,14 @@
-import type { Activity } from '@crewdocket/domain/schemas/activity';
-
 import { Button } from '@/components/ui/Button';
-import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
-import { useWorkActions } from '@/hooks/phone/agenda';
 import { useFillReport } from '@/hooks/phone/useFillReport';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import type { AgendaActivity } from '@/lib/phone/agenda/overlay';
 
 import { actionStyles } from './actionStyles';
+import { useCompleteActivity } from './useCompleteActivity';
 
-const MARK_DONE_PROMPT = {
-  title: 'Mark this activity done?',
-  message: 'Only the office can reopen it.',
-  confirmLabel: 'Yes, mark done',
-};
-
-export function ActivityActions({ activity }: { activity: Activity }) {
-  const { completeActivity } = useWorkActions();
+export function ActivityActions({ activity }: { activity: AgendaActivity }) {
   const fillReport = useFillReport();
-  const { confirm, confirmDialog } = useConfirmDialog();
-  const { id, status, appointmentId, appointmentHeading } = activity;
-
-  async function markDone(): Promise<void> {
-    if (await confirm(MARK_DONE_PROMPT)) {
-      await completeActivity(id);
-      showToast('Activity marked done');
-    }
-  }
+  const { markDone, confirmDialog } = useCompleteActivity();
+  const { status, appointmentId, appointmentHeading } = activity;
 
   return (
     <>
@@ -43,7 +26,7 @@ export function ActivityActions({ activity }: { activity: Activity }) {
           label="Mark done"
           icon="check"
           style={actionStyles.primary}
-          onPress={() => void markDone().catch(showErrorToast)}
+          onPress={() => markDone(activity)}
         />
       )}
       {confirmDialog}

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { PhonePage } from '@/components/phone/PhonePage';
+import { Banner } from '@/components/ui/Banner';
 import { PriorityTag } from '@/components/ui/StatusChip';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useActivity, useMarkSeen } from '@/hooks/phone/agenda';
@@ -8,6 +9,7 @@ import { useActivity, useMarkSeen } from '@/hooks/phone/agenda';
 import { ActivityActions } from './ActivityActions';
 import { AppointmentReports } from './AppointmentReports';
 import { TextSection, WorkSummary } from './detailParts';
+import { LinkedAppointmentActions } from './LinkedAppointmentActions';
 import { MissingItemPage } from './MissingItemPage';
 
 export function ActivityScreen() {
@@ -23,6 +25,9 @@ export function ActivityScreen() {
   const hasActions = activity.status === 'open' || appointmentHeading !== null;
   return (
     <PhonePage back title="Activity" footer={hasActions && <ActivityActions activity={activity} />}>
+      {activity.appointmentState?.isCancelled && (
+        <Banner>The appointment for this activity was cancelled.</Banner>
+      )}
       <WorkSummary
         item={activity}
         details={[
@@ -33,6 +38,7 @@ export function ActivityScreen() {
           { icon: 'map-pin', label: 'Address', value: appointmentHeading?.address },
         ]}
       />
+      <LinkedAppointmentActions activity={activity} />
       <TextSection title="Description" text={activity.description} />
       {appointmentId !== null && <AppointmentReports appointmentId={appointmentId} />}
     </PhonePage>

@@ -2,17 +2,19 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { PhonePage } from '@/components/phone/PhonePage';
 import { EarlierReports } from '@/components/phone/report/EarlierReports';
-import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment, useMarkSeen } from '@/hooks/phone/agenda';
 import { formatDestination } from '@/lib/phone/agenda/externalLinks';
 
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentAttachments } from './AppointmentAttachments';
+import { AppointmentBanners } from './AppointmentBanners';
 import { AppointmentReports } from './AppointmentReports';
+import { ChangeActions } from './ChangeActions';
 import { ClockCard } from './ClockCard';
 import { ContactActions } from './ContactActions';
 import { TextSection, WorkSummary } from './detailParts';
+import { LinkedActivities } from './LinkedActivities';
 import { MissingItemPage } from './MissingItemPage';
 import { ReturnVisitCard } from './ReturnVisitCard';
 
@@ -25,10 +27,10 @@ export function AppointmentScreen() {
     return <MissingItemPage title="Appointment" itemId={id} />;
   }
 
-  const { startsAt, endsAt, client, clientPhone, status } = appointment;
+  const { startsAt, endsAt, client, clientPhone } = appointment;
   return (
     <PhonePage back title="Appointment" footer={<AppointmentActions appointment={appointment} />}>
-      {status === 'cancelled' && <Banner>The office cancelled this appointment.</Banner>}
+      <AppointmentBanners appointment={appointment} />
       <WorkSummary
         item={appointment}
         details={[
@@ -41,9 +43,11 @@ export function AppointmentScreen() {
         <ClockCard appointment={appointment} />
       </WorkSummary>
       <ContactActions appointment={appointment} />
+      <ChangeActions appointment={appointment} />
       <ReturnVisitCard appointmentId={id} />
       <TextSection title="Access notes" text={appointment.accessNotes} />
       <TextSection title="Notes" text={appointment.notes} />
+      <LinkedActivities appointmentId={id} />
       <AppointmentAttachments appointmentId={id} />
       <AppointmentReports appointmentId={id} />
       <EarlierReports appointmentId={id} />

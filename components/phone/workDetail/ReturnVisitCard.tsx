@@ -10,6 +10,8 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useReturnVisit } from '@/hooks/phone/returnVisits';
 
+import { LinkedText } from './LinkedText';
+
 /** Draws nothing for a colleague's appointment, which this phone does not hold. */
 function SourceButton({ source }: { source: AppointmentLink }) {
   const router = useRouter();
@@ -41,7 +43,7 @@ export function ReturnVisitCard({ appointmentId }: { appointmentId: string }) {
         {followUpNotes.map(({ id, reason, text, authorName, createdAt }) => (
           <Column key={id} gap={2}>
             <AppText weight="semibold">{OUTCOME_DISPLAY[reason].label}</AppText>
-            {text !== '' && <AppText selectable>{text}</AppText>}
+            {text !== '' && <LinkedText text={text} />}
             <AppText variant="label" color="muted">
               {formatInstant(createdAt, 'date')} · {authorName}
             </AppText>

@@ -12,10 +12,17 @@ import { showErrorToast } from '@/lib/toasts';
 /** Arriving this early for an appointment just after midnight is no mistake. */
 const EARLY_START_HOURS = 2;
 
-type StartButtonProps = { appointment: Appointment } & Pick<ButtonProps, 'variant' | 'style'>;
+interface StartButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
+  appointment: Appointment;
+  onStarted?: () => void;
+}
 
 /** Asks first when the appointment belongs to a later day, such as the next visit of a series. */
-export function StartButton({ appointment: { id, startsAt }, ...buttonProps }: StartButtonProps) {
+export function StartButton({
+  appointment: { id, startsAt },
+  onStarted,
+  ...buttonProps
+}: StartButtonProps) {
   const now = useCurrentTime();
   const { formatInstant } = useFormatter();
   const { startAppointment } = useWorkActions();
@@ -31,6 +38,7 @@ export function StartButton({ appointment: { id, startsAt }, ...buttonProps }: S
     };
     if (!isLaterDay || (await confirm(prompt))) {
       await startAppointment(id);
+      onStarted?.();
     }
   }
 

@@ -12,6 +12,8 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { AgendaItem } from '@/lib/phone/agenda/agendaRows';
 import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
 
+import { LinkedText } from './LinkedText';
+
 interface Detail {
   icon: IconName;
   label: string;
@@ -72,7 +74,7 @@ export function TextSection({ title, text }: { title: string; text: string }) {
     <>
       <SectionTitle>{title}</SectionTitle>
       <Card>
-        <AppText selectable>{text}</AppText>
+        <LinkedText text={text} />
       </Card>
     </>
   );

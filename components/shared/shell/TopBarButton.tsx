@@ -22,7 +22,7 @@ export function TopBarButton({ icon, label, badgeCount = 0, onPress }: TopBarBut
       {badgeCount > 0 && (
         <View style={styles.badge}>
           <AppText variant="overline" color="onBrand" allowFontScaling={false}>
-            {Math.min(badgeCount, MAX_BADGE_COUNT)}
+            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </AppText>
         </View>
       )}

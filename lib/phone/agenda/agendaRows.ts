@@ -3,6 +3,7 @@ import { getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 import { formatISO } from 'date-fns/formatISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { getPeriodRange, listDays, type AgendaView } from './agendaPeriod';
@@ -12,7 +13,7 @@ export type AgendaItem = AgendaAppointment | AgendaActivity;
 
 /** A row of an agenda list: an item, time off, or the day whose items follow. */
 export type AgendaRow =
-  | { type: 'day'; key: string; date: Date }
+  | { type: 'day'; key: string; date: Date; isEmpty: boolean }
   | { type: 'timeOff'; key: string; timeOff: TimeOff; date: string }
   | { type: 'appointment'; key: string; appointment: AgendaAppointment }
   | { type: 'activity'; key: string; activity: AgendaActivity };
@@ -73,15 +74,27 @@ function buildTimeOffRow(timeOff: TimeOff, date: string): AgendaRow {
   return { type: 'timeOff', key: `${date}/${timeOff.id}`, timeOff, date };
 }
 
-export function buildAgendaRows(days: readonly AgendaDay[], view: AgendaView): AgendaRow[] {
+/** The key of a day's heading. */
+export function getDayKey(date: Date): string {
+  return startOfDay(date).toISOString();
+}
+
+/** Unless the whole list is empty, the day of `todayKey` has a heading at which it can open. */
+export function buildAgendaRows(
+  days: readonly AgendaDay[],
+  view: AgendaView,
+  todayKey: string,
+): AgendaRow[] {
+  const hasContent = days.some(({ items, timeOff }) => items.length + timeOff.length > 0);
   return days.flatMap(({ date, items, timeOff }): AgendaRow[] => {
-    const key = date.toISOString();
+    const key = getDayKey(date);
     const rows = [
       ...timeOff.map((entry) => buildTimeOffRow(entry, formatLocalDate(date))),
       ...items.map((item) => buildItemRow(item, key)),
     ];
-    const hasHeading = view !== 'day' && rows.length > 0;
-    return hasHeading ? [{ type: 'day', key, date }, ...rows] : rows;
+    const isEmpty = rows.length === 0;
+    const hasHeading = view !== 'day' && (!isEmpty || (hasContent && key === todayKey));
+    return hasHeading ? [{ type: 'day', key, date, isEmpty }, ...rows] : rows;
   });
 }
 

@@ -2,12 +2,12 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
-import { minBy } from 'es-toolkit/array/minBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
-import { getClockStart } from './assignees';
+import { findAssignee, getClockStart } from './assignees';
 
 /** "25 min", "2 h" or "2 h 5 min". */
-function formatShortDuration(minuteCount: number): string {
+export function formatShortDuration(minuteCount: number): string {
   const hours = Math.floor(minuteCount / minutesInHour);
   const minutes = minuteCount % minutesInHour;
   if (hours === 0) {
@@ -21,7 +21,10 @@ export function formatRunningTime(clockStartedAt: string, now: Date): string {
   return formatShortDuration(Math.max(0, differenceInMinutes(now, clockStartedAt)));
 }
 
-/** The appointment with the user's running clock, or else the earliest that is still open. */
+/**
+ * The appointment with the user's running clock, or else the one that they have to start next. That
+ * is the one whose start is nearest, so a few minutes' delay does not skip an appointment.
+ */
 export function findNextJob<Item extends Appointment>(
   appointments: readonly Item[],
   userId: string,
@@ -30,7 +33,11 @@ export function findNextJob<Item extends Appointment>(
   const openAppointments = appointments.filter(({ status }) => !isClosedStatus(status));
   const runningAppointment = openAppointments.find((item) => getClockStart(item, userId) !== null);
   const remainingAppointments = openAppointments.filter(({ endsAt }) => new Date(endsAt) > now);
-  return runningAppointment ?? minBy(remainingAppointments, ({ startsAt }) => Date.parse(startsAt));
+  const [nextAppointment] = sortBy(remainingAppointments, [
+    (item) => Boolean(findAssignee(item, userId)?.startedAt),
+    ({ startsAt }) => Math.abs(Date.parse(startsAt) - now.getTime()),
+  ]);
+  return runningAppointment ?? nextAppointment;
 }
 
 export function describeNextJob(appointment: Appointment, userId: string, now: Date): string {

@@ -73,8 +73,9 @@ export function describeAlert(
   const lastLine = isDraftKept
     ? 'Your draft is kept in My reports.'
     : describeTime(alert, formatter);
+  const subject = [alert.title, alert.client].filter(Boolean).join(' · ');
   return {
     title: alert.detail ? DETAIL_TITLES[alert.detail] : ALERT_TITLES[alert.itemType][alert.kind],
-    body: [alert.title, describeNewValue(alert, formatter), lastLine].filter(Boolean).join('\n'),
+    body: [subject, describeNewValue(alert, formatter), lastLine].filter(Boolean).join('\n'),
   };
 }

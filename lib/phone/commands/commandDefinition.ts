@@ -13,20 +13,23 @@ export type Invocation<Payload> = Payload & {
 };
 
 /** What a refusal means for the entry, and for the later entries that share an ordering key. */
-export type RefusalOutcome =
+export type RefusalOutcome<Replacement = never> =
   /** The local effect is undone, and the later entries are sent. */
   | { type: 'undo'; notice: Notice }
   /** The local effect stays until the next download, and the later entries are sent. */
   | { type: 'ignore' }
+  /** The entry and the later entries stay, with their local effects, until the user releases it. */
+  | { type: 'hold' }
   /** `command` takes the entry's id, time and position, so the later entries wait for it. */
-  | { type: 'replace'; notice: Notice; command: { type: string; [name: string]: unknown } };
+  | { type: 'replace'; notice: Notice; command: Replacement };
 
 interface Notice {
   id: string;
   message: string;
 }
 
-export interface CommandDefinition<Payload> {
+/** `Replacement` is inferred from `resolveRefusal`, and commands.ts checks that it is a command. */
+export interface CommandDefinition<Payload, Replacement> {
   /** The stored payload. Every later release must still parse it. */
   schema: z.ZodType<Payload>;
   /** True for a read receipt, which the user neither waits for nor is warned about. */
@@ -41,11 +44,14 @@ export interface CommandDefinition<Payload> {
       invocation: Invocation<Payload>,
     ) => CollectionItems[Name][];
   };
-  resolveRefusal: (refusal: ApiError, invocation: Invocation<Payload>) => RefusalOutcome;
+  resolveRefusal: (
+    refusal: ApiError,
+    invocation: Invocation<Payload>,
+  ) => RefusalOutcome<Replacement>;
 }
 
-export function defineCommand<Payload>(
-  definition: { schema: z.ZodType<Payload> } & CommandDefinition<NoInfer<Payload>>,
-): CommandDefinition<Payload> {
+export function defineCommand<Payload, Replacement = never>(
+  definition: { schema: z.ZodType<Payload> } & CommandDefinition<NoInfer<Payload>, Replacement>,
+): CommandDefinition<Payload, Replacement> {
   return definition;
 }

@@ -3,8 +3,10 @@ import type { CollectionItems, CollectionName } from '@crewdocket/domain/collect
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';
 
+import { createAppointment, editAppointment, withdrawAppointment } from './appointmentCommands';
 import { proposeTime, startTimer, stopTimer } from './clockCommands';
 import type { CommandDefinition, Invocation } from './commandDefinition';
+import { reportNoAccess, requestReturnVisit } from './outcomeCommands';
 import { markAlertsRead, markSeen } from './receiptCommands';
 import { markPhotosLost } from './reportCommands';
 import {
@@ -19,22 +21,27 @@ import {
 const DEFINITIONS = {
   completeActivity,
   completeAppointment,
+  createAppointment,
+  editAppointment,
   markAlertsRead,
   markPhotosLost,
   markSeen,
   proposeTime,
+  reportNoAccess,
+  requestReturnVisit,
   startAppointment,
   startClock,
   startTimer,
   stopClock,
   stopTimer,
+  withdrawAppointment,
 };
 
 type CommandType = keyof typeof DEFINITIONS;
 type Payloads = { [Type in CommandType]: z.infer<(typeof DEFINITIONS)[Type]['schema']> };
 export type Command = { [Type in CommandType]: { type: Type } & Payloads[Type] }[CommandType];
 
-const COMMANDS: { [Type in CommandType]: CommandDefinition<Payloads[Type]> } = DEFINITIONS;
+const COMMANDS: { [Type in CommandType]: CommandDefinition<Payloads[Type], Command> } = DEFINITIONS;
 
 export const commandSchema = z.union(
   Object.entries(COMMANDS).map(([type, { schema }]) =>
@@ -50,13 +57,15 @@ export const outboxActionSchema = z.object({
   /** What the clock read, when `performedAt` had to be moved behind an earlier tap. */
   clockReading: instantSchema.optional(),
   isTimeDoubtful: z.boolean().optional(),
+  /** Set while the entry is held after a refusal. */
+  refusalMessage: z.string().optional(),
   command: commandSchema,
 });
 export type OutboxAction = z.infer<typeof outboxActionSchema>;
 
 export function getDefinition<Type extends CommandType>(command: {
   type: Type;
-}): CommandDefinition<Payloads[Type]> {
+}): CommandDefinition<Payloads[Type], Command> {
   return COMMANDS[command.type];
 }
 

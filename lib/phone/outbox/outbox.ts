@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array/sortBy';
 
+import { discardWithdrawnCreations, listHeldKeys } from './heldEntries';
 import { sendAction } from './sendAction';
 import { attemptSend } from './sendErrors';
 import { sendReport } from './sendReport';
@@ -37,19 +38,30 @@ function listEntries(context: EngineContext): OutboxEntry[] {
 /** Tries each queued entry once, unless the server is failing. An entry that fails stays queued. */
 export async function sendOutbox(context: EngineContext): Promise<void> {
   const blockedKeys = new Set<string>();
+  // Only grows, so that an entry which is released during the pass is not overtaken.
+  const heldKeys = new Set<string>();
   for (const { id, orderingKeys, send } of listEntries(context)) {
+    listHeldKeys(context.store.getState().actions).forEach((key) => heldKeys.add(key));
+    // A held tap blocks no other appointment's, because hours do not depend on their arrival.
+    if (orderingKeys.some((key) => heldKeys.has(key))) {
+      continue;
+    }
     const isBlocked = orderingKeys.some((key) => blockedKeys.has(key));
     const isSent = !isBlocked && (await attemptSend(context, id, send));
     if (!isSent) {
       orderingKeys.forEach((key) => blockedKeys.add(key));
     }
   }
+  await discardWithdrawnCreations(context);
 }
 
 /** True while a retry could send something without the user's help. */
 export function hasPendingEntries({ reports, actions }: StoredRecords): boolean {
+  const heldKeys = listHeldKeys(actions);
+  const isHeld = (key: string) => heldKeys.includes(key);
   const hasPendingReport = reports.some(
-    ({ status }) => status === 'queued' || status === 'sending',
+    ({ status, appointmentId }) =>
+      status === 'sending' || (status === 'queued' && !isHeld(appointmentId)),
   );
-  return hasPendingReport || actions.length > 0;
+  return hasPendingReport || actions.some((action) => !getOrderingKeys(action).some(isHeld));
 }

@@ -1,12 +1,15 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
 import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
 import { findRunningEntry } from '@crewdocket/domain/rules/hours/deriveEntries';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { buildVisibleAgenda, buildVisibleAlerts } from '../agenda/overlay';
 import { guardTap } from '../clock/guardTap';
 import type { Command } from '../commands/commands';
+import type * as workCommands from '../commands/workCommands';
 import type { EngineContext } from '../engineContext';
 import { getRecordKey, writeRecord } from '../storage/recordStorage';
 
@@ -27,7 +30,7 @@ export function queueCommand(context: EngineContext, command: Command): Promise<
 }
 
 /** A later Mark done then says nothing about when the work ended. */
-function wasClockEndedByOffice(entries: DerivedEntry[], appointmentId: string): boolean {
+export function wasClockEndedByOffice(entries: DerivedEntry[], appointmentId: string): boolean {
   const ownEntries = entries.filter(
     (candidate) => candidate.appointmentId === appointmentId && candidate.origin === 'clock',
   );
@@ -37,7 +40,7 @@ function wasClockEndedByOffice(entries: DerivedEntry[], appointmentId: string): 
 
 export async function queueWorkCommand(
   context: EngineContext,
-  type: Extract<Command, { itemId: string; title: string }>['type'],
+  type: keyof typeof workCommands,
   itemId: string,
 ): Promise<void> {
   const agenda = buildVisibleAgenda(context.store.getState(), context.userId);
@@ -68,10 +71,10 @@ export async function queueSeenReceipt(
 
 /** Marks the unread alerts about `itemId` as read, or all unread alerts without it. */
 export async function queueAlertsRead(context: EngineContext, itemId?: string): Promise<void> {
-  const alertIds = buildVisibleAlerts(context.store.getState(), context.userId)
+  const unreadIds = buildVisibleAlerts(context.store.getState(), context.userId)
     .filter((alert) => alert.readAt === null && (itemId === undefined || alert.itemId === itemId))
     .map(({ id }) => id);
-  if (alertIds.length > 0) {
+  for (const alertIds of chunk(unreadIds, LIMITS.pageRowCount)) {
     await queueCommand(context, { type: 'markAlertsRead', alertIds });
   }
 }

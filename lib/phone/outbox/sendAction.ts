@@ -9,9 +9,9 @@ import {
 } from '../commands/commands';
 import { saveReplica, type EngineContext } from '../engineContext';
 import { addNotice } from '../notices';
+import { removeAction, replaceAction } from './actionRecords';
 import { catchRefusal } from './refusal';
 import { putPredictedRecords, type Replica } from '../replica/replica';
-import { getRecordKey, writeRecord } from '../storage/recordStorage';
 
 /** Keeps the effect of `action` visible between leaving the outbox and the next download. */
 async function applyToReplicas(context: EngineContext, action: OutboxAction): Promise<void> {
@@ -24,27 +24,15 @@ async function applyToReplicas(context: EngineContext, action: OutboxAction): Pr
 
   context.store.setState(({ replica, browsedReplica }) => ({
     replica: COLLECTION_NAMES.reduce(applyToCollection, replica),
-    browsedReplica: COLLECTION_NAMES.reduce(applyToCollection, browsedReplica),
+    // Without a range, no download would ever correct a record that the action adds.
+    browsedReplica: browsedReplica.coverage
+      ? COLLECTION_NAMES.reduce(applyToCollection, browsedReplica)
+      : browsedReplica,
   }));
   await saveReplica(context);
 }
 
-async function replaceAction(context: EngineContext, action: OutboxAction): Promise<void> {
-  await writeRecord(context, getRecordKey('action', action.id), action);
-  context.store.setState(({ actions }) => ({
-    actions: actions.map((queued) => (queued.id === action.id ? action : queued)),
-  }));
-}
-
-async function removeAction(
-  { store, storage }: EngineContext,
-  action: OutboxAction,
-): Promise<void> {
-  await storage.removeEntry(getRecordKey('action', action.id));
-  store.setState(({ actions }) => ({ actions: actions.filter(({ id }) => id !== action.id) }));
-}
-
-/** Removes `action` from the outbox once the server accepts or refuses it. Rejects otherwise. */
+/** Resolves once the server has accepted or refused `action`. Rejects when it must be retried. */
 export async function sendAction(context: EngineContext, action: OutboxAction): Promise<void> {
   const { sendRequest, resolveRefusal } = getDefinition(action.command);
   const invocation = getInvocation(action, context.userId);
@@ -54,6 +42,9 @@ export async function sendAction(context: EngineContext, action: OutboxAction): 
   if (outcome === undefined || outcome.type === 'ignore') {
     await applyToReplicas(context, action);
     return removeAction(context, action);
+  }
+  if (outcome.type === 'hold') {
+    return replaceAction(context, { ...action, refusalMessage: refusal?.message });
   }
   await addNotice(context, outcome.notice.id, outcome.notice.message);
   switch (outcome.type) {

@@ -21,7 +21,7 @@ export function countUnsentWork({ reports, actions }: StoredRecords): UnsentCoun
 
 /** "1 report, 2 drafts", or an empty string when everything was sent. */
 export function describeUnsentWork({ reportCount, changeCount, draftCount }: UnsentCounts): string {
-  const counts = { report: reportCount, 'status change': changeCount, draft: draftCount };
+  const counts = { report: reportCount, change: changeCount, draft: draftCount };
   return Object.entries(counts)
     .filter(([, count]) => count > 0)
     .map(([noun, count]) => formatCount(count, noun))

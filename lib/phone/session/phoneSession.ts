@@ -56,7 +56,8 @@ function createPhoneSession(services: PhoneServices) {
     function signOutOnceDelivered(state: EngineState): void {
       const isRetired = resolveAccess(state, services.clock.getTime()) === 'retired';
       if (isRetired && !hasPendingEntries(state)) {
-        const isAllSent = state.reports.every(({ status }) => status === 'submitted');
+        const isAllSent =
+          state.actions.length === 0 && state.reports.every(({ status }) => status === 'submitted');
         forceSignOut(isAllSent ? 'retired' : 'retiredWithUnsentWork');
       }
     }

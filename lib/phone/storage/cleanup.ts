@@ -4,7 +4,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { getRecordKey, isRecordKey, readRecords } from './recordStorage';
-import { createUserStorage } from './userStorage';
+import { createUserStorage, SETTINGS_KEY } from './userStorage';
 import { deleteAttachmentFiles } from '../attachments/storedFiles';
 import { findReferencedPhotos } from '../reports/photoReferences';
 
@@ -52,11 +52,12 @@ export async function pruneRecords(
   await deleteUnreferencedPhotos(services, userId, referencedHashes);
 }
 
-/** Removes everything except the drafts and the outbox, with their templates and photos. */
+/** Keeps only the settings, the drafts and the outbox, with their templates and photos. */
 export async function clearSyncedData(services: PhoneServices, userId: string): Promise<void> {
   const storage = createUserStorage(services, userId);
   const keys = await storage.listKeys();
-  await Promise.all(keys.filter((key) => !isRecordKey(key)).map(storage.removeEntry));
+  const syncedKeys = keys.filter((key) => !isRecordKey(key) && key !== SETTINGS_KEY);
+  await Promise.all(syncedKeys.map(storage.removeEntry));
   await pruneRecords(services, userId, 0);
   await deleteAttachmentFiles(services, userId);
   await services.deleteTemporaryFiles();

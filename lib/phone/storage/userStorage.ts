@@ -13,6 +13,9 @@ const MAX_ENTRY_BYTES = 2_000_000;
 const MAX_BYTES_PER_CHARACTER = 3;
 const KEY_PREFIX = 'crewdocket.user.';
 
+/** The one cache entry that outlasts a sign-out. */
+export const SETTINGS_KEY = 'cache.settings';
+
 function assertReadableSize(text: string): void {
   const mayBeTooLarge = text.length * MAX_BYTES_PER_CHARACTER > MAX_ENTRY_BYTES;
   if (mayBeTooLarge && new TextEncoder().encode(text).length > MAX_ENTRY_BYTES) {
@@ -20,9 +23,11 @@ function assertReadableSize(text: string): void {
   }
 }
 
-/** The users who have an entry on this phone. */
+/** The users who have more than their settings on this phone. */
 export async function listStoredUserIds({ storage }: PhoneServices): Promise<string[]> {
-  const userKeys = (await storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+  const userKeys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(KEY_PREFIX) && !key.endsWith(SETTINGS_KEY),
+  );
   return uniq(userKeys.flatMap((key) => key.slice(KEY_PREFIX.length).split('.', 1)));
 }
 

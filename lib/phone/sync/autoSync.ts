@@ -6,6 +6,7 @@ import type { EngineState } from '../engineContext';
 import { createErrorLogger } from '../errorLog';
 import { connectToHub } from './hubConnection';
 import { getSyncDelayMs, needsRetry } from './syncDelay';
+import { listHeldKeys } from '../outbox/heldEntries';
 import { countUnsentWork } from '../outbox/unsentWork';
 
 /**
@@ -56,7 +57,9 @@ export function startAutoSync(engine: Engine): () => void {
   }
 
   function handleStateChange(state: EngineState, previous: EngineState): void {
-    if (state.lastSequence > previous.lastSequence) {
+    const wasEntryReleased =
+      listHeldKeys(state.actions).length < listHeldKeys(previous.actions).length;
+    if (state.lastSequence > previous.lastSequence || wasEntryReleased) {
       // A read receipt changes nothing that has to be downloaded again.
       const { reportCount, changeCount } = countUnsentWork(state);
       requestSync(reportCount + changeCount > 0 ? undefined : []);

@@ -29,6 +29,7 @@ export function createPhoneServices(settings: BuildSettings): PhoneServices {
   return {
     appVersion,
     privacyPolicyUrl,
+    consoleUrl: `${apiUrl}/console`,
     backend: createHttpBackend(apiUrl, { appVersion, sendFile: uploadWithSystem }),
     hasBackgroundUpload: Platform.OS === 'ios',
     hub: createSignalRHub(apiUrl),

@@ -3,6 +3,7 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { useState } from 'react';
 
 import { ReportRequiredDialog } from '@/components/console/template/ReportRequiredDialog';
+import { VisitOutcomeBanner } from '@/components/shared/VisitOutcomeBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
@@ -14,6 +15,7 @@ import { AppointmentReports } from './AppointmentReports';
 import { AppointmentSummary } from './AppointmentSummary';
 import { AssigneeList } from './AssigneeList';
 import { DetailsPanel } from './DetailsPanel';
+import { PhoneReviewCard } from './PhoneReviewCard';
 import { RemovalDialog } from './RemovalDialog';
 import { TextSection } from './TextSection';
 import { WorkStatusBar } from './WorkStatusBar';
@@ -36,6 +38,8 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
         )}
       </WorkStatusBar>
       {isUnfinished && <ClashWarnings appointment={appointment} />}
+      <VisitOutcomeBanner appointment={appointment} />
+      {appointment.awaitsReview && <PhoneReviewCard appointment={appointment} />}
       <AppointmentSummary appointment={appointment} />
       <AssigneeList item={appointment} />
       <TextSection title="Notes" text={appointment.notes} />

@@ -5,6 +5,7 @@ import { DetailList } from '@/components/console/DetailList';
 import { Card } from '@/components/ui/Card';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useSeriesSummary } from '@/hooks/console/planner/workQueries';
+import { useUsers } from '@/hooks/console/users';
 import { describeRule } from '@/lib/console/planner/repeatForm';
 
 export function AppointmentSummary({ appointment }: { appointment: Appointment }) {
@@ -12,6 +13,7 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
   const formatter = useFormatter();
   const { formatInstant, formatTimeSpan } = formatter;
   const { data: series } = useSeriesSummary(appointment);
+  const author = useUsers().data?.find(({ id }) => id === appointment.authorId);
   const date = `${formatInstant(startsAt, 'weekday')} ${formatInstant(startsAt, 'dateLong')}`;
   const times = formatTimeSpan(startsAt, endsAt, { showDay: false });
   const repeatRule = series && describeRule(series.repeat, formatter);
@@ -34,6 +36,7 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
           { icon: 'map-pin', label: 'Address', value: appointment.address },
           { icon: 'crosshair', label: 'Coordinates', value: formatCoordinates(appointment) },
           { icon: 'folder', label: 'Project', value: appointment.projectName },
+          { icon: 'smartphone', label: 'Added on a phone by', value: author?.displayName },
         ]}
       />
     </Card>

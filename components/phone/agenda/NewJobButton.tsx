@@ -1,0 +1,58 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { AppointmentSheet } from '@/components/phone/appointmentForm/AppointmentSheet';
+import { Button } from '@/components/ui/Button';
+import { createStyles } from '@/components/ui/createStyles';
+import { useFormatter } from '@/contexts/FormatterContext';
+import type { SavedAppointment } from '@/hooks/phone/useAppointmentForm';
+import { showToast } from '@/lib/toasts';
+
+/** The room that a list leaves at its end, so that the button covers none of it. */
+export const NEW_JOB_BUTTON_CLEARANCE = 56;
+
+interface NewJobButtonProps {
+  /** The day to propose, when it is not today. */
+  day: Date | undefined;
+  onShowDate: (date: Date) => void;
+}
+
+export function NewJobButton({ day, onShowDate }: NewJobButtonProps) {
+  const styles = useStyles();
+  const router = useRouter();
+  const { formatInstant } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function showAppointment({ id, startsAt, isStarted }: SavedAppointment): void {
+    setIsOpen(false);
+    if (isStarted) {
+      router.navigate(`/appointments/${id}`);
+    } else {
+      onShowDate(new Date(startsAt));
+      showToast(`Job added for ${formatInstant(startsAt, 'dayTime')}`);
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.container}>
+        <Button label="New job" icon="plus" style={styles.button} onPress={() => setIsOpen(true)} />
+      </View>
+      {isOpen && (
+        <AppointmentSheet day={day} onSaved={showAppointment} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = createStyles(({ control, shadows }) => ({
+  container: {
+    position: 'absolute',
+    right: 16,
+    bottom: 16,
+    borderRadius: control.height / 2,
+    boxShadow: shadows.overlay,
+  },
+  button: { paddingHorizontal: 22, borderRadius: control.height / 2 },
+}));

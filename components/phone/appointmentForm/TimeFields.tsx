@@ -1,0 +1,97 @@
+import { uniq } from 'es-toolkit/array/uniq';
+import { useState } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Field } from '@/components/ui/Field';
+import { Column, Row } from '@/components/ui/Layout';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SelectField } from '@/components/ui/SelectField';
+import type { AppointmentForm } from '@/hooks/phone/useAppointmentForm';
+import { formatShortDuration } from '@/lib/phone/agenda/nextJob';
+
+const START_OPTIONS = [
+  { value: 'now', label: 'Now' },
+  { value: 'later', label: 'Later' },
+];
+const USUAL_DURATIONS = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480];
+
+interface TimeFieldsProps extends AppointmentForm {
+  isNowOffered: boolean;
+  /** Called once the fields that Later adds are laid out, which may be below the visible area. */
+  onExpanded: () => void;
+}
+
+export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFieldsProps) {
+  const [isExpanding, setIsExpanding] = useState(false);
+  const [startsNow, duration] = useWatch({ control, name: ['startsNow', 'durationMinutes'] });
+  const durationOptions = uniq([...USUAL_DURATIONS, duration])
+    .sort((first, second) => first - second)
+    .map((minutes) => ({ value: String(minutes), label: formatShortDuration(minutes) }));
+
+  function renderPicker(name: 'date' | 'time', label: string) {
+    return (
+      <Controller
+        control={control}
+        name={name}
+        render={({ field: { value, onChange }, fieldState: { error } }) => (
+          <DateTimeField
+            {...{ label, value, onChange }}
+            mode={name}
+            error={error?.message}
+            containerStyle={name === 'time' && styles.column}
+          />
+        )}
+      />
+    );
+  }
+
+  function setStart(start: string): void {
+    form.setValue('startsNow', start === 'now');
+    setIsExpanding(startsNow && start === 'later');
+  }
+
+  function handleLayout(): void {
+    if (isExpanding) {
+      setIsExpanding(false);
+      onExpanded();
+    }
+  }
+
+  function setDuration(minutes: string): void {
+    form.setValue('durationMinutes', Number(minutes), { shouldDirty: true, shouldTouch: true });
+  }
+
+  return (
+    <>
+      {isNowOffered && (
+        <Field label="When">
+          <SegmentedControl
+            label="When"
+            options={START_OPTIONS}
+            value={startsNow ? 'now' : 'later'}
+            onChange={setStart}
+          />
+        </Field>
+      )}
+      {!startsNow && (
+        <Column gap={14} onLayout={handleLayout}>
+          {renderPicker('date', 'Day')}
+          <Row align="flex-start">
+            {renderPicker('time', 'Time')}
+            <SelectField
+              label="Length"
+              options={durationOptions}
+              value={String(duration)}
+              containerStyle={styles.column}
+              onChange={setDuration}
+            />
+          </Row>
+        </Column>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ column: { flex: 1 } });

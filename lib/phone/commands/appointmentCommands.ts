@@ -1,0 +1,95 @@
+// Creating, editing and withdrawing the user's own appointments.
+import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
+import { pickEditedFields, predictAppointment } from '@crewdocket/domain/rules/phoneAppointments';
+import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
+import { updateItem } from '@crewdocket/domain/rules/workActions';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
+import { phoneFieldsSchema, type PhoneFields } from '@crewdocket/domain/schemas/phoneAppointment';
+import { idSchema } from '@crewdocket/domain/schemas/primitives';
+import { startOfMinute } from 'date-fns/startOfMinute';
+import { compact } from 'es-toolkit/array/compact';
+import { z } from 'zod';
+
+import { defineCommand, type Invocation } from './commandDefinition';
+import { buildInput, itemPayloadSchema, undoCommand } from './itemCommand';
+
+const creationSchema = z.object({
+  itemId: idSchema,
+  fields: phoneFieldsSchema,
+  /** The start is then the command's own time, which a wrong phone clock cannot spoil. */
+  startsNow: z.boolean(),
+});
+
+function resolveFields(invocation: Invocation<z.infer<typeof creationSchema>>): PhoneFields {
+  const { fields, startsNow, performedAt } = invocation;
+  if (!startsNow) {
+    return fields;
+  }
+  const startsAt = startOfMinute(performedAt).toISOString();
+  const durationMs = Date.parse(fields.endsAt) - Date.parse(fields.startsAt);
+  return { ...fields, startsAt, endsAt: shiftInstant(startsAt, durationMs) };
+}
+
+function applyFields(appointment: Appointment, fields: Partial<PhoneFields>): Appointment {
+  const { clientName } = fields;
+  const clientFields = clientName === undefined ? {} : { client: clientName, accessNotes: '' };
+  return { ...appointment, ...fields, ...clientFields };
+}
+
+export const createAppointment = defineCommand({
+  schema: creationSchema,
+  isReceipt: false,
+  getOrderingKeys: ({ itemId }) => [itemId],
+  sendRequest(api, invocation) {
+    const body = {
+      ...resolveFields(invocation),
+      id: invocation.itemId,
+      at: invocation.performedAt,
+    };
+    return api.request(phoneAppointmentsApi.create, { body });
+  },
+  localEffects: {
+    appointments(records, invocation) {
+      const { itemId: id, userId: authorId, performedAt: createdAt } = invocation;
+      return records.some((record) => record.id === id)
+        ? records
+        : [...records, predictAppointment(resolveFields(invocation), { id, authorId, createdAt })];
+    },
+  },
+  // The appointment's reports and hours cannot be stored without it.
+  resolveRefusal: () => ({ type: 'hold' }),
+});
+
+export const editAppointment = defineCommand({
+  schema: itemPayloadSchema.extend({ before: phoneFieldsSchema, after: phoneFieldsSchema }),
+  isReceipt: false,
+  getOrderingKeys: ({ itemId }) => [itemId],
+  sendRequest(api, invocation) {
+    const { before, after } = invocation;
+    return api.request(phoneAppointmentsApi.edit, buildInput(invocation, { before, after }));
+  },
+  localEffects: {
+    appointments: (records, edit) =>
+      updateItem(records, edit.itemId, (record) => applyFields(record, pickEditedFields(edit))),
+  },
+  resolveRefusal(refusal, invocation) {
+    const { title, clientName, address, clientPhone, notes } = pickEditedFields(invocation);
+    const note = compact([title, clientName, address, clientPhone, notes]).join(' · ');
+    return undoCommand('Your edit', refusal, { ...invocation, note });
+  },
+});
+
+export const withdrawAppointment = defineCommand({
+  schema: itemPayloadSchema,
+  isReceipt: false,
+  getOrderingKeys: ({ itemId }) => [itemId],
+  sendRequest: (api, invocation) =>
+    api.request(phoneAppointmentsApi.withdraw, buildInput(invocation, {})),
+  localEffects: {
+    appointments: (records, { itemId }) => records.filter(({ id }) => id !== itemId),
+  },
+  resolveRefusal: (refusal, invocation) =>
+    refusal.code === 'not_found'
+      ? { type: 'ignore' }
+      : undoCommand('Withdraw', refusal, invocation),
+});
