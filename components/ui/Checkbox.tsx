@@ -50,6 +50,7 @@ const useStyles = createStyles(({ colors, control }) => ({
     gap: 10,
     minHeight: control.smallHeight,
     minWidth: control.smallHeight,
+    paddingVertical: 4,
   },
   box: {
     width: 20,

@@ -20,7 +20,7 @@ export function useReportSelection(filter: ReportFilter, listedReports: ReportSu
   return {
     value,
     count: 'ids' in state ? ids.length : state.count,
-    isListSelected: ids.length === listedReports.length,
+    isListSelected: ids.length > 0 && ids.length === listedReports.length,
     isSelected: (id: string) => ids.includes(id),
     toggleReport: (id: string) => setState({ ids: xor(ids, [id]) }),
     selectList: () => setState({ ids: listedReports.map(({ id }) => id) }),

@@ -8,6 +8,7 @@ import { describe, expect, test } from 'vitest';
 import {
   buildSubmission,
   createActivity,
+  createAppointment,
   createAssignedJob,
   createEmployee,
   submitReport,
@@ -36,6 +37,21 @@ describe('submitting a report', () => {
     const reports = await Promise.all(range(8).map(() => submitReport(employee, appointment)));
 
     expect(reports.map(({ number }) => number).sort()).toEqual(range(1, 9));
+  });
+
+  test('a refused report costs the parallel ones of other appointments nothing', async () => {
+    const { manager, employee } = await createAssignedJob(server);
+    const appointments = await Promise.all(
+      range(6).map(() => createAppointment(manager, [employee])),
+    );
+
+    const results = await Promise.allSettled(
+      appointments.map((appointment, index) =>
+        submitReport(employee, appointment, { values: { work_done: index === 2 ? '' : 'Valve' } }),
+      ),
+    );
+
+    expect(results.map(({ value }) => value?.number).sort()).toEqual([1, 2, 3, 4, 5, undefined]);
   });
 
   test('a missing required answer is refused by field', async () => {
