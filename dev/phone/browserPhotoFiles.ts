@@ -37,6 +37,11 @@ async function readPhoto(userId: string, hash: string): Promise<Blob | null> {
   return new Blob([await fileHandle.getFile()], { type: 'image/jpeg' });
 }
 
+async function writePhoto(userId: string, hash: string, jpeg: Blob): Promise<void> {
+  const fileHandle = await (await openDirectory(userId)).getFileHandle(hash, { create: true });
+  await jpeg.stream().pipeTo(await fileHandle.createWritable());
+}
+
 export const browserPhotoFiles: PhotoFiles = {
   listPhotos,
   readPhoto,
@@ -45,14 +50,20 @@ export const browserPhotoFiles: PhotoFiles = {
     const jpeg = await encodeResizedJpeg(sourceUri);
     const hashBuffer = await crypto.subtle.digest('SHA-256', await jpeg.arrayBuffer());
     const hash = z.util.uint8ArrayToHex(new Uint8Array(hashBuffer));
-    const fileHandle = await (await openDirectory(userId)).getFileHandle(hash, { create: true });
-    await jpeg.stream().pipeTo(await fileHandle.createWritable());
+    await writePhoto(userId, hash, jpeg);
     return hash;
   },
 
   async getPhotoUri(userId, hash) {
     const photo = await readPhoto(userId, hash);
     return photo && URL.createObjectURL(photo);
+  },
+
+  async movePhoto(userId, hash, newUserId) {
+    const directory = await openDirectory(userId);
+    const fileHandle = await directory.getFileHandle(hash);
+    await writePhoto(newUserId, hash, await fileHandle.getFile());
+    await directory.removeEntry(hash);
   },
 
   async deletePhoto(userId, hash) {

@@ -22,9 +22,6 @@ import { createUserStorage, type UserStorage } from './storage/userStorage';
 import { createSynchronizer } from './sync/synchronizer';
 import { createTaskQueue } from './taskQueue';
 
-/** How many submitted reports stay readable offline, with their photos. */
-const RETAINED_REPORT_COUNT = 30;
-
 /** One signed-in user's offline data, and the one `sync` that exchanges it with the server. */
 export interface Engine extends EngineContext {
   sync: ReturnType<typeof createSynchronizer>;
@@ -46,7 +43,8 @@ async function readState(
     readClockState(storage),
     attachmentFiles.listFileSizes(userId),
   ]);
-  const sequences = [...records.reports, ...records.actions].map(({ sequence }) => sequence);
+  const entries = [...records.reports, ...records.actions, ...records.sentActions];
+  const sequences = entries.map(({ sequence }) => sequence);
   return {
     ...records,
     ...applyAdjustments(records, clock),
@@ -58,6 +56,8 @@ async function readState(
     connection: 'unknown',
     syncError: undefined,
     sendErrors: {},
+    checkedEpoch: undefined,
+    unrestorableIds: [],
     waitingUploadCount: 0,
     attachmentSizes,
     downloadingAttachmentIds: [],
@@ -76,9 +76,7 @@ export async function openEngine(
   api: Api,
 ): Promise<Engine> {
   // Pruning only frees space, and the next launch repeats it.
-  await pruneRecords(services, userId, RETAINED_REPORT_COUNT).catch(
-    createErrorLogger(services, 'Prune records'),
-  );
+  await pruneRecords(services, userId).catch(createErrorLogger(services, 'Prune records'));
   const storage = createUserStorage(services, userId);
   await migrateAgendaCopy(storage, services).catch(createErrorLogger(services, 'Migrate storage'));
   const initialState = await readState(storage, services, userId);

@@ -28,6 +28,10 @@ export interface EngineState extends Cache, StoredRecords {
   syncError: unknown;
   /** The error of the latest attempt, by the id of an action, a report or a pending photo. */
   sendErrors: Record<string, unknown>;
+  /** The `databaseEpoch` under which this engine last looked for work that the server has lost. */
+  checkedEpoch: string | undefined;
+  /** The lost appointments and templates whose copies the server refused. */
+  unrestorableIds: string[];
   /** The photos that wait for their turn, and so need the app to stay open. */
   waitingUploadCount: number;
   /** How many bytes of each attachment are on the phone, by id. */

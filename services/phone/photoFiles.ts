@@ -10,6 +10,8 @@ export interface PhotoFiles {
   /** The file as a multipart part, or null when it is missing. */
   readPhoto(userId: string, hash: string): Promise<Blob | null>;
   listPhotos(userId: string): Promise<string[]>;
+  /** Gives an existing file to another user. */
+  movePhoto(userId: string, hash: string, newUserId: string): Promise<void>;
   /** Does nothing when the file is missing. */
   deletePhoto(userId: string, hash: string): Promise<void>;
 }

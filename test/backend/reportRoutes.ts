@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { buildEndpointUrl } from '@crewdocket/domain/api/endpoint';
+import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { createApiError } from '@crewdocket/domain/errors';
@@ -93,6 +94,8 @@ export const REPORT_ROUTES = [
     endpoint: templatesApi.get,
     handle: ({ state, params }) => requireRecord(state.templates, params.id),
   },
+  // This backend is never restored, so it lacks nothing that it has acknowledged.
+  { endpoint: recoveryApi.findMissing, handle: () => ({ missingIds: [] }) },
   { endpoint: reportsApi.submit, handle: submitReport },
   { endpoint: reportsApi.get, handle: getReportDetails },
   { endpoint: reportsApi.markPhotosLost, handle: markPhotosLost },

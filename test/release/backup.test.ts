@@ -1,33 +1,18 @@
-import { execFile } from 'node:child_process';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-import { promisify } from 'node:util';
-
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createHttpBackend } from '@/services/implementations/httpBackend';
+import { dumpDatabase } from '@/test/support/backups';
 import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
 import { createPhoto } from '@/test/support/photos';
 
 import { createReleaseEnvironment } from './support/environment';
 
-const runCommand = promisify(execFile);
-
-// The options in docs/deployment.md.
-const DUMP_OPTIONS = ['--format=custom', '--compress=0'];
-const RESTORE_OPTIONS = ['--no-owner', '--no-privileges', '--no-comments', '--single-transaction'];
-
 /** Backs up `sourceUrl`, restores it into an empty database, and returns a backend for the copy. */
 async function startRestoredServer({ databaseUrl: sourceUrl, settings }) {
-  const directory = await mkdtemp(path.join(tmpdir(), 'crewdocket-backup-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  const dumpFile = path.join(directory, 'crewdocket.dump');
   const target = await createReleaseEnvironment();
-
-  await runCommand('pg_dump', [...DUMP_OPTIONS, `--file=${dumpFile}`, sourceUrl]);
-  await runCommand('pg_restore', [...RESTORE_OPTIONS, `--dbname=${target.databaseUrl}`, dumpFile]);
+  const restoreDump = await dumpDatabase(sourceUrl);
+  await restoreDump(target.databaseUrl);
 
   const { url } = await target.startProcess({ TOKEN_SECRET: settings.TOKEN_SECRET });
   return createHttpBackend(url);

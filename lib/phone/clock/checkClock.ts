@@ -18,7 +18,10 @@ const MAX_EXCHANGE_MS = 30_000;
 /** How stale `clockCheckedAt` may get, so that most syncs need not write it. */
 const CHECK_RESOLUTION_MINUTES = 15;
 
-function listQueuedStamps({ actions, reports }: EngineState) {
+/** Leaves out what is sent again after a restore, because the server has accepted those times. */
+function listQueuedStamps(state: EngineState) {
+  const actions = state.actions.filter(({ wasLost }) => !wasLost);
+  const reports = state.reports.filter(({ lostReceipt }) => !lostReceipt);
   const actionStamps = actions.map(({ id, sequence, performedAt, clockReading }) => ({
     id,
     sequence,

@@ -41,11 +41,8 @@ export const createAppointment = defineCommand({
   isReceipt: false,
   getOrderingKeys: ({ itemId }) => [itemId],
   sendRequest(api, invocation) {
-    const body = {
-      ...resolveFields(invocation),
-      id: invocation.itemId,
-      at: invocation.performedAt,
-    };
+    const { itemId: id, changeId, performedAt: at } = invocation;
+    const body = { ...resolveFields(invocation), id, changeId, at };
     return api.request(phoneAppointmentsApi.create, { body });
   },
   localEffects: {

@@ -32,7 +32,10 @@ interface Notice {
 export interface CommandDefinition<Payload, Replacement> {
   /** The stored payload. Every later release must still parse it. */
   schema: z.ZodType<Payload>;
-  /** True for a read receipt, which the user neither waits for nor is warned about. */
+  /**
+   * True for a read receipt, which the user neither waits for nor is warned about. Any other command
+   * is kept once it is sent, and sent again if the server has no record of its `changeId`.
+   */
   isReceipt: boolean;
   /** The entry is sent only after every earlier entry that shares one of these keys. */
   getOrderingKeys: (payload: Payload) => string[];

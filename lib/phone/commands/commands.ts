@@ -16,6 +16,7 @@ import {
   startClock,
   stopClock,
 } from './workCommands';
+import { storedAppointmentSchema } from '../recovery/appointmentCopy';
 
 /** A key is stored as the `type` of an outbox entry, so it can never be renamed. */
 const DEFINITIONS = {
@@ -60,6 +61,11 @@ export const outboxActionSchema = z.object({
   /** Set while the entry is held after a refusal. */
   refusalMessage: z.string().optional(),
   command: commandSchema,
+  appointment: storedAppointmentSchema.optional(),
+  /** Set once the server has accepted it. It has then left the outbox, and is kept as a copy. */
+  acknowledgedAt: instantSchema.optional(),
+  /** True once a restored backup has returned it to the outbox. Its time is then final. */
+  wasLost: z.boolean().optional(),
 });
 export type OutboxAction = z.infer<typeof outboxActionSchema>;
 

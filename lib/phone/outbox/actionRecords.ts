@@ -1,12 +1,32 @@
 import type { OutboxAction } from '../commands/commands';
 import type { EngineContext } from '../engineContext';
-import { getRecordKey, writeRecord } from '../storage/recordStorage';
+import { getRecordKey, splitActions, writeRecord } from '../storage/recordStorage';
 
-export async function replaceAction(context: EngineContext, action: OutboxAction): Promise<void> {
-  await writeRecord(context, getRecordKey('action', action.id), action);
-  context.store.setState(({ actions }) => ({
-    actions: actions.map((queued) => (queued.id === action.id ? action : queued)),
-  }));
+function listStoredActions({ store }: EngineContext): OutboxAction[] {
+  const { sentActions, actions } = store.getState();
+  return [...sentActions, ...actions];
+}
+
+/** Applies `transform` to the latest version of a queued or sent action, unless it was removed. */
+export function updateAction(
+  context: EngineContext,
+  id: string,
+  transform: (action: OutboxAction) => OutboxAction,
+): Promise<void> {
+  return context.enqueueRecordTask(async () => {
+    const stored = listStoredActions(context).find((action) => action.id === id);
+    if (stored === undefined) {
+      return;
+    }
+    const updated = transform(stored);
+    await writeRecord(context, getRecordKey('action', id), updated);
+    const actions = listStoredActions(context).map((each) => (each.id === id ? updated : each));
+    context.store.setState(splitActions(actions));
+  });
+}
+
+export function replaceAction(context: EngineContext, action: OutboxAction): Promise<void> {
+  return updateAction(context, action.id, () => action);
 }
 
 export async function removeAction(

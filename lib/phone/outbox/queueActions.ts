@@ -8,9 +8,10 @@ import { chunk } from 'es-toolkit/array/chunk';
 
 import { buildVisibleAgenda, buildVisibleAlerts } from '../agenda/overlay';
 import { guardTap } from '../clock/guardTap';
-import type { Command } from '../commands/commands';
+import { getDefinition, type Command } from '../commands/commands';
 import type * as workCommands from '../commands/workCommands';
 import type { EngineContext } from '../engineContext';
+import { copyAppointment } from '../recovery/appointmentCopy';
 import { getRecordKey, writeRecord } from '../storage/recordStorage';
 
 export function queueCommand(context: EngineContext, command: Command): Promise<void> {
@@ -20,7 +21,10 @@ export function queueCommand(context: EngineContext, command: Command): Promise<
   return context.enqueueRecordTask(async () => {
     const sequence = store.getState().lastSequence + 1;
     const performedAt = new Date(deviceTimeMs + store.getState().clock.offsetMs).toISOString();
-    const action = guardTap(context, { id: services.generateId(), sequence, performedAt, command });
+    const orderingKeys = getDefinition(command).getOrderingKeys(command);
+    const appointment = copyAppointment(store.getState(), orderingKeys);
+    const id = services.generateId();
+    const action = guardTap(context, { id, sequence, performedAt, command, appointment });
     if (action === undefined) {
       return;
     }

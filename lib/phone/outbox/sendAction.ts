@@ -7,7 +7,7 @@ import {
   getInvocation,
   type OutboxAction,
 } from '../commands/commands';
-import { saveReplica, type EngineContext } from '../engineContext';
+import { getTimestamp, saveReplica, type EngineContext } from '../engineContext';
 import { addNotice } from '../notices';
 import { removeAction, replaceAction } from './actionRecords';
 import { catchRefusal } from './refusal';
@@ -34,14 +34,16 @@ async function applyToReplicas(context: EngineContext, action: OutboxAction): Pr
 
 /** Resolves once the server has accepted or refused `action`. Rejects when it must be retried. */
 export async function sendAction(context: EngineContext, action: OutboxAction): Promise<void> {
-  const { sendRequest, resolveRefusal } = getDefinition(action.command);
+  const { isReceipt, sendRequest, resolveRefusal } = getDefinition(action.command);
   const invocation = getInvocation(action, context.userId);
-  const { refusal } = await catchRefusal(sendRequest(context.api, invocation));
+  const { refusal } = await catchRefusal(context, sendRequest(context.api, invocation));
   const outcome = refusal && resolveRefusal(refusal, invocation);
 
   if (outcome === undefined || outcome.type === 'ignore') {
     await applyToReplicas(context, action);
-    return removeAction(context, action);
+    return isReceipt || refusal
+      ? removeAction(context, action)
+      : replaceAction(context, { ...action, acknowledgedAt: getTimestamp(context) });
   }
   if (outcome.type === 'hold') {
     return replaceAction(context, { ...action, refusalMessage: refusal?.message });

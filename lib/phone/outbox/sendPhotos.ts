@@ -3,14 +3,16 @@ import { intersection } from 'es-toolkit/array/intersection';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { Semaphore } from 'es-toolkit/promise';
 
-import type { EngineContext } from '../engineContext';
+import { getTimestamp, type EngineContext } from '../engineContext';
 import { catchRefusal } from './refusal';
 import { attemptSend } from './sendErrors';
 import {
   applyReceipt,
   listPendingPhotos,
   receiptSchema,
+  type LocalReport,
   type PendingPhoto,
+  type Receipt,
 } from '../reports/localReport';
 import { updateReport } from '../reports/reportRecords';
 
@@ -19,16 +21,25 @@ const CONCURRENT_UPLOAD_COUNT = 10;
 
 const UPLOAD_PHOTO = { ...reportsApi.uploadPhoto, response: receiptSchema };
 
+/** Does nothing when the report was queued again during the upload. */
+function updateReportOf(
+  context: EngineContext,
+  { localId, reportId }: PendingPhoto,
+  transform: (report: LocalReport, receipt: Receipt) => LocalReport,
+): Promise<void> {
+  return updateReport(context, localId, (report) =>
+    report.receipt?.id === reportId ? transform(report, report.receipt) : report,
+  );
+}
+
 function markPhotoFailed(
   context: EngineContext,
-  { localId, hash }: PendingPhoto,
+  photo: PendingPhoto,
   message: string,
 ): Promise<void> {
-  return updateReport(context, localId, (report) => {
-    const failure = { failedPhotos: [...report.failedPhotos, hash], problem: { message } };
-    return report.receipt === null
-      ? report
-      : applyReceipt({ ...report, ...failure }, report.receipt);
+  return updateReportOf(context, photo, (report, receipt) => {
+    const failure = { failedPhotos: [...report.failedPhotos, photo.hash], problem: { message } };
+    return applyReceipt({ ...report, ...failure }, receipt);
   });
 }
 
@@ -38,6 +49,7 @@ async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<v
     return markPhotoFailed(context, photo, 'A photo is no longer on this phone.');
   }
   const { response, refusal } = await catchRefusal(
+    context,
     context.api.request(
       UPLOAD_PHOTO,
       { params: { id: photo.reportId }, file },
@@ -47,13 +59,11 @@ async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<v
   if (refusal !== undefined) {
     return markPhotoFailed(context, photo, refusal.message);
   }
-  return updateReport(context, photo.localId, (report) => {
+  const acknowledgedAt = getTimestamp(context);
+  return updateReportOf(context, photo, (report, receipt) => {
     // The receipts of concurrent uploads arrive in any order.
-    const missingPhotos = intersection(
-      response.missingPhotos,
-      (report.receipt ?? response).missingPhotos,
-    );
-    return applyReceipt(report, { ...response, missingPhotos });
+    const missingPhotos = intersection(response.missingPhotos, receipt.missingPhotos);
+    return applyReceipt({ ...report, acknowledgedAt }, { ...response, missingPhotos });
   });
 }
 

@@ -4,7 +4,7 @@ import { reportSchema, type ReportSubmission } from '@crewdocket/domain/schemas/
 import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
-import type { EngineContext } from '../engineContext';
+import { getTimestamp, type EngineContext } from '../engineContext';
 import { addNotice } from '../notices';
 import { catchRefusal } from './refusal';
 import { applyReceipt, receiptSchema, type LocalReport } from '../reports/localReport';
@@ -20,6 +20,12 @@ function buildSubmission(report: LocalReport): ReportSubmission {
   const { localId, appointmentId, templateId, templateVersion, values, heading } = report;
   const submittedAt = report.submittedAt ?? report.updatedAt;
   return { localId, appointmentId, templateId, templateVersion, values, heading, submittedAt };
+}
+
+function buildLostReceipt({ store }: EngineContext, { lostReceipt }: LocalReport) {
+  const { reports } = store.getState();
+  const numbers = reports.map((report) => (report.receipt ?? report.lostReceipt)?.number ?? 0);
+  return lostReceipt && { ...lostReceipt, highestNumber: Math.max(...numbers) };
 }
 
 function markRefused(report: LocalReport, { message, fields = {} }: ApiError): LocalReport {
@@ -40,8 +46,10 @@ async function copyToNewDraft(context: EngineContext, report: LocalReport): Prom
 
 /** Stores the server's receipt or refusal of a queued report. Rejects when there is neither. */
 export async function sendReport(context: EngineContext, report: LocalReport): Promise<void> {
+  const body = { ...buildSubmission(report), lostReceipt: buildLostReceipt(context, report) };
   const { response, refusal } = await catchRefusal(
-    context.api.request(SUBMIT_REPORT, { body: buildSubmission(report) }),
+    context,
+    context.api.request(SUBMIT_REPORT, { body }),
   );
   if (refusal !== undefined) {
     await updateReport(context, report.localId, (latest) => markRefused(latest, refusal));
@@ -52,7 +60,8 @@ export async function sendReport(context: EngineContext, report: LocalReport): P
   if (!isEqual(values, report.values)) {
     await context.enqueueRecordTask(() => copyToNewDraft(context, report));
   }
+  const acknowledgedAt = getTimestamp(context);
   await updateReport(context, report.localId, (latest) =>
-    applyReceipt({ ...latest, values, heading }, receiptSchema.parse(response)),
+    applyReceipt({ ...latest, values, heading, acknowledgedAt }, receiptSchema.parse(response)),
   );
 }

@@ -20,6 +20,7 @@ import {
   saveReportEdit,
   saveReport,
 } from './reportRecords';
+import { copyAppointment } from '../recovery/appointmentCopy';
 
 export type DraftTarget = Pick<LocalReport, 'appointmentId' | 'heading'>;
 
@@ -71,6 +72,7 @@ export function openDraft(context: EngineContext, target: DraftTarget): Promise<
     publishReport(context, {
       ...target,
       localId,
+      appointment: copyAppointment(context.store.getState(), [target.appointmentId]),
       templateId: template.id,
       templateVersion: template.version,
       values: {},

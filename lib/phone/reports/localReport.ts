@@ -5,18 +5,21 @@ import { reportSummarySchema, reportValuesSchema } from '@crewdocket/domain/sche
 import { difference } from 'es-toolkit/array/difference';
 import { z } from 'zod';
 
+import { storedAppointmentSchema } from '../recovery/appointmentCopy';
+
 export const receiptSchema = reportSummarySchema.pick({
   id: true,
   number: true,
   receivedAt: true,
   missingPhotos: true,
 });
-type Receipt = z.infer<typeof receiptSchema>;
+export type Receipt = z.infer<typeof receiptSchema>;
 
 /** A report on the phone. It is also its own outbox entry, so each transition is one write. */
 export const localReportSchema = z.object({
   localId: z.string(),
   appointmentId: idSchema,
+  appointment: storedAppointmentSchema.optional(),
   heading: headingSchema,
   templateId: idSchema,
   templateVersion: z.int(),
@@ -33,6 +36,10 @@ export const localReportSchema = z.object({
   /** The field whose photo picker is open, for when Android kills the app behind it. */
   pendingPhotoFieldKey: z.string().nullable(),
   receipt: receiptSchema.nullable(),
+  /** When the server last accepted its answers or a photo. */
+  acknowledgedAt: instantSchema.optional(),
+  /** The receipt that it had when a restored backup returned it to the outbox. */
+  lostReceipt: receiptSchema.pick({ number: true, receivedAt: true }).optional(),
   /** The hashes of photos that the server refused or whose files are missing. */
   failedPhotos: z.array(z.string()),
   /** Why the report needs attention. `fields` is keyed by field key. */
@@ -71,7 +78,12 @@ export function listPendingPhotos({
     return [];
   }
   const hashes = difference(receipt.missingPhotos, failedPhotos);
-  return hashes.map((hash) => ({ id: `${localId}/${hash}`, localId, reportId: receipt.id, hash }));
+  return hashes.map((hash) => ({
+    id: `${receipt.id}/${hash}`,
+    localId,
+    reportId: receipt.id,
+    hash,
+  }));
 }
 
 /** Derives the status of a received report from the photos that the server still lacks. */

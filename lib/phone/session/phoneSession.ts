@@ -12,10 +12,12 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 import { openEngine, type Engine } from '../engine';
 import { createPhoneApi, type PhoneApi } from './phoneApi';
 import { createSessionStorage, extractTokens, type StoredTokens } from './sessionStorage';
+import { adoptLostAccount, expireSignedOutWork, recordSignOut } from './signedOutUsers';
 import type { EngineState } from '../engineContext';
 import { createErrorLogger } from '../errorLog';
 import { hasPendingEntries } from '../outbox/outbox';
-import { clearSyncedData, eraseUserData } from '../storage/cleanup';
+import { isRecoveryChecked } from '../recovery/lostWork';
+import { clearSyncedData, eraseAcknowledgedWork, eraseUserData } from '../storage/cleanup';
 import { refreshDevice, resolveAccess } from '../sync/deviceGate';
 import { createTaskQueue } from '../taskQueue';
 
@@ -55,7 +57,7 @@ function createPhoneSession(services: PhoneServices) {
 
     function signOutOnceDelivered(state: EngineState): void {
       const isRetired = resolveAccess(state, services.clock.getTime()) === 'retired';
-      if (isRetired && !hasPendingEntries(state)) {
+      if (isRetired && isRecoveryChecked(state) && !hasPendingEntries(state)) {
         const isAllSent =
           state.actions.length === 0 && state.reports.every(({ status }) => status === 'submitted');
         forceSignOut(isAllSent ? 'retired' : 'retiredWithUnsentWork');
@@ -70,9 +72,9 @@ function createPhoneSession(services: PhoneServices) {
   }
 
   /** Removes the account entry last, so that the next launch finishes an interrupted run. */
-  async function clearSessionData(userId: string): Promise<void> {
+  async function clearSessionData(account: Account): Promise<void> {
     await Promise.all([
-      clearSyncedData(services, userId),
+      clearSyncedData(services, account.user.id).then(() => recordSignOut(services, account)),
       notifications.clearAll(),
       backgroundTask.unregister(),
     ]);
@@ -81,12 +83,13 @@ function createPhoneSession(services: PhoneServices) {
 
   async function readSession(): Promise<PhoneSessionState> {
     const account = await sessionStorage.readAccount();
+    await expireSignedOutWork(services, account?.user.id).catch(logFailure);
     if (account !== undefined) {
       const tokens = await sessionStorage.readTokens();
       if (tokens?.userId === account.user.id) {
         return openSession(account, tokens);
       }
-      await clearSessionData(account.user.id).catch(logFailure);
+      await clearSessionData(account).catch(logFailure);
     }
     return { status: 'signedOut' };
   }
@@ -103,6 +106,7 @@ function createPhoneSession(services: PhoneServices) {
     // A slow join can finish after the user has signed in from the other form.
     await endSession();
     const account = { user: grant.user, company: grant.company };
+    await adoptLostAccount(services, account);
     const tokens = extractTokens(grant);
     await sessionStorage.writeTokens(tokens);
     await sessionStorage.writeAccount(account);
@@ -117,11 +121,17 @@ function createPhoneSession(services: PhoneServices) {
     if (state.status !== 'signedIn') {
       return;
     }
+    // Unless the server was just seen to hold it, the phone may have the last copy of sent work.
+    const engineState = state.engine.store.getState();
+    const isSentWorkSafe = engineState.connection === 'online' && isRecoveryChecked(engineState);
     await state.api.discardTokens();
     await state.engine.close();
     // Signing out must work offline. Without its tokens, the server's session is unusable.
     state.api.revokeSession().catch(logFailure);
-    await clearSessionData(state.engine.userId).catch(logFailure);
+    if (forcedSignOut === undefined && isSentWorkSafe) {
+      await eraseAcknowledgedWork(services, state.engine.userId).catch(logFailure);
+    }
+    await clearSessionData(state.initialAccount).catch(logFailure);
     setState({ status: 'signedOut', forcedSignOut });
   }
 

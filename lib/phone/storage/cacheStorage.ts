@@ -1,17 +1,18 @@
 // The cache holds one entry per field of `cacheSchema`, and is cleared by a sign-out.
-import { currentDeviceSchema } from '@crewdocket/domain/schemas/device';
+import { devicesApi } from '@crewdocket/domain/api/devices';
 import { zipObject } from 'es-toolkit/array/zipObject';
 import { z } from 'zod';
 
 import type { UserStorage } from './userStorage';
 import { settingsSchema } from '../settings';
 
-export const cachedDeviceSchema = currentDeviceSchema.pick({
+export const cachedDeviceSchema = devicesApi.getCurrent.response.pick({
   id: true,
   status: true,
   licenceExpiresAt: true,
   deliveryEndsAt: true,
   isStorageFull: true,
+  databaseEpoch: true,
 });
 export type CachedDevice = z.infer<typeof cachedDeviceSchema>;
 
@@ -21,6 +22,8 @@ const cacheSchema = z.object({
   isAccessRefused: z.boolean().catch(false),
   /** A recent time, before every queued entry, at which the clock offset was right. */
   clockCheckedAt: z.string().nullable().catch(null),
+  /** When the server was last seen to hold all the work that it had acknowledged. */
+  recoveryCheckedAt: z.string().nullable().catch(null),
   /** Null until the first download of alerts. */
   announcedAlertIds: z.array(z.string()).nullable().catch(null),
   /** Messages about the user's own work, shown until they are dismissed. */

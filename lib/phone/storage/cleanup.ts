@@ -1,9 +1,13 @@
 // These functions run only while the user has no engine, so no draft can be gaining a photo.
-import { sortBy } from 'es-toolkit/array/sortBy';
-
 import type { PhoneServices } from '@/services/phone/phoneServices';
 
+import { readCache } from './cacheStorage';
 import { getRecordKey, isRecordKey, readRecords } from './recordStorage';
+import {
+  listAcknowledgedRecords,
+  selectExpiredRecords,
+  type AcknowledgedRecord,
+} from './retention';
 import { createUserStorage, SETTINGS_KEY } from './userStorage';
 import { deleteAttachmentFiles } from '../attachments/storedFiles';
 import { findReferencedPhotos } from '../reports/photoReferences';
@@ -20,21 +24,23 @@ async function deleteUnreferencedPhotos(
   }
 }
 
-/** Keeps the newest `retainedCount` submitted reports, and only templates and photos in use. */
-export async function pruneRecords(
+/** Removes the acknowledged records that `select` returns, and the templates and photos not in use. */
+async function removeAcknowledgedRecords(
   services: PhoneServices,
   userId: string,
-  retainedCount: number,
+  select: (records: AcknowledgedRecord[]) => AcknowledgedRecord[],
 ): Promise<void> {
   const storage = createUserStorage(services, userId);
-  const { reports, templates, unreadableReportCount } = await readRecords(storage);
-  const submittedReports = reports.filter(({ status }) => status === 'submitted');
-  const expiredReports = sortBy(submittedReports, ['updatedAt']).reverse().slice(retainedCount);
-  for (const { localId } of expiredReports) {
-    await storage.removeEntry(getRecordKey('report', localId));
+  const records = await readRecords(storage);
+  const { reports, templates, unreadableReportCount } = records;
+  const removedKeys = new Set(select(listAcknowledgedRecords(records)).map(({ key }) => key));
+  for (const key of removedKeys) {
+    await storage.removeEntry(key);
   }
 
-  const keptReports = reports.filter((report) => !expiredReports.includes(report));
+  const keptReports = reports.filter(
+    ({ localId }) => !removedKeys.has(getRecordKey('report', localId)),
+  );
   const referencedHashes = findReferencedPhotos({
     reports: keptReports,
     templates,
@@ -52,13 +58,24 @@ export async function pruneRecords(
   await deleteUnreferencedPhotos(services, userId, referencedHashes);
 }
 
-/** Keeps only the settings, the drafts and the outbox, with their templates and photos. */
+export async function pruneRecords(services: PhoneServices, userId: string): Promise<void> {
+  const { recoveryCheckedAt } = await readCache(createUserStorage(services, userId));
+  await removeAcknowledgedRecords(services, userId, (records) =>
+    selectExpiredRecords(records, recoveryCheckedAt),
+  );
+}
+
+/** Leaves the drafts and the outbox, with their templates and photos. */
+export function eraseAcknowledgedWork(services: PhoneServices, userId: string): Promise<void> {
+  return removeAcknowledgedRecords(services, userId, (records) => records);
+}
+
+/** Removes what was downloaded, and leaves the user's settings and own work. */
 export async function clearSyncedData(services: PhoneServices, userId: string): Promise<void> {
   const storage = createUserStorage(services, userId);
   const keys = await storage.listKeys();
   const syncedKeys = keys.filter((key) => !isRecordKey(key) && key !== SETTINGS_KEY);
   await Promise.all(syncedKeys.map(storage.removeEntry));
-  await pruneRecords(services, userId, 0);
   await deleteAttachmentFiles(services, userId);
   await services.deleteTemporaryFiles();
 }

@@ -1,16 +1,19 @@
-// Records hold the user's own work, one entry each, and survive a sign-out until they are sent.
+// Records hold the user's own work, one entry each. retention.ts says how long, once it is sent.
 import { templateSchema } from '@crewdocket/domain/schemas/template';
+import { partition } from 'es-toolkit/array/partition';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { UserStorage } from './userStorage';
 import { saveClockState } from '../clock/clockState';
-import { outboxActionSchema } from '../commands/commands';
+import { outboxActionSchema, type OutboxAction } from '../commands/commands';
 import { saveReplica, type EngineContext } from '../engineContext';
 import { logError } from '../errorLog';
 import { localReportSchema } from '../reports/localReport';
 
 type RecordKind = 'report' | 'action' | 'template';
+
+const pinnedTemplateSchema = templateSchema.extend({ name: z.string().optional() });
 
 export function getRecordKey(kind: RecordKind, id: string): string {
   return `record.${kind}.${id}`;
@@ -18,6 +21,19 @@ export function getRecordKey(kind: RecordKind, id: string): string {
 
 export function isRecordKey(key: string): boolean {
   return key.startsWith('record.');
+}
+
+export function isWorkKey(key: string): boolean {
+  return key.startsWith(getRecordKey('report', '')) || key.startsWith(getRecordKey('action', ''));
+}
+
+/** `actions` is the outbox, and `sentActions` what the server has acknowledged. */
+export function splitActions(storedActions: OutboxAction[]) {
+  const [actions, sentActions] = partition(
+    sortBy(storedActions, ['sequence']),
+    ({ acknowledgedAt }) => acknowledgedAt === undefined,
+  );
+  return { actions, sentActions };
 }
 
 async function readRecordsOfKind<Value>(
@@ -36,11 +52,11 @@ export async function readRecords(storage: UserStorage) {
   const [reports, actions, templates] = await Promise.all([
     readRecordsOfKind(storage, 'report', localReportSchema),
     readRecordsOfKind(storage, 'action', outboxActionSchema),
-    readRecordsOfKind(storage, 'template', templateSchema),
+    readRecordsOfKind(storage, 'template', pinnedTemplateSchema),
   ]);
   return {
     reports: reports.records,
-    actions: sortBy(actions.records, ['sequence']),
+    ...splitActions(actions.records),
     templates: templates.records,
     unreadableReportCount: reports.unreadableCount,
   };

@@ -31,6 +31,21 @@ export async function listStoredUserIds({ storage }: PhoneServices): Promise<str
   return uniq(userKeys.flatMap((key) => key.slice(KEY_PREFIX.length).split('.', 1)));
 }
 
+/** Copies the stored text, so that an entry which this app cannot read is kept too. */
+export async function copyUserEntries(
+  { storage }: PhoneServices,
+  fromUserId: string,
+  toUserId: string,
+): Promise<void> {
+  const keys = await storage.getAllKeys();
+  for (const key of keys.filter((each) => each.startsWith(KEY_PREFIX + fromUserId))) {
+    const text = await storage.getItem(key);
+    if (text !== null) {
+      await storage.setItem(key.replace(fromUserId, toUserId), text);
+    }
+  }
+}
+
 export type UserStorage = ReturnType<typeof createUserStorage>;
 
 /** One user's entries in the phone's storage. Writes are applied in call order. */

@@ -21,14 +21,18 @@ function findPhotoFile(userId: string, hash: string): File | null {
   return file.exists ? file : null;
 }
 
+async function storePhotoFile(file: File, userId: string, hash: string): Promise<void> {
+  getPhotoDirectory(userId).create({ intermediates: true, idempotent: true });
+  await file.move(getPhotoFile(userId, hash), { overwrite: true });
+}
+
 export const expoPhotoFiles: PhotoFiles = {
   async importPhoto(userId, sourceUri) {
     const cachedFile = await convertToJpeg(new File(sourceUri));
     const hashBuffer = await digest(CryptoDigestAlgorithm.SHA256, await cachedFile.bytes());
     const hash = z.util.uint8ArrayToHex(new Uint8Array(hashBuffer));
     // The system may empty the cache directory at any time.
-    getPhotoDirectory(userId).create({ intermediates: true, idempotent: true });
-    await cachedFile.move(getPhotoFile(userId, hash), { overwrite: true });
+    await storePhotoFile(cachedFile, userId, hash);
     return hash;
   },
 
@@ -44,6 +48,10 @@ export const expoPhotoFiles: PhotoFiles = {
     const directory = getPhotoDirectory(userId);
     const files = directory.exists ? directory.list() : [];
     return files.map((file) => file.name.replace(FILE_EXTENSION, ''));
+  },
+
+  async movePhoto(userId, hash, newUserId) {
+    await storePhotoFile(getPhotoFile(userId, hash), newUserId, hash);
   },
 
   async deletePhoto(userId, hash) {

@@ -43,6 +43,10 @@ export function createMemoryPhotoFiles() {
     files,
     writePhoto: (userId, { hash, file }) => files.set(`${userId}/${hash}`, file),
     readPhoto: async (userId, hash) => files.get(`${userId}/${hash}`) ?? null,
+    async movePhoto(userId, hash, newUserId) {
+      files.set(`${newUserId}/${hash}`, files.get(`${userId}/${hash}`));
+      files.delete(`${userId}/${hash}`);
+    },
     deletePhoto: async (userId, hash) => void files.delete(`${userId}/${hash}`),
     listPhotos: async (userId) =>
       [...files.keys()].filter((path) => path.startsWith(userId)).map((path) => path.split('/')[1]),

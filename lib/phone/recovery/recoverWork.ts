@@ -1,0 +1,83 @@
+// Refills a server whose database was restored from a backup. Every step can be repeated.
+import { recoveryApi } from '@crewdocket/domain/api/recovery';
+import { sortBy } from 'es-toolkit/array/sortBy';
+
+import type { StoredAppointment } from './appointmentCopy';
+import { findLostIds, isRecoveryChecked, listAppointmentCopies } from './lostWork';
+import { moveToSubstitute } from './moveToSubstitute';
+import { getTimestamp, updateCache, type EngineContext } from '../engineContext';
+import { logError } from '../errorLog';
+import { updateAction } from '../outbox/actionRecords';
+import { isRefusal } from '../outbox/refusal';
+import type { LocalReport } from '../reports/localReport';
+import { updateReport } from '../reports/reportRecords';
+
+/** Resolves with undefined for a refusal, after which the work that needs `id` is refused too. */
+async function attemptRestore<Response>(
+  { store, services }: EngineContext,
+  id: string,
+  request: Promise<Response>,
+): Promise<Response | undefined> {
+  try {
+    return await request;
+  } catch (error) {
+    if (!isRefusal(error)) {
+      throw error;
+    }
+    logError(services, 'Restore a record', error);
+    store.setState(({ unrestorableIds }) => ({ unrestorableIds: [...unrestorableIds, id] }));
+    return undefined;
+  }
+}
+
+async function restoreAppointment(context: EngineContext, body: StoredAppointment): Promise<void> {
+  const request = context.api.request(recoveryApi.restoreAppointment, { body });
+  const restored = await attemptRestore(context, body.id, request);
+  if (restored !== undefined && restored.id !== body.id) {
+    await moveToSubstitute(context, body.id, restored.id);
+  }
+}
+
+function requeueReport(report: LocalReport): LocalReport {
+  const lostReceipt = report.receipt ?? report.lostReceipt;
+  const unsent = { receipt: null, acknowledgedAt: undefined, failedPhotos: [], problem: null };
+  return { ...report, ...unsent, status: 'queued', lostReceipt };
+}
+
+/** An entry keeps its `sequence`, so the outbox sends it in its first order, before newer work. */
+async function requeueEntries(context: EngineContext, lostIds: Set<string>): Promise<void> {
+  const { sentActions, reports } = context.store.getState();
+  const lostActions = sentActions.filter(({ id }) => lostIds.has(id));
+  for (const { id } of sortBy(lostActions, ['sequence'])) {
+    await updateAction(context, id, (action) => ({
+      ...action,
+      acknowledgedAt: undefined,
+      wasLost: true,
+    }));
+  }
+  for (const { localId } of reports.filter(({ receipt }) => receipt && lostIds.has(receipt.id))) {
+    await updateReport(context, localId, requeueReport);
+  }
+}
+
+/** Runs once per launch, and again whenever the server's database may have changed. */
+export async function recoverLostWork(context: EngineContext): Promise<void> {
+  const { store, api } = context;
+  if (isRecoveryChecked(store.getState())) {
+    return;
+  }
+  const { device, templates } = store.getState();
+  const lostIds = await findLostIds(context);
+
+  // Templates go first, because an appointment keeps its link only to one that exists.
+  for (const body of templates.filter(({ id }) => lostIds.has(id))) {
+    await attemptRestore(context, body.id, api.request(recoveryApi.restoreTemplate, { body }));
+  }
+  for (const appointment of listAppointmentCopies(context).filter(({ id }) => lostIds.has(id))) {
+    await restoreAppointment(context, appointment);
+  }
+  await requeueEntries(context, lostIds);
+
+  await updateCache(context, { recoveryCheckedAt: getTimestamp(context) });
+  store.setState({ checkedEpoch: device?.databaseEpoch });
+}
