@@ -1,14 +1,12 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import type { Cover } from '@crewdocket/domain/schemas/cover';
-import { and, isNotNull } from 'drizzle-orm';
 import { groupBy, uniqBy } from 'es-toolkit';
 
 import { proposeCover, toActivityVacancy } from './proposal';
 import { listOpenActivities, listUnfinishedAppointments } from './queries';
 import { listAppointmentsByIds } from '../appointments/queries';
 import type { WriteContext } from '../context';
-import { series } from '../db/schema/series';
-import { IS_LAST_OCCURRENCE, listOccurrences } from '../series/storage';
+import { IS_LAST_OF_ENDLESS_SERIES, listOccurrences } from '../series/storage';
 
 /** A successor must be free for this many appointments of a series. Nobody is for a whole year. */
 const CHECKED_APPOINTMENT_COUNT = 8;
@@ -29,10 +27,7 @@ export async function getLeaverCover(context: WriteContext, userId: string): Pro
   );
 
   // An endless series goes on booking the leaver even when nothing of theirs is booked now.
-  const endlessTails = await listOccurrences(
-    tx,
-    and(isNotNull(series.nextDate), IS_LAST_OCCURRENCE),
-  );
+  const endlessTails = await listOccurrences(tx, IS_LAST_OF_ENDLESS_SERIES);
   const lastAppointments = endlessTails
     .filter(({ seriesValues }) => seriesValues.assigneeIds.includes(userId))
     .flatMap(({ appointment }) => appointment ?? []);

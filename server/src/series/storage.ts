@@ -15,12 +15,19 @@ import { occurrences, series } from '../db/schema/series';
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 export const INSERT_BATCH_SIZE = 1000;
 
-/** Matches the occurrence from which an endless series continues. */
-export const IS_LAST_OCCURRENCE = sql`${occurrences.position} = (
-  select later.position from ${occurrences} as later
+const LAST_OCCURRENCE_ID = sql`(
+  select later.id from ${occurrences} as later
   where later.series_id = ${series.id} and later.is_in_pattern
   order by later.position desc limit 1
 )`;
+
+/** Matches the occurrence from which an endless series continues. */
+export const IS_LAST_OCCURRENCE = eq(occurrences.id, LAST_OCCURRENCE_ID);
+
+/** The same for all endless series. Without the array, the planner reads every occurrence. */
+export const IS_LAST_OF_ENDLESS_SERIES = sql`${occurrences.id} = any(array(
+  select ${LAST_OCCURRENCE_ID} from ${series} where ${series.nextDate} is not null
+))`;
 
 /** `condition` can also refer to the table `series`. */
 export function selectOccurrenceRows(tx: Transaction, condition: SQL | undefined) {

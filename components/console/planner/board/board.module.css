@@ -184,8 +184,10 @@
   content: '+';
 }
 
+/* Above the slot, which would otherwise take its clicks. */
 .absence {
   position: absolute;
+  z-index: 1;
   overflow: hidden;
   padding: 0 6px;
   color: var(--muted);
