@@ -16,6 +16,7 @@ export const REPORT_FILTER_PARAMS = [
   'invoiced',
   'namedTemplateId',
   'flagged',
+  'recovered',
 ] as const;
 
 /** The state of the Reports page, which lives in the URL. A malformed filter value is ignored. */
@@ -32,6 +33,7 @@ export function useReportParams() {
     invoiced: queryFlagSchema.safeParse(params.invoiced).data,
     namedTemplateId: parseId(params.namedTemplateId),
     flagged: params.flagged === 'true' || undefined,
+    recovered: params.recovered === 'true' || undefined,
   };
 
   return {

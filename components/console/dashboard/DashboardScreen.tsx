@@ -12,6 +12,7 @@ import { DashboardHeader } from './DashboardHeader';
 import { DeviceReminders } from './DeviceReminders';
 import { FirstSteps } from './FirstSteps';
 import { MetricTiles } from './MetricTiles';
+import { RecoveryNotice } from './RecoveryNotice';
 
 function renderDashboard(dashboard: Dashboard) {
   const { firstSteps, openActivityCount } = dashboard;
@@ -31,6 +32,7 @@ export function DashboardScreen() {
   return (
     <ConsolePage title="Dashboard">
       <DashboardHeader />
+      <RecoveryNotice />
       <StorageWarning />
       <ConfirmEmailBanner />
       <LeaverNotices />

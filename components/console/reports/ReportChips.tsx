@@ -30,6 +30,10 @@ export function ReportChips({ report }: { report: ReportSummary }) {
       {lostPhotos.length > 0 && (
         <Chip tone="neutral" label={`${formatCount(lostPhotos.length, 'photo')} lost`} />
       )}
+      {report.recoveredAt !== null && <Chip label="Recovered" />}
+      {report.originalNumber !== null && (
+        <Chip tone="warning" label={`Was No. ${report.originalNumber}`} />
+      )}
       {report.correctedAt !== null && <Chip label="Corrected" />}
       {report.invoicedAt !== null && <Chip dot tone="success" label="Invoiced" />}
     </>

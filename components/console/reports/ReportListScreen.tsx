@@ -1,4 +1,5 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
+import { Banner } from '@/components/ui/Banner';
 import { useReports } from '@/hooks/console/reports';
 import { useReportParams } from '@/hooks/console/useReportParams';
 
@@ -23,6 +24,15 @@ export function ReportListScreen() {
     >
       <ReportsToolbar />
       <FlaggedReportsBanner />
+      {filter.recovered && (
+        <Banner
+          tone="neutral"
+          icon="smartphone"
+          action={{ label: 'Show all', onPress: () => pushParams({ recovered: undefined }) }}
+        >
+          Only recovered reports are listed.
+        </Banner>
+      )}
       {/* The key clears the selection when the filter changes. */}
       <ReportResults key={JSON.stringify(filter)} reports={reports} />
     </ConsolePage>

@@ -19,7 +19,13 @@ import { useTemplateVersion } from '@/hooks/console/useTemplateVersion';
 import { CorrectionDialog } from './CorrectionDialog';
 import { CorrectionList } from './CorrectionList';
 import { PhotoGallery } from './PhotoGallery';
-import { FlagBanner, HeadingBanner, PhotoBanners, VoidBanner } from './reportBanners';
+import {
+  FlagBanner,
+  HeadingBanner,
+  PhotoBanners,
+  RecoveryBanner,
+  VoidBanner,
+} from './reportBanners';
 import { VoidDialog } from './VoidDialog';
 
 function ReportFacts({ report, heading }: { report: ReportDetails; heading: Heading }) {
@@ -72,6 +78,7 @@ function ReportContent({ report, fields }: { report: ReportDetails; fields: Temp
       <FlagBanner report={report} fields={fields} />
       <HeadingBanner report={report} onCorrect={setProposedHeading} />
       <PhotoBanners report={report} />
+      <RecoveryBanner report={report} />
       {report.correctedAt !== null && (
         <Column gap={10}>
           <Banner

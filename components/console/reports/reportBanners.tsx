@@ -59,6 +59,20 @@ export function FlagBanner({ report, fields }: { report: ReportDetails; fields: 
   ) : null;
 }
 
+export function RecoveryBanner({ report }: { report: ReportDetails }) {
+  const { formatInstant } = useFormatter();
+  const { recoveredAt, originalNumber } = report;
+
+  return recoveredAt === null ? null : (
+    <Banner tone="info" icon="smartphone" title="Recovered from its author’s phone">
+      on {formatInstant(recoveredAt, 'date')}, as it was submitted. It may have been corrected,
+      mailed or invoiced before.
+      {originalNumber !== null &&
+        ` It was report ${originalNumber}, a number that another report now has.`}
+    </Banner>
+  );
+}
+
 interface HeadingBannerProps {
   report: ReportDetails;
   onCorrect?: (heading: Heading) => void;

@@ -24,7 +24,7 @@ export function VersionList({ namedTemplateId, latest, onOpen }: VersionListProp
     <Card title="Versions">
       <QueryView query={versions}>
         {(templates) =>
-          templates.map(({ id, version, createdAt }) => (
+          templates.map(({ id, version, createdAt, recoveredAt }) => (
             <Row key={id} gap={12}>
               <Column fill>
                 <AppText weight="semibold">Version {version}</AppText>
@@ -32,6 +32,7 @@ export function VersionList({ namedTemplateId, latest, onOpen }: VersionListProp
                   {formatInstant(createdAt, 'dateTime')}
                 </AppText>
               </Column>
+              {recoveredAt !== null && <Chip label="Recovered" />}
               {id === latest.id && <Chip dot tone="success" label="In use" />}
               <Button
                 small

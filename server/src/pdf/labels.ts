@@ -8,6 +8,7 @@ export const PDF_LABELS = {
   visit: 'Visit',
   author: 'Carried out by',
   project: 'Project',
+  originalNumber: 'Earlier number',
   signature: 'Signature',
   pageNumberPattern: 'Page {page} of {count}',
   signedCorrectionsHeading: 'Changed after signing',

@@ -35,6 +35,7 @@ function listFacts({ report, formatter }: Source): Fact[] {
     },
     { label: PDF_LABELS.author, text: report.authorName, detail: '' },
     { label: PDF_LABELS.project, text: project, detail: '' },
+    { label: PDF_LABELS.originalNumber, text: String(report.originalNumber ?? ''), detail: '' },
   ];
   return facts.filter(({ text, detail }) => text !== '' || detail !== '');
 }

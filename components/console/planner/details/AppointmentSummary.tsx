@@ -9,7 +9,7 @@ import { useUsers } from '@/hooks/console/users';
 import { describeRule } from '@/lib/console/planner/repeatForm';
 
 export function AppointmentSummary({ appointment }: { appointment: Appointment }) {
-  const { startsAt, endsAt } = appointment;
+  const { startsAt, endsAt, recoveredAt } = appointment;
   const formatter = useFormatter();
   const { formatInstant, formatTimeSpan } = formatter;
   const { data: series } = useSeriesSummary(appointment);
@@ -37,6 +37,11 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
           { icon: 'crosshair', label: 'Coordinates', value: formatCoordinates(appointment) },
           { icon: 'folder', label: 'Project', value: appointment.projectName },
           { icon: 'smartphone', label: 'Added on a phone by', value: author?.displayName },
+          {
+            icon: 'smartphone',
+            label: 'Recovered',
+            value: recoveredAt && `From a phone, ${formatInstant(recoveredAt, 'date')}`,
+          },
         ]}
       />
     </Card>
