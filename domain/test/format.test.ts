@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { createFormatter } from '../src/format';
 
@@ -12,4 +12,23 @@ test("a formatter without a time zone follows a change of the device's zone", ()
   vi.stubEnv('TZ', 'Europe/Athens');
 
   expect(formatInstant(instant, 'time')).toBe('11:00');
+});
+
+describe('the year', () => {
+  const { formatInstant, formatCalendarDate, formatTimeSpan } = createFormatter({
+    locale: 'en-GB',
+    timeZone: 'Europe/Paris',
+    getCurrentTime: () => new Date('2027-12-20T09:00:00Z'),
+  });
+
+  test('is named wherever it is not the current one', () => {
+    expect(formatInstant('2028-01-10T09:00:00Z', 'day')).toMatch(/^Mon,? 10 Jan 2028$/);
+    expect(formatTimeSpan('2028-01-10T09:00:00Z', '2028-01-10T10:00:00Z')).toContain('2028');
+    expect(formatCalendarDate('2026-12-20', 'dayMonth')).toBe('20 Dec 2026');
+  });
+
+  test("changes at midnight in the formatter's time zone", () => {
+    expect(formatInstant('2027-12-31T22:59:00Z', 'dayMonth')).toBe('31 Dec');
+    expect(formatInstant('2027-12-31T23:00:00Z', 'dayMonth')).toBe('1 Jan 2028');
+  });
 });

@@ -6,6 +6,7 @@ import {
   createAppointment,
   createAssignedJob,
   createEmployee,
+  submitReport,
 } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -143,4 +144,21 @@ test('adding someone to a cancelled appointment does not alert them', async () =
   await editItem(manager, appointment, { assigneeIds: [colleague.user.id] });
 
   expect(await listAlertKinds(colleague, appointment)).toEqual([]);
+});
+
+test('an alert names the client', async () => {
+  const appointment = await createAppointment(manager, [employee]);
+
+  expect(await listAlerts(employee, appointment)).toMatchObject([{ client: 'Hotel Marina' }]);
+});
+
+test('changing the people of a done appointment alerts nobody', async () => {
+  const appointment = await createAppointment(manager, [employee]);
+  await submitReport(employee, appointment);
+  await changeStatus(employee, appointment, 'done');
+
+  await editItem(manager, appointment, { assigneeIds: [colleague.user.id] });
+
+  expect(await listAlertKinds(colleague, appointment)).toEqual([]);
+  expect(await listAlertKinds(employee, appointment)).toEqual(['assigned']);
 });

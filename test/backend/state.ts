@@ -24,6 +24,7 @@ export function createState(getCurrentTime: () => Date) {
     sessions: [],
     devices: [],
     payments: [],
+    clients: [],
     appointments: [],
     activities: [],
     alerts: [],

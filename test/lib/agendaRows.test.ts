@@ -1,7 +1,12 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { getPeriodRange, shiftPeriod } from '@/lib/phone/agenda/agendaPeriod';
-import { buildOverdueRows, groupByDay } from '@/lib/phone/agenda/agendaRows';
+import {
+  buildAgendaRows,
+  buildOverdueRows,
+  getDayKey,
+  groupByDay,
+} from '@/lib/phone/agenda/agendaRows';
 import { describeNextJob, findNextJob } from '@/lib/phone/agenda/nextJob';
 import { getTestInstant, TEST_START, TEST_TIME_ZONE } from '@/test/support/testClock';
 
@@ -71,6 +76,17 @@ describe('groupByDay', () => {
   });
 });
 
+test('a week lists today after the earlier work, even with nothing planned', () => {
+  const work = { appointments: [buildAppointment(-48, -47)], activities: [] };
+  const days = groupByDay(work, getPeriodRange({ view: 'week', date: NOW }));
+
+  expect(buildAgendaRows(days, 'week', getDayKey(NOW))).toMatchObject([
+    { type: 'day', isEmpty: false },
+    { type: 'appointment' },
+    { key: getDayKey(NOW), isEmpty: true },
+  ]);
+});
+
 test('buildOverdueRows lists only unfinished work that has ended', () => {
   const overdue = buildAppointment(-3, -2, { status: 'in_progress' });
   const appointments = [
@@ -95,6 +111,26 @@ describe('the next job', () => {
     ];
 
     expect(findNextJob(appointments, USER_ID, NOW)).toBe(expected);
+  });
+
+  test('is the one that starts in 10 minutes, not a three-day one', () => {
+    const expected = buildAppointment(1 / 6, 1);
+
+    expect(findNextJob([buildAppointment(-24, 48), expected], USER_ID, NOW)).toBe(expected);
+  });
+
+  test('is not a long one on which the user has just stopped', () => {
+    const stopped = buildAppointment(-1, 48);
+    stopped.assignees[0].startedAt = stopped.startsAt;
+    const expected = buildAppointment(3, 4);
+
+    expect(findNextJob([stopped, expected], USER_ID, NOW)).toBe(expected);
+  });
+
+  test('is still the one for which the user is a little late', () => {
+    const expected = buildAppointment(-0.25, 1);
+
+    expect(findNextJob([expected, buildAppointment(2, 3)], USER_ID, NOW)).toBe(expected);
   });
 
   test('is the appointment with a running clock, even after its planned end', () => {

@@ -205,6 +205,24 @@ describe('Alerts', () => {
     expect(screen.getByRole('button', { name: 'Alerts, 1 unread' })).toBeOnTheScreen();
   });
 
+  test.each(['Start', 'On my way'])('%s on the navy card counts as seen', async (label) => {
+    const appointment = manager.createAppointment([user]);
+    await launchSignedInApp(backend, user);
+
+    await pressControl(label);
+
+    expect(appointment.assignees[0].seen).toBe(true);
+    expect(backend.state.alerts[0].readAt).not.toBeNull();
+  });
+
+  test('an alert names the client', async () => {
+    manager.createAppointment([user]);
+
+    await launchSignedInApp(backend, user, '/alerts');
+
+    expect(screen.getByText(/Boiler service · Hotel Marina/)).toBeOnTheScreen();
+  });
+
   test('Mark all read works offline', async () => {
     manager.cancelAppointment(manager.createAppointment([user]));
     await launchSignedInApp(backend, user, '/alerts');

@@ -61,8 +61,8 @@ export async function editPhoneAppointment(
   await restoreSeen(tx, before, actor.userId);
 
   const hasNewSite = 'clientName' in fields || 'address' in fields;
-  if (hasNewSite && before.authorId !== null && needsReview(actor, after)) {
-    await setAwaitsReview(tx, id, true);
+  if (hasNewSite && before.authorId === actor.userId) {
+    await setAwaitsReview(tx, id, needsReview(actor, after));
   }
 }
 

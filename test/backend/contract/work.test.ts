@@ -10,6 +10,7 @@ import { templatesApi } from '@crewdocket/domain/api/templates';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { buildSubmission, submitReport } from '@/test/support/factories';
+import { createOnPhone, editOnPhone, reportNoAccess } from '@/test/support/phoneAppointments';
 import { createPhoto } from '@/test/support/photos';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -44,6 +45,23 @@ describe.each(TARGETS)('work and reports on $name', ({ createTarget }) => {
     await target.manager.createAppointment([colleague.user]);
 
     expect(await getAgenda()).toMatchObject({ appointments: [{ id: appointment.id }] });
+  });
+
+  test('a repeated creation keeps a later edit', async () => {
+    const callOut = await createOnPhone(phone);
+    await editOnPhone(phone, callOut, { title: 'Leak' });
+
+    await createOnPhone(phone, callOut);
+
+    const { appointments } = await getAgenda({ from: callOut.startsAt });
+    expect(appointments).toMatchObject([{ title: 'Leak', authorId: phone.user.id }]);
+  });
+
+  test('No access cancels the appointment', async () => {
+    await reportNoAccess(phone, appointment);
+
+    const { appointments } = await getAgenda();
+    expect(appointments).toMatchObject([{ status: 'cancelled', outcome: 'no_access' }]);
   });
 
   test('the agenda range is half-open', async () => {

@@ -3,6 +3,7 @@ import { listEarlierReports } from '@crewdocket/domain/rules/earlierReports';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createAppointment, createEmployee } from '@/test/support/factories';
+import { createOnPhone, reviewAppointment } from '@/test/support/phoneAppointments';
 import {
   copyReport,
   correctReport,
@@ -46,6 +47,16 @@ test('a phone holds no earlier report until a manager chooses it', async () => {
 describe('with the setting on', () => {
   beforeEach(async () => {
     await setSharing(true);
+  });
+
+  test('a site that an employee typed shows them only once the office has reviewed it', async () => {
+    const { clientName, address } = appointment;
+    const callOut = await createOnPhone(employee, { clientName, address });
+    expect(listEarlierReports(await readAfterSync(), callOut.id)).toEqual([]);
+
+    await reviewAppointment(job.manager, callOut);
+
+    expect(listEarlierReports(await readAfterSync(), callOut.id)).toHaveLength(1);
   });
 
   test('it holds the last three', async () => {

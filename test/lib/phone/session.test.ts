@@ -4,6 +4,7 @@ import { addMinutes } from 'date-fns';
 import { range } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 
+import { updateSettings } from '@/lib/phone/engine';
 import { createEmployee } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -182,4 +183,15 @@ test('a second sign-in ends the session of the first', async () => {
   await phone.session.signIn((await createEmployee(manager)).credentials);
 
   await expect(firstApi.request(authApi.getAccount, {})).rejects.toThrow('has ended');
+});
+
+test('settings outlast a sign-out', async () => {
+  const { employee, phone } = await createJobOnPhone(server);
+  const settings = { reminderLeadMinutes: 60, preferredMapApp: 'waze' };
+  await updateSettings(phone.engine, settings);
+
+  await phone.session.signOut();
+  await phone.session.signIn(employee.credentials);
+
+  expect(phone.state.settings).toMatchObject(settings);
 });

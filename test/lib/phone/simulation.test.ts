@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { chunk, compact, range } from 'es-toolkit';
@@ -8,7 +10,9 @@ import { countUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { createAppointment, createCompany, createEmployee } from '@/test/support/factories';
 import { correctEntry } from '@/test/support/hours';
 import { getOutcome } from '@/test/support/outcomes';
+import { buildPhoneFields } from '@/test/support/phoneAppointments';
 import { setUpTestServer } from '@/test/support/vitestServer';
+import { listOpenRequests } from '@/test/support/workRequests';
 
 import { ExpectedHours, toInstant } from './support/expectedHours';
 import { FaultInjector } from './support/faultInjector';
@@ -22,6 +26,8 @@ const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 0);
 const SCHEDULES_PER_PHONE = 20;
 const SECOND_PHONE_PROBABILITY = 0.25;
 const CORRECTION_PROBABILITY = 0.25;
+const CALL_OUT_PROBABILITY = 0.3;
+const VISIT_ENDS = ['finished', 'finished', 'finished', 'finished', 'return_visit', 'no_access'];
 
 const server = await setUpTestServer();
 const photos = await createPhotos(SCHEDULES_PER_PHONE * 4);
@@ -32,17 +38,27 @@ const totals = {
   minuteCount: 0,
   correctionCount: 0,
   secondPhoneCount: 0,
+  callOutCount: 0,
+  requestCount: 0,
 };
+
+function buildCallOut() {
+  const fields = buildPhoneFields({ notes: 'Added by an edit' });
+  return { ...fields, id: randomUUID(), client: fields.clientName, projectName: '' };
+}
 
 /** One or two jobs, each with up to two photos taken out of `unusedPhotos`. */
 async function planJobs(manager, employee, injector, unusedPhotos) {
   const jobs = [];
   const jobCount = injector.drawNumber('jobCount') < 0.75 ? 1 : 2;
   while (jobs.length < jobCount) {
-    const appointment = await createAppointment(manager, [employee]);
+    const isCallOut = injector.drawNumber('callOut') < CALL_OUT_PROBABILITY;
+    const appointment = isCallOut ? buildCallOut() : await createAppointment(manager, [employee]);
     const photoCount = Math.floor(injector.drawNumber('photoCount') * 3);
     jobs.push({
       appointment,
+      isCallOut,
+      end: VISIT_ENDS[Math.floor(injector.drawNumber('end') * VISIT_ENDS.length)],
       text: `Work on ${appointment.id}`,
       photos: unusedPhotos.splice(0, photoCount),
     });
@@ -50,17 +66,41 @@ async function planJobs(manager, employee, injector, unusedPhotos) {
   return jobs;
 }
 
-async function expectDeliveredOnce(manager, phone, job, label) {
+function expectVisitEnded(phone, { appointment, end, isCallOut }, label) {
+  expect(findVisibleAppointment(phone, appointment), label).toMatchObject({
+    status: end === 'no_access' ? 'cancelled' : 'done',
+    outcome: end === 'finished' ? null : end,
+    notes: appointment.notes,
+    // A predicted record has no display name, so this one came from the server.
+    assignees: [{ displayName: 'Luca Bell', clockStartedAt: null }],
+  });
+  totals.callOutCount += isCallOut ? 1 : 0;
+}
+
+/** Each visit that was not finished has one request, with its note. */
+async function expectRequestsOpenedOnce(manager, jobs) {
+  const unfinishedJobs = jobs.filter(({ end }) => end !== 'finished');
+  const expected = unfinishedJobs.map(({ appointment, end, text }) => [
+    appointment.id,
+    end,
+    [text],
+  ]);
+  const actual = (await listOpenRequests(manager)).map((request) => [
+    request.sourceAppointment.id,
+    request.reason,
+    request.followUpNotes.map(({ text }) => text),
+  ]);
+  expect(actual.sort()).toEqual(expected.sort());
+  totals.requestCount += expected.length;
+}
+
+async function expectDeliveredOnce(manager, job, label) {
   const summaries = await listServerReports(manager, { appointmentId: job.appointment.id });
   expect(summaries, label).toHaveLength(1);
   const report = await manager.request(reportsApi.get, { params: { id: summaries[0].id } });
   const expectedValues = { work_done: job.text, photos: job.photos.map(({ hash }) => hash) };
   expect(report, label).toMatchObject({ values: expectedValues, missingPhotos: [] });
   expect(report.photoUrls, label).toHaveLength(job.photos.length);
-  expect(findVisibleAppointment(phone, job.appointment), label).toMatchObject({
-    status: 'done',
-    assignees: [{ clockStartedAt: null }],
-  });
   totals.reportCount += 1;
   totals.photoCount += job.photos.length;
 }
@@ -121,13 +161,19 @@ async function runSchedule(company, { seed, injector, jobs }) {
       : undefined;
 
   for (const job of jobs) {
-    await schedule.changeStatus(job.appointment, 'start');
-    await schedule.submitReport(job);
+    if (job.isCallOut) {
+      await schedule.addAppointment(job.appointment);
+    }
+    await schedule.startVisit(job.appointment);
+    if (job.end !== 'no_access') {
+      await schedule.submitReport(job);
+    }
     await secondSchedule?.performOtherWork(job.text);
-    if (injector.drawNumber('correction') < CORRECTION_PROBABILITY) {
+    // The office may not have a call-out yet.
+    if (!job.isCallOut && injector.drawNumber('correction') < CORRECTION_PROBABILITY) {
       await correctHours(company, job.appointment, expectedHours);
     }
-    await schedule.changeStatus(job.appointment, 'stop');
+    await schedule.endVisit(job);
   }
 
   const label = `seed ${seed}`;
@@ -142,7 +188,10 @@ async function runSchedule(company, { seed, injector, jobs }) {
     expect(state.notices, label).toEqual([]);
   }
   for (const job of jobs) {
-    await expectDeliveredOnce(manager, phone, job, label);
+    expectVisitEnded(phone, job, label);
+    if (job.end !== 'no_access') {
+      await expectDeliveredOnce(manager, job, label);
+    }
   }
   await expectRightHours(company, expectedHours, label);
   totals.secondPhoneCount += secondSchedule ? 1 : 0;
@@ -166,6 +215,10 @@ test.for(seedBatches)('faults lose or duplicate nothing, from seed %i', async (s
   for (const plan of plans) {
     await runSchedule({ manager, employee, phone, secondPhone }, plan);
   }
+
+  const jobs = plans.flatMap((plan) => plan.jobs);
+  expect(phone.state.replica.records.appointments).toHaveLength(jobs.length);
+  await expectRequestsOpenedOnce(manager, jobs);
 });
 
 afterAll(() => {

@@ -5,7 +5,13 @@ import { noop } from 'es-toolkit';
 
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 
-import { dropRequest, dropResponse, respondWithError } from './networkFaults';
+import {
+  CREATION_REQUEST,
+  dropRequest,
+  dropResponse,
+  interceptRequests,
+  respondWithError,
+} from './networkFaults';
 
 /** The probability of each fault, per operation. */
 const REQUEST_FAULTS = {
@@ -19,6 +25,7 @@ const REQUEST_FAULTS = {
 const WRITE_FAULTS = { failedWrite: 0.1, killBefore: 0.02, killAfter: 0.02 };
 const REMOVAL_FAULTS = { failedWrite: 0.02, killBefore: 0.005, killAfter: 0.005 };
 
+const CREATION_FAULTS = { refusedCreation: 0.2 };
 const CLOCK_FAULTS = { changedClock: 0.3 };
 
 /** Days apart, so that a change between two syncs has one reading and the minutes must be exact. */
@@ -71,12 +78,18 @@ export class FaultInjector {
     }
   }
 
+  private sendOrRefuse = interceptRequests(CREATION_REQUEST, (url, init) =>
+    this.drawFault('creation', CREATION_FAULTS)
+      ? respondWithError('invalid_input')()
+      : fetch(url, init),
+  );
+
   private sendRequest(fault, url, init) {
     const { clock } = this.server;
     if (fault === 'expiredToken') {
       clock.setTime(addMinutes(clock.getTime(), 16).toISOString());
     }
-    return (NETWORK_BEHAVIOURS[fault] ?? fetch)(url, init);
+    return (NETWORK_BEHAVIOURS[fault] ?? this.sendOrRefuse)(url, init);
   }
 
   /** After a kill, `killed` resolves and no operation of the process starts or returns. */

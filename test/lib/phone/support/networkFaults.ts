@@ -24,6 +24,7 @@ export function interceptRequests(pattern, sendRequest) {
   };
 }
 
+export const CREATION_REQUEST = /^POST \/api\/me\/appointments$/;
 export const REPORT_REQUEST = /^POST \/api\/reports$/;
 export const PHOTO_REQUEST = /^POST .*\/photos$/;
 export const DIGEST_REQUEST = /\/sync\/digests$/;

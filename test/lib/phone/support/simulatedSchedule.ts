@@ -1,9 +1,16 @@
+import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { noop } from 'es-toolkit';
 
 import { buildVisibleEntries } from '@/lib/phone/agenda/overlay';
 import { buildSubject, queueClockStop, queueTimerStart } from '@/lib/phone/hours/queueTime';
+import { listHeldKeys } from '@/lib/phone/outbox/heldEntries';
 import { hasPendingEntries } from '@/lib/phone/outbox/outbox';
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
+import {
+  queueAppointmentEdit,
+  queueNewAppointment,
+  queueVisitEnd,
+} from '@/lib/phone/outbox/queueAppointments';
 import { StorageError } from '@/services/keyValueStore';
 
 import { fillDraft, findVisibleAppointment, submitStoredValues } from './scenarios';
@@ -11,11 +18,6 @@ import { fillDraft, findVisibleAppointment, submitStoredValues } from './scenari
 const SYNC_OPTIONS = { changedTypes: ['appointment'] };
 const SYNC_PROBABILITY = 0.25;
 const FINAL_FAULTY_SYNC_COUNT = 2;
-
-const STATUS_CHANGES = {
-  start: { commandType: 'startAppointment', status: 'in_progress' },
-  stop: { commandType: 'completeAppointment', status: 'done' },
-};
 
 /** A technician who works through jobs on a phone whose faults come from `injector`. */
 export class SimulatedSchedule {
@@ -73,19 +75,55 @@ export class SimulatedSchedule {
     return findRecord();
   }
 
-  /** Taps Start or Mark done, unless the screen already shows its result. */
-  changeStatus(appointment, tapType: 'start' | 'stop') {
-    const { commandType, status } = STATUS_CHANGES[tapType];
+  /** Runs `step` on `appointment` as the screen shows it. */
+  private performOnAppointment(appointment, step) {
     return this.performStep(async () => {
       const { engine } = this.phone;
       const visible = await this.syncUntilVisible(engine, () =>
         findVisibleAppointment({ engine }, appointment),
       );
-      if (visible.status !== status) {
-        this.expectedHours.noteTap(appointment.id, tapType);
-        await queueWorkCommand(engine, commandType, appointment.id);
+      await step(engine, visible);
+    });
+  }
+
+  /** Creates `appointment` without its notes, and adds them by an edit. */
+  async addAppointment(appointment) {
+    const creation = {
+      id: appointment.id,
+      fields: { ...appointment, notes: '' },
+      startsNow: false,
+    };
+    await this.performStep(() => queueNewAppointment(this.phone.engine, creation));
+    await this.performOnAppointment(appointment, (engine, visible) =>
+      queueAppointmentEdit(engine, visible, appointment),
+    );
+  }
+
+  startVisit(appointment) {
+    return this.performOnAppointment(appointment, async (engine, { id, status }) => {
+      if (status === 'planned') {
+        this.expectedHours.noteTap(id, 'start');
+        await queueWorkCommand(engine, 'startAppointment', id);
       }
     });
+  }
+
+  endVisit({ appointment, end, text }) {
+    return this.performOnAppointment(appointment, async (engine, visible) => {
+      if (!isClosedStatus(visible.status)) {
+        this.expectedHours.noteTap(visible.id, 'stop');
+        await queueVisitEnd(engine, visible, { end, note: text });
+      }
+    });
+  }
+
+  private async resendRefusedAppointments() {
+    await this.launchIfKilled();
+    for (const id of listHeldKeys(this.phone.state.actions)) {
+      await this.performOnAppointment({ id }, (engine, visible) =>
+        queueAppointmentEdit(engine, visible, visible),
+      );
+    }
   }
 
   async submitReport({ appointment, ...content }) {
@@ -114,15 +152,19 @@ export class SimulatedSchedule {
     });
   }
 
-  /** Syncs under faults while anything waits, and then exactly once without them. */
+  /** Syncs under faults while anything waits, then once without them, and again after a refusal. */
   async drainOutbox() {
     for (let syncCount = 0; syncCount < FINAL_FAULTY_SYNC_COUNT; syncCount += 1) {
-      await this.launchIfKilled();
+      await this.resendRefusedAppointments();
       if (hasPendingEntries(this.phone.state)) {
         await this.attemptSync();
       }
     }
     this.injector.isEnabled = false;
     await this.repeatUntilAcknowledged(() => this.phone.engine.sync(SYNC_OPTIONS));
+    if (listHeldKeys(this.phone.state.actions).length > 0) {
+      await this.resendRefusedAppointments();
+      await this.phone.engine.sync(SYNC_OPTIONS);
+    }
   }
 }

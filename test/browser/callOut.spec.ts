@@ -1,0 +1,58 @@
+import { range } from 'es-toolkit';
+
+import { createClient } from '@/test/support/clients';
+import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { getTestInstant } from '@/test/support/testClock';
+
+import { expectAccessible } from './support/accessibility';
+import { getButton } from './support/controls';
+import { expect, test } from './support/fixtures';
+import { signInAs } from './support/phone';
+import { getCard } from './support/planner';
+
+test('an offline call-out with no access reaches the office, which links its client', async ({
+  server,
+  openConsole,
+  openPhone,
+}) => {
+  const { manager, employee } = await createAssignedJob(server);
+  await createClient(manager, { name: 'Elm Court Ltd' });
+  const phone = await signInAs(openPhone, employee);
+  await phone.context().setOffline(true);
+
+  await getButton(phone, 'New job').click();
+  await phone.getByLabel('What').fill('Burst pipe');
+  await phone.getByLabel('Client').fill('Elm Court');
+  await expectAccessible(phone);
+  await getButton(phone, 'Save and start').click();
+  await getButton(phone, 'No access').click();
+  await phone.getByLabel('Note for the office').fill('Gate locked');
+  await expectAccessible(phone);
+  await getButton(phone, 'Cancel visit and tell the office').click();
+  await phone.context().setOffline(false);
+
+  const office = await openConsole(manager, '/console/planner');
+  await getCard(office, 'Burst pipe').click();
+  await expect(office.getByText('No access: Gate locked')).toBeVisible();
+  await getButton(office, 'Link to Elm Court Ltd').click();
+  await expect(office.getByText('Checked by the office')).toBeVisible();
+});
+
+test('Week and Month open at today, below the earlier work', async ({ server, openPhone }) => {
+  const { manager, employee } = await createAssignedJob(server);
+  const monday = {
+    startsAt: getTestInstant({ hours: -48 }),
+    endsAt: getTestInstant({ hours: -47 }),
+  };
+  await Promise.all(range(9).map(() => createAppointment(manager, [employee], monday)));
+  const phone = await signInAs(openPhone, employee);
+
+  for (const view of ['Week', 'Month']) {
+    await phone.getByRole('radio', { name: view }).click();
+    await expect(phone.getByRole('heading', { name: 'Today, 10 March' })).toBeInViewport();
+
+    await phone.getByRole('heading', { name: 'Today, 10 March' }).hover();
+    await phone.mouse.wheel(0, -2000);
+    await expect(phone.getByRole('heading', { name: 'Monday 8 March' })).toBeInViewport();
+  }
+});

@@ -1,0 +1,193 @@
+import { randomUUID } from 'node:crypto';
+
+import { hoursToMilliseconds } from 'date-fns';
+import { beforeEach, describe, expect, test } from 'vitest';
+
+import { hasPendingEntries } from '@/lib/phone/outbox/outbox';
+import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
+import {
+  queueAppointmentEdit,
+  queueNewAppointment,
+  queueVisitEnd,
+  queueWithdrawal,
+} from '@/lib/phone/outbox/queueAppointments';
+import { replacePhone } from '@/test/support/devices';
+import { getTotalMinutes } from '@/test/support/hours';
+import { buildPhoneFields } from '@/test/support/phoneAppointments';
+import { getTestInstant, TEST_START } from '@/test/support/testClock';
+import { setUpTestServer } from '@/test/support/vitestServer';
+import { listOpenRequests } from '@/test/support/workRequests';
+
+import { CREATION_REQUEST, interceptRequests, respondWithError } from './support/networkFaults';
+import {
+  createJobOnPhone,
+  createPhotos,
+  deleteAppointment,
+  editAppointment,
+  fillDraft,
+  findVisibleAppointment,
+  getServerAppointment,
+  listServerReports,
+  queueReport,
+} from './support/scenarios';
+
+const server = await setUpTestServer();
+const photos = await createPhotos(1);
+const id = randomUUID();
+const TODAY = { from: TEST_START, to: getTestInstant({ hours: 12 }) };
+let job, manager, phone;
+
+beforeEach(async () => {
+  job = await createJobOnPhone(server);
+  ({ manager, phone } = job);
+  server.clock.setTime(TEST_START);
+});
+
+function getCallOut() {
+  return findVisibleAppointment(phone, { id });
+}
+
+function addCallOut({ startsNow = false } = {}) {
+  return queueNewAppointment(phone.engine, { id, fields: buildPhoneFields(), startsNow });
+}
+
+function editCallOut(changes = {}) {
+  return queueAppointmentEdit(phone.engine, getCallOut(), { ...getCallOut(), ...changes });
+}
+
+/** Queues a whole call-out of 10 minutes. */
+async function performCallOut() {
+  await addCallOut({ startsNow: true });
+  await queueReport(phone, getCallOut(), { photos });
+  server.clock.setTime(getTestInstant({ minutes: 10 }));
+  await queueVisitEnd(phone.engine, getCallOut(), { end: 'return_visit', note: 'New valve' });
+}
+
+async function expectCallOutDelivered() {
+  expect(await getServerAppointment(manager, { id })).toMatchObject({ status: 'done' });
+  expect(await listServerReports(manager)).toMatchObject([
+    { appointmentId: id, missingPhotos: [] },
+  ]);
+  expect(await getTotalMinutes(manager, TODAY)).toBe(10);
+  expect(await listOpenRequests(manager)).toMatchObject([
+    { followUpNotes: [{ text: 'New valve' }] },
+  ]);
+}
+
+async function syncWithRefusedCreation() {
+  phone.sendRequest = interceptRequests(CREATION_REQUEST, respondWithError('invalid_input'));
+  await phone.engine.sync();
+  phone.sendRequest = fetch;
+}
+
+test('a job with its clock, report, photo and end arrives in one sync after a restart', async () => {
+  await performCallOut();
+  await phone.launch();
+
+  await phone.engine.sync();
+
+  await expectCallOutDelivered();
+});
+
+test('a replaced phone still delivers it', async () => {
+  await performCallOut();
+  await replacePhone(job);
+
+  await phone.engine.sync();
+
+  await expectCallOutDelivered();
+});
+
+test('a job for now gets the right time from a phone whose clock is wrong', async () => {
+  server.clock.setTime(getTestInstant({ minutes: 0.25 }));
+  phone.clockErrorMs = hoursToMilliseconds(-24 * 20);
+  await addCallOut({ startsNow: true });
+
+  await phone.engine.sync();
+
+  expect(await getServerAppointment(manager, { id })).toMatchObject({ startsAt: TEST_START });
+});
+
+test('a job that the office deletes leaves the phone', async () => {
+  await addCallOut();
+  await phone.engine.sync();
+  await deleteAppointment(manager, { id });
+
+  await phone.engine.sync();
+
+  expect(getCallOut()).toBeUndefined();
+});
+
+test('withdrawing a job removes its draft without a notice', async () => {
+  await addCallOut();
+  await fillDraft(phone, getCallOut());
+
+  await queueWithdrawal(phone.engine, getCallOut());
+  await phone.engine.sync();
+
+  expect(phone.state).toMatchObject({ reports: [], actions: [], notices: [] });
+});
+
+test('the notice about a refused edit repeats what was typed', async () => {
+  await addCallOut();
+  await phone.engine.sync();
+  await editAppointment(manager, getCallOut(), { notes: 'Ring first' });
+  await editCallOut({ notes: 'Gate code 4471' });
+
+  await phone.engine.sync();
+
+  expect(phone.state.notices[0].message).toContain('You had entered: Gate code 4471');
+});
+
+describe('when the server refuses a new job', () => {
+  test('its report and hours are kept through a sign-out, and can still be sent', async () => {
+    await performCallOut();
+    await syncWithRefusedCreation();
+    await phone.session.signOut();
+    await phone.session.signIn(job.employee.credentials);
+    await phone.engine.sync();
+
+    await editCallOut();
+    await phone.engine.sync();
+
+    await expectCallOutDelivered();
+  });
+
+  test('nothing is retried until the user acts', async () => {
+    await performCallOut();
+
+    await syncWithRefusedCreation();
+
+    expect(hasPendingEntries(phone.state)).toBe(false);
+  });
+
+  test('later work on other jobs is sent', async () => {
+    await performCallOut();
+    await queueWorkCommand(phone.engine, 'startAppointment', job.appointment.id);
+
+    await syncWithRefusedCreation();
+
+    expect((await getServerAppointment(manager, job.appointment)).status).toBe('in_progress');
+  });
+
+  test('a correction supersedes the edits that waited behind it', async () => {
+    await addCallOut();
+    await editCallOut({ title: 'Leak' });
+    await syncWithRefusedCreation();
+
+    await editCallOut({ title: 'Burst pipe' });
+    await phone.engine.sync();
+
+    expect(await getServerAppointment(manager, { id })).toMatchObject({ title: 'Burst pipe' });
+  });
+
+  test('a withdrawal empties the outbox', async () => {
+    await addCallOut();
+    await queueWithdrawal(phone.engine, getCallOut());
+    await syncWithRefusedCreation();
+
+    await phone.engine.sync();
+
+    expect(phone.state).toMatchObject({ actions: [], notices: [] });
+  });
+});
