@@ -123,7 +123,9 @@ class RuleModel {
     await editFollowing(this.manager, appointment, buildAfternoon(newDate));
   }
 
-  async changeEnd({ date, pattern, appointment }, { dayCount }) {
+  /** From the first appointment, so that the end often passes those that were edited. */
+  async changeEnd(_occurrence, { dayCount }) {
+    const [{ date, pattern, appointment }] = this.listEditable();
     const until = dayCount && addCalendarDays(date, dayCount);
     this.end = until ? { until } : { endless: true };
     this.slots = this.slots.filter((slot) => !until || slot.date <= until);
@@ -201,7 +203,7 @@ const stepArbitrary = fc.record({
   ),
   index: fc.nat(1000),
   pattern: patternArbitrary,
-  dayCount: fc.constantFrom(undefined, 20, 30, 45),
+  dayCount: fc.constantFrom(undefined, 10, 20, 45),
 });
 
 test('no change of pattern or end doubles a visit, loses one or brings one back', async () => {
