@@ -6,6 +6,8 @@ export interface RequestOptions {
   timeoutMs?: number;
   /** Called with each chunk of a downloaded file as it arrives. */
   onChunk?: (chunk: Uint8Array) => void;
+  /** Called with the share of an upload that has been sent, from 0 to 1. Only in the console. */
+  onUploadProgress?: (progress: number) => void;
 }
 
 /**

@@ -51,6 +51,14 @@ describe('the cover for time off', () => {
     expect(await listProposedIds()).toEqual([null]);
   });
 
+  test('proposes To schedule when nobody is free, unless a colleague shares the job', async () => {
+    await createAppointment(manager, [luca, ana, sara], buildSpan('2027-03-10', '10:30', '11:30'));
+
+    const { items } = await getCover(await createTimeOff(manager, luca));
+
+    expect(items).toMatchObject([{ proposedAction: 'postpone' }, { proposedAction: 'keep' }]);
+  });
+
   test('does not give one colleague two jobs at once', async () => {
     await createAppointment(manager, [luca]);
     await createTimeOff(manager, ana);

@@ -24,11 +24,10 @@ interface RequestInput extends UrlInput {
   file?: Blob;
 }
 
-export interface HttpRequest {
+export interface HttpRequest extends Pick<RequestOptions, 'signal' | 'onUploadProgress'> {
   method: Endpoint['method'];
   headers: Record<string, string>;
   credentials: 'include';
-  signal?: AbortSignal;
 }
 
 export interface HttpBackendOptions {
@@ -148,6 +147,7 @@ export function createHttpBackend(
         },
         credentials: 'include',
         signal: options.signal,
+        onUploadProgress: options.onUploadProgress,
       };
       try {
         const response = await sendInput(url, request, input as RequestInput, controller.signal);

@@ -12,15 +12,19 @@ import { PlannerBoard } from './board/PlannerBoard';
 import { LeaverCoverPanel, TimeOffCoverPanel } from './cover/coverPanels';
 import { PlannerList } from './PlannerList';
 import { PlannerToolbar } from './PlannerToolbar';
+import { WorkRequestPanel } from './requests/WorkRequestPanel';
 import { TimeOffPanel } from './timeOff/TimeOffPanel';
 
 function renderPanel({ params, panelKey, closePanel }: ReturnType<typeof usePlannerParams>) {
-  const { appointment, activity, timeOff, cover, leaver } = params;
+  const { appointment, activity, request, timeOff, cover, leaver } = params;
   if (appointment !== undefined) {
     return <AppointmentPanel key={panelKey} id={appointment} />;
   }
   if (activity !== undefined) {
     return <ActivityPanel key={panelKey} id={activity} />;
+  }
+  if (request !== undefined) {
+    return <WorkRequestPanel key={panelKey} id={request} />;
   }
   if (timeOff !== undefined) {
     return <TimeOffPanel key={timeOff} id={timeOff} />;
@@ -36,14 +40,15 @@ export function PlannerScreen() {
   const isWide = useBreakpoint() === 'wide';
   const { view } = plannerParams.params;
   const panel = renderPanel(plannerParams);
+  const isPanelOpen = panel !== undefined;
   const isBoard = view !== 'list';
   useUndoShortcut();
 
   return (
     <ConsolePage title="Planner" scrollable={!isBoard} panel={panel}>
       <Column fill={isBoard} gap={12} style={isWide && styles.wideContent}>
-        <PlannerToolbar isPanelOpen={panel !== undefined} />
-        {isBoard ? <PlannerBoard view={view} /> : <PlannerList />}
+        <PlannerToolbar isPanelOpen={isPanelOpen} />
+        {isBoard ? <PlannerBoard view={view} isPanelOpen={isPanelOpen} /> : <PlannerList />}
       </Column>
     </ConsolePage>
   );

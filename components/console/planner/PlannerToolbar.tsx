@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/contexts/AccountContext';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
+import { useTray } from '@/hooks/console/planner/useTray';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { getPeriodDates } from '@/lib/console/planner/boardPeriod';
 import { EMPTY_LIST_FILTERS, type PlannerParams } from '@/lib/console/planner/plannerParams';
@@ -31,6 +32,7 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
   const guardLeave = useLeaveGuard();
   const { params, pushParams, openPanel } = usePlannerParams();
   const small = useBreakpoint() === 'narrow';
+  const tray = useTray();
   const { view, date } = params;
   const { weekStartsOn } = useAccount().company;
   const openNewItem = (type: WorkItemType | 'timeOff') =>
@@ -69,6 +71,9 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={changeView} />
       {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
       <Row wrap style={isPanelOpen && styles.hidden}>
+        {!tray.isOpen && (
+          <Button small={small} label={tray.title} variant="secondary" onPress={tray.openTray} />
+        )}
         <Button
           small={small}
           label="Time off"

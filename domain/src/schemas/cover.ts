@@ -16,7 +16,7 @@ const coverItemSchema = z.object({
   awayIds: userIdsSchema,
   /** The people who finished work for this client in the last year, most often first. */
   familiarIds: userIdsSchema,
-  proposedAction: z.enum(['reassign', 'cancel', 'keep']),
+  proposedAction: z.enum(['reassign', 'cancel', 'postpone', 'keep']),
   /** Set when `proposedAction` is "reassign". */
   proposedUserId: storedIdSchema.nullable(),
 });

@@ -3,7 +3,12 @@ import { minutesInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { appointmentInputSchema, appointmentSchema, VISIT_OUTCOMES } from './appointment';
+import {
+  appointmentInputSchema,
+  appointmentSchema,
+  VISIT_OUTCOMES,
+  type Appointment,
+} from './appointment';
 import {
   calendarDateSchema,
   idSchema,
@@ -36,7 +41,8 @@ const DETAIL_MASK = {
 } as const;
 
 /** The fields that pass unchanged between a request and an appointment. */
-export const WORK_DETAIL_NAMES = Object.keys(DETAIL_MASK) as (keyof typeof DETAIL_MASK)[];
+export type WorkDetails = Pick<Appointment, keyof typeof DETAIL_MASK>;
+export const WORK_DETAIL_NAMES = Object.keys(DETAIL_MASK) as (keyof WorkDetails)[];
 
 /** What one assignee said when the source appointment ended. `text` can be empty. */
 export const followUpNoteSchema = z.object({

@@ -2,6 +2,7 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { attachCoordinates } from '@crewdocket/domain/rules/coordinates';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { SeriesSummary, SeriesUpdate } from '@crewdocket/domain/schemas/series';
+import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useMemo, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
@@ -20,22 +21,16 @@ import {
   quoteAppointmentValues,
 } from '@/lib/console/planner/appointmentMerge';
 import { saveNewClient } from '@/lib/console/planner/saveNewClient';
+import { WORK_DETAIL_LABELS } from '@/lib/console/planner/workDetails';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
 import { usePlannerParams } from './usePlannerParams';
+import { useRequestBooking } from './useRequestBooking';
 import { useSeriesUpdate } from './useSeriesUpdate';
 import { useCreateBooking, useUpdateAppointment } from './workMutations';
 
 export type AppointmentFormState = UseFormReturn<AppointmentFormValues, unknown, BookingInput>;
-
-const TEXT_FIELD_LABELS = {
-  title: 'Title',
-  address: 'Address',
-  clientPhone: 'Phone',
-  coordinates: 'Coordinates',
-  notes: 'Notes',
-};
 
 /** An untouched rule is not sent, so that it cannot undo another manager's change of the series. */
 export function keepsStoredRule({ getValues, formState }: AppointmentFormState): boolean {
@@ -48,12 +43,14 @@ export function useAppointmentForm(
   record: Appointment | undefined,
   newValues: AppointmentFormValues,
   series: SeriesSummary | undefined,
+  workRequest: WorkRequest | undefined,
 ) {
   const formatter = useFormatter();
   const api = useApi();
   const { timeZone } = useAccount().company;
   const { panelKey, showSavedItem } = usePlannerParams();
   const createBooking = useCreateBooking();
+  const createRecord = useRequestBooking(workRequest) ?? createBooking.mutateAsync;
   const updateAppointment = useUpdateAppointment();
   const { updateSeries, overwriteQuestion } = useSeriesUpdate();
   const [initialSeries] = useState(record && series);
@@ -62,11 +59,11 @@ export function useAppointmentForm(
     name: `appointment.${panelKey}`,
     schema: useMemo(() => createAppointmentFormSchema(timeZone), [timeZone]),
     fetchRecord: (id: string) => api.request(appointmentsApi.get, { params: { id } }),
-    source: record ?? { initialValues: newValues, createRecord: createBooking.mutateAsync },
+    source: record ?? { initialValues: newValues, createRecord },
     toFormValues: (appointment) => toAppointmentFormValues(appointment, timeZone, initialSeries),
     mergeValues: mergeAppointmentValues,
     quoteValues: (values) => quoteAppointmentValues(values, formatter),
-    textFieldLabels: TEXT_FIELD_LABELS,
+    textFieldLabels: WORK_DETAIL_LABELS,
     prepareSave: (fields, { client }) => saveNewClient(api, client.newClientId, fields),
     completeEdits: attachCoordinates,
     updateRecord,

@@ -24,7 +24,7 @@ function showUndoResult({ changedCount, skippedCount }: BulkResult, message: str
 
 export function useBulkChange() {
   const { mutateAsync, isPending } = useApiMutation(planningApi.applyBulkChange, {
-    changes: ['appointment', 'activity'],
+    changes: ['appointment', 'activity', 'work_request'],
   });
 
   async function sendChange(body: BulkChange): Promise<BulkResult> {
@@ -37,8 +37,8 @@ export function useBulkChange() {
   }
 
   /** Makes `change` the one that Ctrl+Z reverses, also while it is being saved. */
-  function createUndoAction(change: Promise<BulkResult>, undoneMessage: string) {
-    const sendUndo = ({ undo }: BulkResult) =>
+  function createUndoAction(change: Promise<Pick<BulkResult, 'undo'>>, undoneMessage: string) {
+    const sendUndo = ({ undo }: Awaited<typeof change>) =>
       sendChange(undo).then((result) => showUndoResult(result, undoneMessage), showErrorToast);
     // A change that failed has been reported already, and leaves nothing to undo.
     const onPress = once(() => void change.then(sendUndo, noop));

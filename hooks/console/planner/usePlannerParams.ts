@@ -20,7 +20,7 @@ export function usePlannerParams() {
   const today = toCalendarDate(useCurrentTime(), timeZone);
   const { params: rawParams, pushParams, replaceParams } = useUrlParams<PlannerParamName>();
   const { date = today, ...params } = plannerParamsSchema.parse(rawParams);
-  const { appointment, activity, mode, personId, startsAt, clientId, projectId } = params;
+  const { appointment, activity, request, mode, personId, startsAt, clientId, projectId } = params;
 
   const openPanel: typeof pushParams = (update) =>
     pushParams({ ...CLOSED_PANEL_PARAMS, ...update });
@@ -29,7 +29,16 @@ export function usePlannerParams() {
   return {
     params: { ...params, date },
     /** Differs between panels that open with different content. */
-    panelKey: [appointment, activity, mode, personId, startsAt, clientId, projectId].join(),
+    panelKey: [
+      appointment,
+      activity,
+      request,
+      mode,
+      personId,
+      startsAt,
+      clientId,
+      projectId,
+    ].join(),
     pushParams,
     replaceParams,
     openPanel,

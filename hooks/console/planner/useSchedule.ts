@@ -19,7 +19,7 @@ function buildScheduleQuery(api: Api, period: BoardPeriod, timeZone: string) {
   return queryOptions({
     queryKey: [agendaApi.getSchedule.path, input],
     queryFn: ({ signal }) => api.request(agendaApi.getSchedule, input, { signal }),
-    meta: { dependsOn: WORK_DEPENDENCIES },
+    meta: { dependsOn: [...WORK_DEPENDENCIES, 'work_request'] },
     staleTime: STALE_TIME_MS,
   });
 }

@@ -1,12 +1,12 @@
-import { coordinatesTextSchema, formatCoordinates } from '@crewdocket/domain/rules/coordinates';
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
 import { toCalendarDate, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { appointmentInputSchema, type Appointment } from '@crewdocket/domain/schemas/appointment';
-import { BLANK_CLIENT, type Client } from '@crewdocket/domain/schemas/client';
+import type { Client } from '@crewdocket/domain/schemas/client';
 import { repeatRuleSchema, type SeriesSummary } from '@crewdocket/domain/schemas/series';
-import { millisecondsInHour } from 'date-fns/constants';
+import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { omit } from 'es-toolkit/object/omit';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import {
   copyRepeatValues,
@@ -16,8 +16,13 @@ import {
   toRepeatRule,
   toRepeatValues,
 } from './repeatForm';
-import { getSiteValues } from './siteValues';
-import { assigneeSearchSchema, createDateTimeSchema, selectedIdSchema } from './workForm';
+import {
+  createNewDetailValues,
+  flattenWorkDetails,
+  toWorkDetailValues,
+  workDetailValuesSchema,
+} from './workDetails';
+import { assigneeSearchSchema, createDateTimeSchema } from './workForm';
 
 const bookingSchema = appointmentInputSchema.safeExtend({ repeat: repeatRuleSchema.optional() });
 
@@ -25,39 +30,22 @@ const bookingSchema = appointmentInputSchema.safeExtend({ repeat: repeatRuleSche
 export type BookingInput = z.infer<typeof bookingSchema>;
 
 export function createAppointmentFormSchema(timeZone: string) {
-  const { title, assigneeIds, clientPhone, address, notes } = appointmentInputSchema.shape;
-  return z
-    .object({
-      title,
-      client: z.object({
-        name: z.string(),
-        clientId: z.string().nullable(),
-        /** The id of a client that saving the form creates. */
-        newClientId: z.string().optional(),
-      }),
-      address,
+  return workDetailValuesSchema
+    .extend({
       startsAt: createDateTimeSchema(timeZone),
       endsAt: createDateTimeSchema(timeZone),
-      assigneeIds,
-      projectId: selectedIdSchema,
-      namedTemplateId: selectedIdSchema.optional(),
+      assigneeIds: appointmentInputSchema.shape.assigneeIds,
       assigneeSearch: assigneeSearchSchema,
       /** Null unless the form edits an appointment of a series. */
       scope: seriesScopeSchema.nullable(),
       repeat: repeatValuesSchema,
-      clientPhone,
-      coordinates: coordinatesTextSchema,
-      notes,
     })
-    .transform(({ client, coordinates, scope, repeat, ...fields }): BookingInput => ({
-      ...omit(fields, ['assigneeSearch']),
+    .transform(({ scope, repeat, ...fields }): BookingInput => ({
+      ...flattenWorkDetails(omit(fields, ['assigneeSearch'])),
       repeat:
         scope === 'single'
           ? undefined
           : toRepeatRule(repeat, toCalendarDate(fields.startsAt, timeZone)),
-      ...coordinates,
-      clientId: client.newClientId ?? client.clientId,
-      clientName: client.name,
     }))
     .pipe(bookingSchema);
 }
@@ -71,20 +59,13 @@ export function toAppointmentFormValues(
 ): AppointmentFormValues {
   const startsAt = toLocalDateTime(appointment.startsAt, timeZone);
   return {
-    title: appointment.title,
-    client: { name: appointment.clientName, clientId: appointment.clientId },
-    address: appointment.address,
+    ...toWorkDetailValues(appointment),
     startsAt,
     endsAt: toLocalDateTime(appointment.endsAt, timeZone),
     assigneeIds: appointment.assigneeIds,
-    projectId: appointment.projectId ?? '',
-    namedTemplateId: appointment.namedTemplateId ?? '',
     assigneeSearch: '',
     scope: appointment.seriesId === null ? null : 'single',
     repeat: series ? toRepeatValues(series, startsAt.date) : NO_REPEAT,
-    clientPhone: appointment.clientPhone,
-    coordinates: formatCoordinates(appointment),
-    notes: appointment.notes,
   };
 }
 
@@ -105,26 +86,34 @@ export function copyAppointmentValues(
 interface NewAppointmentOptions {
   startsAt: string;
   assigneeIds: string[];
-  projectId: string | undefined;
-  client: Client | undefined;
+  projectId?: string;
+  client?: Client;
 }
 
 export function createNewAppointmentValues(
-  { startsAt, assigneeIds, projectId = '', client }: NewAppointmentOptions,
+  { startsAt, assigneeIds, projectId, client }: NewAppointmentOptions,
   timeZone: string,
 ): AppointmentFormValues {
   return {
-    ...getSiteValues(client ?? BLANK_CLIENT),
-    title: '',
-    namedTemplateId: client?.namedTemplateId ?? '',
-    client: { name: client?.name ?? '', clientId: client?.id ?? null },
+    ...createNewDetailValues(client, projectId),
     startsAt: toLocalDateTime(startsAt, timeZone),
     endsAt: toLocalDateTime(shiftInstant(startsAt, millisecondsInHour), timeZone),
     assigneeIds,
-    projectId,
     assigneeSearch: '',
     scope: null,
     repeat: NO_REPEAT,
-    notes: '',
+  };
+}
+
+export function createRequestBookingValues(
+  request: WorkRequest,
+  slot: NewAppointmentOptions,
+  timeZone: string,
+): AppointmentFormValues {
+  const endsAt = shiftInstant(slot.startsAt, request.durationMinutes * millisecondsInMinute);
+  return {
+    ...createNewAppointmentValues(slot, timeZone),
+    ...toWorkDetailValues(request),
+    endsAt: toLocalDateTime(endsAt, timeZone),
   };
 }

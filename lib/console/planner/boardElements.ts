@@ -51,6 +51,10 @@ export function findBoardTarget(
   return { cell, row, columnIndex, card, absence };
 }
 
+export function findBoardElement(): HTMLElement | null {
+  return document.querySelector('[role="grid"]');
+}
+
 export function findCellAt({ clientX, clientY }: Point): Element | null {
   return document.elementFromPoint(clientX, clientY)?.closest(CELL_SELECTOR) ?? null;
 }

@@ -10,7 +10,7 @@ export interface ItemEdit {
   span?: TimeSpan;
   assigneeIds?: string[];
   /** Only for an appointment. */
-  status?: 'cancelled';
+  status?: 'cancelled' | 'postponed';
 }
 
 export function buildBulkChange(edits: ItemEdit[]): BulkChange {

@@ -32,8 +32,9 @@ export const KEEP = 'keep';
 const ACTIONS: Record<string, (item: CoverItem, context: CoverContext) => string | false> = {
   remove: ({ work }, { absentId }) =>
     absentId !== null && work.assigneeIds.length > 1 && 'Leave it to the others',
-  postpone: (_item, { nextOpenDate, formatter }) =>
+  move: (_item, { nextOpenDate, formatter }) =>
     nextOpenDate !== null && `Move to ${formatter.formatCalendarDate(nextOpenDate, 'day')}`,
+  postpone: ({ work, series }) => work.status === 'planned' && series === null && 'To schedule',
   cancel: ({ work, series }) => isAppointment(work) && series === null && 'Cancel it',
   [KEEP]: () => 'Leave it as it is',
 };
@@ -104,7 +105,10 @@ function toItemEdit({ item: { work }, choice }: CoverDecision, context: CoverCon
   if (choice === 'cancel') {
     return { item: work, status: 'cancelled' };
   }
-  if (choice === 'postpone' && nextOpenDate !== null) {
+  if (choice === 'postpone') {
+    return { item: work, status: 'postponed' };
+  }
+  if (choice === 'move' && nextOpenDate !== null) {
     const date = toCalendarDate(getScheduledAt(work), timeZone);
     return moveByDays(work, countDaysBetween(date, nextOpenDate), timeZone);
   }

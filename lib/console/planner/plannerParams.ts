@@ -18,6 +18,8 @@ export const plannerParamsSchema = z.object({
   view: z.enum(['day', 'week', 'list']).catch('week'),
   date: ignoreInvalid(calendarDateSchema),
   search: z.string().catch(''),
+  /** Whether "To schedule" is beside the board, once the user has chosen. */
+  tray: ignoreInvalid(z.stringbool()),
 
   // The List's filters.
   type: z.enum(['all', 'appointments', 'activities']).catch('all'),
@@ -30,12 +32,13 @@ export const plannerParamsSchema = z.object({
   // The open panel.
   appointment: openItemSchema,
   activity: openItemSchema,
+  request: ignoreInvalid(z.union([z.enum(['new', 'list']), idSchema])),
   timeOff: ignoreInvalid(z.union([z.enum(['new', 'holidays']), idSchema])),
   /** The time off or closure whose work the cover panel lists. */
   cover: ignoreInvalid(idSchema),
   /** The person whose work the cover panel hands over. */
   leaver: ignoreInvalid(idSchema),
-  mode: ignoreInvalid(z.enum(['edit', 'duplicate'])),
+  mode: ignoreInvalid(z.enum(['edit', 'duplicate', 'book'])),
 
   // Initial values of a new item.
   personId: ignoreInvalid(idSchema),
@@ -61,6 +64,7 @@ export const EMPTY_LIST_FILTERS = {
 export const CLOSED_PANEL_PARAMS = {
   appointment: undefined,
   activity: undefined,
+  request: undefined,
   timeOff: undefined,
   cover: undefined,
   leaver: undefined,

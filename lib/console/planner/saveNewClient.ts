@@ -1,20 +1,20 @@
 import { clientsApi } from '@crewdocket/domain/api/clients';
-import type { AppointmentInput } from '@crewdocket/domain/schemas/appointment';
+import type { WorkDetails } from '@crewdocket/domain/schemas/workRequest';
 
 import type { Api } from '@/lib/sessionApi';
 
 import { pickEditedFields } from '../editedFields';
 
-/** Creates the client `id` from the details of `appointment`. Does nothing without an `id`. */
+/** Creates the client `id` from the details of `work`. Does nothing without an `id`. */
 export async function saveNewClient(
   api: Api,
   id: string | undefined,
-  appointment: AppointmentInput,
+  work: Partial<WorkDetails>,
 ): Promise<void> {
   if (id === undefined) {
     return;
   }
-  const { clientName = '', clientPhone = '', address = '', lat = null, lng = null } = appointment;
+  const { clientName = '', clientPhone = '', address = '', lat = null, lng = null } = work;
   const details = { name: clientName, phone: clientPhone, address, lat, lng };
   const client = await api.request(clientsApi.create, { body: { ...details, id } });
 

@@ -1,7 +1,9 @@
 import { LIMITS } from '@crewdocket/domain/limits';
+import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import { shiftInstant, spansOverlap, type TimeSpan } from '@crewdocket/domain/rules/timeSpan';
 import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { Commitment } from '@crewdocket/domain/schemas/availability';
 import type { Cover, CoverItem } from '@crewdocket/domain/schemas/cover';
 import { millisecondsInHour } from 'date-fns/constants';
@@ -15,7 +17,8 @@ import type { WriteContext } from '../context';
 const LOAD_MARGIN_MS = 12 * millisecondsInHour;
 
 /** Work that lacks a person, who must be free in all of `spans`. */
-export interface Vacancy extends Pick<CoverItem, 'work' | 'series'> {
+export interface Vacancy extends Pick<CoverItem, 'series'> {
+  work: Appointment | Activity;
   spans: TimeSpan[];
 }
 
@@ -57,11 +60,18 @@ function listUserIds(busyTimes: BusyTime[], kind: BusyTime['kind'], spans: TimeS
     .flatMap(({ userId }) => userId ?? []);
 }
 
+/** A shared appointment stays, because its other assignees may manage alone. */
+function proposeWithoutColleague({ work, series }: Vacancy): 'postpone' | 'keep' {
+  const isUnstarted = 'startsAt' in work && !isStartedOrReported(work);
+  return isUnstarted && series === null && work.assigneeIds.length === 1 ? 'postpone' : 'keep';
+}
+
 function proposeColleague(
-  { work, series, spans }: Vacancy,
+  vacancy: Vacancy,
   { candidateIds, familiarIds }: Record<'candidateIds' | 'familiarIds', string[]>,
   busyTimes: BusyTime[],
 ): CoverItem {
+  const { work, series, spans } = vacancy;
   const busyIds = 'startsAt' in work ? uniq(listUserIds(busyTimes, 'busy', spans)) : [];
   const awayIds = uniq(listUserIds(busyTimes, 'away', spans));
   const freeIds = difference(candidateIds, [...busyIds, ...awayIds, ...work.assigneeIds]);
@@ -70,7 +80,7 @@ function proposeColleague(
     familiarIds.find((id) => freeIds.includes(id)) ??
     minBy(freeIds, (id) => loadedIds.filter((loadedId) => loadedId === id).length) ??
     null;
-  const proposedAction = proposedUserId === null ? 'keep' : 'reassign';
+  const proposedAction = proposedUserId === null ? proposeWithoutColleague(vacancy) : 'reassign';
   return { work, series, busyIds, awayIds, familiarIds, proposedAction, proposedUserId };
 }
 

@@ -22,6 +22,8 @@ interface BoardFooterProps {
   isLoading: boolean;
   /** Set while a card is being moved. */
   move: DropMarkerProps | undefined;
+  /** True when `move` is that of a request, which can be dropped only on a slot. */
+  isBooking: boolean;
   /** Identifies the drop zone under the pointer. */
   targetPeriodCount: number | undefined;
 }
@@ -32,6 +34,7 @@ export function BoardFooter({
   view,
   isLoading,
   move,
+  isBooking,
   targetPeriodCount,
 }: BoardFooterProps) {
   const formatter = useFormatter();
@@ -48,10 +51,11 @@ export function BoardFooter({
     <div className={styles.statusBar}>
       <div id={statusId} aria-live="polite" className={styles.status}>
         {move
-          ? `Move to ${describeDestination({ ...move.result, conflictKind }, formatter)}`
+          ? `${isBooking ? 'Book for' : 'Move to'} ${describeDestination({ ...move.result, conflictKind }, formatter)}`
           : idleText}
       </div>
       {move &&
+        !isBooking &&
         DROP_ZONES.map(({ periodCount, direction, keyName }) => (
           <div
             key={periodCount}

@@ -8,7 +8,7 @@ import { useBoardInput, type BoardActions } from '@/hooks/console/planner/useBoa
 import { useRowWindow } from '@/hooks/console/planner/useRowWindow';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { BoardLayout } from '@/lib/console/planner/boardLayout';
-import { resolveMove } from '@/lib/console/planner/boardMove';
+import { resolveMove, type MoveResult } from '@/lib/console/planner/boardMove';
 import type { BoardRow } from '@/lib/console/planner/boardRows';
 
 import styles from './board.module.css';
@@ -23,6 +23,8 @@ interface BoardGridProps extends BoardActions {
   layout: BoardLayout;
   rows: BoardRow[];
   commitments: Commitment[];
+  /** Set while a request is dragged over a slot. */
+  requestDrop: MoveResult | undefined;
   isLoading: boolean;
   openItemId: string | undefined;
   /** The slot from which the open form was started, if it was. */
@@ -31,19 +33,32 @@ interface BoardGridProps extends BoardActions {
 
 /** An ARIA grid with one tab stop. Only the rows near the visible area are rendered. */
 export function BoardGrid(props: BoardGridProps) {
-  const { label, layout, rows, commitments, isLoading, openItemId, openSlot, ...actions } = props;
+  const {
+    label,
+    layout,
+    rows,
+    commitments,
+    requestDrop,
+    isLoading,
+    openItemId,
+    openSlot,
+    ...actions
+  } = props;
   const theme = useAppTheme();
   const now = useCurrentTime();
   const statusId = useId();
   const { handleScroll, isInWindow } = useRowWindow();
   const { boardRef, handleFocus, pinnedPersonIds } = useBoardFocus(rows, openItemId);
   const { gridHandlers, move, isKeyboardMove } = useBoardInput(layout, rows, commitments, actions);
-  const dropMarker = move && { result: resolveMove(move, layout, commitments), isKeyboardMove };
+  const result = move ? resolveMove(move, layout, commitments) : requestDrop;
+  const dropMarker = result && { result, isKeyboardMove };
 
   function renderRow(row: BoardRow, index: number) {
     const { personId } = row;
     const isSource = personId === move?.sourceRow.personId;
-    const isTarget = personId === move?.targetRow.personId && move.periodCount === undefined;
+    const isTarget = move
+      ? personId === move.targetRow.personId && move.periodCount === undefined
+      : personId === requestDrop?.after.assigneeIds[0];
     // Removing one of these rows would drop the focus or end the drag.
     const isInUse = isSource || isTarget || pinnedPersonIds.includes(personId);
     return (
@@ -92,12 +107,13 @@ export function BoardGrid(props: BoardGridProps) {
           {rows.map(renderRow)}
         </div>
       </div>
-      {move === undefined && <CardPreview boardRef={boardRef} rows={rows} now={now} />}
+      {result === undefined && <CardPreview boardRef={boardRef} rows={rows} now={now} />}
       <BoardFooter
         statusId={statusId}
         view={layout.view}
         isLoading={isLoading}
         move={dropMarker}
+        isBooking={requestDrop !== undefined}
         targetPeriodCount={move?.periodCount}
       />
     </div>

@@ -3,12 +3,14 @@ import { useMemo } from 'react';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useTimeOffList } from '@/hooks/console/planner/timeOff';
 import { useOptimisticMoves } from '@/hooks/console/planner/useOptimisticMoves';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
+import { useRequestDrag } from '@/hooks/console/planner/useRequestDrag';
 import { useSchedule } from '@/hooks/console/planner/useSchedule';
 import { useUsers } from '@/hooks/console/users';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -21,11 +23,12 @@ import type { WorkItem } from '@/lib/console/planner/workItem';
 
 import { BoardGrid } from './BoardGrid';
 import { DayList } from './DayList';
+import { WorkRequestTray } from '../requests/WorkRequestTray';
 
 const LAYOUT_FACTORIES = { day: createDayLayout, week: createWeekLayout };
 const NO_TIME_OFF: TimeOff[] = [];
 
-export function PlannerBoard({ view }: { view: BoardView }) {
+export function PlannerBoard({ view, isPanelOpen }: { view: BoardView; isPanelOpen: boolean }) {
   const formatter = useFormatter();
   const guardLeave = useLeaveGuard();
   const isNarrow = useBreakpoint() === 'narrow';
@@ -52,6 +55,7 @@ export function PlannerBoard({ view }: { view: BoardView }) {
     () => buildBoardRows(layout, { users: users.data ?? [], items, timeOff, commitments, search }),
     [layout, users.data, items, timeOff, commitments, search],
   );
+  const requestDrag = useRequestDrag({ layout, rows, commitments });
 
   const failedQuery = [users, schedule, timeOffList].find(({ isLoadingError }) => isLoadingError);
   if (failedQuery !== undefined) {
@@ -77,19 +81,23 @@ export function PlannerBoard({ view }: { view: BoardView }) {
     return <DayList key={dates.join()} {...{ dates, items, timeOff, search }} onOpen={openWork} />;
   }
   return (
-    <BoardGrid
-      label={formatPeriod(period)}
-      layout={layout}
-      rows={rows}
-      commitments={commitments}
-      isLoading={schedule.isPending}
-      openItemId={params.appointment ?? params.activity}
-      openSlot={params}
-      onOpen={openWork}
-      onOpenTimeOff={({ id }) => guardLeave(() => openPanel({ timeOff: id }))}
-      onBook={(slot) => guardLeave(() => openPanel({ appointment: 'new', ...slot }))}
-      onMove={saveMove}
-      onShiftPeriod={(count) => pushParams({ date: shiftPeriod(period, count).date })}
-    />
+    <Row fill gap={12} align="stretch">
+      <BoardGrid
+        label={formatPeriod(period)}
+        layout={layout}
+        rows={rows}
+        commitments={commitments}
+        requestDrop={requestDrag.drop}
+        isLoading={schedule.isPending}
+        openItemId={params.appointment ?? params.activity}
+        openSlot={params}
+        onOpen={openWork}
+        onOpenTimeOff={({ id }) => guardLeave(() => openPanel({ timeOff: id }))}
+        onBook={(slot) => guardLeave(() => openPanel({ appointment: 'new', ...slot }))}
+        onMove={saveMove}
+        onShiftPeriod={(count) => pushParams({ date: shiftPeriod(period, count).date })}
+      />
+      <WorkRequestTray drag={requestDrag} isPanelOpen={isPanelOpen} />
+    </Row>
   );
 }

@@ -7,7 +7,6 @@ import { Column, Divider, Row } from '@/components/ui/Layout';
 import { SelectField } from '@/components/ui/SelectField';
 import { AVAILABILITY_DISPLAY } from '@/lib/console/planner/conflictText';
 import {
-  KEEP,
   listActionOptions,
   listColleagues,
   type CoverContext,
@@ -50,7 +49,7 @@ export function CoverRow({
       .join(' · '),
   }));
   const chosenColleague = colleagues.find(({ id }) => id === choice);
-  const isUncovered = context.absentId !== null && choice === KEEP && item.proposedUserId === null;
+  const isUncovered = context.absentId !== null && !chosenColleague && item.proposedUserId === null;
 
   return (
     <Column gap={8} style={{ paddingBottom: 12 }}>

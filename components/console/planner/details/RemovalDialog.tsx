@@ -21,7 +21,7 @@ const TEXTS = {
   delete: {
     title: 'Delete this appointment?',
     message:
-      'Draft reports for it are deleted from the phones, and this cannot be undone. ' +
+      'Its files and the draft reports on the phones are deleted, and this cannot be undone. ' +
       'Submitted reports are kept. A cancelled appointment keeps its drafts.',
     confirmLabel: 'Delete appointment',
   },

@@ -1,45 +1,59 @@
-import { LIMITS } from '@crewdocket/domain/limits';
 import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
+import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
+import { toInstant, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { SeriesSummary } from '@crewdocket/domain/schemas/series';
-import { useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
+import { millisecondsInMinute } from 'date-fns/constants';
+import { FormProvider, useController } from 'react-hook-form';
 
-import { AddressField } from '@/components/console/clients/AddressField';
 import { FormPanel } from '@/components/console/FormPanel';
-import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Banner } from '@/components/ui/Banner';
-import { Row } from '@/components/ui/Layout';
+import { useAccount } from '@/contexts/AccountContext';
 import { useAppointmentForm } from '@/hooks/console/planner/useAppointmentForm';
 import { useSeriesPreview } from '@/hooks/console/planner/useSeriesPreview';
 import type { AppointmentFormValues } from '@/lib/console/planner/appointmentForm';
+import { isCompleteDateTime } from '@/lib/console/planner/workForm';
 
 import { SeriesScopeField } from '../SeriesScopeField';
-import { AppointmentClientField } from './AppointmentClientField';
 import { OverwriteDialog } from './OverwriteDialog';
-import { ProjectField } from './ProjectField';
 import { RepeatFields } from './RepeatFields';
 import { SchedulingFields } from './SchedulingFields';
-import { TemplateField, TitleField } from './templateFields';
+import { MainDetailFields, NotesField, OtherDetailFields } from './workDetailFields';
 
 interface AppointmentFormProps {
   /** Omitted for a new appointment, which starts from `newValues`. */
   record?: Appointment;
   /** The series of `record`. */
   series?: SeriesSummary;
+  /** The request that saving a new appointment books. */
+  workRequest?: WorkRequest;
   newValues: AppointmentFormValues;
   onClose: () => void;
 }
 
-export function AppointmentForm({ record, series, newValues, onClose }: AppointmentFormProps) {
+export function AppointmentForm(props: AppointmentFormProps) {
+  const { record, series, workRequest, newValues, onClose } = props;
+  const { timeZone } = useAccount().company;
   const { form, control, overwriteQuestion, ...submission } = useAppointmentForm(
     record,
     newValues,
     series,
+    workRequest,
   );
   const { value: scope, onChange: setScope } = useController({ control, name: 'scope' }).field;
   const seriesPreview = useSeriesPreview(form, record);
   const hasBegun = record !== undefined && isStartedOrReported(record);
+  const canRepeat = scope !== 'single' && !hasBegun && workRequest === undefined;
+  const newTitle = workRequest ? 'Book request' : 'New appointment';
+
+  function setLength(minuteCount: number): void {
+    const start = form.getValues('startsAt');
+    if (isCompleteDateTime(start)) {
+      const end = shiftInstant(toInstant(start, timeZone), minuteCount * millisecondsInMinute);
+      form.setValue('endsAt', toLocalDateTime(end, timeZone), { shouldDirty: true });
+    }
+  }
 
   function renderSeriesScope() {
     if (hasBegun && scope === 'single') {
@@ -55,7 +69,7 @@ export function AppointmentForm({ record, series, newValues, onClose }: Appointm
 
   return (
     <FormPanel
-      title={record ? 'Edit appointment' : 'New appointment'}
+      title={record ? 'Edit appointment' : newTitle}
       submitLabel="Save appointment"
       form={submission}
       onClose={onClose}
@@ -64,46 +78,18 @@ export function AppointmentForm({ record, series, newValues, onClose }: Appointm
         <Banner>This appointment is cancelled. Saving does not reopen it.</Banner>
       )}
       {renderSeriesScope()}
-      <TitleField form={form} />
-      <AppointmentClientField form={form} />
-      <AddressField control={control} name="address" coordinatesName="coordinates" />
-      <SchedulingFields
-        form={form}
-        appointmentId={record?.id}
-        isSeries={seriesPreview.rule !== undefined}
-      />
-      <FormTextField
-        multiline
-        control={control}
-        name="notes"
-        label="Notes"
-        maxLength={LIMITS.longTextLength}
-      />
-      {scope !== 'single' && !hasBegun && <RepeatFields form={form} series={seriesPreview} />}
-      <ProjectField control={control} name="projectId" />
-      <TemplateField form={form} />
-      <Row align="flex-start">
-        <FormTextField
-          control={control}
-          name="clientPhone"
-          label="Phone"
-          inputMode="tel"
-          autoComplete="off"
-          maxLength={LIMITS.nameLength}
-          containerStyle={styles.halfField}
+      <FormProvider {...form}>
+        <MainDetailFields onTemplateLength={setLength} />
+        <SchedulingFields
+          form={form}
+          appointmentId={record?.id}
+          isSeries={seriesPreview.rule !== undefined}
         />
-        <FormTextField
-          control={control}
-          name="coordinates"
-          label="Coordinates"
-          placeholder="lat, lng"
-          maxLength={LIMITS.nameLength}
-          containerStyle={styles.halfField}
-        />
-      </Row>
+        <NotesField />
+        {canRepeat && <RepeatFields form={form} series={seriesPreview} />}
+        <OtherDetailFields />
+      </FormProvider>
       {overwriteQuestion && <OverwriteDialog {...overwriteQuestion} />}
     </FormPanel>
   );
 }
-
-const styles = StyleSheet.create({ halfField: { flex: 1 } });

@@ -1,12 +1,11 @@
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import { BLANK_CLIENT, type Client, type ClientDetails } from '@crewdocket/domain/schemas/client';
 import { useEffect, useEffectEvent, useRef } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
 
 import { ClientField } from '@/components/console/clients/ClientField';
 import { useApi } from '@/contexts/ApiContext';
 import { useClient } from '@/hooks/console/clients';
-import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import { useProjects } from '@/hooks/console/projects';
 import { generateId } from '@/lib/console/generateId';
 import {
@@ -14,12 +13,13 @@ import {
   SITE_FIELD_NAMES,
   type SiteFieldName,
 } from '@/lib/console/planner/siteValues';
+import type { WorkDetailValues } from '@/lib/console/planner/workDetails';
 import { showErrorToast } from '@/lib/toasts';
 
 /** Choosing a client, or a project that has one, fills in the address, phone and coordinates. */
-export function AppointmentClientField({ form }: { form: AppointmentFormState }) {
+export function WorkClientField() {
   const api = useApi();
-  const { control, getValues, setValue, subscribe, formState } = form;
+  const { control, getValues, setValue, subscribe, formState } = useFormContext<WorkDetailValues>();
   const { field, fieldState } = useController({ control, name: 'client' });
   const projectId = useWatch({ control, name: 'projectId' });
   const { data: projects = [] } = useProjects();

@@ -1,0 +1,37 @@
+import { workRequestsApi } from '@crewdocket/domain/api/workRequests';
+
+import { useCompleteList } from '../../useApiList';
+import { useApiMutation } from '../../useApiMutation';
+import { useApiQuery } from '../../useApiQuery';
+
+const LIST_DEPENDENCIES = ['work_request', 'client', 'project'] as const;
+const DETAIL_OPTIONS = { dependsOn: [...LIST_DEPENDENCIES, 'appointment'] } as const;
+const REQUEST_CHANGE = { changes: ['work_request'] } as const;
+
+export function useOpenWorkRequests() {
+  return useCompleteList(workRequestsApi.list, {}, { dependsOn: LIST_DEPENDENCIES });
+}
+
+export function useWorkRequest(id: string) {
+  return useApiQuery(workRequestsApi.get, { params: { id } }, DETAIL_OPTIONS);
+}
+
+export function useLinkedWorkRequests(appointmentId: string) {
+  return useApiQuery(workRequestsApi.listLinked, { params: { id: appointmentId } }, DETAIL_OPTIONS);
+}
+
+export function useCreateWorkRequest() {
+  return useApiMutation(workRequestsApi.create, REQUEST_CHANGE);
+}
+
+export function useUpdateWorkRequest() {
+  return useApiMutation(workRequestsApi.update, REQUEST_CHANGE);
+}
+
+export function useDeleteWorkRequest() {
+  return useApiMutation(workRequestsApi.delete, REQUEST_CHANGE);
+}
+
+export function useBookWorkRequest() {
+  return useApiMutation(workRequestsApi.book, { changes: ['work_request', 'appointment'] });
+}
