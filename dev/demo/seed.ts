@@ -3,6 +3,7 @@ import type { ServerConfig } from '@crewdocket/server/config';
 
 import { signInToConsole } from './apiClient';
 import { DEMO_MANAGER, DEMO_PASSWORD } from './people';
+import { seedCallOuts } from './seedCallOuts';
 import { seedClients } from './seedClients';
 import { SeedClock } from './seedClock';
 import { seedHours } from './seedHours';
@@ -42,6 +43,7 @@ export async function seedDemoCompany(config: ServerConfig, present: Date): Prom
       await seedPlanning(team, clients, clock);
       await seedProgress(team, appointments, clock);
       await seedHours(team, appointments, clock);
+      await seedCallOuts(team, clock);
     });
   } catch (error) {
     if (!hasErrorCode(error, 'username_taken')) {

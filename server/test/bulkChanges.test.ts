@@ -1,6 +1,5 @@
 import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { planningApi } from '@crewdocket/domain/api/planning';
-import { createFormatter } from '@crewdocket/domain/format';
 import { pick } from 'es-toolkit';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -11,8 +10,8 @@ import {
   createAssignedJob,
   submitReport,
 } from '@/test/support/factories';
+import { TEST_FORMATTER } from '@/test/support/formatter';
 import { buildSpan, listVisits } from '@/test/support/series';
-import { TEST_TIME_ZONE } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, editItem, reloadItem } from '@/test/support/workItems';
 
@@ -133,7 +132,7 @@ test.each([
   await editItem(manager, first, edits);
 
   const [alert] = await listNewAlerts();
-  const text = describeAlert(alert, createFormatter({ locale: 'en-GB', timeZone: TEST_TIME_ZONE }));
+  const text = describeAlert(alert, TEST_FORMATTER);
   expect(text).toEqual({ title, body: expect.stringContaining(lastLine) });
 });
 

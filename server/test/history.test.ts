@@ -1,17 +1,16 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { historyApi } from '@crewdocket/domain/api/history';
 import { templatesApi } from '@crewdocket/domain/api/templates';
-import { createFormatter } from '@crewdocket/domain/format';
 import { expect, test } from 'vitest';
 
 import { describeChange, describeValueChange } from '@/lib/console/describeChange';
 import { createActivity, createAssignedJob, createCompany } from '@/test/support/factories';
-import { TEST_TIME_ZONE } from '@/test/support/testClock';
+import { TEST_FORMATTER } from '@/test/support/formatter';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const formatter = createFormatter({ locale: 'en-GB', timeZone: TEST_TIME_ZONE });
+const formatter = TEST_FORMATTER;
 
 async function readHistory(manager, recordType, recordId) {
   const { items } = await manager.request(historyApi.list, { query: { recordType, recordId } });

@@ -32,7 +32,7 @@ test('an offline call-out with no access reaches the office, which links its cli
   await phone.context().setOffline(false);
 
   const office = await openConsole(manager, '/console/planner');
-  await getCard(office, 'Burst pipe').click();
+  await getCard(office, 'Luca Bell', 'Burst pipe').click();
   await expect(office.getByText('No access: Gate locked')).toBeVisible();
   await getButton(office, 'Link to Elm Court Ltd').click();
   await expect(office.getByText('Checked by the office')).toBeVisible();

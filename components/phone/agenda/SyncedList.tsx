@@ -7,6 +7,8 @@ import { useRefresh } from '@/hooks/phone/sync';
 
 /** How far beyond the visible area rows are rendered: about two cards. */
 const DRAW_DISTANCE = 250;
+/** This many rows overflow any screen. */
+const LONG_LIST_ROW_COUNT = 30;
 
 interface SyncedListProps<Row> extends Omit<FlashListProps<Row>, 'renderItem'> {
   renderRow: (row: Row) => ReactElement;
@@ -33,12 +35,16 @@ export function SyncedList<Row>({
 }: SyncedListProps<Row>) {
   const listRef = useRef<FlashListRef<Row>>(null);
   const { refresh, isRefreshing } = useRefresh();
+  const startProps =
+    (listProps.data?.length ?? 0) >= LONG_LIST_ROW_COUNT && initialIndex > 0
+      ? { initialScrollIndex: initialIndex }
+      : { onLoad: () => scrollToRow(listRef.current, initialIndex) };
 
   return (
     <FlashList
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ref={listRef}
-      onLoad={() => scrollToRow(listRef.current, initialIndex)}
+      {...startProps}
       drawDistance={DRAW_DISTANCE}
       // By default a row inserted at the top stays above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

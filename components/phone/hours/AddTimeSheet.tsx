@@ -4,16 +4,14 @@ import { format } from 'date-fns/format';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { FormSheet } from '@/components/phone/FormSheet';
 import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
-import { BottomSheet } from '@/components/ui/BottomSheet';
-import { Button } from '@/components/ui/Button';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
-import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -23,14 +21,6 @@ import { showToast } from '@/lib/toasts';
 
 const KIND_OPTIONS = TIME_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
 
-const DISCARD_PROMPT = {
-  title: 'Discard this time?',
-  message: 'What you entered has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
-
 interface AddTimeSheetProps {
   initialValues: ProposalFormValues;
   onClose: () => void;
@@ -39,7 +29,6 @@ interface AddTimeSheetProps {
 export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
   const engine = useEngine();
   const { appointments } = useStoredAgenda();
-  const { confirm, confirmDialog } = useConfirmDialog();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
     schema: proposalFormSchema,
     defaultValues: initialValues,
@@ -64,12 +53,6 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
       label: [title, client].filter(Boolean).join(' · '),
     }));
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirm(DISCARD_PROMPT))) {
-      onClose();
-    }
-  }
-
   function renderDateTimeField(name: 'date' | 'startedAt' | 'stoppedAt', label: string) {
     return (
       <Controller
@@ -90,17 +73,11 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
   }
 
   return (
-    <BottomSheet
+    <FormSheet
       title="Add time"
-      footer={
-        <Button
-          label="Send to the office"
-          loading={isSubmitting}
-          style={styles.fill}
-          onPress={submit}
-        />
-      }
-      onClose={() => void requestClose()}
+      submitButton={{ label: 'Send to the office', loading: isSubmitting, onPress: submit }}
+      hasUnsavedInput={isDirty}
+      onClose={onClose}
     >
       <AppText color="muted">Time that you add counts once the office accepts it.</AppText>
       <FormBody error={formError} onSubmit={submit}>
@@ -133,8 +110,7 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
         </Row>
         <FormTextField control={control} name="note" label="Note" placeholder="Optional" />
       </FormBody>
-      {confirmDialog}
-    </BottomSheet>
+    </FormSheet>
   );
 }
 

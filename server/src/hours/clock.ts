@@ -5,10 +5,11 @@ import { buildTap, checkTapTime, type TapRequest } from '@crewdocket/domain/rule
 import { assertValidTap } from '@crewdocket/domain/rules/hours/validation';
 import type { TapInput } from '@crewdocket/domain/schemas/clockFact';
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
-import { and, isNotNull, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
 import { lockFacts } from './lockFacts';
 import { storeEntries } from './storeEntries';
+import { WAS_EVER_ASSIGNED } from '../appointments/filters';
 import { filterByParticipant } from '../appointments/participants';
 import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
@@ -17,9 +18,6 @@ import { requireRow } from '../db/rows';
 import { participants } from '../db/schema/appointments';
 import { clockTaps } from '../db/schema/clockFacts';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
-
-/** Only an assignment copies the appointment's times. A linked activity leaves them null. */
-const WAS_EVER_ASSIGNED = isNotNull(participants.startsAt);
 
 /** The tap of a request to an appointment's own routes, where the id and the time are optional. */
 export function buildWorkTap(

@@ -1,4 +1,3 @@
-import { createFormatter } from '@crewdocket/domain/format';
 import { expect, test } from 'vitest';
 
 import {
@@ -7,10 +6,11 @@ import {
   describeWaitingDevices,
   formatElapsedTime,
 } from '@/lib/console/dashboard/messages';
-import { getTestInstant, TEST_START, TEST_TIME_ZONE } from '@/test/support/testClock';
+import { TEST_FORMATTER } from '@/test/support/formatter';
+import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
 const now = new Date(TEST_START);
-const formatter = createFormatter({ locale: 'en-GB', timeZone: TEST_TIME_ZONE });
+const formatter = TEST_FORMATTER;
 
 test.each([
   ['Europe/Paris', 'Good morning, Marta'],

@@ -1,4 +1,3 @@
-import { createFormatter } from '@crewdocket/domain/format';
 import { toInstant } from '@crewdocket/domain/rules/zonedTime';
 import { describe, expect, test } from 'vitest';
 
@@ -6,9 +5,10 @@ import { resolveMove, retargetMove } from '@/lib/console/planner/boardMove';
 import { buildBoardRows, listBoardCommitments } from '@/lib/console/planner/boardRows';
 import { createDayLayout } from '@/lib/console/planner/dayLayout';
 import { createWeekLayout } from '@/lib/console/planner/weekLayout';
+import { TEST_FORMATTER } from '@/test/support/formatter';
 
 const timeZone = 'Europe/Paris';
-const formatter = createFormatter({ locale: 'en-GB', timeZone });
+const formatter = TEST_FORMATTER;
 
 const users = [
   { id: 'luca', displayName: 'Luca Bell', role: 'staff', deactivatedAt: null },

@@ -1,4 +1,3 @@
-import { createFormatter } from '@crewdocket/domain/format';
 import { createFormControl } from 'react-hook-form';
 import { expect, test } from 'vitest';
 
@@ -10,6 +9,7 @@ import {
 import { copyRepeatValues, toRepeatRule } from '@/lib/console/planner/repeatForm';
 import { rebaseForm } from '@/lib/console/rebaseForm';
 import { formatTimeZone } from '@/lib/console/timeZoneNames';
+import { TEST_FORMATTER } from '@/test/support/formatter';
 
 function buildValues(day, startTime, endTime, clientName = 'Oak Farm') {
   const date = `2027-03-${day}`;
@@ -50,7 +50,7 @@ test('a true conflict quotes their time and their client', () => {
   const { message } = rebaseForm(form, {
     baseValues: BASE_VALUES,
     latestValues: buildValues(18, '11:00', '12:00', 'Elm Court'),
-    quoteValues: (values) => quoteAppointmentValues(values, createFormatter({ locale: 'en-GB' })),
+    quoteValues: (values) => quoteAppointmentValues(values, TEST_FORMATTER),
   });
 
   expect(message.match(/theirs in .*?”/g)).toEqual([

@@ -13,7 +13,7 @@ async function createPhoneWithAlerts(alertCount) {
   const { employee, phone } = await createJobOnPhone(server);
   const columns = 'company_id, user_id, kind, item_type, item_id, title, scheduled_at, item_count';
   await queryDatabase(
-    server.config.databaseUrl,
+    server.config.DATABASE_URL,
     `insert into alerts (${columns}, created_at)
       select ${columns}, created_at from alerts, generate_series(2, $2) where user_id = $1`,
     [employee.user.id, alertCount],
