@@ -79,7 +79,8 @@ describe.for([1, 2])('storage of release 1.1.0, at offline launch %i', (launchCo
 
 test('a phone with no room for two copies keeps its agenda through the update', async () => {
   const phone = createUpgradedPhone({ clock: new TestClock() });
-  phone.storage.capacity = phone.storage.getUsedLength() + 4000;
+  // Enough for the fields that records have gained since.
+  phone.storage.capacity = phone.storage.getUsedLength() * 1.3;
 
   await phone.launch();
 

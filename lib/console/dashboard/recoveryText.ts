@@ -23,5 +23,6 @@ export function describeRecovery(notice: RecoveryNotice): string {
     renumberedCount > 0 &&
       `${formatCount(renumberedCount, 'report has', 'reports have')} a new number.`,
     'Enter again what the office changed after the backup.',
+    'Anyone who joined after it must join again with the same username.',
   ]).join(' ');
 }

@@ -1,14 +1,16 @@
 // Refills a server whose database was restored from a backup. Every step can be repeated.
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
-import { sortBy } from 'es-toolkit/array/sortBy';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import type { StoredAppointment } from './appointmentCopy';
 import { findLostIds, isRecoveryChecked, listAppointmentCopies } from './lostWork';
 import { moveToSubstitute } from './moveToSubstitute';
+import type { OutboxAction } from '../commands/commands';
 import { getTimestamp, updateCache, type EngineContext } from '../engineContext';
 import { logError } from '../errorLog';
 import { updateAction } from '../outbox/actionRecords';
 import { isRefusal } from '../outbox/refusal';
+import { attemptSend } from '../outbox/sendErrors';
 import type { LocalReport } from '../reports/localReport';
 import { updateReport } from '../reports/reportRecords';
 
@@ -38,46 +40,58 @@ async function restoreAppointment(context: EngineContext, body: StoredAppointmen
   }
 }
 
+/** Templates go first, because an appointment keeps its link only to one that exists. */
+async function restoreCopies(context: EngineContext, lostIds: Set<string>): Promise<void> {
+  const { store, api } = context;
+  for (const body of store.getState().templates.filter(({ id }) => lostIds.has(id))) {
+    await attemptRestore(context, body.id, api.request(recoveryApi.restoreTemplate, { body }));
+  }
+  for (const appointment of listAppointmentCopies(context).filter(({ id }) => lostIds.has(id))) {
+    await restoreAppointment(context, appointment);
+  }
+}
+
 function requeueReport(report: LocalReport): LocalReport {
   const lostReceipt = report.receipt ?? report.lostReceipt;
   const unsent = { receipt: null, acknowledgedAt: undefined, failedPhotos: [], problem: null };
   return { ...report, ...unsent, status: 'queued', lostReceipt };
 }
 
+function requeueAction(action: OutboxAction): OutboxAction {
+  return { ...action, acknowledgedAt: undefined, wasLost: true };
+}
+
 /** An entry keeps its `sequence`, so the outbox sends it in its first order, before newer work. */
 async function requeueEntries(context: EngineContext, lostIds: Set<string>): Promise<void> {
   const { sentActions, reports } = context.store.getState();
-  const lostActions = sentActions.filter(({ id }) => lostIds.has(id));
-  for (const { id } of sortBy(lostActions, ['sequence'])) {
-    await updateAction(context, id, (action) => ({
-      ...action,
-      acknowledgedAt: undefined,
-      wasLost: true,
-    }));
-  }
   for (const { localId } of reports.filter(({ receipt }) => receipt && lostIds.has(receipt.id))) {
     await updateReport(context, localId, requeueReport);
+  }
+  // Newest first, so that after a kill no appointment is created without the entries that follow it.
+  const lostActions = sentActions.filter(({ id }) => lostIds.has(id));
+  for (const { id } of orderBy(lostActions, ['sequence'], ['desc'])) {
+    await updateAction(context, id, requeueAction);
   }
 }
 
 /** Runs once per launch, and again whenever the server's database may have changed. */
 export async function recoverLostWork(context: EngineContext): Promise<void> {
-  const { store, api } = context;
+  const { store } = context;
   if (isRecoveryChecked(store.getState())) {
     return;
   }
-  const { device, templates } = store.getState();
-  const lostIds = await findLostIds(context);
+  const checkedEpoch = store.getState().device?.databaseEpoch;
 
-  // Templates go first, because an appointment keeps its link only to one that exists.
-  for (const body of templates.filter(({ id }) => lostIds.has(id))) {
-    await attemptRestore(context, body.id, api.request(recoveryApi.restoreTemplate, { body }));
-  }
-  for (const appointment of listAppointmentCopies(context).filter(({ id }) => lostIds.has(id))) {
-    await restoreAppointment(context, appointment);
-  }
+  // A request that fails must not hold up new work. The next sync repeats it.
+  let lostIds = new Set<string>();
+  const isComplete = await attemptSend(context, 'recovery', async () => {
+    lostIds = await findLostIds(context);
+    await restoreCopies(context, lostIds);
+  });
   await requeueEntries(context, lostIds);
 
-  await updateCache(context, { recoveryCheckedAt: getTimestamp(context) });
-  store.setState({ checkedEpoch: device?.databaseEpoch });
+  if (isComplete) {
+    await updateCache(context, { recoveryCheckedAt: getTimestamp(context) });
+    store.setState({ checkedEpoch });
+  }
 }

@@ -11,7 +11,6 @@ import { downloadChanges } from './downloads';
 import { logError } from '../errorLog';
 import { sendOutbox } from '../outbox/outbox';
 import { probeServer } from '../outbox/probeServer';
-import { attemptSend } from '../outbox/sendErrors';
 import { createPhotoUploader } from '../outbox/sendPhotos';
 import { recoverLostWork } from '../recovery/recoverWork';
 import { coalesceRuns } from '../taskQueue';
@@ -39,8 +38,7 @@ export function createSynchronizer(
   let staleTypes: readonly RecordType[] = RECORD_TYPES;
 
   async function deliverWork(): Promise<void> {
-    // A failure here must not hold up new work. The next sync tries again.
-    await attemptSend(context, 'recovery', () => recoverLostWork(context));
+    await recoverLostWork(context);
     await sendOutbox(context);
     // Each refused photo would use up mobile data again at every retry.
     if (!store.getState().device?.isStorageFull) {
