@@ -22,6 +22,7 @@ export const BRAND = {
 export const GRADIENTS = {
   button: [BRAND.navy, '#2548A8'],
   header: [BRAND.navy, BRAND.navy, '#2C2F38'],
+  neutral: ['#334155', '#475569'],
   info: [BRAND.navy, '#1E40AF'],
   warning: ['#78350F', '#B45309'],
   success: ['#064E3B', '#047857'],

@@ -1,5 +1,4 @@
 // Keeps attachments in the origin private file system, so that they survive a reload.
-import { saveFile } from '@/lib/console/saveFile';
 import type { AttachmentFiles } from '@/services/phone/attachmentFiles';
 
 async function openDirectory(userId: string): Promise<FileSystemDirectoryHandle> {
@@ -27,9 +26,8 @@ export const browserAttachmentFiles: AttachmentFiles = {
     await content.stream().pipeTo(await (await openFile(userId, id)).createWritable());
   },
 
-  async viewFile(userId, { id, name }) {
-    saveFile(await readFile(userId, id), name);
-    return true;
+  async getFileUri(userId, { id, contentType }) {
+    return URL.createObjectURL(new Blob([await readFile(userId, id)], { type: contentType }));
   },
 
   async deleteFile(userId, id) {

@@ -64,6 +64,7 @@ export function createPreviewServices(serverUrl: string): PhoneServices {
       shareText: async (text, title) => saveFile(new Blob([text]), `${title}.txt`),
       sharePdf: async (pdf, fileName) => saveFile(pdf, fileName),
     },
+    fileViewer: { openInOtherApp: async (uri) => void window.open(uri) },
     externalApps: previewExternalApps,
     deleteTemporaryFiles: asyncNoop,
     generateId,

@@ -1,9 +1,15 @@
 import { dashboardApi } from '@crewdocket/domain/api/dashboard';
+import { RECORD_TYPES } from '@crewdocket/domain/schemas/change';
 
 import { useApiQuery } from '../useApiQuery';
 
 // Work becomes overdue and the day ends without any record changing.
 const REFETCH_INTERVAL_MS = 60_000;
+
+export function useAttention() {
+  const options = { dependsOn: RECORD_TYPES, refetchInterval: REFETCH_INTERVAL_MS };
+  return useApiQuery(dashboardApi.getAttention, {}, options);
+}
 
 export function useDashboard() {
   return useApiQuery(
@@ -18,6 +24,7 @@ export function useDashboard() {
         'project',
         'report',
         'time_entry',
+        'time_off',
         'user',
       ],
       refetchInterval: REFETCH_INTERVAL_MS,

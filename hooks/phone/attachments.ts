@@ -31,13 +31,18 @@ export function useAttachmentState({ id }: SyncedAttachment) {
   }));
 }
 
+/** The mutation's `data` is the URI of the copy, for the viewer's `InlineView`. */
 export function useOpenAttachment() {
-  const { attachmentCache } = useEngine();
+  const { attachmentCache, services } = useEngine();
 
-  async function openAttachment(attachment: SyncedAttachment): Promise<void> {
-    if (!(await attachmentCache.openAttachment(attachment))) {
+  async function openAttachment(attachment: SyncedAttachment): Promise<string> {
+    const uri = await attachmentCache.openAttachment(attachment);
+    try {
+      await services.fileViewer.openInOtherApp?.(uri, attachment.contentType);
+    } catch {
       throw createApiError('invalid_file', { message: NO_VIEWER_MESSAGE });
     }
+    return uri;
   }
 
   function showFailure(error: unknown): void {

@@ -1,7 +1,7 @@
 import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { dashboardApi } from '@crewdocket/domain/api/dashboard';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { signInToConsole } from '@/dev/demo/apiClient';
 import {
@@ -13,8 +13,9 @@ import {
   createPendingEmployee,
   submitReport,
 } from '@/test/support/factories';
-import { startClock } from '@/test/support/hours';
+import { startClock, stopClock } from '@/test/support/hours';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
+import { createTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -157,6 +158,50 @@ describe('the team now', () => {
     expect((await getDashboardAt(manager)).team).toMatchObject([
       { appointment: { id: laterJob.id } },
     ]);
+  });
+});
+
+describe("each person's own state on a shared job", () => {
+  let manager, luca, sara, appointment;
+
+  beforeEach(async () => {
+    manager = await createCompany(server);
+    luca = await createEmployee(manager);
+    sara = await createEmployee(manager, { displayName: 'Sara Conti' });
+    appointment = await createAppointment(manager, [luca, sara]);
+  });
+
+  async function listStatesAt(offset) {
+    const { team } = await getDashboardAt(manager, getTestInstant(offset));
+    return team.map(({ state }) => state);
+  }
+
+  test('is in progress only for the one who pressed Start', async () => {
+    await startClock(luca, appointment, TEST_START);
+
+    expect(await listStatesAt({ minutes: 5 })).toEqual(['in_progress', 'not_started']);
+  });
+
+  test('is paused after Stop', async () => {
+    await startClock(luca, appointment, getTestInstant({ minutes: -30 }));
+    await stopClock(luca, appointment, TEST_START);
+
+    expect(await listStatesAt({ minutes: 5 })).toEqual(['paused', 'not_started']);
+  });
+
+  test.each([
+    [0, 'planned'],
+    [1.5, 'not_started'],
+    [5, 'overdue'],
+  ])('%d hours into the day, without a Start, is %s', async (hours, state) => {
+    expect(await listStatesAt({ hours })).toEqual([state, state]);
+  });
+
+  test('is away only during time off', async () => {
+    await createTimeOff(manager, luca, { startTime: '13:00' });
+    await createTimeOff(manager, sara, { endTime: '12:00' });
+
+    expect(await listStatesAt({ minutes: 5 })).toEqual(['planned', 'away']);
   });
 });
 

@@ -5,8 +5,8 @@ export interface AttachmentFiles {
   /** The stored byte count by attachment id, incomplete copies included. */
   listFileSizes(userId: string): Promise<Record<string, number>>;
   appendToFile(userId: string, attachment: SyncedAttachment, chunk: Blob): Promise<void>;
-  /** Shows the copy in the system's viewer. Resolves with false when no app can display it. */
-  viewFile(userId: string, attachment: SyncedAttachment): Promise<boolean>;
+  /** For a FileViewer. It is not stable, so never store it. */
+  getFileUri(userId: string, attachment: SyncedAttachment): Promise<string>;
   deleteFile(userId: string, attachmentId: string): Promise<void>;
   getFreeBytes(): number;
 }

@@ -3,6 +3,7 @@ import type { Hub } from '../hub';
 import type { KeyValueStore } from '../keyValueStore';
 import type { AttachmentFiles } from './attachmentFiles';
 import type { ExternalApps } from './externalApps';
+import type { FileViewer } from './fileViewer';
 import type { Notifications } from './notifications';
 import type { PhotoFiles } from './photoFiles';
 import type { Camera, Gallery } from './photoSources';
@@ -43,6 +44,7 @@ export interface PhoneServices {
   camera: Camera;
   gallery: Gallery;
   sharing: Sharing;
+  fileViewer: FileViewer;
   externalApps: ExternalApps;
 
   /** Deletes what the camera, the gallery and the share sheet left in the cache. */

@@ -21,7 +21,8 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await confirm({
       title: `Delete ${client.name}?`,
-      message: 'The contact details and access notes are erased. Visits, reports and hours stay.',
+      message:
+        'The contact details, access notes and files are erased. Visits, reports and hours stay.',
       confirmLabel: 'Delete client',
       destructive: true,
     });

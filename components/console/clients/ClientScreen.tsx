@@ -1,5 +1,6 @@
 import type { Client } from '@crewdocket/domain/schemas/client';
 
+import { AttachmentSection } from '@/components/console/attachments/AttachmentSection';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
@@ -15,6 +16,11 @@ import { ClientFormPanel } from './ClientFormPanel';
 import { ClientHeader } from './ClientHeader';
 
 function ClientTabs({ clientId }: { clientId: string }) {
+  const files = (
+    <Card>
+      <AttachmentSection owner={{ ownerType: 'client', ownerId: clientId }} />
+    </Card>
+  );
   const history = (
     <Card>
       <RecordHistory recordType="client" recordId={clientId} />
@@ -25,6 +31,7 @@ function ClientTabs({ clientId }: { clientId: string }) {
       tabs={[
         { value: 'visits', label: 'Visits', content: <ClientAppointments clientId={clientId} /> },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ clientId }} /> },
+        { value: 'files', label: 'Files', content: files },
         { value: 'history', label: 'History', content: history },
       ]}
     />

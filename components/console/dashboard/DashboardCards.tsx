@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { buildOpenActivitiesLink } from '@/lib/console/dashboard/links';
 
+import { NeedsAttention } from './attention/NeedsAttention';
 import { OverdueList } from './OverdueList';
 import { ReportsByDay } from './ReportsByDay';
 import { TeamNow } from './TeamNow';
@@ -64,6 +65,7 @@ export function DashboardCards({ dashboard }: { dashboard: Dashboard }) {
           <ActivitiesByPerson people={dashboard.openActivitiesByPerson} />
         </GridCard>
       </Row>
+      <NeedsAttention dashboard={dashboard} />
       <Row wrap gap={CARD_GAP} align="stretch">
         <GridCard wide title="The team now">
           <TeamNow date={dashboard.date} team={dashboard.team} />

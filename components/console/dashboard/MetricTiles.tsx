@@ -14,6 +14,7 @@ import { MetricTile } from './MetricTile';
 /** Two pairs, so that the tiles wrap from four in a row to two, never to three. */
 export function MetricTiles({ dashboard }: { dashboard: Dashboard }) {
   const { date, reportsByDay, overdueAppointmentCount, overdueActivityCount } = dashboard;
+  const overdueCount = overdueAppointmentCount + overdueActivityCount;
 
   return (
     <Row wrap gap={16} align="stretch">
@@ -43,9 +44,9 @@ export function MetricTiles({ dashboard }: { dashboard: Dashboard }) {
         />
         <MetricTile
           label="Overdue"
-          value={overdueAppointmentCount + overdueActivityCount}
-          icon="alert-triangle"
-          gradient="danger"
+          value={overdueCount}
+          icon={overdueCount > 0 ? 'alert-triangle' : 'check-circle'}
+          gradient={overdueCount > 0 ? 'danger' : 'neutral'}
           href="/console/overdue"
         />
       </Row>

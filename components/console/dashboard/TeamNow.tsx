@@ -1,5 +1,5 @@
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
-import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
+import type { Dashboard, PersonState } from '@crewdocket/domain/schemas/dashboard';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,8 +7,10 @@ import { ExpandableList } from '@/components/console/ExpandableList';
 import { LinkRow } from '@/components/console/LinkRow';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
+import { Chip } from '@/components/ui/Chip';
 import { Divider, Row } from '@/components/ui/Layout';
-import { StatusChip } from '@/components/ui/StatusChip';
+import { STATUS_DISPLAY } from '@/constants/statuses';
+import type { Tone } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
@@ -16,8 +18,17 @@ import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
 const INITIAL_PERSON_COUNT = 10;
 
+const STATE_DISPLAY: Record<PersonState, { label: string; tone: Tone }> = {
+  ...STATUS_DISPLAY,
+  travelling: { label: 'On the way', tone: 'info' },
+  other_work: { label: 'Other work', tone: 'info' },
+  paused: { label: 'Paused', tone: 'warning' },
+  not_started: { label: 'Not started', tone: 'warning' },
+  away: { label: 'Away', tone: 'neutral' },
+};
+
 function TeamMemberRow({ date, person }: { date: string; person: Dashboard['team'][number] }) {
-  const { displayName, appointment } = person;
+  const { displayName, appointment, state } = person;
   const { timeZone } = useAccount().company;
   const { formatInstant } = useFormatter();
   const isNarrow = useBreakpoint() === 'narrow';
@@ -50,9 +61,9 @@ function TeamMemberRow({ date, person }: { date: string; person: Dashboard['team
           {formatStart(appointment.startsAt)}
         </AppText>
       )}
-      {appointment && (
+      {state && (
         <Row justify="flex-end" style={!isNarrow && styles.status}>
-          <StatusChip status={appointment.status} />
+          <Chip dot {...STATE_DISPLAY[state]} />
         </Row>
       )}
     </LinkRow>

@@ -7,6 +7,7 @@ import { useState } from 'react';
 
 import { DetailList } from '@/components/console/DetailList';
 import { RecordHistory } from '@/components/console/RecordHistory';
+import { RecordLink, renderNameLink } from '@/components/console/RecordLink';
 import { ReportAnswers } from '@/components/shared/report/ReportAnswers';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -15,6 +16,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useNamedTemplate } from '@/hooks/console/templates';
 import { useTemplateVersion } from '@/hooks/console/useTemplateVersion';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
 import { CorrectionDialog } from './CorrectionDialog';
 import { CorrectionList } from './CorrectionList';
@@ -31,16 +33,28 @@ import { VoidDialog } from './VoidDialog';
 function ReportFacts({ report, heading }: { report: ReportDetails; heading: Heading }) {
   const { formatInstant, formatTimeSpan } = useFormatter();
   const template = useNamedTemplate(report.namedTemplateId);
-  const { invoicedAt } = report;
+  const { invoicedAt, appointmentId, appointmentHeading } = report;
   const { startedAt, endedAt } = report.timeOnSite;
+  const visitDate = formatInstant(startedAt, 'date');
+  const visitLink = appointmentHeading && (
+    <RecordLink href={buildPlannerLink({ appointment: appointmentId })}>{visitDate}</RecordLink>
+  );
 
   return (
     <DetailList
       details={[
-        { icon: 'briefcase', label: 'Client', value: heading.client },
+        {
+          icon: 'briefcase',
+          label: 'Client',
+          value: renderNameLink('clients', report.clientId, heading.client),
+        },
         { icon: 'map-pin', label: 'Address', value: heading.address },
-        { icon: 'folder', label: 'Project', value: heading.project },
-        { icon: 'calendar', label: 'Visit', value: formatInstant(startedAt, 'date') },
+        {
+          icon: 'folder',
+          label: 'Project',
+          value: renderNameLink('projects', report.projectId, heading.project),
+        },
+        { icon: 'calendar', label: 'Visit', value: visitLink ?? visitDate },
         {
           icon: 'clock',
           label: 'On site',

@@ -4,17 +4,21 @@ import { Fragment } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { CardRow } from '@/components/phone/CardRow';
+import { FullScreenModal } from '@/components/shared/report/FullScreenModal';
+import { TopBarButton } from '@/components/shared/shell/TopBarButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Divider } from '@/components/ui/Layout';
 import { BRAND } from '@/constants/theme';
+import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useAttachments, useAttachmentState, useOpenAttachment } from '@/hooks/phone/attachments';
 
 function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
   const { name, byteCount, contentType } = attachment;
   const { storedBytes, isDownloading } = useAttachmentState(attachment);
-  const { mutate: openAttachment, isPending } = useOpenAttachment();
+  const { InlineView } = usePhoneServices().fileViewer;
+  const { mutate: openAttachment, reset: closeViewer, data: uri, isPending } = useOpenAttachment();
   const isStored = storedBytes >= byteCount;
 
   function describeState(): string {
@@ -27,29 +31,40 @@ function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
   }
 
   return (
-    <CardRow
-      aria-busy={isPending}
-      onPress={isPending ? undefined : () => openAttachment(attachment)}
-    >
-      <Icon
-        name={contentType === 'application/pdf' ? 'paperclip' : 'image'}
-        size={18}
-        color="link"
-      />
-      <Column fill>
-        <AppText weight="semibold" numberOfLines={2}>
-          {name}
-        </AppText>
-        <AppText variant="label" color="muted">
-          {describeState()} · {formatFileSize(byteCount)}
-        </AppText>
-      </Column>
-      {isDownloading && !isStored ? (
-        <ActivityIndicator aria-hidden color={BRAND.blue} />
-      ) : (
-        <Icon name={isStored ? 'chevron-right' : 'download'} />
+    <>
+      <CardRow
+        aria-busy={isPending}
+        onPress={isPending ? undefined : () => openAttachment(attachment)}
+      >
+        <Icon
+          name={contentType === 'application/pdf' ? 'paperclip' : 'image'}
+          size={18}
+          color="link"
+        />
+        <Column fill>
+          <AppText weight="semibold" numberOfLines={2}>
+            {name}
+          </AppText>
+          <AppText variant="label" color="muted">
+            {describeState()} · {formatFileSize(byteCount)}
+          </AppText>
+        </Column>
+        {isDownloading && !isStored ? (
+          <ActivityIndicator aria-hidden color={BRAND.blue} />
+        ) : (
+          <Icon name={isStored ? 'chevron-right' : 'download'} />
+        )}
+      </CardRow>
+      {InlineView && uri !== undefined && (
+        <FullScreenModal
+          title={name}
+          actions={<TopBarButton icon="x" label="Close" onPress={closeViewer} />}
+          onRequestClose={closeViewer}
+        >
+          <InlineView uri={uri} />
+        </FullScreenModal>
       )}
-    </CardRow>
+    </>
   );
 }
 

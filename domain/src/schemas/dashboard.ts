@@ -7,6 +7,20 @@ import { WORK_ITEM_TYPES } from './work';
 const personSchema = z.object({ id: idSchema, displayName: z.string() });
 const deviceOwnerSchema = z.object({ id: idSchema, ownerName: z.string() });
 
+/** The first three mean that the person's own clock is running. */
+const PERSON_STATES = [
+  'in_progress',
+  'travelling',
+  'other_work',
+  'away',
+  'done',
+  'overdue',
+  'paused',
+  'not_started',
+  'planned',
+] as const;
+export type PersonState = (typeof PERSON_STATES)[number];
+
 const overdueItemSchema = z.object({
   type: z.enum(WORK_ITEM_TYPES),
   id: idSchema,
@@ -34,6 +48,7 @@ export const dashboardSchema = z.object({
       appointment: appointmentSchema
         .pick({ id: true, title: true, client: true, startsAt: true, endsAt: true, status: true })
         .nullable(),
+      state: z.enum(PERSON_STATES).nullable(),
     }),
   ),
   /** Pending for more than 48 hours, oldest first. */

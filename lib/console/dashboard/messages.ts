@@ -1,6 +1,7 @@
 import { formatCount, type Formatter } from '@crewdocket/domain/format';
 import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
+import type { Leaver } from '@crewdocket/domain/schemas/user';
 import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 /** One sentence, whose `subject` is displayed in bold. */
@@ -28,6 +29,14 @@ export function formatElapsedTime(since: string, now: Date): string {
     return formatCount(Math.floor(elapsedMs / millisecondsInHour), 'hour');
   }
   return formatCount(Math.max(Math.floor(elapsedMs / millisecondsInMinute), 1), 'minute');
+}
+
+export function describeLeaver(leaver: Leaver, { formatInstant }: Formatter): Reminder {
+  const { displayName, isDeleted, leftAt, unfinishedCount } = leaver;
+  return {
+    subject: isDeleted ? 'Someone deleted their account' : `${displayName} was deactivated`,
+    detail: `on ${formatInstant(leftAt, 'dayMonthLong')} and left ${formatCount(unfinishedCount, 'unfinished item')}.`,
+  };
 }
 
 export function describeWaitingDevices(

@@ -95,11 +95,11 @@ export function createAttachmentCache(context: EngineContext) {
       prefetchExcept([]).catch(createErrorLogger(services, 'Download files')),
     ),
 
-    /** Downloads `attachment` first if necessary. Resolves with false when no app can show it. */
-    async openAttachment(attachment: SyncedAttachment): Promise<boolean> {
+    /** Downloads `attachment` first if necessary. Resolves with the URI of its copy. */
+    async openAttachment(attachment: SyncedAttachment): Promise<string> {
       openedId = attachment.id;
       await downloadAttachment(attachment);
-      return services.attachmentFiles.viewFile(userId, attachment);
+      return services.attachmentFiles.getFileUri(userId, attachment);
     },
   };
 }

@@ -1,7 +1,6 @@
 import { LICENCE_WARNING_DAYS } from '@crewdocket/domain/rules/licenceExpiry';
-import { addCalendarDays, getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+import { addCalendarDays, getDayRange, toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
-import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
 import { sql, type Placeholder } from 'drizzle-orm';
@@ -9,7 +8,8 @@ import { range } from 'es-toolkit';
 
 import { selectEndingLicences, selectWaitingDevices } from './deviceReminders';
 import { OPEN_ACTIVITIES_BY_PERSON, selectOverdueItems } from './openWork';
-import { countAppointmentsByStatus, selectTeam } from './today';
+import { selectTeam, type TeamValues } from './team';
+import { countAppointmentsByStatus } from './today';
 import { filterOverdueActivities, IS_OPEN_ACTIVITY } from '../activities/select';
 import { filterOverdueAppointments } from '../appointments/filters';
 import { getCompany } from '../companies/queries';
@@ -27,9 +27,7 @@ const REPORT_DAY_COUNT = 7;
 const PENDING_REMINDER_HOURS = 48;
 const NO_APPOINTMENTS = { planned: 0, in_progress: 0, done: 0, cancelled: 0 };
 
-/** `from` and `to` bound today. */
-interface DashboardValues extends TimeRange {
-  now: string;
+interface DashboardValues extends TeamValues {
   /** An array of `{ date, from, to }`. */
   reportDaysJson: string;
   pendingBefore: string;
@@ -65,7 +63,7 @@ const selectFigures = defineStatement((tx, values: Placeholders<DashboardValues>
       overdueAppointmentCount: tx.$count(appointments, filterOverdueAppointments(values.now)),
       overdueActivityCount: tx.$count(activities, filterOverdueActivities(values.now)),
       overdueItems: selectOverdueItems(values.now),
-      team: selectTeam(values, values.now),
+      team: selectTeam(values),
       waitingDevices: selectWaitingDevices(values.pendingBefore),
       endingLicences: selectEndingLicences(values.licenceExpiresBy),
       firstSteps: FIRST_STEPS,
@@ -80,9 +78,11 @@ function listReportDays(today: string, timeZone: string) {
 
 export async function getDashboard({ tx, now }: RequestContext): Promise<Dashboard> {
   const { timeZone } = await getCompany(tx);
-  const date = toCalendarDate(now, timeZone);
+  const { date, time } = toLocalDateTime(now, timeZone);
   const rows = await selectFigures(tx, {
     ...getDayRange(date, timeZone),
+    date,
+    time,
     now: now.toISOString(),
     reportDaysJson: JSON.stringify(listReportDays(date, timeZone)),
     pendingBefore: subHours(now, PENDING_REMINDER_HOURS).toISOString(),

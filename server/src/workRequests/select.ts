@@ -35,7 +35,7 @@ const NOTE_JSON = buildJsonObject(followUpNoteSchema, {
   authorName: selectDisplayName(followUpNotes.authorId),
 });
 
-const FIELDS = {
+export const WORK_REQUEST_FIELDS = {
   ...getTableColumns(workRequests),
   client: sql<string>`coalesce(nullif(${workRequests.clientName}, ''), ${projects.client}, '')`,
   sourceAppointment: selectAppointmentLink(workRequests.sourceAppointmentId),
@@ -47,11 +47,13 @@ const FIELDS = {
   )`,
 };
 
-export const WORK_REQUEST_JSON = prerenderSql(buildJsonObject(workRequestSchema, FIELDS));
+export const WORK_REQUEST_JSON = prerenderSql(
+  buildJsonObject(workRequestSchema, WORK_REQUEST_FIELDS),
+);
 
 export const RETURN_VISIT_ID = sql<string>`${workRequests.appointmentId}`;
 export const RETURN_VISIT_JSON = prerenderSql(
-  buildJsonObject(syncedReturnVisitSchema, { ...FIELDS, id: RETURN_VISIT_ID }),
+  buildJsonObject(syncedReturnVisitSchema, { ...WORK_REQUEST_FIELDS, id: RETURN_VISIT_ID }),
 );
 
 /** Includes booked and deleted requests unless the caller filters them. */

@@ -16,6 +16,7 @@ import { expoPhotoFiles } from './expoPhotoFiles';
 import { expoSecureStorage } from './expoSecureStorage';
 import { expoSharing } from './expoSharing';
 import { nativeExternalApps } from './nativeExternalApps';
+import { nativeFileViewer } from './nativeFileViewer';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { systemClock } from './systemClock';
 import { uploadWithSystem } from './systemUpload';
@@ -46,6 +47,7 @@ export function createPhoneServices(settings: BuildSettings): PhoneServices {
     camera: expoCamera,
     gallery: expoGallery,
     sharing: expoSharing,
+    fileViewer: nativeFileViewer,
     externalApps: nativeExternalApps,
     deleteTemporaryFiles,
     generateId: randomUUID,

@@ -1,5 +1,4 @@
 import type { SyncedAttachment } from '@crewdocket/domain/schemas/attachment';
-import { errorCodes, isErrorWithCode, viewDocument } from '@react-native-documents/viewer';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { AttachmentFiles } from '../../phone/attachmentFiles';
@@ -32,20 +31,8 @@ export const expoAttachmentFiles: AttachmentFiles = {
     getFile(userId, attachment).write(bytes, { append: true });
   },
 
-  async viewFile(userId, attachment) {
-    try {
-      await viewDocument({
-        uri: getFile(userId, attachment).uri,
-        mimeType: attachment.contentType,
-        headerTitle: attachment.name,
-      });
-      return true;
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.UNABLE_TO_OPEN_FILE_TYPE) {
-        return false;
-      }
-      throw error;
-    }
+  async getFileUri(userId, attachment) {
+    return getFile(userId, attachment).uri;
   },
 
   async deleteFile(userId, attachmentId) {

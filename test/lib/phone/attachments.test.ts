@@ -34,8 +34,10 @@ describe("an appointment's file", () => {
   });
 
   async function expectToOpenWhole() {
-    await phone.engine.attachmentCache.openAttachment(phone.state.replica.records.attachments[0]);
-    const viewedText = await phone.attachmentFiles.viewedFiles.at(-1).text();
+    const uri = await phone.engine.attachmentCache.openAttachment(
+      phone.state.replica.records.attachments[0],
+    );
+    const viewedText = await phone.attachmentFiles.files.get(uri).text();
     expect(viewedText === (await FILE.text())).toBe(true);
   }
 

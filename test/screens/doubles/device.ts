@@ -15,7 +15,6 @@ function createDeviceState() {
     openedUrls: [],
     startedActivities: [],
     hasDocumentViewer: true,
-    viewedDocuments: [],
     clipboardText: '',
 
     notificationPermission: 'undetermined',

@@ -63,6 +63,10 @@ export class File extends Blob {
     return disk.bytesByUri.has(this.uri);
   }
 
+  get contentUri() {
+    return this.uri.replace('file:', 'content:');
+  }
+
   async bytes() {
     if (!this.exists) {
       throw new Error(`File does not exist: ${this.uri}`);

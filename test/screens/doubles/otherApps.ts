@@ -57,25 +57,14 @@ export const intentLauncher = {
 
   async startActivityAsync(action: string, params) {
     assertAndroid();
+    if (params?.data?.startsWith('file:')) {
+      throw new Error(`${params.data} exposed beyond app through Intent.getData()`);
+    }
+    if (action === 'android.intent.action.VIEW' && !device.hasDocumentViewer) {
+      throw new Error('No Activity found to handle Intent');
+    }
     device.startedActivities.push({ action, ...params });
     return { resultCode: 0 };
-  },
-};
-
-const NO_VIEWER_CODE = 'UNABLE_TO_OPEN_FILE_TYPE';
-
-export const documentViewer = {
-  errorCodes: { UNABLE_TO_OPEN_FILE_TYPE: NO_VIEWER_CODE },
-  isErrorWithCode: (error) => error instanceof Error && 'code' in error,
-
-  async viewDocument(options) {
-    if (!device.hasDocumentViewer) {
-      throw Object.assign(new Error('No activity found to handle the intent'), {
-        code: NO_VIEWER_CODE,
-      });
-    }
-    device.viewedDocuments.push(options);
-    return null;
   },
 };
 

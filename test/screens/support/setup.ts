@@ -19,7 +19,6 @@ const ANDROID_API_LEVEL = 35;
 jest.mock('@react-native-async-storage/async-storage', () => mockAsyncStorage);
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@react-native-community/netinfo', () => mockSystem.netInfo);
-jest.mock('@react-native-documents/viewer', () => mockOtherApps.documentViewer);
 jest.mock('expo-background-task', () => mockSystem.backgroundTask);
 jest.mock('expo-camera', () => mockPhotoModules.camera);
 jest.mock('expo-clipboard', () => mockOtherApps.clipboard);
@@ -31,6 +30,7 @@ jest.mock('expo-intent-launcher', () => mockOtherApps.intentLauncher);
 jest.mock('expo-notifications', () => mockNotifications);
 jest.mock('expo-secure-store', () => mockSecureStore);
 jest.mock('expo-task-manager', () => mockSystem.taskManager);
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native/Libraries/AppState/AppState', () => ({ default: mockSystem.appState }));
 jest.mock('react-native/Libraries/Linking/Linking', () => ({ default: mockOtherApps.linking }));
 

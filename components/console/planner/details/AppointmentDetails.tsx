@@ -2,6 +2,7 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { useState } from 'react';
 
+import { AttachmentSection } from '@/components/console/attachments/AttachmentSection';
 import { ReportRequiredDialog } from '@/components/console/template/ReportRequiredDialog';
 import { VisitOutcomeBanner } from '@/components/shared/VisitOutcomeBanner';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +20,8 @@ import { PhoneReviewCard } from './PhoneReviewCard';
 import { RemovalDialog } from './RemovalDialog';
 import { TextSection } from './TextSection';
 import { WorkStatusBar } from './WorkStatusBar';
+import { LinkedRequests } from '../requests/LinkedRequests';
+import { PostponeButton } from '../requests/PostponeButton';
 
 export function AppointmentDetails({ appointment }: { appointment: Appointment }) {
   const [removal, setRemoval] = useState<Removal>();
@@ -28,6 +31,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
   return (
     <DetailsPanel item={appointment} onDelete={() => setRemoval('delete')}>
       <WorkStatusBar item={appointment} onReportRequired={() => setIsReportRequired(true)}>
+        <PostponeButton appointment={appointment} />
         {isUnfinished && (
           <Button
             small
@@ -40,10 +44,15 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
       {isUnfinished && <ClashWarnings appointment={appointment} />}
       <VisitOutcomeBanner appointment={appointment} />
       {appointment.awaitsReview && <PhoneReviewCard appointment={appointment} />}
+      <LinkedRequests appointmentId={appointment.id} />
       <AppointmentSummary appointment={appointment} />
       <AssigneeList item={appointment} />
       <TextSection title="Notes" text={appointment.notes} />
       <TextSection title="Access notes" text={appointment.accessNotes} />
+      <AttachmentSection
+        owner={{ ownerType: 'appointment', ownerId: appointment.id }}
+        seriesId={appointment.seriesId}
+      />
       <Column gap={8}>
         <SectionTitle>Reports</SectionTitle>
         {appointment.hasReport ? (

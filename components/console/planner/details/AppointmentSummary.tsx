@@ -1,4 +1,3 @@
-import { formatCoordinates } from '@crewdocket/domain/rules/coordinates';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { DetailList } from '@/components/console/DetailList';
@@ -7,6 +6,8 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useSeriesSummary } from '@/hooks/console/planner/workQueries';
 import { useUsers } from '@/hooks/console/users';
 import { describeRule } from '@/lib/console/planner/repeatForm';
+
+import { useSiteDetails } from './useSiteDetails';
 
 export function AppointmentSummary({ appointment }: { appointment: Appointment }) {
   const { startsAt, endsAt, recoveredAt } = appointment;
@@ -31,11 +32,7 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
           { icon: 'clock', label: 'Time', value: times },
           { icon: 'repeat', label: 'Repeats', value: repeatRule },
           { icon: 'hash', label: 'Visit', value: visitPosition },
-          { icon: 'briefcase', label: 'Client', value: appointment.client },
-          { icon: 'phone', label: 'Phone', value: appointment.clientPhone },
-          { icon: 'map-pin', label: 'Address', value: appointment.address },
-          { icon: 'crosshair', label: 'Coordinates', value: formatCoordinates(appointment) },
-          { icon: 'folder', label: 'Project', value: appointment.projectName },
+          ...useSiteDetails(appointment),
           { icon: 'smartphone', label: 'Added on a phone by', value: author?.displayName },
           {
             icon: 'smartphone',

@@ -55,10 +55,8 @@ export function createMemoryPhotoFiles() {
 
 export function createMemoryAttachmentFiles() {
   const files = new Map();
-  const viewedFiles = [];
   return {
     files,
-    viewedFiles,
     listFileSizes: async (userId) =>
       Object.fromEntries(
         [...files]
@@ -69,10 +67,7 @@ export function createMemoryAttachmentFiles() {
       const path = `${userId}/${id}`;
       files.set(path, new Blob([files.get(path) ?? '', chunk]));
     },
-    async viewFile(userId, { id }) {
-      viewedFiles.push(files.get(`${userId}/${id}`));
-      return true;
-    },
+    getFileUri: async (userId, { id }) => `${userId}/${id}`,
     deleteFile: async (userId, id) => void files.delete(`${userId}/${id}`),
     getFreeBytes: () => Infinity,
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { buildCreateInputs, buildPageInput, buildRecordInput } from './helpers';
+import { buildCreateInputs, buildEmptyInput, buildPageInput, buildRecordInput } from './helpers';
 
 const SPAN = { startsAt: '2027-03-29T12:00:00.000Z', endsAt: '2027-03-29T13:30:00.000Z' };
 const REQUEST_FIELDS = { durationMinutes: 90, dueDate: '2027-03-31', reason: 'waiting_for_parts' };
@@ -42,6 +42,8 @@ export const UNPLANNED_WORK_SAMPLES = {
     query: { offset: 2, length: 100 },
   }),
   'attachments.delete': ({ attachment }) => buildRecordInput(attachment),
+
+  'dashboard.getAttention': buildEmptyInput,
 
   'workRequests.list': buildPageInput,
   'workRequests.create': (fixture) =>

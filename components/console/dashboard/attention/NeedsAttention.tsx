@@ -1,0 +1,126 @@
+import type { Attention } from '@crewdocket/domain/schemas/attention';
+import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { useState } from 'react';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
+import type { Tone } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useAttention } from '@/hooks/console/dashboard';
+import { useLeavers } from '@/hooks/console/leavers';
+import { useStorageUsage } from '@/hooks/console/storage';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+
+import { AttentionRow, type AttentionItem } from './AttentionRow';
+import {
+  buildLeaverItem,
+  listDeviceItems,
+  listLicenceItems,
+  listStorageItems,
+} from './companyItems';
+import { useRecoveryItems } from './useRecoveryItems';
+import {
+  buildFlaggedItem,
+  buildLateRequestItem,
+  buildNewRequestItem,
+  buildPhoneAppointmentItem,
+  buildUncoveredItem,
+  buildUnstartedItem,
+  listHoursItems,
+} from './workItems';
+
+/** Per kind, so that many items of one kind bury no other. */
+const INITIAL_ITEM_COUNT = 3;
+const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'info', 'success', 'neutral'];
+
+interface NeedsAttentionProps {
+  dashboard: Dashboard;
+  /** For a company without work, which has its first steps to attend to. */
+  isHiddenWhenEmpty?: boolean;
+}
+
+function useItemsByKind(
+  dashboard: Dashboard,
+  attention: Attention,
+): Record<string, AttentionItem[]> {
+  const formatter = useFormatter();
+  const now = useCurrentTime();
+  const storageUsage = useStorageUsage();
+
+  return {
+    recovery: useRecoveryItems(),
+    storage: storageUsage === null ? [] : listStorageItems(storageUsage),
+    unstarted: attention.unstartedAppointments.map((each) => buildUnstartedItem(each, now)),
+    flagged: attention.flaggedReports.map(buildFlaggedItem),
+    uncovered: attention.uncoveredTimeOff.map((each) => buildUncoveredItem(each, formatter)),
+    leavers: useLeavers().map((each) => buildLeaverItem(each, formatter)),
+    fromPhones: attention.phoneAppointments.map(buildPhoneAppointmentItem),
+    lateRequests: attention.lateRequests.map((each) =>
+      buildLateRequestItem(each, dashboard.date, formatter),
+    ),
+    newRequests: attention.newRequests.map(buildNewRequestItem),
+    hours: listHoursItems(attention.hoursToCheckCount),
+    devices: listDeviceItems(attention.pendingDevices, dashboard, now),
+    licences: listLicenceItems(dashboard, now, formatter),
+  };
+}
+
+function AttentionCard({
+  dashboard,
+  attention,
+  isHiddenWhenEmpty,
+}: NeedsAttentionProps & { attention: Attention }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const rows = Object.entries(useItemsByKind(dashboard, attention)).flatMap(([kind, items]) =>
+    items.map((item, index) => ({ key: `${kind} ${item.id}`, item, index })),
+  );
+  const visibleRows = rows.filter(({ index }) => isExpanded || index < INITIAL_ITEM_COUNT);
+  const hiddenCount = rows.length - visibleRows.length;
+
+  if (rows.length === 0) {
+    return isHiddenWhenEmpty ? null : (
+      <Card>
+        <Row gap={12}>
+          <Icon name="check-circle" color="success" />
+          <AppText color="muted">Nothing needs your attention.</AppText>
+        </Row>
+      </Card>
+    );
+  }
+
+  return (
+    <Card role="group" aria-label="Needs attention" title="Needs attention">
+      <Column role="list" gap={10}>
+        {sortBy(visibleRows, [({ item }) => TONES_BY_URGENCY.indexOf(item.tone)]).map(
+          ({ key, item }) => (
+            <AttentionRow key={key} item={item} />
+          ),
+        )}
+      </Column>
+      {hiddenCount > 0 && (
+        <Button
+          small
+          label={`Show ${hiddenCount} more`}
+          variant="plain"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function NeedsAttention(props: NeedsAttentionProps) {
+  const query = useAttention();
+  return (
+    !query.isPending && (
+      <QueryView query={query}>
+        {(attention) => <AttentionCard {...props} attention={attention} />}
+      </QueryView>
+    )
+  );
+}

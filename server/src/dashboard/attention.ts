@@ -1,0 +1,115 @@
+// Each list reads a partial index of what is still open, so its cost does not grow with history.
+import { getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+import {
+  attentionAppointmentSchema,
+  attentionReportSchema,
+  attentionRequestSchema,
+  type Attention,
+} from '@crewdocket/domain/schemas/attention';
+import { subDays } from 'date-fns/subDays';
+import { subMinutes } from 'date-fns/subMinutes';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+
+import { selectWaitingDevices } from './deviceReminders';
+import { listUncoveredTimeOff } from './uncoveredTimeOff';
+import { AWAITS_REVIEW, IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
+import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../appointments/select';
+import { getCompany } from '../companies/queries';
+import type { RequestContext } from '../context';
+import { aggregateRows, buildJsonObject } from '../db/json';
+import { requireRow } from '../db/rows';
+import { appointments } from '../db/schema/appointments';
+import { companies } from '../db/schema/companies';
+import { projects } from '../db/schema/projects';
+import { HAS_OPEN_FLAG, reports } from '../db/schema/reports';
+import { users } from '../db/schema/users';
+import { workRequests } from '../db/schema/workRequests';
+import { defineStatement, type Placeholders } from '../db/statement';
+import { countEntriesToCheck } from '../hours/checks/countEntries';
+import { IS_OPEN_REQUEST, WORK_REQUEST_FIELDS } from '../workRequests/select';
+
+const ITEM_LIMIT = sql.raw('50');
+const START_TOLERANCE_MINUTES = 15;
+const NEW_REQUEST_DAYS = 7;
+
+type AttentionValues = Record<
+  'now' | 'today' | 'dayStart' | 'startsBefore' | 'openedAfter',
+  string
+>;
+type Assignees = Attention['phoneAppointments'][number]['assignees'];
+
+/** `clauses` is the part of a query from its tables to its order. */
+function selectItems<Item>(item: SQL<Item>, clauses: SQL): SQL<Item[]> {
+  return sql`to_json(array(select ${item} from ${clauses} limit ${ITEM_LIMIT}))`;
+}
+
+function selectAppointmentItems(condition: SQL) {
+  const item = buildJsonObject(attentionAppointmentSchema, {
+    ...getTableColumns(appointments),
+    client: DISPLAYED_CLIENT,
+    assignees: aggregateRows<Assignees>(sql`
+      select ${users.displayName} as "displayName", ${users.phone} from ${users}
+      where ${users.id} = any(${APPOINTMENT_ASSIGNEE_IDS}) order by 1`),
+  });
+  return selectItems(
+    item,
+    sql`${appointments} left join ${projects} on ${projects.id} = ${appointments.projectId}
+      where ${condition} order by ${appointments.startsAt}`,
+  );
+}
+
+function selectRequestItems(condition: SQL, order: SQL) {
+  return selectItems(
+    buildJsonObject(attentionRequestSchema, WORK_REQUEST_FIELDS),
+    sql`${workRequests} left join ${projects} on ${projects.id} = ${workRequests.projectId}
+      where ${IS_OPEN_REQUEST} and ${condition} order by ${order}`,
+  );
+}
+
+const FLAGGED_REPORTS = selectItems(
+  buildJsonObject(attentionReportSchema, {
+    ...getTableColumns(reports),
+    client: sql<string>`${reports.heading} ->> 'client'`,
+  }),
+  sql`${reports} where ${HAS_OPEN_FLAG} order by ${reports.receivedAt} desc`,
+);
+
+const selectAttention = defineStatement((tx, values: Placeholders<AttentionValues>) => {
+  const { dueDate, openedAt, reason } = workRequests;
+  const isUnstarted = sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.status} = 'planned'
+    and ${appointments.startsAt} <= ${values.startsBefore}
+    and ${appointments.endsAt} > ${values.dayStart}`;
+  const isLate = sql`${dueDate} <= ${values.today}`;
+  const isNew = sql`(${isLate}) is not true
+    and ${openedAt} > ${values.openedAfter} and ${reason} <> 'waiting_for_parts'`;
+
+  return tx
+    .select({
+      unstartedAppointments: selectAppointmentItems(isUnstarted),
+      flaggedReports: FLAGGED_REPORTS,
+      phoneAppointments: selectAppointmentItems(AWAITS_REVIEW),
+      lateRequests: selectRequestItems(isLate, sql`${dueDate}, ${openedAt}`),
+      newRequests: selectRequestItems(isNew, sql`${openedAt} desc`),
+      hoursToCheckCount: countEntriesToCheck(values.now),
+      pendingDevices: selectWaitingDevices(values.now),
+    })
+    .from(companies);
+});
+
+export async function getAttention(context: RequestContext): Promise<Attention> {
+  const { tx, now } = context;
+  const { timeZone } = await getCompany(tx);
+  const today = toCalendarDate(now, timeZone);
+
+  const [rows, uncoveredTimeOff] = await Promise.all([
+    selectAttention(tx, {
+      today,
+      now: now.toISOString(),
+      dayStart: getDayRange(today, timeZone).from,
+      startsBefore: subMinutes(now, START_TOLERANCE_MINUTES).toISOString(),
+      openedAfter: subDays(now, NEW_REQUEST_DAYS).toISOString(),
+    }),
+    listUncoveredTimeOff(context, timeZone),
+  ]);
+  return { ...requireRow(rows), uncoveredTimeOff };
+}
