@@ -6,4 +6,5 @@ export const printingMailer: Mailer = {
     console.log(['', `Mail to ${to}: ${subject}`, text, ...attachmentLines, ''].join('\n'));
     return Promise.resolve();
   },
+  verifyConnection: () => Promise.resolve(),
 };

@@ -7,4 +7,8 @@ export class RecordingMailer implements Mailer {
     this.messages.push(message);
     return Promise.resolve();
   }
+
+  verifyConnection(): Promise<void> {
+    return Promise.resolve();
+  }
 }

@@ -37,12 +37,13 @@ const ERROR_CATALOG = {
   stale_revision: { status: 409, message: 'Someone else changed this while you were editing.' },
   report_required: { status: 409, message: 'Submit a report before marking this done.' },
 
+  mail_refused: { status: 409, message: 'The mail was refused.' },
   payload_too_large: { status: 413, message: 'This request is larger than the limit of 1 MB.' },
   update_required: { status: 426, message: 'Update the app. Your work stays on this phone.' },
   too_many_attempts: { status: 429, message: 'Too many attempts. Try again in a few minutes.' },
 
   internal_error: { status: 500, message: 'Something went wrong on the server. Try again.' },
-  mail_unavailable: { status: 503, message: 'The mail could not be sent. Try again later.' },
+  mail_unavailable: { status: 503, message: 'The mail server cannot be reached.' },
   unavailable: { status: 503, message: 'The server is unavailable. Try again in a moment.' },
 } as const;
 

@@ -50,6 +50,9 @@ export const LIMITS = {
   logoMegapixels: 25,
   /** Photos beyond this total are embedded in a PDF at thumbnail size. */
   pdfPhotoBytes: 12_000_000,
+  /** In base64 it stays under 10 MB, the lowest limit that mail servers commonly have. */
+  mailedPdfBytes: 7_000_000,
+  mailingReportCount: 500,
   zipReportCount: 5_000,
   /** The full tables of that many reports fit in the 1,048,576 rows of a sheet. */
   xlsxReportCount: 10_000,

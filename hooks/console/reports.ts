@@ -9,7 +9,6 @@ import { saveFile } from '@/lib/console/saveFile';
 import { showErrorToast } from '@/lib/toasts';
 
 import { usePagedList } from '../useApiList';
-import { useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
 
 export function useReports(filter: ReportFilter) {
@@ -18,6 +17,10 @@ export function useReports(filter: ReportFilter) {
 
 export function useReportCount(filter: ReportFilter) {
   return useApiQuery(reportsApi.count, { query: filter }, { dependsOn: ['report'] });
+}
+
+export function useMatchingReports(filter: ReportFilter, { enabled = true } = {}) {
+  return useApiQuery(reportsApi.listIds, { query: filter }, { dependsOn: ['report'], enabled });
 }
 
 export function useReport(id: string) {
@@ -45,8 +48,4 @@ export function useDownloadPdf() {
     onSuccess: (pdf, report) => saveFile(pdf, buildPdfFileName(report)),
     onError: showErrorToast,
   });
-}
-
-export function useMailReport() {
-  return useApiMutation(reportsApi.mail, { changes: ['report'] });
 }

@@ -1,6 +1,5 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { formatCount } from '@crewdocket/domain/format';
-import type { ReportSelection } from '@crewdocket/domain/schemas/reportActions';
 
 import { showErrorToast, showToast } from '@/lib/toasts';
 
@@ -18,9 +17,9 @@ export function useInvoicing(onMarked?: () => void) {
       .catch(showErrorToast);
   }
 
-  function markReports(selection: ReportSelection, invoiced: boolean): void {
+  function markReports(ids: string[], invoiced: boolean): void {
     const state = invoiced ? 'invoiced' : 'not invoiced';
-    mutateAsync({ body: { selection, invoiced } })
+    mutateAsync({ body: { selection: { ids }, invoiced } })
       .then(({ changedIds }) => {
         onMarked?.();
         if (changedIds.length === 0) {

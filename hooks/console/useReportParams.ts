@@ -16,6 +16,7 @@ export const REPORT_FILTER_PARAMS = [
   'invoiced',
   'namedTemplateId',
   'flagged',
+  'mailProblem',
   'recovered',
 ] as const;
 
@@ -33,6 +34,7 @@ export function useReportParams() {
     invoiced: queryFlagSchema.safeParse(params.invoiced).data,
     namedTemplateId: parseId(params.namedTemplateId),
     flagged: params.flagged === 'true' || undefined,
+    mailProblem: params.mailProblem === 'true' || undefined,
     recovered: params.recovered === 'true' || undefined,
   };
 

@@ -1,30 +1,42 @@
-import type { ReportFilter, ReportSummary } from '@crewdocket/domain/schemas/report';
-import type { ReportCount, ReportSelection } from '@crewdocket/domain/schemas/reportActions';
+import type { ReportFilter } from '@crewdocket/domain/schemas/report';
+import { intersection } from 'es-toolkit/array/intersection';
 import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 
+import { useMatchingReports, type useReports } from './reports';
+
 export type ReportSelectionState = ReturnType<typeof useReportSelection>;
 
-/** Ticked rows among `listedReports`, or every report that matches `filter`. */
-export function useReportSelection(filter: ReportFilter, listedReports: ReportSummary[]) {
-  const [state, setState] = useState<{ ids: string[] } | ReportCount>({ ids: [] });
+/** The ticked reports. Void ones cannot be ticked, nor can an earlier filter's rows. */
+export function useReportSelection(filter: ReportFilter, list: ReturnType<typeof useReports>) {
+  const filterKey = JSON.stringify(filter);
+  const emptyState = { filterKey, tickedIds: [] as string[], isBeyondList: false };
+  const [state, setState] = useState(emptyState);
+  if (state.filterKey !== filterKey) {
+    setState(emptyState);
+  }
 
-  // A ticked report that has left the list is no longer selected.
-  const ids = listedReports
-    .filter(({ id, number }) =>
-      'ids' in state ? state.ids.includes(id) : number <= state.maxNumber,
-    )
-    .map(({ id }) => id);
-  const value: ReportSelection = 'ids' in state ? { ids } : { filter, maxNumber: state.maxNumber };
+  const rows = list.isPlaceholderData ? [] : (list.data ?? []);
+  const listedIds = rows.filter(({ voidedAt }) => voidedAt === null).map(({ id }) => id);
+  const tickedListedIds = intersection(listedIds, state.tickedIds);
+  const isListSelected = listedIds.length > 0 && tickedListedIds.length === listedIds.length;
+  // Finding every match is slow, so it starts only once all listed reports are ticked.
+  const canSelectMore = isListSelected && list.hasNextPage;
+  const matches = useMatchingReports(filter, { enabled: canSelectMore || state.isBeyondList });
+  const matchIds = matches.data?.ids ?? [];
+  // A ticked report that no longer matches is no longer selected.
+  const ids = state.isBeyondList ? intersection(matchIds, state.tickedIds) : tickedListedIds;
 
   return {
-    value,
-    count: 'ids' in state ? ids.length : state.count,
-    isListSelected: ids.length > 0 && ids.length === listedReports.length,
-    isSelected: (id: string) => ids.includes(id),
-    toggleReport: (id: string) => setState({ ids: xor(ids, [id]) }),
-    selectList: () => setState({ ids: listedReports.map(({ id }) => id) }),
-    selectMatches: (matches: ReportCount) => setState(matches),
-    clear: () => setState({ ids: [] }),
+    ids,
+    listedIds,
+    tickedListedIds,
+    isListSelected,
+    /** Set when `selectMatches` would select more. */
+    matchCount: canSelectMore && matchIds.length > ids.length ? matchIds.length : undefined,
+    toggleReport: (id: string) => setState({ ...state, tickedIds: xor(state.tickedIds, [id]) }),
+    selectList: () => setState({ ...emptyState, tickedIds: listedIds }),
+    selectMatches: () => setState({ ...state, tickedIds: matchIds, isBeyondList: true }),
+    clearSelection: () => setState(emptyState),
   };
 }

@@ -20,6 +20,8 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   invited: 'Manager invited',
   invoiced: 'Marked as invoiced',
   join_code_regenerated: 'Join code regenerated',
+  mail_cancelled: 'E-mail cancelled',
+  mail_queued: 'E-mail queued',
   mailed: 'Sent by e-mail',
   merged: 'Merged with a duplicate',
   note_added: 'Note added from a phone',

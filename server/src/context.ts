@@ -8,6 +8,7 @@ import type { ServerConfig } from './config';
 import type { Database, Transaction } from './db/database';
 import type { JobQueue } from './jobs/jobQueue';
 import type { Mailer } from './mail/mailer';
+import type { PdfRenderer } from './pdf/renderer';
 import type { MeteredCompany, StorageMeter } from './quota/storageMeter';
 import type { RateLimiter } from './throttling/rateLimiter';
 import type { WorkerEntries } from './workerPool';
@@ -22,6 +23,7 @@ export interface Dependencies {
   logger: FastifyBaseLogger;
   backgroundTasks: BackgroundTasks;
   jobQueue: JobQueue;
+  pdfRenderer: PdfRenderer;
   rateLimiter: RateLimiter;
   storageMeter: StorageMeter;
   getCurrentTime: () => Date;

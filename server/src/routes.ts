@@ -22,6 +22,7 @@ import type { Router } from './http/router';
 import { registerHubRoutes } from './hub/routes';
 import { registerInvitationRoutes } from './invitations/routes';
 import { registerLicenceRoutes } from './licences/routes';
+import { registerMailRoutes } from './mail/routes';
 import { registerOpenApiRoutes } from './openapi/routes';
 import { registerPhoneAppointmentRoutes } from './phoneAppointments/routes';
 import { registerProjectRoutes } from './projects/routes';
@@ -60,6 +61,7 @@ const ROUTE_REGISTRARS: RouteRegistrar[] = [
   registerHubRoutes,
   registerInvitationRoutes,
   registerLicenceRoutes,
+  registerMailRoutes,
   registerOpenApiRoutes,
   registerPhoneAppointmentRoutes,
   registerProjectRoutes,

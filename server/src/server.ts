@@ -9,6 +9,7 @@ import { createHttpApp } from './http/app';
 import { Router } from './http/router';
 import { registerWebFiles } from './http/webFiles';
 import { JobQueue } from './jobs/jobQueue';
+import { PdfRenderer } from './pdf/renderer';
 import { StorageMeter } from './quota/storageMeter';
 import { registerRoutes } from './routes';
 import { RateLimiter } from './throttling/rateLimiter';
@@ -30,9 +31,11 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
   const database = new Database(config.DATABASE_URL);
   const backgroundTasks = new BackgroundTasks(app.log);
   const jobQueue = new JobQueue(config.DATABASE_URL, app.log);
+  const pdfRenderer = new PdfRenderer(workers.pdf);
   app.addHook('onClose', async () => {
     await backgroundTasks.waitUntilIdle();
     await jobQueue.stop();
+    await pdfRenderer.close();
     await database.close();
   });
 
@@ -44,6 +47,7 @@ export async function createServer(options: ServerOptions): Promise<FastifyInsta
     getCurrentTime,
     backgroundTasks,
     jobQueue,
+    pdfRenderer,
     accessTokens: new AccessTokens(config.TOKEN_SECRET),
     rateLimiter: new RateLimiter(config.COMPANY_REQUESTS_PER_MINUTE, getCurrentTime),
     storageMeter: new StorageMeter({ database, backgroundTasks, getCurrentTime }),

@@ -1,4 +1,6 @@
+import { exportsApi } from '@crewdocket/domain/api/exports';
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 
 import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
@@ -59,6 +61,28 @@ test('an undo keeps the reports that were invoiced before', async () => {
   await setInvoiced(manager, { ids: changedIds }, false);
 
   expect(await listInvoicedNumbers(manager)).toEqual([1]);
+});
+
+test("a filter's ids leave out void reports", async () => {
+  const { manager, reports } = await createReports('valve', 'pump', 'valve');
+  await manager.request(reportsApi.markVoid, {
+    params: { id: reports[0].id },
+    body: { reason: 'Sent twice' },
+  });
+
+  const matches = await manager.request(reportsApi.listIds, { query: { search: 'valve' } });
+
+  expect(matches).toEqual({ count: 1, ids: [reports[2].id] });
+});
+
+test('an export by ids holds exactly those reports', async () => {
+  const { manager, reports } = await createReports('valve', 'pump', 'flue');
+  const body = { ids: [reports[2].id, reports[0].id] };
+
+  const file = await manager.request(exportsApi.getSelectionCsv, { query: {}, body });
+
+  const rows = parse(await file.text(), { bom: true, columns: true });
+  expect(rows).toMatchObject([{ Report: '1' }, { Report: '3' }]);
 });
 
 test('a misspelled filter is refused', async () => {

@@ -1,35 +1,62 @@
-import { reportsApi } from '@crewdocket/domain/api/reports';
-import { describe, expect, test, vi } from 'vitest';
+import { randomBytes, randomUUID } from 'node:crypto';
 
-import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
+import { mailApi } from '@crewdocket/domain/api/mail';
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { usersApi } from '@crewdocket/domain/api/users';
+import { range, sumBy } from 'es-toolkit';
+import sharp from 'sharp';
+import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+
 import {
-  createAppointment,
-  createCompany,
-  createEmployee,
-  submitReport,
-} from '@/test/support/factories';
-import { getOutcome } from '@/test/support/outcomes';
+  createConfirmedManager,
+  createSecondManager,
+  generateEmail,
+  listMessagesTo,
+} from '@/test/support/accounts';
+import { createCompany } from '@/test/support/factories';
+import {
+  createClientAppointment,
+  createClientReport,
+  listMails,
+  mailReport,
+} from '@/test/support/mail';
+import { setUpMailQueue } from '@/test/support/mailQueue';
 import { extractPageTexts } from '@/test/support/pdf';
+import { describePhoto } from '@/test/support/photos';
+import { submitPhotoReport } from '@/test/support/reportFixtures';
+import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
+const { processDueMail } = setUpMailQueue(server);
+const initialConfig = { ...server.config };
+afterEach(() => {
+  Object.assign(server.config, initialConfig);
+  vi.restoreAllMocks();
+});
 
-/** The input that mails a new report of `manager`'s company to a new address. */
-async function buildMailInput(manager) {
-  const employee = await createEmployee(manager);
-  const { id } = await submitReport(employee, await createAppointment(manager, [employee]));
-  return { params: { id }, query: {}, body: { to: generateEmail(), message: 'As agreed.' } };
+async function createFixture(clientFields = {}) {
+  return createClientReport(await createConfirmedManager(server), clientFields);
+}
+
+/** Returns the messages that the client has received afterwards. */
+async function sendReport(fixture, overrides = {}) {
+  await mailReport(fixture, overrides);
+  await processDueMail(fixture.manager);
+  return listMessagesTo(server, fixture.client.email);
+}
+
+function correctReport({ manager, report }) {
+  const body = { revision: 1, values: { work_done: 'Replaced the pump' }, reason: 'Wrong part' };
+  return manager.request(reportsApi.correct, { params: { id: report.id }, body });
 }
 
 test("the client receives the manager's message and can reply to it", async () => {
-  const manager = await createConfirmedManager(server);
-  const input = await buildMailInput(manager);
+  const fixture = await createFixture();
 
-  await manager.request(reportsApi.mail, input);
-
-  expect(listMessagesTo(server, input.body.to)).toMatchObject([
+  expect(await sendReport(fixture, { message: 'As agreed.' })).toMatchObject([
     {
-      replyTo: manager.user.email,
+      replyTo: fixture.manager.user.email,
       subject: 'Work report 1 from Alder Heating',
       text: expect.stringContaining('As agreed.'),
     },
@@ -37,82 +64,212 @@ test("the client receives the manager's message and can reply to it", async () =
 });
 
 test("the attachment is the report's PDF", async () => {
-  const manager = await createConfirmedManager(server);
-  const input = await buildMailInput(manager);
+  const [{ attachments }] = await sendReport(await createFixture());
 
-  await manager.request(reportsApi.mail, input);
-
-  const [{ attachments }] = listMessagesTo(server, input.body.to);
   const [text] = await extractPageTexts(attachments[0].content);
   expect(text).toContain('Replaced the valve');
 });
 
-test('a manager with an unconfirmed address is refused', async () => {
-  const manager = await createCompany(server);
-
-  const request = manager.request(reportsApi.mail, await buildMailInput(manager));
-
-  await expect(request).rejects.toThrow('Confirm your e-mail address');
-});
-
-test('a failure of the mail server is reported', async () => {
-  const manager = await createConfirmedManager(server);
-  const input = await buildMailInput(manager);
-  vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error('ECONNREFUSED'));
-
-  await expect(manager.request(reportsApi.mail, input)).rejects.toMatchObject({
-    code: 'mail_unavailable',
-  });
-});
-
-describe('the daily caps, counted across server instances', async () => {
-  const settings = { DAILY_MAILS_PER_COMPANY: 2, DAILY_MAILS_PER_RECIPIENT: 1 };
-  const { backend } = await server.startInstance({ settings });
-
-  function sendCappedMail({ accessToken }, input, to = generateEmail()) {
-    return backend.request(
-      reportsApi.mail,
-      { ...input, body: { ...input.body, to } },
-      { accessToken },
+test('a report with over 7 MB of photos is mailed as a smaller PDF', async () => {
+  const raw = { width: 1600, height: 1200, channels: 3 } as const;
+  const createNoisePhoto = async () =>
+    describePhoto(
+      await sharp(randomBytes(1600 * 1200 * 3), { raw })
+        .jpeg({ quality: 95 })
+        .toBuffer(),
     );
+  const photos = await Promise.all(range(5).map(createNoisePhoto));
+  const fixture = await createClientAppointment(await createConfirmedManager(server));
+  const report = await submitPhotoReport(fixture, photos);
+
+  const [{ attachments }] = await sendReport({ ...fixture, report });
+
+  expect(sumBy(photos, ({ bytes }) => bytes.length)).toBeGreaterThan(7_000_000);
+  expect(attachments[0].content.length).toBeLessThan(7_000_000);
+});
+
+test('the report says to whom it was sent, and when', async () => {
+  const fixture = await createFixture();
+
+  await sendReport(fixture);
+
+  expect(await listMails(fixture)).toMatchObject([
+    { status: 'sent', recipient: fixture.client.email, sentAt: expect.any(String) },
+  ]);
+});
+
+test('a request that is repeated with its id sends one mail', async () => {
+  const fixture = await createFixture();
+  const id = randomUUID();
+  await sendReport(fixture, { id });
+
+  expect(await sendReport(fixture, { id })).toHaveLength(1);
+});
+
+test('a manager with an unconfirmed address is refused', async () => {
+  const fixture = await createClientReport(await createCompany(server));
+
+  await expect(mailReport(fixture)).rejects.toThrow('Confirm your e-mail address');
+});
+
+describe('mail that waits for its retry', () => {
+  async function failFirstAttempt(fixture) {
+    vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('Down'));
+    await sendReport(fixture);
+    vi.restoreAllMocks();
+    return fixture;
   }
 
-  test('limit a company', async () => {
-    const manager = await createConfirmedManager(server);
-    const input = await buildMailInput(manager);
-    await manager.request(reportsApi.mail, input);
-    await sendCappedMail(manager, input);
+  async function retryMail({ manager, client }) {
+    server.clock.setTime(getTestInstant({ minutes: 10 }));
+    await processDueMail(manager);
+    return listMessagesTo(server, client.email);
+  }
 
-    await expect(sendCappedMail(manager, input)).rejects.toThrow('can mail 2 reports a day.');
+  test('carries a correction that was made meanwhile', async () => {
+    const fixture = await failFirstAttempt(await createFixture());
+
+    await correctReport(fixture);
+
+    const [{ attachments }] = await retryMail(fixture);
+    expect((await extractPageTexts(attachments[0].content)).join()).toContain('Replaced the pump');
   });
 
-  test('limit one mailbox, however its address is written', async () => {
-    const manager = await createConfirmedManager(server);
-    const input = await buildMailInput(manager);
-    await sendCappedMail(manager, input, 'desk@example.com');
+  test.each([
+    ['its report is void', reportsApi.markVoid, { reason: 'Wrong job' }],
+    ['a manager has cancelled it', mailApi.cancel, undefined],
+  ])('is not sent once %s', async (_description, endpoint, body) => {
+    const fixture = await failFirstAttempt(await createFixture());
 
-    const mail = sendCappedMail(manager, input, 'Desk+2@example.com');
+    await fixture.manager.request(endpoint, { params: { id: fixture.report.id }, body });
 
-    await expect(mail).rejects.toThrow('a day to one address');
+    expect(await retryMail(fixture)).toEqual([]);
+    expect(await listMails(fixture)).toMatchObject([{ status: 'cancelled' }]);
   });
 
-  test("do not let one company use up another's mail to a shared client", async () => {
-    const first = await createConfirmedManager(server);
-    const second = await createConfirmedManager(server);
-    await sendCappedMail(first, await buildMailInput(first), 'desk@example.com');
+  test('is replaced by a new mail to the same address', async () => {
+    const fixture = await failFirstAttempt(await createFixture());
 
-    const mail = sendCappedMail(second, await buildMailInput(second), 'desk@example.com');
+    await sendReport(fixture);
 
-    expect(await getOutcome(mail)).toBe('ok');
+    expect(await retryMail(fixture)).toHaveLength(1);
   });
 
-  test('are shared by the companies that one mailbox confirmed', async () => {
-    const first = await createConfirmedManager(server);
-    const second = await createConfirmedManager(server, { email: first.user.email });
-    await sendCappedMail(first, await buildMailInput(first), 'desk@example.com');
+  test('is held once its sender is deactivated', async () => {
+    const fixture = await createFixture();
+    const leaver = await createSecondManager(server, fixture.manager);
+    await failFirstAttempt({ ...fixture, manager: leaver });
 
-    const mail = sendCappedMail(second, await buildMailInput(second), 'desk@example.com');
+    await fixture.manager.request(usersApi.deactivate, { params: { id: leaver.user.id } });
 
-    expect(await getOutcome(mail)).toBe('too_many_attempts');
+    await retryMail(fixture);
+    expect(await listMails(fixture)).toMatchObject([{ status: 'held', obstacle: 'no_sender' }]);
+  });
+});
+
+describe('a mailing', () => {
+  async function sendMailing(...fixtures) {
+    const [{ manager }] = fixtures;
+    const body = { ids: fixtures.map(({ report }) => report.id) };
+    const { items } = await manager.request(mailApi.queueMailing, { query: {}, body });
+    await processDueMail(manager);
+    return items;
+  }
+
+  function listSubjects({ client }) {
+    return listMessagesTo(server, client.email).map(({ subject }) => subject);
+  }
+
+  test('sends each report to its own client', async () => {
+    const first = await createFixture();
+    const second = await createClientReport(first.manager, { name: 'Oak Farm' });
+
+    await sendMailing(first, second);
+
+    expect([first, second].map(listSubjects)).toEqual([
+      ['Work report 1 from Alder Heating'],
+      ['Work report 2 from Alder Heating'],
+    ]);
+  });
+
+  test('leaves out a client without an address', async () => {
+    const items = await sendMailing(await createFixture({ email: '' }));
+
+    expect(items).toMatchObject([{ skipReason: 'no_address' }]);
+  });
+
+  test('that two managers send at once reaches each client once', async () => {
+    const fixture = await createFixture();
+
+    await Promise.all([sendMailing(fixture), sendMailing(fixture)]);
+
+    expect(listSubjects(fixture)).toHaveLength(1);
+  });
+
+  test('sends a report again only after a correction', async () => {
+    const fixture = await createFixture();
+    await sendMailing(fixture);
+    await sendMailing(fixture);
+
+    await correctReport(fixture);
+    await sendMailing(fixture);
+
+    expect(listSubjects(fixture)).toEqual([
+      'Work report 1 from Alder Heating',
+      'Corrected work report 1 from Alder Heating',
+    ]);
+  });
+});
+
+describe('the daily caps', () => {
+  beforeEach(() => {
+    Object.assign(server.config, { DAILY_MAILS_PER_COMPANY: 2, DAILY_MAILS_PER_RECIPIENT: 1 });
+  });
+
+  /** Returns the state of the last mail. */
+  async function sendToEach(fixture, addresses) {
+    for (const to of addresses) {
+      await sendReport(fixture, { to });
+    }
+    return (await listMails(fixture))[0];
+  }
+
+  test("delay a company's further mail, and say so", async () => {
+    const mail = await sendToEach(await createFixture(), range(3).map(generateEmail));
+
+    expect(mail).toMatchObject({ status: 'queued', error: 'A company can mail 2 reports a day.' });
+  });
+
+  test('drop none of it', async () => {
+    const fixture = await createFixture();
+    await sendToEach(fixture, range(3).map(generateEmail));
+
+    server.clock.setTime(getTestInstant({ days: 1, hours: 1 }));
+    await processDueMail(fixture.manager);
+
+    expect(await listMails(fixture)).toMatchObject(Array(3).fill({ status: 'sent' }));
+  });
+
+  test('apply to one mailbox, however its address is written', async () => {
+    const mail = await sendToEach(await createFixture(), [
+      'desk@example.com',
+      'Desk+2@example.com',
+    ]);
+
+    expect(mail.error).toContain('a day to one address');
+  });
+
+  test.each([
+    ["do not let one company use up another's mail to a shared client", false, 'sent'],
+    ['are shared by the companies that one mailbox confirmed', true, 'queued'],
+  ])('%s', async (_description, sharesMailbox, expectedStatus) => {
+    const first = await createFixture();
+    const email = sharesMailbox ? first.manager.user.email : generateEmail();
+    const second = await createClientReport(await createConfirmedManager(server, { email }));
+    await sendReport(first);
+
+    const mail = await sendToEach(second, [first.client.email]);
+
+    expect(mail.status).toBe(expectedStatus);
   });
 });

@@ -16,7 +16,7 @@ import {
 } from '../backend';
 
 const JSON_TIMEOUT_MS = 20_000;
-const FILE_TIMEOUT_MS = 180_000;
+const LONG_TIMEOUT_MS = 180_000;
 const CAPTIVE_PORTAL_STATUS = 511;
 
 interface RequestInput extends UrlInput {
@@ -131,8 +131,8 @@ export function createHttpBackend(
 
   return {
     async request(endpoint, input, options = {}) {
-      const isFileTransfer = endpoint.upload !== undefined || endpoint.download !== undefined;
-      const timeoutMs = options.timeoutMs ?? (isFileTransfer ? FILE_TIMEOUT_MS : JSON_TIMEOUT_MS);
+      const isSlow = Boolean(endpoint.upload ?? endpoint.download ?? endpoint.waitsForMail);
+      const timeoutMs = options.timeoutMs ?? (isSlow ? LONG_TIMEOUT_MS : JSON_TIMEOUT_MS);
       const url = serverUrl + buildEndpointUrl(endpoint, input as RequestInput);
 
       const controller = new AbortController();

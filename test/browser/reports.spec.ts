@@ -1,16 +1,18 @@
 import { readFile } from 'node:fs/promises';
 
-import { clientsApi } from '@crewdocket/domain/api/clients';
+import { reportsApi } from '@crewdocket/domain/api/reports';
 import { parse } from 'csv-parse/sync';
+import { noop } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 
-import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
+import { createConfirmedManager, listMessagesTo } from '@/test/support/accounts';
 import {
   createAppointment,
   createAssignedJob,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
+import { createClientReport } from '@/test/support/mail';
 import { extractPageTexts } from '@/test/support/pdf';
 import { createPhoto } from '@/test/support/photos';
 import { copyReport, submitPhotoReport } from '@/test/support/reportFixtures';
@@ -152,6 +154,59 @@ test('all matches can be marked as invoiced, beyond the first page', async ({
   await expect(page.getByText('No reports match')).toBeVisible();
 });
 
+test('month end exports and marks all matches but an unticked and a late report', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  await copyReport(server, await submitReport(employee, appointment), 160);
+  const page = await openConsole(manager, '/console/reports?invoiced=false');
+  await page.getByRole('checkbox', { name: 'Select the listed reports' }).click();
+  await getButton(page, 'Select all 161 reports').click();
+  await page.getByRole('checkbox', { name: 'Select report 160' }).click();
+  await expect(page.getByText('160 reports selected')).toBeVisible();
+
+  await getButton(page, 'Export').click();
+  const csv = await downloadFile(page, 'Download CSV');
+  await submitReport(employee, appointment);
+  await getButton(page, 'Mark 160 reports as invoiced').click();
+
+  expect(parse(csv, { bom: true, columns: true })).toHaveLength(160);
+  await expect(page.getByText('160 reports marked as invoiced')).toBeVisible();
+  const { items } = await manager.request(reportsApi.list, { query: { invoiced: false } });
+  expect(items.map(({ number }) => number)).toEqual([162, 160]);
+});
+
+test("an earlier filter's rows cannot be ticked while the new ones load", async ({
+  server,
+  openConsole,
+}) => {
+  const page = await openReportList(server, openConsole, 2);
+  await expect(getButton(page, 'Open report 1')).toBeVisible();
+  await page.route(/api\/reports\?.*invoiced=true/, noop);
+
+  await page.getByLabel('Invoicing').selectOption('Invoiced');
+
+  await expect(page.getByRole('checkbox', { name: 'Select the listed reports' })).toBeDisabled();
+  await expect(page.getByRole('checkbox', { name: 'Select report 1' })).toBeDisabled();
+});
+
+test('ticked reports are mailed at once, and listed as sent', async ({ server, openConsole }) => {
+  const manager = await createConfirmedManager(server);
+  for (const clientFields of [{}, { name: 'Oak Farm' }, { name: 'Abbey Inn', email: '' }]) {
+    await createClientReport(manager, clientFields);
+  }
+  const page = await openConsole(manager, '/console/reports');
+  await page.getByRole('checkbox', { name: 'Select the listed reports' }).click();
+  await getButton(page, 'Mail to clients').click();
+  await expect(page.getByText('Left out (1)')).toBeVisible();
+  await expectAccessible(page);
+
+  await getButton(page, 'Send 2 reports').click();
+
+  await expect(page.getByRole('table').getByText('Sent')).toHaveCount(2);
+});
+
 test('Undo reverses marking a report as invoiced', async ({ server, openConsole }) => {
   const page = await openReportList(server, openConsole, 2);
   const invoicedChips = page.getByRole('table').getByText('Invoiced');
@@ -169,13 +224,8 @@ test("a report is mailed to the address in the client's record", async ({
   openConsole,
 }) => {
   const manager = await createConfirmedManager(server);
-  const employee = await createEmployee(manager);
-  const email = generateEmail();
-  const client = await manager.request(clientsApi.create, {
-    body: { name: 'Hotel Marina', email },
-  });
-  const appointment = await createAppointment(manager, [employee], { clientId: client.id });
-  const report = await submitReport(employee, appointment);
+  const { client, report } = await createClientReport(manager);
+  const { email } = client;
   const page = await openConsole(manager, `/console/reports?report=${report.id}`);
 
   await getButton(page, 'Mail to client').click();
@@ -183,6 +233,6 @@ test("a report is mailed to the address in the client's record", async ({
   await expectAccessible(page);
   await getButton(page, 'Send').click();
 
-  await expect(page.getByText(`Report mailed to ${email}`)).toBeVisible();
+  await expect(page.getByText(`Sent. To ${email}`)).toBeVisible();
   expect(listMessagesTo(server, email)).toHaveLength(1);
 });

@@ -13,6 +13,7 @@ export function ClientDetailsCard({ client }: { client: Client }) {
     { icon: 'mail', label: 'E-mail', value: client.email },
     { icon: 'map-pin', label: 'Address', value: client.address },
     { icon: 'navigation', label: 'Coordinates', value: formatCoordinates(client) },
+    { icon: 'send', label: 'Automatic mail', value: client.getsAutomaticMail ? 'Each report' : '' },
   ] as const;
 
   return (

@@ -13,10 +13,13 @@ import {
 } from '@crewdocket/domain/schemas/client';
 import { Fragment } from 'react';
 import { useController, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 
+import { ConfirmEmailBanner } from '@/components/console/account/ConfirmEmailBanner';
 import { FormPanel } from '@/components/console/FormPanel';
 import { TemplateSelect } from '@/components/console/template/TemplateSelect';
 import { FormTextField } from '@/components/shared/form/FormTextField';
+import { SwitchRow } from '@/components/ui/SwitchRow';
 import { useApi } from '@/contexts/ApiContext';
 import { useCreateClient, useUpdateClient } from '@/hooks/console/clients';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
@@ -28,7 +31,15 @@ import { DuplicateWarning } from './DuplicateWarning';
 
 const formSchema = clientFieldsSchema
   .omit({ lat: true, lng: true })
-  .extend({ coordinates: coordinatesTextSchema, namedTemplateId: selectedIdSchema })
+  .extend({
+    coordinates: coordinatesTextSchema,
+    namedTemplateId: selectedIdSchema,
+    getsAutomaticMail: z.boolean(),
+  })
+  .refine(({ email, getsAutomaticMail }) => email !== '' || !getsAutomaticMail, {
+    path: ['email'],
+    error: 'Enter the address that reports are mailed to',
+  })
   .transform(({ coordinates, ...fields }) => ({ ...fields, ...coordinates }));
 
 const FIELDS = [
@@ -51,7 +62,7 @@ const FIELDS = [
   },
 ] as const;
 
-function toFormValues(client: ClientDetails & Pick<Client, 'namedTemplateId'>) {
+function toFormValues(client: ClientDetails & Partial<Client>) {
   const { name, phone, email, address, accessNotes } = client;
   return {
     name,
@@ -61,6 +72,7 @@ function toFormValues(client: ClientDetails & Pick<Client, 'namedTemplateId'>) {
     accessNotes,
     coordinates: formatCoordinates(client),
     namedTemplateId: client.namedTemplateId ?? '',
+    getsAutomaticMail: client.getsAutomaticMail ?? false,
   };
 }
 
@@ -81,7 +93,7 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
     schema: formSchema,
     fetchRecord: (id: string) => api.request(clientsApi.get, { params: { id } }),
     source: client ?? {
-      initialValues: toFormValues({ ...BLANK_CLIENT, namedTemplateId: null }),
+      initialValues: toFormValues(BLANK_CLIENT),
       createRecord: (body) => createClient.mutateAsync({ body }),
     },
     toFormValues,
@@ -95,6 +107,7 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
   });
   const { name, phone, email, address } = useWatch({ control: form.control });
   const { field: template } = useController({ control: form.control, name: 'namedTemplateId' });
+  const { field: mail } = useController({ control: form.control, name: 'getsAutomaticMail' });
 
   return (
     <FormPanel
@@ -125,6 +138,13 @@ export function ClientFormPanel({ client, onSaved, onClose }: ClientFormPanelPro
         value={template.value}
         onChange={template.onChange}
       />
+      <SwitchRow
+        label="Mail each report automatically"
+        description="New reports go to this client once their photos are in. Flagged ones wait for you."
+        value={mail.value}
+        onChange={mail.onChange}
+      />
+      {mail.value && <ConfirmEmailBanner />}
     </FormPanel>
   );
 }

@@ -78,7 +78,7 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
         <Button
           label={`Link ${formatCount(tickedCount, 'job')}`}
           icon="link"
-          disabled={tickedCount === 0}
+          disabled={tickedCount === 0 || unlinkedGroups.isPlaceholderData}
           loading={linkAppointments.isPending}
           onPress={submitLinks}
         />

@@ -1,4 +1,4 @@
-import { mergeClientDetails } from '@crewdocket/domain/rules/clientMerge';
+import { mergeAutomaticMail, mergeClientDetails } from '@crewdocket/domain/rules/clientMerge';
 import { formatCoordinates } from '@crewdocket/domain/rules/coordinates';
 import { normalizeWords } from '@crewdocket/domain/rules/searchText';
 import type { Client, ClientDetails } from '@crewdocket/domain/schemas/client';
@@ -35,6 +35,9 @@ function MergePreview({ keptClient, duplicate }: { keptClient: Client; duplicate
   const lostValues = listSingleValues(duplicate).filter(
     (value) => !keptValues.includes(normalizeWords(value)),
   );
+  if (duplicate.getsAutomaticMail && !mergeAutomaticMail(keptClient, duplicate)) {
+    lostValues.push('Automatic mail');
+  }
   const facts = [
     { icon: 'briefcase', label: 'Name', children: merged.name },
     { icon: 'phone', label: 'Phone', children: merged.phone },

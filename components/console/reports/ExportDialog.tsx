@@ -1,82 +1,60 @@
 import { formatCount } from '@crewdocket/domain/format';
-import { compact } from 'es-toolkit/array/compact';
+import { useState } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
-import { Column, Row } from '@/components/ui/Layout';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { QueryView } from '@/components/ui/QueryView';
-import { useReportCount } from '@/hooks/console/reports';
-import { useReportExport, type ExportFormat } from '@/hooks/console/useReportExport';
+import { useMatchingReports } from '@/hooks/console/reports';
+import { useInvoicing } from '@/hooks/console/useInvoicing';
 import { useReportParams } from '@/hooks/console/useReportParams';
-import { saveFile } from '@/lib/console/saveFile';
-import { describeError } from '@/lib/errorMessages';
-import { showToast } from '@/lib/toasts';
+import type { ReportSelectionState } from '@/hooks/console/useReportSelection';
 
-const EXPORT_CHOICES = [
-  {
-    format: 'xlsx',
-    title: 'Excel workbook',
-    description: 'Every answer, with a sheet for each table',
-  },
-  {
-    format: 'csv',
-    title: 'Plain spreadsheet',
-    description: 'A row for each report, for other programs',
-  },
-  { format: 'zip', title: 'PDFs', description: 'One file for each report, with its photos' },
-] as const;
+import { ExportChoices, type SavedExport } from './ExportChoices';
 
-export function ExportDialog({ onClose }: { onClose: () => void }) {
-  const { filter, isFiltered, dateRange } = useReportParams();
-  const matches = useReportCount({ ...filter, voided: false });
-  const { download, receivedCount } = useReportExport(filter);
+interface ExportDialogProps {
+  selection: ReportSelectionState;
+  onClose: () => void;
+}
 
-  function saveExport(file: Blob, format: ExportFormat): void {
-    saveFile(file, `${compact(['reports', dateRange.from, dateRange.to]).join('_')}.${format}`);
-    showToast('Export downloaded');
+function MatchChoices({ onSaved }: { onSaved: (savedExport: SavedExport) => void }) {
+  const { filter, isFiltered } = useReportParams();
+  const { data, error, refetch, isFetchedAfterMount } = useMatchingReports(filter);
+  const scopeText = isFiltered ? 'with the current filters' : 'in total';
+  // Ids from the cache could include a report that a colleague has invoiced since.
+  return (
+    <QueryView query={{ data: isFetchedAfterMount ? data : undefined, error, refetch }}>
+      {(matches) => <ExportChoices reports={matches} scopeText={scopeText} onSaved={onSaved} />}
+    </QueryView>
+  );
+}
+
+/** Exports the ticked reports, or else all that match, and offers to mark exactly those. */
+export function ExportDialog({ selection: { ids, clearSelection }, onClose }: ExportDialogProps) {
+  const [hasSelection] = useState(ids.length > 0);
+  const [savedExport, setSavedExport] = useState<SavedExport>();
+  const exportedIds = savedExport?.ids;
+  const { markReports, isPending } = useInvoicing(() => {
+    clearSelection();
     onClose();
-  }
+  });
 
-  function renderChoices({ count }: { count: number }) {
-    return (
-      <Column gap={16}>
-        <AppText color="muted">
-          {formatCount(count, 'report')} {isFiltered ? 'with the current filters' : 'in total'}
-        </AppText>
-        {download.isError && (
-          <Banner tone="danger" title="No file was saved.">
-            {describeError(download.error)}
-          </Banner>
-        )}
-        {EXPORT_CHOICES.map(({ format, title, description }) => (
-          <Row key={format} gap={16}>
-            <Column fill>
-              <AppText weight="semibold">{title}</AppText>
-              <AppText variant="label" color="muted">
-                {description}
-              </AppText>
-            </Column>
-            <Button
-              label={`Download ${format.toUpperCase()}`}
-              variant="secondary"
-              loading={download.isPending && download.variables === format}
-              disabled={count === 0 || download.isPending}
-              onPress={() => download.mutate(format, { onSuccess: saveExport })}
-            />
-          </Row>
-        ))}
-        {download.isPending && download.variables !== 'xlsx' && (
-          <Column gap={6}>
-            <ProgressBar label="Export progress" value={receivedCount} max={count} />
-            <AppText variant="label" color="muted">
-              {receivedCount.toLocaleString()} of {formatCount(count, 'report')}
-            </AppText>
-          </Column>
-        )}
-      </Column>
+  function renderContent() {
+    if (savedExport !== undefined) {
+      return (
+        <Banner tone="success" title="Export downloaded.">
+          {savedExport.fileName} holds {formatCount(savedExport.count, 'report')}.
+        </Banner>
+      );
+    }
+    return hasSelection ? (
+      <ExportChoices
+        reports={{ ids, count: ids.length }}
+        scopeText="that you ticked"
+        onSaved={setSavedExport}
+      />
+    ) : (
+      <MatchChoices onSaved={setSavedExport} />
     );
   }
 
@@ -85,9 +63,20 @@ export function ExportDialog({ onClose }: { onClose: () => void }) {
       title="Export reports"
       width={500}
       onClose={onClose}
-      footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
+      footer={
+        <>
+          <Button label={savedExport ? 'Done' : 'Cancel'} variant="secondary" onPress={onClose} />
+          {exportedIds && (
+            <Button
+              label={`Mark ${formatCount(exportedIds.length, 'report')} as invoiced`}
+              loading={isPending}
+              onPress={() => markReports(exportedIds, true)}
+            />
+          )}
+        </>
+      }
     >
-      <QueryView query={matches}>{renderChoices}</QueryView>
+      {renderContent()}
     </Dialog>
   );
 }

@@ -1,8 +1,10 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
-import { reportMailSchema, type ReportMail } from '@crewdocket/domain/schemas/reportActions';
+import { reportMailSchema, type ReportMail } from '@crewdocket/domain/schemas/mail';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
+import { memoize } from 'es-toolkit/function/memoize';
+import { useState } from 'react';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { FormDialog } from '@/components/shared/form/FormDialog';
@@ -11,11 +13,13 @@ import { EMAIL_INPUT } from '@/components/shared/form/inputPresets';
 import { Banner } from '@/components/ui/Banner';
 import { FactRow } from '@/components/ui/FactRow';
 import { useAccount } from '@/contexts/AccountContext';
-import { useMailReport } from '@/hooks/console/reports';
+import { useMailReport } from '@/hooks/console/mail';
 import { useFormDraft } from '@/hooks/console/useFormDraft';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
+import { generateId } from '@/lib/console/generateId';
 import { showToast } from '@/lib/toasts';
 
+import { MailBanners } from './MailBanners';
 import { HeadingBanner } from './reportBanners';
 
 interface MailReportDialogProps {
@@ -28,6 +32,8 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
   const guardLeave = useLeaveGuard();
   const mailReport = useMailReport();
   const { email } = useAccount().user;
+  // One id for each content, so that a retry after a lost response queues no second mail.
+  const [getMailId] = useState(() => memoize((_content: string) => generateId()));
 
   const validatedForm = useValidatedForm({
     schema: reportMailSchema,
@@ -37,11 +43,12 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
   const { form, control } = validatedForm;
   const { clearDraft } = useFormDraft(form, `reportMail.${report.id}`);
 
-  async function sendMail(body: ReportMail): Promise<void> {
+  async function sendMail(mail: ReportMail): Promise<void> {
+    const body = { ...mail, id: getMailId(JSON.stringify(mail)) };
     const query = { locale: getRuntimeLocale() };
     await mailReport.mutateAsync({ params: { id: report.id }, query, body });
     clearDraft();
-    showToast(`Report mailed to ${body.to}`);
+    showToast(`Mail to ${body.to} queued`);
     onClose();
   }
 
@@ -52,6 +59,7 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
       form={validatedForm}
       onClose={() => guardLeave(onClose)}
     >
+      <MailBanners report={report} />
       <HeadingBanner report={report} />
       {report.missingPhotos.length > 0 && (
         <Banner>Not all photos have arrived, and the PDF will say so.</Banner>

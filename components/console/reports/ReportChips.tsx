@@ -1,8 +1,9 @@
 import { formatCount } from '@crewdocket/domain/format';
 import { hasOpenFlag } from '@crewdocket/domain/rules/flags';
-import type { ReportSummary } from '@crewdocket/domain/schemas/report';
+import type { ListedReport } from '@crewdocket/domain/schemas/report';
 
 import { Chip } from '@/components/ui/Chip';
+import { MAIL_STATUS_STYLES } from '@/lib/console/mailText';
 
 const MAX_FLAG_LABEL_LENGTH = 24;
 
@@ -12,7 +13,7 @@ function describeFlags(labels: string[]): string {
 }
 
 /** The state of a listed report, for a wrapping row. */
-export function ReportChips({ report }: { report: ReportSummary }) {
+export function ReportChips({ report }: { report: ListedReport }) {
   const { photoUrls, missingPhotos, lostPhotos } = report;
   const photoTotal = formatCount(photoUrls.length + missingPhotos.length, 'photo');
 
@@ -35,6 +36,9 @@ export function ReportChips({ report }: { report: ReportSummary }) {
         <Chip tone="warning" label={`Was No. ${report.originalNumber}`} />
       )}
       {report.correctedAt !== null && <Chip label="Corrected" />}
+      {report.mailStatus !== null && (
+        <Chip icon="mail" {...MAIL_STATUS_STYLES[report.mailStatus]} />
+      )}
       {report.invoicedAt !== null && <Chip dot tone="success" label="Invoiced" />}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReportSummary } from '@crewdocket/domain/schemas/report';
+import type { ListedReport } from '@crewdocket/domain/schemas/report';
 import type { ReactNode } from 'react';
 
 import { LoadMoreButton } from '@/components/console/LoadMoreButton';
@@ -11,10 +11,10 @@ import { REPORT_COLUMNS } from './reportColumns';
 
 interface ReportListProps {
   query: ReturnType<typeof useReports>;
-  leadingColumn?: TableColumn<ReportSummary>;
+  leadingColumn?: TableColumn<ListedReport>;
   openReportId?: string;
   emptyView: ReactNode;
-  onOpen: (report: ReportSummary) => void;
+  onOpen: (report: ListedReport) => void;
 }
 
 export function ReportList({
@@ -24,7 +24,7 @@ export function ReportList({
   emptyView,
   onOpen,
 }: ReportListProps) {
-  function renderReports(reports: ReportSummary[]) {
+  function renderReports(reports: ListedReport[]) {
     if (reports.length === 0) {
       return emptyView;
     }

@@ -2,8 +2,9 @@ import { ConsolePage } from '@/components/console/ConsolePage';
 import { Banner } from '@/components/ui/Banner';
 import { useReports } from '@/hooks/console/reports';
 import { useReportParams } from '@/hooks/console/useReportParams';
+import { useReportSelection } from '@/hooks/console/useReportSelection';
 
-import { FlaggedReportsBanner } from './FlaggedReportsBanner';
+import { AttentionBanners } from './AttentionBanners';
 import { ReportPanel } from './ReportPanel';
 import { ReportResults } from './ReportResults';
 import { ReportsToolbar } from './ReportsToolbar';
@@ -11,6 +12,7 @@ import { ReportsToolbar } from './ReportsToolbar';
 export function ReportListScreen() {
   const { filter, openReportId, pushParams } = useReportParams();
   const reports = useReports(filter);
+  const selection = useReportSelection(filter, reports);
   const closePanel = () => pushParams({ report: undefined });
 
   return (
@@ -22,8 +24,8 @@ export function ReportListScreen() {
         )
       }
     >
-      <ReportsToolbar />
-      <FlaggedReportsBanner />
+      <ReportsToolbar selection={selection} />
+      <AttentionBanners />
       {filter.recovered && (
         <Banner
           tone="neutral"
@@ -33,8 +35,7 @@ export function ReportListScreen() {
           Only recovered reports are listed.
         </Banner>
       )}
-      {/* The key clears the selection when the filter changes. */}
-      <ReportResults key={JSON.stringify(filter)} reports={reports} />
+      <ReportResults reports={reports} selection={selection} />
     </ConsolePage>
   );
 }

@@ -2,9 +2,11 @@ import type { Report } from '@crewdocket/domain/schemas/report';
 
 import { SidePanel } from '@/components/console/SidePanel';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { useDownloadPdf, useReport } from '@/hooks/console/reports';
 
+import { MailBanners } from './MailBanners';
 import { ReportActions } from './ReportActions';
 import { ReportReader } from './ReportReader';
 
@@ -35,7 +37,12 @@ export function ReportPanel({ reportId, onClose }: { reportId: string; onClose: 
       onClose={onClose}
     >
       <QueryView query={query}>
-        {(loadedReport) => <ReportReader report={loadedReport} />}
+        {(loadedReport) => (
+          <Column gap={16}>
+            <MailBanners report={loadedReport} />
+            <ReportReader report={loadedReport} />
+          </Column>
+        )}
       </QueryView>
     </SidePanel>
   );

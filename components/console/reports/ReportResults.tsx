@@ -1,4 +1,4 @@
-import type { ReportSummary } from '@crewdocket/domain/schemas/report';
+import type { ListedReport } from '@crewdocket/domain/schemas/report';
 
 import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import type { TableColumn } from '@/components/console/RecordTable';
@@ -6,13 +6,13 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Column } from '@/components/ui/Layout';
 import type { useReports } from '@/hooks/console/reports';
 import { REPORT_FILTER_PARAMS, useReportParams } from '@/hooks/console/useReportParams';
-import { useReportSelection, type ReportSelectionState } from '@/hooks/console/useReportSelection';
+import type { ReportSelectionState } from '@/hooks/console/useReportSelection';
 
 import { ReportList } from './ReportList';
 import { NoReportsView } from './ReportsTable';
 import { SelectionBar } from './SelectionBar';
 
-function createSelectionColumn(selection: ReportSelectionState): TableColumn<ReportSummary> {
+function createSelectionColumn(selection: ReportSelectionState): TableColumn<ListedReport> {
   return {
     title: 'Selected',
     width: 24,
@@ -20,33 +20,37 @@ function createSelectionColumn(selection: ReportSelectionState): TableColumn<Rep
     header: (
       <Checkbox
         hideLabel
+        disabled={selection.listedIds.length === 0}
         label="Select the listed reports"
         value={selection.isListSelected}
-        onChange={selection.isListSelected ? selection.clear : selection.selectList}
+        onChange={selection.isListSelected ? selection.clearSelection : selection.selectList}
       />
     ),
-    renderCell: ({ id, number, voidedAt }) => (
+    renderCell: ({ id, number }) => (
       <Checkbox
         hideLabel
-        disabled={voidedAt !== null}
+        disabled={!selection.listedIds.includes(id)}
         label={`Select report ${number}`}
-        value={selection.isSelected(id)}
+        value={selection.tickedListedIds.includes(id)}
         onChange={() => selection.toggleReport(id)}
       />
     ),
   };
 }
 
-export function ReportResults({ reports }: { reports: ReturnType<typeof useReports> }) {
-  const { filter, isFiltered, openReportId, pushParams } = useReportParams();
-  const listedReports = (reports.data ?? []).filter(({ voidedAt }) => voidedAt === null);
-  const selection = useReportSelection(filter, listedReports);
+interface ReportResultsProps {
+  reports: ReturnType<typeof useReports>;
+  selection: ReportSelectionState;
+}
 
+export function ReportResults({ reports, selection }: ReportResultsProps) {
+  const { isFiltered, openReportId, pushParams } = useReportParams();
+  const hasRows = reports.data !== undefined && reports.data.length > 0;
   const noMatchesView = <NoMatchesView subject="reports" paramNames={REPORT_FILTER_PARAMS} />;
 
   return (
     <Column gap={8}>
-      {listedReports.length > 0 && <SelectionBar filter={filter} selection={selection} />}
+      {hasRows && <SelectionBar selection={selection} isLoading={reports.isPlaceholderData} />}
       <ReportList
         query={reports}
         leadingColumn={createSelectionColumn(selection)}

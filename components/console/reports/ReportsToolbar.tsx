@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useNamedTemplates } from '@/hooks/console/templates';
 import { useReportParams } from '@/hooks/console/useReportParams';
+import type { ReportSelectionState } from '@/hooks/console/useReportSelection';
 
 import { ExportDialog } from './ExportDialog';
 
@@ -18,7 +19,7 @@ const INVOICED_OPTIONS = [
   { value: 'true', label: 'Invoiced' },
 ];
 
-export function ReportsToolbar() {
+export function ReportsToolbar({ selection }: { selection: ReportSelectionState }) {
   const { filter, dateRange, pushParams } = useReportParams();
   const templates = useNamedTemplates();
   const [isExportOpen, setIsExportOpen] = useState(false);
@@ -51,7 +52,9 @@ export function ReportsToolbar() {
         icon="download"
         onPress={() => setIsExportOpen(true)}
       />
-      {isExportOpen && <ExportDialog onClose={() => setIsExportOpen(false)} />}
+      {isExportOpen && (
+        <ExportDialog selection={selection} onClose={() => setIsExportOpen(false)} />
+      )}
     </Row>
   );
 }

@@ -1,45 +1,34 @@
 import { formatCount } from '@crewdocket/domain/format';
-import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useAppTheme } from '@/contexts/AppearanceContext';
-import { useReportCount } from '@/hooks/console/reports';
 import { useInvoicing } from '@/hooks/console/useInvoicing';
 import type { ReportSelectionState } from '@/hooks/console/useReportSelection';
 
-interface SelectionBarProps {
-  filter: ReportFilter;
-  selection: ReportSelectionState;
-}
+import { MailButton } from './MailButton';
+import { MailingDialog } from './MailingDialog';
 
-/** Counting reads every match, so it starts only once all listed reports are selected. */
-function SelectMatchesButton({ filter, selection }: SelectionBarProps) {
-  const { data: matches, isFetchedAfterMount } = useReportCount({ ...filter, voided: false });
-  if (!isFetchedAfterMount || matches === undefined || matches.count <= selection.count) {
-    return null;
-  }
-  return (
-    <Button
-      small
-      label={`Select all ${formatCount(matches.count, 'report')}`}
-      variant="plain"
-      onPress={() => selection.selectMatches(matches)}
-    />
-  );
+interface SelectionBarProps {
+  selection: ReportSelectionState;
+  /** True while the list still shows the rows of an earlier filter. */
+  isLoading: boolean;
 }
 
 /** Keeps its height without a selection, so that ticking a row does not move the table. */
-export function SelectionBar({ filter, selection }: SelectionBarProps) {
+export function SelectionBar({ selection, isLoading }: SelectionBarProps) {
+  const { ids, matchCount, selectMatches, clearSelection } = selection;
   const { control } = useAppTheme();
-  const { markReports, isPending } = useInvoicing(selection.clear);
+  const { markReports, isPending } = useInvoicing(clearSelection);
 
-  if (selection.count === 0) {
+  if (ids.length === 0) {
     return (
       <Row style={{ minHeight: control.smallHeight }}>
         <AppText variant="label" color="muted">
-          Tick reports to mark them as invoiced.
+          {isLoading
+            ? 'Loading the reports of this filter…'
+            : 'Tick reports to mail, export or mark as invoiced.'}
         </AppText>
       </Row>
     );
@@ -48,23 +37,34 @@ export function SelectionBar({ filter, selection }: SelectionBarProps) {
     <Row wrap justify="space-between">
       <Row wrap>
         <AppText role="status" variant="label" weight="semibold">
-          {formatCount(selection.count, 'report')} selected
+          {formatCount(ids.length, 'report')} selected
         </AppText>
-        {selection.isListSelected && <SelectMatchesButton filter={filter} selection={selection} />}
+        {matchCount !== undefined && (
+          <Button
+            small
+            label={`Select all ${formatCount(matchCount, 'report')}`}
+            variant="plain"
+            onPress={selectMatches}
+          />
+        )}
       </Row>
-      <Row wrap>
+      <Row wrap style={{ flexShrink: 1 }}>
+        <MailButton
+          label="Mail to clients"
+          renderDialog={(onClose) => <MailingDialog reportIds={ids} onClose={onClose} />}
+        />
         <Button
           small
           label="Mark as not invoiced"
           variant="secondary"
           disabled={isPending}
-          onPress={() => markReports(selection.value, false)}
+          onPress={() => markReports(ids, false)}
         />
         <Button
           small
           label="Mark as invoiced"
           disabled={isPending}
-          onPress={() => markReports(selection.value, true)}
+          onPress={() => markReports(ids, true)}
         />
       </Row>
     </Row>

@@ -1,5 +1,5 @@
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
-import type { ReportSummary } from '@crewdocket/domain/schemas/report';
+import type { ListedReport } from '@crewdocket/domain/schemas/report';
 
 import type { TableColumn } from '@/components/console/RecordTable';
 import { TitleCell } from '@/components/console/tableCells';
@@ -11,7 +11,7 @@ import { useFormatter } from '@/contexts/FormatterContext';
 
 import { ReportChips } from './ReportChips';
 
-function JobCell({ report }: { report: ReportSummary }) {
+function JobCell({ report }: { report: ListedReport }) {
   const { heading } = report;
   return (
     <Row wrap gap={10} style={{ rowGap: 4 }}>
@@ -34,7 +34,7 @@ function ReceivedCell({ receivedAt }: { receivedAt: string }) {
   );
 }
 
-export const REPORT_COLUMNS: TableColumn<ReportSummary>[] = [
+export const REPORT_COLUMNS: TableColumn<ListedReport>[] = [
   {
     title: 'No.',
     width: 52,

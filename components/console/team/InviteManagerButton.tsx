@@ -19,8 +19,8 @@ function InvitationDialog({ onClose }: { onClose: () => void }) {
     schema: invitationInputSchema,
     defaultValues: { email: '' },
     async onSubmit(body) {
-      await createInvitation.mutateAsync({ body });
-      showToast('Invitation sent');
+      const { mailStatus } = await createInvitation.mutateAsync({ body });
+      showToast(mailStatus === 'sent' ? 'Invitation sent' : 'Invitation queued');
       onClose();
     },
   });

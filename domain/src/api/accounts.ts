@@ -28,6 +28,7 @@ export const accountsApi = {
   sendEmailCode: {
     method: 'POST',
     path: '/me/email/code',
+    waitsForMail: true,
     access: 'console',
     summary: "Mail a confirmation code to the caller's address",
   },
@@ -48,6 +49,7 @@ export const accountsApi = {
   requestResetCode: {
     method: 'POST',
     path: '/auth/reset-code',
+    waitsForMail: true,
     access: 'public',
     summary:
       'Mail a reset code to the manager with this username or confirmed address; always responds alike',
@@ -56,6 +58,7 @@ export const accountsApi = {
   sendEmployeeResetCode: {
     method: 'POST',
     path: '/users/:id/reset-code',
+    waitsForMail: true,
     access: 'console',
     summary: "Mail an employee's reset code to the caller's confirmed address",
     params: idParamsSchema,

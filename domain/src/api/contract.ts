@@ -18,6 +18,7 @@ import { hoursApi } from './hours';
 import { hubApi } from './hub';
 import { invitationsApi } from './invitations';
 import { licencesApi } from './licences';
+import { mailApi } from './mail';
 import { phoneAppointmentsApi } from './phoneAppointments';
 import { planningApi } from './planning';
 import { projectsApi } from './projects';
@@ -52,6 +53,7 @@ export const API_CONTRACT: Record<string, Record<string, Endpoint>> = {
   hub: hubApi,
   invitations: invitationsApi,
   licences: licencesApi,
+  mail: mailApi,
   phoneAppointments: phoneAppointmentsApi,
   planning: planningApi,
   projects: projectsApi,

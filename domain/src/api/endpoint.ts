@@ -39,6 +39,8 @@ export interface Endpoint {
   download?: { contentType: string };
   /** Set when the request is a WebSocket upgrade, authenticated with a hub token. */
   isWebSocket?: true;
+  /** Set when the response waits for the mail server, which can take minutes. */
+  waitsForMail?: true;
 }
 
 type InputPart<Definition, Part extends string> =

@@ -25,6 +25,7 @@ export const invitationsApi = {
     access: 'console',
     summary:
       "Mail an invitation that replaces any earlier one; the caller's address must be confirmed",
+    waitsForMail: true,
     body: invitationInputSchema,
     response: invitationSchema,
   },

@@ -3,20 +3,21 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import type { Endpoint } from './endpoint';
 import { localeQuerySchema } from '../schemas/locale';
+import { reportMailSchema } from '../schemas/mail';
 import { idParamsSchema, idSchema, revisionSchema } from '../schemas/primitives';
 import { createPageSchema } from '../schemas/query';
 import {
+  listedReportSchema,
   photoHashSchema,
   reportFilterSchema,
   reportListQuerySchema,
   reportSchema,
   reportSubmissionSchema,
-  reportSummarySchema,
 } from '../schemas/report';
 import {
   invoicingUpdateSchema,
   reportCountSchema,
-  reportMailSchema,
+  reportMatchesSchema,
 } from '../schemas/reportActions';
 import {
   correctionInputSchema,
@@ -39,7 +40,15 @@ export const reportsApi = {
     access: 'member',
     summary: "List reports, newest first; a phone gets only its user's",
     query: reportListQuerySchema,
-    response: createPageSchema(reportSummarySchema),
+    response: createPageSchema(listedReportSchema),
+  },
+  listIds: {
+    method: 'GET',
+    path: '/reports/ids',
+    access: 'console',
+    summary: 'List the ids of the reports that an export with this filter would hold',
+    query: reportFilterSchema,
+    response: reportMatchesSchema,
   },
   count: {
     method: 'GET',
@@ -130,7 +139,7 @@ export const reportsApi = {
     method: 'POST',
     path: '/reports/:id/mail',
     access: 'console',
-    summary: "Mail a report's PDF; the manager's own address must be confirmed",
+    summary: "Queue a mail with a report's PDF; the manager's own address must be confirmed",
     params: idParamsSchema,
     query: localeQuerySchema,
     body: reportMailSchema,

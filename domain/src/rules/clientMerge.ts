@@ -1,6 +1,6 @@
 import { isOtherSite } from './coordinates';
 import { containsPhoneNumber } from './searchText';
-import type { ClientDetails } from '../schemas/client';
+import type { Client, ClientDetails } from '../schemas/client';
 
 /** Fills the empty fields of `client` from `source`, but never with another site's coordinates. */
 export function fillMissingDetails(client: ClientDetails, source: ClientDetails): ClientDetails {
@@ -16,6 +16,12 @@ export function fillMissingDetails(client: ClientDetails, source: ClientDetails)
     lng,
     accessNotes: client.accessNotes || source.accessNotes,
   };
+}
+
+/** The duplicate's setting counts only for its own address, so no other starts to get reports. */
+export function mergeAutomaticMail(client: Client, duplicate: Client): boolean {
+  const keepsAddress = ['', duplicate.email.toLowerCase()].includes(client.email.toLowerCase());
+  return client.getsAutomaticMail || (duplicate.getsAutomaticMail && keepsAddress);
 }
 
 /** Appends `addedText` to the text of a phone field, unless that has its number already. */

@@ -50,6 +50,8 @@ export const CHANGE_ACTIONS = [
   'invoiced',
   'join_code_regenerated',
   'licence_paid',
+  'mail_cancelled',
+  'mail_queued',
   'mailed',
   'merged',
   'note_added',

@@ -26,10 +26,12 @@ export const clientSchema = z.object({
   accessNotes: z.string(),
   /** The usual template, which new appointments for this client take. */
   namedTemplateId: storedIdSchema.nullable(),
+  /** Whether each new report is mailed to `email` without a manager's step. */
+  getsAutomaticMail: z.boolean(),
   revision: revisionSchema,
 });
 export type Client = z.infer<typeof clientSchema>;
-export type ClientDetails = Omit<Client, 'id' | 'companyId' | 'namedTemplateId' | 'revision'>;
+export type ClientDetails = z.infer<typeof clientFieldsSchema>;
 
 export const BLANK_CLIENT: ClientDetails = {
   name: '',
@@ -59,7 +61,7 @@ export const clientDetailsSchema = clientFieldsSchema.refine(
 
 const clientEditsSchema = clientFieldsSchema
   .partial()
-  .extend({ namedTemplateId: idSchema.nullish() });
+  .extend({ namedTemplateId: idSchema.nullish(), getsAutomaticMail: z.boolean().optional() });
 
 export const clientInputSchema = clientEditsSchema.extend({
   id: idSchema.optional(),

@@ -58,7 +58,13 @@ export const importResultSchema = z.object({
   columns: z.array(z.object({ header: z.string(), example: z.string(), field: importFieldSchema })),
   /** The first valid rows, as they were read. */
   sample: z.array(
-    clientSchema.omit({ id: true, companyId: true, namedTemplateId: true, revision: true }),
+    clientSchema.omit({
+      id: true,
+      companyId: true,
+      namedTemplateId: true,
+      getsAutomaticMail: true,
+      revision: true,
+    }),
   ),
   newCount: z.int(),
   /** Valid rows that match an existing client or an earlier row. */

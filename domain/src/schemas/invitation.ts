@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { mailStatusSchema } from './mail';
 import { emailSchema, idSchema, instantSchema, optionalNameSchema } from './primitives';
 import { newPasswordSchema, usernameSchema } from './user';
 
@@ -10,6 +11,9 @@ export const UNCONFIRMED_INVITER_MESSAGE =
 export const invitationSchema = z.object({
   id: idSchema,
   email: z.string(),
+  mailStatus: mailStatusSchema,
+  /** Why the last attempt to mail it failed. */
+  mailError: z.string(),
   createdAt: instantSchema,
   expiresAt: instantSchema,
 });

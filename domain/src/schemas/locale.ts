@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { optionalNameSchema } from './primitives';
 
-const DEFAULT_LOCALE = 'en-GB';
+export const DEFAULT_LOCALE = 'en-GB';
 
 function isLanguageTag(value: string): boolean {
   try {

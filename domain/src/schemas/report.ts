@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { headingSchema } from './heading';
+import { mailStatusSchema } from './mail';
 import {
   idSchema,
   storedIdSchema,
@@ -92,6 +93,12 @@ export const reportSummarySchema = z.object({
 });
 export type ReportSummary = z.infer<typeof reportSummarySchema>;
 
+export const listedReportSchema = reportSummarySchema.extend({
+  /** The most urgent status among the report's mails. */
+  mailStatus: mailStatusSchema.nullable().default(null),
+});
+export type ListedReport = z.infer<typeof listedReportSchema>;
+
 /** `values` is always as submitted. */
 export const reportSchema = reportSummarySchema.extend({ values: reportValuesSchema });
 export type Report = z.infer<typeof reportSchema>;
@@ -131,6 +138,8 @@ export const reportFilterSchema = z.object({
   invoiced: queryFlagSchema.optional(),
   /** Whether the report has a flag that no manager has cleared. */
   flagged: queryFlagSchema.optional(),
+  /** Whether the report has a mail that failed or is held. */
+  mailProblem: queryFlagSchema.optional(),
   voided: queryFlagSchema.optional(),
   recovered: queryFlagSchema.optional(),
   search: searchTextSchema.optional(),

@@ -1,9 +1,9 @@
-// What the office does with received reports: count, export, mail and mark as invoiced.
+// What the office does with received reports: count, export and mark as invoiced.
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { localeQuerySchema } from './locale';
-import { createTextSchema, emailSchema, idSchema } from './primitives';
+import { idSchema } from './primitives';
 import { reportFilterSchema } from './report';
 
 export const reportCountSchema = z.object({
@@ -14,24 +14,24 @@ export const reportCountSchema = z.object({
 export type ReportCount = z.infer<typeof reportCountSchema>;
 
 export const reportExportQuerySchema = reportFilterSchema.extend(localeQuerySchema.shape);
-export type ReportExportQuery = z.infer<typeof reportExportQuerySchema>;
 
-export const UNCONFIRMED_SENDER_MESSAGE = 'Confirm your e-mail address before you mail a report.';
-
-export const reportMailSchema = z.object({
-  to: emailSchema,
-  message: createTextSchema(LIMITS.shortTextLength).trim().default(''),
+export const reportMatchesSchema = z.object({
+  count: z.int(),
+  /** Null when there are more than one request may name. */
+  ids: z.array(z.string()).nullable(),
 });
-export type ReportMail = z.infer<typeof reportMailSchema>;
+export type ReportMatches = z.infer<typeof reportMatchesSchema>;
 
-export const INVOICING_LIMIT_MESSAGE = `Mark at most ${LIMITS.invoicingReportCount.toLocaleString('en')} reports at a time.`;
+export const INVOICING_LIMIT_MESSAGE = `Select at most ${LIMITS.invoicingReportCount.toLocaleString('en')} reports at a time.`;
+
+export const reportIdsSchema = z.strictObject({
+  ids: z.array(idSchema).max(LIMITS.invoicingReportCount, INVOICING_LIMIT_MESSAGE),
+});
 
 // Strict, because a misspelled filter name would otherwise select every report.
 const reportSelectionSchema = z.union(
   [
-    z.strictObject({
-      ids: z.array(idSchema).max(LIMITS.invoicingReportCount, INVOICING_LIMIT_MESSAGE),
-    }),
+    reportIdsSchema,
     // `maxNumber` leaves out the reports that arrived after the manager made the selection.
     z.strictObject({ filter: reportFilterSchema.strict(), maxNumber: z.int32() }),
   ],

@@ -5,9 +5,8 @@ import type { Dependencies, WriteContext } from '../context';
 import type { Caller } from './caller';
 import { issueCode, redeemCode, revokeCode, revokeCodes } from './codes';
 import { buildConfirmationMessage } from '../mail/accountMessages';
-import { deliverMail } from '../mail/deliverMail';
 import type { MailMessage } from '../mail/mailer';
-import { consumeAttempt, throttleFailures } from '../throttling/counters';
+import { throttleFailures, throttleSuccesses } from '../throttling/counters';
 import { buildConfirmationThrottles } from '../throttling/mailRules';
 import { buildNetworkThrottle } from '../throttling/rules';
 import { getUser, lockUser, recordUserChange, updateUser } from '../users/queries';
@@ -71,11 +70,12 @@ export async function sendEmailCode(
   const { config, mailer } = dependencies;
   const user = await runTransaction(({ tx, actor }) => getUser(tx, actor.userId));
   const mail = { companyId: user.companyId, recipient: getUnconfirmedEmail(user) };
-  await consumeAttempt(dependencies, buildConfirmationThrottles(mail, ipAddress));
-  const message = await runTransaction((context) =>
-    issueConfirmationMessage(context, config.TOKEN_SECRET),
-  );
-  await deliverMail(mailer, message);
+  await throttleSuccesses(dependencies, buildConfirmationThrottles(mail, ipAddress), async () => {
+    const message = await runTransaction((context) =>
+      issueConfirmationMessage(context, config.TOKEN_SECRET),
+    );
+    await mailer.sendMail(message);
+  });
 }
 
 async function redeemConfirmationCode(

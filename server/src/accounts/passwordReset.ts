@@ -13,8 +13,7 @@ import { hashPassword } from '../auth/secrets';
 import type { Dependencies, WriteContext } from '../context';
 import type { TransactionRunner } from '../http/router';
 import { buildEmployeeResetMessage, buildResetMessage } from '../mail/accountMessages';
-import { deliverMail } from '../mail/deliverMail';
-import { consumeAttempt, throttleFailures } from '../throttling/counters';
+import { throttleFailures, throttleSuccesses } from '../throttling/counters';
 import { buildEmployeeCodeThrottle } from '../throttling/mailRules';
 import { buildNetworkThrottle } from '../throttling/rules';
 import { getUser, lockUser } from '../users/queries';
@@ -71,11 +70,12 @@ export async function sendEmployeeResetCode(
     throw createApiError('conflict', { message: 'Confirm your e-mail address first.' });
   }
 
-  await consumeAttempt(dependencies, [buildEmployeeCodeThrottle(manager.id)]);
-  const resetCode = await runTransaction((context) =>
-    issueResetCode(context, config.TOKEN_SECRET, employee),
-  );
-  await deliverMail(mailer, buildEmployeeResetMessage(email, resetCode));
+  await throttleSuccesses(dependencies, [buildEmployeeCodeThrottle(manager.id)], async () => {
+    const resetCode = await runTransaction((context) =>
+      issueResetCode(context, config.TOKEN_SECRET, employee),
+    );
+    await mailer.sendMail(buildEmployeeResetMessage(email, resetCode));
+  });
 }
 
 async function redeemResetCode(

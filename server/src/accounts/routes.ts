@@ -10,7 +10,7 @@ import { replacePassword } from './password';
 import { resetPassword, sendEmployeeResetCode, sendManagerResetCodes } from './passwordReset';
 import { hashPassword } from '../auth/secrets';
 import type { Router } from '../http/router';
-import { consumeAttempt } from '../throttling/counters';
+import { throttleSuccesses } from '../throttling/counters';
 import { buildResetCodeThrottles } from '../throttling/mailRules';
 
 function registerEmailRoutes(router: Router, dependencies: Dependencies): void {
@@ -42,7 +42,10 @@ function registerPasswordRoutes(router: Router, dependencies: Dependencies): voi
   });
 
   router.handlePublic(accountsApi.requestResetCode, async ({ body, request }) => {
-    await consumeAttempt(dependencies, buildResetCodeThrottles(body.username, request.ip));
+    // Checked for every username, so that an outage can be reported without revealing an account.
+    await throttleSuccesses(dependencies, buildResetCodeThrottles(body.username, request.ip), () =>
+      dependencies.mailer.verifyConnection(),
+    );
     // Not awaited, so that neither the response nor its timing depends on the account.
     dependencies.backgroundTasks.startTask(() =>
       sendManagerResetCodes(dependencies, body.username),

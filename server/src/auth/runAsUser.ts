@@ -8,6 +8,8 @@ export interface UserIdentity {
   displayName: string;
 }
 
+const SYSTEM_ACTOR = { userId: '00000000-0000-0000-0000-000000000000', displayName: 'Crewdocket' };
+
 export function createUserIdentity(
   companyId: string,
   { username, displayName = '' }: { username: string; displayName?: string },
@@ -24,4 +26,13 @@ export function runAsUser<Result>(
   return database.runInCompany(companyId, (tx) =>
     work({ tx, companyId, actor: { userId, displayName }, now: getCurrentTime() }),
   );
+}
+
+/** Opens a transaction for background work, which history shows under the product's name. */
+export function runAsSystem<Result>(
+  dependencies: Dependencies,
+  companyId: string,
+  work: (context: WriteContext) => Promise<Result>,
+): Promise<Result> {
+  return runAsUser(dependencies, { ...SYSTEM_ACTOR, companyId }, work);
 }

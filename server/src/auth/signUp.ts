@@ -18,7 +18,7 @@ import { hashPassword } from './secrets';
 import { openSession, type IssuedSession } from './sessions';
 import { assertUsernameAvailable } from './usernames';
 import { createNamedTemplate } from '../templates/namedTemplates';
-import { consumeAttempt } from '../throttling/counters';
+import { consumeAttempt, refundOnFailure } from '../throttling/counters';
 import { buildConfirmationThrottles } from '../throttling/mailRules';
 import { buildSignUpThrottle } from '../throttling/rules';
 import { createUser } from '../users/queries';
@@ -69,7 +69,9 @@ async function createCompanyWithManager(
   const throttles = buildConfirmationThrottles({ ...manager, recipient: email }, ipAddress);
   const [throttleError] = await attemptAsync(() => consumeAttempt(dependencies, throttles));
   if (throttleError === null) {
-    backgroundTasks.startTask(() => mailer.sendMail(message));
+    backgroundTasks.startTask(() =>
+      refundOnFailure(dependencies, throttles, () => mailer.sendMail(message)),
+    );
   }
   return session;
 }

@@ -25,7 +25,7 @@ import { assertValidReferences } from '../work/references';
 
 export async function createClient(
   context: WriteContext,
-  { id = randomUUID(), namedTemplateId, ...fields }: ClientInput,
+  { id = randomUUID(), namedTemplateId, getsAutomaticMail, ...fields }: ClientInput,
 ): Promise<Creation<Client>> {
   const { tx, companyId } = context;
   const details = parseInput(clientDetailsSchema, { ...BLANK_CLIENT, ...fields });
@@ -33,7 +33,7 @@ export async function createClient(
 
   const [client] = await tx
     .insert(clients)
-    .values({ ...addDerivedColumns(details), id, companyId, namedTemplateId })
+    .values({ ...addDerivedColumns(details), id, companyId, namedTemplateId, getsAutomaticMail })
     .onConflictDoNothing()
     .returning();
   if (client === undefined) {
@@ -58,11 +58,16 @@ export async function updateClient(
     return current;
   }
   const details = parseInput(clientDetailsSchema, { ...current, ...fields });
-  const { namedTemplateId } = fields;
+  const { namedTemplateId, getsAutomaticMail } = fields;
   await assertValidReferences(tx, { namedTemplateId });
   const rows = await tx
     .update(clients)
-    .set({ ...addDerivedColumns(details), namedTemplateId, revision: revision + 1 })
+    .set({
+      ...addDerivedColumns(details),
+      namedTemplateId,
+      getsAutomaticMail,
+      revision: revision + 1,
+    })
     .where(eq(clients.id, id))
     .returning();
   await recordChange(context, {

@@ -1,5 +1,5 @@
 import { createInputError } from '@crewdocket/domain/errors';
-import { mergeClientDetails } from '@crewdocket/domain/rules/clientMerge';
+import { mergeAutomaticMail, mergeClientDetails } from '@crewdocket/domain/rules/clientMerge';
 import { clientDetailsSchema, type Client } from '@crewdocket/domain/schemas/client';
 import type { ClientMerge } from '@crewdocket/domain/schemas/clientLinks';
 import { parseInput } from '@crewdocket/domain/validation';
@@ -57,7 +57,12 @@ export async function mergeClients(
   const namedTemplateId = client.namedTemplateId ?? duplicate.namedTemplateId;
   await tx
     .update(clients)
-    .set({ ...addDerivedColumns(details), namedTemplateId, revision: revision + 1 })
+    .set({
+      ...addDerivedColumns(details),
+      namedTemplateId,
+      getsAutomaticMail: mergeAutomaticMail(client, duplicate),
+      revision: revision + 1,
+    })
     .where(eq(clients.id, id));
   await eraseClients(context, eq(clients.id, duplicateId), {
     matchKey,

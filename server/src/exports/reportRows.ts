@@ -1,6 +1,5 @@
 import { listAnswers, type Answer } from '@crewdocket/domain/rules/answers';
 import { getCurrentValues } from '@crewdocket/domain/rules/corrections';
-import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { desc, eq, type SQL } from 'drizzle-orm';
@@ -14,9 +13,13 @@ import { fetchPage, type SortOrder } from '../db/pagination';
 import { reports } from '../db/schema/reports';
 import { namedTemplates, templates } from '../db/schema/templates';
 import type { TransactionRunner } from '../http/router';
-import { filterExportedReports } from '../reports/filters';
+import { filterExportedReports, type BoundedReportFilter } from '../reports/filters';
 import { getLastReportNumber, NEWEST_FIRST } from '../reports/queries';
 import { REPORT_DETAILS_JSON } from '../reports/select';
+
+export interface ExportQuery extends BoundedReportFilter {
+  locale: string;
+}
 
 export interface TemplateVersion {
   id: string;
@@ -45,7 +48,10 @@ const OLDEST_FIRST: SortOrder<{ report: ReportDetails }> = {
   getCursor: ({ report }) => NEWEST_FIRST.getCursor(report),
 };
 
-export async function loadExportScope(tx: Transaction, filter: ReportFilter): Promise<ExportScope> {
+export async function loadExportScope(
+  tx: Transaction,
+  filter: BoundedReportFilter,
+): Promise<ExportScope> {
   // Read first: a later report could use a template version that has no columns here.
   const maxNumber = await getLastReportNumber(tx);
   const versions = await tx

@@ -1,15 +1,13 @@
 import type { Readable } from 'node:stream';
 
-import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
-
 import { createCsvStream } from './csv';
 import { createReportColumns, generateReportRows } from './reportColumns';
-import { iterateReports, loadExportScope } from './reportRows';
+import { iterateReports, loadExportScope, type ExportQuery } from './reportRows';
 import type { TransactionRunner } from '../http/router';
 
 export async function createReportsCsv(
   runTransaction: TransactionRunner,
-  { locale, ...filter }: ReportExportQuery,
+  { locale, ...filter }: ExportQuery,
 ): Promise<Readable> {
   const scope = await runTransaction(({ tx }) => loadExportScope(tx, filter));
   const { basics, answers, details } = createReportColumns(scope);

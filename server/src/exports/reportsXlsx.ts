@@ -4,7 +4,6 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { formatCount } from '@crewdocket/domain/format';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { readAnswers, type Answer } from '@crewdocket/domain/rules/answers';
-import type { ReportFilter } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { and } from 'drizzle-orm';
 import { pick, uniq } from 'es-toolkit';
@@ -23,6 +22,7 @@ import {
   iterateReports,
   listFieldHistories,
   loadExportScope,
+  type ExportQuery,
   type ExportScope,
   type TemplateVersion,
 } from './reportRows';
@@ -57,7 +57,7 @@ function narrowScope(
 }
 
 /** Leaves out the versions that no matching report uses, and with them their empty columns. */
-async function loadWorkbookScope(tx: Transaction, filter: ReportFilter): Promise<ExportScope> {
+async function loadWorkbookScope(tx: Transaction, filter: ExportQuery): Promise<ExportScope> {
   const scope = await loadExportScope(tx, filter);
   const rows = await tx
     .select({ templateId: reports.templateId })
@@ -122,7 +122,7 @@ function buildTableSheet(
 
 export async function createReportsXlsx(
   runTransaction: TransactionRunner,
-  filter: ReportFilter,
+  filter: ExportQuery,
 ): Promise<Readable> {
   const scope = await runTransaction(({ tx }) => loadWorkbookScope(tx, filter));
   const tableHistories = listFieldHistories(scope.versions).map((fields) =>

@@ -3,25 +3,24 @@ import type { Readable } from 'node:stream';
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
-import type { ReportFilter } from '@crewdocket/domain/schemas/report';
-import type { ReportExportQuery } from '@crewdocket/domain/schemas/reportActions';
 import { getTableColumns } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
 import { createPdfSequence } from './pdfSequence';
+import type { ExportQuery } from './reportRows';
 import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
 import type { PdfRenderer } from '../pdf/renderer';
-import { filterExportedReports } from '../reports/filters';
+import { filterExportedReports, type BoundedReportFilter } from '../reports/filters';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
 
 const ZIP_LIMIT_MESSAGE = `A ZIP holds at most ${LIMITS.zipReportCount.toLocaleString('en')} reports. Choose a shorter period.`;
 
-async function listEntries(tx: Transaction, filter: ReportFilter) {
+async function listEntries(tx: Transaction, filter: BoundedReportFilter) {
   const entries = await tx
     .select(pick(getTableColumns(reports), ['id', 'number', 'heading', 'receivedAt']))
     .from(reports)
@@ -38,7 +37,7 @@ async function listEntries(tx: Transaction, filter: ReportFilter) {
 export async function createReportsZip(
   runTransaction: TransactionRunner,
   renderer: PdfRenderer,
-  { locale, ...filter }: ReportExportQuery,
+  { locale, ...filter }: ExportQuery,
 ): Promise<Readable> {
   const entries = await runTransaction(({ tx }) => listEntries(tx, filter));
   const zip = new ZipFile();

@@ -1,45 +1,46 @@
 import { exportsApi } from '@crewdocket/domain/api/exports';
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import type { FastifyReply } from 'fastify';
 
 import { setAttachmentName } from './attachment';
-import { mailReport } from './mailReport';
+import type { ExportQuery } from './reportRows';
 import { createReportsCsv } from './reportsCsv';
 import { createReportsXlsx } from './reportsXlsx';
 import { createReportsZip } from './reportsZip';
 import type { Dependencies } from '../context';
-import type { Router } from '../http/router';
-import { PdfRenderer } from '../pdf/renderer';
+import type { Router, TransactionRunner } from '../http/router';
 
-export function registerExportRoutes(router: Router, dependencies: Dependencies): void {
-  const renderer = new PdfRenderer(dependencies.workers.pdf);
-  router.onClose(() => renderer.close());
-
+export function registerExportRoutes(router: Router, { pdfRenderer }: Dependencies): void {
   router.handleInSteps(reportsApi.getPdf, async (runTransaction, { params, query, reply }) => {
-    const pdf = await renderer.renderReport(runTransaction, params.id, query.locale);
+    const pdf = await pdfRenderer.renderReport(runTransaction, params.id, query.locale);
     setAttachmentName(reply, pdf.fileName);
     return pdf.bytes;
   });
 
-  router.handleInSteps(reportsApi.mail, (runTransaction, { params, query, body }) => {
-    const request = { ...body, reportId: params.id, locale: query.locale };
-    return mailReport({ ...dependencies, renderer }, runTransaction, request);
-  });
+  const createZip = (runTransaction: TransactionRunner, query: ExportQuery) =>
+    createReportsZip(runTransaction, pdfRenderer, query);
+  const formats = [
+    ['reports.csv', createReportsCsv, exportsApi.getReportsCsv, exportsApi.getSelectionCsv],
+    ['reports.xlsx', createReportsXlsx, exportsApi.getReportsXlsx, exportsApi.getSelectionXlsx],
+    ['reports.zip', createZip, exportsApi.getReportsZip, exportsApi.getSelectionZip],
+  ] as const;
 
-  router.handleInSteps(exportsApi.getReportsCsv, async (runTransaction, { query, reply }) => {
-    const csv = await createReportsCsv(runTransaction, query);
-    setAttachmentName(reply, 'reports.csv');
-    return csv;
-  });
+  for (const [fileName, createFile, filterEndpoint, selectionEndpoint] of formats) {
+    async function sendFile(
+      runTransaction: TransactionRunner,
+      query: ExportQuery,
+      reply: FastifyReply,
+    ) {
+      const file = await createFile(runTransaction, query);
+      setAttachmentName(reply, fileName);
+      return file;
+    }
 
-  router.handleInSteps(exportsApi.getReportsXlsx, async (runTransaction, { query, reply }) => {
-    const workbook = await createReportsXlsx(runTransaction, query);
-    setAttachmentName(reply, 'reports.xlsx');
-    return workbook;
-  });
-
-  router.handleInSteps(exportsApi.getReportsZip, async (runTransaction, { query, reply }) => {
-    const zip = await createReportsZip(runTransaction, renderer, query);
-    setAttachmentName(reply, 'reports.zip');
-    return zip;
-  });
+    router.handleInSteps(filterEndpoint, (runTransaction, { query, reply }) =>
+      sendFile(runTransaction, query, reply),
+    );
+    router.handleInSteps(selectionEndpoint, (runTransaction, { query, body, reply }) =>
+      sendFile(runTransaction, { ...query, ...body }, reply),
+    );
+  }
 }

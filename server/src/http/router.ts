@@ -38,7 +38,7 @@ type HandlerResult<Definition> = Promise<
 
 /**
  * Runs `work` in a new transaction, after checking the caller's access again. `mode` defaults to
- * read-only for a GET endpoint.
+ * read-only for a GET or a download.
  */
 export interface TransactionRunner {
   <Result>(
@@ -49,8 +49,8 @@ export interface TransactionRunner {
   companyId: string;
 }
 
-function getDefaultMode({ method }: Endpoint): TransactionMode {
-  return method === 'GET' ? 'read only' : 'read write';
+function getDefaultMode({ method, download }: Endpoint): TransactionMode {
+  return method === 'GET' || download ? 'read only' : 'read write';
 }
 
 function assertInContract({ method, url }: RouteOptions): void {
@@ -154,7 +154,7 @@ export class Router {
   }
 
   private admitWrite(endpoint: Endpoint, context: RequestContext): void {
-    if (endpoint.method !== 'GET') {
+    if (getDefaultMode(endpoint) === 'read write') {
       const kind = getWriteKind(endpoint, context.actor.client);
       this.dependencies.storageMeter.admitWrite(context, kind);
     }

@@ -9,14 +9,14 @@ import type { Transaction } from '../db/database';
 
 const POOL_OPTIONS = { max: 2, connectionTimeoutMillis: 10_000, query_timeout: 60_000 };
 const POLL_INTERVAL_SECONDS = 1;
-const REBUILD_INTERVAL_MS = 60_000;
+const DEFAULT_REBUILD_INTERVAL_MS = 60_000;
 /** A job that is still due after its last retry is added again by the next rebuild. */
 const RETRY_OPTIONS = { retryLimit: 3, retryDelay: 2, retryBackoff: true };
 
 /** Durable background work, shared by all server processes. */
 export class JobQueue {
   private readonly boss: PgBoss;
-  private rebuildTimer: NodeJS.Timeout | undefined;
+  private rebuildTimers: NodeJS.Timeout[] = [];
 
   constructor(databaseUrl: string, logger: FastifyBaseLogger) {
     // `installJobQueue` migrates, and rebuilding replaces schedules.
@@ -34,25 +34,30 @@ export class JobQueue {
   async start(dependencies: Dependencies): Promise<void> {
     await this.boss.start();
     await Promise.all(JOB_NAMES.map((name) => this.startWorker(dependencies, name)));
-    const startRebuild = () =>
-      dependencies.backgroundTasks.startTask(() => this.enqueueDueJobs(dependencies));
-    startRebuild();
-    this.rebuildTimer = setInterval(startRebuild, REBUILD_INTERVAL_MS);
+    this.rebuildTimers = JOB_NAMES.map((name) => this.startRebuilds(dependencies, name));
   }
 
   /** Waits up to 30 seconds for the running jobs. */
   async stop(): Promise<void> {
-    clearInterval(this.rebuildTimer);
+    this.rebuildTimers.forEach((timer) => clearInterval(timer));
     await this.boss.stop();
   }
 
-  private async enqueueDueJobs(dependencies: Dependencies): Promise<void> {
-    for (const name of JOB_NAMES) {
-      const jobs = await JOB_DEFINITIONS[name].listDueJobs(dependencies);
-      await this.boss.insert(
-        jobs.map((job) => ({ ...RETRY_OPTIONS, name, data: job, singletonKey: job.recordId })),
-      );
-    }
+  private startRebuilds(dependencies: Dependencies, name: JobName): NodeJS.Timeout {
+    const { backgroundTasks, logger } = dependencies;
+    const { rebuildIntervalMs = DEFAULT_REBUILD_INTERVAL_MS } = JOB_DEFINITIONS[name];
+    const logFailure = (error: unknown) => logger.warn({ err: error }, 'job queue rebuild failed');
+    const startRebuild = () =>
+      backgroundTasks.startTask(() => this.enqueueDueJobs(dependencies, name).catch(logFailure));
+    startRebuild();
+    return setInterval(startRebuild, rebuildIntervalMs);
+  }
+
+  private async enqueueDueJobs(dependencies: Dependencies, name: JobName): Promise<void> {
+    const jobs = await JOB_DEFINITIONS[name].listDueJobs(dependencies);
+    await this.boss.insert(
+      jobs.map((job) => ({ ...RETRY_OPTIONS, name, data: job, singletonKey: job.recordId })),
+    );
   }
 
   private async startWorker(dependencies: Dependencies, name: JobName): Promise<void> {

@@ -1,6 +1,7 @@
 export interface MailMessage {
   to: string;
   replyTo?: string;
+  messageId?: string;
   subject: string;
   /** Plain text only, so that user input is never interpreted as markup. */
   text: string;
@@ -8,6 +9,8 @@ export interface MailMessage {
 }
 
 export interface Mailer {
-  /** Rejects when the mail server does not accept `message`. */
+  /** Rejects with `mail_refused` when no retry can succeed, and otherwise `mail_unavailable`. */
   sendMail(message: MailMessage): Promise<void>;
+  /** Rejects with `mail_unavailable` when no message could be sent now. */
+  verifyConnection(): Promise<void>;
 }

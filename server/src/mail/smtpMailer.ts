@@ -1,20 +1,35 @@
+import ipaddr from 'ipaddr.js';
 import { createTransport } from 'nodemailer';
 
 import type { Mailer } from './mailer';
+import { toMailError, type SmtpError } from './smtpErrors';
 
-// Nodemailer's defaults are minutes long, and a user is waiting for the result.
 const TIMEOUTS_MS = {
   dnsTimeout: 5000,
   connectionTimeout: 10_000,
-  greetingTimeout: 10_000,
-  socketTimeout: 15_000,
+  greetingTimeout: 30_000,
+  // As RFC 5321 asks. A client that gives up sooner sends a delivered message again.
+  socketTimeout: 600_000,
 };
 
+function isLoopbackUrl(url: string): boolean {
+  const host = new URL(url).hostname.replace(/^\[|\]$/g, '');
+  return ipaddr.isValid(host) ? ipaddr.process(host).range() === 'loopback' : host === 'localhost';
+}
+
+function throwMailError(error: SmtpError): never {
+  throw toMailError(error);
+}
+
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
-  const transport = createTransport({ ...TIMEOUTS_MS, url: smtpUrl }, { from: senderAddress });
+  const options = { ...TIMEOUTS_MS, url: smtpUrl, requireTLS: !isLoopbackUrl(smtpUrl) };
+  const transport = createTransport(options, { from: senderAddress });
   return {
     async sendMail(message) {
-      await transport.sendMail(message);
+      await transport.sendMail(message).catch(throwMailError);
+    },
+    async verifyConnection() {
+      await transport.verify().catch(throwMailError);
     },
   };
 }

@@ -1,4 +1,6 @@
 import { createFormatter, type Formatter } from '@crewdocket/domain/format';
+import { LIMITS } from '@crewdocket/domain/limits';
+import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import { compact } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 
@@ -6,9 +8,8 @@ import type { PdfContent } from './content';
 import { buildReportContent } from './reportContent';
 import { findLogo } from '../companies/logo';
 import { getCompany } from '../companies/queries';
-import type { RequestContext } from '../context';
+import type { Transaction } from '../db/database';
 import { getPrintablePhotos } from '../reports/photos';
-import { getReportDetails } from '../reports/queries';
 import { getTemplate } from '../templates/queries';
 
 const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX'];
@@ -20,16 +21,14 @@ const formatters = new LRUCache<string, Formatter, { locale: string; timeZone: s
 });
 
 export async function loadPdfContent(
-  context: RequestContext,
-  reportId: string,
-  locale: string,
+  tx: Transaction,
+  report: ReportDetails,
+  { locale, photoBytes = LIMITS.pdfPhotoBytes }: { locale: string; photoBytes?: number },
 ): Promise<PdfContent> {
-  const { tx } = context;
-  const report = await getReportDetails(context, reportId);
   const { name, sector, address, phone, email, timeZone, logoHash } = await getCompany(tx);
   const { fields } = await getTemplate(tx, report.templateId);
   const logo = logoHash === null ? undefined : await findLogo(tx);
-  const photos = await getPrintablePhotos(tx, report);
+  const photos = await getPrintablePhotos(tx, report, photoBytes);
   const formatter = formatters.memo(`${locale} ${timeZone}`, { context: { locale, timeZone } });
   const { region = '' } = new Intl.Locale(locale);
 

@@ -6,6 +6,7 @@ import type { PdfContent } from './content';
 import { loadPdfContent } from './loadContent';
 import { ConcurrencyLimiter } from '../concurrencyLimiter';
 import type { TransactionRunner } from '../http/router';
+import { getReportDetails } from '../reports/queries';
 import { createWorkerPool, type WorkerEntry, type WorkerPool } from '../workerPool';
 
 /** One core is left to the event loop. */
@@ -43,8 +44,16 @@ export class PdfRenderer {
     reportId: string,
     locale: string,
   ): Promise<PdfFile> {
-    return this.queue.runTask(runTransaction.companyId, async () => {
-      const content = await runTransaction((context) => loadPdfContent(context, reportId, locale));
+    return this.renderContent(runTransaction.companyId, () =>
+      runTransaction(async (context) =>
+        loadPdfContent(context.tx, await getReportDetails(context, reportId), { locale }),
+      ),
+    );
+  }
+
+  renderContent(companyId: string, loadContent: () => Promise<PdfContent>): Promise<PdfFile> {
+    return this.queue.runTask(companyId, async () => {
+      const content = await loadContent();
       const { buffer, byteOffset, byteLength } = await this.pool.runJob(content);
       return { fileName: content.fileName, bytes: Buffer.from(buffer, byteOffset, byteLength) };
     });

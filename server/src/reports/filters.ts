@@ -1,15 +1,17 @@
 import { parseReportNumber } from '@crewdocket/domain/rules/reportSearch';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
-import { and, eq, isNotNull, isNull, lte, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lte, not, or, type SQL } from 'drizzle-orm';
 
 import { filterByTextOrPhone } from '../clients/phoneSearch';
 import type { Transaction } from '../db/database';
-import { filterByRange, filterByValue } from '../db/filters';
+import { filterByIds, filterByRange, filterByValue } from '../db/filters';
 import { HAS_OPEN_FLAG, REPORT_SEARCH_TEXT, reports } from '../db/schema/reports';
 import { reportSearch } from '../db/schema/searchViews';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
+import { selectMailProblems } from '../mail/queries';
 
-interface BoundedReportFilter extends ReportFilter {
+export interface BoundedReportFilter extends ReportFilter {
+  ids?: string[];
   /** Leaves out the reports that were received after the one with this number. */
   maxNumber?: number;
 }
@@ -32,6 +34,15 @@ const IS_RECOVERED = isNotNull(reports.recoveredAt);
 
 function filterByNumber(number: number): SQL | undefined {
   return or(eq(reports.number, number), and(IS_RECOVERED, eq(reports.originalNumber, number)));
+}
+
+function filterByMailProblem(tx: Transaction, expected: boolean | undefined): SQL | undefined {
+  if (expected === undefined) {
+    return undefined;
+  }
+  const problems = selectMailProblems(tx).as('problems');
+  const reportIds = tx.select({ id: problems.reportId }).from(problems);
+  return filterByTruth(inArray(reports.id, reportIds), expected);
 }
 
 export async function filterReports(
@@ -57,6 +68,8 @@ export async function filterReports(
     filterByRange(reports.receivedAt, filter),
     filterByValue(reports.namedTemplateId, filter.namedTemplateId),
     filterByTruth(HAS_OPEN_FLAG, filter.flagged),
+    filterByMailProblem(tx, filter.mailProblem),
+    filter.ids && filterByIds(reports.id, filter.ids),
     filterByTruth(isNotNull(reports.voidedAt), filter.voided),
     filterByTruth(IS_RECOVERED, filter.recovered),
     number === undefined ? matchesSearch : or(filterByNumber(number), matchesSearch),

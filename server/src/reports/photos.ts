@@ -1,5 +1,4 @@
 import { createApiError } from '@crewdocket/domain/errors';
-import { LIMITS } from '@crewdocket/domain/limits';
 import type { Report } from '@crewdocket/domain/schemas/report';
 import { and, eq, sql } from 'drizzle-orm';
 
@@ -18,10 +17,10 @@ import type { PrintablePhoto } from '../pdf/content';
 type NewPhoto = Omit<typeof reportPhotos.$inferInsert, 'companyId'>;
 
 const selectPrintablePhotos = defineStatement(
-  (tx, { reportId }: Placeholders<{ reportId: string }>) => {
+  (tx, { reportId, photoBytes }: Placeholders<{ reportId: string; photoBytes: number }>) => {
     const { hash, full, thumbnail } = reportPhotos;
     const runningBytes = sql`sum(octet_length(${full})) over (order by ${hash})`;
-    const isWithinLimit = sql`${runningBytes} <= ${LIMITS.pdfPhotoBytes}`;
+    const isWithinLimit = sql`${runningBytes} <= ${photoBytes}`;
     return tx
       .select({
         hash,
@@ -90,12 +89,15 @@ export async function getPhoto(
   return requireRow(rows).jpeg;
 }
 
-/** The received photos by hash. Past `LIMITS.pdfPhotoBytes` in total, the rest are thumbnails. */
+/** The received photos by hash. Past `photoBytes` in total, the rest are thumbnails. */
 export async function getPrintablePhotos(
   tx: Transaction,
   report: Report,
+  photoBytes: number,
 ): Promise<Map<string, PrintablePhoto>> {
   const hasPhotos = report.photoUrls.length > 0;
-  const rows = hasPhotos ? await selectPrintablePhotos(tx, { reportId: report.id }) : [];
+  const rows = hasPhotos
+    ? await selectPrintablePhotos(tx, { reportId: report.id, photoBytes })
+    : [];
   return new Map(rows.map(({ hash, ...photo }) => [hash, photo]));
 }

@@ -1,19 +1,25 @@
+import { LIMITS } from '@crewdocket/domain/limits';
 import { parseReportNumber } from '@crewdocket/domain/rules/reportSearch';
 import { instantInputSchema } from '@crewdocket/domain/schemas/primitives';
 import { DEFAULT_PAGE_ROW_COUNT, type Page } from '@crewdocket/domain/schemas/query';
 import type {
+  ListedReport,
   Report,
   ReportFilter,
   ReportListQuery,
-  ReportSummary,
 } from '@crewdocket/domain/schemas/report';
-import type { ReportCount } from '@crewdocket/domain/schemas/reportActions';
+import type { ReportCount, ReportMatches } from '@crewdocket/domain/schemas/reportActions';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { filterReports } from './filters';
-import { REPORT_DETAILS_JSON, REPORT_JSON, REPORT_SUMMARY_JSON } from './select';
+import { filterExportedReports, filterReports } from './filters';
+import {
+  LISTED_REPORT_JSON,
+  REPORT_DETAILS_JSON,
+  REPORT_JSON,
+  REPORT_SUMMARY_JSON,
+} from './select';
 import type { Actor, RequestContext } from '../context';
 import type { Transaction } from '../db/database';
 import { toJsonText, type JsonText } from '../db/jsonText';
@@ -84,6 +90,19 @@ export async function countReports(tx: Transaction, filter: ReportFilter): Promi
   return requireRow(rows);
 }
 
+export async function listReportIds(tx: Transaction, filter: ReportFilter): Promise<ReportMatches> {
+  const where = await filterExportedReports(tx, filter);
+  const rows = await tx
+    .select({ id: reports.id })
+    .from(reports)
+    .where(where)
+    .orderBy(...NEWEST_FIRST.columns)
+    .limit(LIMITS.invoicingReportCount + 1);
+  return rows.length > LIMITS.invoicingReportCount
+    ? { count: await tx.$count(reports, where), ids: null }
+    : { count: rows.length, ids: rows.map(({ id }) => id) };
+}
+
 export async function getLastReportNumber(tx: Transaction): Promise<number> {
   return requireRow(await tx.select().from(reportCounters)).lastNumber;
 }
@@ -92,10 +111,10 @@ export async function getLastReportNumber(tx: Transaction): Promise<number> {
 export async function listReports(
   { tx, actor }: RequestContext,
   query: ReportListQuery,
-): Promise<JsonText<Page<ReportSummary>>> {
+): Promise<JsonText<Page<ListedReport>>> {
   const isReadable = actor.client === 'phone' ? eq(reports.authorId, actor.userId) : undefined;
   const where = and(isReadable, await filterReports(tx, query));
-  const selectItems = () => tx.select({ item: toJsonText(REPORT_SUMMARY_JSON) }).from(reports);
+  const selectItems = () => tx.select({ item: toJsonText(LISTED_REPORT_JSON) }).from(reports);
   const number = parseReportNumber(query.search);
   if (number === undefined) {
     return fetchJsonPage(selectItems(), { where, order: NEWEST_FIRST, page: query });

@@ -3,7 +3,11 @@
 import { API_BASE_PATH } from '@crewdocket/domain/api/endpoint';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import type { Heading } from '@crewdocket/domain/schemas/heading';
-import { reportSchema, reportSummarySchema } from '@crewdocket/domain/schemas/report';
+import {
+  listedReportSchema,
+  reportSchema,
+  reportSummarySchema,
+} from '@crewdocket/domain/schemas/report';
 import {
   correctionSchema,
   reportDetailsSchema,
@@ -17,6 +21,7 @@ import { buildJsonObject, prerenderSql } from '../db/json';
 import { appointments } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
 import { reportCorrections, reports } from '../db/schema/reports';
+import { REPORT_MAIL_STATUS } from '../mail/queries';
 
 /** A pattern for PostgreSQL's `format`, which takes the report's id and the photo's hash. */
 const PHOTO_URL_FORMAT = API_BASE_PATH + reportsApi.getPhoto.path.replace(/:\w+/g, '%s');
@@ -41,11 +46,13 @@ const REPORT_FIELDS = {
     where ${appointments.id} = ${reports.appointmentId} and ${appointments.deletedAt} is null
   )`,
   timeOnSite: TIME_ON_SITE,
+  mailStatus: REPORT_MAIL_STATUS,
 };
 
 export const REPORT_SUMMARY_JSON = prerenderSql(
   buildJsonObject(reportSummarySchema, REPORT_FIELDS),
 );
+export const LISTED_REPORT_JSON = prerenderSql(buildJsonObject(listedReportSchema, REPORT_FIELDS));
 export const REPORT_JSON = prerenderSql(buildJsonObject(reportSchema, REPORT_FIELDS));
 export const REPORT_DETAILS_JSON = prerenderSql(
   buildJsonObject(reportDetailsSchema, REPORT_FIELDS),

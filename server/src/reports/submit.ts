@@ -24,6 +24,7 @@ import { appointments, participants } from '../db/schema/appointments';
 import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
+import { queueAutomaticMail } from '../mail/rules';
 import { insertRecoveredReport } from '../recovery/insertRecoveredReport';
 import { selectTemplateById, type TemplateRow } from '../templates/queries';
 
@@ -127,6 +128,7 @@ export async function submitReport(
     recordIds: [row.appointmentId],
     phoneAudience: without(assigneeIds, row.authorId),
   });
+  await queueAutomaticMail(tx, row);
   // Last, because the company's other submissions wait from here until the commit.
   const { summary } = submission.lostReceipt
     ? await insertRecoveredReport(context, row, submission.lostReceipt)

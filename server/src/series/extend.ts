@@ -6,13 +6,12 @@ import { expandPattern, getHorizonDate } from './dates';
 import { createOccurrence, numberByDate } from './occurrence';
 import { saveOccurrences, saveSeriesEnd } from './save';
 import { IS_LAST_OCCURRENCE, lockOccurrences } from './storage';
+import { runAsSystem } from '../auth/runAsUser';
 import type { WriteContext } from '../context';
 import { occurrences, series } from '../db/schema/series';
 import type { JobDefinition } from '../jobs/job';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
-
-const SYSTEM_ACTOR = { userId: '00000000-0000-0000-0000-000000000000', displayName: 'Crewdocket' };
 
 /** Books an endless series up to `horizonDate`, from its last occurrence on. */
 async function extendSeries(context: WriteContext, seriesId: string, horizonDate: string) {
@@ -57,10 +56,8 @@ export const extendSeriesJob: JobDefinition = {
       .from(series)
       .where(lte(series.nextDate, getHorizonDate(getCurrentTime(), 'UTC'))),
 
-  runJob: ({ database, getCurrentTime }, { companyId, recordId }) =>
-    database.runInCompany(companyId, (tx) => {
-      const now = getCurrentTime();
-      const context = { tx, companyId, now, actor: SYSTEM_ACTOR };
-      return extendSeries(context, recordId, getHorizonDate(now, 'UTC'));
-    }),
+  runJob: (dependencies, { companyId, recordId }) =>
+    runAsSystem(dependencies, companyId, (context) =>
+      extendSeries(context, recordId, getHorizonDate(context.now, 'UTC')),
+    ),
 };

@@ -1,7 +1,7 @@
 // Fixed-window counters. Each statement commits on its own connection, so a count survives the
 // failure of its request. Call these functions outside transactions.
 import { addMinutes } from 'date-fns/addMinutes';
-import { and, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 
 import { ThrottleError } from './throttleError';
@@ -20,6 +20,8 @@ export interface Throttle {
   message: string;
   /** Whose attempts are counted, such as a username, a network address or a company id. */
   subject: string;
+  /** Set when an attempt is never refunded, which bounds how often a caller can fail. */
+  countsFailures?: true;
 }
 
 type Counter = typeof attemptCounters.$inferSelect;
@@ -102,6 +104,37 @@ export async function consumeAttempt(
   const counters = await incrementCounters(dependencies, throttles);
   await pruneExpiredCounters(dependencies);
   assertCountersWithinLimits(dependencies, throttles, { counters, addedCount: 0 });
+}
+
+/** Runs `work`. If it rejects, takes back the attempt that `consumeAttempt` counted for it. */
+export async function refundOnFailure(
+  dependencies: Dependencies,
+  throttles: Throttle[],
+  work: () => Promise<void>,
+): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    // One row at a time, so that it cannot deadlock with `incrementCounters`.
+    for (const throttle of throttles.filter(({ countsFailures }) => !countsFailures)) {
+      await dependencies.database.unscoped
+        .update(attemptCounters)
+        .set({ attemptCount: sql`greatest(${attemptCounters.attemptCount} - 1, 0)` })
+        .where(eq(attemptCounters.key, computeCounterKey(dependencies, throttle)));
+    }
+    throw error;
+  }
+}
+
+/** Runs `work` and counts an attempt only if it succeeds, or throws `too_many_attempts`. */
+export async function throttleSuccesses(
+  dependencies: Dependencies,
+  throttles: Throttle[],
+  work: () => Promise<void>,
+): Promise<void> {
+  // Counted in advance, so that parallel attempts cannot pass the limit.
+  await consumeAttempt(dependencies, throttles);
+  await refundOnFailure(dependencies, throttles, work);
 }
 
 /** Runs `verify` and counts an attempt only when its result is false or undefined. */

@@ -22,17 +22,21 @@ function listSenderKeys({ companyId, senderEmail }: MailSender): string[] {
   return senderEmail === undefined ? [companyId] : [companyId, getMailbox(senderEmail)];
 }
 
-function buildMailNetworkThrottle(ipAddress: string): Throttle {
+export function buildMailNetworkThrottle(ipAddress: string): Throttle {
   const subject = getNetwork(ipAddress);
-  return { ...HOURLY_WINDOW, name: 'mail_network', subject, maxAttempts: 300 };
+  return {
+    ...HOURLY_WINDOW,
+    name: 'mail_network',
+    subject,
+    maxAttempts: 300,
+    countsFailures: true,
+  };
 }
 
 /** For mail to an address that has not asked for it. */
-function buildUnsolicitedMailThrottles(recipient: string, ipAddress: string): Throttle[] {
-  return [
-    { ...HOURLY_WINDOW, name: 'mail_recipient', subject: getMailbox(recipient), maxAttempts: 5 },
-    buildMailNetworkThrottle(ipAddress),
-  ];
+function buildRecipientThrottle(recipient: string): Throttle {
+  const subject = getMailbox(recipient);
+  return { ...HOURLY_WINDOW, name: 'mail_recipient', subject, maxAttempts: 5 };
 }
 
 export function buildConfirmationThrottles(
@@ -46,13 +50,10 @@ export function buildConfirmationThrottles(
     maxAttempts: DAILY_CONFIRMATION_COUNT,
     message: HOURLY_WINDOW.message,
   };
-  return [companyThrottle, ...buildUnsolicitedMailThrottles(recipient, ipAddress)];
+  return [companyThrottle, buildRecipientThrottle(recipient), buildMailNetworkThrottle(ipAddress)];
 }
 
-export function buildInvitationThrottles(
-  mail: MailSender & { recipient: string },
-  ipAddress: string,
-): Throttle[] {
+export function buildInvitationThrottles(mail: MailSender & { recipient: string }): Throttle[] {
   const senderThrottles = listSenderKeys(mail).map((subject) => ({
     ...DAILY_WINDOW,
     name: 'invitation_mail',
@@ -60,7 +61,7 @@ export function buildInvitationThrottles(
     maxAttempts: DAILY_INVITATION_COUNT,
     message: `A company can send ${DAILY_INVITATION_COUNT} invitations a day.`,
   }));
-  return [...senderThrottles, ...buildUnsolicitedMailThrottles(mail.recipient, ipAddress)];
+  return [...senderThrottles, buildRecipientThrottle(mail.recipient)];
 }
 
 /** The daily caps on what a company mails to its clients, in all and to one recipient. */

@@ -9,7 +9,7 @@ export class ThrottleError extends ApiError {
   readonly retryAfterSeconds: number;
 
   constructor(
-    reason: string,
+    readonly reason: string,
     readonly retryAt: Date,
     now: Date,
   ) {

@@ -14,10 +14,10 @@ import phoneStorage from '../fixtures/1.1.0/phoneStorage.json';
 
 const DUMP_FILE = new URL('../fixtures/1.1.0/database.sql', import.meta.url);
 
-/** Today's server, started on the recorded database for the current test. */
-export async function startUpgradedServer() {
+/** Today's server, started on the recorded database for the current test. `extraSql` adds old data. */
+export async function startUpgradedServer(extraSql = '') {
   const database = await createEmptyDatabase();
-  await queryDatabase(database.url, await readFile(DUMP_FILE, 'utf8'));
+  await queryDatabase(database.url, (await readFile(DUMP_FILE, 'utf8')) + extraSql);
   const server = await startTestServer({ database });
   onTestFinished(server.stop);
   return server;

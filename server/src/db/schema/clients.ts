@@ -1,5 +1,6 @@
 import { isNotNull, isNull } from 'drizzle-orm';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -27,6 +28,7 @@ export const clients = pgTable(
     lng: doublePrecision(),
     accessNotes: defineOptionalText(),
     namedTemplateId: uuid(),
+    getsAutomaticMail: boolean().notNull().default(false),
     sortName: text().notNull(),
     searchText: text().notNull(),
     /** Identifies the client to an import. See `computeMatchKey`. */

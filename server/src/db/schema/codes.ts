@@ -33,7 +33,8 @@ export const invitations = pgTable(
     companyId: uuid().notNull(),
     inviterId: uuid().notNull(),
     email: text().notNull(),
-    codeHash: text().notNull().unique('invitations_code_hash_key'),
+    /** Null until the first attempt to mail the invitation. */
+    codeHash: text().unique('invitations_code_hash_key'),
     createdAt: instant().notNull(),
     expiresAt: instant().notNull(),
   },

@@ -11,6 +11,7 @@ const CLIENT_FIELDS = {
   lat: 51.1,
   lng: 0.9,
   accessNotes: 'Ring twice',
+  getsAutomaticMail: false,
 };
 
 function buildClientFields({ report }) {

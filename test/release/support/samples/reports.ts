@@ -6,6 +6,7 @@ import { buildCreateInputs, buildEmptyInput, buildPageInput, buildRecordInput } 
 
 const LOCALE = { locale: 'en-GB' };
 const CORRECTION_ID = randomUUID();
+const MAIL_ID = randomUUID();
 const FIELDS = [{ key: 'fuel', label: 'Fuel', kind: 'choice', required: true, options: ['Gas'] }];
 const TEMPLATE_DETAILS = { name: 'Boiler service', durationMinutes: 90 };
 const SIGNATURE = { width: 300, height: 100, strokes: [[1, 2, 30, 40]] };
@@ -17,6 +18,7 @@ function buildFilter({ report }) {
     to: '2199-01-01T00:00:00.000Z',
     invoiced: false,
     flagged: false,
+    mailProblem: false,
     voided: false,
     recovered: false,
     search: 'marker',
@@ -25,6 +27,10 @@ function buildFilter({ report }) {
 
 function buildExportInput(fixture) {
   return { query: { ...buildFilter(fixture), ...LOCALE } };
+}
+
+function buildSelectionInput({ report }, body = {}) {
+  return { query: LOCALE, body: { ids: [report.id], ...body } };
 }
 
 function buildSubmissions({ report }) {
@@ -42,9 +48,18 @@ export const REPORT_SAMPLES = {
   'exports.getReportsCsv': buildExportInput,
   'exports.getReportsXlsx': buildExportInput,
   'exports.getReportsZip': buildExportInput,
+  'exports.getSelectionCsv': buildSelectionInput,
+  'exports.getSelectionXlsx': buildSelectionInput,
+  'exports.getSelectionZip': buildSelectionInput,
+
+  'mail.list': ({ report }) => buildRecordInput(report),
+  'mail.cancel': ({ report }) => buildRecordInput(report),
+  'mail.previewMailing': ({ report }) => ({ body: { ids: [report.id] } }),
+  'mail.queueMailing': (fixture) => buildSelectionInput(fixture, { message: 'Your report' }),
 
   'reports.submit': buildSubmissions,
   'reports.list': (fixture) => ({ query: { ...buildFilter(fixture), ...buildPageInput().query } }),
+  'reports.listIds': (fixture) => ({ query: buildFilter(fixture) }),
   'reports.count': (fixture) => ({ query: buildFilter(fixture) }),
   'reports.get': ({ report }) => buildRecordInput(report),
   'reports.correct': ({ report }) =>
@@ -70,7 +85,7 @@ export const REPORT_SAMPLES = {
   }),
   'reports.getPdf': ({ report }) => ({ ...buildRecordInput(report), query: LOCALE }),
   'reports.mail': ({ report }) => ({
-    ...buildRecordInput(report, { to: 'client@example.com', message: 'Your report' }),
+    ...buildRecordInput(report, { id: MAIL_ID, to: 'client@example.com', message: 'Your report' }),
     query: LOCALE,
   }),
   'reports.setInvoiced': (fixture) =>

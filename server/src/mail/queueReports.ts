@@ -1,0 +1,112 @@
+// What a manager does to the outbox. The mail job does the rest.
+import { createApiError } from '@crewdocket/domain/errors';
+import {
+  UNCONFIRMED_SENDER_MESSAGE,
+  type Mailing,
+  type MailingItem,
+  type ReportMail,
+} from '@crewdocket/domain/schemas/mail';
+import { and, eq, inArray, not, sql } from 'drizzle-orm';
+
+import { filterUnleased } from './lease';
+import { planMailing } from './queries';
+import { assertCanSendMail } from './senders';
+import { recordChange } from '../changes/recordChange';
+import type { RequestContext, WriteContext } from '../context';
+import { filterByIds } from '../db/filters';
+import { acquireTransactionLock } from '../db/locks';
+import { mails, type MailRow } from '../db/schema/mails';
+import { getReport } from '../reports/queries';
+import { assertNotVoid } from '../reports/review';
+
+interface NewMail extends Pick<MailRow, 'kind' | 'recipient' | 'message' | 'locale'> {
+  id?: string;
+  reportId: string;
+}
+
+/** A new mail settles its report's failures, and replaces a pending one that would repeat it. */
+async function deleteReplacedMails({ tx, now }: WriteContext, newIds: string[]): Promise<void> {
+  const hasSameRecipient = sql`lower(${mails.recipient}) in ('', lower(newer.recipient))`;
+  const addsNothing = sql`${mails.status} = 'queued' and ${mails.message} in ('', newer.message)`;
+  await tx.execute(sql`
+    delete from ${mails} using ${mails} as newer
+    where newer.id = any(${sql.param(newIds)}::uuid[]) and ${mails.reportId} = newer.report_id
+      and not ${filterByIds(mails.id, newIds)} and ${filterUnleased(now)}
+      and (${mails.status} = 'failed'
+        or ${hasSameRecipient} and (${mails.status} = 'held' or ${addsNothing}))`);
+}
+
+async function insertMails(context: WriteContext, newMails: NewMail[]): Promise<void> {
+  const { tx, companyId, actor, now } = context;
+  await assertCanSendMail(context, UNCONFIRMED_SENDER_MESSAGE);
+  const createdAt = now.toISOString();
+  const sharedColumns = { companyId, senderId: actor.userId, createdAt, nextAttemptAt: createdAt };
+  const rows = await tx
+    .insert(mails)
+    .values(newMails.map((mail) => ({ ...mail, ...sharedColumns })))
+    .onConflictDoNothing()
+    .returning({ id: mails.id });
+  if (rows.length > 0) {
+    const recordIds = newMails.map(({ reportId }) => reportId);
+    await deleteReplacedMails(
+      context,
+      rows.map(({ id }) => id),
+    );
+    await recordChange(context, { recordType: 'report', recordIds, action: 'mail_queued' });
+  }
+}
+
+export async function queueReportMail(
+  context: RequestContext,
+  reportId: string,
+  { to, ...mail }: ReportMail & { locale: string },
+): Promise<void> {
+  assertNotVoid(await getReport(context, reportId));
+  await insertMails(context, [{ ...mail, reportId, kind: 'typed', recipient: to }]);
+}
+
+export async function queueMailing(
+  context: WriteContext,
+  { ids, ...mail }: Mailing & { locale: string },
+): Promise<MailingItem[]> {
+  // Without it, two managers who send at once would both find the reports unmailed.
+  await acquireTransactionLock(context.tx, { key: `mailing:${context.companyId}` });
+  const items = await planMailing(context, ids);
+  const newMails = items
+    .filter(({ skipReason }) => skipReason === null)
+    .map(({ reportId, recipient }): NewMail => ({
+      ...mail,
+      reportId,
+      recipient,
+      kind: 'selected',
+    }));
+  if (newMails.length > 0) {
+    await insertMails(context, newMails);
+  }
+  return items;
+}
+
+export async function cancelReportMails(context: RequestContext, reportId: string): Promise<void> {
+  const { tx, now } = context;
+  const isUnsent = and(
+    eq(mails.reportId, reportId),
+    inArray(mails.status, ['queued', 'held', 'failed']),
+  );
+  await getReport(context, reportId);
+  const { rowCount } = await tx
+    .update(mails)
+    .set({ status: 'cancelled', obstacle: null })
+    .where(and(isUnsent, filterUnleased(now)));
+  if ((await tx.$count(mails, and(isUnsent, not(filterUnleased(now))))) > 0) {
+    throw createApiError('conflict', {
+      message: 'This mail is being sent, and cannot be stopped.',
+    });
+  }
+  if (rowCount !== 0) {
+    await recordChange(context, {
+      recordType: 'report',
+      recordIds: [reportId],
+      action: 'mail_cancelled',
+    });
+  }
+}
