@@ -7,6 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 
 import { approveAndPay } from '@/dev/demo/apiClient';
 import { countUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { setUpCompanyBackups } from '@/test/support/backups';
 import { createAppointment, createCompany, createEmployee } from '@/test/support/factories';
 import { correctEntry } from '@/test/support/hours';
 import { getOutcome } from '@/test/support/outcomes';
@@ -17,6 +18,7 @@ import { listOpenRequests } from '@/test/support/workRequests';
 import { ExpectedHours, toInstant } from './support/expectedHours';
 import { FaultInjector } from './support/faultInjector';
 import { createPhotos, findVisibleAppointment, listServerReports } from './support/scenarios';
+import { SimulatedRestore } from './support/simulatedRestore';
 import { SimulatedSchedule } from './support/simulatedSchedule';
 import { createSignedInPhone } from './support/testPhone';
 
@@ -30,7 +32,8 @@ const CALL_OUT_PROBABILITY = 0.3;
 const VISIT_ENDS = ['finished', 'finished', 'finished', 'finished', 'return_visit', 'no_access'];
 
 const server = await setUpTestServer();
-const photos = await createPhotos(SCHEDULES_PER_PHONE * 4);
+const backups = await setUpCompanyBackups(server);
+const photos = await createPhotos(SCHEDULES_PER_PHONE * 6);
 const faultCounts = {};
 const totals = {
   reportCount: 0,
@@ -38,6 +41,8 @@ const totals = {
   minuteCount: 0,
   correctionCount: 0,
   secondPhoneCount: 0,
+  restoreCount: 0,
+  recoveredReportCount: 0,
   callOutCount: 0,
   requestCount: 0,
 };
@@ -47,10 +52,9 @@ function buildCallOut() {
   return { ...fields, id: randomUUID(), client: fields.clientName, projectName: '' };
 }
 
-/** One or two jobs, each with up to two photos taken out of `unusedPhotos`. */
-async function planJobs(manager, employee, injector, unusedPhotos) {
+/** Each job has up to two photos, taken out of `unusedPhotos`. */
+async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount) {
   const jobs = [];
-  const jobCount = injector.drawNumber('jobCount') < 0.75 ? 1 : 2;
   while (jobs.length < jobCount) {
     const isCallOut = injector.drawNumber('callOut') < CALL_OUT_PROBABILITY;
     const appointment = isCallOut ? buildCallOut() : await createAppointment(manager, [employee]);
@@ -102,6 +106,7 @@ async function expectDeliveredOnce(manager, job, label) {
   expect(report, label).toMatchObject({ values: expectedValues, missingPhotos: [] });
   expect(report.photoUrls, label).toHaveLength(job.photos.length);
   totals.reportCount += 1;
+  totals.recoveredReportCount += report.recoveredAt ? 1 : 0;
   totals.photoCount += job.photos.length;
 }
 
@@ -160,20 +165,37 @@ async function runSchedule(company, { seed, injector, jobs }) {
         )
       : undefined;
 
+  const restore = new SimulatedRestore(company, schedule, injector);
+  if (restore.isPlanned) {
+    await restore.backUp();
+    // The backup lacks this one.
+    jobs.unshift(...(await planJobs(company, injector, 1)));
+  }
+
   for (const job of jobs) {
     if (job.isCallOut) {
       await schedule.addAppointment(job.appointment);
     }
     await schedule.startVisit(job.appointment);
+    await restore.restoreAtRandom();
     if (job.end !== 'no_access') {
       await schedule.submitReport(job);
     }
     await secondSchedule?.performOtherWork(job.text);
-    // The office may not have a call-out yet.
-    if (!job.isCallOut && injector.drawNumber('correction') < CORRECTION_PROBABILITY) {
+    await restore.restoreAtRandom();
+    // The office may not have a call-out yet, and a restore would lose its correction.
+    const canCorrect = !job.isCallOut && !restore.isPlanned;
+    if (canCorrect && injector.drawNumber('correction') < CORRECTION_PROBABILITY) {
       await correctHours(company, job.appointment, expectedHours);
     }
     await schedule.endVisit(job);
+  }
+
+  if (restore.isPlanned) {
+    await restore.restoreIfPending();
+    // A sync that learns of a loss from a refusal leaves the recovery to the next one.
+    await schedule.drainOutbox();
+    totals.restoreCount += 1;
   }
 
   const label = `seed ${seed}`;
@@ -202,18 +224,19 @@ const seedBatches = chunk(range(FIRST_SEED, FIRST_SEED + SCHEDULE_COUNT), SCHEDU
 test.for(seedBatches)('faults lose or duplicate nothing, from seed %i', async (seeds) => {
   const manager = await createCompany(server);
   const employee = await createEmployee(manager);
-  const unusedPhotos = [...photos];
+  const company = { manager, employee, backups, unusedPhotos: [...photos] };
   const plans = [];
   for (const seed of seeds) {
     const injector = new FaultInjector(server, seed, faultCounts);
-    plans.push({ seed, injector, jobs: await planJobs(manager, employee, injector, unusedPhotos) });
+    const jobCount = injector.drawNumber('jobCount') < 0.75 ? 1 : 2;
+    plans.push({ seed, injector, jobs: await planJobs(company, injector, jobCount) });
   }
   const phone = await createSignedInPhone(server, employee);
   const secondPhone = await createSignedInPhone(server, { credentials: employee.credentials });
   await approveAndPay(manager, secondPhone.state.device.id);
 
   for (const plan of plans) {
-    await runSchedule({ manager, employee, phone, secondPhone }, plan);
+    await runSchedule({ ...company, phone, secondPhone }, plan);
   }
 
   const jobs = plans.flatMap((plan) => plan.jobs);

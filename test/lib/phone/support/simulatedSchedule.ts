@@ -13,6 +13,7 @@ import {
 } from '@/lib/phone/outbox/queueAppointments';
 import { StorageError } from '@/services/keyValueStore';
 
+import { attemptSync } from './recovery';
 import { fillDraft, findVisibleAppointment, submitStoredValues } from './scenarios';
 
 const SYNC_OPTIONS = { changedTypes: ['appointment'] };
@@ -127,7 +128,14 @@ export class SimulatedSchedule {
   }
 
   async submitReport({ appointment, ...content }) {
-    const localId = await this.performStep(() => fillDraft(this.phone, appointment, content));
+    const localId = await this.performStep(async () => {
+      const { engine, photoFiles } = this.phone;
+      await this.syncUntilVisible(
+        engine,
+        () => engine.store.getState().replica.records.templates[0],
+      );
+      return fillDraft({ engine, photoFiles }, appointment, content);
+    });
     await this.performStep(() => submitStoredValues(this.phone, localId));
   }
 
@@ -152,14 +160,27 @@ export class SimulatedSchedule {
     });
   }
 
-  /** Syncs under faults while anything waits, then once without them, and again after a refusal. */
-  async drainOutbox() {
+  /** The server signs the phone out, and its user signs in again. */
+  async loseSession(backups, credentials) {
+    this.appProcess.kill();
+    await this.phone.launch();
+    await backups.endSession(this.phone);
+    await attemptSync(this.phone);
+    await this.phone.session.signIn(credentials);
+  }
+
+  async syncUnderFaults() {
     for (let syncCount = 0; syncCount < FINAL_FAULTY_SYNC_COUNT; syncCount += 1) {
       await this.resendRefusedAppointments();
       if (hasPendingEntries(this.phone.state)) {
         await this.attemptSync();
       }
     }
+  }
+
+  /** Syncs under faults while anything waits, then once without them, and again after a refusal. */
+  async drainOutbox() {
+    await this.syncUnderFaults();
     this.injector.isEnabled = false;
     await this.repeatUntilAcknowledged(() => this.phone.engine.sync(SYNC_OPTIONS));
     if (listHeldKeys(this.phone.state.actions).length > 0) {
