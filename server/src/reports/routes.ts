@@ -3,7 +3,7 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { setInvoiced } from './invoicing';
 import { markPhotosLost } from './lostPhotos';
 import { getPhoto, receivePhoto } from './photos';
-import { countReports, getReportDetails, listReports } from './queries';
+import { countReports, getReportDetails, listReportIds, listReports } from './queries';
 import { clearFlag, correctReport, restoreReport, voidReport } from './review';
 import { submitReport } from './submit';
 import { respondToCreation } from '../http/responses';
@@ -18,6 +18,8 @@ export function registerReportRoutes(router: Router): void {
   router.handle(reportsApi.list, (context, { query }) => listReports(context, query));
 
   router.handle(reportsApi.count, ({ tx }, { query }) => countReports(tx, query));
+
+  router.handle(reportsApi.listIds, ({ tx }, { query }) => listReportIds(tx, query));
 
   router.handle(reportsApi.setInvoiced, async (context, { body }) => ({
     changedIds: await setInvoiced(context, body),
