@@ -29,3 +29,19 @@ export function drawGaugePhoto(pressureBar: number): Promise<Buffer> {
   </svg>`;
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
+
+/** A PNG of a plant room with two boilers, a cylinder and their pipes. */
+export function drawFloorPlan(): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1200" height="900" fill="none">
+    <rect width="1200" height="900" fill="white"/>
+    <path d="M300 800H100V100h1000v700H460" stroke="darkslategray" stroke-width="20"/>
+    <path d="M300 800V640a160 160 0 0 1 160 160" stroke="darkslategray" stroke-width="4"/>
+    <g stroke="darkslategray" stroke-width="8" fill="gainsboro">
+      <path d="M180 140h180v160H180zM420 140h180v160H420z"/>
+      <circle cx="920" cy="580" r="120"/>
+    </g>
+    <path d="M310 300v100h610v60M550 300v100" stroke="firebrick" stroke-width="10"/>
+    <path d="M230 300v260h570M470 300v260" stroke="steelblue" stroke-width="10"/>
+  </svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}

@@ -9,6 +9,7 @@ import { SeedClock } from './seedClock';
 import { seedHours } from './seedHours';
 import { seedPlanning } from './seedPlanning';
 import { seedProgress } from './seedProgress';
+import { seedRequests } from './seedRequests';
 import { seedServiceReports } from './seedServiceReports';
 import { seedSpecialCases } from './seedSpecialCases';
 import { confirmManagerEmail, seedTeam } from './seedTeam';
@@ -44,6 +45,7 @@ export async function seedDemoCompany(config: ServerConfig, present: Date): Prom
       await seedProgress(team, appointments, clock);
       await seedHours(team, appointments, clock);
       await seedCallOuts(team, clock);
+      await seedRequests(team, clients, appointments, clock);
     });
   } catch (error) {
     if (!hasErrorCode(error, 'username_taken')) {
