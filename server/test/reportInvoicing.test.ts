@@ -28,11 +28,12 @@ async function listInvoicedNumbers(manager) {
 
 test('marking a report as invoiced changes nothing else in it', async () => {
   const { manager, reports } = await createReports('valve');
+  const getReport = () => manager.request(reportsApi.get, { params: { id: reports[0].id } });
+  const original = await getReport();
 
-  await setInvoiced(manager, { ids: [reports[0].id] });
+  await setInvoiced(manager, { ids: [original.id] });
 
-  const report = await manager.request(reportsApi.get, { params: { id: reports[0].id } });
-  expect(report).toEqual({ ...reports[0], invoicedAt: expect.any(String) });
+  expect(await getReport()).toEqual({ ...original, invoicedAt: expect.any(String) });
 });
 
 test('a filter marks only its matches', async () => {
