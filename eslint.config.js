@@ -13,6 +13,25 @@ const PHONE_DIRECTORIES = SPLIT_LAYERS.map((layer) => `${layer}/phone`);
 const CONSOLE_DIRECTORIES = SPLIT_LAYERS.map((layer) => `${layer}/console`);
 const SHARED_FILES = ['components/{shared,ui}/**', '{app,hooks,contexts,lib}/*.*'];
 
+const TRANSLATED_FILES = ['components/{phone,shared,ui}/**', '{contexts,hooks,lib}/phone/**'];
+/** A capitalised word, or a word beside a space. No identifier, path or style value has either. */
+const PROSE = String.raw`/^(?!Crewdocket$)[A-Z][a-z]+\b|\b[A-Za-z]{2,} | [a-z]{2,}\b/`;
+const TEXT_PROPERTY = '/^(aria-label|description|hint|label|message|placeholder|subtitle|title)$/';
+/** Text that only programmers read: errors, log entries, the names of keys, and types. */
+const TECHNICAL_TEXT = [
+  'NewExpression[callee.name=/Error$/] *',
+  'CallExpression[callee.name=/^(logError|createErrorLogger)$/] *',
+  'BinaryExpression[operator="==="] > *',
+  'TSTemplateLiteralType *',
+].join(', ');
+const LITERAL_TEXT = [
+  String.raw`JSXText[value=/[A-Za-z]/]:not([value=/^\s*Crewdocket\s*$/])`,
+  `:matches(JSXAttribute[name.name=${TEXT_PROPERTY}], Property[key.name=${TEXT_PROPERTY}]) > Literal[value=/[A-Za-z]/]`,
+  `:matches(Literal[value=${PROSE}], TemplateElement[value.cooked=${PROSE}]):not(${TECHNICAL_TEXT})`,
+].join(', ');
+const ENGLISH_ONLY_IMPORT =
+  'ImportSpecifier[imported.name=/^(ENGLISH|KIND_LABELS|describeError|describeSubject|formatCount|getErrorMessage)$/]';
+
 const importZones = [
   {
     target: [...PHONE_DIRECTORIES, 'app/[(]phone[)]/**', 'index.ts'],
@@ -92,6 +111,24 @@ export default defineConfig([
       '@typescript-eslint/no-unsafe-argument': 'error',
       '@typescript-eslint/no-unsafe-member-access': 'error',
       '@typescript-eslint/no-unsafe-return': 'error',
+    },
+  },
+  {
+    files: TRANSLATED_FILES,
+    // The error log is read by whoever runs the server.
+    ignores: ['lib/phone/errorLog.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: LITERAL_TEXT,
+          message: 'Move this text to the catalogs. See docs/languages.md.',
+        },
+        {
+          selector: ENGLISH_ONLY_IMPORT,
+          message: "This is in English. Use the phone's formatter.",
+        },
+      ],
     },
   },
   { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { I18nManager } from 'react-native';
 
 import { startApp } from '@/components/shared/shell/AppRoot';
+import { LanguageProvider } from '@/contexts/phone/LanguageContext';
 import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
 import { getBuildSettings } from '@/services/implementations/phone/buildSettings';
 import { createPhoneServices } from '@/services/implementations/phone/createPhoneServices';
@@ -17,4 +18,4 @@ const phone = createPhoneServices(getBuildSettings());
 I18nManager.allowRTL(false);
 void preventAutoHideAsync();
 defineBackgroundTask(() => runBackgroundSync(phone));
-startApp(phoneRoutes, { storage: phone.storage, phone });
+startApp(phoneRoutes, { storage: phone.storage, phone }, LanguageProvider);

@@ -9,13 +9,18 @@ const UNCOMPILED_PACKAGES = [
   '@expo',
   'standard-navigation',
   '@nkzw',
+  '@formatjs',
+  'intl-messageformat',
 ];
 
 function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/test/screens'],
-    setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/screens/doubles/hermesIntl.ts',
+      '<rootDir>/test/screens/support/setup.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
       // Babel itself loads these two.

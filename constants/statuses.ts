@@ -1,36 +1,37 @@
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import type { Priority } from '@crewdocket/domain/schemas/activity';
 
 import type { Tone } from './theme';
 
 interface StatusDisplay {
-  label: string;
+  labelCode: PlainMessageCode;
   tone: Tone;
 }
 
 /** How every status of work, devices and reports is displayed. */
 export const STATUS_DISPLAY = {
-  planned: { label: 'Planned', tone: 'warning' },
-  in_progress: { label: 'In progress', tone: 'info' },
-  done: { label: 'Done', tone: 'success' },
-  cancelled: { label: 'Cancelled', tone: 'neutral' },
-  open: { label: 'Open', tone: 'neutral' },
-  overdue: { label: 'Overdue', tone: 'danger' },
+  planned: { labelCode: 'status.planned', tone: 'warning' },
+  in_progress: { labelCode: 'status.inProgress', tone: 'info' },
+  done: { labelCode: 'status.done', tone: 'success' },
+  cancelled: { labelCode: 'status.cancelled', tone: 'neutral' },
+  open: { labelCode: 'status.open', tone: 'neutral' },
+  overdue: { labelCode: 'status.overdue', tone: 'danger' },
 
-  pending: { label: 'Pending', tone: 'warning' },
-  active: { label: 'Active', tone: 'success' },
-  suspended: { label: 'Suspended', tone: 'danger' },
-  removed: { label: 'Removed', tone: 'neutral' },
-  expired: { label: 'Expired', tone: 'danger' },
+  pending: { labelCode: 'status.pending', tone: 'warning' },
+  active: { labelCode: 'status.active', tone: 'success' },
+  suspended: { labelCode: 'status.suspended', tone: 'danger' },
+  removed: { labelCode: 'status.removed', tone: 'neutral' },
+  expired: { labelCode: 'status.expired', tone: 'danger' },
 
-  draft: { label: 'Draft', tone: 'neutral' },
-  queued: { label: 'Queued', tone: 'warning' },
-  sending: { label: 'Sending', tone: 'info' },
-  needs_attention: { label: 'Needs attention', tone: 'danger' },
-  submitted: { label: 'Submitted', tone: 'success' },
+  draft: { labelCode: 'status.draft', tone: 'neutral' },
+  queued: { labelCode: 'status.queued', tone: 'warning' },
+  sending: { labelCode: 'status.sending', tone: 'info' },
+  needs_attention: { labelCode: 'status.needsAttention', tone: 'danger' },
+  submitted: { labelCode: 'status.submitted', tone: 'success' },
 } satisfies Record<string, StatusDisplay>;
 
 export const PRIORITY_DISPLAY: Record<Priority, StatusDisplay> = {
-  low: { label: 'Low', tone: 'neutral' },
-  normal: { label: 'Normal', tone: 'info' },
-  high: { label: 'High', tone: 'danger' },
+  low: { labelCode: 'status.lowPriority', tone: 'neutral' },
+  normal: { labelCode: 'status.normalPriority', tone: 'info' },
+  high: { labelCode: 'status.highPriority', tone: 'danger' },
 };

@@ -1,4 +1,4 @@
 export const OUTCOME_DISPLAY = {
-  return_visit: { label: 'Needs another visit', icon: 'repeat' },
-  no_access: { label: 'No access', icon: 'lock' },
+  return_visit: { labelCode: 'status.returnVisit', icon: 'repeat' },
+  no_access: { labelCode: 'status.noAccess', icon: 'lock' },
 } as const;

@@ -1,7 +1,7 @@
 import { createFormatter, type Formatter } from '@crewdocket/domain/format';
 import { createContext, useContext } from 'react';
 
-/** Defaults to the device's time zone. The console provides the company's. */
+/** Defaults to English. The console provides the company's time zone, and the phone its language. */
 export const FormatterContext = createContext(createFormatter({}));
 
 export function useFormatter(): Formatter {

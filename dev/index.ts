@@ -4,6 +4,7 @@ import '@expo/metro-runtime';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 
 import { startApp } from '@/components/shared/shell/AppRoot';
+import { LanguageProvider } from '@/contexts/phone/LanguageContext';
 import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
 import { getBuildSettings } from '@/services/implementations/phone/buildSettings';
 import { createPhoneServices } from '@/services/implementations/phone/createPhoneServices';
@@ -16,4 +17,4 @@ const phone = addHubPushChannel(createPhoneServices(getBuildSettings()));
 
 void preventAutoHideAsync();
 defineBackgroundTask(() => runBackgroundSync(phone));
-startApp(phoneRoutes, { storage: phone.storage, phone });
+startApp(phoneRoutes, { storage: phone.storage, phone }, LanguageProvider);

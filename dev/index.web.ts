@@ -4,6 +4,7 @@ import '@expo/metro-runtime';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { startApp } from '@/components/shared/shell/AppRoot';
+import { LanguageProvider } from '@/contexts/phone/LanguageContext';
 import { createConsoleServices } from '@/services/implementations/createConsoleServices';
 
 import { createPreviewServices } from './phone/createPreviewServices';
@@ -14,8 +15,11 @@ const serverUrl = `${location.protocol}//${location.hostname}:${apiPort}`;
 
 const allRoutes = require.context('../app', true, /\.tsx$/);
 
-startApp(allRoutes, {
+const services = {
   storage: AsyncStorage,
   console: createConsoleServices(serverUrl),
   phone: createPreviewServices(serverUrl),
-});
+};
+const isConsole = location.pathname.startsWith('/console');
+
+startApp(allRoutes, services, isConsole ? undefined : LanguageProvider);

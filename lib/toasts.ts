@@ -1,9 +1,10 @@
+import type { MessageOrText } from '@crewdocket/domain/i18n/message';
 import { createStore } from 'zustand/vanilla';
 
-import { describeError } from './errorMessages';
+import { explainError } from './errorMessages';
 
 export interface Toast {
-  message: string;
+  message: MessageOrText;
   isError?: boolean;
   action?: { label: string; onPress: () => void };
 }
@@ -16,7 +17,7 @@ export function showToast(message: string, action?: Toast['action']): void {
 }
 
 export function showErrorToast(error: unknown): void {
-  toastStore.setState({ toast: { message: describeError(error), isError: true } });
+  toastStore.setState({ toast: { message: explainError(error), isError: true } });
 }
 
 export function dismissToast(): void {

@@ -12,6 +12,7 @@ import { ANSWER_INPUTS } from '@/components/shared/report/inputs/answerInputs';
 import { answerLayout, getFieldLayout } from '@/components/shared/report/inputs/answerLayout';
 import { SignatureInput } from '@/components/shared/report/inputs/SignatureInput';
 import { AnswerSummary } from '@/components/shared/report/signature/AnswerSummary';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 interface AnswerFormProps {
   fields: TemplateField[];
@@ -41,9 +42,11 @@ const AnswerField = memo(function AnswerField({ field, value, error, onChange }:
 
 /** The phone's inputs with their conditions and flags, over answers that the caller holds. */
 export function AnswerForm({ fields, values, errors, onChange }: AnswerFormProps) {
+  const { renderMessage } = useFormatter();
   function renderField(field: TemplateField) {
     const { key } = field;
-    const inputProps = { field, value: values[key], error: errors?.[key] };
+    const error = errors?.[key];
+    const inputProps = { field, value: values[key], error: error && renderMessage(error) };
     if (field.kind !== 'signature') {
       return <AnswerField key={key} {...inputProps} onChange={onChange} />;
     }

@@ -18,6 +18,7 @@ export function AlertBanner() {
   const styles = useStyles();
   const router = useRouter();
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const openItem = useOpenItem();
   const { alerts, dismissBanner } = useBannerAlerts();
   const [newestAlert, ...otherAlerts] = alerts;
@@ -43,14 +44,21 @@ export function AlertBanner() {
         <Icon name="bell" color="info" />
         <Column fill>
           <AppText variant="label" weight="bold" color="info">
-            {otherAlerts.length > 0 ? `${title}, and ${otherAlerts.length} more` : title}
+            {otherAlerts.length > 0
+              ? formatMessage('alert.andMore', { title, count: otherAlerts.length })
+              : title}
           </AppText>
           <AppText variant="label" color="info" numberOfLines={2}>
             {body}
           </AppText>
         </Column>
       </Touchable>
-      <IconButton icon="x" label="Dismiss alert" color="info" onPress={dismissBanner} />
+      <IconButton
+        icon="x"
+        label={formatMessage('alert.dismiss')}
+        color="info"
+        onPress={dismissBanner}
+      />
     </Row>
   );
 }

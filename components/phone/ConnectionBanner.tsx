@@ -6,7 +6,7 @@ import { useRefresh, useSyncStatus } from '@/hooks/phone/sync';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }) {
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const now = useCurrentTime();
   const { isOffline, lastSyncedAt } = useSyncStatus();
   const { refresh, isRefreshing } = useRefresh();
@@ -16,15 +16,18 @@ export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }
 
   function describeLastSync(): string {
     if (lastSyncedAt === null) {
-      return 'Not synced yet';
+      return formatMessage('sync.never');
     }
     const style = isSameDay(lastSyncedAt, now) ? 'time' : 'dayMonthTime';
-    return `Last synced ${formatInstant(lastSyncedAt, style)}`;
+    return formatMessage('sync.last', { time: formatInstant(lastSyncedAt, style) });
   }
 
-  const retryAction = { label: isRefreshing ? 'Trying…' : 'Retry', onPress: refresh };
+  const retryAction = {
+    label: isRefreshing ? formatMessage('sync.retrying') : formatMessage('sync.retry'),
+    onPress: refresh,
+  };
   return (
-    <Banner fullWidth icon="wifi-off" title="Offline" action={retryAction}>
+    <Banner fullWidth icon="wifi-off" title={formatMessage('sync.offline')} action={retryAction}>
       · {offlineMessage ?? describeLastSync()}
     </Banner>
   );

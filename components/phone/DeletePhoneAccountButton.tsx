@@ -1,12 +1,13 @@
 import { DeleteAccountButton } from '@/components/shared/account/DeleteAccountButton';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
-import { useUnsentCounts } from '@/hooks/phone/sync';
-import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { useUnsentWorkText } from '@/hooks/phone/sync';
 
 export function DeletePhoneAccountButton() {
+  const { formatMessage } = useFormatter();
   const { eraseAccount } = usePhoneSession();
-  const unsentWork = describeUnsentWork(useUnsentCounts());
-  const warning = `Not yet sent to the office: ${unsentWork}. This work will be lost.`;
+  const unsentWork = useUnsentWorkText();
+  const warning = formatMessage('settings.deleteUnsentWarning', { work: unsentWork });
   return (
     <DeleteAccountButton
       unsentWarning={unsentWork === '' ? undefined : warning}

@@ -5,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import type { PanelContentProps } from '@/components/ui/PanelContent';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 interface FormSheetProps extends Omit<PanelContentProps, 'footer'> {
   submitButton: ButtonProps;
@@ -14,20 +15,26 @@ interface FormSheetProps extends Omit<PanelContentProps, 'footer'> {
 
 export function FormSheet(props: FormSheetProps) {
   const { submitButton, hasUnsavedInput, onClose, ...sheetProps } = props;
+  const { formatMessage } = useFormatter();
   // Confirmed in place, because iOS cannot dismiss a dialog and the sheet beneath it at once.
   const [isConfirming, setIsConfirming] = useState(false);
   const discardPrompt = (
     <>
       <AppText role="alert" weight="semibold" style={styles.question}>
-        Discard what you entered?
+        {formatMessage('appointmentForm.discardQuestion')}
       </AppText>
       <Button
-        label="Keep editing"
+        label={formatMessage('common.keepEditing')}
         variant="secondary"
         style={styles.button}
         onPress={() => setIsConfirming(false)}
       />
-      <Button label="Discard" variant="danger" style={styles.button} onPress={onClose} />
+      <Button
+        label={formatMessage('common.discard')}
+        variant="danger"
+        style={styles.button}
+        onPress={onClose}
+      />
     </>
   );
 

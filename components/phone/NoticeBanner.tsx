@@ -1,8 +1,10 @@
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useNotices } from '@/hooks/phone/alerts';
 
 /** Shows the oldest notice about the user's own work, until they dismiss it. */
 export function NoticeBanner() {
+  const { formatMessage, renderMessage } = useFormatter();
   const { notices, dismissNotice } = useNotices();
   const [notice] = notices;
   if (notice === undefined) {
@@ -12,9 +14,9 @@ export function NoticeBanner() {
     <Banner
       fullWidth
       tone="danger"
-      action={{ label: 'Dismiss', onPress: () => dismissNotice(notice.id) }}
+      action={{ label: formatMessage('notice.dismiss'), onPress: () => dismissNotice(notice.id) }}
     >
-      {notice.message}
+      {renderMessage(notice.message)}
     </Banner>
   );
 }

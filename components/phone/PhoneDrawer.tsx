@@ -2,20 +2,22 @@ import { usePathname, useRouter } from 'expo-router';
 
 import { NavigationItem } from '@/components/shared/shell/NavigationItem';
 import { NavigationDrawer, NavigationMenu } from '@/components/shared/shell/NavigationMenu';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useSyncStatus } from '@/hooks/phone/sync';
 
 import { useSignOut } from './useSignOut';
 
 const DESTINATIONS = [
-  { path: '/', label: 'Agenda', icon: 'calendar' },
-  { path: '/reports', label: 'My reports', icon: 'file-text' },
-  { path: '/my-hours', label: 'My hours', icon: 'clock' },
-  { path: '/alerts', label: 'Alerts', icon: 'bell' },
-  { path: '/settings', label: 'Settings', icon: 'settings' },
+  { path: '/', labelCode: 'agenda.title', icon: 'calendar' },
+  { path: '/reports', labelCode: 'delivery.myReports', icon: 'file-text' },
+  { path: '/my-hours', labelCode: 'hours.title', icon: 'clock' },
+  { path: '/alerts', labelCode: 'alert.title', icon: 'bell' },
+  { path: '/settings', labelCode: 'settings.title', icon: 'settings' },
 ] as const;
 
 export function PhoneDrawer({ onClose }: { onClose: () => void }) {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const pathname = usePathname();
   const { playLightHaptic } = usePhoneServices();
@@ -39,11 +41,11 @@ export function PhoneDrawer({ onClose }: { onClose: () => void }) {
   return (
     <NavigationDrawer onClose={onClose}>
       <NavigationMenu isLive={isLive} onSignOut={signOut}>
-        {DESTINATIONS.map(({ path, label, icon }) => (
+        {DESTINATIONS.map(({ path, labelCode, icon }) => (
           <NavigationItem
             key={path}
             icon={icon}
-            label={label}
+            label={formatMessage(labelCode)}
             variant={path === pathname ? 'active' : 'normal'}
             onPress={() => openDestination(path)}
           />

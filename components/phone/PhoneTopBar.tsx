@@ -3,11 +3,13 @@ import { useState } from 'react';
 
 import { TopBar } from '@/components/shared/shell/TopBar';
 import { TopBarButton } from '@/components/shared/shell/TopBarButton';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAlerts } from '@/hooks/phone/alerts';
 
 import { PhoneDrawer } from './PhoneDrawer';
 
 export function PhoneTopBar({ title, back }: { title: string; back: boolean }) {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const { unreadCount } = useAlerts();
   const [isDrawerOpen, setIsDrawerOpen] = useState(false);
@@ -23,15 +25,23 @@ export function PhoneTopBar({ title, back }: { title: string; back: boolean }) {
         title={title}
         leading={
           hasBackButton ? (
-            <TopBarButton icon="arrow-left" label="Back" onPress={goBack} />
+            <TopBarButton icon="arrow-left" label={formatMessage('common.back')} onPress={goBack} />
           ) : (
-            <TopBarButton icon="menu" label="Menu" onPress={() => setIsDrawerOpen(true)} />
+            <TopBarButton
+              icon="menu"
+              label={formatMessage('common.menu')}
+              onPress={() => setIsDrawerOpen(true)}
+            />
           )
         }
         actions={
           <TopBarButton
             icon="bell"
-            label={unreadCount > 0 ? `Alerts, ${unreadCount} unread` : 'Alerts'}
+            label={
+              unreadCount > 0
+                ? formatMessage('alert.bellUnread', { count: unreadCount })
+                : formatMessage('alert.title')
+            }
             badgeCount={unreadCount}
             onPress={() => router.navigate({ pathname: '/alerts', params })}
           />

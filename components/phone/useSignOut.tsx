@@ -1,37 +1,39 @@
+import type { Translator } from '@crewdocket/domain/i18n/translator';
+
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { useRunningEntry } from '@/hooks/phone/hours';
-import { useUnsentCounts } from '@/hooks/phone/sync';
-import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { useUnsentWorkText } from '@/hooks/phone/sync';
 import { showErrorToast } from '@/lib/toasts';
 
-const CLOCK_WARNING = 'Your clock is still running, and signing out does not stop it.';
-
-function buildConfirmation(unsentWork: string) {
+function buildConfirmation(unsentWork: string, { formatMessage }: Translator) {
   if (unsentWork === '') {
     return {
-      title: 'Sign out?',
-      message: 'Reminders stop, and you need a connection to sign in again.',
-      confirmLabel: 'Sign out',
+      title: formatMessage('settings.signOutTitle'),
+      message: formatMessage('settings.signOutHelp'),
+      confirmLabel: formatMessage('account.signOut'),
     };
   }
   return {
-    title: 'Sign out with unsent work?',
-    message: `Not yet sent to the office: ${unsentWork}. Your work stays on this phone, but nothing is sent until you sign in here again.`,
-    confirmLabel: 'Sign out anyway',
+    title: formatMessage('settings.signOutUnsentTitle'),
+    message: formatMessage('settings.signOutUnsentHelp', { work: unsentWork }),
+    confirmLabel: formatMessage('settings.signOutAnyway'),
   };
 }
 
 /** Render `signOutDialog` in the calling component. */
 export function useSignOut() {
+  const formatter = useFormatter();
   const session = usePhoneSession();
-  const unsentWork = describeUnsentWork(useUnsentCounts());
+  const unsentWork = useUnsentWorkText();
   const isClockRunning = useRunningEntry() !== undefined;
   const { confirm, confirmDialog } = useConfirmDialog();
 
   async function confirmAndSignOut(): Promise<void> {
-    const prompt = buildConfirmation(unsentWork);
-    const message = isClockRunning ? `${CLOCK_WARNING}\n\n${prompt.message}` : prompt.message;
+    const prompt = buildConfirmation(unsentWork, formatter);
+    const clockWarning = formatter.formatMessage('settings.signOutClockWarning');
+    const message = isClockRunning ? `${clockWarning}\n\n${prompt.message}` : prompt.message;
     if (await confirm({ ...prompt, message, destructive: true })) {
       await session.signOut();
     }

@@ -2,16 +2,18 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { Banner } from '@/components/ui/Banner';
 import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 /** Says how the visit ended, unless it was simply finished. */
 export function VisitOutcomeBanner({ appointment }: { appointment: Appointment }) {
+  const { formatMessage } = useFormatter();
   const { outcome, outcomeNote } = appointment;
   if (outcome === null) {
     return null;
   }
-  const { label, icon } = OUTCOME_DISPLAY[outcome];
+  const { labelCode, icon } = OUTCOME_DISPLAY[outcome];
   return (
-    <Banner icon={icon} title={label}>
+    <Banner icon={icon} title={formatMessage(labelCode)}>
       {outcomeNote !== '' && `\n${outcomeNote}`}
     </Banner>
   );

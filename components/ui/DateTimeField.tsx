@@ -10,17 +10,17 @@ import type { DateTimeFieldProps } from './inputProps';
 import { PickerButton } from './PickerButton';
 
 const MODES = {
-  date: { pattern: 'yyyy-MM-dd', icon: 'calendar', placeholder: 'Choose a date' },
-  time: { pattern: 'HH:mm', icon: 'clock', placeholder: 'Choose a time' },
+  date: { pattern: 'yyyy-MM-dd', icon: 'calendar', placeholderCode: 'common.chooseDate' },
+  time: { pattern: 'HH:mm', icon: 'clock', placeholderCode: 'common.chooseTime' },
 } as const;
 
 export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTimeFieldProps) {
   const { scheme } = useAppTheme();
-  const { formatCalendarDate, formatClockTime } = useFormatter();
+  const { dateLocale, formatCalendarDate, formatClockTime, formatMessage } = useFormatter();
   // Held in state because the picker resets its selection whenever `date` changes identity.
   const [pickerDate, setPickerDate] = useState(() => new Date());
   const [isOpen, setIsOpen] = useState(false);
-  const { pattern, icon, placeholder } = MODES[mode];
+  const { pattern, icon, placeholderCode } = MODES[mode];
   const formatValue = mode === 'date' ? formatCalendarDate : formatClockTime;
 
   function openPicker(): void {
@@ -39,7 +39,7 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
         {...fieldProps}
         icon={icon}
         text={value === '' ? undefined : formatValue(value)}
-        placeholder={placeholder}
+        placeholder={formatMessage(placeholderCode)}
         onPress={openPicker}
         onClear={() => onChange('')}
       />
@@ -47,6 +47,9 @@ export function DateTimeField({ mode, value, onChange, ...fieldProps }: DateTime
         isVisible={isOpen}
         mode={mode}
         date={pickerDate}
+        locale={dateLocale}
+        confirmTextIOS={formatMessage('common.confirm')}
+        cancelTextIOS={formatMessage('common.cancel')}
         isDarkModeEnabled={scheme === 'dark'}
         modalPropsIOS={{ supportedOrientations: ['portrait', 'landscape'] }}
         onConfirm={confirmSelection}

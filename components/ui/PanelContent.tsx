@@ -1,6 +1,8 @@
 import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { useFormatter } from '@/contexts/FormatterContext';
+
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -21,6 +23,7 @@ export interface PanelContentProps {
 /** The header, scrolling body and footer that dialogs, sheets and side panels share. */
 export function PanelContent(props: PanelContentProps) {
   const { title, overline, titleAction, footer, scrollRef, onClose, children } = props;
+  const { formatMessage } = useFormatter();
   return (
     <>
       <Row style={styles.header}>
@@ -35,7 +38,12 @@ export function PanelContent(props: PanelContentProps) {
           </AppText>
         </Column>
         {titleAction}
-        <IconButton icon="x" label="Close" style={styles.close} onPress={onClose} />
+        <IconButton
+          icon="x"
+          label={formatMessage('common.close')}
+          style={styles.close}
+          onPress={onClose}
+        />
       </Row>
       <ScrollView
         ref={scrollRef}

@@ -1,5 +1,7 @@
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { useFormatter } from '@/contexts/FormatterContext';
+
 import { AppText } from './AppText';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -24,6 +26,7 @@ export function PickerButton({
   onClear,
   ...fieldProps
 }: PickerButtonProps) {
+  const { formatMessage } = useFormatter();
   const inputStyles = useInputStyles();
   const { label, error } = fieldProps;
 
@@ -46,7 +49,7 @@ export function PickerButton({
         {onClear && text !== undefined && (
           <IconButton
             icon="x"
-            label={`Clear ${label}`}
+            label={formatMessage('common.clearField', { label })}
             color="muted"
             style={styles.clear}
             onPress={onClear}

@@ -1,6 +1,8 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useFormatter } from '@/contexts/FormatterContext';
+
 import type { FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -14,6 +16,7 @@ interface SearchFieldProps extends Pick<FieldProps, 'label' | 'containerStyle'> 
 }
 
 export function SearchField({ value, onChange, ...fieldProps }: SearchFieldProps) {
+  const { formatMessage } = useFormatter();
   // Holds typed text until `value` catches up with it.
   const [pendingText, setPendingText] = useState<string>();
   if (pendingText === value) {
@@ -36,14 +39,19 @@ export function SearchField({ value, onChange, ...fieldProps }: SearchFieldProps
       hideLabel
       role="searchbox"
       icon="search"
-      placeholder="Search"
+      placeholder={formatMessage('common.search')}
       autoCorrect={false}
       maxLength={LIMITS.nameLength}
       value={text}
       onChangeText={setPendingText}
       accessory={
         text !== '' && (
-          <IconButton icon="x" label="Clear" color="muted" onPress={() => setPendingText('')} />
+          <IconButton
+            icon="x"
+            label={formatMessage('common.clear')}
+            color="muted"
+            onPress={() => setPendingText('')}
+          />
         )
       }
     />

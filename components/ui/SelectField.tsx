@@ -1,12 +1,15 @@
 import { useState } from 'react';
 
+import { useFormatter } from '@/contexts/FormatterContext';
+
 import { BottomSheet } from './BottomSheet';
 import { prependEmptyOption, type SelectFieldProps } from './inputProps';
 import { PickerButton } from './PickerButton';
 import { RadioGroup } from './RadioGroup';
 
 export function SelectField(props: SelectFieldProps) {
-  const { label, options, value, emptyLabel = 'Choose', onChange } = props;
+  const { label, options, value, emptyLabel, onChange } = props;
+  const { formatMessage } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value);
 
@@ -21,7 +24,7 @@ export function SelectField(props: SelectFieldProps) {
         {...props}
         icon="chevron-down"
         text={selectedOption?.label}
-        placeholder={emptyLabel}
+        placeholder={emptyLabel ?? formatMessage('common.choose')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { BRAND } from '@/constants/theme';
-import { describeError } from '@/lib/errorMessages';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { explainError } from '@/lib/errorMessages';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -39,23 +40,37 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
 }
 
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { formatMessage, renderMessage } = useFormatter();
+  const message = renderMessage(explainError(error));
   if (hasErrorCode(error, 'not_found')) {
-    return <EmptyView icon="search" title="Not found" message={error.message} />;
+    return <EmptyView icon="search" title={formatMessage('common.notFound')} message={message} />;
   }
   return (
     <EmptyView
       icon="cloud-off"
-      title="Could not load this"
-      message={describeError(error)}
-      action={<Button label="Try again" variant="secondary" icon="refresh-cw" onPress={onRetry} />}
+      title={formatMessage('common.loadFailed')}
+      message={message}
+      action={
+        <Button
+          label={formatMessage('common.tryAgain')}
+          variant="secondary"
+          icon="refresh-cw"
+          onPress={onRetry}
+        />
+      }
     />
   );
 }
 
 export function LoadingView() {
+  const { formatMessage } = useFormatter();
   return (
     <View style={useStyles().container}>
-      <ActivityIndicator aria-label="Loading" size="large" color={BRAND.blue} />
+      <ActivityIndicator
+        aria-label={formatMessage('common.loading')}
+        size="large"
+        color={BRAND.blue}
+      />
     </View>
   );
 }

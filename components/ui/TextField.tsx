@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { useAppTheme } from '@/contexts/AppearanceContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -26,6 +27,7 @@ export function TextField(props: TextFieldProps) {
     accessory,
     ...inputProps
   } = props;
+  const { formatMessage } = useFormatter();
   const { colors } = useAppTheme();
   const inputStyles = useInputStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -69,7 +71,11 @@ export function TextField(props: TextFieldProps) {
         {inputProps.secureTextEntry && (
           <IconButton
             icon={isRevealed ? 'eye-off' : 'eye'}
-            label={isRevealed ? 'Hide characters' : 'Show characters'}
+            label={
+              isRevealed
+                ? formatMessage('common.hideCharacters')
+                : formatMessage('common.showCharacters')
+            }
             color="muted"
             style={styles.accessory}
             onPress={() => setIsRevealed(!isRevealed)}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { BRAND, RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { dismissToast, toastStore, type Toast } from '@/lib/toasts';
 
@@ -17,15 +18,17 @@ const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 9000;
 
 function ToastView({ toast }: { toast: Toast }) {
+  const { renderMessage } = useFormatter();
   const styles = useStyles();
-  const { message, isError, action } = toast;
+  const { isError, action } = toast;
+  const message = renderMessage(toast.message);
 
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    AccessibilityInfo.announceForAccessibility(message);
     const durationMs = toast.isError || toast.action ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timer = setTimeout(dismissToast, durationMs);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, message]);
 
   function runAction(): void {
     dismissToast();

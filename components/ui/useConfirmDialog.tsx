@@ -1,5 +1,7 @@
+import { createMessage, type MessageOrText } from '@crewdocket/domain/i18n/message';
 import { useCallback, useState } from 'react';
 
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useBreakpoint } from '@/hooks/useBreakpoint';
 
 import { AppText } from './AppText';
@@ -7,10 +9,10 @@ import { Button } from './Button';
 import { Dialog } from './Dialog';
 
 interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
+  title: MessageOrText;
+  message: MessageOrText;
+  confirmLabel: MessageOrText;
+  cancelLabel?: MessageOrText;
   destructive?: boolean;
 }
 
@@ -20,6 +22,7 @@ interface PendingConfirmation extends Confirmation {
 
 /** Render `confirmDialog` in the calling component, then `await confirm(...)`. */
 export function useConfirmDialog() {
+  const { renderMessage } = useFormatter();
   const [pending, setPending] = useState<PendingConfirmation>();
   // On a narrow screen the buttons may wrap, and then each fills its row.
   const buttonStyle = { flexGrow: useBreakpoint() === 'narrow' ? 1 : 0 };
@@ -37,18 +40,18 @@ export function useConfirmDialog() {
 
   const confirmDialog = pending && (
     <Dialog
-      title={pending.title}
+      title={renderMessage(pending.title)}
       onClose={() => closeDialog(false)}
       footer={
         <>
           <Button
-            label={pending.cancelLabel ?? 'Cancel'}
+            label={renderMessage(pending.cancelLabel ?? createMessage('common.cancel'))}
             variant="secondary"
             style={buttonStyle}
             onPress={() => closeDialog(false)}
           />
           <Button
-            label={pending.confirmLabel}
+            label={renderMessage(pending.confirmLabel)}
             variant={pending.destructive ? 'danger' : 'primary'}
             style={buttonStyle}
             onPress={() => closeDialog(true)}
@@ -56,7 +59,7 @@ export function useConfirmDialog() {
         </>
       }
     >
-      <AppText color="muted">{pending.message}</AppText>
+      <AppText color="muted">{renderMessage(pending.message)}</AppText>
     </Dialog>
   );
 

@@ -68,6 +68,7 @@ export function createPreviewServices(serverUrl: string): PhoneServices {
     externalApps: previewExternalApps,
     deleteTemporaryFiles: asyncNoop,
     generateId,
+    getSystemLocales: () => [...navigator.languages],
     playLightHaptic: noop,
     hideSplashScreen: noop,
   };

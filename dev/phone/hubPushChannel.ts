@@ -1,13 +1,18 @@
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 import type { HubPayload } from '@crewdocket/domain/schemas/change';
 
 import { ALERT_TITLES } from '@/lib/phone/alerts/alertText';
 import { getAlertNotificationId } from '@/lib/phone/alerts/announceAlerts';
+import { loadFormatter } from '@/lib/phone/language';
 import type { Hub, HubEvent } from '@/services/hub';
 import type { LocalNotification } from '@/services/phone/notifications';
 import type { PhoneServices } from '@/services/phone/phoneServices';
 import type { PushChannel } from '@/services/phone/pushChannel';
 
-function buildNotification({ name, recordType, id }: HubEvent): LocalNotification | undefined {
+function buildNotification(
+  { name, recordType, id }: HubEvent,
+  { formatMessage }: Translator,
+): LocalNotification | undefined {
   if (name === 'changed' || (recordType !== 'appointment' && recordType !== 'activity')) {
     return undefined;
   }
@@ -15,8 +20,9 @@ function buildNotification({ name, recordType, id }: HubEvent): LocalNotificatio
     // The same id as the app's own announcement, which therefore replaces this notification.
     id: getAlertNotificationId(id ?? recordType),
     channel: 'alerts',
-    title: ALERT_TITLES[recordType][name],
-    body: 'Tap to see the details.',
+    channelName: formatMessage('alert.alertsChannel'),
+    title: formatMessage(ALERT_TITLES[recordType][name]),
+    body: '',
     item: id === null ? null : { itemType: recordType, itemId: id },
   };
 }
@@ -26,8 +32,8 @@ export function addHubPushChannel(services: PhoneServices): PhoneServices {
   const messageHandlers = new Set<(message: HubPayload) => void>();
   let isRegistered = false;
 
-  function deliverEvent(event: HubEvent): void {
-    const notification = buildNotification(event);
+  async function deliverEvent(event: HubEvent): Promise<void> {
+    const notification = buildNotification(event, await loadFormatter(services));
     if (isRegistered && notification !== undefined) {
       services.notifications.show(notification).catch(console.warn);
       messageHandlers.forEach((handler) => handler(event));
@@ -39,7 +45,7 @@ export function addHubPushChannel(services: PhoneServices): PhoneServices {
       services.hub.subscribe(api, {
         ...handlers,
         onEvent(event) {
-          deliverEvent(event);
+          void deliverEvent(event);
           handlers.onEvent(event);
         },
       }),

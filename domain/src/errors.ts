@@ -1,62 +1,61 @@
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 
-const LICENCE_MESSAGE = 'Licence expired, ask your manager';
+import { createMessage, messageSchema, type Message, type MessageOrText } from './i18n/message';
+import { ENGLISH } from './i18n/translator';
 
 /** The HTTP status and default user-facing message of every error code. */
 const ERROR_CATALOG = {
-  invalid_input: { status: 400, message: 'Check the highlighted fields.' },
-  malformed_request: { status: 400, message: 'This request could not be read.' },
-  invalid_code: { status: 400, message: 'This code is wrong or has expired' },
-  invalid_file: { status: 400, message: 'This file could not be read.' },
-  invalid_photo: { status: 400, message: 'This photo could not be read.' },
+  invalid_input: { status: 400, messageCode: 'error.invalidInput' },
+  malformed_request: { status: 400, messageCode: 'error.malformedRequest' },
+  invalid_code: { status: 400, messageCode: 'error.invalidCode' },
+  invalid_file: { status: 400, messageCode: 'error.invalidFile' },
+  invalid_photo: { status: 400, messageCode: 'error.invalidPhoto' },
 
-  unauthenticated: { status: 401, message: 'Sign in to continue.' },
-  invalid_credentials: { status: 401, message: 'Wrong username or password' },
+  unauthenticated: { status: 401, messageCode: 'error.unauthenticated' },
+  invalid_credentials: { status: 401, messageCode: 'error.invalidCredentials' },
 
-  forbidden: { status: 403, message: 'This account is not allowed to do that.' },
-  device_unregistered: { status: 403, message: 'This phone is not registered yet.' },
-  device_pending: { status: 403, message: 'Your manager must approve this device.' },
-  device_suspended: { status: 403, message: LICENCE_MESSAGE },
-  device_retired: { status: 403, message: 'This phone can only send the work that it holds.' },
-  licence_expired: { status: 403, message: LICENCE_MESSAGE },
-  company_suspended: {
-    status: 403,
-    message: 'This company is suspended. Nothing was deleted. Ask whoever runs the server.',
-  },
-  storage_full: {
-    status: 403,
-    message: 'The company’s storage is full. Ask whoever runs the server for more room.',
-  },
+  forbidden: { status: 403, messageCode: 'error.forbidden' },
+  device_unregistered: { status: 403, messageCode: 'error.deviceUnregistered' },
+  device_pending: { status: 403, messageCode: 'error.devicePending' },
+  device_suspended: { status: 403, messageCode: 'error.licenceExpired' },
+  device_retired: { status: 403, messageCode: 'error.deviceRetired' },
+  licence_expired: { status: 403, messageCode: 'error.licenceExpired' },
+  company_suspended: { status: 403, messageCode: 'error.companySuspended' },
+  storage_full: { status: 403, messageCode: 'error.storageFull' },
 
-  not_found: { status: 404, message: 'This record does not exist or was deleted.' },
-  unknown_route: { status: 404, message: 'The server does not know this address.' },
-  invalid_join_code: { status: 404, message: 'Code not valid' },
+  not_found: { status: 404, messageCode: 'error.notFound' },
+  unknown_route: { status: 404, messageCode: 'error.unknownRoute' },
+  invalid_join_code: { status: 404, messageCode: 'error.invalidJoinCode' },
 
-  conflict: { status: 409, message: 'This is no longer possible.' },
-  username_taken: { status: 409, message: 'Username taken' },
-  stale_revision: { status: 409, message: 'Someone else changed this while you were editing.' },
-  report_required: { status: 409, message: 'Submit a report before marking this done.' },
+  conflict: { status: 409, messageCode: 'error.conflict' },
+  username_taken: { status: 409, messageCode: 'error.usernameTaken' },
+  stale_revision: { status: 409, messageCode: 'error.staleRevision' },
+  report_required: { status: 409, messageCode: 'error.reportRequired' },
 
-  mail_refused: { status: 409, message: 'The mail was refused.' },
-  payload_too_large: { status: 413, message: 'This request is larger than the limit of 1 MB.' },
-  update_required: { status: 426, message: 'Update the app. Your work stays on this phone.' },
-  too_many_attempts: { status: 429, message: 'Too many attempts. Try again in a few minutes.' },
+  mail_refused: { status: 409, messageCode: 'error.mailRefused' },
+  payload_too_large: { status: 413, messageCode: 'error.payloadTooLarge' },
+  update_required: { status: 426, messageCode: 'error.updateRequired' },
+  too_many_attempts: { status: 429, messageCode: 'error.tooManyAttempts' },
 
-  internal_error: { status: 500, message: 'Something went wrong on the server. Try again.' },
-  mail_unavailable: { status: 503, message: 'The mail server cannot be reached.' },
-  unavailable: { status: 503, message: 'The server is unavailable. Try again in a moment.' },
+  internal_error: { status: 500, messageCode: 'error.internal' },
+  mail_unavailable: { status: 503, messageCode: 'error.mailUnavailable' },
+  unavailable: { status: 503, messageCode: 'error.unavailable' },
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_CATALOG;
 
-/** User-facing messages keyed by the dot-separated path of the invalid input. */
-export type FieldErrors = Record<string, string>;
+/** Keyed by the dot-separated path of the invalid input. */
+export type FieldErrors = Record<string, MessageOrText>;
 
 // `code` is an open string so that an outdated app can parse codes added by a newer server.
 export const errorBodySchema = z.object({
   code: z.string(),
   message: z.string(),
   fields: z.record(z.string(), z.string()).optional(),
+  /** `message` as a code with parameters, where it says more than `code` does. */
+  reason: messageSchema.optional(),
+  fieldReasons: z.record(z.string(), messageSchema).optional(),
 });
 export type ErrorBody = z.infer<typeof errorBodySchema>;
 
@@ -64,7 +63,9 @@ export type ErrorBody = z.infer<typeof errorBodySchema>;
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
-  readonly fields: FieldErrors | undefined;
+  readonly fields: ErrorBody['fields'];
+  readonly reason: ErrorBody['reason'];
+  readonly fieldReasons: ErrorBody['fieldReasons'];
 
   constructor(status: number, body: ErrorBody) {
     super(body.message);
@@ -72,28 +73,53 @@ export class ApiError extends Error {
     this.status = status;
     this.code = body.code;
     this.fields = body.fields;
+    this.reason = body.reason;
+    this.fieldReasons = body.fieldReasons;
   }
 
   toBody(): ErrorBody {
-    return { code: this.code, message: this.message, fields: this.fields };
+    const { code, message, fields, reason, fieldReasons } = this;
+    return { code, message, fields, reason, fieldReasons };
   }
 }
 
-export function getErrorMessage(code: ErrorCode): string {
-  return ERROR_CATALOG[code].message;
+function getDefaultReason(code: ErrorCode): Message {
+  return createMessage(ERROR_CATALOG[code].messageCode);
 }
 
+/** Undefined for a code that a newer server added. */
+export function findDefaultReason(code: string): Message | undefined {
+  return code in ERROR_CATALOG ? getDefaultReason(code as ErrorCode) : undefined;
+}
+
+export function getErrorMessage(code: ErrorCode): string {
+  return ENGLISH.renderMessage(getDefaultReason(code));
+}
+
+function pickReasons(fields: FieldErrors = {}): ErrorBody['fieldReasons'] {
+  const entries = Object.entries(fields).flatMap(([path, error]) =>
+    typeof error === 'string' ? [] : [[path, error] as const],
+  );
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+/** Plain English suits only an error that no phone's user can cause. A phone shows a general one. */
 export function createApiError(
   code: ErrorCode,
-  details: { message?: string; fields?: FieldErrors } = {},
+  { message, fields }: { message?: MessageOrText; fields?: FieldErrors } = {},
 ): ApiError {
-  const message = details.message ?? getErrorMessage(code);
-  return new ApiError(ERROR_CATALOG[code].status, { code, message, fields: details.fields });
+  return new ApiError(ERROR_CATALOG[code].status, {
+    code,
+    message: ENGLISH.renderMessage(message ?? getDefaultReason(code)),
+    fields: fields && mapValues(fields, ENGLISH.renderMessage),
+    reason: typeof message === 'string' ? undefined : message,
+    fieldReasons: pickReasons(fields),
+  });
 }
 
 /** Creates an error whose default message is also attached to the input named `fieldName`. */
 export function createFieldError(code: ErrorCode, fieldName: string): ApiError {
-  return createApiError(code, { fields: { [fieldName]: getErrorMessage(code) } });
+  return createApiError(code, { fields: { [fieldName]: getDefaultReason(code) } });
 }
 
 export function createInputError(fields: FieldErrors): ApiError {

@@ -1,5 +1,9 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
+import { getDateConventions } from './i18n/dateConventions';
+import { ENGLISH, type Translator } from './i18n/translator';
+import { getRuntimeLocale } from './schemas/locale';
+
 type Instant = string | number | Date;
 
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
@@ -21,27 +25,38 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' }, // January 2027
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-const COUNT_FORMAT = new Intl.NumberFormat();
+const LATIN_DIGITS = { numberingSystem: 'latn' };
+const COUNT_FORMAT = new Intl.NumberFormat(undefined, LATIN_DIGITS);
 
 type DateStyle = keyof typeof DATE_STYLES;
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
-/** Each defaults to that of the runtime. */
+/** The locale, the time zone and the time default to those of the runtime. */
 interface FormatterOptions {
+  /** Decides every word, the names of days and months included. Defaults to the console's. */
+  translator?: Translator;
+  /** Decides the regional formats: the decimal mark, the clock, and the order of day and month. */
   locale?: string;
   timeZone?: string;
   getCurrentTime?: () => Date;
 }
 
 export function createFormatter(options: FormatterOptions) {
-  const { locale, timeZone, getCurrentTime = () => new Date() } = options;
+  const { translator = ENGLISH, locale = getRuntimeLocale() } = options;
+  const { timeZone, getCurrentTime = () => new Date() } = options;
+  const { locale: dateLocale, hourCycle } = getDateConventions(translator.language, locale);
 
   // Constructing an Intl formatter costs about 100 times as much as using one.
   function memoizeDateFormats(zone: string | undefined, addedParts?: Intl.DateTimeFormatOptions) {
     return memoize(
       (style: DateStyle) =>
-        new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], ...addedParts, timeZone: zone }),
+        new Intl.DateTimeFormat(dateLocale, {
+          ...DATE_STYLES[style],
+          ...addedParts,
+          hourCycle,
+          timeZone: zone,
+        }),
       // A format keeps the zone that it was constructed in, while a device's zone can change.
       { getCacheKey: (style) => `${style} ${zone ?? new Date().getTimezoneOffset()}` },
     );
@@ -61,17 +76,17 @@ export function createFormatter(options: FormatterOptions) {
 
   const formatZonedDate = createDateFormatter(timeZone);
   const formatUtcDate = createDateFormatter('UTC');
-  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 20 });
-  const ungroupedFormat = new Intl.NumberFormat(locale, {
-    maximumFractionDigits: 20,
-    useGrouping: false,
-  });
+  const numberOptions = { ...LATIN_DIGITS, maximumFractionDigits: 20 };
+  const numberFormat = new Intl.NumberFormat(locale, numberOptions);
+  const ungroupedFormat = new Intl.NumberFormat(locale, { ...numberOptions, useGrouping: false });
 
   function formatInstant(instant: Instant, style: DateStyle): string {
     return formatZonedDate(new Date(instant), style);
   }
 
   return {
+    ...translator,
+    dateLocale,
     formatInstant,
 
     /** "Thu 7 Jan, 10:30 – 12:00". A span over several days names both days, whatever `showDay`. */
@@ -96,11 +111,11 @@ export function createFormatter(options: FormatterOptions) {
     formatUngroupedNumber: (value: number): string => ungroupedFormat.format(value),
 
     formatMoney: (amountCents: number, currency: string): string =>
-      (amountCents / 100).toLocaleString(locale, { style: 'currency', currency }),
+      (amountCents / 100).toLocaleString(locale, { ...LATIN_DIGITS, style: 'currency', currency }),
   };
 }
 
-/** "1 report", "3 reports". */
+/** "1 report", "3 reports". For the console, which is in English. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

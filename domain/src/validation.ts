@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
 import { createInputError, type FieldErrors } from './errors';
+import { findIssueMessage } from './i18n/issues';
+import type { MessageOrText } from './i18n/message';
+import { ENGLISH } from './i18n/translator';
+import { REQUIRED_MESSAGE } from './schemas/primitives';
 
 /** Bounds the size of an error response for a body with thousands of invalid elements. */
 const MAX_REPORTED_ISSUES = 200;
@@ -11,7 +15,7 @@ const MAX_OBJECT_KEY_COUNT = 1000;
 /** The user-facing message of an issue whose schema declares none. */
 function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === undefined) {
-    return 'This is required';
+    return REQUIRED_MESSAGE;
   }
   switch (issue.code) {
     case 'invalid_value':
@@ -21,16 +25,16 @@ function describeIssue(issue: z.core.$ZodRawIssue): string {
     case 'too_small':
       return issue.inclusive ? `The minimum is ${issue.minimum}` : `Use more than ${issue.minimum}`;
     default:
-      return 'This value is not valid';
+      return ENGLISH.formatMessage('validation.invalid');
   }
 }
 
 function collectFieldErrors(error: z.ZodError): FieldErrors {
-  const messagesByPath = new Map<string, string>();
+  const messagesByPath = new Map<string, MessageOrText>();
   for (const issue of error.issues.slice(0, MAX_REPORTED_ISSUES)) {
     const path = issue.path.join('.') || 'root';
     if (!messagesByPath.has(path)) {
-      messagesByPath.set(path, issue.message);
+      messagesByPath.set(path, findIssueMessage(issue.message) ?? issue.message);
     }
   }
   return Object.fromEntries(messagesByPath);

@@ -1,3 +1,4 @@
+import type { Message } from '@crewdocket/domain/i18n/message';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
@@ -21,7 +22,7 @@ export function useActivity(id: string): AgendaActivity | undefined {
 }
 
 /** Why the server refused the new appointment `id`, while it is held in the outbox. */
-export function useRefusalMessage(id: string): string | undefined {
+export function useRefusalMessage(id: string): Message | undefined {
   return useEngineState(({ actions }) => findHeldAction(actions, id)?.refusalMessage);
 }
 

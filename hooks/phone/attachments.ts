@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import type { SyncedAttachment } from '@crewdocket/domain/schemas/attachment';
 import { useMutation } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit/array/sortBy';
@@ -8,8 +9,8 @@ import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { showErrorToast } from '@/lib/toasts';
 import { ConnectionError } from '@/services/backend';
 
-const NO_VIEWER_MESSAGE = 'No app on this phone can open this file. Install a viewer for it.';
-const OFFLINE_MESSAGE = 'This file is not on this phone yet. Open it again when you have a signal.';
+const NO_VIEWER_MESSAGE = createMessage('error.noFileViewer');
+const OFFLINE_MESSAGE = createMessage('error.fileNotDownloaded');
 
 /** Oldest first. */
 export function useAttachments(appointmentId: string): SyncedAttachment[] {

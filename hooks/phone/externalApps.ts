@@ -1,6 +1,7 @@
 import type { PhoneNumber } from '@crewdocket/domain/rules/phoneNumbers';
 import { useQuery } from '@tanstack/react-query';
 
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { buildMapUrl, formatDestination, type Destination } from '@/lib/phone/agenda/externalLinks';
 import { showErrorToast, showToast } from '@/lib/toasts';
@@ -13,6 +14,7 @@ export function useInstalledMapApps() {
 
 /** Each action falls back to the clipboard when no app opens its link. */
 export function useExternalActions() {
+  const { formatMessage } = useFormatter();
   const { externalApps } = usePhoneServices();
 
   function copyWithMessage(text: string, message: string): void {
@@ -21,26 +23,23 @@ export function useExternalActions() {
 
   return {
     copyDestination: (destination: Destination): void =>
-      copyWithMessage(formatDestination(destination), 'No map app is installed. Address copied.'),
+      copyWithMessage(formatDestination(destination), formatMessage('agenda.noMapApp')),
 
     openDirections: (app: MapApp, destination: Destination): void => {
       externalApps.openUrl(buildMapUrl(app, destination)).catch(() => {
-        copyWithMessage(
-          formatDestination(destination),
-          'The map app did not open. Address copied.',
-        );
+        copyWithMessage(formatDestination(destination), formatMessage('agenda.mapAppFailed'));
       });
     },
 
     openLink: ({ url, text }: { url: string; text: string }): void => {
       externalApps.openUrl(url).catch(() => {
-        copyWithMessage(text, 'The link did not open. Link copied.');
+        copyWithMessage(text, formatMessage('work.linkFailed'));
       });
     },
 
     startCall: ({ dialString, text }: Pick<PhoneNumber, 'dialString' | 'text'>): void => {
       externalApps.openUrl(`tel:${dialString}`).catch(() => {
-        copyWithMessage(text, 'The call did not start. Number copied.');
+        copyWithMessage(text, formatMessage('work.callFailed'));
       });
     },
   };

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { updateSettings } from '@/lib/phone/engine';
 import type { Settings } from '@/lib/phone/settings';
@@ -16,6 +17,7 @@ export function useSettings() {
 
 /** `permission` is undefined until it is known, and is read again on return from system settings. */
 export function useNotificationPermission() {
+  const { formatMessage } = useFormatter();
   const { services, reconcileReminders } = useEngine();
   const { notifications, lifecycle } = services;
   const { data: permission, refetch } = useQuery({
@@ -26,9 +28,9 @@ export function useNotificationPermission() {
   useEffect(() => lifecycle.onForeground(() => void refetch()), [lifecycle, refetch]);
 
   const requestPermission = useCallback(async () => {
-    await notifications.requestPermission();
+    await notifications.requestPermission(formatMessage('alert.alertsChannel'));
     await Promise.all([refetch(), reconcileReminders()]);
-  }, [notifications, refetch, reconcileReminders]);
+  }, [notifications, formatMessage, refetch, reconcileReminders]);
 
   const { openSystemSettings, openExactAlarmSettings } = notifications;
   // Android chooses between an exact and an inexact alarm when a reminder is scheduled.

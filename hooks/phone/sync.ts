@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { findHeldAction } from '@/lib/phone/outbox/heldEntries';
 import { findSendError } from '@/lib/phone/outbox/sendErrors';
-import { countUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { countUnsentWork, describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
 import { hasUnreadableRecords } from '@/lib/phone/replica/replica';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
@@ -59,6 +60,7 @@ export function useRefresh({ onSuccess }: { onSuccess?: () => void } = {}) {
   return { refresh: () => mutate(undefined, { onSuccess }), isRefreshing: isPending };
 }
 
-export function useUnsentCounts() {
-  return useEngineState(countUnsentWork);
+/** "1 report, 2 drafts", or an empty string when everything was sent. */
+export function useUnsentWorkText(): string {
+  return describeUnsentWork(useEngineState(countUnsentWork), useFormatter());
 }

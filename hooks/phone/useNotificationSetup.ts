@@ -1,11 +1,26 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
-import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
+import { useFormatter } from '@/contexts/FormatterContext';
+import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { createErrorLogger } from '@/lib/phone/errorLog';
 
 import { useNotificationPermission } from './settings';
 import { useOpenItem } from './useOpenItem';
+
+/** A scheduled reminder holds finished text. */
+function useReminderTranslation(): void {
+  const { reconcileReminders } = useEngine();
+  const formatter = useFormatter();
+  const appliedFormatterRef = useRef(formatter);
+
+  useEffect(() => {
+    if (formatter !== appliedFormatterRef.current) {
+      appliedFormatterRef.current = formatter;
+      void reconcileReminders();
+    }
+  }, [formatter, reconcileReminders]);
+}
 
 /** Sets up everything that reaches the user outside the app. The app works without any of it. */
 export function useNotificationSetup(): void {
@@ -23,6 +38,7 @@ export function useNotificationSetup(): void {
     }
   }, [services, permission, requestPermission]);
 
+  useReminderTranslation();
   useEffect(() => notifications.onOpen(openItem), [notifications, openItem]);
 
   useEffect(() => {

@@ -1,5 +1,4 @@
 import type { FieldErrors } from '@crewdocket/domain/errors';
-import { formatCount } from '@crewdocket/domain/format';
 import { parseDraftValues } from '@crewdocket/domain/rules/draftValues';
 import { getDecimalMark } from '@crewdocket/domain/rules/numberInput';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
@@ -9,7 +8,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine, useEngineState } from '@/contexts/phone/PhoneEngineContext';
-import { describeError } from '@/lib/errorMessages';
+import { explainError } from '@/lib/errorMessages';
 import type { EngineContext } from '@/lib/phone/engineContext';
 import { isEditable, type LocalReport } from '@/lib/phone/reports/localReport';
 import { findReport, retryFailedSaves } from '@/lib/phone/reports/reportRecords';
@@ -59,6 +58,7 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
   const engine = useEngine();
   const { updateDraft, submitDraft } = useReportActions();
   const formatter = useFormatter();
+  const { formatMessage, renderMessage } = formatter;
   const isUnsaved = useEngineState(({ saveErrors }) => localId in saveErrors);
   const [refusal, setRefusal] = useState<string>();
   const [validation, setValidation] = useState<Validation>({
@@ -77,7 +77,7 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
       (error: unknown) => {
         // The engine retries a failed write, and every screen warns of it meanwhile.
         const isRetried = localId in engine.store.getState().saveErrors;
-        setRefusal(isRetried ? undefined : describeError(error));
+        setRefusal(isRetried ? undefined : renderMessage(explainError(error)));
       },
     );
   }
@@ -88,7 +88,7 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
 
   function saveDraft(): void {
     trackSave(updateDraft(localId, { isSavedByUser: true }), () =>
-      showToast('Draft saved on this phone'),
+      showToast(formatMessage('report.draftSaved')),
     );
   }
 
@@ -99,8 +99,8 @@ export function useReportForm({ localId, problem }: Draft, fields: TemplateField
     const invalidFields = fields.filter(({ key }) => key in errors);
     setValidation({ values: draftValues, errors });
     if (invalidFields.length > 0) {
-      const answerCount = formatCount(invalidFields.length, 'answer');
-      AccessibilityInfo.announceForAccessibility(`Not submitted. Check ${answerCount}.`);
+      const announcement = formatMessage('report.invalidAnswers', { count: invalidFields.length });
+      AccessibilityInfo.announceForAccessibility(announcement);
     }
     return { values, invalidField: invalidFields[0] };
   }

@@ -1,4 +1,5 @@
 import type { Formatter } from '@crewdocket/domain/format';
+import { ENGLISH } from '@crewdocket/domain/i18n/translator';
 import type { ChangeAction, RecordType, ValueChange } from '@crewdocket/domain/schemas/change';
 import type { HistoryEntry } from '@crewdocket/domain/schemas/history';
 import { uniq } from 'es-toolkit/array/uniq';
@@ -145,7 +146,9 @@ export function describeChange(
     return `Saved version ${version}`;
   }
   if (details.outcome !== undefined) {
-    return [OUTCOME_DISPLAY[details.outcome].label, details.note].filter(Boolean).join(': ');
+    return [ENGLISH.formatMessage(OUTCOME_DISPLAY[details.outcome].labelCode), details.note]
+      .filter(Boolean)
+      .join(': ');
   }
   if (status !== undefined) {
     return STATUS_DESCRIPTIONS[status] ?? 'Status changed';

@@ -1,3 +1,5 @@
+import type { Message } from '@crewdocket/domain/i18n/message';
+
 import { updateCache, type EngineContext } from './engineContext';
 
 function listOtherNotices({ store }: EngineContext, id: string) {
@@ -5,7 +7,7 @@ function listOtherNotices({ store }: EngineContext, id: string) {
 }
 
 /** Idempotent on `id`, so a step that is repeated after a crash adds one notice. */
-export function addNotice(context: EngineContext, id: string, message: string): Promise<void> {
+export function addNotice(context: EngineContext, id: string, message: Message): Promise<void> {
   return updateCache(context, { notices: [...listOtherNotices(context, id), { id, message }] });
 }
 

@@ -13,6 +13,8 @@ export interface LocalNotification {
   /** A notification replaces an earlier one with the same id. */
   id: string;
   channel: 'alerts' | 'reminders';
+  /** What Android's settings call the channel. */
+  channelName: string;
   title: string;
   body: string;
   /** The item that a tap opens. With null, a tap only opens the app. */
@@ -21,7 +23,7 @@ export interface LocalNotification {
 
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
-  requestPermission(): Promise<NotificationPermission>;
+  requestPermission(alertsChannelName: string): Promise<NotificationPermission>;
   openSystemSettings(): Promise<void>;
   /** Present only where exact alarms require a permission of their own: Android 12 and later. */
   openExactAlarmSettings?: () => Promise<void>;

@@ -51,6 +51,8 @@ export interface PhoneServices {
   deleteTemporaryFiles: () => Promise<void>;
   /** Returns a random UUID. */
   generateId: () => string;
+  /** The user's preferred languages as tags such as "pl-PL", the most preferred first. */
+  getSystemLocales: () => string[];
   playLightHaptic: () => void;
   hideSplashScreen: () => void;
 }

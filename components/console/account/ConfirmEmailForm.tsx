@@ -1,8 +1,7 @@
 import { emailConfirmationSchema } from '@crewdocket/domain/schemas/account';
 
-import { CODE_INPUT } from '@/components/shared/account/codeInput';
+import { CodeField } from '@/components/shared/account/CodeField';
 import { FormBody } from '@/components/shared/form/FormBody';
-import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
@@ -32,7 +31,7 @@ export function ConfirmEmailForm() {
 
   return (
     <FormBody error={formError} onSubmit={submit}>
-      <FormTextField {...CODE_INPUT} control={control} name="code" label="Code from the e-mail" />
+      <CodeField control={control} name="code" label="Code from the e-mail" />
       <Row wrap>
         <Button label="Confirm address" loading={isSubmitting} onPress={submit} />
         <Button

@@ -4,9 +4,11 @@ import { useFormContext } from 'react-hook-form';
 
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { NEW_PASSWORD_INPUT, USERNAME_INPUT } from '@/components/shared/form/inputPresets';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 /** The name and credentials of a new manager. Requires a FormProvider. */
 export function NewLoginFields() {
+  const { formatMessage } = useFormatter();
   const { control } = useFormContext<Credentials & { displayName: string }>();
   return (
     <>
@@ -25,7 +27,13 @@ export function NewLoginFields() {
         label="Username"
         hint="4 to 30 letters, digits, dots or underscores"
       />
-      <FormTextField {...NEW_PASSWORD_INPUT} control={control} name="password" label="Password" />
+      <FormTextField
+        {...NEW_PASSWORD_INPUT}
+        hint={formatMessage('account.passwordHint')}
+        control={control}
+        name="password"
+        label="Password"
+      />
     </>
   );
 }

@@ -1,5 +1,7 @@
+import { ENGLISH } from '@crewdocket/domain/i18n/translator';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { Dashboard, PersonState } from '@crewdocket/domain/schemas/dashboard';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +21,10 @@ import { buildPlannerLink } from '@/lib/console/dashboard/links';
 const INITIAL_PERSON_COUNT = 10;
 
 const STATE_DISPLAY: Record<PersonState, { label: string; tone: Tone }> = {
-  ...STATUS_DISPLAY,
+  ...mapValues(STATUS_DISPLAY, ({ labelCode, tone }) => ({
+    label: ENGLISH.formatMessage(labelCode),
+    tone,
+  })),
   travelling: { label: 'On the way', tone: 'info' },
   other_work: { label: 'Other work', tone: 'info' },
   paused: { label: 'Paused', tone: 'warning' },

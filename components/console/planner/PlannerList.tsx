@@ -1,3 +1,4 @@
+import { ENGLISH } from '@crewdocket/domain/i18n/translator';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import { ACTIVITY_STATUSES } from '@crewdocket/domain/schemas/activity';
 import { APPOINTMENT_STATUSES } from '@crewdocket/domain/schemas/appointment';
@@ -53,7 +54,7 @@ function ListFilters() {
   const { params, pushParams } = usePlannerParams();
   const statusOptions = [...STATUSES[params.type], 'overdue' as const].map((value) => ({
     value,
-    label: STATUS_DISPLAY[value].label,
+    label: ENGLISH.formatMessage(STATUS_DISPLAY[value].labelCode),
   }));
 
   function changeStatus(value: string | undefined): void {

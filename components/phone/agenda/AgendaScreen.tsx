@@ -6,6 +6,7 @@ import { PhonePage } from '@/components/phone/PhonePage';
 import { Column } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getPeriodRange, type AgendaView } from '@/lib/phone/agenda/agendaPeriod';
 
@@ -14,14 +15,9 @@ import { NewJobButton } from './NewJobButton';
 import { PeriodList } from './PeriodList';
 import { PeriodNavigator } from './PeriodNavigator';
 
-const VIEW_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-] as const;
-
 /** Holds the period, so that changing it does not render the page's frame. */
 function AgendaContent() {
+  const { formatMessage } = useFormatter();
   const now = useCurrentTime();
   const [view, setView] = useState<AgendaView>('day');
   // Undefined means today, so an app left open overnight shows the new day.
@@ -42,8 +38,12 @@ function AgendaContent() {
     <>
       <Column style={styles.controls}>
         <SegmentedControl
-          label="Agenda view"
-          options={VIEW_OPTIONS}
+          label={formatMessage('agenda.view')}
+          options={[
+            { value: 'day', label: formatMessage('agenda.day') },
+            { value: 'week', label: formatMessage('agenda.week') },
+            { value: 'month', label: formatMessage('agenda.month') },
+          ]}
           value={view}
           onChange={setView}
         />
@@ -65,8 +65,9 @@ function AgendaContent() {
 }
 
 export function AgendaScreen() {
+  const { formatMessage } = useFormatter();
   return (
-    <PhonePage title="Agenda" scroll={false}>
+    <PhonePage title={formatMessage('agenda.title')} scroll={false}>
       <AgendaContent />
     </PhonePage>
   );

@@ -1,4 +1,3 @@
-import { formatCount } from '@crewdocket/domain/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { Text, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -25,6 +24,7 @@ interface DayCellProps {
 }
 
 export function WeekdayLabel({ date, onBrand }: { date: Date; onBrand?: boolean }) {
+  const { formatMessage } = useFormatter();
   return (
     <AppText
       variant="overline"
@@ -34,7 +34,7 @@ export function WeekdayLabel({ date, onBrand }: { date: Date; onBrand?: boolean 
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={useStyles().weekday}
     >
-      {useFormatter().formatInstant(date, 'weekday')}
+      {formatMessage('agenda.weekday', { day: date.getDay() })}
     </AppText>
   );
 }
@@ -48,12 +48,15 @@ export function DayCell({
   onSelectDate,
 }: DayCellProps) {
   const styles = useStyles();
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
 
   return (
     <Touchable
-      aria-label={`${formatInstant(date, 'dayLong')}, ${formatCount(items.length, 'item')}`}
-      accessibilityHint={timeOff.length > 0 ? 'You have time off on this day.' : undefined}
+      aria-label={formatMessage('agenda.dayItemCount', {
+        date: formatInstant(date, 'dayLong'),
+        count: items.length,
+      })}
+      accessibilityHint={timeOff.length > 0 ? formatMessage('agenda.timeOffHint') : undefined}
       accessibilityState={{ selected: isSelected }}
       style={[
         styles.cell,

@@ -4,6 +4,7 @@ import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Column } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useSettings } from '@/hooks/phone/settings';
 import { MAP_APP_LABELS } from '@/lib/phone/agenda/externalLinks';
 import { showErrorToast } from '@/lib/toasts';
@@ -19,6 +20,7 @@ interface MapAppChooserProps {
 }
 
 export function MapAppChooser({ apps, destinationText, onChoose, onClose }: MapAppChooserProps) {
+  const { formatMessage } = useFormatter();
   const { updateSettings } = useSettings();
   const [shouldRemember, setShouldRemember] = useState(false);
 
@@ -31,14 +33,18 @@ export function MapAppChooser({ apps, destinationText, onChoose, onClose }: MapA
   }
 
   return (
-    <BottomSheet title="Navigate with" onClose={onClose}>
+    <BottomSheet title={formatMessage('agenda.navigateWith')} onClose={onClose}>
       <IconLine icon="map-pin" parts={[destinationText]} />
       <Column gap={8}>
-        <Checkbox label="Remember my choice" value={shouldRemember} onChange={setShouldRemember} />
+        <Checkbox
+          label={formatMessage('agenda.rememberMapApp')}
+          value={shouldRemember}
+          onChange={setShouldRemember}
+        />
         {apps.map((app) => (
           <Button
             key={app}
-            label={MAP_APP_LABELS[app]}
+            label={formatMessage(MAP_APP_LABELS[app])}
             icon="navigation"
             variant="secondary"
             onPress={() => chooseApp(app)}

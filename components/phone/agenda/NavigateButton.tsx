@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useExternalActions } from '@/hooks/phone/externalApps';
 import { useSettings } from '@/hooks/phone/settings';
@@ -22,6 +23,7 @@ interface NavigateButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
 
 /** Draws nothing when `destination` has neither an address nor coordinates. */
 export function NavigateButton({ destination, onPress, ...buttonProps }: NavigateButtonProps) {
+  const { formatMessage } = useFormatter();
   const { externalApps } = usePhoneServices();
   const { settings } = useSettings();
   const { openDirections, copyDestination } = useExternalActions();
@@ -46,7 +48,7 @@ export function NavigateButton({ destination, onPress, ...buttonProps }: Navigat
   return (
     <>
       <Button
-        label="Navigate"
+        label={formatMessage('agenda.navigate')}
         icon="navigation"
         onPress={() => void startNavigation().catch(showErrorToast)}
         {...buttonProps}

@@ -21,7 +21,7 @@ interface NewJobButtonProps {
 export function NewJobButton({ day, onShowDate }: NewJobButtonProps) {
   const styles = useStyles();
   const router = useRouter();
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
 
   function showAppointment({ id, startsAt, isStarted }: SavedAppointment): void {
@@ -30,14 +30,21 @@ export function NewJobButton({ day, onShowDate }: NewJobButtonProps) {
       router.navigate(`/appointments/${id}`);
     } else {
       onShowDate(new Date(startsAt));
-      showToast(`Job added for ${formatInstant(startsAt, 'dayTime')}`);
+      showToast(
+        formatMessage('appointmentForm.added', { time: formatInstant(startsAt, 'dayTime') }),
+      );
     }
   }
 
   return (
     <>
       <View style={styles.container}>
-        <Button label="New job" icon="plus" style={styles.button} onPress={() => setIsOpen(true)} />
+        <Button
+          label={formatMessage('appointmentForm.new')}
+          icon="plus"
+          style={styles.button}
+          onPress={() => setIsOpen(true)}
+        />
       </View>
       {isOpen && (
         <AppointmentSheet day={day} onSaved={showAppointment} onClose={() => setIsOpen(false)} />

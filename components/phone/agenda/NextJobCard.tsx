@@ -22,7 +22,8 @@ import { NavigateButton } from './NavigateButton';
 
 export function NextJobCard({ appointment, now }: { appointment: AgendaAppointment; now: Date }) {
   const { user } = useAccount();
-  const { formatTimeSpan } = useFormatter();
+  const formatter = useFormatter();
+  const { formatTimeSpan, formatMessage } = formatter;
   const fillReport = useFillReport();
   const openItem = useOpenItem();
   const { acknowledgeItem } = useWorkActions();
@@ -48,7 +49,7 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
           <Row gap={6} style={styles.timing}>
             <View style={styles.dot} />
             <AppText variant="overline" color="onBrandSuccess">
-              {describeNextJob(appointment, user.id, now)}
+              {describeNextJob(appointment, user.id, now, formatter)}
             </AppText>
           </Row>
           <Row wrap>
@@ -60,7 +61,10 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
         </AppText>
         <IconLine
           icon="clock"
-          parts={[timeSpan, otherNames && `with ${otherNames}`]}
+          parts={[
+            timeSpan,
+            otherNames && formatMessage('agenda.withColleagues', { names: otherNames }),
+          ]}
           color="onBrandMuted"
         />
         <IconLine icon="map-pin" parts={[client, address]} color="onBrandMuted" />
@@ -82,7 +86,7 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
           />
         ) : (
           <Button
-            label="Fill report"
+            label={formatMessage('work.fillReport')}
             icon="edit-3"
             variant="translucent"
             style={styles.action}

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAgendaDays } from '@/hooks/phone/agendaRanges';
 import { isCurrentPeriod, type AgendaPeriod } from '@/lib/phone/agenda/agendaPeriod';
 import { buildAgendaRows, getDayKey } from '@/lib/phone/agenda/agendaRows';
@@ -23,25 +24,32 @@ interface PeriodListProps {
   onOpenDay: (date: Date) => void;
 }
 
-const EMPTY_VIEW_BY_STATUS = {
-  loading: <LoadingView />,
-  ready: (
-    <EmptyView
-      icon="calendar"
-      title="Nothing planned"
-      message="Work assigned to you appears here."
-    />
-  ),
-  notDownloaded: (
-    <EmptyView
-      icon="cloud-off"
-      title="Not downloaded yet"
-      message="These dates appear once the phone can sync."
-    />
-  ),
-};
+function EmptyPeriodView({ status }: Pick<ReturnType<typeof useAgendaDays>, 'status'>) {
+  const { formatMessage } = useFormatter();
+  switch (status) {
+    case 'loading':
+      return <LoadingView />;
+    case 'ready':
+      return (
+        <EmptyView
+          icon="calendar"
+          title={formatMessage('agenda.emptyTitle')}
+          message={formatMessage('agenda.emptyHelp')}
+        />
+      );
+    case 'notDownloaded':
+      return (
+        <EmptyView
+          icon="cloud-off"
+          title={formatMessage('sync.notDownloaded')}
+          message={formatMessage('agenda.notDownloadedHelp')}
+        />
+      );
+  }
+}
 
 export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
+  const { formatMessage } = useFormatter();
   const { user } = useAccount();
   const { view } = period;
   const { status, days } = useAgendaDays(period);
@@ -66,7 +74,7 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
         rows={rows}
         now={now}
         nextJobId={nextJob?.id}
-        emptyView={EMPTY_VIEW_BY_STATUS[status]}
+        emptyView={<EmptyPeriodView status={status} />}
         header={
           <>
             {!isCalendarFixed && calendar}
@@ -74,7 +82,7 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
             <FailedReportsLink />
             <OverdueLink now={now} />
             {status === 'notDownloaded' && rows.length > 0 && (
-              <Banner icon="cloud-off">Part of this {view} is not downloaded yet.</Banner>
+              <Banner icon="cloud-off">{formatMessage('agenda.partlyDownloaded', { view })}</Banner>
             )}
           </>
         }

@@ -20,11 +20,12 @@ interface PeriodNavigatorProps {
 
 export function PeriodNavigator({ period, now, onSelectDate }: PeriodNavigatorProps) {
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   return (
     <Row gap={0} style={styles.row}>
       <IconButton
         icon="chevron-left"
-        label={`Previous ${period.view}`}
+        label={formatMessage('agenda.previousPeriod', { view: period.view })}
         onPress={() => onSelectDate(shiftPeriod(period, -1))}
       />
       <AppText
@@ -37,11 +38,16 @@ export function PeriodNavigator({ period, now, onSelectDate }: PeriodNavigatorPr
         {formatPeriodTitle(period, now, formatter)}
       </AppText>
       {!isCurrentPeriod(period, now) && (
-        <Button small label="Today" variant="plain" onPress={() => onSelectDate(now)} />
+        <Button
+          small
+          label={formatMessage('agenda.today')}
+          variant="plain"
+          onPress={() => onSelectDate(now)}
+        />
       )}
       <IconButton
         icon="chevron-right"
-        label={`Next ${period.view}`}
+        label={formatMessage('agenda.nextPeriod', { view: period.view })}
         onPress={() => onSelectDate(shiftPeriod(period, 1))}
       />
     </Row>

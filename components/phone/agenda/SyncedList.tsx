@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useRefresh } from '@/hooks/phone/sync';
 
 /** How far beyond the visible area rows are rendered: about two cards. */
@@ -33,6 +34,7 @@ export function SyncedList<Row>({
   initialIndex = 0,
   ...listProps
 }: SyncedListProps<Row>) {
+  const { formatMessage } = useFormatter();
   const listRef = useRef<FlashListRef<Row>>(null);
   const { refresh, isRefreshing } = useRefresh();
   const startProps =
@@ -55,7 +57,7 @@ export function SyncedList<Row>({
       ListFooterComponent={
         <Button
           small
-          label="Refresh"
+          label={formatMessage('common.refresh')}
           icon="refresh-cw"
           variant="plain"
           loading={isRefreshing}

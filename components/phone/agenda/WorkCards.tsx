@@ -62,7 +62,7 @@ export function AppointmentCard({
   showDay,
 }: CardOptions & { appointment: AgendaAppointment }) {
   const { user } = useAccount();
-  const { formatTimeSpan } = useFormatter();
+  const { formatTimeSpan, formatMessage } = useFormatter();
   const openItem = useOpenItem();
   const { id, startsAt, endsAt, client, address } = appointment;
   const outcome = appointment.outcome && OUTCOME_DISPLAY[appointment.outcome];
@@ -75,9 +75,15 @@ export function AppointmentCard({
       onPress={() => openItem({ itemType: 'appointment', itemId: id })}
     >
       <IconLine icon="map-pin" parts={[client, address]} />
-      {outcome && <IconLine icon={outcome.icon} parts={[outcome.label]} color="warning" />}
+      {outcome && (
+        <IconLine icon={outcome.icon} parts={[formatMessage(outcome.labelCode)]} color="warning" />
+      )}
       {getClockStart(appointment, user.id) !== null && (
-        <IconLine icon="play-circle" parts={['Your clock is running']} color="success" />
+        <IconLine
+          icon="play-circle"
+          parts={[formatMessage('agenda.clockRunning')]}
+          color="success"
+        />
       )}
     </WorkCard>
   );
@@ -88,7 +94,7 @@ export function ActivityCard({
   now,
   showDay,
 }: CardOptions & { activity: AgendaActivity }) {
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const openItem = useOpenItem();
   const { id, dueAt, priority, projectName } = activity;
 
@@ -96,13 +102,19 @@ export function ActivityCard({
     <WorkCard
       item={activity}
       now={now}
-      timeLabel={`Due ${formatInstant(dueAt, showDay ? 'dayTime' : 'time')}`}
+      timeLabel={formatMessage('agenda.due', {
+        time: formatInstant(dueAt, showDay ? 'dayTime' : 'time'),
+      })}
       tag={priority !== 'normal' && <PriorityTag priority={priority} />}
       onPress={() => openItem({ itemType: 'activity', itemId: id })}
     >
       <IconLine icon="folder" parts={[projectName]} />
       {activity.appointmentState?.isCancelled && (
-        <IconLine icon="x-circle" parts={['Its appointment was cancelled']} color="warning" />
+        <IconLine
+          icon="x-circle"
+          parts={[formatMessage('agenda.linkedCancelled')]}
+          color="warning"
+        />
       )}
     </WorkCard>
   );

@@ -1,4 +1,3 @@
-import { formatCount } from '@crewdocket/domain/format';
 import { useRouter, type Href } from 'expo-router';
 
 import { AppText } from '@/components/ui/AppText';
@@ -6,6 +5,7 @@ import { createStyles } from '@/components/ui/createStyles';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { buildOverdueRows } from '@/lib/phone/agenda/agendaRows';
@@ -27,25 +27,32 @@ function AttentionLink({ label, href }: { label: string; href: Href }) {
 }
 
 export function OverdueLink({ now }: { now: Date }) {
+  const { formatMessage } = useFormatter();
   const itemCount = buildOverdueRows(useStoredAgenda(), now).length;
-  const label = formatCount(itemCount, 'overdue item');
+  const label = formatMessage('agenda.overdueCount', { count: itemCount });
   return itemCount > 0 && <AttentionLink label={label} href="/overdue" />;
 }
 
 /** A report can be refused hours after Submit, when its author no longer looks at it. */
 export function FailedReportsLink() {
+  const { formatMessage } = useFormatter();
   const reportCount = useEngineState(
     ({ reports }) => reports.filter(({ status }) => status === 'needs_attention').length,
   );
-  const label = formatCount(reportCount, 'report needs attention', 'reports need attention');
+  const label = formatMessage('agenda.failedReportCount', { count: reportCount });
   return reportCount > 0 && <AttentionLink label={label} href="/reports" />;
 }
 
 export function RefusedAppointmentLinks() {
+  const { formatMessage } = useFormatter();
   const heldIds = useEngineState(({ actions }) => listHeldKeys(actions));
   const appointments = useStoredAgenda().appointments.filter(({ id }) => heldIds.includes(id));
   return appointments.map(({ id, title }) => (
-    <AttentionLink key={id} label={`“${title}” was not sent`} href={`/appointments/${id}`} />
+    <AttentionLink
+      key={id}
+      label={formatMessage('agenda.appointmentNotSent', { title })}
+      href={`/appointments/${id}`}
+    />
   ));
 }
 

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import type { TextColor } from '@/components/ui/textColor';
+import { useFormatter } from '@/contexts/FormatterContext';
 import type { AgendaItem } from '@/lib/phone/agenda/agendaRows';
 
 interface IconLineProps {
@@ -32,7 +33,8 @@ export function IconLine({ icon, parts, color = 'muted' }: IconLineProps) {
 
 /** Marks an item with a change that the server has not confirmed. */
 export function WaitingMark({ color = 'warning' }: { color?: TextColor }) {
-  return <IconLine icon="upload-cloud" parts={['Waiting to send']} color={color} />;
+  const { formatMessage } = useFormatter();
+  return <IconLine icon="upload-cloud" parts={[formatMessage('sync.waiting')]} color={color} />;
 }
 
 /** "Overdue" replaces the status of work that nobody has started. */

@@ -23,6 +23,7 @@ const KIND_DISPLAY: Record<SyncedAlert['kind'], { icon: IconName; tone: Tone }> 
 export function AlertCard({ alert, onPress }: { alert: SyncedAlert; onPress: () => void }) {
   const { tones } = useAppTheme();
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const { icon, tone } = KIND_DISPLAY[alert.kind];
   const isDraftKept = useEngineState((state) => keepsDraft(alert, state));
   const { title, body } = describeAlert(alert, formatter, isDraftKept);
@@ -38,11 +39,20 @@ export function AlertCard({ alert, onPress }: { alert: SyncedAlert; onPress: () 
           <AppText weight={isUnread ? 'bold' : 'semibold'} color={isUnread ? 'text' : 'muted'}>
             {title}
           </AppText>
-          {isUnread && <View accessible role="img" aria-label="Unread" style={styles.unreadDot} />}
+          {isUnread && (
+            <View
+              accessible
+              role="img"
+              aria-label={formatMessage('alert.unread')}
+              style={styles.unreadDot}
+            />
+          )}
         </Row>
         <AppText variant="label">{body}</AppText>
         <AppText variant="caption" color="muted">
-          Sent {formatter.formatInstant(alert.createdAt, 'dayMonthTime')}
+          {formatMessage('alert.sent', {
+            time: formatter.formatInstant(alert.createdAt, 'dayMonthTime'),
+          })}
         </AppText>
       </Column>
     </PressableCard>

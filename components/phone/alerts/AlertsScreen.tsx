@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { EmptyView } from '@/components/ui/States';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAlerts } from '@/hooks/phone/alerts';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 import { showErrorToast } from '@/lib/toasts';
@@ -11,15 +12,16 @@ import { showErrorToast } from '@/lib/toasts';
 import { AlertCard } from './AlertCard';
 
 export function AlertsScreen() {
+  const { formatMessage } = useFormatter();
   const { alerts, unreadCount, markAllRead } = useAlerts();
   const openItem = useOpenItem();
 
   const unreadHeader = (
     <Row wrap justify="space-between">
-      <SectionTitle>{`${unreadCount} unread`}</SectionTitle>
+      <SectionTitle>{formatMessage('alert.unreadCount', { count: unreadCount })}</SectionTitle>
       <Button
         small
-        label="Mark all read"
+        label={formatMessage('alert.markAllRead')}
         icon="check"
         variant="plain"
         onPress={() => void markAllRead().catch(showErrorToast)}
@@ -28,7 +30,7 @@ export function AlertsScreen() {
   );
 
   return (
-    <PhonePage title="Alerts" scroll={false}>
+    <PhonePage title={formatMessage('alert.title')} scroll={false}>
       <SyncedList
         data={alerts}
         keyExtractor={({ id }) => id}
@@ -37,8 +39,8 @@ export function AlertsScreen() {
         ListEmptyComponent={
           <EmptyView
             icon="bell"
-            title="No alerts"
-            message="You are told here when the office assigns, moves or cancels your work."
+            title={formatMessage('alert.emptyTitle')}
+            message={formatMessage('alert.emptyHelp')}
           />
         }
       />

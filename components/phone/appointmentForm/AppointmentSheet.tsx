@@ -7,17 +7,16 @@ import { FormSheet } from '@/components/phone/FormSheet';
 import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointmentForm, type AppointmentFormOptions } from '@/hooks/phone/useAppointmentForm';
 
 import { SiteFields } from './SiteFields';
 import { TimeFields } from './TimeFields';
 import { TitleField } from './TitleField';
 
-const SAVE_AND_START = { label: 'Save and start', icon: 'play' } as const;
-const SAVE = { label: 'Save', icon: 'check' } as const;
-
 export function AppointmentSheet(props: AppointmentFormOptions & { onClose: () => void }) {
   const { appointment, onClose } = props;
+  const { formatMessage } = useFormatter();
   const form = useAppointmentForm(props);
   const { control, submit, isSubmitting, isDirty, formError } = form;
   const scrollRef = useRef<ScrollView>(null);
@@ -26,9 +25,14 @@ export function AppointmentSheet(props: AppointmentFormOptions & { onClose: () =
 
   return (
     <FormSheet
-      title={appointment ? 'Edit job' : 'New job'}
+      title={
+        appointment
+          ? formatMessage('appointmentForm.editTitle')
+          : formatMessage('appointmentForm.new')
+      }
       submitButton={{
-        ...(startsNow ? SAVE_AND_START : SAVE),
+        label: formatMessage(startsNow ? 'appointmentForm.saveAndStart' : 'common.save'),
+        icon: startsNow ? 'play' : 'check',
         loading: isSubmitting,
         onPress: submit,
       }}
@@ -49,14 +53,14 @@ export function AppointmentSheet(props: AppointmentFormOptions & { onClose: () =
             multiline
             control={control}
             name="notes"
-            label="Notes"
+            label={formatMessage('work.notes')}
             autoFocus={!appointment?.notes}
             maxLength={LIMITS.longTextLength}
           />
         ) : (
           <Button
             small
-            label="Add a note"
+            label={formatMessage('appointmentForm.addNote')}
             icon="plus"
             variant="plain"
             style={styles.notesButton}

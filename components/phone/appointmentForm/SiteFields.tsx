@@ -8,6 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PressableCard } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentForm } from '@/hooks/phone/useAppointmentForm';
 import { useSiteSuggestions } from '@/hooks/phone/useSiteSuggestions';
 import { getSiteKey, type Site } from '@/lib/phone/agenda/sites';
@@ -42,6 +43,7 @@ function SiteSuggestions({ sites, onPick }: { sites: Site[]; onPick: (site: Site
 }
 
 export function SiteFields({ form, control, pickSite }: AppointmentForm) {
+  const { formatMessage } = useFormatter();
   const clientName = useWatch({ control, name: 'clientName' });
   const [acceptedName, setAcceptedName] = useState(clientName);
   const sites = useSiteSuggestions(clientName === acceptedName ? '' : clientName.trim());
@@ -58,7 +60,7 @@ export function SiteFields({ form, control, pickSite }: AppointmentForm) {
         <FormTextField
           control={control}
           name="clientName"
-          label="Client"
+          label={formatMessage('common.client')}
           autoCapitalize="words"
           autoComplete="off"
           autoCorrect={false}
@@ -71,7 +73,7 @@ export function SiteFields({ form, control, pickSite }: AppointmentForm) {
       <FormTextField
         control={control}
         name="address"
-        label="Address"
+        label={formatMessage('common.address')}
         autoCapitalize="words"
         autoComplete="off"
         maxLength={LIMITS.shortTextLength}
@@ -81,8 +83,8 @@ export function SiteFields({ form, control, pickSite }: AppointmentForm) {
       <FormTextField
         control={control}
         name="clientPhone"
-        label="Phone"
-        placeholder="Optional"
+        label={formatMessage('work.phone')}
+        placeholder={formatMessage('common.optional')}
         autoComplete="off"
         inputMode="tel"
         maxLength={LIMITS.nameLength}

@@ -8,13 +8,10 @@ import { Field } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentForm } from '@/hooks/phone/useAppointmentForm';
 import { formatShortDuration } from '@/lib/phone/agenda/nextJob';
 
-const START_OPTIONS = [
-  { value: 'now', label: 'Now' },
-  { value: 'later', label: 'Later' },
-];
 const USUAL_DURATIONS = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480];
 
 interface TimeFieldsProps extends AppointmentForm {
@@ -25,10 +22,12 @@ interface TimeFieldsProps extends AppointmentForm {
 
 export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFieldsProps) {
   const [isExpanding, setIsExpanding] = useState(false);
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const [startsNow, duration] = useWatch({ control, name: ['startsNow', 'durationMinutes'] });
   const durationOptions = uniq([...USUAL_DURATIONS, duration])
     .sort((first, second) => first - second)
-    .map((minutes) => ({ value: String(minutes), label: formatShortDuration(minutes) }));
+    .map((minutes) => ({ value: String(minutes), label: formatShortDuration(minutes, formatter) }));
 
   function renderPicker(name: 'date' | 'time', label: string) {
     return (
@@ -66,10 +65,13 @@ export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFiel
   return (
     <>
       {isNowOffered && (
-        <Field label="When">
+        <Field label={formatMessage('work.when')}>
           <SegmentedControl
-            label="When"
-            options={START_OPTIONS}
+            label={formatMessage('work.when')}
+            options={[
+              { value: 'now', label: formatMessage('agenda.now') },
+              { value: 'later', label: formatMessage('appointmentForm.later') },
+            ]}
             value={startsNow ? 'now' : 'later'}
             onChange={setStart}
           />
@@ -77,11 +79,11 @@ export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFiel
       )}
       {!startsNow && (
         <Column gap={14} onLayout={handleLayout}>
-          {renderPicker('date', 'Day')}
+          {renderPicker('date', formatMessage('agenda.day'))}
           <Row align="flex-start">
-            {renderPicker('time', 'Time')}
+            {renderPicker('time', formatMessage('appointmentForm.time'))}
             <SelectField
-              label="Length"
+              label={formatMessage('appointmentForm.duration')}
               options={durationOptions}
               value={String(duration)}
               containerStyle={styles.column}

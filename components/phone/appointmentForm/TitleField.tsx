@@ -10,18 +10,20 @@ import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
 import { ToggleBase } from '@/components/ui/ToggleBase';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentForm } from '@/hooks/phone/useAppointmentForm';
 
 /** More would push the other fields out of view. */
 const INITIAL_CHIP_COUNT = 5;
-const OTHER_CHOICE = { id: '', name: 'Other' };
 
 /** The company's templates as chips, and a typed title for anything else. */
 export function TitleField({ form, control, templates, pickTemplate }: AppointmentForm) {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const templateId = useWatch({ control, name: 'templateId' });
   const [areAllShown, setAreAllShown] = useState(false);
   const [isChipPicked, setIsChipPicked] = useState(false);
+  const otherChoice = { id: '', name: formatMessage('appointmentForm.otherKind') };
   const shownTemplates = templates.filter(
     ({ id }, index) => areAllShown || index < INITIAL_CHIP_COUNT || id === templateId,
   );
@@ -32,10 +34,10 @@ export function TitleField({ form, control, templates, pickTemplate }: Appointme
   }
 
   return (
-    <Field label="What">
+    <Field label={formatMessage('appointmentForm.what')}>
       {templates.length > 0 && (
-        <Row wrap gap={6} role="radiogroup" aria-label="Kind of job">
-          {[...shownTemplates, OTHER_CHOICE].map(({ id, name }) => (
+        <Row wrap gap={6} role="radiogroup" aria-label={formatMessage('appointmentForm.kind')}>
+          {[...shownTemplates, otherChoice].map(({ id, name }) => (
             <ToggleBase
               key={id}
               role="radio"
@@ -54,7 +56,12 @@ export function TitleField({ form, control, templates, pickTemplate }: Appointme
             </ToggleBase>
           ))}
           {shownTemplates.length < templates.length && (
-            <Button small label="Show all" variant="plain" onPress={() => setAreAllShown(true)} />
+            <Button
+              small
+              label={formatMessage('appointmentForm.showAll')}
+              variant="plain"
+              onPress={() => setAreAllShown(true)}
+            />
           )}
         </Row>
       )}
@@ -63,8 +70,8 @@ export function TitleField({ form, control, templates, pickTemplate }: Appointme
           hideLabel
           control={control}
           name="title"
-          label="What"
-          placeholder="What needs doing?"
+          label={formatMessage('appointmentForm.what')}
+          placeholder={formatMessage('appointmentForm.whatPlaceholder')}
           autoFocus={isChipPicked}
           maxLength={LIMITS.nameLength}
           returnKeyType="next"

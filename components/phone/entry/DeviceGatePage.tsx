@@ -1,3 +1,4 @@
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import { useState } from 'react';
 
 import { DeletePhoneAccountButton } from '@/components/phone/DeletePhoneAccountButton';
@@ -10,27 +11,28 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useExternalActions } from '@/hooks/phone/externalApps';
-import { useRefresh, useSyncStatus, useUnsentCounts } from '@/hooks/phone/sync';
-import { describeUnsentWork } from '@/lib/phone/outbox/unsentWork';
+import { useRefresh, useSyncStatus, useUnsentWorkText } from '@/hooks/phone/sync';
 import { showToast } from '@/lib/toasts';
 
 interface DeviceGatePageProps {
   title: string;
   reason: string;
   /** Replaces `reason` for a manager, who unlocks the phone on the console's page `consolePath`. */
-  managerHelp?: { reason: string; consolePath: string };
+  managerHelp?: { reasonCode: PlainMessageCode; consolePath: string };
   canDeleteAccount?: boolean;
 }
 
 function ConsoleLink({ path }: { path: string }) {
+  const { formatMessage } = useFormatter();
   const url = usePhoneServices().consoleUrl + path;
   const { openLink } = useExternalActions();
   return (
     <Column gap={6}>
       <Button
-        label="Open the console"
+        label={formatMessage('entry.openConsole')}
         icon="external-link"
         variant="secondary"
         onPress={() => openLink({ url, text: url })}
@@ -43,6 +45,7 @@ function ConsoleLink({ path }: { path: string }) {
 }
 
 function AccountDeletionOffer() {
+  const { formatMessage } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   if (isOpen) {
     return <DeletePhoneAccountButton />;
@@ -50,7 +53,7 @@ function AccountDeletionOffer() {
   return (
     <Button
       small
-      label="No longer need this account?"
+      label={formatMessage('entry.accountNotNeeded')}
       variant="plain"
       onPress={() => setIsOpen(true)}
     />
@@ -60,34 +63,50 @@ function AccountDeletionOffer() {
 /** The only page of a signed-in device without access. The app leaves it once access is granted. */
 export function DeviceGatePage(props: DeviceGatePageProps) {
   const { title, reason, canDeleteAccount = true } = props;
+  const { formatMessage } = useFormatter();
   const { user, company } = useAccount();
   const managerHelp = user.role === 'manager' ? props.managerHelp : undefined;
   const { isOffline } = useSyncStatus();
-  const unsentWork = describeUnsentWork(useUnsentCounts());
-  const { refresh, isRefreshing } = useRefresh({ onSuccess: () => showToast('No change yet') });
+  const unsentWork = useUnsentWorkText();
+  const { refresh, isRefreshing } = useRefresh({
+    onSuccess: () => showToast(formatMessage('entry.noChange')),
+  });
   const { signOut, signOutDialog } = useSignOut();
 
   return (
-    <EntryPage title={title} subtitle={managerHelp?.reason ?? reason}>
+    <EntryPage
+      title={title}
+      subtitle={managerHelp ? formatMessage(managerHelp.reasonCode) : reason}
+    >
       {managerHelp && <ConsoleLink path={managerHelp.consolePath} />}
       {isOffline && (
-        <Banner icon="wifi-off" title="Offline">
-          · Connect to check again.
+        <Banner icon="wifi-off" title={formatMessage('sync.offline')}>
+          · {formatMessage('entry.connectToCheck')}
         </Banner>
       )}
       <SyncProblemBanner />
       <ClockBar />
       {unsentWork !== '' && (
         <Banner tone="info" icon="upload-cloud">
-          Not yet sent: {unsentWork}. Your work is safe on this phone.
+          {formatMessage('entry.unsentWork', { work: unsentWork })}
         </Banner>
       )}
       <Column gap={12}>
-        <Button label="Refresh" icon="refresh-cw" loading={isRefreshing} onPress={refresh} />
-        <Button label="Sign out" variant="secondary" icon="log-out" onPress={signOut} />
+        <Button
+          label={formatMessage('common.refresh')}
+          icon="refresh-cw"
+          loading={isRefreshing}
+          onPress={refresh}
+        />
+        <Button
+          label={formatMessage('account.signOut')}
+          variant="secondary"
+          icon="log-out"
+          onPress={signOut}
+        />
       </Column>
       <AppText variant="caption" color="muted" align="center">
-        Signed in as {user.username} · {company.name}
+        {formatMessage('entry.signedInAs', { username: user.username, company: company.name })}
       </AppText>
       {canDeleteAccount && <AccountDeletionOffer />}
       {signOutDialog}

@@ -7,10 +7,12 @@ import { FormTextField } from '@/components/shared/form/FormTextField';
 import { NEW_PASSWORD_INPUT, USERNAME_INPUT } from '@/components/shared/form/inputPresets';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 export function JoinCompanyScreen() {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const { joinCompany } = usePhoneSession();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
@@ -20,12 +22,15 @@ export function JoinCompanyScreen() {
   });
 
   return (
-    <EntryPage title="Join company" subtitle="Your manager has the company code.">
+    <EntryPage
+      title={formatMessage('entry.joinCompany')}
+      subtitle={formatMessage('entry.joinHelp')}
+    >
       <FormBody error={formError} onSubmit={submit}>
         <FormTextField
           control={control}
           name="companyCode"
-          label="Company code"
+          label={formatMessage('entry.companyCode')}
           icon="hash"
           autoCapitalize="characters"
           autoComplete="off"
@@ -37,8 +42,8 @@ export function JoinCompanyScreen() {
         <FormTextField
           control={control}
           name="displayName"
-          label="Your name (optional)"
-          hint="Shown to your team and on your reports"
+          label={formatMessage('entry.name')}
+          hint={formatMessage('entry.nameHint')}
           icon="edit-3"
           autoCapitalize="words"
           autoComplete="name"
@@ -50,8 +55,8 @@ export function JoinCompanyScreen() {
           {...USERNAME_INPUT}
           control={control}
           name="username"
-          label="Username"
-          hint="4 to 30 letters, digits, dots or underscores"
+          label={formatMessage('account.username')}
+          hint={formatMessage('entry.usernameHint')}
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
@@ -59,15 +64,16 @@ export function JoinCompanyScreen() {
           {...NEW_PASSWORD_INPUT}
           control={control}
           name="password"
-          label="Password"
+          label={formatMessage('account.password')}
+          hint={formatMessage('account.passwordHint')}
           returnKeyType="go"
           onSubmitEditing={submit}
         />
-        <Button label="Join" loading={isSubmitting} onPress={submit} />
+        <Button label={formatMessage('entry.join')} loading={isSubmitting} onPress={submit} />
       </FormBody>
       <Button
         small
-        label="I already have an account"
+        label={formatMessage('entry.haveAccount')}
         variant="plain"
         onPress={() => router.replace('/sign-in')}
       />

@@ -1,4 +1,3 @@
-import { getErrorMessage } from '@crewdocket/domain/errors';
 import type { Formatter } from '@crewdocket/domain/format';
 import type { DeviceState } from '@crewdocket/domain/rules/deviceAccess';
 
@@ -8,33 +7,30 @@ import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 
 import { DeviceGatePage } from './DeviceGatePage';
 
-const SUSPENSION_HELP = {
-  reason:
-    'This phone is suspended. As a manager, you can approve it again in the console, under Team and devices.',
-  consolePath: '/team',
-};
-const PAYMENT_HELP = {
-  reason:
-    'This phone has no paid licence. As a manager, you pay for it yourself: in the console, under Licences.',
-  consolePath: '/licences',
-};
+const SUSPENSION_HELP = { reasonCode: 'entry.suspendedManagerHelp', consolePath: '/team' } as const;
+const PAYMENT_HELP = { reasonCode: 'entry.licenceManagerHelp', consolePath: '/licences' } as const;
 
-function describeReason(device: DeviceState | null, { formatInstant }: Formatter): string {
+function describeReason(
+  device: DeviceState | null,
+  { formatInstant, formatMessage }: Formatter,
+): string {
   if (device?.status === 'suspended') {
-    return 'Your manager suspended this device.';
+    return formatMessage('entry.suspended');
   }
   return device?.licenceExpiresAt
-    ? `The licence for this device ended on ${formatInstant(device.licenceExpiresAt, 'dateLong')}.`
-    : 'This device is approved, but its licence has not been paid yet.';
+    ? formatMessage('entry.licenceEnded', {
+        date: formatInstant(device.licenceExpiresAt, 'dateLong'),
+      })
+    : formatMessage('entry.licenceUnpaid');
 }
 
 function LicenceExpiredPage() {
   const device = useEngineState((state) => state.device);
-  const reason = describeReason(device, useFormatter());
+  const formatter = useFormatter();
   return (
     <DeviceGatePage
-      title={getErrorMessage('licence_expired')}
-      reason={reason}
+      title={formatter.formatMessage('error.licenceExpired')}
+      reason={describeReason(device, formatter)}
       managerHelp={device?.status === 'suspended' ? SUSPENSION_HELP : PAYMENT_HELP}
     />
   );

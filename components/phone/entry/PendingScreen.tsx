@@ -1,29 +1,27 @@
 import { SignedInProviders } from '@/components/phone/SignedInProviders';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useDeviceAccess } from '@/hooks/phone/useDeviceAccess';
 
 import { DeviceGatePage } from './DeviceGatePage';
 
-const MANAGER_HELP = {
-  reason:
-    'As a manager, you approve this phone yourself: in the console, under Team and devices. The app then opens by itself.',
-  consolePath: '/team',
-};
+const MANAGER_HELP = { reasonCode: 'entry.pendingManagerHelp', consolePath: '/team' } as const;
 
 function PendingPage() {
+  const { formatMessage } = useFormatter();
   if (useDeviceAccess(useEngine()) === 'retired') {
     return (
       <DeviceGatePage
-        title="Phone no longer in use"
-        reason="It is sending the work that it still holds, and then signs out by itself."
+        title={formatMessage('entry.retiredTitle')}
+        reason={formatMessage('entry.retiredHelp')}
         canDeleteAccount={false}
       />
     );
   }
   return (
     <DeviceGatePage
-      title="Pending approval"
-      reason="Your manager must approve this device. The app opens by itself once that is done."
+      title={formatMessage('entry.pendingTitle')}
+      reason={formatMessage('entry.pendingHelp')}
       managerHelp={MANAGER_HELP}
     />
   );

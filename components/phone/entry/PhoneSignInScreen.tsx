@@ -4,25 +4,27 @@ import { SignInForm } from '@/components/shared/auth/SignInForm';
 import { EntryPage } from '@/components/shared/shell/EntryPage';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 
 export function PhoneSignInScreen() {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const { signIn } = usePhoneSession();
 
   return (
-    <EntryPage title="Sign in" subtitle="See your agenda and send your reports.">
+    <EntryPage title={formatMessage('account.signIn')} subtitle={formatMessage('entry.signInHelp')}>
       <SignInForm onSubmit={signIn} />
       <Column>
         <Button
           small
-          label="Forgot your password?"
+          label={formatMessage('entry.forgotPassword')}
           variant="plain"
           onPress={() => router.navigate('/reset-password')}
         />
         <Button
           small
-          label="I have a company code"
+          label={formatMessage('entry.haveCompanyCode')}
           variant="plain"
           onPress={() => router.replace('/join')}
         />

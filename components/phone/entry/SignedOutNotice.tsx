@@ -1,27 +1,29 @@
+import { createMessage, type PlainMessageCode } from '@crewdocket/domain/i18n/message';
+
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { useDeletedAccounts } from '@/hooks/phone/deletedAccounts';
 import type { ForcedSignOut } from '@/lib/phone/session/phoneSession';
 
-const MESSAGES_BY_REASON: Record<ForcedSignOut['reason'], string> = {
-  revoked: 'You were signed out. Unsent work stays on this phone until you sign in again.',
-  retired: 'This phone is no longer in use for your account. All its work has reached the office.',
-  retiredWithUnsentWork:
-    'This phone is no longer in use for your account. It has sent what it could, but still holds unfinished reports. Ask your manager if you need them.',
+const MESSAGES_BY_REASON: Record<ForcedSignOut['reason'], PlainMessageCode> = {
+  revoked: 'entry.signedOut',
+  retired: 'entry.signedOutRetired',
+  retiredWithUnsentWork: 'entry.signedOutWithDrafts',
 };
 
 const ERASE_CONFIRMATION = {
-  title: 'Erase this work?',
-  message:
-    'The drafts, reports and photos of the deleted account are erased from this phone for good.',
-  confirmLabel: 'Erase',
+  title: createMessage('entry.eraseTitle'),
+  message: createMessage('entry.eraseHelp'),
+  confirmLabel: createMessage('entry.erase'),
   destructive: true,
 };
 
 function ErasureOffer({ onErase }: { onErase: () => void }) {
+  const { formatMessage } = useFormatter();
   const { confirm, confirmDialog } = useConfirmDialog();
 
   async function confirmErasure(): Promise<void> {
@@ -32,11 +34,9 @@ function ErasureOffer({ onErase }: { onErase: () => void }) {
 
   return (
     <Column gap={12}>
-      <Banner>
-        Your account or your company was deleted. Its work on this phone can no longer be sent.
-      </Banner>
+      <Banner>{formatMessage('entry.accountDeletedWithWork')}</Banner>
       <Button
-        label="Erase this work"
+        label={formatMessage('entry.eraseWork')}
         icon="trash-2"
         variant="danger"
         onPress={() => void confirmErasure()}
@@ -48,6 +48,7 @@ function ErasureOffer({ onErase }: { onErase: () => void }) {
 
 /** Explains a sign-out that the user did not ask for. */
 export function SignedOutNotice() {
+  const { formatMessage } = useFormatter();
   const { state } = usePhoneSession();
   const signOut = state.status === 'signedOut' ? state.forcedSignOut : undefined;
   const accounts = useDeletedAccounts(signOut?.userId);
@@ -61,8 +62,8 @@ export function SignedOutNotice() {
   return (
     <Banner tone="info">
       {accounts.isSignedOutUserDeleted
-        ? 'Your account or your company was deleted.'
-        : MESSAGES_BY_REASON[signOut.reason]}
+        ? formatMessage('entry.accountDeleted')
+        : formatMessage(MESSAGES_BY_REASON[signOut.reason])}
     </Banner>
   );
 }

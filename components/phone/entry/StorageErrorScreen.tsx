@@ -2,10 +2,12 @@ import { useEffect } from 'react';
 
 import { EntryPage } from '@/components/shared/shell/EntryPage';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneSession } from '@/contexts/phone/PhoneSessionContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 
 export function StorageErrorScreen() {
+  const { formatMessage } = useFormatter();
   const { lifecycle } = usePhoneServices();
   const { restoreSession } = usePhoneSession();
 
@@ -14,10 +16,14 @@ export function StorageErrorScreen() {
 
   return (
     <EntryPage
-      title="Could not open your data"
-      subtitle="Nothing was deleted. If this happens again, restart the phone."
+      title={formatMessage('entry.storageErrorTitle')}
+      subtitle={formatMessage('entry.storageErrorHelp')}
     >
-      <Button label="Try again" icon="refresh-cw" onPress={() => void restoreSession()} />
+      <Button
+        label={formatMessage('common.tryAgain')}
+        icon="refresh-cw"
+        onPress={() => void restoreSession()}
+      />
     </EntryPage>
   );
 }

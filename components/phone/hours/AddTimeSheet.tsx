@@ -1,4 +1,4 @@
-import { KIND_LABELS } from '@crewdocket/domain/rules/hours/entryText';
+import { KIND_LABEL_CODES } from '@crewdocket/domain/rules/hours/entryText';
 import { TIME_KINDS } from '@crewdocket/domain/schemas/clockFact';
 import { format } from 'date-fns/format';
 import { Controller, useWatch } from 'react-hook-form';
@@ -12,6 +12,7 @@ import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
@@ -19,14 +20,13 @@ import { proposalFormSchema, type ProposalFormValues } from '@/lib/phone/hours/p
 import { buildSubject, queueProposal } from '@/lib/phone/hours/queueTime';
 import { showToast } from '@/lib/toasts';
 
-const KIND_OPTIONS = TIME_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
-
 interface AddTimeSheetProps {
   initialValues: ProposalFormValues;
   onClose: () => void;
 }
 
 export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
+  const { formatMessage } = useFormatter();
   const engine = useEngine();
   const { appointments } = useStoredAgenda();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
@@ -35,7 +35,7 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
     async onSubmit({ kind, appointmentId, note, ...times }) {
       const appointment = appointments.find(({ id }) => kind !== 'other' && id === appointmentId);
       await queueProposal(engine, { ...buildSubject(kind, appointment, note), ...times });
-      showToast('Time added');
+      showToast(formatMessage('hours.added'));
       onClose();
     },
   });
@@ -74,28 +74,35 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
 
   return (
     <FormSheet
-      title="Add time"
-      submitButton={{ label: 'Send to the office', loading: isSubmitting, onPress: submit }}
+      title={formatMessage('hours.add')}
+      submitButton={{ label: formatMessage('hours.send'), loading: isSubmitting, onPress: submit }}
       hasUnsavedInput={isDirty}
       onClose={onClose}
     >
-      <AppText color="muted">Time that you add counts once the office accepts it.</AppText>
+      <AppText color="muted">{formatMessage('hours.addHelp')}</AppText>
       <FormBody error={formError} onSubmit={submit}>
         <SegmentedControl
-          label="Kind of time"
-          options={KIND_OPTIONS}
+          label={formatMessage('hours.kind')}
+          options={TIME_KINDS.map((value) => ({
+            value,
+            label: formatMessage(KIND_LABEL_CODES[value]),
+          }))}
           value={kind}
           onChange={(value) => form.setValue('kind', value)}
         />
-        {renderDateTimeField('date', 'Day')}
+        {renderDateTimeField('date', formatMessage('agenda.day'))}
         {kind !== 'other' && (
           <Controller
             control={control}
             name="appointmentId"
             render={({ field, fieldState }) => (
               <SelectField
-                label="Which job"
-                emptyLabel={appointmentOptions.length === 0 ? 'No job on this day' : 'Choose a job'}
+                label={formatMessage('hours.appointment')}
+                emptyLabel={
+                  appointmentOptions.length === 0
+                    ? formatMessage('hours.noAppointment')
+                    : formatMessage('hours.chooseAppointment')
+                }
                 options={appointmentOptions}
                 value={field.value}
                 error={fieldState.error?.message}
@@ -105,10 +112,15 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
           />
         )}
         <Row align="flex-start">
-          {renderDateTimeField('startedAt', 'From')}
-          {renderDateTimeField('stoppedAt', 'Until')}
+          {renderDateTimeField('startedAt', formatMessage('hours.from'))}
+          {renderDateTimeField('stoppedAt', formatMessage('hours.until'))}
         </Row>
-        <FormTextField control={control} name="note" label="Note" placeholder="Optional" />
+        <FormTextField
+          control={control}
+          name="note"
+          label={formatMessage('hours.note')}
+          placeholder={formatMessage('common.optional')}
+        />
       </FormBody>
     </FormSheet>
   );

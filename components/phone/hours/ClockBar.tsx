@@ -1,5 +1,10 @@
+import {
+  createMessage,
+  type MessageOrText,
+  type PlainMessageCode,
+} from '@crewdocket/domain/i18n/message';
 import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
-import { describeSubject } from '@crewdocket/domain/rules/hours/entryText';
+import { getSubjectText } from '@crewdocket/domain/rules/hours/entryText';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { useAppTheme } from '@/contexts/AppearanceContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useRunningEntry } from '@/hooks/phone/hours';
@@ -16,27 +22,32 @@ import { formatRunningTime } from '@/lib/phone/agenda/nextJob';
 import { queueClockStop } from '@/lib/phone/hours/queueTime';
 import { showErrorToast } from '@/lib/toasts';
 
-const WARNINGS_BY_STATUS: Partial<Record<Appointment['status'], string>> = {
-  done: 'This job is done, and your clock still runs.',
-  cancelled: 'This job was cancelled, and your clock still runs.',
+const WARNINGS_BY_STATUS: Partial<Record<Appointment['status'], PlainMessageCode>> = {
+  done: 'hours.clockOnDone',
+  cancelled: 'hours.clockOnCancelled',
 };
 
-function getWarning(entry: DerivedEntry, appointment: Appointment | undefined) {
+function getWarning(
+  entry: DerivedEntry,
+  appointment: Appointment | undefined,
+): PlainMessageCode | undefined {
   if (appointment !== undefined) {
     return WARNINGS_BY_STATUS[appointment.status];
   }
-  return entry.appointmentId === null ? undefined : 'This job is no longer on your agenda.';
+  return entry.appointmentId === null ? undefined : 'hours.clockOnRemoved';
 }
 
-function describeActivity(entry: DerivedEntry): string {
+function getClockText(entry: DerivedEntry): MessageOrText {
   const destination = entry.client || entry.title;
   return entry.kind === 'travel' && destination !== ''
-    ? `On the way to ${destination}`
-    : describeSubject(entry);
+    ? createMessage('hours.travellingTo', { destination })
+    : getSubjectText(entry);
 }
 
 function RunningClock({ entry }: { entry: DerivedEntry }) {
   const engine = useEngine();
+  const formatter = useFormatter();
+  const { formatMessage, renderMessage } = formatter;
   const now = useCurrentTime();
   const { tones } = useAppTheme();
   const warning = getWarning(entry, useAppointment(entry.appointmentId ?? ''));
@@ -45,27 +56,27 @@ function RunningClock({ entry }: { entry: DerivedEntry }) {
   return (
     <Row
       role="group"
-      aria-label="Running clock"
+      aria-label={formatMessage('hours.runningClock')}
       style={[styles.bar, { backgroundColor: tones[tone].tint }]}
     >
       <Icon name="clock" color={tone} />
       <Column fill>
         <AppText variant="label" color={tone} numberOfLines={2}>
           <AppText variant="label" weight="bold" color={tone}>
-            {formatRunningTime(entry.startedAt, now)}
+            {formatRunningTime(entry.startedAt, now, formatter)}
           </AppText>
           {' · '}
-          {describeActivity(entry)}
+          {renderMessage(getClockText(entry))}
         </AppText>
         {warning !== undefined && (
           <AppText variant="caption" color={tone}>
-            {warning}
+            {formatMessage(warning)}
           </AppText>
         )}
       </Column>
       <Button
         small
-        label="Stop"
+        label={formatMessage('hours.stop')}
         icon="square"
         variant="secondary"
         onPress={() => void queueClockStop(engine).catch(showErrorToast)}

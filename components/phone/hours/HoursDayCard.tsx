@@ -1,5 +1,6 @@
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import type { DerivedEntry } from '@crewdocket/domain/rules/hours/derivedEntry';
-import { describeSubject, formatHours } from '@crewdocket/domain/rules/hours/entryText';
+import { formatHours, getSubjectText } from '@crewdocket/domain/rules/hours/entryText';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { TimeKind } from '@crewdocket/domain/schemas/clockFact';
 import { Fragment, type ReactNode } from 'react';
@@ -15,11 +16,11 @@ import { sumCountedMinutes, type DayEntry, type HoursDay } from '@/lib/phone/hou
 
 const KIND_ICONS: Record<TimeKind, IconName> = { work: 'tool', travel: 'truck', other: 'clock' };
 
-const STATE_REMARKS: Partial<Record<DerivedEntry['state'], string>> = {
-  running: 'It counts once you stop the clock.',
-  unconfirmed: 'Over 12 hours. It counts once the office confirms it.',
-  proposed: 'It counts once the office accepts it.',
-  deleted: 'The office removed this time.',
+const STATE_REMARKS: Partial<Record<DerivedEntry['state'], PlainMessageCode>> = {
+  running: 'hours.runningRemark',
+  unconfirmed: 'hours.unconfirmedRemark',
+  proposed: 'hours.proposedRemark',
+  deleted: 'hours.deletedRemark',
 };
 
 interface HoursRowProps {
@@ -52,25 +53,26 @@ function HoursRow({ icon, title, subtitle, remark, children }: HoursRowProps) {
   );
 }
 
-function getRemark({ state, origin, correctedAt }: DerivedEntry): string | undefined {
+function getRemark({ state, origin, correctedAt }: DerivedEntry): PlainMessageCode | undefined {
   const isSetByOffice = correctedAt !== null && origin !== 'phone';
-  return STATE_REMARKS[state] ?? (isSetByOffice ? 'The office set these times.' : undefined);
+  return STATE_REMARKS[state] ?? (isSetByOffice ? 'hours.correctedRemark' : undefined);
 }
 
 function EntryRow({ entry, minutes }: DayEntry) {
-  const { formatInstant, formatTimeSpan } = useFormatter();
+  const { formatInstant, formatTimeSpan, formatMessage, renderMessage } = useFormatter();
   const { startedAt, stoppedAt, client, kind, state } = entry;
+  const remarkCode = getRemark(entry);
   const times =
     stoppedAt === null
-      ? `Since ${formatInstant(startedAt, 'time')}`
+      ? formatMessage('hours.since', { time: formatInstant(startedAt, 'time') })
       : formatTimeSpan(startedAt, stoppedAt, { showDay: false });
 
   return (
     <HoursRow
       icon={KIND_ICONS[kind]}
-      title={describeSubject(entry)}
+      title={renderMessage(getSubjectText(entry))}
       subtitle={[times, client].filter(Boolean).join(' · ')}
-      remark={getRemark(entry)}
+      remark={remarkCode && formatMessage(remarkCode)}
     >
       <AppText weight="semibold" color={state === 'counted' ? 'text' : 'muted'}>
         {state === 'counted' ? formatHours(minutes) : `(${formatHours(minutes)})`}
@@ -87,15 +89,21 @@ interface HoursDayCardProps {
 
 export function HoursDayCard({ day, now, onAddTime }: HoursDayCardProps) {
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const rows = [
     ...day.appointmentsWithoutHours.map((appointment) => (
       <HoursRow
         key={appointment.id}
         icon="alert-circle"
         title={appointment.title}
-        subtitle="Done, with no hours"
+        subtitle={formatMessage('hours.doneWithoutHours')}
       >
-        <Button small label="Add time" variant="secondary" onPress={() => onAddTime(appointment)} />
+        <Button
+          small
+          label={formatMessage('hours.add')}
+          variant="secondary"
+          onPress={() => onAddTime(appointment)}
+        />
       </HoursRow>
     )),
     ...day.entries.map((dayEntry) => <EntryRow key={dayEntry.entry.id} {...dayEntry} />),

@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { EmptyView, LoadingView } from '@/components/ui/States';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { useRangeStatus } from '@/hooks/phone/agendaRanges';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -34,6 +35,7 @@ interface WeekHoursProps {
 }
 
 function WeekHours({ period, now, onAddTime }: WeekHoursProps) {
+  const { formatMessage } = useFormatter();
   const range = getPeriodRange(period);
   const status = useRangeStatus(range);
   const days = listHoursDays(useStoredAgenda(), range, now);
@@ -43,15 +45,22 @@ function WeekHours({ period, now, onAddTime }: WeekHoursProps) {
     return <LoadingView />;
   }
   if (status === 'notDownloaded') {
-    const message = 'Connect to see the hours of this week.';
-    return <EmptyView icon="cloud-off" title="Not downloaded yet" message={message} />;
+    const message = formatMessage('hours.connectToSee');
+    return (
+      <EmptyView icon="cloud-off" title={formatMessage('sync.notDownloaded')} message={message} />
+    );
   }
 
   const entries = days.flatMap((day) => day.entries);
   const figures = [
-    { label: isCurrentPeriod(period, now) ? 'This week' : 'In all', kind: undefined },
-    { label: 'On jobs', kind: 'work' as const },
-    { label: 'Travel', kind: 'travel' as const },
+    {
+      label: isCurrentPeriod(period, now)
+        ? formatMessage('hours.thisWeek')
+        : formatMessage('hours.total'),
+      kind: undefined,
+    },
+    { label: formatMessage('hours.onAppointments'), kind: 'work' as const },
+    { label: formatMessage('status.travelTime'), kind: 'travel' as const },
   ].map(({ label, kind }) => ({ label, value: formatHours(sumCountedMinutes(entries, kind)) }));
 
   return (
@@ -67,8 +76,8 @@ function WeekHours({ period, now, onAddTime }: WeekHoursProps) {
       ListEmptyComponent={
         <EmptyView
           icon="clock"
-          title="No hours in this week"
-          message="Tap Start on a job, or add time that you missed."
+          title={formatMessage('hours.emptyTitle')}
+          message={formatMessage('hours.emptyHelp')}
         />
       }
     />
@@ -76,6 +85,7 @@ function WeekHours({ period, now, onAddTime }: WeekHoursProps) {
 }
 
 export function MyHoursScreen() {
+  const { formatMessage } = useFormatter();
   const now = useCurrentTime();
   const { weekStartsOn } = useAccount().company;
   const [selectedDate, setSelectedDate] = useState<Date>();
@@ -89,14 +99,14 @@ export function MyHoursScreen() {
   const footer = (
     <>
       <Button
-        label="Other work"
+        label={formatMessage('status.otherTime')}
         icon="play"
         variant="secondary"
         style={actionStyles.secondary}
         onPress={() => setIsOtherWorkOpen(true)}
       />
       <Button
-        label="Add time"
+        label={formatMessage('hours.add')}
         icon="plus"
         variant="secondary"
         style={actionStyles.secondary}
@@ -106,7 +116,7 @@ export function MyHoursScreen() {
   );
 
   return (
-    <PhonePage title="My hours" scroll={false} footer={footer}>
+    <PhonePage title={formatMessage('hours.title')} scroll={false} footer={footer}>
       <Column style={styles.navigator}>
         <PeriodNavigator period={period} now={now} onSelectDate={setSelectedDate} />
       </Column>

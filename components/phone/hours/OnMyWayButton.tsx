@@ -1,6 +1,7 @@
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useIsTravelOffered } from '@/hooks/phone/hours';
 import { buildSubject, queueTimerStart } from '@/lib/phone/hours/queueTime';
@@ -13,6 +14,7 @@ interface OnMyWayButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
 
 /** Starts a travel entry, which the next Start or Stop ends. */
 export function OnMyWayButton({ appointment, onStarted, ...buttonProps }: OnMyWayButtonProps) {
+  const { formatMessage } = useFormatter();
   const engine = useEngine();
   const startTravel = () =>
     void queueTimerStart(engine, buildSubject('travel', appointment)).then(
@@ -22,7 +24,13 @@ export function OnMyWayButton({ appointment, onStarted, ...buttonProps }: OnMyWa
 
   return (
     useIsTravelOffered(appointment) && (
-      <Button small {...buttonProps} label="On my way" icon="truck" onPress={startTravel} />
+      <Button
+        small
+        {...buttonProps}
+        label={formatMessage('hours.onMyWay')}
+        icon="truck"
+        onPress={startTravel}
+      />
     )
   );
 }

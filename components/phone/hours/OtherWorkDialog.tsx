@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { FormDialog } from '@/components/shared/form/FormDialog';
 import { FormTextField } from '@/components/shared/form/FormTextField';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { buildSubject, queueTimerStart } from '@/lib/phone/hours/queueTime';
@@ -10,6 +11,7 @@ import { buildSubject, queueTimerStart } from '@/lib/phone/hours/queueTime';
 const formSchema = z.object({ note: optionalNameSchema });
 
 export function OtherWorkDialog({ onClose }: { onClose: () => void }) {
+  const { formatMessage } = useFormatter();
   const engine = useEngine();
   const form = useValidatedForm({
     schema: formSchema,
@@ -22,17 +24,17 @@ export function OtherWorkDialog({ onClose }: { onClose: () => void }) {
 
   return (
     <FormDialog
-      title="Other work"
-      description="For work with no job. Starting it stops any clock that is running."
-      submitLabel="Start the clock"
+      title={formatMessage('status.otherTime')}
+      description={formatMessage('hours.otherWorkHelp')}
+      submitLabel={formatMessage('hours.startClock')}
       form={form}
       onClose={onClose}
     >
       <FormTextField
         control={form.control}
         name="note"
-        label="What are you doing?"
-        placeholder="Workshop"
+        label={formatMessage('hours.otherWorkNote')}
+        placeholder={formatMessage('hours.otherWorkExample')}
         onSubmitEditing={form.submit}
       />
     </FormDialog>

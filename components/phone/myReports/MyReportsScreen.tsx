@@ -1,4 +1,4 @@
-import { formatCount } from '@crewdocket/domain/format';
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 import { partition } from 'es-toolkit/array/partition';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
 import { EmptyView } from '@/components/ui/States';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useOlderReports, useReportEntries } from '@/hooks/phone/reportEntries';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
@@ -22,11 +23,11 @@ function buildSection(title: string, entries: ReportEntry[]): ListRow[] {
   return entries.length === 0 ? [] : [title, ...entries];
 }
 
-function buildRows(entries: ReportEntry[]): ListRow[] {
+function buildRows(entries: ReportEntry[], { formatMessage }: Translator): ListRow[] {
   const [sentEntries, unsentEntries] = partition(entries, ({ status }) => status === 'submitted');
   return [
-    ...buildSection('On this phone', unsentEntries),
-    ...buildSection('Received by the office', sentEntries),
+    ...buildSection(formatMessage('work.onThisPhone'), unsentEntries),
+    ...buildSection(formatMessage('delivery.receivedSection'), sentEntries),
   ];
 }
 
@@ -42,23 +43,29 @@ function renderRow(row: ListRow) {
 }
 
 export function MyReportsScreen() {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const { olderReports, hasMore, isLoading, loadMore } = useOlderReports();
   const entries = useReportEntries(olderReports);
   const unreadableCount = useEngineState((state) => state.unreadableReportCount);
   const olderButton = (
-    <Button label="Show older reports" variant="secondary" loading={isLoading} onPress={loadMore} />
+    <Button
+      label={formatMessage('delivery.showOlder')}
+      variant="secondary"
+      loading={isLoading}
+      onPress={loadMore}
+    />
   );
 
   return (
-    <PhonePage title="My reports" scroll={false}>
+    <PhonePage title={formatMessage('delivery.myReports')} scroll={false}>
       {unreadableCount > 0 && (
         <Banner fullWidth tone="danger">
-          {formatCount(unreadableCount, 'report')} on this phone could not be opened. Nothing was
-          deleted. Restart or update the app.
+          {formatMessage('delivery.unreadableReports', { count: unreadableCount })}
         </Banner>
       )}
       <SyncedList
-        data={buildRows(entries)}
+        data={buildRows(entries, formatter)}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.localId)}
         getItemType={(row) => typeof row}
         renderRow={renderRow}
@@ -66,8 +73,8 @@ export function MyReportsScreen() {
         ListEmptyComponent={
           <EmptyView
             icon="file-text"
-            title="No reports yet"
-            message="Open an appointment in the agenda and tap Fill report."
+            title={formatMessage('delivery.emptyTitle')}
+            message={formatMessage('delivery.emptyHelp')}
           />
         }
         {...(hasMore && { ListFooterComponent: olderButton })}

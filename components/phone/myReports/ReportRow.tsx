@@ -13,12 +13,12 @@ import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 
-function formatRecentInstant(instant: string, { formatInstant }: Formatter): string {
+function formatRecentInstant(instant: string, { formatInstant, formatMessage }: Formatter): string {
   if (isToday(instant)) {
     return formatInstant(instant, 'time');
   }
   if (isYesterday(instant)) {
-    return 'yesterday';
+    return formatMessage('delivery.yesterday');
   }
   return formatInstant(instant, isThisYear(instant) ? 'dayMonth' : 'date');
 }
@@ -32,9 +32,10 @@ interface ReportRowProps {
 export function ReportRow({ entry, title }: ReportRowProps) {
   const router = useRouter();
   const formatter = useFormatter();
+  const { formatMessage, renderMessage } = formatter;
   const { localId, heading, status, receipt, problem, updatedAt } = entry;
   const details = [
-    receipt && `No. ${receipt.number}`,
+    receipt && formatMessage('report.number', { number: receipt.number }),
     title === undefined && heading.client,
     formatRecentInstant(updatedAt, formatter),
   ];
@@ -60,7 +61,7 @@ export function ReportRow({ entry, title }: ReportRowProps) {
       {status === 'sending' && <PhotoProgress entry={entry} />}
       {problem && (
         <AppText variant="label" color="danger">
-          {problem.message}
+          {renderMessage(problem.message)}
         </AppText>
       )}
     </PressableCard>

@@ -1,4 +1,4 @@
-import { formatCount } from '@crewdocket/domain/format';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -15,44 +15,51 @@ import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 import { showErrorToast } from '@/lib/toasts';
 
 const ABANDON_CONFIRMATION = {
-  title: 'Stop sending these photos?',
-  message: 'The office keeps the report and reads that these photos will not come.',
-  confirmLabel: 'Stop sending',
+  title: createMessage('delivery.abandonTitle'),
+  message: createMessage('delivery.abandonHelp'),
+  confirmLabel: createMessage('delivery.confirmAbandon'),
   destructive: true,
 };
 
 const WAITING_MESSAGES = {
-  offline: 'The report is safe on this phone and is sent as soon as there is a connection.',
-  error: 'The report is safe on this phone and is sent once the problem above is solved.',
-  held: 'The report is safe on this phone. Its job was not accepted, so open the job and send it again.',
-  sending: 'Keep the app open until the office has the report.',
-};
+  offline: 'delivery.waitingOffline',
+  error: 'delivery.waitingOnError',
+  held: 'delivery.waitingOnAppointment',
+  sending: 'delivery.keepOpenForReport',
+} as const;
 
 function UploadAdvice() {
+  const { formatMessage } = useFormatter();
   const { hasBackgroundUpload } = usePhoneServices();
   const areAllHandedOver = useEngineState(({ waitingUploadCount }) => waitingUploadCount === 0);
   return (
     <AppText variant="label" color="muted">
       {hasBackgroundUpload && areAllHandedOver
-        ? 'The photos keep sending when you put the phone away. Do not swipe the app closed.'
-        : 'Keep the app open until the photos are sent.'}
+        ? formatMessage('delivery.backgroundUpload')
+        : formatMessage('delivery.keepOpenForPhotos')}
     </AppText>
   );
 }
 
 export function PhotoProgress({ entry: { photoCount, receipt } }: { entry: ReportEntry }) {
+  const { formatMessage } = useFormatter();
   const sentCount = photoCount - (receipt?.missingPhotos.length ?? photoCount);
   return (
     <Column gap={6}>
-      <ProgressBar label="Photos sent" value={sentCount} max={photoCount} />
+      <ProgressBar
+        label={formatMessage('delivery.photosSent')}
+        value={sentCount}
+        max={photoCount}
+      />
       <AppText variant="label" color="muted">
-        {sentCount} of {formatCount(photoCount, 'photo')} sent
+        {formatMessage('delivery.photoProgress', { sentCount, count: photoCount })}
       </AppText>
     </Column>
   );
 }
 
 function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
+  const { formatMessage, renderMessage } = useFormatter();
   const { retryPhotos, abandonFailedPhotos } = useReportActions();
   const { confirm, confirmDialog } = useConfirmDialog();
 
@@ -64,20 +71,20 @@ function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
 
   return (
     <>
-      <Banner tone="danger" title="Not every photo was sent.">
-        {problem?.message}
+      <Banner tone="danger" title={formatMessage('delivery.photosFailed')}>
+        {problem && renderMessage(problem.message)}
       </Banner>
       <Row wrap>
         <Button
           small
-          label="Try again"
+          label={formatMessage('common.tryAgain')}
           icon="refresh-cw"
           variant="secondary"
           onPress={() => void retryPhotos(localId).catch(showErrorToast)}
         />
         <Button
           small
-          label="Leave them out"
+          label={formatMessage('delivery.abandonPhotos')}
           variant="plain"
           onPress={() => void abandonPhotos().catch(showErrorToast)}
         />
@@ -89,32 +96,36 @@ function FailedPhotos({ entry: { localId, problem } }: { entry: ReportEntry }) {
 
 /** The answers on the phone stay as submitted, so it says when the office's differ. */
 function OfficeChangeBanner({ reportId }: { reportId: string }) {
+  const { formatMessage } = useFormatter();
   const report = useReceivedReports().find(({ id }) => id === reportId);
   if (report?.voidedAt) {
-    return <Banner>The office made this report void.</Banner>;
+    return <Banner>{formatMessage('delivery.voided')}</Banner>;
   }
   return report?.correctedAt ? (
-    <Banner tone="info">The office corrected this report. Its PDF shows the changes.</Banner>
+    <Banner tone="info">{formatMessage('delivery.corrected')}</Banner>
   ) : null;
 }
 
 /** How much of a submitted report has reached the office. */
 export function DeliveryStatus({ entry }: { entry: ReportEntry }) {
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const { receipt, status } = entry;
   const obstacle = useDeliveryObstacle(entry);
 
   if (receipt === null) {
     return (
-      <Banner icon="clock" title="Queued.">
-        {WAITING_MESSAGES[obstacle ?? 'sending']}
+      <Banner icon="clock" title={formatMessage('delivery.queued')}>
+        {formatMessage(WAITING_MESSAGES[obstacle ?? 'sending'])}
       </Banner>
     );
   }
   return (
     <>
-      <Banner tone="success" title="Received by the office.">
-        No. {receipt.number}, {formatInstant(receipt.receivedAt, 'dateTime')}
+      <Banner tone="success" title={formatMessage('delivery.received')}>
+        {formatMessage('delivery.receipt', {
+          number: receipt.number,
+          time: formatInstant(receipt.receivedAt, 'dateTime'),
+        })}
       </Banner>
       <OfficeChangeBanner reportId={receipt.id} />
       {status !== 'submitted' && <PhotoProgress entry={entry} />}

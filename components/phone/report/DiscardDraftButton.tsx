@@ -1,19 +1,22 @@
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { useRouter } from 'expo-router';
 
 import { Button } from '@/components/ui/Button';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useReportActions } from '@/hooks/phone/reports';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 const DISCARD_CONFIRMATION = {
-  title: 'Discard this draft?',
-  message: 'Its answers, photos and signature will be deleted from this phone.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep draft',
+  title: createMessage('report.discardTitle'),
+  message: createMessage('report.discardHelp'),
+  confirmLabel: createMessage('common.discard'),
+  cancelLabel: createMessage('report.keepDraft'),
   destructive: true,
 };
 
 export function DiscardDraftButton({ localId }: { localId: string }) {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const { discardReport } = useReportActions();
   const { confirm, confirmDialog } = useConfirmDialog();
@@ -22,7 +25,7 @@ export function DiscardDraftButton({ localId }: { localId: string }) {
     if (await confirm(DISCARD_CONFIRMATION)) {
       await discardReport(localId);
       router.back();
-      showToast('Draft discarded');
+      showToast(formatMessage('report.draftDiscarded'));
     }
   }
 
@@ -30,7 +33,7 @@ export function DiscardDraftButton({ localId }: { localId: string }) {
     <>
       <Button
         small
-        label="Discard draft"
+        label={formatMessage('report.discardDraft')}
         icon="trash-2"
         variant="plain"
         onPress={() => void discardDraft().catch(showErrorToast)}

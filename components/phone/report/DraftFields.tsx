@@ -13,6 +13,7 @@ import type { AnswerInputProps } from '@/components/shared/report/inputs/answerI
 import { ANSWER_INPUTS } from '@/components/shared/report/inputs/answerInputs';
 import { answerLayout, getFieldLayout } from '@/components/shared/report/inputs/answerLayout';
 import { MAX_INLINE_OPTION_COUNT } from '@/components/shared/report/inputs/choiceInputs';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEarlierReports } from '@/hooks/phone/reports';
 import { useDraftValues, type Validation } from '@/hooks/phone/useReportForm';
 
@@ -60,12 +61,14 @@ function DraftInput({ draft, template, ...inputProps }: DraftProps & AnswerInput
 
 /** Subscribes to its own answer, so a keystroke renders no other field. */
 const DraftField = memo(function DraftField(props: DraftFieldProps) {
+  const { renderMessage } = useFormatter();
   const { draft, template, field, isSigned, validation, onEdit, onSignedEdit, registerView } =
     props;
   const { key } = field;
   const value = useDraftValues(draft.localId, (values) => values[key]);
   // An error is shown until its answer changes.
-  const error = isEqual(value, validation.values[key]) ? validation.errors[key] : undefined;
+  const reason = isEqual(value, validation.values[key]) ? validation.errors[key] : undefined;
+  const error = reason && renderMessage(reason);
   const lastAnswer = findLastAnswer(props.earlierReports, field, template.namedTemplateId);
   // iOS cannot show the question over another modal, so such an input asks before it opens.
   const isGuarded = isSigned && isEditedInModal(field);

@@ -7,6 +7,7 @@ import { PhonePage } from '@/components/phone/PhonePage';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useIsAddingPhotos } from '@/hooks/phone/photos';
 import { useReportForm } from '@/hooks/phone/useReportForm';
 
@@ -20,6 +21,8 @@ import { useFieldScrolling } from './useFieldScrolling';
 
 export function DraftScreen({ draft, template }: DraftProps) {
   const { fields } = template;
+  const formatter = useFormatter();
+  const { formatMessage, renderMessage } = formatter;
   const form = useReportForm(draft, fields);
   const { confirm, confirmDialog } = useConfirmDialog();
   const { scrollRef, contentRef, scrollProps, registerView, scrollToField } = useFieldScrolling();
@@ -50,7 +53,7 @@ export function DraftScreen({ draft, template }: DraftProps) {
     const { values, invalidField } = form.validateAnswers();
     if (invalidField !== undefined) {
       scrollToField(invalidField.key);
-    } else if (await confirm(buildSubmitPrompt(listUnansweredFields(fields, values)))) {
+    } else if (await confirm(buildSubmitPrompt(listUnansweredFields(fields, values), formatter))) {
       form.submitValues(values);
     }
   }
@@ -58,19 +61,19 @@ export function DraftScreen({ draft, template }: DraftProps) {
   return (
     <PhonePage
       back
-      title="Report"
+      title={formatMessage('report.title')}
       scroll={false}
-      offlineMessage={form.isUnsaved ? undefined : 'Saved on this phone'}
+      offlineMessage={form.isUnsaved ? undefined : formatMessage('report.savedOnPhone')}
       footer={
         <>
           <Button
-            label="Save draft"
+            label={formatMessage('report.saveDraft')}
             variant="secondary"
             style={styles.save}
             onPress={confirmSave}
           />
           <Button
-            label="Submit"
+            label={formatMessage('report.submit')}
             icon="send"
             disabled={isAddingPhotos}
             style={styles.submit}
@@ -90,8 +93,8 @@ export function DraftScreen({ draft, template }: DraftProps) {
           <KeptDraftBanner appointmentId={draft.appointmentId} />
           <OtherTemplateBanner draft={draft} template={template} />
           {draft.problem && (
-            <Banner tone="danger" title="Not sent.">
-              {draft.problem.message}
+            <Banner tone="danger" title={formatMessage('report.notSent')}>
+              {renderMessage(draft.problem.message)}
             </Banner>
           )}
           <DraftFields

@@ -11,37 +11,37 @@ import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 
 export function EarlierReportScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const report = useEngineState(({ replica }) =>
     replica.records.earlierReports.find((each) => each.id === id),
   );
 
   if (report === undefined) {
     return (
-      <PhonePage back title="Earlier visit">
+      <PhonePage back title={formatMessage('report.earlierVisit')}>
         <EmptyView
           icon="file-text"
-          title="This report is not on this phone"
-          message="Earlier visits are shown while you have unfinished work at their address."
+          title={formatMessage('report.notOnPhone')}
+          message={formatMessage('report.earlierVisitsHelp')}
         />
       </PhonePage>
     );
   }
   return (
-    <PhonePage back title="Earlier visit">
+    <PhonePage back title={formatMessage('report.earlierVisit')}>
       <Column gap={2}>
         <AppText variant="title" headingLevel={2}>
           {report.title}
         </AppText>
         <AppText variant="label" color="muted">
-          No. {report.number} · {formatInstant(report.submittedAt, 'dateLong')} ·{' '}
-          {report.authorName}
+          {formatMessage('report.number', { number: report.number })} ·{' '}
+          {formatInstant(report.submittedAt, 'dateLong')} · {report.authorName}
         </AppText>
       </Column>
       <Card>
         <ReportAnswers fields={report.fields} values={report.values} />
         <AppText variant="caption" color="muted">
-          Photos and signatures stay with the office.
+          {formatMessage('report.earlierVisitLimits')}
         </AppText>
       </Card>
     </PhonePage>

@@ -49,6 +49,7 @@ function EarlierReportRow({ report }: { report: EarlierReport }) {
 }
 
 export function EarlierReports({ appointmentId }: { appointmentId: string }) {
+  const { formatMessage } = useFormatter();
   const reports = useEarlierReports(appointmentId);
 
   if (reports.length === 0) {
@@ -56,7 +57,7 @@ export function EarlierReports({ appointmentId }: { appointmentId: string }) {
   }
   return (
     <>
-      <SectionTitle>Earlier visits</SectionTitle>
+      <SectionTitle>{formatMessage('report.earlierVisits')}</SectionTitle>
       <Card flush>
         {reports.map((report, index) => (
           <Fragment key={report.id}>

@@ -1,8 +1,10 @@
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 
 /** Says that a draft outlives the cancellation or reassignment of its appointment. */
 export function KeptDraftBanner({ appointmentId }: { appointmentId: string }) {
+  const { formatMessage } = useFormatter();
   const { appointments, activities } = useStoredAgenda();
   const appointment = appointments.find(({ id }) => id === appointmentId);
   const isOnAgenda =
@@ -14,14 +16,11 @@ export function KeptDraftBanner({ appointmentId }: { appointmentId: string }) {
   }
   const cancellation =
     appointment?.outcome === 'no_access'
-      ? 'This visit ended with no access.'
-      : 'The office cancelled this appointment.';
+      ? formatMessage('report.endedWithNoAccess')
+      : formatMessage('work.cancelledByOffice');
   return (
-    <Banner
-      tone="info"
-      title={isOnAgenda ? cancellation : 'This appointment is no longer on your agenda.'}
-    >
-      Your draft is kept, and you can still submit it.
+    <Banner tone="info" title={isOnAgenda ? cancellation : formatMessage('report.appointmentGone')}>
+      {formatMessage('report.draftKept')}
     </Banner>
   );
 }

@@ -17,12 +17,14 @@ interface LastAnswerProps {
 
 /** Only text can be copied, because a reading or a verdict must be taken afresh. */
 export function LastAnswer({ answer, isFieldEmpty, onCopy }: LastAnswerProps) {
-  const text = `Last time: ${formatAnswer(answer, useFormatter())}`;
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  const text = formatMessage('report.lastAnswer', { answer: formatAnswer(answer, formatter) });
 
   if (answer.kind === 'text' && isFieldEmpty) {
     return (
       <Touchable
-        accessibilityHint="Copies it into the field"
+        accessibilityHint={formatMessage('report.copyLastAnswer')}
         style={styles.button}
         onPress={() => onCopy(answer.value)}
       >

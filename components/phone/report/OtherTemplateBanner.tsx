@@ -1,4 +1,5 @@
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 
@@ -6,6 +7,7 @@ import type { DraftProps } from './draftParts';
 
 /** Says that the appointment now has another named template than the one its draft began with. */
 export function OtherTemplateBanner({ draft, template }: DraftProps) {
+  const { formatMessage } = useFormatter();
   const appointment = useAppointment(draft.appointmentId);
   const defaultId = useEngineState(
     ({ replica }) => replica.records.templates.find(({ isDefault }) => isDefault)?.namedTemplateId,
@@ -16,8 +18,8 @@ export function OtherTemplateBanner({ draft, template }: DraftProps) {
     return null;
   }
   return (
-    <Banner tone="info" title="The office chose another form for this appointment.">
-      You can still submit this draft. To fill in the other form instead, discard it.
+    <Banner tone="info" title={formatMessage('report.otherTemplate')}>
+      {formatMessage('report.otherTemplateHelp')}
     </Banner>
   );
 }

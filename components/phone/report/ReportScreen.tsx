@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 
 import { PhonePage } from '@/components/phone/PhonePage';
 import { EmptyView, ErrorView, LoadingView } from '@/components/ui/States';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useReceivedReport } from '@/hooks/phone/receivedReport';
 import { useLocalReport, useReportTemplate } from '@/hooks/phone/reports';
 import { useDraft } from '@/hooks/phone/useReportForm';
@@ -14,10 +15,11 @@ import { SubmittedScreen } from './SubmittedScreen';
 type ReportParams = { localId: string; reportId?: string };
 
 function ReceivedReportScreen({ reportId }: { reportId: string }) {
+  const { formatMessage } = useFormatter();
   const { data, error, refetch } = useReceivedReport(reportId);
   if (data === undefined) {
     return (
-      <PhonePage back title="Report">
+      <PhonePage back title={formatMessage('report.title')}>
         {error ? <ErrorView error={error} onRetry={() => void refetch()} /> : <LoadingView />}
       </PhonePage>
     );
@@ -28,6 +30,7 @@ function ReceivedReportScreen({ reportId }: { reportId: string }) {
 }
 
 function ReadOnlyScreen({ localId, reportId }: ReportParams) {
+  const { formatMessage } = useFormatter();
   const report = useLocalReport(localId);
   const template = useReportTemplate(report?.templateId ?? '');
 
@@ -39,11 +42,11 @@ function ReadOnlyScreen({ localId, reportId }: ReportParams) {
     return <ReceivedReportScreen reportId={reportId} />;
   }
   return (
-    <PhonePage back title="Report">
+    <PhonePage back title={formatMessage('report.title')}>
       <EmptyView
         icon="file-text"
-        title="This report is not on this phone"
-        message="Your drafts and submitted reports are under My reports."
+        title={formatMessage('report.notOnPhone')}
+        message={formatMessage('report.notOnPhoneHelp')}
       />
     </PhonePage>
   );

@@ -16,6 +16,7 @@ interface SignedInputGuardProps extends Pick<AnswerInputProps, 'field' | 'value'
 export function SignedInputGuard(props: SignedInputGuardProps) {
   const { isActive, field, value, onPress, children } = props;
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
 
   return (
     <View>
@@ -27,7 +28,7 @@ export function SignedInputGuard(props: SignedInputGuardProps) {
       </View>
       {isActive && (
         <Touchable
-          aria-label={`Change the signed answer to “${field.label}”`}
+          aria-label={formatMessage('report.changeSignedAnswer', { label: field.label })}
           accessibilityValue={{ text: formatValue(field, value, formatter) }}
           style={StyleSheet.absoluteFill}
           onPress={onPress}

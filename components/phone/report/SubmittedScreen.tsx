@@ -12,6 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useSharePdf } from '@/hooks/phone/receivedReport';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
@@ -21,10 +22,11 @@ import { PhotoThumbnails } from './photos/PhotoThumbnails';
 
 /** Not in the action bar, where the second tap of a double tap on Submit would press it. */
 function MarkDoneCard({ onPress }: { onPress: () => void }) {
+  const { formatMessage } = useFormatter();
   return (
     <Card>
-      <AppText weight="semibold">Is the visit over?</AppText>
-      <Button label="Mark done" icon="check" onPress={onPress} />
+      <AppText weight="semibold">{formatMessage('report.isVisitOver')}</AppText>
+      <Button label={formatMessage('work.markDone')} icon="check" onPress={onPress} />
     </Card>
   );
 }
@@ -36,6 +38,7 @@ interface SubmittedScreenProps {
 }
 
 export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps) {
+  const { formatMessage } = useFormatter();
   const { appointmentId, heading, receipt } = entry;
   const appointment = useAppointment(appointmentId);
   const sharePdf = useSharePdf();
@@ -45,7 +48,7 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
 
   const footer = receipt && (
     <Button
-      label="Share PDF"
+      label={formatMessage('report.sharePdf')}
       icon="share"
       variant={canMarkDone ? 'secondary' : 'primary'}
       loading={sharePdf.isPending}
@@ -55,7 +58,7 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
   );
 
   return (
-    <PhonePage back title="Report" footer={footer}>
+    <PhonePage back title={formatMessage('report.title')} footer={footer}>
       <Column gap={2}>
         <AppText variant="title" headingLevel={2}>
           {heading.title}

@@ -1,13 +1,15 @@
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngineState } from '@/contexts/phone/PhoneEngineContext';
 
 /** Stays on every screen until the engine's retries have written the draft. */
 export function UnsavedDraftBanner() {
+  const { formatMessage } = useFormatter();
   const hasUnsavedDraft = useEngineState(({ saveErrors }) => Object.keys(saveErrors).length > 0);
 
   return hasUnsavedDraft ? (
-    <Banner fullWidth tone="danger" title="Could not save on this phone.">
-      Free some storage space, and keep the app open until your draft is saved.
+    <Banner fullWidth tone="danger" title={formatMessage('report.saveFailed')}>
+      {formatMessage('report.saveFailedHelp')}
     </Banner>
   ) : null;
 }

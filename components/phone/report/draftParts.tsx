@@ -1,6 +1,5 @@
 // Parts of the draft screen that each subscribe to as little of its answers as they show.
 
-import { formatCount } from '@crewdocket/domain/format';
 import { readSignature } from '@crewdocket/domain/rules/answers';
 import { countAnswers, countRequiredAnswers } from '@crewdocket/domain/rules/draftValues';
 import type { ReportValue } from '@crewdocket/domain/schemas/report';
@@ -15,6 +14,7 @@ import { SectionHeading } from '@/components/shared/report/SectionHeading';
 import { AnswerSummary } from '@/components/shared/report/signature/AnswerSummary';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useDraftValues, type Draft } from '@/hooks/phone/useReportForm';
 import { getTimestamp } from '@/lib/phone/engineContext';
@@ -27,11 +27,13 @@ export interface DraftProps {
 }
 
 export function DraftHeading({ draft: { localId, heading }, template }: DraftProps) {
+  const { formatMessage } = useFormatter();
   const { answeredCount, requiredCount } = useDraftValues(localId, (values) =>
     countRequiredAnswers(template.fields, values),
   );
   const progress =
-    requiredCount > 0 && `${answeredCount} of ${formatCount(requiredCount, 'required answer')}`;
+    requiredCount > 0 &&
+    formatMessage('report.requiredProgress', { answeredCount, count: requiredCount });
   return (
     <View>
       <AppText variant="subheading" headingLevel={2}>
@@ -52,8 +54,12 @@ interface DraftSectionHeadingProps {
 }
 
 export function DraftSectionHeading({ localId, heading, fields }: DraftSectionHeadingProps) {
+  const { formatMessage } = useFormatter();
   const answeredCount = useDraftValues(localId, (values) => countAnswers(fields, values));
-  const progress = fields.length > 0 ? `${answeredCount} of ${fields.length}` : undefined;
+  const progress =
+    fields.length > 0
+      ? formatMessage('report.sectionProgress', { answeredCount, count: fields.length })
+      : undefined;
   return (
     <View style={answerLayout.fullRow}>
       <SectionHeading field={heading} progress={progress} />

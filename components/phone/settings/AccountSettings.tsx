@@ -7,13 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 export function AccountSettings() {
+  const { formatMessage } = useFormatter();
   const { user, company } = useAccount();
   const { signOut, signOutDialog } = useSignOut();
 
   return (
-    <Card title="Account">
+    <Card title={formatMessage('settings.account')}>
       <Row gap={12}>
         <Avatar name={user.displayName} size={44} />
         <Column fill>
@@ -24,7 +26,12 @@ export function AccountSettings() {
         </Column>
       </Row>
       <ChangePasswordButton />
-      <Button label="Sign out" icon="log-out" variant="secondary" onPress={signOut} />
+      <Button
+        label={formatMessage('account.signOut')}
+        icon="log-out"
+        variant="secondary"
+        onPress={signOut}
+      />
       <DeletePhoneAccountButton />
       {signOutDialog}
     </Card>

@@ -4,16 +4,13 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SwitchRow } from '@/components/ui/SwitchRow';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useNotificationPermission, useSettings } from '@/hooks/phone/settings';
 import { REMINDER_LEAD_MINUTES } from '@/lib/phone/settings';
 import { showErrorToast } from '@/lib/toasts';
 
-const LEAD_TIME_OPTIONS = REMINDER_LEAD_MINUTES.map((minutes) => ({
-  value: String(minutes),
-  label: `${minutes} min`,
-}));
-
 function ReminderOptions() {
+  const { formatMessage } = useFormatter();
   const { settings, updateSettings } = useSettings();
   const { openExactAlarmSettings } = useNotificationPermission();
 
@@ -25,19 +22,22 @@ function ReminderOptions() {
   return (
     <>
       <SegmentedControl
-        label="Reminder lead time"
-        options={LEAD_TIME_OPTIONS}
+        label={formatMessage('settings.leadTime')}
+        options={REMINDER_LEAD_MINUTES.map((minutes) => ({
+          value: String(minutes),
+          label: formatMessage('hours.minutes', { minutes }),
+        }))}
         value={String(settings.reminderLeadMinutes)}
         onChange={selectLeadTime}
       />
       {openExactAlarmSettings && (
         <>
           <AppText variant="label" color="muted">
-            Android can delay reminders unless Crewdocket is allowed to set alarms.
+            {formatMessage('settings.exactAlarmHelp')}
           </AppText>
           <Button
             small
-            label="Open alarm settings"
+            label={formatMessage('settings.openAlarmSettings')}
             icon="external-link"
             variant="secondary"
             onPress={() => void openExactAlarmSettings().catch(showErrorToast)}
@@ -49,19 +49,22 @@ function ReminderOptions() {
 }
 
 export function NotificationSettings() {
+  const { formatMessage } = useFormatter();
   const { settings, updateSettings } = useSettings();
   return (
-    <Card title="Notifications">
+    <Card title={formatMessage('settings.notifications')}>
       <SwitchRow
-        label="Changes to my work"
-        description="When work is assigned, moved or cancelled"
+        label={formatMessage('settings.alerts')}
+        description={formatMessage('settings.alertsHelp')}
         value={settings.alertsEnabled}
         onChange={(alertsEnabled) => void updateSettings({ alertsEnabled }).catch(showErrorToast)}
       />
       <Divider />
       <SwitchRow
-        label="Reminders"
-        description={`${settings.reminderLeadMinutes} minutes before each appointment`}
+        label={formatMessage('settings.reminders')}
+        description={formatMessage('settings.remindersHelp', {
+          minutes: settings.reminderLeadMinutes,
+        })}
         value={settings.remindersEnabled}
         onChange={(remindersEnabled) =>
           void updateSettings({ remindersEnabled }).catch(showErrorToast)

@@ -1,8 +1,10 @@
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useNotificationPermission } from '@/hooks/phone/settings';
 import { showErrorToast } from '@/lib/toasts';
 
 export function PermissionBanner() {
+  const { formatMessage } = useFormatter();
   const { permission, requestPermission, openSystemSettings } = useNotificationPermission();
   if (permission === undefined || permission === 'granted') {
     return null;
@@ -10,11 +12,17 @@ export function PermissionBanner() {
 
   const action =
     permission === 'denied'
-      ? { label: 'Open settings', onPress: () => void openSystemSettings().catch(showErrorToast) }
-      : { label: 'Allow', onPress: () => void requestPermission().catch(showErrorToast) };
+      ? {
+          label: formatMessage('settings.openSystemSettings'),
+          onPress: () => void openSystemSettings().catch(showErrorToast),
+        }
+      : {
+          label: formatMessage('settings.allow'),
+          onPress: () => void requestPermission().catch(showErrorToast),
+        };
   return (
-    <Banner icon="bell-off" title="Notifications are off." action={action}>
-      You get no reminders.
+    <Banner icon="bell-off" title={formatMessage('settings.notificationsOff')} action={action}>
+      {formatMessage('settings.noReminders')}
     </Banner>
   );
 }

@@ -1,7 +1,9 @@
 import { PhonePage } from '@/components/phone/PhonePage';
 import { AppearanceControl } from '@/components/shared/account/AppearanceControl';
 import { Card } from '@/components/ui/Card';
+import { useFormatter } from '@/contexts/FormatterContext';
 
+import { LanguageButton } from '../LanguageButton';
 import { AboutSettings } from './AboutSettings';
 import { AccountSettings } from './AccountSettings';
 import { NavigationSettings } from './NavigationSettings';
@@ -9,12 +11,16 @@ import { NotificationSettings } from './NotificationSettings';
 import { PermissionBanner } from './PermissionBanner';
 
 export function SettingsScreen() {
+  const { formatMessage } = useFormatter();
   return (
-    <PhonePage title="Settings">
+    <PhonePage title={formatMessage('settings.title')}>
       <PermissionBanner />
       <NotificationSettings />
       <NavigationSettings />
-      <Card title="Appearance">
+      <Card title={formatMessage('settings.language')}>
+        <LanguageButton variant="secondary" />
+      </Card>
+      <Card title={formatMessage('account.appearance')}>
         <AppearanceControl />
       </Card>
       <AccountSettings />

@@ -1,4 +1,5 @@
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import type { AgendaActivity } from '@/lib/phone/agenda/overlay';
 
@@ -6,6 +7,7 @@ import { actionStyles } from './actionStyles';
 import { useCompleteActivity } from './useCompleteActivity';
 
 export function ActivityActions({ activity }: { activity: AgendaActivity }) {
+  const { formatMessage } = useFormatter();
   const fillReport = useFillReport();
   const { markDone, confirmDialog } = useCompleteActivity();
   const { status, appointmentId, appointmentHeading } = activity;
@@ -14,7 +16,7 @@ export function ActivityActions({ activity }: { activity: AgendaActivity }) {
     <>
       {appointmentId !== null && appointmentHeading !== null && (
         <Button
-          label="Fill report"
+          label={formatMessage('work.fillReport')}
           icon="edit-3"
           variant="secondary"
           style={actionStyles.secondary}
@@ -23,7 +25,7 @@ export function ActivityActions({ activity }: { activity: AgendaActivity }) {
       )}
       {status === 'open' && (
         <Button
-          label="Mark done"
+          label={formatMessage('work.markDone')}
           icon="check"
           style={actionStyles.primary}
           onPress={() => markDone(activity)}

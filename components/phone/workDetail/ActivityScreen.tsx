@@ -14,32 +14,56 @@ import { MissingItemPage } from './MissingItemPage';
 
 export function ActivityScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const activity = useActivity(id);
   useMarkSeen(activity);
   if (activity === undefined) {
-    return <MissingItemPage title="Activity" itemId={id} />;
+    return <MissingItemPage title={formatMessage('work.activity')} itemId={id} />;
   }
 
   const { dueAt, priority, appointmentId, appointmentHeading } = activity;
   const hasActions = activity.status === 'open' || appointmentHeading !== null;
   return (
-    <PhonePage back title="Activity" footer={hasActions && <ActivityActions activity={activity} />}>
+    <PhonePage
+      back
+      title={formatMessage('work.activity')}
+      footer={hasActions && <ActivityActions activity={activity} />}
+    >
       {activity.appointmentState?.isCancelled && (
-        <Banner>The appointment for this activity was cancelled.</Banner>
+        <Banner>{formatMessage('work.linkedCancelled')}</Banner>
       )}
       <WorkSummary
         item={activity}
         details={[
-          { icon: 'clock', label: 'Due', value: formatInstant(dueAt, 'dayTime') },
-          { icon: 'flag', label: 'Priority', value: <PriorityTag priority={priority} /> },
-          { icon: 'calendar', label: 'Appointment', value: appointmentHeading?.title },
-          { icon: 'briefcase', label: 'Client', value: appointmentHeading?.client },
-          { icon: 'map-pin', label: 'Address', value: appointmentHeading?.address },
+          {
+            icon: 'clock',
+            label: formatMessage('work.due'),
+            value: formatInstant(dueAt, 'dayTime'),
+          },
+          {
+            icon: 'flag',
+            label: formatMessage('work.priority'),
+            value: <PriorityTag priority={priority} />,
+          },
+          {
+            icon: 'calendar',
+            label: formatMessage('work.appointment'),
+            value: appointmentHeading?.title,
+          },
+          {
+            icon: 'briefcase',
+            label: formatMessage('common.client'),
+            value: appointmentHeading?.client,
+          },
+          {
+            icon: 'map-pin',
+            label: formatMessage('common.address'),
+            value: appointmentHeading?.address,
+          },
         ]}
       />
       <LinkedAppointmentActions activity={activity} />
-      <TextSection title="Description" text={activity.description} />
+      <TextSection title={formatMessage('work.description')} text={activity.description} />
       {appointmentId !== null && <AppointmentReports appointmentId={appointmentId} />}
     </PhonePage>
   );

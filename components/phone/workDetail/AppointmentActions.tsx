@@ -3,6 +3,7 @@ import { getHeading } from '@crewdocket/domain/schemas/heading';
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 
 import { actionStyles } from './actionStyles';
@@ -10,6 +11,7 @@ import { StartButton } from './StartButton';
 import { VisitEndSheet } from './VisitEndSheet';
 
 export function AppointmentActions({ appointment }: { appointment: Appointment }) {
+  const { formatMessage } = useFormatter();
   const fillReport = useFillReport();
   const [isEnding, setIsEnding] = useState(false);
   const { id, status } = appointment;
@@ -19,7 +21,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
     <>
       {status === 'in_progress' && (
         <Button
-          label="Mark done"
+          label={formatMessage('work.markDone')}
           icon="check"
           variant="secondary"
           style={actionStyles.secondary}
@@ -27,7 +29,7 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
         />
       )}
       <Button
-        label="Fill report"
+        label={formatMessage('work.fillReport')}
         icon="edit-3"
         variant={reportVariant}
         style={actionStyles[reportVariant]}

@@ -11,10 +11,12 @@ import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Divider } from '@/components/ui/Layout';
 import { BRAND } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useAttachments, useAttachmentState, useOpenAttachment } from '@/hooks/phone/attachments';
 
 function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
+  const { formatMessage } = useFormatter();
   const { name, byteCount, contentType } = attachment;
   const { storedBytes, isDownloading } = useAttachmentState(attachment);
   const { InlineView } = usePhoneServices().fileViewer;
@@ -23,11 +25,13 @@ function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
 
   function describeState(): string {
     if (isStored) {
-      return 'On this phone';
+      return formatMessage('work.onThisPhone');
     }
     return isDownloading
-      ? `Downloading, ${Math.floor((100 * storedBytes) / byteCount)}%`
-      : 'Not on this phone yet';
+      ? formatMessage('work.fileDownloading', {
+          percent: Math.floor((100 * storedBytes) / byteCount),
+        })
+      : formatMessage('work.fileNotDownloaded');
   }
 
   return (
@@ -58,7 +62,9 @@ function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
       {InlineView && uri !== undefined && (
         <FullScreenModal
           title={name}
-          actions={<TopBarButton icon="x" label="Close" onPress={closeViewer} />}
+          actions={
+            <TopBarButton icon="x" label={formatMessage('common.close')} onPress={closeViewer} />
+          }
           onRequestClose={closeViewer}
         >
           <InlineView uri={uri} />
@@ -69,13 +75,14 @@ function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
 }
 
 export function AppointmentAttachments({ appointmentId }: { appointmentId: string }) {
+  const { formatMessage } = useFormatter();
   const attachments = useAttachments(appointmentId);
   if (attachments.length === 0) {
     return null;
   }
   return (
     <>
-      <SectionTitle>Files</SectionTitle>
+      <SectionTitle>{formatMessage('work.files')}</SectionTitle>
       <Card flush>
         {attachments.map((attachment, index) => (
           <Fragment key={attachment.id}>

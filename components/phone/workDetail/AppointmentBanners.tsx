@@ -2,12 +2,14 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { VisitOutcomeBanner } from '@/components/shared/VisitOutcomeBanner';
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useRefusalMessage } from '@/hooks/phone/agenda';
 import { queueAppointmentEdit } from '@/lib/phone/outbox/queueAppointments';
 import { showErrorToast } from '@/lib/toasts';
 
 export function AppointmentBanners({ appointment }: { appointment: Appointment }) {
+  const { formatMessage } = useFormatter();
   const engine = useEngine();
   const refusalMessage = useRefusalMessage(appointment.id);
   const isCancelledByOffice =
@@ -20,13 +22,13 @@ export function AppointmentBanners({ appointment }: { appointment: Appointment }
       {refusalMessage !== undefined && (
         <Banner
           tone="danger"
-          title="The office does not have this job yet."
-          action={{ label: 'Send again', onPress: sendAgain }}
+          title={formatMessage('appointmentForm.refusedTitle')}
+          action={{ label: formatMessage('appointmentForm.sendAgain'), onPress: sendAgain }}
         >
-          {`Its report and hours are safe on this phone, and are sent with it.\nReason: ${refusalMessage}`}
+          {formatMessage('appointmentForm.refusedHelp', { reason: refusalMessage })}
         </Banner>
       )}
-      {isCancelledByOffice && <Banner>The office cancelled this appointment.</Banner>}
+      {isCancelledByOffice && <Banner>{formatMessage('work.cancelledByOffice')}</Banner>}
       <VisitOutcomeBanner appointment={appointment} />
     </>
   );

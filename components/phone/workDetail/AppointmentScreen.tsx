@@ -20,24 +20,36 @@ import { ReturnVisitCard } from './ReturnVisitCard';
 
 export function AppointmentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { formatTimeSpan } = useFormatter();
+  const { formatTimeSpan, formatMessage } = useFormatter();
   const appointment = useAppointment(id);
   useMarkSeen(appointment);
   if (appointment === undefined) {
-    return <MissingItemPage title="Appointment" itemId={id} />;
+    return <MissingItemPage title={formatMessage('work.appointment')} itemId={id} />;
   }
 
   const { startsAt, endsAt, client, clientPhone } = appointment;
   return (
-    <PhonePage back title="Appointment" footer={<AppointmentActions appointment={appointment} />}>
+    <PhonePage
+      back
+      title={formatMessage('work.appointment')}
+      footer={<AppointmentActions appointment={appointment} />}
+    >
       <AppointmentBanners appointment={appointment} />
       <WorkSummary
         item={appointment}
         details={[
-          { icon: 'clock', label: 'When', value: formatTimeSpan(startsAt, endsAt) },
-          { icon: 'briefcase', label: 'Client', value: client },
-          { icon: 'phone', label: 'Phone', value: clientPhone },
-          { icon: 'map-pin', label: 'Address', value: formatDestination(appointment) },
+          {
+            icon: 'clock',
+            label: formatMessage('work.when'),
+            value: formatTimeSpan(startsAt, endsAt),
+          },
+          { icon: 'briefcase', label: formatMessage('common.client'), value: client },
+          { icon: 'phone', label: formatMessage('work.phone'), value: clientPhone },
+          {
+            icon: 'map-pin',
+            label: formatMessage('common.address'),
+            value: formatDestination(appointment),
+          },
         ]}
       >
         <ClockCard appointment={appointment} />
@@ -45,8 +57,8 @@ export function AppointmentScreen() {
       <ContactActions appointment={appointment} />
       <ChangeActions appointment={appointment} />
       <ReturnVisitCard appointmentId={id} />
-      <TextSection title="Access notes" text={appointment.accessNotes} />
-      <TextSection title="Notes" text={appointment.notes} />
+      <TextSection title={formatMessage('work.accessNotes')} text={appointment.accessNotes} />
+      <TextSection title={formatMessage('work.notes')} text={appointment.notes} />
       <LinkedActivities appointmentId={id} />
       <AppointmentAttachments appointmentId={id} />
       <AppointmentReports appointmentId={id} />

@@ -5,6 +5,7 @@ import { IconLine } from '@/components/phone/agenda/cardParts';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useExternalActions } from '@/hooks/phone/externalApps';
 
 interface CallButtonProps extends Pick<ButtonProps, 'style'> {
@@ -15,6 +16,7 @@ interface CallButtonProps extends Pick<ButtonProps, 'style'> {
 
 /** Dials the only number, or offers a choice. Draws nothing without a number. */
 export function CallButton({ phoneNumbers, phoneText, style }: CallButtonProps) {
+  const { formatMessage } = useFormatter();
   const { startCall } = useExternalActions();
   const [isChoosing, setIsChoosing] = useState(false);
   const [firstNumber] = phoneNumbers;
@@ -30,14 +32,14 @@ export function CallButton({ phoneNumbers, phoneText, style }: CallButtonProps) 
   return (
     <>
       <Button
-        label="Call"
+        label={formatMessage('work.call')}
         icon="phone"
         variant="secondary"
         style={style}
         onPress={() => (phoneNumbers.length > 1 ? setIsChoosing(true) : callNumber(firstNumber))}
       />
       {isChoosing && (
-        <BottomSheet title="Which number?" onClose={() => setIsChoosing(false)}>
+        <BottomSheet title={formatMessage('work.whichNumber')} onClose={() => setIsChoosing(false)}>
           <IconLine icon="info" parts={[phoneText]} />
           <Column gap={8}>
             {phoneNumbers.map((phoneNumber, index) => (

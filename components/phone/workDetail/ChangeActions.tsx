@@ -1,3 +1,4 @@
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { canEditOnPhone, canWithdrawOnPhone } from '@crewdocket/domain/rules/phoneAppointments';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
@@ -9,6 +10,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useRefusalMessage } from '@/hooks/phone/agenda';
 import { queueWithdrawal } from '@/lib/phone/outbox/queueAppointments';
@@ -18,10 +20,10 @@ import { actionStyles } from './actionStyles';
 import { VisitEndSheet } from './VisitEndSheet';
 
 const WITHDRAW_PROMPT = {
-  title: 'Withdraw this job?',
-  message: 'It is deleted here and at the office, with any draft report for it.',
-  confirmLabel: 'Yes, withdraw',
-  cancelLabel: 'Keep it',
+  title: createMessage('appointmentForm.withdrawTitle'),
+  message: createMessage('appointmentForm.withdrawHelp'),
+  confirmLabel: createMessage('appointmentForm.confirmWithdrawal'),
+  cancelLabel: createMessage('appointmentForm.keep'),
   destructive: true,
 };
 
@@ -31,6 +33,7 @@ function ActionButton(props: ButtonProps) {
 
 /** What the user can do when the appointment does not go as it was planned. */
 export function ChangeActions({ appointment }: { appointment: Appointment }) {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const engine = useEngine();
   const { user } = useAccount();
@@ -43,14 +46,14 @@ export function ChangeActions({ appointment }: { appointment: Appointment }) {
 
   function finishEdit(): void {
     closeSheet();
-    showToast('Job saved');
+    showToast(formatMessage('appointmentForm.saved'));
   }
 
   async function withdrawAppointment(): Promise<void> {
     if (await confirm(WITHDRAW_PROMPT)) {
       router.dismissTo('/');
       await queueWithdrawal(engine, appointment);
-      showToast('Job withdrawn');
+      showToast(formatMessage('appointmentForm.withdrawn'));
     }
   }
 
@@ -59,17 +62,25 @@ export function ChangeActions({ appointment }: { appointment: Appointment }) {
       {(isOpen || canEdit) && (
         <Row wrap>
           {canEdit && (
-            <ActionButton label="Edit" icon="edit-2" onPress={() => setOpenSheet('edit')} />
+            <ActionButton
+              label={formatMessage('appointmentForm.edit')}
+              icon="edit-2"
+              onPress={() => setOpenSheet('edit')}
+            />
           )}
           {canWithdrawOnPhone(appointment, user) && (
             <ActionButton
-              label="Withdraw"
+              label={formatMessage('appointmentForm.withdraw')}
               icon="trash-2"
               onPress={() => void withdrawAppointment().catch(showErrorToast)}
             />
           )}
           {isOpen && (
-            <ActionButton label="No access" icon="lock" onPress={() => setOpenSheet('noAccess')} />
+            <ActionButton
+              label={formatMessage('status.noAccess')}
+              icon="lock"
+              onPress={() => setOpenSheet('noAccess')}
+            />
           )}
         </Row>
       )}

@@ -19,7 +19,8 @@ import { StartButton } from './StartButton';
 export function ClockCard({ appointment }: { appointment: Appointment }) {
   const { user } = useAccount();
   const now = useCurrentTime();
-  const { formatInstant } = useFormatter();
+  const formatter = useFormatter();
+  const { formatInstant, formatMessage } = formatter;
   const runningEntry = useRunningEntry();
   const { startedAt, clockStartedAt } = findAssignee(appointment, user.id) ?? {};
 
@@ -32,10 +33,12 @@ export function ClockCard({ appointment }: { appointment: Appointment }) {
       <Card style={styles.card}>
         <Column fill>
           <AppText variant="subheading" color="success">
-            Working, {formatRunningTime(clockStartedAt, now)}
+            {formatMessage('agenda.working', {
+              duration: formatRunningTime(clockStartedAt, now, formatter),
+            })}
           </AppText>
           <AppText variant="label" color="muted">
-            Started {formatStart(clockStartedAt)}
+            {formatMessage('work.started', { time: formatStart(clockStartedAt) })}
           </AppText>
         </Column>
       </Card>
@@ -49,10 +52,12 @@ export function ClockCard({ appointment }: { appointment: Appointment }) {
         <Card style={styles.card}>
           <Column fill>
             <AppText variant="subheading">
-              {isTravelling ? 'You are on the way' : 'Your clock is stopped'}
+              {isTravelling ? formatMessage('work.onTheWay') : formatMessage('work.clockStopped')}
             </AppText>
             <AppText variant="label" color="muted">
-              {startedAt ? `First started ${formatStart(startedAt)}` : 'You have not started yet'}
+              {startedAt
+                ? formatMessage('work.firstStarted', { time: formatStart(startedAt) })
+                : formatMessage('work.notStarted')}
             </AppText>
           </Column>
           <StartButton appointment={appointment} variant="secondary" />

@@ -7,6 +7,7 @@ import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
 import { Divider, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 
@@ -14,6 +15,7 @@ import { useCompleteActivity } from './useCompleteActivity';
 
 /** The user's own activities for the appointment. A phone holds no others. */
 export function LinkedActivities({ appointmentId }: { appointmentId: string }) {
+  const { formatMessage } = useFormatter();
   const openItem = useOpenItem();
   const { markDone, confirmDialog } = useCompleteActivity();
   const activities = useStoredAgenda().activities.filter(
@@ -25,7 +27,7 @@ export function LinkedActivities({ appointmentId }: { appointmentId: string }) {
 
   return (
     <>
-      <SectionTitle>To do here</SectionTitle>
+      <SectionTitle>{formatMessage('work.linkedActivities')}</SectionTitle>
       <Card flush>
         {activities.map((activity, index) => {
           const isDone = activity.status === 'done';

@@ -3,6 +3,7 @@ import type { Activity } from '@crewdocket/domain/schemas/activity';
 import { NavigateButton } from '@/components/phone/agenda/NavigateButton';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 
@@ -10,6 +11,7 @@ import { actionStyles } from './actionStyles';
 
 /** Every assignee of the activity can travel to its appointment. Only the appointment's can open it. */
 export function LinkedAppointmentActions({ activity }: { activity: Activity }) {
+  const { formatMessage } = useFormatter();
   const { appointmentId, appointmentHeading, appointmentState } = activity;
   const openItem = useOpenItem();
   const appointment = useAppointment(appointmentId ?? '');
@@ -27,7 +29,7 @@ export function LinkedAppointmentActions({ activity }: { activity: Activity }) {
       />
       {appointment && (
         <Button
-          label="Open appointment"
+          label={formatMessage('work.openAppointment')}
           icon="calendar"
           variant="secondary"
           style={actionStyles.secondary}

@@ -1,10 +1,12 @@
 import { PhonePage } from '@/components/phone/PhonePage';
 import { Button } from '@/components/ui/Button';
 import { EmptyView, LoadingView } from '@/components/ui/States';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useAlertedDayStatus } from '@/hooks/phone/agendaRanges';
 import { useRefresh } from '@/hooks/phone/sync';
 
 export function MissingItemPage({ title, itemId }: { title: string; itemId: string }) {
+  const { formatMessage } = useFormatter();
   const { refresh, isRefreshing } = useRefresh();
   const status = useAlertedDayStatus(itemId);
 
@@ -19,11 +21,11 @@ export function MissingItemPage({ title, itemId }: { title: string; itemId: stri
     <PhonePage back title={title}>
       <EmptyView
         icon="calendar"
-        title="Not on your agenda"
-        message="The office deleted it or gave it to someone else, or it is not downloaded yet."
+        title={formatMessage('work.missingTitle')}
+        message={formatMessage('work.missingHelp')}
         action={
           <Button
-            label="Refresh"
+            label={formatMessage('common.refresh')}
             icon="refresh-cw"
             variant="secondary"
             loading={isRefreshing}

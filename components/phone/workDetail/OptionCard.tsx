@@ -1,3 +1,4 @@
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,9 +8,10 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { ToggleBase } from '@/components/ui/ToggleBase';
 import { RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 interface OptionCardProps {
-  option: { label: string; hint: string; icon: IconName };
+  option: { labelCode: PlainMessageCode; hintCode: PlainMessageCode; icon: IconName };
   isSelected: boolean;
   onSelect: () => void;
   /** An input that belongs to the option. */
@@ -18,15 +20,16 @@ interface OptionCardProps {
 
 /** A large radio button. */
 export function OptionCard({ option, isSelected, onSelect, children }: OptionCardProps) {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   return (
     <View style={[styles.card, isSelected && styles.selectedCard]}>
       <ToggleBase role="radio" checked={isSelected} style={styles.toggle} onPress={onSelect}>
         <Icon name={option.icon} size={20} color="link" />
         <Column fill>
-          <AppText weight="semibold">{option.label}</AppText>
+          <AppText weight="semibold">{formatMessage(option.labelCode)}</AppText>
           <AppText variant="label" color="muted">
-            {option.hint}
+            {formatMessage(option.hintCode)}
           </AppText>
         </Column>
       </ToggleBase>

@@ -14,13 +14,14 @@ import { LinkedText } from './LinkedText';
 
 /** Draws nothing for a colleague's appointment, which this phone does not hold. */
 function SourceButton({ source }: { source: AppointmentLink }) {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const isOnPhone = useAppointment(source.id) !== undefined;
   return (
     isOnPhone && (
       <Button
         small
-        label="Open the previous visit"
+        label={formatMessage('work.openPreviousVisit')}
         variant="secondary"
         onPress={() => router.push(`/appointments/${source.id}`)}
       />
@@ -29,7 +30,7 @@ function SourceButton({ source }: { source: AppointmentLink }) {
 }
 
 export function ReturnVisitCard({ appointmentId }: { appointmentId: string }) {
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const returnVisit = useReturnVisit(appointmentId);
   if (returnVisit === undefined) {
     return null;
@@ -38,11 +39,11 @@ export function ReturnVisitCard({ appointmentId }: { appointmentId: string }) {
 
   return (
     <>
-      <SectionTitle>Return visit</SectionTitle>
+      <SectionTitle>{formatMessage('work.returnVisit')}</SectionTitle>
       <Card>
         {followUpNotes.map(({ id, reason, text, authorName, createdAt }) => (
           <Column key={id} gap={2}>
-            <AppText weight="semibold">{OUTCOME_DISPLAY[reason].label}</AppText>
+            <AppText weight="semibold">{formatMessage(OUTCOME_DISPLAY[reason].labelCode)}</AppText>
             {text !== '' && <LinkedText text={text} />}
             <AppText variant="label" color="muted">
               {formatInstant(createdAt, 'date')} · {authorName}

@@ -24,7 +24,7 @@ export function StartButton({
   ...buttonProps
 }: StartButtonProps) {
   const now = useCurrentTime();
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   const { startAppointment } = useWorkActions();
   const { confirm, confirmDialog } = useConfirmDialog();
 
@@ -32,9 +32,9 @@ export function StartButton({
     const isLaterDay =
       !isSameDay(startsAt, now) && differenceInHours(startsAt, now) >= EARLY_START_HOURS;
     const prompt = {
-      title: 'This job is not for today',
-      message: `It is planned for ${formatInstant(startsAt, 'dateTime')}. Starting it now runs your clock and removes its reminder.`,
-      confirmLabel: 'Start anyway',
+      title: formatMessage('work.earlyStartTitle'),
+      message: formatMessage('work.earlyStartHelp', { time: formatInstant(startsAt, 'dateTime') }),
+      confirmLabel: formatMessage('work.startAnyway'),
     };
     if (!isLaterDay || (await confirm(prompt))) {
       await startAppointment(id);
@@ -46,7 +46,7 @@ export function StartButton({
     <>
       <Button
         {...buttonProps}
-        label="Start"
+        label={formatMessage('work.start')}
         icon="play"
         onPress={() => void confirmAndStart().catch(showErrorToast)}
       />

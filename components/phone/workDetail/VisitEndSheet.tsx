@@ -1,4 +1,6 @@
-import { getErrorMessage } from '@crewdocket/domain/errors';
+import { defineIssueText } from '@crewdocket/domain/i18n/issues';
+import { createMessage, type Message } from '@crewdocket/domain/i18n/message';
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { VISIT_OUTCOMES, type Appointment } from '@crewdocket/domain/schemas/appointment';
 import { getHeading } from '@crewdocket/domain/schemas/heading';
@@ -15,11 +17,12 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Layout';
 import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useReportRequirement } from '@/hooks/phone/reports';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { describeError } from '@/lib/errorMessages';
+import { explainError } from '@/lib/errorMessages';
 import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
 import { queueVisitEnd, type VisitEnd } from '@/lib/phone/outbox/queueAppointments';
 import { showToast } from '@/lib/toasts';
@@ -30,26 +33,26 @@ const VISIT_ENDS = ['finished', ...VISIT_OUTCOMES] as const;
 
 const OPTIONS = {
   finished: {
-    label: 'Finished',
+    labelCode: 'outcome.finished',
     icon: 'check-circle',
-    hint: 'Nothing is left to do',
-    notePlaceholder: undefined,
-    submitLabel: 'Mark done',
-    toast: 'Appointment marked done',
+    hintCode: 'outcome.finishedHint',
+    placeholderCode: undefined,
+    submitCode: 'work.markDone',
+    toastCode: 'outcome.finishedToast',
   },
   return_visit: {
     ...OUTCOME_DISPLAY.return_visit,
-    hint: 'The office will book it',
-    notePlaceholder: 'What is still needed?',
-    submitLabel: 'Mark done and tell the office',
-    toast: 'Marked done. The office will book another visit.',
+    hintCode: 'outcome.returnVisitHint',
+    placeholderCode: 'outcome.returnVisitNote',
+    submitCode: 'outcome.returnVisitSubmit',
+    toastCode: 'outcome.returnVisitToast',
   },
   no_access: {
     ...OUTCOME_DISPLAY.no_access,
-    hint: 'Nobody was there, or no way in',
-    notePlaceholder: 'What happened? (optional)',
-    submitLabel: 'Cancel visit and tell the office',
-    toast: 'Visit cancelled. Your hours are kept.',
+    hintCode: 'outcome.noAccessHint',
+    placeholderCode: 'outcome.noAccessNote',
+    submitCode: 'outcome.noAccessSubmit',
+    toastCode: 'outcome.noAccessToast',
   },
 } as const;
 
@@ -57,25 +60,29 @@ const formSchema = z
   .object({ end: z.enum(VISIT_ENDS), note: outcomeNoteSchema })
   .refine(({ end, note }) => end !== 'return_visit' || note !== '', {
     path: ['note'],
-    error: 'Say what is still needed',
+    error: defineIssueText('validation.returnVisitNote'),
   });
 type Values = z.infer<typeof formSchema>;
 
-function describeConsequence(appointment: Appointment, userId: string): string {
+function describeConsequence(
+  appointment: Appointment,
+  userId: string,
+  { formatMessage }: Translator,
+): string {
   const names = listOtherAssignees(appointment, userId).map(({ displayName }) => displayName);
   return names.length === 0
-    ? 'This stops your clock. Only the office can reopen the job.'
-    : `This closes it for ${names.join(', ')} too, who will be told. It stops only your own clock. Only the office can reopen the job.`;
+    ? formatMessage('outcome.consequence')
+    : formatMessage('outcome.sharedConsequence', { names: names.join(', ') });
 }
 
 /** Why the appointment cannot be marked done yet, if there is a reason. */
-function useDoneObstacle(appointment: Appointment): string | undefined {
+function useDoneObstacle(appointment: Appointment): Message | undefined {
   const isReportRequired = useReportRequirement();
   const [error, isRequired] = attempt(() => isReportRequired(appointment));
   if (error !== null) {
-    return describeError(error);
+    return explainError(error);
   }
-  return isRequired ? getErrorMessage('report_required') : undefined;
+  return isRequired ? createMessage('error.reportRequired') : undefined;
 }
 
 interface VisitEndSheetProps {
@@ -89,6 +96,8 @@ interface VisitEndSheetProps {
 export function VisitEndSheet(props: VisitEndSheetProps) {
   const { appointment, initialEnd = 'finished', onEnded, onClose } = props;
   const engine = useEngine();
+  const formatter = useFormatter();
+  const { formatMessage, renderMessage } = formatter;
   const fillReport = useFillReport();
   const doneObstacle = useDoneObstacle(appointment);
   const { form, control, submit, isSubmitting, formError } = useValidatedForm<Values, Values>({
@@ -98,12 +107,12 @@ export function VisitEndSheet(props: VisitEndSheetProps) {
       await queueVisitEnd(engine, appointment, values);
       onClose();
       onEnded?.();
-      showToast(OPTIONS[values.end].toast);
+      showToast(formatMessage(OPTIONS[values.end].toastCode));
     },
   });
   const selectedEnd = useWatch({ control, name: 'end' });
   const note = useWatch({ control, name: 'note' });
-  const { notePlaceholder, submitLabel } = OPTIONS[selectedEnd];
+  const { placeholderCode, submitCode } = OPTIONS[selectedEnd];
   const obstacle = selectedEnd === 'no_access' ? undefined : doneObstacle;
 
   function openReport(): void {
@@ -111,14 +120,14 @@ export function VisitEndSheet(props: VisitEndSheetProps) {
     fillReport(appointment.id, getHeading(appointment));
   }
 
-  const noteField = notePlaceholder !== undefined && obstacle === undefined && (
+  const noteField = placeholderCode !== undefined && obstacle === undefined && (
     <FormTextField
       hideLabel
       multiline
       control={control}
       name="note"
-      label="Note for the office"
-      placeholder={notePlaceholder}
+      label={formatMessage('outcome.note')}
+      placeholder={formatMessage(placeholderCode)}
       maxLength={LIMITS.shortTextLength}
       style={styles.note}
     />
@@ -126,17 +135,17 @@ export function VisitEndSheet(props: VisitEndSheetProps) {
 
   return (
     <FormSheet
-      title="How did the visit end?"
+      title={formatMessage('outcome.title')}
       submitButton={
         obstacle === undefined
-          ? { label: submitLabel, loading: isSubmitting, onPress: submit }
-          : { label: 'Fill report', icon: 'edit-3', onPress: openReport }
+          ? { label: formatMessage(submitCode), loading: isSubmitting, onPress: submit }
+          : { label: formatMessage('work.fillReport'), icon: 'edit-3', onPress: openReport }
       }
       hasUnsavedInput={note.trim() !== ''}
       onClose={onClose}
     >
       <FormBody error={formError} onSubmit={submit}>
-        <Column role="radiogroup" aria-label="How the visit ended" gap={10}>
+        <Column role="radiogroup" aria-label={formatMessage('outcome.options')} gap={10}>
           {VISIT_ENDS.map((end) => (
             <OptionCard
               key={end}
@@ -150,10 +159,10 @@ export function VisitEndSheet(props: VisitEndSheetProps) {
         </Column>
         {obstacle === undefined ? (
           <AppText variant="label" color="muted">
-            {describeConsequence(appointment, engine.userId)}
+            {describeConsequence(appointment, engine.userId, formatter)}
           </AppText>
         ) : (
-          <Banner tone="info">{obstacle}</Banner>
+          <Banner tone="info">{renderMessage(obstacle)}</Banner>
         )}
       </FormBody>
     </FormSheet>

@@ -8,6 +8,7 @@ import { FactRow } from '@/components/ui/FactRow';
 import type { IconName } from '@/components/ui/Icon';
 import { Divider, Row } from '@/components/ui/Layout';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { AgendaItem } from '@/lib/phone/agenda/agendaRows';
 import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
@@ -30,6 +31,7 @@ interface WorkSummaryProps {
 
 /** The status, the title, and a card of `details` followed by the project and other assignees. */
 export function WorkSummary({ item, details, children }: WorkSummaryProps) {
+  const { formatMessage } = useFormatter();
   const { user } = useAccount();
   const now = useCurrentTime();
   const assigneeChips = listOtherAssignees(item, user.id).map(({ userId, displayName }) => (
@@ -37,8 +39,12 @@ export function WorkSummary({ item, details, children }: WorkSummaryProps) {
   ));
   const allDetails: Detail[] = [
     ...details,
-    { icon: 'folder', label: 'Project', value: item.projectName },
-    { icon: 'users', label: 'With', value: assigneeChips.length > 0 && assigneeChips },
+    { icon: 'folder', label: formatMessage('common.project'), value: item.projectName },
+    {
+      icon: 'users',
+      label: formatMessage('work.colleagues'),
+      value: assigneeChips.length > 0 && assigneeChips,
+    },
   ];
   const filledDetails = allDetails.filter(({ value }) => Boolean(value));
 

@@ -1,19 +1,18 @@
-import type { Option } from '@/components/ui/inputProps';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useAppearance, type AppearancePreference } from '@/contexts/AppearanceContext';
-
-const OPTIONS: Option<AppearancePreference>[] = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-];
+import { useAppearance } from '@/contexts/AppearanceContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 export function AppearanceControl() {
+  const { formatMessage } = useFormatter();
   const { preference, setPreference } = useAppearance();
   return (
     <SegmentedControl
-      label="Appearance"
-      options={OPTIONS}
+      label={formatMessage('account.appearance')}
+      options={[
+        { value: 'system', label: formatMessage('account.systemAppearance') },
+        { value: 'light', label: formatMessage('account.lightAppearance') },
+        { value: 'dark', label: formatMessage('account.darkAppearance') },
+      ]}
       value={preference}
       onChange={setPreference}
     />

@@ -5,18 +5,20 @@ import { FormDialog } from '@/components/shared/form/FormDialog';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { CURRENT_PASSWORD_INPUT, NEW_PASSWORD_INPUT } from '@/components/shared/form/inputPresets';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useChangePassword } from '@/hooks/accounts';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { showToast } from '@/lib/toasts';
 
 function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
+  const { formatMessage } = useFormatter();
   const changePassword = useChangePassword();
   const passwordForm = useValidatedForm({
     schema: passwordChangeSchema,
     defaultValues: { password: '', newPassword: '' },
     async onSubmit(body) {
       await changePassword.mutateAsync({ body });
-      showToast('Password changed');
+      showToast(formatMessage('account.passwordChanged'));
       onClose();
     },
   });
@@ -24,9 +26,9 @@ function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
 
   return (
     <FormDialog
-      title="Change password"
-      description="You stay signed in here and are signed out everywhere else."
-      submitLabel="Save password"
+      title={formatMessage('account.changePassword')}
+      description={formatMessage('account.changePasswordHelp')}
+      submitLabel={formatMessage('account.savePassword')}
       form={passwordForm}
       onClose={onClose}
     >
@@ -35,7 +37,7 @@ function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
         autoFocus
         control={control}
         name="password"
-        label="Current password"
+        label={formatMessage('account.currentPassword')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
@@ -43,7 +45,8 @@ function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
         {...NEW_PASSWORD_INPUT}
         control={control}
         name="newPassword"
-        label="New password"
+        label={formatMessage('account.newPassword')}
+        hint={formatMessage('account.passwordHint')}
         returnKeyType="done"
         onSubmitEditing={submit}
       />
@@ -52,11 +55,12 @@ function ChangePasswordDialog({ onClose }: { onClose: () => void }) {
 }
 
 export function ChangePasswordButton() {
+  const { formatMessage } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Button
-        label="Change password"
+        label={formatMessage('account.changePassword')}
         icon="lock"
         variant="secondary"
         onPress={() => setIsOpen(true)}

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useDeleteAccount } from '@/hooks/accounts';
 import { showToast } from '@/lib/toasts';
 
@@ -14,29 +15,34 @@ interface DeleteAccountButtonProps {
 }
 
 export function DeleteAccountButton({ unsentWarning, onDeleted }: DeleteAccountButtonProps) {
+  const { formatMessage } = useFormatter();
   const deleteAccount = useDeleteAccount();
   const [isOpen, setIsOpen] = useState(false);
 
   async function confirmDeletion(password: string): Promise<void> {
     await deleteAccount.mutateAsync({ body: { password } });
     await onDeleted();
-    showToast('Your account was deleted');
+    showToast(formatMessage('account.deleted'));
   }
 
   return (
     <>
       <Button
-        label="Delete my account"
+        label={formatMessage('account.deleteMyAccount')}
         icon="trash-2"
         variant="danger"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <DeletionDialog
-          title="Delete your account?"
-          description="Your sign-in and your devices, with their licences, are erased for good. Your submitted reports and your hours stay with the company, under your name."
+          title={formatMessage('account.deleteTitle')}
+          description={formatMessage('account.deleteHelp')}
           warning={unsentWarning}
-          submitLabel={unsentWarning === undefined ? 'Delete account' : 'Discard and delete'}
+          submitLabel={
+            unsentWarning === undefined
+              ? formatMessage('account.delete')
+              : formatMessage('account.discardAndDelete')
+          }
           onConfirm={confirmDeletion}
           onClose={() => setIsOpen(false)}
         />

@@ -4,6 +4,7 @@ import { FormDialog } from '@/components/shared/form/FormDialog';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { CURRENT_PASSWORD_INPUT } from '@/components/shared/form/inputPresets';
 import { Banner } from '@/components/ui/Banner';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 interface DeletionDialogProps {
@@ -17,6 +18,7 @@ interface DeletionDialogProps {
 
 /** Asks for the user's password before a deletion that cannot be undone. */
 export function DeletionDialog({ warning, onConfirm, ...dialogProps }: DeletionDialogProps) {
+  const { formatMessage } = useFormatter();
   const form = useValidatedForm({
     schema: passwordConfirmationSchema,
     defaultValues: { password: '' },
@@ -31,7 +33,7 @@ export function DeletionDialog({ warning, onConfirm, ...dialogProps }: DeletionD
         autoFocus
         control={form.control}
         name="password"
-        label="Your password"
+        label={formatMessage('account.yourPassword')}
       />
     </FormDialog>
   );

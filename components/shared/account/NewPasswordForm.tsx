@@ -4,9 +4,10 @@ import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { NEW_PASSWORD_INPUT, USERNAME_INPUT } from '@/components/shared/form/inputPresets';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
-import { CODE_INPUT } from './codeInput';
+import { CodeField } from './CodeField';
 
 interface NewPasswordFormProps {
   username: string;
@@ -14,6 +15,7 @@ interface NewPasswordFormProps {
 }
 
 export function NewPasswordForm({ username, onSubmit }: NewPasswordFormProps) {
+  const { formatMessage } = useFormatter();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
     schema: passwordResetSchema,
     defaultValues: { username, code: '', newPassword: '' },
@@ -26,15 +28,19 @@ export function NewPasswordForm({ username, onSubmit }: NewPasswordFormProps) {
         {...USERNAME_INPUT}
         control={control}
         name="username"
-        label={username.includes('@') ? 'Username or e-mail address' : 'Username'}
+        label={
+          username.includes('@')
+            ? formatMessage('account.usernameOrEmail')
+            : formatMessage('account.username')
+        }
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('code')}
       />
-      <FormTextField
-        {...CODE_INPUT}
+      <CodeField
         autoFocus={username !== ''}
         control={control}
         name="code"
+        label={formatMessage('account.code')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('newPassword')}
       />
@@ -42,11 +48,16 @@ export function NewPasswordForm({ username, onSubmit }: NewPasswordFormProps) {
         {...NEW_PASSWORD_INPUT}
         control={control}
         name="newPassword"
-        label="New password"
+        label={formatMessage('account.newPassword')}
+        hint={formatMessage('account.passwordHint')}
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <Button label="Set new password" loading={isSubmitting} onPress={submit} />
+      <Button
+        label={formatMessage('account.setNewPassword')}
+        loading={isSubmitting}
+        onPress={submit}
+      />
     </FormBody>
   );
 }

@@ -1,4 +1,5 @@
 import { accountsApi } from '@crewdocket/domain/api/accounts';
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import type { PasswordReset } from '@crewdocket/domain/schemas/account';
 import type { ClientType } from '@crewdocket/domain/schemas/session';
 import { useState } from 'react';
@@ -7,20 +8,21 @@ import { EntryPage } from '@/components/shared/shell/EntryPage';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { showToast } from '@/lib/toasts';
 import type { Backend } from '@/services/backend';
 
 import { NewPasswordForm } from './NewPasswordForm';
 import { ResetCodeRequestForm } from './ResetCodeRequestForm';
 
-const SUBTITLES: Record<ClientType, string> = {
-  console: 'A code sent to your confirmed e-mail address lets you choose a new password.',
-  phone: 'Ask your manager for a reset code, then enter it here.',
+const SUBTITLES: Record<ClientType, PlainMessageCode> = {
+  console: 'account.resetByEmail',
+  phone: 'account.resetByManager',
 };
 
-const REQUEST_LABELS: Record<ClientType, string> = {
-  console: 'Get a new code',
-  phone: 'I am a manager',
+const REQUEST_LABELS: Record<ClientType, PlainMessageCode> = {
+  console: 'account.getNewCode',
+  phone: 'account.iAmManager',
 };
 
 interface PasswordResetScreenProps {
@@ -31,6 +33,7 @@ interface PasswordResetScreenProps {
 }
 
 export function PasswordResetScreen({ backend, client, onClose }: PasswordResetScreenProps) {
+  const { formatMessage } = useFormatter();
   const [isRequesting, setIsRequesting] = useState(client === 'console');
   const [requestedUsername, setRequestedUsername] = useState('');
 
@@ -42,16 +45,18 @@ export function PasswordResetScreen({ backend, client, onClose }: PasswordResetS
 
   async function resetPassword(body: PasswordReset): Promise<void> {
     await backend.request(accountsApi.resetPassword, { body });
-    showToast('Password changed. Sign in with the new one.');
+    showToast(formatMessage('account.passwordWasReset'));
     onClose();
   }
 
   return (
-    <EntryPage title="Reset password" subtitle={SUBTITLES[isRequesting ? 'console' : client]}>
+    <EntryPage
+      title={formatMessage('account.resetPassword')}
+      subtitle={formatMessage(SUBTITLES[isRequesting ? 'console' : client])}
+    >
       {!isRequesting && requestedUsername !== '' && (
         <Banner tone="info" icon="mail">
-          If this account has a confirmed e-mail address, the code and your username are on their
-          way.
+          {formatMessage('account.codeOnItsWay')}
         </Banner>
       )}
       {isRequesting ? (
@@ -61,11 +66,11 @@ export function PasswordResetScreen({ backend, client, onClose }: PasswordResetS
       )}
       <Column gap={4}>
         <Button
-          label={isRequesting ? 'I have a code' : REQUEST_LABELS[client]}
+          label={formatMessage(isRequesting ? 'account.haveCode' : REQUEST_LABELS[client])}
           variant="secondary"
           onPress={() => setIsRequesting(!isRequesting)}
         />
-        <Button label="Back to sign in" variant="plain" onPress={onClose} />
+        <Button label={formatMessage('account.backToSignIn')} variant="plain" onPress={onClose} />
       </Column>
     </EntryPage>
   );

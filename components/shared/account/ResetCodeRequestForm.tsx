@@ -4,6 +4,7 @@ import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { USERNAME_INPUT } from '@/components/shared/form/inputPresets';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 interface ResetCodeRequestFormProps {
@@ -12,6 +13,7 @@ interface ResetCodeRequestFormProps {
 }
 
 export function ResetCodeRequestForm({ username, onSubmit }: ResetCodeRequestFormProps) {
+  const { formatMessage } = useFormatter();
   const { control, submit, isSubmitting, formError } = useValidatedForm({
     schema: resetCodeRequestSchema,
     defaultValues: { username },
@@ -24,11 +26,11 @@ export function ResetCodeRequestForm({ username, onSubmit }: ResetCodeRequestFor
         {...USERNAME_INPUT}
         control={control}
         name="username"
-        label="Username or e-mail address"
+        label={formatMessage('account.usernameOrEmail')}
         returnKeyType="send"
         onSubmitEditing={submit}
       />
-      <Button label="Send me a code" loading={isSubmitting} onPress={submit} />
+      <Button label={formatMessage('account.sendCode')} loading={isSubmitting} onPress={submit} />
     </FormBody>
   );
 }

@@ -4,6 +4,7 @@ import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { CURRENT_PASSWORD_INPUT, USERNAME_INPUT } from '@/components/shared/form/inputPresets';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 /** Shared by the console and the phone app. */
@@ -12,6 +13,7 @@ export function SignInForm({
 }: {
   onSubmit: (credentials: Credentials) => Promise<void>;
 }) {
+  const { formatMessage } = useFormatter();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
     schema: credentialsSchema,
     defaultValues: { username: '', password: '' },
@@ -24,7 +26,7 @@ export function SignInForm({
         {...USERNAME_INPUT}
         control={control}
         name="username"
-        label="Username"
+        label={formatMessage('account.username')}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('password')}
       />
@@ -32,11 +34,11 @@ export function SignInForm({
         {...CURRENT_PASSWORD_INPUT}
         control={control}
         name="password"
-        label="Password"
+        label={formatMessage('account.password')}
         returnKeyType="go"
         onSubmitEditing={submit}
       />
-      <Button label="Sign in" loading={isSubmitting} onPress={submit} />
+      <Button label={formatMessage('account.signIn')} loading={isSubmitting} onPress={submit} />
     </FormBody>
   );
 }

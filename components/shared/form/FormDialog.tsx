@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { FormBody } from './FormBody';
 
@@ -19,13 +20,14 @@ interface FormDialogProps {
 
 export function FormDialog(props: FormDialogProps) {
   const { title, description, submitLabel, destructive, form, onClose, children } = props;
+  const { formatMessage } = useFormatter();
   return (
     <Dialog
       title={title}
       onClose={onClose}
       footer={
         <>
-          <Button label="Cancel" variant="secondary" onPress={onClose} />
+          <Button label={formatMessage('common.cancel')} variant="secondary" onPress={onClose} />
           <Button
             label={submitLabel}
             variant={destructive ? 'danger' : 'primary'}

@@ -7,7 +7,7 @@ import {
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+export interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | undefined>;
 }

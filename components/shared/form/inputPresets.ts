@@ -31,5 +31,4 @@ export const CURRENT_PASSWORD_INPUT = {
 export const NEW_PASSWORD_INPUT = {
   ...CURRENT_PASSWORD_INPUT,
   autoComplete: 'new-password',
-  hint: 'At least 8 characters, with letters and digits',
 } as const;

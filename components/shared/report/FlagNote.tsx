@@ -17,6 +17,7 @@ import type { AnswerInputProps } from './inputs/answerInputProps';
 export function FlagNote({ field, value }: Pick<AnswerInputProps, 'field' | 'value'>) {
   const styles = useStyles();
   const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const answer = readAnswer(field, parseDraftAnswer(field, value, getDecimalMark(formatter)).value);
   const flag = answer && findFlag(answer);
 
@@ -30,7 +31,7 @@ export function FlagNote({ field, value }: Pick<AnswerInputProps, 'field' | 'val
         <AppText variant="caption" weight="semibold" color="warning">
           {describeNormalRange(field, formatter)}
         </AppText>{' '}
-        The office will be told.
+        {formatMessage('answer.officeWillBeTold')}
       </AppText>
     </View>
   );

@@ -55,6 +55,7 @@ function ChecklistItem({ text, isTicked }: { text: string; isTicked: boolean }) 
 
 /** The read-only answers of a report, in template order. */
 export function ReportAnswers({ fields, values, renderPhotos }: ReportAnswersProps) {
+  const { formatMessage } = useFormatter();
   const unansweredLabels = listUnansweredFields(fields, values).map(({ label }) => label);
 
   function renderValue(answer: Answer): ReactNode {
@@ -94,7 +95,7 @@ export function ReportAnswers({ fields, values, renderPhotos }: ReportAnswersPro
       ))}
       {unansweredLabels.length > 0 && (
         <AppText variant="label" color="muted">
-          Not answered: {unansweredLabels.join(' · ')}
+          {formatMessage('answer.notAnswered', { labels: unansweredLabels.join(' · ') })}
         </AppText>
       )}
     </Column>

@@ -3,7 +3,7 @@ import 'expo-router/build/fast-refresh';
 import { ExpoRoot } from 'expo-router';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
 import Head from 'expo-router/head';
-import type { ComponentProps } from 'react';
+import { Fragment, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import type { AppServices } from '@/services/appServices';
@@ -12,13 +12,16 @@ import type { AppServices } from '@/services/appServices';
 export function startApp(
   routes: ComponentProps<typeof ExpoRoot>['context'],
   services: AppServices,
+  LanguageProvider: ComponentType<{ children: ReactNode }> = Fragment,
 ): void {
   function AppRoot() {
     return (
       <ServicesProvider services={services}>
-        <Head.Provider>
-          <ExpoRoot context={routes} />
-        </Head.Provider>
+        <LanguageProvider>
+          <Head.Provider>
+            <ExpoRoot context={routes} />
+          </Head.Provider>
+        </LanguageProvider>
       </ServicesProvider>
     );
   }

@@ -6,9 +6,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { BRAND } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 /** The product and company names, and a card with the user and the hub's connection state. */
 export function MenuHeader({ isLive }: { isLive: boolean }) {
+  const { formatMessage } = useFormatter();
   const { user, company } = useAccount();
   const statusColor = isLive ? 'onBrandSuccess' : 'gold';
 
@@ -32,13 +34,13 @@ export function MenuHeader({ isLive }: { isLive: boolean }) {
             {user.displayName}
           </AppText>
           <AppText variant="caption" color="onBrandMuted" numberOfLines={1}>
-            {user.role === 'manager' ? 'Manager' : user.username}
+            {user.role === 'manager' ? formatMessage('account.manager') : user.username}
           </AppText>
         </Column>
         <Row role="status" gap={4}>
           <View style={[styles.statusDot, { backgroundColor: BRAND[statusColor] }]} />
           <AppText variant="caption" color={statusColor}>
-            {isLive ? 'Live' : 'Not live'}
+            {isLive ? formatMessage('common.live') : formatMessage('common.notLive')}
           </AppText>
         </Row>
       </Row>

@@ -6,6 +6,7 @@ import { Column } from '@/components/ui/Layout';
 import { Overlay } from '@/components/ui/Overlay';
 import { SlideIn } from '@/components/ui/SlideIn';
 import { BRAND } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { MenuHeader } from './MenuHeader';
 import { NavigationItem } from './NavigationItem';
@@ -20,15 +21,26 @@ export interface NavigationMenuProps {
 }
 
 export function NavigationMenu({ isLive, onSignOut, children }: NavigationMenuProps) {
+  const { formatMessage } = useFormatter();
   const { top, bottom, left } = useSafeAreaInsets();
   const safePadding = { paddingTop: top, paddingBottom: bottom, paddingLeft: left };
 
   return (
-    <Column fill role="navigation" aria-label="Main" style={[styles.menu, safePadding]}>
+    <Column
+      fill
+      role="navigation"
+      aria-label={formatMessage('common.mainNavigation')}
+      style={[styles.menu, safePadding]}
+    >
       <ScrollView contentContainerStyle={styles.content}>
         <MenuHeader isLive={isLive} />
         <Column style={styles.rows}>{children}</Column>
-        <NavigationItem icon="log-out" label="Sign out" variant="danger" onPress={onSignOut} />
+        <NavigationItem
+          icon="log-out"
+          label={formatMessage('account.signOut')}
+          variant="danger"
+          onPress={onSignOut}
+        />
       </ScrollView>
     </Column>
   );
@@ -42,8 +54,9 @@ export function NavigationDrawer({
   onClose: () => void;
   children: ReactNode;
 }) {
+  const { formatMessage } = useFormatter();
   return (
-    <Overlay label="Menu" onClose={onClose}>
+    <Overlay label={formatMessage('common.menu')} onClose={onClose}>
       <SlideIn fromX={-DRAWER_WIDTH} style={styles.drawer} onAccessibilityEscape={onClose}>
         {children}
       </SlideIn>

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { BRAND, GRADIENTS, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { PageTitle } from './PageTitle';
 
@@ -22,6 +23,7 @@ interface TopBarProps {
 }
 
 export function TopBar({ title, leading, actions, onAvatarPress }: TopBarProps) {
+  const { formatMessage } = useFormatter();
   const { user } = useAccount();
   return (
     <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.bar}>
@@ -40,7 +42,7 @@ export function TopBar({ title, leading, actions, onAvatarPress }: TopBarProps) 
           {title}
         </AppText>
         {actions}
-        <Touchable aria-label="Your account" onPress={onAvatarPress}>
+        <Touchable aria-label={formatMessage('account.yourAccount')} onPress={onAvatarPress}>
           <Avatar onBrand name={user.displayName} size={MIN_TOUCH_SIZE} />
         </Touchable>
       </Row>

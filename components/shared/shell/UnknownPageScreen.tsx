@@ -2,10 +2,12 @@ import { Redirect, SplashScreen, usePathname, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { EntryPage } from './EntryPage';
 
 export function UnknownPageScreen() {
+  const { formatMessage } = useFormatter();
   const router = useRouter();
   const pathname = usePathname();
 
@@ -18,8 +20,11 @@ export function UnknownPageScreen() {
   }
   const homePath = pathname.startsWith('/console') ? '/console' : '/';
   return (
-    <EntryPage title="Page not found" subtitle="The link may be out of date.">
-      <Button label="Go to the start page" onPress={() => router.replace(homePath)} />
+    <EntryPage
+      title={formatMessage('common.pageNotFound')}
+      subtitle={formatMessage('common.linkOutdated')}
+    >
+      <Button label={formatMessage('common.goToStart')} onPress={() => router.replace(homePath)} />
     </EntryPage>
   );
 }

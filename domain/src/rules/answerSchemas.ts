@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { defineIssueText } from '../i18n/issues';
 import { LIMITS } from '../limits';
 import { calendarDateSchema, createTextSchema, hasUniqueValues } from '../schemas/primitives';
 import {
@@ -36,7 +37,10 @@ export const ANSWER_SCHEMAS = {
   longtext: createTextSchema(LIMITS.longTextLength),
   number: z.number('Enter a number'),
   date: calendarDateSchema,
-  time: z.iso.time({ precision: z.TimePrecision.Minute, error: 'Enter a valid time' }),
+  time: z.iso.time({
+    precision: z.TimePrecision.Minute,
+    error: defineIssueText('validation.time'),
+  }),
   bool: z.boolean('Choose yes or no'),
   choice: z.string('Choose one of the options'),
   checklist: z

@@ -1,7 +1,8 @@
-// Every word with which answers and flags are shown on a screen or printed.
-import { formatCount, type Formatter } from '../format';
+// How answers and flags are worded, on a screen and in print.
+import type { Formatter } from '../format';
 import { readAnswer, readAnswers, type Answer } from './answers';
 import type { Flag } from './flags';
+import { ENGLISH, type Translator } from '../i18n/translator';
 import type { ReportValue, TableRow } from '../schemas/report';
 import type { TemplateField } from '../schemas/template';
 import type { FixedAnswer } from '../schemas/templateField';
@@ -15,11 +16,14 @@ function formatReading(value: number, field: TemplateField, formatter: Formatter
   return appendUnit(formatter.formatUngroupedNumber(value), field);
 }
 
-export function formatFixedAnswer(answer: FixedAnswer): string {
+export function formatFixedAnswer(
+  answer: FixedAnswer,
+  { formatMessage }: Translator = ENGLISH,
+): string {
   if (typeof answer === 'string') {
     return answer;
   }
-  return answer ? 'Yes' : 'No';
+  return formatMessage(answer ? 'answer.yes' : 'answer.no');
 }
 
 /** "Quantity: 2". Text in the first column names the row, so it needs no label. */
@@ -48,15 +52,15 @@ export function formatAnswer({ kind, value, field }: Answer, formatter: Formatte
     case 'time':
       return formatter.formatClockTime(value);
     case 'bool':
-      return formatFixedAnswer(value);
+      return formatFixedAnswer(value, formatter);
     case 'checklist':
       return value.join(', ');
     case 'table':
       return value.map((row) => formatRow(field, row, formatter)).join('\n');
     case 'photo':
-      return formatCount(value.length, 'photo');
+      return formatter.formatMessage('answer.photoCount', { count: value.length });
     case 'signature':
-      return 'Signed';
+      return formatter.formatMessage('answer.signed');
   }
 }
 
@@ -72,16 +76,17 @@ export function formatValue(
 
 /** The empty string for a field without a normal range. */
 export function describeNormalRange(field: TemplateField, formatter: Formatter): string {
+  const { formatMessage, formatUngroupedNumber } = formatter;
   const { normalMin, normalMax } = field;
   if (normalMax === undefined) {
     return normalMin === undefined
       ? ''
-      : `Normal is at least ${formatReading(normalMin, field, formatter)}.`;
+      : formatMessage('answer.normalFrom', { min: formatReading(normalMin, field, formatter) });
   }
-  const upperBound = formatReading(normalMax, field, formatter);
+  const max = formatReading(normalMax, field, formatter);
   return normalMin === undefined
-    ? `Normal is up to ${upperBound}.`
-    : `Normal is ${formatter.formatUngroupedNumber(normalMin)} to ${upperBound}.`;
+    ? formatMessage('answer.normalUpTo', { max })
+    : formatMessage('answer.normalRange', { min: formatUngroupedNumber(normalMin), max });
 }
 
 /** "CO is 450 ppm. Normal is up to 200 ppm." */
@@ -91,11 +96,16 @@ export function describeFlag({ answer, reason }: Flag, formatter: Formatter): st
   if (reason === 'answer') {
     return /[?:]$/.test(label) ? `${label} ${text}` : `${label}: ${text}`;
   }
-  return `${label} is ${text}. ${describeNormalRange(answer.field, formatter)}`;
+  const reading = formatter.formatMessage('answer.flaggedReading', { label, value: text });
+  return `${reading} ${describeNormalRange(answer.field, formatter)}`;
 }
 
 /** "450 ppm, above normal". */
 export function formatFlaggedAnswer({ answer, reason }: Flag, formatter: Formatter): string {
-  const text = formatAnswer(answer, formatter);
-  return { answer: text, above: `${text}, above normal`, below: `${text}, below normal` }[reason];
+  const value = formatAnswer(answer, formatter);
+  if (reason === 'answer') {
+    return value;
+  }
+  const code = reason === 'above' ? 'answer.aboveNormal' : 'answer.belowNormal';
+  return formatter.formatMessage(code, { value });
 }

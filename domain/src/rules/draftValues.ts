@@ -6,12 +6,13 @@ import { isAnswered, isBlankRow, listShownFields, readRows, readSignature } from
 import { parseNumberInput, type DecimalMark } from './numberInput';
 import { describeCellError, findAnswerError } from './reportValues';
 import { hasRealStroke } from './signaturePath';
+import type { MessageOrText } from '../i18n/message';
 import type { ReportValue, ReportValues, TableRow } from '../schemas/report';
 import type { TemplateField } from '../schemas/template';
 
 interface ParsedAnswer {
   value?: ReportValue;
-  error?: string;
+  error?: MessageOrText;
 }
 
 function convertRows(

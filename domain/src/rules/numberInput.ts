@@ -1,4 +1,5 @@
 import type { Formatter } from '../format';
+import { createMessage, type Message } from '../i18n/message';
 
 export type DecimalMark = '.' | ',';
 
@@ -24,18 +25,18 @@ function normalizeCharacters(text: string, decimalMark: DecimalMark): string {
 export function parseNumberInput(
   input: string,
   decimalMark: DecimalMark,
-): { value: number } | { error: string } {
+): { value: number } | { error: Message } {
   const text = normalizeCharacters(input.trim(), decimalMark);
   if (!DECIMAL_NUMBER.test(text)) {
-    return { error: `Enter a number, such as 1250 or 12${decimalMark}5` };
+    return { error: createMessage('validation.number', { example: `12${decimalMark}5` }) };
   }
   if (POSSIBLY_GROUPED_NUMBER.test(text) && !text.includes(decimalMark)) {
     const wholeNumber = text.replace(/[.,]/, '');
     const fraction = text.replace(/[.,]/, decimalMark);
-    return { error: `This could mean ${wholeNumber} or ${fraction}. Type the one you mean.` };
+    return { error: createMessage('validation.ambiguousNumber', { wholeNumber, fraction }) };
   }
   if (text.replace(/\D/g, '').length > MAX_DIGIT_COUNT) {
-    return { error: `Use at most ${MAX_DIGIT_COUNT} digits` };
+    return { error: createMessage('validation.maxDigits', { max: MAX_DIGIT_COUNT }) };
   }
   // `|| 0` turns negative zero, which does not survive JSON, into zero.
   return { value: Number(text.replace(',', '.')) || 0 };

@@ -3,6 +3,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { createApiError } from '../errors';
 import { isClosedStatus } from './workStatus';
+import { createMessage } from '../i18n/message';
 import type { Appointment } from '../schemas/appointment';
 import type { PhoneEdit, PhoneFields } from '../schemas/phoneAppointment';
 import type { User } from '../schemas/user';
@@ -41,7 +42,7 @@ export function canEditOnPhone(appointment: Appointment, editor: Editor): boolea
 /** A conflict, not `forbidden`, because the right may have lapsed while the phone was offline. */
 export function assertAllowedOnPhone(isAllowed: boolean): void {
   if (!isAllowed) {
-    throw createApiError('conflict', { message: 'Only the office can change this job now.' });
+    throw createApiError('conflict', { message: createMessage('error.onlyOfficeCanChange') });
   }
 }
 
@@ -63,7 +64,7 @@ export function assertNoEditConflict(current: PhoneFields, edit: FieldVersions):
     (group) => differsIn(group, current, edit.before) && differsIn(group, current, edit.after),
   );
   if (hasConflict) {
-    throw createApiError('conflict', { message: 'The office changed the same details meanwhile.' });
+    throw createApiError('conflict', { message: createMessage('error.officeChangedDetails') });
   }
 }
 

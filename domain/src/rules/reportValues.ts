@@ -2,25 +2,39 @@ import type { FieldErrors } from '../errors';
 import { isAnswered, isBlankRow, listShownFields, readAnswer, type Answer } from './answers';
 import { ANSWER_SCHEMAS } from './answerSchemas';
 import { appendUnit } from './answerText';
+import { findIssueMessage } from '../i18n/issues';
+import {
+  createMessage,
+  type Message,
+  type MessageOrText,
+  type PlainMessageCode,
+} from '../i18n/message';
 import { isWithinDocumentLimit } from '../schemas/primitives';
 import type { ReportValue, ReportValues, TableRow } from '../schemas/report';
 import type { TemplateField } from '../schemas/template';
 import type { FieldKind } from '../schemas/templateField';
 
-const REQUIRED_MESSAGES: Partial<Record<FieldKind, string>> = {
-  bool: 'Choose yes or no',
-  choice: 'Choose an option',
-  checklist: 'Tick at least one item',
-  table: 'Add at least one row',
-  photo: 'A photo is required',
-  signature: 'A signature is required',
+const REQUIRED_MESSAGES: Partial<Record<FieldKind, PlainMessageCode>> = {
+  bool: 'validation.yesOrNo',
+  choice: 'validation.optionRequired',
+  checklist: 'validation.itemRequired',
+  table: 'validation.rowRequired',
+  photo: 'validation.photoRequired',
+  signature: 'validation.signatureRequired',
 };
 
-export function describeCellError(rowIndex: number, column: TemplateField, error: string): string {
-  return `Row ${rowIndex + 1}, ${column.label}: ${error}`;
+export function describeCellError(
+  rowIndex: number,
+  column: TemplateField,
+  error: MessageOrText,
+): Message {
+  return createMessage('validation.cell', { row: rowIndex + 1, column: column.label, error });
 }
 
-function findTableError({ columns = [] }: TemplateField, rows: TableRow[]): string | undefined {
+function findTableError(
+  { columns = [] }: TemplateField,
+  rows: TableRow[],
+): MessageOrText | undefined {
   for (const [index, row] of rows.entries()) {
     if (isBlankRow(row)) {
       return `Row ${index + 1} is empty`;
@@ -36,21 +50,22 @@ function findTableError({ columns = [] }: TemplateField, rows: TableRow[]): stri
   return undefined;
 }
 
-function findLimitError(field: TemplateField, value: number): string | undefined {
+function findLimitError(field: TemplateField, value: number): Message | undefined {
   const { min = -Infinity, max = Infinity } = field;
+  const unit = appendUnit('', field);
   if (value < min) {
-    return `Enter at least ${appendUnit(String(min), field)}`;
+    return createMessage('validation.minValue', { min, unit });
   }
-  return value > max ? `Enter at most ${appendUnit(String(max), field)}` : undefined;
+  return value > max ? createMessage('validation.maxValue', { max, unit }) : undefined;
 }
 
 /** Checks an answer of the right type against the settings of its field. */
-function findSettingError({ kind, value, field }: Answer): string | undefined {
+function findSettingError({ kind, value, field }: Answer): MessageOrText | undefined {
   switch (kind) {
     case 'choice':
     case 'checklist': {
       const isOffered = [value].flat().every((option) => field.options.includes(option));
-      return isOffered ? undefined : 'Choose one of the options';
+      return isOffered ? undefined : createMessage('validation.unknownOption');
     }
     case 'number':
       return findLimitError(field, value);
@@ -64,14 +79,19 @@ function findSettingError({ kind, value, field }: Answer): string | undefined {
 export function findAnswerError(
   field: TemplateField,
   value: ReportValue | undefined,
-): string | undefined {
+): MessageOrText | undefined {
   if (!isAnswered(value)) {
-    const requiredMessage = REQUIRED_MESSAGES[field.kind] ?? 'An answer is required';
+    const requiredMessage = createMessage(
+      REQUIRED_MESSAGES[field.kind] ?? 'validation.answerRequired',
+    );
     return field.required ? requiredMessage : undefined;
   }
   const typeError = ANSWER_SCHEMAS[field.kind].safeParse(value).error?.issues[0]?.message;
+  if (typeError !== undefined) {
+    return findIssueMessage(typeError) ?? typeError;
+  }
   const answer = readAnswer(field, value);
-  return typeError ?? (answer && findSettingError(answer));
+  return answer && findSettingError(answer);
 }
 
 /** Validates `values` against one template version. The result is keyed by field key. */
@@ -101,6 +121,6 @@ export function findReportErrors(
   return errors;
 }
 
-export function findReportSizeError(values: ReportValues): string | undefined {
-  return isWithinDocumentLimit(values) ? undefined : 'A report holds at most 500 kB of answers';
+export function findReportSizeError(values: ReportValues): Message | undefined {
+  return isWithinDocumentLimit(values) ? undefined : createMessage('error.reportTooLarge');
 }

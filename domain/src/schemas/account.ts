@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { createRequiredNameSchema, emailSchema, idSchema, optionalNameSchema } from './primitives';
 import { credentialsSchema } from './session';
 import { newPasswordSchema } from './user';
+import { defineIssueText } from '../i18n/issues';
 
 export const CODE_DIGIT_COUNT = 8;
 export const CODE_LIFETIME_MINUTES = 15;
@@ -12,7 +13,7 @@ export const DELETED_USER_NAME = 'Deleted user';
 
 const verificationCodeSchema = optionalNameSchema
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .length(CODE_DIGIT_COUNT, `Enter the ${CODE_DIGIT_COUNT}-digit code`);
+  .length(CODE_DIGIT_COUNT, defineIssueText('validation.code', { digitCount: CODE_DIGIT_COUNT }));
 
 export const passwordConfirmationSchema = credentialsSchema.pick({ password: true });
 
@@ -28,7 +29,7 @@ export const userIdsSchema = z.object({ userIds: z.array(idSchema).max(LIMITS.pa
 
 export const resetCodeRequestSchema = z.object({
   /** A manager's confirmed e-mail address is accepted in place of the username. */
-  username: createRequiredNameSchema('Enter your username or e-mail address'),
+  username: createRequiredNameSchema(defineIssueText('validation.usernameOrEmail')),
 });
 
 export const passwordResetSchema = resetCodeRequestSchema.extend({

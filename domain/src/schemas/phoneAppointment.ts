@@ -17,9 +17,10 @@ import {
 } from './primitives';
 import { searchTextSchema } from './query';
 import { queuedActionSchema } from './work';
+import { defineIssueText } from '../i18n/issues';
 
 export const MIN_CLIENT_SEARCH_LENGTH = 2;
-export const MISSING_TITLE_MESSAGE = 'Say what the job is';
+export const MISSING_TITLE_MESSAGE = defineIssueText('validation.appointmentTitle');
 
 /** The fields of an appointment that a phone can set. */
 export const phoneFieldsSchema = z.object({

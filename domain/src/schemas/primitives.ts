@@ -1,11 +1,13 @@
 import { z } from 'zod';
 
+import { defineIssueText } from '../i18n/issues';
 import { LIMITS } from '../limits';
 
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
 const SUPPORTED_YEAR = /^(19|20|21)\d\d-/;
-const YEAR_MESSAGE = 'Use a year from 1900 to 2199';
+const YEAR_MESSAGE = defineIssueText('validation.year');
+export const REQUIRED_MESSAGE = defineIssueText('validation.required');
 
 // Lowercased because ids are compared as strings and PostgreSQL returns them in lowercase.
 export const idSchema = z.guid('Not a valid id').toLowerCase();
@@ -26,7 +28,7 @@ export const storedIdSchema = z.string().meta({ format: 'uuid' });
 export const instantSchema = z.string().meta({ format: 'date-time' });
 
 export const calendarDateSchema = z.iso
-  .date({ abort: true, error: 'Enter a valid date' })
+  .date({ abort: true, error: defineIssueText('validation.date') })
   .regex(SUPPORTED_YEAR, YEAR_MESSAGE);
 
 /** 0 is Sunday and 1 is Monday, as in `Date.getDay`. */
@@ -39,9 +41,12 @@ export const revisionSchema = z.int32().positive();
 
 export function createTextSchema(maxLength: number) {
   return z
-    .string({ error: (issue) => (issue.input === undefined ? 'This is required' : 'Enter text') })
-    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`)
-    .refine((value) => !UNSTORABLE_CHARACTER.test(value), 'Remove the unreadable character');
+    .string({ error: (issue) => (issue.input === undefined ? REQUIRED_MESSAGE : 'Enter text') })
+    .max(maxLength, defineIssueText('validation.maxLength', { max: maxLength }))
+    .refine(
+      (value) => !UNSTORABLE_CHARACTER.test(value),
+      defineIssueText('validation.unreadableCharacter'),
+    );
 }
 
 export const optionalNameSchema = createTextSchema(LIMITS.nameLength).trim();

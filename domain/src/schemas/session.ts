@@ -4,6 +4,7 @@ import { LIMITS } from '../limits';
 import { companySchema } from './company';
 import { createRequiredNameSchema, createTextSchema, optionalNameSchema } from './primitives';
 import { newPasswordSchema, usernameSchema, userSchema } from './user';
+import { defineIssueText } from '../i18n/issues';
 import { normalizeJoinCode } from '../rules/joinCode';
 
 export const CLIENT_TYPES = ['phone', 'console'] as const;
@@ -27,7 +28,9 @@ export const sessionGrantSchema = accountSchema.extend({
 export type SessionGrant = z.infer<typeof sessionGrantSchema>;
 
 export const joinRequestSchema = z.object({
-  companyCode: createRequiredNameSchema('Enter the company code').overwrite(normalizeJoinCode),
+  companyCode: createRequiredNameSchema(defineIssueText('validation.companyCode')).overwrite(
+    normalizeJoinCode,
+  ),
   username: usernameSchema,
   password: newPasswordSchema,
   displayName: optionalNameSchema.optional(),
@@ -35,8 +38,8 @@ export const joinRequestSchema = z.object({
 export type JoinRequest = z.infer<typeof joinRequestSchema>;
 
 export const credentialsSchema = z.object({
-  username: createRequiredNameSchema('Enter your username'),
-  password: createTextSchema(LIMITS.passwordLength).min(1, 'Enter your password'),
+  username: createRequiredNameSchema(defineIssueText('validation.username')),
+  password: createTextSchema(LIMITS.passwordLength).min(1, defineIssueText('validation.password')),
 });
 export type Credentials = z.infer<typeof credentialsSchema>;
 

@@ -8,6 +8,7 @@ import {
   instantSchema,
   optionalNameSchema,
 } from './primitives';
+import { defineIssueText } from '../i18n/issues';
 
 export const USER_ROLES = ['manager', 'staff'] as const;
 export type UserRole = (typeof USER_ROLES)[number];
@@ -39,15 +40,18 @@ export const leaverSchema = userSchema.pick({ id: true, displayName: true }).ext
 export type Leaver = z.infer<typeof leaverSchema>;
 
 export const usernameSchema = z
-  .string('Use 4 to 30 characters')
+  .string(defineIssueText('validation.usernameLength'))
   .trim()
   .min(4)
   .max(30)
-  .regex(/^[A-Za-z0-9._]*$/, 'Use only letters, digits, dot or underscore');
+  .regex(/^[A-Za-z0-9._]*$/, defineIssueText('validation.usernameCharacters'));
 
 export const newPasswordSchema = createTextSchema(LIMITS.passwordLength)
-  .min(8, 'Use at least 8 characters')
-  .refine((value) => /\p{L}/u.test(value) && /\d/.test(value), 'Use both letters and digits');
+  .min(8, defineIssueText('validation.passwordLength'))
+  .refine(
+    (value) => /\p{L}/u.test(value) && /\d/.test(value),
+    defineIssueText('validation.passwordCharacters'),
+  );
 
 export const userUpdateSchema = z.object({
   displayName: createRequiredNameSchema('Enter a name').optional(),

@@ -1,3 +1,4 @@
+import { createFormatter } from '@crewdocket/domain/format';
 import {
   addCalendarDays,
   getDayRange,
@@ -17,8 +18,9 @@ export interface BoardPeriod {
   weekStartsOn: Weekday;
 }
 
-const dayFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'full', timeZone: 'UTC' });
-const weekFormat = new Intl.DateTimeFormat(undefined, { dateStyle: 'long', timeZone: 'UTC' });
+const { dateLocale } = createFormatter({});
+const dayFormat = new Intl.DateTimeFormat(dateLocale, { dateStyle: 'full', timeZone: 'UTC' });
+const weekFormat = new Intl.DateTimeFormat(dateLocale, { dateStyle: 'long', timeZone: 'UTC' });
 
 export function getPeriodRange(period: BoardPeriod, timeZone: string): TimeRange {
   const { view, date, weekStartsOn } = period;

@@ -67,7 +67,7 @@ export function getCardContent(item: WorkItem, context: CardContext) {
     item.title,
     getItemSubtitle(item),
     formatItemTime(item, formatter),
-    STATUS_DISPLAY[status].label,
+    formatter.formatMessage(STATUS_DISPLAY[status].labelCode),
     ...warnings.map(({ label }) => label),
   ];
 

@@ -17,7 +17,11 @@ const VIEW_ARITHMETIC = {
   month: { getStart: startOfMonth, addUnits: addMonths },
 };
 
-const DAY_NAME_BY_OFFSET: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const DAY_TITLE_BY_OFFSET = new Map([
+  [-1, 'agenda.yesterdayDate' as const],
+  [0, 'agenda.todayDate' as const],
+  [1, 'agenda.tomorrowDate' as const],
+]);
 
 export type AgendaView = keyof typeof VIEW_ARITHMETIC;
 
@@ -56,10 +60,14 @@ export function listDays(range: TimeRange): Date[] {
 }
 
 /** "Today, 10 March" within a day of `now`, otherwise "Friday 12 March". */
-export function formatDayTitle(day: Date, now: Date, { formatInstant }: Formatter): string {
-  const dayName = DAY_NAME_BY_OFFSET[differenceInCalendarDays(day, now)];
-  return dayName
-    ? `${dayName}, ${formatInstant(day, 'dayMonthLong')}`
+export function formatDayTitle(
+  day: Date,
+  now: Date,
+  { formatInstant, formatMessage }: Formatter,
+): string {
+  const code = DAY_TITLE_BY_OFFSET.get(differenceInCalendarDays(day, now));
+  return code
+    ? formatMessage(code, { date: formatInstant(day, 'dayMonthLong') })
     : formatInstant(day, 'dayLong');
 }
 

@@ -1,4 +1,5 @@
 // The form for a new or edited appointment. Its times are in the phone's zone.
+import { defineIssueText } from '@crewdocket/domain/i18n/issues';
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import {
@@ -42,11 +43,11 @@ export const appointmentFormSchema = phoneFieldsSchema
   })
   .refine(({ startsNow, date }) => startsNow || calendarDateSchema.safeParse(date).success, {
     path: ['date'],
-    error: 'Choose a date',
+    error: defineIssueText('common.chooseDate'),
   })
   .refine(({ startsNow, time }) => startsNow || time !== '', {
     path: ['time'],
-    error: 'Choose a time',
+    error: defineIssueText('common.chooseTime'),
   });
 export type AppointmentFormValues = z.infer<typeof appointmentFormSchema>;
 

@@ -1,14 +1,15 @@
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import type { MapApp } from '@/services/phone/externalApps';
 
 export type Destination = Pick<Appointment, 'address' | 'lat' | 'lng'>;
 
-export const MAP_APP_LABELS: Record<MapApp, string> = {
-  apple: 'Apple Maps',
-  google: 'Google Maps',
-  waze: 'Waze',
-  system: 'Another map app',
+export const MAP_APP_LABELS: Record<MapApp, PlainMessageCode> = {
+  apple: 'agenda.appleMaps',
+  google: 'agenda.googleMaps',
+  waze: 'agenda.waze',
+  system: 'agenda.otherMapApp',
 };
 
 /** About 10 cm. A fixed precision also avoids exponent notation near the prime meridian. */

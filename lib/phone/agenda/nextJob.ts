@@ -1,3 +1,4 @@
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { minutesInHour } from 'date-fns/constants';
@@ -7,18 +8,24 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { findAssignee, getClockStart } from './assignees';
 
 /** "25 min", "2 h" or "2 h 5 min". */
-export function formatShortDuration(minuteCount: number): string {
+export function formatShortDuration(minuteCount: number, { formatMessage }: Translator): string {
   const hours = Math.floor(minuteCount / minutesInHour);
   const minutes = minuteCount % minutesInHour;
   if (hours === 0) {
-    return `${minutes} min`;
+    return formatMessage('hours.minutes', { minutes });
   }
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return minutes === 0
+    ? formatMessage('hours.hours', { hours })
+    : formatMessage('hours.hoursAndMinutes', { hours, minutes });
 }
 
-export function formatRunningTime(clockStartedAt: string, now: Date): string {
+export function formatRunningTime(
+  clockStartedAt: string,
+  now: Date,
+  translator: Translator,
+): string {
   // `now` is updated periodically, so it can precede a Start that was just tapped.
-  return formatShortDuration(Math.max(0, differenceInMinutes(now, clockStartedAt)));
+  return formatShortDuration(Math.max(0, differenceInMinutes(now, clockStartedAt)), translator);
 }
 
 /**
@@ -40,11 +47,21 @@ export function findNextJob<Item extends Appointment>(
   return runningAppointment ?? nextAppointment;
 }
 
-export function describeNextJob(appointment: Appointment, userId: string, now: Date): string {
+export function describeNextJob(
+  appointment: Appointment,
+  userId: string,
+  now: Date,
+  translator: Translator,
+): string {
+  const { formatMessage } = translator;
   const clockStartedAt = getClockStart(appointment, userId);
   if (clockStartedAt !== null) {
-    return `Working, ${formatRunningTime(clockStartedAt, now)}`;
+    return formatMessage('agenda.working', {
+      duration: formatRunningTime(clockStartedAt, now, translator),
+    });
   }
   const minutesToStart = differenceInMinutes(appointment.startsAt, now, { roundingMethod: 'ceil' });
-  return minutesToStart > 0 ? `Next, in ${formatShortDuration(minutesToStart)}` : 'Now';
+  return minutesToStart > 0
+    ? formatMessage('agenda.nextIn', { duration: formatShortDuration(minutesToStart, translator) })
+    : formatMessage('agenda.now');
 }

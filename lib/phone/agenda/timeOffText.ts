@@ -5,17 +5,22 @@ import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 export function describeTimeOff(
   timeOff: TimeOff,
   date: string,
-  { formatClockTime }: Formatter,
+  { formatClockTime, formatMessage }: Formatter,
 ): string {
   const { startTime, endTime } = getTimesOnDate(timeOff, date);
   if (timeOff.userId === null) {
-    return 'The company is closed';
+    return formatMessage('agenda.companyClosed');
   }
   if (startTime !== null && endTime !== null) {
-    return `Time off from ${formatClockTime(startTime)} to ${formatClockTime(endTime)}`;
+    return formatMessage('agenda.timeOffBetween', {
+      start: formatClockTime(startTime),
+      end: formatClockTime(endTime),
+    });
   }
   if (startTime !== null) {
-    return `Time off from ${formatClockTime(startTime)}`;
+    return formatMessage('agenda.timeOffFrom', { start: formatClockTime(startTime) });
   }
-  return endTime === null ? 'Time off all day' : `Time off until ${formatClockTime(endTime)}`;
+  return endTime === null
+    ? formatMessage('agenda.timeOffAllDay')
+    : formatMessage('agenda.timeOffUntil', { end: formatClockTime(endTime) });
 }

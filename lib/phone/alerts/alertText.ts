@@ -1,57 +1,60 @@
 import type { Formatter } from '@crewdocket/domain/format';
+import type { PlainMessageCode } from '@crewdocket/domain/i18n/message';
 import type { AlertDetail, SyncedAlert } from '@crewdocket/domain/schemas/alert';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
 import type { EngineState } from '../engineContext';
 import { isEditable } from '../reports/localReport';
 
-export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], string>> = {
+export const ALERT_TITLES: Record<WorkItemType, Record<SyncedAlert['kind'], PlainMessageCode>> = {
   appointment: {
-    assigned: 'New appointment',
-    moved: 'Appointment moved',
-    cancelled: 'Appointment cancelled',
-    unassigned: 'Removed from appointment',
-    completed: 'Appointment marked done for you too',
-    unknown: 'Appointment changed',
+    assigned: 'alert.appointmentAssigned',
+    moved: 'alert.appointmentMoved',
+    cancelled: 'alert.appointmentCancelled',
+    unassigned: 'alert.appointmentUnassigned',
+    completed: 'alert.appointmentCompleted',
+    unknown: 'alert.appointmentChanged',
   },
   activity: {
-    assigned: 'New activity',
-    moved: 'Activity moved',
-    cancelled: 'Activity cancelled',
-    unassigned: 'Removed from activity',
-    completed: 'Activity marked done for you too',
-    unknown: 'Activity changed',
+    assigned: 'alert.activityAssigned',
+    moved: 'alert.activityMoved',
+    cancelled: 'alert.activityCancelled',
+    unassigned: 'alert.activityUnassigned',
+    completed: 'alert.activityCompleted',
+    unknown: 'alert.activityChanged',
   },
 };
 
-const DETAIL_TITLES: Record<AlertDetail, string> = {
-  end: 'End time changed',
-  address: 'Address changed',
-  time_and_address: 'Time and address changed',
-  several: 'Your work has changed',
+const DETAIL_TITLES: Record<AlertDetail, PlainMessageCode> = {
+  end: 'alert.endChanged',
+  address: 'alert.addressChanged',
+  time_and_address: 'alert.timeAndAddressChanged',
+  several: 'alert.workChanged',
 };
 
-function describeNewValue(alert: SyncedAlert, formatter: Formatter): string | undefined {
+function describeNewValue(
+  alert: SyncedAlert,
+  { formatInstant, formatMessage }: Formatter,
+): string | undefined {
   const { detail, detailValue } = alert;
   if (detailValue === '') {
     return undefined;
   }
   return detail === 'end'
-    ? `New end: ${formatter.formatInstant(detailValue, 'dayTime')}`
-    : `New address: ${detailValue}`;
+    ? formatMessage('alert.newEnd', { time: formatInstant(detailValue, 'dayTime') })
+    : formatMessage('alert.newAddress', { address: detailValue });
 }
 
 function describeTime(
   { itemType, itemCount, scheduledAt }: SyncedAlert,
-  formatter: Formatter,
+  { formatInstant, formatMessage }: Formatter,
 ): string {
-  const time = formatter.formatInstant(scheduledAt, 'dayTime');
+  const time = formatInstant(scheduledAt, 'dayTime');
   if (itemCount > 1) {
-    return itemType === 'activity'
-      ? `${itemCount} items from ${time}`
-      : `${itemCount} visits from ${time}`;
+    const code = itemType === 'activity' ? 'alert.itemsFrom' : 'alert.appointmentsFrom';
+    return formatMessage(code, { count: itemCount, time });
   }
-  return itemType === 'activity' ? `Due ${time}` : time;
+  return itemType === 'activity' ? formatMessage('agenda.due', { time }) : time;
 }
 
 /** True when `alert` takes away an appointment for which the phone keeps a draft. */
@@ -70,12 +73,13 @@ export function describeAlert(
   formatter: Formatter,
   isDraftKept = false,
 ): { title: string; body: string } {
-  const lastLine = isDraftKept
-    ? 'Your draft is kept in My reports.'
-    : describeTime(alert, formatter);
+  const { formatMessage } = formatter;
+  const lastLine = isDraftKept ? formatMessage('alert.draftKept') : describeTime(alert, formatter);
   const subject = [alert.title, alert.client].filter(Boolean).join(' · ');
   return {
-    title: alert.detail ? DETAIL_TITLES[alert.detail] : ALERT_TITLES[alert.itemType][alert.kind],
+    title: formatMessage(
+      alert.detail ? DETAIL_TITLES[alert.detail] : ALERT_TITLES[alert.itemType][alert.kind],
+    ),
     body: [subject, describeNewValue(alert, formatter), lastLine].filter(Boolean).join('\n'),
   };
 }

@@ -1,9 +1,9 @@
-import { createFormatter } from '@crewdocket/domain/format';
 import type { SyncedAlert } from '@crewdocket/domain/schemas/alert';
 
 import { buildVisibleAlerts } from '../agenda/overlay';
 import { updateCache, type EngineContext } from '../engineContext';
 import { describeAlert, keepsDraft } from './alertText';
+import { loadFormatter } from '../language';
 
 /** One notification per item, so that the latest news about it replaces the earlier. */
 export function getAlertNotificationId(itemId: string): string {
@@ -14,13 +14,14 @@ async function showNotifications(
   { services, store }: EngineContext,
   alerts: SyncedAlert[],
 ): Promise<void> {
-  const formatter = createFormatter({});
+  const formatter = await loadFormatter(services);
   const oldestFirst = [...alerts].reverse();
   for (const alert of oldestFirst) {
     await services.notifications.show({
       ...describeAlert(alert, formatter, keepsDraft(alert, store.getState())),
       id: getAlertNotificationId(alert.itemId),
       channel: 'alerts',
+      channelName: formatter.formatMessage('alert.alertsChannel'),
       item: { itemType: alert.itemType, itemId: alert.itemId },
     });
   }

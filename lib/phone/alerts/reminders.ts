@@ -1,4 +1,4 @@
-import { createFormatter, type Formatter } from '@crewdocket/domain/format';
+import type { Formatter } from '@crewdocket/domain/format';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -8,6 +8,7 @@ import type { LocalNotification } from '@/services/phone/notifications';
 
 import { buildVisibleAgenda } from '../agenda/overlay';
 import type { EngineContext, EngineState } from '../engineContext';
+import { loadFormatter } from '../language';
 import { resolveAccess } from '../sync/deviceGate';
 
 /** iOS keeps at most 64 scheduled notifications. */
@@ -27,13 +28,15 @@ function isAwaitingStart({ status, assignees }: Appointment, userId: string): bo
 function buildReminder(
   { id, title, client, address, startsAt }: Appointment,
   leadMinutes: number,
-  formatter: Formatter,
+  { formatInstant, formatMessage }: Formatter,
 ): Reminder {
   const triggerAt = subMinutes(startsAt, leadMinutes);
-  const details = [`Starts at ${formatter.formatInstant(startsAt, 'time')}`, client, address];
+  const time = formatInstant(startsAt, 'time');
+  const details = [formatMessage('alert.startsAt', { time }), client, address];
   const notification: LocalNotification = {
     id: `reminder.${id}.${triggerAt.getTime()}`,
     channel: 'reminders',
+    channelName: formatMessage('alert.remindersChannel'),
     title,
     body: details.filter(Boolean).join(' · '),
     item: { itemType: 'appointment', itemId: id },
@@ -45,13 +48,16 @@ function areRemindersOn(state: EngineState, now: Date): boolean {
   return state.settings.remindersEnabled && resolveAccess(state, now) === 'granted';
 }
 
-function listReminders({ store, userId }: EngineContext, now: Date): Reminder[] {
+function listReminders(
+  { store, userId }: EngineContext,
+  now: Date,
+  formatter: Formatter,
+): Reminder[] {
   const state = store.getState();
   const { reminderLeadMinutes } = state.settings;
   if (!areRemindersOn(state, now)) {
     return [];
   }
-  const formatter = createFormatter({});
   const { appointments } = buildVisibleAgenda(state, userId);
   return appointments
     .filter((item) => new Date(item.startsAt) > now && isAwaitingStart(item, userId))
@@ -77,11 +83,12 @@ export function createReminderReconciler(context: EngineContext) {
   let appliedOffsetMs = 0;
 
   async function reconcileReminders(rescheduleAll: boolean): Promise<void> {
+    const formatter = await loadFormatter(context.services);
     const now = clock.getTime();
     const { offsetMs } = context.store.getState().clock;
     const areAllStale = rescheduleAll || offsetMs !== appliedOffsetMs;
     const reminders = new Map(
-      listReminders(context, now).map((item) => [item.notification.id, item]),
+      listReminders(context, now, formatter).map((item) => [item.notification.id, item]),
     );
     const scheduledIds = await notifications.listScheduledIds();
 

@@ -72,7 +72,7 @@ export const editAppointment = defineCommand({
   resolveRefusal(refusal, invocation) {
     const { title, clientName, address, clientPhone, notes } = pickEditedFields(invocation);
     const note = compact([title, clientName, address, clientPhone, notes]).join(' · ');
-    return undoCommand('Your edit', refusal, { ...invocation, note });
+    return undoCommand('notice.editUndone', refusal, { ...invocation, note });
   },
 });
 
@@ -88,5 +88,5 @@ export const withdrawAppointment = defineCommand({
   resolveRefusal: (refusal, invocation) =>
     refusal.code === 'not_found'
       ? { type: 'ignore' }
-      : undoCommand('Withdraw', refusal, invocation),
+      : undoCommand('notice.withdrawalUndone', refusal, invocation),
 });

@@ -1,6 +1,7 @@
 // Time other than work on an appointment, whose Start and Stop are in workCommands.ts.
 import { hoursApi } from '@crewdocket/domain/api/hours';
-import { describeSubject } from '@crewdocket/domain/rules/hours/entryText';
+import { createMessage } from '@crewdocket/domain/i18n/message';
+import { getSubjectText } from '@crewdocket/domain/rules/hours/entryText';
 import { buildTap } from '@crewdocket/domain/rules/hours/taps';
 import {
   timeSubjectSchema,
@@ -12,6 +13,7 @@ import { instantSchema } from '@crewdocket/domain/schemas/primitives';
 import type { z } from 'zod';
 
 import { defineCommand, type Invocation } from './commandDefinition';
+import { explainError } from '../../errorMessages';
 
 /** A user has one running clock, so its commands are also ordered across appointments. */
 export const CLOCK_KEY = 'clock';
@@ -46,7 +48,10 @@ function defineTapCommand<Payload extends TimeSubject>(
         appendTap(facts, { ...invocation, ...buildBody(invocation) }),
     },
     resolveRefusal(refusal, invocation) {
-      const message = `The time on “${describeSubject(invocation)}” was not saved. ${refusal.message}`;
+      const message = createMessage('notice.timeNotSaved', {
+        subject: getSubjectText(invocation),
+        reason: explainError(refusal),
+      });
       return { type: 'undo', notice: { id: invocation.changeId, message } };
     },
   });

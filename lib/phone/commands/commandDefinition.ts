@@ -1,5 +1,6 @@
 import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
 import type { ApiError } from '@crewdocket/domain/errors';
+import type { Message } from '@crewdocket/domain/i18n/message';
 import type { z } from 'zod';
 
 import type { Api } from '@/lib/sessionApi';
@@ -25,7 +26,7 @@ export type RefusalOutcome<Replacement = never> =
 
 interface Notice {
   id: string;
-  message: string;
+  message: Message;
 }
 
 /** `Replacement` is inferred from `resolveRefusal`, and commands.ts checks that it is a command. */

@@ -1,5 +1,6 @@
 // Everything that a user can do offline, apart from reports. docs/architecture.md shows how to add one.
 import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
+import { messageSchema } from '@crewdocket/domain/i18n/message';
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';
 
@@ -59,7 +60,7 @@ export const outboxActionSchema = z.object({
   clockReading: instantSchema.optional(),
   isTimeDoubtful: z.boolean().optional(),
   /** Set while the entry is held after a refusal. */
-  refusalMessage: z.string().optional(),
+  refusalMessage: messageSchema.optional(),
   command: commandSchema,
   appointment: storedAppointmentSchema.optional(),
   /** Set once the server has accepted it. It has then left the outbox, and is kept as a copy. */

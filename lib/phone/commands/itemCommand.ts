@@ -1,11 +1,13 @@
 // The parts that the commands on one appointment or activity share.
 import type { ApiError } from '@crewdocket/domain/errors';
+import { createMessage, type MessageCode } from '@crewdocket/domain/i18n/message';
 import type { ClockFact } from '@crewdocket/domain/schemas/clockFact';
 import { idSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';
 
 import { appendTap } from './clockCommands';
 import type { Invocation, RefusalOutcome } from './commandDefinition';
+import { explainError } from '../../errorMessages';
 
 export const itemPayloadSchema = z.object({
   itemId: idSchema,
@@ -19,6 +21,7 @@ export type ItemPayload = z.infer<typeof itemPayloadSchema>;
 
 /** `note` is text that the user typed, which the message about a refusal repeats. */
 type ItemInvocation = Invocation<ItemPayload & { note?: string }>;
+type UndoneCode = Extract<MessageCode, `notice.${string}Undone`>;
 type ClockCommand = ItemPayload & { type: 'startClock' | 'stopClock' };
 
 export function buildInput<const Fields extends object>(
@@ -36,34 +39,41 @@ export function createTapEffect(type: 'start' | 'stop') {
   };
 }
 
-function buildNotice(label: string, refusal: ApiError, invocation: ItemInvocation) {
+function buildNotice(noticeCode: UndoneCode, refusal: ApiError, invocation: ItemInvocation) {
   const { itemId, changeId, title, note } = invocation;
   // Does not say "undone", because an earlier attempt whose response was lost may have succeeded.
   const notice =
     refusal.code === 'not_found'
-      ? { id: itemId, message: `“${title}” was deleted or is no longer assigned to you.` }
-      : { id: changeId, message: `${label} was undone for “${title}”. ${refusal.message}` };
-  return note ? { id: changeId, message: `${notice.message} You had entered: ${note}` } : notice;
+      ? { id: itemId, message: createMessage('notice.itemGone', { title }) }
+      : {
+          id: changeId,
+          message: createMessage(noticeCode, { title, reason: explainError(refusal) }),
+        };
+  if (!note) {
+    return notice;
+  }
+  const message = createMessage('notice.withEnteredText', { notice: notice.message, text: note });
+  return { id: changeId, message };
 }
 
 export function undoCommand(
-  label: string,
+  noticeCode: UndoneCode,
   refusal: ApiError,
   invocation: ItemInvocation,
 ): RefusalOutcome {
-  return { type: 'undo', notice: buildNotice(label, refusal, invocation) };
+  return { type: 'undo', notice: buildNotice(noticeCode, refusal, invocation) };
 }
 
 /** The status is out of reach, but the time was worked. */
 export function replaceWithClockChange(
-  { label, type }: { label: string; type: ClockCommand['type'] },
+  { noticeCode, type }: { noticeCode: UndoneCode; type: ClockCommand['type'] },
   refusal: ApiError,
   invocation: ItemInvocation,
 ): RefusalOutcome<ClockCommand> {
   if (invocation.keepsClock) {
-    return undoCommand(label, refusal, invocation);
+    return undoCommand(noticeCode, refusal, invocation);
   }
-  const { id, message } = buildNotice(label, refusal, invocation);
-  const notice = { id, message: `${message} Your hours on it are kept.` };
+  const { id, message } = buildNotice(noticeCode, refusal, invocation);
+  const notice = { id, message: createMessage('notice.withHoursKept', { notice: message }) };
   return { type: 'replace', notice, command: { ...itemPayloadSchema.parse(invocation), type } };
 }

@@ -29,7 +29,8 @@ export const requestReturnVisit = defineCommand({
     appointments: (records, { itemId, note }) =>
       updateItem(records, itemId, (record) => applyReturnVisit(record, note)),
   },
-  resolveRefusal: (refusal, invocation) => undoCommand('Needs another visit', refusal, invocation),
+  resolveRefusal: (refusal, invocation) =>
+    undoCommand('notice.returnVisitUndone', refusal, invocation),
 });
 
 export const reportNoAccess = defineCommand({
@@ -47,5 +48,9 @@ export const reportNoAccess = defineCommand({
     clockFacts: createTapEffect('stop'),
   },
   resolveRefusal: (refusal, invocation) =>
-    replaceWithClockChange({ label: 'No access', type: 'stopClock' }, refusal, invocation),
+    replaceWithClockChange(
+      { noticeCode: 'notice.noAccessUndone', type: 'stopClock' },
+      refusal,
+      invocation,
+    ),
 });

@@ -39,7 +39,11 @@ export const startAppointment = defineCommand({
     clockFacts: createTapEffect('start'),
   },
   resolveRefusal: (refusal, invocation) =>
-    replaceWithClockChange({ label: 'Start', type: 'startClock' }, refusal, invocation),
+    replaceWithClockChange(
+      { noticeCode: 'notice.startUndone', type: 'startClock' },
+      refusal,
+      invocation,
+    ),
 });
 
 export const completeAppointment = defineCommand({
@@ -52,7 +56,11 @@ export const completeAppointment = defineCommand({
     clockFacts: createTapEffect('stop'),
   },
   resolveRefusal: (refusal, invocation) =>
-    replaceWithClockChange({ label: 'Mark done', type: 'stopClock' }, refusal, invocation),
+    replaceWithClockChange(
+      { noticeCode: 'notice.doneUndone', type: 'stopClock' },
+      refusal,
+      invocation,
+    ),
 });
 
 export const startClock = defineCommand({
@@ -62,7 +70,7 @@ export const startClock = defineCommand({
   sendRequest: (api, invocation) =>
     api.request(appointmentsApi.startClock, buildInput(invocation, {})),
   localEffects: { appointments: applyFirstStart, clockFacts: createTapEffect('start') },
-  resolveRefusal: (refusal, invocation) => undoCommand('Start', refusal, invocation),
+  resolveRefusal: (refusal, invocation) => undoCommand('notice.startUndone', refusal, invocation),
 });
 
 export const stopClock = defineCommand({
@@ -72,7 +80,7 @@ export const stopClock = defineCommand({
   sendRequest: (api, invocation) =>
     api.request(appointmentsApi.stopClock, buildInput(invocation, {})),
   localEffects: { clockFacts: createTapEffect('stop') },
-  resolveRefusal: (refusal, invocation) => undoCommand('Stop', refusal, invocation),
+  resolveRefusal: (refusal, invocation) => undoCommand('notice.stopUndone', refusal, invocation),
 });
 
 export const completeActivity = defineCommand({
@@ -82,5 +90,5 @@ export const completeActivity = defineCommand({
   sendRequest: (api, invocation) =>
     api.request(CHANGE_ACTIVITY_STATUS, buildInput(invocation, { status: 'done' })),
   localEffects: { activities: applyActivityDone },
-  resolveRefusal: (refusal, invocation) => undoCommand('Mark done', refusal, invocation),
+  resolveRefusal: (refusal, invocation) => undoCommand('notice.doneUndone', refusal, invocation),
 });

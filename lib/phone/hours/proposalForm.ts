@@ -1,3 +1,4 @@
+import { defineIssueText } from '@crewdocket/domain/i18n/issues';
 import { isOverlong } from '@crewdocket/domain/rules/hours/minutes';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { TIME_KINDS } from '@crewdocket/domain/schemas/clockFact';
@@ -7,7 +8,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 
-const clockTimeSchema = z.iso.time({ precision: -1, error: 'Choose a time' });
+const clockTimeSchema = z.iso.time({ precision: -1, error: defineIssueText('common.chooseTime') });
 
 /** Times are in the phone's zone. An end before the start means a night shift, if one could fit. */
 function toTimes({ date, start, end }: Record<'date' | 'start' | 'end', string>) {
@@ -30,7 +31,7 @@ export const proposalFormSchema = z
   })
   .refine(({ startedAt, stoppedAt }) => startedAt !== stoppedAt, {
     path: ['stoppedAt'],
-    error: 'The end must be later than the start',
+    error: defineIssueText('validation.endBeforeStart'),
   })
   .transform(({ date, startedAt, stoppedAt, ...fields }) => ({
     ...fields,

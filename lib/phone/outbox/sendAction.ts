@@ -11,6 +11,7 @@ import { getTimestamp, saveReplica, type EngineContext } from '../engineContext'
 import { addNotice } from '../notices';
 import { removeAction, replaceAction } from './actionRecords';
 import { catchRefusal } from './refusal';
+import { explainError } from '../../errorMessages';
 import { putPredictedRecords, type Replica } from '../replica/replica';
 
 /** Keeps the effect of `action` visible between leaving the outbox and the next download. */
@@ -46,7 +47,7 @@ export async function sendAction(context: EngineContext, action: OutboxAction): 
       : replaceAction(context, { ...action, acknowledgedAt: getTimestamp(context) });
   }
   if (outcome.type === 'hold') {
-    return replaceAction(context, { ...action, refusalMessage: refusal?.message });
+    return replaceAction(context, { ...action, refusalMessage: explainError(refusal) });
   }
   await addNotice(context, outcome.notice.id, outcome.notice.message);
   switch (outcome.type) {

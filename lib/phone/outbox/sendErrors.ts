@@ -1,5 +1,6 @@
 // Why an entry is still in the outbox, when the cause is not the network.
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { omit } from 'es-toolkit/object/omit';
 
 import { ConnectionError } from '@/services/backend';
@@ -13,7 +14,7 @@ import { listPendingPhotos, type LocalReport } from '../reports/localReport';
 type ErrorSources = Pick<EngineState, 'reports' | 'actions' | 'sendErrors' | 'device'>;
 
 const STORAGE_FULL_ERROR = createApiError('storage_full', {
-  message: 'Your company’s storage is full. Photos wait on this phone until there is room.',
+  message: createMessage('error.photosAwaitStorage'),
 });
 
 /**

@@ -1,4 +1,5 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import { createMessage, type Message } from '@crewdocket/domain/i18n/message';
 import { intersection } from 'es-toolkit/array/intersection';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { Semaphore } from 'es-toolkit/promise';
@@ -6,6 +7,7 @@ import { Semaphore } from 'es-toolkit/promise';
 import { getTimestamp, type EngineContext } from '../engineContext';
 import { catchRefusal } from './refusal';
 import { attemptSend } from './sendErrors';
+import { explainError } from '../../errorMessages';
 import {
   applyReceipt,
   listPendingPhotos,
@@ -35,7 +37,7 @@ function updateReportOf(
 function markPhotoFailed(
   context: EngineContext,
   photo: PendingPhoto,
-  message: string,
+  message: Message,
 ): Promise<void> {
   return updateReportOf(context, photo, (report, receipt) => {
     const failure = { failedPhotos: [...report.failedPhotos, photo.hash], problem: { message } };
@@ -46,7 +48,7 @@ function markPhotoFailed(
 async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<void> {
   const file = await context.services.photoFiles.readPhoto(context.userId, photo.hash);
   if (file === null) {
-    return markPhotoFailed(context, photo, 'A photo is no longer on this phone.');
+    return markPhotoFailed(context, photo, createMessage('notice.photoMissing'));
   }
   const { response, refusal } = await catchRefusal(
     context,
@@ -57,7 +59,7 @@ async function sendPhoto(context: EngineContext, photo: PendingPhoto): Promise<v
     ),
   );
   if (refusal !== undefined) {
-    return markPhotoFailed(context, photo, refusal.message);
+    return markPhotoFailed(context, photo, explainError(refusal));
   }
   const acknowledgedAt = getTimestamp(context);
   return updateReportOf(context, photo, (report, receipt) => {

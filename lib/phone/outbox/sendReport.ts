@@ -1,5 +1,6 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import type { ApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { reportSchema, type ReportSubmission } from '@crewdocket/domain/schemas/report';
 import { mapKeys } from 'es-toolkit/object/mapKeys';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -7,6 +8,7 @@ import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { getTimestamp, type EngineContext } from '../engineContext';
 import { addNotice } from '../notices';
 import { catchRefusal } from './refusal';
+import { explainError, explainFieldErrors } from '../../errorMessages';
 import { applyReceipt, receiptSchema, type LocalReport } from '../reports/localReport';
 import { findReport, saveReport, updateReport } from '../reports/reportRecords';
 
@@ -28,9 +30,15 @@ function buildLostReceipt({ store }: EngineContext, { lostReceipt }: LocalReport
   return lostReceipt && { ...lostReceipt, highestNumber: Math.max(...numbers) };
 }
 
-function markRefused(report: LocalReport, { message, fields = {} }: ApiError): LocalReport {
-  const answerErrors = mapKeys(fields, (_message, path) => path.replace(/^values\./, ''));
-  return { ...report, status: 'needs_attention', problem: { message, fields: answerErrors } };
+function markRefused(report: LocalReport, refusal: ApiError): LocalReport {
+  const fields = mapKeys(explainFieldErrors(refusal), (_message, path) =>
+    path.replace(/^values\./, ''),
+  );
+  return {
+    ...report,
+    status: 'needs_attention',
+    problem: { message: explainError(refusal), fields },
+  };
 }
 
 /** A restored backup can hold a draft whose `localId` was already submitted with other answers. */
@@ -40,7 +48,7 @@ async function copyToNewDraft(context: EngineContext, report: LocalReport): Prom
   if (findReport(context, localId) === undefined) {
     await saveReport(context, { ...report, localId, status: 'draft', submittedAt: null });
   }
-  const message = `The office already has a different version of your report for “${report.heading.title}”. Your answers are kept as a new draft in My reports.`;
+  const message = createMessage('notice.reportDiffers', { title: report.heading.title });
   await addNotice(context, localId, message);
 }
 

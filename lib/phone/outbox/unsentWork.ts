@@ -1,4 +1,4 @@
-import { formatCount } from '@crewdocket/domain/format';
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 
 import { isReceipt } from '../commands/commands';
 import type { StoredRecords } from '../storage/recordStorage';
@@ -20,10 +20,15 @@ export function countUnsentWork({ reports, actions }: StoredRecords): UnsentCoun
 }
 
 /** "1 report, 2 drafts", or an empty string when everything was sent. */
-export function describeUnsentWork({ reportCount, changeCount, draftCount }: UnsentCounts): string {
-  const counts = { report: reportCount, change: changeCount, draft: draftCount };
-  return Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([noun, count]) => formatCount(count, noun))
+export function describeUnsentWork(
+  { reportCount, changeCount, draftCount }: UnsentCounts,
+  { formatMessage }: Translator,
+): string {
+  return [
+    reportCount > 0 && formatMessage('sync.reportCount', { count: reportCount }),
+    changeCount > 0 && formatMessage('sync.changeCount', { count: changeCount }),
+    draftCount > 0 && formatMessage('sync.draftCount', { count: draftCount }),
+  ]
+    .filter(Boolean)
     .join(', ');
 }

@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import type { SyncedTemplate } from '@crewdocket/domain/schemas/template';
 import { maxBy } from 'es-toolkit/array/maxBy';
 
@@ -16,7 +17,9 @@ export function findCurrentTemplate(
     namedTemplateId === null ? template.isDefault : template.namedTemplateId === namedTemplateId,
   );
   if (versions.length === 0 && hasUnreadableRecords(replica, ['templates'])) {
-    throw createApiError('update_required', { message: 'Update the app to fill in this report.' });
+    throw createApiError('update_required', {
+      message: createMessage('error.templateNeedsUpdate'),
+    });
   }
   // An interrupted download can leave the previous version beside the current one.
   return maxBy(versions, ({ version }) => version);
@@ -28,8 +31,7 @@ export function requireCurrentTemplate(
 ): SyncedTemplate {
   const template = findCurrentTemplate(replica, namedTemplateId);
   if (template === undefined) {
-    const message = 'The report form is not on this phone yet. Connect and try again.';
-    throw createApiError('unavailable', { message });
+    throw createApiError('unavailable', { message: createMessage('error.templateNotDownloaded') });
   }
   return template;
 }

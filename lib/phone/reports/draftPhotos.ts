@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { readStrings } from '@crewdocket/domain/rules/answers';
 import { union } from 'es-toolkit/array/union';
@@ -8,10 +9,9 @@ import { logError } from '../errorLog';
 import { updateDraft } from './drafts';
 import { findReport } from './reportRecords';
 
-const IMPORT_FAILURE_MESSAGE =
-  'A photo could not be added. It may be damaged, or the phone may be full.';
+const IMPORT_FAILURE_MESSAGE = createMessage('error.photoImportFailed');
 
-const FULL_FIELD_MESSAGE = `A field holds ${LIMITS.photosPerField} photos. The others were not added.`;
+const FULL_FIELD_MESSAGE = createMessage('error.photoFieldFull', { max: LIMITS.photosPerField });
 
 export interface PhotoTarget {
   localId: string;

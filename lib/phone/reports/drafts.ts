@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { listPhotoHashes } from '@crewdocket/domain/rules/answers';
 import { applyDraftEdits } from '@crewdocket/domain/rules/draftValues';
 import { assertValidSubmission } from '@crewdocket/domain/rules/reportSubmission';
@@ -97,7 +98,7 @@ export async function updateDraft(
 ): Promise<void> {
   const report = requireReport(context, localId);
   if (!isEditable(report)) {
-    throw createApiError('conflict', { message: 'This report was already submitted.' });
+    throw createApiError('conflict', { message: createMessage('error.reportAlreadySubmitted') });
   }
   const { fields } = requirePinnedTemplate(context, report);
   const values = applyDraftEdits(fields, report.values, changes.values ?? {});

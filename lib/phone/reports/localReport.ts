@@ -1,3 +1,4 @@
+import { messageOrTextSchema } from '@crewdocket/domain/i18n/message';
 import { isAnswered } from '@crewdocket/domain/rules/answers';
 import { headingSchema } from '@crewdocket/domain/schemas/heading';
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
@@ -44,7 +45,10 @@ export const localReportSchema = z.object({
   failedPhotos: z.array(z.string()),
   /** Why the report needs attention. `fields` is keyed by field key. */
   problem: z
-    .object({ message: z.string(), fields: z.record(z.string(), z.string()).optional() })
+    .object({
+      message: messageOrTextSchema,
+      fields: z.record(z.string(), messageOrTextSchema).optional(),
+    })
     .nullable(),
 });
 export type LocalReport = z.infer<typeof localReportSchema>;

@@ -1,3 +1,4 @@
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { hasSignature } from '@crewdocket/domain/rules/answers';
 import type { Schedule } from '@crewdocket/domain/schemas/agenda';
 import { getHeading, type Heading } from '@crewdocket/domain/schemas/heading';
@@ -29,7 +30,7 @@ async function removeDeletedDrafts(context: EngineContext, deletedIds: string[])
   );
   for (const draft of drafts) {
     if (!isBlankDraft(draft)) {
-      const message = `The office deleted “${draft.heading.title}”, so your draft report was removed.`;
+      const message = createMessage('notice.draftRemoved', { title: draft.heading.title });
       await addNotice(context, draft.localId, message);
     }
     await removeReport(context, draft.localId);

@@ -1,5 +1,6 @@
 // The cache holds one entry per field of `cacheSchema`, and is cleared by a sign-out.
 import { devicesApi } from '@crewdocket/domain/api/devices';
+import { messageOrTextSchema } from '@crewdocket/domain/i18n/message';
 import { zipObject } from 'es-toolkit/array/zipObject';
 import { z } from 'zod';
 
@@ -27,7 +28,7 @@ const cacheSchema = z.object({
   /** Null until the first download of alerts. */
   announcedAlertIds: z.array(z.string()).nullable().catch(null),
   /** Messages about the user's own work, shown until they are dismissed. */
-  notices: z.array(z.object({ id: z.string(), message: z.string() })).catch([]),
+  notices: z.array(z.object({ id: z.string(), message: messageOrTextSchema })).catch([]),
   settings: settingsSchema.catch(settingsSchema.parse({})),
 });
 export type Cache = z.infer<typeof cacheSchema>;

@@ -1,4 +1,5 @@
 import { createInputError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { eq } from 'drizzle-orm';
 
 import { verifyLoginPassword } from '../auth/login';
@@ -26,6 +27,6 @@ export async function assertCallerPassword(
       .where(eq(users.id, actor.userId)),
   );
   if (!(await verifyLoginPassword(dependencies, { ...requireRow(rows), password, ipAddress }))) {
-    throw createInputError({ password: 'Wrong password' });
+    throw createInputError({ password: createMessage('error.wrongPassword') });
   }
 }

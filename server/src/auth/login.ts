@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import type { ClientType, Credentials } from '@crewdocket/domain/schemas/session';
 import { and, eq } from 'drizzle-orm';
 
@@ -48,7 +49,7 @@ export function openVerifiedSession(
     }
     if (user.deactivatedAt !== null) {
       throw createApiError('forbidden', {
-        message: 'This account is deactivated. Ask your manager.',
+        message: createMessage('error.accountDeactivated'),
       });
     }
     if (client === 'console' && user.role !== 'manager') {

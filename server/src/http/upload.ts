@@ -1,4 +1,5 @@
 import { createApiError, createInputError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import type { FastifyRequest } from 'fastify';
 
 /** Reads the multipart part named `file` into memory. */
@@ -17,7 +18,7 @@ export async function readUploadedFile(
     }
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      const message = `This file is larger than the limit of ${maxBytes / 1_000_000} MB.`;
+      const message = createMessage('error.fileTooLarge', { megabytes: maxBytes / 1_000_000 });
       throw createApiError('payload_too_large', { message });
     }
   }

@@ -33,7 +33,7 @@ function buildOutcome({ failureCount }: MailRow, error: unknown, now: Date): Out
     return { status: 'sent', error: '', sentAt: now.toISOString() };
   }
   if (error instanceof ThrottleError) {
-    return { status: 'queued', error: error.reason, nextAttemptAt: error.retryAt.toISOString() };
+    return { status: 'queued', error: error.limitText, nextAttemptAt: error.retryAt.toISOString() };
   }
   const isFinal = hasErrorCode(error, 'mail_refused') || failureCount + 1 >= MAX_FAILURE_COUNT;
   const delayMinutes = Math.min(2 ** failureCount, MAX_RETRY_DELAY_MINUTES);

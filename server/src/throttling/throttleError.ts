@@ -1,4 +1,6 @@
 import { ApiError, createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
@@ -9,13 +11,17 @@ export class ThrottleError extends ApiError {
   readonly retryAfterSeconds: number;
 
   constructor(
-    readonly reason: string,
+    readonly limitText: string,
     readonly retryAt: Date,
     now: Date,
   ) {
-    const message = `${reason} Try again in ${formatDistanceStrict(retryAt, now, ROUND_UP)}.`;
+    const message = `${limitText} Try again in ${formatDistanceStrict(retryAt, now, ROUND_UP)}.`;
     const error = createApiError('too_many_attempts', { message });
-    super(error.status, error.toBody());
+    const minutes = differenceInMinutes(retryAt, now, ROUND_UP);
+    super(error.status, {
+      ...error.toBody(),
+      reason: createMessage('error.retryInMinutes', { minutes }),
+    });
     this.retryAfterSeconds = differenceInSeconds(retryAt, now, ROUND_UP);
   }
 }

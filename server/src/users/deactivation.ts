@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import type { User } from '@crewdocket/domain/schemas/user';
 import { and, eq, ne } from 'drizzle-orm';
 
@@ -19,8 +20,7 @@ async function assertAnotherManagerRemains(
   await acquireTransactionLock(tx, { key: `managers:${companyId}` });
   const isOtherManager = and(eq(users.role, 'manager'), ne(users.id, leavingUserId));
   if ((await tx.$count(users, and(isOtherManager, IS_ACTIVE_USER))) === 0) {
-    const message = 'A company needs a manager. Invite another one first, or delete the company.';
-    throw createApiError('conflict', { message });
+    throw createApiError('conflict', { message: createMessage('error.lastManager') });
   }
 }
 

@@ -1,4 +1,5 @@
 import { createInputError, type FieldErrors } from '@crewdocket/domain/errors';
+import { createMessage } from '@crewdocket/domain/i18n/message';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 
@@ -68,13 +69,13 @@ export async function findReferenceError(
     return { projectId: 'This project does not exist' };
   }
   if (clientId && counts.clients === 0) {
-    return { clientId: 'This client does not exist' };
+    return { clientId: createMessage('validation.unknownClient') };
   }
   if (namedTemplateId && counts.namedTemplates === 0) {
-    return { namedTemplateId: 'This template does not exist' };
+    return { namedTemplateId: createMessage('validation.unknownTemplate') };
   }
   if (appointmentId && appointmentId !== current.appointmentId && counts.appointments === 0) {
-    return { appointmentId: 'This appointment does not exist' };
+    return { appointmentId: createMessage('validation.unknownAppointment') };
   }
   return undefined;
 }

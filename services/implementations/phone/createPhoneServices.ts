@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
 import * as SplashScreen from 'expo-splash-screen';
 import { Platform } from 'react-native';
 
@@ -51,6 +52,7 @@ export function createPhoneServices(settings: BuildSettings): PhoneServices {
     externalApps: nativeExternalApps,
     deleteTemporaryFiles,
     generateId: randomUUID,
+    getSystemLocales: () => getLocales().map(({ languageTag }) => languageTag),
     playLightHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
     hideSplashScreen: SplashScreen.hide,
   };

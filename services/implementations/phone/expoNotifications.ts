@@ -14,26 +14,21 @@ import {
 
 const ANDROID_12_API_LEVEL = 31;
 
-const CHANNEL_NAMES: Record<LocalNotification['channel'], string> = {
-  alerts: 'New and changed work',
-  reminders: 'Appointment reminders',
-};
-
 /** Idempotent. Android needs a channel before it shows a notification or asks for permission. */
-async function createChannel(channel: LocalNotification['channel']): Promise<void> {
+async function createChannel(channel: LocalNotification['channel'], name: string): Promise<void> {
   if (Platform.OS === 'android') {
     await ExpoNotifications.setNotificationChannelAsync(channel, {
-      name: CHANNEL_NAMES[channel],
+      name,
       importance: ExpoNotifications.AndroidImportance.HIGH,
     });
   }
 }
 
 async function postNotification(
-  { id, channel, title, body, item }: LocalNotification,
+  { id, channel, channelName, title, body, item }: LocalNotification,
   trigger: ExpoNotifications.NotificationTriggerInput,
 ): Promise<void> {
-  await createChannel(channel);
+  await createChannel(channel, channelName);
   const content = { title, body, sound: true, data: { ...item } };
   await ExpoNotifications.scheduleNotificationAsync({ identifier: id, content, trigger });
 }
@@ -67,8 +62,8 @@ function createPermissionMethods(): Pick<Notifications, 'getPermission' | 'reque
     return status === 'denied' && canAskAgain && !wasRequested ? 'undetermined' : status;
   }
 
-  async function requestPermission(): Promise<NotificationPermission> {
-    await createChannel('alerts');
+  async function requestPermission(alertsChannelName: string): Promise<NotificationPermission> {
+    await createChannel('alerts', alertsChannelName);
     const { status } = await ExpoNotifications.requestPermissionsAsync();
     wasRequested = true;
     return status;

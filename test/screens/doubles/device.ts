@@ -3,6 +3,7 @@ function createDeviceState() {
     asyncStorage: new Map<string, string>(),
     secureStore: new Map(),
     isLocked: false,
+    locales: ['en-GB'],
     appState: 'active',
     appStateListeners: new Set(),
     isConnected: true,

@@ -46,3 +46,7 @@ export const backgroundTask = {
     device.registeredTaskNames.delete(name);
   },
 };
+
+export const localization = {
+  getLocales: () => device.locales.map((languageTag) => ({ languageTag })),
+};

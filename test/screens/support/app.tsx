@@ -1,9 +1,8 @@
 // Runs the phone app as index.ts does, on the in-memory backend and the simulated device.
-import { createFormatter } from '@crewdocket/domain/format';
 import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 
 import appConfig from '@/app.json';
-import { FormatterContext } from '@/contexts/FormatterContext';
+import { LanguageProvider } from '@/contexts/phone/LanguageContext';
 import { ServicesProvider } from '@/contexts/ServicesContext';
 import { getPhoneSession } from '@/lib/phone/session/phoneSession';
 import { runBackgroundSync } from '@/lib/phone/sync/backgroundSync';
@@ -15,9 +14,6 @@ import { flushPendingWork } from './interactions';
 import { device } from '../doubles/device';
 
 export const PRIVACY_POLICY_URL = 'https://backend.invalid/privacy';
-
-/** The default formatter would follow the locale of the machine that runs the tests. */
-const FORMATTER = createFormatter({ locale: 'en-GB' });
 
 /** Connects and sends no events, so each test decides when the app syncs. */
 const SILENT_HUB = {
@@ -59,7 +55,7 @@ export async function launchApp(backend, initialUrl = '/') {
   const phone = startProcess(backend);
   const wrapper = ({ children }) => (
     <ServicesProvider services={{ storage: phone.storage, phone }}>
-      <FormatterContext value={FORMATTER}>{children}</FormatterContext>
+      <LanguageProvider>{children}</LanguageProvider>
     </ServicesProvider>
   );
   renderRouter(loadPhoneRoutes(), { initialUrl, wrapper });

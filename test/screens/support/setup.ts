@@ -27,6 +27,7 @@ jest.mock('expo-file-system', () => mockFileSystem);
 jest.mock('expo-image-manipulator', () => mockPhotoModules.imageManipulator);
 jest.mock('expo-image-picker', () => mockPhotoModules.imagePicker);
 jest.mock('expo-intent-launcher', () => mockOtherApps.intentLauncher);
+jest.mock('expo-localization', () => mockSystem.localization);
 jest.mock('expo-notifications', () => mockNotifications);
 jest.mock('expo-secure-store', () => mockSecureStore);
 jest.mock('expo-task-manager', () => mockSystem.taskManager);

@@ -1,3 +1,4 @@
+import { ENGLISH } from '@crewdocket/domain/i18n/translator';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { addClockMinutes } from '@crewdocket/domain/rules/zonedTime';
 import { PRIORITIES, type Activity } from '@crewdocket/domain/schemas/activity';
@@ -23,7 +24,7 @@ import { ProjectField } from './ProjectField';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
   value,
-  label: PRIORITY_DISPLAY[value].label,
+  label: ENGLISH.formatMessage(PRIORITY_DISPLAY[value].labelCode),
 }));
 
 interface ActivityFormProps {

@@ -20,7 +20,7 @@ export function AppointmentTimeLink({ appointment }: { appointment: AppointmentL
 /** What the assignees said at the end of the visit that `request` follows, if there was one. */
 export function SourceVisitCard({ request }: { request: WorkRequest }) {
   const { sourceAppointment, followUpNotes } = request;
-  const { formatInstant } = useFormatter();
+  const { formatInstant, formatMessage } = useFormatter();
   if (followUpNotes.length === 0) {
     return null;
   }
@@ -34,7 +34,7 @@ export function SourceVisitCard({ request }: { request: WorkRequest }) {
         <Column key={id} gap={2}>
           {text !== '' && <AppText selectable>{text}</AppText>}
           <AppText variant="caption" color="muted">
-            {OUTCOME_DISPLAY[reason].label} · {authorName} ·{' '}
+            {formatMessage(OUTCOME_DISPLAY[reason].labelCode)} · {authorName} ·{' '}
             {formatInstant(createdAt, 'dayMonthTime')}
           </AppText>
         </Column>

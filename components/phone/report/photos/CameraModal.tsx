@@ -9,6 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { BRAND, RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import type { ViewfinderHandle } from '@/services/phone/photoSources';
 
@@ -21,6 +22,8 @@ interface CameraModalProps {
 
 /** Stays open until Done, even once the field is full, so no press of the shutter hits the form. */
 export function CameraModal({ title, photoCount, onCapture, onClose }: CameraModalProps) {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const { camera } = usePhoneServices();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -38,18 +41,18 @@ export function CameraModal({ title, photoCount, onCapture, onClose }: CameraMod
   return (
     <FullScreenModal
       title={title}
-      subtitle={describePhotoCount(photoCount)}
+      subtitle={describePhotoCount(photoCount, formatter)}
       actions={
         <>
           <TopBarButton
             icon={isTorchOn ? 'zap' : 'zap-off'}
-            label={isTorchOn ? 'Turn the light off' : 'Turn the light on'}
+            label={isTorchOn ? formatMessage('photo.torchOff') : formatMessage('photo.torchOn')}
             onPress={() => setIsTorchOn(!isTorchOn)}
           />
           {/* Unmounting the camera would discard the picture that it is taking. */}
           <Button
             small
-            label="Done"
+            label={formatMessage('common.done')}
             icon="check"
             variant="light"
             loading={status === 'capturing'}
@@ -67,12 +70,10 @@ export function CameraModal({ title, photoCount, onCapture, onClose }: CameraMod
           onError={handleError}
         />
       </View>
-      {status === 'failed' && (
-        <Banner tone="danger">No photo was added. Try again, or use the gallery.</Banner>
-      )}
-      {isFull && <Banner tone="success">This field is full.</Banner>}
+      {status === 'failed' && <Banner tone="danger">{formatMessage('photo.captureFailed')}</Banner>}
+      {isFull && <Banner tone="success">{formatMessage('photo.fieldFull')}</Banner>}
       <Touchable
-        aria-label="Take photo"
+        aria-label={formatMessage('photo.take')}
         disabled={isBusy || isFull}
         style={styles.shutter}
         onPress={takePhoto}

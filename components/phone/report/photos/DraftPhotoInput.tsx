@@ -16,6 +16,7 @@ import {
 import { Banner } from '@/components/ui/Banner';
 import { Field } from '@/components/ui/Field';
 import { Row } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { useAddPhotos } from '@/hooks/phone/photos';
 import { showErrorToast } from '@/lib/toasts';
@@ -24,13 +25,10 @@ import { CameraModal } from './CameraModal';
 import { PendingThumbnail } from './PhotoImage';
 import { PhotoThumbnails } from './PhotoThumbnails';
 
-const SETTINGS_ACTION = {
-  label: 'Open Settings',
-  onPress: () => void Linking.openSettings().catch(showErrorToast),
-};
-
 export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
   const { localId, field, value, error, onChange } = props;
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const { camera } = usePhoneServices();
   const { addCapturedPhoto, pickFromGallery, isAdding, wasPickLost } = useAddPhotos({
     localId,
@@ -39,6 +37,10 @@ export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const hashes = readStrings(value);
+  const settingsAction = {
+    label: formatMessage('photo.openSettings'),
+    onPress: () => void Linking.openSettings().catch(showErrorToast),
+  };
 
   async function openSource(source: PhotoSource): Promise<void> {
     Keyboard.dismiss();
@@ -53,7 +55,7 @@ export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
   }
 
   return (
-    <Field {...getFieldProps(props)} hint={describePhotoCount(hashes.length)}>
+    <Field {...getFieldProps(props)} hint={describePhotoCount(hashes.length, formatter)}>
       <Row wrap role="group" aria-label={field.label}>
         <PhotoThumbnails hashes={hashes} onRemove={(hash) => onChange(without(hashes, hash))} />
         {isAdding && <PendingThumbnail />}
@@ -65,13 +67,9 @@ export function DraftPhotoInput(props: AnswerInputProps & { localId: string }) {
         )}
       </Row>
       {isCameraDenied && (
-        <Banner action={SETTINGS_ACTION}>
-          Crewdocket may not use the camera. Allow it in Settings to take photos for reports.
-        </Banner>
+        <Banner action={settingsAction}>{formatMessage('photo.cameraDenied')}</Banner>
       )}
-      {wasPickLost && (
-        <Banner>The phone closed the app while you chose photos. Choose them again.</Banner>
-      )}
+      {wasPickLost && <Banner>{formatMessage('photo.pickLost')}</Banner>}
       {isCameraOpen && (
         <CameraModal
           title={field.label}

@@ -5,24 +5,28 @@ import { PHOTO_TILE_SIZE } from '@/components/shared/report/inputs/photoTiles';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
 import { BRAND, RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhotoUri, type PhotoReference } from '@/hooks/phone/photos';
 
 export function PhotoImage({ size, ...photo }: PhotoReference & { size: 'thumbnail' | 'full' }) {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const { data: uri, isPending } = usePhotoUri(photo, size);
   const isFull = size === 'full';
 
   return (
     <View style={styles[size]}>
-      {isPending && <ActivityIndicator aria-label="Loading photo" color={BRAND.blue} />}
+      {isPending && (
+        <ActivityIndicator aria-label={formatMessage('photo.loading')} color={BRAND.blue} />
+      )}
       {!isPending && !uri && (
         <AppText variant="caption" color={isFull ? 'onBrand' : 'muted'} align="center">
-          Photo not available
+          {formatMessage('photo.unavailable')}
         </AppText>
       )}
       {uri && (
         <Image
-          accessibilityLabel="Report photo"
+          accessibilityLabel={formatMessage('photo.description')}
           source={{ uri }}
           // A disk cache would keep the photo after its owner has signed out.
           cachePolicy="memory"
@@ -35,9 +39,10 @@ export function PhotoImage({ size, ...photo }: PhotoReference & { size: 'thumbna
 }
 
 export function PendingThumbnail() {
+  const { formatMessage } = useFormatter();
   return (
     <View style={useStyles().thumbnail}>
-      <ActivityIndicator aria-label="Adding photo" color={BRAND.blue} />
+      <ActivityIndicator aria-label={formatMessage('photo.adding')} color={BRAND.blue} />
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { PhotoImage } from './PhotoImage';
 import { PhotoViewer, type PhotoViewerProps } from './PhotoViewer';
@@ -11,8 +12,10 @@ interface PhotoThumbnailsProps extends Pick<PhotoViewerProps, 'reportId' | 'onRe
 
 /** Tiles for a wrapping row. Each opens its photo on the full screen. */
 export function PhotoThumbnails({ hashes, reportId, onRemove }: PhotoThumbnailsProps) {
+  const { formatMessage } = useFormatter();
   const [openHash, setOpenHash] = useState<string>();
-  const getTitle = (hash: string) => `Photo ${hashes.indexOf(hash) + 1} of ${hashes.length}`;
+  const getTitle = (hash: string) =>
+    formatMessage('photo.position', { position: hashes.indexOf(hash) + 1, count: hashes.length });
 
   return (
     <>

@@ -3,21 +3,28 @@ import { useState } from 'react';
 import { FullScreenModal } from '@/components/shared/report/FullScreenModal';
 import { TopBarButton } from '@/components/shared/shell/TopBarButton';
 import { Button } from '@/components/ui/Button';
+import { useFormatter } from '@/contexts/FormatterContext';
 import type { PhotoReference } from '@/hooks/phone/photos';
 
 import { PhotoImage } from './PhotoImage';
 
 /** Confirms in place, because iOS cannot dismiss a dialog and the modal beneath it at once. */
 function RemovalButtons({ onRemove }: { onRemove: () => void }) {
+  const { formatMessage } = useFormatter();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
       {isConfirming && (
-        <Button label="Yes, remove it" icon="trash-2" variant="danger" onPress={onRemove} />
+        <Button
+          label={formatMessage('answer.confirmRemoval')}
+          icon="trash-2"
+          variant="danger"
+          onPress={onRemove}
+        />
       )}
       <Button
-        label={isConfirming ? 'Keep photo' : 'Remove photo'}
+        label={isConfirming ? formatMessage('photo.keep') : formatMessage('photo.remove')}
         variant="translucent"
         onPress={() => setIsConfirming(!isConfirming)}
       />
@@ -32,6 +39,7 @@ export interface PhotoViewerProps extends PhotoReference {
 }
 
 export function PhotoViewer({ title, onRemove, onClose, ...photo }: PhotoViewerProps) {
+  const { formatMessage } = useFormatter();
   function removePhoto(): void {
     onClose();
     onRemove?.(photo.hash);
@@ -40,7 +48,7 @@ export function PhotoViewer({ title, onRemove, onClose, ...photo }: PhotoViewerP
   return (
     <FullScreenModal
       title={title}
-      actions={<TopBarButton icon="x" label="Close" onPress={onClose} />}
+      actions={<TopBarButton icon="x" label={formatMessage('common.close')} onPress={onClose} />}
       onRequestClose={onClose}
     >
       <PhotoImage {...photo} size="full" />

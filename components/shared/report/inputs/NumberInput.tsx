@@ -16,7 +16,8 @@ const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numer
 
 export function NumberInput(props: AnswerInputProps) {
   const { field, value, error, onChange } = props;
-  const decimalMark = getDecimalMark(useFormatter());
+  const formatter = useFormatter();
+  const decimalMark = getDecimalMark(formatter);
   const [isFocused, setIsFocused] = useState(false);
   const text =
     typeof value === 'number' ? formatNumberInput(value, decimalMark) : getStringValue(props);
@@ -37,7 +38,7 @@ export function NumberInput(props: AnswerInputProps) {
       autoCorrect={false}
       keyboardType={KEYBOARD_TYPE}
       maxLength={MAX_LENGTH}
-      error={error ?? parseError}
+      error={error ?? (parseError && formatter.renderMessage(parseError))}
       value={text}
       onChangeText={onChange}
       onFocus={() => setIsFocused(true)}

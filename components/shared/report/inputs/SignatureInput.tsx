@@ -8,12 +8,14 @@ import { Field, useInputStyles } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { getFieldProps, type AnswerInputProps } from './answerInputProps';
 import { SIGNATURE_BOX_HEIGHT, SignatureImage } from '../signature/SignatureImage';
 import { SignaturePad, type SignaturePadProps } from '../signature/SignaturePad';
 
 function EmptySignatureBox({ isInvalid }: { isInvalid: boolean }) {
+  const { formatMessage } = useFormatter();
   const inputStyles = useInputStyles();
   const styles = useStyles();
   const color = isInvalid ? 'danger' : 'link';
@@ -21,7 +23,7 @@ function EmptySignatureBox({ isInvalid }: { isInvalid: boolean }) {
     <Row justify="center" style={[inputStyles.box, styles.box, isInvalid && styles.invalid]}>
       <Icon name="pen-tool" size={18} color={color} />
       <AppText weight="semibold" color={color}>
-        Tap to sign
+        {formatMessage('answer.tapToSign')}
       </AppText>
     </Row>
   );
@@ -31,6 +33,7 @@ export function SignatureInput(
   props: AnswerInputProps & Pick<SignaturePadProps, 'subtitle' | 'summary'>,
 ) {
   const { field, value, error, subtitle, summary, onChange } = props;
+  const { formatMessage } = useFormatter();
   const [isPadOpen, setIsPadOpen] = useState(false);
   const signature = readSignature(value);
 
@@ -42,7 +45,9 @@ export function SignatureInput(
   return (
     <Field {...getFieldProps(props)}>
       <Touchable
-        aria-label={`${field.label}, ${signature ? 'signed, tap to change' : 'tap to sign'}`}
+        aria-label={formatMessage(signature ? 'answer.signedField' : 'answer.unsignedField', {
+          label: field.label,
+        })}
         onPress={openPad}
       >
         {signature ? (

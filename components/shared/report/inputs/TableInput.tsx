@@ -52,6 +52,7 @@ const RowButton = memo(function RowButton({ columns, row, index, onOpen }: RowBu
 
 export function TableInput(props: AnswerInputProps) {
   const { field, value, error, onChange } = props;
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const inputStyles = useInputStyles();
   // The index after the last row stands for a new one, which its first edit adds.
@@ -75,7 +76,7 @@ export function TableInput(props: AnswerInputProps) {
   return (
     <Field
       {...getFieldProps(props)}
-      hint={hasRoom ? undefined : `A table holds ${LIMITS.tableRowCount} rows.`}
+      hint={hasRoom ? undefined : formatMessage('answer.tableFull', { max: LIMITS.tableRowCount })}
     >
       <Card
         flush
@@ -89,7 +90,7 @@ export function TableInput(props: AnswerInputProps) {
         <Touchable disabled={!hasRoom} style={[styles.row, styles.addRow]} onPress={openNewRow}>
           <Icon name="plus" color="link" />
           <AppText weight="semibold" color="link">
-            Add a row
+            {formatMessage('answer.addRow')}
           </AppText>
         </Touchable>
       </Card>

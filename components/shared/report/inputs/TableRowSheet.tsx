@@ -43,7 +43,9 @@ export function TableRowSheet(props: TableRowSheetProps) {
   const [areErrorsShown, setAreErrorsShown] = useState(false);
   // Confirmed in place, because iOS cannot dismiss a dialog and the sheet beneath it at once.
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
-  const { errors } = parseDraftValues(columns, row, getDecimalMark(useFormatter()));
+  const formatter = useFormatter();
+  const { formatMessage, renderMessage } = formatter;
+  const { errors } = parseDraftValues(columns, row, getDecimalMark(formatter));
   const isBlank = isBlankRow(row);
 
   function leaveIfValid(leave: () => void): void {
@@ -58,13 +60,13 @@ export function TableRowSheet(props: TableRowSheetProps) {
   return (
     <BottomSheet
       overline={tableLabel}
-      title={`Row ${rowNumber}`}
+      title={formatMessage('answer.row', { row: rowNumber })}
       onClose={onClose}
       footer={
         <>
           {onAddAnother && (
             <Button
-              label="Add another"
+              label={formatMessage('answer.addAnotherRow')}
               icon="plus"
               variant="secondary"
               disabled={isBlank}
@@ -73,7 +75,7 @@ export function TableRowSheet(props: TableRowSheetProps) {
             />
           )}
           <Button
-            label="Done"
+            label={formatMessage('common.done')}
             icon="check"
             style={FOOTER_BUTTON_STYLE}
             onPress={() => leaveIfValid(onClose)}
@@ -83,12 +85,13 @@ export function TableRowSheet(props: TableRowSheetProps) {
     >
       {columns.map((column) => {
         const Input = CELL_INPUTS[column.kind];
+        const error = areErrorsShown && !isBlank ? errors[column.key] : undefined;
         return (
           <Input
             key={column.key}
             field={column}
             value={row[column.key]}
-            error={areErrorsShown && !isBlank ? errors[column.key] : undefined}
+            error={error && renderMessage(error)}
             // Every kind of column has a scalar value.
             onChange={(value) => onChange({ ...row, [column.key]: value as TableRow[string] })}
           />
@@ -96,7 +99,11 @@ export function TableRowSheet(props: TableRowSheetProps) {
       })}
       <Button
         small
-        label={isConfirmingRemoval ? 'Yes, remove it' : 'Remove row'}
+        label={
+          isConfirmingRemoval
+            ? formatMessage('answer.confirmRemoval')
+            : formatMessage('answer.removeRow')
+        }
         icon="trash-2"
         variant={isConfirmingRemoval ? 'danger' : 'plain'}
         disabled={isBlank}

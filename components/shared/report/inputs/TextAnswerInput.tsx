@@ -9,13 +9,13 @@ import { getFieldProps, getStringValue, type AnswerInputProps } from './answerIn
 const COUNTER_THRESHOLD = 0.9;
 
 export function TextAnswerInput(props: AnswerInputProps) {
-  const { formatNumber } = useFormatter();
+  const { formatMessage } = useFormatter();
   const text = getStringValue(props);
   const isLong = props.field.kind === 'longtext';
   const maxLength = isLong ? LIMITS.longTextLength : LIMITS.shortTextLength;
   const counter =
     text.length >= maxLength * COUNTER_THRESHOLD
-      ? `${formatNumber(text.length)} of ${formatNumber(maxLength)} characters`
+      ? formatMessage('answer.characterCount', { count: text.length, max: maxLength })
       : undefined;
 
   return (

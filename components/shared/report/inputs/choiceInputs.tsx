@@ -2,16 +2,12 @@ import { Field } from '@/components/ui/Field';
 import { RadioGroup } from '@/components/ui/RadioGroup';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { getFieldProps, getStringValue, type AnswerInputProps } from './answerInputProps';
 
 /** Up to this many options are listed in the form, which saves a tap. */
 export const MAX_INLINE_OPTION_COUNT = 4;
-
-const YES_NO_OPTIONS = [
-  { value: 'true', label: 'Yes' },
-  { value: 'false', label: 'No' },
-];
 
 /** Pressing the selected option of an optional field clears it. */
 function selectAnswer({ field, value, onChange }: AnswerInputProps, answer: string | boolean) {
@@ -20,12 +16,16 @@ function selectAnswer({ field, value, onChange }: AnswerInputProps, answer: stri
 
 export function YesNoInput(props: AnswerInputProps) {
   const { field, value, error } = props;
+  const { formatMessage } = useFormatter();
   return (
     <Field {...getFieldProps(props)}>
       <SegmentedControl
         label={field.label}
-        options={YES_NO_OPTIONS}
-        value={typeof value === 'boolean' ? String(value) : undefined}
+        options={[
+          { value: 'true', label: formatMessage('answer.yes') },
+          { value: 'false', label: formatMessage('answer.no') },
+        ]}
+        value={typeof value === 'boolean' ? `${value}` : undefined}
         invalid={error !== undefined}
         onChange={(option) => selectAnswer(props, option === 'true')}
       />
@@ -35,6 +35,7 @@ export function YesNoInput(props: AnswerInputProps) {
 
 export function ChoiceInput(props: AnswerInputProps) {
   const { field, onChange } = props;
+  const { formatMessage } = useFormatter();
   const options = field.options.map((option) => ({ value: option, label: option }));
   const value = getStringValue(props);
 
@@ -42,7 +43,7 @@ export function ChoiceInput(props: AnswerInputProps) {
     return (
       <SelectField
         {...getFieldProps(props)}
-        emptyLabel="Not chosen"
+        emptyLabel={formatMessage('answer.notChosen')}
         options={options}
         value={value}
         onChange={onChange}

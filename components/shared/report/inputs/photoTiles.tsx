@@ -1,3 +1,4 @@
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 import { LIMITS } from '@crewdocket/domain/limits';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 import { showToast } from '@/lib/toasts';
 
 import { getFieldProps, type AnswerInputProps } from './answerInputProps';
@@ -14,8 +16,8 @@ import { getFieldProps, type AnswerInputProps } from './answerInputProps';
 export const PHOTO_TILE_SIZE = 83;
 
 const PHOTO_SOURCES = [
-  { source: 'camera', label: 'Camera', icon: 'camera' },
-  { source: 'gallery', label: 'Gallery', icon: 'image' },
+  { source: 'camera', labelCode: 'answer.camera', icon: 'camera' },
+  { source: 'gallery', labelCode: 'answer.gallery', icon: 'image' },
 ] as const;
 
 export type PhotoSource = (typeof PHOTO_SOURCES)[number]['source'];
@@ -26,9 +28,10 @@ interface PhotoSourceTilesProps {
 }
 
 export function PhotoSourceTiles({ isInvalid, onSelect }: PhotoSourceTilesProps) {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const color = isInvalid ? 'danger' : 'link';
-  return PHOTO_SOURCES.map(({ source, label, icon }) => (
+  return PHOTO_SOURCES.map(({ source, labelCode, icon }) => (
     <Touchable
       key={source}
       style={[styles.tile, isInvalid && styles.invalid]}
@@ -36,25 +39,29 @@ export function PhotoSourceTiles({ isInvalid, onSelect }: PhotoSourceTilesProps)
     >
       <Icon name={icon} size={20} color={color} />
       <AppText variant="caption" weight="semibold" color={color}>
-        {label}
+        {formatMessage(labelCode)}
       </AppText>
     </Touchable>
   ));
 }
 
-export function describePhotoCount(photoCount: number): string {
-  const limit = `${LIMITS.photosPerField} photos`;
-  return photoCount === 0 ? `Up to ${limit}` : `${photoCount} of ${limit}`;
+export function describePhotoCount(count: number, { formatMessage }: Translator): string {
+  const max = LIMITS.photosPerField;
+  return count === 0
+    ? formatMessage('answer.photoLimit', { max })
+    : formatMessage('answer.photosOfLimit', { count, max });
 }
 
 /** The empty photo field, for screens that have no camera or gallery. */
 export function PhotoInputPreview(props: AnswerInputProps) {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   return (
-    <Field {...getFieldProps(props)} hint={describePhotoCount(0)}>
+    <Field {...getFieldProps(props)} hint={describePhotoCount(0, formatter)}>
       <Row>
         <PhotoSourceTiles
           isInvalid={false}
-          onSelect={() => showToast('Your team adds photos here in the phone app')}
+          onSelect={() => showToast(formatMessage('answer.photoPreview'))}
         />
       </Row>
     </Field>

@@ -17,6 +17,7 @@ interface AnswerSummaryProps extends ReportAnswersProps {
 
 /** What a signature covers: the answers above it. `values` are those of a draft. */
 export function AnswerSummary({ fields, values, signatureKey, renderPhotos }: AnswerSummaryProps) {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const signatureIndex = fields.findIndex(({ key }) => key === signatureKey);
   const coveredFields = fields.slice(0, signatureIndex).filter(({ kind }) => kind !== 'signature');
@@ -26,9 +27,11 @@ export function AnswerSummary({ fields, values, signatureKey, renderPhotos }: An
   return (
     <Column gap={8}>
       {Object.keys(parsed.errors).length > 0 && (
-        <Banner>Some answers are missing or not valid. Changing them clears the signature.</Banner>
+        <Banner>{formatMessage('answer.summaryIncomplete')}</Banner>
       )}
-      {sections.length === 0 && <AppText color="muted">Nothing is filled in yet.</AppText>}
+      {sections.length === 0 && (
+        <AppText color="muted">{formatMessage('answer.summaryEmpty')}</AppText>
+      )}
       {sections.map(({ heading, answers }) => (
         <Fragment key={heading?.key ?? ''}>
           {heading && (

@@ -9,6 +9,7 @@ import Svg from 'react-native-svg';
 import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
 import { RADII } from '@/constants/theme';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { InkPath } from './SignatureImage';
 import { useStrokeResponder } from './useStrokeResponder';
@@ -21,6 +22,7 @@ interface SignatureCanvasProps {
 }
 
 export function SignatureCanvas({ signature, onChange }: SignatureCanvasProps) {
+  const { formatMessage } = useFormatter();
   const styles = useStyles();
   const [{ width, height }, setSize] = useState({ width: 1, height: 1 });
   // Derived for display, so a rotation alone never alters the stored strokes.
@@ -42,14 +44,14 @@ export function SignatureCanvas({ signature, onChange }: SignatureCanvasProps) {
     <View
       accessible
       role="img"
-      aria-label="Signing area"
+      aria-label={formatMessage('answer.signingArea')}
       style={styles.canvas}
       onLayout={updateSize}
       {...responderProps}
     >
       <View style={styles.baseline}>
         <AppText variant="label" color="muted">
-          Sign above the line
+          {formatMessage('answer.signAboveLine')}
         </AppText>
       </View>
       <View style={styles.ink}>

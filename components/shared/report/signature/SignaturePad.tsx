@@ -11,6 +11,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
+import { useFormatter } from '@/contexts/FormatterContext';
 
 import { FullScreenModal } from '../FullScreenModal';
 import { SignatureCanvas } from './SignatureCanvas';
@@ -30,6 +31,7 @@ export interface SignaturePadProps {
 
 export function SignaturePad(props: SignaturePadProps) {
   const { label, subtitle, summary, signature, onChange, onClose } = props;
+  const { formatMessage } = useFormatter();
   const { width, height } = useWindowDimensions();
   const [undoStack, setUndoStack] = useState<(Signature | null)[]>([]);
   // Dots are drawn, but become part of the answer only together with a real stroke.
@@ -64,9 +66,9 @@ export function SignaturePad(props: SignaturePadProps) {
 
   return (
     <FullScreenModal
-      title="Please read and sign"
+      title={formatMessage('answer.readAndSign')}
       subtitle={subtitle}
-      actions={<TopBarButton icon="x" label="Close" onPress={onClose} />}
+      actions={<TopBarButton icon="x" label={formatMessage('common.close')} onPress={onClose} />}
       onRequestClose={handleCloseRequest}
     >
       <View style={[styles.cards, width > height && styles.sideBySide]}>
@@ -82,25 +84,27 @@ export function SignaturePad(props: SignaturePadProps) {
           <SignatureCanvas signature={ink} onChange={changeInk} />
         </Card>
       </View>
-      {areDotsRefused && (
-        <Banner tone="danger">A dot is not a signature. Please sign your name.</Banner>
+      {areDotsRefused && <Banner tone="danger">{formatMessage('answer.dotIsNoSignature')}</Banner>}
+      {isFull && (
+        <Banner>
+          {formatMessage('answer.signatureFull', { max: LIMITS.signaturePointCount })}
+        </Banner>
       )}
-      {isFull && <Banner>The signature has reached its limit of 10,000 points.</Banner>}
       <Row>
         <Button
-          label="Undo"
+          label={formatMessage('answer.undoStroke')}
           variant="translucent"
           disabled={undoStack.length === 0}
           onPress={undoChange}
         />
         <Button
-          label="Clear"
+          label={formatMessage('common.clear')}
           variant="translucent"
           disabled={ink === null}
           onPress={() => changeInk(null)}
         />
         <Button
-          label="Done"
+          label={formatMessage('common.done')}
           icon="check"
           variant="light"
           style={styles.done}

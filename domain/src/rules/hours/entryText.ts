@@ -1,22 +1,33 @@
 import { minutesInHour } from 'date-fns/constants';
+import { mapValues } from 'es-toolkit/object/mapValues';
 
+import { createMessage, type MessageOrText, type PlainMessageCode } from '../../i18n/message';
+import { ENGLISH } from '../../i18n/translator';
 import type { TimeKind, TimeSubject } from '../../schemas/clockFact';
 
-export const KIND_LABELS: Record<TimeKind, string> = {
-  work: 'Job',
-  travel: 'Travel',
-  other: 'Other work',
+export const KIND_LABEL_CODES: Record<TimeKind, PlainMessageCode> = {
+  work: 'status.workTime',
+  travel: 'status.travelTime',
+  other: 'status.otherTime',
 };
 
-export function describeSubject({ kind, title, note }: TimeSubject): string {
+export const KIND_LABELS = mapValues(KIND_LABEL_CODES, (code) => ENGLISH.formatMessage(code));
+
+export function getSubjectText({ kind, title, note }: TimeSubject): MessageOrText {
+  const kindLabel = createMessage(KIND_LABEL_CODES[kind]);
   switch (kind) {
     case 'work':
       return title;
     case 'travel':
-      return title === '' ? KIND_LABELS.travel : `Travel: ${title}`;
+      return title === '' ? kindLabel : createMessage('status.travelTo', { title });
     case 'other':
-      return note || KIND_LABELS.other;
+      return note || kindLabel;
   }
+}
+
+/** `getSubjectText` in English, for the console and its exports. */
+export function describeSubject(subject: TimeSubject): string {
+  return ENGLISH.renderMessage(getSubjectText(subject));
 }
 
 /** "3 h 05". The minutes have two digits, so that a column of durations lines up. */

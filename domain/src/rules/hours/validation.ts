@@ -1,9 +1,10 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
 import { isOccupyingTime, type DerivedEntry } from './derivedEntry';
-import { describeSubject } from './entryText';
+import { getSubjectText } from './entryText';
 import { countSharedMinutes, toRange } from './minutes';
 import { createApiError, createInputError } from '../../errors';
+import { createMessage } from '../../i18n/message';
 import type { Tap, TimeSubject } from '../../schemas/clockFact';
 import type { EntryTimes } from '../../schemas/timeEntry';
 
@@ -13,17 +14,17 @@ export function validateTimes({ startedAt, stoppedAt }: EntryTimes, now: Date) {
     throw createInputError({ stoppedAt: 'Enter the time at which the work ended' });
   }
   if (stoppedAt < startedAt) {
-    throw createInputError({ stoppedAt: 'The end must be later than the start' });
+    throw createInputError({ stoppedAt: createMessage('validation.endBeforeStart') });
   }
   if (new Date(stoppedAt) > addMinutes(now, 1)) {
-    throw createInputError({ stoppedAt: 'The end cannot be in the future' });
+    throw createInputError({ stoppedAt: createMessage('validation.endInFuture') });
   }
   return { startedAt, stoppedAt };
 }
 
 export function assertValidSubject({ kind, appointmentId }: TimeSubject): void {
   if (kind === 'work' && appointmentId === null) {
-    throw createInputError({ appointmentId: 'Choose the job' });
+    throw createInputError({ appointmentId: createMessage('validation.appointment') });
   }
   if (kind === 'other' && appointmentId !== null) {
     throw createInputError({ appointmentId: 'Other work has no job' });
@@ -43,7 +44,7 @@ export function assertNoOverlap(times: EntryTimes, entries: readonly DerivedEntr
     (entry) => isOccupyingTime(entry) && countSharedMinutes(toRange(entry), toRange(times)) > 0,
   );
   if (overlap !== undefined) {
-    const message = `These times overlap the hours on “${describeSubject(overlap)}”.`;
+    const message = createMessage('error.hoursOverlap', { subject: getSubjectText(overlap) });
     throw createApiError('conflict', { message });
   }
 }

@@ -67,6 +67,7 @@ export class TestPhone {
       },
       backgroundTask: { register: asyncNoop, unregister: asyncNoop },
       generateId: randomUUID,
+      getSystemLocales: () => ['en-GB'],
     };
   }
 

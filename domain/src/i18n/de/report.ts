@@ -1,0 +1,52 @@
+export const REPORT_MESSAGES = {
+  'report.title': 'Bericht',
+  'report.number': 'Nr. {number}',
+  'report.requiredProgress':
+    '{answeredCount} von {count, plural, one {# Pflichtangabe} other {# Pflichtangaben}}',
+  'report.sectionProgress': '{answeredCount} von {count}',
+  'report.saveDraft': 'Speichern',
+  'report.draftSaved': 'Entwurf auf dem Handy gespeichert',
+  'report.savedOnPhone': 'Auf dem Handy gespeichert',
+  'report.saveFailed': 'Speichern auf dem Handy nicht möglich.',
+  'report.saveFailedHelp':
+    'Gib Speicher frei und lass die App offen, bis dein Entwurf gespeichert ist.',
+  'report.discardDraft': 'Entwurf verwerfen',
+  'report.discardTitle': 'Diesen Entwurf verwerfen?',
+  'report.discardHelp': 'Angaben, Fotos und Unterschrift werden vom Handy gelöscht.',
+  'report.keepDraft': 'Behalten',
+  'report.draftDiscarded': 'Entwurf verworfen',
+  'report.submit': 'Senden',
+  'report.submitTitle': 'Diesen Bericht senden?',
+  'report.allAnswered': 'Alles ist ausgefüllt.',
+  'report.stillEmpty': 'Noch leer: {labels}',
+  'report.stillEmptyAndMore':
+    'Noch leer: {labels} und {count, plural, one {# weiteres Feld} other {# weitere Felder}}',
+  'report.submitIsFinal': 'Danach kannst du ihn nicht mehr ändern.',
+  'report.confirmSubmit': 'Bericht senden',
+  'report.invalidAnswers':
+    'Nicht gesendet. Prüfe {count, plural, one {# Angabe} other {# Angaben}}.',
+  'report.notSent': 'Nicht gesendet.',
+  'report.changeSignedAnswer': 'Unterschriebene Angabe zu „{label}“ ändern',
+  'report.signedEditTitle': 'Unterschriebene Angabe ändern?',
+  'report.signedEditHelp':
+    'Die Unterschrift gilt auch für diese Angabe. Sie wird gelöscht, und der Bericht muss neu unterschrieben werden.',
+  'report.clearSignature': 'Unterschrift löschen',
+  'report.keepSigned': 'So lassen',
+  'report.lastAnswer': 'Letztes Mal: {answer}',
+  'report.copyLastAnswer': 'Übernimmt den Wert ins Feld',
+  'report.endedWithNoAccess': 'Bei diesem Besuch gab es keinen Zugang.',
+  'report.appointmentGone': 'Dieser Auftrag steht nicht mehr in deinem Kalender.',
+  'report.draftKept': 'Dein Entwurf bleibt erhalten, und du kannst ihn noch senden.',
+  'report.otherTemplate': 'Das Büro hat für diesen Auftrag eine andere Vorlage gewählt.',
+  'report.otherTemplateHelp':
+    'Du kannst diesen Entwurf noch senden. Für die andere Vorlage musst du ihn verwerfen.',
+  'report.notOnPhone': 'Dieser Bericht ist nicht auf dem Handy',
+  'report.notOnPhoneHelp': 'Entwürfe und gesendete Berichte findest du unter „Meine Berichte“.',
+  'report.earlierVisit': 'Früherer Besuch',
+  'report.earlierVisits': 'Frühere Besuche',
+  'report.earlierVisitsHelp':
+    'Frühere Besuche siehst du, solange du an dieser Adresse noch etwas zu erledigen hast.',
+  'report.earlierVisitLimits': 'Fotos und Unterschriften bleiben im Büro.',
+  'report.isVisitOver': 'Ist der Besuch beendet?',
+  'report.sharePdf': 'PDF teilen',
+};

@@ -1,0 +1,38 @@
+export const SETTINGS_MESSAGES = {
+  'settings.title': 'Einstellungen',
+  'settings.language': 'Sprache',
+  'settings.currentLanguage': 'Sprache: {name}',
+  'settings.systemLanguage': 'Wie das Handy',
+  'settings.notifications': 'Benachrichtigungen',
+  'settings.notificationsOff': 'Benachrichtigungen sind aus.',
+  'settings.noReminders': 'Du bekommst keine Erinnerungen.',
+  'settings.allow': 'Erlauben',
+  'settings.openSystemSettings': 'Einstellungen öffnen',
+  'settings.alerts': 'Änderungen an meiner Arbeit',
+  'settings.alertsHelp': 'Wenn etwas zugeteilt, verschoben oder abgesagt wird',
+  'settings.reminders': 'Erinnerungen',
+  'settings.remindersHelp': '{minutes} Minuten vor jedem Auftrag',
+  'settings.leadTime': 'Vorlauf der Erinnerung',
+  'settings.exactAlarmHelp':
+    'Android kann Erinnerungen verzögern, wenn Crewdocket keine Wecker stellen darf.',
+  'settings.openAlarmSettings': 'Wecker-Einstellungen öffnen',
+  'settings.mapApp': 'Navi-App',
+  'settings.preferredMapApp': 'Bevorzugte Navi-App',
+  'settings.askEveryTime': 'Jedes Mal fragen',
+  'settings.noMapApp': 'Ohne Karten-App kopiert „Route“ die Adresse.',
+  'settings.account': 'Konto',
+  'settings.signOutTitle': 'Abmelden?',
+  'settings.signOutHelp':
+    'Du bekommst keine Erinnerungen mehr und brauchst Empfang, um dich wieder anzumelden.',
+  'settings.signOutUnsentTitle': 'Abmelden, obwohl nicht alles gesendet ist?',
+  'settings.signOutUnsentHelp':
+    'Noch nicht ans Büro gesendet: {work}. Alles bleibt auf dem Handy, wird aber erst gesendet, wenn du dich hier wieder anmeldest.',
+  'settings.signOutAnyway': 'Trotzdem abmelden',
+  'settings.signOutClockWarning': 'Deine Uhr läuft noch und stoppt beim Abmelden nicht.',
+  'settings.deleteUnsentWarning': 'Noch nicht ans Büro gesendet: {work}. Das geht verloren.',
+  'settings.about': 'Info',
+  'settings.aboutHelp':
+    'Crewdocket {version}. Wenn etwas nicht funktioniert, schick das Fehlerprotokoll ans Büro. Es enthält keine Angaben aus Berichten, Fotos oder Passwörter.',
+  'settings.shareErrorLog': 'Fehlerprotokoll teilen',
+  'settings.errorLogTitle': 'Crewdocket-Fehlerprotokoll',
+};

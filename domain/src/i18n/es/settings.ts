@@ -1,0 +1,38 @@
+export const SETTINGS_MESSAGES = {
+  'settings.title': 'Ajustes',
+  'settings.language': 'Idioma',
+  'settings.currentLanguage': 'Idioma: {name}',
+  'settings.systemLanguage': 'El del teléfono',
+  'settings.notifications': 'Notificaciones',
+  'settings.notificationsOff': 'Las notificaciones están desactivadas.',
+  'settings.noReminders': 'No recibirás recordatorios.',
+  'settings.allow': 'Permitir',
+  'settings.openSystemSettings': 'Abrir ajustes',
+  'settings.alerts': 'Cambios en mi trabajo',
+  'settings.alertsHelp': 'Cuando se asigna, cambia o cancela un trabajo',
+  'settings.reminders': 'Recordatorios',
+  'settings.remindersHelp': '{minutes} minutos antes de cada servicio',
+  'settings.leadTime': 'Antelación del recordatorio',
+  'settings.exactAlarmHelp':
+    'Android puede retrasar los recordatorios si Crewdocket no puede programar alarmas.',
+  'settings.openAlarmSettings': 'Abrir ajustes de alarmas',
+  'settings.mapApp': 'App de navegación',
+  'settings.preferredMapApp': 'App de navegación preferida',
+  'settings.askEveryTime': 'Preguntar siempre',
+  'settings.noMapApp': 'No hay app de mapas, así que «Cómo llegar» copia la dirección.',
+  'settings.account': 'Cuenta',
+  'settings.signOutTitle': '¿Cerrar sesión?',
+  'settings.signOutHelp':
+    'Dejarás de recibir recordatorios y necesitarás conexión para volver a entrar.',
+  'settings.signOutUnsentTitle': '¿Cerrar sesión con trabajo sin enviar?',
+  'settings.signOutUnsentHelp':
+    'Sin enviar a la oficina: {work}. Tu trabajo sigue en el teléfono, pero no se enviará hasta que vuelvas a entrar aquí.',
+  'settings.signOutAnyway': 'Cerrar igualmente',
+  'settings.signOutClockWarning': 'Tu reloj sigue en marcha y no se detiene al cerrar sesión.',
+  'settings.deleteUnsentWarning': 'Sin enviar a la oficina: {work}. Este trabajo se perderá.',
+  'settings.about': 'Acerca de',
+  'settings.aboutHelp':
+    'Crewdocket {version}. Si algo no funciona, envía el registro de errores a tu oficina. No contiene respuestas, fotos ni contraseñas.',
+  'settings.shareErrorLog': 'Compartir registro',
+  'settings.errorLogTitle': 'Registro de errores de Crewdocket',
+};

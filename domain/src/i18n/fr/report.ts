@@ -1,0 +1,52 @@
+export const REPORT_MESSAGES = {
+  'report.title': 'Rapport',
+  'report.number': 'N° {number}',
+  'report.requiredProgress': 'Réponses obligatoires : {answeredCount} sur {count}',
+  'report.sectionProgress': '{answeredCount} sur {count}',
+  'report.saveDraft': 'Enregistrer',
+  'report.draftSaved': 'Brouillon enregistré sur ce téléphone',
+  'report.savedOnPhone': 'Enregistré sur ce téléphone',
+  'report.saveFailed': 'Enregistrement impossible sur ce téléphone.',
+  'report.saveFailedHelp':
+    'Libérez de l’espace et gardez l’application ouverte jusqu’à l’enregistrement du brouillon.',
+  'report.discardDraft': 'Supprimer le brouillon',
+  'report.discardTitle': 'Supprimer ce brouillon ?',
+  'report.discardHelp':
+    'Ses réponses, ses photos et sa signature seront supprimées de ce téléphone.',
+  'report.keepDraft': 'Le garder',
+  'report.draftDiscarded': 'Brouillon supprimé',
+  'report.submit': 'Envoyer',
+  'report.submitTitle': 'Envoyer ce rapport ?',
+  'report.allAnswered': 'Tout est rempli.',
+  'report.stillEmpty': 'Encore vide : {labels}',
+  'report.stillEmptyAndMore':
+    'Encore vide : {labels}, et {count, plural, one {# autre} other {# autres}}',
+  'report.submitIsFinal': 'Vous ne pourrez plus le modifier.',
+  'report.confirmSubmit': 'Envoyer le rapport',
+  'report.invalidAnswers':
+    'Non envoyé. Vérifiez {count, plural, one {# réponse} other {# réponses}}.',
+  'report.notSent': 'Non envoyé.',
+  'report.changeSignedAnswer': 'Modifier la réponse signée à « {label} »',
+  'report.signedEditTitle': 'Modifier une réponse signée ?',
+  'report.signedEditHelp':
+    'La signature couvre cette réponse. Elle sera effacée, et le rapport devra être signé à nouveau.',
+  'report.clearSignature': 'Effacer la signature',
+  'report.keepSigned': 'Ne rien changer',
+  'report.lastAnswer': 'La dernière fois : {answer}',
+  'report.copyLastAnswer': 'Le copie dans le champ',
+  'report.endedWithNoAccess': 'L’accès était impossible lors de ce passage.',
+  'report.appointmentGone': 'Cette intervention n’est plus dans votre planning.',
+  'report.draftKept': 'Votre brouillon est conservé, et vous pouvez encore l’envoyer.',
+  'report.otherTemplate': 'Le bureau a choisi un autre modèle pour cette intervention.',
+  'report.otherTemplateHelp':
+    'Vous pouvez encore envoyer ce brouillon. Pour utiliser l’autre modèle, supprimez-le.',
+  'report.notOnPhone': 'Ce rapport n’est pas sur ce téléphone',
+  'report.notOnPhoneHelp': 'Vos brouillons et rapports envoyés sont dans « Mes rapports ».',
+  'report.earlierVisit': 'Historique',
+  'report.earlierVisits': 'Passages précédents',
+  'report.earlierVisitsHelp':
+    'Les passages précédents s’affichent tant qu’il vous reste du travail à cette adresse.',
+  'report.earlierVisitLimits': 'Les photos et les signatures restent au bureau.',
+  'report.isVisitOver': 'Le passage est terminé ?',
+  'report.sharePdf': 'Partager le PDF',
+};

@@ -1,0 +1,38 @@
+export const SETTINGS_MESSAGES = {
+  'settings.title': 'Impostazioni',
+  'settings.language': 'Lingua',
+  'settings.currentLanguage': 'Lingua: {name}',
+  'settings.systemLanguage': 'Come il telefono',
+  'settings.notifications': 'Notifiche',
+  'settings.notificationsOff': 'Le notifiche sono disattivate.',
+  'settings.noReminders': 'Non riceverai promemoria.',
+  'settings.allow': 'Consenti',
+  'settings.openSystemSettings': 'Apri impostazioni',
+  'settings.alerts': 'Modifiche al mio lavoro',
+  'settings.alertsHelp': 'Quando un lavoro è assegnato, spostato o annullato',
+  'settings.reminders': 'Promemoria',
+  'settings.remindersHelp': '{minutes} minuti prima di ogni intervento',
+  'settings.leadTime': 'Anticipo del promemoria',
+  'settings.exactAlarmHelp':
+    'Android può ritardare i promemoria se Crewdocket non può impostare sveglie.',
+  'settings.openAlarmSettings': 'Apri impostazioni sveglie',
+  'settings.mapApp': 'App di navigazione',
+  'settings.preferredMapApp': 'App di navigazione preferita',
+  'settings.askEveryTime': 'Chiedi ogni volta',
+  'settings.noMapApp': 'Non c’è un’app di mappe, quindi «Naviga» copia l’indirizzo.',
+  'settings.account': 'Account',
+  'settings.signOutTitle': 'Uscire?',
+  'settings.signOutHelp': 'Non riceverai più promemoria e per rientrare servirà una connessione.',
+  'settings.signOutUnsentTitle': 'Uscire con lavoro non inviato?',
+  'settings.signOutUnsentHelp':
+    'Ancora da inviare all’ufficio: {work}. Il lavoro resta sul telefono, ma non parte finché non accedi di nuovo da qui.',
+  'settings.signOutAnyway': 'Esci comunque',
+  'settings.signOutClockWarning': 'Il tuo timer è ancora attivo e uscendo non si ferma.',
+  'settings.deleteUnsentWarning':
+    'Ancora da inviare all’ufficio: {work}. Questo lavoro andrà perso.',
+  'settings.about': 'Informazioni',
+  'settings.aboutHelp':
+    'Crewdocket {version}. Se qualcosa non funziona, invia il registro errori all’ufficio. Non contiene risposte, foto o password.',
+  'settings.shareErrorLog': 'Condividi registro errori',
+  'settings.errorLogTitle': 'Registro errori di Crewdocket',
+};

@@ -1,0 +1,62 @@
+export const ERROR_MESSAGES = {
+  'error.unknown': 'Coś poszło nie tak. Spróbuj ponownie.',
+  'error.connection': 'Brak połączenia z serwerem. Sprawdź zasięg i spróbuj ponownie.',
+  'error.proxyLimit':
+    'Serwer nie przyjmuje tak dużych danych (błąd 413). Powiadom jego administratora.',
+  'error.unreadableResponse': 'Nie udało się odczytać odpowiedzi serwera. Zaktualizuj aplikację.',
+  'error.serverStatus': 'Serwer nie działa (błąd {status}). Spróbuj później.',
+  'error.phoneStorage': 'Nie udało się zapisać w telefonie. Zwolnij miejsce i spróbuj ponownie.',
+  'error.invalidInput': 'Sprawdź zaznaczone pola.',
+  'error.malformedRequest': 'Nie udało się odczytać żądania.',
+  'error.invalidCode': 'Kod jest błędny lub wygasł',
+  'error.invalidFile': 'Nie udało się odczytać pliku.',
+  'error.invalidPhoto': 'Nie udało się odczytać zdjęcia.',
+  'error.unauthenticated': 'Zaloguj się, aby kontynuować.',
+  'error.invalidCredentials': 'Błędna nazwa użytkownika lub hasło',
+  'error.wrongPassword': 'Błędne hasło',
+  'error.forbidden': 'To konto nie ma do tego uprawnień.',
+  'error.accountDeactivated': 'To konto jest wyłączone. Skontaktuj się z kierownikiem.',
+  'error.lastManager': 'Firma musi mieć kierownika. Najpierw zaproś innego albo usuń firmę.',
+  'error.deviceUnregistered': 'Ten telefon nie jest jeszcze zarejestrowany.',
+  'error.devicePending': 'Kierownik musi zatwierdzić ten telefon.',
+  'error.deviceRetired': 'Ten telefon może tylko wysłać zapisane w nim dane.',
+  'error.licenceExpired': 'Licencja wygasła, skontaktuj się z kierownikiem',
+  'error.companySuspended':
+    'Konto firmy jest zawieszone. Niczego nie usunięto. Skontaktuj się z administratorem serwera.',
+  'error.storageFull':
+    'Firmie skończyło się miejsce na dane. Poproś administratora serwera o więcej.',
+  'error.photosAwaitStorage':
+    'Firmie skończyło się miejsce na dane. Zdjęcia poczekają w telefonie, aż się zwolni.',
+  'error.notFound': 'Ten wpis nie istnieje lub został usunięty.',
+  'error.unknownRoute': 'Serwer nie rozpoznaje tego adresu.',
+  'error.invalidJoinCode': 'Nieprawidłowy kod',
+  'error.conflict': 'To nie jest już możliwe.',
+  'error.usernameTaken': 'Ta nazwa jest już zajęta',
+  'error.staleRevision': 'Ktoś inny zmienił to w międzyczasie.',
+  'error.reportRequired': 'Przed zakończeniem wyślij protokół.',
+  'error.payloadTooLarge': 'Żądanie przekracza limit 1 MB.',
+  'error.fileTooLarge': 'Plik przekracza limit {megabytes} MB.',
+  'error.updateRequired': 'Zaktualizuj aplikację. Twoje dane zostaną w telefonie.',
+  'error.tooManyAttempts': 'Zbyt wiele prób. Spróbuj za kilka minut.',
+  'error.retryInMinutes':
+    'Zbyt wiele prób. Spróbuj za {minutes, plural, one {# minutę} few {# minuty} other {# minut}}.',
+  'error.internal': 'Wystąpił błąd serwera. Spróbuj ponownie.',
+  'error.mailUnavailable': 'Brak połączenia z serwerem poczty.',
+  'error.unavailable': 'Serwer jest niedostępny. Spróbuj za chwilę.',
+  'error.hoursOverlap': 'Te godziny pokrywają się z wpisem „{subject}”.',
+  'error.onlyOfficeCanChange': 'Teraz tylko biuro może zmienić to zlecenie.',
+  'error.officeChangedDetails': 'Biuro zmieniło w międzyczasie te same dane.',
+  'error.templateNeedsUpdate': 'Zaktualizuj aplikację, aby wypełnić ten protokół.',
+  'error.templateNotDownloaded':
+    'Szablonu protokołu nie ma jeszcze w telefonie. Połącz się i spróbuj ponownie.',
+  'error.reportAlreadySubmitted': 'Ten protokół został już wysłany.',
+  'error.reportTooLarge': 'Protokół mieści najwyżej 500 kB odpowiedzi',
+  'error.photoImportFailed':
+    'Nie udało się dodać zdjęcia. Może być uszkodzone albo w telefonie brakuje miejsca.',
+  'error.photoFieldFull':
+    'Pole mieści {max, plural, one {# zdjęcie} few {# zdjęcia} other {# zdjęć}}. Pozostałych nie dodano.',
+  'error.noFileViewer':
+    'Żadna aplikacja w telefonie nie otworzy tego pliku. Zainstaluj odpowiednią.',
+  'error.fileNotDownloaded': 'Pliku nie ma jeszcze w telefonie. Otwórz go, gdy będzie zasięg.',
+  'error.mailRefused': 'E-mail został odrzucony.',
+};

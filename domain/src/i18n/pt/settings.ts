@@ -1,0 +1,38 @@
+export const SETTINGS_MESSAGES = {
+  'settings.title': 'Definições',
+  'settings.language': 'Idioma',
+  'settings.currentLanguage': 'Idioma: {name}',
+  'settings.systemLanguage': 'O do telemóvel',
+  'settings.notifications': 'Notificações',
+  'settings.notificationsOff': 'As notificações estão desativadas.',
+  'settings.noReminders': 'Não vai receber lembretes.',
+  'settings.allow': 'Permitir',
+  'settings.openSystemSettings': 'Abrir definições',
+  'settings.alerts': 'Alterações ao meu trabalho',
+  'settings.alertsHelp': 'Quando um trabalho é atribuído, reagendado ou cancelado',
+  'settings.reminders': 'Lembretes',
+  'settings.remindersHelp': '{minutes} minutos antes de cada serviço',
+  'settings.leadTime': 'Antecedência do lembrete',
+  'settings.exactAlarmHelp':
+    'O Android pode atrasar os lembretes se o Crewdocket não puder definir alarmes.',
+  'settings.openAlarmSettings': 'Abrir definições de alarmes',
+  'settings.mapApp': 'App de navegação',
+  'settings.preferredMapApp': 'App de navegação preferida',
+  'settings.askEveryTime': 'Perguntar sempre',
+  'settings.noMapApp': 'Sem app de mapas, «Navegar» copia a morada.',
+  'settings.account': 'Conta',
+  'settings.signOutTitle': 'Terminar sessão?',
+  'settings.signOutHelp': 'Deixa de receber lembretes e vai precisar de rede para voltar a entrar.',
+  'settings.signOutUnsentTitle': 'Terminar sessão com trabalho por enviar?',
+  'settings.signOutUnsentHelp':
+    'Por enviar ao escritório: {work}. O trabalho fica no telemóvel, mas só é enviado quando voltar a iniciar sessão aqui.',
+  'settings.signOutAnyway': 'Terminar mesmo assim',
+  'settings.signOutClockWarning':
+    'O seu cronómetro continua a contar e não para ao terminar a sessão.',
+  'settings.deleteUnsentWarning': 'Por enviar ao escritório: {work}. Este trabalho vai perder-se.',
+  'settings.about': 'Acerca',
+  'settings.aboutHelp':
+    'Crewdocket {version}. Se algo não funcionar, envie o registo de erros ao escritório. Não contém respostas, fotos nem palavras-passe.',
+  'settings.shareErrorLog': 'Partilhar registo de erros',
+  'settings.errorLogTitle': 'Registo de erros do Crewdocket',
+};
