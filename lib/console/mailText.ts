@@ -32,7 +32,7 @@ const SKIP_TEXTS: Record<NonNullable<MailingItem['skipReason']>, string> = {
 };
 
 /** Why the mail has not been sent. Empty when nothing has gone wrong. */
-function describeMailCause({ obstacle, error }: Pick<Mail, 'obstacle' | 'error'>): string {
+export function describeMailCause({ obstacle, error }: Pick<Mail, 'obstacle' | 'error'>): string {
   return obstacle === null ? error : OBSTACLE_TEXTS[obstacle];
 }
 

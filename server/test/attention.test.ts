@@ -1,9 +1,13 @@
 import { dashboardApi } from '@crewdocket/domain/api/dashboard';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { createConfirmedManager } from '@/test/support/accounts';
 import { createAssignedJob, createPendingEmployee } from '@/test/support/factories';
 import { startClock } from '@/test/support/hours';
+import { createClientReport } from '@/test/support/mail';
+import { setUpMailQueue } from '@/test/support/mailQueue';
 import { createOnPhone, reviewAppointment } from '@/test/support/phoneAppointments';
+import { createPhoto } from '@/test/support/photos';
 import { createServiceJob, submitServiceReport, voidReport } from '@/test/support/reportFixtures';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { createTimeOff } from '@/test/support/timeOff';
@@ -11,6 +15,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { createWorkRequest, postponeAppointment } from '@/test/support/workRequests';
 
 const server = await setUpTestServer();
+const { processDueMail } = setUpMailQueue(server);
 let manager, employee, appointment;
 
 // The appointment is from 10:00 to 11:00, and it is 09:00.
@@ -95,6 +100,19 @@ test('a flagged report is listed, unless it is void', async () => {
   const { id, flaggedLabels } = await submitServiceReport(job, { co: 450 });
 
   expect((await getAttention()).flaggedReports).toMatchObject([{ id, flaggedLabels }]);
+});
+
+test("a report's held mail is listed with its cause", async () => {
+  manager = await createConfirmedManager(server);
+  const values = { work_done: 'Valve', photos: [(await createPhoto()).hash] };
+  const { report } = await createClientReport(manager, { getsAutomaticMail: true }, { values });
+  server.clock.setTime(getTestInstant({ days: 2 }));
+
+  await processDueMail(manager);
+
+  expect((await getAttention({ days: 2 })).mailProblems).toMatchObject([
+    { status: 'held', obstacle: 'photos_overdue', report: { id: report.id, number: 1 } },
+  ]);
 });
 
 test('a clock that was left running counts as hours to check', async () => {

@@ -2,10 +2,46 @@ import { formatCoordinates } from '@crewdocket/domain/rules/coordinates';
 import type { Client } from '@crewdocket/domain/schemas/client';
 import { StyleSheet } from 'react-native';
 
+import { RecordLink } from '@/components/console/RecordLink';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FactRow } from '@/components/ui/FactRow';
-import { Row } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
+import { useOpenWorkRequests } from '@/hooks/console/planner/workRequests';
+import { useProjects } from '@/hooks/console/projects';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
+
+function RelatedRecordRows({ client }: { client: Client }) {
+  const isOwn = ({ clientId }: { clientId: string | null }) => clientId === client.id;
+  const projects = useProjects().data?.filter(isOwn) ?? [];
+  const requests = useOpenWorkRequests().data?.filter(isOwn) ?? [];
+  return (
+    <>
+      {projects.length > 0 && (
+        <FactRow icon="folder" label="Projects">
+          <Column fill gap={6} align="flex-end">
+            {projects.map(({ id, name }) => (
+              <RecordLink key={id} href={`/console/projects/${id}`}>
+                {name}
+              </RecordLink>
+            ))}
+          </Column>
+        </FactRow>
+      )}
+      {requests.length > 0 && (
+        <FactRow icon="inbox" label="To schedule">
+          <Column fill gap={6} align="flex-end">
+            {requests.map(({ id, title }) => (
+              <RecordLink key={id} href={buildPlannerLink({ request: id })}>
+                {title}
+              </RecordLink>
+            ))}
+          </Column>
+        </FactRow>
+      )}
+    </>
+  );
+}
 
 export function ClientDetailsCard({ client }: { client: Client }) {
   const details = [
@@ -24,6 +60,7 @@ export function ClientDetailsCard({ client }: { client: Client }) {
             {value || <AppText color="muted">Not set</AppText>}
           </FactRow>
         ))}
+        <RelatedRecordRows client={client} />
       </Card>
       <Card title="Access notes" style={styles.card}>
         <AppText selectable color={client.accessNotes === '' ? 'muted' : 'text'}>

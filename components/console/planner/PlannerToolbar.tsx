@@ -32,6 +32,7 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
   const guardLeave = useLeaveGuard();
   const { params, pushParams, openPanel } = usePlannerParams();
   const small = useBreakpoint() === 'narrow';
+  const buttonProps = { small, style: small && styles.halfButton };
   const tray = useTray();
   const { view, date } = params;
   const { weekStartsOn } = useAccount().company;
@@ -72,22 +73,22 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
       {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
       <Row wrap style={isPanelOpen && styles.hidden}>
         {!tray.isOpen && (
-          <Button small={small} label={tray.title} variant="secondary" onPress={tray.openTray} />
+          <Button {...buttonProps} label={tray.title} variant="secondary" onPress={tray.openTray} />
         )}
         <Button
-          small={small}
+          {...buttonProps}
           label="Time off"
           variant="secondary"
           onPress={() => openNewItem('timeOff')}
         />
         <Button
-          small={small}
+          {...buttonProps}
           label="New activity"
           variant="secondary"
           onPress={() => openNewItem('activity')}
         />
         <Button
-          small={small}
+          {...buttonProps}
           label="New appointment"
           icon={small ? undefined : 'plus'}
           onPress={() => openNewItem('appointment')}
@@ -100,5 +101,6 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
 const styles = StyleSheet.create({
   toolbar: { flexShrink: 0 },
   leading: { flexGrow: 6 },
+  halfButton: { flexGrow: 1, flexBasis: '40%' },
   hidden: { display: 'none' },
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { appointmentSchema } from './appointment';
 import { dashboardSchema } from './dashboard';
+import { mailSchema } from './mail';
 import { storedIdSchema } from './primitives';
 import { timeOffSchema } from './timeOff';
 import { workRequestSchema } from './workRequest';
@@ -25,7 +26,7 @@ export const attentionRequestSchema = workRequestSchema.pick({
   dueDate: true,
 });
 
-/** What waits for a manager. A list holds at most the 50 most pressing items. */
+/** What waits for a manager. A list of work, reports or mail holds at most 50 items. */
 export const attentionSchema = z.object({
   /** Today's appointments that nobody has started 15 minutes after their start. */
   unstartedAppointments: z.array(attentionAppointmentSchema),
@@ -40,6 +41,12 @@ export const attentionSchema = z.object({
   lateRequests: z.array(attentionRequestSchema),
   /** The others that were opened in the last 7 days, unless they wait for parts. */
   newRequests: z.array(attentionRequestSchema),
+  /** The failed and held mail of reports, newest first. */
+  mailProblems: z.array(
+    mailSchema
+      .pick({ id: true, status: true, obstacle: true, error: true })
+      .extend({ report: attentionReportSchema }),
+  ),
   hoursToCheckCount: z.int(),
   /** Oldest first. */
   pendingDevices: dashboardSchema.shape.waitingDevices,

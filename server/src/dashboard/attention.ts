@@ -8,7 +8,7 @@ import {
 } from '@crewdocket/domain/schemas/attention';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { selectWaitingDevices } from './deviceReminders';
 import { listUncoveredTimeOff } from './uncoveredTimeOff';
@@ -16,19 +16,22 @@ import { AWAITS_REVIEW, IS_UNFINISHED_APPOINTMENT } from '../appointments/filter
 import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../appointments/select';
 import { getCompany } from '../companies/queries';
 import type { RequestContext } from '../context';
+import type { Transaction } from '../db/database';
 import { aggregateRows, buildJsonObject } from '../db/json';
 import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { companies } from '../db/schema/companies';
+import { mails } from '../db/schema/mails';
 import { projects } from '../db/schema/projects';
 import { HAS_OPEN_FLAG, reports } from '../db/schema/reports';
 import { users } from '../db/schema/users';
 import { workRequests } from '../db/schema/workRequests';
 import { defineStatement, type Placeholders } from '../db/statement';
 import { countEntriesToCheck } from '../hours/checks/countEntries';
+import { selectMailProblems } from '../mail/queries';
 import { IS_OPEN_REQUEST, WORK_REQUEST_FIELDS } from '../workRequests/select';
 
-const ITEM_LIMIT = sql.raw('50');
+const ITEM_LIMIT = 50;
 const START_TOLERANCE_MINUTES = 15;
 const NEW_REQUEST_DAYS = 7;
 
@@ -40,7 +43,7 @@ type Assignees = Attention['phoneAppointments'][number]['assignees'];
 
 /** `clauses` is the part of a query from its tables to its order. */
 function selectItems<Item>(item: SQL<Item>, clauses: SQL): SQL<Item[]> {
-  return sql`to_json(array(select ${item} from ${clauses} limit ${ITEM_LIMIT}))`;
+  return sql`to_json(array(select ${item} from ${clauses} limit ${sql.raw(String(ITEM_LIMIT))}))`;
 }
 
 function selectAppointmentItems(condition: SQL) {
@@ -66,11 +69,26 @@ function selectRequestItems(condition: SQL, order: SQL) {
   );
 }
 
+const REPORT_ITEM = buildJsonObject(attentionReportSchema, {
+  ...getTableColumns(reports),
+  client: sql<string>`${reports.heading} ->> 'client'`,
+});
+
+const selectMailItems = defineStatement((tx: Transaction) => {
+  const problems = selectMailProblems(tx)
+    .orderBy(desc(mails.createdAt))
+    .limit(ITEM_LIMIT)
+    .as('problem');
+  const { id, status, obstacle, error } = problems;
+  return tx
+    .select({ id, status, obstacle, error, report: REPORT_ITEM })
+    .from(problems)
+    .innerJoin(reports, eq(reports.id, problems.reportId))
+    .orderBy(desc(problems.createdAt));
+});
+
 const FLAGGED_REPORTS = selectItems(
-  buildJsonObject(attentionReportSchema, {
-    ...getTableColumns(reports),
-    client: sql<string>`${reports.heading} ->> 'client'`,
-  }),
+  REPORT_ITEM,
   sql`${reports} where ${HAS_OPEN_FLAG} order by ${reports.receivedAt} desc`,
 );
 
@@ -101,7 +119,7 @@ export async function getAttention(context: RequestContext): Promise<Attention> 
   const { timeZone } = await getCompany(tx);
   const today = toCalendarDate(now, timeZone);
 
-  const [rows, uncoveredTimeOff] = await Promise.all([
+  const [rows, uncoveredTimeOff, mailProblems] = await Promise.all([
     selectAttention(tx, {
       today,
       now: now.toISOString(),
@@ -110,6 +128,7 @@ export async function getAttention(context: RequestContext): Promise<Attention> 
       openedAfter: subDays(now, NEW_REQUEST_DAYS).toISOString(),
     }),
     listUncoveredTimeOff(context, timeZone),
+    selectMailItems(tx, {}),
   ]);
-  return { ...requireRow(rows), uncoveredTimeOff };
+  return { ...requireRow(rows), uncoveredTimeOff, mailProblems };
 }

@@ -1,9 +1,10 @@
 import { useRouter, type Href } from 'expo-router';
 import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { createStyles } from '@/components/ui/createStyles';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { RADII, type Tone } from '@/constants/theme';
@@ -22,12 +23,13 @@ export interface AttentionItem extends Reminder {
 
 export function AttentionRow({ item }: { item: AttentionItem }) {
   const { icon, tone, subject, detail, actions } = item;
+  const styles = useStyles();
   const router = useRouter();
   const textId = useId();
   const { tones } = useAppTheme();
 
   return (
-    <Row role="listitem" gap={12}>
+    <Row role="listitem" gap={12} style={styles.row}>
       <View style={[styles.iconFrame, { backgroundColor: tones[tone].tint }]}>
         <Icon name={icon} color={tone} />
       </View>
@@ -51,8 +53,9 @@ export function AttentionRow({ item }: { item: AttentionItem }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
+  row: { paddingVertical: 7, borderTopWidth: 1, borderColor: colors.border },
   iconFrame: { padding: 8, borderRadius: RADII.chip },
   text: { flexGrow: 1, flexBasis: 170 },
-  action: { minWidth: 76 },
-});
+  action: { minWidth: 88 },
+}));

@@ -32,6 +32,7 @@ import {
   buildUncoveredItem,
   buildUnstartedItem,
   listHoursItems,
+  listMailItems,
 } from './workItems';
 
 /** Per kind, so that many items of one kind bury no other. */
@@ -57,6 +58,7 @@ function useItemsByKind(
     storage: storageUsage === null ? [] : listStorageItems(storageUsage),
     unstarted: attention.unstartedAppointments.map((each) => buildUnstartedItem(each, now)),
     flagged: attention.flaggedReports.map(buildFlaggedItem),
+    mail: listMailItems(attention.mailProblems),
     uncovered: attention.uncoveredTimeOff.map((each) => buildUncoveredItem(each, formatter)),
     leavers: useLeavers().map((each) => buildLeaverItem(each, formatter)),
     fromPhones: attention.phoneAppointments.map(buildPhoneAppointmentItem),
@@ -95,7 +97,7 @@ function AttentionCard({
 
   return (
     <Card role="group" aria-label="Needs attention" title="Needs attention">
-      <Column role="list" gap={10}>
+      <Column role="list">
         {sortBy(visibleRows, [({ item }) => TONES_BY_URGENCY.indexOf(item.tone)]).map(
           ({ key, item }) => (
             <AttentionRow key={key} item={item} />

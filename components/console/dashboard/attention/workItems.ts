@@ -1,10 +1,11 @@
-// The items of "Needs attention" that are about jobs, requests, reports and hours.
+// The items of "Needs attention" that are about jobs, requests, reports, mail and hours.
 import { formatCount, type Formatter } from '@crewdocket/domain/format';
 import type { Attention } from '@crewdocket/domain/schemas/attention';
 import type { WorkRequestReason } from '@crewdocket/domain/schemas/workRequest';
 
 import { buildPlannerLink } from '@/lib/console/dashboard/links';
 import { formatElapsedTime } from '@/lib/console/dashboard/messages';
+import { describeMailCause, MAIL_STATUS_STYLES } from '@/lib/console/mailText';
 import { formatTimeOffPeriod } from '@/lib/console/planner/timeOffText';
 
 import type { AttentionItem } from './AttentionRow';
@@ -65,8 +66,22 @@ export function buildFlaggedItem(report: Attention['flaggedReports'][number]): A
     tone: 'warning',
     subject: formatSubject({ title: `Report ${number}`, client }),
     detail: `is flagged: “${firstLabel}”${others}.`,
-    actions: [{ label: 'Read', href: { pathname: '/console/reports', params: { report: id } } }],
+    actions: [{ label: 'Read', href: `/console/reports?report=${id}` }],
   };
+}
+
+/** Leaves out mail that only waits for a flag, because the flagged report has its own item. */
+export function listMailItems(problems: Attention['mailProblems']): AttentionItem[] {
+  return problems
+    .filter(({ obstacle }) => obstacle !== 'flagged')
+    .map(({ report, ...mail }) => ({
+      id: mail.id,
+      icon: 'mail',
+      tone: MAIL_STATUS_STYLES[mail.status].tone,
+      subject: formatSubject({ title: `Report ${report.number}`, client: report.client }),
+      detail: `was not mailed. ${describeMailCause(mail)}`,
+      actions: [{ label: 'Open', href: `/console/reports?report=${report.id}` }],
+    }));
 }
 
 export function buildPhoneAppointmentItem(appointment: AttentionAppointment): AttentionItem {
@@ -76,7 +91,7 @@ export function buildPhoneAppointmentItem(appointment: AttentionAppointment): At
     icon: 'smartphone',
     tone: 'info',
     subject: formatSubject(appointment),
-    detail: `was added on a phone, and is with ${assignees.map(({ displayName }) => displayName).join(' and ')}.`,
+    detail: `was added on a phone. It is assigned to ${assignees.map(({ displayName }) => displayName).join(' and ')}.`,
     actions: [{ label: 'Check', href: buildPlannerLink({ appointment: id }) }],
   };
 }
