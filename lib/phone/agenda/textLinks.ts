@@ -1,6 +1,5 @@
 // Finds web addresses, e-mail addresses and phone numbers in notes.
-import { extractDigits } from '@crewdocket/domain/rules/searchText';
-import { findPhoneNumbersInText, isSupportedCountry } from 'libphonenumber-js';
+import { findPhoneNumbersInProse } from '@crewdocket/domain/rules/phoneNumbersInProse';
 import { LinkifyIt } from 'linkify-it';
 
 export type TextSegment =
@@ -13,10 +12,6 @@ interface SegmentMatch {
   segment: TextSegment;
 }
 
-/** Fewer digits must be valid in the numbering plan, or they are more likely a code or a part. */
-const FULL_NUMBER_DIGIT_COUNT = 10;
-const DATE_PATTERN = /^(\d{4}-\d\d-\d\d|\d\d?[.-]\d\d?[.-]\d{4})\b/;
-
 const LINK_FINDER = new LinkifyIt({ fuzzyLink: true }).add('ftp:', null).add('//', null);
 
 function findLinks(text: string): SegmentMatch[] {
@@ -27,16 +22,10 @@ function findLinks(text: string): SegmentMatch[] {
 }
 
 function findPhoneLinks(text: string, country: string): SegmentMatch[] {
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  // The library reads a number after a comma or semicolon as an extension of the one before.
-  const separatedText = text.replace(/[,;]/g, '\n');
-  const matches = findPhoneNumbersInText(separatedText, { defaultCountry, extended: true });
-  return matches.flatMap(({ startsAt, endsAt, number }): SegmentMatch[] => {
-    const raw = text.slice(startsAt, endsAt);
-    const isPlausible = number.isValid() || extractDigits(raw).length >= FULL_NUMBER_DIGIT_COUNT;
-    const segment = { type: 'phone' as const, text: raw, dialString: number.number };
-    return isPlausible && !DATE_PATTERN.test(raw) ? [{ startIndex: startsAt, segment }] : [];
-  });
+  return findPhoneNumbersInProse(text, country).map(({ startIndex, ...phoneNumber }) => ({
+    startIndex,
+    segment: { type: 'phone', ...phoneNumber },
+  }));
 }
 
 function splitText(text: string, matches: SegmentMatch[]): TextSegment[] {
