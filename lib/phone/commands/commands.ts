@@ -45,11 +45,12 @@ export type Command = { [Type in CommandType]: { type: Type } & Payloads[Type] }
 
 const COMMANDS: { [Type in CommandType]: CommandDefinition<Payloads[Type], Command> } = DEFINITIONS;
 
-export const commandSchema = z.union(
-  Object.entries(COMMANDS).map(([type, { schema }]) =>
-    z.object({ type: z.literal(type) }).and(schema),
-  ),
-) as z.ZodType<Command>;
+// Not a union, which would try every command's schema on each of the hundreds of stored actions.
+export const commandSchema = z
+  .looseObject({ type: z.enum(Object.keys(COMMANDS) as CommandType[]) })
+  .transform(
+    ({ type, ...payload }) => ({ ...COMMANDS[type].schema.parse(payload), type }) as Command,
+  );
 
 /** An outbox entry other than a report. */
 export const outboxActionSchema = z.object({
