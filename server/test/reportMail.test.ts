@@ -253,7 +253,7 @@ describe('the daily caps', () => {
   test('apply to one mailbox, however its address is written', async () => {
     const mail = await sendToEach(await createFixture(), [
       'desk@example.com',
-      'Desk+2@example.com',
+      'De.sk+2@example.com',
     ]);
 
     expect(mail.error).toContain('a day to one address');

@@ -12,9 +12,10 @@ interface MailSender {
   senderEmail?: string;
 }
 
-/** Addresses that differ only in case or in a "+tag" reach one mailbox. */
+/** Addresses that differ only in case, in a "+tag" or, at Gmail, in dots reach one mailbox. */
 function getMailbox(address: string): string {
-  return address.toLowerCase().replace(/\+[^@]*@/, '@');
+  const [localPart = '', domain] = address.toLowerCase().split('@');
+  return `${localPart.replace(/\+.*/, '').replaceAll('.', '')}@${domain}`;
 }
 
 /** Companies that were confirmed from one mailbox share that mailbox's counters. */
