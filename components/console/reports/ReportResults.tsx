@@ -2,7 +2,7 @@ import type { ListedReport } from '@crewdocket/domain/schemas/report';
 
 import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import type { TableColumn } from '@/components/console/RecordTable';
-import { Checkbox } from '@/components/ui/Checkbox';
+import { buildSelectionColumn } from '@/components/console/selectionColumn';
 import { Column } from '@/components/ui/Layout';
 import type { useReports } from '@/hooks/console/reports';
 import { REPORT_FILTER_PARAMS, useReportParams } from '@/hooks/console/useReportParams';
@@ -12,30 +12,21 @@ import { ReportList } from './ReportList';
 import { NoReportsView } from './ReportsTable';
 import { SelectionBar } from './SelectionBar';
 
-function createSelectionColumn(selection: ReportSelectionState): TableColumn<ListedReport> {
-  return {
-    title: 'Selected',
-    width: 24,
-    interactive: true,
-    header: (
-      <Checkbox
-        hideLabel
-        disabled={selection.listedIds.length === 0}
-        label="Select the listed reports"
-        value={selection.isListSelected}
-        onChange={selection.isListSelected ? selection.clearSelection : selection.selectList}
-      />
-    ),
-    renderCell: ({ id, number }) => (
-      <Checkbox
-        hideLabel
-        disabled={!selection.listedIds.includes(id)}
-        label={`Select report ${number}`}
-        value={selection.tickedListedIds.includes(id)}
-        onChange={() => selection.toggleReport(id)}
-      />
-    ),
-  };
+function buildReportSelectionColumn(selection: ReportSelectionState): TableColumn<ListedReport> {
+  return buildSelectionColumn(
+    {
+      disabled: selection.listedIds.length === 0,
+      label: 'Select the listed reports',
+      value: selection.isListSelected,
+      onChange: selection.isListSelected ? selection.clearSelection : selection.selectList,
+    },
+    ({ id, number }) => ({
+      disabled: !selection.listedIds.includes(id),
+      label: `Select report ${number}`,
+      value: selection.tickedListedIds.includes(id),
+      onChange: () => selection.toggleReport(id),
+    }),
+  );
 }
 
 interface ReportResultsProps {
@@ -53,7 +44,7 @@ export function ReportResults({ reports, selection }: ReportResultsProps) {
       {hasRows && <SelectionBar selection={selection} isLoading={reports.isPlaceholderData} />}
       <ReportList
         query={reports}
-        leadingColumn={createSelectionColumn(selection)}
+        leadingColumn={buildReportSelectionColumn(selection)}
         openReportId={openReportId}
         emptyView={isFiltered ? noMatchesView : <NoReportsView />}
         onOpen={({ id }) => pushParams({ report: id })}
