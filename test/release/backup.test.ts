@@ -28,8 +28,8 @@ async function createReportWithPhoto(server) {
     signature,
   };
   const { id } = await submitReport(employee, appointment, { values });
-  const upload = { params: { id }, file: photo.file };
-  return { manager, photo, report: await employee.request(reportsApi.uploadPhoto, upload) };
+  await employee.request(reportsApi.uploadPhoto, { params: { id }, file: photo.file });
+  return { manager, photo, report: await manager.request(reportsApi.get, { params: { id } }) };
 }
 
 test('a restored backup returns reports and photos byte for byte', async () => {
