@@ -1,4 +1,4 @@
-import { LANGUAGES, languageSchema } from '@crewdocket/domain/i18n/languages';
+import { LANGUAGE_OPTIONS, LANGUAGES } from '@crewdocket/domain/i18n/languages';
 import { useState } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -7,12 +7,6 @@ import { RadioGroup } from '@/components/ui/RadioGroup';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useLanguageSetting } from '@/contexts/phone/LanguageContext';
 import type { LanguagePreference } from '@/lib/phone/language';
-
-/** Each under its own name, so that it can be found from any other language. */
-const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
-  value,
-  label: LANGUAGES[value].name,
-}));
 
 export function LanguageButton(props: Pick<ButtonProps, 'variant' | 'small'>) {
   const { language, formatMessage } = useFormatter();

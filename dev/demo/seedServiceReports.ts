@@ -4,12 +4,13 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { companyApi } from '@crewdocket/domain/api/company';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { Client } from '@crewdocket/domain/schemas/client';
 import type { NamedTemplate } from '@crewdocket/domain/schemas/namedTemplate';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
-import { INSTALLATION, QUOTE_VISIT } from '@crewdocket/domain/starterTemplates/oneOffWork';
-import { HEATING_SERVICE } from '@crewdocket/domain/starterTemplates/routineWork';
+import { buildInstallation, buildQuoteVisit } from '@crewdocket/domain/starterTemplates/oneOffWork';
+import { buildHeatingService } from '@crewdocket/domain/starterTemplates/routineWork';
 
 import type { ApiClient } from './apiClient';
 import { drawSignature } from './drawings';
@@ -65,8 +66,10 @@ export async function seedServiceReports(
   clients: Client[],
   clock: SeedClock,
 ): Promise<void> {
-  const template = await manager.request(templatesApi.createNamed, { body: HEATING_SERVICE });
-  for (const body of [INSTALLATION, QUOTE_VISIT]) {
+  const template = await manager.request(templatesApi.createNamed, {
+    body: buildHeatingService(TRANSLATORS.en),
+  });
+  for (const body of [buildInstallation(TRANSLATORS.en), buildQuoteVisit(TRANSLATORS.en)]) {
     await manager.request(templatesApi.createNamed, { body });
   }
   await manager.request(companyApi.update, { body: { sharesEarlierReports: true } });

@@ -3,6 +3,9 @@ import { describe, expect, test } from 'vitest';
 import { buildField } from '@/test/support/templateFields';
 
 import { createFormatter } from '../src/format';
+import { TRANSLATORS } from '../src/i18n/catalogs';
+import { languageSchema } from '../src/i18n/languages';
+import { ENGLISH } from '../src/i18n/translator';
 import { listPhotoHashes } from '../src/rules/answers';
 import { describeFlag } from '../src/rules/answerText';
 import {
@@ -16,7 +19,7 @@ import { listFlags } from '../src/rules/flags';
 import { findAnswerError } from '../src/rules/reportValues';
 import { mergeTemplateFields } from '../src/rules/templateMerge';
 import { templateFieldsSchema } from '../src/schemas/template';
-import { STARTER_TEMPLATES } from '../src/starterTemplates/library';
+import { listStarterTemplates } from '../src/starterTemplates/library';
 
 const CO2 = buildField('CO2', 'number', {
   unit: '%',
@@ -33,8 +36,13 @@ const CHECKS = buildField('Checks', 'checklist', { options: ['Flue', 'Burner'] }
 const SIGNATURE = buildField('Signature', 'signature', { required: true });
 const INK = { width: 300, height: 100, strokes: [[10, 10, 90, 60]] };
 
-test.each(STARTER_TEMPLATES)('the starter "$name" is a valid template', ({ fields }) => {
-  expect(templateFieldsSchema.parse(fields)).toEqual(fields);
+describe.each(languageSchema.options)('in "%s"', (language) => {
+  test.each(listStarterTemplates(TRANSLATORS[language]))(
+    'the starter "$title" is a valid template',
+    ({ fields }) => {
+      expect(templateFieldsSchema.parse(fields)).toEqual(fields);
+    },
+  );
 });
 
 test.each([
@@ -60,7 +68,7 @@ test.each([
   ['A table holds at most 100 rows', PARTS, Array(101).fill({ item: 'Seal' })],
   ['Not a valid row', PARTS, ['Seal']],
 ])('an answer is refused with "%s"', (message, field, value) => {
-  expect(findAnswerError(field, value)).toBe(message);
+  expect(ENGLISH.renderMessage(findAnswerError(field, value))).toBe(message);
 });
 
 test.each([
@@ -88,7 +96,7 @@ test.each([
 
   const [{ texts }] = describeCorrections([PARTS], report, createFormatter({ locale: 'en-GB' }));
 
-  expect(texts.map(describeCorrectedText)).toEqual([expectedText]);
+  expect(texts.map((text) => describeCorrectedText(text, ENGLISH))).toEqual([expectedText]);
 });
 
 test('the ticks of a checklist are no photos', () => {
@@ -103,7 +111,7 @@ test('the ticks of a checklist are no photos', () => {
 describe('a signature', () => {
   test('of one dot does not answer a required field', () => {
     expect(parseDraftAnswer(SIGNATURE, { ...INK, strokes: [[10, 10, 11, 12]] }, '.')).toEqual({
-      error: 'A signature is required',
+      error: { code: 'validation.signatureRequired' },
     });
   });
 

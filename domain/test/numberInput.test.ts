@@ -2,7 +2,12 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createFormatter } from '../src/format';
+import { ENGLISH } from '../src/i18n/translator';
 import { formatNumberInput, getDecimalMark, parseNumberInput } from '../src/rules/numberInput';
+
+function describeRefusal(text, decimalMark) {
+  return ENGLISH.renderMessage(parseNumberInput(text, decimalMark).error);
+}
 
 test.each([
   ['12,5', '.', 12.5],
@@ -25,7 +30,7 @@ test.each([
 test.each(['1,.,2', '1.2.3', '1,234.5', '1 234', '12 bar', '1e3', '0x10', 'Infinity', '-', '.'])(
   '"%s" is not a number',
   (text) => {
-    expect(parseNumberInput(text, '.')).toEqual({ error: 'Enter a number, such as 1250 or 12.5' });
+    expect(describeRefusal(text, '.')).toBe('Enter a number, such as 1250 or 12.5');
   },
 );
 
@@ -33,11 +38,11 @@ test.each([
   ['1,234', '.', 'This could mean 1234 or 1.234. Type the one you mean.'],
   ['1.234', ',', 'This could mean 1234 or 1,234. Type the one you mean.'],
 ])('"%s" is ambiguous with decimal mark "%s"', (text, decimalMark, error) => {
-  expect(parseNumberInput(text, decimalMark)).toEqual({ error });
+  expect(describeRefusal(text, decimalMark)).toBe(error);
 });
 
 test('a number that would lose digits is refused', () => {
-  expect(parseNumberInput('9007199254740993', '.')).toEqual({ error: 'Use at most 15 digits' });
+  expect(describeRefusal('9007199254740993', '.')).toBe('Use at most 15 digits');
 });
 
 test.each([

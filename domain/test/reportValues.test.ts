@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { buildField } from '@/test/support/templateFields';
 
 import { createFormatter } from '../src/format';
+import { ENGLISH } from '../src/i18n/translator';
 import { formatValue } from '../src/rules/answerText';
 import { parseDraftValues } from '../src/rules/draftValues';
 import { fitPhotoSize } from '../src/rules/photoSize';
@@ -29,7 +30,7 @@ describe('validation', () => {
     ['photo', [], 'A photo is required'],
     ['signature', buildSignature([[]]), 'A signature is required'],
   ])('a required %s field is not answered by %j', (kind, value, message) => {
-    expect(findRequiredError(kind, value)).toBe(message);
+    expect(ENGLISH.renderMessage(findRequiredError(kind, value))).toBe(message);
   });
 
   test.each([
@@ -47,7 +48,7 @@ describe('validation', () => {
       buildSignature([Array(20_002).fill(1)]),
     ],
   ])('a %s field reports "%s"', (kind, message, value) => {
-    expect(findRequiredError(kind, value)).toBe(message);
+    expect(ENGLISH.renderMessage(findRequiredError(kind, value))).toBe(message);
   });
 
   test('an answer to a field of another version is refused', () => {
@@ -84,7 +85,7 @@ test.each([
   ['number', 1234.5, '1234,5'],
   ['number', 2019, '2019'],
   ['checklist', ['Floors', 'Bins'], 'Floors, Bins'],
-  ['date', '2027-03-01', '1. März 2027'],
+  ['date', '2027-03-01', '1 March 2027'],
   ['time', '00:30', '00:30'],
   ['text', '2027-03-01', '2027-03-01'],
   ['photo', buildHashes(2), '2 photos'],

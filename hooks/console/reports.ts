@@ -4,6 +4,7 @@ import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
 import type { ReportFilter, ReportSummary } from '@crewdocket/domain/schemas/report';
 import { useMutation } from '@tanstack/react-query';
 
+import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
 import { saveFile } from '@/lib/console/saveFile';
 import { showErrorToast } from '@/lib/toasts';
@@ -41,11 +42,12 @@ export function useReportPhoto(reportId: string, hash: string, size: 'full' | 't
 }
 
 export function useDownloadPdf() {
+  const { documentLanguage } = useAccount().company;
   const api = useApi();
   return useMutation({
     mutationFn: ({ id }: ReportSummary) =>
       api.request(reportsApi.getPdf, { params: { id }, query: { locale: getRuntimeLocale() } }),
-    onSuccess: (pdf, report) => saveFile(pdf, buildPdfFileName(report)),
+    onSuccess: (pdf, report) => saveFile(pdf, buildPdfFileName(report, documentLanguage)),
     onError: showErrorToast,
   });
 }

@@ -21,6 +21,10 @@ export function useNamedTemplate(id: string | null): NamedTemplate | undefined {
   );
 }
 
+export function useStarterTemplates() {
+  return useApiQuery(templatesApi.listStarters, {}, { dependsOn: ['company'] });
+}
+
 export function useCreateNamedTemplate() {
   return useApiMutation(templatesApi.createNamed, { changes: ['template'] });
 }

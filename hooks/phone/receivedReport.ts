@@ -5,6 +5,7 @@ import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
 import type { ReportSummary } from '@crewdocket/domain/schemas/report';
 import { useMutation, useQuery } from '@tanstack/react-query';
 
+import { useAccount } from '@/contexts/AccountContext';
 import { useApi } from '@/contexts/ApiContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
 import { showErrorToast } from '@/lib/toasts';
@@ -25,12 +26,14 @@ export function useReceivedReport(id: string) {
 }
 
 export function useSharePdf() {
+  const { documentLanguage } = useAccount().company;
   const api = useApi();
   const { sharing } = usePhoneServices();
 
   async function sharePdf(report: Pick<ReportSummary, 'id' | 'number' | 'heading'>): Promise<void> {
     const input = { params: { id: report.id }, query: { locale: getRuntimeLocale() } };
-    await sharing.sharePdf(await api.request(reportsApi.getPdf, input), buildPdfFileName(report));
+    const pdf = await api.request(reportsApi.getPdf, input);
+    await sharing.sharePdf(pdf, buildPdfFileName(report, documentLanguage));
   }
   return useMutation({ mutationFn: sharePdf, onError: showErrorToast });
 }

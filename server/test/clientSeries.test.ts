@@ -1,13 +1,13 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import { templatesApi } from '@crewdocket/domain/api/templates';
-import { HEATING_SERVICE } from '@crewdocket/domain/starterTemplates/routineWork';
 import { uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { createClient, mergeClients } from '@/test/support/clients';
 import { createCompany } from '@/test/support/factories';
 import { createSeries, extendEndlessSeries, listVisits } from '@/test/support/series';
+import { HEATING_SERVICE } from '@/test/support/starterTemplates';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 

@@ -61,7 +61,7 @@ describe('the text of a PDF', () => {
     expect(text).toContain('Signed on 10 March 2027 at 09:00');
   });
 
-  test("holds every answer, in the reader's locale", async () => {
+  test("holds every answer, in English with the reader's formats", async () => {
     const job = await createAssignedJob(server);
     await saveTemplate(job.manager, {
       pressure: ['Pressure', 'number'],
@@ -75,7 +75,7 @@ describe('the text of a PDF', () => {
     const [text] = await extractPageTexts(await renderAnswers(values, job, { locale: 'de-DE' }));
 
     expect(text).toContain(
-      'Pressure\n1,5\nNext service\n1. März 2028\nArrival\n14:30\nSolved?\nNo\nWork report',
+      'Pressure\n1,5\nNext service\n1 March 2028\nArrival\n14:30\nSolved?\nNo\nWork report',
     );
   });
 

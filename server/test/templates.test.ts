@@ -1,10 +1,10 @@
 import { templatesApi } from '@crewdocket/domain/api/templates';
-import { DEFAULT_TEMPLATE_FIELDS } from '@crewdocket/domain/rules/defaultTemplate';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createCompany } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
+import { DEFAULT_TEMPLATE_FIELDS } from '@/test/support/starterTemplates';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const FIELD = { key: 'pressure', label: 'Pressure', kind: 'number' };

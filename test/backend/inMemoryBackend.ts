@@ -1,8 +1,9 @@
 import { API_BASE_PATH, type Endpoint } from '@crewdocket/domain/api/endpoint';
 import { ApiError, createApiError, type ErrorCode } from '@crewdocket/domain/errors';
-import { DEFAULT_TEMPLATE_FIELDS } from '@crewdocket/domain/rules/defaultTemplate';
 import { assertEndpointAccess } from '@crewdocket/domain/rules/endpointAccess';
 import { parseInput } from '@crewdocket/domain/validation';
+
+import { DEFAULT_TEMPLATE_FIELDS } from '@/test/support/starterTemplates';
 
 import { ACCOUNT_ROUTES } from './accountRoutes';
 import { ATTACHMENT_ROUTES } from './attachmentRoutes';

@@ -1,3 +1,4 @@
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 
 import { getPeriodRange, shiftPeriod } from '@/lib/phone/agenda/agendaPeriod';
@@ -148,6 +149,6 @@ describe('the next job', () => {
       buildAppointment(-1, 1, { clockStartedAt: getTestInstant({ minutes: -65 }) }),
     ],
   ])('is described as "%s"', (expectedText, appointment) => {
-    expect(describeNextJob(appointment, USER_ID, NOW)).toBe(expectedText);
+    expect(describeNextJob(appointment, USER_ID, NOW, TRANSLATORS.en)).toBe(expectedText);
   });
 });

@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
+import { languageSchema } from '@crewdocket/domain/i18n/languages';
 import { omit } from 'es-toolkit';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
@@ -103,6 +104,22 @@ describe('iOS', () => {
       NSPhotoLibraryUsageDescription: expect.stringContaining('report'),
     });
   });
+
+  test('lists every language', () => {
+    expect(infoPlist.CFBundleLocalizations).toEqual(languageSchema.options);
+  });
+
+  test.each(languageSchema.exclude(['en']).options)(
+    'says why it asks in "%s"',
+    async (language) => {
+      const { ios } = JSON.parse(await readFile(config.locales[language], 'utf8'));
+
+      expect(ios).toEqual({
+        NSCameraUsageDescription: expect.stringContaining('Crewdocket'),
+        NSPhotoLibraryUsageDescription: expect.stringContaining('Crewdocket'),
+      });
+    },
+  );
 
   test('refuses plain HTTP', () => {
     expect(infoPlist.NSAppTransportSecurity).toEqual({ NSAllowsArbitraryLoads: false });

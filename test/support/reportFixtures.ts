@@ -1,11 +1,11 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
-import { HEATING_SERVICE } from '@crewdocket/domain/starterTemplates/routineWork';
 
 import { HEATING_SERVICE_VALUES } from '@/dev/demo/seedServiceReports';
 
 import { queryDatabase } from './databaseQueries';
 import { createAppointment, createCompany, createEmployee, submitReport } from './factories';
+import { HEATING_SERVICE } from './starterTemplates';
 
 /** Saves a template version. `fields` maps each key to its label and kind. */
 export function saveTemplate(manager, fields) {

@@ -86,3 +86,44 @@ test('a phone with no room for two copies keeps its agenda through the update', 
 
   expect(buildVisibleAgenda(phone.state, phone.engine.userId)).toMatchObject(phoneView.agenda);
 });
+
+describe('English that release 1.1.0 stored', () => {
+  let phone;
+
+  /** Returns the key and the value of the first report, as that release wrote them. */
+  function findStoredReport() {
+    const [key, entry] = [...phone.storage.entries].find(([name]) =>
+      name.includes('record.report.'),
+    );
+    return { key, report: JSON.parse(entry).data };
+  }
+
+  function storeEntry(key, data) {
+    phone.storage.entries.set(key, JSON.stringify({ format: 1, data }));
+  }
+
+  beforeEach(() => {
+    phone = createUpgradedPhone({ clock: new TestClock() });
+  });
+
+  test('is still shown as a notice', async () => {
+    const message = 'The office deleted “Gutters”, so your draft report was removed.';
+    storeEntry(findStoredReport().key.replace(/record\.report\..*/, 'cache.notices'), [
+      { id: 'a', message },
+    ]);
+
+    await phone.launch();
+
+    expect(phone.noticeTexts).toEqual([message]);
+  });
+
+  test('is kept as the problem of a refused report', async () => {
+    const { key, report } = findStoredReport();
+    const problem = { message: 'Enter a number', fields: { pressure: 'Enter a number' } };
+    storeEntry(key, { ...report, status: 'needs_attention', problem });
+
+    await phone.launch();
+
+    expect(findReport(phone.engine, report.localId).problem).toEqual(problem);
+  });
+});

@@ -1,9 +1,11 @@
 import { authApi } from '@crewdocket/domain/api/auth';
+import { findLanguage } from '@crewdocket/domain/i18n/languages';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { companySignUpSchema } from '@crewdocket/domain/schemas/company';
 import { useRouter } from 'expo-router';
 import { FormProvider } from 'react-hook-form';
 
+import { DocumentLanguageField } from '@/components/console/form/DocumentLanguageField';
 import { TimeZoneField } from '@/components/console/form/TimeZoneField';
 import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
@@ -23,6 +25,7 @@ const DEFAULT_VALUES = {
   name: '',
   sector: '',
   timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  documentLanguage: findLanguage(navigator.languages) ?? 'en',
   email: '',
   displayName: '',
   username: '',
@@ -58,6 +61,7 @@ function SignUpForm() {
         maxLength={LIMITS.nameLength}
       />
       <TimeZoneField control={control} name="timeZone" />
+      <DocumentLanguageField control={control} name="documentLanguage" />
       <Divider />
       <FormTextField {...EMAIL_INPUT} control={control} name="email" label="E-mail" />
       <FormProvider {...form}>

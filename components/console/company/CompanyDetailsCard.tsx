@@ -6,6 +6,7 @@ import { pick } from 'es-toolkit/object/pick';
 import { Controller } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { DocumentLanguageField } from '@/components/console/form/DocumentLanguageField';
 import { FormSelectField } from '@/components/console/form/FormSelectField';
 import { TimeZoneField } from '@/components/console/form/TimeZoneField';
 import { FormBody } from '@/components/shared/form/FormBody';
@@ -81,6 +82,7 @@ export function CompanyDetailsCard() {
           emptyLabel="Not chosen"
           options={COUNTRY_OPTIONS}
         />
+        <DocumentLanguageField control={control} name="documentLanguage" />
         <Controller
           control={control}
           name="weekStartsOn"

@@ -24,7 +24,7 @@ export function CorrectionList({
           <Column key={id} role="listitem" style={styles.correction}>
             {texts.map((text, index) => (
               <AppText key={index} selectable variant="label" weight="semibold">
-                {describeCorrectedText(text)}
+                {describeCorrectedText(text, formatter)}
               </AppText>
             ))}
             <AppText variant="caption" color="muted">

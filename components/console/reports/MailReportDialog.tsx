@@ -31,7 +31,8 @@ interface MailReportDialogProps {
 export function MailReportDialog({ report, clientEmail, onClose }: MailReportDialogProps) {
   const guardLeave = useLeaveGuard();
   const mailReport = useMailReport();
-  const { email } = useAccount().user;
+  const { user, company } = useAccount();
+  const { email } = user;
   // One id for each content, so that a retry after a lost response queues no second mail.
   const [getMailId] = useState(() => memoize((_content: string) => generateId()));
 
@@ -81,7 +82,7 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
         maxLength={LIMITS.shortTextLength}
       />
       <FactRow icon="paperclip" label="Attachment">
-        {buildPdfFileName(report)}
+        {buildPdfFileName(report, company.documentLanguage)}
       </FactRow>
     </FormDialog>
   );

@@ -1,13 +1,11 @@
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { LIMITS } from '@crewdocket/domain/limits';
-import { DEFAULT_TEMPLATE_FIELDS } from '@crewdocket/domain/rules/defaultTemplate';
 import {
   namedTemplateDetailsSchema,
   type NamedTemplate,
+  type StarterTemplate,
 } from '@crewdocket/domain/schemas/namedTemplate';
-import type { StarterTemplate } from '@crewdocket/domain/starterTemplates/fields';
-import { STARTER_DISCLAIMER, STARTER_TEMPLATES } from '@crewdocket/domain/starterTemplates/library';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { FormDialog } from '@/components/shared/form/FormDialog';
 import { FormTextField } from '@/components/shared/form/FormTextField';
@@ -15,41 +13,39 @@ import { AppText } from '@/components/ui/AppText';
 import { createStyles } from '@/components/ui/createStyles';
 import { Field } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Layout';
+import { QueryView } from '@/components/ui/QueryView';
 import { ToggleBase } from '@/components/ui/ToggleBase';
 import { useApi } from '@/contexts/ApiContext';
-import { useCreateNamedTemplate } from '@/hooks/console/templates';
+import { useCreateNamedTemplate, useStarterTemplates } from '@/hooks/console/templates';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { generateId } from '@/lib/console/generateId';
 import { showToast } from '@/lib/toasts';
 
-const SIMPLE_REPORT: StarterTemplate = {
-  name: 'Simple report',
-  description: 'Work done, photos and a signature, to build on',
-  durationMinutes: null,
-  fields: DEFAULT_TEMPLATE_FIELDS,
-};
+const STARTER_DISCLAIMER =
+  'The examples are not legal certificates. Check their questions and ranges against the rules of your trade.';
 
 const nameSchema = namedTemplateDetailsSchema.pick({ name: true });
 
 interface StarterListProps {
-  value: StarterTemplate;
-  onChange: (starter: StarterTemplate) => void;
+  starters: StarterTemplate[];
+  selectedIndex: number;
+  onChange: (index: number) => void;
 }
 
-function StarterList({ value, onChange }: StarterListProps) {
+function StarterList({ starters, selectedIndex, onChange }: StarterListProps) {
   const styles = useStyles();
   return (
     <Field label="Start from" hint={STARTER_DISCLAIMER}>
       <Column role="radiogroup" aria-label="Start from" gap={6}>
-        {[SIMPLE_REPORT, ...STARTER_TEMPLATES].map((starter) => (
+        {starters.map((starter, index) => (
           <ToggleBase
-            key={starter.name}
+            key={starter.title}
             role="radio"
-            checked={starter === value}
-            style={[styles.starter, starter === value && styles.selected]}
-            onPress={() => onChange(starter)}
+            checked={index === selectedIndex}
+            style={[styles.starter, index === selectedIndex && styles.selected]}
+            onPress={() => onChange(index)}
           >
-            <AppText weight="semibold">{starter.name}</AppText>
+            <AppText weight="semibold">{starter.title}</AppText>
             <AppText variant="label" color="muted">
               {starter.description}
             </AppText>
@@ -77,13 +73,23 @@ export function NewTemplateDialog({
   const api = useApi();
   const createTemplate = useCreateNamedTemplate();
   const [id] = useState(generateId);
-  const [starter, setStarter] = useState(SIMPLE_REPORT);
+  const starters = useStarterTemplates();
+  const [starterIndex, setStarterIndex] = useState(0);
+  const starter = isCopy ? undefined : starters.data?.items[starterIndex];
   const validatedForm = useValidatedForm({
     schema: nameSchema,
-    defaultValues: { name: isCopy ? `Copy of ${openTemplate.name}` : starter.name },
+    defaultValues: { name: isCopy ? `Copy of ${openTemplate.name}` : '' },
     onSubmit: saveTemplate,
   });
   const { form, control } = validatedForm;
+
+  const { isDirty: isNameTyped } = form.formState;
+
+  useEffect(() => {
+    if (starter !== undefined && !isNameTyped) {
+      form.reset({ name: starter.name });
+    }
+  }, [form, starter, isNameTyped]);
 
   async function fetchCopy() {
     const { fields } = await api.request(templatesApi.get, {
@@ -93,18 +99,15 @@ export function NewTemplateDialog({
   }
 
   async function saveTemplate({ name }: { name: string }): Promise<void> {
-    const { fields, durationMinutes } = isCopy ? await fetchCopy() : starter;
+    const content = isCopy ? await fetchCopy() : starter;
+    if (content === undefined) {
+      throw new Error('The starter templates are not loaded');
+    }
+    const { fields, durationMinutes } = content;
     await createTemplate.mutateAsync({ body: { id, name, fields, durationMinutes } });
     showToast('Template created');
     await onCreated(id);
     onClose();
-  }
-
-  function chooseStarter(chosen: StarterTemplate): void {
-    if (form.getValues('name') === starter.name) {
-      form.setValue('name', chosen.name, { shouldValidate: true });
-    }
-    setStarter(chosen);
   }
 
   return (
@@ -115,7 +118,13 @@ export function NewTemplateDialog({
       onClose={onClose}
     >
       <FormTextField control={control} name="name" label="Name" maxLength={LIMITS.nameLength} />
-      {!isCopy && <StarterList value={starter} onChange={chooseStarter} />}
+      {!isCopy && (
+        <QueryView query={starters}>
+          {({ items }) => (
+            <StarterList starters={items} selectedIndex={starterIndex} onChange={setStarterIndex} />
+          )}
+        </QueryView>
+      )}
     </FormDialog>
   );
 }

@@ -5,6 +5,7 @@ import {
   namedTemplateInputSchema,
   namedTemplateSchema,
   namedTemplateUpdateSchema,
+  starterTemplateSchema,
 } from '../schemas/namedTemplate';
 import { idParamsSchema, instantSchema } from '../schemas/primitives';
 import { createPageSchema } from '../schemas/query';
@@ -50,6 +51,13 @@ export const templatesApi = {
     access: 'console',
     summary: 'List all templates, the default one first',
     response: z.object({ items: z.array(namedTemplateSchema) }),
+  },
+  listStarters: {
+    method: 'GET',
+    path: '/starter-templates',
+    access: 'console',
+    summary: "List the examples to start a template from, in the company's document language",
+    response: z.object({ items: z.array(starterTemplateSchema) }),
   },
   createNamed: {
     method: 'POST',

@@ -22,6 +22,12 @@ export const LANGUAGES: Record<Language, LanguageDetails> = {
   pt: { name: 'Português', locale: 'pt-PT', reportFilePrefix: 'Relatório' },
 };
 
+/** Each under its own name, so that it can be found from any other language. */
+export const LANGUAGE_OPTIONS = languageSchema.options.map((value) => ({
+  value,
+  label: LANGUAGES[value].name,
+}));
+
 /** The language of the first of `locales` that has a catalog. */
 export function findLanguage(locales: readonly string[]): Language | undefined {
   return locales

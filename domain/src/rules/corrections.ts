@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit/array/union';
 import { zip } from 'es-toolkit/array/zip';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { pick } from 'es-toolkit/object/pick';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
 
@@ -8,17 +9,20 @@ import type { Formatter } from '../format';
 import { listAnswers, readRows } from './answers';
 import { formatRow, formatValue } from './answerText';
 import { assertValidValues } from './reportSubmission';
+import type { PlainMessageCode } from '../i18n/message';
+import { ENGLISH, type Translator } from '../i18n/translator';
 import { headingSchema, type Heading } from '../schemas/heading';
 import type { ReportValue, ReportValues } from '../schemas/report';
 import type { Correction, ReportDetails } from '../schemas/reportDetails';
 import type { TemplateField } from '../schemas/template';
 
-export const HEADING_LABELS = {
-  title: 'Title',
-  client: 'Client',
-  address: 'Address',
-  project: 'Project',
-} satisfies Heading;
+const HEADING_LABEL_CODES: Record<keyof Heading, PlainMessageCode> = {
+  title: 'common.title',
+  client: 'common.client',
+  address: 'common.address',
+  project: 'common.project',
+};
+export const HEADING_LABELS = mapValues(HEADING_LABEL_CODES, (code) => ENGLISH.formatMessage(code));
 
 export const HEADING_KEYS = headingSchema.keyof().options;
 
@@ -100,11 +104,20 @@ export function applyCorrection(
   return { heading, values, changes };
 }
 
-export function describeCorrectedText({ label, before, after }: CorrectedText): string {
-  return `${label}: ${before || '(empty)'} → ${after || '(empty)'}`;
+export function describeCorrectedText(
+  { label, before, after }: CorrectedText,
+  { formatMessage }: Translator,
+): string {
+  const empty = formatMessage('answer.empty');
+  return `${label}: ${before || empty} → ${after || empty}`;
 }
 
-function listCorrectedRows(label: string, rowsBefore: string[], rowsAfter: string[]) {
+function listCorrectedRows(
+  label: string,
+  rowsBefore: string[],
+  rowsAfter: string[],
+  { formatMessage }: Translator,
+) {
   const [remainingBefore, remainingAfter] = [[...rowsBefore], [...rowsAfter]];
   // Equal last rows are dropped, so that a removed row does not count as a change to all below it.
   while (remainingBefore.length > 0 && remainingBefore.at(-1) === remainingAfter.at(-1)) {
@@ -112,7 +125,9 @@ function listCorrectedRows(label: string, rowsBefore: string[], rowsAfter: strin
     remainingAfter.pop();
   }
   return zip(remainingBefore, remainingAfter).flatMap(([before = '', after = ''], index) =>
-    before === after ? [] : { label: `${label}, row ${index + 1}`, before, after },
+    before === after
+      ? []
+      : { label: formatMessage('answer.tableRow', { label, row: index + 1 }), before, after },
   );
 }
 
@@ -129,7 +144,7 @@ function listCorrectedTexts(
   const formatText = (value?: ReportValue) => formatValue(field, value, formatter);
 
   return kind === 'table'
-    ? listCorrectedRows(label, formatRows(before), formatRows(after))
+    ? listCorrectedRows(label, formatRows(before), formatRows(after), formatter)
     : [{ label, before: formatText(before), after: formatText(after) }];
 }
 
@@ -144,7 +159,7 @@ export function describeCorrections(
 
   return report.corrections.map((correction) => {
     const headingTexts = HEADING_KEYS.filter((key) => key in correction.heading).map((key) => ({
-      label: HEADING_LABELS[key],
+      label: formatter.formatMessage(HEADING_LABEL_CODES[key]),
       before: heading[key],
       after: correction.heading[key] ?? '',
     }));

@@ -12,6 +12,7 @@ import {
   weekdaySchema,
 } from './primitives';
 import { newPasswordSchema, usernameSchema } from './user';
+import { languageSchema } from '../i18n/languages';
 
 export const companySchema = z.object({
   id: storedIdSchema,
@@ -25,6 +26,11 @@ export const companySchema = z.object({
   phone: z.string().default(''),
   email: z.string().default(''),
   weekStartsOn: weekdaySchema.default(MONDAY),
+  /**
+   * The language of PDFs, their mail and the starter templates. An open string, so that a phone
+   * can sign in to a server with more languages.
+   */
+  documentLanguage: z.string().default('en'),
   /** Whether a phone holds the latest reports of the sites that its user is assigned to. */
   sharesEarlierReports: z.boolean().default(false),
   joinCode: z.string(),
@@ -58,11 +64,17 @@ export const companyDetailsSchema = z.object({
   phone: optionalNameSchema,
   email: optionalEmailSchema,
   weekStartsOn: weekdaySchema,
+  documentLanguage: languageSchema.optional(),
   sharesEarlierReports: z.boolean().optional(),
 });
 export type CompanyDetails = z.infer<typeof companyDetailsSchema>;
 
-const newCompanySchema = companyDetailsSchema.pick({ name: true, sector: true, timeZone: true });
+const newCompanySchema = companyDetailsSchema.pick({
+  name: true,
+  sector: true,
+  timeZone: true,
+  documentLanguage: true,
+});
 export type NewCompany = z.infer<typeof newCompanySchema>;
 
 export const companySignUpSchema = newCompanySchema.extend({

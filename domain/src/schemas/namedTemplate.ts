@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { createRequiredNameSchema, idSchema, revisionSchema, storedIdSchema } from './primitives';
-import { templateFieldsSchema } from './template';
+import { templateFieldsSchema, templateSchema } from './template';
 
 const MAX_DURATION_MINUTES = 24 * 60;
 
@@ -39,3 +39,13 @@ export const namedTemplateUpdateSchema = namedTemplateDetailsSchema.partial().ex
   revision: revisionSchema,
 });
 export type NamedTemplateUpdate = z.infer<typeof namedTemplateUpdateSchema>;
+
+/** `title` and `description` are for the console, in English. The rest is in the document language. */
+export const starterTemplateSchema = z.object({
+  title: z.string(),
+  description: z.string(),
+  name: z.string(),
+  durationMinutes: z.int().nullable(),
+  fields: templateSchema.shape.fields,
+});
+export type StarterTemplate = z.infer<typeof starterTemplateSchema>;

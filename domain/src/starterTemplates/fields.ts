@@ -1,13 +1,10 @@
 // The parts from which the starter templates are built.
+import type { Translator } from '../i18n/translator';
+import type { StarterTemplate } from '../schemas/namedTemplate';
 import type { TemplateField } from '../schemas/template';
 import type { FieldKind } from '../schemas/templateField';
 
-export interface StarterTemplate {
-  name: string;
-  description: string;
-  durationMinutes: number | null;
-  fields: TemplateField[];
-}
+export type TemplateContent = Pick<StarterTemplate, 'name' | 'durationMinutes' | 'fields'>;
 
 type Settings = Partial<Omit<TemplateField, 'key' | 'label' | 'kind'>>;
 
@@ -20,29 +17,35 @@ export function defineField<Kind extends FieldKind>(
   return { key, label, kind, required: false, options: [], ...settings };
 }
 
-export const WORK_DONE = defineField('longtext', 'work_done', 'Work done', { required: true });
-export const MODEL = defineField('text', 'model', 'Make and model');
-export const SERIAL_NUMBER = defineField('text', 'serial_number', 'Serial number');
-export const PHOTOS = defineField('photo', 'photos', 'Photos');
+export function buildCommonFields(formatMessage: Translator['formatMessage']) {
+  const photos = defineField('photo', 'photos', formatMessage('starter.photos'));
+  const signedBy = defineField('text', 'signed_by', formatMessage('starter.signedBy'));
 
-export const MATERIALS_AND_PHOTOS = [
-  defineField('section', 'materials_section', 'Materials and photos'),
-  defineField('table', 'material_rows', 'Materials', {
-    columns: [
-      defineField('text', 'item', 'Item', { required: true }),
-      defineField('number', 'quantity', 'Quantity'),
+  return {
+    photos,
+    signedBy,
+    workDone: defineField('longtext', 'work_done', formatMessage('starter.workDone'), {
+      required: true,
+    }),
+    model: defineField('text', 'model', formatMessage('starter.model')),
+    serialNumber: defineField('text', 'serial_number', formatMessage('starter.serialNumber')),
+
+    materialsAndPhotos: [
+      defineField('section', 'materials_section', formatMessage('starter.materialsAndPhotos')),
+      defineField('table', 'material_rows', formatMessage('starter.materials'), {
+        columns: [
+          defineField('text', 'item', formatMessage('starter.item'), { required: true }),
+          defineField('number', 'quantity', formatMessage('starter.quantity')),
+        ],
+      }),
+      photos,
     ],
-  }),
-  PHOTOS,
-];
 
-/** `statement` is what the client reads above the line. */
-export function defineSignOff(statement: string): TemplateField[] {
-  return [
-    defineField('section', 'signature_section', 'Signature'),
-    defineField('text', 'signed_by', 'Signed by'),
-    defineField('signature', 'signature', statement),
-  ];
+    /** `statement` is what the client reads above the line. */
+    defineSignOff: (statement: string): TemplateField[] => [
+      defineField('section', 'signature_section', formatMessage('answer.signature')),
+      signedBy,
+      defineField('signature', 'signature', statement),
+    ],
+  };
 }
-
-export const SIGN_OFF = defineSignOff('I confirm that the work described above was carried out.');

@@ -1,128 +1,167 @@
-import {
-  defineField,
-  defineSignOff,
-  MATERIALS_AND_PHOTOS,
-  MODEL,
-  PHOTOS,
-  SERIAL_NUMBER,
-  SIGN_OFF,
-  WORK_DONE,
-  type StarterTemplate,
-} from './fields';
+import { buildCommonFields, defineField, type TemplateContent } from './fields';
+import type { Translator } from '../i18n/translator';
 
-export const HEATING_SERVICE: StarterTemplate = {
-  name: 'Heating service',
-  description: 'Flue gas readings, safety checks and materials',
-  durationMinutes: 90,
-  fields: [
-    WORK_DONE,
-    defineField('section', 'readings_section', 'Appliance and readings', {
-      instructions: 'Take the flue gas readings at full load, once the appliance is warm.',
-    }),
-    MODEL,
-    SERIAL_NUMBER,
-    defineField('number', 'year_built', 'Year built', { min: 1900, max: 2199 }),
-    defineField('number', 'pressure', 'Pressure', {
-      required: true,
-      unit: 'bar',
-      min: 0,
-      max: 10,
-      normalMin: 1,
-      normalMax: 2.5,
-    }),
-    defineField('number', 'co', 'CO', { required: true, unit: 'ppm', min: 0, normalMax: 200 }),
-    defineField('number', 'co2', 'CO2', { unit: '%', min: 0, max: 21 }),
-    defineField('section', 'checks_section', 'Checks'),
-    defineField('checklist', 'checks', 'Carried out', {
-      options: [
-        'Burner cleaned',
-        'Flue joints sound',
-        'Condensate trap emptied',
-        'Tightness test passed',
-        'Ventilation clear',
-        'Controls working',
-      ],
-    }),
-    defineField('bool', 'is_safe', 'Safe to use?', { required: true, flaggedAnswers: [false] }),
-    defineField('text', 'safety_action', 'Action taken to make it safe', {
-      required: true,
-      condition: { key: 'is_safe', answers: [false] },
-    }),
-    ...MATERIALS_AND_PHOTOS,
-    ...SIGN_OFF,
-  ],
-};
+export function buildHeatingService({ formatMessage }: Translator): TemplateContent {
+  const common = buildCommonFields(formatMessage);
+  return {
+    name: formatMessage('starter.heatingService'),
+    durationMinutes: 90,
+    fields: [
+      common.workDone,
+      defineField('section', 'readings_section', formatMessage('starter.readings'), {
+        instructions: formatMessage('starter.readingsInstructions'),
+      }),
+      common.model,
+      common.serialNumber,
+      defineField('number', 'year_built', formatMessage('starter.yearBuilt'), {
+        min: 1900,
+        max: 2199,
+      }),
+      defineField('number', 'pressure', formatMessage('starter.pressure'), {
+        required: true,
+        unit: 'bar',
+        min: 0,
+        max: 10,
+        normalMin: 1,
+        normalMax: 2.5,
+      }),
+      defineField('number', 'co', 'CO', { required: true, unit: 'ppm', min: 0, normalMax: 200 }),
+      defineField('number', 'co2', 'CO2', { unit: '%', min: 0, max: 21 }),
+      defineField('section', 'checks_section', formatMessage('starter.checks')),
+      defineField('checklist', 'checks', formatMessage('starter.carriedOut'), {
+        options: [
+          formatMessage('starter.burner'),
+          formatMessage('starter.flue'),
+          formatMessage('starter.condensateTrap'),
+          formatMessage('starter.tightnessTest'),
+          formatMessage('starter.ventilation'),
+          formatMessage('starter.controls'),
+        ],
+      }),
+      defineField('bool', 'is_safe', formatMessage('starter.isSafe'), {
+        required: true,
+        flaggedAnswers: [false],
+      }),
+      defineField('text', 'safety_action', formatMessage('starter.safetyAction'), {
+        required: true,
+        condition: { key: 'is_safe', answers: [false] },
+      }),
+      ...common.materialsAndPhotos,
+      ...common.defineSignOff(formatMessage('starter.workStatement')),
+    ],
+  };
+}
 
-export const ELECTRICAL_CHECK: StarterTemplate = {
-  name: 'Electrical check',
-  description: 'Supply readings, a row for each circuit, and a verdict',
-  durationMinutes: 120,
-  fields: [
-    defineField('section', 'supply_section', 'Supply', {
-      instructions: 'Isolate and prove dead before you open the board.',
-    }),
-    defineField('text', 'board_location', 'Location of the board'),
-    defineField('number', 'voltage', 'Voltage', { unit: 'V', min: 0, max: 1000 }),
-    defineField('number', 'trip_time', 'RCD trip time', { unit: 'ms', min: 0, normalMax: 300 }),
-    defineField('checklist', 'visual_checks', 'Visual checks', {
-      options: ['Earthing in place', 'Circuits labelled', 'No signs of heat', 'Covers secure'],
-    }),
-    defineField('section', 'tests_section', 'Tests'),
-    defineField('table', 'circuits', 'Circuits', {
-      required: true,
-      columns: [
-        defineField('text', 'circuit', 'Circuit', { required: true }),
-        defineField('number', 'rating', 'Breaker (A)'),
-        defineField('number', 'insulation', 'Insulation (MΩ)'),
-        defineField('bool', 'has_passed', 'Passed', { required: true }),
-      ],
-    }),
-    defineField('section', 'result_section', 'Result'),
-    defineField('choice', 'verdict', 'Overall condition', {
-      required: true,
-      options: ['Satisfactory', 'Needs improvement', 'Dangerous'],
-      flaggedAnswers: ['Needs improvement', 'Dangerous'],
-    }),
-    defineField('longtext', 'defects', 'Defects found', {
-      required: true,
-      condition: { key: 'verdict', answers: ['Needs improvement', 'Dangerous'] },
-    }),
-    defineField('date', 'next_check', 'Next check due'),
-    PHOTOS,
-    ...defineSignOff('The results above were explained to me.'),
-  ],
-};
+export function buildElectricalCheck({ formatMessage }: Translator): TemplateContent {
+  const common = buildCommonFields(formatMessage);
+  const faultyVerdicts = [
+    formatMessage('starter.needsImprovement'),
+    formatMessage('starter.dangerous'),
+  ];
+  return {
+    name: formatMessage('starter.electricalCheck'),
+    durationMinutes: 120,
+    fields: [
+      defineField('section', 'supply_section', formatMessage('starter.supply'), {
+        instructions: formatMessage('starter.supplyInstructions'),
+      }),
+      defineField('text', 'board_location', formatMessage('starter.boardLocation')),
+      defineField('number', 'voltage', formatMessage('starter.voltage'), {
+        unit: 'V',
+        min: 0,
+        max: 1000,
+      }),
+      defineField('number', 'trip_time', formatMessage('starter.tripTime'), {
+        unit: 'ms',
+        min: 0,
+        normalMax: 300,
+      }),
+      defineField('checklist', 'visual_checks', formatMessage('starter.visualChecks'), {
+        options: [
+          formatMessage('starter.earthing'),
+          formatMessage('starter.circuitsLabelled'),
+          formatMessage('starter.noHeat'),
+          formatMessage('starter.covers'),
+        ],
+      }),
+      defineField('section', 'tests_section', formatMessage('starter.tests')),
+      defineField('table', 'circuits', formatMessage('starter.circuits'), {
+        required: true,
+        columns: [
+          defineField('text', 'circuit', formatMessage('starter.circuit'), { required: true }),
+          defineField('number', 'rating', formatMessage('starter.breaker')),
+          defineField('number', 'insulation', formatMessage('starter.insulation')),
+          defineField('bool', 'has_passed', formatMessage('starter.passed'), { required: true }),
+        ],
+      }),
+      defineField('section', 'result_section', formatMessage('starter.result')),
+      defineField('choice', 'verdict', formatMessage('starter.verdict'), {
+        required: true,
+        options: [formatMessage('starter.satisfactory'), ...faultyVerdicts],
+        flaggedAnswers: faultyVerdicts,
+      }),
+      defineField('longtext', 'defects', formatMessage('starter.defects'), {
+        required: true,
+        condition: { key: 'verdict', answers: faultyVerdicts },
+      }),
+      defineField('date', 'next_check', formatMessage('starter.nextCheck')),
+      common.photos,
+      ...common.defineSignOff(formatMessage('starter.resultsStatement')),
+    ],
+  };
+}
 
-export const CLEANING_ROUND: StarterTemplate = {
-  name: 'Cleaning round',
-  description: 'A task list, a row for each room, supplies and damage',
-  durationMinutes: 120,
-  fields: [
-    defineField('checklist', 'tasks', 'Tasks', {
-      required: true,
-      options: ['Floors', 'Surfaces', 'Kitchen', 'Washrooms', 'Bins emptied', 'Windows closed'],
-    }),
-    defineField('table', 'rooms', 'Rooms', {
-      columns: [
-        defineField('text', 'room', 'Room', { required: true }),
-        defineField('choice', 'outcome', 'Outcome', {
-          options: ['Cleaned', 'Deep cleaned', 'No access'],
-        }),
-        defineField('text', 'remark', 'Remark'),
-      ],
-    }),
-    defineField('section', 'leaving_section', 'Before leaving', {
-      instructions: 'Walk through once more, switch off the lights and lock up.',
-    }),
-    defineField('checklist', 'supplies', 'Supplies running low', {
-      options: ['Soap', 'Paper towels', 'Toilet paper', 'Bin bags'],
-    }),
-    defineField('bool', 'has_damage', 'Damage found?', { required: true, flaggedAnswers: [true] }),
-    defineField('section', 'damage_section', 'Damage', {
-      condition: { key: 'has_damage', answers: [true] },
-    }),
-    defineField('longtext', 'damage', 'What and where', { required: true }),
-    PHOTOS,
-    ...SIGN_OFF,
-  ],
-};
+export function buildCleaningRound({ formatMessage }: Translator): TemplateContent {
+  const common = buildCommonFields(formatMessage);
+  return {
+    name: formatMessage('starter.cleaningRound'),
+    durationMinutes: 120,
+    fields: [
+      defineField('checklist', 'tasks', formatMessage('starter.tasks'), {
+        required: true,
+        options: [
+          formatMessage('starter.floors'),
+          formatMessage('starter.surfaces'),
+          formatMessage('starter.kitchen'),
+          formatMessage('starter.washrooms'),
+          formatMessage('starter.bins'),
+          formatMessage('starter.windows'),
+        ],
+      }),
+      defineField('table', 'rooms', formatMessage('starter.rooms'), {
+        columns: [
+          defineField('text', 'room', formatMessage('starter.room'), { required: true }),
+          defineField('choice', 'outcome', formatMessage('starter.outcome'), {
+            options: [
+              formatMessage('starter.cleaned'),
+              formatMessage('starter.deepCleaned'),
+              formatMessage('status.noAccess'),
+            ],
+          }),
+          defineField('text', 'remark', formatMessage('starter.remark')),
+        ],
+      }),
+      defineField('section', 'leaving_section', formatMessage('starter.leaving'), {
+        instructions: formatMessage('starter.leavingInstructions'),
+      }),
+      defineField('checklist', 'supplies', formatMessage('starter.supplies'), {
+        options: [
+          formatMessage('starter.soap'),
+          formatMessage('starter.paperTowels'),
+          formatMessage('starter.toiletPaper'),
+          formatMessage('starter.binBags'),
+        ],
+      }),
+      defineField('bool', 'has_damage', formatMessage('starter.hasDamage'), {
+        required: true,
+        flaggedAnswers: [true],
+      }),
+      defineField('section', 'damage_section', formatMessage('starter.damage'), {
+        condition: { key: 'has_damage', answers: [true] },
+      }),
+      defineField('longtext', 'damage', formatMessage('starter.damageDetails'), { required: true }),
+      common.photos,
+      ...common.defineSignOff(formatMessage('starter.workStatement')),
+    ],
+  };
+}

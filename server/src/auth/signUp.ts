@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createApiError } from '@crewdocket/domain/errors';
-import {
-  DEFAULT_TEMPLATE_FIELDS,
-  DEFAULT_TEMPLATE_NAME,
-} from '@crewdocket/domain/rules/defaultTemplate';
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
 import type { CompanySignUp } from '@crewdocket/domain/schemas/company';
+import { buildDefaultTemplate } from '@crewdocket/domain/starterTemplates/defaultTemplate';
 import { attemptAsync } from 'es-toolkit';
 
 import { issueConfirmationMessage } from '../accounts/email';
@@ -45,7 +43,7 @@ async function createCompanyWithManager(
   ipAddress: string,
 ): Promise<IssuedSession> {
   const { backgroundTasks, config, mailer } = dependencies;
-  const { name, sector, timeZone, username, email } = input;
+  const { name, sector, timeZone, documentLanguage = 'en', username, email } = input;
   await assertUsernameAvailable(dependencies, username, ipAddress);
   await admitSignUp(dependencies, ipAddress);
   const storageQuotaBytes = await getNewCompanyQuota(dependencies);
@@ -53,12 +51,9 @@ async function createCompanyWithManager(
   const manager = createUserIdentity(randomUUID(), input);
 
   const { session, message } = await runAsUser(dependencies, manager, async (context) => {
-    await createCompany(context, { name, sector, timeZone, storageQuotaBytes });
+    await createCompany(context, { name, sector, timeZone, documentLanguage, storageQuotaBytes });
     await createUser(context, { username, passwordHash, email, role: 'manager' });
-    await createNamedTemplate(context, {
-      name: DEFAULT_TEMPLATE_NAME,
-      fields: DEFAULT_TEMPLATE_FIELDS,
-    });
+    await createNamedTemplate(context, buildDefaultTemplate(TRANSLATORS[documentLanguage]));
     return {
       session: await openSession(dependencies, context, 'console'),
       message: await issueConfirmationMessage(context, config.TOKEN_SECRET),

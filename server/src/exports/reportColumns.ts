@@ -23,7 +23,8 @@ function describeReportCorrections(report: ExportedReport, timeZone: string): st
   const lines = describeCorrections(report.template.fields, report, formatter).map(
     ({ createdAt, authorName, reason, texts }) => {
       const { dateTime } = toInstantCell(createdAt, timeZone);
-      return `${authorName}, ${dateTime} (${reason}): ${texts.map(describeCorrectedText).join('; ')}`;
+      const changes = texts.map((text) => describeCorrectedText(text, formatter));
+      return `${authorName}, ${dateTime} (${reason}): ${changes.join('; ')}`;
     },
   );
   return lines.join('\n');

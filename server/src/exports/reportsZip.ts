@@ -9,6 +9,7 @@ import { ZipFile } from 'yazl';
 
 import { createPdfSequence } from './pdfSequence';
 import type { ExportQuery } from './reportRows';
+import { getCompany } from '../companies/queries';
 import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
@@ -40,6 +41,7 @@ export async function createReportsZip(
   { locale, ...filter }: ExportQuery,
 ): Promise<Readable> {
   const entries = await runTransaction(({ tx }) => listEntries(tx, filter));
+  const { documentLanguage } = await runTransaction(({ tx }) => getCompany(tx));
   const zip = new ZipFile();
   const output = zip.outputStream as Readable;
   // Destroying the stream aborts the response, so the client cannot take it for a complete file.
@@ -52,7 +54,8 @@ export async function createReportsZip(
   );
   for (const { number, heading, receivedAt } of entries) {
     const options = { mtime: new Date(receivedAt), compressionLevel: COMPRESSION_LEVEL };
-    zip.addReadStreamLazy(buildPdfFileName({ number, heading }), options, (provideStream) => {
+    const fileName = buildPdfFileName({ number, heading }, documentLanguage);
+    zip.addReadStreamLazy(fileName, options, (provideStream) => {
       if (output.destroyed) {
         return;
       }

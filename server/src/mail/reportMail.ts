@@ -1,4 +1,5 @@
 import { createApiError } from '@crewdocket/domain/errors';
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { DEFAULT_LOCALE } from '@crewdocket/domain/schemas/locale';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
@@ -21,6 +22,12 @@ import { buildReportMailThrottles } from '../throttling/mailRules';
 /** Tried in turn until the PDF fits. The photos beyond each are embedded as thumbnails. */
 const PHOTO_BYTE_BUDGETS = [6_000_000, 3_000_000, 0];
 const TOO_LARGE_MESSAGE = `The PDF is larger than ${LIMITS.mailedPdfBytes / 1_000_000} MB even with small photos. Export it instead.`;
+
+const MAIL_CODES = { subject: 'document.mailSubject', body: 'document.mailBody' } as const;
+const CORRECTED_MAIL_CODES = {
+  subject: 'document.correctedMailSubject',
+  body: 'document.correctedMailBody',
+} as const;
 
 type Sources = Awaited<ReturnType<typeof loadSources>>;
 
@@ -64,16 +71,18 @@ async function renderAttachment(
 
 function composeMessage(mail: MailRow, { report, sender, company }: Sources): MailMessage {
   const isAutomatic = mail.kind === 'automatic';
-  const name = `${report.correctedAt === null ? 'Work' : 'Corrected work'} report ${report.number}`;
+  const { formatMessage } = TRANSLATORS[company.documentLanguage];
+  const codes = report.correctedAt === null ? MAIL_CODES : CORRECTED_MAIL_CODES;
+  const { number, heading } = report;
   const paragraphs = [
     mail.message,
-    `${name} (${report.heading.title}) is attached as a PDF.`,
+    formatMessage(codes.body, { number, title: heading.title }),
     isAutomatic ? company.name : `${sender.name}\n${company.name}`,
   ];
   return {
     to: mail.recipient,
     replyTo: isAutomatic && company.email !== '' ? company.email : sender.email,
-    subject: `${name} from ${company.name}`,
+    subject: formatMessage(codes.subject, { number, company: company.name }),
     text: compact(paragraphs).join('\n\n'),
   };
 }

@@ -8,7 +8,6 @@ import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { compact, intersection } from 'es-toolkit';
 
 import type { PdfBlock, PrintablePhoto } from './content';
-import { PDF_LABELS } from './labels';
 
 /** A longer answer gets the page's whole width. */
 const MAX_READING_LENGTH = 60;
@@ -37,13 +36,18 @@ function buildTable(
   };
 }
 
-function buildPhotos(hashes: string[], { photos, lostPhotos }: PrintContext): PdfBlock[] {
+function buildPhotos(
+  hashes: string[],
+  { formatter, photos, lostPhotos }: PrintContext,
+): PdfBlock[] {
   const receivedPhotos = compact(hashes.map((hash) => photos.get(hash)));
   const lostCount = intersection(hashes, lostPhotos).length;
   const missingCount = hashes.length - receivedPhotos.length - lostCount;
+  const total = hashes.length;
   const remarks = compact([
-    missingCount > 0 && PDF_LABELS.describeMissingPhotos(missingCount, hashes.length),
-    lostCount > 0 && PDF_LABELS.describeLostPhotos(lostCount, hashes.length),
+    missingCount > 0 &&
+      formatter.formatMessage('document.missingPhotos', { count: missingCount, total }),
+    lostCount > 0 && formatter.formatMessage('document.lostPhotos', { count: lostCount, total }),
   ]);
   return [
     ...remarks.map((text): PdfBlock => ({ type: 'paragraph', text, isFlagged: true })),
@@ -57,15 +61,15 @@ function buildSignature(
   { formatter }: PrintContext,
 ): PdfBlock {
   const { signedAt } = signature;
-  const { formatInstant } = formatter;
+  const { formatInstant, formatMessage } = formatter;
   return {
     type: 'signature',
     statement: label,
     caption: signedAt
-      ? PDF_LABELS.describeSigning(
-          formatInstant(signedAt, 'dateLong'),
-          formatInstant(signedAt, 'time'),
-        )
+      ? formatMessage('document.signedAt', {
+          date: formatInstant(signedAt, 'dateLong'),
+          time: formatInstant(signedAt, 'time'),
+        })
       : '',
     path: buildSignaturePath(signature),
     ...getSignatureViewport(signature),
@@ -90,7 +94,10 @@ function buildAnswer(answer: Answer, isInSection: boolean, context: PrintContext
       const signature = buildSignature(field, value, context);
       return isInSection
         ? [signature]
-        : [{ type: 'heading', text: PDF_LABELS.signature }, signature];
+        : [
+            { type: 'heading', text: context.formatter.formatMessage('answer.signature') },
+            signature,
+          ];
     }
     default: {
       const text = formatAnswer(answer, context.formatter);

@@ -48,6 +48,8 @@ export type PdfBlock<Type extends BlockType = BlockType> = {
 
 export interface PdfContent {
   fileName: string;
+  /** Tells a screen reader how to pronounce the text. */
+  language: string;
   paperSize: 'A4' | 'LETTER';
   company: { name: string; details: string; logo: Uint8Array | undefined };
   reportName: string;

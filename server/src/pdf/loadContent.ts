@@ -1,4 +1,6 @@
 import { createFormatter, type Formatter } from '@crewdocket/domain/format';
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
+import { LANGUAGES, type Language } from '@crewdocket/domain/i18n/languages';
 import { LIMITS } from '@crewdocket/domain/limits';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import { compact } from 'es-toolkit';
@@ -14,23 +16,41 @@ import { getTemplate } from '../templates/queries';
 
 const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX'];
 
+interface DocumentFormats {
+  language: Language;
+  locale: string;
+  timeZone: string;
+}
+
 // Creating a formatter costs more than building the rest of the content.
-const formatters = new LRUCache<string, Formatter, { locale: string; timeZone: string }>({
+const formatters = new LRUCache<string, Formatter, DocumentFormats>({
   max: 100,
-  memoMethod: (_key, _staleValue, { context }) => createFormatter(context),
+  memoMethod: (_key, _staleValue, { context: { language, ...options } }) =>
+    createFormatter({ ...options, translator: TRANSLATORS[language] }),
 });
+
+/** English is read everywhere, so it takes the reader's formats. Other languages take the company's. */
+function getDocumentFormats(
+  { documentLanguage: language, country, timeZone }: Awaited<ReturnType<typeof getCompany>>,
+  readerLocale: string,
+): DocumentFormats {
+  const companyLocale = country === '' ? LANGUAGES[language].locale : `${language}-${country}`;
+  return { language, locale: language === 'en' ? readerLocale : companyLocale, timeZone };
+}
 
 export async function loadPdfContent(
   tx: Transaction,
   report: ReportDetails,
   { locale, photoBytes = LIMITS.pdfPhotoBytes }: { locale: string; photoBytes?: number },
 ): Promise<PdfContent> {
-  const { name, sector, address, phone, email, timeZone, logoHash } = await getCompany(tx);
+  const company = await getCompany(tx);
+  const { name, sector, address, phone, email, logoHash } = company;
   const { fields } = await getTemplate(tx, report.templateId);
   const logo = logoHash === null ? undefined : await findLogo(tx);
   const photos = await getPrintablePhotos(tx, report, photoBytes);
-  const formatter = formatters.memo(`${locale} ${timeZone}`, { context: { locale, timeZone } });
-  const { region = '' } = new Intl.Locale(locale);
+  const formats = getDocumentFormats(company, locale);
+  const formatter = formatters.memo(JSON.stringify(formats), { context: formats });
+  const { region = '' } = new Intl.Locale(formats.locale);
 
   return {
     ...buildReportContent({ report, fields, photos, formatter }),

@@ -14,7 +14,6 @@ import { compact } from 'es-toolkit';
 
 import { buildAnswerBlocks } from './answerBlocks';
 import type { Fact, Notice, PdfBlock, PdfContent, PrintablePhoto } from './content';
-import { PDF_LABELS } from './labels';
 
 interface Source {
   report: ReportDetails;
@@ -24,18 +23,27 @@ interface Source {
 }
 
 function listFacts({ report, formatter }: Source): Fact[] {
+  const { formatMessage } = formatter;
   const { client, address, project } = report.heading;
   const { startedAt, endedAt } = report.timeOnSite;
   const facts = [
-    { label: client ? PDF_LABELS.client : PDF_LABELS.address, text: client, detail: address },
     {
-      label: PDF_LABELS.visit,
+      label: formatMessage(client ? 'common.client' : 'common.address'),
+      text: client,
+      detail: address,
+    },
+    {
+      label: formatMessage('document.visit'),
       text: formatter.formatInstant(startedAt, 'dateLong'),
       detail: endedAt ? formatter.formatTimeSpan(startedAt, endedAt, { showDay: false }) : '',
     },
-    { label: PDF_LABELS.author, text: report.authorName, detail: '' },
-    { label: PDF_LABELS.project, text: project, detail: '' },
-    { label: PDF_LABELS.originalNumber, text: String(report.originalNumber ?? ''), detail: '' },
+    { label: formatMessage('document.author'), text: report.authorName, detail: '' },
+    { label: formatMessage('common.project'), text: project, detail: '' },
+    {
+      label: formatMessage('document.originalNumber'),
+      text: String(report.originalNumber ?? ''),
+      detail: '',
+    },
   ];
   return facts.filter(({ text, detail }) => text !== '' || detail !== '');
 }
@@ -45,21 +53,21 @@ function listNotices(source: Source): Notice[] {
   const notices: Notice[] = [];
   if (report.voidedAt !== null) {
     const date = formatter.formatInstant(report.voidedAt, 'dateLong');
-    const text = PDF_LABELS.describeVoiding(
+    const text = formatter.formatMessage('document.voided', {
       date,
-      report.voidedByName ?? '',
-      report.voidReason ?? '',
-    );
+      name: report.voidedByName ?? '',
+      reason: report.voidReason ?? '',
+    });
     notices.push({ type: 'void', text });
   }
   for (const flag of listFlags(fields, getCurrentValues(report))) {
     notices.push({ type: 'flag', text: describeFlag(flag, formatter) });
   }
   if (report.corrections.length > 0) {
-    const text = hasSignature(fields, report.values)
-      ? PDF_LABELS.signedCorrectionsNotice
-      : PDF_LABELS.unsignedCorrectionsNotice;
-    notices.push({ type: 'correction', text });
+    const code = hasSignature(fields, report.values)
+      ? 'document.correctedAfterSigning'
+      : 'document.corrected';
+    notices.push({ type: 'correction', text: formatter.formatMessage(code) });
   }
   return notices;
 }
@@ -68,26 +76,35 @@ function buildCorrectionBlocks(source: Source): PdfBlock[] {
   const { report, fields, formatter } = source;
   const blocks = describeCorrections(fields, report, formatter).flatMap(
     ({ createdAt, authorName, reason, texts }): PdfBlock[] => {
-      const dateTime = formatter.formatInstant(createdAt, 'dateTime');
+      const time = formatter.formatInstant(createdAt, 'dateTime');
+      const label = formatter.formatMessage('document.correction', {
+        time,
+        name: authorName,
+        reason,
+      });
+      const changes = texts.map((text) => describeCorrectedText(text, formatter));
       return [
-        { type: 'label', text: PDF_LABELS.describeCorrection(dateTime, authorName, reason) },
-        { type: 'paragraph', text: texts.map(describeCorrectedText).join('\n'), isFlagged: false },
+        { type: 'label', text: label },
+        { type: 'paragraph', text: changes.join('\n'), isFlagged: false },
       ];
     },
   );
-  const text = hasSignature(fields, report.values)
-    ? PDF_LABELS.signedCorrectionsHeading
-    : PDF_LABELS.unsignedCorrectionsHeading;
+  const text = formatter.formatMessage(
+    hasSignature(fields, report.values)
+      ? 'document.changesAfterSigning'
+      : 'document.changesAfterSubmission',
+  );
   return blocks.length === 0 ? [] : [{ type: 'heading', text }, ...blocks];
 }
 
 export function buildReportContent(source: Source): Omit<PdfContent, 'company' | 'paperSize'> {
   const { report, fields, photos, formatter } = source;
-  const reportName = PDF_LABELS.formatReportName(report.number);
+  const reportName = formatter.formatMessage('document.reportName', { number: report.number });
   const printContext = { formatter, photos, lostPhotos: report.lostPhotos };
   return {
     reportName,
-    fileName: buildPdfFileName(report),
+    fileName: buildPdfFileName(report, formatter.language),
+    language: formatter.language,
     date: formatter.formatInstant(report.submittedAt, 'dateLong'),
     title: report.heading.title,
     facts: listFacts(source),
@@ -97,6 +114,9 @@ export function buildReportContent(source: Source): Omit<PdfContent, 'company' |
       ...buildCorrectionBlocks(source),
     ],
     footer: compact([reportName, report.heading.client]).join(' · '),
-    pageNumberPattern: PDF_LABELS.pageNumberPattern,
+    pageNumberPattern: formatter.formatMessage('document.pageNumber', {
+      page: '{page}',
+      count: '{count}',
+    }),
   };
 }

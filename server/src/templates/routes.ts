@@ -1,7 +1,10 @@
 import { templatesApi } from '@crewdocket/domain/api/templates';
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
+import { listStarterTemplates } from '@crewdocket/domain/starterTemplates/library';
 
 import { createNamedTemplate, listNamedTemplates, updateNamedTemplate } from './namedTemplates';
 import { createTemplate, getCurrentTemplate, getTemplate, listTemplates } from './queries';
+import { getCompany } from '../companies/queries';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
@@ -20,6 +23,11 @@ export function registerTemplateRoutes(router: Router): void {
   router.handle(templatesApi.listNamed, async ({ tx }) => ({
     items: await listNamedTemplates(tx),
   }));
+
+  router.handle(templatesApi.listStarters, async ({ tx }) => {
+    const { documentLanguage } = await getCompany(tx);
+    return { items: listStarterTemplates(TRANSLATORS[documentLanguage]) };
+  });
 
   router.handle(templatesApi.createNamed, async (context, { body, reply }) =>
     respondToCreation(reply, await createNamedTemplate(context, body)),

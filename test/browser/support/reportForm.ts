@@ -24,8 +24,9 @@ export async function startDraft(server, openPhone, fields) {
 }
 
 /** Draws with a real touch. Each point is a pair of fractions of the signing area's size. */
-export async function drawStroke(page, ...points) {
-  const area = await page.getByLabel('Signing area').boundingBox();
+export async function drawStrokeIn(signingArea, ...points) {
+  const page = signingArea.page();
+  const area = await signingArea.boundingBox();
   const session = await page.context().newCDPSession(page);
   for (const [index, [x, y]] of points.entries()) {
     await session.send('Input.dispatchTouchEvent', {
@@ -34,6 +35,10 @@ export async function drawStroke(page, ...points) {
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}
+
+export function drawStroke(page, ...points) {
+  return drawStrokeIn(page.getByLabel('Signing area'), ...points);
 }
 
 export async function signReport(page) {

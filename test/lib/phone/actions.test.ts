@@ -121,7 +121,7 @@ test('a refused change is undone with a message', async () => {
   await phone.engine.sync();
 
   expect(findVisibleAppointment(phone, appointment).status).toBe('planned');
-  expect(phone.state.notices[0].message).toBe(
+  expect(phone.noticeTexts[0]).toBe(
     'Mark done was undone for “Boiler service”. Submit a report before marking this done. Your hours on it are kept.',
   );
 });

@@ -126,7 +126,7 @@ describe('when the appointment changes', () => {
     await phone.launch();
 
     expect(phone.state.reports).toEqual([]);
-    expect(phone.state.notices[0].message).toContain('The office deleted “Boiler service”');
+    expect(phone.noticeTexts[0]).toContain('The office deleted “Boiler service”');
   });
 
   test('reassigning it keeps the draft', async () => {

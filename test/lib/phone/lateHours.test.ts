@@ -31,7 +31,7 @@ test('hours worked offline on a reassigned job reach the office', async () => {
 test('one notice says that the job is gone and its hours are kept', async () => {
   const { phone } = await syncAfterReassignment();
 
-  expect(phone.state.notices.map(({ message }) => message)).toEqual([
+  expect(phone.noticeTexts).toEqual([
     '“Boiler service” was deleted or is no longer assigned to you. Your hours on it are kept.',
   ]);
 });

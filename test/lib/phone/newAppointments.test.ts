@@ -136,7 +136,7 @@ test('the notice about a refused edit repeats what was typed', async () => {
 
   await phone.engine.sync();
 
-  expect(phone.state.notices[0].message).toContain('You had entered: Gate code 4471');
+  expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
 });
 
 describe('when the server refuses a new job', () => {

@@ -132,7 +132,7 @@ describe('a refused report', () => {
     const { phone } = await createRefusedReport();
 
     expect(phone.state.reports).toMatchObject([
-      { status: 'needs_attention', problem: { fields: { work_done: 'Too vague' } } },
+      { status: 'needs_attention', problem: { fields: { work_done: { english: 'Too vague' } } } },
     ]);
   });
 
@@ -178,6 +178,6 @@ test('other answers for a localId from a restored backup become a new draft', as
   const drafts = phone.state.reports.filter(({ status }) => status === 'draft');
   expect(drafts).toMatchObject([{ values: { work_done: 'second' } }]);
   expect(findReport(phone.engine, localId).values.work_done).toBe('first');
-  expect(phone.state.notices[0].message).toContain('kept as a new draft');
+  expect(phone.noticeTexts[0]).toContain('kept as a new draft');
   expect(await listServerReports(manager)).toHaveLength(1);
 });

@@ -5,6 +5,7 @@ import { ANSWER_MESSAGES } from './answer';
 import { APPOINTMENT_FORM_MESSAGES } from './appointmentForm';
 import { COMMON_MESSAGES } from './common';
 import { DELIVERY_MESSAGES } from './delivery';
+import { DOCUMENT_MESSAGES } from './document';
 import { ENTRY_MESSAGES } from './entry';
 import { ERROR_MESSAGES } from './error';
 import { HOURS_MESSAGES } from './hours';
@@ -13,6 +14,7 @@ import { OUTCOME_MESSAGES } from './outcome';
 import { PHOTO_MESSAGES } from './photo';
 import { REPORT_MESSAGES } from './report';
 import { SETTINGS_MESSAGES } from './settings';
+import { STARTER_MESSAGES } from './starter';
 import { STATUS_MESSAGES } from './status';
 import { SYNC_MESSAGES } from './sync';
 import { VALIDATION_MESSAGES } from './validation';
@@ -26,6 +28,7 @@ export const PL_CATALOG = {
   ...APPOINTMENT_FORM_MESSAGES,
   ...COMMON_MESSAGES,
   ...DELIVERY_MESSAGES,
+  ...DOCUMENT_MESSAGES,
   ...ENTRY_MESSAGES,
   ...ERROR_MESSAGES,
   ...HOURS_MESSAGES,
@@ -34,6 +37,7 @@ export const PL_CATALOG = {
   ...PHOTO_MESSAGES,
   ...REPORT_MESSAGES,
   ...SETTINGS_MESSAGES,
+  ...STARTER_MESSAGES,
   ...STATUS_MESSAGES,
   ...SYNC_MESSAGES,
   ...VALIDATION_MESSAGES,

@@ -1,3 +1,4 @@
+import type { Language } from '@crewdocket/domain/i18n/languages';
 import { MONDAY, type Weekday } from '@crewdocket/domain/schemas/primitives';
 import {
   bigint,
@@ -24,6 +25,7 @@ export const companies = pgTable(
     phone: defineOptionalText(),
     email: defineOptionalText(),
     weekStartsOn: smallint().$type<Weekday>().notNull().default(MONDAY),
+    documentLanguage: text().$type<Language>().notNull().default('en'),
     sharesEarlierReports: boolean().notNull().default(false),
     joinCode: text().notNull().unique('companies_join_code_key'),
     /** The SHA-256 of the row in `company_logos`, or null when there is none. */

@@ -39,6 +39,7 @@ export default function renderPdf(content: PdfContent): Promise<Uint8Array> {
     // Skips loading Helvetica, the default font.
     font: '',
     displayTitle: true,
+    lang: content.language,
     info: { Title: content.reportName, Author: content.company.name, Creator: 'Crewdocket' },
   });
 

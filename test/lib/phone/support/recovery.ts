@@ -1,11 +1,11 @@
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { templatesApi } from '@crewdocket/domain/api/templates';
-import { DEFAULT_TEMPLATE_FIELDS } from '@crewdocket/domain/rules/defaultTemplate';
 import { addMinutes, addSeconds, startOfMinute } from 'date-fns';
 import { noop } from 'es-toolkit';
 
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
+import { DEFAULT_TEMPLATE_FIELDS } from '@/test/support/starterTemplates';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { queueReport } from './scenarios';

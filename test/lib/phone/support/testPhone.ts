@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { asyncNoop, noop } from 'es-toolkit';
 
@@ -29,6 +30,7 @@ export class TestPhone {
   /** A hub that never connects. */
   hub = { subscribe: () => ({ reconnectNow: noop, close: noop }) };
   appVersion = appConfig.expo.version;
+  locales = ['en-GB'];
   isForeground = true;
   /** How far the device's clock is ahead of the server's. */
   clockErrorMs = 0;
@@ -67,7 +69,7 @@ export class TestPhone {
       },
       backgroundTask: { register: asyncNoop, unregister: asyncNoop },
       generateId: randomUUID,
-      getSystemLocales: () => ['en-GB'],
+      getSystemLocales: () => this.locales,
     };
   }
 
@@ -75,6 +77,10 @@ export class TestPhone {
   async launch(services = this.createServices()) {
     this.session = getPhoneSession(services);
     await this.session.restoreSession();
+  }
+
+  get noticeTexts() {
+    return this.state.notices.map(({ message }) => TRANSLATORS.en.renderMessage(message));
   }
 
   get sessionStatus() {

@@ -39,7 +39,7 @@ export const ACCOUNT_SAMPLES = {
 
   'auth.getSignUpStatus': buildEmptyInput,
   'auth.signUp': () => ({
-    body: { ...COMPANY_DETAILS, ...buildNewUser(), email: generateEmail() },
+    body: { ...COMPANY_DETAILS, documentLanguage: 'it', ...buildNewUser(), email: generateEmail() },
   }),
   'auth.join': ({ manager }) => ({
     body: { ...buildNewUser(), companyCode: manager.company.joinCode },
@@ -53,6 +53,7 @@ export const ACCOUNT_SAMPLES = {
   'company.update': () => ({
     body: {
       ...COMPANY_DETAILS,
+      documentLanguage: 'it',
       weekStartsOn: 0,
       address: '1 Mill Lane',
       country: 'IT',

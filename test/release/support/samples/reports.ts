@@ -102,6 +102,7 @@ export const REPORT_SAMPLES = {
     body: { namedTemplateId, baseVersion: 1, fields: FIELDS },
   }),
   'templates.listNamed': buildEmptyInput,
+  'templates.listStarters': buildEmptyInput,
   'templates.createNamed': ({ report }) =>
     buildCreateInputs({ id: report.namedTemplateId }, { ...TEMPLATE_DETAILS, fields: FIELDS }),
   'templates.updateNamed': ({ report }) =>
