@@ -106,7 +106,7 @@ describe('Appointment', () => {
     const appointment = await openAppointment({ status: 'in_progress', hasReport: true });
 
     await pressControl('Mark done');
-    await pressControl('Yes, mark done');
+    await pressControl('Mark done');
 
     expect(appointment.status).toBe('done');
   });
