@@ -1,4 +1,4 @@
-import type { ReportSummary } from '@crewdocket/domain/schemas/report';
+import type { ListedReport } from '@crewdocket/domain/schemas/report';
 import { useRouter } from 'expo-router';
 
 import { LoadMoreButton } from '@/components/console/LoadMoreButton';
@@ -17,7 +17,7 @@ export function AppointmentReports({ appointmentId }: { appointmentId: string })
   const formatter = useFormatter();
   const reports = useReports({ appointmentId });
 
-  function renderReport(report: ReportSummary) {
+  function renderReport(report: ListedReport) {
     const { id, number, authorName, receivedAt } = report;
     const openReport = () => router.push({ pathname: '/console/reports', params: { report: id } });
     return (
