@@ -11,6 +11,7 @@ const DEVELOPMENT_FILE = /(^|\/)(dev|test|bench)\//;
 
 const CONSOLE_FILE = /\/console\//;
 const PHONE_FILE = /\/(phone|\(phone\))\//;
+const UNSHARED_CATALOG = /\/i18n\/\w+\/catalog\.ts$/;
 const PHONE_PLATFORMS = ['ios', 'android'];
 
 const sourceMapSchema = z.object({ sources: z.array(z.string()) });
@@ -70,7 +71,11 @@ try {
   rmSync(exportDirectory, { recursive: true });
 }
 
-assertSourcesAllowed('web', listBundledSources('dist', 'web'), [DEVELOPMENT_FILE, PHONE_FILE]);
+assertSourcesAllowed('web', listBundledSources('dist', 'web'), [
+  DEVELOPMENT_FILE,
+  PHONE_FILE,
+  UNSHARED_CATALOG,
+]);
 
 const { inputs } = metafileSchema.parse(readJson('server/dist/metafile.json'));
 assertSourcesAllowed('server', Object.keys(inputs), [DEVELOPMENT_FILE]);

@@ -27,7 +27,7 @@ describe('a formatter', () => {
     ['pl', 'en-US', '9 stycznia 2027'],
     ['en', 'pt-BR', '9 January 2027'],
     ['en', 'es-PA', 'January 9, 2027'],
-    ['en', 'fa-IR', '9 January 2027'],
+    ['en', 'fa-IR', 'January 9, 2027'],
     ['en', 'th-TH', '9 January 2027'],
   ])('in "%s" writes a date for a reader in %s as %s', (language, locale, expected) => {
     expect(createUtcFormatter(language, locale).formatInstant(INSTANT, 'dateLong')).toBe(expected);

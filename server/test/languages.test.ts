@@ -1,6 +1,7 @@
 import { companyApi } from '@crewdocket/domain/api/company';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
+import { timeOffApi } from '@crewdocket/domain/api/timeOff';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { createConfirmedManager, listMessagesTo } from '@/test/support/accounts';
@@ -91,6 +92,14 @@ describe('a company that signs up with Italian documents', () => {
     const { items } = await manager.request(templatesApi.listStarters, {});
 
     expect(items).toContainEqual(expect.objectContaining({ title: 'Repair', name: 'Riparazione' }));
+  });
+
+  test('is offered public holidays under Italian names', async () => {
+    await manager.request(companyApi.update, { body: { country: 'IT' } });
+
+    const { holidays } = await manager.request(timeOffApi.getHolidays, { query: {} });
+
+    expect(holidays.map(({ note }) => note)).toContain('Natale');
   });
 
   test('cannot change to a language without a catalog', async () => {

@@ -25,6 +25,12 @@ test.for(['marta', 'nora'])('%s reads everything that release 1.1.0 returned', a
   }
 });
 
+test("a company's documents stay in English", async () => {
+  const manager = await signInAsManager(await startUpgradedServer());
+
+  expect(await manager.request(companyApi.get, {})).toMatchObject({ documentLanguage: 'en' });
+});
+
 test('a photo keeps its bytes', async () => {
   const manager = await signInAsManager(await startUpgradedServer());
   const { items } = await manager.request(reportsApi.list, { query: { invoiced: true } });

@@ -23,6 +23,9 @@ const STATE_REMARKS: Partial<Record<DerivedEntry['state'], PlainMessageCode>> = 
   deleted: 'hours.deletedRemark',
 };
 
+/** A wide button moves below the text instead of breaking its words. */
+const TEXT_COLUMN_STYLE = { flexGrow: 1, flexShrink: 1, flexBasis: 160 };
+
 interface HoursRowProps {
   icon: IconName;
   title: string;
@@ -33,9 +36,9 @@ interface HoursRowProps {
 
 function HoursRow({ icon, title, subtitle, remark, children }: HoursRowProps) {
   return (
-    <Row gap={12}>
+    <Row wrap gap={12} justify="flex-end">
       <Icon name={icon} size={18} color="link" />
-      <Column fill>
+      <Column style={TEXT_COLUMN_STYLE}>
         <AppText weight="semibold" numberOfLines={2}>
           {title}
         </AppText>

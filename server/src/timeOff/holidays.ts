@@ -1,4 +1,5 @@
 import { createInputError } from '@crewdocket/domain/errors';
+import type { Language } from '@crewdocket/domain/i18n/languages';
 import { addCalendarDays } from '@crewdocket/domain/rules/zonedTime';
 import type { HolidayCalendar } from '@crewdocket/domain/schemas/timeOff';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -15,7 +16,7 @@ function toClosures({ date, start, end, name }: HolidaysTypes.Holiday) {
 
 /** The public holidays from `today` until the end of next year. */
 export async function getHolidayCalendar(
-  { country, region = '' }: { country: string; region?: string },
+  { country, region = '', language }: { country: string; region?: string; language: Language },
   today: string,
 ): Promise<HolidayCalendar> {
   // Loaded on demand, because it holds the rules of every country.
@@ -34,7 +35,7 @@ export async function getHolidayCalendar(
   const calendar = new Holidays({ country, state: region }, { types: ['public'], timezone: 'UTC' });
   const thisYear = new Date(today).getUTCFullYear();
   const holidays = [thisYear, thisYear + 1]
-    .flatMap((year) => calendar.getHolidays(year, 'en'))
+    .flatMap((year) => calendar.getHolidays(year, language))
     .flatMap(toClosures)
     .filter(({ lastDate }) => lastDate >= today);
   return {

@@ -29,7 +29,10 @@ export function registerTimeOffRoutes(router: Router, { getCurrentTime }: Depend
   }));
 
   router.handleInSteps(timeOffApi.getHolidays, async (runTransaction, { query }) => {
-    const { country, timeZone } = await runTransaction(({ tx }) => getCompany(tx));
-    return getHolidayCalendar({ ...query, country }, toCalendarDate(getCurrentTime(), timeZone));
+    const { country, documentLanguage, timeZone } = await runTransaction(({ tx }) =>
+      getCompany(tx),
+    );
+    const today = toCalendarDate(getCurrentTime(), timeZone);
+    return getHolidayCalendar({ ...query, country, language: documentLanguage }, today);
   });
 }

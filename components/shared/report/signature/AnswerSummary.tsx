@@ -61,5 +61,5 @@ export function AnswerSummary({ fields, values, signatureKey, renderPhotos }: An
 
 const useStyles = createStyles(({ colors }) => ({
   answer: { paddingBottom: 8, borderBottomWidth: 1, borderColor: colors.border },
-  label: { width: '32%', paddingTop: 1 },
+  label: { width: '40%', paddingTop: 1 },
 }));

@@ -35,7 +35,7 @@ export const HOURS_MESSAGES = {
   'hours.clockOnDone': 'Der Auftrag ist erledigt, aber deine Uhr läuft noch.',
   'hours.clockOnCancelled': 'Der Auftrag wurde abgesagt, aber deine Uhr läuft noch.',
   'hours.clockOnRemoved': 'Dieser Auftrag steht nicht mehr in deinem Kalender.',
-  'hours.minutes': '{minutes} Min.',
-  'hours.hours': '{hours} Std.',
-  'hours.hoursAndMinutes': '{hours} Std. {minutes} Min.',
+  'hours.minutes': '{minutes} min',
+  'hours.hours': '{hours} h',
+  'hours.hoursAndMinutes': '{hours} h {minutes} min',
 };

@@ -6,7 +6,7 @@ export const PHOTO_MESSAGES = {
   'photo.fieldFull': 'Dieses Feld ist voll.',
   'photo.cameraDenied':
     'Crewdocket darf die Kamera nicht nutzen. Erlaube es in den Einstellungen, um Fotos für Berichte zu machen.',
-  'photo.openSettings': 'Einstellungen öffnen',
+  'photo.openSettings': 'Einstellungen',
   'photo.pickLost':
     'Das Handy hat die App während der Fotoauswahl geschlossen. Wähle die Fotos noch einmal.',
   'photo.loading': 'Foto wird geladen',

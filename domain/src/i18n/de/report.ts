@@ -6,7 +6,7 @@ export const REPORT_MESSAGES = {
   'report.sectionProgress': '{answeredCount} von {count}',
   'report.saveDraft': 'Speichern',
   'report.draftSaved': 'Entwurf auf dem Handy gespeichert',
-  'report.savedOnPhone': 'Auf dem Handy gespeichert',
+  'report.savedOnPhone': 'Lokal gespeichert',
   'report.saveFailed': 'Speichern auf dem Handy nicht möglich.',
   'report.saveFailedHelp':
     'Gib Speicher frei und lass die App offen, bis dein Entwurf gespeichert ist.',

@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Benachrichtigungen sind aus.',
   'settings.noReminders': 'Du bekommst keine Erinnerungen.',
   'settings.allow': 'Erlauben',
-  'settings.openSystemSettings': 'Einstellungen öffnen',
+  'settings.openSystemSettings': 'Einstellungen',
   'settings.alerts': 'Änderungen an meiner Arbeit',
   'settings.alertsHelp': 'Wenn etwas zugeteilt, verschoben oder abgesagt wird',
   'settings.reminders': 'Erinnerungen',

@@ -22,6 +22,6 @@ export const STATUS_MESSAGES = {
   'status.noAccess': 'Sin acceso',
   'status.workTime': 'Servicio',
   'status.travelTime': 'Trayecto',
-  'status.otherTime': 'Otro trabajo',
+  'status.otherTime': 'Otros',
   'status.travelTo': 'Trayecto: {title}',
 };

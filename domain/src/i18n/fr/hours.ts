@@ -13,7 +13,7 @@ export const HOURS_MESSAGES = {
   'hours.proposedRemark': 'Compté après accord du bureau.',
   'hours.deletedRemark': 'Le bureau a retiré ces heures.',
   'hours.correctedRemark': 'Le bureau a fixé ces horaires.',
-  'hours.add': 'Saisir des heures',
+  'hours.add': 'Ajout d’heures',
   'hours.addHelp': 'Les heures ajoutées comptent après accord du bureau.',
   'hours.kind': 'Type d’heures',
   'hours.appointment': 'Quelle intervention',

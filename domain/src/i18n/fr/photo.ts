@@ -6,7 +6,7 @@ export const PHOTO_MESSAGES = {
   'photo.fieldFull': 'Ce champ est plein.',
   'photo.cameraDenied':
     'Crewdocket n’a pas accès à l’appareil photo. Autorisez-le dans les réglages pour ajouter des photos aux rapports.',
-  'photo.openSettings': 'Ouvrir les réglages',
+  'photo.openSettings': 'Réglages',
   'photo.pickLost':
     'Le téléphone a fermé l’application pendant le choix des photos. Choisissez-les à nouveau.',
   'photo.loading': 'Chargement de la photo',

@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Les notifications sont désactivées.',
   'settings.noReminders': 'Vous ne recevrez aucun rappel.',
   'settings.allow': 'Autoriser',
-  'settings.openSystemSettings': 'Ouvrir les réglages',
+  'settings.openSystemSettings': 'Réglages',
   'settings.alerts': 'Changements de planning',
   'settings.alertsHelp': 'Quand un travail est attribué, déplacé ou annulé',
   'settings.reminders': 'Rappels',

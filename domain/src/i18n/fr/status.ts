@@ -22,6 +22,6 @@ export const STATUS_MESSAGES = {
   'status.noAccess': 'Accès impossible',
   'status.workTime': 'Intervention',
   'status.travelTime': 'Trajet',
-  'status.otherTime': 'Autre travail',
+  'status.otherTime': 'Divers',
   'status.travelTo': 'Trajet : {title}',
 };

@@ -6,7 +6,7 @@ export const PHOTO_MESSAGES = {
   'photo.fieldFull': 'Questo campo è pieno.',
   'photo.cameraDenied':
     'Crewdocket non può usare la fotocamera. Consentilo nelle impostazioni per scattare foto per i rapporti.',
-  'photo.openSettings': 'Apri impostazioni',
+  'photo.openSettings': 'Impostazioni',
   'photo.pickLost': 'Il telefono ha chiuso l’app mentre sceglievi le foto. Sceglile di nuovo.',
   'photo.loading': 'Caricamento della foto',
   'photo.adding': 'Aggiunta della foto',

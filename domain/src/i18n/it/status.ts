@@ -22,6 +22,6 @@ export const STATUS_MESSAGES = {
   'status.noAccess': 'Nessun accesso',
   'status.workTime': 'Intervento',
   'status.travelTime': 'Viaggio',
-  'status.otherTime': 'Altro lavoro',
+  'status.otherTime': 'Altro',
   'status.travelTo': 'Viaggio: {title}',
 };

@@ -36,6 +36,6 @@ export const HOURS_MESSAGES = {
   'hours.clockOnCancelled': 'Zlecenie odwołano, a Twój licznik nadal działa.',
   'hours.clockOnRemoved': 'Tego zlecenia nie ma już w Twoim grafiku.',
   'hours.minutes': '{minutes} min',
-  'hours.hours': '{hours} godz.',
-  'hours.hoursAndMinutes': '{hours} godz. {minutes} min',
+  'hours.hours': '{hours} h',
+  'hours.hoursAndMinutes': '{hours} h {minutes} min',
 };

@@ -6,7 +6,7 @@ export const PHOTO_MESSAGES = {
   'photo.fieldFull': 'To pole jest pełne.',
   'photo.cameraDenied':
     'Crewdocket nie ma dostępu do aparatu. Zezwól na to w ustawieniach, aby robić zdjęcia do protokołów.',
-  'photo.openSettings': 'Otwórz ustawienia',
+  'photo.openSettings': 'Ustawienia',
   'photo.pickLost': 'Telefon zamknął aplikację podczas wybierania zdjęć. Wybierz je ponownie.',
   'photo.loading': 'Wczytywanie zdjęcia',
   'photo.adding': 'Dodawanie zdjęcia',

@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Powiadomienia są wyłączone.',
   'settings.noReminders': 'Nie dostaniesz przypomnień.',
   'settings.allow': 'Zezwól',
-  'settings.openSystemSettings': 'Otwórz ustawienia',
+  'settings.openSystemSettings': 'Ustawienia',
   'settings.alerts': 'Zmiany w moim grafiku',
   'settings.alertsHelp': 'Gdy praca zostanie przydzielona, przeniesiona lub odwołana',
   'settings.reminders': 'Przypomnienia',

@@ -3,7 +3,7 @@ export const COMMON_MESSAGES = {
   'common.cancel': 'Cancelar',
   'common.confirm': 'Confirmar',
   'common.close': 'Fechar',
-  'common.done': 'Concluir',
+  'common.done': 'Pronto',
   'common.save': 'Guardar',
   'common.discard': 'Descartar',
   'common.keepEditing': 'Continuar a editar',

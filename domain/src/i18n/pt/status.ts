@@ -22,6 +22,6 @@ export const STATUS_MESSAGES = {
   'status.noAccess': 'Sem acesso',
   'status.workTime': 'Serviço',
   'status.travelTime': 'Viagem',
-  'status.otherTime': 'Outro trabalho',
+  'status.otherTime': 'Outros',
   'status.travelTo': 'Viagem: {title}',
 };
