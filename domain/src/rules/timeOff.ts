@@ -1,5 +1,5 @@
 import type { TimeSpan } from './timeSpan';
-import { getDayRange, toInstant } from './zonedTime';
+import { addCalendarDays, toInstant } from './zonedTime';
 import type { TimeOff } from '../schemas/timeOff';
 
 export function coversDate(
@@ -27,7 +27,7 @@ export function getTimeOffSpan(timeOff: TimeOff, timeZone: string): TimeSpan {
     startsAt: toInstant({ date: firstDate, time: startTime ?? '00:00' }, timeZone),
     endsAt:
       endTime === null
-        ? getDayRange(lastDate, timeZone).to
+        ? toInstant({ date: addCalendarDays(lastDate, 1), time: '00:00' }, timeZone)
         : toInstant({ date: lastDate, time: endTime }, timeZone),
   };
 }

@@ -46,10 +46,10 @@ export function toInstant(dateTime: LocalDateTime, timeZone: string): string {
   const localMs = toClockMs(dateTime);
   const earlierOffsetMs = getOffsetMs(localMs - millisecondsInDay, timeZone);
   const laterOffsetMs = getOffsetMs(localMs + millisecondsInDay, timeZone);
-  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
-    (offsetMs) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs,
-  );
-  return new Date(localMs - (validOffsetMs ?? earlierOffsetMs)).toISOString();
+  const isValid = (offsetMs: number) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs;
+  const isAfterClockChange =
+    laterOffsetMs !== earlierOffsetMs && !isValid(earlierOffsetMs) && isValid(laterOffsetMs);
+  return new Date(localMs - (isAfterClockChange ? laterOffsetMs : earlierOffsetMs)).toISOString();
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
 import type { TypedClient, UnlinkedGroup } from '@crewdocket/domain/schemas/clientLinks';
-import { and, count, desc, eq, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { listNameWords } from './likelyMatches';
 import { getClient, lockClient } from './queries';
@@ -9,18 +9,12 @@ import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
-import { appointments } from '../db/schema/appointments';
+import { appointments, IS_UNLINKED } from '../db/schema/appointments';
 import { appointmentSearch } from '../db/schema/searchViews';
 import { occurrences } from '../db/schema/series';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 import { refileReports } from '../reports/filing';
 import { lockPlanning } from '../work/planningLock';
-
-const IS_UNLINKED = and(
-  isNull(appointments.clientId),
-  ne(appointments.clientName, ''),
-  isNull(appointments.deletedAt),
-);
 
 /** The appointments whose typed client matches `search`, or else the name of the client `id`. */
 export async function listUnlinkedGroups(

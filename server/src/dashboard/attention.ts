@@ -11,6 +11,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { selectWaitingDevices } from './deviceReminders';
+import { filterByToday } from './today';
 import { listUncoveredTimeOff } from './uncoveredTimeOff';
 import { AWAITS_REVIEW, IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
 import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../appointments/select';
@@ -96,7 +97,7 @@ const selectAttention = defineStatement((tx, values: Placeholders<AttentionValue
   const { dueDate, openedAt, reason } = workRequests;
   const isUnstarted = sql`${IS_UNFINISHED_APPOINTMENT} and ${appointments.status} = 'planned'
     and ${appointments.startsAt} <= ${values.startsBefore}
-    and ${appointments.endsAt} > ${values.dayStart}`;
+    and ${filterByToday({ from: values.dayStart, to: values.now })}`;
   const isLate = sql`${dueDate} <= ${values.today}`;
   const isNew = sql`(${isLate}) is not true
     and ${openedAt} > ${values.openedAfter} and ${reason} <> 'waiting_for_parts'`;

@@ -14,7 +14,8 @@ import { IS_ACTIVE_USER } from '../users/queries';
 
 type UncoveredTimeOff = Attention['uncoveredTimeOff'][number];
 
-// Bounds the index scan, so that its cost does not grow with history.
+// Bounds the index scan, so that its cost does not grow with history. Under row-level security, a
+// difference does that only as a subquery of its own.
 const MAX_DURATION = sql.raw(`interval '${LIMITS.appointmentDays * 24} hours'`);
 
 const selectUncovered = defineRawStatement<{ absencesJson: string; now: string }, UncoveredTimeOff>(
@@ -26,7 +27,7 @@ const selectUncovered = defineRawStatement<{ absencesJson: string; now: string }
       lateral (
         select count(*)::integer as "appointmentCount" from ${participants}
         where ${participants.userId} = absence."userId" and ${IS_ASSIGNED}
-          and ${participants.startsAt} > absence."startsAt" - ${MAX_DURATION}
+          and ${participants.startsAt} > (select absence."startsAt" - ${MAX_DURATION})
           and ${participants.startsAt} < absence."endsAt"
           and ${participants.endsAt} > absence."startsAt" and ${participants.endsAt} > ${now}
           and (

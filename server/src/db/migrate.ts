@@ -10,6 +10,8 @@ import { getConnectionRemedy } from './connectionErrors';
 import { activitySearch, appointmentSearch, phoneSearch, reportSearch } from './schema/searchViews';
 import { REQUEST_ROLE } from './transactionControl';
 
+const MIGRATIONS_TABLE = 'drizzle.__drizzle_migrations';
+
 function createClient(databaseUrl: string): pg.Client {
   try {
     return new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
@@ -114,6 +116,22 @@ async function assertRowSecurityActive(client: pg.Client): Promise<void> {
   }
 }
 
+async function countAppliedMigrations(client: pg.Client): Promise<number> {
+  const { rowCount } = await client.query(
+    `select where to_regclass('${MIGRATIONS_TABLE}') is null`,
+  );
+  return rowCount === 1 ? 0 : (await client.query(`select from ${MIGRATIONS_TABLE}`)).rows.length;
+}
+
+async function applyMigrations(client: pg.Client): Promise<void> {
+  const previousCount = await countAppliedMigrations(client);
+  await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  // A column that is added to existing rows has no statistics, and does not trigger autovacuum.
+  if (previousCount > 0 && (await countAppliedMigrations(client)) > previousCount) {
+    await client.query('analyze');
+  }
+}
+
 /** Applies pending migrations. Safe to call from several processes at once. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   const client = await connectToDatabase(databaseUrl);
@@ -122,7 +140,7 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     await assertSchemaWritable(client);
     await assertTrigramsUsable(client);
     await client.query(`select pg_advisory_lock(hashtext('crewdocket_migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await applyMigrations(client);
     await installJobQueue(client);
     await grantPrivileges(client);
     await assertRowSecurityActive(client);

@@ -1,6 +1,6 @@
 import { parseReportNumber } from '@crewdocket/domain/rules/reportSearch';
 import type { ReportFilter } from '@crewdocket/domain/schemas/report';
-import { and, eq, inArray, isNotNull, isNull, lte, not, or, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { filterByTextOrPhone } from '../clients/phoneSearch';
 import type { Transaction } from '../db/database';
@@ -42,7 +42,8 @@ function filterByMailProblem(tx: Transaction, expected: boolean | undefined): SQ
   }
   const problems = selectMailProblems(tx).as('problems');
   const reportIds = tx.select({ id: problems.reportId }).from(problems);
-  return filterByTruth(inArray(reports.id, reportIds), expected);
+  // With IN, the planner reads every report in order and looks up its mails.
+  return filterByTruth(sql`(${reports.id} = any(array(${reportIds})))`, expected);
 }
 
 export async function filterReports(

@@ -32,6 +32,9 @@ export const participantState = pgEnum('participant_state', ['assigned', 'unassi
 
 export const PHONE_DIGITS = sql`regexp_replace(client_phone, '[^0-9]', '', 'g')`;
 
+/** The client was typed as plain text, and has no record. */
+export const IS_UNLINKED = sql`(client_id is null and client_name <> '' and deleted_at is null)`;
+
 /** A deleted appointment keeps its row, marked by `deletedAt`, so that late reports are accepted. */
 export const appointments = pgTable(
   'appointments',
@@ -95,6 +98,7 @@ export const appointments = pgTable(
     index('appointments_client_idx')
       .on(table.clientId, table.startsAt)
       .where(isNotNull(table.clientId)),
+    index('appointments_unlinked_idx').on(table.companyId).where(IS_UNLINKED),
     index('appointments_series_idx')
       .on(table.seriesId, table.startsAt)
       .where(isNotNull(table.seriesId)),

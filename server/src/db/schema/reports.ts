@@ -89,8 +89,11 @@ export const reports = pgTable(
     index('reports_flagged_idx')
       .on(table.companyId, table.receivedAt, table.number)
       .where(HAS_OPEN_FLAG),
+    index('reports_void_idx')
+      .on(table.companyId, table.receivedAt, table.number)
+      .where(isNotNull(table.voidedAt)),
     index('reports_site_idx')
-      .on(table.companyId, table.siteKey, table.submittedAt)
+      .on(table.companyId, table.siteKey, table.submittedAt, table.number)
       .where(isNotNull(table.siteKey)),
     index('reports_recovered_idx')
       .on(table.companyId, table.originalNumber)
