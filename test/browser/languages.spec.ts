@@ -88,17 +88,18 @@ test('the console in a German browser loads and shows only English', async ({
 }) => {
   const manager = await createCompany(server, { documentLanguage: 'de' });
 
-  const page = await openConsole(manager, '/console/planner', { locale: 'de-DE' });
+  const page = await openConsole(manager, 'about:blank', { locale: 'de-DE' });
+  const scriptResponses = [];
+  page.on('response', (response) => {
+    if (response.url().endsWith('.js')) {
+      scriptResponses.push(response);
+    }
+  });
+
+  await page.goto('/console/planner');
 
   await expect(page.getByText(/14 March 2027/)).toBeVisible();
-  const urls = await page.evaluate(() =>
-    performance.getEntriesByType('resource').map(({ name }) => name),
-  );
-  const scripts = await Promise.all(
-    urls
-      .filter((url) => url.endsWith('.js'))
-      .map(async (url) => (await page.request.get(url)).text()),
-  );
+  const scripts = await Promise.all(scriptResponses.map((response) => response.text()));
   const translations = scripts.flatMap(
     (script) => script.match(/["']common\.cancel["']:["']\w+/g) ?? [],
   );
