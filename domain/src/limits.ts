@@ -56,6 +56,7 @@ export const LIMITS = {
   zipReportCount: 5_000,
   /** The full tables of that many reports fit in the 1,048,576 rows of a sheet. */
   xlsxReportCount: 10_000,
+  xlsxTimeEntryCount: 200_000,
   /** Per request. The ids of that many reports, which an undo sends, fit in `jsonBodyBytes`. */
   invoicingReportCount: 20_000,
 } as const;

@@ -4,7 +4,14 @@ import pg from 'pg';
 /** Requests run as this role. It owns no table, so row-level security applies to it. */
 export const REQUEST_ROLE = 'pg_database_owner';
 
-export type TransactionMode = 'read only' | 'read write';
+const BEGIN_STATEMENTS = {
+  'read only': 'begin read only',
+  // An explicit READ WRITE would override the operator's `default_transaction_read_only`.
+  'read write': 'begin',
+  snapshot: 'begin isolation level repeatable read, read only',
+};
+
+export type TransactionMode = keyof typeof BEGIN_STATEMENTS;
 
 export interface Notification {
   channel: string;
@@ -23,8 +30,7 @@ export function beginTransaction(
   mode: TransactionMode,
 ): Promise<unknown> {
   coalesceWrites(client);
-  // An explicit READ WRITE would override the operator's `default_transaction_read_only`.
-  const begin = mode === 'read only' ? 'begin read only' : 'begin';
+  const begin = BEGIN_STATEMENTS[mode];
   // A multi-statement query costs one round trip but cannot take parameters.
   return client.query(
     `${begin}; set local role ${REQUEST_ROLE}; set local app.company_id = ${pg.escapeLiteral(companyId)}`,

@@ -8,8 +8,7 @@ import { compact, round } from 'es-toolkit';
 
 import { listRunningEntries, listStoppedEntries } from './entries';
 import { toInstantCell, type CsvCell } from '../exports/csv';
-import { iteratePages } from '../exports/iteratePages';
-import type { TransactionRunner } from '../http/router';
+import { iteratePages, type QueryRunner } from '../exports/iteratePages';
 
 type EntryColumns = Record<string, (entry: TimeEntry) => CsvCell>;
 
@@ -49,22 +48,18 @@ function defineColumns(filter: HoursFilter, timeZone: string): EntryColumns {
   };
 }
 
-async function* generateEntries(runTransaction: TransactionRunner, filter: HoursFilter) {
-  yield* iteratePages(runTransaction, (tx, page) =>
+async function* generateEntries(runQuery: QueryRunner, filter: HoursFilter) {
+  yield* iteratePages(runQuery, (tx, page) =>
     listStoppedEntries(tx, { ...filter, ...page }, 'asc'),
   );
-  yield* await runTransaction(({ tx }) => listRunningEntries(tx, filter));
+  yield* await runQuery(({ tx }) => listRunningEntries(tx, filter));
 }
 
-export function buildEntryTable(
-  runTransaction: TransactionRunner,
-  filter: HoursFilter,
-  timeZone: string,
-) {
+export function buildEntryTable(runQuery: QueryRunner, filter: HoursFilter, timeZone: string) {
   const columns = defineColumns(filter, timeZone);
 
   async function* generateRows() {
-    for await (const entry of generateEntries(runTransaction, filter)) {
+    for await (const entry of generateEntries(runQuery, filter)) {
       yield Object.values(columns).map((getCell) => getCell(entry));
     }
   }

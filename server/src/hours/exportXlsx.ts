@@ -1,5 +1,7 @@
-import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 
+import { createApiError } from '@crewdocket/domain/errors';
+import { LIMITS } from '@crewdocket/domain/limits';
 import { getCheckTitle } from '@crewdocket/domain/rules/hours/checks';
 import { describeSubject } from '@crewdocket/domain/rules/hours/entryText';
 import type { HoursCheck, HoursCheckList } from '@crewdocket/domain/schemas/hoursCheck';
@@ -8,12 +10,16 @@ import { countBy } from 'es-toolkit';
 
 import { listHoursChecks } from './checks/listChecks';
 import { buildEntryTable, toDecimalHours } from './exportColumns';
+import { filterStoppedEntries } from './period';
 import { getTimesheet } from './timesheet';
 import { getCompany } from '../companies/queries';
+import type { RequestContext } from '../context';
+import { timeEntries } from '../db/schema/timeEntries';
 import { toInstantCell } from '../exports/csv';
 import { createXlsxStream, type XlsxSheet } from '../exports/xlsx';
 import type { TransactionRunner } from '../http/router';
 
+const LIMIT_MESSAGE = `A workbook holds at most ${LIMITS.xlsxTimeEntryCount.toLocaleString('en')} entries. Choose a shorter period, or CSV.`;
 const PERSON_COLUMN = { title: 'Person', width: 26 };
 
 function defineHoursColumn(title: string) {
@@ -77,22 +83,33 @@ function buildChecksSheet({ items, hasMore }: HoursCheckList, timeZone: string):
   };
 }
 
-export async function exportHoursXlsx(
-  runTransaction: TransactionRunner,
-  filter: HoursFilter,
-): Promise<Readable> {
-  const { timeZone, timesheet, checks } = await runTransaction(async (context) => ({
-    timeZone: (await getCompany(context.tx)).timeZone,
-    timesheet: await getTimesheet(context.tx, filter),
-    checks: await listHoursChecks(context, { ...filter, includeRunning: true }),
-  }));
-  const { header, rows } = buildEntryTable(runTransaction, filter, timeZone);
-  const columns = header.map((title) => (title === 'Hours' ? defineHoursColumn(title) : { title }));
+async function buildWorkbook(context: RequestContext, filter: HoursFilter): Promise<Buffer> {
+  const { tx } = context;
+  if ((await tx.$count(timeEntries, filterStoppedEntries(filter))) > LIMITS.xlsxTimeEntryCount) {
+    throw createApiError('invalid_input', { message: LIMIT_MESSAGE });
+  }
 
-  return createXlsxStream([
+  const { timeZone } = await getCompany(tx);
+  const timesheet = await getTimesheet(tx, filter);
+  const checks = await listHoursChecks(context, { ...filter, includeRunning: true });
+  const { header, rows } = buildEntryTable((work) => work(context), filter, timeZone);
+  const columns = header.map((title) => (title === 'Hours' ? defineHoursColumn(title) : { title }));
+  const sheets = [
     buildTotalsSheet(timesheet, checks),
     buildDaysSheet(timesheet),
     { name: 'Entries', columns, rows },
     buildChecksSheet(checks, timeZone),
-  ]);
+  ];
+  return buffer(createXlsxStream(sheets));
+}
+
+/**
+ * One snapshot makes the totals agree with the entries. The file is buffered, so that a slow
+ * download does not keep that transaction open.
+ */
+export function exportHoursXlsx(
+  runTransaction: TransactionRunner,
+  filter: HoursFilter,
+): Promise<Buffer> {
+  return runTransaction((context) => buildWorkbook(context, filter), 'snapshot');
 }

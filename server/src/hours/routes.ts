@@ -53,8 +53,9 @@ export function registerHoursRoutes(router: Router): void {
     return exportHoursCsv(runTransaction, query);
   });
 
-  router.handleInSteps(hoursApi.exportXlsx, (runTransaction, { query, reply }) => {
+  router.handleInSteps(hoursApi.exportXlsx, async (runTransaction, { query, reply }) => {
+    const file = await exportHoursXlsx(runTransaction, query);
     setAttachmentName(reply, 'hours.xlsx');
-    return exportHoursXlsx(runTransaction, query);
+    return file;
   });
 }
