@@ -1,6 +1,6 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { formatCount } from '@crewdocket/domain/format';
 
+import { describeMarking } from '@/lib/console/reportSelection';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { useApiMutation } from '../useApiMutation';
@@ -18,18 +18,14 @@ export function useInvoicing(onMarked?: () => void) {
   }
 
   function markReports(ids: string[], invoiced: boolean): void {
-    const state = invoiced ? 'invoiced' : 'not invoiced';
     mutateAsync({ body: { selection: { ids }, invoiced } })
       .then(({ changedIds }) => {
+        const undoAction = { label: 'Undo', onPress: () => undoMarking(changedIds, invoiced) };
         onMarked?.();
-        if (changedIds.length === 0) {
-          showToast(`Already marked as ${state}`);
-          return;
-        }
-        showToast(`${formatCount(changedIds.length, 'report')} marked as ${state}`, {
-          label: 'Undo',
-          onPress: () => undoMarking(changedIds, invoiced),
-        });
+        showToast(
+          describeMarking({ selectedCount: ids.length, changedCount: changedIds.length, invoiced }),
+          changedIds.length > 0 ? undoAction : undefined,
+        );
       })
       .catch(showErrorToast);
   }

@@ -3,6 +3,8 @@ import { intersection } from 'es-toolkit/array/intersection';
 import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 
+import { hasTicksBeyondList } from '@/lib/console/reportSelection';
+
 import { useMatchingReports, type useReports } from './reports';
 
 export type ReportSelectionState = ReturnType<typeof useReportSelection>;
@@ -10,7 +12,7 @@ export type ReportSelectionState = ReturnType<typeof useReportSelection>;
 /** The ticked reports. Void ones cannot be ticked, nor can an earlier filter's rows. */
 export function useReportSelection(filter: ReportFilter, list: ReturnType<typeof useReports>) {
   const filterKey = JSON.stringify(filter);
-  const emptyState = { filterKey, tickedIds: [] as string[], isBeyondList: false };
+  const emptyState = { filterKey, tickedIds: [] as string[] };
   const [state, setState] = useState(emptyState);
   if (state.filterKey !== filterKey) {
     setState(emptyState);
@@ -22,10 +24,13 @@ export function useReportSelection(filter: ReportFilter, list: ReturnType<typeof
   const isListSelected = listedIds.length > 0 && tickedListedIds.length === listedIds.length;
   // Finding every match is slow, so it starts only once all listed reports are ticked.
   const canSelectMore = isListSelected && list.hasNextPage;
-  const matches = useMatchingReports(filter, { enabled: canSelectMore || state.isBeyondList });
+  const isBeyondList = hasTicksBeyondList({ ...state, listedIds, hasNextPage: list.hasNextPage });
+  const matches = useMatchingReports(filter, { enabled: canSelectMore || isBeyondList });
   const matchIds = matches.data?.ids ?? [];
   // A ticked report that no longer matches is no longer selected.
-  const ids = state.isBeyondList ? intersection(matchIds, state.tickedIds) : tickedListedIds;
+  const ids = isBeyondList
+    ? intersection(state.tickedIds, [...listedIds, ...matchIds])
+    : tickedListedIds;
 
   return {
     ids,
@@ -35,8 +40,8 @@ export function useReportSelection(filter: ReportFilter, list: ReturnType<typeof
     /** Set when `selectMatches` would select more. */
     matchCount: canSelectMore && matchIds.length > ids.length ? matchIds.length : undefined,
     toggleReport: (id: string) => setState({ ...state, tickedIds: xor(state.tickedIds, [id]) }),
-    selectList: () => setState({ ...emptyState, tickedIds: listedIds }),
-    selectMatches: () => setState({ ...state, tickedIds: matchIds, isBeyondList: true }),
+    selectList: () => setState({ ...state, tickedIds: listedIds }),
+    selectMatches: () => setState({ ...state, tickedIds: matchIds }),
     clearSelection: () => setState(emptyState),
   };
 }

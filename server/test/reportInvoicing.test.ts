@@ -21,6 +21,10 @@ function setInvoiced(manager, selection, invoiced = true) {
   return manager.request(reportsApi.setInvoiced, { body: { selection, invoiced } });
 }
 
+function voidReport(manager, { id }) {
+  return manager.request(reportsApi.markVoid, { params: { id }, body: { reason: 'Sent twice' } });
+}
+
 async function listInvoicedNumbers(manager) {
   const { items } = await manager.request(reportsApi.list, { query: { invoiced: true } });
   return items.map(({ number }) => number);
@@ -66,10 +70,7 @@ test('an undo keeps the reports that were invoiced before', async () => {
 
 test("a filter's ids leave out void reports", async () => {
   const { manager, reports } = await createReports('valve', 'pump', 'valve');
-  await manager.request(reportsApi.markVoid, {
-    params: { id: reports[0].id },
-    body: { reason: 'Sent twice' },
-  });
+  await voidReport(manager, reports[0]);
 
   const matches = await manager.request(reportsApi.listIds, { query: { search: 'valve' } });
 
@@ -84,6 +85,16 @@ test('an export by ids holds exactly those reports', async () => {
 
   const rows = parse(await file.text(), { bom: true, columns: true });
   expect(rows).toMatchObject([{ Report: '1' }, { Report: '3' }]);
+});
+
+test('an export by ids is refused if one of them has become void', async () => {
+  const { manager, reports } = await createReports('valve', 'pump');
+  const body = { ids: reports.map(({ id }) => id) };
+  await voidReport(manager, reports[1]);
+
+  const download = manager.request(exportsApi.getSelectionCsv, { query: {}, body });
+
+  await expect(download).rejects.toThrow('Report 2 has been made void');
 });
 
 test('a misspelled filter is refused', async () => {

@@ -6,7 +6,7 @@ import { reportExportQuerySchema, reportIdsSchema } from '../schemas/reportActio
 const SELECTION_EXPORT = {
   method: 'POST',
   access: 'console',
-  summary: 'Like the GET route, for exactly the given reports',
+  summary: 'Like the GET route, for exactly the given reports; none may be void',
   query: localeQuerySchema,
   body: reportIdsSchema,
 } as const;

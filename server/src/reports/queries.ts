@@ -13,7 +13,7 @@ import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import { and, count, desc, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { filterExportedReports, filterReports } from './filters';
+import { filterExportedReports, filterReports, type BoundedReportFilter } from './filters';
 import {
   LISTED_REPORT_JSON,
   REPORT_DETAILS_JSON,
@@ -76,7 +76,10 @@ export function selectSyncedReports(tx: Transaction, { userId }: Placeholders<{ 
     .limit(DEFAULT_PAGE_ROW_COUNT);
 }
 
-export async function countReports(tx: Transaction, filter: ReportFilter): Promise<ReportCount> {
+export async function countReports(
+  tx: Transaction,
+  filter: BoundedReportFilter,
+): Promise<ReportCount> {
   // The order in which rows are stored. In another, a large count reads each page many times.
   const matches = tx
     .select({ number: reports.number })
