@@ -16,6 +16,7 @@ const OBSTACLE_TEXTS: Record<MailObstacle, string> = {
   void: 'The report was made void.',
   no_client: 'The report no longer has a client.',
   switched_off: 'The client no longer gets reports automatically.',
+  already_sent: 'Another mail has brought the report to this address.',
   restored: 'The server was restored from a backup, so it may have been sent already.',
   no_sender: 'Its sender has left, or no manager has a confirmed address.',
   flagged: 'It goes when the flag is cleared.',

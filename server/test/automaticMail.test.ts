@@ -1,8 +1,9 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { clientsApi } from '@crewdocket/domain/api/clients';
+import { mailApi } from '@crewdocket/domain/api/mail';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import { createClient, mergeClients, updateClient } from '@/test/support/clients';
@@ -37,6 +38,26 @@ test('a client gets no mail by default', async () => {
   expect(await listProcessedMails(fixture)).toEqual([]);
 });
 
+test('switching automatic mail on sends no earlier report', async () => {
+  const fixture = await createClientReport(await createConfirmedManager(server));
+
+  await updateClient(fixture.manager, fixture.client, AUTOMATIC);
+
+  expect(await listProcessedMails(fixture)).toEqual([]);
+});
+
+test("mail that waits for a retry goes at once to the client's corrected address", async () => {
+  const manager = await createConfirmedManager(server);
+  const sendMail = vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('No domain'));
+  const fixture = await createClientReport(manager, AUTOMATIC);
+  await processDueMail(manager);
+  sendMail.mockRestore();
+
+  const { email } = await updateClient(manager, fixture.client, { email: generateEmail() });
+
+  expect(await listProcessedMails(fixture)).toMatchObject([{ status: 'sent', recipient: email }]);
+});
+
 describe('the mail of a flagged report', () => {
   async function createFlaggedReport() {
     const manager = await createConfirmedManager(server);
@@ -68,6 +89,36 @@ describe('the mail of a flagged report', () => {
     await clearFlag(fixture);
 
     expect(await listProcessedMails(fixture)).toMatchObject([{ status: 'sent' }]);
+  });
+
+  test("does not repeat one that went to what then became the client's address", async () => {
+    const fixture = await createFlaggedReport();
+    const email = generateEmail();
+    await mailReport(fixture, { to: email });
+    await processDueMail(fixture.manager);
+
+    await updateClient(fixture.manager, fixture.client, { email });
+    await clearFlag(fixture);
+    await processDueMail(fixture.manager);
+
+    expect(listMessagesTo(server, email)).toHaveLength(1);
+  });
+
+  test('still goes after a manager has cancelled a copy to someone else', async () => {
+    const fixture = await createFlaggedReport();
+    const sendMail = vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(new Error('Down'));
+    await mailReport(fixture, { to: generateEmail() });
+    const [copy] = await listProcessedMails(fixture);
+    sendMail.mockRestore();
+
+    const params = { id: fixture.report.id, mailId: copy.id };
+    await fixture.manager.request(mailApi.cancel, { params });
+    await clearFlag(fixture);
+
+    expect(await listProcessedMails(fixture)).toMatchObject([
+      { status: 'cancelled' },
+      { status: 'sent', recipient: fixture.client.email },
+    ]);
   });
 
   test('does not follow the one that a manager has sent', async () => {

@@ -51,6 +51,22 @@ test('a job that fails is retried', async () => {
   expect(JOB_DEFINITIONS.purgeCompany.runJob).toHaveBeenCalledTimes(2);
 });
 
+test('a job that is added again while it runs takes no second worker', async () => {
+  const job = createJob();
+  const enqueueJob = () =>
+    database.runInCompany(job.companyId, (tx) => jobQueue.enqueueJob(tx, 'sendMail', job));
+  const testEnd = new Promise<void>((resolve) => onTestFinished(() => resolve()));
+  const runJob = vi.spyOn(JOB_DEFINITIONS.sendMail, 'runJob').mockReturnValue(testEnd);
+  onTestFinished(() => runJob.mockRestore());
+  await enqueueJob();
+  await expect.poll(() => runJob).toHaveBeenCalled();
+
+  await enqueueJob();
+
+  await expect.poll(() => listStoredJobs(job)).toContainEqual({ state: 'completed', output: null });
+  expect(runJob).toHaveBeenCalledTimes(1);
+});
+
 test("a request cannot read a job's data", async () => {
   const read = database.runInCompany(randomUUID(), (tx) =>
     tx.$client.query('select data from pgboss.job'),

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { mailApi } from '@crewdocket/domain/api/mail';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { usersApi } from '@crewdocket/domain/api/users';
+import { createApiError } from '@crewdocket/domain/errors';
 import { range, sumBy } from 'es-toolkit';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
@@ -44,6 +45,11 @@ async function sendReport(fixture, overrides = {}) {
   await mailReport(fixture, overrides);
   await processDueMail(fixture.manager);
   return listMessagesTo(server, fixture.client.email);
+}
+
+async function getMailParams(fixture) {
+  const [mail] = await listMails(fixture);
+  return { id: fixture.report.id, mailId: mail.id };
 }
 
 function correctReport({ manager, report }) {
@@ -106,6 +112,15 @@ test('a request that is repeated with its id sends one mail', async () => {
   expect(await sendReport(fixture, { id })).toHaveLength(1);
 });
 
+test('cancelling a sent mail is refused', async () => {
+  const fixture = await createFixture();
+  await sendReport(fixture);
+
+  const request = fixture.manager.request(mailApi.cancel, { params: await getMailParams(fixture) });
+
+  await expect(request).rejects.toThrow('cannot be stopped');
+});
+
 test('a manager with an unconfirmed address is refused', async () => {
   const fixture = await createClientReport(await createCompany(server));
 
@@ -141,7 +156,7 @@ describe('mail that waits for its retry', () => {
   ])('is not sent once %s', async (_description, endpoint, body) => {
     const fixture = await failFirstAttempt(await createFixture());
 
-    await fixture.manager.request(endpoint, { params: { id: fixture.report.id }, body });
+    await fixture.manager.request(endpoint, { params: await getMailParams(fixture), body });
 
     expect(await retryMail(fixture)).toEqual([]);
     expect(await listMails(fixture)).toMatchObject([{ status: 'cancelled' }]);
@@ -190,6 +205,17 @@ describe('a mailing', () => {
       ['Work report 1 from Alder Heating'],
       ['Work report 2 from Alder Heating'],
     ]);
+  });
+
+  test('keeps the failure of a mail to someone else', async () => {
+    const fixture = await createFixture();
+    vi.spyOn(server.mailer, 'sendMail').mockRejectedValue(createApiError('mail_refused'));
+    await sendReport(fixture, { to: generateEmail() });
+    vi.restoreAllMocks();
+
+    await sendMailing(fixture);
+
+    expect(await listMails(fixture)).toMatchObject([{ status: 'sent' }, { status: 'failed' }]);
   });
 
   test('leaves out a client without an address', async () => {

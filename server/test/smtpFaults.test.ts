@@ -15,6 +15,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 const server = await setUpTestServer();
 const { processDueMail, processNext } = setUpMailQueue(server);
 const manager = await createConfirmedManager(server);
+const otherManager = await createConfirmedManager(server);
 server.config.DAILY_MAILS_PER_RECIPIENT = 1;
 
 let listener;
@@ -26,6 +27,7 @@ beforeEach(async () => {
 });
 afterEach(async () => {
   vi.restoreAllMocks();
+  vi.useRealTimers();
   await listener.stop();
 });
 
@@ -57,6 +59,35 @@ describe('a mail server that is slow to acknowledge', () => {
     expect(setSocketTimeout).toHaveBeenCalledWith(600_000);
   });
 
+  test("does not delay another company's mail", async () => {
+    const otherFixture = await createClientReport(otherManager);
+    const acknowledge = await sendReportUntil('acknowledgement');
+    listener.clearFaults();
+
+    await mailReport(otherFixture);
+
+    await expect.poll(() => listMails(otherFixture)).toMatchObject([{ status: 'sent' }]);
+    acknowledge();
+    await processDueMail(manager);
+  });
+
+  test('gets no second attempt when the first outlasts its initial lease', async () => {
+    const text = 'select from mails where lease_expires_at > $1';
+    const laterInstant = getTestInstant({ minutes: 20 });
+    const listRenewedLeases = () => queryDatabase(server.config.DATABASE_URL, text, [laterInstant]);
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const acknowledge = await sendReportUntil('acknowledgement');
+
+    server.clock.setTime(getTestInstant({ minutes: 10 }));
+    vi.runOnlyPendingTimers();
+    await expect.poll(listRenewedLeases).toHaveLength(1);
+    server.clock.setTime(laterInstant);
+
+    expect(await processNext(manager)).toBe(false);
+    acknowledge();
+    await processDueMail(manager);
+  });
+
   test('gets the mail once', async () => {
     const acknowledge = await sendReportUntil('acknowledgement');
     server.clock.setTime(getTestInstant({ minutes: 10 }));
@@ -82,6 +113,13 @@ test.each([
 
   expect(mail.status).toBe(status);
   expect(mail.error).toMatch(new RegExp(`${cause}.*${code} Not here`));
+});
+
+test('a relay on loopback may offer STARTTLS with a self-signed certificate', async () => {
+  await listener.stop();
+  listener = await startSmtpListener({ port: listener.port, disabledCommands: [] });
+
+  expect(await sendReport()).toMatchObject({ status: 'sent' });
 });
 
 describe('a mail server that goes away', () => {

@@ -19,8 +19,8 @@ export function MailBanners({ report }: { report: ReportDetails }) {
   const mails = useReportMails(report.id).data?.items ?? [];
   const { mutateAsync } = useCancelMail();
 
-  function cancelMail(): void {
-    mutateAsync({ params: { id: report.id } }).catch(showErrorToast);
+  function cancelMail(mailId: string): void {
+    mutateAsync({ params: { id: report.id, mailId } }).catch(showErrorToast);
   }
 
   function renderMail(mail: Mail) {
@@ -33,7 +33,11 @@ export function MailBanners({ report }: { report: ReportDetails }) {
         icon="mail"
         tone={isOutdated ? 'neutral' : tone}
         title={isOutdated ? 'Sent before the last correction.' : `${label}.`}
-        action={cancelLabel === undefined ? undefined : { label: cancelLabel, onPress: cancelMail }}
+        action={
+          cancelLabel === undefined
+            ? undefined
+            : { label: cancelLabel, onPress: () => cancelMail(mail.id) }
+        }
       >
         {describeMail(mail, formatter)}
       </Banner>

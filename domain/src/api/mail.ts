@@ -8,7 +8,7 @@ import {
   mailingSelectionSchema,
   mailSchema,
 } from '../schemas/mail';
-import { idParamsSchema } from '../schemas/primitives';
+import { idParamsSchema, idSchema } from '../schemas/primitives';
 
 export const mailApi = {
   list: {
@@ -21,10 +21,10 @@ export const mailApi = {
   },
   cancel: {
     method: 'DELETE',
-    path: '/reports/:id/mail',
+    path: '/reports/:id/mail/:mailId',
     access: 'console',
-    summary: "Cancel a report's queued, held and failed mails",
-    params: idParamsSchema,
+    summary: 'Cancel a queued, held or failed mail',
+    params: idParamsSchema.extend({ mailId: idSchema }),
   },
   previewMailing: {
     method: 'POST',

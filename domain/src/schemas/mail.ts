@@ -19,6 +19,7 @@ const mailObstacleSchema = z.enum([
   'void',
   'no_client',
   'switched_off',
+  'already_sent',
   'restored',
   'no_sender',
   'flagged',

@@ -12,6 +12,8 @@ export interface Job {
 export interface JobDefinition {
   /** How often `listDueJobs` runs. Once a minute by default. */
   rebuildIntervalMs?: number;
+  /** How many jobs a process runs at once, each for a different record. One by default. */
+  workerCount?: number;
   /** Every job that is due, in any company. The queue is rebuilt from this list. */
   listDueJobs: (dependencies: Dependencies) => Promise<Job[]>;
   /** Can run twice for one job, also concurrently and after the record is gone. Throw to retry. */

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { FastifyBaseLogger } from 'fastify';
 import PgBoss from 'pg-boss';
 
@@ -16,6 +17,7 @@ const RETRY_OPTIONS = { retryLimit: 3, retryDelay: 2, retryBackoff: true };
 /** Durable background work, shared by all server processes. */
 export class JobQueue {
   private readonly boss: PgBoss;
+  private readonly runningJobKeys = new Set<string>();
   private rebuildTimers: NodeJS.Timeout[] = [];
 
   constructor(databaseUrl: string, logger: FastifyBaseLogger) {
@@ -33,7 +35,10 @@ export class JobQueue {
 
   async start(dependencies: Dependencies): Promise<void> {
     await this.boss.start();
-    await Promise.all(JOB_NAMES.map((name) => this.startWorker(dependencies, name)));
+    for (const name of JOB_NAMES) {
+      const { workerCount = 1 } = JOB_DEFINITIONS[name];
+      await Promise.all(range(workerCount).map(() => this.startWorker(dependencies, name)));
+    }
     this.rebuildTimers = JOB_NAMES.map((name) => this.startRebuilds(dependencies, name));
   }
 
@@ -60,11 +65,25 @@ export class JobQueue {
     );
   }
 
+  /** Skips a job that is running already, so that a slow one cannot occupy every worker. */
+  private async runJob(dependencies: Dependencies, name: JobName, job: Job): Promise<void> {
+    const jobKey = `${name} ${job.recordId}`;
+    if (this.runningJobKeys.has(jobKey)) {
+      return;
+    }
+    this.runningJobKeys.add(jobKey);
+    try {
+      await JOB_DEFINITIONS[name].runJob(dependencies, job);
+    } finally {
+      this.runningJobKeys.delete(jobKey);
+    }
+  }
+
   private async startWorker(dependencies: Dependencies, name: JobName): Promise<void> {
     const options = { pollingIntervalSeconds: POLL_INTERVAL_SECONDS };
     const workerId = await this.boss.work<Job>(name, options, async (jobs) => {
       try {
-        await Promise.all(jobs.map(({ data }) => JOB_DEFINITIONS[name].runJob(dependencies, data)));
+        await Promise.all(jobs.map(({ data }) => this.runJob(dependencies, name, data)));
       } catch (error) {
         dependencies.logger.error({ err: error, jobName: name }, 'job failed');
         // pg-boss stores what is thrown, and `error` may quote a company's data.

@@ -4,6 +4,7 @@ import { and, eq, ne } from 'drizzle-orm';
 import { attemptAsync, retry } from 'es-toolkit';
 
 import { sendInvitationMail } from './invitationMail';
+import { renewLeaseDuring } from './lease';
 import { sendReportMail } from './reportMail';
 import { runAsSystem } from '../auth/runAsUser';
 import { queueNotifications } from '../changes/notifications';
@@ -69,7 +70,9 @@ export async function deliverMail(
   mail: MailRow,
 ): Promise<{ outcome: Outcome; error: unknown }> {
   const sendMail = mail.kind === 'invitation' ? sendInvitationMail : sendReportMail;
-  const [error] = await attemptAsync(() => sendMail(dependencies, mail));
+  const [error] = await attemptAsync(() =>
+    renewLeaseDuring(dependencies, mail, () => sendMail(dependencies, mail)),
+  );
   if (error !== null && !hasErrorCode(error, 'mail_refused', 'too_many_attempts')) {
     dependencies.logger.warn({ err: error }, 'mail attempt failed');
   }

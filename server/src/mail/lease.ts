@@ -1,13 +1,33 @@
 import { addMinutes } from 'date-fns/addMinutes';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
-import { mails } from '../db/schema/mails';
+import type { Dependencies } from '../context';
+import { mails, type MailRow } from '../db/schema/mails';
 
-/** Longer than the time for which an attempt waits for a silent mail server. */
+/** Outlasts an outage of the database, during which no renewal succeeds. */
 const LEASE_MINUTES = 15;
+const RENEWAL_INTERVAL_MS = 60_000;
 
 export function getLeaseExpiry(now: Date): string {
   return addMinutes(now, LEASE_MINUTES).toISOString();
+}
+
+/** SMTP's timeout applies to each step, so an exchange can take longer than any fixed lease. */
+export async function renewLeaseDuring(
+  { database, getCurrentTime, logger }: Dependencies,
+  { companyId, id }: MailRow,
+  work: () => Promise<void>,
+): Promise<void> {
+  function renewLease(): void {
+    const leaseExpiresAt = getLeaseExpiry(getCurrentTime());
+    const isLeased = and(eq(mails.id, id), isNotNull(mails.leaseExpiresAt));
+    database
+      .runInCompany(companyId, (tx) => tx.update(mails).set({ leaseExpiresAt }).where(isLeased))
+      .catch((error: unknown) => logger.warn({ err: error }, 'mail lease renewal failed'));
+  }
+
+  const timer = setInterval(renewLease, RENEWAL_INTERVAL_MS);
+  await work().finally(() => clearInterval(timer));
 }
 
 /** Matches the mail that no process is sending. */

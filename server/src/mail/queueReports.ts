@@ -6,7 +6,7 @@ import {
   type MailingItem,
   type ReportMail,
 } from '@crewdocket/domain/schemas/mail';
-import { and, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { filterUnleased } from './lease';
 import { planMailing } from './queries';
@@ -28,11 +28,13 @@ interface NewMail extends Pick<MailRow, 'kind' | 'recipient' | 'message' | 'loca
 async function deleteReplacedMails({ tx, now }: WriteContext, newIds: string[]): Promise<void> {
   const hasSameRecipient = sql`lower(${mails.recipient}) in ('', lower(newer.recipient))`;
   const addsNothing = sql`${mails.status} = 'queued' and ${mails.message} in ('', newer.message)`;
+  // Whoever types an address sees the report's failures. A mailing does not show them.
+  const settlesFailure = sql`newer.kind = 'typed' or ${mails.kind} <> 'typed' or ${hasSameRecipient}`;
   await tx.execute(sql`
     delete from ${mails} using ${mails} as newer
     where newer.id = any(${sql.param(newIds)}::uuid[]) and ${mails.reportId} = newer.report_id
       and not ${filterByIds(mails.id, newIds)} and ${filterUnleased(now)}
-      and (${mails.status} = 'failed'
+      and (${mails.status} = 'failed' and (${settlesFailure})
         or ${hasSameRecipient} and (${mails.status} = 'held' or ${addsNothing}))`);
 }
 
@@ -86,27 +88,32 @@ export async function queueMailing(
   return items;
 }
 
-export async function cancelReportMails(context: RequestContext, reportId: string): Promise<void> {
+/** Does nothing if the mail `id` is cancelled already, or a newer one has replaced it. */
+export async function cancelReportMail(
+  context: RequestContext,
+  reportId: string,
+  id: string,
+): Promise<void> {
   const { tx, now } = context;
-  const isUnsent = and(
-    eq(mails.reportId, reportId),
-    inArray(mails.status, ['queued', 'held', 'failed']),
-  );
   await getReport(context, reportId);
-  const { rowCount } = await tx
-    .update(mails)
-    .set({ status: 'cancelled', obstacle: null })
-    .where(and(isUnsent, filterUnleased(now)));
-  if ((await tx.$count(mails, and(isUnsent, not(filterUnleased(now))))) > 0) {
+  const [mail] = await tx
+    .select({ status: mails.status, isUnleased: filterUnleased(now).mapWith(Boolean) })
+    .from(mails)
+    .where(and(eq(mails.id, id), eq(mails.reportId, reportId)))
+    .for('no key update');
+  if (mail === undefined || mail.status === 'cancelled') {
+    return;
+  }
+  if (mail.status === 'sent' || !mail.isUnleased) {
     throw createApiError('conflict', {
-      message: 'This mail is being sent, and cannot be stopped.',
+      message: 'This mail is on its way, and cannot be stopped.',
     });
   }
-  if (rowCount !== 0) {
-    await recordChange(context, {
-      recordType: 'report',
-      recordIds: [reportId],
-      action: 'mail_cancelled',
-    });
-  }
+
+  await tx.update(mails).set({ status: 'cancelled', obstacle: null }).where(eq(mails.id, id));
+  await recordChange(context, {
+    recordType: 'report',
+    recordIds: [reportId],
+    action: 'mail_cancelled',
+  });
 }

@@ -2,7 +2,7 @@ import { mailApi } from '@crewdocket/domain/api/mail';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 
 import { listReportMails, planMailing } from './queries';
-import { cancelReportMails, queueMailing, queueReportMail } from './queueReports';
+import { cancelReportMail, queueMailing, queueReportMail } from './queueReports';
 import { enqueueMailJob } from './sendMailJob';
 import type { Dependencies } from '../context';
 import type { Router } from '../http/router';
@@ -19,7 +19,9 @@ export function registerMailRoutes(router: Router, dependencies: Dependencies): 
     return { items: await listReportMails(context.tx, report.id) };
   });
 
-  router.handle(mailApi.cancel, (context, { params }) => cancelReportMails(context, params.id));
+  router.handle(mailApi.cancel, (context, { params }) =>
+    cancelReportMail(context, params.id, params.mailId),
+  );
 
   router.handle(
     mailApi.previewMailing,

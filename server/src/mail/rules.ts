@@ -20,6 +20,7 @@ export const STATUS_BY_OBSTACLE: Record<MailObstacle, MailStatus> = {
   void: 'cancelled',
   no_client: 'cancelled',
   switched_off: 'cancelled',
+  already_sent: 'cancelled',
   restored: 'held',
   no_sender: 'held',
   flagged: 'held',
@@ -40,6 +41,15 @@ end`;
 /** The database came from a backup, and with it went any record that the mail was sent. */
 const MAY_HAVE_BEEN_SENT = sql`${mails.originalTableOid} <> ${mails}.tableoid::bigint
   or ${and(IS_AUTOMATIC, isNotNull(reports.recoveredAt))}`;
+
+/** Another mail brought this revision of the report to what is now the client's address. */
+const IS_ALREADY_SENT = sql`(
+  select true from ${mails} as other
+  where other.company_id = ${mails.companyId} and other.report_id = ${mails.reportId}
+    and other.status = 'sent' and other.report_revision = ${reports.revision}
+    and lower(other.recipient) = lower(${clients.email})
+  limit 1
+)`;
 
 const HAS_NO_SENDER = sql`(
   select true from ${users}
@@ -91,6 +101,7 @@ export function buildMailObstacle(now: Date): SQL<MailObstacle | null> {
     [isNotNull(reports.voidedAt), 'void'],
     [sql`${IS_FOR_CLIENT} and ${isNull(clients.id)}`, 'no_client'],
     [sql`${IS_AUTOMATIC} and not ${clients.getsAutomaticMail}`, 'switched_off'],
+    [sql`${IS_FOR_CLIENT} and ${IS_ALREADY_SENT}`, 'already_sent'],
     [MAY_HAVE_BEEN_SENT, 'restored'],
     [HAS_NO_SENDER, 'no_sender'],
     [IS_FOR_CLIENT, buildReportObstacle(now)],

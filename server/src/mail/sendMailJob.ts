@@ -32,6 +32,7 @@ function selectActionableMails(database: NodePgDatabase, now: Date) {
       companyId: mails.companyId,
       nextAttemptAt: mails.nextAttemptAt,
       reportRevision: reports.revision,
+      storedRecipient: mails.recipient,
       recipient: CURRENT_RECIPIENT,
       obstacle,
     })
@@ -55,11 +56,16 @@ async function takeNextMail(context: WriteContext): Promise<MailRow | undefined>
     return undefined;
   }
 
-  const { id, obstacle, recipient, reportRevision, nextAttemptAt } = next;
+  const { id, obstacle, recipient, reportRevision } = next;
+  // The failures and the retry delay of one address do not apply to another.
+  const hasNewRecipient = recipient !== next.storedRecipient;
+  const nextAttemptAt = hasNewRecipient ? now.toISOString() : next.nextAttemptAt;
   const isDue = obstacle === null && nextAttemptAt <= now.toISOString();
   const rows = await tx
     .update(mails)
     .set({
+      ...(hasNewRecipient && { error: '', failureCount: 0 }),
+      nextAttemptAt,
       obstacle,
       recipient,
       reportRevision,
@@ -95,6 +101,7 @@ export function enqueueMailJob(
 /** Handles one mail of a company and then rejoins the queue, so that companies take turns. */
 export const sendMailJob: JobDefinition = {
   rebuildIntervalMs: 5000,
+  workerCount: 3,
 
   async listDueJobs({ database, getCurrentTime }) {
     const rows = await selectActionableMails(database.unscoped, getCurrentTime());

@@ -22,7 +22,11 @@ function throwMailError(error: SmtpError): never {
 }
 
 export function createSmtpMailer(smtpUrl: string, senderAddress: string): Mailer {
-  const options = { ...TIMEOUTS_MS, url: smtpUrl, requireTLS: !isLoopbackUrl(smtpUrl) };
+  // A local relay may offer STARTTLS, but no public certificate names a loopback address.
+  const tlsOptions = isLoopbackUrl(smtpUrl)
+    ? { tls: { rejectUnauthorized: false } }
+    : { requireTLS: true };
+  const options = { ...TIMEOUTS_MS, ...tlsOptions, url: smtpUrl };
   const transport = createTransport(options, { from: senderAddress });
   return {
     async sendMail(message) {

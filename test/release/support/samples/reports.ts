@@ -53,7 +53,7 @@ export const REPORT_SAMPLES = {
   'exports.getSelectionZip': buildSelectionInput,
 
   'mail.list': ({ report }) => buildRecordInput(report),
-  'mail.cancel': ({ report }) => buildRecordInput(report),
+  'mail.cancel': ({ report }) => ({ params: { id: report.id, mailId: MAIL_ID } }),
   'mail.previewMailing': ({ report }) => ({ body: { ids: [report.id] } }),
   'mail.queueMailing': (fixture) => buildSelectionInput(fixture, { message: 'Your report' }),
 
