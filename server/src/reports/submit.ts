@@ -34,6 +34,16 @@ interface SubmissionKey {
   localId: string;
 }
 
+/** Makes a change of the project's client wait, and then refile this submission's report. */
+const lockProject = defineStatement((tx, key: Placeholders<SubmissionKey>) =>
+  tx
+    .select({ id: projects.id })
+    .from(appointments)
+    .innerJoin(projects, eq(projects.id, appointments.projectId))
+    .where(eq(appointments.id, key.appointmentId))
+    .for('share', { of: projects }),
+);
+
 /** Makes a concurrent repeat wait for this submission, and an edit wait to refile its report. */
 const lockAppointment = defineStatement((tx, key: Placeholders<SubmissionKey>) =>
   tx
@@ -101,7 +111,8 @@ export async function submitReport(
 ): Promise<Creation<Report>> {
   const { tx, companyId, actor } = context;
   const key = { ...submission, authorId: actor.userId };
-  await lockAppointment(tx, key);
+  // In the order in which merging or deleting a client locks them.
+  await Promise.all([lockProject(tx, key), lockAppointment(tx, key)]);
   const [[stored], appointmentRows, templateRows] = await Promise.all([
     selectStoredReport(tx, key),
     selectReportableAppointment(tx, key),
