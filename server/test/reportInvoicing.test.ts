@@ -3,6 +3,7 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 
+import { lockTable, waitUntilBlocked } from '@/test/support/databaseLocks';
 import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -95,6 +96,20 @@ test('an export by ids is refused if one of them has become void', async () => {
   const download = manager.request(exportsApi.getSelectionCsv, { query: {}, body });
 
   await expect(download).rejects.toThrow('Report 2 has been made void');
+});
+
+test('an export by ids keeps a report that becomes void after it has started', async () => {
+  const { manager, reports } = await createReports('valve', 'pump');
+  const body = { ids: reports.map(({ id }) => id) };
+  const connection = await lockTable(server.config.DATABASE_URL, 'report_counters');
+  const download = manager.request(exportsApi.getSelectionCsv, { query: {}, body });
+  await waitUntilBlocked(server.config.DATABASE_URL, '%report_counters%');
+
+  await voidReport(manager, reports[1]);
+  await connection.query('commit');
+
+  const file = await download;
+  expect(parse(await file.text(), { bom: true, columns: true })).toHaveLength(2);
 });
 
 test('a misspelled filter is refused', async () => {

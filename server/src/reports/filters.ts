@@ -79,10 +79,10 @@ export async function filterReports(
   );
 }
 
-/** An export leaves out void reports unless `filter` asks for them. */
+/** An export leaves out void reports, unless `filter` asks for them or names its reports. */
 export function filterExportedReports(
   tx: Transaction,
   filter: BoundedReportFilter,
 ): Promise<SQL | undefined> {
-  return filterReports(tx, { ...filter, voided: filter.voided ?? false });
+  return filterReports(tx, filter.ids ? filter : { ...filter, voided: filter.voided ?? false });
 }
