@@ -45,3 +45,13 @@ export function drawFloorPlan(): Promise<Buffer> {
   </svg>`;
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
+
+/** A PNG of a flame on a green tile. */
+export function drawLogo(): Promise<Buffer> {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="240" height="240">
+    <rect width="240" height="240" rx="48" fill="darkgreen"/>
+    <path d="M124 36c6 44 52 62 52 112a56 56 0 0 1-112 0c0-44 44-62 60-112z" fill="white"/>
+    <path d="M120 124c10 22 26 30 26 52a26 26 0 0 1-52 0c0-22 16-30 26-52z" fill="orange"/>
+  </svg>`;
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}

@@ -3,17 +3,19 @@ import type { ServerConfig } from '@crewdocket/server/config';
 
 import { signInToConsole } from './apiClient';
 import { DEMO_MANAGER, DEMO_PASSWORD } from './people';
+import { Roster } from './roster';
 import { seedCallOuts } from './seedCallOuts';
 import { seedClients } from './seedClients';
-import { SeedClock } from './seedClock';
 import { seedHours } from './seedHours';
-import { seedPlanning } from './seedPlanning';
-import { seedProgress } from './seedProgress';
+import { seedPhoneSyncs } from './seedPhoneSyncs';
+import { seedSeries, seedTimeOff } from './seedPlanning';
 import { seedRequests } from './seedRequests';
 import { seedServiceReports } from './seedServiceReports';
 import { seedSpecialCases } from './seedSpecialCases';
-import { confirmManagerEmail, seedTeam } from './seedTeam';
-import { seedActivities, seedAppointments } from './seedWork';
+import { seedTeam } from './seedTeam';
+import { seedActivities, seedRegularAppointments } from './seedWork';
+import { Timeline } from './timeline';
+import type { RecordingMailer } from '../server/recordingMailer';
 import { runWithTemporaryServer } from '../server/temporaryServer';
 
 function canManagerSignIn(serverUrl: string): Promise<boolean> {
@@ -23,29 +25,36 @@ function canManagerSignIn(serverUrl: string): Promise<boolean> {
   );
 }
 
+async function createCompany(serverUrl: string, mailer: RecordingMailer, timeline: Timeline) {
+  const team = await seedTeam(serverUrl, mailer, timeline);
+  const clients = await seedClients(team.manager);
+  const company = { ...team, clients, timeline, roster: new Roster(timeline) };
+
+  await seedServiceReports(company);
+  await seedSpecialCases(company);
+  await seedSeries(company);
+  await seedTimeOff(company);
+  await seedActivities(company);
+  seedCallOuts(company);
+  seedRequests(company);
+  seedHours(company);
+  // After the others, because it fills the time that they have not reserved.
+  await seedRegularAppointments(company);
+  seedPhoneSyncs(company);
+
+  await timeline.runSteps();
+}
+
 /** Creates the demo company through the API of a temporary server, unless it already exists. */
 export async function seedDemoCompany(config: ServerConfig, present: Date): Promise<void> {
-  const clock = new SeedClock(present);
-  const options = { config, getCurrentTime: () => clock.currentTime };
+  const timeline = new Timeline(present);
+  const options = { config, getCurrentTime: () => timeline.currentTime };
   try {
     await runWithTemporaryServer(options, async (serverUrl, mailer) => {
       // Repeating the sign-up would sign in, and the company would be seeded twice.
-      if (await canManagerSignIn(serverUrl)) {
-        return;
+      if (!(await canManagerSignIn(serverUrl))) {
+        await createCompany(serverUrl, mailer, timeline);
       }
-      const team = await seedTeam(serverUrl, clock);
-      clock.setTime(clock.getInstant(-8, 16));
-      await confirmManagerEmail(team, mailer);
-      const clients = await seedClients(team);
-      const appointments = await seedAppointments(team, clients, clock);
-      await seedActivities(team, clock);
-      await seedSpecialCases(team, clients, clock);
-      await seedServiceReports(team, clients, clock);
-      await seedPlanning(team, clients, clock);
-      await seedProgress(team, appointments, clock);
-      await seedHours(team, appointments, clock);
-      await seedCallOuts(team, clock);
-      await seedRequests(team, clients, appointments, clock);
     });
   } catch (error) {
     if (!hasErrorCode(error, 'username_taken')) {

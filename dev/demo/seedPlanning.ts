@@ -1,58 +1,57 @@
+import { projectsApi } from '@crewdocket/domain/api/projects';
 import { seriesApi } from '@crewdocket/domain/api/series';
 import { timeOffApi } from '@crewdocket/domain/api/timeOff';
-import { usersApi } from '@crewdocket/domain/api/users';
-import { isWeekendDate, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
-import type { Client } from '@crewdocket/domain/schemas/client';
-import { range } from 'es-toolkit';
 
+import type { DemoCompany } from './demoCompany';
 import { getClientFields } from './seedClients';
-import type { SeedClock } from './seedClock';
-import type { DemoTeam } from './seedTeam';
-import { getCyclicItem } from './seedWork';
 
-/** Phone numbers, time off that needs cover, a closed day, and a contract with no end. */
-export async function seedPlanning(
-  { manager, employees }: DemoTeam,
-  clients: Client[],
-  clock: SeedClock,
-): Promise<void> {
-  for (const [index, { user }] of employees.entries()) {
-    await manager.request(usersApi.update, {
-      params: { id: user.id },
-      body: { phone: `07700 90010${index}` },
-    });
-  }
-
-  const workingDates = range(1, 15)
-    .map((dayOffset) => toCalendarDate(clock.getInstant(dayOffset, 12), clock.timeZone))
-    .filter((date) => !isWeekendDate(date));
-  const getUserId = (index: number) => getCyclicItem(employees, index).user.id;
-  const getPeriod = (firstIndex: number, lastIndex = firstIndex) => ({
-    firstDate: getCyclicItem(workingDates, firstIndex),
-    lastDate: getCyclicItem(workingDates, lastIndex),
+/** A past day off, time off that needs cover, part of a day, and a closed day. */
+export async function seedTimeOff(company: DemoCompany): Promise<void> {
+  const { manager, employees, timeline, roster } = company;
+  const { luca, sara, omar, ivy } = employees;
+  const getPeriod = (firstOffset: number, lastOffset = firstOffset) => ({
+    firstDate: timeline.getDate(firstOffset),
+    lastDate: timeline.getDate(lastOffset),
   });
+  roster.reserveSlot(sara, -4, [7, 18]);
+  roster.reserveSlot(sara, 2, [14, 18]);
+  // Kept free, so that colleagues can cover most of the course.
+  roster.reserveSlot(ivy, 1, [7, 13]);
+  roster.reserveSlot(sara, 1, [14, 18]);
+  roster.reserveSlot(luca, 2, [14, 18]);
+
   const entries = [
-    { ...getPeriod(1, 2), userId: getUserId(2), note: 'Gas safety course' },
-    { ...getPeriod(0), userId: getUserId(1), startTime: '16:30', note: 'Dentist' },
+    { ...getPeriod(-4), userId: sara.user.id, note: 'Day off' },
+    { ...getPeriod(1, 2), userId: omar.user.id, note: 'Gas safety course' },
+    { ...getPeriod(2), userId: sara.user.id, startTime: '14:00', note: 'Dentist' },
     { ...getPeriod(8), userId: null, note: 'Stocktaking' },
   ];
   for (const body of entries) {
     await manager.request(timeOffApi.create, { body });
   }
+}
 
+/** A contract of twelve appointments with its own project, and a series with no end. */
+export async function seedSeries(company: DemoCompany): Promise<void> {
+  const { manager, employees, clients, roster } = company;
+  const contract = await manager.request(projectsApi.create, {
+    body: { name: 'Pool plant contract', client: clients.hotel.name, clientId: clients.hotel.id },
+  });
+  await manager.request(seriesApi.create, {
+    body: {
+      title: 'Pool heating check',
+      ...roster.reserveSlot(employees.luca, 1, [14, 16]),
+      ...getClientFields(clients.hotel),
+      projectId: contract.id,
+      repeat: { unit: 'week', interval: 2, count: 12 },
+    },
+  });
   await manager.request(seriesApi.create, {
     body: {
       title: 'Plant room round',
-      ...clock.getTimeSpan(1, 7, 7.75),
-      ...getClientFields(getCyclicItem(clients, 2)),
-      assigneeIds: [getUserId(4)],
-      repeat: {
-        unit: 'week',
-        interval: 1,
-        weekdays: [1, 3, 5],
-        endless: true,
-        skipClosedDays: true,
-      },
+      ...roster.reserveSlot(employees.tom, 2, [8, 9]),
+      ...getClientFields(clients.flats),
+      repeat: { unit: 'week', interval: 1, endless: true, skipClosedDays: true },
     },
   });
 }

@@ -1,26 +1,25 @@
-import { randomUUID } from 'node:crypto';
-
+import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
-import { companyApi } from '@crewdocket/domain/api/company';
+import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
+import { workRequestsApi } from '@crewdocket/domain/api/workRequests';
 import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
-import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { Client } from '@crewdocket/domain/schemas/client';
 import type { NamedTemplate } from '@crewdocket/domain/schemas/namedTemplate';
 import type { ReportValues } from '@crewdocket/domain/schemas/report';
 import { buildInstallation, buildQuoteVisit } from '@crewdocket/domain/starterTemplates/oneOffWork';
 import { buildHeatingService } from '@crewdocket/domain/starterTemplates/routineWork';
 
-import type { ApiClient } from './apiClient';
+import type { DemoCompany } from './demoCompany';
 import { drawSignature } from './drawings';
+import { addProgressSteps, type DemoReport } from './progress';
+import type { Slot } from './roster';
 import { getClientFields } from './seedClients';
-import type { SeedClock } from './seedClock';
-import type { DemoTeam } from './seedTeam';
-import { getCyclicItem } from './seedWork';
 
-/** The day before the regular work of the demo begins. */
-const SERVICE_DAY_OFFSET = -8;
+interface ServiceContext extends DemoCompany {
+  template: NamedTemplate;
+}
 
 export const HEATING_SERVICE_VALUES: ReportValues = {
   work_done: 'Serviced the boiler. The fan bearing is noisy, so check it next time.',
@@ -40,68 +39,100 @@ export const HEATING_SERVICE_VALUES: ReportValues = {
   signature: drawSignature(0),
 };
 
-async function reportService(
-  author: ApiClient,
-  { id, endsAt }: Appointment,
-  template: NamedTemplate,
-  values: ReportValues,
-) {
-  const report = await author.request(reportsApi.submit, {
-    body: {
-      localId: randomUUID(),
-      appointmentId: id,
-      templateId: template.currentVersionId,
-      templateVersion: template.currentVersion,
-      submittedAt: endsAt,
-      values: { ...HEATING_SERVICE_VALUES, ...values },
-    },
-  });
-  await author.request(appointmentsApi.changeStatus, { params: { id }, body: { status: 'done' } });
-  return report;
+function buildReport({ template }: ServiceContext, values: ReportValues): DemoReport {
+  return {
+    templateId: template.currentVersionId,
+    templateVersion: template.currentVersion,
+    values: { ...HEATING_SERVICE_VALUES, ...values },
+    pressureBar: 1.4,
+  };
 }
 
-/** Further templates, a flagged and a corrected report, and return visits that show them. */
-export async function seedServiceReports(
-  { manager, employees }: DemoTeam,
-  clients: Client[],
-  clock: SeedClock,
-): Promise<void> {
+function bookService({ manager, template }: ServiceContext, client: Client, slot: Slot) {
+  const fields = { title: template.name, namedTemplateId: template.id };
+  return manager.request(appointmentsApi.create, {
+    body: { ...fields, ...slot, ...getClientFields(client) },
+  });
+}
+
+async function seedCorrectedService(context: ServiceContext): Promise<void> {
+  const { manager, employees, clients, timeline, roster } = context;
+  const slot = roster.reserveSlot(employees.sara, -3, [14, 16]);
+  addProgressSteps(context, await bookService(context, clients.dentist, slot), {
+    report: buildReport(context, { pressure: 4.1 }),
+    onDone: ({ id }) =>
+      timeline.addStep(timeline.getInstant(-2, 9), () =>
+        manager.request(reportsApi.correct, {
+          params: { id },
+          body: { revision: 1, values: { pressure: 1.4 }, reason: 'The digits were swapped' },
+        }),
+      ),
+  });
+}
+
+async function bookReturnVisit(context: ServiceContext, sourceId: string, slot: Slot) {
+  const { manager, template } = context;
+  const { followUp } = await manager.request(workRequestsApi.listLinked, {
+    params: { id: sourceId },
+  });
+  if (followUp === null) {
+    throw new Error(`Appointment ${sourceId} has no follow-up request`);
+  }
+  const { id, revision } = followUp;
+  const appointment = await manager.request(workRequestsApi.book, {
+    params: { id },
+    body: { ...slot, title: 'Replace boiler fan', namedTemplateId: template.id, revision },
+  });
+  await manager.request(activitiesApi.create, {
+    body: {
+      title: 'Leave the new contract',
+      appointmentId: appointment.id,
+      dueAt: context.timeline.getInstant(1, 17).toISOString(),
+      assigneeIds: slot.assigneeIds,
+    },
+  });
+  addProgressSteps(context, appointment, {
+    report: buildReport(context, {
+      work_done: 'Replaced the fan. The readings are normal again.',
+      material_rows: [{ item: 'Fan 0020 1438', quantity: 1 }],
+    }),
+  });
+}
+
+/** Yesterday's service found a fault, and the office booked the return visit for today. */
+async function seedFlaggedService(context: ServiceContext): Promise<void> {
+  const { employees, clients, timeline, roster } = context;
+  const slot = roster.reserveSlot(employees.luca, -1, [14, 16]);
+  const returnSlot = roster.reserveSlot(employees.luca, 0, [10.5, 12.5]);
+  addProgressSteps(context, await bookService(context, clients.hotel, slot), {
+    report: buildReport(context, {
+      work_done: 'Serviced the boiler. The fan is failing.',
+      co: 450,
+    }),
+    async onDone({ appointmentId }) {
+      await employees.luca.request(phoneAppointmentsApi.requestReturnVisit, {
+        params: { id: appointmentId },
+        body: { note: 'New fan needed, part 0020 1438.' },
+      });
+      timeline.addStep(timeline.getInstant(-1, 16.5), () =>
+        bookReturnVisit(context, appointmentId, returnSlot),
+      );
+    },
+  });
+}
+
+/** Further templates, a flagged and a corrected report, and later appointments that show them. */
+export async function seedServiceReports(company: DemoCompany): Promise<void> {
+  const { manager, employees, clients, roster } = company;
   const template = await manager.request(templatesApi.createNamed, {
     body: buildHeatingService(TRANSLATORS.en),
   });
   for (const body of [buildInstallation(TRANSLATORS.en), buildQuoteVisit(TRANSLATORS.en)]) {
     await manager.request(templatesApi.createNamed, { body });
   }
-  await manager.request(companyApi.update, { body: { sharesEarlierReports: true } });
 
-  async function performService(index: number, startHour: number, values: ReportValues) {
-    const author = getCyclicItem(employees, index);
-    const bookService = (dayOffset: number) =>
-      manager.request(appointmentsApi.create, {
-        body: {
-          ...getClientFields(getCyclicItem(clients, index)),
-          ...clock.getTimeSpan(dayOffset, startHour, startHour + 1),
-          title: template.name,
-          namedTemplateId: template.id,
-          assigneeIds: [author.user.id],
-        },
-      });
-
-    await bookService(1);
-    const appointment = await bookService(SERVICE_DAY_OFFSET);
-    clock.setTime(appointment.startsAt);
-    await author.request(appointmentsApi.changeStatus, {
-      params: appointment,
-      body: { status: 'in_progress' },
-    });
-    clock.setTime(appointment.endsAt);
-    return reportService(author, appointment, template, values);
-  }
-
-  await performService(0, 16.5, { co: 450 });
-  const { id } = await performService(1, 17.5, { pressure: 4.1 });
-  await manager.request(reportsApi.correct, {
-    params: { id },
-    body: { revision: 1, values: { pressure: 1.4 }, reason: 'The digits were swapped' },
-  });
+  const context = { ...company, template };
+  await seedCorrectedService(context);
+  await seedFlaggedService(context);
+  await bookService(context, clients.dentist, roster.reserveSlot(employees.luca, 1, [10.5, 12.5]));
 }

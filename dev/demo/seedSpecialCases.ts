@@ -1,63 +1,49 @@
-import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
-import { projectsApi } from '@crewdocket/domain/api/projects';
-import { seriesApi } from '@crewdocket/domain/api/series';
-import type { Client } from '@crewdocket/domain/schemas/client';
+import { reportsApi } from '@crewdocket/domain/api/reports';
 
+import type { DemoCompany } from './demoCompany';
 import { getClientFields } from './seedClients';
-import type { SeedClock } from './seedClock';
-import type { DemoTeam } from './seedTeam';
-import { getCyclicItem } from './seedWork';
 
-/** An overdue job with a linked activity, a cancelled job, and a contract with repeat visits. */
-export async function seedSpecialCases(
-  { manager, employees }: DemoTeam,
-  clients: Client[],
-  clock: SeedClock,
-): Promise<void> {
-  /** At lunchtime, which the regular bookings leave free. `index` picks the person and client. */
-  function buildBooking(title: string, dayOffset: number, index: number) {
-    return {
-      title,
-      ...clock.getTimeSpan(dayOffset, 12.5, 13.5),
-      ...getClientFields(getCyclicItem(clients, index)),
-      assigneeIds: [getCyclicItem(employees, index).user.id],
-    };
+/** Makes the newest report void, and marks the earlier ones as invoiced. */
+async function invoiceReports({ manager }: DemoCompany): Promise<void> {
+  const { items } = await manager.request(reportsApi.list, { query: {} });
+  const [newest, ...earlier] = items;
+  if (newest === undefined) {
+    throw new Error('The demo company has no report to invoice');
   }
-
-  const overdue = await manager.request(appointmentsApi.create, {
-    body: buildBooking('Radiator leak, flat 6', -1, 3),
+  await manager.request(reportsApi.markVoid, {
+    params: { id: newest.id },
+    body: { reason: 'Written for the wrong job' },
   });
-  await manager.request(activitiesApi.create, {
+  await manager.request(reportsApi.setInvoiced, {
+    body: { selection: { ids: earlier.map(({ id }) => id) }, invoiced: true },
+  });
+}
+
+/** An overdue and a cancelled appointment, a void report and invoiced ones. */
+export async function seedSpecialCases(company: DemoCompany): Promise<void> {
+  const { manager, employees, clients, timeline, roster } = company;
+  await manager.request(appointmentsApi.create, {
     body: {
-      title: 'Bring the new radiator valve',
-      appointmentId: overdue.id,
-      dueAt: clock.getInstant(1, 12).toISOString(),
-      assigneeIds: [getCyclicItem(employees, 0).user.id],
+      title: 'Radiator leak, flat 6',
+      ...roster.reserveSlot(employees.omar, -1, [17, 18]),
+      ...getClientFields(clients.flats),
     },
   });
 
-  const cancelled = await manager.request(appointmentsApi.create, {
-    body: buildBooking('Move the thermostat', 0, 1),
+  const { id } = await manager.request(appointmentsApi.create, {
+    body: {
+      title: 'Move the thermostat',
+      ...roster.reserveSlot(employees.sara, 0, [17, 18]),
+      ...getClientFields(clients.dentist),
+    },
   });
-  await manager.request(appointmentsApi.changeStatus, {
-    params: { id: cancelled.id },
-    body: { status: 'cancelled' },
-  });
+  timeline.addStep(timeline.getInstant(-1, 15), () =>
+    manager.request(appointmentsApi.changeStatus, {
+      params: { id },
+      body: { status: 'cancelled' },
+    }),
+  );
 
-  const firstVisit = buildBooking('Pool heating check', 1, 0);
-  const contract = await manager.request(projectsApi.create, {
-    body: {
-      name: 'Pool plant contract',
-      client: firstVisit.clientName,
-      clientId: firstVisit.clientId,
-    },
-  });
-  await manager.request(seriesApi.create, {
-    body: {
-      ...firstVisit,
-      projectId: contract.id,
-      repeat: { unit: 'week', interval: 2, count: 12 },
-    },
-  });
+  timeline.addStep(timeline.getInstant(-4, 17), () => invoiceReports(company));
 }

@@ -1,0 +1,72 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { dashboardApi } from '@crewdocket/domain/api/dashboard';
+import { devicesApi } from '@crewdocket/domain/api/devices';
+import { hoursApi } from '@crewdocket/domain/api/hours';
+import { reportsApi } from '@crewdocket/domain/api/reports';
+import { sortBy } from 'es-toolkit';
+import { afterAll, expect, test } from 'vitest';
+
+import { signInToConsole } from '@/dev/demo/apiClient';
+import { DEMO_MANAGER, DEMO_PASSWORD } from '@/dev/demo/people';
+import { seedDemoCompany } from '@/dev/demo/seed';
+import { startTestServer } from '@/test/support/testServer';
+
+/** A Sunday morning in the local time zone, which the demo company takes as its own. */
+const PRESENT = new Date('2027-02-14T11:00:00');
+const MONTH = { from: '2027-02-01T00:00:00.000Z', to: '2027-03-01T00:00:00.000Z' };
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+server.clock.setTime(PRESENT.toISOString());
+await seedDemoCompany(server.config, PRESENT);
+const manager = await signInToConsole(server.url, { ...DEMO_MANAGER, password: DEMO_PASSWORD });
+
+test('reports are numbered in the order of their submission', async () => {
+  const { items } = await manager.request(reportsApi.list, { query: { limit: 200 } });
+
+  const submissionTimes = sortBy(items, ['number']).map(({ submittedAt }) => submittedAt);
+
+  expect(submissionTimes.length).toBeGreaterThan(50);
+  expect(submissionTimes).toEqual(submissionTimes.toSorted());
+});
+
+test('a phone has been seen since its running clock started', async () => {
+  const { runningEntries } = await manager.request(hoursApi.getSummary, { query: MONTH });
+  const { items: devices } = await manager.request(devicesApi.list, { query: {} });
+
+  const unseenClocks = runningEntries.filter(({ userId, startedAt }) =>
+    devices.some((device) => device.userId === userId && device.lastSeenAt < startedAt),
+  );
+
+  expect(runningEntries).not.toEqual([]);
+  expect(unseenClocks).toEqual([]);
+});
+
+test('nobody has two appointments at once', async () => {
+  const { items } = await manager.request(appointmentsApi.list, {
+    query: { ...MONTH, limit: 200 },
+  });
+
+  const clashes = items.filter(({ startsAt, assigneeIds }, index) =>
+    items
+      .slice(0, index)
+      .filter((earlier) => earlier.endsAt > startsAt)
+      .some((earlier) => earlier.assigneeIds.some((id) => assigneeIds.includes(id))),
+  );
+
+  expect(clashes).toEqual([]);
+});
+
+test('Needs attention shows the special cases', async () => {
+  const attention = await manager.request(dashboardApi.getAttention, {});
+
+  expect(attention).toMatchObject({
+    unstartedAppointments: [],
+    uncoveredTimeOff: [{ displayName: 'Omar Hale' }],
+    flaggedReports: [{ client: 'Hotel Marina' }],
+    phoneAppointments: { length: 2 },
+    newRequests: { length: 3 },
+    hoursToCheckCount: 2,
+    pendingDevices: [{ ownerName: 'Jon Marsh' }],
+  });
+});
