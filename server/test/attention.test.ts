@@ -43,6 +43,13 @@ describe('an appointment', () => {
     expect((await getAttention({ minutes: 76 })).unstartedAppointments).toEqual([]);
   });
 
+  test('from a phone is listed above the earlier ones that nobody reviewed', async () => {
+    const earlier = await createOnPhone(employee, { startsAt: TEST_START });
+    const { id } = await createOnPhone(employee);
+
+    expect((await getAttention()).phoneAppointments).toMatchObject([{ id }, { id: earlier.id }]);
+  });
+
   test('from a phone is listed until it is reviewed', async () => {
     await reviewAppointment(manager, await createOnPhone(employee));
     const { id } = await createOnPhone(employee);

@@ -153,6 +153,36 @@ describe('No access', () => {
     },
   );
 
+  test('from before a reopening does not cancel the appointment again', async () => {
+    const at = getYesterdayInstant('12:00');
+    await reportNoAccess(employee, appointment, { at });
+    await changeStatus(manager, appointment, 'planned');
+
+    await reportNoAccess(colleague, appointment, { at });
+
+    expect(await reloadItem(manager, appointment)).toMatchObject({ status: 'planned' });
+    expect(await listFollowUps()).toEqual([]);
+  });
+
+  test('after a reopening cancels the appointment again, with one request', async () => {
+    await reportNoAccess(employee, appointment);
+    await changeStatus(manager, appointment, 'planned');
+
+    await reportNoAccess(employee, appointment);
+
+    expect(await reloadItem(manager, appointment)).toMatchObject({ status: 'cancelled' });
+    expect(await listFollowUps()).toHaveLength(1);
+  });
+
+  test("from before a colleague's Start does not cancel their work", async () => {
+    await changeStatus(employee, appointment, 'in_progress', { at: getYesterdayInstant('13:00') });
+    await changeStatus(colleague, appointment, 'in_progress', { at: getYesterdayInstant('13:30') });
+
+    await reportNoAccess(employee, appointment, { at: getYesterdayInstant('13:10') });
+
+    expect(await reloadItem(manager, appointment)).toMatchObject({ status: 'in_progress' });
+  });
+
   test('that comes too late keeps its note in the history', async () => {
     await EARLIER_CHANGES.postponed();
 

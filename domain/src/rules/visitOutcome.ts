@@ -9,6 +9,8 @@ interface NoAccessAction {
   performedAt: string;
   /** The start that the phone displayed. */
   startsAt: string;
+  /** Whether the appointment was reopened after `performedAt`, which only the server knows. */
+  wasReopened?: boolean;
 }
 
 export function hasOutcomeNote({ outcomeNote }: OutcomeFields, note: string): boolean {
@@ -38,12 +40,20 @@ export function getOutcomeForStatus(before: Appointment, status: AppointmentStat
     : { outcome, outcomeNote };
 }
 
-/** False when the visit was since finished, or cancelled, reassigned or postponed by the office. */
+/**
+ * False when a colleague has since started or finished the appointment, or the office has
+ * cancelled, reassigned, postponed or reopened it.
+ */
 export function isNoAccessApplicable(appointment: Appointment, action: NoAccessAction): boolean {
-  const { status, outcome, startsAt, assigneeIds } = appointment;
+  const { status, outcome, startsAt, assigneeIds, assignees } = appointment;
   const isPostponed = startsAt > action.startsAt && startsAt > action.performedAt;
+  const hasLaterStart = assignees.some(
+    ({ userId, startedAt }) =>
+      userId !== action.userId && startedAt !== null && startedAt > action.performedAt,
+  );
+  const isSuperseded = isPostponed || hasLaterStart || action.wasReopened;
   const isStillOwn = !isClosedStatus(status) && assigneeIds.includes(action.userId);
-  return outcome === 'no_access' || (isStillOwn && !isPostponed);
+  return outcome === 'no_access' || (isStillOwn && !isSuperseded);
 }
 
 export function applyReturnVisit(appointment: Appointment, note: string): Appointment {

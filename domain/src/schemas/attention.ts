@@ -24,6 +24,7 @@ export const attentionRequestSchema = workRequestSchema.pick({
   client: true,
   reason: true,
   dueDate: true,
+  hasLateWork: true,
 });
 
 /** What waits for a manager. A list of work, reports or mail holds at most 50 items. */

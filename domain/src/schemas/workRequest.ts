@@ -76,6 +76,8 @@ export const workRequestSchema = appointmentSchema.pick(DETAIL_MASK).extend({
   followUpNotes: z.array(followUpNoteSchema),
   /** The booked appointment. For an open request, the postponed one, which booking reopens. */
   appointment: appointmentLinkSchema.nullable(),
+  /** Whether someone started or reported on the appointment despite Postpone or No access. */
+  hasLateWork: z.boolean(),
   /** When it last became open. */
   openedAt: instantSchema,
   revision: revisionSchema,

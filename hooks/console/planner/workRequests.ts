@@ -4,20 +4,21 @@ import { useCompleteList } from '../../useApiList';
 import { useApiMutation } from '../../useApiMutation';
 import { useApiQuery } from '../../useApiQuery';
 
-const LIST_DEPENDENCIES = ['work_request', 'client', 'project'] as const;
-const DETAIL_OPTIONS = { dependsOn: [...LIST_DEPENDENCIES, 'appointment'] } as const;
+const QUERY_OPTIONS = {
+  dependsOn: ['work_request', 'appointment', 'client', 'project', 'report', 'time_entry'],
+} as const;
 const REQUEST_CHANGE = { changes: ['work_request'] } as const;
 
 export function useOpenWorkRequests() {
-  return useCompleteList(workRequestsApi.list, {}, { dependsOn: LIST_DEPENDENCIES });
+  return useCompleteList(workRequestsApi.list, {}, QUERY_OPTIONS);
 }
 
 export function useWorkRequest(id: string) {
-  return useApiQuery(workRequestsApi.get, { params: { id } }, DETAIL_OPTIONS);
+  return useApiQuery(workRequestsApi.get, { params: { id } }, QUERY_OPTIONS);
 }
 
 export function useLinkedWorkRequests(appointmentId: string) {
-  return useApiQuery(workRequestsApi.listLinked, { params: { id: appointmentId } }, DETAIL_OPTIONS);
+  return useApiQuery(workRequestsApi.listLinked, { params: { id: appointmentId } }, QUERY_OPTIONS);
 }
 
 export function useCreateWorkRequest() {

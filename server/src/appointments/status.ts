@@ -22,7 +22,7 @@ import { buildAlerts, buildStatusAlerts } from '../work/alerts';
 import { assertVisibleTo } from '../work/assignees';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
-import { closeRedundantRequests } from '../workRequests/postponement';
+import { closeRedundantRequests } from '../workRequests/appointmentChanges';
 
 /** A colleague's Mark done is news to every assignee, a manager's to those at work on it. */
 function buildCompletionAlerts({ actor }: RequestContext, appointment: Appointment) {

@@ -10,7 +10,7 @@ import { keyBy, mapKeys, mapValues, omit, partition, snakeCase } from 'es-toolki
 import { toEditableColumns } from './create';
 import { listLinkedActivityAssignees, replaceAssignees } from './participants';
 import { listAppointmentsByIds } from './queries';
-import { deleteAppointmentAttachments } from '../attachments/remove';
+import { deleteUnreachableAttachments } from '../attachments/remove';
 import { listEditedFields, listValueChanges } from '../changes/edits';
 import type { Change } from '../changes/recordChange';
 import type { WriteContext } from '../context';
@@ -22,7 +22,7 @@ import { refileReports } from '../reports/filing';
 import { preserveSeriesValues } from '../series/storage';
 import { buildDeletionAlerts, buildEditAlerts, buildStatusAlerts } from '../work/alerts';
 import { buildEditTimestamps } from '../work/editTimestamps';
-import { closeRedundantRequests } from '../workRequests/postponement';
+import { closeRedundantRequests, copyEditsToRequests } from '../workRequests/appointmentChanges';
 
 const HISTORY_FIELDS = [
   'title',
@@ -137,6 +137,7 @@ export async function writeAppointmentEdits(
   );
   await preserveSeriesValues(tx, edits);
   await closeRedundantRequests(context, edits);
+  await copyEditsToRequests(context, edits);
   await refileReports(context, filterByIds(appointments.id, ids));
 
   // Read again for the fields that follow from others, such as the project's name.
@@ -162,7 +163,7 @@ export async function writeAppointmentDeletions(
     .update(participants)
     .set({ state: 'deleted', deletedAt })
     .where(filterByIds(participants.appointmentId, ids));
-  await deleteAppointmentAttachments(tx, ids);
+  await deleteUnreachableAttachments(tx, ids);
   await preserveSeriesValues(
     tx,
     deleted.map((before) => ({ before, after: null })),

@@ -1,10 +1,10 @@
-import { and, eq, isNull, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, isNull, not, notExists, sql } from 'drizzle-orm';
 
 import { recordAttachmentChange } from './history';
 import { listAttachments } from './queries';
+import { selectInheritedIds } from './visibility';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
-import { filterByIds } from '../db/filters';
 import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { attachments } from '../db/schema/attachments';
@@ -20,25 +20,39 @@ export async function deleteAttachment(context: WriteContext, id: string): Promi
   }
 }
 
-/** For deleted appointments. Keeps the attachments that a request or a return visit inherits. */
-export async function deleteAppointmentAttachments(
+/** The appointment that owns an attachment, or that was booked from the request that owns it. */
+const OWNING_APPOINTMENT_ID = sql`coalesce(${attachments.appointmentId},
+  (select appointment_id from ${workRequests} where id = ${attachments.workRequestId}))`;
+
+/** Whether that appointment, a later one or an open request still shows the attachment. */
+const IS_REACHABLE = sql`exists(
+  with recursive lineage(id) as (
+    select ${OWNING_APPOINTMENT_ID}
+    union
+    select (select appointment_id from ${workRequests} where source_appointment_id = lineage.id)
+    from lineage where lineage.id is not null
+  )
+  select from lineage
+  where (select deleted_at is null from ${appointments} where id = lineage.id)
+    or (select ${IS_OPEN_REQUEST} from ${workRequests} where appointment_id = lineage.id)
+    or (select ${IS_OPEN_REQUEST} from ${workRequests} where source_appointment_id = lineage.id)
+)`;
+
+/**
+ * Call after deleting `appointmentIds` or a request of theirs. What they inherited from requests and
+ * earlier appointments is deleted too, once no record is left from which to remove it.
+ */
+export async function deleteUnreachableAttachments(
   tx: Transaction,
   appointmentIds: string[],
 ): Promise<void> {
-  const isFollowUp = and(
-    eq(workRequests.sourceAppointmentId, attachments.appointmentId),
-    ne(workRequests.status, 'deleted'),
-  );
-  const isPostponement = and(
-    eq(workRequests.appointmentId, attachments.appointmentId),
-    IS_OPEN_REQUEST,
-  );
-  const inheritingRequests = tx.select().from(workRequests).where(or(isFollowUp, isPostponement));
+  const wasShown = sql`${attachments.id} = any(array(
+    select inherited.id from unnest(${sql.param(appointmentIds)}::uuid[]) as changed(id),
+      lateral ${selectInheritedIds(sql`changed.id`)} as inherited
+  ))`;
   await tx
     .delete(attachments)
-    .where(
-      and(filterByIds(attachments.appointmentId, appointmentIds), notExists(inheritingRequests)),
-    );
+    .where(and(wasShown, isNull(attachments.seriesId), not(IS_REACHABLE)));
 }
 
 /** Does nothing while the series has an appointment, from which a manager can reach them. */

@@ -17,7 +17,7 @@ import type { Placeholders } from '../db/statement';
 const HAS_ATTACHMENTS = sql`(select id from ${attachments} order by id limit 1) is not null`;
 
 /** Those of an appointment, its series and its request, and likewise of each visit before it. */
-function selectInheritedIds(appointmentId: SQLWrapper): SQL {
+export function selectInheritedIds(appointmentId: SQLWrapper): SQL {
   return sql`(
     with recursive lineage(id) as (
       select ${appointmentId}

@@ -1,7 +1,7 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
 import type { TypedClient, UnlinkedGroup } from '@crewdocket/domain/schemas/clientLinks';
-import { and, count, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNull, or, sql, type Column } from 'drizzle-orm';
 
 import { listNameWords } from './likelyMatches';
 import { getClient, lockClient } from './queries';
@@ -12,9 +12,11 @@ import { filterByIds } from '../db/filters';
 import { appointments, IS_UNLINKED } from '../db/schema/appointments';
 import { appointmentSearch } from '../db/schema/searchViews';
 import { occurrences } from '../db/schema/series';
+import { workRequests } from '../db/schema/workRequests';
 import { filterByIndexedSearch, filterBySearch, resolveSearch } from '../db/search';
 import { refileReports } from '../reports/filing';
 import { lockPlanning } from '../work/planningLock';
+import { IS_OPEN_REQUEST } from '../workRequests/select';
 
 /** The appointments whose typed client matches `search`, or else the name of the client `id`. */
 export async function listUnlinkedGroups(
@@ -60,6 +62,23 @@ async function linkOccurrences(tx: Transaction, clientId: string, groups: TypedC
     .where(and(isNull(occurrences.appointmentId), or(...conditions)));
 }
 
+function filterByGroups(table: Record<keyof TypedClient, Column>, groups: TypedClient[]) {
+  return or(
+    ...groups.map(({ clientName, address }) =>
+      and(eq(table.clientName, clientName), eq(table.address, address)),
+    ),
+  );
+}
+
+/** Booking a request would otherwise give its appointment the typed client again. */
+async function linkOpenRequests(tx: Transaction, clientId: string, groups: TypedClient[]) {
+  const isUnlinked = and(IS_OPEN_REQUEST, isNull(workRequests.clientId));
+  await tx
+    .update(workRequests)
+    .set({ clientId })
+    .where(and(isUnlinked, filterByGroups(workRequests, groups)));
+}
+
 /** The appointments keep their typed name and address. Returns how many were linked. */
 export async function linkAppointments(
   context: WriteContext,
@@ -69,9 +88,6 @@ export async function linkAppointments(
   const { tx, now } = context;
   await lockPlanning(context);
   await lockClient(tx, id);
-  const conditions = groups.map(({ clientName, address }) =>
-    and(eq(appointments.clientName, clientName), eq(appointments.address, address)),
-  );
   const rows = await tx
     .update(appointments)
     .set({
@@ -79,12 +95,13 @@ export async function linkAppointments(
       revision: sql`${appointments.revision} + 1`,
       updatedAt: now.toISOString(),
     })
-    .where(and(IS_UNLINKED, or(...conditions)))
+    .where(and(IS_UNLINKED, filterByGroups(appointments, groups)))
     .returning({ id: appointments.id });
 
   const recordIds = rows.map((row) => row.id);
   if (recordIds.length > 0) {
     await linkOccurrences(tx, id, groups);
+    await linkOpenRequests(tx, id, groups);
     await refileReports(context, filterByIds(appointments.id, recordIds));
     await recordChange(context, {
       recordType: 'appointment',

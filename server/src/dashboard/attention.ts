@@ -8,7 +8,7 @@ import {
 } from '@crewdocket/domain/schemas/attention';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
-import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { selectWaitingDevices } from './deviceReminders';
 import { filterByToday } from './today';
@@ -47,7 +47,7 @@ function selectItems<Item>(item: SQL<Item>, clauses: SQL): SQL<Item[]> {
   return sql`to_json(array(select ${item} from ${clauses} limit ${sql.raw(String(ITEM_LIMIT))}))`;
 }
 
-function selectAppointmentItems(condition: SQL) {
+function selectAppointmentItems(condition: SQL, order: SQL) {
   const item = buildJsonObject(attentionAppointmentSchema, {
     ...getTableColumns(appointments),
     client: DISPLAYED_CLIENT,
@@ -58,7 +58,7 @@ function selectAppointmentItems(condition: SQL) {
   return selectItems(
     item,
     sql`${appointments} left join ${projects} on ${projects.id} = ${appointments.projectId}
-      where ${condition} order by ${appointments.startsAt}`,
+      where ${condition} order by ${order}`,
   );
 }
 
@@ -104,9 +104,9 @@ const selectAttention = defineStatement((tx, values: Placeholders<AttentionValue
 
   return tx
     .select({
-      unstartedAppointments: selectAppointmentItems(isUnstarted),
+      unstartedAppointments: selectAppointmentItems(isUnstarted, asc(appointments.startsAt)),
       flaggedReports: FLAGGED_REPORTS,
-      phoneAppointments: selectAppointmentItems(AWAITS_REVIEW),
+      phoneAppointments: selectAppointmentItems(AWAITS_REVIEW, desc(appointments.startsAt)),
       lateRequests: selectRequestItems(isLate, sql`${dueDate}, ${openedAt}`),
       newRequests: selectRequestItems(isNew, sql`${openedAt} desc`),
       hoursToCheckCount: countEntriesToCheck(values.now),

@@ -2,7 +2,7 @@
 import { addOutcome, isNoAccessApplicable } from '@crewdocket/domain/rules/visitOutcome';
 import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
 import type { NoAccess, ReturnVisit } from '@crewdocket/domain/schemas/phoneAppointment';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
 
 import { WAS_EVER_ASSIGNED } from '../appointments/filters';
 import { filterByParticipant, restoreSeen } from '../appointments/participants';
@@ -13,6 +13,7 @@ import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
 import { requireRow } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
+import { changes } from '../db/schema/changes';
 import { buildWorkTap, publishTap, storeTap } from '../hours/clock';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
 import { openFollowUpRequest } from '../workRequests/followUp';
@@ -73,6 +74,16 @@ export async function requestReturnVisit(
   }
 }
 
+async function wasReopenedAfter({ tx, actor }: RequestContext, id: string, instant: string) {
+  const isLaterReopening = and(
+    eq(changes.recordId, id),
+    ne(changes.actorId, actor.userId),
+    gt(changes.changedAt, instant),
+    sql`${changes.details} ->> 'status' in ('planned', 'in_progress')`,
+  );
+  return (await tx.$count(changes, isLaterReopening)) > 0;
+}
+
 export async function reportNoAccess(
   context: RequestContext,
   id: string,
@@ -93,7 +104,9 @@ export async function reportNoAccess(
 
   const performedAt = getPerformedAt(action, now);
   const appointment = await findAppointment(tx, id);
-  if (appointment && isNoAccessApplicable(appointment, { ...action, userId, performedAt })) {
+  const wasReopened = await wasReopenedAfter(context, id, performedAt);
+  const noAccess = { ...action, userId, performedAt, wasReopened };
+  if (appointment && isNoAccessApplicable(appointment, noAccess)) {
     if (appointment.status !== 'cancelled') {
       await saveStatus(context, appointment, 'cancelled', performedAt);
       await restoreSeen(tx, appointment, userId);

@@ -2,7 +2,7 @@ import { createApiError } from '@crewdocket/domain/errors';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { Client } from '@crewdocket/domain/schemas/client';
 import type { AppointmentReview, PhoneFields } from '@crewdocket/domain/schemas/phoneAppointment';
-import { and, eq, isNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { getAppointment, lockAppointment } from '../appointments/queries';
 import { writeAppointmentEdits } from '../appointments/write';
@@ -13,7 +13,6 @@ import { lockClient } from '../clients/queries';
 import type { Actor, WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { appointments } from '../db/schema/appointments';
-import { workRequests } from '../db/schema/workRequests';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
 
@@ -31,10 +30,7 @@ export async function setAwaitsReview(
 }
 
 /** The record's name replaces the typed one. Its other details only fill what is blank. */
-function buildClientFields(
-  typed: Pick<PhoneFields, 'clientPhone' | 'address' | 'lat' | 'lng'>,
-  client: Client,
-) {
+function buildClientFields(typed: Appointment, client: Client) {
   const { address, lat, lng } = typed.address === '' && typed.lat === null ? client : typed;
   const clientPhone = typed.clientPhone || client.phone;
   return { clientId: client.id, clientName: client.name, clientPhone, address, lat, lng };
@@ -49,38 +45,6 @@ async function resolveClient(
     return (await createClient(context, { name, phone, address, lat, lng })).record;
   }
   return clientId === undefined ? undefined : lockClient(context.tx, clientId);
-}
-
-/** A request for another visit copied the typed client before the office could link it. */
-async function linkFollowUpRequest(
-  context: WriteContext,
-  source: Appointment,
-  client: Client,
-): Promise<void> {
-  const { tx } = context;
-  const isUnlinkedFollowUp = and(
-    eq(workRequests.sourceAppointmentId, source.id),
-    eq(workRequests.clientName, source.clientName),
-    isNull(workRequests.clientId),
-  );
-  const [request] = await tx
-    .select()
-    .from(workRequests)
-    .where(isUnlinkedFollowUp)
-    .for('no key update');
-  if (request === undefined) {
-    return;
-  }
-  await tx
-    .update(workRequests)
-    .set({ ...buildClientFields(request, client), revision: request.revision + 1 })
-    .where(eq(workRequests.id, request.id));
-  await recordChange(context, {
-    recordType: 'work_request',
-    recordIds: [request.id],
-    action: 'edited',
-    details: { fields: ['clientId'] },
-  });
 }
 
 export async function reviewPhoneAppointment(
@@ -100,7 +64,6 @@ export async function reviewPhoneAppointment(
   if (client !== undefined) {
     const after = { ...before, ...buildClientFields(before, client) };
     await recordWorkChanges(context, await writeAppointmentEdits(context, [{ before, after }]));
-    await linkFollowUpRequest(context, before, client);
   }
   await setAwaitsReview(tx, id, false);
   await recordChange(context, {

@@ -20,6 +20,7 @@ import { assertCurrentRevision } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { requireRow } from '../db/rows';
+import { attachments } from '../db/schema/attachments';
 import { workRequests } from '../db/schema/workRequests';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
@@ -81,6 +82,13 @@ export async function bookWorkRequest(
   const appointment = await (request.appointment === null
     ? createBookedAppointment(context, { ...input, id: bookingId })
     : reopenPostponedAppointment(context, request.appointment.id, input));
+  if (row.appointmentId !== null && row.appointmentId !== appointment.id) {
+    // The postponed appointment was deleted, and the request still showed its attachments.
+    await tx
+      .update(attachments)
+      .set({ appointmentId: appointment.id })
+      .where(eq(attachments.appointmentId, row.appointmentId));
+  }
   await tx.update(workRequests).set({ appointmentId: appointment.id }).where(isThisRequest);
   await recordChange(context, { recordType: 'work_request', recordIds: [id], action: 'booked' });
   return appointment;

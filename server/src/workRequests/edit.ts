@@ -9,12 +9,14 @@ import {
 } from '@crewdocket/domain/schemas/workRequest';
 import { parseInput } from '@crewdocket/domain/validation';
 import { eq } from 'drizzle-orm';
+import { compact } from 'es-toolkit';
 
 import { getWorkRequest, lockOpenWorkRequest } from './queries';
+import { deleteUnreachableAttachments } from '../attachments/remove';
 import { assertCurrentRevision, listEditedFields, listValueChanges } from '../changes/edits';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
-import type { Creation } from '../db/rows';
+import { requireRow, type Creation } from '../db/rows';
 import { attachments } from '../db/schema/attachments';
 import { workRequests } from '../db/schema/workRequests';
 import { applyUsualTemplate } from '../templates/usualTemplate';
@@ -89,7 +91,14 @@ export async function updateWorkRequest(
 export async function deleteWorkRequest(context: WriteContext, id: string): Promise<void> {
   const { tx } = context;
   await lockOpenWorkRequest(tx, id);
-  await tx.update(workRequests).set({ status: 'deleted' }).where(eq(workRequests.id, id));
+  const { appointmentId, sourceAppointmentId } = requireRow(
+    await tx
+      .update(workRequests)
+      .set({ status: 'deleted' })
+      .where(eq(workRequests.id, id))
+      .returning(),
+  );
   await tx.delete(attachments).where(eq(attachments.workRequestId, id));
+  await deleteUnreachableAttachments(tx, compact([appointmentId, sourceAppointmentId]));
   await recordChange(context, { recordType: 'work_request', recordIds: [id], action: 'deleted' });
 }

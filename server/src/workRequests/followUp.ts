@@ -1,10 +1,10 @@
 import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
-import { and, eq, isNull, ne, type SQL } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import { copyWorkDetails } from './details';
 import { IS_OPEN_REQUEST } from './select';
-import { APPOINTMENT_ASSIGNEE_IDS, selectAppointments } from '../appointments/select';
+import { findAppointment } from '../appointments/queries';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
@@ -13,21 +13,9 @@ import { appointments } from '../db/schema/appointments';
 import { followUpNotes, workRequests } from '../db/schema/workRequests';
 import { getPerformedAt } from '../work/queuedActions';
 
-export interface FollowUp extends QueuedAction {
+interface FollowUp extends QueuedAction {
   reason: VisitOutcome;
   note: string;
-}
-
-/** Undefined when the appointment `id` was cancelled or deleted. */
-async function findBookedAssigneeIds(tx: Transaction, id: string): Promise<string[] | undefined> {
-  const [row] = await selectAppointments(tx, APPOINTMENT_ASSIGNEE_IDS).where(
-    and(
-      eq(appointments.id, id),
-      ne(appointments.status, 'cancelled'),
-      isNull(appointments.deletedAt),
-    ),
-  );
-  return row?.item;
 }
 
 function lockRequestRows(tx: Transaction, condition: SQL | undefined) {
@@ -73,6 +61,15 @@ export async function openFollowUpRequest(
   const { tx, companyId, actor, now } = context;
   const { changeId, reason, note } = followUp;
   const request = await lockFollowUpRequest(context, appointmentId, reason);
+  const booked =
+    request.appointmentId === null ? undefined : await findAppointment(tx, request.appointmentId);
+  // A finished return visit settles No access, but its assignees never saw a call for more work.
+  const belongsToNextRequest =
+    booked?.outcome === 'no_access' || (booked?.status === 'done' && reason === 'return_visit');
+  if (belongsToNextRequest) {
+    return openFollowUpRequest(context, booked.id, followUp);
+  }
+
   const { rowCount } = await tx
     .insert(followUpNotes)
     .values({
@@ -89,10 +86,7 @@ export async function openFollowUpRequest(
     return;
   }
 
-  const assigneeIds =
-    request.appointmentId === null
-      ? undefined
-      : await findBookedAssigneeIds(tx, request.appointmentId);
+  const assigneeIds = booked?.status === 'cancelled' ? undefined : booked?.assigneeIds;
   // Without a booked appointment, nobody would read a note on a closed request.
   if (request.status !== 'open' && assigneeIds === undefined) {
     await tx

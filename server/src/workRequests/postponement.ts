@@ -3,14 +3,12 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { mapValues, snakeCase } from 'es-toolkit';
 
 import { copyWorkDetails } from './details';
-import { IS_OPEN_REQUEST } from './select';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
-import { filterByIds } from '../db/filters';
 import { workRequests } from '../db/schema/workRequests';
 
 /** Opens the request that each appointment was booked from, or a new one. The caller cancels them. */
@@ -51,43 +49,4 @@ export async function openPostponedRequests(
     .returning({ id: workRequests.id });
   const recordIds = requests.map(({ id }) => id);
   await recordChange(context, { recordType: 'work_request', recordIds, action: 'postponed' });
-}
-
-async function closeRequests(
-  context: WriteContext,
-  status: 'booked' | 'deleted',
-  condition: SQL | undefined,
-): Promise<void> {
-  const rows = await context.tx
-    .update(workRequests)
-    .set({ status })
-    .where(and(IS_OPEN_REQUEST, condition))
-    .returning({ id: workRequests.id });
-  if (rows.length > 0) {
-    const recordIds = rows.map(({ id }) => id);
-    await recordChange(context, { recordType: 'work_request', recordIds, action: status });
-  }
-}
-
-/**
- * Call with every change of status. Reopening a cancelled appointment closes the request that had
- * replaced it, so that the work is not booked twice.
- */
-export async function closeRedundantRequests(
-  context: WriteContext,
-  edits: Record<'before' | 'after', Pick<Appointment, 'id' | 'status'>>[],
-): Promise<void> {
-  const reopenedIds = edits
-    .filter(({ before, after }) => before.status === 'cancelled' && after.status !== 'cancelled')
-    .map(({ before }) => before.id);
-  if (reopenedIds.length === 0) {
-    return;
-  }
-  const isUneditedNoAccess = and(
-    filterByIds(workRequests.sourceAppointmentId, reopenedIds),
-    eq(workRequests.reason, 'no_access'),
-    eq(workRequests.revision, 1),
-  );
-  await closeRequests(context, 'booked', filterByIds(workRequests.appointmentId, reopenedIds));
-  await closeRequests(context, 'deleted', isUneditedNoAccess);
 }

@@ -1,9 +1,10 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
 import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import {
+  filterByNote,
   IS_OPEN_REQUEST,
   RETURN_VISIT_ID,
   RETURN_VISIT_JSON,
@@ -79,5 +80,5 @@ export function selectSyncedReturnVisits(tx: Transaction, scope: Placeholders<Ag
   return tx
     .select({ id: RETURN_VISIT_ID, item: RETURN_VISIT_JSON })
     .from(workRequests)
-    .where(and(isHeld, isNotNull(workRequests.sourceAppointmentId)));
+    .where(and(isHeld, filterByNote()));
 }

@@ -102,7 +102,9 @@ export function buildNewRequestItem(request: AttentionRequest): AttentionItem {
     icon: 'inbox',
     tone: 'info',
     subject: formatSubject(request),
-    detail: NEW_REQUEST_DETAILS[request.reason],
+    detail: request.hasLateWork
+      ? 'is in To schedule, but someone worked on it after all.'
+      : NEW_REQUEST_DETAILS[request.reason],
     actions: [{ label: 'Schedule', href: buildPlannerLink({ request: request.id }) }],
   };
 }

@@ -1,10 +1,12 @@
 import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
 
+import { RecordLink } from '@/components/console/RecordLink';
 import { Banner } from '@/components/ui/Banner';
 import { FactRow } from '@/components/ui/FactRow';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useLinkedWorkRequests } from '@/hooks/console/planner/workRequests';
+import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
 import { AppointmentTimeLink, SourceVisitCard } from './SourceVisitCard';
 
@@ -30,6 +32,11 @@ export function LinkedRequests({ appointmentId }: { appointmentId: string }) {
         <OpenRequestBanner request={followUp}>
           The return visit is waiting in To schedule.
         </OpenRequestBanner>
+      )}
+      {origin?.status === 'booked' && (
+        <FactRow icon="inbox" label="Booked from">
+          <RecordLink href={buildPlannerLink({ request: origin.id })}>A request</RecordLink>
+        </FactRow>
       )}
       {followUp?.status === 'booked' && followUp.appointment && (
         <FactRow icon="repeat" label="Return visit">

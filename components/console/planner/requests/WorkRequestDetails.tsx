@@ -1,4 +1,3 @@
-import { isStartedOrReported } from '@crewdocket/domain/rules/repeat';
 import type { AppointmentLink, WorkRequest } from '@crewdocket/domain/schemas/workRequest';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +13,6 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
-import { useAppointment } from '@/hooks/console/planner/workQueries';
 import { useDeleteWorkRequest } from '@/hooks/console/planner/workRequests';
 import { useNamedTemplates } from '@/hooks/console/templates';
 import { formatLength, REASON_DISPLAY } from '@/lib/console/planner/workRequestText';
@@ -29,18 +27,14 @@ const CLOSED_TEXTS = {
   deleted: 'This request was deleted.',
 };
 
-/** A phone that was offline can have done the work after the office postponed it. */
-function LateWorkBanner({ postponed }: { postponed: AppointmentLink }) {
+function LateWorkBanner({ cancelled }: { cancelled: AppointmentLink }) {
   const { openPanel } = usePlannerParams();
-  const appointment = useAppointment(postponed.id).data;
-  const action = { label: 'Open', onPress: () => openPanel({ appointment: postponed.id }) };
+  const action = { label: 'Open', onPress: () => openPanel({ appointment: cancelled.id }) };
+
   return (
-    appointment &&
-    isStartedOrReported(appointment) && (
-      <Banner action={action}>
-        Someone worked on the postponed visit. Check it before you book it again.
-      </Banner>
-    )
+    <Banner action={action}>
+      Someone worked on this visit after all. Check it before you book it again.
+    </Banner>
   );
 }
 
@@ -118,9 +112,10 @@ function RequestActions({ request: { id, appointment } }: { request: WorkRequest
 }
 
 export function WorkRequestDetails({ request }: { request: WorkRequest }) {
-  const { id, status, appointment } = request;
+  const { id, status, hasLateWork } = request;
   const { closePanel } = usePlannerParams();
   const isOpen = status === 'open';
+  const origin = request.appointment ?? request.sourceAppointment;
 
   return (
     <SidePanel
@@ -134,7 +129,7 @@ export function WorkRequestDetails({ request }: { request: WorkRequest }) {
           <Chip dot {...REASON_DISPLAY[request.reason]} />
         </Row>
         {!isOpen && <Banner tone="info">{CLOSED_TEXTS[status]}</Banner>}
-        {isOpen && appointment && <LateWorkBanner postponed={appointment} />}
+        {isOpen && hasLateWork && origin && <LateWorkBanner cancelled={origin} />}
         <SourceVisitCard request={request} />
         <RequestSummary request={request} />
         <TextSection title="Notes" text={request.notes} />

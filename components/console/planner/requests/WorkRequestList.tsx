@@ -50,6 +50,11 @@ function CardContent({ request, today }: { request: WorkRequest; today: string }
           </AppText>
         )}
       </Row>
+      {request.hasLateWork && (
+        <AppText variant="caption" color="danger">
+          Someone worked on it after all
+        </AppText>
+      )}
     </>
   );
 }
