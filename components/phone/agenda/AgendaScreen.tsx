@@ -11,7 +11,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getPeriodRange, type AgendaView } from '@/lib/phone/agenda/agendaPeriod';
 
 import { DayStrip } from './DayStrip';
-import { NewJobButton } from './NewJobButton';
+import { NewAppointmentButton } from './NewAppointmentButton';
 import { PeriodList } from './PeriodList';
 import { PeriodNavigator } from './PeriodNavigator';
 
@@ -59,7 +59,7 @@ function AgendaContent() {
         now={now}
         onOpenDay={openDay}
       />
-      <NewJobButton day={selectedDate} onShowDate={openDay} />
+      <NewAppointmentButton day={selectedDate} onShowDate={openDay} />
     </>
   );
 }

@@ -13,7 +13,7 @@ import { findNextJob } from '@/lib/phone/agenda/nextJob';
 import { AgendaList } from './AgendaList';
 import { FailedReportsLink, OverdueLink, RefusedAppointmentLinks } from './attentionLinks';
 import { MonthCalendar } from './MonthCalendar';
-import { NEW_JOB_BUTTON_CLEARANCE } from './NewJobButton';
+import { NEW_APPOINTMENT_BUTTON_CLEARANCE } from './NewAppointmentButton';
 
 /** In a lower window, a fixed calendar would leave no room for the list. */
 const MIN_HEIGHT_FOR_FIXED_CALENDAR = 760;
@@ -70,7 +70,7 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
       {isCalendarFixed && <View style={styles.fixedCalendar}>{calendar}</View>}
       <AgendaList
         initialIndex={rows.findIndex(({ key }) => key === todayKey)}
-        bottomPadding={NEW_JOB_BUTTON_CLEARANCE}
+        bottomPadding={NEW_APPOINTMENT_BUTTON_CLEARANCE}
         rows={rows}
         now={now}
         nextJobId={nextJob?.id}

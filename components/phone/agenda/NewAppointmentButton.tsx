@@ -10,15 +10,15 @@ import type { SavedAppointment } from '@/hooks/phone/useAppointmentForm';
 import { showToast } from '@/lib/toasts';
 
 /** The room that a list leaves at its end, so that the button covers none of it. */
-export const NEW_JOB_BUTTON_CLEARANCE = 56;
+export const NEW_APPOINTMENT_BUTTON_CLEARANCE = 56;
 
-interface NewJobButtonProps {
+interface NewAppointmentButtonProps {
   /** The day to propose, when it is not today. */
   day: Date | undefined;
   onShowDate: (date: Date) => void;
 }
 
-export function NewJobButton({ day, onShowDate }: NewJobButtonProps) {
+export function NewAppointmentButton({ day, onShowDate }: NewAppointmentButtonProps) {
   const styles = useStyles();
   const router = useRouter();
   const { formatInstant, formatMessage } = useFormatter();
