@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { clientsApi } from '@crewdocket/domain/api/clients';
+import { exportsApi } from '@crewdocket/domain/api/exports';
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
@@ -165,6 +166,16 @@ describe('a copy of a template version', () => {
     await restoreTemplate(employee, copy);
 
     expect(await manager.request(templatesApi.getCurrent, {})).toEqual(current);
+  });
+
+  test('renames no column of an export', async () => {
+    const { manager, employee, copy } = await createLostVersion();
+    const fields = copy.fields.map((field) => ({ ...field, label: `Renamed ${field.key}` }));
+    await restoreTemplate(employee, { ...copy, fields });
+
+    const file = await manager.request(exportsApi.getReportsCsv, { query: {} });
+
+    expect(await file.text()).not.toContain('Renamed');
   });
 
   test('is accepted after the office has saved another version with its number', async () => {

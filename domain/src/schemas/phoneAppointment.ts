@@ -42,6 +42,8 @@ export const phoneAppointmentInputSchema = phoneFieldsSchema.extend({
   id: idSchema,
   changeId: queuedActionSchema.shape.changeId,
   at: queuedActionSchema.shape.at,
+  /** True when the server had acknowledged the appointment before its database was restored. */
+  wasLost: z.boolean().optional(),
 });
 export type PhoneAppointmentInput = z.infer<typeof phoneAppointmentInputSchema>;
 

@@ -1,7 +1,7 @@
 // What a phone tells a server whose database may have been restored from a backup.
 import { z } from 'zod';
 
-import { APPOINTMENT_STATUSES, appointmentInputSchema } from './appointment';
+import { APPOINTMENT_STATUSES, appointmentInputSchema, VISIT_OUTCOMES } from './appointment';
 import { idSchema, instantSchema, optionalNameSchema } from './primitives';
 import { templateFieldsSchema } from './template';
 
@@ -22,7 +22,14 @@ export type Inventory = z.infer<typeof inventorySchema>;
 export const appointmentCopySchema = z
   .object(appointmentInputSchema.shape)
   .omit({ assigneeIds: true })
-  .extend({ id: idSchema, client: optionalNameSchema, status: z.enum(APPOINTMENT_STATUSES) });
+  .extend({
+    id: idSchema,
+    client: optionalNameSchema,
+    status: z.enum(APPOINTMENT_STATUSES),
+    outcome: z.enum(VISIT_OUTCOMES).nullable().default(null),
+    /** False when the phone knows only a report's heading, as through a linked activity. */
+    isAssignee: z.boolean().default(true),
+  });
 export type AppointmentCopy = z.infer<typeof appointmentCopySchema>;
 
 const MAX_TEMPLATE_VERSION = 1_000_000;

@@ -41,8 +41,8 @@ export const createAppointment = defineCommand({
   isReceipt: false,
   getOrderingKeys: ({ itemId }) => [itemId],
   sendRequest(api, invocation) {
-    const { itemId: id, changeId, performedAt: at } = invocation;
-    const body = { ...resolveFields(invocation), id, changeId, at };
+    const { itemId: id, changeId, performedAt: at, wasLost } = invocation;
+    const body = { ...resolveFields(invocation), id, changeId, at, wasLost };
     return api.request(phoneAppointmentsApi.create, { body });
   },
   localEffects: {

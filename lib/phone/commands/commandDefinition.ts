@@ -11,6 +11,7 @@ export type Invocation<Payload> = Payload & {
   userId: string;
   performedAt: string;
   isTimeDoubtful: boolean | undefined;
+  wasLost: boolean | undefined;
 };
 
 /** What a refusal means for the entry, and for the later entries that share an ordering key. */

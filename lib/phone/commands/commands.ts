@@ -78,8 +78,8 @@ export function getDefinition<Type extends CommandType>(command: {
 }
 
 export function getInvocation(action: OutboxAction, userId: string): Invocation<Command> {
-  const { id: changeId, command, performedAt, isTimeDoubtful } = action;
-  return { ...command, changeId, userId, performedAt, isTimeDoubtful };
+  const { id: changeId, command, performedAt, isTimeDoubtful, wasLost } = action;
+  return { ...command, changeId, userId, performedAt, isTimeDoubtful, wasLost };
 }
 
 export function getOrderingKeys({ command }: OutboxAction): string[] {

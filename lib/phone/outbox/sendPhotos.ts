@@ -12,6 +12,7 @@ import {
   applyReceipt,
   listPendingPhotos,
   receiptSchema,
+  requeueReport,
   type LocalReport,
   type PendingPhoto,
   type Receipt,
@@ -106,18 +107,7 @@ export function createPhotoUploader(context: EngineContext): () => Promise<void>
 
 /** Queues the report again. The repeat's receipt lists the photos that are still missing. */
 export function retryPhotos(context: EngineContext, localId: string): Promise<void> {
-  return updateReport(context, localId, (report) => {
-    if (report.failedPhotos.length === 0) {
-      return report;
-    }
-    const sequence = context.store.getState().lastSequence + 1;
-    return {
-      ...report,
-      status: 'queued',
-      sequence,
-      receipt: null,
-      failedPhotos: [],
-      problem: null,
-    };
-  });
+  return updateReport(context, localId, (report) =>
+    report.failedPhotos.length > 0 ? requeueReport(report) : report,
+  );
 }

@@ -1,74 +1,55 @@
 // Each report and action carries its appointment, because the replica follows the server and so
 // forgets an appointment that a restored backup has lost.
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
-import type { Activity } from '@crewdocket/domain/schemas/activity';
 import { appointmentSchema } from '@crewdocket/domain/schemas/appointment';
+import type { AppointmentCopy } from '@crewdocket/domain/schemas/recovery';
 import { millisecondsInHour } from 'date-fns/constants';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { EngineState } from '../engineContext';
+import type { LocalReport } from '../reports/localReport';
 
-export const storedAppointmentSchema = appointmentSchema
-  .pick({
-    id: true,
-    title: true,
-    startsAt: true,
-    endsAt: true,
-    status: true,
-    projectId: true,
-    clientId: true,
-    namedTemplateId: true,
-    client: true,
-    clientName: true,
-    clientPhone: true,
-    address: true,
-    lat: true,
-    lng: true,
-    notes: true,
-  })
-  .extend({
-    /** False when the user knows the appointment only through a linked activity. */
-    isAssignee: z.boolean().default(true),
-  });
-export type StoredAppointment = z.infer<typeof storedAppointmentSchema>;
-
-/** An activity shows only the heading of its appointment, so its due time stands in for the rest. */
-function buildFromActivity(activity: Activity): StoredAppointment | undefined {
-  const { appointmentId, appointmentHeading: heading, namedTemplateId, dueAt } = activity;
-  if (appointmentId === null || heading === null) {
-    return undefined;
-  }
-  return {
-    id: appointmentId,
-    title: heading.title,
-    startsAt: shiftInstant(dueAt, -millisecondsInHour),
-    endsAt: dueAt,
-    status: 'planned',
-    projectId: null,
-    clientId: null,
-    namedTemplateId,
-    client: heading.client,
-    clientName: heading.client,
-    clientPhone: '',
-    address: heading.address,
-    lat: null,
-    lng: null,
-    notes: '',
-    isAssignee: false,
-  };
-}
+export const storedAppointmentSchema = appointmentSchema.pick({
+  id: true,
+  title: true,
+  startsAt: true,
+  endsAt: true,
+  status: true,
+  outcome: true,
+  projectId: true,
+  clientId: true,
+  namedTemplateId: true,
+  client: true,
+  clientName: true,
+  clientPhone: true,
+  address: true,
+  lat: true,
+  lng: true,
+  notes: true,
+});
 
 /** Undefined unless the server has sent or acknowledged an appointment with one of `ids`. */
 export function copyAppointment(
   { replica, browsedReplica }: Pick<EngineState, 'replica' | 'browsedReplica'>,
   ids: string[],
-): StoredAppointment | undefined {
+): z.infer<typeof storedAppointmentSchema> | undefined {
   const appointments = [...replica.records.appointments, ...browsedReplica.records.appointments];
   const appointment = appointments.find(({ id }) => ids.includes(id));
-  if (appointment !== undefined) {
-    return storedAppointmentSchema.parse(appointment);
-  }
-  const activities = [...replica.records.activities, ...browsedReplica.records.activities];
-  const activity = activities.find(({ appointmentId }) => ids.some((id) => id === appointmentId));
-  return activity && buildFromActivity(activity);
+  return appointment && storedAppointmentSchema.parse(appointment);
+}
+
+/** For a report that carries no appointment, such as one written through a linked activity. */
+export function buildCopyFromReport(report: LocalReport): AppointmentCopy {
+  const { appointmentId, heading, updatedAt, status } = report;
+  return {
+    id: appointmentId,
+    title: heading.title,
+    client: heading.client,
+    address: heading.address,
+    startsAt: shiftInstant(updatedAt, -millisecondsInHour),
+    endsAt: updatedAt,
+    status: status === 'draft' ? 'planned' : 'done',
+    outcome: null,
+    isAssignee: false,
+  };
 }

@@ -1,30 +1,33 @@
 // Asks the server which of the phone's records it lacks.
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
-import type { Inventory } from '@crewdocket/domain/schemas/recovery';
+import type { AppointmentCopy, Inventory } from '@crewdocket/domain/schemas/recovery';
 import { difference } from 'es-toolkit/array/difference';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
-import { copyAppointment, type StoredAppointment } from './appointmentCopy';
-import { applyActions, getOrderingKeys } from '../commands/commands';
+import { buildCopyFromReport, copyAppointment } from './appointmentCopy';
+import { getOrderingKeys } from '../commands/commands';
 import type { EngineContext, EngineState } from '../engineContext';
 
 /** The newest copy of each appointment that the user has worked on. */
-export function listAppointmentCopies({ store, userId }: EngineContext): StoredAppointment[] {
+export function listAppointmentCopies({ store }: EngineContext): AppointmentCopy[] {
   const state = store.getState();
   const actions = [...state.sentActions, ...state.actions];
   const entries = [
     ...actions.map((action) => ({ ...action, ids: getOrderingKeys(action) })),
     ...state.reports.map((report) => ({ ...report, ids: [report.appointmentId] })),
   ];
-  const copies = orderBy(entries, ['sequence'], ['desc']).flatMap(
-    ({ ids, appointment }) => copyAppointment(state, ids) ?? appointment ?? [],
+  const assignedCopies = orderBy(entries, ['sequence'], ['desc'])
+    .flatMap(({ ids, appointment }) => copyAppointment(state, ids) ?? appointment ?? [])
+    .map((copy) => ({ ...copy, isAssignee: true }));
+  const copies = [...assignedCopies, ...state.reports.map(buildCopyFromReport)];
+  // Sending these commands again decides whether their appointment exists.
+  const excludedIds = actions.flatMap(({ command }) =>
+    command.type === 'createAppointment' || command.type === 'withdrawAppointment'
+      ? command.itemId
+      : [],
   );
-  // An appointment that one of the actions creates returns when that action is sent.
-  const createdIds = actions
-    .flatMap((action) => applyActions('appointments', [], [action], userId))
-    .map(({ id }) => id);
-  return uniqBy(copies, ({ id }) => id).filter(({ id }) => !createdIds.includes(id));
+  return uniqBy(copies, ({ id }) => id).filter(({ id }) => !excludedIds.includes(id));
 }
 
 function buildInventory(context: EngineContext): Inventory {

@@ -1,8 +1,8 @@
 // Refills a server whose database was restored from a backup. Every step can be repeated.
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
+import type { AppointmentCopy } from '@crewdocket/domain/schemas/recovery';
 import { orderBy } from 'es-toolkit/array/orderBy';
 
-import type { StoredAppointment } from './appointmentCopy';
 import { findLostIds, isRecoveryChecked, listAppointmentCopies } from './lostWork';
 import { moveToSubstitute } from './moveToSubstitute';
 import type { OutboxAction } from '../commands/commands';
@@ -11,7 +11,7 @@ import { logError } from '../errorLog';
 import { updateAction } from '../outbox/actionRecords';
 import { isRefusal } from '../outbox/refusal';
 import { attemptSend } from '../outbox/sendErrors';
-import type { LocalReport } from '../reports/localReport';
+import { requeueReport } from '../reports/localReport';
 import { updateReport } from '../reports/reportRecords';
 
 /** Resolves with undefined for a refusal, after which the work that needs `id` is refused too. */
@@ -32,7 +32,7 @@ async function attemptRestore<Response>(
   }
 }
 
-async function restoreAppointment(context: EngineContext, body: StoredAppointment): Promise<void> {
+async function restoreAppointment(context: EngineContext, body: AppointmentCopy): Promise<void> {
   const request = context.api.request(recoveryApi.restoreAppointment, { body });
   const restored = await attemptRestore(context, body.id, request);
   if (restored !== undefined && restored.id !== body.id) {
@@ -49,12 +49,6 @@ async function restoreCopies(context: EngineContext, lostIds: Set<string>): Prom
   for (const appointment of listAppointmentCopies(context).filter(({ id }) => lostIds.has(id))) {
     await restoreAppointment(context, appointment);
   }
-}
-
-function requeueReport(report: LocalReport): LocalReport {
-  const lostReceipt = report.receipt ?? report.lostReceipt;
-  const unsent = { receipt: null, acknowledgedAt: undefined, failedPhotos: [], problem: null };
-  return { ...report, ...unsent, status: 'queued', lostReceipt };
 }
 
 function requeueAction(action: OutboxAction): OutboxAction {

@@ -39,7 +39,7 @@ export const localReportSchema = z.object({
   receipt: receiptSchema.nullable(),
   /** When the server last accepted its answers or a photo. */
   acknowledgedAt: instantSchema.optional(),
-  /** The receipt that it had when a restored backup returned it to the outbox. */
+  /** The receipt that it had when it returned to the outbox, for a server that has lost it. */
   lostReceipt: receiptSchema.pick({ number: true, receivedAt: true }).optional(),
   /** The hashes of photos that the server refused or whose files are missing. */
   failedPhotos: z.array(z.string()),
@@ -88,6 +88,12 @@ export function listPendingPhotos({
     reportId: receipt.id,
     hash,
   }));
+}
+
+export function requeueReport(report: LocalReport): LocalReport {
+  const lostReceipt = report.receipt ?? report.lostReceipt;
+  const unsent = { receipt: null, acknowledgedAt: undefined, failedPhotos: [], problem: null };
+  return { ...report, ...unsent, status: 'queued', lostReceipt };
 }
 
 /** Derives the status of a received report from the photos that the server still lacks. */

@@ -9,7 +9,7 @@ import type { PhoneServices } from '@/services/phone/phoneServices';
 
 import { eraseAcknowledgedWork, eraseUserData } from '../storage/cleanup';
 import { isWorkKey } from '../storage/recordStorage';
-import { copyUserEntries, createUserStorage, listStoredUserIds } from '../storage/userStorage';
+import { createUserStorage, listStoredUserIds, moveUserEntry } from '../storage/userStorage';
 
 const OWNER_KEY = 'record.owner';
 /** Longer than the retention of a signed-in user, because nobody has asked the server meanwhile. */
@@ -61,10 +61,13 @@ export async function expireSignedOutWork(
   }
 }
 
-/** Erases the source last, so that a repeat completes an interrupted move. */
+/** Needs free space for one entry. Erases the owner last, so a repeat completes an interrupted move. */
 async function moveUserData(services: PhoneServices, fromUserId: string, toUserId: string) {
   const { photoFiles } = services;
-  await copyUserEntries(services, fromUserId, toUserId);
+  const keys = await createUserStorage(services, fromUserId).listKeys();
+  for (const key of keys.filter((each) => each !== OWNER_KEY)) {
+    await moveUserEntry(services, key, { fromUserId, toUserId });
+  }
   for (const hash of await photoFiles.listPhotos(fromUserId)) {
     await photoFiles.movePhoto(fromUserId, hash, toUserId);
   }

@@ -16,6 +16,10 @@ const KEY_PREFIX = 'crewdocket.user.';
 /** The one cache entry that outlasts a sign-out. */
 export const SETTINGS_KEY = 'cache.settings';
 
+function getUserPrefix(userId: string): string {
+  return `${KEY_PREFIX}${userId}.`;
+}
+
 function assertReadableSize(text: string): void {
   const mayBeTooLarge = text.length * MAX_BYTES_PER_CHARACTER > MAX_ENTRY_BYTES;
   if (mayBeTooLarge && new TextEncoder().encode(text).length > MAX_ENTRY_BYTES) {
@@ -31,18 +35,16 @@ export async function listStoredUserIds({ storage }: PhoneServices): Promise<str
   return uniq(userKeys.flatMap((key) => key.slice(KEY_PREFIX.length).split('.', 1)));
 }
 
-/** Copies the stored text, so that an entry which this app cannot read is kept too. */
-export async function copyUserEntries(
+/** Moves the stored text, so that an entry which this app cannot read is kept too. */
+export async function moveUserEntry(
   { storage }: PhoneServices,
-  fromUserId: string,
-  toUserId: string,
+  key: string,
+  { fromUserId, toUserId }: { fromUserId: string; toUserId: string },
 ): Promise<void> {
-  const keys = await storage.getAllKeys();
-  for (const key of keys.filter((each) => each.startsWith(KEY_PREFIX + fromUserId))) {
-    const text = await storage.getItem(key);
-    if (text !== null) {
-      await storage.setItem(key.replace(fromUserId, toUserId), text);
-    }
+  const text = await storage.getItem(getUserPrefix(fromUserId) + key);
+  if (text !== null) {
+    await storage.setItem(getUserPrefix(toUserId) + key, text);
+    await storage.removeItem(getUserPrefix(fromUserId) + key);
   }
 }
 
@@ -51,7 +53,7 @@ export type UserStorage = ReturnType<typeof createUserStorage>;
 /** One user's entries in the phone's storage. Writes are applied in call order. */
 export function createUserStorage(services: PhoneServices, userId: string) {
   const { storage } = services;
-  const userPrefix = `${KEY_PREFIX}${userId}.`;
+  const userPrefix = getUserPrefix(userId);
   const enqueue = createTaskQueue();
   // Lets a sync that changed nothing write nothing.
   const storedTexts = new Map<string, string | null>();

@@ -16,6 +16,7 @@ import type { TransactionRunner } from '../http/router';
 import { filterExportedReports, type BoundedReportFilter } from '../reports/filters';
 import { getLastReportNumber, NEWEST_FIRST } from '../reports/queries';
 import { REPORT_DETAILS_JSON } from '../reports/select';
+import { CURRENT_VERSION_FIRST } from '../templates/queries';
 
 export interface ExportQuery extends BoundedReportFilter {
   locale: string;
@@ -64,7 +65,7 @@ export async function loadExportScope(
     .from(templates)
     .innerJoin(namedTemplates, eq(namedTemplates.id, templates.namedTemplateId))
     .where(filterByValue(namedTemplates.id, filter.namedTemplateId))
-    .orderBy(desc(namedTemplates.isDefault), namedTemplates.name, desc(templates.version));
+    .orderBy(desc(namedTemplates.isDefault), namedTemplates.name, CURRENT_VERSION_FIRST);
   return {
     versions,
     where: await filterExportedReports(tx, { ...filter, maxNumber }),

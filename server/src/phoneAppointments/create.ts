@@ -11,6 +11,7 @@ import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
 import { appointments } from '../db/schema/appointments';
 import { rejoinCrew } from '../recovery/crew';
+import { addToNotice } from '../recovery/notice';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
 
 /** A repeat changes nothing, whatever has become of the appointment. Returns false for one. */
@@ -34,11 +35,12 @@ export async function createPhoneAppointment(
       awaitsReview: needsReview(actor, fields),
       editedAt: now.toISOString(),
       updatedAt: now.toISOString(),
+      recoveredAt: input.wasLost ? now.toISOString() : null,
     })
     .onConflictDoNothing();
   if (rowCount === 0) {
     // After a restore, a colleague's phone may have brought the appointment back first.
-    if (!(await rejoinCrew(context, input))) {
+    if (!(await rejoinCrew(context, { ...input, isAssignee: true }))) {
       throw createApiError('conflict');
     }
     return false;
@@ -53,5 +55,8 @@ export async function createPhoneAppointment(
     performedAt: getPerformedAt(input, now),
     phoneAudience: assigneeIds,
   });
+  if (input.wasLost) {
+    await addToNotice(context, { appointmentCount: 1 });
+  }
   return true;
 }

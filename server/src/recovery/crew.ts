@@ -6,11 +6,10 @@ import { and, eq } from 'drizzle-orm';
 import { WAS_EVER_ASSIGNED } from '../appointments/filters';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
-import { requireRow } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
 
 type AppointmentRow = typeof appointments.$inferSelect;
-type Claim = Pick<AppointmentCopy, 'id' | 'startsAt'>;
+type Claim = Pick<AppointmentCopy, 'id' | 'startsAt' | 'isAssignee'>;
 
 /** A former assignee can deliver reports and hours, but neither sees nor changes the appointment. */
 function chooseParticipantState(stored: AppointmentRow, claim: Claim, crewSize: number) {
@@ -18,7 +17,8 @@ function chooseParticipantState(stored: AppointmentRow, claim: Claim, crewSize: 
     return 'deleted';
   }
   const isUnchanged = stored.revision === 1 && stored.startsAt === claim.startsAt;
-  return isUnchanged && crewSize < LIMITS.assigneeCount ? 'assigned' : 'unassigned';
+  const hasVacancy = crewSize < LIMITS.assigneeCount;
+  return claim.isAssignee && isUnchanged && hasVacancy ? 'assigned' : 'unassigned';
 }
 
 /**
@@ -28,9 +28,14 @@ function chooseParticipantState(stored: AppointmentRow, claim: Claim, crewSize: 
 export async function rejoinCrew(context: WriteContext, claim: Claim): Promise<boolean> {
   const { tx, companyId, actor } = context;
   const { id } = claim;
-  const stored = requireRow(
-    await tx.select().from(appointments).where(eq(appointments.id, id)).for('no key update'),
-  );
+  const [stored] = await tx
+    .select()
+    .from(appointments)
+    .where(eq(appointments.id, id))
+    .for('no key update');
+  if (stored === undefined) {
+    return false;
+  }
   const crew = await tx
     .select({ userId: participants.userId })
     .from(participants)

@@ -29,6 +29,7 @@ async function insertCopy(context: RequestContext, copy: AppointmentCopy): Promi
       id: copy.id,
       companyId,
       status: copy.status,
+      outcome: copy.outcome,
       // The office then links it again, as it does an appointment that was created on a phone.
       authorId: hasLostLink ? actor.userId : null,
       awaitsReview: hasLostLink,
@@ -55,10 +56,11 @@ export async function restoreAppointment(
   context: RequestContext,
   copy: AppointmentCopy,
 ): Promise<string> {
-  const isNew = await insertCopy(context, copy);
+  // A copy that was built from a heading leaves the id to the phones that hold the whole record.
+  const isNew = copy.isAssignee && (await insertCopy(context, copy));
   if (!(await rejoinCrew(context, copy))) {
     const id = deriveSubstituteId(context.actor.userId, copy.id);
-    return restoreAppointment(context, { ...copy, id });
+    return restoreAppointment(context, { ...copy, id, isAssignee: true });
   }
   if (isNew) {
     await addToNotice(context, { appointmentCount: 1 });

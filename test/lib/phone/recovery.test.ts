@@ -2,13 +2,14 @@ import { hoursApi } from '@crewdocket/domain/api/hours';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { describe, expect, test, vi } from 'vitest';
 
+import { retryPhotos } from '@/lib/phone/outbox/sendPhotos';
 import { setUpCompanyBackups } from '@/test/support/backups';
 import { replacePhone } from '@/test/support/devices';
-import { createActivity, createAppointment, submitReport } from '@/test/support/factories';
+import { createAppointment, submitReport } from '@/test/support/factories';
 import { decideEntry } from '@/test/support/hours';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { deleteItem, editItem, reloadItem } from '@/test/support/workItems';
+import { deleteItem, editItem } from '@/test/support/workItems';
 
 import {
   dropRequest,
@@ -94,21 +95,17 @@ test('a phone that stays signed in never shows two reports with one number', asy
   expect(phone.state.reports).toMatchObject([{ receipt: { number: 2 } }]);
 });
 
-test('a report through a linked activity returns, although the phone never held its job', async () => {
-  const { manager, employee, phone } = await createJobOnPhone(server);
-  await backups.backUp(manager);
-  const appointment = await createAppointment(manager, [manager], { title: 'Survey' });
-  await createActivity(manager, [employee], { appointmentId: appointment.id });
+test('a lost report whose photos the user retries is still marked as recovered', async () => {
+  const { manager, phone } = await queueWorkAfterBackup();
+  phone.sendRequest = interceptRequests(PHOTO_REQUEST, respondWithError('invalid_photo'));
   await phone.engine.sync();
-  await queueReport(phone, appointment);
   await backups.restore(manager);
+  phone.sendRequest = fetch;
+  await retryPhotos(phone.engine, phone.state.reports[0].localId);
 
   await phone.engine.sync();
 
-  expect(await reloadItem(manager, appointment)).toMatchObject({
-    title: 'Survey',
-    hasReport: true,
-  });
+  expect(await listServerReports(manager)).toMatchObject([{ recoveredAt: expect.any(String) }]);
 });
 
 test('a replaced phone sends its lost work before it signs out', async () => {

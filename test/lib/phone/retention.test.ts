@@ -12,7 +12,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 
 import { dropRequest } from './support/networkFaults';
 import { attemptSync, performJob } from './support/recovery';
-import { createJobOnPhone, createPhotos } from './support/scenarios';
+import { createJobOnPhone, createPhotos, queueReport } from './support/scenarios';
 
 const server = await setUpTestServer();
 const photos = await createPhotos(1);
@@ -124,6 +124,27 @@ test('sent work is erased once its author has stayed signed out for 30 days', as
   expect(countStoredItems(job.phone)).toBe(0);
 });
 
+/** What a restore does to someone who joined after the backup. */
+async function loseAccount({ employee, phone }) {
+  const statement = 'delete from users where id = $1';
+  await queryDatabase(server.config.DATABASE_URL, statement, [employee.user.id]);
+  await attemptSync(phone);
+}
+
+test('joining again works on a phone with no space for a second copy of the work', async () => {
+  const { manager, employee, appointment, phone } = await createPhoneWithSentWork();
+  for (const index of range(5)) {
+    await queueReport(phone, appointment, { text: String(index).repeat(5000) });
+  }
+  await loseAccount({ employee, phone });
+  phone.storage.capacity = phone.storage.getUsedLength() * 1.5;
+
+  const companyCode = manager.company.joinCode;
+  await phone.session.joinCompany({ ...employee.credentials, companyCode });
+
+  expect(phone.state.reports).toHaveLength(6);
+});
+
 describe('a new account with the same username gets nothing', () => {
   test('of an account that was deleted', async () => {
     const { manager, employee, phone } = await createPhoneWithSentWork();
@@ -138,9 +159,7 @@ describe('a new account with the same username gets nothing', () => {
 
   test('in another company', async () => {
     const { employee, phone } = await createPhoneWithSentWork();
-    const statement = 'delete from users where id = $1';
-    await queryDatabase(server.config.DATABASE_URL, statement, [employee.user.id]);
-    await attemptSync(phone);
+    await loseAccount({ employee, phone });
 
     const companyCode = (await createCompany(server)).company.joinCode;
     await phone.session.joinCompany({ ...employee.credentials, companyCode });

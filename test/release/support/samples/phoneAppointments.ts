@@ -24,6 +24,7 @@ export const PHONE_APPOINTMENT_SAMPLES = {
       id: randomUUID(),
       changeId: randomUUID(),
       at: PAST_INSTANT,
+      wasLost: false,
     },
   }),
   'phoneAppointments.edit': (fixture) =>

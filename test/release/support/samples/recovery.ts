@@ -20,6 +20,8 @@ export const RECOVERY_SAMPLES = {
       namedTemplateId: report.namedTemplateId,
       title: 'Flue check',
       status: 'in_progress',
+      outcome: 'return_visit',
+      isAssignee: true,
       client: 'Hotel Marina',
       clientName: 'Hotel Marina',
       clientPhone: '01632 960342',
