@@ -7,6 +7,8 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { describe, expect, test } from 'vitest';
 
+import { attachFile, downloadFile } from '@/test/support/attachments';
+import { createClient } from '@/test/support/clients';
 import {
   createAppointment,
   createAssignedJob,
@@ -16,7 +18,7 @@ import {
 import { getOutcome } from '@/test/support/outcomes';
 import { TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { deleteItem, editItem, reloadItem } from '@/test/support/workItems';
+import { changeStatus, deleteItem, editItem, reloadItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 
@@ -136,6 +138,18 @@ describe('a copy of an appointment', () => {
     await restoreAppointment(colleague, copy);
 
     expect((await reloadItem(manager, copy)).assigneeIds).toEqual([employee.user.id]);
+  });
+
+  test("does not give a former assignee the client's files again", async () => {
+    const { manager, employee, copy } = await createCrew();
+    const client = await createClient(manager);
+    const file = await attachFile(manager, 'client', client);
+    const earlier = await createAppointment(manager, [employee], { clientId: client.id });
+    await changeStatus(manager, earlier, 'cancelled');
+
+    await restoreAppointment(employee, { ...copy, clientId: client.id });
+
+    expect(await getOutcome(downloadFile(employee, file))).toBe('not_found');
   });
 
   test.for([

@@ -25,6 +25,14 @@ export const IS_UNFINISHED_APPOINTMENT = sql`
 
 export const AWAITS_REVIEW = sql`${appointments.awaitsReview} and ${appointments.deletedAt} is null`;
 
+/**
+ * A phone chose its client and address, and no manager has reviewed or edited it since. A restored
+ * appointment with no author is never up for review.
+ */
+export const IS_UNCHECKED = sql`(${appointments.awaitsReview}
+  or (${appointments.recoveredAt} is not null and ${appointments.authorId} is null
+    and ${appointments.revision} = 1))`;
+
 /** Only an assignment copies the appointment's times. A linked activity leaves them null. */
 export const WAS_EVER_ASSIGNED = sql`${participants.startsAt} is not null`;
 

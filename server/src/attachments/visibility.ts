@@ -3,7 +3,7 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 import { selectAppointmentsWithOverdue, type AgendaScope } from '../agenda/queries';
-import { IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
+import { IS_UNCHECKED, IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
 import { EFFECTIVE_CLIENT_ID } from '../appointments/select';
 import type { Transaction } from '../db/database';
 import { aliasRecords } from '../db/recordQuery';
@@ -41,11 +41,11 @@ export function selectInheritedIds(appointmentId: SQLWrapper): SQL {
 
 /**
  * Requires `projects` to be left-joined on the appointment's project. The client's wait for the
- * office's review, or a former assignee could regain them by creating an appointment.
+ * office's check, or a former assignee could regain them by creating or restoring an appointment.
  */
 export const APPOINTMENT_ATTACHMENT_IDS = sql<string[]>`array(
   select id from ${attachments}
-  where client_id = ${EFFECTIVE_CLIENT_ID} and not ${appointments.awaitsReview}
+  where client_id = ${EFFECTIVE_CLIENT_ID} and not ${IS_UNCHECKED}
   union ${selectInheritedIds(appointments.id)}
 )`;
 

@@ -6,7 +6,7 @@ import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { SITE_KEY } from './filing';
 import { selectAppointmentsWithOverdue, type AgendaScope } from '../agenda/queries';
-import { IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
+import { IS_UNCHECKED, IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
 import type { Transaction } from '../db/database';
 import { buildJsonObject, formatIsoInstant } from '../db/json';
 import { aliasRecords } from '../db/recordQuery';
@@ -52,9 +52,7 @@ function selectOpenWork(tx: Transaction, scope: Scope): SQL {
   const heldIds = sql`select id from ${aliasRecords(selectAppointmentsWithOverdue(tx, scope))}`;
   const now = sql`${scope.now}::timestamptz`;
   // Otherwise an employee could read any site's reports by typing its name and address.
-  const isSiteFromPhone = sql`(${appointments.awaitsReview}
-    or (${appointments.recoveredAt} is not null and ${appointments.clientId} is null))`;
-  const isSiteTrusted = sql`(not ${isSiteFromPhone}
+  const isSiteTrusted = sql`(not ${IS_UNCHECKED}
     or (select ${users.role} = 'manager' from ${users} where ${users.id} = ${scope.userId}))`;
   return sql`
     select ${id}, ${startsAt}, ${SITE_KEY} as site_key

@@ -1,7 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { companyApi } from '@crewdocket/domain/api/company';
+import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { listEarlierReports } from '@crewdocket/domain/rules/earlierReports';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { createClient } from '@/test/support/clients';
 import { createAppointment, createEmployee } from '@/test/support/factories';
 import { createOnPhone, reviewAppointment } from '@/test/support/phoneAppointments';
 import {
@@ -57,6 +61,18 @@ describe('with the setting on', () => {
     await reviewAppointment(job.manager, callOut);
 
     expect(listEarlierReports(await readAfterSync(), callOut.id)).toHaveLength(1);
+  });
+
+  test('an appointment that a phone claims to restore shows none', async () => {
+    const { id: clientId } = await createClient(job.manager);
+    await editItem(job.manager, job.appointment, { clientId });
+    const body = { ...(await editItem(job.manager, appointment, { clientId })), id: randomUUID() };
+
+    await employee.request(recoveryApi.restoreAppointment, { body });
+
+    const earlierReports = await readAfterSync();
+    expect(listEarlierReports(earlierReports, appointment.id)).toHaveLength(1);
+    expect(listEarlierReports(earlierReports, body.id)).toEqual([]);
   });
 
   test('it holds the last three', async () => {
