@@ -6,6 +6,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 
 import { AppointmentSheet } from '@/components/phone/appointmentForm/AppointmentSheet';
+import { OnMyWayButton } from '@/components/phone/hours/OnMyWayButton';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
@@ -31,7 +32,7 @@ function ActionButton(props: ButtonProps) {
   return <Button small variant="secondary" style={actionStyles.secondary} {...props} />;
 }
 
-/** What the user can do when the appointment does not go as it was planned. */
+/** The actions that an ordinary appointment does not need, together in one row. */
 export function ChangeActions({ appointment }: { appointment: Appointment }) {
   const { formatMessage } = useFormatter();
   const router = useRouter();
@@ -61,6 +62,11 @@ export function ChangeActions({ appointment }: { appointment: Appointment }) {
     <>
       {(isOpen || canEdit) && (
         <Row wrap>
+          <OnMyWayButton
+            appointment={appointment}
+            variant="secondary"
+            style={actionStyles.secondary}
+          />
           {canEdit && (
             <ActionButton
               label={formatMessage('appointmentForm.edit')}

@@ -2,7 +2,6 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { isSameDay } from 'date-fns/isSameDay';
 import { StyleSheet } from 'react-native';
 
-import { OnMyWayButton } from '@/components/phone/hours/OnMyWayButton';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
@@ -47,24 +46,21 @@ export function ClockCard({ appointment }: { appointment: Appointment }) {
 
   const isTravelling = runningEntry?.appointmentId === appointment.id;
   return (
-    <>
-      {appointment.status === 'in_progress' && (
-        <Card style={styles.card}>
-          <Column fill>
-            <AppText variant="subheading">
-              {isTravelling ? formatMessage('work.onTheWay') : formatMessage('work.clockStopped')}
-            </AppText>
-            <AppText variant="label" color="muted">
-              {startedAt
-                ? formatMessage('work.firstStarted', { time: formatStart(startedAt) })
-                : formatMessage('work.notStarted')}
-            </AppText>
-          </Column>
-          <StartButton appointment={appointment} variant="secondary" />
-        </Card>
-      )}
-      <OnMyWayButton appointment={appointment} variant="secondary" />
-    </>
+    appointment.status === 'in_progress' && (
+      <Card style={styles.card}>
+        <Column fill>
+          <AppText variant="subheading">
+            {isTravelling ? formatMessage('work.onTheWay') : formatMessage('work.clockStopped')}
+          </AppText>
+          <AppText variant="label" color="muted">
+            {startedAt
+              ? formatMessage('work.firstStarted', { time: formatStart(startedAt) })
+              : formatMessage('work.notStarted')}
+          </AppText>
+        </Column>
+        <StartButton appointment={appointment} variant="secondary" />
+      </Card>
+    )
   );
 }
 
