@@ -6,6 +6,7 @@ import { RankedBars } from '@/components/console/RankedBars';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
+import { useBreakpoint } from '@/hooks/useBreakpoint';
 import { buildOpenActivitiesLink } from '@/lib/console/dashboard/links';
 
 import { NeedsAttention } from './attention/NeedsAttention';
@@ -52,8 +53,12 @@ function ActivitiesByPerson({ people }: { people: Dashboard['openActivitiesByPer
 }
 
 export function DashboardCards({ dashboard }: { dashboard: Dashboard }) {
+  // Stacked charts would push the list two screens down.
+  const isAttentionFirst = useBreakpoint() === 'narrow';
+
   return (
     <Column gap={CARD_GAP}>
+      {isAttentionFirst && <NeedsAttention dashboard={dashboard} />}
       <Row wrap gap={CARD_GAP} align="stretch">
         <GridCard title="Today by status">
           <TodayByStatus date={dashboard.date} counts={dashboard.appointmentsToday} />
@@ -65,7 +70,7 @@ export function DashboardCards({ dashboard }: { dashboard: Dashboard }) {
           <ActivitiesByPerson people={dashboard.openActivitiesByPerson} />
         </GridCard>
       </Row>
-      <NeedsAttention dashboard={dashboard} />
+      {!isAttentionFirst && <NeedsAttention dashboard={dashboard} />}
       <Row wrap gap={CARD_GAP} align="stretch">
         <GridCard wide title="The team now">
           <TeamNow date={dashboard.date} team={dashboard.team} />

@@ -1,6 +1,5 @@
 import type { Attention } from '@crewdocket/domain/schemas/attention';
 import type { Dashboard } from '@crewdocket/domain/schemas/dashboard';
-import { sortBy } from 'es-toolkit/array/sortBy';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,12 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
-import type { Tone } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAttention } from '@/hooks/console/dashboard';
 import { useLeavers } from '@/hooks/console/leavers';
 import { useStorageUsage } from '@/hooks/console/storage';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { listAttentionRows } from '@/lib/console/dashboard/attentionRows';
 
 import { AttentionRow, type AttentionItem } from './AttentionRow';
 import {
@@ -34,10 +33,6 @@ import {
   listHoursItems,
   listMailItems,
 } from './workItems';
-
-/** Per kind, so that many items of one kind bury no other. */
-const INITIAL_ITEM_COUNT = 3;
-const TONES_BY_URGENCY: Tone[] = ['danger', 'warning', 'info', 'success', 'neutral'];
 
 interface NeedsAttentionProps {
   dashboard: Dashboard;
@@ -78,10 +73,8 @@ function AttentionCard({
   isHiddenWhenEmpty,
 }: NeedsAttentionProps & { attention: Attention }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const rows = Object.entries(useItemsByKind(dashboard, attention)).flatMap(([kind, items]) =>
-    items.map((item, index) => ({ key: `${kind} ${item.id}`, item, index })),
-  );
-  const visibleRows = rows.filter(({ index }) => isExpanded || index < INITIAL_ITEM_COUNT);
+  const rows = listAttentionRows(useItemsByKind(dashboard, attention));
+  const visibleRows = rows.filter(({ isCollapsible }) => isExpanded || !isCollapsible);
   const hiddenCount = rows.length - visibleRows.length;
 
   if (rows.length === 0) {
@@ -98,11 +91,9 @@ function AttentionCard({
   return (
     <Card role="group" aria-label="Needs attention" title="Needs attention">
       <Column role="list">
-        {sortBy(visibleRows, [({ item }) => TONES_BY_URGENCY.indexOf(item.tone)]).map(
-          ({ key, item }) => (
-            <AttentionRow key={key} item={item} />
-          ),
-        )}
+        {visibleRows.map(({ key, item }) => (
+          <AttentionRow key={key} item={item} />
+        ))}
       </Column>
       {hiddenCount > 0 && (
         <Button

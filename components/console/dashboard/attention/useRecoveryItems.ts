@@ -5,7 +5,7 @@ import { showErrorToast } from '@/lib/toasts';
 import type { AttentionItem } from './AttentionRow';
 
 const SHOW_ACTION = {
-  label: 'Show recovered reports',
+  label: 'Show reports',
   href: '/console/reports?recovered=true',
 } as const;
 

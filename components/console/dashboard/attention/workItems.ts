@@ -49,7 +49,7 @@ export function buildUncoveredItem(
     icon: 'user-minus',
     tone: 'warning',
     subject: displayName,
-    detail: `has ${formatCount(appointmentCount, 'job')} while away: ${formatTimeOffPeriod(timeOff, formatter)}.`,
+    detail: `has ${formatCount(appointmentCount, 'appointment')} while away: ${formatTimeOffPeriod(timeOff, formatter)}.`,
     actions: [
       { label: 'Cover', href: buildPlannerLink({ cover: timeOff.id, date: timeOff.firstDate }) },
     ],
@@ -66,7 +66,7 @@ export function buildFlaggedItem(report: Attention['flaggedReports'][number]): A
     tone: 'warning',
     subject: formatSubject({ title: `Report ${number}`, client }),
     detail: `is flagged: “${firstLabel}”${others}.`,
-    actions: [{ label: 'Read', href: `/console/reports?report=${id}` }],
+    actions: [{ label: 'Open', href: `/console/reports?report=${id}` }],
   };
 }
 
