@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 
 import { useOpenPage } from './LeaveGuard';
+import { ButtonGroup } from './toolbarParts';
 
 interface RecordHeaderProps {
   title: string;
@@ -31,7 +32,7 @@ export function RecordHeader({ title, subtitle = '', parent, children }: RecordH
           {subtitle !== '' && <AppText color="muted">{subtitle}</AppText>}
         </Column>
       </Row>
-      <Row wrap>{children}</Row>
+      {children && <ButtonGroup>{children}</ButtonGroup>}
     </Row>
   );
 }

@@ -57,13 +57,13 @@ export function toInstantBounds({ from, to }: DateRange, timeZone: string): Part
 }
 
 export function formatDateRange({ from, to }: DateRange, formatter: Formatter): string {
-  const firstDate = from && formatter.formatCalendarDate(from, 'date');
-  const lastDate = to && formatter.formatCalendarDate(to, 'date');
-  if (firstDate === undefined) {
-    return lastDate === undefined ? 'Any date' : `Until ${lastDate}`;
+  if (from === undefined) {
+    return to === undefined ? 'Any date' : `Until ${formatter.formatCalendarDate(to, 'date')}`;
   }
-  if (lastDate === undefined) {
-    return `From ${firstDate}`;
+  if (to === undefined) {
+    return `From ${formatter.formatCalendarDate(from, 'date')}`;
   }
-  return from === to ? firstDate : `${firstDate} – ${lastDate}`;
+  const options = { dateStyle: 'medium', timeZone: 'UTC' } as const;
+  const dateFormat = new Intl.DateTimeFormat(formatter.dateLocale, options);
+  return dateFormat.formatRange(new Date(from), new Date(to));
 }

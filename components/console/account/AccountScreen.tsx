@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { RenameButton } from '@/components/console/team/RenameButton';
+import { ButtonGroup } from '@/components/console/toolbarParts';
 import { AppearanceControl } from '@/components/shared/account/AppearanceControl';
 import { ChangePasswordButton } from '@/components/shared/account/ChangePasswordButton';
 import { DeleteAccountButton } from '@/components/shared/account/DeleteAccountButton';
@@ -31,10 +32,10 @@ export function AccountScreen() {
               </AppText>
             </Column>
           </Row>
-          <Row wrap>
+          <ButtonGroup>
             <RenameButton user={user} />
             <ChangePasswordButton />
-          </Row>
+          </ButtonGroup>
         </Card>
         <EmailCard />
         <Card title="Appearance">

@@ -108,7 +108,7 @@ export function ClientAppointments({ clientId }: { clientId: string }) {
       <QueryView query={next}>
         {(groups) =>
           groups.length === 0 ? (
-            <AppText color="muted">Nothing is planned. Choose Book a visit.</AppText>
+            <AppText color="muted">Nothing is planned. Choose New appointment.</AppText>
           ) : (
             <AppointmentGroupTable label="Next visit" groups={groups} />
           )

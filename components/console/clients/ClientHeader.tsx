@@ -33,7 +33,7 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
     }
   }
 
-  function bookVisit(): void {
+  function openNewAppointment(): void {
     const params = { appointment: 'new', clientId: client.id };
     openPage({ pathname: '/console/planner', params });
   }
@@ -48,7 +48,7 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
       />
       <Button label="Merge" icon="copy" variant="secondary" onPress={() => setIsMerging(true)} />
       <Button label="Edit" icon="edit-2" variant="secondary" onPress={onEdit} />
-      <Button label="Book a visit" icon="plus" onPress={bookVisit} />
+      <Button label="New appointment" icon="plus" onPress={openNewAppointment} />
       {confirmDialog}
       {isMerging && <MergeDialog client={client} onClose={() => setIsMerging(false)} />}
     </RecordHeader>

@@ -8,6 +8,7 @@ import { useOpenPage } from '@/components/console/LeaveGuard';
 import { LoadMoreButton } from '@/components/console/LoadMoreButton';
 import { RecordTable, type TableColumn } from '@/components/console/RecordTable';
 import { PersonCell } from '@/components/console/tableCells';
+import { ButtonGroup } from '@/components/console/toolbarParts';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -84,13 +85,15 @@ export function ClientsScreen() {
     >
       <Row wrap>
         <SearchFilter label="Search clients" minWidth={300} />
-        <Button
-          label="Import"
-          icon="upload"
-          variant="secondary"
-          onPress={() => openPage('/console/clients/import')}
-        />
-        <Button label="New client" icon="plus" onPress={() => pushParams({ edit: 'new' })} />
+        <ButtonGroup>
+          <Button
+            label="Import"
+            icon="upload"
+            variant="secondary"
+            onPress={() => openPage('/console/clients/import')}
+          />
+          <Button label="New client" icon="plus" onPress={() => pushParams({ edit: 'new' })} />
+        </ButtonGroup>
       </Row>
       <QueryView query={clients}>{renderClients}</QueryView>
       <LoadMoreButton query={clients} />

@@ -74,20 +74,6 @@ export function CompanyDetailsCard() {
           label="Sector"
           maxLength={LIMITS.nameLength}
         />
-        <TimeZoneField control={control} name="timeZone" />
-        <FormSelectField
-          control={control}
-          name="country"
-          label="Country"
-          emptyLabel="Not chosen"
-          options={COUNTRY_OPTIONS}
-        />
-        <DocumentLanguageField control={control} name="documentLanguage" />
-        <Controller
-          control={control}
-          name="weekStartsOn"
-          render={({ field }) => <WeekStartField value={field.value} onChange={field.onChange} />}
-        />
         <FormTextField
           multiline
           control={control}
@@ -105,6 +91,20 @@ export function CompanyDetailsCard() {
           maxLength={LIMITS.nameLength}
         />
         <FormTextField control={control} name="email" label="E-mail" {...EMAIL_INPUT} />
+        <TimeZoneField control={control} name="timeZone" />
+        <FormSelectField
+          control={control}
+          name="country"
+          label="Country"
+          emptyLabel="Not chosen"
+          options={COUNTRY_OPTIONS}
+        />
+        <DocumentLanguageField control={control} name="documentLanguage" />
+        <Controller
+          control={control}
+          name="weekStartsOn"
+          render={({ field }) => <WeekStartField value={field.value} onChange={field.onChange} />}
+        />
         <Row justify="flex-end">
           <Button label="Save details" loading={isSubmitting} onPress={submit} />
         </Row>

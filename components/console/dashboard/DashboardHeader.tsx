@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { ButtonGroup } from '@/components/console/toolbarParts';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -24,21 +25,18 @@ export function DashboardHeader() {
         </AppText>
         <AppText variant="title">{buildGreeting(user.displayName, now, company.timeZone)}</AppText>
       </Column>
-      <Row>
+      <ButtonGroup>
         <Button
-          label="Activity"
-          aria-label="New activity"
-          icon="plus"
+          label="New activity"
           variant="secondary"
           onPress={() => router.push(buildPlannerLink({ activity: 'new' }))}
         />
         <Button
-          label="Appointment"
-          aria-label="New appointment"
+          label="New appointment"
           icon="plus"
           onPress={() => router.push(buildPlannerLink({ appointment: 'new' }))}
         />
-      </Row>
+      </ButtonGroup>
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import { DateRangeFilter } from '@/components/console/filters/DateRangeFilter';
 import { ProjectFilter } from '@/components/console/filters/ProjectFilter';
 import { SelectFilter } from '@/components/console/filters/SelectFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { ButtonGroup, ScrollingGroup } from '@/components/console/toolbarParts';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -53,18 +54,20 @@ export function HoursScreen() {
   return (
     <ConsolePage title="Hours" panel={panel}>
       <Row wrap>
-        <DateRangeFilter required value={dateRange} onChange={pushParams} />
-        <SelectFilter
-          label="Person"
-          emptyLabel="Everyone"
-          options={personOptions}
-          value={filter.userId}
-          onChange={(userId) => pushParams({ userId })}
-        />
-        <ProjectFilter
-          value={filter.projectId}
-          onChange={(projectId) => pushParams({ projectId })}
-        />
+        <ScrollingGroup>
+          <DateRangeFilter required value={dateRange} onChange={pushParams} />
+          <SelectFilter
+            label="Person"
+            emptyLabel="Everyone"
+            options={personOptions}
+            value={filter.userId}
+            onChange={(userId) => pushParams({ userId })}
+          />
+          <ProjectFilter
+            value={filter.projectId}
+            onChange={(projectId) => pushParams({ projectId })}
+          />
+        </ScrollingGroup>
         <SegmentedControl
           label="View"
           options={VIEW_OPTIONS}
@@ -72,8 +75,10 @@ export function HoursScreen() {
           style={styles.views}
           onChange={(value) => pushParams({ view: value })}
         />
-        <ExportHoursButton params={params} />
-        <Button label="Add time" icon="plus" onPress={() => guardLeave(params.openNewEntry)} />
+        <ButtonGroup>
+          <ExportHoursButton params={params} />
+          <Button label="Add time" icon="plus" onPress={() => guardLeave(params.openNewEntry)} />
+        </ButtonGroup>
       </Row>
       <HoursContent params={params} />
     </ConsolePage>

@@ -3,6 +3,7 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import { LICENCE_PERIOD_MONTHS } from '@crewdocket/domain/rules/licenceExpiry';
 import { StyleSheet } from 'react-native';
 
+import { ButtonGroup } from '@/components/console/toolbarParts';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Layout';
@@ -45,19 +46,21 @@ export function LicenceToolbar({
           </AppText>
         )}
       </Column>
-      {dueIds.length > 0 && (
+      <ButtonGroup>
+        {dueIds.length > 0 && (
+          <Button
+            label="Select due"
+            variant="secondary"
+            onPress={() => onCheckedIdsChange(dueIds.slice(0, LIMITS.pageRowCount))}
+          />
+        )}
         <Button
-          label="Select due"
-          variant="secondary"
-          onPress={() => onCheckedIdsChange(dueIds.slice(0, LIMITS.pageRowCount))}
+          label={checkedCount === 0 ? 'Pay' : `Pay for ${formatCount(checkedCount, 'device')}`}
+          icon="award"
+          disabled={checkedCount === 0}
+          onPress={onPay}
         />
-      )}
-      <Button
-        label={checkedCount === 0 ? 'Pay' : `Pay for ${formatCount(checkedCount, 'device')}`}
-        icon="award"
-        disabled={checkedCount === 0}
-        onPress={onPay}
-      />
+      </ButtonGroup>
     </Row>
   );
 }

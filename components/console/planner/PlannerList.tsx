@@ -10,6 +10,7 @@ import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import { PersonFilter } from '@/components/console/filters/PersonFilter';
 import { SelectFilter } from '@/components/console/filters/SelectFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { ScrollingGroup } from '@/components/console/toolbarParts';
 import { Row } from '@/components/ui/Layout';
 import { STATUS_DISPLAY } from '@/constants/statuses';
 import { useAccount } from '@/contexts/AccountContext';
@@ -67,22 +68,24 @@ function ListFilters() {
 
   return (
     <Row wrap style={styles.filters}>
-      <DateRangeFilter value={parseDateRange(params)} onChange={pushParams} />
-      <PersonFilter
-        value={params.assigneeId}
-        onChange={(assigneeId) => pushParams({ assigneeId })}
-      />
-      <SelectFilter
-        label="Status"
-        emptyLabel="Any status"
-        options={statusOptions}
-        value={
-          params.overdue
-            ? 'overdue'
-            : statusOptions.find(({ value }) => value === params.status)?.value
-        }
-        onChange={changeStatus}
-      />
+      <ScrollingGroup>
+        <DateRangeFilter value={parseDateRange(params)} onChange={pushParams} />
+        <PersonFilter
+          value={params.assigneeId}
+          onChange={(assigneeId) => pushParams({ assigneeId })}
+        />
+        <SelectFilter
+          label="Status"
+          emptyLabel="Any status"
+          options={statusOptions}
+          value={
+            params.overdue
+              ? 'overdue'
+              : statusOptions.find(({ value }) => value === params.status)?.value
+          }
+          onChange={changeStatus}
+        />
+      </ScrollingGroup>
     </Row>
   );
 }

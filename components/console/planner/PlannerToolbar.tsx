@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { ScrollingGroup } from '@/components/console/toolbarParts';
 import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/inputProps';
 import { Row } from '@/components/ui/Layout';
@@ -28,16 +29,40 @@ const TYPE_OPTIONS: Option<PlannerParams['type']>[] = [
   { value: 'activities', label: 'Activities' },
 ];
 
-export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
+/** In a narrow window the row scrolls, so the main button comes first. */
+function PlannerButtons({ isNarrow }: { isNarrow: boolean }) {
   const guardLeave = useLeaveGuard();
-  const { params, pushParams, openPanel } = usePlannerParams();
-  const small = useBreakpoint() === 'narrow';
-  const buttonProps = { small, style: small && styles.halfButton };
+  const { openPanel } = usePlannerParams();
   const tray = useTray();
-  const { view, date } = params;
-  const { weekStartsOn } = useAccount().company;
+  const secondaryProps = { small: isNarrow, variant: 'secondary' } as const;
+
   const openNewItem = (type: WorkItemType | 'timeOff') =>
     guardLeave(() => openPanel({ [type]: 'new' }));
+  const mainButton = (
+    <Button
+      small={isNarrow}
+      label="New appointment"
+      icon="plus"
+      onPress={() => openNewItem('appointment')}
+    />
+  );
+
+  return (
+    <ScrollingGroup>
+      {isNarrow && mainButton}
+      {!tray.isOpen && <Button {...secondaryProps} label={tray.title} onPress={tray.openTray} />}
+      <Button {...secondaryProps} label="New activity" onPress={() => openNewItem('activity')} />
+      <Button {...secondaryProps} label="Time off" onPress={() => openNewItem('timeOff')} />
+      {!isNarrow && mainButton}
+    </ScrollingGroup>
+  );
+}
+
+export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
+  const { params, pushParams } = usePlannerParams();
+  const isNarrow = useBreakpoint() === 'narrow';
+  const { view, date } = params;
+  const { weekStartsOn } = useAccount().company;
 
   function changeView(newView: PlannerParams['view']): void {
     if (newView !== view) {
@@ -59,6 +84,7 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
             label="Type of work"
             options={TYPE_OPTIONS}
             value={params.type}
+            style={isNarrow && styles.fullRow}
             onChange={(type) => pushParams({ type, status: undefined })}
           />
         </Row>
@@ -71,28 +97,8 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
       <SearchFilter label="Search the planner" minWidth={140} />
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={changeView} />
       {/* Hidden rather than removed, so that a closing panel can return the focus to its button. */}
-      <Row wrap style={isPanelOpen && styles.hidden}>
-        {!tray.isOpen && (
-          <Button {...buttonProps} label={tray.title} variant="secondary" onPress={tray.openTray} />
-        )}
-        <Button
-          {...buttonProps}
-          label="Time off"
-          variant="secondary"
-          onPress={() => openNewItem('timeOff')}
-        />
-        <Button
-          {...buttonProps}
-          label="New activity"
-          variant="secondary"
-          onPress={() => openNewItem('activity')}
-        />
-        <Button
-          {...buttonProps}
-          label="New appointment"
-          icon={small ? undefined : 'plus'}
-          onPress={() => openNewItem('appointment')}
-        />
+      <Row wrap style={[isNarrow && styles.fullRow, isPanelOpen && styles.hidden]}>
+        <PlannerButtons isNarrow={isNarrow} />
       </Row>
     </Row>
   );
@@ -101,6 +107,6 @@ export function PlannerToolbar({ isPanelOpen }: { isPanelOpen: boolean }) {
 const styles = StyleSheet.create({
   toolbar: { flexShrink: 0 },
   leading: { flexGrow: 6 },
-  halfButton: { flexGrow: 1, flexBasis: '40%' },
+  fullRow: { width: '100%' },
   hidden: { display: 'none' },
 });

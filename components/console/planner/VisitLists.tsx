@@ -21,7 +21,7 @@ export function VisitLists({ filter }: { filter: { clientId: string } | { projec
       <WorkTable
         type="appointments"
         filter={{ ...filter, from: today.from, limit: UPCOMING_PAGE_ROW_COUNT }}
-        emptyView={<AppText color="muted">Nothing is planned. Choose Book a visit.</AppText>}
+        emptyView={<AppText color="muted">Nothing is planned. Choose New appointment.</AppText>}
       />
       <SectionTitle>Earlier</SectionTitle>
       <WorkTable

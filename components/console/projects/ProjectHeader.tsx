@@ -31,7 +31,7 @@ export function ProjectHeader({ project, onEdit }: { project: Project; onEdit: (
         <Button label="Edit" icon="edit-2" variant="secondary" onPress={onEdit} />
         {!archived && (
           <Button
-            label="Book a visit"
+            label="New appointment"
             icon="plus"
             onPress={() => openPage({ pathname: '/console/planner', params: bookingParams })}
           />

@@ -5,6 +5,7 @@ import { ConsolePage } from '@/components/console/ConsolePage';
 import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
+import { ButtonGroup } from '@/components/console/toolbarParts';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
@@ -80,7 +81,9 @@ export function ProjectsScreen() {
           onChange={(value) => pushParams({ filter: value })}
         />
         <SearchFilter label="Search projects" />
-        <Button label="New project" icon="plus" onPress={() => openPanel('new')} />
+        <ButtonGroup>
+          <Button label="New project" icon="plus" onPress={() => openPanel('new')} />
+        </ButtonGroup>
       </Row>
       <QueryView query={projects}>{renderProjects}</QueryView>
     </ConsolePage>

@@ -23,7 +23,7 @@ export function ReportChips({ report }: { report: ListedReport }) {
   return (
     <>
       {hasOpenFlag(report) && (
-        <Chip icon="flag" tone="danger" label={describeFlags(report.flaggedLabels)} />
+        <Chip icon="flag" tone="warning" label={describeFlags(report.flaggedLabels)} />
       )}
       {missingPhotos.length > 0 && (
         <Chip dot tone="warning" label={`${photoUrls.length} of ${photoTotal}`} />

@@ -6,6 +6,7 @@ import { ProjectFilter } from '@/components/console/filters/ProjectFilter';
 import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { SelectFilter } from '@/components/console/filters/SelectFilter';
 import { listTemplateOptions } from '@/components/console/template/templateOptions';
+import { ButtonGroup, ScrollingGroup } from '@/components/console/toolbarParts';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { useNamedTemplates } from '@/hooks/console/templates';
@@ -26,32 +27,39 @@ export function ReportsToolbar({ selection }: { selection: ReportSelectionState 
 
   return (
     <Row wrap>
-      <SearchFilter label="Search reports" minWidth={240} />
-      <DateRangeFilter value={dateRange} onChange={pushParams} />
-      <PersonFilter value={filter.authorId} onChange={(authorId) => pushParams({ authorId })} />
-      <ProjectFilter value={filter.projectId} onChange={(projectId) => pushParams({ projectId })} />
-      {(templates.length > 1 || filter.namedTemplateId !== undefined) && (
-        <SelectFilter
-          label="Template"
-          emptyLabel="All templates"
-          options={listTemplateOptions(templates)}
-          value={filter.namedTemplateId}
-          onChange={(namedTemplateId) => pushParams({ namedTemplateId })}
+      <SearchFilter label="Search reports" />
+      <ScrollingGroup>
+        <DateRangeFilter value={dateRange} onChange={pushParams} />
+        <PersonFilter value={filter.authorId} onChange={(authorId) => pushParams({ authorId })} />
+        <ProjectFilter
+          value={filter.projectId}
+          onChange={(projectId) => pushParams({ projectId })}
         />
-      )}
-      <SelectFilter
-        label="Invoicing"
-        emptyLabel="Invoiced or not"
-        options={INVOICED_OPTIONS}
-        value={filter.invoiced?.toString()}
-        onChange={(invoiced) => pushParams({ invoiced })}
-      />
-      <Button
-        label="Export"
-        variant="secondary"
-        icon="download"
-        onPress={() => setIsExportOpen(true)}
-      />
+        {(templates.length > 1 || filter.namedTemplateId !== undefined) && (
+          <SelectFilter
+            label="Template"
+            emptyLabel="All templates"
+            options={listTemplateOptions(templates)}
+            value={filter.namedTemplateId}
+            onChange={(namedTemplateId) => pushParams({ namedTemplateId })}
+          />
+        )}
+        <SelectFilter
+          label="Invoicing"
+          emptyLabel="Invoiced or not"
+          options={INVOICED_OPTIONS}
+          value={filter.invoiced?.toString()}
+          onChange={(invoiced) => pushParams({ invoiced })}
+        />
+      </ScrollingGroup>
+      <ButtonGroup>
+        <Button
+          label="Export"
+          variant="secondary"
+          icon="download"
+          onPress={() => setIsExportOpen(true)}
+        />
+      </ButtonGroup>
       {isExportOpen && (
         <ExportDialog selection={selection} onClose={() => setIsExportOpen(false)} />
       )}

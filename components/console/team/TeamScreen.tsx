@@ -1,5 +1,6 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { SearchFilter } from '@/components/console/filters/SearchFilter';
+import { ButtonGroup } from '@/components/console/toolbarParts';
 import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -60,7 +61,9 @@ export function TeamScreen() {
           onChange={(value) => pushParams({ view: value, open: undefined })}
         />
         <SearchFilter label="Search the team" />
-        <InviteManagerButton />
+        <ButtonGroup>
+          <InviteManagerButton />
+        </ButtonGroup>
       </Row>
       <QueryView query={team}>{renderTable}</QueryView>
     </ConsolePage>

@@ -5,15 +5,15 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Commitment } from '@crewdocket/domain/schemas/availability';
 import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 import type { User } from '@crewdocket/domain/schemas/user';
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
-import { round } from 'es-toolkit/math/round';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { BoardAbsence, BoardCard, BoardLayout } from './boardLayout';
 import { getItemSubtitle, isAppointment, type WorkItem } from './workItem';
+import { formatLength } from './workRequestText';
 
 interface PersonWork {
   personId: string;
@@ -117,7 +117,8 @@ function summarizeWork(
     ({ startsAt, endsAt }) =>
       Math.max(Math.min(Date.parse(endsAt), toMs) - Math.max(Date.parse(startsAt), fromMs), 0),
   );
-  return bookedMs === 0 ? 'Nothing booked' : `${round(bookedMs / millisecondsInHour, 1)} h booked`;
+  const bookedMinutes = Math.ceil(bookedMs / millisecondsInMinute);
+  return bookedMinutes === 0 ? 'Nothing booked' : `${formatLength(bookedMinutes)} booked`;
 }
 
 interface BoardContent {

@@ -15,7 +15,7 @@ export function describeAbsence({ userId }: TimeOff, users: User[] | undefined):
   return userId === null ? 'The company is closed' : `${getPersonName(userId, users)} is away`;
 }
 
-/** "12 Jan 2027 – 13 Jan 2027", or with times "12 Jan 2027, from 13:00 until 15:00". */
+/** "12 – 13 Jan 2027", or with times "12 Jan 2027, from 13:00 until 15:00". */
 export function formatTimeOffPeriod(timeOff: TimeOff, formatter: Formatter): string {
   const dates = formatDateRange({ from: timeOff.firstDate, to: timeOff.lastDate }, formatter);
   const times = formatTimeLimits(timeOff, formatter);

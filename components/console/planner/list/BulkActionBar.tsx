@@ -41,7 +41,11 @@ export function BulkActionBar({
 
   return (
     <div style={{ position: 'sticky', top: 0, zIndex: 1, background: colors.page }}>
-      <Row wrap justify="space-between" style={{ minHeight: control.height }}>
+      <Row
+        wrap
+        justify="space-between"
+        style={{ minHeight: control.height, alignContent: 'center' }}
+      >
         {items.length === 0 ? (
           <AppText variant="label" color="muted">
             Tick {subject} to change several at once.
