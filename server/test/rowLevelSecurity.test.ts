@@ -48,11 +48,9 @@ test.each(tables)("%s refuses a row from another company's transaction", async (
 });
 
 test('a read-only transaction refuses a write', async () => {
-  const options = { companyId: manager.company.id, mode: 'read only' };
+  const deleteAlerts = (tx) => tx.$client.query('delete from alerts');
 
-  const deletion = database.runAfterRead(options, asyncNoop, (tx) =>
-    tx.$client.query('delete from alerts'),
-  );
+  const deletion = database.runInCompany(manager.company.id, deleteAlerts, 'read only');
 
   await expect(deletion).rejects.toThrow('read-only transaction');
 });
@@ -60,7 +58,7 @@ test('a read-only transaction refuses a write', async () => {
 test.each(['read only', 'read write'])(
   'a connection keeps no company after a %s transaction',
   async (mode) => {
-    await database.runAfterRead({ companyId: manager.company.id, mode }, asyncNoop, asyncNoop);
+    await database.runInCompany(manager.company.id, asyncNoop, mode);
 
     const { rows } = await database.unscoped.execute(`select current_setting('app.company_id')`);
 

@@ -93,10 +93,8 @@ export async function createAppointment(
     return { record: await getAppointment(tx, id), isNew: false };
   }
 
-  const [, appointment] = await Promise.all([
-    upsertAssignees(tx, { appointmentIds: [id], assigneeIds }),
-    getAppointment(tx, id),
-  ]);
+  await upsertAssignees(tx, { appointmentIds: [id], assigneeIds });
+  const appointment = await getAppointment(tx, id);
   await recordChange(context, {
     recordType: 'appointment',
     recordIds: [id],

@@ -49,10 +49,8 @@ export function runAuthorized<Result>(
   { endpoint, mode }: { endpoint: ProtectedEndpoint; mode: TransactionMode },
   work: (context: RequestContext) => Promise<Result>,
 ): Promise<Result> {
-  const readSession = (tx: Transaction) =>
-    selectSession(tx, { sessionId, now: getCurrentTime().toISOString() });
-
-  return database.runAfterRead({ companyId, mode }, readSession, (tx, [session]) => {
+  async function runTransaction(tx: Transaction): Promise<Result> {
+    const [session] = await selectSession(tx, { sessionId, now: getCurrentTime().toISOString() });
     if (session === undefined) {
       throw createApiError('unauthenticated');
     }
@@ -64,5 +62,7 @@ export function runAuthorized<Result>(
       assertEndpointAccess(endpoint.access, { ...actor, device }, now);
     }
     return work({ tx, companyId, actor, now, storageQuotaBytes, isDeliveryOnly });
-  });
+  }
+
+  return database.runInCompany(companyId, runTransaction, mode);
 }

@@ -1,5 +1,4 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import { asyncNoop } from 'es-toolkit';
 import pg from 'pg';
 
 import { ConcurrencyLimiter } from '../concurrencyLimiter';
@@ -7,7 +6,6 @@ import { isLostConnectionError, isReadOnlyError, unwrapQueryError } from './erro
 import {
   beginTransaction,
   commitTransaction,
-  endReadOnlyTransaction,
   rollBackTransaction,
   type Notification,
   type TransactionMode,
@@ -85,7 +83,7 @@ export class Database {
       statement_timeout: STATEMENT_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
-      // Queries that are started together are sent at once, and still run in order.
+      // Independent queries that are started together share one round trip.
       pipeline: true,
     });
     this.pool.on('error', ignoreConnectionError);
@@ -96,25 +94,13 @@ export class Database {
   runInCompany<Result>(
     companyId: string,
     work: (tx: Transaction) => Promise<Result>,
-  ): Promise<Result> {
-    return this.runAfterRead({ companyId, mode: 'read write' }, asyncNoop, work);
-  }
-
-  /** Like `runInCompany`, but sends the read-only query `read` in the round trip of BEGIN. */
-  runAfterRead<Rows, Result>(
-    { companyId, mode }: { companyId: string; mode: TransactionMode },
-    read: (tx: Transaction) => Promise<Rows>,
-    work: (tx: Transaction, rows: Rows) => Promise<Result>,
+    mode: TransactionMode = 'read write',
   ): Promise<Result> {
     const runTransaction = async (client: pg.PoolClient) => {
       const tx = this.prepareTransaction(client);
-      const [, rows] = await Promise.all([beginTransaction(client, companyId, mode), read(tx)]);
-      const result = await work(tx, rows);
-      if (mode === 'read only' && tx.pendingNotifications.length === 0) {
-        endReadOnlyTransaction(client);
-      } else {
-        await commitTransaction(client, tx.pendingNotifications);
-      }
+      await beginTransaction(client, companyId, mode);
+      const result = await work(tx);
+      await commitTransaction(client, tx.pendingNotifications);
       return result;
     };
     return this.companyQueue.runTask(companyId, () => this.runOnConnection(runTransaction));

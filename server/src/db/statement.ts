@@ -4,7 +4,6 @@ import { fillPlaceholders, sql, type Placeholder, type Query, type SQL } from 'd
 import { PgDialect } from 'drizzle-orm/pg-core';
 
 import { DRIZZLE_OPTIONS, type Transaction } from './database';
-import { coalesceWrites } from './transactionControl';
 
 export type Placeholders<Values> = { [Name in keyof Values]-?: Placeholder<string, Values[Name]> };
 
@@ -43,7 +42,6 @@ export function defineStatement<Values extends object, Result>(
       query = buildQuery(tx, createPlaceholders()).prepare(name);
       preparedQueries.set(tx, query);
     }
-    coalesceWrites(tx.$client);
     return query.execute(values as Record<string, unknown>);
   };
 }
@@ -61,7 +59,6 @@ export function defineRawStatement<Values extends object, Row extends object = n
 
   return async (tx, values) => {
     const parameters = fillPlaceholders(query.params, values as Record<string, unknown>);
-    coalesceWrites(tx.$client);
     const { rows } = await tx.$client.query<Row>({ name, text: query.sql, values: parameters });
     return rows;
   };

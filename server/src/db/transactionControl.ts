@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import pg from 'pg';
 
 /** Requests run as this role. It owns no table, so row-level security applies to it. */
@@ -18,18 +17,11 @@ export interface Notification {
   payload: string;
 }
 
-/** Makes all queries that start in the current tick share one socket write. */
-export function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
-  stream.cork();
-  process.nextTick(() => stream.uncork());
-}
-
 export function beginTransaction(
   client: pg.PoolClient,
   companyId: string,
   mode: TransactionMode,
 ): Promise<unknown> {
-  coalesceWrites(client);
   const begin = BEGIN_STATEMENTS[mode];
   // A multi-statement query costs one round trip but cannot take parameters.
   return client.query(
@@ -55,15 +47,6 @@ export async function commitTransaction(
   if (commitResult?.command !== 'COMMIT') {
     throw new Error(`Expected COMMIT but the transaction ended with ${commitResult?.command}`);
   }
-}
-
-/**
- * Does not wait for the response, on which no result depends. Queries run in order, so the next
- * user of `client` starts outside this transaction.
- */
-export function endReadOnlyTransaction(client: pg.PoolClient): void {
-  coalesceWrites(client);
-  client.query('commit').catch(noop);
 }
 
 /** Returns false when the rollback fails, after which the connection must not be reused. */

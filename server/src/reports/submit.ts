@@ -127,19 +127,21 @@ export async function submitReport(
   assertValidSubmission(submission, template);
   const row = buildNewReport(context, submission, appointment, template);
 
-  await recordChange(context, {
-    recordType: 'report',
-    recordIds: [row.id],
-    action: submission.lostReceipt ? 'recovered' : 'created',
-    phoneAudience: [row.authorId],
-  });
+  await Promise.all([
+    recordChange(context, {
+      recordType: 'report',
+      recordIds: [row.id],
+      action: submission.lostReceipt ? 'recovered' : 'created',
+      phoneAudience: [row.authorId],
+    }),
+    queueAutomaticMail(tx, row),
+  ]);
   // The other assignees' phones must learn that the appointment now has a report.
   queueNotifications(tx, companyId, {
     recordType: 'appointment',
     recordIds: [row.appointmentId],
     phoneAudience: without(assigneeIds, row.authorId),
   });
-  await queueAutomaticMail(tx, row);
   // Last, because the company's other submissions wait from here until the commit.
   const { summary } = submission.lostReceipt
     ? await insertRecoveredReport(context, row, submission.lostReceipt)
