@@ -144,10 +144,10 @@ describe('the ZIP of PDFs', () => {
 });
 
 test.each(Object.values(exportsApi))(
-  '$path fails rather than ends when cut off',
+  '$method $path fails rather than ends when cut off',
   async (endpoint) => {
     const { manager, employee, appointment } = await createAssignedJob(server);
-    await submitReport(employee, appointment);
+    const intact = await submitReport(employee, appointment);
     const { id } = await submitReport(employee, appointment);
     // A corrupt row makes the export throw after its first bytes were sent.
     await queryDatabase(
@@ -156,6 +156,7 @@ test.each(Object.values(exportsApi))(
       [id],
     );
 
-    await expect(download(manager, endpoint)).rejects.toBeInstanceOf(ConnectionError);
+    const input = { query: {}, body: endpoint.body && { ids: [intact.id, id] } };
+    await expect(manager.request(endpoint, input)).rejects.toBeInstanceOf(ConnectionError);
   },
 );
