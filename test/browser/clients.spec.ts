@@ -58,7 +58,7 @@ test("search leads to a client's page, with only their visits and reports", asyn
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Open Café Lumière' }).click();
 
-  await expect(getRows('Next visit')).toHaveText([/Flue check/]);
+  await expect(getRows('Next appointment')).toHaveText([/Flue check/]);
   await page.getByRole('radio', { name: 'Reports' }).click();
   await expect(getRows('Reports')).toHaveText([/Flue check/]);
 });
@@ -157,9 +157,9 @@ test('a series typed as plain text is linked, and folded to a row', async ({
   const { id } = await manager.request(clientsApi.create, { body: { name: 'Oak Farm' } });
   const page = await openConsole(manager, `/console/clients/${id}`);
 
-  await page.getByText('typed as plain text in 4 jobs').waitFor();
-  await getButton(page, 'Link jobs').click();
-  await getButton(page, 'Link 4 jobs').click();
+  await page.getByText('typed as plain text in 4 appointments').waitFor();
+  await getButton(page, 'Link appointments').click();
+  await getButton(page, 'Link 4 appointments').click();
   await getButton(page, 'Show the visits of Filter change').click();
 
   await expect(getButton(page.getByRole('dialog'), 'Open Filter change')).toHaveCount(3);

@@ -79,7 +79,7 @@ test('a month runs from the client list to the invoice', async ({
       /Café Lumière.*1 h 30/,
     );
     await getButton(page, 'Export').click();
-    expect(await downloadText(page, 'Export CSV')).toContain(
+    expect(await downloadText(page, 'Download CSV')).toContain(
       '2027-03-10 09:05,2027-03-10 10:35,90,1.5',
     );
   });

@@ -19,9 +19,9 @@ import { AppointmentGroupTable } from './AppointmentGroupTable';
 import { LinkAppointmentsDialog } from './LinkAppointmentsDialog';
 
 const PERIODS = {
-  // Few rows, so that plans cannot bury the past visits.
+  // Few rows, so that plans cannot bury the past appointments.
   later: { title: 'Later', limit: 5 },
-  past: { title: 'Past visits', limit: DEFAULT_PAGE_ROW_COUNT },
+  past: { title: 'Earlier', limit: DEFAULT_PAGE_ROW_COUNT },
 };
 
 interface PeriodProps {
@@ -46,7 +46,7 @@ function SeriesDialog({ clientId, period, appointment, onClose }: SeriesDialogPr
       onClose={onClose}
     >
       <QueryView query={query}>
-        {(groups) => <AppointmentGroupTable label="Visits of the series" groups={groups} />}
+        {(groups) => <AppointmentGroupTable label="Appointments of the series" groups={groups} />}
       </QueryView>
       <LoadMoreButton query={query} />
     </Dialog>
@@ -92,17 +92,17 @@ export function ClientAppointments({ clientId }: { clientId: string }) {
   const unlinkedGroups = useUnlinkedGroups(clientId).data?.items ?? [];
   const unlinkedCount = sumBy(unlinkedGroups, ({ appointmentCount }) => appointmentCount);
   const [isLinking, setIsLinking] = useState(false);
-  const linkAction = { label: 'Link jobs', onPress: () => setIsLinking(true) };
+  const linkAction = { label: 'Link appointments', onPress: () => setIsLinking(true) };
 
   return (
     <Column gap={16}>
       {unlinkedCount > 0 && (
         <Banner tone="info" icon="link" action={linkAction}>
-          This name was typed as plain text in {formatCount(unlinkedCount, 'job')}.
+          This name was typed as plain text in {formatCount(unlinkedCount, 'appointment')}.
         </Banner>
       )}
       <Row justify="space-between">
-        <SectionTitle>Next visit</SectionTitle>
+        <SectionTitle>Next appointment</SectionTitle>
         {unlinkedCount === 0 && <Button small icon="link" variant="plain" {...linkAction} />}
       </Row>
       <QueryView query={next}>
@@ -110,7 +110,7 @@ export function ClientAppointments({ clientId }: { clientId: string }) {
           groups.length === 0 ? (
             <AppText color="muted">Nothing is planned. Choose New appointment.</AppText>
           ) : (
-            <AppointmentGroupTable label="Next visit" groups={groups} />
+            <AppointmentGroupTable label="Next appointment" groups={groups} />
           )
         }
       </QueryView>

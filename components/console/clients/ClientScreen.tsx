@@ -29,7 +29,11 @@ function ClientTabs({ clientId }: { clientId: string }) {
   return (
     <RecordTabs
       tabs={[
-        { value: 'visits', label: 'Visits', content: <ClientAppointments clientId={clientId} /> },
+        {
+          value: 'visits',
+          label: 'Appointments',
+          content: <ClientAppointments clientId={clientId} />,
+        },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ clientId }} /> },
         { value: 'files', label: 'Files', content: files },
         { value: 'history', label: 'History', content: history },

@@ -50,7 +50,7 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
       { params: { id: clientId }, body: { groups } },
       {
         onSuccess: ({ linkedCount }) => {
-          showToast(`${formatCount(linkedCount, 'job')} linked`);
+          showToast(`${formatCount(linkedCount, 'appointment')} linked`);
           onClose();
         },
       },
@@ -62,7 +62,7 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
     return (
       <Checkbox
         key={description}
-        label={`${description} (${formatCount(group.appointmentCount, 'job')})`}
+        label={`${description} (${formatCount(group.appointmentCount, 'appointment')})`}
         value={isTicked(group)}
         onChange={(value) => setChoices(new Map(choices).set(description, value))}
       />
@@ -71,12 +71,12 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
 
   return (
     <Dialog
-      title={`Link jobs to ${client.name}`}
+      title={`Link appointments to ${client.name}`}
       width={520}
       onClose={onClose}
       footer={
         <Button
-          label={`Link ${formatCount(tickedCount, 'job')}`}
+          label={`Link ${formatCount(tickedCount, 'appointment')}`}
           icon="link"
           disabled={tickedCount === 0 || unlinkedGroups.isPlaceholderData}
           loading={linkAppointments.isPending}
@@ -88,14 +88,14 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
         <Banner tone="danger">{describeError(linkAppointments.error)}</Banner>
       )}
       <AppText color="muted">
-        These jobs have their client typed as plain text. Linked jobs and their reports appear on
-        this page, and phones show the access notes with them.
+        These appointments have their client typed as plain text. Linked appointments and their
+        reports appear on this page, and phones show the access notes with them.
       </AppText>
       <SearchField label="Find another spelling" value={search} onChange={setSearch} />
       <QueryView query={unlinkedGroups}>
         {({ items }) =>
           items.length === 0 ? (
-            <AppText color="muted">No unlinked job has this client name.</AppText>
+            <AppText color="muted">No unlinked appointment has this client name.</AppText>
           ) : (
             <Column gap={8}>{items.map(renderGroup)}</Column>
           )

@@ -25,7 +25,7 @@ export function MetricTile({ label, value, icon, gradient, href }: MetricTilePro
     <Link asChild push href={href}>
       <Touchable role="link" style={styles.tile}>
         <GradientFill colors={GRADIENTS[gradient]} />
-        <Column fill>
+        <Column fill justify="space-between" style={!hasIcon && styles.fullHeight}>
           <AppText variant="label" weight="semibold" color="onBrand">
             {label}
           </AppText>
@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     backgroundColor: BRAND.navy,
     outlineOffset: 2,
   },
+  // Keeps the figures of two tiles level when one label wraps.
+  fullHeight: { alignSelf: 'stretch' },
   value: { fontSize: 30, lineHeight: 38 },
   iconFrame: {
     width: 44,

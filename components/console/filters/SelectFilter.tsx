@@ -33,4 +33,4 @@ export function SelectFilter({ label, emptyLabel, options, value, onChange }: Se
   );
 }
 
-const styles = StyleSheet.create({ filter: { flexGrow: 1, flexBasis: 156 } });
+const styles = StyleSheet.create({ filter: { flexGrow: 1, width: 156 } });

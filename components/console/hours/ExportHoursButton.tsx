@@ -17,8 +17,8 @@ import type { HoursParams } from '@/hooks/console/useHoursParams';
 import { formatDateRange } from '@/lib/console/dateRange';
 
 const FORMATS = [
-  { format: 'csv', label: 'Export CSV', variant: 'secondary' },
-  { format: 'xlsx', label: 'Export for Excel', variant: 'primary' },
+  { format: 'csv', label: 'Download CSV', variant: 'secondary' },
+  { format: 'xlsx', label: 'Download XLSX', variant: 'primary' },
 ] as const;
 
 function OpenChecks({ items }: HoursCheckList) {

@@ -27,7 +27,7 @@ export function VisitLists({ filter }: { filter: { clientId: string } | { projec
       <WorkTable
         type="appointments"
         filter={{ ...filter, endsBy: today.from, order: 'desc' }}
-        emptyView={<AppText color="muted">No earlier visits.</AppText>}
+        emptyView={<AppText color="muted">No earlier appointments.</AppText>}
       />
     </Column>
   );

@@ -40,7 +40,7 @@ export function ReportResults({ reports, selection }: ReportResultsProps) {
   const noMatchesView = <NoMatchesView subject="reports" paramNames={REPORT_FILTER_PARAMS} />;
 
   return (
-    <Column gap={8}>
+    <Column fill={!hasRows} gap={8}>
       {hasRows && <SelectionBar selection={selection} isLoading={reports.isPlaceholderData} />}
       <ReportList
         query={reports}
