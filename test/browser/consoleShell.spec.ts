@@ -109,8 +109,8 @@ test('search text with URL syntax survives a reload', async ({ server, openConso
 });
 
 test('a page whose script is gone offers a reload', async ({ server, openConsole }) => {
-  const page = await openConsole(await createCompany(server), '/console/projects');
-  await page.route('**/hours-*.js', (route) => route.fulfill({ status: 404 }));
+  const page = await openConsole(await createCompany(server), '/console');
+  await page.route('**/managerPages-*.js', (route) => route.fulfill({ status: 404 }));
   await openMenuPage(page, 'Hours');
 
   await expect(page.getByText('This page could not be shown')).toBeVisible();
@@ -123,7 +123,7 @@ test('a page whose script is gone offers a reload', async ({ server, openConsole
 
 test('a failure outside the signed-in pages offers a reload', async ({ server, createPage }) => {
   const page = await createPage({ baseURL: server.url });
-  await page.route('**/sign-in-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.route('**/ConsoleSignInScreen-*.js', (route) => route.fulfill({ status: 404 }));
   await page.goto('/console/sign-in');
 
   await expect(page).toHaveTitle('Something went wrong · Crewdocket');

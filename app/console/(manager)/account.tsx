@@ -1,1 +1,3 @@
-export { AccountScreen as default } from '@/components/console/account/AccountScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('AccountScreen');

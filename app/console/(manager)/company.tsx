@@ -1,1 +1,3 @@
-export { CompanyScreen as default } from '@/components/console/company/CompanyScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('CompanyScreen');

@@ -1,1 +1,3 @@
-export { HoursScreen as default } from '@/components/console/hours/HoursScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('HoursScreen');

@@ -1,1 +1,3 @@
-export { LicencesScreen as default } from '@/components/console/licences/LicencesScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('LicencesScreen');

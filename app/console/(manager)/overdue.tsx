@@ -1,1 +1,3 @@
-export { OverdueScreen as default } from '@/components/console/dashboard/OverdueScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('OverdueScreen');

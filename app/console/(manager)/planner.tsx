@@ -1,1 +1,3 @@
-export { PlannerScreen as default } from '@/components/console/planner/PlannerScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('PlannerScreen');

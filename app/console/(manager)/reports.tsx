@@ -1,1 +1,3 @@
-export { ReportListScreen as default } from '@/components/console/reports/ReportListScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('ReportListScreen');

@@ -1,1 +1,3 @@
-export { TeamScreen as default } from '@/components/console/team/TeamScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('TeamScreen');

@@ -1,1 +1,3 @@
-export { TemplateScreen as default } from '@/components/console/template/TemplateScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('TemplateScreen');

@@ -1,1 +1,5 @@
-export { InvitationScreen as default } from '@/components/console/auth/InvitationScreen';
+import { lazy } from 'react';
+
+export default lazy(async () => ({
+  default: (await import('@/components/console/auth/InvitationScreen')).InvitationScreen,
+}));

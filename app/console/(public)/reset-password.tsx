@@ -1,1 +1,6 @@
-export { ConsolePasswordResetScreen as default } from '@/components/console/auth/ConsolePasswordResetScreen';
+import { lazy } from 'react';
+
+export default lazy(async () => ({
+  default: (await import('@/components/console/auth/ConsolePasswordResetScreen'))
+    .ConsolePasswordResetScreen,
+}));

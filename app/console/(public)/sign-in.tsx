@@ -1,1 +1,5 @@
-export { ConsoleSignInScreen as default } from '@/components/console/auth/ConsoleSignInScreen';
+import { lazy } from 'react';
+
+export default lazy(async () => ({
+  default: (await import('@/components/console/auth/ConsoleSignInScreen')).ConsoleSignInScreen,
+}));

@@ -1,1 +1,5 @@
-export { SignUpScreen as default } from '@/components/console/auth/SignUpScreen';
+import { lazy } from 'react';
+
+export default lazy(async () => ({
+  default: (await import('@/components/console/auth/SignUpScreen')).SignUpScreen,
+}));

@@ -1,1 +1,3 @@
-export { ClientScreen as default } from '@/components/console/clients/ClientScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('ClientScreen');

@@ -1,1 +1,3 @@
-export { ClientImportScreen as default } from '@/components/console/clientImport/ClientImportScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('ClientImportScreen');

@@ -1,1 +1,3 @@
-export { ClientsScreen as default } from '@/components/console/clients/ClientsScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('ClientsScreen');

@@ -1,1 +1,3 @@
-export { ProjectScreen as default } from '@/components/console/projects/ProjectScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('ProjectScreen');

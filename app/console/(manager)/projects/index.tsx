@@ -1,1 +1,3 @@
-export { ProjectsScreen as default } from '@/components/console/projects/ProjectsScreen';
+import { createLazyPage } from '@/components/console/createLazyPage';
+
+export default createLazyPage('ProjectsScreen');
