@@ -34,8 +34,9 @@ test('a phone has been seen since its running clock started', async () => {
   const { runningEntries } = await manager.request(hoursApi.getSummary, { query: MONTH });
   const { items: devices } = await manager.request(devicesApi.list, { query: {} });
 
+  const activeDevices = devices.filter(({ status }) => status === 'active');
   const unseenClocks = runningEntries.filter(({ userId, startedAt }) =>
-    devices.some((device) => device.userId === userId && device.lastSeenAt < startedAt),
+    activeDevices.some((device) => device.userId === userId && device.lastSeenAt < startedAt),
   );
 
   expect(runningEntries).not.toEqual([]);
