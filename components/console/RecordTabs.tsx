@@ -5,6 +5,8 @@ import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useUrlParams } from '@/hooks/console/useUrlParams';
 
+import { ScrollingGroup } from './toolbarParts';
+
 interface Tab extends Option {
   content: ReactNode;
 }
@@ -16,12 +18,14 @@ export function RecordTabs({ tabs }: { tabs: [Tab, ...Tab[]] }) {
   return (
     <>
       <Row>
-        <SegmentedControl
-          label="Show"
-          options={tabs}
-          value={selectedTab.value}
-          onChange={(tab) => replaceParams({ tab })}
-        />
+        <ScrollingGroup>
+          <SegmentedControl
+            label="Show"
+            options={tabs}
+            value={selectedTab.value}
+            onChange={(tab) => replaceParams({ tab })}
+          />
+        </ScrollingGroup>
       </Row>
       <Fragment key={selectedTab.value}>{selectedTab.content}</Fragment>
     </>

@@ -143,7 +143,15 @@
 
 .cell[data-closed='true'],
 .hatching {
-  background-image: repeating-linear-gradient(135deg, var(--hatch) 0 3px, transparent 3px 9px);
+  /* Tiled, because Firefox without a GPU drops most stripes of a repeating gradient. */
+  background-image: linear-gradient(
+    135deg,
+    var(--hatch) 16%,
+    transparent 16% 50%,
+    var(--hatch) 50% 66%,
+    transparent 66%
+  );
+  background-size: 12px 12px;
 }
 
 .hatching {
