@@ -9,6 +9,10 @@ import { getSyncDelayMs, needsRetry } from './syncDelay';
 import { listHeldKeys } from '../outbox/heldEntries';
 import { countUnsentWork } from '../outbox/unsentWork';
 
+function countQueuedReports({ reports }: EngineState): number {
+  return reports.filter(({ status }) => status === 'queued').length;
+}
+
 /**
  * Syncs now, and again on each new outbox entry, hub event, push message, return to the
  * foreground, reconnect and timer. Returns the function that stops it.
@@ -59,7 +63,8 @@ export function startAutoSync(engine: Engine): () => void {
   function handleStateChange(state: EngineState, previous: EngineState): void {
     const wasEntryReleased =
       listHeldKeys(state.actions).length < listHeldKeys(previous.actions).length;
-    if (state.lastSequence > previous.lastSequence || wasEntryReleased) {
+    const wasReportQueued = countQueuedReports(state) > countQueuedReports(previous);
+    if (state.lastSequence > previous.lastSequence || wasEntryReleased || wasReportQueued) {
       // A read receipt changes nothing that has to be downloaded again.
       const { reportCount, changeCount } = countUnsentWork(state);
       requestSync(reportCount + changeCount > 0 ? undefined : []);

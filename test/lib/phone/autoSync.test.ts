@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { queueSeenReceipt } from '@/lib/phone/outbox/queueActions';
+import { retryPhotos } from '@/lib/phone/outbox/sendPhotos';
 import { startAutoSync } from '@/lib/phone/sync/autoSync';
 import { createSignalRHub } from '@/services/implementations/signalRHub';
 import { createAppointment } from '@/test/support/factories';
@@ -61,6 +62,19 @@ test('a submitted report is sent at once', async () => {
   await queueReport(phone, appointment);
 
   await expect.poll(() => listServerReports(manager)).toHaveLength(1);
+});
+
+test('a photo that the user retries is sent at once', async () => {
+  const { appointment, phone } = await createJobOnPhone(server);
+  const localId = await queueReport(phone, appointment, { photos: await createPhotos(1) });
+  phone.sendRequest = interceptRequests(PHOTO_REQUEST, respondWithError('invalid_photo'));
+  await phone.engine.sync();
+  phone.sendRequest = fetch;
+  await startSyncing(phone);
+
+  await retryPhotos(phone.engine, localId);
+
+  await expect.poll(() => phone.state.reports).toMatchObject([{ status: 'submitted' }]);
 });
 
 test.for([
