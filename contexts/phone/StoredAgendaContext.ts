@@ -10,7 +10,7 @@ export const [StoredAgendaProvider, useStoredAgenda] = createContextHook(() => {
   const { userId } = useEngine();
   const sources = useEngineState(getRecordSources);
   // Drafts are left out, so that typing in one does not render the agenda again.
-  const reports = useEngineState((state) => listFiledReports(state.reports));
+  const reports = useEngineState(listFiledReports);
   return useMemo(
     () => buildVisibleAgenda({ ...sources, reports }, userId),
     [sources, reports, userId],

@@ -12,7 +12,7 @@ import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { applyActions, getOrderingKeys } from '../commands/commands';
 import type { EngineState } from '../engineContext';
-import { isEditable, type LocalReport } from '../reports/localReport';
+import { isEditable } from '../reports/localReport';
 
 /** `isWaiting` is true while a change to the item is in the outbox. */
 export type AgendaAppointment = Appointment & { isWaiting: boolean };
@@ -52,9 +52,12 @@ export function buildVisibleEntries(sources: RecordSources, userId: string): Der
   return deriveEntries(listVisibleFacts(sources, userId));
 }
 
-/** The reports that count for Mark done: those that the server has or is about to receive. */
-export function listFiledReports(reports: LocalReport[]): LocalReport[] {
-  return reports.filter((report) => !isEditable(report));
+/** The reports that count for Mark done: sent or about to be, and not made void by the office. */
+export function listFiledReports({ reports, replica }: Pick<EngineState, 'reports' | 'replica'>) {
+  const voidLocalIds = replica.records.reports
+    .filter(({ voidedAt }) => voidedAt !== null)
+    .map(({ localId }) => localId);
+  return reports.filter((report) => !isEditable(report) && !voidLocalIds.includes(report.localId));
 }
 
 /** The visible work in time order. */
@@ -66,7 +69,7 @@ export function buildVisibleAgenda(
   const appointments = listVisibleRecords('appointments', sources, userId);
   const activities = listVisibleRecords('activities', sources, userId);
   const waitingIds = new Set(sources.actions.flatMap(getOrderingKeys));
-  const filedReports = listFiledReports(sources.reports);
+  const filedReports = listFiledReports(sources);
   const reportedIds = new Set(filedReports.map(({ appointmentId }) => appointmentId));
   const sortedAppointments = sortBy(appointments, ['startsAt', 'id']);
   return {

@@ -9,6 +9,7 @@ import {
   queueWorkCommand,
 } from '@/lib/phone/outbox/queueActions';
 import { createActivity, createAppointment } from '@/test/support/factories';
+import { voidReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
@@ -172,4 +173,15 @@ test('a refused seen receipt is not queued again', async () => {
   await queueSeenReceipt(phone.engine, findVisibleAppointment(phone, appointment));
 
   expect(phone.state.actions).toEqual([]);
+});
+
+test('a report that the office made void no longer counts for Mark done', async () => {
+  const { manager, appointment, phone } = await createJobOnPhone(server);
+  await queueReport(phone, appointment);
+  await phone.engine.sync();
+  await voidReport(manager, phone.state.reports[0].receipt);
+
+  await phone.engine.sync();
+
+  expect(findVisibleAppointment(phone, appointment).hasReport).toBe(false);
 });
