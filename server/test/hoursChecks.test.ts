@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
+import { PHONE_RETIREMENTS } from '@/test/support/devices';
 import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
 import {
   correctEntry,
@@ -19,8 +20,9 @@ import {
   stopClock,
 } from '@/test/support/hours';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
+import { createTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { changeStatus } from '@/test/support/workItems';
+import { changeStatus, editItem } from '@/test/support/workItems';
 
 import { renderSql } from '../src/db/statement';
 import { countEntriesToCheck } from '../src/hours/checks/countEntries';
@@ -166,6 +168,15 @@ test('an appointment that was started and done within a minute has no hours', as
   expect(await listChecks(manager, BOTH_DAYS)).toMatchObject([{ reason: 'no_hours' }]);
 });
 
+test('no hours are missed for someone who was away while a colleague did the work', async () => {
+  await editItem(manager, appointment, { assigneeIds: [employee.user.id, manager.user.id] });
+  await createTimeOff(manager, manager);
+  await submitReport(employee, appointment);
+  await changeStatus(manager, appointment, 'done');
+
+  expect(await listChecks(manager, BOTH_DAYS)).toMatchObject([{ userId: employee.user.id }]);
+});
+
 test('a Start that arrives after the deactivation runs only until then', async () => {
   await manager.request(usersApi.deactivate, { params: { id: employee.user.id } });
 
@@ -184,6 +195,20 @@ test("a phone is listed until it syncs after the period's last appointment", asy
 
   expect(await listChecks(manager, BOTH_DAYS)).toEqual([]);
 });
+
+test.for(Object.entries(PHONE_RETIREMENTS))(
+  'a phone %s is listed until it syncs, also after a hand-over',
+  async ([, retirePhone]) => {
+    server.clock.setTime(getTestInstant({ hours: 8 }));
+    await retirePhone({ manager, employee });
+    await editItem(manager, appointment, { assigneeIds: [manager.user.id] });
+    expect(await listChecks(manager, BOTH_DAYS)).toMatchObject([{ reason: 'not_synced' }]);
+
+    await employee.request(devicesApi.getCurrent, {});
+
+    expect(await listChecks(manager, BOTH_DAYS)).toEqual([]);
+  },
+);
 
 test('taps from the future are doubted', async () => {
   await recordHours(

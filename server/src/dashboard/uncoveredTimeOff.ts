@@ -1,5 +1,4 @@
 import { LIMITS } from '@crewdocket/domain/limits';
-import { getTimeOffSpan } from '@crewdocket/domain/rules/timeOff';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { Attention } from '@crewdocket/domain/schemas/attention';
 import { sql } from 'drizzle-orm';
@@ -9,7 +8,7 @@ import type { WriteContext } from '../context';
 import { appointments, participants } from '../db/schema/appointments';
 import { users } from '../db/schema/users';
 import { defineRawStatement } from '../db/statement';
-import { listTimeOff } from '../timeOff/queries';
+import { listAbsences } from '../timeOff/queries';
 import { IS_ACTIVE_USER } from '../users/queries';
 
 type UncoveredTimeOff = Attention['uncoveredTimeOff'][number];
@@ -44,9 +43,6 @@ export async function listUncoveredTimeOff(
   { tx, now }: WriteContext,
   timeZone: string,
 ): Promise<UncoveredTimeOff[]> {
-  const entries = await listTimeOff(tx, { firstDate: toCalendarDate(now, timeZone) });
-  const absences = entries
-    .filter(({ userId }) => userId !== null)
-    .map((timeOff) => ({ ...getTimeOffSpan(timeOff, timeZone), timeOff, userId: timeOff.userId }));
+  const absences = await listAbsences(tx, { firstDate: toCalendarDate(now, timeZone) }, timeZone);
   return selectUncovered(tx, { absencesJson: JSON.stringify(absences), now: now.toISOString() });
 }

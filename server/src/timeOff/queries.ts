@@ -1,4 +1,5 @@
 import { LIMITS } from '@crewdocket/domain/limits';
+import { getTimeOffSpan } from '@crewdocket/domain/rules/timeOff';
 import { calendarDateSchema, idSchema } from '@crewdocket/domain/schemas/primitives';
 import type { Page } from '@crewdocket/domain/schemas/query';
 import {
@@ -62,6 +63,14 @@ export function listTimeOff(tx: Transaction, period: Period): Promise<TimeOff[]>
     .from(timeOff)
     .where(filterByPeriod(period))
     .orderBy(...BY_FIRST_DATE.columns);
+}
+
+/** People's time off that touches `period`, each with its instants. */
+export async function listAbsences(tx: Transaction, period: Period, timeZone: string) {
+  const entries = await listTimeOff(tx, period);
+  return entries
+    .filter(({ userId }) => userId !== null)
+    .map((entry) => ({ ...getTimeOffSpan(entry, timeZone), timeOff: entry, userId: entry.userId }));
 }
 
 export function fetchTimeOffPage(tx: Transaction, query: TimeOffListQuery): Promise<Page<TimeOff>> {

@@ -1,14 +1,18 @@
+import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { MissingHoursCheck } from '@crewdocket/domain/schemas/hoursCheck';
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 
 import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../../appointments/select';
+import { getCompany } from '../../companies/queries';
 import type { WriteContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { filterByRange, filterByValue } from '../../db/filters';
 import { appointments } from '../../db/schema/appointments';
 import { projects } from '../../db/schema/projects';
 import { timeEntries } from '../../db/schema/timeEntries';
 import { users } from '../../db/schema/users';
+import { listAbsences } from '../../timeOff/queries';
 import { PERSON_NAME } from '../period';
 
 /** Start and Mark done within one minute, which no manager has confirmed or deleted. */
@@ -37,11 +41,31 @@ const HAS_OVERLAPPING_ENTRY = sql`(
   limit 1
 ) is not null`;
 
+/** Someone who is away can stay on a shared appointment, which the other assignees then do alone. */
+async function filterAbsentAssignees(tx: Transaction, { from, to }: HoursFilter): Promise<SQL> {
+  const { timeZone } = await getCompany(tx);
+  const period = {
+    firstDate: toCalendarDate(from, timeZone),
+    lastDate: toCalendarDate(to, timeZone),
+  };
+  const absencesJson = JSON.stringify(await listAbsences(tx, period, timeZone));
+  return sql`((
+    select true from jsonb_to_recordset(${absencesJson})
+      as absence("userId" uuid, "startsAt" timestamptz, "endsAt" timestamptz)
+    where absence."userId" = ${users.id}
+      and absence."startsAt" <= ${appointments.startsAt}
+      and absence."endsAt" >= ${appointments.endsAt}
+      and cardinality(${APPOINTMENT_ASSIGNEE_IDS}) > 1
+    limit 1
+  ) is not null)`;
+}
+
 export async function listMissingHours(
   { tx, now }: WriteContext,
   filter: HoursFilter,
   limit: number,
 ): Promise<MissingHoursCheck[]> {
+  const isAbsent = await filterAbsentAssignees(tx, filter);
   const rows = await tx
     .select({
       userId: users.id,
@@ -65,6 +89,7 @@ export async function listMissingHours(
         isNull(appointments.deletedAt),
         filterByValue(appointments.projectId, filter.projectId),
         filterByValue(users.id, filter.userId),
+        not(isAbsent),
       ),
     )
     .orderBy(appointments.startsAt)

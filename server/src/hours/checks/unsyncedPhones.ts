@@ -1,7 +1,8 @@
+import { DELIVERY_PERIOD_DAYS } from '@crewdocket/domain/rules/deviceAccess';
 import type { DeviceCheck } from '@crewdocket/domain/schemas/hoursCheck';
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
 import { subHours } from 'date-fns/subHours';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, lt, or, sql, type SQL } from 'drizzle-orm';
 
 import { IS_ASSIGNED } from '../../appointments/filters';
 import type { WriteContext } from '../../context';
@@ -17,6 +18,9 @@ import { PERSON_NAME } from '../period';
 /** A phone in a pocket is not expected to sync the moment that an appointment ends. */
 const GRACE_HOURS = 1;
 
+/** When the phone was replaced or its owner was deactivated, or else null. */
+const RETIRED_AT = sql`(${devices.deliveryEndsAt} - ${sql.raw(`interval '${DELIVERY_PERIOD_DAYS} days'`)})`;
+
 /** The device's owner stopped their clock on `last_appointment`, which is done. */
 const HAS_FINISHED = sql`last_appointment.status = 'done' and (
   select true from ${timeEntries}
@@ -29,7 +33,8 @@ const HAS_FINISHED = sql`last_appointment.status = 'done' and (
 function selectLastAppointment(filter: HoursFilter, endedBy: Date): SQL {
   const isCandidate = and(
     eq(participants.userId, users.id),
-    IS_ASSIGNED,
+    // Work that a leaver's phone has yet to deliver looks unfinished, and so gets handed over.
+    sql`coalesce(${participants.startsAt} < ${RETIRED_AT}, ${IS_ASSIGNED})`,
     filterByRange(participants.startsAt, filter),
     filterByValue(appointments.projectId, filter.projectId),
     sql`${participants.endsAt} <= ${endedBy.toISOString()} and ${appointments.status} <> 'cancelled'`,
@@ -51,6 +56,11 @@ export async function listUnsyncedPhones(
     select from ${devices} as other
     where other.user_id = ${users.id} and other.last_seen_at > ${devices.lastSeenAt}
   )`;
+  const isInUse = and(IS_ACTIVE_USER, eq(devices.status, 'active'));
+  const hasYetToDeliver = and(
+    gt(devices.deliveryEndsAt, now.toISOString()),
+    lt(devices.lastSeenAt, RETIRED_AT),
+  );
   const rows = await tx
     .select({
       id: devices.id,
@@ -65,8 +75,7 @@ export async function listUnsyncedPhones(
     .crossJoinLateral(selectLastAppointment(filter, subHours(now, GRACE_HOURS)))
     .where(
       and(
-        IS_ACTIVE_USER,
-        eq(devices.status, 'active'),
+        or(isInUse, hasYetToDeliver),
         filterByValue(users.id, filter.userId),
         sql`${devices.lastSeenAt} < last_appointment.ends_at`,
         sql`not (${isSpare}) and not (${HAS_FINISHED})`,
