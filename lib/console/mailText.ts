@@ -19,6 +19,7 @@ const OBSTACLE_TEXTS: Record<MailObstacle, string> = {
   already_sent: 'Another mail has brought the report to this address.',
   restored: 'The server was restored from a backup, so it may have been sent already.',
   no_sender: 'Its sender has left, or no manager has a confirmed address.',
+  author_left: 'The report arrived after its author was deactivated.',
   flagged: 'It goes when the flag is cleared.',
   other_client: 'The heading names another client or address. It goes when that is corrected.',
   no_address: 'It goes when the client has an e-mail address.',

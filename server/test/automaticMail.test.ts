@@ -8,8 +8,16 @@ import { describe, expect, test, vi } from 'vitest';
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
 import { createClient, mergeClients, updateClient } from '@/test/support/clients';
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createClientReport, listMails, mailReport } from '@/test/support/mail';
+import { deactivateEmployee } from '@/test/support/devices';
+import { buildSubmission, submitReport } from '@/test/support/factories';
+import {
+  createClientAppointment,
+  createClientReport,
+  listMails,
+  mailReport,
+} from '@/test/support/mail';
 import { setUpMailQueue } from '@/test/support/mailQueue';
+import { createOnPhone, reviewAppointment } from '@/test/support/phoneAppointments';
 import { createPhoto } from '@/test/support/photos';
 import { uploadPhoto } from '@/test/support/reportFixtures';
 import { getTestInstant } from '@/test/support/testClock';
@@ -44,6 +52,30 @@ test('switching automatic mail on sends no earlier report', async () => {
   await updateClient(fixture.manager, fixture.client, AUTOMATIC);
 
   expect(await listProcessedMails(fixture)).toEqual([]);
+});
+
+test("a call-out's report is mailed once the office has linked its typed client", async () => {
+  const manager = await createConfirmedManager(server);
+  const { employee, client } = await createClientAppointment(manager, AUTOMATIC);
+  const callOut = await createOnPhone(employee, { clientName: client.name });
+  const report = await submitReport(employee, callOut);
+
+  await reviewAppointment(manager, callOut, { clientId: client.id });
+
+  expect(await listProcessedMails({ manager, report })).toMatchObject([{ status: 'sent' }]);
+});
+
+test('the mail of a report that arrives after its author has left is held', async () => {
+  const manager = await createConfirmedManager(server);
+  const { employee, appointment } = await createClientAppointment(manager, AUTOMATIC);
+  const body = await buildSubmission(employee, appointment);
+  await deactivateEmployee({ manager, employee });
+
+  const report = await employee.request(reportsApi.submit, { body });
+
+  expect(await listProcessedMails({ manager, report })).toMatchObject([
+    { status: 'held', obstacle: 'author_left' },
+  ]);
 });
 
 test("mail that waits for a retry goes at once to the client's corrected address", async () => {

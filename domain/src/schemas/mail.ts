@@ -22,6 +22,7 @@ const mailObstacleSchema = z.enum([
   'already_sent',
   'restored',
   'no_sender',
+  'author_left',
   'flagged',
   'other_client',
   'no_address',

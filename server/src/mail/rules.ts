@@ -6,6 +6,7 @@ import { and, eq, isNotNull, isNull, sql, type SQL, type SQLWrapper } from 'driz
 
 import { CAN_SEND_MAIL } from './senders';
 import { DISPLAYED_CLIENT } from '../appointments/select';
+import type { WriteContext } from '../context';
 import { appointments } from '../db/schema/appointments';
 import { clients } from '../db/schema/clients';
 import { mails } from '../db/schema/mails';
@@ -23,6 +24,7 @@ export const STATUS_BY_OBSTACLE: Record<MailObstacle, MailStatus> = {
   already_sent: 'cancelled',
   restored: 'held',
   no_sender: 'held',
+  author_left: 'held',
   flagged: 'held',
   other_client: 'held',
   no_address: 'held',
@@ -58,7 +60,13 @@ const HAS_NO_SENDER = sql`(
   limit 1
 ) is null`;
 
-/** Call once for each new report. Reports that are linked to a client later get no such mail. */
+/** A send-only phone must not be able to write to a client in the company's name. */
+const IS_FROM_LEAVER = sql`(
+  select ${users.deactivatedAt} < ${reports.receivedAt} from ${users}
+  where ${users.companyId} = ${mails.companyId} and ${users.id} = ${reports.authorId}
+)`;
+
+/** Call once for each new report. */
 export const queueAutomaticMail = defineRawStatement<NewReport>(
   (report) => sql`
     insert into ${mails} (company_id, kind, report_id, recipient, created_at, next_attempt_at)
@@ -66,6 +74,21 @@ export const queueAutomaticMail = defineRawStatement<NewReport>(
     from ${clients} where id = ${report.clientId} and ${clients.getsAutomaticMail}
   `,
 );
+
+/** For the reports that arrived before the office's review linked their appointment to a client. */
+export async function queueMailAfterReview(
+  { tx, now }: WriteContext,
+  appointmentId: string,
+): Promise<void> {
+  const mailCount = tx.$count(mails, and(eq(mails.reportId, reports.id), IS_AUTOMATIC));
+  const unmailedReports = await tx
+    .select()
+    .from(reports)
+    .where(and(eq(reports.appointmentId, appointmentId), eq(mailCount, 0)));
+  for (const report of unmailedReports) {
+    await queueAutomaticMail(tx, { ...report, receivedAt: now.toISOString() });
+  }
+}
 
 /** The first of `cases` whose condition holds. */
 function buildCase(cases: [SQL, MailObstacle | null | SQL][]): SQL<MailObstacle | null> {
@@ -104,6 +127,7 @@ export function buildMailObstacle(now: Date): SQL<MailObstacle | null> {
     [sql`${IS_FOR_CLIENT} and ${IS_ALREADY_SENT}`, 'already_sent'],
     [MAY_HAVE_BEEN_SENT, 'restored'],
     [HAS_NO_SENDER, 'no_sender'],
+    [sql`${IS_AUTOMATIC} and ${IS_FROM_LEAVER}`, 'author_left'],
     [IS_FOR_CLIENT, buildReportObstacle(now)],
   ]);
 }

@@ -13,6 +13,7 @@ import { lockClient } from '../clients/queries';
 import type { Actor, WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { appointments } from '../db/schema/appointments';
+import { queueMailAfterReview } from '../mail/rules';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
 
@@ -64,6 +65,7 @@ export async function reviewPhoneAppointment(
   if (client !== undefined) {
     const after = { ...before, ...buildClientFields(before, client) };
     await recordWorkChanges(context, await writeAppointmentEdits(context, [{ before, after }]));
+    await queueMailAfterReview(context, id);
   }
   await setAwaitsReview(tx, id, false);
   await recordChange(context, {
