@@ -6,9 +6,15 @@ import { expect, test } from 'vitest';
 
 import { createClient, mergeClients } from '@/test/support/clients';
 import { createCompany } from '@/test/support/factories';
-import { createSeries, extendEndlessSeries, listVisits } from '@/test/support/series';
+import {
+  createSeries,
+  editFollowing,
+  extendEndlessSeries,
+  listVisits,
+} from '@/test/support/series';
 import { HEATING_SERVICE } from '@/test/support/starterTemplates';
 import { getTestInstant } from '@/test/support/testClock';
+import { createClosure, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -37,6 +43,23 @@ test('an endless series of a merged client continues with the kept one', async (
   await mergeClients({ manager, client, duplicate });
 
   expect(await listClientIdsAfterExtension(manager, lastVisit)).toEqual([client.id]);
+});
+
+test("a visit that was booked after a merge follows a change of the series' client", async () => {
+  const manager = await createCompany(server);
+  const [client, duplicate] = [await createClient(manager), await createClient(manager)];
+  const closure = await createClosure(manager, '2027-03-29');
+  const repeat = { unit: 'week', interval: 1, count: 2, skipClosedDays: true };
+  const { appointment } = await createSeries(manager, [manager], {
+    repeat,
+    clientId: duplicate.id,
+  });
+  await mergeClients({ manager, client, duplicate });
+  await deleteTimeOff(manager, closure);
+
+  await editFollowing(manager, appointment, { clientId: null });
+
+  expect(await listVisits(manager)).toMatchObject([{ clientId: null }, { clientId: null }]);
 });
 
 test('an endless series that was linked continues with its client', async () => {

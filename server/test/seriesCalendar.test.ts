@@ -6,6 +6,7 @@ import { createAppointment, createCompany } from '@/test/support/factories';
 import {
   buildSpan,
   createSeries,
+  editFollowing,
   extendEndlessSeries,
   formatSpan,
   listDays,
@@ -14,7 +15,8 @@ import {
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { deleteItem, editItem } from '@/test/support/workItems';
+import { changeStatus, deleteItem, editItem } from '@/test/support/workItems';
+import { listOpenRequests, postponeAppointment } from '@/test/support/workRequests';
 
 const server = await setUpTestServer();
 const WEEKLY = { unit: 'week', interval: 1, count: 3 };
@@ -96,6 +98,28 @@ describe('closed days', () => {
     await createClosure(manager, '2027-03-29');
 
     expect(await listDays(manager, { status: 'cancelled' })).toEqual(['03-29']);
+  });
+
+  test('that are deleted leave alone a visit that was reopened and then postponed', async () => {
+    const { appointment } = await createSeries(manager, [manager], SKIPPING);
+    const closure = await createClosure(manager, '2027-03-22');
+    await postponeAppointment(manager, await changeStatus(manager, appointment, 'planned'));
+
+    await deleteTimeOff(manager, closure);
+
+    expect(await listOpenRequests(manager)).toHaveLength(1);
+  });
+
+  test('keep a postponed visit that was reopened on them through an edit of the series', async () => {
+    await createSeries(manager, [manager], SKIPPING);
+    const [first, second] = await listVisits(manager);
+    await postponeAppointment(manager, second);
+    await createClosure(manager, '2027-03-29');
+    await changeStatus(manager, second, 'planned');
+
+    await editFollowing(manager, first, { notes: 'Side door' });
+
+    expect(await listDays(manager, { status: 'cancelled' })).toEqual([]);
   });
 
   test('that are deleted give back the visits left out or cancelled', async () => {

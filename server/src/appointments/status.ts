@@ -17,6 +17,7 @@ import { listLinkedActivityAssignees, refreshAssignees } from './participants';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments } from '../db/schema/appointments';
 import { buildWorkTap, publishTap, storeTap } from '../hours/clock';
+import { preserveStatusDecisions } from '../series/storage';
 import { getCurrentTemplate } from '../templates/queries';
 import { buildAlerts, buildStatusAlerts } from '../work/alerts';
 import { assertVisibleTo } from '../work/assignees';
@@ -41,7 +42,9 @@ export async function saveStatus(
 ): Promise<void> {
   const { tx, actor, now } = context;
   const { id, assigneeIds } = before;
-  if (status === 'done') {
+  // What allowed it then, a colleague's report or a template that needs none, may still be lost.
+  const precedesRecovery = before.recoveredAt !== null && performedAt < before.recoveredAt;
+  if (status === 'done' && !precedesRecovery) {
     assertDoneAllowed(before, (await getCurrentTemplate(tx, before.namedTemplateId)).fields);
   }
 
@@ -58,6 +61,7 @@ export async function saveStatus(
   if (resetsSeen) {
     await refreshAssignees(tx, [id]);
   }
+  await preserveStatusDecisions(tx, [{ before, after: { status } }]);
   await closeRedundantRequests(context, [{ before, after: { id, status } }]);
 
   const alerts = status === 'done' ? buildCompletionAlerts(context, before) : statusAlerts;

@@ -19,7 +19,7 @@ import { filterByIds } from '../db/filters';
 import { requireRow } from '../db/rows';
 import { appointments, participants } from '../db/schema/appointments';
 import { refileReports } from '../reports/filing';
-import { preserveSeriesValues } from '../series/storage';
+import { preserveSeriesValues, preserveStatusDecisions } from '../series/storage';
 import { buildDeletionAlerts, buildEditAlerts, buildStatusAlerts } from '../work/alerts';
 import { buildEditTimestamps } from '../work/editTimestamps';
 import { closeRedundantRequests, copyEditsToRequests } from '../workRequests/appointmentChanges';
@@ -136,6 +136,7 @@ export async function writeAppointmentEdits(
     edits.map(({ after }) => after),
   );
   await preserveSeriesValues(tx, edits);
+  await preserveStatusDecisions(tx, edits);
   await closeRedundantRequests(context, edits);
   await copyEditsToRequests(context, edits);
   await refileReports(context, filterByIds(appointments.id, ids));

@@ -1,5 +1,5 @@
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { chunk, differenceBy, keyBy } from 'es-toolkit';
 
 import { findNextDate, type SeriesEnd } from './dates';
@@ -18,38 +18,24 @@ import type { Change } from '../changes/recordChange';
 import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
-import { filterByIds } from '../db/filters';
 import { appointments } from '../db/schema/appointments';
-import { clients } from '../db/schema/clients';
 import { series } from '../db/schema/series';
 import { buildAlerts } from '../work/alerts';
-
-/** A series can still name a client that has been deleted, or merged into another. */
-async function mapDeletedClients(tx: Transaction, occurrences: Occurrence[]) {
-  const ids = occurrences.flatMap(({ seriesValues }) => seriesValues.client.clientId ?? []);
-  const rows = await tx
-    .select({ id: clients.id, successorId: clients.mergedIntoId })
-    .from(clients)
-    .where(and(filterByIds(clients.id, ids), isNotNull(clients.deletedAt)));
-  return new Map(rows.map(({ id, successorId }) => [id, { clientId: successorId }]));
-}
 
 async function insertAppointments(
   { tx, companyId, now }: WriteContext,
   occurrences: Occurrence[],
 ): Promise<Appointment[]> {
   const { timeZone } = await getCompany(tx);
-  const deletedClients = await mapDeletedClients(tx, occurrences);
   const timestamps = { editedAt: now.toISOString(), updatedAt: now.toISOString() };
   const rows = occurrences.flatMap((occurrence) => {
     const { newAppointmentId: id, seriesId, seriesValues, date, exactSpan } = occurrence;
     if (id === undefined) {
       return [];
     }
-    const { assigneeIds, client } = seriesValues;
+    const { assigneeIds } = seriesValues;
     const columns = toEditableColumns({
       ...toAppointmentFields(seriesValues, date, timeZone),
-      ...deletedClients.get(client.clientId ?? ''),
       ...exactSpan,
     });
     return { ...columns, ...timestamps, id, companyId, seriesId, assigneeIds };

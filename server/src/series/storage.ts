@@ -1,6 +1,6 @@
 // Reads and writes the rows of `occurrences`.
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { chunk, keyBy } from 'es-toolkit';
 
 import type { Occurrence } from './occurrence';
@@ -10,7 +10,9 @@ import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
+import { clients } from '../db/schema/clients';
 import { occurrences, series } from '../db/schema/series';
+import { timeOff } from '../db/schema/timeOff';
 
 /** Keeps a statement below PostgreSQL's limit of 65,535 parameters. */
 export const INSERT_BATCH_SIZE = 1000;
@@ -39,6 +41,16 @@ export function selectOccurrenceRows(tx: Transaction, condition: SQL | undefined
     .orderBy(occurrences.position);
 }
 
+/** Stored values can still name a client that has been deleted, or merged into another. */
+async function mapDeletedClients(tx: Transaction, rows: { seriesValues: Partial<SeriesValues> }[]) {
+  const ids = rows.flatMap(({ seriesValues }) => seriesValues.client?.clientId ?? []);
+  const deletedClients = await tx
+    .select({ id: clients.id, successorId: clients.mergedIntoId })
+    .from(clients)
+    .where(and(filterByIds(clients.id, ids), isNotNull(clients.deletedAt)));
+  return new Map(deletedClients.map(({ id, successorId }) => [id, { clientId: successorId }]));
+}
+
 export async function listOccurrences(
   tx: Transaction,
   condition: SQL | undefined,
@@ -47,11 +59,13 @@ export async function listOccurrences(
   const rows = await selectOccurrenceRows(tx, condition);
   const ids = rows.flatMap(({ appointmentId }) => appointmentId ?? []);
   const appointmentsById = keyBy(await listAppointmentsByIds(tx, ids), ({ id }) => id);
+  const deletedClients = await mapDeletedClients(tx, rows);
   return rows.map((row) => {
     const appointment = appointmentsById[row.appointmentId ?? ''] ?? null;
     const sharedValues = appointment && toSeriesValues(appointment, timeZone);
-    const seriesValues = { ...sharedValues, ...row.seriesValues } as SeriesValues;
-    return { ...row, appointment, seriesValues };
+    const values = { ...sharedValues, ...row.seriesValues } as SeriesValues;
+    const client = { ...values.client, ...deletedClients.get(values.client.clientId ?? '') };
+    return { ...row, appointment, seriesValues: { ...values, client } };
   });
 }
 
@@ -89,6 +103,35 @@ export async function replaceOccurrenceRows(
   for (const batch of chunk(rows, INSERT_BATCH_SIZE)) {
     await tx.insert(occurrences).values(batch);
   }
+}
+
+/**
+ * Call with every change of status. A later change of closures or of the series then leaves alone
+ * an appointment that someone cancelled, or reopened on a closed day.
+ */
+export async function preserveStatusDecisions(
+  tx: Transaction,
+  edits: { before: Appointment; after: Pick<Appointment, 'status'> }[],
+): Promise<void> {
+  const decided = edits
+    .filter(
+      ({ before, after }) => (before.status === 'cancelled') !== (after.status === 'cancelled'),
+    )
+    .map(({ before }) => before)
+    .filter(({ seriesId }) => seriesId !== null);
+  if (decided.length === 0) {
+    return;
+  }
+  const decidedIds = decided.map(({ id }) => id);
+  const reopenedIds = decided.filter(({ status }) => status === 'cancelled').map(({ id }) => id);
+  const isClosedDay = sql`exists(
+    select from ${timeOff} where ${timeOff.userId} is null and ${timeOff.deletedAt} is null
+      and ${occurrences.date} between ${timeOff.firstDate} and ${timeOff.lastDate}
+  )`;
+  await tx
+    .update(occurrences)
+    .set({ isSkipped: and(filterByIds(occurrences.appointmentId, reopenedIds), isClosedDay) })
+    .where(filterByIds(occurrences.appointmentId, decidedIds));
 }
 
 /**

@@ -11,6 +11,7 @@ import { setUpCompanyBackups } from '@/test/support/backups';
 import { createActivity, createAppointment, createEmployee } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 import { buildPhoneFields } from '@/test/support/phoneAppointments';
+import { saveTemplate } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem, reloadItem } from '@/test/support/workItems';
 import { listOpenRequests } from '@/test/support/workRequests';
@@ -125,6 +126,19 @@ describe('a lost appointment from a phone', () => {
     await phone.engine.sync();
 
     expect(await listServerReports(manager)).toMatchObject([{ localId }]);
+  });
+
+  test('stays done, although the lost template version was the one that needed no report', async () => {
+    const { manager, phone } = await createBackedUpCrew();
+    await saveTemplate(manager, { remark: ['Remark', 'text'] });
+    const appointment = await queueCallOut(phone);
+    await queueVisitEnd(phone.engine, appointment, { end: 'finished', note: '' });
+    await phone.engine.sync();
+    await backups.restore(manager);
+
+    await phone.engine.sync();
+
+    expect(await reloadItem(manager, appointment)).toMatchObject({ status: 'done' });
   });
 
   test('stays withdrawn', async () => {
