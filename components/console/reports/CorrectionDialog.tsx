@@ -49,6 +49,7 @@ export function CorrectionDialog({
       form={form}
       onClose={() => guardLeave(onClose)}
     >
+      {report.invoicedAt !== null && <Banner>This report is already marked as invoiced.</Banner>}
       {report.revision !== initialRevision && !form.isSubmitting && (
         <>
           <Banner title="This report was corrected meanwhile.">
