@@ -5,6 +5,7 @@ import { addMinutes, addSeconds, startOfMinute } from 'date-fns';
 import { noop } from 'es-toolkit';
 
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
+import { queueVisitEnd } from '@/lib/phone/outbox/queueAppointments';
 import { DEFAULT_TEMPLATE_FIELDS } from '@/test/support/starterTemplates';
 import { getTestInstant } from '@/test/support/testClock';
 
@@ -17,12 +18,13 @@ export function passMinutes({ clock }, minuteCount) {
 }
 
 /** Queues Start, a report and Mark done. */
-export async function performJob(server, phone, appointment, { minutes = 5, ...content } = {}) {
+export async function performJob(server, phone, appointment, options = {}) {
+  const { minutes = 5, end = 'finished', ...content } = options;
   passMinutes(server, 1);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   passMinutes(server, minutes);
   await queueReport(phone, appointment, content);
-  await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
+  await queueVisitEnd(phone.engine, appointment, { end, note: '' });
 }
 
 /** Resolves once the phone has reacted to a session that the server may no longer know. */
