@@ -16,9 +16,11 @@ import {
   submitReport,
 } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
+import { reportNoAccess } from '@/test/support/phoneAppointments';
 import { TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, deleteItem, editItem, reloadItem } from '@/test/support/workItems';
+import { listOpenRequests, postponeAppointment } from '@/test/support/workRequests';
 
 const server = await setUpTestServer();
 
@@ -138,6 +140,16 @@ describe('a copy of an appointment', () => {
     await restoreAppointment(colleague, copy);
 
     expect((await reloadItem(manager, copy)).assigneeIds).toEqual([employee.user.id]);
+  });
+
+  test('that claims No access and is then postponed keeps one request', async () => {
+    const { manager, employee, copy } = await createCrew();
+    await restoreAppointment(employee, { ...copy, outcome: 'no_access' });
+    await postponeAppointment(manager, copy);
+
+    await reportNoAccess(employee, copy);
+
+    expect(await listOpenRequests(manager)).toHaveLength(1);
   });
 
   test("does not give a former assignee the client's files again", async () => {

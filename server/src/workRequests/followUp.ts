@@ -66,7 +66,8 @@ export async function openFollowUpRequest(
   // A finished return visit settles No access, but its assignees never saw a call for more work.
   const belongsToNextRequest =
     booked?.outcome === 'no_access' || (booked?.status === 'done' && reason === 'return_visit');
-  if (belongsToNextRequest) {
+  // The request of a postponed appointment leads back to that appointment.
+  if (belongsToNextRequest && booked.id !== appointmentId) {
     return openFollowUpRequest(context, booked.id, followUp);
   }
 
