@@ -7,6 +7,8 @@ import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createCompanyFixture } from '@/test/release/support/fixtures';
 import { listTableNames, queryDatabase } from '@/test/support/databaseQueries';
 import { createCompany } from '@/test/support/factories';
+import { requestReturnVisit } from '@/test/support/phoneAppointments';
+import { correctReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -14,7 +16,14 @@ const { DATABASE_URL } = server.config;
 const database = new Database(DATABASE_URL);
 afterAll(() => database.close());
 
-const { manager } = await createCompanyFixture(server);
+const { manager, employee, appointment, report } = await createCompanyFixture(server);
+await correctReport(manager, report, { values: { work_done: 'Replaced the pump' } });
+await requestReturnVisit(employee, appointment);
+await queryDatabase(
+  DATABASE_URL,
+  `insert into recovery_notices (company_id, user_ids, started_at) values ($1, '{}', $2)`,
+  [manager.company.id, report.receivedAt],
+);
 const { company: closedCompany } = await createCompany(server);
 await queryDatabase(DATABASE_URL, 'insert into closed_companies values ($1)', [closedCompany.id]);
 await queryDatabase(DATABASE_URL, `insert into purged_accounts values ('hash')`);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { idSchema } from '@crewdocket/domain/schemas/primitives';
-import { zip } from 'es-toolkit';
+import { sumBy, zip } from 'es-toolkit';
 import { get } from 'es-toolkit/compat';
+import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
 import { addEmployeeFixture, createCompanyFixture } from './support/fixtures';
@@ -41,10 +42,16 @@ function listSwaps(route, foreignFixture) {
   );
 }
 
+/** A ZIP file or workbook is unpacked, because the time that it holds compresses unevenly. */
+function measureBody(bytes) {
+  const parts = bytes.toString('ascii', 0, 2) === 'PK' ? Object.values(unzipSync(bytes)) : [bytes];
+  return sumBy(parts, ({ length }) => length);
+}
+
 /** Ids and instants have a fixed width, so the length compares JSON, PDF and ZIP bodies alike. */
 async function observeRequest(request, protectedIds) {
   const { status, error, bytes } = await sendRequest(server, request);
-  const response = { status, error, byteLength: bytes.length };
+  const response = { status, error, byteLength: measureBody(bytes) };
   if (request.endpoint.method === 'GET') {
     return { response };
   }

@@ -47,7 +47,7 @@ export const mailSchema = z.object({
 export type Mail = z.infer<typeof mailSchema>;
 
 export const UNCONFIRMED_SENDER_MESSAGE = 'Confirm your e-mail address before you mail a report.';
-export const MAILING_LIMIT_MESSAGE = `Mail at most ${LIMITS.mailingReportCount} reports at a time.`;
+const MAILING_LIMIT_MESSAGE = `Mail at most ${LIMITS.mailingReportCount} reports at a time.`;
 
 export const mailMessageSchema = z.object({
   message: createTextSchema(LIMITS.shortTextLength).trim().default(''),

@@ -25,7 +25,7 @@ export const indexSchema = z.object({
 });
 const sliceSchema = z.array(syncEntrySchema);
 
-export function getSlicePrefix(name: CollectionName): string {
+function getSlicePrefix(name: CollectionName): string {
   return `${SLICE_PREFIX}${name}.`;
 }
 
