@@ -66,6 +66,7 @@ export const BoardRowView = memo(function BoardRowView(props: BoardRowViewProps)
         data-person-id={personId}
         data-column-index={columnIndex}
         data-shaded={column.isShaded || !isAssignable}
+        data-narrow={column.isNarrow}
         data-current={containsInstant(column, now.toISOString())}
         data-closed={column.closure !== undefined}
         className={styles.cell}

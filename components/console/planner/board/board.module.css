@@ -205,6 +205,10 @@
   cursor: pointer;
 }
 
+.cell[data-narrow='true'] .absence {
+  padding: 0;
+}
+
 .absence:hover {
   color: var(--link);
 }
