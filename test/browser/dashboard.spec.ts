@@ -6,6 +6,7 @@ import {
   createPendingEmployee,
   submitReport,
 } from '@/test/support/factories';
+import { recordHours } from '@/test/support/hours';
 import { getTestInstant } from '@/test/support/testClock';
 
 import { expectAccessible } from './support/accessibility';
@@ -71,4 +72,18 @@ test('the reminder of a phone pending for over 48 hours leads to the team', asyn
   await page.getByRole('button', { name: 'Review', exact: true }).click();
 
   await expect(page).toHaveURL(/\/console\/team$/);
+});
+
+test('Check opens a period that holds the entry of an earlier week', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  server.clock.setTime(getTestInstant({ days: 5 }));
+  await recordHours(employee, appointment, getTestInstant(), getTestInstant({ hours: 14 }));
+  const page = await openConsole(manager);
+
+  await page.getByRole('button', { name: 'Check', exact: true }).click();
+
+  await expect(page.getByRole('region', { name: 'To check' })).toContainText('Clock ran for 14');
 });

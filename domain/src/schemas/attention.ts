@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { appointmentSchema } from './appointment';
 import { dashboardSchema } from './dashboard';
 import { mailSchema } from './mail';
-import { storedIdSchema } from './primitives';
+import { storedIdSchema, instantSchema } from './primitives';
 import { timeOffSchema } from './timeOff';
 import { workRequestSchema } from './workRequest';
 
@@ -49,6 +49,8 @@ export const attentionSchema = z.object({
       .extend({ report: attentionReportSchema }),
   ),
   hoursToCheckCount: z.int(),
+  /** The start of the earliest of those entries. */
+  hoursToCheckSince: instantSchema.nullable(),
   /** Oldest first. */
   pendingDevices: dashboardSchema.shape.waitingDevices,
 });

@@ -1,6 +1,10 @@
 // The lists behind the dashboard's figures. Each filter selects exactly the rows that were counted.
+import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { AppointmentStatus } from '@crewdocket/domain/schemas/appointment';
+import type { Account } from '@crewdocket/domain/schemas/session';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
+
+import { getPresetRange } from '../dateRange';
 
 const LIST_TYPES = { appointment: 'appointments', activity: 'activities' } as const;
 
@@ -22,6 +26,17 @@ export function buildOpenActivitiesLink(assigneeId?: string) {
 
 export function buildOverdueItemLink(type: WorkItemType, itemId: string) {
   return buildWorkListLink(type, { overdue: 'true', [type]: itemId });
+}
+
+/** Whole weeks, from that of the instant `since` to that of the date `today`. */
+export function buildHoursLink(
+  since: string,
+  today: string,
+  { timeZone, weekStartsOn }: Account['company'],
+) {
+  const { from } = getPresetRange('thisWeek', toCalendarDate(since, timeZone), weekStartsOn);
+  const { to } = getPresetRange('thisWeek', today, weekStartsOn);
+  return { pathname: '/console/hours', params: { from, to } } as const;
 }
 
 export function buildReportsLink(from: string, to: string) {

@@ -28,7 +28,7 @@ import { HAS_OPEN_FLAG, reports } from '../db/schema/reports';
 import { users } from '../db/schema/users';
 import { workRequests } from '../db/schema/workRequests';
 import { defineStatement, type Placeholders } from '../db/statement';
-import { countEntriesToCheck } from '../hours/checks/countEntries';
+import { countEntriesToCheck, selectFirstStartToCheck } from '../hours/checks/countEntries';
 import { selectMailProblems } from '../mail/queries';
 import { IS_OPEN_REQUEST, WORK_REQUEST_FIELDS } from '../workRequests/select';
 
@@ -110,6 +110,7 @@ const selectAttention = defineStatement((tx, values: Placeholders<AttentionValue
       lateRequests: selectRequestItems(isLate, sql`${dueDate}, ${openedAt}`),
       newRequests: selectRequestItems(isNew, sql`${openedAt} desc`),
       hoursToCheckCount: countEntriesToCheck(values.now),
+      hoursToCheckSince: selectFirstStartToCheck(values.now),
       pendingDevices: selectWaitingDevices(values.now),
     })
     .from(companies);

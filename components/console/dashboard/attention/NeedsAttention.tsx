@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
+import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAttention } from '@/hooks/console/dashboard';
 import { useLeavers } from '@/hooks/console/leavers';
@@ -44,6 +45,7 @@ function useItemsByKind(
   dashboard: Dashboard,
   attention: Attention,
 ): Record<string, AttentionItem[]> {
+  const { company } = useAccount();
   const formatter = useFormatter();
   const now = useCurrentTime();
   const storageUsage = useStorageUsage();
@@ -61,7 +63,7 @@ function useItemsByKind(
       buildLateRequestItem(each, dashboard.date, formatter),
     ),
     newRequests: attention.newRequests.map(buildNewRequestItem),
-    hours: listHoursItems(attention.hoursToCheckCount),
+    hours: listHoursItems(attention, dashboard.date, company),
     devices: listDeviceItems(attention.pendingDevices, dashboard, now),
     licences: listLicenceItems(dashboard, now, formatter),
   };

@@ -1,9 +1,10 @@
 // The items of "Needs attention" that are about jobs, requests, reports, mail and hours.
 import { formatCount, type Formatter } from '@crewdocket/domain/format';
 import type { Attention } from '@crewdocket/domain/schemas/attention';
+import type { Account } from '@crewdocket/domain/schemas/session';
 import type { WorkRequestReason } from '@crewdocket/domain/schemas/workRequest';
 
-import { buildPlannerLink } from '@/lib/console/dashboard/links';
+import { buildHoursLink, buildPlannerLink } from '@/lib/console/dashboard/links';
 import { formatElapsedTime } from '@/lib/console/dashboard/messages';
 import { describeMailCause, MAIL_STATUS_STYLES } from '@/lib/console/mailText';
 import { formatTimeOffPeriod } from '@/lib/console/planner/timeOffText';
@@ -126,14 +127,21 @@ export function buildLateRequestItem(
   };
 }
 
-export function listHoursItems(entryCount: number): AttentionItem[] {
+export function listHoursItems(
+  { hoursToCheckCount, hoursToCheckSince }: Attention,
+  today: string,
+  company: Account['company'],
+): AttentionItem[] {
+  if (hoursToCheckSince === null) {
+    return [];
+  }
   const item: AttentionItem = {
     id: 'hours',
     icon: 'clock',
     tone: 'warning',
-    subject: formatCount(entryCount, 'time entry', 'time entries'),
+    subject: formatCount(hoursToCheckCount, 'time entry', 'time entries'),
     detail: 'should be checked before you pay from the hours.',
-    actions: [{ label: 'Check', href: '/console/hours' }],
+    actions: [{ label: 'Check', href: buildHoursLink(hoursToCheckSince, today, company) }],
   };
-  return entryCount === 0 ? [] : [item];
+  return [item];
 }
