@@ -1,11 +1,13 @@
 import { createGap, overlayBands, stackBands, type Band } from './bands';
-import { CORNER_RADIUS, PRINT_COLORS, TEXT_STYLES } from './styles';
+import { COLUMN_GAP, CORNER_RADIUS, PRINT_COLORS, TEXT_STYLES } from './styles';
 import { getColumnFrame, insetFrame, layOutText, type Frame } from './textBands';
+import { measureText } from './textLines';
 import type { Fact, Notice, PdfContent } from '../content';
 
 const LOGO_SIZE = { width: 130, height: 38 };
 const LOGO_GAP = 10;
-const REPORT_NAME_WIDTH = 140;
+/** Wide enough for a long date in every language. */
+const DATE_WIDTH = 140;
 const PANEL_INSET = 12;
 const ICON_SIZE = 11;
 
@@ -41,10 +43,11 @@ function layOutLogo({ doc, x }: Frame, jpeg: Uint8Array): Band & { width: number
 
 function layOutLetterhead(frame: Frame, { company, reportName, date }: PdfContent): Band {
   const logo = company.logo && layOutLogo(frame, company.logo);
+  const reportNameWidth = measureText(frame.doc, reportName, TEXT_STYLES.reportName);
   const left = insetFrame(
     { ...frame, align: 'left' },
     logo ? logo.width + LOGO_GAP : 0,
-    REPORT_NAME_WIDTH,
+    Math.max(DATE_WIDTH, reportNameWidth + COLUMN_GAP),
   );
   const right: Frame = { ...frame, align: 'right' };
   const text = stackBands([

@@ -32,7 +32,7 @@ function measureRun(doc: PDFKit.PDFDocument, { text, font }: TextRun, style: Tex
   return doc.font(font, style.size).widthOfString(text);
 }
 
-function measureText(doc: PDFKit.PDFDocument, text: string, style: TextStyle): number {
+export function measureText(doc: PDFKit.PDFDocument, text: string, style: TextStyle): number {
   return sumBy(splitRuns(text, style.weight, 'ltr'), (run) => measureRun(doc, run, style));
 }
 
