@@ -13,7 +13,11 @@ const PHONE_DIRECTORIES = SPLIT_LAYERS.map((layer) => `${layer}/phone`);
 const CONSOLE_DIRECTORIES = SPLIT_LAYERS.map((layer) => `${layer}/console`);
 const SHARED_FILES = ['components/{shared,ui}/**', '{app,hooks,contexts,lib}/*.*'];
 
-const TRANSLATED_FILES = ['components/{phone,shared,ui}/**', '{contexts,hooks,lib}/phone/**'];
+const TRANSLATED_FILES = [
+  'app/[(]phone[)]/**',
+  'components/{phone,shared,ui}/**',
+  '{contexts,hooks,lib}/phone/**',
+];
 /** A capitalised word, or a word beside a space. No identifier, path or style value has either. */
 const PROSE = String.raw`/^(?!Crewdocket$)[A-Z][a-z]+\b|\b[A-Za-z]{2,} | [a-z]{2,}\b/`;
 const TEXT_PROPERTY = '/^(aria-label|description|hint|label|message|placeholder|subtitle|title)$/';

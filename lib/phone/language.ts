@@ -2,8 +2,9 @@
 import 'intl-pluralrules';
 
 import { createFormatter, type Formatter } from '@crewdocket/domain/format';
-import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
+import { CATALOGS } from '@crewdocket/domain/i18n/catalogs';
 import { findLanguage, languageSchema } from '@crewdocket/domain/i18n/languages';
+import { createTranslator } from '@crewdocket/domain/i18n/translator';
 import { z } from 'zod';
 
 import type { PhoneServices } from '@/services/phone/phoneServices';
@@ -32,8 +33,10 @@ export function createPhoneFormatter(
   preference: LanguagePreference,
   systemLocales: string[],
 ): Formatter {
-  const language = preference === 'system' ? findLanguage(systemLocales) : preference;
-  return createFormatter({ translator: TRANSLATORS[language ?? 'en'], locale: systemLocales[0] });
+  const [locale] = systemLocales;
+  const language = preference === 'system' ? (findLanguage(systemLocales) ?? 'en') : preference;
+  const translator = createTranslator(language, CATALOGS[language], locale);
+  return createFormatter({ translator, locale });
 }
 
 /** For notifications, which the background task composes without any screen. */

@@ -8,7 +8,7 @@ import { createConfirmedManager, listMessagesTo } from '@/test/support/accounts'
 import { createCompany } from '@/test/support/factories';
 import { createClientReport, mailReport } from '@/test/support/mail';
 import { setUpMailQueue } from '@/test/support/mailQueue';
-import { extractPageTexts } from '@/test/support/pdf';
+import { extractPageTexts, extractTextItems } from '@/test/support/pdf';
 import { createServiceJob, submitServiceReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -43,7 +43,7 @@ describe('a Polish PDF that an American browser exports', () => {
   });
 
   test('is headed in Polish', () => {
-    expect(text).toContain('Protokół prac nr 1');
+    expect(text).toContain('Protokół wykonania prac nr 1');
   });
 
   test('has Polish dates', () => {
@@ -51,12 +51,26 @@ describe('a Polish PDF that an American browser exports', () => {
   });
 
   test('has Polish numbers', () => {
-    expect(text).toContain('2,75 bar. Norma to od 1 do 2,5 bar.');
+    expect(text).toContain('2,75 bar. Norma: od 1 do 2,5 bar.');
   });
 
   test("keeps the firm's own labels", () => {
     expect(text).toContain('Safe to use?\nTak');
   });
+});
+
+test('a long company name stays clear of a long report name', async () => {
+  const fixture = await createServiceJob(server);
+  const { id } = await submitServiceReport(fixture, { pressure: 2 });
+  const body = { documentLanguage: 'pl', name: 'Ab '.repeat(30) };
+  await fixture.manager.request(companyApi.update, { body });
+
+  const pdf = await fixture.manager.request(reportsApi.getPdf, { params: { id }, query: {} });
+
+  const items = await extractTextItems(pdf);
+  const companyName = items.find(({ text }) => text.startsWith('Ab Ab'));
+  const reportName = items.find(({ text }) => text.startsWith('Protokół'));
+  expect(companyName.right).toBeLessThan(reportName.left);
 });
 
 test("a report's mail is in the document language", async () => {

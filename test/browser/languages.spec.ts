@@ -57,7 +57,7 @@ test('a Polish crew files a signed report with no signal', async ({ server, open
   await getButton(page, 'Udostępnij PDF').click();
   const download = await pendingDownload;
   const [text] = await extractPageTexts(await readFile(await download.path()));
-  expect(text).toMatch(/Protokół prac nr 1.*Wymieniono zawór/s);
+  expect(text).toMatch(/Protokół wykonania prac nr 1.*Wymieniono zawór/s);
 
   await getButton(page, 'Zakończ').click();
   await getButton(page.getByRole('dialog'), 'Zakończ').click();

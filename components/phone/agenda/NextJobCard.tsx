@@ -13,7 +13,7 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useWorkActions } from '@/hooks/phone/agenda';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
-import { getClockStart, listOtherAssignees } from '@/lib/phone/agenda/assignees';
+import { getClockStart, listColleagueNames } from '@/lib/phone/agenda/assignees';
 import { describeNextJob } from '@/lib/phone/agenda/nextJob';
 import type { AgendaAppointment } from '@/lib/phone/agenda/overlay';
 
@@ -29,9 +29,7 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
   const { acknowledgeItem } = useWorkActions();
   const { id, title, startsAt, endsAt, client, address } = appointment;
   const timeSpan = formatTimeSpan(startsAt, endsAt, { showDay: false });
-  const otherNames = listOtherAssignees(appointment, user.id)
-    .map(({ displayName }) => displayName)
-    .join(', ');
+  const otherNames = listColleagueNames(appointment, user.id, formatter).join(', ');
   const markSeen = () => acknowledgeItem(appointment);
 
   function openReport(): void {

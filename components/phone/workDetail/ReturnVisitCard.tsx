@@ -9,6 +9,7 @@ import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useReturnVisit } from '@/hooks/phone/returnVisits';
+import { formatPersonName } from '@/lib/phone/personName';
 
 import { LinkedText } from './LinkedText';
 
@@ -30,7 +31,8 @@ function SourceButton({ source }: { source: AppointmentLink }) {
 }
 
 export function ReturnVisitCard({ appointmentId }: { appointmentId: string }) {
-  const { formatInstant, formatMessage } = useFormatter();
+  const formatter = useFormatter();
+  const { formatInstant, formatMessage } = formatter;
   const returnVisit = useReturnVisit(appointmentId);
   if (returnVisit === undefined) {
     return null;
@@ -46,7 +48,7 @@ export function ReturnVisitCard({ appointmentId }: { appointmentId: string }) {
             <AppText weight="semibold">{formatMessage(OUTCOME_DISPLAY[reason].labelCode)}</AppText>
             {text !== '' && <LinkedText text={text} />}
             <AppText variant="label" color="muted">
-              {formatInstant(createdAt, 'date')} · {authorName}
+              {formatInstant(createdAt, 'date')} · {formatPersonName(authorName, formatter)}
             </AppText>
           </Column>
         ))}

@@ -23,7 +23,7 @@ import { useReportRequirement } from '@/hooks/phone/reports';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { explainError } from '@/lib/errorMessages';
-import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
+import { listColleagueNames } from '@/lib/phone/agenda/assignees';
 import { queueVisitEnd, type VisitEnd } from '@/lib/phone/outbox/queueAppointments';
 import { showToast } from '@/lib/toasts';
 
@@ -67,9 +67,10 @@ type Values = z.infer<typeof formSchema>;
 function describeConsequence(
   appointment: Appointment,
   userId: string,
-  { formatMessage }: Translator,
+  translator: Translator,
 ): string {
-  const names = listOtherAssignees(appointment, userId).map(({ displayName }) => displayName);
+  const { formatMessage } = translator;
+  const names = listColleagueNames(appointment, userId, translator);
   return names.length === 0
     ? formatMessage('outcome.consequence')
     : formatMessage('outcome.sharedConsequence', { names: names.join(', ') });

@@ -11,7 +11,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { AgendaItem } from '@/lib/phone/agenda/agendaRows';
-import { listOtherAssignees } from '@/lib/phone/agenda/assignees';
+import { listColleagueNames } from '@/lib/phone/agenda/assignees';
 
 import { LinkedText } from './LinkedText';
 
@@ -31,11 +31,12 @@ interface WorkSummaryProps {
 
 /** The status, the title, and a card of `details` followed by the project and other assignees. */
 export function WorkSummary({ item, details, children }: WorkSummaryProps) {
-  const { formatMessage } = useFormatter();
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const { user } = useAccount();
   const now = useCurrentTime();
-  const assigneeChips = listOtherAssignees(item, user.id).map(({ userId, displayName }) => (
-    <Chip key={userId} label={displayName} />
+  const assigneeChips = listColleagueNames(item, user.id, formatter).map((name, index) => (
+    <Chip key={index} label={name} />
   ));
   const allDetails: Detail[] = [
     ...details,

@@ -17,7 +17,7 @@ export const LANGUAGES: Record<Language, LanguageDetails> = {
   de: { name: 'Deutsch', locale: 'de-DE', reportFilePrefix: 'Bericht' },
   es: { name: 'Español', locale: 'es-ES', reportFilePrefix: 'Parte' },
   fr: { name: 'Français', locale: 'fr-FR', reportFilePrefix: 'Rapport' },
-  it: { name: 'Italiano', locale: 'it-IT', reportFilePrefix: 'Rapporto' },
+  it: { name: 'Italiano', locale: 'it-IT', reportFilePrefix: 'Rapportino' },
   pl: { name: 'Polski', locale: 'pl-PL', reportFilePrefix: 'Protokół' },
   pt: { name: 'Português', locale: 'pt-PT', reportFilePrefix: 'Relatório' },
 };

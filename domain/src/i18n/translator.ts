@@ -14,8 +14,8 @@ import {
   type ParamsArgument,
 } from './message';
 
-/** `{value, number, reading}` keeps every decimal, and has no separator that would spoil a year. */
-const NAMED_FORMATS = { number: { reading: { maximumFractionDigits: 20, useGrouping: false } } };
+/** A fraction is written as the reader would type it. */
+const FRACTION_FORMAT = { maximumFractionDigits: 20, useGrouping: false, numberingSystem: 'latn' };
 
 export interface Translator {
   language: Language;
@@ -24,18 +24,25 @@ export interface Translator {
   renderMessage: (message: MessageOrText) => string;
 }
 
-export function createTranslator(language: Language, catalog: Partial<Catalog>): Translator {
+/** `readerLocale` decides the decimal mark of a parameter. */
+export function createTranslator(
+  language: Language,
+  catalog: Partial<Catalog>,
+  readerLocale = LANGUAGES[language].locale,
+): Translator {
   const getFormat = memoize((code: string) => {
     const pattern = catalog[code as MessageCode];
     if (pattern === undefined) {
       throw new Error(`The catalog of "${language}" has no message "${code}"`);
     }
-    return new IntlMessageFormat(pattern, LANGUAGES[language].locale, NAMED_FORMATS);
+    return new IntlMessageFormat(pattern, LANGUAGES[language].locale);
   });
 
   function renderParam(value: unknown): string | number {
-    const isPrimitive = typeof value === 'string' || typeof value === 'number';
-    return isPrimitive ? value : renderMessage(messageSchema.parse(value));
+    if (typeof value === 'number') {
+      return Number.isInteger(value) ? value : value.toLocaleString(readerLocale, FRACTION_FORMAT);
+    }
+    return typeof value === 'string' ? value : renderMessage(messageSchema.parse(value));
   }
 
   function formatMessage(code: string, params: Message['params'] = {}): string {

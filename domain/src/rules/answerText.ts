@@ -27,15 +27,22 @@ export function formatFixedAnswer(
 }
 
 /** "Quantity: 2". Text in the first column names the row, so it needs no label. */
-export function labelCell(columns: TemplateField[], column: TemplateField, text: string): string {
-  return column === columns[0] && column.kind === 'text' ? text : `${column.label}: ${text}`;
+export function labelCell(
+  columns: TemplateField[],
+  column: TemplateField,
+  text: string,
+  { formatMessage }: Translator,
+): string {
+  return column === columns[0] && column.kind === 'text'
+    ? text
+    : formatMessage('answer.labelledValue', { label: column.label, value: text });
 }
 
 /** "Burner seal · Quantity: 2". */
 export function formatRow(table: TemplateField, row: TableRow, formatter: Formatter): string {
   const { columns = [] } = table;
   return readAnswers(columns, row)
-    .map((cell) => labelCell(columns, cell.field, formatAnswer(cell, formatter)))
+    .map((cell) => labelCell(columns, cell.field, formatAnswer(cell, formatter), formatter))
     .join(' · ');
 }
 
@@ -94,7 +101,9 @@ export function describeFlag({ answer, reason }: Flag, formatter: Formatter): st
   const { label } = answer.field;
   const text = formatAnswer(answer, formatter);
   if (reason === 'answer') {
-    return /[?:]$/.test(label) ? `${label} ${text}` : `${label}: ${text}`;
+    return /[?:]$/.test(label)
+      ? `${label} ${text}`
+      : formatter.formatMessage('answer.labelledValue', { label, value: text });
   }
   const reading = formatter.formatMessage('answer.flaggedReading', { label, value: text });
   return `${reading} ${describeNormalRange(answer.field, formatter)}`;

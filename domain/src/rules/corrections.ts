@@ -109,7 +109,8 @@ export function describeCorrectedText(
   { formatMessage }: Translator,
 ): string {
   const empty = formatMessage('answer.empty');
-  return `${label}: ${before || empty} → ${after || empty}`;
+  const value = `${before || empty} → ${after || empty}`;
+  return formatMessage('answer.labelledValue', { label, value });
 }
 
 function listCorrectedRows(

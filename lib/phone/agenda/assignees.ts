@@ -1,5 +1,7 @@
-import type { Activity } from '@crewdocket/domain/schemas/activity';
+import type { Translator } from '@crewdocket/domain/i18n/translator';
 import type { Appointment, AppointmentAssignee } from '@crewdocket/domain/schemas/appointment';
+
+import { formatPersonName } from '../personName';
 
 export function findAssignee(
   appointment: Appointment,
@@ -13,9 +15,12 @@ export function getClockStart(appointment: Appointment, userId: string): string 
   return findAssignee(appointment, userId)?.clockStartedAt ?? null;
 }
 
-export function listOtherAssignees(
-  item: Appointment | Activity,
+export function listColleagueNames(
+  { assignees }: { assignees: Pick<AppointmentAssignee, 'userId' | 'displayName'>[] },
   userId: string,
-): Activity['assignees'] {
-  return item.assignees.filter((assignee) => assignee.userId !== userId);
+  translator: Translator,
+): string[] {
+  return assignees
+    .filter((assignee) => assignee.userId !== userId)
+    .map(({ displayName }) => formatPersonName(displayName, translator));
 }

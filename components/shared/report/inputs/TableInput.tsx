@@ -32,7 +32,7 @@ const RowButton = memo(function RowButton({ columns, row, index, onOpen }: RowBu
     .map((column) => {
       // A draft's number is still the text that was typed.
       const text = formatValue(column, row[column.key], formatter) || String(row[column.key]);
-      return labelCell(columns, column, text);
+      return labelCell(columns, column, text, formatter);
     });
 
   return (

@@ -20,7 +20,7 @@ export const AGENDA_MESSAGES = {
   'agenda.partlyDownloaded':
     '{view, select, day {Dieser Tag ist erst teilweise geladen.} week {Diese Woche ist erst teilweise geladen.} other {Dieser Monat ist erst teilweise geladen.}}',
   'agenda.now': 'Jetzt',
-  'agenda.nextIn': 'Nächster, in {duration}',
+  'agenda.nextIn': 'Als Nächstes, in {duration}',
   'agenda.working': 'Läuft seit {duration}',
   'agenda.withColleagues': 'mit {names}',
   'agenda.clockRunning': 'Deine Uhr läuft',
@@ -34,7 +34,7 @@ export const AGENDA_MESSAGES = {
   'agenda.nothingOverdue': 'Nichts überfällig',
   'agenda.upToDate': 'Du hast alles erledigt.',
   'agenda.overdueNotDownloaded': 'Überfälliges erscheint nach der nächsten Synchronisierung.',
-  'agenda.companyClosed': 'Die Firma ist geschlossen',
+  'agenda.companyClosed': 'Betriebsruhe',
   'agenda.timeOffHint': 'An diesem Tag hast du frei.',
   'agenda.timeOffAllDay': 'Ganztägig frei',
   'agenda.timeOffFrom': 'Frei ab {start}',

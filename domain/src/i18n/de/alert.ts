@@ -27,7 +27,7 @@ export const ALERT_MESSAGES = {
   'alert.workChanged': 'Dein Kalender hat sich geändert',
   'alert.newEnd': 'Neues Ende: {time}',
   'alert.newAddress': 'Neue Adresse: {address}',
-  'alert.appointmentsFrom': '{count, plural, one {# Besuch} other {# Besuche}} ab {time}',
+  'alert.appointmentsFrom': '{count, plural, one {# Einsatz} other {# Einsätze}} ab {time}',
   'alert.itemsFrom': '{count, plural, one {# Eintrag} other {# Einträge}} ab {time}',
   'alert.draftKept': 'Dein Entwurf bleibt unter „Meine Berichte“.',
   'alert.startsAt': 'Beginnt um {time}',

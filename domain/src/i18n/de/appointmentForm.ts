@@ -4,7 +4,7 @@ export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.what': 'Was',
   'appointmentForm.whatPlaceholder': 'Was ist zu tun?',
   'appointmentForm.kind': 'Art des Auftrags',
-  'appointmentForm.otherKind': 'Anderes',
+  'appointmentForm.otherKind': 'Sonstiges',
   'appointmentForm.showAll': 'Alle anzeigen',
   'appointmentForm.later': 'Später',
   'appointmentForm.time': 'Uhrzeit',

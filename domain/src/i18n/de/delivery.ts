@@ -10,7 +10,7 @@ export const DELIVERY_MESSAGES = {
   'delivery.emptyHelp': 'Öffne einen Auftrag im Kalender und tippe auf „Bericht“.',
   'delivery.unreadableReports':
     '{count, plural, one {# Bericht auf dem Handy ließ} other {# Berichte auf dem Handy ließen}} sich nicht öffnen. Nichts wurde gelöscht. Starte die App neu oder aktualisiere sie.',
-  'delivery.queued': 'Wartet.',
+  'delivery.queued': 'Wartet aufs Senden.',
   'delivery.waitingOffline':
     'Der Bericht ist auf dem Handy sicher und wird gesendet, sobald du Empfang hast.',
   'delivery.waitingOnError':

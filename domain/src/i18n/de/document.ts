@@ -1,6 +1,6 @@
 export const DOCUMENT_MESSAGES = {
   'document.reportName': 'Arbeitsbericht Nr. {number}',
-  'document.visit': 'Besuch',
+  'document.visit': 'Einsatz',
   'document.author': 'Ausgeführt von',
   'document.pageNumber': 'Seite {page} von {count}',
   'document.signedAt': 'Unterschrieben am {date} um {time}',

@@ -48,6 +48,7 @@ export const ENTRY_MESSAGES = {
   'entry.eraseHelp':
     'Entwürfe, Berichte und Fotos des gelöschten Kontos werden endgültig vom Handy entfernt.',
   'entry.erase': 'Löschen',
+  'entry.erased': 'Die Daten wurden gelöscht.',
   'entry.storageErrorTitle': 'Deine Daten ließen sich nicht öffnen',
   'entry.storageErrorHelp':
     'Nichts wurde gelöscht. Wenn das wieder passiert, starte das Handy neu.',

@@ -6,7 +6,7 @@ export const NOTICE_MESSAGES = {
   'notice.doneUndone': 'Der Abschluss von „{title}“ wurde zurückgenommen. {reason}',
   'notice.editUndone': 'Deine Änderung an „{title}“ wurde zurückgenommen. {reason}',
   'notice.withdrawalUndone': '„{title}“ konnte nicht zurückgezogen werden. {reason}',
-  'notice.returnVisitUndone': 'Der weitere Besuch für „{title}“ wurde nicht vorgemerkt. {reason}',
+  'notice.returnVisitUndone': 'Der weitere Einsatz für „{title}“ wurde nicht vorgemerkt. {reason}',
   'notice.noAccessUndone': '„Kein Zugang“ wurde für „{title}“ nicht gespeichert. {reason}',
   'notice.withEnteredText': '{notice} Deine Eingabe war: {text}',
   'notice.withHoursKept': '{notice} Deine Stunden bleiben erhalten.',

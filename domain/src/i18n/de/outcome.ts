@@ -1,6 +1,6 @@
 export const OUTCOME_MESSAGES = {
-  'outcome.title': 'Wie ist der Besuch ausgegangen?',
-  'outcome.options': 'Ergebnis des Besuchs',
+  'outcome.title': 'Wie ist der Einsatz gelaufen?',
+  'outcome.options': 'Ergebnis des Einsatzes',
   'outcome.note': 'Notiz fürs Büro',
   'outcome.finished': 'Fertig',
   'outcome.finishedHint': 'Es ist nichts mehr zu tun',
@@ -8,12 +8,12 @@ export const OUTCOME_MESSAGES = {
   'outcome.returnVisitHint': 'Das Büro plant ihn ein',
   'outcome.returnVisitNote': 'Was fehlt noch?',
   'outcome.returnVisitSubmit': 'Abschließen und Büro informieren',
-  'outcome.returnVisitToast': 'Abgeschlossen. Das Büro plant einen weiteren Besuch.',
+  'outcome.returnVisitToast': 'Abgeschlossen. Das Büro plant einen weiteren Einsatz.',
   'outcome.noAccessHint': 'Niemand da oder alles verschlossen',
   'outcome.noAccessNote': 'Was ist passiert? (optional)',
   'outcome.noAccessSubmit': 'Absagen und Büro informieren',
-  'outcome.noAccessToast': 'Besuch abgesagt. Deine Stunden bleiben erhalten.',
+  'outcome.noAccessToast': 'Einsatz abgesagt. Deine Stunden bleiben erhalten.',
   'outcome.consequence': 'Deine Uhr wird gestoppt. Nur das Büro kann den Auftrag wieder öffnen.',
   'outcome.sharedConsequence':
-    'Der Auftrag wird auch für {names} geschlossen, mit einer Meldung. Nur deine eigene Uhr stoppt. Nur das Büro kann ihn wieder öffnen.',
+    'Der Auftrag wird auch für {names} geschlossen. Wer mit eingeteilt ist, bekommt eine Meldung. Nur deine eigene Uhr stoppt. Nur das Büro kann den Auftrag wieder öffnen.',
 };

@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Benachrichtigungen sind aus.',
   'settings.noReminders': 'Du bekommst keine Erinnerungen.',
   'settings.allow': 'Erlauben',
-  'settings.openSystemSettings': 'Einstellungen',
+  'settings.openSystemSettings': 'Einschalten',
   'settings.alerts': 'Änderungen an meiner Arbeit',
   'settings.alertsHelp': 'Wenn etwas zugeteilt, verschoben oder abgesagt wird',
   'settings.reminders': 'Erinnerungen',
@@ -32,7 +32,7 @@ export const SETTINGS_MESSAGES = {
   'settings.deleteUnsentWarning': 'Noch nicht ans Büro gesendet: {work}. Das geht verloren.',
   'settings.about': 'Info',
   'settings.aboutHelp':
-    'Crewdocket {version}. Wenn etwas nicht funktioniert, schick das Fehlerprotokoll ans Büro. Es enthält keine Angaben aus Berichten, Fotos oder Passwörter.',
+    'Crewdocket {version}. Wenn etwas nicht funktioniert, schick das Fehlerprotokoll ans Büro. Es enthält weder Angaben aus Berichten noch Fotos oder Passwörter.',
   'settings.shareErrorLog': 'Fehlerprotokoll teilen',
   'settings.errorLogTitle': 'Crewdocket-Fehlerprotokoll',
 };

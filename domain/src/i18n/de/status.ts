@@ -18,7 +18,7 @@ export const STATUS_MESSAGES = {
   'status.lowPriority': 'Niedrig',
   'status.normalPriority': 'Normal',
   'status.highPriority': 'Hoch',
-  'status.returnVisit': 'Weiterer Besuch nötig',
+  'status.returnVisit': 'Weiterer Einsatz nötig',
   'status.noAccess': 'Kein Zugang',
   'status.workTime': 'Auftrag',
   'status.travelTime': 'Fahrt',

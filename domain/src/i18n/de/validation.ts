@@ -33,8 +33,8 @@ export const VALIDATION_MESSAGES = {
   'validation.photoRequired': 'Ein Foto fehlt',
   'validation.signatureRequired': 'Die Unterschrift fehlt',
   'validation.cell': 'Zeile {row}, {column}: {error}',
-  'validation.minValue': 'Gib mindestens {min, number, reading}{unit} ein',
-  'validation.maxValue': 'Gib höchstens {max, number, reading}{unit} ein',
+  'validation.minValue': 'Gib mindestens {min}{unit} ein',
+  'validation.maxValue': 'Gib höchstens {max}{unit} ein',
   'validation.number': 'Gib eine Zahl ein, etwa 1250 oder {example}',
   'validation.ambiguousNumber':
     'Das kann {wholeNumber} oder {fraction} heißen. Gib die gemeinte Zahl ein.',

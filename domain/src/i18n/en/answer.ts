@@ -9,6 +9,7 @@ export const ANSWER_MESSAGES = {
   'answer.normalUpTo': 'Normal is up to {max}.',
   'answer.normalRange': 'Normal is {min} to {max}.',
   'answer.flaggedReading': '{label} is {value}.',
+  'answer.labelledValue': '{label}: {value}',
   'answer.aboveNormal': '{value}, above normal',
   'answer.belowNormal': '{value}, below normal',
   'answer.officeWillBeTold': 'The office will be told.',

@@ -47,6 +47,7 @@ export const ENTRY_MESSAGES = {
   'entry.eraseHelp':
     'The drafts, reports and photos of the deleted account are erased from this phone for good.',
   'entry.erase': 'Erase',
+  'entry.erased': 'The work was erased.',
   'entry.storageErrorTitle': 'Could not open your data',
   'entry.storageErrorHelp': 'Nothing was deleted. If this happens again, restart the phone.',
 } as const;

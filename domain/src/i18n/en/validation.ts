@@ -32,8 +32,8 @@ export const VALIDATION_MESSAGES = {
   'validation.photoRequired': 'A photo is required',
   'validation.signatureRequired': 'A signature is required',
   'validation.cell': 'Row {row}, {column}: {error}',
-  'validation.minValue': 'Enter at least {min, number, reading}{unit}',
-  'validation.maxValue': 'Enter at most {max, number, reading}{unit}',
+  'validation.minValue': 'Enter at least {min}{unit}',
+  'validation.maxValue': 'Enter at most {max}{unit}',
   'validation.number': 'Enter a number, such as 1250 or {example}',
   'validation.ambiguousNumber':
     'This could mean {wholeNumber} or {fraction}. Type the one you mean.',

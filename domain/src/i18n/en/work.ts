@@ -4,6 +4,7 @@ export const WORK_MESSAGES = {
   'work.when': 'When',
   'work.phone': 'Phone',
   'work.colleagues': 'With',
+  'work.deletedUser': 'Deleted user',
   'work.due': 'Due',
   'work.priority': 'Priority',
   'work.description': 'Description',

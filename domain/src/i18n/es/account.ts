@@ -33,7 +33,7 @@ export const ACCOUNT_MESSAGES = {
   'account.deleteMyAccount': 'Eliminar mi cuenta',
   'account.deleteTitle': '¿Eliminar tu cuenta?',
   'account.deleteHelp':
-    'Tu acceso y tus dispositivos, con sus licencias, se borrarán para siempre. Tus partes enviados y tus horas quedan en la empresa, a tu nombre.',
+    'Tu acceso y tus dispositivos, con sus licencias, se borrarán para siempre. Los partes enviados y tus horas quedan en la empresa, a tu nombre.',
   'account.delete': 'Eliminar cuenta',
   'account.discardAndDelete': 'Descartar y eliminar',
   'account.deleted': 'Tu cuenta se ha eliminado',

@@ -23,9 +23,9 @@ export const AGENDA_MESSAGES = {
   'agenda.nextIn': 'Siguiente, en {duration}',
   'agenda.working': 'Trabajando, {duration}',
   'agenda.withColleagues': 'con {names}',
-  'agenda.clockRunning': 'Tu reloj está en marcha',
+  'agenda.clockRunning': 'Tu cronómetro está en marcha',
   'agenda.due': 'Vence: {time}',
-  'agenda.linkedCancelled': 'Su servicio se ha cancelado',
+  'agenda.linkedCancelled': 'El servicio asociado se ha cancelado',
   'agenda.overdueCount':
     '{count, plural, one {# trabajo con retraso} other {# trabajos con retraso}}',
   'agenda.failedReportCount':
@@ -48,5 +48,5 @@ export const AGENDA_MESSAGES = {
   'agenda.waze': 'Waze',
   'agenda.otherMapApp': 'Otra app de mapas',
   'agenda.noMapApp': 'No hay app de mapas. Dirección copiada.',
-  'agenda.mapAppFailed': 'La app de mapas no se abrió. Dirección copiada.',
+  'agenda.mapAppFailed': 'La app de mapas no se ha abierto. Dirección copiada.',
 };

@@ -1,7 +1,7 @@
 export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.new': 'Nuevo servicio',
   'appointmentForm.editTitle': 'Editar servicio',
-  'appointmentForm.what': 'Qué',
+  'appointmentForm.what': 'Trabajo',
   'appointmentForm.whatPlaceholder': '¿Qué hay que hacer?',
   'appointmentForm.kind': 'Tipo de servicio',
   'appointmentForm.otherKind': 'Otro',
@@ -18,12 +18,12 @@ export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.withdraw': 'Retirar',
   'appointmentForm.withdrawTitle': '¿Retirar este servicio?',
   'appointmentForm.withdrawHelp':
-    'Se eliminará aquí y en la oficina, junto con su borrador de parte.',
+    'Se eliminará aquí y en la oficina, junto con el borrador del parte, si lo hay.',
   'appointmentForm.confirmWithdrawal': 'Sí, retirar',
   'appointmentForm.keep': 'Conservar',
   'appointmentForm.withdrawn': 'Servicio retirado',
   'appointmentForm.refusedTitle': 'La oficina aún no tiene este servicio.',
   'appointmentForm.refusedHelp':
-    'Su parte y sus horas están a salvo en el teléfono y se enviarán con él.\nMotivo: {reason}',
+    'El parte y las horas están a salvo en el teléfono y se enviarán con el servicio.\nMotivo: {reason}',
   'appointmentForm.sendAgain': 'Reenviar',
 };

@@ -1,5 +1,5 @@
 export const DELIVERY_MESSAGES = {
-  'delivery.myReports': 'Mis partes',
+  'delivery.myReports': 'Partes',
   'delivery.drafts': '{count, plural, one {Borrador} other {Borradores}}',
   'delivery.toSend': 'Por enviar',
   'delivery.sentThisWeek': 'Enviados esta semana',
@@ -9,14 +9,14 @@ export const DELIVERY_MESSAGES = {
   'delivery.emptyTitle': 'Aún no hay partes',
   'delivery.emptyHelp': 'Abre un servicio en la agenda y toca «Hacer parte».',
   'delivery.unreadableReports':
-    '{count, plural, one {No se pudo abrir # parte} other {No se pudieron abrir # partes}} del teléfono. No se ha borrado nada. Reinicia o actualiza la app.',
+    '{count, plural, one {No se ha podido abrir # parte} other {No se han podido abrir # partes}} del teléfono. No se ha borrado nada. Reinicia o actualiza la app.',
   'delivery.queued': 'En cola.',
   'delivery.waitingOffline':
     'El parte está a salvo en el teléfono y se enviará en cuanto haya conexión.',
   'delivery.waitingOnError':
     'El parte está a salvo en el teléfono y se enviará cuando se resuelva el problema de arriba.',
   'delivery.waitingOnAppointment':
-    'El parte está a salvo en el teléfono. Su servicio no se aceptó: ábrelo y reenvíalo.',
+    'El parte está a salvo en el teléfono. El servicio no se ha aceptado: ábrelo y reenvíalo.',
   'delivery.keepOpenForReport': 'Deja la app abierta hasta que la oficina reciba el parte.',
   'delivery.keepOpenForPhotos': 'Deja la app abierta hasta que se envíen las fotos.',
   'delivery.backgroundUpload':

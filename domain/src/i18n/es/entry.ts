@@ -6,12 +6,12 @@ export const ENTRY_MESSAGES = {
   'entry.joinHelp': 'Tu responsable tiene el código de empresa.',
   'entry.companyCode': 'Código de empresa',
   'entry.name': 'Tu nombre (opcional)',
-  'entry.nameHint': 'Lo verá tu equipo y saldrá en tus partes',
+  'entry.nameHint': 'Lo verá tu equipo y saldrá en los partes',
   'entry.usernameHint': 'De 4 a 30 letras, números, puntos o guiones bajos',
   'entry.join': 'Unirse',
   'entry.haveAccount': 'Ya tengo una cuenta',
-  'entry.signInHelp': 'Consulta tu agenda y envía tus partes.',
-  'entry.forgotPassword': '¿Olvidaste tu contraseña?',
+  'entry.signInHelp': 'Consulta tu agenda y envía los partes.',
+  'entry.forgotPassword': '¿Has olvidado la contraseña?',
   'entry.haveCompanyCode': 'Tengo un código de empresa',
   'entry.pendingTitle': 'Pendiente de aprobación',
   'entry.pendingHelp': 'Tu responsable debe aprobar este teléfono. Después, la app se abrirá sola.',
@@ -35,7 +35,7 @@ export const ENTRY_MESSAGES = {
   'entry.signedOut':
     'Se ha cerrado tu sesión. El trabajo sin enviar sigue en el teléfono hasta que vuelvas a entrar.',
   'entry.signedOutRetired':
-    'Este teléfono ya no se usa con tu cuenta. Todo su trabajo ha llegado a la oficina.',
+    'Este teléfono ya no se usa con tu cuenta. Todo el trabajo ha llegado a la oficina.',
   'entry.signedOutWithDrafts':
     'Este teléfono ya no se usa con tu cuenta. Ha enviado lo que ha podido, pero aún tiene partes sin terminar. Si los necesitas, habla con tu responsable.',
   'entry.accountDeleted': 'Se ha eliminado tu cuenta o tu empresa.',
@@ -46,6 +46,7 @@ export const ENTRY_MESSAGES = {
   'entry.eraseHelp':
     'Los borradores, partes y fotos de la cuenta eliminada se borrarán del teléfono para siempre.',
   'entry.erase': 'Borrar',
-  'entry.storageErrorTitle': 'No se pudieron abrir tus datos',
+  'entry.erased': 'El trabajo se ha borrado.',
+  'entry.storageErrorTitle': 'No se han podido abrir tus datos',
   'entry.storageErrorHelp': 'No se ha borrado nada. Si vuelve a pasar, reinicia el teléfono.',
 };

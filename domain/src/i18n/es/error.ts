@@ -1,16 +1,17 @@
 export const ERROR_MESSAGES = {
-  'error.unknown': 'Algo salió mal. Inténtalo de nuevo.',
+  'error.unknown': 'Algo ha salido mal. Inténtalo de nuevo.',
   'error.connection': 'No hay conexión con el servidor. Compruébala e inténtalo de nuevo.',
   'error.proxyLimit':
     'El servidor no admite datos tan grandes (error 413). Avisa a quien lo administra.',
-  'error.unreadableResponse': 'No se pudo leer la respuesta del servidor. Actualiza la app.',
+  'error.unreadableResponse': 'No se ha podido leer la respuesta del servidor. Actualiza la app.',
   'error.serverStatus': 'El servidor no funciona (error {status}). Inténtalo más tarde.',
-  'error.phoneStorage': 'No se pudo guardar en el teléfono. Libera espacio e inténtalo de nuevo.',
+  'error.phoneStorage':
+    'No se ha podido guardar en el teléfono. Libera espacio e inténtalo de nuevo.',
   'error.invalidInput': 'Revisa los campos marcados.',
-  'error.malformedRequest': 'No se pudo leer la solicitud.',
+  'error.malformedRequest': 'No se ha podido leer la solicitud.',
   'error.invalidCode': 'El código es incorrecto o ha caducado',
-  'error.invalidFile': 'No se pudo leer el archivo.',
-  'error.invalidPhoto': 'No se pudo leer la foto.',
+  'error.invalidFile': 'No se ha podido leer el archivo.',
+  'error.invalidPhoto': 'No se ha podido leer la foto.',
   'error.unauthenticated': 'Inicia sesión para continuar.',
   'error.invalidCredentials': 'Usuario o contraseña incorrectos',
   'error.wrongPassword': 'Contraseña incorrecta',
@@ -41,7 +42,7 @@ export const ERROR_MESSAGES = {
   'error.tooManyAttempts': 'Demasiados intentos. Prueba de nuevo en unos minutos.',
   'error.retryInMinutes':
     'Demasiados intentos. Prueba de nuevo en {minutes, plural, one {# minuto} other {# minutos}}.',
-  'error.internal': 'Algo falló en el servidor. Inténtalo de nuevo.',
+  'error.internal': 'Algo ha fallado en el servidor. Inténtalo de nuevo.',
   'error.mailUnavailable': 'No hay conexión con el servidor de correo.',
   'error.unavailable': 'El servidor no está disponible. Inténtalo en un momento.',
   'error.hoursOverlap': 'Este horario se solapa con las horas de «{subject}».',
@@ -53,7 +54,7 @@ export const ERROR_MESSAGES = {
   'error.reportAlreadySubmitted': 'Este parte ya se ha enviado.',
   'error.reportTooLarge': 'Un parte admite como máximo 500 kB de respuestas',
   'error.photoImportFailed':
-    'No se pudo añadir una foto. Puede que esté dañada o que el teléfono esté lleno.',
+    'No se ha podido añadir una foto. Puede que esté dañada o que el teléfono esté lleno.',
   'error.photoFieldFull': 'Un campo admite {max} fotos. Las demás no se han añadido.',
   'error.noFileViewer': 'Ninguna app del teléfono puede abrir este archivo. Instala un visor.',
   'error.fileNotDownloaded':

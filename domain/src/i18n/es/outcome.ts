@@ -13,7 +13,7 @@ export const OUTCOME_MESSAGES = {
   'outcome.noAccessNote': '¿Qué ha pasado? (opcional)',
   'outcome.noAccessSubmit': 'Cancelar visita y avisar a la oficina',
   'outcome.noAccessToast': 'Visita cancelada. Tus horas se conservan.',
-  'outcome.consequence': 'Tu reloj se parará. Solo la oficina puede reabrir el servicio.',
+  'outcome.consequence': 'Tu cronómetro se parará. Solo la oficina puede reabrir el servicio.',
   'outcome.sharedConsequence':
-    'El servicio se cierra, con un aviso, también para {names}. Solo se para tu reloj. Solo la oficina puede reabrirlo.',
+    'El servicio se cierra también para {names}. El resto del equipo recibirá un aviso. Solo se para tu cronómetro. Solo la oficina puede reabrir el servicio.',
 };

@@ -2,7 +2,7 @@ export const PHOTO_MESSAGES = {
   'photo.take': 'Hacer foto',
   'photo.torchOn': 'Encender la luz',
   'photo.torchOff': 'Apagar la luz',
-  'photo.captureFailed': 'No se añadió ninguna foto. Inténtalo de nuevo o usa la galería.',
+  'photo.captureFailed': 'No se ha añadido ninguna foto. Inténtalo de nuevo o usa la galería.',
   'photo.fieldFull': 'Este campo está lleno.',
   'photo.cameraDenied':
     'Crewdocket no puede usar la cámara. Permítelo en los ajustes para hacer fotos para los partes.',

@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Las notificaciones están desactivadas.',
   'settings.noReminders': 'No recibirás recordatorios.',
   'settings.allow': 'Permitir',
-  'settings.openSystemSettings': 'Abrir ajustes',
+  'settings.openSystemSettings': 'Activar',
   'settings.alerts': 'Cambios en mi trabajo',
   'settings.alertsHelp': 'Cuando se asigna, cambia o cancela un trabajo',
   'settings.reminders': 'Recordatorios',
@@ -27,10 +27,10 @@ export const SETTINGS_MESSAGES = {
   'settings.signOutUnsentTitle': '¿Cerrar sesión con trabajo sin enviar?',
   'settings.signOutUnsentHelp':
     'Sin enviar a la oficina: {work}. Tu trabajo sigue en el teléfono, pero no se enviará hasta que vuelvas a entrar aquí.',
-  'settings.signOutAnyway': 'Cerrar igualmente',
-  'settings.signOutClockWarning': 'Tu reloj sigue en marcha y no se detiene al cerrar sesión.',
+  'settings.signOutAnyway': 'Salir igualmente',
+  'settings.signOutClockWarning': 'Tu cronómetro sigue en marcha y no se detiene al cerrar sesión.',
   'settings.deleteUnsentWarning': 'Sin enviar a la oficina: {work}. Este trabajo se perderá.',
-  'settings.about': 'Acerca de',
+  'settings.about': 'Acerca de la app',
   'settings.aboutHelp':
     'Crewdocket {version}. Si algo no funciona, envía el registro de errores a tu oficina. No contiene respuestas, fotos ni contraseñas.',
   'settings.shareErrorLog': 'Compartir registro',

@@ -1,7 +1,7 @@
 export const STATUS_MESSAGES = {
   'status.planned': 'Planificado',
   'status.inProgress': 'En curso',
-  'status.done': 'Hecho',
+  'status.done': 'Finalizado',
   'status.cancelled': 'Cancelado',
   'status.open': 'Pendiente',
   'status.overdue': 'Con retraso',

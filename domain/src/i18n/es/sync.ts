@@ -1,5 +1,5 @@
 export const SYNC_MESSAGES = {
-  'sync.offline': 'Sin conexión',
+  'sync.offline': 'Sin red',
   'sync.never': 'Aún sin sincronizar',
   'sync.last': 'Sincronizado: {time}',
   'sync.retry': 'Reintentar',

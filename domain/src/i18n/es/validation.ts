@@ -32,8 +32,8 @@ export const VALIDATION_MESSAGES = {
   'validation.photoRequired': 'Falta una foto',
   'validation.signatureRequired': 'Falta la firma',
   'validation.cell': 'Fila {row}, {column}: {error}',
-  'validation.minValue': 'El mínimo es {min, number, reading}{unit}',
-  'validation.maxValue': 'El máximo es {max, number, reading}{unit}',
+  'validation.minValue': 'El mínimo es {min}{unit}',
+  'validation.maxValue': 'El máximo es {max}{unit}',
   'validation.number': 'Escribe un número, como 1250 o {example}',
   'validation.ambiguousNumber':
     'Puede ser {wholeNumber} o {fraction}. Escribe el que quieres decir.',

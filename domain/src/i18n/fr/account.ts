@@ -33,7 +33,7 @@ export const ACCOUNT_MESSAGES = {
   'account.deleteTitle': 'Supprimer votre compte ?',
   'account.deleteHelp':
     'Votre accès et vos appareils, avec leurs licences, seront effacés définitivement. Vos rapports envoyés et vos heures restent dans l’entreprise, à votre nom.',
-  'account.delete': 'Supprimer le compte',
+  'account.delete': 'Supprimer',
   'account.discardAndDelete': 'Tout supprimer',
   'account.deleted': 'Votre compte a été supprimé',
   'account.appearance': 'Apparence',

@@ -25,11 +25,11 @@ export const AGENDA_MESSAGES = {
   'agenda.withColleagues': 'avec {names}',
   'agenda.clockRunning': 'Votre chrono tourne',
   'agenda.due': 'Échéance : {time}',
-  'agenda.linkedCancelled': 'Son intervention a été annulée',
+  'agenda.linkedCancelled': 'L’intervention liée a été annulée',
   'agenda.overdueCount': '{count, plural, one {# élément en retard} other {# éléments en retard}}',
   'agenda.failedReportCount':
     '{count, plural, one {# rapport à vérifier} other {# rapports à vérifier}}',
-  'agenda.appointmentNotSent': '« {title} » n’a pas été envoyée',
+  'agenda.appointmentNotSent': 'L’intervention « {title} » n’a pas été envoyée',
   'agenda.nothingOverdue': 'Rien en retard',
   'agenda.upToDate': 'Vous êtes à jour.',
   'agenda.overdueNotDownloaded': 'Le travail en retard s’affichera à la prochaine synchronisation.',

@@ -8,7 +8,7 @@ export const ALERT_MESSAGES = {
   'alert.emptyTitle': 'Aucune alerte',
   'alert.emptyHelp': 'Vous verrez ici quand le bureau attribue, déplace ou annule votre travail.',
   'alert.dismiss': 'Fermer l’alerte',
-  'alert.andMore': '{title}, et {count, plural, one {# autre} other {# autres}}',
+  'alert.andMore': '{title} et {count, plural, one {# autre} other {# autres}}',
   'alert.appointmentAssigned': 'Nouvelle intervention',
   'alert.appointmentMoved': 'Intervention déplacée',
   'alert.appointmentCancelled': 'Intervention annulée',

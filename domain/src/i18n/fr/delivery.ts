@@ -27,7 +27,7 @@ export const DELIVERY_MESSAGES = {
   'delivery.photosSent': 'Photos envoyées',
   'delivery.photoProgress': 'Photos envoyées : {sentCount} sur {count}',
   'delivery.photosFailed': 'Certaines photos n’ont pas été envoyées.',
-  'delivery.abandonPhotos': 'Les laisser de côté',
+  'delivery.abandonPhotos': 'Ne pas les envoyer',
   'delivery.abandonTitle': 'Arrêter l’envoi de ces photos ?',
   'delivery.abandonHelp': 'Le bureau garde le rapport et voit que ces photos n’arriveront pas.',
   'delivery.confirmAbandon': 'Arrêter l’envoi',

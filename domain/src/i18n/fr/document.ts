@@ -1,10 +1,10 @@
 export const DOCUMENT_MESSAGES = {
   'document.reportName': 'Rapport d’intervention n° {number}',
-  'document.visit': 'Passage',
+  'document.visit': 'Date de passage',
   'document.author': 'Réalisé par',
   'document.pageNumber': 'Page {page} sur {count}',
   'document.signedAt': 'Signé le {date} à {time}',
-  'document.missingPhotos': 'Photos pas encore reçues : {count} sur {total}',
+  'document.missingPhotos': 'Photos non encore reçues : {count} sur {total}',
   'document.lostPhotos': 'Photos n’ayant pas pu être envoyées : {count} sur {total}',
   'document.voided': 'Annulé. {name} a retiré ce rapport le {date}. Motif : {reason}',
   'document.correctedAfterSigning':

@@ -18,7 +18,7 @@ export const ENTRY_MESSAGES = {
     'Votre responsable doit valider ce téléphone. L’application s’ouvrira ensuite toute seule.',
   'entry.pendingManagerHelp':
     'En tant que responsable, validez vous-même ce téléphone : dans la console, sous « Team and devices ». L’application s’ouvrira ensuite toute seule.',
-  'entry.retiredTitle': 'Téléphone remplacé',
+  'entry.retiredTitle': 'Ce téléphone n’est plus utilisé',
   'entry.retiredHelp': 'Il envoie le travail qu’il contient encore, puis se déconnecte tout seul.',
   'entry.suspended': 'Votre responsable a suspendu ce téléphone.',
   'entry.suspendedManagerHelp':
@@ -47,6 +47,7 @@ export const ENTRY_MESSAGES = {
   'entry.eraseHelp':
     'Les brouillons, rapports et photos du compte supprimé seront effacés définitivement de ce téléphone.',
   'entry.erase': 'Effacer',
+  'entry.erased': 'Le travail a été effacé.',
   'entry.storageErrorTitle': 'Impossible d’ouvrir vos données',
   'entry.storageErrorHelp': 'Rien n’a été supprimé. Si cela se reproduit, redémarrez le téléphone.',
 };

@@ -15,7 +15,7 @@ export const ERROR_MESSAGES = {
   'error.unauthenticated': 'Connectez-vous pour continuer.',
   'error.invalidCredentials': 'Identifiant ou mot de passe incorrect',
   'error.wrongPassword': 'Mot de passe incorrect',
-  'error.forbidden': 'Ce compte n’a pas ce droit.',
+  'error.forbidden': 'Ce compte n’est pas autorisé à le faire.',
   'error.accountDeactivated': 'Ce compte est désactivé. Contactez votre responsable.',
   'error.lastManager':
     'Une entreprise doit avoir un responsable. Invitez-en d’abord un autre, ou supprimez l’entreprise.',
@@ -56,7 +56,8 @@ export const ERROR_MESSAGES = {
   'error.photoImportFailed':
     'Une photo n’a pas pu être ajoutée. Elle est peut-être abîmée, ou le téléphone est plein.',
   'error.photoFieldFull': 'Un champ accepte {max} photos. Les autres n’ont pas été ajoutées.',
-  'error.noFileViewer': 'Aucune application ne peut ouvrir ce fichier. Installez une visionneuse.',
+  'error.noFileViewer':
+    'Aucune application ne peut ouvrir ce fichier. Installez-en une qui lit ce format.',
   'error.fileNotDownloaded':
     'Ce fichier n’est pas encore sur ce téléphone. Rouvrez-le quand vous aurez du réseau.',
   'error.mailRefused': 'L’e-mail a été refusé.',

@@ -16,7 +16,7 @@ export const HOURS_MESSAGES = {
   'hours.add': 'Ajout d’heures',
   'hours.addHelp': 'Les heures ajoutées comptent après accord du bureau.',
   'hours.kind': 'Type d’heures',
-  'hours.appointment': 'Quelle intervention',
+  'hours.appointment': 'Quelle intervention ?',
   'hours.chooseAppointment': 'Choisir une intervention',
   'hours.noAppointment': 'Aucune intervention ce jour-là',
   'hours.from': 'Début',
@@ -25,7 +25,7 @@ export const HOURS_MESSAGES = {
   'hours.send': 'Envoyer au bureau',
   'hours.added': 'Heures ajoutées',
   'hours.otherWorkHelp':
-    'Pour le travail hors intervention. Le démarrer arrête le chrono en cours.',
+    'Pour le travail hors intervention. Si un chrono tourne déjà, il s’arrête.',
   'hours.otherWorkNote': 'Que faites-vous ?',
   'hours.otherWorkExample': 'Atelier',
   'hours.startClock': 'Lancer le chrono',

@@ -15,5 +15,5 @@ export const OUTCOME_MESSAGES = {
   'outcome.noAccessToast': 'Passage annulé. Vos heures sont conservées.',
   'outcome.consequence': 'Votre chrono s’arrête. Seul le bureau peut rouvrir l’intervention.',
   'outcome.sharedConsequence':
-    'L’intervention se ferme aussi pour {names}, avec une alerte. Seul votre chrono s’arrête. Seul le bureau peut la rouvrir.',
+    'L’intervention sera aussi clôturée pour {names}. Le reste de l’équipe recevra une alerte. Seul votre chrono s’arrête. Seul le bureau peut rouvrir l’intervention.',
 };

@@ -5,7 +5,7 @@ export const REPORT_MESSAGES = {
   'report.sectionProgress': '{answeredCount} sur {count}',
   'report.saveDraft': 'Enregistrer',
   'report.draftSaved': 'Brouillon enregistré sur ce téléphone',
-  'report.savedOnPhone': 'Enregistré sur ce téléphone',
+  'report.savedOnPhone': 'Enregistré ici',
   'report.saveFailed': 'Enregistrement impossible sur ce téléphone.',
   'report.saveFailedHelp':
     'Libérez de l’espace et gardez l’application ouverte jusqu’à l’enregistrement du brouillon.',
@@ -18,9 +18,9 @@ export const REPORT_MESSAGES = {
   'report.submit': 'Envoyer',
   'report.submitTitle': 'Envoyer ce rapport ?',
   'report.allAnswered': 'Tout est rempli.',
-  'report.stillEmpty': 'Encore vide : {labels}',
+  'report.stillEmpty': 'Non renseigné : {labels}',
   'report.stillEmptyAndMore':
-    'Encore vide : {labels}, et {count, plural, one {# autre} other {# autres}}',
+    'Non renseigné : {labels} et {count, plural, one {# autre champ} other {# autres champs}}',
   'report.submitIsFinal': 'Vous ne pourrez plus le modifier.',
   'report.confirmSubmit': 'Envoyer le rapport',
   'report.invalidAnswers':
@@ -32,8 +32,8 @@ export const REPORT_MESSAGES = {
     'La signature couvre cette réponse. Elle sera effacée, et le rapport devra être signé à nouveau.',
   'report.clearSignature': 'Effacer la signature',
   'report.keepSigned': 'Ne rien changer',
-  'report.lastAnswer': 'La dernière fois : {answer}',
-  'report.copyLastAnswer': 'Le copie dans le champ',
+  'report.lastAnswer': 'Précédent : {answer}',
+  'report.copyLastAnswer': 'Copie cette réponse dans le champ',
   'report.endedWithNoAccess': 'L’accès était impossible lors de ce passage.',
   'report.appointmentGone': 'Cette intervention n’est plus dans votre planning.',
   'report.draftKept': 'Votre brouillon est conservé, et vous pouvez encore l’envoyer.',

@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Les notifications sont désactivées.',
   'settings.noReminders': 'Vous ne recevrez aucun rappel.',
   'settings.allow': 'Autoriser',
-  'settings.openSystemSettings': 'Réglages',
+  'settings.openSystemSettings': 'Activer',
   'settings.alerts': 'Changements de planning',
   'settings.alertsHelp': 'Quand un travail est attribué, déplacé ou annulé',
   'settings.reminders': 'Rappels',

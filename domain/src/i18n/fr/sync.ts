@@ -1,7 +1,7 @@
 export const SYNC_MESSAGES = {
   'sync.offline': 'Hors ligne',
   'sync.never': 'Pas encore synchronisé',
-  'sync.last': 'Dernière synchro : {time}',
+  'sync.last': 'Synchro : {time}',
   'sync.retry': 'Réessayer',
   'sync.retrying': 'En cours…',
   'sync.notSent': 'Pas encore envoyé.',

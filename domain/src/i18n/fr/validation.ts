@@ -33,8 +33,8 @@ export const VALIDATION_MESSAGES = {
   'validation.photoRequired': 'Une photo est obligatoire',
   'validation.signatureRequired': 'La signature est obligatoire',
   'validation.cell': 'Ligne {row}, {column} : {error}',
-  'validation.minValue': 'Saisissez au moins {min, number, reading}{unit}',
-  'validation.maxValue': 'Saisissez au plus {max, number, reading}{unit}',
+  'validation.minValue': 'Saisissez au moins {min}{unit}',
+  'validation.maxValue': 'Saisissez au plus {max}{unit}',
   'validation.number': 'Saisissez un nombre, comme 1250 ou {example}',
   'validation.ambiguousNumber':
     'Cela peut être {wholeNumber} ou {fraction}. Saisissez le nombre voulu.',

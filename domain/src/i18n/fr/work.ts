@@ -4,6 +4,7 @@ export const WORK_MESSAGES = {
   'work.when': 'Quand',
   'work.phone': 'Téléphone',
   'work.colleagues': 'Avec',
+  'work.deletedUser': 'Compte supprimé',
   'work.due': 'Échéance',
   'work.priority': 'Priorité',
   'work.description': 'Description',

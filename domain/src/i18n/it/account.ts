@@ -32,7 +32,7 @@ export const ACCOUNT_MESSAGES = {
   'account.deleteMyAccount': 'Elimina il mio account',
   'account.deleteTitle': 'Eliminare il tuo account?',
   'account.deleteHelp':
-    'Il tuo accesso e i tuoi dispositivi, con le loro licenze, saranno eliminati per sempre. I rapporti inviati e le tue ore restano all’azienda, a tuo nome.',
+    'Il tuo accesso e i tuoi dispositivi, con le loro licenze, saranno eliminati per sempre. I rapportini inviati e le tue ore restano all’azienda, a tuo nome.',
   'account.delete': 'Elimina account',
   'account.discardAndDelete': 'Scarta ed elimina',
   'account.deleted': 'Il tuo account è stato eliminato',

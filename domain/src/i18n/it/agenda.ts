@@ -25,10 +25,10 @@ export const AGENDA_MESSAGES = {
   'agenda.withColleagues': 'con {names}',
   'agenda.clockRunning': 'Il tuo timer è attivo',
   'agenda.due': 'Scadenza: {time}',
-  'agenda.linkedCancelled': 'Il suo intervento è stato annullato',
+  'agenda.linkedCancelled': 'L’intervento collegato è stato annullato',
   'agenda.overdueCount': '{count, plural, one {# impegno in ritardo} other {# impegni in ritardo}}',
   'agenda.failedReportCount':
-    '{count, plural, one {# rapporto da controllare} other {# rapporti da controllare}}',
+    '{count, plural, one {# rapportino da controllare} other {# rapportini da controllare}}',
   'agenda.appointmentNotSent': '«{title}» non è stato inviato',
   'agenda.nothingOverdue': 'Niente in ritardo',
   'agenda.upToDate': 'Sei in pari.',

@@ -1,7 +1,7 @@
 export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.new': 'Nuovo intervento',
   'appointmentForm.editTitle': 'Modifica intervento',
-  'appointmentForm.what': 'Che cosa',
+  'appointmentForm.what': 'Lavoro',
   'appointmentForm.whatPlaceholder': 'Che cosa c’è da fare?',
   'appointmentForm.kind': 'Tipo di intervento',
   'appointmentForm.otherKind': 'Altro',
@@ -18,12 +18,12 @@ export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.withdraw': 'Ritira',
   'appointmentForm.withdrawTitle': 'Ritirare questo intervento?',
   'appointmentForm.withdrawHelp':
-    'Sarà eliminato qui e in ufficio, insieme all’eventuale bozza di rapporto.',
+    'Sarà eliminato qui e in ufficio, insieme all’eventuale bozza di rapportino.',
   'appointmentForm.confirmWithdrawal': 'Sì, ritira',
-  'appointmentForm.keep': 'Tienilo',
+  'appointmentForm.keep': 'Mantieni',
   'appointmentForm.withdrawn': 'Intervento ritirato',
   'appointmentForm.refusedTitle': 'L’ufficio non ha ancora questo intervento.',
   'appointmentForm.refusedHelp':
-    'Rapporto e ore sono al sicuro sul telefono e partiranno insieme all’intervento.\nMotivo: {reason}',
+    'Rapportino e ore sono al sicuro sul telefono e partiranno insieme all’intervento.\nMotivo: {reason}',
   'appointmentForm.sendAgain': 'Invia di nuovo',
 };

@@ -1,16 +1,16 @@
 export const ENTRY_MESSAGES = {
-  'entry.welcome': 'Benvenuto',
-  'entry.tagline': 'I tuoi interventi e rapporti, anche senza campo.',
+  'entry.welcome': 'Ti diamo il benvenuto',
+  'entry.tagline': 'I tuoi interventi e rapportini, anche senza campo.',
   'entry.privacyPolicy': 'Informativa sulla privacy',
-  'entry.joinCompany': 'Entra in un’azienda',
+  'entry.joinCompany': 'Unisciti a un’azienda',
   'entry.joinHelp': 'Chiedi il codice azienda al tuo responsabile.',
   'entry.companyCode': 'Codice azienda',
   'entry.name': 'Il tuo nome (facoltativo)',
-  'entry.nameHint': 'Visibile alla squadra e sui tuoi rapporti',
+  'entry.nameHint': 'Visibile alla squadra e sui tuoi rapportini',
   'entry.usernameHint': 'Da 4 a 30 lettere, cifre, punti o trattini bassi',
-  'entry.join': 'Entra',
+  'entry.join': 'Unisciti',
   'entry.haveAccount': 'Ho già un account',
-  'entry.signInHelp': 'Consulta l’agenda e invia i tuoi rapporti.',
+  'entry.signInHelp': 'Consulta l’agenda e invia i tuoi rapportini.',
   'entry.forgotPassword': 'Password dimenticata?',
   'entry.haveCompanyCode': 'Ho un codice azienda',
   'entry.pendingTitle': 'In attesa di approvazione',
@@ -38,15 +38,16 @@ export const ENTRY_MESSAGES = {
   'entry.signedOutRetired':
     'Questo telefono non è più in uso per il tuo account. Tutto il lavoro è arrivato in ufficio.',
   'entry.signedOutWithDrafts':
-    'Questo telefono non è più in uso per il tuo account. Ha inviato il possibile, ma contiene ancora rapporti incompleti. Se ti servono, chiedi al tuo responsabile.',
+    'Questo telefono non è più in uso per il tuo account. Ha inviato il possibile, ma contiene ancora rapportini incompleti. Se ti servono, chiedi al tuo responsabile.',
   'entry.accountDeleted': 'Il tuo account o la tua azienda sono stati eliminati.',
   'entry.accountDeletedWithWork':
     'Il tuo account o la tua azienda sono stati eliminati. Il lavoro rimasto sul telefono non si può più inviare.',
   'entry.eraseWork': 'Cancella questo lavoro',
   'entry.eraseTitle': 'Cancellare questo lavoro?',
   'entry.eraseHelp':
-    'Bozze, rapporti e foto dell’account eliminato saranno cancellati per sempre dal telefono.',
+    'Bozze, rapportini e foto dell’account eliminato saranno cancellati per sempre dal telefono.',
   'entry.erase': 'Cancella',
+  'entry.erased': 'Il lavoro è stato cancellato.',
   'entry.storageErrorTitle': 'Impossibile aprire i tuoi dati',
   'entry.storageErrorHelp': 'Non è stato eliminato nulla. Se succede ancora, riavvia il telefono.',
 };

@@ -27,14 +27,14 @@ export const ERROR_MESSAGES = {
   'error.storageFull':
     'Lo spazio dell’azienda è esaurito. Chiedine altro a chi gestisce il server.',
   'error.photosAwaitStorage':
-    'Lo spazio dell’azienda è esaurito. Le foto restano sul telefono finché non se ne libera.',
+    'Lo spazio dell’azienda è esaurito. Le foto restano sul telefono finché non si libera spazio.',
   'error.notFound': 'Questo elemento non esiste o è stato eliminato.',
   'error.unknownRoute': 'Il server non conosce questo indirizzo.',
   'error.invalidJoinCode': 'Codice non valido',
   'error.conflict': 'Non è più possibile.',
   'error.usernameTaken': 'Nome utente già in uso',
   'error.staleRevision': 'Qualcun altro l’ha modificato nel frattempo.',
-  'error.reportRequired': 'Invia un rapporto prima di concludere.',
+  'error.reportRequired': 'Invia un rapportino prima di concludere.',
   'error.payloadTooLarge': 'La richiesta supera il limite di 1 MB.',
   'error.fileTooLarge': 'Il file supera il limite di {megabytes} MB.',
   'error.updateRequired': 'Aggiorna l’app. Il tuo lavoro resta sul telefono.',
@@ -47,11 +47,11 @@ export const ERROR_MESSAGES = {
   'error.hoursOverlap': 'Questi orari si sovrappongono alle ore di «{subject}».',
   'error.onlyOfficeCanChange': 'Ora solo l’ufficio può modificare questo intervento.',
   'error.officeChangedDetails': 'Nel frattempo l’ufficio ha modificato gli stessi dati.',
-  'error.templateNeedsUpdate': 'Aggiorna l’app per compilare questo rapporto.',
+  'error.templateNeedsUpdate': 'Aggiorna l’app per compilare questo rapportino.',
   'error.templateNotDownloaded':
-    'Il modello del rapporto non è ancora sul telefono. Connettiti e riprova.',
-  'error.reportAlreadySubmitted': 'Questo rapporto è già stato inviato.',
-  'error.reportTooLarge': 'Un rapporto può contenere al massimo 500 kB di risposte',
+    'Il modello del rapportino non è ancora sul telefono. Connettiti e riprova.',
+  'error.reportAlreadySubmitted': 'Questo rapportino è già stato inviato.',
+  'error.reportTooLarge': 'Un rapportino può contenere al massimo 500 kB di risposte',
   'error.photoImportFailed':
     'Impossibile aggiungere una foto. Forse è danneggiata o il telefono è pieno.',
   'error.photoFieldFull': 'Un campo contiene fino a {max} foto. Le altre non sono state aggiunte.',

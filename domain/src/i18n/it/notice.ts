@@ -14,6 +14,6 @@ export const NOTICE_MESSAGES = {
   'notice.timeNotSaved': 'Le ore di «{subject}» non sono state salvate. {reason}',
   'notice.draftRemoved': 'L’ufficio ha eliminato «{title}», quindi la tua bozza è stata rimossa.',
   'notice.reportDiffers':
-    'L’ufficio ha già un’altra versione del tuo rapporto per «{title}». Trovi le tue risposte come nuova bozza in «I miei rapporti».',
+    'L’ufficio ha già un’altra versione del tuo rapportino per «{title}». Trovi le tue risposte come nuova bozza in «I miei rapportini».',
   'notice.photoMissing': 'Una foto non è più sul telefono.',
 };

@@ -15,5 +15,5 @@ export const OUTCOME_MESSAGES = {
   'outcome.noAccessToast': 'Visita annullata. Le tue ore restano registrate.',
   'outcome.consequence': 'Il tuo timer si ferma. Solo l’ufficio può riaprire l’intervento.',
   'outcome.sharedConsequence':
-    'L’intervento si chiude, con un avviso, anche per {names}. Si ferma solo il tuo timer. Solo l’ufficio può riaprirlo.',
+    'L’intervento si chiude anche per {names}. Il resto della squadra riceverà un avviso. Si ferma solo il tuo timer. Solo l’ufficio può riaprire l’intervento.',
 };

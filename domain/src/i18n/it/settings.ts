@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Le notifiche sono disattivate.',
   'settings.noReminders': 'Non riceverai promemoria.',
   'settings.allow': 'Consenti',
-  'settings.openSystemSettings': 'Impostazioni',
+  'settings.openSystemSettings': 'Attiva',
   'settings.alerts': 'Modifiche al mio lavoro',
   'settings.alertsHelp': 'Quando un lavoro è assegnato, spostato o annullato',
   'settings.reminders': 'Promemoria',

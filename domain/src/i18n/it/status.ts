@@ -1,7 +1,7 @@
 export const STATUS_MESSAGES = {
   'status.planned': 'Pianificato',
   'status.inProgress': 'In corso',
-  'status.done': 'Fatto',
+  'status.done': 'Concluso',
   'status.cancelled': 'Annullato',
   'status.open': 'Da fare',
   'status.overdue': 'In ritardo',

@@ -12,7 +12,7 @@ export const SYNC_MESSAGES = {
   'sync.updateRequiredHelp':
     'Fino ad allora non si invia né si riceve nulla. Il tuo lavoro resta sul telefono.',
   'sync.unreadableRecords': 'L’ufficio ha inviato qualcosa che questa versione non può mostrare.',
-  'sync.reportCount': '{count, plural, one {# rapporto} other {# rapporti}}',
+  'sync.reportCount': '{count, plural, one {# rapportino} other {# rapportini}}',
   'sync.changeCount': '{count, plural, one {# modifica} other {# modifiche}}',
   'sync.draftCount': '{count, plural, one {# bozza} other {# bozze}}',
 };

@@ -32,8 +32,8 @@ export const VALIDATION_MESSAGES = {
   'validation.photoRequired': 'Serve una foto',
   'validation.signatureRequired': 'Serve la firma',
   'validation.cell': 'Riga {row}, {column}: {error}',
-  'validation.minValue': 'Inserisci almeno {min, number, reading}{unit}',
-  'validation.maxValue': 'Inserisci al massimo {max, number, reading}{unit}',
+  'validation.minValue': 'Inserisci almeno {min}{unit}',
+  'validation.maxValue': 'Inserisci al massimo {max}{unit}',
   'validation.number': 'Inserisci un numero, ad esempio 1250 o {example}',
   'validation.ambiguousNumber':
     'Può voler dire {wholeNumber} o {fraction}. Scrivi quello che intendi.',

@@ -31,7 +31,7 @@ export const ACCOUNT_MESSAGES = {
   'account.passwordWasReset': 'Hasło zmienione. Zaloguj się nowym hasłem.',
   'account.backToSignIn': 'Wróć do logowania',
   'account.deleteMyAccount': 'Usuń moje konto',
-  'account.deleteTitle': 'Usunąć Twoje konto?',
+  'account.deleteTitle': 'Usunąć konto?',
   'account.deleteHelp':
     'Twój login i urządzenia wraz z licencjami zostaną trwale usunięte. Wysłane protokoły i godziny pracy zostaną w firmie pod Twoim nazwiskiem.',
   'account.delete': 'Usuń konto',

@@ -21,7 +21,7 @@ export const AGENDA_MESSAGES = {
   'agenda.partlyDownloaded':
     '{view, select, day {Ten dzień pobrano tylko częściowo.} week {Ten tydzień pobrano tylko częściowo.} other {Ten miesiąc pobrano tylko częściowo.}}',
   'agenda.now': 'Teraz',
-  'agenda.nextIn': 'Następne, za {duration}',
+  'agenda.nextIn': 'Start za {duration}',
   'agenda.working': 'W pracy, {duration}',
   'agenda.withColleagues': 'w ekipie: {names}',
   'agenda.clockRunning': 'Twój licznik działa',

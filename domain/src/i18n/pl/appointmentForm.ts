@@ -1,7 +1,7 @@
 export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.new': 'Nowe zlecenie',
   'appointmentForm.editTitle': 'Edytuj zlecenie',
-  'appointmentForm.what': 'Co',
+  'appointmentForm.what': 'Zakres prac',
   'appointmentForm.whatPlaceholder': 'Co trzeba zrobić?',
   'appointmentForm.kind': 'Rodzaj zlecenia',
   'appointmentForm.otherKind': 'Inne',

@@ -11,9 +11,10 @@ export const DELIVERY_MESSAGES = {
   'delivery.unreadableReports':
     'Nie udało się otworzyć {count, plural, one {# protokołu} few {# protokołów} other {# protokołów}} w telefonie. Niczego nie usunięto. Uruchom ponownie lub zaktualizuj aplikację.',
   'delivery.queued': 'W kolejce.',
-  'delivery.waitingOffline': 'Protokół jest bezpieczny w telefonie i wyśle się, gdy wróci zasięg.',
+  'delivery.waitingOffline':
+    'Protokół jest bezpieczny w telefonie i zostanie wysłany, gdy wróci zasięg.',
   'delivery.waitingOnError':
-    'Protokół jest bezpieczny w telefonie i wyśle się po rozwiązaniu powyższego problemu.',
+    'Protokół jest bezpieczny w telefonie i zostanie wysłany po rozwiązaniu powyższego problemu.',
   'delivery.waitingOnAppointment':
     'Protokół jest bezpieczny w telefonie. Zlecenie nie zostało przyjęte, więc otwórz je i wyślij ponownie.',
   'delivery.keepOpenForReport': 'Nie zamykaj aplikacji, dopóki biuro nie odbierze protokołu.',

@@ -19,9 +19,9 @@ export const ENTRY_MESSAGES = {
     'Jako kierownik zatwierdzasz ten telefon samodzielnie: w konsoli, w sekcji „Team and devices”. Potem aplikacja otworzy się sama.',
   'entry.retiredTitle': 'Telefon wycofany z użycia',
   'entry.retiredHelp': 'Wysyła pozostałe dane, a potem sam się wyloguje.',
-  'entry.suspended': 'Kierownik zawiesił ten telefon.',
+  'entry.suspended': 'Kierownik zablokował ten telefon.',
   'entry.suspendedManagerHelp':
-    'Ten telefon jest zawieszony. Jako kierownik możesz go ponownie zatwierdzić w konsoli, w sekcji „Team and devices”.',
+    'Ten telefon jest zablokowany. Jako kierownik możesz go ponownie zatwierdzić w konsoli, w sekcji „Team and devices”.',
   'entry.licenceEnded': 'Licencja tego telefonu wygasła {date}.',
   'entry.licenceUnpaid':
     'Ten telefon jest zatwierdzony, ale licencja nie została jeszcze opłacona.',
@@ -46,6 +46,7 @@ export const ENTRY_MESSAGES = {
   'entry.eraseTitle': 'Usunąć te dane?',
   'entry.eraseHelp': 'Szkice, protokoły i zdjęcia z usuniętego konta znikną z telefonu na zawsze.',
   'entry.erase': 'Usuń',
+  'entry.erased': 'Dane zostały usunięte.',
   'entry.storageErrorTitle': 'Nie udało się otworzyć danych',
   'entry.storageErrorHelp':
     'Niczego nie usunięto. Jeśli to się powtórzy, uruchom telefon ponownie.',

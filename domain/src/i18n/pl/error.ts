@@ -26,7 +26,7 @@ export const ERROR_MESSAGES = {
   'error.storageFull':
     'Firmie skończyło się miejsce na dane. Poproś administratora serwera o więcej.',
   'error.photosAwaitStorage':
-    'Firmie skończyło się miejsce na dane. Zdjęcia poczekają w telefonie, aż się zwolni.',
+    'Firmie skończyło się miejsce na dane. Zdjęcia poczekają w telefonie, aż miejsce się zwolni.',
   'error.notFound': 'Ten wpis nie istnieje lub został usunięty.',
   'error.unknownRoute': 'Serwer nie rozpoznaje tego adresu.',
   'error.invalidJoinCode': 'Nieprawidłowy kod',

@@ -17,7 +17,8 @@ export const REPORT_MESSAGES = {
   'report.submitTitle': 'Wysłać ten protokół?',
   'report.allAnswered': 'Wszystko jest wypełnione.',
   'report.stillEmpty': 'Nie wypełniono: {labels}',
-  'report.stillEmptyAndMore': 'Nie wypełniono: {labels} i jeszcze {count}',
+  'report.stillEmptyAndMore':
+    'Nie wypełniono: {labels} i jeszcze {count, plural, one {# pola} few {# pól} other {# pól}}',
   'report.submitIsFinal': 'Później nie będzie można go zmienić.',
   'report.confirmSubmit': 'Wyślij protokół',
   'report.invalidAnswers':

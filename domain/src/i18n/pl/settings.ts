@@ -7,9 +7,9 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'Powiadomienia są wyłączone.',
   'settings.noReminders': 'Nie dostaniesz przypomnień.',
   'settings.allow': 'Zezwól',
-  'settings.openSystemSettings': 'Ustawienia',
+  'settings.openSystemSettings': 'Włącz',
   'settings.alerts': 'Zmiany w moim grafiku',
-  'settings.alertsHelp': 'Gdy praca zostanie przydzielona, przeniesiona lub odwołana',
+  'settings.alertsHelp': 'Gdy praca zostanie przydzielona, przełożona lub odwołana',
   'settings.reminders': 'Przypomnienia',
   'settings.remindersHelp':
     '{minutes, plural, one {# minutę} few {# minuty} other {# minut}} przed każdym zleceniem',

@@ -7,7 +7,7 @@ export const STATUS_MESSAGES = {
   'status.overdue': 'Zaległe',
   'status.pending': 'Oczekuje',
   'status.active': 'Aktywny',
-  'status.suspended': 'Zawieszony',
+  'status.suspended': 'Zablokowany',
   'status.removed': 'Usunięty',
   'status.expired': 'Wygasła',
   'status.draft': 'Szkic',

@@ -34,8 +34,8 @@ export const VALIDATION_MESSAGES = {
   'validation.photoRequired': 'Zdjęcie jest wymagane',
   'validation.signatureRequired': 'Podpis jest wymagany',
   'validation.cell': 'Wiersz {row}, {column}: {error}',
-  'validation.minValue': 'Wpisz co najmniej {min, number, reading}{unit}',
-  'validation.maxValue': 'Wpisz najwyżej {max, number, reading}{unit}',
+  'validation.minValue': 'Wpisz co najmniej {min}{unit}',
+  'validation.maxValue': 'Wpisz najwyżej {max}{unit}',
   'validation.number': 'Wpisz liczbę, np. 1250 lub {example}',
   'validation.ambiguousNumber':
     'To może oznaczać {wholeNumber} lub {fraction}. Wpisz właściwą liczbę.',

@@ -4,6 +4,7 @@ export const WORK_MESSAGES = {
   'work.when': 'Kiedy',
   'work.phone': 'Telefon',
   'work.colleagues': 'Ekipa',
+  'work.deletedUser': 'Usunięte konto',
   'work.due': 'Termin',
   'work.priority': 'Priorytet',
   'work.description': 'Opis',

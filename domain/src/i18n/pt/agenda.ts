@@ -20,7 +20,7 @@ export const AGENDA_MESSAGES = {
   'agenda.partlyDownloaded':
     '{view, select, day {Falta transferir parte deste dia.} week {Falta transferir parte desta semana.} other {Falta transferir parte deste mês.}}',
   'agenda.now': 'Agora',
-  'agenda.nextIn': 'A seguir, em {duration}',
+  'agenda.nextIn': 'Daqui a {duration}',
   'agenda.working': 'A trabalhar, {duration}',
   'agenda.withColleagues': 'com {names}',
   'agenda.clockRunning': 'O seu cronómetro está a contar',

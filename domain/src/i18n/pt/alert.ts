@@ -8,7 +8,7 @@ export const ALERT_MESSAGES = {
   'alert.emptyTitle': 'Sem alertas',
   'alert.emptyHelp': 'Aqui vê quando o escritório atribui, reagenda ou cancela o seu trabalho.',
   'alert.dismiss': 'Fechar alerta',
-  'alert.andMore': '{title}, e mais {count}',
+  'alert.andMore': '{title} e mais {count}',
   'alert.appointmentAssigned': 'Novo serviço',
   'alert.appointmentMoved': 'Serviço reagendado',
   'alert.appointmentCancelled': 'Serviço cancelado',

@@ -1,7 +1,7 @@
 export const APPOINTMENT_FORM_MESSAGES = {
   'appointmentForm.new': 'Novo serviço',
   'appointmentForm.editTitle': 'Editar serviço',
-  'appointmentForm.what': 'O quê',
+  'appointmentForm.what': 'Trabalho',
   'appointmentForm.whatPlaceholder': 'O que é preciso fazer?',
   'appointmentForm.kind': 'Tipo de serviço',
   'appointmentForm.otherKind': 'Outro',

@@ -26,7 +26,7 @@ export const DELIVERY_MESSAGES = {
   'delivery.photosSent': 'Fotos enviadas',
   'delivery.photoProgress': 'Fotos enviadas: {sentCount} de {count}',
   'delivery.photosFailed': 'Nem todas as fotos foram enviadas.',
-  'delivery.abandonPhotos': 'Deixar de fora',
+  'delivery.abandonPhotos': 'Não as enviar',
   'delivery.abandonTitle': 'Deixar de enviar estas fotos?',
   'delivery.abandonHelp': 'O escritório fica com o relatório e vê que estas fotos não vão chegar.',
   'delivery.confirmAbandon': 'Não enviar',

@@ -1,5 +1,5 @@
 export const ENTRY_MESSAGES = {
-  'entry.welcome': 'Bem-vindo',
+  'entry.welcome': 'Boas-vindas',
   'entry.tagline': 'Os seus serviços e relatórios, com ou sem rede.',
   'entry.privacyPolicy': 'Política de privacidade',
   'entry.joinCompany': 'Aderir a uma empresa',
@@ -47,6 +47,7 @@ export const ENTRY_MESSAGES = {
   'entry.eraseHelp':
     'Os rascunhos, relatórios e fotos da conta eliminada são apagados do telemóvel para sempre.',
   'entry.erase': 'Apagar',
+  'entry.erased': 'O trabalho foi apagado.',
   'entry.storageErrorTitle': 'Não foi possível abrir os seus dados',
   'entry.storageErrorHelp': 'Nada foi eliminado. Se voltar a acontecer, reinicie o telemóvel.',
 };

@@ -16,7 +16,7 @@ export const HOURS_MESSAGES = {
   'hours.add': 'Registar horas',
   'hours.addHelp': 'As horas que registar contam quando o escritório as aceitar.',
   'hours.kind': 'Tipo de horas',
-  'hours.appointment': 'Que serviço',
+  'hours.appointment': 'Que serviço?',
   'hours.chooseAppointment': 'Escolha um serviço',
   'hours.noAppointment': 'Nenhum serviço neste dia',
   'hours.from': 'Início',
@@ -25,7 +25,7 @@ export const HOURS_MESSAGES = {
   'hours.send': 'Enviar ao escritório',
   'hours.added': 'Horas registadas',
   'hours.otherWorkHelp':
-    'Para trabalho fora de um serviço. Ao iniciar, para o cronómetro que estiver a contar.',
+    'Para trabalho fora de um serviço. Se já houver um cronómetro a contar, é parado.',
   'hours.otherWorkNote': 'O que está a fazer?',
   'hours.otherWorkExample': 'Oficina',
   'hours.startClock': 'Iniciar',

@@ -15,5 +15,5 @@ export const OUTCOME_MESSAGES = {
   'outcome.noAccessToast': 'Visita cancelada. As suas horas ficam registadas.',
   'outcome.consequence': 'O seu cronómetro vai parar. Só o escritório pode reabrir o serviço.',
   'outcome.sharedConsequence':
-    'O serviço fecha também para {names}, com um alerta. Apenas o seu cronómetro vai parar. Só o escritório o pode reabrir.',
+    'O serviço fecha também para {names}. O resto da equipa recebe um alerta. Apenas o seu cronómetro vai parar. Só o escritório pode reabrir o serviço.',
 };

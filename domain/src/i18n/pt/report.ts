@@ -18,7 +18,7 @@ export const REPORT_MESSAGES = {
   'report.submitTitle': 'Enviar este relatório?',
   'report.allAnswered': 'Está tudo preenchido.',
   'report.stillEmpty': 'Por preencher: {labels}',
-  'report.stillEmptyAndMore': 'Por preencher: {labels}, e mais {count}',
+  'report.stillEmptyAndMore': 'Por preencher: {labels} e mais {count}',
   'report.submitIsFinal': 'Depois já não o pode alterar.',
   'report.confirmSubmit': 'Enviar relatório',
   'report.invalidAnswers':

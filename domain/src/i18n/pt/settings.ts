@@ -7,7 +7,7 @@ export const SETTINGS_MESSAGES = {
   'settings.notificationsOff': 'As notificações estão desativadas.',
   'settings.noReminders': 'Não vai receber lembretes.',
   'settings.allow': 'Permitir',
-  'settings.openSystemSettings': 'Abrir definições',
+  'settings.openSystemSettings': 'Ativar',
   'settings.alerts': 'Alterações ao meu trabalho',
   'settings.alertsHelp': 'Quando um trabalho é atribuído, reagendado ou cancelado',
   'settings.reminders': 'Lembretes',
@@ -26,11 +26,11 @@ export const SETTINGS_MESSAGES = {
   'settings.signOutUnsentTitle': 'Terminar sessão com trabalho por enviar?',
   'settings.signOutUnsentHelp':
     'Por enviar ao escritório: {work}. O trabalho fica no telemóvel, mas só é enviado quando voltar a iniciar sessão aqui.',
-  'settings.signOutAnyway': 'Terminar mesmo assim',
+  'settings.signOutAnyway': 'Sair mesmo assim',
   'settings.signOutClockWarning':
-    'O seu cronómetro continua a contar e não para ao terminar a sessão.',
+    'O seu cronómetro continua a contar, mesmo depois de terminar a sessão.',
   'settings.deleteUnsentWarning': 'Por enviar ao escritório: {work}. Este trabalho vai perder-se.',
-  'settings.about': 'Acerca',
+  'settings.about': 'Sobre a app',
   'settings.aboutHelp':
     'Crewdocket {version}. Se algo não funcionar, envie o registo de erros ao escritório. Não contém respostas, fotos nem palavras-passe.',
   'settings.shareErrorLog': 'Partilhar registo de erros',

@@ -21,7 +21,7 @@ export const STATUS_MESSAGES = {
   'status.returnVisit': 'É precisa outra visita',
   'status.noAccess': 'Sem acesso',
   'status.workTime': 'Serviço',
-  'status.travelTime': 'Viagem',
+  'status.travelTime': 'Deslocação',
   'status.otherTime': 'Outros',
-  'status.travelTo': 'Viagem: {title}',
+  'status.travelTo': 'Deslocação: {title}',
 };

@@ -4,6 +4,7 @@ export const WORK_MESSAGES = {
   'work.when': 'Quando',
   'work.phone': 'Telefone',
   'work.colleagues': 'Com',
+  'work.deletedUser': 'Conta eliminada',
   'work.due': 'Prazo',
   'work.priority': 'Prioridade',
   'work.description': 'Descrição',
@@ -27,7 +28,7 @@ export const WORK_MESSAGES = {
   'work.linkedCancelled': 'O serviço desta tarefa foi cancelado.',
   'work.missingTitle': 'Não está na sua agenda',
   'work.missingHelp':
-    'O escritório eliminou-o ou atribuiu-o a outra pessoa, ou ainda não foi transferido.',
+    'O escritório eliminou-o ou atribuiu-o a outra pessoa, ou ainda não chegou ao telemóvel.',
   'work.start': 'Iniciar',
   'work.earlyStartTitle': 'Este serviço não é para hoje',
   'work.earlyStartHelp':
