@@ -97,20 +97,25 @@ export async function proposeCover(context: WriteContext, vacancies: Vacancy[]):
     listFamiliarPeople(context, compact(uniq(listed.map(getClientName)))),
   ]);
 
-  const busyTimes: BusyTime[] = [...commitments];
+  const proposedTimes: BusyTime[] = [];
   const items = listed.map((vacancy) => {
     const familiarIds = familiarPeople
       .filter(({ client }) => client === getClientName(vacancy))
       .map(({ userId }) => userId);
+    const loadSpans = vacancy.spans.map(addLoadMargin);
+    const nearby = commitments.filter((each) => loadSpans.some((span) => spansOverlap(span, each)));
+    const busyTimes = [...nearby, ...proposedTimes];
     const item = proposeColleague(vacancy, { candidateIds, familiarIds }, busyTimes);
     if (!('startsAt' in vacancy.work)) {
       return item;
     }
     // The proposal takes this person's time from the later ones.
     const userId = item.proposedUserId;
-    busyTimes.push(...vacancy.spans.map((span) => ({ ...span, kind: 'busy' as const, userId })));
+    proposedTimes.push(
+      ...vacancy.spans.map((span) => ({ ...span, kind: 'busy' as const, userId })),
+    );
     // The manager may choose otherwise, so the result names only who is busy already.
-    return { ...item, busyIds: uniq(listUserIds(commitments, 'busy', vacancy.spans)) };
+    return { ...item, busyIds: uniq(listUserIds(nearby, 'busy', vacancy.spans)) };
   });
   return { items, hasMore, nextOpenDate: null };
 }
