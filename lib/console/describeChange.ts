@@ -6,7 +6,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { lowerCase } from 'es-toolkit/string/lowerCase';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 
-import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { OUTCOME_DISPLAY } from '@/constants/appointmentOutcomes';
 
 const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   booked: 'Booked',

@@ -1,4 +1,5 @@
 import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
+import { applyNoAccess, applyReturnVisit } from '@crewdocket/domain/rules/appointmentOutcome';
 import {
   assertAllowedOnPhone,
   assertNoEditConflict,
@@ -9,7 +10,6 @@ import {
   predictAppointment,
 } from '@crewdocket/domain/rules/phoneAppointments';
 import { matchesSearch } from '@crewdocket/domain/rules/searchText';
-import { applyNoAccess, applyReturnVisit } from '@crewdocket/domain/rules/visitOutcome';
 import { updateItem } from '@crewdocket/domain/rules/workActions';
 
 import { storeWorkTap } from './hoursRoutes';

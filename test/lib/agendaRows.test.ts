@@ -8,7 +8,7 @@ import {
   getDayKey,
   groupByDay,
 } from '@/lib/phone/agenda/agendaRows';
-import { describeNextJob, findNextJob } from '@/lib/phone/agenda/nextJob';
+import { describeNextAppointment, findNextAppointment } from '@/lib/phone/agenda/nextAppointment';
 import { getTestInstant, TEST_START, TEST_TIME_ZONE } from '@/test/support/testClock';
 
 const NOW = new Date(TEST_START);
@@ -111,13 +111,13 @@ describe('the next job', () => {
       expected,
     ];
 
-    expect(findNextJob(appointments, USER_ID, NOW)).toBe(expected);
+    expect(findNextAppointment(appointments, USER_ID, NOW)).toBe(expected);
   });
 
   test('is the one that starts in 10 minutes, not a three-day one', () => {
     const expected = buildAppointment(1 / 6, 1);
 
-    expect(findNextJob([buildAppointment(-24, 48), expected], USER_ID, NOW)).toBe(expected);
+    expect(findNextAppointment([buildAppointment(-24, 48), expected], USER_ID, NOW)).toBe(expected);
   });
 
   test('is not a long one on which the user has just stopped', () => {
@@ -125,19 +125,19 @@ describe('the next job', () => {
     stopped.assignees[0].startedAt = stopped.startsAt;
     const expected = buildAppointment(3, 4);
 
-    expect(findNextJob([stopped, expected], USER_ID, NOW)).toBe(expected);
+    expect(findNextAppointment([stopped, expected], USER_ID, NOW)).toBe(expected);
   });
 
   test('is still the one for which the user is a little late', () => {
     const expected = buildAppointment(-0.25, 1);
 
-    expect(findNextJob([expected, buildAppointment(2, 3)], USER_ID, NOW)).toBe(expected);
+    expect(findNextAppointment([expected, buildAppointment(2, 3)], USER_ID, NOW)).toBe(expected);
   });
 
   test('is the appointment with a running clock, even after its planned end', () => {
     const running = buildAppointment(-2, -1, { clockStartedAt: getTestInstant({ hours: -2 }) });
 
-    expect(findNextJob([running, buildAppointment(0, 1)], USER_ID, NOW)).toBe(running);
+    expect(findNextAppointment([running, buildAppointment(0, 1)], USER_ID, NOW)).toBe(running);
   });
 
   test.each([
@@ -149,6 +149,6 @@ describe('the next job', () => {
       buildAppointment(-1, 1, { clockStartedAt: getTestInstant({ minutes: -65 }) }),
     ],
   ])('is described as "%s"', (expectedText, appointment) => {
-    expect(describeNextJob(appointment, USER_ID, NOW, TRANSLATORS.en)).toBe(expectedText);
+    expect(describeNextAppointment(appointment, USER_ID, NOW, TRANSLATORS.en)).toBe(expectedText);
   });
 });

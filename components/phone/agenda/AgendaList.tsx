@@ -7,7 +7,7 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { formatDayTitle } from '@/lib/phone/agenda/agendaPeriod';
 import type { AgendaRow } from '@/lib/phone/agenda/agendaRows';
 
-import { NextJobCard } from './NextJobCard';
+import { NextAppointmentCard } from './NextAppointmentCard';
 import { SyncedList } from './SyncedList';
 import { TimeOffCard } from './TimeOffCard';
 import { ActivityCard, AppointmentCard } from './WorkCards';
@@ -16,7 +16,7 @@ interface AgendaListProps {
   rows: readonly AgendaRow[];
   now: Date;
   /** The appointment to draw as the filled card. */
-  nextJobId?: string;
+  nextAppointmentId?: string;
   /** Adds the date to each card, for a list without day headings. */
   showDay?: boolean;
   /** The row at which the list opens. */
@@ -29,7 +29,7 @@ interface AgendaListProps {
 export function AgendaList({
   rows,
   now,
-  nextJobId,
+  nextAppointmentId,
   showDay = false,
   initialIndex,
   bottomPadding,
@@ -53,8 +53,8 @@ export function AgendaList({
     if (row.type === 'activity') {
       return <ActivityCard activity={row.activity} now={now} showDay={showDay} />;
     }
-    if (row.appointment.id === nextJobId) {
-      return <NextJobCard appointment={row.appointment} now={now} />;
+    if (row.appointment.id === nextAppointmentId) {
+      return <NextAppointmentCard appointment={row.appointment} now={now} />;
     }
     return <AppointmentCard appointment={row.appointment} now={now} showDay={showDay} />;
   }

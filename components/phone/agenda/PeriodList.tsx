@@ -8,7 +8,7 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useAgendaDays } from '@/hooks/phone/agendaRanges';
 import { isCurrentPeriod, type AgendaPeriod } from '@/lib/phone/agenda/agendaPeriod';
 import { buildAgendaRows, getDayKey } from '@/lib/phone/agenda/agendaRows';
-import { findNextJob } from '@/lib/phone/agenda/nextJob';
+import { findNextAppointment } from '@/lib/phone/agenda/nextAppointment';
 
 import { AgendaList } from './AgendaList';
 import { FailedReportsLink, OverdueLink, RefusedAppointmentLinks } from './attentionLinks';
@@ -58,7 +58,7 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
   const rows = useMemo(() => buildAgendaRows(days, view, todayKey), [days, view, todayKey]);
   const isToday = view === 'day' && isCurrentPeriod(period, now);
   const appointments = rows.flatMap((row) => (row.type === 'appointment' ? row.appointment : []));
-  const nextJob = isToday ? findNextJob(appointments, user.id, now) : undefined;
+  const nextAppointment = isToday ? findNextAppointment(appointments, user.id, now) : undefined;
 
   const calendar = view === 'month' && (
     <MonthCalendar days={days} now={now} onSelectDate={onOpenDay} />
@@ -73,7 +73,7 @@ export function PeriodList({ period, now, onOpenDay }: PeriodListProps) {
         bottomPadding={NEW_APPOINTMENT_BUTTON_CLEARANCE}
         rows={rows}
         now={now}
-        nextJobId={nextJob?.id}
+        nextAppointmentId={nextAppointment?.id}
         emptyView={<EmptyPeriodView status={status} />}
         header={
           <>

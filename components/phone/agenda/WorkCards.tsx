@@ -6,7 +6,7 @@ import { PressableCard } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Row } from '@/components/ui/Layout';
 import { PriorityTag } from '@/components/ui/StatusChip';
-import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { OUTCOME_DISPLAY } from '@/constants/appointmentOutcomes';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';

@@ -1,4 +1,3 @@
-import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,9 +9,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentForm } from '@/hooks/phone/useAppointmentForm';
-import { formatShortDuration } from '@/lib/phone/agenda/nextJob';
-
-const USUAL_DURATIONS = [15, 30, 45, 60, 90, 120, 180, 240, 360, 480];
+import { formatShortDuration, listDurationChoices } from '@/lib/durations';
 
 interface TimeFieldsProps extends AppointmentForm {
   isNowOffered: boolean;
@@ -25,9 +22,10 @@ export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFiel
   const formatter = useFormatter();
   const { formatMessage } = formatter;
   const [startsNow, duration] = useWatch({ control, name: ['startsNow', 'durationMinutes'] });
-  const durationOptions = uniq([...USUAL_DURATIONS, duration])
-    .sort((first, second) => first - second)
-    .map((minutes) => ({ value: String(minutes), label: formatShortDuration(minutes, formatter) }));
+  const durationOptions = listDurationChoices(duration).map((minutes) => ({
+    value: String(minutes),
+    label: formatShortDuration(minutes, formatter),
+  }));
 
   function renderPicker(name: 'date' | 'time', label: string) {
     return (

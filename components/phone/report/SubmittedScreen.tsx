@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { PhonePage } from '@/components/phone/PhonePage';
-import { VisitEndSheet } from '@/components/phone/workDetail/VisitEndSheet';
+import { AppointmentEndSheet } from '@/components/phone/workDetail/AppointmentEndSheet';
 import { ReportAnswers } from '@/components/shared/report/ReportAnswers';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -70,7 +70,7 @@ export function SubmittedScreen({ entry, fields, values }: SubmittedScreenProps)
       <DeliveryStatus entry={entry} />
       {canMarkDone && <MarkDoneCard onPress={() => setIsEnding(true)} />}
       {isEnding && appointment && (
-        <VisitEndSheet
+        <AppointmentEndSheet
           appointment={appointment}
           onEnded={() => router.dismissTo('/')}
           onClose={() => setIsEnding(false)}

@@ -7,8 +7,8 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 
 import { actionStyles } from './actionStyles';
+import { AppointmentEndSheet } from './AppointmentEndSheet';
 import { StartButton } from './StartButton';
-import { VisitEndSheet } from './VisitEndSheet';
 
 export function AppointmentActions({ appointment }: { appointment: Appointment }) {
   const { formatMessage } = useFormatter();
@@ -38,7 +38,9 @@ export function AppointmentActions({ appointment }: { appointment: Appointment }
       {status === 'planned' && (
         <StartButton appointment={appointment} style={actionStyles.primary} />
       )}
-      {isEnding && <VisitEndSheet appointment={appointment} onClose={() => setIsEnding(false)} />}
+      {isEnding && (
+        <AppointmentEndSheet appointment={appointment} onClose={() => setIsEnding(false)} />
+      )}
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
-import { VisitOutcomeBanner } from '@/components/shared/VisitOutcomeBanner';
+import { AppointmentOutcomeBanner } from '@/components/shared/AppointmentOutcomeBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
@@ -29,7 +29,7 @@ export function AppointmentBanners({ appointment }: { appointment: Appointment }
         </Banner>
       )}
       {isCancelledByOffice && <Banner>{formatMessage('work.cancelledByOffice')}</Banner>}
-      <VisitOutcomeBanner appointment={appointment} />
+      <AppointmentOutcomeBanner appointment={appointment} />
     </>
   );
 }

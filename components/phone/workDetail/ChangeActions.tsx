@@ -18,7 +18,7 @@ import { queueWithdrawal } from '@/lib/phone/outbox/queueAppointments';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 import { actionStyles } from './actionStyles';
-import { VisitEndSheet } from './VisitEndSheet';
+import { AppointmentEndSheet } from './AppointmentEndSheet';
 
 const WITHDRAW_PROMPT = {
   title: createMessage('appointmentForm.withdrawTitle'),
@@ -94,7 +94,11 @@ export function ChangeActions({ appointment }: { appointment: Appointment }) {
         <AppointmentSheet appointment={appointment} onSaved={finishEdit} onClose={closeSheet} />
       )}
       {openSheet === 'noAccess' && (
-        <VisitEndSheet appointment={appointment} initialEnd="no_access" onClose={closeSheet} />
+        <AppointmentEndSheet
+          appointment={appointment}
+          initialEnd="no_access"
+          onClose={closeSheet}
+        />
       )}
       {confirmDialog}
     </>

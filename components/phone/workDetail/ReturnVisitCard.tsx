@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { OUTCOME_DISPLAY } from '@/constants/appointmentOutcomes';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useReturnVisit } from '@/hooks/phone/returnVisits';

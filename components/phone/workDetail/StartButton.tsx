@@ -17,7 +17,7 @@ interface StartButtonProps extends Pick<ButtonProps, 'variant' | 'style'> {
   onStarted?: () => void;
 }
 
-/** Asks first when the appointment belongs to a later day, such as the next visit of a series. */
+/** Asks first when the appointment belongs to a later day, such as the next one of a series. */
 export function StartButton({
   appointment: { id, startsAt },
   onStarted,

@@ -21,9 +21,9 @@ import { assigneeSchema, queuedActionSchema, workListQuerySchema } from './work'
 export const APPOINTMENT_STATUSES = ['planned', 'in_progress', 'done', 'cancelled'] as const;
 export type AppointmentStatus = (typeof APPOINTMENT_STATUSES)[number];
 
-/** How a visit can end, other than finished. */
-export const VISIT_OUTCOMES = ['return_visit', 'no_access'] as const;
-export type VisitOutcome = (typeof VISIT_OUTCOMES)[number];
+/** How an appointment can end, other than finished. */
+export const APPOINTMENT_OUTCOMES = ['return_visit', 'no_access'] as const;
+export type AppointmentOutcome = (typeof APPOINTMENT_OUTCOMES)[number];
 
 export const appointmentAssigneeSchema = assigneeSchema.extend({
   /** This assignee's first Start. */
@@ -65,7 +65,7 @@ export const appointmentSchema = z.object({
   /** True while the office has yet to review an appointment from a phone. */
   awaitsReview: z.boolean().default(false),
   /** Reported by an assignee, and cleared when the appointment is reopened. */
-  outcome: z.enum(VISIT_OUTCOMES).nullable().default(null),
+  outcome: z.enum(APPOINTMENT_OUTCOMES).nullable().default(null),
   outcomeNote: z.string().default(''),
   revision: revisionSchema,
   /** A manager's last edit, cancellation or reopening. `updatedAt` also follows progress. */

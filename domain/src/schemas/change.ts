@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { VISIT_OUTCOMES } from './appointment';
+import { APPOINTMENT_OUTCOMES } from './appointment';
 import { idSchema } from './primitives';
 
 /** The record types whose changes are written to the history and published to the hub. */
@@ -92,7 +92,7 @@ export const changeDetailsSchema = z.object({
   /** The values before and after the change. Long text is shortened. */
   values: z.array(valueChangeSchema).optional(),
   status: z.string().optional(),
-  outcome: z.enum(VISIT_OUTCOMES).optional(),
+  outcome: z.enum(APPOINTMENT_OUTCOMES).optional(),
   note: z.string().optional(),
   licenceExpiresAt: z.string().optional(),
   version: z.int().optional(),

@@ -60,7 +60,7 @@ export const returnVisitSchema = queuedActionSchema.extend({ note: outcomeNoteSc
 export type ReturnVisit = z.infer<typeof returnVisitSchema>;
 
 export const noAccessSchema = returnVisitSchema.extend({
-  /** The start that the phone displayed, so that a visit which was moved since is not cancelled. */
+  /** The start that the phone displayed, so that an appointment moved since is not cancelled. */
   startsAt: instantInputSchema,
   /** Set when the office had already ended the caller's clock. */
   keepsClock: z.boolean().optional(),

@@ -1,7 +1,7 @@
 // What a phone tells a server whose database may have been restored from a backup.
 import { z } from 'zod';
 
-import { APPOINTMENT_STATUSES, appointmentInputSchema, VISIT_OUTCOMES } from './appointment';
+import { APPOINTMENT_STATUSES, appointmentInputSchema, APPOINTMENT_OUTCOMES } from './appointment';
 import { idSchema, instantSchema, optionalNameSchema } from './primitives';
 import { templateFieldsSchema } from './template';
 
@@ -26,7 +26,7 @@ export const appointmentCopySchema = z
     id: idSchema,
     client: optionalNameSchema,
     status: z.enum(APPOINTMENT_STATUSES),
-    outcome: z.enum(VISIT_OUTCOMES).nullable().default(null),
+    outcome: z.enum(APPOINTMENT_OUTCOMES).nullable().default(null),
     /** False when the phone knows only a report's heading, as through a linked activity. */
     isAssignee: z.boolean().default(true),
   });

@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import {
   appointmentInputSchema,
   appointmentSchema,
-  VISIT_OUTCOMES,
+  APPOINTMENT_OUTCOMES,
   type Appointment,
 } from './appointment';
 import {
@@ -21,7 +21,7 @@ export const WORK_REQUEST_STATUSES = ['open', 'booked', 'deleted'] as const;
 
 export const WORK_REQUEST_REASONS = [
   'new',
-  ...VISIT_OUTCOMES,
+  ...APPOINTMENT_OUTCOMES,
   'waiting_for_parts',
   'postponed',
 ] as const;
@@ -48,7 +48,7 @@ export const WORK_DETAIL_NAMES = Object.keys(DETAIL_MASK) as (keyof WorkDetails)
 export const followUpNoteSchema = z.object({
   id: storedIdSchema,
   authorName: z.string(),
-  reason: z.enum(VISIT_OUTCOMES),
+  reason: z.enum(APPOINTMENT_OUTCOMES),
   text: z.string(),
   createdAt: instantSchema,
 });

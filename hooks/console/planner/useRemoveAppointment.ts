@@ -18,7 +18,7 @@ export type Removal = 'cancel' | 'delete';
 
 const PAST_TENSES = { cancel: 'cancelled', delete: 'deleted' };
 
-/** Cancels or deletes an appointment, alone or with the following visits of its series. */
+/** Cancels or deletes an appointment, alone or with the following appointments of its series. */
 export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
   const { closePanel } = usePlannerParams();
   const changeStatus = useChangeAppointmentStatus();

@@ -19,7 +19,7 @@ export function describeOtherWork(
   return `${client === '' ? title : `${title} at ${client}`}, ${times}`;
 }
 
-/** A warning about one appointment or, with `isSeries`, about the visits of a series. */
+/** A warning about one appointment or, with `isSeries`, about the appointments of a series. */
 export function describeConflict(
   conflict: Conflict,
   { personName, isSeries }: { personName: string; isSeries: boolean },

@@ -92,7 +92,7 @@ export function toRepeatValues(series: SeriesSummary, startDate: string): Repeat
   };
 }
 
-/** A copy has as many visits as its original, whose last date may be before the copy's start. */
+/** A copy has as many appointments as its original, whose last date may precede the copy's start. */
 export function copyRepeatValues(series: SeriesSummary, startDate: string): RepeatValues {
   return {
     ...toRepeatValues(series, startDate),

@@ -14,7 +14,7 @@ export const itemPayloadSchema = z.object({
   /** Names the item in the message about a refusal, when it may have left the agenda. */
   title: z.string(),
   client: z.string().optional(),
-  /** For the end of a visit, when the office has already ended the user's clock. */
+  /** For the end of an appointment, when the office has already ended the user's clock. */
   keepsClock: z.boolean().optional(),
 });
 export type ItemPayload = z.infer<typeof itemPayloadSchema>;

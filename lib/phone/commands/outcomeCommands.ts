@@ -1,6 +1,6 @@
-// How a visit ended, when it was not simply finished.
+// How an appointment ended, when it was not simply finished.
 import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
-import { applyNoAccess, applyReturnVisit } from '@crewdocket/domain/rules/visitOutcome';
+import { applyNoAccess, applyReturnVisit } from '@crewdocket/domain/rules/appointmentOutcome';
 import { updateItem } from '@crewdocket/domain/rules/workActions';
 import { instantSchema } from '@crewdocket/domain/schemas/primitives';
 import { z } from 'zod';

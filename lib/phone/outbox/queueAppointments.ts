@@ -1,7 +1,7 @@
 // Each function resolves once its commands are stored, and can be repeated after a failed write.
+import { hasOutcomeNote } from '@crewdocket/domain/rules/appointmentOutcome';
 import { pickPhoneFields } from '@crewdocket/domain/rules/phoneAppointments';
-import { hasOutcomeNote } from '@crewdocket/domain/rules/visitOutcome';
-import type { Appointment, VisitOutcome } from '@crewdocket/domain/schemas/appointment';
+import type { Appointment, AppointmentOutcome } from '@crewdocket/domain/schemas/appointment';
 import { phoneFieldsSchema, type PhoneFields } from '@crewdocket/domain/schemas/phoneAppointment';
 import { parseInput } from '@crewdocket/domain/validation';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
@@ -13,7 +13,7 @@ import type { ItemPayload } from '../commands/itemCommand';
 import type { EngineContext } from '../engineContext';
 import { discardReport } from '../reports/drafts';
 
-export type VisitEnd = 'finished' | VisitOutcome;
+export type AppointmentEnd = 'finished' | AppointmentOutcome;
 
 function getItemPayload({ id, title, client }: Appointment): ItemPayload {
   return { itemId: id, title, client };
@@ -66,10 +66,10 @@ export async function queueWithdrawal(
   }
 }
 
-export async function queueVisitEnd(
+export async function queueAppointmentEnd(
   context: EngineContext,
   appointment: Appointment,
-  { end, note }: { end: VisitEnd; note: string },
+  { end, note }: { end: AppointmentEnd; note: string },
 ): Promise<void> {
   const { id, startsAt, outcome } = appointment;
   const entries = buildVisibleEntries(context.store.getState(), context.userId);

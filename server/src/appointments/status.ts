@@ -1,4 +1,4 @@
-import { getOutcomeForStatus } from '@crewdocket/domain/rules/visitOutcome';
+import { getOutcomeForStatus } from '@crewdocket/domain/rules/appointmentOutcome';
 import {
   assertDoneAllowed,
   assertStatusAllowed,

@@ -1,6 +1,6 @@
 // Every edit and deletion of appointments goes through here, whether of one or of hundreds. The
 // appointments must be locked. Pass the returned changes to `recordWorkChanges`.
-import { getOutcomeForStatus } from '@crewdocket/domain/rules/visitOutcome';
+import { getOutcomeForStatus } from '@crewdocket/domain/rules/appointmentOutcome';
 import { appointmentInputSchema, type Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { ChangeDetails, ValueChange } from '@crewdocket/domain/schemas/change';
 import { parseInput } from '@crewdocket/domain/validation';

@@ -16,7 +16,7 @@ import type { Placeholders } from '../db/statement';
 // Unlike EXISTS, an ordered read never starts a sequential scan through other companies' rows.
 const HAS_ATTACHMENTS = sql`(select id from ${attachments} order by id limit 1) is not null`;
 
-/** Those of an appointment, its series and its request, and likewise of each visit before it. */
+/** Those of an appointment, its series and its request, and likewise of each one before it. */
 export function selectInheritedIds(appointmentId: SQLWrapper): SQL {
   return sql`(
     with recursive lineage(id) as (

@@ -1,6 +1,6 @@
 // Former assignees are accepted, so that what was said offline survives a change by the office.
-import { addOutcome, isNoAccessApplicable } from '@crewdocket/domain/rules/visitOutcome';
-import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
+import { addOutcome, isNoAccessApplicable } from '@crewdocket/domain/rules/appointmentOutcome';
+import type { AppointmentOutcome } from '@crewdocket/domain/schemas/appointment';
 import type { NoAccess, ReturnVisit } from '@crewdocket/domain/schemas/phoneAppointment';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 
@@ -35,7 +35,7 @@ type OutcomeRow = Awaited<ReturnType<typeof lockOutcomeRow>>;
 function recordOutcome(
   context: RequestContext,
   { id, assigneeIds }: OutcomeRow,
-  outcome: VisitOutcome,
+  outcome: AppointmentOutcome,
   action: ReturnVisit,
 ): Promise<void> {
   return recordChange(context, {
@@ -51,7 +51,7 @@ function recordOutcome(
 async function saveOutcome(
   context: RequestContext,
   row: OutcomeRow,
-  outcome: VisitOutcome,
+  outcome: AppointmentOutcome,
   action: ReturnVisit,
 ): Promise<void> {
   await context.tx

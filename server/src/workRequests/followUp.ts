@@ -1,4 +1,4 @@
-import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
+import type { AppointmentOutcome } from '@crewdocket/domain/schemas/appointment';
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
 import { and, eq, type SQL } from 'drizzle-orm';
 
@@ -14,7 +14,7 @@ import { followUpNotes, workRequests } from '../db/schema/workRequests';
 import { getPerformedAt } from '../work/queuedActions';
 
 interface FollowUp extends QueuedAction {
-  reason: VisitOutcome;
+  reason: AppointmentOutcome;
   note: string;
 }
 
@@ -26,7 +26,7 @@ function lockRequestRows(tx: Transaction, condition: SQL | undefined) {
 async function lockFollowUpRequest(
   { tx, companyId, now }: WriteContext,
   sourceAppointmentId: string,
-  reason: VisitOutcome,
+  reason: AppointmentOutcome,
 ) {
   // The office may have postponed the appointment while the phone was offline.
   const [postponement] = await lockRequestRows(

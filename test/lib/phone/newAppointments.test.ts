@@ -8,7 +8,7 @@ import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 import {
   queueAppointmentEdit,
   queueNewAppointment,
-  queueVisitEnd,
+  queueAppointmentEnd,
   queueWithdrawal,
 } from '@/lib/phone/outbox/queueAppointments';
 import { replacePhone } from '@/test/support/devices';
@@ -60,7 +60,7 @@ async function performCallOut() {
   await addCallOut({ startsNow: true });
   await queueReport(phone, getCallOut(), { photos });
   server.clock.setTime(getTestInstant({ minutes: 10 }));
-  await queueVisitEnd(phone.engine, getCallOut(), { end: 'return_visit', note: 'New valve' });
+  await queueAppointmentEnd(phone.engine, getCallOut(), { end: 'return_visit', note: 'New valve' });
 }
 
 async function expectCallOutDelivered() {

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   queueNewAppointment,
-  queueVisitEnd,
+  queueAppointmentEnd,
   queueWithdrawal,
 } from '@/lib/phone/outbox/queueAppointments';
 import { setUpCompanyBackups } from '@/test/support/backups';
@@ -48,7 +48,7 @@ test('No access on a lost appointment opens its request again', async () => {
   const { manager, employee, phone } = await createBackedUpCrew();
   const appointment = await createAppointment(manager, [employee]);
   await phone.engine.sync();
-  await queueVisitEnd(phone.engine, appointment, { end: 'no_access', note: 'Gate locked' });
+  await queueAppointmentEnd(phone.engine, appointment, { end: 'no_access', note: 'Gate locked' });
   await phone.engine.sync();
   await backups.restore(manager);
 
@@ -132,7 +132,7 @@ describe('a lost appointment from a phone', () => {
     const { manager, phone } = await createBackedUpCrew();
     await saveTemplate(manager, { remark: ['Remark', 'text'] });
     const appointment = await queueCallOut(phone);
-    await queueVisitEnd(phone.engine, appointment, { end: 'finished', note: '' });
+    await queueAppointmentEnd(phone.engine, appointment, { end: 'finished', note: '' });
     await phone.engine.sync();
     await backups.restore(manager);
 

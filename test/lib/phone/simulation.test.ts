@@ -29,7 +29,14 @@ const SCHEDULES_PER_PHONE = 20;
 const SECOND_PHONE_PROBABILITY = 0.25;
 const CORRECTION_PROBABILITY = 0.25;
 const CALL_OUT_PROBABILITY = 0.3;
-const VISIT_ENDS = ['finished', 'finished', 'finished', 'finished', 'return_visit', 'no_access'];
+const APPOINTMENT_ENDS = [
+  'finished',
+  'finished',
+  'finished',
+  'finished',
+  'return_visit',
+  'no_access',
+];
 
 const server = await setUpTestServer();
 const backups = await setUpCompanyBackups(server);
@@ -62,7 +69,7 @@ async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount)
     jobs.push({
       appointment,
       isCallOut,
-      end: VISIT_ENDS[Math.floor(injector.drawNumber('end') * VISIT_ENDS.length)],
+      end: APPOINTMENT_ENDS[Math.floor(injector.drawNumber('end') * APPOINTMENT_ENDS.length)],
       text: `Work on ${appointment.id}`,
       photos: unusedPhotos.splice(0, photoCount),
     });
@@ -70,7 +77,7 @@ async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount)
   return jobs;
 }
 
-function expectVisitEnded(phone, { appointment, end, isCallOut }, label) {
+function expectAppointmentEnded(phone, { appointment, end, isCallOut }, label) {
   expect(findVisibleAppointment(phone, appointment), label).toMatchObject({
     status: end === 'no_access' ? 'cancelled' : 'done',
     outcome: end === 'finished' ? null : end,
@@ -210,7 +217,7 @@ async function runSchedule(company, { seed, injector, jobs }) {
     expect(state.notices, label).toEqual([]);
   }
   for (const job of jobs) {
-    expectVisitEnded(phone, job, label);
+    expectAppointmentEnded(phone, job, label);
     if (job.end !== 'no_access') {
       await expectDeliveredOnce(manager, job, label);
     }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { AttachmentSection } from '@/components/console/attachments/AttachmentSection';
 import { ReportRequiredDialog } from '@/components/console/template/ReportRequiredDialog';
-import { VisitOutcomeBanner } from '@/components/shared/VisitOutcomeBanner';
+import { AppointmentOutcomeBanner } from '@/components/shared/AppointmentOutcomeBanner';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { SectionTitle } from '@/components/ui/Card';
@@ -42,7 +42,7 @@ export function AppointmentDetails({ appointment }: { appointment: Appointment }
         )}
       </WorkStatusBar>
       {isUnfinished && <ClashWarnings appointment={appointment} />}
-      <VisitOutcomeBanner appointment={appointment} />
+      <AppointmentOutcomeBanner appointment={appointment} />
       {appointment.awaitsReview && <PhoneReviewCard appointment={appointment} />}
       <LinkedRequests appointmentId={appointment.id} />
       <AppointmentSummary appointment={appointment} />

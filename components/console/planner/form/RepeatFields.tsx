@@ -99,7 +99,7 @@ function SeriesEndFields({ form: { control, setValue } }: { form: AppointmentFor
   );
 }
 
-/** The rule in words, what it books, and the conflicts of all its visits. */
+/** The rule in words, what it books, and the conflicts of all its appointments. */
 function SeriesOutcome({ rule, preview, error }: SeriesPreviewState) {
   const formatter = useFormatter();
   if (rule === undefined) {

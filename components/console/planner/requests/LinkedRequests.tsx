@@ -8,7 +8,7 @@ import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import { useLinkedWorkRequests } from '@/hooks/console/planner/workRequests';
 import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
-import { AppointmentTimeLink, SourceVisitCard } from './SourceVisitCard';
+import { AppointmentTimeLink, SourceAppointmentCard } from './SourceAppointmentCard';
 
 function OpenRequestBanner({ request, children }: { request: WorkRequest; children: string }) {
   const { openPanel } = usePlannerParams();
@@ -20,7 +20,7 @@ function OpenRequestBanner({ request, children }: { request: WorkRequest; childr
   );
 }
 
-/** Links an appointment to the visits before and after it, and to its requests. */
+/** Links an appointment to those before and after it, and to its requests. */
 export function LinkedRequests({ appointmentId }: { appointmentId: string }) {
   const { origin, followUp } = useLinkedWorkRequests(appointmentId).data ?? {};
   return (
@@ -44,7 +44,7 @@ export function LinkedRequests({ appointmentId }: { appointmentId: string }) {
           <StatusChip status={followUp.appointment.status} />
         </FactRow>
       )}
-      {origin && <SourceVisitCard request={origin} />}
+      {origin && <SourceAppointmentCard request={origin} />}
     </>
   );
 }

@@ -18,7 +18,7 @@ import { useNamedTemplates } from '@/hooks/console/templates';
 import { formatLength, REASON_DISPLAY } from '@/lib/console/planner/workRequestText';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
-import { AppointmentTimeLink, SourceVisitCard } from './SourceVisitCard';
+import { AppointmentTimeLink, SourceAppointmentCard } from './SourceAppointmentCard';
 import { TextSection } from '../details/TextSection';
 import { useSiteDetails } from '../details/useSiteDetails';
 
@@ -130,7 +130,7 @@ export function WorkRequestDetails({ request }: { request: WorkRequest }) {
         </Row>
         {!isOpen && <Banner tone="info">{CLOSED_TEXTS[status]}</Banner>}
         {isOpen && hasLateWork && origin && <LateWorkBanner cancelled={origin} />}
-        <SourceVisitCard request={request} />
+        <SourceAppointmentCard request={request} />
         <RequestSummary request={request} />
         <TextSection title="Notes" text={request.notes} />
         {isOpen && <AttachmentSection owner={{ ownerType: 'work_request', ownerId: id }} />}

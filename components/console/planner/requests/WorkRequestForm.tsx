@@ -1,5 +1,4 @@
 import { WORK_REQUEST_REASONS, type WorkRequest } from '@crewdocket/domain/schemas/workRequest';
-import { union } from 'es-toolkit/array/union';
 import { FormProvider, useWatch } from 'react-hook-form';
 
 import { FormSelectField } from '@/components/console/form/FormSelectField';
@@ -8,21 +7,20 @@ import { FormPanel } from '@/components/console/FormPanel';
 import { Column, Row } from '@/components/ui/Layout';
 import { useWorkRequestForm } from '@/hooks/console/planner/useWorkRequestForm';
 import { formatLength, REASON_DISPLAY } from '@/lib/console/planner/workRequestText';
+import { listDurationChoices } from '@/lib/durations';
 
 import { MainDetailFields, NotesField, OtherDetailFields } from '../form/workDetailFields';
-
-const USUAL_MINUTE_COUNTS = [15, 30, 45, 60, 90, 120, 150, 180, 240, 300, 360, 480];
 
 const REASON_OPTIONS = WORK_REQUEST_REASONS.map((value) => ({
   value,
   label: REASON_DISPLAY[value].label,
 }));
 
-/** A template or an appointment can have given the request any length. */
 function listLengthOptions(currentMinuteCount: number) {
-  return union(USUAL_MINUTE_COUNTS, [currentMinuteCount])
-    .sort((first, second) => first - second)
-    .map((minuteCount) => ({ value: String(minuteCount), label: formatLength(minuteCount) }));
+  return listDurationChoices(currentMinuteCount).map((minuteCount) => ({
+    value: String(minuteCount),
+    label: formatLength(minuteCount),
+  }));
 }
 
 interface WorkRequestFormProps {

@@ -1,4 +1,7 @@
-import { APPOINTMENT_STATUSES, type VisitOutcome } from '@crewdocket/domain/schemas/appointment';
+import {
+  APPOINTMENT_STATUSES,
+  type AppointmentOutcome,
+} from '@crewdocket/domain/schemas/appointment';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
@@ -58,7 +61,7 @@ export const appointments = pgTable(
     status: appointmentStatus().notNull().default('planned'),
     authorId: uuid(),
     awaitsReview: boolean().notNull().default(false),
-    outcome: text().$type<VisitOutcome>(),
+    outcome: text().$type<AppointmentOutcome>(),
     outcomeNote: defineOptionalText(),
     revision: integer().notNull().default(1),
     editedAt: instant().notNull(),

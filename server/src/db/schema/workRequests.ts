@@ -1,4 +1,4 @@
-import type { VisitOutcome } from '@crewdocket/domain/schemas/appointment';
+import type { AppointmentOutcome } from '@crewdocket/domain/schemas/appointment';
 import {
   WORK_REQUEST_REASONS,
   WORK_REQUEST_STATUSES,
@@ -93,7 +93,7 @@ export const followUpNotes = pgTable(
     companyId: uuid().notNull(),
     workRequestId: uuid().notNull(),
     authorId: uuid().notNull(),
-    reason: workRequestReason().$type<VisitOutcome>().notNull(),
+    reason: workRequestReason().$type<AppointmentOutcome>().notNull(),
     text: text().notNull(),
     createdAt: instant().notNull(),
   },

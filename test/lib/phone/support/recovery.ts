@@ -5,7 +5,7 @@ import { addMinutes, addSeconds, startOfMinute } from 'date-fns';
 import { noop } from 'es-toolkit';
 
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
-import { queueVisitEnd } from '@/lib/phone/outbox/queueAppointments';
+import { queueAppointmentEnd } from '@/lib/phone/outbox/queueAppointments';
 import { DEFAULT_TEMPLATE_FIELDS } from '@/test/support/starterTemplates';
 import { getTestInstant } from '@/test/support/testClock';
 
@@ -24,7 +24,7 @@ export async function performJob(server, phone, appointment, options = {}) {
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   passMinutes(server, minutes);
   await queueReport(phone, appointment, content);
-  await queueVisitEnd(phone.engine, appointment, { end, note: '' });
+  await queueAppointmentEnd(phone.engine, appointment, { end, note: '' });
 }
 
 /** Resolves once the phone has reacted to a session that the server may no longer know. */

@@ -9,7 +9,7 @@ import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 import {
   queueAppointmentEdit,
   queueNewAppointment,
-  queueVisitEnd,
+  queueAppointmentEnd,
 } from '@/lib/phone/outbox/queueAppointments';
 import { StorageError } from '@/services/keyValueStore';
 
@@ -113,7 +113,7 @@ export class SimulatedSchedule {
     return this.performOnAppointment(appointment, async (engine, visible) => {
       if (!isClosedStatus(visible.status)) {
         this.expectedHours.noteTap(visible.id, 'stop');
-        await queueVisitEnd(engine, visible, { end, note: text });
+        await queueAppointmentEnd(engine, visible, { end, note: text });
       }
     });
   }

@@ -1,11 +1,11 @@
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { Banner } from '@/components/ui/Banner';
-import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { OUTCOME_DISPLAY } from '@/constants/appointmentOutcomes';
 import { useFormatter } from '@/contexts/FormatterContext';
 
-/** Says how the visit ended, unless it was simply finished. */
-export function VisitOutcomeBanner({ appointment }: { appointment: Appointment }) {
+/** Says how the appointment ended, unless it was simply finished. */
+export function AppointmentOutcomeBanner({ appointment }: { appointment: Appointment }) {
   const { formatMessage } = useFormatter();
   const { outcome, outcomeNote } = appointment;
   if (outcome === null) {

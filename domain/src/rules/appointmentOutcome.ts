@@ -1,6 +1,6 @@
 import { isClosedStatus } from './workStatus';
 import { LIMITS } from '../limits';
-import type { Appointment, AppointmentStatus, VisitOutcome } from '../schemas/appointment';
+import type { Appointment, AppointmentStatus, AppointmentOutcome } from '../schemas/appointment';
 
 type OutcomeFields = Pick<Appointment, 'outcome' | 'outcomeNote'>;
 
@@ -20,7 +20,7 @@ export function hasOutcomeNote({ outcomeNote }: OutcomeFields, note: string): bo
 /** Keeps the notes of colleagues. A note that does not fit is still in the history and the request. */
 export function addOutcome(
   current: OutcomeFields,
-  outcome: VisitOutcome,
+  outcome: AppointmentOutcome,
   note: string,
 ): OutcomeFields {
   const joinedNotes = `${current.outcomeNote}\n${note}`.trim();

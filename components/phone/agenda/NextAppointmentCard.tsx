@@ -14,13 +14,19 @@ import { useWorkActions } from '@/hooks/phone/agenda';
 import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useOpenItem } from '@/hooks/phone/useOpenItem';
 import { getClockStart, listColleagueNames } from '@/lib/phone/agenda/assignees';
-import { describeNextJob } from '@/lib/phone/agenda/nextJob';
+import { describeNextAppointment } from '@/lib/phone/agenda/nextAppointment';
 import type { AgendaAppointment } from '@/lib/phone/agenda/overlay';
 
 import { IconLine, WaitingMark, WorkStatusChips } from './cardParts';
 import { NavigateButton } from './NavigateButton';
 
-export function NextJobCard({ appointment, now }: { appointment: AgendaAppointment; now: Date }) {
+export function NextAppointmentCard({
+  appointment,
+  now,
+}: {
+  appointment: AgendaAppointment;
+  now: Date;
+}) {
   const { user } = useAccount();
   const formatter = useFormatter();
   const { formatTimeSpan, formatMessage } = formatter;
@@ -47,7 +53,7 @@ export function NextJobCard({ appointment, now }: { appointment: AgendaAppointme
           <Row gap={6} style={styles.timing}>
             <View style={styles.dot} />
             <AppText variant="overline" color="onBrandSuccess">
-              {describeNextJob(appointment, user.id, now, formatter)}
+              {describeNextAppointment(appointment, user.id, now, formatter)}
             </AppText>
           </Row>
           <Row wrap>

@@ -1,38 +1,18 @@
 import type { Translator } from '@crewdocket/domain/i18n/translator';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import { minutesInHour } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
+import { formatRunningTime, formatShortDuration } from '@/lib/durations';
+
 import { findAssignee, getClockStart } from './assignees';
-
-/** "25 min", "2 h" or "2 h 5 min". */
-export function formatShortDuration(minuteCount: number, { formatMessage }: Translator): string {
-  const hours = Math.floor(minuteCount / minutesInHour);
-  const minutes = minuteCount % minutesInHour;
-  if (hours === 0) {
-    return formatMessage('hours.minutes', { minutes });
-  }
-  return minutes === 0
-    ? formatMessage('hours.hours', { hours })
-    : formatMessage('hours.hoursAndMinutes', { hours, minutes });
-}
-
-export function formatRunningTime(
-  clockStartedAt: string,
-  now: Date,
-  translator: Translator,
-): string {
-  // `now` is updated periodically, so it can precede a Start that was just tapped.
-  return formatShortDuration(Math.max(0, differenceInMinutes(now, clockStartedAt)), translator);
-}
 
 /**
  * The appointment with the user's running clock, or else the one that they have to start next. That
  * is the one whose start is nearest, so a few minutes' delay does not skip an appointment.
  */
-export function findNextJob<Item extends Appointment>(
+export function findNextAppointment<Item extends Appointment>(
   appointments: readonly Item[],
   userId: string,
   now: Date,
@@ -47,7 +27,7 @@ export function findNextJob<Item extends Appointment>(
   return runningAppointment ?? nextAppointment;
 }
 
-export function describeNextJob(
+export function describeNextAppointment(
   appointment: Appointment,
   userId: string,
   now: Date,

@@ -4,7 +4,7 @@ import { RecordLink } from '@/components/console/RecordLink';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { OUTCOME_DISPLAY } from '@/constants/appointmentOutcomes';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { buildPlannerLink } from '@/lib/console/dashboard/links';
 
@@ -17,8 +17,8 @@ export function AppointmentTimeLink({ appointment }: { appointment: AppointmentL
   );
 }
 
-/** What the assignees said at the end of the visit that `request` follows, if there was one. */
-export function SourceVisitCard({ request }: { request: WorkRequest }) {
+/** What the assignees said at the end of the appointment that `request` follows, if any. */
+export function SourceAppointmentCard({ request }: { request: WorkRequest }) {
   const { sourceAppointment, followUpNotes } = request;
   const { formatInstant, formatMessage } = useFormatter();
   if (followUpNotes.length === 0) {

@@ -2,7 +2,7 @@ import { defineIssueText } from '@crewdocket/domain/i18n/issues';
 import { createMessage, type Message } from '@crewdocket/domain/i18n/message';
 import type { Translator } from '@crewdocket/domain/i18n/translator';
 import { LIMITS } from '@crewdocket/domain/limits';
-import { VISIT_OUTCOMES, type Appointment } from '@crewdocket/domain/schemas/appointment';
+import { APPOINTMENT_OUTCOMES, type Appointment } from '@crewdocket/domain/schemas/appointment';
 import { getHeading } from '@crewdocket/domain/schemas/heading';
 import { outcomeNoteSchema } from '@crewdocket/domain/schemas/phoneAppointment';
 import { attempt } from 'es-toolkit/util/attempt';
@@ -16,7 +16,7 @@ import { FormTextField } from '@/components/shared/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Column } from '@/components/ui/Layout';
-import { OUTCOME_DISPLAY } from '@/constants/visitOutcomes';
+import { OUTCOME_DISPLAY } from '@/constants/appointmentOutcomes';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useReportRequirement } from '@/hooks/phone/reports';
@@ -24,12 +24,12 @@ import { useFillReport } from '@/hooks/phone/useFillReport';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { explainError } from '@/lib/errorMessages';
 import { listColleagueNames } from '@/lib/phone/agenda/assignees';
-import { queueVisitEnd, type VisitEnd } from '@/lib/phone/outbox/queueAppointments';
+import { queueAppointmentEnd, type AppointmentEnd } from '@/lib/phone/outbox/queueAppointments';
 import { showToast } from '@/lib/toasts';
 
 import { OptionCard } from './OptionCard';
 
-const VISIT_ENDS = ['finished', ...VISIT_OUTCOMES] as const;
+const APPOINTMENT_ENDS = ['finished', ...APPOINTMENT_OUTCOMES] as const;
 
 const OPTIONS = {
   finished: {
@@ -57,7 +57,7 @@ const OPTIONS = {
 } as const;
 
 const formSchema = z
-  .object({ end: z.enum(VISIT_ENDS), note: outcomeNoteSchema })
+  .object({ end: z.enum(APPOINTMENT_ENDS), note: outcomeNoteSchema })
   .refine(({ end, note }) => end !== 'return_visit' || note !== '', {
     path: ['note'],
     error: defineIssueText('validation.returnVisitNote'),
@@ -86,15 +86,15 @@ function useDoneObstacle(appointment: Appointment): Message | undefined {
   return isRequired ? createMessage('error.reportRequired') : undefined;
 }
 
-interface VisitEndSheetProps {
+interface AppointmentEndSheetProps {
   appointment: Appointment;
-  initialEnd?: VisitEnd;
+  initialEnd?: AppointmentEnd;
   onEnded?: () => void;
   onClose: () => void;
 }
 
 /** Every Mark done button of an appointment opens this. */
-export function VisitEndSheet(props: VisitEndSheetProps) {
+export function AppointmentEndSheet(props: AppointmentEndSheetProps) {
   const { appointment, initialEnd = 'finished', onEnded, onClose } = props;
   const engine = useEngine();
   const formatter = useFormatter();
@@ -105,7 +105,7 @@ export function VisitEndSheet(props: VisitEndSheetProps) {
     schema: formSchema,
     defaultValues: { end: initialEnd, note: '' },
     async onSubmit(values) {
-      await queueVisitEnd(engine, appointment, values);
+      await queueAppointmentEnd(engine, appointment, values);
       onClose();
       onEnded?.();
       showToast(formatMessage(OPTIONS[values.end].toastCode));
@@ -147,7 +147,7 @@ export function VisitEndSheet(props: VisitEndSheetProps) {
     >
       <FormBody error={formError} onSubmit={submit}>
         <Column role="radiogroup" aria-label={formatMessage('outcome.options')} gap={10}>
-          {VISIT_ENDS.map((end) => (
+          {APPOINTMENT_ENDS.map((end) => (
             <OptionCard
               key={end}
               option={OPTIONS[end]}
