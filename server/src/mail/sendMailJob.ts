@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql, type Column } from 'drizzle-orm';
+import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { uniq } from 'es-toolkit';
 
@@ -16,13 +16,17 @@ import { projects } from '../db/schema/projects';
 import { reports } from '../db/schema/reports';
 import type { JobDefinition } from '../jobs/job';
 
+// Row-level security hides an enum's statistics. Without the array, the planner takes most mail to
+// be pending, and joins it by reading all of the company's reports.
+const HAS_PENDING_ID = sql`${mails.id} = any(array(select id from ${mails} where ${IS_PENDING_MAIL}))`;
+
 /** Includes the company, because two companies can use one id and the query may span them. */
 function matchRecord(table: { companyId: Column; id: Column }, id: Column) {
   return and(eq(table.companyId, mails.companyId), eq(table.id, id));
 }
 
 /** The pending mail that is due, or whose stored obstacle or recipient is out of date. */
-function selectActionableMails(database: NodePgDatabase, now: Date) {
+function selectActionableMails(database: NodePgDatabase, now: Date, condition?: SQL) {
   const obstacle = buildMailObstacle(now);
   const isOutdated = sql`(${obstacle}, ${CURRENT_RECIPIENT}) is distinct from (${mails.obstacle}, ${mails.recipient})`;
   const isDue = sql`${mails.obstacle} is null and ${mails.nextAttemptAt} <= ${now.toISOString()}`;
@@ -42,13 +46,13 @@ function selectActionableMails(database: NodePgDatabase, now: Date) {
     .leftJoin(appointments, matchRecord(appointments, reports.appointmentId))
     .leftJoin(projects, matchRecord(projects, appointments.projectId))
     .leftJoin(clients, matchRecord(clients, reports.clientId))
-    .where(and(IS_PENDING_MAIL, filterUnleased(now), sql`(${isDue} or ${isOutdated})`));
+    .where(and(IS_PENDING_MAIL, condition, filterUnleased(now), sql`(${isDue} or ${isOutdated})`));
 }
 
 /** Brings the next actionable mail up to date, and leases it if it is to be sent now. */
 async function takeNextMail(context: WriteContext): Promise<MailRow | undefined> {
   const { tx, now } = context;
-  const [next] = await selectActionableMails(tx, now)
+  const [next] = await selectActionableMails(tx, now, HAS_PENDING_ID)
     .orderBy(mails.nextAttemptAt, reports.number)
     .limit(1)
     .for('no key update', { of: mails });
