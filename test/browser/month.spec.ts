@@ -68,6 +68,7 @@ test('a month runs from the client list to the invoice', async ({
     await pressSubmit(phone);
     await expect(phone.getByText('Queued.')).toBeVisible();
     server.clock.setTime(getTestInstant({ hours: 3 }));
+    await phone.clock.setFixedTime(server.clock.getTime());
     await phone.context().setOffline(false);
     await waitForReport(manager);
   });

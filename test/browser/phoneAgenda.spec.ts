@@ -86,6 +86,7 @@ test('an offline Start and Stop reach the server with the times of the taps', as
   await expect(page.getByText('Your clock is stopped')).toBeVisible();
   await expectAccessible(page);
   server.clock.setTime(getTestInstant({ hours: 3 }));
+  await page.clock.setFixedTime(server.clock.getTime());
   await page.context().setOffline(false);
 
   await expect(page.getByText('Waiting to send')).toHaveCount(0);
