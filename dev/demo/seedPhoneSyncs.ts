@@ -1,12 +1,17 @@
 import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { devicesApi } from '@crewdocket/domain/api/devices';
+import { LIMITS } from '@crewdocket/domain/limits';
+import { chunk } from 'es-toolkit';
 
 import type { ApiClient } from './apiClient';
 import type { DemoCompany } from './demoCompany';
+import { listSyncedAlerts } from './syncedAlerts';
 
 async function readAlerts(employee: ApiClient): Promise<void> {
-  const { items } = await employee.request(alertsApi.list, { query: {} });
-  await employee.request(alertsApi.markRead, { body: { ids: items.map(({ id }) => id) } });
+  const alertIds = (await listSyncedAlerts(employee)).map(({ id }) => id);
+  for (const ids of chunk(alertIds, LIMITS.pageRowCount)) {
+    await employee.request(alertsApi.markRead, { body: { ids } });
+  }
 }
 
 /** Every phone has just synced, and has only the alerts since yesterday noon unread. */

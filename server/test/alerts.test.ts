@@ -1,6 +1,7 @@
 import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { listSyncedAlerts } from '@/dev/demo/syncedAlerts';
 import {
   createActivity,
   createAppointment,
@@ -161,4 +162,25 @@ test('changing the people of a done appointment alerts nobody', async () => {
 
   expect(await listAlertKinds(colleague, appointment)).toEqual([]);
   expect(await listAlertKinds(employee, appointment)).toEqual(['assigned']);
+});
+
+describe("a colleague's Mark done", () => {
+  let appointment;
+
+  beforeEach(async () => {
+    appointment = await createAppointment(manager, [employee, colleague]);
+    await submitReport(colleague, appointment);
+    await changeStatus(colleague, appointment, 'done');
+  });
+
+  test('alerts only the other assignee', async () => {
+    const expected = expect.objectContaining({ kind: 'completed', itemId: appointment.id });
+
+    expect(await listSyncedAlerts(employee)).toContainEqual(expected);
+    expect(await listSyncedAlerts(colleague)).not.toContainEqual(expected);
+  });
+
+  test('adds no alert to the list that the app of release 1.1.0 parses', async () => {
+    expect(await listAlertKinds(employee, appointment)).toEqual(['assigned']);
+  });
 });

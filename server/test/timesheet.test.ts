@@ -9,12 +9,7 @@ import { range, sumBy } from 'es-toolkit';
 import { readSheet } from 'read-excel-file/node';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import {
-  createAppointment,
-  createAssignedJob,
-  createEmployee,
-  submitReport,
-} from '@/test/support/factories';
+import { createAppointment, createAssignedJob } from '@/test/support/factories';
 import {
   correctEntry,
   decideEntry,
@@ -28,7 +23,6 @@ import {
 } from '@/test/support/hours';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { changeStatus, listAlerts } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 const BOTH_DAYS = { from: YESTERDAY.from, to: getTestInstant({ hours: 15 }) };
@@ -91,17 +85,6 @@ test('hours that are added after the account was deleted have its name', async (
   await employee.request(accountsApi.deleteAccount, { body: employee.credentials });
 
   expect(await addEntry(startsAt, endsAt)).toMatchObject({ personName: 'Luca Bell' });
-});
-
-test("a colleague's Mark done alerts only the other assignee", async () => {
-  const colleague = await createEmployee(manager);
-  const shared = await createAppointment(manager, [employee, colleague]);
-  await submitReport(colleague, shared);
-
-  await changeStatus(colleague, shared, 'done');
-
-  expect((await listAlerts(employee, shared))[0].kind).toBe('completed');
-  expect((await listAlerts(colleague, shared))[0].kind).toBe('assigned');
 });
 
 describe('travel', () => {

@@ -1,7 +1,7 @@
 import { LIMITS } from '@crewdocket/domain/limits';
 import { alertSchema, type Alert } from '@crewdocket/domain/schemas/alert';
 import type { Page, PageQuery } from '@crewdocket/domain/schemas/query';
-import { and, desc, eq, getTableColumns, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, isNull, ne, sql, type SQL } from 'drizzle-orm';
 
 import { queueNotifications } from '../changes/notifications';
 import type { RequestContext } from '../context';
@@ -18,9 +18,13 @@ const NEWEST_FIRST: SortOrder<Alert> = {
   getCursor: (alert) => [alert.createdAt, alert.id],
 };
 
+/**
+ * Omits the kind `completed`, which only a sync delivers. The app of release 1.1.0 cannot parse it,
+ * and would then download no agenda.
+ */
 export function listAlerts({ tx, actor }: RequestContext, page: PageQuery): Promise<Page<Alert>> {
   return fetchPage(tx.select().from(alerts), {
-    where: eq(alerts.userId, actor.userId),
+    where: and(eq(alerts.userId, actor.userId), ne(alerts.kind, 'completed')),
     order: NEWEST_FIRST,
     page,
   });
