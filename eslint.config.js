@@ -126,7 +126,7 @@ export default defineConfig([
         'error',
         {
           selector: LITERAL_TEXT,
-          message: 'Move this text to the catalogs. See docs/languages.md.',
+          message: 'Move this text to the catalogs. See docs/development.md.',
         },
         {
           selector: ENGLISH_ONLY_IMPORT,

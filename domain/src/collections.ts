@@ -1,4 +1,4 @@
-// The kinds of record that a phone keeps a copy of. docs/architecture.md shows how to add one.
+// The kinds of record that a phone keeps a copy of. docs/development.md shows how to add one.
 import { z } from 'zod';
 
 import { isWorkNeededIn } from './rules/workStatus';

@@ -1,4 +1,4 @@
-// Everything that a user can do offline, apart from reports. docs/architecture.md shows how to add one.
+// Everything that a user can do offline, apart from reports. docs/development.md shows how to add one.
 import type { CollectionItems, CollectionName } from '@crewdocket/domain/collections';
 import { messageSchema } from '@crewdocket/domain/i18n/message';
 import { idSchema, instantSchema } from '@crewdocket/domain/schemas/primitives';
