@@ -1,9 +1,10 @@
 // A new appointment that the server refused stays in the outbox, with every entry that depends on it.
 import type { PhoneFields } from '@crewdocket/domain/schemas/phoneAppointment';
 
-import { removeAction, replaceAction } from './actionRecords';
+import { removeAction, replaceAction, updateAction } from './actionRecords';
 import { getOrderingKeys, type Command, type OutboxAction } from '../commands/commands';
 import type { EngineContext } from '../engineContext';
+import { buildSubject } from '../hours/queueTime';
 
 /** The ordering keys, which are ids of appointments, whose entries wait for the user. */
 export function listHeldKeys(actions: OutboxAction[]): string[] {
@@ -46,10 +47,29 @@ export async function releaseHeldAction(
   await replaceAction(context, { ...action, command, refusalMessage: undefined });
 }
 
+/** The server refuses time on an appointment that it never had. Work becomes other work. */
+async function detachRecordedTime(context: EngineContext, appointmentId: string): Promise<void> {
+  for (const action of context.store.getState().actions) {
+    const { command } = action;
+    if ('kind' in command && command.appointmentId === appointmentId) {
+      const subject =
+        command.kind === 'work'
+          ? buildSubject('other', undefined, command.note || command.title)
+          : buildSubject(command.kind, undefined, command.note);
+      await updateAction(context, action.id, (latest) => ({
+        ...latest,
+        appointment: undefined,
+        command: { ...command, ...subject },
+      }));
+    }
+  }
+}
+
 /** An appointment that is both refused and withdrawn never has to reach the server. */
 export async function discardWithdrawnCreations(context: EngineContext): Promise<void> {
   for (const appointmentId of listHeldKeys(context.store.getState().actions)) {
     if (listActions(context, appointmentId, 'withdrawAppointment').length > 0) {
+      await detachRecordedTime(context, appointmentId);
       await removeActions(context, appointmentId, 'editAppointment');
       await removeActions(context, appointmentId, 'createAppointment');
     }

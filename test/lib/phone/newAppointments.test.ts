@@ -3,6 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { hoursToMilliseconds } from 'date-fns';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import {
+  buildSubject,
+  queueClockStop,
+  queueProposal,
+  queueTimerStart,
+} from '@/lib/phone/hours/queueTime';
 import { hasPendingEntries } from '@/lib/phone/outbox/outbox';
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 import {
@@ -12,7 +18,7 @@ import {
   queueWithdrawal,
 } from '@/lib/phone/outbox/queueAppointments';
 import { replacePhone } from '@/test/support/devices';
-import { getTotalMinutes } from '@/test/support/hours';
+import { getTotalMinutes, listChecks } from '@/test/support/hours';
 import { buildPhoneFields } from '@/test/support/phoneAppointments';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -179,6 +185,38 @@ describe('when the server refuses a new job', () => {
     await phone.engine.sync();
 
     expect(await getServerAppointment(manager, { id })).toMatchObject({ title: 'Burst pipe' });
+  });
+
+  async function withdrawCallOut() {
+    await syncWithRefusedCreation();
+    await queueWithdrawal(phone.engine, getCallOut());
+    // The first sync releases the entries that waited for the creation.
+    await phone.engine.sync();
+    await phone.engine.sync();
+  }
+
+  test('a withdrawal keeps the travel to it', async () => {
+    await addCallOut();
+    await queueTimerStart(phone.engine, buildSubject('travel', getCallOut()));
+    server.clock.setTime(getTestInstant({ minutes: 10 }));
+    await queueClockStop(phone.engine);
+
+    await withdrawCallOut();
+
+    expect(await getTotalMinutes(manager, TODAY)).toBe(10);
+  });
+
+  test('a withdrawal keeps the time added to it, as other work', async () => {
+    await addCallOut();
+    const subject = buildSubject('work', getCallOut());
+    const times = { startedAt: getTestInstant({ minutes: -30 }), stoppedAt: TEST_START };
+    await queueProposal(phone.engine, { ...subject, ...times });
+
+    await withdrawCallOut();
+
+    expect(await listChecks(manager, { ...TODAY, from: times.startedAt })).toMatchObject([
+      { entry: { ...times, kind: 'other', note: subject.title } },
+    ]);
   });
 
   test('a withdrawal empties the outbox', async () => {
