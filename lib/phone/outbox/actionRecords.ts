@@ -1,6 +1,7 @@
 import type { OutboxAction } from '../commands/commands';
 import type { EngineContext } from '../engineContext';
-import { getRecordKey, splitActions, writeRecord } from '../storage/recordStorage';
+import { getRecordKey, splitActions } from '../storage/recordStorage';
+import { writeRecord } from '../storage/writeRecord';
 
 function listStoredActions({ store }: EngineContext): OutboxAction[] {
   const { sentActions, actions } = store.getState();

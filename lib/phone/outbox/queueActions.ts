@@ -12,7 +12,8 @@ import { getDefinition, type Command } from '../commands/commands';
 import type * as workCommands from '../commands/workCommands';
 import type { EngineContext } from '../engineContext';
 import { copyAppointment } from '../recovery/appointmentCopy';
-import { getRecordKey, writeRecord } from '../storage/recordStorage';
+import { getRecordKey } from '../storage/recordStorage';
+import { writeRecord } from '../storage/writeRecord';
 
 export function queueCommand(context: EngineContext, command: Command): Promise<void> {
   const { store, services } = context;

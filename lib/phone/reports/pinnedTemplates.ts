@@ -4,7 +4,8 @@ import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { unionBy } from 'es-toolkit/array/unionBy';
 
 import type { EngineContext } from '../engineContext';
-import { getRecordKey, writeRecord } from '../storage/recordStorage';
+import { getRecordKey } from '../storage/recordStorage';
+import { writeRecord } from '../storage/writeRecord';
 
 export async function pinTemplate(context: EngineContext, template: ReportTemplate): Promise<void> {
   await writeRecord(context, getRecordKey('template', template.id), template);

@@ -5,7 +5,8 @@ import { omit } from 'es-toolkit/object/omit';
 
 import type { EngineContext, EngineState } from '../engineContext';
 import { isBlankDraft, type LocalReport } from './localReport';
-import { getRecordKey, writeRecord } from '../storage/recordStorage';
+import { getRecordKey } from '../storage/recordStorage';
+import { writeRecord } from '../storage/writeRecord';
 
 const SAVE_RETRY_DELAY_MS = 2000;
 

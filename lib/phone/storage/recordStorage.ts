@@ -5,10 +5,7 @@ import { sortBy } from 'es-toolkit/array/sortBy';
 import { z } from 'zod';
 
 import type { UserStorage } from './userStorage';
-import { saveClockState } from '../clock/clockState';
 import { outboxActionSchema, type OutboxAction } from '../commands/commands';
-import { saveReplica, type EngineContext } from '../engineContext';
-import { logError } from '../errorLog';
 import { localReportSchema } from '../reports/localReport';
 
 type RecordKind = 'report' | 'action' | 'template';
@@ -62,23 +59,3 @@ export async function readRecords(storage: UserStorage) {
   };
 }
 export type StoredRecords = Awaited<ReturnType<typeof readRecords>>;
-
-/** After a failed write, takes space from the replica until the record fits or none is left. */
-export async function writeRecord(
-  context: EngineContext,
-  key: string,
-  data: unknown,
-): Promise<void> {
-  try {
-    // The times in `data` are right only together with the offset under which they were read.
-    await saveClockState(context);
-    await context.storage.writeEntry(key, data);
-  } catch (error) {
-    logError(context.services, 'Save a record', error);
-    if (!context.replicaWriter.shrinkSpan()) {
-      throw error;
-    }
-    await saveReplica(context);
-    await writeRecord(context, key, data);
-  }
-}

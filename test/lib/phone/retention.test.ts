@@ -1,6 +1,6 @@
 import { accountsApi } from '@crewdocket/domain/api/accounts';
 import { millisecondsInDay } from 'date-fns/constants';
-import { range } from 'es-toolkit';
+import { countBy, range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
 import { selectExpiredRecords } from '@/lib/phone/storage/retention';
@@ -12,7 +12,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 
 import { dropRequest } from './support/networkFaults';
 import { attemptSync, performJob } from './support/recovery';
-import { createJobOnPhone, createPhotos, queueReport } from './support/scenarios';
+import { createJobOnPhone, createPhotos, fillDraft, queueReport } from './support/scenarios';
 
 const server = await setUpTestServer();
 const photos = await createPhotos(1);
@@ -122,6 +122,22 @@ test('sent work is erased once its author has stayed signed out for 30 days', as
   await job.phone.launch();
 
   expect(countStoredItems(job.phone)).toBe(0);
+});
+
+test('acknowledged work makes room for a draft once the replica has none left to give', async () => {
+  const { appointment, phone } = await createJobOnPhone(server);
+  for (const index of range(8)) {
+    await queueReport(phone, appointment, { text: String(index).repeat(5000) });
+  }
+  await phone.engine.sync();
+  phone.storage.capacity = phone.storage.getUsedLength() / 2;
+
+  await fillDraft(phone, appointment);
+
+  await phone.launch();
+  const { draft, submitted } = countBy(phone.state.reports, ({ status }) => status);
+  expect(draft).toBe(1);
+  expect(submitted).toBeGreaterThan(0);
 });
 
 /** What a restore does to someone who joined after the backup. */
