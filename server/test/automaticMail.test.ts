@@ -175,9 +175,9 @@ describe('the mail of a report whose photo is missing', () => {
     return listProcessedMails(fixture);
   }
 
-  async function moveToOtherClient({ manager, appointment }, { name, address }) {
+  async function moveToOtherClient({ manager, appointment }, { name, address, clientName = name }) {
     const client = await createClient(manager, { ...AUTOMATIC, name, email: generateEmail() });
-    const body = { revision: 1, clientId: client.id, clientName: name, address };
+    const body = { revision: 1, clientId: client.id, clientName, address };
     await manager.request(appointmentsApi.update, { params: { id: appointment.id }, body });
     return client;
   }
@@ -210,6 +210,10 @@ describe('the mail of a report whose photo is missing', () => {
 
   test.each([
     ['another client', { name: 'Oak Farm', address: undefined }],
+    [
+      'another client but keeps the name',
+      { name: 'Oak Farm', address: undefined, clientName: 'Hotel Marina' },
+    ],
     ['a namesake at another address', { name: 'Hotel Marina', address: '9 Dock Road' }],
   ])('is held if its appointment moves to %s', async (_description, otherClient) => {
     const fixture = await createIncompleteReport();

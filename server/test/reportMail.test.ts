@@ -24,9 +24,11 @@ import {
 import { setUpMailQueue } from '@/test/support/mailQueue';
 import { extractPageTexts } from '@/test/support/pdf';
 import { describePhoto } from '@/test/support/photos';
-import { submitPhotoReport } from '@/test/support/reportFixtures';
+import { correctReport, submitPhotoReport } from '@/test/support/reportFixtures';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
+
+const CORRECTION = { values: { work_done: 'Replaced the pump' } };
 
 const server = await setUpTestServer();
 const { processDueMail } = setUpMailQueue(server);
@@ -50,11 +52,6 @@ async function sendReport(fixture, overrides = {}) {
 async function getMailParams(fixture) {
   const [mail] = await listMails(fixture);
   return { id: fixture.report.id, mailId: mail.id };
-}
-
-function correctReport({ manager, report }) {
-  const body = { revision: 1, values: { work_done: 'Replaced the pump' }, reason: 'Wrong part' };
-  return manager.request(reportsApi.correct, { params: { id: report.id }, body });
 }
 
 test("the client receives the manager's message and can reply to it", async () => {
@@ -144,7 +141,7 @@ describe('mail that waits for its retry', () => {
   test('carries a correction that was made meanwhile', async () => {
     const fixture = await failFirstAttempt(await createFixture());
 
-    await correctReport(fixture);
+    await correctReport(fixture.manager, fixture.report, CORRECTION);
 
     const [{ attachments }] = await retryMail(fixture);
     expect((await extractPageTexts(attachments[0].content)).join()).toContain('Replaced the pump');
@@ -237,7 +234,7 @@ describe('a mailing', () => {
     await sendMailing(fixture);
     await sendMailing(fixture);
 
-    await correctReport(fixture);
+    await correctReport(fixture.manager, fixture.report, CORRECTION);
     await sendMailing(fixture);
 
     expect(listSubjects(fixture)).toEqual([

@@ -66,6 +66,15 @@ const IS_FROM_LEAVER = sql`(
   where ${users.companyId} = ${mails.companyId} and ${users.id} = ${reports.authorId}
 )`;
 
+/** An appointment's `clientName` is free text, which can outlast a change of its `clientId`. */
+const NAMES_OTHER_CLIENT_RECORD = sql`(
+  select true from ${clients} as other
+  where lower(${reports.heading} ->> 'client') <> lower(${clients.name})
+    and other.company_id = ${clients.companyId} and other.deleted_at is null
+    and lower(other.name) = lower(${reports.heading} ->> 'client')
+  limit 1
+)`;
+
 /** Call once for each new report. */
 export const queueAutomaticMail = defineRawStatement<NewReport>(
   (report) => sql`
@@ -109,7 +118,7 @@ export function buildReportObstacle(now: Date): SQL<MailObstacle | null> {
   const isOverdue = sql`${reports.receivedAt} < ${subHours(now, PHOTO_WAIT_HOURS).toISOString()}`;
   return buildCase([
     [HAS_OPEN_FLAG, 'flagged'],
-    [sql`${hasOtherName} or ${hasOtherAddress}`, 'other_client'],
+    [sql`${hasOtherName} or ${hasOtherAddress} or ${NAMES_OTHER_CLIENT_RECORD}`, 'other_client'],
     [eq(clients.email, ''), 'no_address'],
     [sql`${reports.missingPhotos} = '{}'`, null],
     [isOverdue, 'photos_overdue'],
