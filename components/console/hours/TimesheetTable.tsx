@@ -1,6 +1,6 @@
 // A plain HTML table, because a month of 50 people has 1,550 cells.
 import { formatHours } from '@crewdocket/domain/rules/hours/entryText';
-import { coversDate, findClosure } from '@crewdocket/domain/rules/timeOff';
+import { coversWholeDate, findClosure } from '@crewdocket/domain/rules/timeOff';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { HoursCheck } from '@crewdocket/domain/schemas/hoursCheck';
 import type { Timesheet } from '@crewdocket/domain/schemas/timeEntry';
@@ -40,8 +40,9 @@ function getTableStyle({ colors, tones }: Theme) {
   };
 }
 
+/** Part of a day off does not explain a day without hours. */
 function describeAbsence(timeOff: TimeOff[], userId: string, date: string): string {
-  if (timeOff.some((entry) => entry.userId === userId && coversDate(entry, date))) {
+  if (timeOff.some((entry) => entry.userId === userId && coversWholeDate(entry, date))) {
     return 'Away';
   }
   return findClosure(timeOff, date) ? 'Closed' : '';

@@ -21,6 +21,11 @@ export function getTimesOnDate(timeOff: TimeOff, date: string) {
   };
 }
 
+export function coversWholeDate(timeOff: TimeOff, date: string): boolean {
+  const { startTime, endTime } = getTimesOnDate(timeOff, date);
+  return coversDate(timeOff, date) && startTime === null && endTime === null;
+}
+
 export function getTimeOffSpan(timeOff: TimeOff, timeZone: string): TimeSpan {
   const { firstDate, lastDate, startTime, endTime } = timeOff;
   return {

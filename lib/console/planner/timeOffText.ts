@@ -1,5 +1,5 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import { getTimesOnDate } from '@crewdocket/domain/rules/timeOff';
+import { coversWholeDate, getTimesOnDate } from '@crewdocket/domain/rules/timeOff';
 import { DELETED_USER_NAME } from '@crewdocket/domain/schemas/account';
 import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 import type { User } from '@crewdocket/domain/schemas/user';
@@ -25,7 +25,7 @@ export function formatTimeOffPeriod(timeOff: TimeOff, formatter: Formatter): str
 /** The label is "Away", or for part of `date` "Away from 13:00". */
 export function describeDayOff(timeOff: TimeOff, date: string, formatter: Formatter) {
   const limits = formatTimeLimits(getTimesOnDate(timeOff, date), formatter);
-  return { timeOff, label: `Away ${limits}`.trim(), isWholeDay: limits === '' };
+  return { timeOff, label: `Away ${limits}`.trim(), isWholeDay: coversWholeDate(timeOff, date) };
 }
 
 function formatTimeLimits(
