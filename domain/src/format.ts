@@ -1,12 +1,13 @@
 import { memoize } from 'es-toolkit/function/memoize';
 
-import { getDateConventions } from './i18n/dateConventions';
+import { getDateConventions, getHourStyle } from './i18n/dateConventions';
 import { ENGLISH, type Translator } from './i18n/translator';
 import { getRuntimeLocale } from './schemas/locale';
 
 type Instant = string | number | Date;
 
-const TIME = { hour: '2-digit', minute: '2-digit' } as const;
+/** `getHourStyle` decides whether the hour is padded. */
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** The comments show each style in British English. */
 const DATE_STYLES = {
@@ -45,7 +46,8 @@ interface FormatterOptions {
 export function createFormatter(options: FormatterOptions) {
   const { translator = ENGLISH, locale = getRuntimeLocale() } = options;
   const { timeZone, getCurrentTime = () => new Date() } = options;
-  const { locale: dateLocale, hourCycle } = getDateConventions(translator.language, locale);
+  const conventions = getDateConventions(translator.language, locale);
+  const { locale: dateLocale, hourCycle } = conventions;
 
   // Constructing an Intl formatter costs about 100 times as much as using one.
   function memoizeDateFormats(zone: string | undefined, addedParts?: Intl.DateTimeFormatOptions) {
@@ -53,6 +55,7 @@ export function createFormatter(options: FormatterOptions) {
       (style: DateStyle) =>
         new Intl.DateTimeFormat(dateLocale, {
           ...DATE_STYLES[style],
+          ...('hour' in DATE_STYLES[style] && { hour: getHourStyle(conventions) }),
           ...addedParts,
           hourCycle,
           timeZone: zone,

@@ -14,6 +14,16 @@ test("a formatter without a time zone follows a change of the device's zone", ()
   expect(formatInstant(instant, 'time')).toBe('11:00');
 });
 
+test.each(['en-US', 'en-GB', 'en-AU'])(
+  '%s writes a time alike with and without its day',
+  (locale) => {
+    const { formatInstant } = createFormatter({ locale, timeZone: 'UTC' });
+    const instant = '2027-03-10T04:05:00Z';
+
+    expect(formatInstant(instant, 'dayTime')).toContain(` ${formatInstant(instant, 'time')}`);
+  },
+);
+
 describe('the year', () => {
   const { formatInstant, formatCalendarDate, formatTimeSpan } = createFormatter({
     locale: 'en-GB',
