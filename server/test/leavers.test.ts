@@ -10,6 +10,7 @@ import {
   createAssignedJob,
   createEmployee,
 } from '@/test/support/factories';
+import { createSeries, extendEndlessSeries } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -60,4 +61,17 @@ test('a leaver is no longer listed once their work is reassigned or cancelled', 
   });
 
   expect(await listLeavers(manager)).toEqual([]);
+});
+
+test("what a leaver's endless series books later counts too", async () => {
+  const { manager, employee } = await createAssignedJob(server);
+  await createSeries(manager, [employee], {
+    repeat: { unit: 'month', interval: 1, endless: true },
+  });
+  await deactivateEmployee({ manager, employee });
+  const [{ unfinishedCount }] = await listLeavers(manager);
+
+  await extendEndlessSeries(server, manager, '2028-03-10T09:00:00Z');
+
+  expect(await listLeavers(manager)).toMatchObject([{ unfinishedCount: unfinishedCount + 12 }]);
 });
