@@ -1,5 +1,6 @@
 // A request when the appointments before and after it change.
 import { clientsApi } from '@crewdocket/domain/api/clients';
+import { seriesApi } from '@crewdocket/domain/api/series';
 import { syncApi } from '@crewdocket/domain/api/sync';
 import { beforeEach, describe, expect, test } from 'vitest';
 
@@ -45,6 +46,26 @@ test("a postponed visit is booked at its series' new address", async () => {
   await editFollowing(manager, first, NEW_SITE);
 
   expect(await bookRequest()).toMatchObject({ id: second.id, ...NEW_SITE });
+});
+
+describe.each([
+  ['cancelled', ({ id }) => manager.request(seriesApi.cancelFollowing, { params: { id } })],
+  ['deleted', ({ id }) => manager.request(seriesApi.deleteFollowing, { params: { id } })],
+  [
+    'shortened',
+    (anchor) => editFollowing(manager, anchor, { repeat: { unit: 'week', interval: 1, count: 2 } }),
+  ],
+])('a series that is %s from its second appointment', (_name, endSeries) => {
+  test('keeps only the earlier postponed appointment to schedule', async () => {
+    await createSeries(manager, [employee]);
+    const [, first, second, , fourth] = await listVisits(manager);
+    await postponeAppointment(manager, first);
+    await postponeAppointment(manager, fourth);
+
+    await endSeries(second);
+
+    expect(await listOpenRequests(manager)).toMatchObject([{ appointment: { id: first.id } }]);
+  });
 });
 
 describe('the request of a postponed appointment', () => {

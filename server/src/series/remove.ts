@@ -13,6 +13,7 @@ import { filterByIds } from '../db/filters';
 import { occurrences, series } from '../db/schema/series';
 import { lockPlanning } from '../work/planningLock';
 import { recordWorkChanges } from '../work/recordWorkChanges';
+import { closePostponedRequests } from '../workRequests/appointmentChanges';
 
 /** Stops the series from booking or reopening anything from the appointment `id` on. */
 async function endSeries(context: WriteContext, id: string) {
@@ -33,11 +34,9 @@ async function endSeries(context: WriteContext, id: string) {
   const starts = await listAppointmentStarts(tx, seriesId);
   const ids = starts.filter(({ startsAt }) => startsAt >= anchor.startsAt).map((each) => each.id);
   const following = await listAppointmentsByIds(tx, ids);
-  return {
-    seriesId,
-    isFollowing,
-    alterable: following.filter((each) => !isStartedOrReported(each)),
-  };
+  const alterable = following.filter((each) => !isStartedOrReported(each));
+  await closePostponedRequests(context, alterable);
+  return { seriesId, isFollowing, alterable };
 }
 
 /** Returns the number of appointments cancelled. */

@@ -21,6 +21,7 @@ import type { Transaction } from '../db/database';
 import { appointments } from '../db/schema/appointments';
 import { series } from '../db/schema/series';
 import { buildAlerts } from '../work/alerts';
+import { closePostponedRequests } from '../workRequests/appointmentChanges';
 
 async function insertAppointments(
   { tx, companyId, now }: WriteContext,
@@ -50,6 +51,17 @@ async function insertAppointments(
   );
 }
 
+/** The appointments that had a date in the rule of `before`, and have none in that of `after`. */
+function listDroppedAppointments(before: Occurrence[], after: Occurrence[]): Appointment[] {
+  const isInPattern = (occurrence: Occurrence) => occurrence.isInPattern;
+  const dropped = differenceBy(
+    before.filter(isInPattern),
+    after.filter(isInPattern),
+    ({ id }) => id,
+  );
+  return dropped.flatMap(({ appointment }) => appointment ?? []);
+}
+
 /**
  * Replaces the locked occurrences `before` with `after`, and creates, edits and deletes their
  * appointments to match. Returns the changes for `recordWorkChanges`.
@@ -71,6 +83,7 @@ export async function saveOccurrences(
   });
   const removed = differenceBy(before, after, ({ id }) => id);
 
+  await closePostponedRequests(context, listDroppedAppointments(before, after));
   const created = await insertAppointments(context, after);
   const changes = [
     ...(await writeAppointmentEdits(context, edits)),

@@ -115,3 +115,14 @@ export async function closeRedundantRequests(
   await closeRequests(context, 'booked', filterByIds(workRequests.appointmentId, reopenedIds));
   await closeRequests(context, 'deleted', isUneditedNoAccess);
 }
+
+/** Call when a series gives up `appointments`, before any of them is deleted. */
+export async function closePostponedRequests(
+  context: WriteContext,
+  appointments: Appointment[],
+): Promise<void> {
+  const ids = appointments.filter(({ status }) => status === 'cancelled').map(({ id }) => id);
+  if (ids.length > 0) {
+    await closeRequests(context, 'deleted', filterByIds(workRequests.appointmentId, ids));
+  }
+}
