@@ -43,7 +43,9 @@ export function AgendaList({
       return (
         <View style={styles.dayHeading}>
           <SectionTitle>{formatDayTitle(row.date, now, formatter)}</SectionTitle>
-          {row.isEmpty && <AppText color="muted">No work today</AppText>}
+          {row.isEmpty && (
+            <AppText color="muted">{formatter.formatMessage('agenda.noWorkToday')}</AppText>
+          )}
         </View>
       );
     }

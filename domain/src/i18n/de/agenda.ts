@@ -14,6 +14,7 @@ export const AGENDA_MESSAGES = {
   'agenda.yesterdayDate': 'Gestern, {date}',
   'agenda.tomorrowDate': 'Morgen, {date}',
   'agenda.dayItemCount': '{date}, {count, plural, one {# Eintrag} other {# Einträge}}',
+  'agenda.noWorkToday': 'Heute keine Arbeit geplant',
   'agenda.emptyTitle': 'Nichts geplant',
   'agenda.emptyHelp': 'Hier erscheint, was dir zugeteilt wird.',
   'agenda.notDownloadedHelp': 'Diese Tage erscheinen nach der nächsten Synchronisierung.',

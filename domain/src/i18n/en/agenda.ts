@@ -13,6 +13,7 @@ export const AGENDA_MESSAGES = {
   'agenda.yesterdayDate': 'Yesterday, {date}',
   'agenda.tomorrowDate': 'Tomorrow, {date}',
   'agenda.dayItemCount': '{date}, {count, plural, one {# item} other {# items}}',
+  'agenda.noWorkToday': 'No work today',
   'agenda.emptyTitle': 'Nothing planned',
   'agenda.emptyHelp': 'Work assigned to you appears here.',
   'agenda.notDownloadedHelp': 'These dates appear once the phone can sync.',

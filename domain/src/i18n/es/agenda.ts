@@ -14,6 +14,7 @@ export const AGENDA_MESSAGES = {
   'agenda.yesterdayDate': 'Ayer, {date}',
   'agenda.tomorrowDate': 'Mañana, {date}',
   'agenda.dayItemCount': '{date}, {count, plural, one {# trabajo} other {# trabajos}}',
+  'agenda.noWorkToday': 'Hoy no hay trabajo',
   'agenda.emptyTitle': 'Nada planificado',
   'agenda.emptyHelp': 'Aquí aparece el trabajo que te asignen.',
   'agenda.notDownloadedHelp': 'Estas fechas aparecerán en la próxima sincronización.',

@@ -14,6 +14,7 @@ export const AGENDA_MESSAGES = {
   'agenda.yesterdayDate': 'Hier, {date}',
   'agenda.tomorrowDate': 'Demain, {date}',
   'agenda.dayItemCount': '{date}, {count, plural, one {# élément} other {# éléments}}',
+  'agenda.noWorkToday': 'Rien de prévu aujourd’hui',
   'agenda.emptyTitle': 'Rien de prévu',
   'agenda.emptyHelp': 'Le travail qui vous est attribué s’affiche ici.',
   'agenda.notDownloadedHelp': 'Ces dates s’afficheront à la prochaine synchronisation.',

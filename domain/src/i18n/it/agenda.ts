@@ -14,6 +14,7 @@ export const AGENDA_MESSAGES = {
   'agenda.yesterdayDate': 'Ieri, {date}',
   'agenda.tomorrowDate': 'Domani, {date}',
   'agenda.dayItemCount': '{date}, {count, plural, one {# impegno} other {# impegni}}',
+  'agenda.noWorkToday': 'Nessun lavoro oggi',
   'agenda.emptyTitle': 'Niente in programma',
   'agenda.emptyHelp': 'Qui compare il lavoro assegnato a te.',
   'agenda.notDownloadedHelp': 'Queste date compariranno alla prossima sincronizzazione.',

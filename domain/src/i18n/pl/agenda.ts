@@ -15,6 +15,7 @@ export const AGENDA_MESSAGES = {
   'agenda.tomorrowDate': 'Jutro, {date}',
   'agenda.dayItemCount':
     '{date}, {count, plural, one {# pozycja} few {# pozycje} other {# pozycji}}',
+  'agenda.noWorkToday': 'Brak pracy na dziś',
   'agenda.emptyTitle': 'Nic nie zaplanowano',
   'agenda.emptyHelp': 'Tutaj pojawi się przydzielona Ci praca.',
   'agenda.notDownloadedHelp': 'Te dni pojawią się po synchronizacji.',

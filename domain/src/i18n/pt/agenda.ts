@@ -14,6 +14,7 @@ export const AGENDA_MESSAGES = {
   'agenda.yesterdayDate': 'Ontem, {date}',
   'agenda.tomorrowDate': 'Amanhã, {date}',
   'agenda.dayItemCount': '{date}, {count, plural, one {# trabalho} other {# trabalhos}}',
+  'agenda.noWorkToday': 'Sem trabalho hoje',
   'agenda.emptyTitle': 'Nada agendado',
   'agenda.emptyHelp': 'O trabalho que lhe for atribuído aparece aqui.',
   'agenda.notDownloadedHelp': 'Estas datas aparecem na próxima sincronização.',
