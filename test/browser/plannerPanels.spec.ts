@@ -111,7 +111,7 @@ test('Delete warns about drafts and offers a cancellation that can be reopened',
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
 
   await getButton(page, 'Delete').click();
-  await expect(page.getByRole('dialog')).toContainText('Draft reports for it are deleted');
+  await expect(page.getByRole('dialog')).toContainText('draft reports on the phones are deleted');
   await getButton(page, 'Cancel instead').click();
   await expect(getCard(page, 'Luca Bell', 'Cancelled')).toBeVisible();
 
