@@ -9,7 +9,8 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentForm } from '@/hooks/phone/useAppointmentForm';
-import { formatShortDuration, listDurationChoices } from '@/lib/durations';
+import { listDurationChoices } from '@/lib/durations';
+import { formatShortDuration } from '@/lib/phone/agenda/durationText';
 
 interface TimeFieldsProps extends AppointmentForm {
   isNowOffered: boolean;

@@ -18,7 +18,7 @@ import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useAppointment } from '@/hooks/phone/agenda';
 import { useRunningEntry } from '@/hooks/phone/hours';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatRunningTime } from '@/lib/durations';
+import { formatRunningTime } from '@/lib/phone/agenda/durationText';
 import { queueClockStop } from '@/lib/phone/hours/queueTime';
 import { showErrorToast } from '@/lib/toasts';
 

@@ -9,8 +9,8 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useRunningEntry } from '@/hooks/phone/hours';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatRunningTime } from '@/lib/durations';
 import { findAssignee } from '@/lib/phone/agenda/assignees';
+import { formatRunningTime } from '@/lib/phone/agenda/durationText';
 
 import { StartButton } from './StartButton';
 

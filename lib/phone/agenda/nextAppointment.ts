@@ -4,9 +4,8 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
-import { formatRunningTime, formatShortDuration } from '@/lib/durations';
-
 import { findAssignee, getClockStart } from './assignees';
+import { formatRunningTime, formatShortDuration } from './durationText';
 
 /**
  * The appointment with the user's running clock, or else the one that they have to start next. That
