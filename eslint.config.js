@@ -21,11 +21,12 @@ const TRANSLATED_FILES = [
 /** A capitalised word, or a word beside a space. No identifier, path or style value has either. */
 const PROSE = String.raw`/^(?!Crewdocket$)[A-Z][a-z]+\b|\b[A-Za-z]{2,} | [a-z]{2,}\b/`;
 const TEXT_PROPERTY = '/^(aria-label|description|hint|label|message|placeholder|subtitle|title)$/';
-/** Text that only programmers read: errors, log entries, the names of keys, and types. */
+/** Text that only programmers read: errors, log entries, the names of keys, SVG values and types. */
 const TECHNICAL_TEXT = [
   'NewExpression[callee.name=/Error$/] *',
   'CallExpression[callee.name=/^(logError|createErrorLogger)$/] *',
   'BinaryExpression[operator="==="] > *',
+  'JSXAttribute[name.name="preserveAspectRatio"] > *',
   'TSTemplateLiteralType *',
 ].join(', ');
 const LITERAL_TEXT = [

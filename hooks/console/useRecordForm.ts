@@ -25,7 +25,8 @@ interface NewRecord<Values, Fields, Saved> {
 interface RecordFormOptions<Values, Fields, Saved> extends MergeOptions<NoInfer<Values>> {
   /** Identifies the form's draft, together with the id of the edited record. */
   name: string;
-  schema: z.ZodType<Fields, Values>;
+  /** The types are inferred from one method, because the whole of a piped schema can give `any`. */
+  schema: NoInfer<z.ZodType<Fields, Values>> & { decode: (values: Values) => Fields };
   /** The record to edit, or the means to create one. */
   source: NoInfer<Saved> | NewRecord<NoInfer<Values>, NoInfer<Fields>, NoInfer<Saved>>;
   toFormValues: (record: NoInfer<Saved>) => NoInfer<Values>;

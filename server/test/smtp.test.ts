@@ -117,7 +117,7 @@ describe('with the mail server down', () => {
   test('requests for a confirmation code are not counted', async () => {
     const manager = await createCompany(server);
     const requestCode = () => manager.request(accountsApi.sendEmailCode, {});
-    for (const _attempt of range(5)) {
+    for (let attempt = 0; attempt < 5; attempt += 1) {
       await getOutcome(requestCode());
     }
 
@@ -141,7 +141,7 @@ describe('with the mail server down', () => {
 
   test('an invitation that was tried six times arrives once when it is back', async () => {
     const email = generateEmail();
-    for (const _attempt of range(6)) {
+    for (let attempt = 0; attempt < 6; attempt += 1) {
       await sendInvitation(email);
     }
 

@@ -33,17 +33,15 @@ export async function restoreTemplate(context: WriteContext, copy: TemplateCopy)
     .insert(namedTemplates)
     .values({ id: namedTemplateId, companyId, name, archived: true })
     .onConflictDoNothing();
-  await tx
-    .insert(templates)
-    .values({
-      id,
-      companyId,
-      namedTemplateId,
-      version,
-      fields,
-      recoveredAt,
-      createdAt: recoveredAt,
-    });
+  await tx.insert(templates).values({
+    id,
+    companyId,
+    namedTemplateId,
+    version,
+    fields,
+    recoveredAt,
+    createdAt: recoveredAt,
+  });
   await recordChange(context, { recordType: 'template', recordIds: [id], action: 'recovered' });
   await addToNotice(context, { templateCount: 1 });
 }

@@ -72,18 +72,16 @@ export async function correctReport(
   const revision = report.revision + 1;
   const createdAt = now.toISOString();
 
-  await tx
-    .insert(reportCorrections)
-    .values({
-      ...changes,
-      id,
-      companyId,
-      reportId,
-      revision,
-      reason,
-      createdAt,
-      authorName: actor.displayName,
-    });
+  await tx.insert(reportCorrections).values({
+    ...changes,
+    id,
+    companyId,
+    reportId,
+    revision,
+    reason,
+    createdAt,
+    authorName: actor.displayName,
+  });
   await updateReport(context, report, 'corrected', {
     heading,
     revision,

@@ -1,4 +1,4 @@
-import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { integer, pgTable, primaryKey } from 'drizzle-orm/pg-core';
 
 import { defineCompanyPolicy, defineIdColumn, defineOptionalText, instant } from './columns';
 import { defineCompanyIdColumn } from './companies';
