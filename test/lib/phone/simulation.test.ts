@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { chunk, compact, range } from 'es-toolkit';
+import { hasErrorCode } from '@crewdocket/domain/errors';
+import { chunk, compact, range, retry } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 
 import { approveAndPay } from '@/dev/demo/apiClient';
@@ -53,6 +54,14 @@ const totals = {
   callOutCount: 0,
   requestCount: 0,
 };
+
+/** A fault in an overlapping sync can expire the manager's token just after it was refreshed. */
+async function createRetryingManager() {
+  const manager = await createCompany(server);
+  const options = { retries: 3, shouldRetry: (error) => hasErrorCode(error, 'unauthenticated') };
+  const request = (endpoint, input) => retry(() => manager.request(endpoint, input), options);
+  return { ...manager, request };
+}
 
 function buildCallOut() {
   const fields = buildPhoneFields({ notes: 'Added by an edit' });
@@ -229,7 +238,7 @@ async function runSchedule(company, { seed, injector, jobs }) {
 const seedBatches = chunk(range(FIRST_SEED, FIRST_SEED + SCHEDULE_COUNT), SCHEDULES_PER_PHONE);
 
 test.for(seedBatches)('faults lose or duplicate nothing, from seed %i', async (seeds) => {
-  const manager = await createCompany(server);
+  const manager = await createRetryingManager();
   const employee = await createEmployee(manager);
   const company = { manager, employee, backups, unusedPhotos: [...photos] };
   const plans = [];
