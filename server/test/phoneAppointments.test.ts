@@ -67,6 +67,14 @@ describe('an appointment from a phone', () => {
     expect(await getOutcome(reloadItem(manager, appointment))).toBe('not_found');
   });
 
+  test('is accepted as a repeat after the office gave it to someone else', async () => {
+    const appointment = await createOnPhone(employee);
+    const stored = await reloadItem(manager, appointment);
+    await editItem(manager, stored, { assigneeIds: [colleague.user.id] });
+
+    expect(await getOutcome(createOnPhone(employee, appointment))).toBe('ok');
+  });
+
   test("cannot take the id of a colleague's appointment", async () => {
     const { id } = await createAppointment(manager, [colleague]);
 

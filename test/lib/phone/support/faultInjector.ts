@@ -43,6 +43,7 @@ const hangForever = () => new Promise(noop);
 export class FaultInjector {
   isEnabled = true;
   private drawCounts = new Map();
+  private storedCreations = new Set();
 
   constructor(
     private server,
@@ -78,11 +79,16 @@ export class FaultInjector {
     }
   }
 
-  private sendOrRefuse = interceptRequests(CREATION_REQUEST, (url, init) =>
-    this.drawFault('creation', CREATION_FAULTS)
-      ? respondWithError('invalid_input')()
-      : fetch(url, init),
-  );
+  /** Like the server, this never refuses the repeat of a creation that is stored. */
+  private sendOrRefuse = interceptRequests(CREATION_REQUEST, (url, init) => {
+    const { id, wasLost } = JSON.parse(init.body);
+    const key = `${id} ${wasLost}`;
+    if (!this.storedCreations.has(key) && this.drawFault('creation', CREATION_FAULTS)) {
+      return respondWithError('invalid_input')();
+    }
+    this.storedCreations.add(key);
+    return fetch(url, init);
+  });
 
   private sendRequest(fault, url, init) {
     const { clock } = this.server;
