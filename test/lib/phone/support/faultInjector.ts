@@ -95,7 +95,8 @@ export class FaultInjector {
     if (fault === 'expiredToken') {
       clock.setTime(addMinutes(clock.getTime(), 16).toISOString());
     }
-    return (NETWORK_BEHAVIOURS[fault] ?? this.sendOrRefuse)(url, init);
+    const failRequest = NETWORK_BEHAVIOURS[fault];
+    return failRequest ? failRequest(url, init, this.sendOrRefuse) : this.sendOrRefuse(url, init);
   }
 
   /** After a kill, `killed` resolves and no operation of the process starts or returns. */
