@@ -1,5 +1,6 @@
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import { projectsApi } from '@crewdocket/domain/api/projects';
+import { noop } from 'es-toolkit';
 
 import { createAppointment, createCompany } from '@/test/support/factories';
 import { listVisits } from '@/test/support/series';
@@ -39,6 +40,23 @@ test('a client added to a duplicated job gets what the saved form holds', async 
   const { items } = await manager.request(clientsApi.list, { query: { search: 'Elm Court' } });
   expect(items).toMatchObject([{ address: '9 Dock Rd', phone: '', lat: null }]);
   expect(await listVisits(manager, { clientId: items[0].id })).toHaveLength(1);
+});
+
+test('a client that is replaced before it has loaded takes its phone number along', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, linkedFields } = await createOakFarm(server);
+  const { id } = await createAppointment(manager, [manager], linkedFields);
+  const page = await openConsole(manager);
+  await page.route(`**/api/clients/${linkedFields.clientId}`, noop);
+  await page.goto(`${PLANNER_PATH}?appointment=${id}`);
+
+  await getButton(page, 'Duplicate').click();
+  await getField(page, 'Client').fill('Elm Court');
+  await page.getByRole('option', { name: 'as a new client' }).click();
+
+  await expect(getField(page, 'Phone')).toHaveValue('');
 });
 
 test("a typed name links its client, and another address drops the client's coordinates", async ({

@@ -16,7 +16,8 @@ export function getSiteValues(client: ClientDetails): SiteValues {
 
 interface ClientChange {
   client: ClientDetails;
-  previousClient: ClientDetails;
+  /** What the previous client filled in. */
+  previousValues: SiteValues;
   /** The fields whose own text stays even where `client` has a value. */
   protectedNames: readonly SiteFieldName[];
 }
@@ -24,10 +25,9 @@ interface ClientChange {
 /** The previous client's values always go. Other text stays where `client` has no value. */
 export function fillSiteValues(
   currentValues: SiteValues,
-  { client, previousClient, protectedNames }: ClientChange,
+  { client, previousValues, protectedNames }: ClientChange,
 ): SiteValues {
   const newValues = getSiteValues(client);
-  const previousValues = getSiteValues(previousClient);
 
   function chooseValue(name: SiteFieldName): string {
     const isOwnText = currentValues[name] !== '' && currentValues[name] !== previousValues[name];

@@ -7,12 +7,14 @@ const OAK_FARM = { ...BLANK_CLIENT, address: '12 Elm St', phone: '0123', lat: 51
 const BLANK_VALUES = getSiteValues(BLANK_CLIENT);
 
 function chooseClient(client, values, change = {}) {
-  const defaults = { client, previousClient: BLANK_CLIENT, protectedNames: [] };
+  const defaults = { client, previousValues: BLANK_VALUES, protectedNames: [] };
   return fillSiteValues({ ...BLANK_VALUES, ...values }, { ...defaults, ...change });
 }
 
 test("the previous client's details are cleared", () => {
-  const values = chooseClient(BLANK_CLIENT, getSiteValues(OAK_FARM), { previousClient: OAK_FARM });
+  const previousValues = getSiteValues(OAK_FARM);
+
+  const values = chooseClient(BLANK_CLIENT, previousValues, { previousValues });
 
   expect(values).toEqual(BLANK_VALUES);
 });

@@ -10,6 +10,7 @@ import { useProjects } from '@/hooks/console/projects';
 import { generateId } from '@/lib/console/generateId';
 import {
   fillSiteValues,
+  getSiteValues,
   SITE_FIELD_NAMES,
   type SiteFieldName,
 } from '@/lib/console/planner/siteValues';
@@ -24,7 +25,10 @@ export function WorkClientField() {
   const projectId = useWatch({ control, name: 'projectId' });
   const { data: projects = [] } = useProjects();
   const linkedClient = useClient(field.value.clientId).data;
-  const previousClientRef = useRef<ClientDetails>(BLANK_CLIENT);
+  // Until the first client has loaded, the site that the form opened with counts as that client's.
+  const previousValuesRef = useRef(
+    field.value.clientId === null ? getSiteValues(BLANK_CLIENT) : getCurrentValues(),
+  );
   // The client that a project brought in, which the next project may replace.
   const projectClientIdRef = useRef<string>(undefined);
 
@@ -39,14 +43,19 @@ export function WorkClientField() {
     }
   }
 
-  function fillSiteFields(client: ClientDetails, protectedNames: readonly SiteFieldName[]): void {
+  function getCurrentValues() {
     const { address = '', clientPhone = '', coordinates } = getValues();
-    const previousClient = linkedClient ?? previousClientRef.current;
-    const values = fillSiteValues(
-      { address, clientPhone, coordinates },
-      { client, previousClient, protectedNames },
-    );
-    previousClientRef.current = client;
+    return { address, clientPhone, coordinates };
+  }
+
+  function getPreviousValues() {
+    return linkedClient ? getSiteValues(linkedClient) : previousValuesRef.current;
+  }
+
+  function fillSiteFields(client: ClientDetails, protectedNames: readonly SiteFieldName[]): void {
+    const previousValues = getPreviousValues();
+    const values = fillSiteValues(getCurrentValues(), { client, previousValues, protectedNames });
+    previousValuesRef.current = getSiteValues(client);
     for (const name of SITE_FIELD_NAMES) {
       setValue(name, values[name], { shouldDirty: true });
     }
@@ -100,7 +109,7 @@ export function WorkClientField() {
       placeholder={projects.find(({ id }) => id === projectId)?.client || undefined}
       error={fieldState.error?.message}
       onChangeText={(name) => {
-        previousClientRef.current = linkedClient ?? previousClientRef.current;
+        previousValuesRef.current = getPreviousValues();
         // Correcting the name of a client that is about to be added does not withdraw it.
         const newClientId = name.trim() === '' ? undefined : field.value.newClientId;
         field.onChange({ name, clientId: null, ...(newClientId && { newClientId }) });
