@@ -6,6 +6,7 @@ import type { Timeline } from './timeline';
 export interface DemoTeam {
   manager: ApiClient;
   employees: Record<'luca' | 'sara' | 'omar' | 'ivy' | 'tom', ApiClient>;
+  leaver: ApiClient;
 }
 
 /** What each part of the seed works with. */

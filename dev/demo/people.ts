@@ -18,6 +18,13 @@ export const DEMO_EMPLOYEES = [
   },
 ] as const;
 
+export const DEMO_LEAVER = {
+  username: 'nina.f',
+  displayName: 'Nina Ford',
+  platform: 'android',
+  deviceName: 'Pixel 8a',
+} as const;
+
 export const DEMO_PENDING_EMPLOYEE = {
   username: 'jon.m',
   displayName: 'Jon Marsh',

@@ -6,7 +6,7 @@ import { hoursApi } from '@crewdocket/domain/api/hours';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { TapInput } from '@crewdocket/domain/schemas/clockFact';
-import type { ReportSummary, ReportValues } from '@crewdocket/domain/schemas/report';
+import type { LostReceipt, ReportSummary, ReportValues } from '@crewdocket/domain/schemas/report';
 import { computeSha256 } from '@crewdocket/server/auth/secrets';
 import { addMinutes } from 'date-fns/addMinutes';
 import { max } from 'date-fns/max';
@@ -24,6 +24,12 @@ export interface DemoReport {
   values: ReportValues;
   /** What the gauge in the report's photo reads. */
   pressureBar: number;
+}
+
+interface DemoSubmission extends DemoReport {
+  appointmentId: string;
+  submittedAt: string;
+  lostReceipt?: LostReceipt;
 }
 
 interface ProgressOptions {
@@ -45,9 +51,9 @@ async function changeStatus(crew: ApiClient[], id: string, status: 'in_progress'
   }
 }
 
-async function submitReport(
+export async function submitReport(
   author: ApiClient,
-  { pressureBar, values, ...fields }: DemoReport & { appointmentId: string; submittedAt: string },
+  { pressureBar, values, ...fields }: DemoSubmission,
 ): Promise<ReportSummary> {
   const photo = await getGaugePhoto(pressureBar);
   const photos = [computeSha256(photo)];

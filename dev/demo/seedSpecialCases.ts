@@ -2,18 +2,15 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 
 import type { DemoCompany } from './demoCompany';
+import { listReports } from './listReports';
 import { getClientFields } from './seedClients';
 
 /** Makes the newest report void, and marks the earlier ones as invoiced. */
 async function invoiceReports({ manager }: DemoCompany): Promise<void> {
-  const { items } = await manager.request(reportsApi.list, { query: {} });
-  const [newest, ...earlier] = items;
-  if (newest === undefined) {
-    throw new Error('The demo company has no report to invoice');
-  }
+  const [newest, ...earlier] = await listReports(manager);
   await manager.request(reportsApi.markVoid, {
     params: { id: newest.id },
-    body: { reason: 'Written for the wrong job' },
+    body: { reason: 'Written for the wrong appointment' },
   });
   await manager.request(reportsApi.setInvoiced, {
     body: { selection: { ids: earlier.map(({ id }) => id) }, invoiced: true },

@@ -10,6 +10,7 @@ import type { DemoTeam } from './demoCompany';
 import { drawLogo } from './drawings';
 import {
   DEMO_EMPLOYEES,
+  DEMO_LEAVER,
   DEMO_MANAGER,
   DEMO_PASSWORD,
   DEMO_PENDING_EMPLOYEE,
@@ -98,7 +99,8 @@ export async function seedTeam(
 
   const [luca, sara, omar, ivy, tom] = DEMO_EMPLOYEES;
   const lucaWithEarlierPhone = { ...luca, ...EARLIER_PHONE };
-  for (const [index, employee] of [tom, ivy, omar, sara, lucaWithEarlierPhone].entries()) {
+  const hiringOrder = [tom, ivy, omar, DEMO_LEAVER, sara, lucaWithEarlierPhone];
+  for (const [index, employee] of hiringOrder.entries()) {
     const dayOffset = FOUNDING_DAY_OFFSET + index * HIRING_INTERVAL_DAYS;
     timeline.currentTime = timeline.getInstant(dayOffset, 9);
     const { client, device } = await joinCompany(employee);
@@ -128,5 +130,5 @@ export async function seedTeam(
     ivy: await signInEmployee(ivy),
     tom: await signInEmployee(tom),
   };
-  return { manager, employees };
+  return { manager, employees, leaver: await signInEmployee(DEMO_LEAVER) };
 }

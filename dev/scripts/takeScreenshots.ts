@@ -13,7 +13,7 @@ import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../server
 import { createLocalConfig } from '../server/localConfig';
 import { runWithTemporaryServer } from '../server/temporaryServer';
 
-/** A Thursday morning in the local time zone, between two jobs. */
+/** A Thursday morning in the local time zone, between two appointments. */
 const DEMO_TIME = new Date('2027-03-11T10:05:00');
 const OUTPUT_DIRECTORY = 'docs/images';
 
@@ -60,6 +60,9 @@ async function saveImage(fileName: string, image: Sharp): Promise<void> {
 async function captureConsole(page: Page): Promise<void> {
   await page.goto('/console');
   await submitSignIn(page, DEMO_MANAGER.username);
+  // The notice of a restore is no part of an ordinary day.
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  await page.getByText('restored from a backup').waitFor({ state: 'detached' });
   await saveImage('dashboard.png', sharp(await captureScreen(page, 'Needs attention')));
 
   await page.getByRole('link', { name: 'Planner' }).click();

@@ -2,7 +2,10 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { dashboardApi } from '@crewdocket/domain/api/dashboard';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { hoursApi } from '@crewdocket/domain/api/hours';
+import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import { storageApi } from '@crewdocket/domain/api/storage';
+import { usersApi } from '@crewdocket/domain/api/users';
 import { sortBy } from 'es-toolkit';
 import { afterAll, expect, test } from 'vitest';
 
@@ -70,4 +73,30 @@ test('Needs attention shows the special cases', async () => {
     hoursToCheckCount: 2,
     pendingDevices: [{ ownerName: 'Jon Marsh' }],
   });
+});
+
+test('one mail has failed', async () => {
+  const { mailProblems } = await manager.request(dashboardApi.getAttention, {});
+
+  const failedMails = mailProblems.filter(({ status }) => status === 'failed');
+
+  expect(failedMails).toMatchObject([{ report: { client: 'Birch Dental' } }]);
+});
+
+test('a leaver has work to hand over', async () => {
+  const { leavers } = await manager.request(usersApi.listLeavers, {});
+
+  expect(leavers).toMatchObject([{ displayName: 'Nina Ford', unfinishedCount: 2 }]);
+});
+
+test('a phone has sent back a report under its first number', async () => {
+  const { notice } = await manager.request(recoveryApi.getNotice, {});
+
+  expect(notice).toMatchObject({ appointmentCount: 1, reportCount: 1, renumberedCount: 0 });
+});
+
+test('the company has a storage quota', async () => {
+  const { usage } = await manager.request(storageApi.getUsage, {});
+
+  expect(usage).toMatchObject({ quotaBytes: 10_000_000_000 });
 });
