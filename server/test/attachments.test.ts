@@ -39,6 +39,12 @@ async function createImage(format) {
   return new Blob([await image.toFormat(format).toBuffer()]);
 }
 
+function encodeNoise(format, options) {
+  const raw = { width: 400, height: 300, channels: 3 };
+  const pixels = randomBytes(raw.width * raw.height * raw.channels);
+  return sharp(pixels, { raw }).toFormat(format, options).toBuffer();
+}
+
 function createClient(name) {
   return manager.request(clientsApi.create, { body: { name } });
 }
@@ -68,6 +74,35 @@ describe('an upload', () => {
     const upload = attachToAppointment({ name: 'Layout.pdf', file: await createFile() });
 
     expect(await getOutcome(upload)).toBe('invalid_file');
+  });
+
+  test.each([
+    ['jpeg', { progressive: false }],
+    ['jpeg', { progressive: true }],
+    ['png', { progressive: false }],
+    ['png', { progressive: true }],
+    ['webp', {}],
+  ])('of a truncated %s with %j is refused', async (format, options) => {
+    const content = await encodeNoise(format, options);
+
+    const upload = attachToAppointment({ file: new Blob([content.subarray(0, -2000)]) });
+
+    expect(await getOutcome(upload)).toBe('invalid_file');
+  });
+
+  test('of a PNG that is damaged in the middle is refused', async () => {
+    const content = (await encodeNoise('png')).fill(0, 100_000, 101_000);
+
+    const upload = attachToAppointment({ file: new Blob([content]) });
+
+    expect(await getOutcome(upload)).toBe('invalid_file');
+  });
+
+  test('of an image that is too large to decode is accepted', async () => {
+    const image = sharp({ create: { width: 4000, height: 3200, channels: 3, background: 'teal' } });
+    const file = new Blob([await image.jpeg({ progressive: true }).toBuffer()]);
+
+    expect(await attachToAppointment({ file })).toMatchObject({ contentType: 'image/jpeg' });
   });
 
   test('of the largest size comes back whole', async () => {

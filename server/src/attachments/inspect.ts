@@ -3,11 +3,17 @@ import {
   ATTACHMENT_CONTENT_TYPES,
   type AttachmentContentType,
 } from '@crewdocket/domain/schemas/attachment';
-import sharp from 'sharp';
+import sharp, { type Metadata } from 'sharp';
 
 import { imageQueue } from '../images/imageQueue';
 
 const PDF_HEADER_BYTES = 1024;
+/** Decoding holds up to 8 bytes for each. This is enough for a 12-megapixel photo in any format. */
+const MAX_BUFFERED_PIXEL_COUNT = 12_500_000;
+/** About what sharp holds of an image that it can decode from top to bottom. */
+const STREAMED_ROW_COUNT = 1000;
+/** Fills `imageQueue`, so that no two attachments are decoded at once. */
+const QUEUE_WEIGHT = 2;
 
 const EXTENSIONS: Record<AttachmentContentType, [usual: string, ...others: string[]]> = {
   'application/pdf': ['.pdf'],
@@ -29,6 +35,25 @@ function isPdf(content: Buffer): boolean {
   return header.startsWith('%PDF-') && content.includes('%%EOF');
 }
 
+function countBufferedPixels({ format, isProgressive, width, height }: Metadata): number {
+  const isDecodedWhole = isProgressive || format === 'webp';
+  return width * (isDecodedWhole ? height : Math.min(height, STREAMED_ROW_COUNT));
+}
+
+/** Decodes the image where memory allows, because its header does not show truncation or damage. */
+async function detectImageType(content: Buffer): Promise<AttachmentContentType> {
+  // Not 'warning', which many cameras' intact photos cause.
+  const image = sharp(content, { failOn: 'error' });
+  const metadata = await image.metadata();
+  const contentType =
+    ATTACHMENT_CONTENT_TYPES.find((type) => type === `image/${metadata.format}`) ??
+    throwUnsupportedFile();
+  if (countBufferedPixels(metadata) <= MAX_BUFFERED_PIXEL_COUNT) {
+    await image.resize(64, 64, { fit: 'fill' }).raw().toBuffer();
+  }
+  return contentType;
+}
+
 /** Judges by `content` alone, because a name and a declared type can be anything. */
 export async function detectContentType(
   companyId: string,
@@ -40,11 +65,11 @@ export async function detectContentType(
   if (isPdf(content)) {
     return 'application/pdf';
   }
-  const { format } = await imageQueue.runTask(companyId, () =>
-    sharp(content).metadata().catch(throwUnsupportedFile),
+  return imageQueue.runTask(
+    companyId,
+    () => detectImageType(content).catch(throwUnsupportedFile),
+    QUEUE_WEIGHT,
   );
-  const contentType = ATTACHMENT_CONTENT_TYPES.find((type) => type === `image/${format}`);
-  return contentType ?? throwUnsupportedFile();
 }
 
 /** The extension decides which program opens a download, so it must match the content. */
