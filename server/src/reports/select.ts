@@ -26,7 +26,7 @@ import { REPORT_MAIL_STATUS } from '../mail/queries';
 /** A pattern for PostgreSQL's `format`, which takes the report's id and the photo's hash. */
 const PHOTO_URL_FORMAT = API_BASE_PATH + reportsApi.getPhoto.path.replace(/:\w+/g, '%s');
 
-const REPORT_FIELDS = {
+export const REPORT_FIELDS = {
   ...getTableColumns(reports),
   status: sql<'submitted'>`'submitted'`,
   photoUrls: sql<string[]>`array(

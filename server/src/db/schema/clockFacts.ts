@@ -29,6 +29,8 @@ export const clockTaps = pgTable(
     at: instant().notNull(),
     endedAt: instant(),
     isTimeDoubtful: boolean().notNull().default(false),
+    /** Null when no phone sent the tap, or it is not known which. */
+    deviceId: uuid(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

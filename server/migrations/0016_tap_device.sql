@@ -1,0 +1,1 @@
+ALTER TABLE "clock_taps" ADD COLUMN "device_id" uuid;
