@@ -1,5 +1,6 @@
 // Creating, editing and withdrawing the user's own appointments.
 import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
+import { hasErrorCode } from '@crewdocket/domain/errors';
 import { pickEditedFields, predictAppointment } from '@crewdocket/domain/rules/phoneAppointments';
 import { shiftInstant } from '@crewdocket/domain/rules/timeSpan';
 import { updateItem } from '@crewdocket/domain/rules/workActions';
@@ -8,9 +9,10 @@ import { phoneFieldsSchema, type PhoneFields } from '@crewdocket/domain/schemas/
 import { idSchema } from '@crewdocket/domain/schemas/primitives';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { compact } from 'es-toolkit/array/compact';
+import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
-import { defineCommand, type Invocation } from './commandDefinition';
+import { defineCommand } from './commandDefinition';
 import { buildInput, itemPayloadSchema, undoCommand } from './itemCommand';
 
 const creationSchema = z.object({
@@ -20,8 +22,11 @@ const creationSchema = z.object({
   startsNow: z.boolean(),
 });
 
-function resolveFields(invocation: Invocation<z.infer<typeof creationSchema>>): PhoneFields {
-  const { fields, startsNow, performedAt } = invocation;
+/** The fields that a creation sends. */
+export function resolveFields(
+  creation: z.infer<typeof creationSchema> & { performedAt: string },
+): PhoneFields {
+  const { fields, startsNow, performedAt } = creation;
   if (!startsNow) {
     return fields;
   }
@@ -57,12 +62,29 @@ export const createAppointment = defineCommand({
   resolveRefusal: () => ({ type: 'hold' }),
 });
 
+function ignoreConflict(error: unknown): void {
+  if (!hasErrorCode(error, 'conflict')) {
+    throw error;
+  }
+}
+
 export const editAppointment = defineCommand({
-  schema: itemPayloadSchema.extend({ before: phoneFieldsSchema, after: phoneFieldsSchema }),
+  schema: itemPayloadSchema.extend({
+    before: phoneFieldsSchema,
+    after: phoneFieldsSchema,
+    /** What the server may hold in place of `before`, after a creation was sent in several versions. */
+    otherVersions: z.array(phoneFieldsSchema).optional(),
+  }),
   isReceipt: false,
   getOrderingKeys: ({ itemId }) => [itemId],
-  sendRequest(api, invocation) {
-    const { before, after } = invocation;
+  async sendRequest(api, invocation) {
+    const { before, after, otherVersions = [] } = invocation;
+    // A version that the server does not hold can conflict, so only the last request decides.
+    for (const version of otherVersions) {
+      const input = buildInput(invocation, { before: version, after });
+      const body = omit(input.body, ['changeId']);
+      await api.request(phoneAppointmentsApi.edit, { ...input, body }).catch(ignoreConflict);
+    }
     return api.request(phoneAppointmentsApi.edit, buildInput(invocation, { before, after }));
   },
   localEffects: {

@@ -8,6 +8,16 @@ function listStoredActions({ store }: EngineContext): OutboxAction[] {
   return [...sentActions, ...actions];
 }
 
+/** Adds or replaces `action`. Must be called from a task of `enqueueRecordTask`. */
+export async function saveAction(context: EngineContext, action: OutboxAction): Promise<void> {
+  await writeRecord(context, getRecordKey('action', action.id), action);
+  const otherActions = listStoredActions(context).filter(({ id }) => id !== action.id);
+  context.store.setState(({ lastSequence }) => ({
+    ...splitActions([...otherActions, action]),
+    lastSequence: Math.max(lastSequence, action.sequence),
+  }));
+}
+
 /** Applies `transform` to the latest version of a queued or sent action, unless it was removed. */
 export function updateAction(
   context: EngineContext,
@@ -16,13 +26,9 @@ export function updateAction(
 ): Promise<void> {
   return context.enqueueRecordTask(async () => {
     const stored = listStoredActions(context).find((action) => action.id === id);
-    if (stored === undefined) {
-      return;
+    if (stored !== undefined) {
+      await saveAction(context, transform(stored));
     }
-    const updated = transform(stored);
-    await writeRecord(context, getRecordKey('action', id), updated);
-    const actions = listStoredActions(context).map((each) => (each.id === id ? updated : each));
-    context.store.setState(splitActions(actions));
   });
 }
 

@@ -6,14 +6,13 @@ import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { chunk } from 'es-toolkit/array/chunk';
 
+import { saveAction } from './actionRecords';
 import { buildVisibleAgenda, buildVisibleAlerts } from '../agenda/overlay';
 import { guardTap } from '../clock/guardTap';
 import { getDefinition, type Command } from '../commands/commands';
 import type * as workCommands from '../commands/workCommands';
 import type { EngineContext } from '../engineContext';
 import { copyAppointment } from '../recovery/appointmentCopy';
-import { getRecordKey } from '../storage/recordStorage';
-import { writeRecord } from '../storage/writeRecord';
 
 export function queueCommand(context: EngineContext, command: Command): Promise<void> {
   const { store, services } = context;
@@ -26,11 +25,9 @@ export function queueCommand(context: EngineContext, command: Command): Promise<
     const appointment = copyAppointment(store.getState(), orderingKeys);
     const id = services.generateId();
     const action = guardTap(context, { id, sequence, performedAt, command, appointment });
-    if (action === undefined) {
-      return;
+    if (action !== undefined) {
+      await saveAction(context, action);
     }
-    await writeRecord(context, getRecordKey('action', action.id), action);
-    store.setState(({ actions }) => ({ actions: [...actions, action], lastSequence: sequence }));
   });
 }
 

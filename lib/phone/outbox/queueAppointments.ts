@@ -27,12 +27,12 @@ export async function queueAppointmentEdit(
 ): Promise<void> {
   const before = pickPhoneFields(original);
   const after = parseInput(phoneFieldsSchema, fields);
+  const edit = { ...getItemPayload(original), type: 'editAppointment' as const, before, after };
   const heldAction = findHeldAction(context.store.getState().actions, original.id);
   if (heldAction !== undefined) {
-    await releaseHeldAction(context, heldAction, { itemId: original.id, fields: after });
+    await releaseHeldAction(context, heldAction, edit);
   } else if (!isEqual(before, after)) {
-    const payload = getItemPayload(original);
-    await queueCommand(context, { ...payload, type: 'editAppointment', before, after });
+    await queueCommand(context, edit);
   }
 }
 

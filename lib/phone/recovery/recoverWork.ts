@@ -1,7 +1,6 @@
 // Refills a server whose database was restored from a backup. Every step can be repeated.
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import type { AppointmentCopy } from '@crewdocket/domain/schemas/recovery';
-import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { findLostIds, isRecoveryChecked, listAppointmentCopies } from './lostWork';
 import { moveToSubstitute } from './moveToSubstitute';
@@ -63,7 +62,7 @@ async function requeueEntries(context: EngineContext, lostIds: Set<string>): Pro
   }
   // Newest first, so that after a kill no appointment is created without the entries that follow it.
   const lostActions = sentActions.filter(({ id }) => lostIds.has(id));
-  for (const { id } of orderBy(lostActions, ['sequence'], ['desc'])) {
+  for (const { id } of lostActions.reverse()) {
     await updateAction(context, id, requeueAction);
   }
 }

@@ -27,7 +27,8 @@ export function isWorkKey(key: string): boolean {
 /** `actions` is the outbox, and `sentActions` what the server has acknowledged. */
 export function splitActions(storedActions: OutboxAction[]) {
   const [actions, sentActions] = partition(
-    sortBy(storedActions, ['sequence']),
+    // The correction of a refused creation shares its position, and follows it.
+    sortBy(storedActions, ['sequence', ({ command }) => command.type !== 'createAppointment']),
     ({ acknowledgedAt }) => acknowledgedAt === undefined,
   );
   return { actions, sentActions };

@@ -14,10 +14,7 @@ import { rejoinCrew } from '../recovery/crew';
 import { addToNotice } from '../recovery/notice';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
 
-/**
- * A repeat changes nothing, whatever has become of the appointment, and returns false. It must
- * never be refused, because a phone folds its later edits into a refused creation.
- */
+/** A repeat changes nothing, whatever has become of the appointment. Returns false for one. */
 export async function createPhoneAppointment(
   context: RequestContext,
   input: PhoneAppointmentInput,

@@ -24,7 +24,12 @@ import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { listOpenRequests } from '@/test/support/workRequests';
 
-import { CREATION_REQUEST, interceptRequests, respondWithError } from './support/networkFaults';
+import {
+  CREATION_REQUEST,
+  dropResponse,
+  interceptRequests,
+  respondWithError,
+} from './support/networkFaults';
 import {
   createJobOnPhone,
   createPhotos,
@@ -82,6 +87,12 @@ async function expectCallOutDelivered() {
 
 async function syncWithRefusedCreation() {
   phone.sendRequest = interceptRequests(CREATION_REQUEST, respondWithError('invalid_input'));
+  await phone.engine.sync();
+  phone.sendRequest = fetch;
+}
+
+async function syncWithLostCreationResponse() {
+  phone.sendRequest = interceptRequests(CREATION_REQUEST, dropResponse);
   await phone.engine.sync();
   phone.sendRequest = fetch;
 }
@@ -227,5 +238,81 @@ describe('when the server refuses a new job', () => {
     await phone.engine.sync();
 
     expect(phone.state).toMatchObject({ actions: [], notices: [] });
+  });
+});
+
+describe('when the server stores a new appointment and then refuses its repeat', () => {
+  async function storeAndRefuse() {
+    await syncWithLostCreationResponse();
+    await syncWithRefusedCreation();
+  }
+
+  test('an edit that waited behind it arrives', async () => {
+    await addCallOut();
+    await editCallOut({ notes: 'Gate code 4471' });
+    await storeAndRefuse();
+
+    await editCallOut();
+    await phone.engine.sync();
+
+    expect(await getServerAppointment(manager, { id })).toMatchObject({ notes: 'Gate code 4471' });
+  });
+
+  test('a correction arrives ahead of the Start that would forbid it', async () => {
+    await performCallOut();
+    await storeAndRefuse();
+
+    await editCallOut({ title: 'Frozen pipe' });
+    await phone.launch();
+    await phone.engine.sync();
+
+    expect(await getServerAppointment(manager, { id })).toMatchObject({
+      title: 'Frozen pipe',
+      status: 'done',
+    });
+  });
+
+  test.for([
+    { stored: 'the first version', attempts: [storeAndRefuse, syncWithRefusedCreation] },
+    { stored: 'a correction', attempts: [syncWithRefusedCreation, storeAndRefuse] },
+  ])('the last correction arrives without a notice, if it stored $stored', async ({ attempts }) => {
+    await addCallOut();
+    await attempts[0]();
+    await editCallOut({ title: 'Leak', notes: 'Wrong house' });
+    await attempts[1]();
+
+    await editCallOut({ title: 'Frozen pipe', notes: '' });
+    await phone.engine.sync();
+
+    expect(await getServerAppointment(manager, { id })).toMatchObject({
+      title: 'Frozen pipe',
+      notes: '',
+    });
+    expect(phone.noticeTexts).toEqual([]);
+  });
+
+  test("a correction keeps the office's change of another field", async () => {
+    await addCallOut();
+    await storeAndRefuse();
+    await editAppointment(manager, getCallOut(), { notes: 'Ring first' });
+
+    await editCallOut({ title: 'Frozen pipe' });
+    await phone.engine.sync();
+
+    expect(await getServerAppointment(manager, { id })).toMatchObject({
+      title: 'Frozen pipe',
+      notes: 'Ring first',
+    });
+  });
+
+  test('a correction that conflicts with the office is repeated in a notice', async () => {
+    await addCallOut();
+    await storeAndRefuse();
+    await editAppointment(manager, getCallOut(), { notes: 'Ring first' });
+
+    await editCallOut({ notes: 'Gate code 4471' });
+    await phone.engine.sync();
+
+    expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
   });
 });

@@ -78,7 +78,7 @@ async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount)
     jobs.push({
       appointment,
       isCallOut,
-      end: APPOINTMENT_ENDS[Math.floor(injector.drawNumber('end') * APPOINTMENT_ENDS.length)],
+      end: injector.drawItem('end', APPOINTMENT_ENDS),
       text: `Work on ${appointment.id}`,
       photos: unusedPhotos.splice(0, photoCount),
     });
@@ -86,11 +86,16 @@ async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount)
   return jobs;
 }
 
-function expectAppointmentEnded(phone, { appointment, end, isCallOut }, label) {
+function expectAppointmentEnded(
+  { phone, correctionsById },
+  { appointment, end, isCallOut },
+  label,
+) {
   expect(findVisibleAppointment(phone, appointment), label).toMatchObject({
     status: end === 'no_access' ? 'cancelled' : 'done',
     outcome: end === 'finished' ? null : end,
     notes: appointment.notes,
+    ...correctionsById.get(appointment.id),
     // A predicted record has no display name, so this one came from the server.
     assignees: [{ displayName: 'Luca Bell', clockStartedAt: null }],
   });
@@ -226,7 +231,7 @@ async function runSchedule(company, { seed, injector, jobs }) {
     expect(state.notices, label).toEqual([]);
   }
   for (const job of jobs) {
-    expectAppointmentEnded(phone, job, label);
+    expectAppointmentEnded(schedule, job, label);
     if (job.end !== 'no_access') {
       await expectDeliveredOnce(manager, job, label);
     }

@@ -25,16 +25,21 @@ const REQUEST_FAULTS = {
 const WRITE_FAULTS = { failedWrite: 0.1, killBefore: 0.02, killAfter: 0.02 };
 const REMOVAL_FAULTS = { failedWrite: 0.02, killBefore: 0.005, killAfter: 0.005 };
 
-const CREATION_FAULTS = { refusedCreation: 0.2 };
+const CREATION_FAULTS = { refusedCreation: 0.25, refusedStoredCreation: 0.25 };
 const CLOCK_FAULTS = { changedClock: 0.3 };
 
 /** Days apart, so that a change between two syncs has one reading and the minutes must be exact. */
 const CLOCK_ERRORS_HOURS = [0, 9 * 24 + 0.12, -20 * 24 - 1, -365 * 24];
 
+const refuseRequest = respondWithError('invalid_input');
+
 const NETWORK_BEHAVIOURS = {
   lostRequest: dropRequest,
   lostResponse: dropResponse,
   serverError: respondWithError('internal_error'),
+  refusedCreation: refuseRequest,
+  // What the phone sees if a response is lost and the server then refuses the repeat.
+  refusedStoredCreation: (url, init) => dropResponse(url, init).catch(refuseRequest),
 };
 
 const hangForever = () => new Promise(noop);
@@ -43,7 +48,6 @@ const hangForever = () => new Promise(noop);
 export class FaultInjector {
   isEnabled = true;
   private drawCounts = new Map();
-  private storedCreations = new Set();
 
   constructor(
     private server,
@@ -57,6 +61,10 @@ export class FaultInjector {
     this.drawCounts.set(stream, drawCount + 1);
     const digest = createHash('sha256').update(`${this.seed} ${stream} ${drawCount}`).digest();
     return digest.readUInt32BE() / 2 ** 32;
+  }
+
+  drawItem(stream, items) {
+    return items[Math.floor(this.drawNumber(stream) * items.length)];
   }
 
   private drawFault(stream, probabilities) {
@@ -74,20 +82,13 @@ export class FaultInjector {
   /** May set the phone's clock wrong, or right again, without the app being told. */
   changeClock(phone) {
     if (this.drawFault('clock', CLOCK_FAULTS) !== undefined) {
-      const index = Math.floor(this.drawNumber('clockError') * CLOCK_ERRORS_HOURS.length);
-      phone.clockErrorMs = hoursToMilliseconds(CLOCK_ERRORS_HOURS[index]);
+      phone.clockErrorMs = hoursToMilliseconds(this.drawItem('clockError', CLOCK_ERRORS_HOURS));
     }
   }
 
-  /** Like the server, this never refuses the repeat of a creation that is stored. */
   private sendOrRefuse = interceptRequests(CREATION_REQUEST, (url, init) => {
-    const { id, wasLost } = JSON.parse(init.body);
-    const key = `${id} ${wasLost}`;
-    if (!this.storedCreations.has(key) && this.drawFault('creation', CREATION_FAULTS)) {
-      return respondWithError('invalid_input')();
-    }
-    this.storedCreations.add(key);
-    return fetch(url, init);
+    const sendRequest = NETWORK_BEHAVIOURS[this.drawFault('creation', CREATION_FAULTS)] ?? fetch;
+    return sendRequest(url, init);
   });
 
   private sendRequest(fault, url, init) {
@@ -95,8 +96,7 @@ export class FaultInjector {
     if (fault === 'expiredToken') {
       clock.setTime(addMinutes(clock.getTime(), 16).toISOString());
     }
-    const failRequest = NETWORK_BEHAVIOURS[fault];
-    return failRequest ? failRequest(url, init, this.sendOrRefuse) : this.sendOrRefuse(url, init);
+    return (NETWORK_BEHAVIOURS[fault] ?? this.sendOrRefuse)(url, init);
   }
 
   /** After a kill, `killed` resolves and no operation of the process starts or returns. */

@@ -6,8 +6,8 @@ export async function dropRequest() {
 }
 
 /** The server processes the request, but the phone gets no response. */
-export async function dropResponse(url, init, sendRequest = fetch) {
-  await (await sendRequest(url, init)).arrayBuffer();
+export async function dropResponse(url, init) {
+  await (await fetch(url, init)).arrayBuffer();
   return dropRequest();
 }
 

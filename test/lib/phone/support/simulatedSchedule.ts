@@ -19,9 +19,13 @@ import { fillDraft, findVisibleAppointment, submitStoredValues } from './scenari
 const SYNC_OPTIONS = { changedTypes: ['appointment'] };
 const SYNC_PROBABILITY = 0.25;
 const FINAL_FAULTY_SYNC_COUNT = 2;
+const CLIENT_PHONES = ['', '01632 960001', '01632 960002'];
 
 /** A technician who works through jobs on a phone whose faults come from `injector`. */
 export class SimulatedSchedule {
+  /** The last correction of each refused appointment. */
+  correctionsById = new Map();
+
   constructor(
     readonly phone,
     private injector,
@@ -121,8 +125,11 @@ export class SimulatedSchedule {
   private async resendRefusedAppointments() {
     await this.launchIfKilled();
     for (const id of listHeldKeys(this.phone.state.actions)) {
+      // Few values, so that a correction can also change nothing or return to an earlier version.
+      const correction = { clientPhone: this.injector.drawItem('clientPhone', CLIENT_PHONES) };
+      this.correctionsById.set(id, correction);
       await this.performOnAppointment({ id }, (engine, visible) =>
-        queueAppointmentEdit(engine, visible, visible),
+        queueAppointmentEdit(engine, visible, { ...visible, ...correction }),
       );
     }
   }
