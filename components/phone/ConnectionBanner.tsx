@@ -2,14 +2,14 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useRefresh, useSyncStatus } from '@/hooks/phone/sync';
+import { useRetryAction, useSyncStatus } from '@/hooks/phone/sync';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 
 export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }) {
   const { formatInstant, formatMessage } = useFormatter();
   const now = useCurrentTime();
   const { isOffline, lastSyncedAt } = useSyncStatus();
-  const { refresh, isRefreshing } = useRefresh();
+  const retryAction = useRetryAction();
   if (!isOffline) {
     return null;
   }
@@ -22,10 +22,6 @@ export function ConnectionBanner({ offlineMessage }: { offlineMessage?: string }
     return formatMessage('sync.last', { time: formatInstant(lastSyncedAt, style) });
   }
 
-  const retryAction = {
-    label: isRefreshing ? formatMessage('sync.retrying') : formatMessage('sync.retry'),
-    onPress: refresh,
-  };
   return (
     <Banner fullWidth icon="wifi-off" title={formatMessage('sync.offline')} action={retryAction}>
       · {offlineMessage ?? describeLastSync()}

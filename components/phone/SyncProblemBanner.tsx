@@ -2,18 +2,14 @@ import { hasErrorCode } from '@crewdocket/domain/errors';
 
 import { Banner } from '@/components/ui/Banner';
 import { useFormatter } from '@/contexts/FormatterContext';
-import { useRefresh, useSyncProblems } from '@/hooks/phone/sync';
+import { useRetryAction, useSyncProblems } from '@/hooks/phone/sync';
 import { explainError } from '@/lib/errorMessages';
 
 /** Names whatever other than the network keeps the phone and the office apart. */
 export function SyncProblemBanner({ fullWidth }: { fullWidth?: boolean }) {
   const { formatMessage, renderMessage } = useFormatter();
   const { syncError, sendError, hasUnreadableRecords } = useSyncProblems();
-  const { refresh, isRefreshing } = useRefresh();
-  const retryAction = {
-    label: isRefreshing ? formatMessage('sync.retrying') : formatMessage('sync.retry'),
-    onPress: refresh,
-  };
+  const retryAction = useRetryAction();
 
   if (hasErrorCode(syncError, 'update_required')) {
     return (

@@ -1,6 +1,5 @@
 import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import { useQuery } from '@tanstack/react-query';
-import { unionBy } from 'es-toolkit/array/unionBy';
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 
@@ -10,6 +9,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { getPeriodRange, type AgendaPeriod } from '@/lib/phone/agenda/agendaPeriod';
 import { groupByDay } from '@/lib/phone/agenda/agendaRows';
 import { containsRange } from '@/lib/phone/agenda/storedRange';
+import { listDownloadedRecords } from '@/lib/phone/replica/replica';
 import { browseRange } from '@/lib/phone/sync/downloads';
 import { hasSyncFailed } from '@/lib/phone/sync/syncDelay';
 
@@ -42,9 +42,7 @@ export function useRangeStatus(range: TimeRange): RangeStatus {
 export function useAgendaDays(period: AgendaPeriod) {
   const { from, to } = getPeriodRange(period);
   const agenda = useStoredAgenda();
-  const timeOff = useEngineState(({ replica, browsedReplica }) =>
-    unionBy(replica.records.timeOff, browsedReplica.records.timeOff, ({ id }) => id),
-  );
+  const timeOff = useEngineState((state) => listDownloadedRecords('timeOff', state));
   const days = useMemo(
     () => groupByDay(agenda, { from, to }, timeOff),
     [agenda, from, to, timeOff],

@@ -60,6 +60,13 @@ export function useRefresh({ onSuccess }: { onSuccess?: () => void } = {}) {
   return { refresh: () => mutate(undefined, { onSuccess }), isRefreshing: isPending };
 }
 
+/** The action of a banner about a failed sync. */
+export function useRetryAction() {
+  const { formatMessage } = useFormatter();
+  const { refresh, isRefreshing } = useRefresh();
+  return { label: formatMessage(isRefreshing ? 'sync.retrying' : 'sync.retry'), onPress: refresh };
+}
+
 /** "1 report, 2 drafts", or an empty string when everything was sent. */
 export function useUnsentWorkText(): string {
   return describeUnsentWork(useEngineState(countUnsentWork), useFormatter());

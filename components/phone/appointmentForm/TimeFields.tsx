@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { DateTimeField } from '@/components/ui/DateTimeField';
+import { FormDateTimeField } from '@/components/phone/FormDateTimeField';
 import { Field } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -27,23 +27,6 @@ export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFiel
     value: String(minutes),
     label: formatShortDuration(minutes, formatter),
   }));
-
-  function renderPicker(name: 'date' | 'time', label: string) {
-    return (
-      <Controller
-        control={control}
-        name={name}
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DateTimeField
-            {...{ label, value, onChange }}
-            mode={name}
-            error={error?.message}
-            containerStyle={name === 'time' && styles.column}
-          />
-        )}
-      />
-    );
-  }
 
   function setStart(start: string): void {
     form.setValue('startsNow', start === 'now');
@@ -78,9 +61,20 @@ export function TimeFields({ form, control, isNowOffered, onExpanded }: TimeFiel
       )}
       {!startsNow && (
         <Column gap={14} onLayout={handleLayout}>
-          {renderPicker('date', formatMessage('agenda.day'))}
+          <FormDateTimeField
+            control={control}
+            name="date"
+            mode="date"
+            label={formatMessage('agenda.day')}
+          />
           <Row align="flex-start">
-            {renderPicker('time', formatMessage('appointmentForm.time'))}
+            <FormDateTimeField
+              control={control}
+              name="time"
+              mode="time"
+              label={formatMessage('appointmentForm.time')}
+              containerStyle={styles.column}
+            />
             <SelectField
               label={formatMessage('appointmentForm.duration')}
               options={durationOptions}

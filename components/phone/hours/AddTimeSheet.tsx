@@ -4,11 +4,11 @@ import { format } from 'date-fns/format';
 import { Controller, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { FormDateTimeField } from '@/components/phone/FormDateTimeField';
 import { FormSheet } from '@/components/phone/FormSheet';
 import { FormBody } from '@/components/shared/form/FormBody';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { AppText } from '@/components/ui/AppText';
-import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SelectField } from '@/components/ui/SelectField';
@@ -53,25 +53,6 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
       label: [title, client].filter(Boolean).join(' · '),
     }));
 
-  function renderDateTimeField(name: 'date' | 'startedAt' | 'stoppedAt', label: string) {
-    return (
-      <Controller
-        control={control}
-        name={name}
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            mode={name === 'date' ? 'date' : 'time'}
-            label={label}
-            value={field.value}
-            error={fieldState.error?.message}
-            containerStyle={name !== 'date' && styles.fill}
-            onChange={field.onChange}
-          />
-        )}
-      />
-    );
-  }
-
   return (
     <FormSheet
       title={formatMessage('hours.add')}
@@ -90,7 +71,12 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
           value={kind}
           onChange={(value) => form.setValue('kind', value)}
         />
-        {renderDateTimeField('date', formatMessage('agenda.day'))}
+        <FormDateTimeField
+          control={control}
+          name="date"
+          mode="date"
+          label={formatMessage('agenda.day')}
+        />
         {kind !== 'other' && (
           <Controller
             control={control}
@@ -112,8 +98,20 @@ export function AddTimeSheet({ initialValues, onClose }: AddTimeSheetProps) {
           />
         )}
         <Row align="flex-start">
-          {renderDateTimeField('startedAt', formatMessage('hours.from'))}
-          {renderDateTimeField('stoppedAt', formatMessage('hours.until'))}
+          <FormDateTimeField
+            control={control}
+            name="startedAt"
+            mode="time"
+            label={formatMessage('hours.from')}
+            containerStyle={styles.fill}
+          />
+          <FormDateTimeField
+            control={control}
+            name="stoppedAt"
+            mode="time"
+            label={formatMessage('hours.until')}
+            containerStyle={styles.fill}
+          />
         </Row>
         <FormTextField
           control={control}

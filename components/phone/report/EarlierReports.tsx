@@ -4,13 +4,12 @@ import { describeFlag } from '@crewdocket/domain/rules/answerText';
 import { listFlags } from '@crewdocket/domain/rules/flags';
 import type { EarlierReport } from '@crewdocket/domain/schemas/earlierReport';
 import { useRouter } from 'expo-router';
-import { Fragment } from 'react';
 
 import { CardRow } from '@/components/phone/CardRow';
+import { CardSection } from '@/components/phone/CardSection';
 import { AppText } from '@/components/ui/AppText';
-import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Divider } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEarlierReports } from '@/hooks/phone/reports';
 
@@ -52,20 +51,11 @@ export function EarlierReports({ appointmentId }: { appointmentId: string }) {
   const { formatMessage } = useFormatter();
   const reports = useEarlierReports(appointmentId);
 
-  if (reports.length === 0) {
-    return null;
-  }
   return (
-    <>
-      <SectionTitle>{formatMessage('report.earlierVisits')}</SectionTitle>
-      <Card flush>
-        {reports.map((report, index) => (
-          <Fragment key={report.id}>
-            {index > 0 && <Divider />}
-            <EarlierReportRow report={report} />
-          </Fragment>
-        ))}
-      </Card>
-    </>
+    <CardSection title={formatMessage('report.earlierVisits')}>
+      {reports.map((report) => (
+        <EarlierReportRow key={report.id} report={report} />
+      ))}
+    </CardSection>
   );
 }

@@ -1,15 +1,14 @@
 import { formatFileSize } from '@crewdocket/domain/rules/storageQuota';
 import type { SyncedAttachment } from '@crewdocket/domain/schemas/attachment';
-import { Fragment } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { CardRow } from '@/components/phone/CardRow';
+import { CardSection } from '@/components/phone/CardSection';
 import { FullScreenModal } from '@/components/shared/report/FullScreenModal';
 import { TopBarButton } from '@/components/shared/shell/TopBarButton';
 import { AppText } from '@/components/ui/AppText';
-import { Card, SectionTitle } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Divider } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { BRAND } from '@/constants/theme';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { usePhoneServices } from '@/contexts/ServicesContext';
@@ -77,20 +76,11 @@ function AttachmentRow({ attachment }: { attachment: SyncedAttachment }) {
 export function AppointmentAttachments({ appointmentId }: { appointmentId: string }) {
   const { formatMessage } = useFormatter();
   const attachments = useAttachments(appointmentId);
-  if (attachments.length === 0) {
-    return null;
-  }
   return (
-    <>
-      <SectionTitle>{formatMessage('work.files')}</SectionTitle>
-      <Card flush>
-        {attachments.map((attachment, index) => (
-          <Fragment key={attachment.id}>
-            {index > 0 && <Divider />}
-            <AttachmentRow attachment={attachment} />
-          </Fragment>
-        ))}
-      </Card>
-    </>
+    <CardSection title={formatMessage('work.files')}>
+      {attachments.map((attachment) => (
+        <AttachmentRow key={attachment.id} attachment={attachment} />
+      ))}
+    </CardSection>
   );
 }

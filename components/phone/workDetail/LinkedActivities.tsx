@@ -1,11 +1,10 @@
-import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CardSection } from '@/components/phone/CardSection';
 import { AppText } from '@/components/ui/AppText';
-import { Card, SectionTitle } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Icon } from '@/components/ui/Icon';
-import { Divider, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useStoredAgenda } from '@/contexts/phone/StoredAgendaContext';
@@ -21,45 +20,38 @@ export function LinkedActivities({ appointmentId }: { appointmentId: string }) {
   const activities = useStoredAgenda().activities.filter(
     (activity) => activity.appointmentId === appointmentId,
   );
-  if (activities.length === 0) {
-    return null;
-  }
 
   return (
     <>
-      <SectionTitle>{formatMessage('work.linkedActivities')}</SectionTitle>
-      <Card flush>
-        {activities.map((activity, index) => {
+      <CardSection title={formatMessage('work.linkedActivities')}>
+        {activities.map((activity) => {
           const isDone = activity.status === 'done';
           return (
-            <Fragment key={activity.id}>
-              {index > 0 && <Divider />}
-              <Row gap={0} style={styles.row}>
-                <Checkbox
-                  hideLabel
-                  label={activity.title}
-                  value={isDone}
-                  disabled={isDone}
-                  onChange={() => markDone(activity)}
-                />
-                <Touchable
-                  style={styles.link}
-                  onPress={() => openItem({ itemType: 'activity', itemId: activity.id })}
+            <Row key={activity.id} gap={0} style={styles.row}>
+              <Checkbox
+                hideLabel
+                label={activity.title}
+                value={isDone}
+                disabled={isDone}
+                onChange={() => markDone(activity)}
+              />
+              <Touchable
+                style={styles.link}
+                onPress={() => openItem({ itemType: 'activity', itemId: activity.id })}
+              >
+                <AppText
+                  weight="semibold"
+                  color={isDone ? 'muted' : 'text'}
+                  style={[styles.title, isDone && styles.doneTitle]}
                 >
-                  <AppText
-                    weight="semibold"
-                    color={isDone ? 'muted' : 'text'}
-                    style={[styles.title, isDone && styles.doneTitle]}
-                  >
-                    {activity.title}
-                  </AppText>
-                  <Icon name="chevron-right" />
-                </Touchable>
-              </Row>
-            </Fragment>
+                  {activity.title}
+                </AppText>
+                <Icon name="chevron-right" />
+              </Touchable>
+            </Row>
           );
         })}
-      </Card>
+      </CardSection>
       {confirmDialog}
     </>
   );

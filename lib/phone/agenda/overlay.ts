@@ -8,10 +8,10 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { ClockFact } from '@crewdocket/domain/schemas/clockFact';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { applyActions, getOrderingKeys } from '../commands/commands';
 import type { EngineState } from '../engineContext';
+import { listDownloadedRecords } from '../replica/replica';
 import { isEditable } from '../reports/localReport';
 
 /** `isWaiting` is true while a change to the item is in the outbox. */
@@ -33,15 +33,10 @@ export function getRecordSources({ replica, browsedReplica, actions }: EngineSta
 /** The downloaded records of a collection, as they will be once the outbox is sent. */
 function listVisibleRecords<Name extends CollectionName>(
   name: Name,
-  { replica, browsedReplica, actions }: RecordSources,
+  sources: RecordSources,
   userId: string,
 ): CollectionItems[Name][] {
-  const records = unionBy<CollectionItems[Name], string>(
-    replica.records[name],
-    browsedReplica.records[name],
-    ({ id }) => id,
-  );
-  return applyActions(name, records, actions, userId);
+  return applyActions(name, listDownloadedRecords(name, sources), sources.actions, userId);
 }
 
 export function listVisibleFacts(sources: RecordSources, userId: string): ClockFact[] {

@@ -7,6 +7,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { z } from 'zod';
 
 import type { EngineState } from '../engineContext';
+import { listDownloadedRecords } from '../replica/replica';
 import type { LocalReport } from '../reports/localReport';
 
 export const storedAppointmentSchema = appointmentSchema.pick({
@@ -30,11 +31,12 @@ export const storedAppointmentSchema = appointmentSchema.pick({
 
 /** Undefined unless the server has sent or acknowledged an appointment with one of `ids`. */
 export function copyAppointment(
-  { replica, browsedReplica }: Pick<EngineState, 'replica' | 'browsedReplica'>,
+  state: Pick<EngineState, 'replica' | 'browsedReplica'>,
   ids: string[],
 ): z.infer<typeof storedAppointmentSchema> | undefined {
-  const appointments = [...replica.records.appointments, ...browsedReplica.records.appointments];
-  const appointment = appointments.find(({ id }) => ids.includes(id));
+  const appointment = listDownloadedRecords('appointments', state).find(({ id }) =>
+    ids.includes(id),
+  );
   return appointment && storedAppointmentSchema.parse(appointment);
 }
 

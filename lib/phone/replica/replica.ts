@@ -8,6 +8,7 @@ import type { Versions } from '@crewdocket/domain/rules/versions';
 import { instantSchema } from '@crewdocket/domain/schemas/primitives';
 import type { SyncEntry } from '@crewdocket/domain/schemas/sync';
 import { keyBy } from 'es-toolkit/array/keyBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
 import { omit } from 'es-toolkit/object/omit';
 import { z } from 'zod';
 
@@ -112,6 +113,18 @@ export function putPredictedRecords<Name extends CollectionName>(
     versions[record.id] = version ?? LOCAL_VERSION;
   }
   return replaceCollection(replica, name, records, versions);
+}
+
+/** The records of the stored range and of the browsed one. */
+export function listDownloadedRecords<Name extends CollectionName>(
+  name: Name,
+  { replica, browsedReplica }: { replica: Replica; browsedReplica: Replica },
+): CollectionItems[Name][] {
+  return unionBy<CollectionItems[Name], string>(
+    replica.records[name],
+    browsedReplica.records[name],
+    ({ id }) => id,
+  );
 }
 
 /** The inverse of `putEntries`. */
