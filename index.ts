@@ -2,7 +2,6 @@
 import '@expo/metro-runtime';
 
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { I18nManager } from 'react-native';
 
 import { startApp } from '@/components/shared/shell/AppRoot';
 import { LanguageProvider } from '@/contexts/phone/LanguageContext';
@@ -14,8 +13,6 @@ import { defineBackgroundTask } from '@/services/implementations/phone/expoBackg
 const phoneRoutes = require.context('./app', true, /^\.\/(?!console\/).*\.tsx$/);
 const phone = createPhoneServices(getBuildSettings());
 
-// The app has no right-to-left language. This is the iOS counterpart of Android's `supportsRtl`.
-I18nManager.allowRTL(false);
 void preventAutoHideAsync();
 defineBackgroundTask(() => runBackgroundSync(phone));
 startApp(phoneRoutes, { storage: phone.storage, phone }, LanguageProvider);

@@ -109,6 +109,10 @@ describe('iOS', () => {
     expect(infoPlist.CFBundleLocalizations).toEqual(languageSchema.options);
   });
 
+  test('does not mirror the interface', () => {
+    expect(infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+  });
+
   test.each(languageSchema.exclude(['en']).options)(
     'says why it asks in "%s"',
     async (language) => {
