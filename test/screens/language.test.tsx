@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildField } from '@/test/support/templateFields';
+
 import { device } from './doubles/device';
 import {
   closeApp,
@@ -9,6 +11,7 @@ import {
   runBackgroundTasks,
 } from './support/app';
 import { pressControl, setAppState } from './support/interactions';
+import { typeAnswer } from './support/reportForm';
 
 let backend;
 let manager;
@@ -100,5 +103,25 @@ describe('a choice in Settings', () => {
     await runBackgroundTasks(backend);
 
     expect(device.deliveredNotifications).toMatchObject([{ content: { title: 'Nuova attività' } }]);
+  });
+});
+
+describe('the signature pad of an English phone, in a company whose documents are German', () => {
+  beforeEach(async () => {
+    Object.assign(backend.state.company, { documentLanguage: 'de', country: 'DE' });
+    manager.saveTemplate([buildField('Druck', 'number'), buildField('Kunde', 'signature')]);
+    const { id } = manager.createAppointment([user]);
+    await launchSignedInApp(backend, user, `/appointments/${id}`);
+    await pressControl('Fill report');
+    await typeAnswer('Druck', '1.125');
+    await pressControl(/tap to sign/);
+  });
+
+  test('is in German', () => {
+    expect(screen.getByText('Bitte lesen und unterschreiben')).toBeOnTheScreen();
+  });
+
+  test('shows the number that was typed in the format of the PDF', () => {
+    expect(screen.getByText('1,125')).toBeOnTheScreen();
   });
 });

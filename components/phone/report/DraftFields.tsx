@@ -17,7 +17,8 @@ import { useFormatter } from '@/contexts/FormatterContext';
 import { useEarlierReports } from '@/hooks/phone/reports';
 import { useDraftValues, type Validation } from '@/hooks/phone/useReportForm';
 
-import { DraftSectionHeading, DraftSignatureInput, type DraftProps } from './draftParts';
+import { DraftSectionHeading, type DraftProps } from './draftParts';
+import { DraftSignatureInput } from './DraftSignatureInput';
 import { LastAnswer } from './LastAnswer';
 import { DraftPhotoInput } from './photos/DraftPhotoInput';
 import { SignedInputGuard } from './SignedInputGuard';

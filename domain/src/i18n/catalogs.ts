@@ -6,7 +6,7 @@ import { EN_CATALOG } from './en/catalog';
 import { ES_CATALOG } from './es/catalog';
 import { FR_CATALOG } from './fr/catalog';
 import { IT_CATALOG } from './it/catalog';
-import type { Language } from './languages';
+import { LANGUAGES, type Language } from './languages';
 import type { Catalog } from './message';
 import { PL_CATALOG } from './pl/catalog';
 import { PT_CATALOG } from './pt/catalog';
@@ -25,3 +25,13 @@ export const CATALOGS: Record<Language, Catalog> = {
 export const TRANSLATORS = mapValues(CATALOGS, (catalog, language) =>
   createTranslator(language, catalog),
 );
+
+/** English is read everywhere, so it takes the reader's formats. Other languages take the company's. */
+export function getDocumentLocale(
+  language: Language,
+  country: string,
+  readerLocale: string,
+): string {
+  const companyLocale = country === '' ? LANGUAGES[language].locale : `${language}-${country}`;
+  return language === 'en' ? readerLocale : companyLocale;
+}

@@ -1,3 +1,4 @@
+import type { Formatter } from '@crewdocket/domain/format';
 import { readSignature } from '@crewdocket/domain/rules/answers';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -8,7 +9,7 @@ import { Field, useInputStyles } from '@/components/ui/Field';
 import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
-import { useFormatter } from '@/contexts/FormatterContext';
+import { FormatterContext, useFormatter } from '@/contexts/FormatterContext';
 
 import { getFieldProps, type AnswerInputProps } from './answerInputProps';
 import { SIGNATURE_BOX_HEIGHT, SignatureImage } from '../signature/SignatureImage';
@@ -29,11 +30,16 @@ function EmptySignatureBox({ isInvalid }: { isInvalid: boolean }) {
   );
 }
 
-export function SignatureInput(
-  props: AnswerInputProps & Pick<SignaturePadProps, 'subtitle' | 'summary'>,
-) {
-  const { field, value, error, subtitle, summary, onChange } = props;
-  const { formatMessage } = useFormatter();
+interface SignatureInputProps
+  extends AnswerInputProps, Pick<SignaturePadProps, 'subtitle' | 'summary'> {
+  /** The language of the open pad, which the client reads. Defaults to the user's. */
+  padFormatter?: Formatter;
+}
+
+export function SignatureInput(props: SignatureInputProps) {
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
+  const { field, value, error, subtitle, summary, padFormatter = formatter, onChange } = props;
   const [isPadOpen, setIsPadOpen] = useState(false);
   const signature = readSignature(value);
 
@@ -57,14 +63,16 @@ export function SignatureInput(
         )}
       </Touchable>
       {isPadOpen && (
-        <SignaturePad
-          label={field.label}
-          subtitle={subtitle}
-          summary={summary}
-          signature={signature}
-          onChange={onChange}
-          onClose={() => setIsPadOpen(false)}
-        />
+        <FormatterContext value={padFormatter}>
+          <SignaturePad
+            label={field.label}
+            subtitle={subtitle}
+            summary={summary}
+            signature={signature}
+            onChange={onChange}
+            onClose={() => setIsPadOpen(false)}
+          />
+        </FormatterContext>
       )}
     </Field>
   );

@@ -1,6 +1,6 @@
 import { listAnsweredSections } from '@crewdocket/domain/rules/answers';
 import { parseDraftValues } from '@crewdocket/domain/rules/draftValues';
-import { getDecimalMark } from '@crewdocket/domain/rules/numberInput';
+import { getDecimalMark, type DecimalMark } from '@crewdocket/domain/rules/numberInput';
 import { Fragment } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,15 +13,19 @@ import { AnswerText, type ReportAnswersProps } from '../ReportAnswers';
 
 interface AnswerSummaryProps extends ReportAnswersProps {
   signatureKey: string;
+  /** The one with which the numbers were typed. Defaults to the reader's. */
+  decimalMark?: DecimalMark;
 }
 
 /** What a signature covers: the answers above it. `values` are those of a draft. */
-export function AnswerSummary({ fields, values, signatureKey, renderPhotos }: AnswerSummaryProps) {
-  const { formatMessage } = useFormatter();
+export function AnswerSummary(props: AnswerSummaryProps) {
+  const { fields, values, signatureKey, decimalMark, renderPhotos } = props;
+  const formatter = useFormatter();
+  const { formatMessage } = formatter;
   const styles = useStyles();
   const signatureIndex = fields.findIndex(({ key }) => key === signatureKey);
   const coveredFields = fields.slice(0, signatureIndex).filter(({ kind }) => kind !== 'signature');
-  const parsed = parseDraftValues(coveredFields, values, getDecimalMark(useFormatter()));
+  const parsed = parseDraftValues(coveredFields, values, decimalMark ?? getDecimalMark(formatter));
   const sections = listAnsweredSections(coveredFields, parsed.values);
 
   return (
