@@ -1,13 +1,15 @@
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { screen } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
 import { Share } from 'react-native';
 
+import { createInMemoryBackend } from '@/test/backend/inMemoryBackend';
 import { buildField } from '@/test/support/templateFields';
 
 import { device } from './doubles/device';
 import { createTestCompany, launchApp, launchSignedInApp, PRIVACY_POLICY_URL } from './support/app';
 import { pressControl, setAppState } from './support/interactions';
-import { openDraft, typeAnswer } from './support/reportForm';
+import { openDraft, relaunchOnMyReports, typeAnswer } from './support/reportForm';
 
 test.each([
   ['internal_error', /Something went wrong on the server/],
@@ -67,4 +69,17 @@ test.each([
   await pressControl('Privacy policy', 'link');
 
   expect(device.openedUrls).toEqual([PRIVACY_POLICY_URL]);
+});
+
+test("today's report shows its time on a phone whose date is wrong", async () => {
+  const backend = createInMemoryBackend(() => addDays(new Date(), -1));
+  const user = backend.manager.createUser();
+  const { id } = backend.manager.createAppointment([user]);
+  await launchSignedInApp(backend, user, `/appointments/${id}`);
+  await pressControl('Fill report');
+  await pressControl('Save draft');
+
+  await relaunchOnMyReports(backend);
+
+  expect(screen.getByText(/ · 09:00$/)).toBeVisible();
 });

@@ -1,7 +1,5 @@
 import type { Formatter } from '@crewdocket/domain/format';
-import { isThisYear } from 'date-fns/isThisYear';
-import { isToday } from 'date-fns/isToday';
-import { isYesterday } from 'date-fns/isYesterday';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useRouter } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,16 +9,19 @@ import { PressableCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { StatusChip } from '@/components/ui/StatusChip';
 import { useFormatter } from '@/contexts/FormatterContext';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { ReportEntry } from '@/lib/phone/reports/reportEntries';
 
-function formatRecentInstant(instant: string, { formatInstant, formatMessage }: Formatter): string {
-  if (isToday(instant)) {
+function formatRecentInstant(
+  instant: string,
+  now: Date,
+  { formatInstant, formatMessage }: Formatter,
+): string {
+  const dayCount = differenceInCalendarDays(now, instant);
+  if (dayCount === 0) {
     return formatInstant(instant, 'time');
   }
-  if (isYesterday(instant)) {
-    return formatMessage('delivery.yesterday');
-  }
-  return formatInstant(instant, isThisYear(instant) ? 'dayMonth' : 'date');
+  return dayCount === 1 ? formatMessage('delivery.yesterday') : formatInstant(instant, 'dayMonth');
 }
 
 interface ReportRowProps {
@@ -31,13 +32,14 @@ interface ReportRowProps {
 
 export function ReportRow({ entry, title }: ReportRowProps) {
   const router = useRouter();
+  const now = useCurrentTime();
   const formatter = useFormatter();
   const { formatMessage, renderMessage } = formatter;
   const { localId, heading, status, receipt, problem, updatedAt } = entry;
   const details = [
     receipt && formatMessage('report.number', { number: receipt.number }),
     title === undefined && heading.client,
-    formatRecentInstant(updatedAt, formatter),
+    formatRecentInstant(updatedAt, now, formatter),
   ];
 
   function openReport(): void {
