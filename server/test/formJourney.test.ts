@@ -10,7 +10,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 
 import { openDraft, submitDraft, updateDraft } from '@/lib/phone/reports/drafts';
 import { findReport } from '@/lib/phone/reports/reportRecords';
-import { createJobOnPhone } from '@/test/lib/phone/support/scenarios';
+import { createPhoneScenario } from '@/test/lib/phone/support/scenarios';
 import { createAppointment } from '@/test/support/factories';
 import { filledForm } from '@/test/support/formArbitraries';
 import { extractPageTexts } from '@/test/support/pdf';
@@ -20,7 +20,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 const FORMS = fc.sample(filledForm, { seed: 1, numRuns: 12 });
 
 const server = await setUpTestServer();
-const { manager, employee, phone } = await createJobOnPhone(server);
+const { manager, employee, phone } = await createPhoneScenario(server);
 
 async function sendThroughPhone(namedTemplateId, { fields, draftValues }) {
   const appointment = await createAppointment(manager, [employee], { namedTemplateId });

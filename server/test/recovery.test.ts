@@ -35,43 +35,45 @@ function resendReport({ employee, appointment }, number, highestNumber = number)
 
 /** `copy` is an appointment that the server lacks. */
 async function createCrew() {
-  const job = await createAssignedJob(server);
-  const colleague = await createEmployee(job.manager);
-  return { ...job, colleague, copy: { ...job.appointment, id: randomUUID() } };
+  const scenario = await createAssignedJob(server);
+  const colleague = await createEmployee(scenario.manager);
+  return { ...scenario, colleague, copy: { ...scenario.appointment, id: randomUUID() } };
 }
 
 describe('a recovered report', () => {
   test('keeps a free number, and new reports continue after it', async () => {
-    const job = await createAssignedJob(server);
+    const scenario = await createAssignedJob(server);
 
-    expect(await resendReport(job, 5)).toMatchObject({ number: 5, originalNumber: null });
-    expect(await submitReport(job.employee, job.appointment)).toMatchObject({ number: 6 });
+    expect(await resendReport(scenario, 5)).toMatchObject({ number: 5, originalNumber: null });
+    expect(await submitReport(scenario.employee, scenario.appointment)).toMatchObject({
+      number: 6,
+    });
   });
 
   test("whose number is taken does not take that of the phone's next report", async () => {
-    const job = await createAssignedJob(server);
-    await submitReport(job.employee, job.appointment);
+    const scenario = await createAssignedJob(server);
+    await submitReport(scenario.employee, scenario.appointment);
 
-    expect([await resendReport(job, 1, 2), await resendReport(job, 2)]).toMatchObject([
+    expect([await resendReport(scenario, 1, 2), await resendReport(scenario, 2)]).toMatchObject([
       { number: 3, originalNumber: 1 },
       { number: 2, originalNumber: null },
     ]);
   });
 
   test('is found by its original number', async () => {
-    const job = await createAssignedJob(server);
-    await resendReport(job, 77);
-    await resendReport(job, 77);
+    const scenario = await createAssignedJob(server);
+    await resendReport(scenario, 77);
+    await resendReport(scenario, 77);
 
-    const { items } = await job.manager.request(reportsApi.list, { query: { search: '77' } });
+    const { items } = await scenario.manager.request(reportsApi.list, { query: { search: '77' } });
 
     expect(items.map(({ number }) => number)).toEqual([77, 78]);
   });
 
   test('cannot exhaust the numbers', async () => {
-    const job = await createAssignedJob(server);
+    const scenario = await createAssignedJob(server);
 
-    expect(await resendReport(job, 2 ** 31 - 1)).toMatchObject({ number: 1 });
+    expect(await resendReport(scenario, 2 ** 31 - 1)).toMatchObject({ number: 1 });
   });
 });
 
@@ -231,11 +233,11 @@ describe('a copy of a template version', () => {
 });
 
 test('after a dismissal, the notice counts only what arrives later', async () => {
-  const job = await createAssignedJob(server);
-  await resendReport(job, 1);
-  await job.manager.request(recoveryApi.dismissNotice, {});
+  const scenario = await createAssignedJob(server);
+  await resendReport(scenario, 1);
+  await scenario.manager.request(recoveryApi.dismissNotice, {});
 
-  await resendReport(job, 2);
+  await resendReport(scenario, 2);
 
-  expect(await getNotice(job.manager)).toMatchObject({ reportCount: 1 });
+  expect(await getNotice(scenario.manager)).toMatchObject({ reportCount: 1 });
 });

@@ -22,7 +22,7 @@ beforeEach(() => {
   ({ backend, manager, user } = createTestCompany());
 });
 
-function createVisit(title, days) {
+function createAppointmentOnDay(title, days) {
   const times = { startsAt: getTestInstant({ days }), endsAt: getTestInstant({ days, hours: 1 }) };
   return manager.createAppointment([user], { title, ...times });
 }
@@ -75,9 +75,9 @@ describe('access to the Agenda', () => {
 });
 
 describe('Agenda', () => {
-  test('opens on today with the next job', async () => {
+  test('opens on today with the next appointment', async () => {
     manager.createAppointment([user, manager.createUser({ displayName: 'Sara Conti' })]);
-    createVisit('Flue inspection', 1);
+    createAppointmentOnDay('Flue inspection', 1);
 
     await launchSignedInApp(backend, user);
 
@@ -87,7 +87,7 @@ describe('Agenda', () => {
   });
 
   test('Next day shows tomorrow, and Today returns', async () => {
-    createVisit('Flue inspection', 1);
+    createAppointmentOnDay('Flue inspection', 1);
     await launchSignedInApp(backend, user);
 
     await pressControl('Next day');
@@ -98,7 +98,7 @@ describe('Agenda', () => {
   });
 
   test('a date in the Month calendar opens that day', async () => {
-    createVisit('Flue inspection', 9);
+    createAppointmentOnDay('Flue inspection', 9);
     await launchSignedInApp(backend, user);
 
     await pressControl('Month', 'radio');
@@ -109,7 +109,7 @@ describe('Agenda', () => {
   });
 
   test('a month of 300 items renders only the rows near the viewport', async () => {
-    range(300).forEach((index) => createVisit('Flue inspection', index % 20));
+    range(300).forEach((index) => createAppointmentOnDay('Flue inspection', index % 20));
     await launchSignedInApp(backend, user);
 
     await pressControl('Month', 'radio');
@@ -138,7 +138,7 @@ describe('Agenda', () => {
   });
 
   test('links to overdue work from before the stored range', async () => {
-    createVisit('Flue inspection', -45);
+    createAppointmentOnDay('Flue inspection', -45);
     await launchSignedInApp(backend, user);
 
     await pressControl('1 overdue item');
@@ -147,7 +147,7 @@ describe('Agenda', () => {
   });
 
   test('a month that was never downloaded says so until the phone reconnects', async () => {
-    createVisit('Flue inspection', 90);
+    createAppointmentOnDay('Flue inspection', 90);
     await launchSignedInApp(backend, user);
     await setConnected(backend, false);
 
@@ -187,7 +187,7 @@ describe('Alerts', () => {
   });
 
   test('an alert opens an appointment beyond the stored range', async () => {
-    createVisit('Flue inspection', 200);
+    createAppointmentOnDay('Flue inspection', 200);
     await launchSignedInApp(backend, user, '/alerts');
 
     await pressControl(/New appointment/);

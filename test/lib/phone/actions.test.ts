@@ -19,7 +19,7 @@ import {
   REPORT_REQUEST,
 } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   deleteAppointment,
   findVisibleAppointment,
   getServerAppointment,
@@ -30,8 +30,8 @@ import {
 
 const server = await setUpTestServer();
 
-async function createTwoJobsOnPhone() {
-  const { manager, employee, appointment, phone } = await createJobOnPhone(server);
+async function createTwoAppointmentsOnPhone() {
+  const { manager, employee, appointment, phone } = await createPhoneScenario(server);
   const second = await createAppointment(manager, [employee]);
   const activity = await createActivity(manager, [employee]);
   await phone.engine.sync();
@@ -44,7 +44,7 @@ function listVisibleItems(phone) {
 }
 
 test('a queued change shows at once, marked as waiting, and survives a restart', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
 
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   await phone.launch();
@@ -56,7 +56,7 @@ test('a queued change shows at once, marked as waiting, and survives a restart',
 });
 
 test("the overlay predicts the server's result for every kind of action", async () => {
-  const { phone, first, second, activity } = await createTwoJobsOnPhone();
+  const { phone, first, second, activity } = await createTwoAppointmentsOnPhone();
   const { engine } = phone;
   const steps = [
     () => queueSeenReceipt(engine, first),
@@ -80,7 +80,7 @@ test("the overlay predicts the server's result for every kind of action", async 
 });
 
 test('Mark done waits for the report that precedes it', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   await queueReport(phone, appointment);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
   phone.sendRequest = interceptRequests(REPORT_REQUEST, dropRequest);
@@ -94,7 +94,7 @@ test('Mark done waits for the report that precedes it', async () => {
 });
 
 test("a failing entry does not block another appointment's report", async () => {
-  const { manager, phone, first, second } = await createTwoJobsOnPhone();
+  const { manager, phone, first, second } = await createTwoAppointmentsOnPhone();
   await queueWorkCommand(phone.engine, 'startAppointment', first.id);
   await queueReport(phone, second);
   phone.sendRequest = interceptRequests(new RegExp(first.id), dropRequest);
@@ -105,7 +105,7 @@ test("a failing entry does not block another appointment's report", async () => 
 });
 
 test('a Start waits for an earlier Start on another appointment', async () => {
-  const { manager, phone, first, second } = await createTwoJobsOnPhone();
+  const { manager, phone, first, second } = await createTwoAppointmentsOnPhone();
   await queueWorkCommand(phone.engine, 'startAppointment', first.id);
   await queueWorkCommand(phone.engine, 'startAppointment', second.id);
   phone.sendRequest = interceptRequests(new RegExp(first.id), dropRequest);
@@ -116,7 +116,7 @@ test('a Start waits for an earlier Start on another appointment', async () => {
 });
 
 test('a refused change is undone with a message', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
 
   await phone.engine.sync();
@@ -128,7 +128,7 @@ test('a refused change is undone with a message', async () => {
 });
 
 test('a refused Mark done still stops the clock', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
 
@@ -141,7 +141,7 @@ test('a refused Mark done still stops the clock', async () => {
 });
 
 test("a retry does not undo a manager's reopening", async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueReport(phone, appointment);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
   phone.sendRequest = interceptRequests(/\/status$/, dropResponse);
@@ -155,7 +155,7 @@ test("a retry does not undo a manager's reopening", async () => {
 });
 
 test('read alerts reach the server', async () => {
-  const { employee, phone } = await createJobOnPhone(server);
+  const { employee, phone } = await createPhoneScenario(server);
 
   await queueAlertsRead(phone.engine);
   await phone.engine.sync();
@@ -165,7 +165,7 @@ test('read alerts reach the server', async () => {
 });
 
 test('a refused seen receipt is not queued again', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await deleteAppointment(manager, appointment);
   await queueSeenReceipt(phone.engine, appointment);
   await phone.engine.sync({ changedTypes: [] });
@@ -176,7 +176,7 @@ test('a refused seen receipt is not queued again', async () => {
 });
 
 test('a report that the office made void no longer counts for Mark done', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueReport(phone, appointment);
   await phone.engine.sync();
   await voidReport(manager, phone.state.reports[0].receipt);

@@ -5,12 +5,12 @@ import { queueAlertsRead } from '@/lib/phone/outbox/queueActions';
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
-import { createJobOnPhone } from './support/scenarios';
+import { createPhoneScenario } from './support/scenarios';
 
 const server = await setUpTestServer();
 
 async function createPhoneWithAlerts(alertCount) {
-  const { employee, phone } = await createJobOnPhone(server);
+  const { employee, phone } = await createPhoneScenario(server);
   const columns = 'company_id, user_id, kind, item_type, item_id, title, scheduled_at, item_count';
   await queryDatabase(
     server.config.DATABASE_URL,

@@ -14,7 +14,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
 import { bookWorkRequest, listOpenRequests } from '@/test/support/workRequests';
 
-import { createJobOnPhone } from './support/scenarios';
+import { createPhoneScenario } from './support/scenarios';
 import { createSignedInPhone } from './support/testPhone';
 
 const server = await setUpTestServer();
@@ -29,7 +29,7 @@ describe("an appointment's file", () => {
   let manager, employee, appointment, phone, attachment;
 
   beforeEach(async () => {
-    ({ manager, employee, appointment, phone } = await createJobOnPhone(server));
+    ({ manager, employee, appointment, phone } = await createPhoneScenario(server));
     attachment = await attachFile(manager, 'appointment', appointment, { file: FILE });
   });
 

@@ -18,7 +18,7 @@ import {
   respondWithError,
 } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   findVisibleAppointment,
   listServerReports,
@@ -48,15 +48,15 @@ function fireTimer({ clock }) {
 }
 
 async function queueReportOffline() {
-  const job = await createJobOnPhone(server);
-  job.phone.sendRequest = dropRequest;
-  await queueReport(job.phone, job.appointment);
-  await startSyncing(job.phone);
-  return job;
+  const scenario = await createPhoneScenario(server);
+  scenario.phone.sendRequest = dropRequest;
+  await queueReport(scenario.phone, scenario.appointment);
+  await startSyncing(scenario.phone);
+  return scenario;
 }
 
 test('a submitted report is sent at once', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await startSyncing(phone);
 
   await queueReport(phone, appointment);
@@ -65,7 +65,7 @@ test('a submitted report is sent at once', async () => {
 });
 
 test('a photo that the user retries is sent at once', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   const localId = await queueReport(phone, appointment, { photos: await createPhotos(1) });
   phone.sendRequest = interceptRequests(PHOTO_REQUEST, respondWithError('invalid_photo'));
   await phone.engine.sync();
@@ -117,7 +117,7 @@ test('after a ten-minute server outage, the report is sent without a tap', async
 });
 
 test('a report is retried while an upload is stalled', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueReport(phone, appointment, { photos: await createPhotos(1) });
   phone.sendRequest = interceptRequests(PHOTO_REQUEST, () => new Promise(noop));
   await startSyncing(phone);
@@ -133,7 +133,7 @@ test('a report is retried while an upload is stalled', async () => {
 });
 
 test('while the hub is down, a poll finds new work', async () => {
-  const { manager, employee, phone } = await createJobOnPhone(server);
+  const { manager, employee, phone } = await createPhoneScenario(server);
   await startSyncing(phone);
   const appointment = await createAppointment(manager, [employee]);
 
@@ -143,7 +143,7 @@ test('while the hub is down, a poll finds new work', async () => {
 });
 
 test('a hub event brings new work without a timer', async () => {
-  const { manager, employee, phone } = await createJobOnPhone(server);
+  const { manager, employee, phone } = await createPhoneScenario(server);
   phone.hub = createSignalRHub(server.url);
   await phone.launch();
   await startSyncing(phone);
@@ -156,7 +156,7 @@ test('a hub event brings new work without a timer', async () => {
 });
 
 test("a failure of the hub's first attempt reveals a suspension without a timer", async () => {
-  const { manager, employee, phone } = await createJobOnPhone(server);
+  const { manager, employee, phone } = await createPhoneScenario(server);
   const subscribe = vi.spyOn(phone.hub, 'subscribe');
   await startSyncing(phone);
   const params = { id: employee.device.id };
@@ -169,7 +169,7 @@ test("a failure of the hub's first attempt reveals a suspension without a timer"
 });
 
 test('a burst of triggers downloads the agenda once', async () => {
-  const { phone } = await createJobOnPhone(server);
+  const { phone } = await createPhoneScenario(server);
   await startSyncing(phone);
   const compareDigests = vi.fn(fetch);
   phone.sendRequest = interceptRequests(DIGEST_REQUEST, compareDigests);
@@ -182,7 +182,7 @@ test('a burst of triggers downloads the agenda once', async () => {
 });
 
 test('a seen receipt is sent without downloading the agenda', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   await startSyncing(phone);
   const compareDigests = vi.fn(fetch);
   phone.sendRequest = interceptRequests(DIGEST_REQUEST, compareDigests);

@@ -16,7 +16,7 @@ import { deleteItem, editItem } from '@/test/support/workItems';
 
 import { dropRequest, interceptRequests } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   findVisibleAppointment,
   listServerReports,
   queueReport,
@@ -32,7 +32,7 @@ let appointment;
 let phone;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment, phone } = await createJobOnPhone(server));
+  ({ manager, employee, appointment, phone } = await createPhoneScenario(server));
 });
 
 /** A few seconds into the minute, so that the error of measuring the clock cannot cross one. */
@@ -189,7 +189,7 @@ test('a clock that fell an hour behind before an online Start changes no hours',
   expect(await syncAndGetMinutes()).toBe(120);
 });
 
-test('My hours asks for the time of a job that was started and done within a minute', async () => {
+test('My hours asks for the time of an appointment that was started and done within a minute', async () => {
   await startAt(0);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
 

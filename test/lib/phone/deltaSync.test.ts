@@ -14,7 +14,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 
 import { dropRequest, interceptRequests, RECORDS_REQUEST } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   deleteAppointment,
   editAppointment,
   findVisibleAppointment,
@@ -41,7 +41,7 @@ async function listIdsDownloadedBySync(phone) {
 }
 
 test('a sync after a restart downloads no record that is unchanged', async () => {
-  const { phone } = await createJobOnPhone(server);
+  const { phone } = await createPhoneScenario(server);
 
   await phone.launch();
 
@@ -49,7 +49,7 @@ test('a sync after a restart downloads no record that is unchanged', async () =>
 });
 
 test("a colleague's Start downloads that appointment alone", async () => {
-  const { manager, employee, phone } = await createJobOnPhone(server);
+  const { manager, employee, phone } = await createPhoneScenario(server);
   const colleague = await createEmployee(manager);
   const shared = await createAppointment(manager, [employee, colleague]);
   await createDailyWork(manager, employee);
@@ -61,7 +61,7 @@ test("a colleague's Start downloads that appointment alone", async () => {
 });
 
 test('a change to a linked record reaches the appointment', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   const { id, revision } = await manager.request(clientsApi.create, { body: { name: 'Oak Farm' } });
   await editAppointment(manager, appointment, { clientId: id });
   await phone.engine.sync();
@@ -74,7 +74,7 @@ test('a change to a linked record reaches the appointment', async () => {
 });
 
 test('other content under the same revision, as after a restore, is downloaded', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   const statement = `update appointments set title = 'Restored' where id = $1`;
   await queryDatabase(server.config.DATABASE_URL, statement, [appointment.id]);
 
@@ -84,7 +84,7 @@ test('other content under the same revision, as after a restore, is downloaded',
 });
 
 test('an accepted command that changed nothing on the server leaves no trace', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   phone.sendRequest = interceptRequests(/\/status$/, async () => Response.json(appointment));
 
@@ -94,7 +94,7 @@ test('an accepted command that changed nothing on the server leaves no trace', a
 });
 
 test('an interrupted download continues where it stopped, after a restart too', async () => {
-  const { manager, employee, phone } = await createJobOnPhone(server);
+  const { manager, employee, phone } = await createPhoneScenario(server);
   await createDailyWork(manager, employee, { notes: LONGEST_NOTES });
   const sendFirstBatch = vi.fn(dropRequest).mockImplementationOnce(fetch);
   phone.sendRequest = interceptRequests(/appointments\/records$/, sendFirstBatch);
@@ -108,7 +108,7 @@ test('an interrupted download continues where it stopped, after a restart too', 
 });
 
 test('a collection that fails does not hold back the removals of another', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await deleteAppointment(manager, appointment);
   phone.sendRequest = interceptRequests(/alerts\/records$/, dropRequest);
 
@@ -119,7 +119,7 @@ test('a collection that fails does not hold back the removals of another', async
 
 describe('an agenda that does not fit in storage', () => {
   async function syncFullPhone(addWork = noop) {
-    const { manager, employee, phone } = await createJobOnPhone(server);
+    const { manager, employee, phone } = await createPhoneScenario(server);
     await addWork(manager, employee);
     await createDailyWork(manager, employee, { notes: LONGEST_NOTES });
     phone.storage.capacity = 20 * LONGEST_NOTES.length;

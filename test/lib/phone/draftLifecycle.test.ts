@@ -9,7 +9,7 @@ import { createServiceJob, editNamedTemplate } from '@/test/support/reportFixtur
 import { buildField } from '@/test/support/templateFields';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
-import { createJobOnPhone } from './support/scenarios';
+import { createPhoneScenario } from './support/scenarios';
 import { createSignedInPhone } from './support/testPhone';
 
 const server = await setUpTestServer();
@@ -25,7 +25,7 @@ describe('an opened form', () => {
   let manager, appointment, phone, localId;
 
   beforeEach(async () => {
-    ({ manager, appointment, phone } = await createJobOnPhone(server));
+    ({ manager, appointment, phone } = await createPhoneScenario(server));
     ({ localId } = await openForm(phone, appointment));
   });
 
@@ -66,31 +66,31 @@ describe('an opened form', () => {
 });
 
 describe('an archived template', () => {
-  let job;
+  let scenario;
 
   beforeEach(async () => {
-    job = await createServiceJob(server);
-    await editNamedTemplate(job.manager, job.template, { archived: true });
+    scenario = await createServiceJob(server);
+    await editNamedTemplate(scenario.manager, scenario.template, { archived: true });
   });
 
   test('still serves the appointment that names it', async () => {
-    const phone = await createSignedInPhone(server, job.employee);
+    const phone = await createSignedInPhone(server, scenario.employee);
 
-    expect(await openForm(phone, job.appointment)).toMatchObject({
-      templateId: job.template.currentVersionId,
+    expect(await openForm(phone, scenario.appointment)).toMatchObject({
+      templateId: scenario.template.currentVersionId,
     });
   });
 
   test('reaches a colleague only with a linked activity', async () => {
-    const colleague = await createEmployee(job.manager);
+    const colleague = await createEmployee(scenario.manager);
     const phone = await createSignedInPhone(server, colleague);
     expect(phone.state.replica.records.templates).toMatchObject([{ name: 'Work report' }]);
 
-    await createActivity(job.manager, [colleague], { appointmentId: job.appointment.id });
+    await createActivity(scenario.manager, [colleague], { appointmentId: scenario.appointment.id });
     await phone.engine.sync({ changedTypes: ['activity'] });
 
-    expect(await openForm(phone, job.appointment)).toMatchObject({
-      templateId: job.template.currentVersionId,
+    expect(await openForm(phone, scenario.appointment)).toMatchObject({
+      templateId: scenario.template.currentVersionId,
     });
   });
 });

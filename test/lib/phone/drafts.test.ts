@@ -7,7 +7,7 @@ import { createEmployee } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   deleteAppointment,
   editAppointment,
@@ -19,8 +19,8 @@ import {
 const server = await setUpTestServer();
 
 async function createDraft(content = {}) {
-  const job = await createJobOnPhone(server);
-  return { ...job, localId: await fillDraft(job.phone, job.appointment, content) };
+  const scenario = await createPhoneScenario(server);
+  return { ...scenario, localId: await fillDraft(scenario.phone, scenario.appointment, content) };
 }
 
 function findStorageKey({ storage }, suffix) {

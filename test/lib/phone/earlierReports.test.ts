@@ -21,21 +21,21 @@ import { changeStatus, editItem } from '@/test/support/workItems';
 import { createSignedInPhone } from './support/testPhone';
 
 const server = await setUpTestServer();
-let job, report, employee, appointment, phone;
+let scenario, report, employee, appointment, phone;
 
 // A colleague's report, and the phone of someone who is assigned to the same site.
 beforeEach(async () => {
-  job = await createServiceJob(server);
-  report = await submitServiceReport(job);
-  employee = await createEmployee(job.manager);
-  appointment = await createAppointment(job.manager, [employee], {
+  scenario = await createServiceJob(server);
+  report = await submitServiceReport(scenario);
+  employee = await createEmployee(scenario.manager);
+  appointment = await createAppointment(scenario.manager, [employee], {
     address: '4 quay road Ashford',
   });
   phone = await createSignedInPhone(server, employee);
 });
 
 function setSharing(sharesEarlierReports) {
-  return job.manager.request(companyApi.update, { body: { sharesEarlierReports } });
+  return scenario.manager.request(companyApi.update, { body: { sharesEarlierReports } });
 }
 
 async function readAfterSync() {
@@ -58,15 +58,18 @@ describe('with the setting on', () => {
     const callOut = await createOnPhone(employee, { clientName, address });
     expect(listEarlierReports(await readAfterSync(), callOut.id)).toEqual([]);
 
-    await reviewAppointment(job.manager, callOut);
+    await reviewAppointment(scenario.manager, callOut);
 
     expect(listEarlierReports(await readAfterSync(), callOut.id)).toHaveLength(1);
   });
 
   test('an appointment that a phone claims to restore shows none', async () => {
-    const { id: clientId } = await createClient(job.manager);
-    await editItem(job.manager, job.appointment, { clientId });
-    const body = { ...(await editItem(job.manager, appointment, { clientId })), id: randomUUID() };
+    const { id: clientId } = await createClient(scenario.manager);
+    await editItem(scenario.manager, scenario.appointment, { clientId });
+    const body = {
+      ...(await editItem(scenario.manager, appointment, { clientId })),
+      id: randomUUID(),
+    };
 
     await employee.request(recoveryApi.restoreAppointment, { body });
 
@@ -86,7 +89,7 @@ describe('with the setting on', () => {
   });
 
   test('it holds the corrected answers without the signature', async () => {
-    await correctReport(job.manager, report, { values: { co: 24 } });
+    await correctReport(scenario.manager, report, { values: { co: 24 } });
 
     const [{ values }] = await readAfterSync();
 
@@ -96,7 +99,7 @@ describe('with the setting on', () => {
   test('a correction replaces the answers that it already holds', async () => {
     await readAfterSync();
 
-    await correctReport(job.manager, report, { values: { co: 24 } });
+    await correctReport(scenario.manager, report, { values: { co: 24 } });
 
     expect(await readAfterSync()).toMatchObject([{ values: { co: 24 } }]);
   });
@@ -104,7 +107,7 @@ describe('with the setting on', () => {
   test('a report that it already holds is shown for a second appointment there', async () => {
     await readAfterSync();
 
-    const { id } = await createAppointment(job.manager, [employee]);
+    const { id } = await createAppointment(scenario.manager, [employee]);
 
     expect(listEarlierReports(await readAfterSync(), id)).toHaveLength(1);
   });
@@ -112,12 +115,15 @@ describe('with the setting on', () => {
   test.each([
     [
       'a reassignment',
-      () => editItem(job.manager, appointment, { assigneeIds: [job.employee.user.id] }),
+      () => editItem(scenario.manager, appointment, { assigneeIds: [scenario.employee.user.id] }),
     ],
-    ['a cancellation', () => changeStatus(job.manager, appointment, 'cancelled')],
-    ['another address', () => editItem(job.manager, appointment, { address: '9 Dock Road' })],
-    ['another client', () => editItem(job.manager, appointment, { clientName: 'Birch Dental' })],
-    ['voiding', () => voidReport(job.manager, report)],
+    ['a cancellation', () => changeStatus(scenario.manager, appointment, 'cancelled')],
+    ['another address', () => editItem(scenario.manager, appointment, { address: '9 Dock Road' })],
+    [
+      'another client',
+      () => editItem(scenario.manager, appointment, { clientName: 'Birch Dental' }),
+    ],
+    ['voiding', () => voidReport(scenario.manager, report)],
     ['the setting', () => setSharing(false)],
   ])('%s ends the access', async (_description, endAccess) => {
     expect(await readAfterSync()).toHaveLength(1);

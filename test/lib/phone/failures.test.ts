@@ -13,7 +13,7 @@ import {
   REPORT_REQUEST,
   respondWithError,
 } from './support/networkFaults';
-import { createJobOnPhone, createPhotos, queueReport } from './support/scenarios';
+import { createPhoneScenario, createPhotos, queueReport } from './support/scenarios';
 import { TestPhone } from './support/testPhone';
 
 const server = await setUpTestServer();
@@ -23,7 +23,7 @@ function respondWithPage(status) {
 }
 
 async function syncQueuedReport(sendRequest) {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   await queueReport(phone, appointment, { photos: await createPhotos(1) });
   phone.sendRequest = sendRequest;
   await phone.engine.sync().catch(noop);

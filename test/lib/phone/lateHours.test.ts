@@ -6,13 +6,13 @@ import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
 
-import { createJobOnPhone } from './support/scenarios';
+import { createPhoneScenario } from './support/scenarios';
 
 const server = await setUpTestServer();
 
-/** Start and Mark done reach the server after the office gave the job to someone else. */
+/** Start and Mark done reach the server after the office gave the appointment to someone else. */
 async function syncAfterReassignment() {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
   await editItem(manager, appointment, { assigneeIds: [manager.user.id] });
@@ -20,7 +20,7 @@ async function syncAfterReassignment() {
   return { manager, phone };
 }
 
-test('hours worked offline on a reassigned job reach the office', async () => {
+test('hours worked offline on a reassigned appointment reach the office', async () => {
   const { manager } = await syncAfterReassignment();
 
   const query = { from: getTestInstant({ days: -1 }), to: getTestInstant({ days: 1 }) };
@@ -28,7 +28,7 @@ test('hours worked offline on a reassigned job reach the office', async () => {
   expect(items).toMatchObject([{ personName: 'Luca Bell', stoppedAt: expect.any(String) }]);
 });
 
-test('one notice says that the job is gone and its hours are kept', async () => {
+test('one notice says that the appointment is gone and its hours are kept', async () => {
   const { phone } = await syncAfterReassignment();
 
   expect(phone.noticeTexts).toEqual([

@@ -10,7 +10,7 @@ import { getOutcome } from '@/test/support/outcomes';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   fillDraft,
   listServerReports,
@@ -20,9 +20,9 @@ import {
 const server = await setUpTestServer();
 
 async function createPhoneWithQueuedReport() {
-  const job = await createJobOnPhone(server);
-  await queueReport(job.phone, job.appointment, { photos: await createPhotos(1) });
-  return job;
+  const scenario = await createPhoneScenario(server);
+  await queueReport(scenario.phone, scenario.appointment, { photos: await createPhotos(1) });
+  return scenario;
 }
 
 function getSignOutReason(phone) {
@@ -32,19 +32,19 @@ function getSignOutReason(phone) {
 test.each(Object.entries(PHONE_RETIREMENTS))(
   'a phone %s delivers its report and photos, then signs out',
   async (_name, retirePhone) => {
-    const job = await createPhoneWithQueuedReport();
-    await retirePhone(job);
+    const scenario = await createPhoneWithQueuedReport();
+    await retirePhone(scenario);
 
-    await job.phone.engine.sync();
+    await scenario.phone.engine.sync();
 
-    expect(await listServerReports(job.manager)).toMatchObject([{ missingPhotos: [] }]);
-    await expect.poll(() => getSignOutReason(job.phone)).toBe('retired');
+    expect(await listServerReports(scenario.manager)).toMatchObject([{ missingPhotos: [] }]);
+    await expect.poll(() => getSignOutReason(scenario.phone)).toBe('retired');
   },
 );
 
 test('a replaced phone stays signed in while its report cannot be sent', async () => {
-  const { phone, ...job } = await createPhoneWithQueuedReport();
-  await replacePhone(job);
+  const { phone, ...scenario } = await createPhoneWithQueuedReport();
+  await replacePhone(scenario);
   phone.sendRequest = async (url, init) =>
     url.endsWith('/reports') ? new Response('', { status: 502 }) : fetch(url, init);
   await phone.engine.sync();
@@ -52,17 +52,17 @@ test('a replaced phone stays signed in while its report cannot be sent', async (
   phone.sendRequest = fetch;
   await phone.engine.sync();
 
-  expect(await listServerReports(job.manager)).toHaveLength(1);
+  expect(await listServerReports(scenario.manager)).toHaveLength(1);
 });
 
 test('a replaced phone says that a draft was not sent', async () => {
-  const job = await createJobOnPhone(server);
-  await fillDraft(job.phone, job.appointment);
-  await replacePhone(job);
+  const scenario = await createPhoneScenario(server);
+  await fillDraft(scenario.phone, scenario.appointment);
+  await replacePhone(scenario);
 
-  await job.phone.engine.sync();
+  await scenario.phone.engine.sync();
 
-  await expect.poll(() => getSignOutReason(job.phone)).toBe('retiredWithUnsentWork');
+  await expect.poll(() => getSignOutReason(scenario.phone)).toBe('retiredWithUnsentWork');
 });
 
 describe("while the company's storage is full", () => {
@@ -103,9 +103,9 @@ test("a phone keeps its session and work through its company's suspension", asyn
 
 describe('unsent work on a signed-out phone', () => {
   async function createSignedOutPhone() {
-    const job = await createPhoneWithQueuedReport();
-    await job.phone.session.signOut();
-    return { ...job, services: job.phone.createServices() };
+    const scenario = await createPhoneWithQueuedReport();
+    await scenario.phone.session.signOut();
+    return { ...scenario, services: scenario.phone.createServices() };
   }
 
   function queryUser(statement, { user }) {

@@ -31,7 +31,7 @@ import {
   respondWithError,
 } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   deleteAppointment,
   editAppointment,
@@ -46,11 +46,11 @@ const server = await setUpTestServer();
 const photos = await createPhotos(1);
 const id = randomUUID();
 const TODAY = { from: TEST_START, to: getTestInstant({ hours: 12 }) };
-let job, manager, phone;
+let scenario, manager, phone;
 
 beforeEach(async () => {
-  job = await createJobOnPhone(server);
-  ({ manager, phone } = job);
+  scenario = await createPhoneScenario(server);
+  ({ manager, phone } = scenario);
   server.clock.setTime(TEST_START);
 });
 
@@ -97,7 +97,7 @@ async function syncWithLostCreationResponse() {
   phone.sendRequest = fetch;
 }
 
-test('a job with its clock, report, photo and end arrives in one sync after a restart', async () => {
+test('an appointment with its clock, report, photo and end arrives in one sync after a restart', async () => {
   await performCallOut();
   await phone.launch();
 
@@ -108,14 +108,14 @@ test('a job with its clock, report, photo and end arrives in one sync after a re
 
 test('a replaced phone still delivers it', async () => {
   await performCallOut();
-  await replacePhone(job);
+  await replacePhone(scenario);
 
   await phone.engine.sync();
 
   await expectCallOutDelivered();
 });
 
-test('a job for now gets the right time from a phone whose clock is wrong', async () => {
+test('an appointment for now gets the right time from a phone whose clock is wrong', async () => {
   server.clock.setTime(getTestInstant({ minutes: 0.25 }));
   phone.clockErrorMs = hoursToMilliseconds(-24 * 20);
   await addCallOut({ startsNow: true });
@@ -125,7 +125,7 @@ test('a job for now gets the right time from a phone whose clock is wrong', asyn
   expect(await getServerAppointment(manager, { id })).toMatchObject({ startsAt: TEST_START });
 });
 
-test('a job that the office deletes leaves the phone', async () => {
+test('an appointment that the office deletes leaves the phone', async () => {
   await addCallOut();
   await phone.engine.sync();
   await deleteAppointment(manager, { id });
@@ -135,7 +135,7 @@ test('a job that the office deletes leaves the phone', async () => {
   expect(getCallOut()).toBeUndefined();
 });
 
-test('withdrawing a job removes its draft without a notice', async () => {
+test('withdrawing an appointment removes its draft without a notice', async () => {
   await addCallOut();
   await fillDraft(phone, getCallOut());
 
@@ -156,12 +156,12 @@ test('the notice about a refused edit repeats what was typed', async () => {
   expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
 });
 
-describe('when the server refuses a new job', () => {
+describe('when the server refuses a new appointment', () => {
   test('its report and hours are kept through a sign-out, and can still be sent', async () => {
     await performCallOut();
     await syncWithRefusedCreation();
     await phone.session.signOut();
-    await phone.session.signIn(job.employee.credentials);
+    await phone.session.signIn(scenario.employee.credentials);
     await phone.engine.sync();
 
     await editCallOut();
@@ -178,13 +178,13 @@ describe('when the server refuses a new job', () => {
     expect(hasPendingEntries(phone.state)).toBe(false);
   });
 
-  test('later work on other jobs is sent', async () => {
+  test('later work on other appointments is sent', async () => {
     await performCallOut();
-    await queueWorkCommand(phone.engine, 'startAppointment', job.appointment.id);
+    await queueWorkCommand(phone.engine, 'startAppointment', scenario.appointment.id);
 
     await syncWithRefusedCreation();
 
-    expect((await getServerAppointment(manager, job.appointment)).status).toBe('in_progress');
+    expect((await getServerAppointment(manager, scenario.appointment)).status).toBe('in_progress');
   });
 
   test('a correction supersedes the edits that waited behind it', async () => {

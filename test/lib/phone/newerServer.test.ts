@@ -7,7 +7,7 @@ import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   fillDraft,
   findVisibleAppointment,
   listServerReports,
@@ -81,7 +81,7 @@ test.for([
   ["the device's platform", '"android"'],
   ["the user's role", '"staff"'],
 ])('an unknown value for %s does not block the outbox', async ([, text]) => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
   phone.sendRequest = replaceInResponses(text, '"something_new"');
   server.clock.setTime(getTestInstant({ hours: 1 }));
@@ -104,7 +104,7 @@ test.for([
 });
 
 test('an app that is too old is told so, and its work arrives after the update', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   const { appVersion } = phone;
   await queueReport(phone, appointment);
 

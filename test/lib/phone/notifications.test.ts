@@ -10,7 +10,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 
 import { dropRequest } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   editAppointment,
   listServerReports,
   queueReport,
@@ -90,7 +90,7 @@ describe('reminders, with 100 hourly appointments ahead', () => {
 
 describe('a reminder', () => {
   test('is cancelled by a Start while offline', async () => {
-    const { appointment, phone } = await createJobOnPhone(server);
+    const { appointment, phone } = await createPhoneScenario(server);
     phone.sendRequest = dropRequest;
 
     await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
@@ -100,7 +100,7 @@ describe('a reminder', () => {
   });
 
   test('is cancelled by turning reminders off', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
 
     await updateSettings(phone.engine, { remindersEnabled: false });
 
@@ -108,7 +108,7 @@ describe('a reminder', () => {
   });
 
   test('shows a corrected address', async () => {
-    const { manager, appointment, phone } = await createJobOnPhone(server);
+    const { manager, appointment, phone } = await createPhoneScenario(server);
 
     await editAppointment(manager, appointment, { address: '18 Mill Lane' });
     await phone.engine.sync();
@@ -120,7 +120,7 @@ describe('a reminder', () => {
 
 describe('a new assignment', () => {
   async function assignNewAppointment() {
-    const { manager, employee, phone } = await createJobOnPhone(server);
+    const { manager, employee, phone } = await createPhoneScenario(server);
     return { phone, appointment: await createAppointment(manager, [employee]) };
   }
 
@@ -159,7 +159,7 @@ describe('a new assignment', () => {
 });
 
 test('a background run sends the outbox', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueReport(phone, appointment);
 
   await runBackgroundSync(phone.createServices());

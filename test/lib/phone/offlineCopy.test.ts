@@ -8,7 +8,7 @@ import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import { dropRequest, interceptRequests } from './support/networkFaults';
-import { createJobOnPhone, findVisibleAppointment } from './support/scenarios';
+import { createPhoneScenario, findVisibleAppointment } from './support/scenarios';
 import { TestPhone } from './support/testPhone';
 
 const server = await setUpTestServer();
@@ -20,7 +20,7 @@ function getSpan(days) {
 
 describe('the agenda copy', () => {
   test('holds 31 days back to 62 ahead, and opens without the network', async () => {
-    const { manager, employee, phone } = await createJobOnPhone(server);
+    const { manager, employee, phone } = await createPhoneScenario(server);
     await createAppointment(manager, [employee], getSpan(61));
     await createAppointment(manager, [employee], getSpan(64));
     await phone.engine.sync();
@@ -36,7 +36,7 @@ describe('the agenda copy', () => {
   });
 
   test('gains a range outside the stored one on demand', async () => {
-    const { manager, employee, phone } = await createJobOnPhone(server);
+    const { manager, employee, phone } = await createPhoneScenario(server);
     const appointment = await createAppointment(manager, [employee], getSpan(200));
 
     await browseRange(phone.engine, { from: appointment.startsAt, to: appointment.endsAt });
@@ -45,7 +45,7 @@ describe('the agenda copy', () => {
   });
 
   test('counts as not downloaded when a slice is corrupt', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     const keys = await phone.storage.getAllKeys();
     const sliceKey = keys.find((key) => key.includes('slice.appointments'));
     await phone.storage.setItem(sliceKey, '{"form');
@@ -56,7 +56,7 @@ describe('the agenda copy', () => {
   });
 
   test('costs one write when a sync finds no change', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     const setItem = vi.spyOn(phone.storage, 'setItem');
     server.clock.setTime(getTestInstant({ minutes: 5 }));
 
@@ -82,7 +82,7 @@ describe('the device gate', () => {
   });
 
   test('offline, the last known expiry decides', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
 
     await phone.launch();
 
@@ -91,13 +91,13 @@ describe('the device gate', () => {
   });
 
   test('online, a phone clock that is ahead does not block the app', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
 
     expect(resolveAccess(phone.state, new Date(AFTER_LICENCE_EXPIRY))).toBe('granted');
   });
 
   test("setting the phone's clock back does not renew a licence", async () => {
-    const { employee, phone } = await createJobOnPhone(server);
+    const { employee, phone } = await createPhoneScenario(server);
     await phone.session.signOut();
     server.clock.setTime(AFTER_LICENCE_EXPIRY);
     phone.clock.getTime = () => new Date(TEST_START);

@@ -17,7 +17,7 @@ import {
   respondWithError,
 } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   deleteAppointment,
   fillDraft,
   listServerReports,
@@ -28,8 +28,8 @@ import {
 const server = await setUpTestServer();
 
 async function createQueuedReport() {
-  const job = await createJobOnPhone(server);
-  return { ...job, localId: await queueReport(job.phone, job.appointment) };
+  const scenario = await createPhoneScenario(server);
+  return { ...scenario, localId: await queueReport(scenario.phone, scenario.appointment) };
 }
 
 describe('a queued report', () => {
@@ -88,7 +88,7 @@ describe('a queued report', () => {
 });
 
 test('a server that hangs fails the sync and leaves the sync time unchanged', async () => {
-  const { phone } = await createJobOnPhone(server);
+  const { phone } = await createPhoneScenario(server);
   const { syncedAt } = phone.state.replica.coverage;
   const services = phone.createServices();
   const request = (endpoint, input, options) =>
@@ -104,7 +104,7 @@ test('a server that hangs fails the sync and leaves the sync time unchanged', as
 });
 
 test('a link that drops during a sync fails one of 50 queued reports, not each', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   while (phone.state.reports.length < 50) {
     await queueReport(phone, appointment);
   }
@@ -118,14 +118,14 @@ test('a link that drops during a sync fails one of 50 queued reports, not each',
 
 describe('a refused report', () => {
   async function createRefusedReport() {
-    const job = await createQueuedReport();
+    const scenario = await createQueuedReport();
     const refuse = respondWithError('invalid_input', {
       fields: { 'values.work_done': 'Too vague' },
     });
-    job.phone.sendRequest = interceptRequests(REPORT_REQUEST, refuse);
-    await job.phone.engine.sync();
-    job.phone.sendRequest = fetch;
-    return job;
+    scenario.phone.sendRequest = interceptRequests(REPORT_REQUEST, refuse);
+    await scenario.phone.engine.sync();
+    scenario.phone.sendRequest = fetch;
+    return scenario;
   }
 
   test('needs attention, with the errors by field key', async () => {
@@ -164,7 +164,7 @@ describe('a refused report', () => {
 });
 
 test('other answers for a localId from a restored backup become a new draft', async () => {
-  const { manager, appointment, phone } = await createJobOnPhone(server);
+  const { manager, appointment, phone } = await createPhoneScenario(server);
   const localId = await fillDraft(phone, appointment, { text: 'first' });
   const backup = new Map(phone.storage.entries);
   await submitStoredValues(phone, localId);

@@ -14,7 +14,7 @@ import {
   respondWithError,
 } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   getServerAppointment,
   listServerReports,
@@ -24,8 +24,11 @@ import {
 const server = await setUpTestServer();
 
 async function queueReportWithPhotos(photos) {
-  const job = await createJobOnPhone(server);
-  return { ...job, localId: await queueReport(job.phone, job.appointment, { photos }) };
+  const scenario = await createPhoneScenario(server);
+  return {
+    ...scenario,
+    localId: await queueReport(scenario.phone, scenario.appointment, { photos }),
+  };
 }
 
 test('a photo is stored once when its response is lost', async () => {

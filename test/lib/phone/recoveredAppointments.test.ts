@@ -16,9 +16,9 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem, reloadItem } from '@/test/support/workItems';
 import { listOpenRequests } from '@/test/support/workRequests';
 
-import { attemptSync, performJob } from './support/recovery';
+import { attemptSync, performAppointment } from './support/recovery';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   fillDraft,
   findVisibleAppointment,
   listServerReports,
@@ -31,7 +31,7 @@ const server = await setUpTestServer();
 const backups = await setUpCompanyBackups(server);
 
 async function createBackedUpCrew() {
-  const fixture = await createJobOnPhone(server);
+  const fixture = await createPhoneScenario(server);
   const colleague = await createEmployee(fixture.manager);
   const colleaguePhone = await createSignedInPhone(server, colleague);
   await backups.backUp(fixture.manager);
@@ -81,7 +81,7 @@ describe('a report through a linked activity', () => {
 
   test("does not keep the assignee's phone from restoring the appointment", async () => {
     const { manager, colleaguePhone, appointment } = await recoverLinkedReport();
-    await performJob(server, colleaguePhone, appointment);
+    await performAppointment(server, colleaguePhone, appointment);
 
     await colleaguePhone.engine.sync();
 

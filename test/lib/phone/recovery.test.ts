@@ -18,9 +18,9 @@ import {
   REPORT_REQUEST,
   respondWithError,
 } from './support/networkFaults';
-import { getHours, getRecoveryNotice, performJob } from './support/recovery';
+import { getHours, getRecoveryNotice, performAppointment } from './support/recovery';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   listServerReports,
   queueReport,
@@ -32,21 +32,21 @@ const server = await setUpTestServer();
 const backups = await setUpCompanyBackups(server);
 const photos = await createPhotos(1);
 
-/** The phone has queued its work on a job that was booked after the backup. */
+/** The phone has queued its work on an appointment that was booked after the backup. */
 async function queueWorkAfterBackup() {
-  const { manager, employee, phone } = await createJobOnPhone(server);
+  const { manager, employee, phone } = await createPhoneScenario(server);
   await backups.backUp(manager);
   const appointment = await createAppointment(manager, [employee]);
   await phone.engine.sync();
-  await performJob(server, phone, appointment, { photos });
+  await performAppointment(server, phone, appointment, { photos });
   return { manager, employee, phone, appointment };
 }
 
 async function loseSentWork() {
-  const job = await queueWorkAfterBackup();
-  await job.phone.engine.sync();
-  await backups.restore(job.manager);
-  return job;
+  const scenario = await queueWorkAfterBackup();
+  await scenario.phone.engine.sync();
+  await backups.restore(scenario.manager);
+  return scenario;
 }
 
 async function expectWorkOnServer({ manager }) {
@@ -83,7 +83,7 @@ test('a photo that arrived after the backup returns to a report that arrived bef
 });
 
 test('a phone that stays signed in never shows two reports with one number', async () => {
-  const { manager, employee, appointment, phone } = await createJobOnPhone(server);
+  const { manager, employee, appointment, phone } = await createPhoneScenario(server);
   await backups.backUp(manager);
   await queueReport(phone, appointment);
   await phone.engine.sync();
@@ -109,12 +109,12 @@ test('a lost report whose photos the user retries is still marked as recovered',
 });
 
 test('a replaced phone sends its lost work before it signs out', async () => {
-  const job = await loseSentWork();
-  await replacePhone(job);
+  const scenario = await loseSentWork();
+  await replacePhone(scenario);
 
-  await job.phone.engine.sync();
+  await scenario.phone.engine.sync();
 
-  await expectWorkOnServer(job);
+  await expectWorkOnServer(scenario);
 });
 
 test('a clock that is set wrong during the recovery moves no recovered time', async () => {
@@ -131,7 +131,7 @@ test('a clock that is set wrong during the recovery moves no recovered time', as
   expect(await listServerReports(manager)).toMatchObject([{ submittedAt }]);
 });
 
-test('a job whose copy is refused leaves its report to the user, and blocks nothing', async () => {
+test('an appointment whose copy is refused leaves its report to the user, and blocks nothing', async () => {
   const { phone } = await loseSentWork();
   phone.sendRequest = interceptRequests(/recovery\/appointments$/, respondWithError('conflict'));
 
@@ -164,8 +164,8 @@ describe('with no restore', () => {
   });
 
   const OFFICE_CHANGES = {
-    'a deleted job': ({ manager, appointment }) => deleteItem(manager, appointment),
-    'a job that was taken away': ({ manager, appointment }) =>
+    'a deleted appointment': ({ manager, appointment }) => deleteItem(manager, appointment),
+    'an appointment that was taken away': ({ manager, appointment }) =>
       editItem(manager, appointment, { assigneeIds: [manager.user.id] }),
     'a void report': ({ manager, report: { id } }) =>
       manager.request(reportsApi.markVoid, { params: { id }, body: { reason: 'Wrong' } }),

@@ -19,7 +19,7 @@ import {
   getHours,
   getRecoveryNotice,
   passMinutes,
-  performJob,
+  performAppointment,
   saveTemplateVersion,
 } from './support/recovery';
 import { createPhotos, listServerReports } from './support/scenarios';
@@ -39,15 +39,16 @@ async function hirePerson(displayName) {
   return people[displayName];
 }
 
-const bookJob = (title, assignees) => createAppointment(manager, assignees, { title });
+const createTitledAppointment = (title, assignees) =>
+  createAppointment(manager, assignees, { title });
 
-/** Returns the function that restores the dump, which is taken after the first job. */
+/** Returns the function that restores the dump, which is taken after the first appointment. */
 async function workOneDay() {
   const unusedPhotos = [...photos];
   async function workOffline({ phone }, appointment, minutes) {
     await phone.engine.sync();
     const content = { minutes, text: appointment.title, photos: unusedPhotos.splice(0, 2) };
-    await performJob(server, phone, appointment, content);
+    await performAppointment(server, phone, appointment, content);
   }
   async function workOnline(person, appointment, minutes) {
     await workOffline(person, appointment, minutes);
@@ -55,26 +56,26 @@ async function workOneDay() {
   }
 
   const [ann, ben, cleo, dan] = await Promise.all(['Ann', 'Ben', 'Cleo', 'Dan'].map(hirePerson));
-  const plannedJob = await bookJob('Planned', [ann]);
-  const handedOverJob = await bookJob('Handed over', [ann]);
-  await workOnline(ben, await bookJob('In the dump', [ben]), 3);
+  const planned = await createTitledAppointment('Planned', [ann]);
+  const handedOver = await createTitledAppointment('Handed over', [ann]);
+  await workOnline(ben, await createTitledAppointment('In the dump', [ben]), 3);
   const restoreDump = await dumpDatabase(server.config.DATABASE_URL, (task) => cleanUps.push(task));
 
   // Ann finishes before her token rotates, so the dump knows her session.
-  await workOnline(ann, plannedJob, 7);
+  await workOnline(ann, planned, 7);
   await saveTemplateVersion(manager);
-  const sharedJob = await bookJob('Shared', [ben, cleo]);
-  await workOnline(ben, sharedJob, 120);
-  await workOnline(cleo, sharedJob, 45);
+  const shared = await createTitledAppointment('Shared', [ben, cleo]);
+  await workOnline(ben, shared, 120);
+  await workOnline(cleo, shared, 45);
   passMinutes(server, 1);
   await queueTimerStart(cleo.phone.engine, buildSubject('other', undefined, 'Stock'));
   passMinutes(server, 30);
   await queueClockStop(cleo.phone.engine);
   await cleo.phone.engine.sync();
-  await workOnline(dan, await editItem(manager, handedOverJob, { assigneeIds: [dan.user.id] }), 60);
+  await workOnline(dan, await editItem(manager, handedOver, { assigneeIds: [dan.user.id] }), 60);
   const eva = await hirePerson('Eva');
-  await workOnline(eva, await bookJob('First day', [eva]), 90);
-  await workOffline(dan, await bookJob('Still queued', [dan]), 25);
+  await workOnline(eva, await createTitledAppointment('First day', [eva]), 90);
+  await workOffline(dan, await createTitledAppointment('Still queued', [dan]), 25);
   return restoreDump;
 }
 
@@ -150,7 +151,7 @@ test('every minute is there once', async () => {
   expect(mapValues(people, getMinutes)).toEqual({ Ann: 7, Ben: 123, Cleo: 75, Dan: 85, Eva: 90 });
 });
 
-test('every job that was worked on is done, with its crew', async () => {
+test('every appointment that was worked on is done, with its crew', async () => {
   const { items } = await manager.request(appointmentsApi.list, { query: { status: 'done' } });
   const crews = items.map(({ title, assignees }) =>
     [title, ...assignees.map(({ displayName }) => displayName).sort()].join(', '),

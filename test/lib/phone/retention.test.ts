@@ -11,8 +11,8 @@ import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 import { dropRequest } from './support/networkFaults';
-import { attemptSync, performJob } from './support/recovery';
-import { createJobOnPhone, createPhotos, fillDraft, queueReport } from './support/scenarios';
+import { attemptSync, performAppointment } from './support/recovery';
+import { createPhoneScenario, createPhotos, fillDraft, queueReport } from './support/scenarios';
 
 const server = await setUpTestServer();
 const photos = await createPhotos(1);
@@ -21,10 +21,10 @@ const photos = await createPhotos(1);
 const SENT_ITEM_COUNT = 4;
 
 async function createPhoneWithSentWork() {
-  const job = await createJobOnPhone(server);
-  await performJob(server, job.phone, job.appointment, { photos });
-  await job.phone.engine.sync();
-  return job;
+  const scenario = await createPhoneScenario(server);
+  await performAppointment(server, scenario.phone, scenario.appointment, { photos });
+  await scenario.phone.engine.sync();
+  return scenario;
 }
 
 function countStoredItems({ storage, photoFiles }) {
@@ -84,12 +84,12 @@ describe('the size limit', () => {
 
 describe('sent work survives', () => {
   test('a sign-out that the user did not ask for', async () => {
-    const job = await createPhoneWithSentWork();
+    const scenario = await createPhoneWithSentWork();
 
-    await forceSignOut(job);
-    await job.phone.launch();
+    await forceSignOut(scenario);
+    await scenario.phone.launch();
 
-    expect(countStoredItems(job.phone)).toBe(SENT_ITEM_COUNT);
+    expect(countStoredItems(scenario.phone)).toBe(SENT_ITEM_COUNT);
   });
 
   test("the user's own sign-out while the server is down", async () => {
@@ -103,9 +103,9 @@ describe('sent work survives', () => {
   });
 
   test("the user's own sign-out while the phone waits for approval", async () => {
-    const { phone, ...job } = await createPhoneWithSentWork();
-    await forceSignOut({ phone, ...job });
-    await phone.session.signIn(job.employee.credentials);
+    const { phone, ...scenario } = await createPhoneWithSentWork();
+    await forceSignOut({ phone, ...scenario });
+    await phone.session.signIn(scenario.employee.credentials);
     await phone.engine.sync();
 
     await phone.session.signOut();
@@ -115,17 +115,17 @@ describe('sent work survives', () => {
 });
 
 test('sent work is erased once its author has stayed signed out for 30 days', async () => {
-  const job = await createPhoneWithSentWork();
-  await forceSignOut(job);
+  const scenario = await createPhoneWithSentWork();
+  await forceSignOut(scenario);
   server.clock.setTime(getTestInstant({ days: 31 }));
 
-  await job.phone.launch();
+  await scenario.phone.launch();
 
-  expect(countStoredItems(job.phone)).toBe(0);
+  expect(countStoredItems(scenario.phone)).toBe(0);
 });
 
 test('acknowledged work makes room for a draft once the replica has none left to give', async () => {
-  const { appointment, phone } = await createJobOnPhone(server);
+  const { appointment, phone } = await createPhoneScenario(server);
   for (const index of range(8)) {
     await queueReport(phone, appointment, { text: String(index).repeat(5000) });
   }

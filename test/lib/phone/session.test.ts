@@ -17,7 +17,7 @@ import {
   respondWithError,
 } from './support/networkFaults';
 import {
-  createJobOnPhone,
+  createPhoneScenario,
   createPhotos,
   listServerReports,
   queueReport,
@@ -31,7 +31,7 @@ function expireAccessTokens() {
 
 describe('tokens', () => {
   test('five 401s at once share one refresh', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     const refresh = vi.fn(fetch);
     phone.sendRequest = interceptRequests(REFRESH_REQUEST, refresh);
     expireAccessTokens();
@@ -48,7 +48,7 @@ describe('tokens', () => {
     ['503', respondWithError('unavailable')],
     ["proxy's 401", async () => new Response('Unauthorized', { status: 401 })],
   ])('a %s during the refresh signs nobody out', async ([, fault]) => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     phone.sendRequest = interceptRequests(REFRESH_REQUEST, fault);
     expireAccessTokens();
     await expect(phone.engine.sync()).rejects.toThrow();
@@ -60,7 +60,7 @@ describe('tokens', () => {
   });
 
   test('an app suspended between the refresh and the retry stays signed in', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     const refreshAndSuspend = (url, init) => fetch(url, init).finally(expireAccessTokens);
     phone.sendRequest = interceptRequests(
       REFRESH_REQUEST,
@@ -74,7 +74,7 @@ describe('tokens', () => {
   });
 
   test('failed writes of new tokens sign nobody out after a restart', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     vi.spyOn(phone.secureStorage, 'setItem').mockRejectedValue(new Error('keystore error'));
     expireAccessTokens();
     await phone.engine.sync();
@@ -88,7 +88,7 @@ describe('tokens', () => {
   });
 
   test('a keychain read error is not a sign-out', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     vi.spyOn(phone.secureStorage, 'getItem').mockRejectedValueOnce(new Error('keychain locked'));
     await phone.launch();
 
@@ -98,7 +98,7 @@ describe('tokens', () => {
   });
 
   test('tokens that outlive a reinstallation sign nobody in', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
 
     phone.storage.entries.clear();
     await phone.launch();
@@ -109,7 +109,7 @@ describe('tokens', () => {
 
 describe('signing out', () => {
   test('leaves nothing on the phone when everything was sent', async () => {
-    const { appointment, phone } = await createJobOnPhone(server);
+    const { appointment, phone } = await createPhoneScenario(server);
     await queueReport(phone, appointment, { photos: await createPhotos(1) });
     await phone.engine.sync();
 
@@ -123,7 +123,7 @@ describe('signing out', () => {
   });
 
   test('discards the response of a sync in flight', async () => {
-    const { phone } = await createJobOnPhone(server);
+    const { phone } = await createPhoneScenario(server);
     const signOutMidway = (url, init) => fetch(url, init).finally(phone.session.signOut);
     phone.sendRequest = interceptRequests(DIGEST_REQUEST, signOutMidway);
 
@@ -135,7 +135,7 @@ describe('signing out', () => {
   });
 
   test('keeps a queued report, and only for its author', async () => {
-    const { manager, employee, appointment, phone } = await createJobOnPhone(server);
+    const { manager, employee, appointment, phone } = await createPhoneScenario(server);
     const colleague = await createEmployee(manager, { installationId: phone.installationId });
     await queueReport(phone, appointment, { photos: await createPhotos(1) });
     await phone.session.signOut();
@@ -154,7 +154,7 @@ describe('signing out', () => {
   });
 
   test('by the server keeps a queued report', async () => {
-    const { manager, employee, appointment, phone } = await createJobOnPhone(server);
+    const { manager, employee, appointment, phone } = await createPhoneScenario(server);
     await queueReport(phone, appointment);
     const params = { id: employee.device.id };
     await manager.request(devicesApi.update, { params, body: { status: 'removed' } });
@@ -167,7 +167,7 @@ describe('signing out', () => {
   });
 
   test('of a deleted account also removes unsent work', async () => {
-    const { appointment, phone } = await createJobOnPhone(server);
+    const { appointment, phone } = await createPhoneScenario(server);
     await queueReport(phone, appointment, { photos: await createPhotos(1) });
 
     await phone.session.eraseAccount();
@@ -177,7 +177,7 @@ describe('signing out', () => {
 });
 
 test('a second sign-in ends the session of the first', async () => {
-  const { manager, phone } = await createJobOnPhone(server);
+  const { manager, phone } = await createPhoneScenario(server);
   const firstApi = phone.engine.api;
 
   await phone.session.signIn((await createEmployee(manager)).credentials);
@@ -186,7 +186,7 @@ test('a second sign-in ends the session of the first', async () => {
 });
 
 test('settings outlast a sign-out', async () => {
-  const { employee, phone } = await createJobOnPhone(server);
+  const { employee, phone } = await createPhoneScenario(server);
   const settings = { reminderLeadMinutes: 60, preferredMapApp: 'waze' };
   await updateSettings(phone.engine, settings);
 

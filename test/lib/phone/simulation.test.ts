@@ -68,14 +68,14 @@ function buildCallOut() {
   return { ...fields, id: randomUUID(), client: fields.clientName, projectName: '' };
 }
 
-/** Each job has up to two photos, taken out of `unusedPhotos`. */
-async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount) {
-  const jobs = [];
-  while (jobs.length < jobCount) {
+/** Each appointment has up to two photos, taken out of `unusedPhotos`. */
+async function planAppointments({ manager, employee, unusedPhotos }, injector, appointmentCount) {
+  const plans = [];
+  while (plans.length < appointmentCount) {
     const isCallOut = injector.drawNumber('callOut') < CALL_OUT_PROBABILITY;
     const appointment = isCallOut ? buildCallOut() : await createAppointment(manager, [employee]);
     const photoCount = Math.floor(injector.drawNumber('photoCount') * 3);
-    jobs.push({
+    plans.push({
       appointment,
       isCallOut,
       end: injector.drawItem('end', APPOINTMENT_ENDS),
@@ -83,7 +83,7 @@ async function planJobs({ manager, employee, unusedPhotos }, injector, jobCount)
       photos: unusedPhotos.splice(0, photoCount),
     });
   }
-  return jobs;
+  return plans;
 }
 
 function expectAppointmentEnded(
@@ -102,10 +102,10 @@ function expectAppointmentEnded(
   totals.callOutCount += isCallOut ? 1 : 0;
 }
 
-/** Each visit that was not finished has one request, with its note. */
-async function expectRequestsOpenedOnce(manager, jobs) {
-  const unfinishedJobs = jobs.filter(({ end }) => end !== 'finished');
-  const expected = unfinishedJobs.map(({ appointment, end, text }) => [
+/** Each appointment that was not finished has one request, with its note. */
+async function expectRequestsOpenedOnce(manager, plans) {
+  const unfinishedPlans = plans.filter(({ end }) => end !== 'finished');
+  const expected = unfinishedPlans.map(({ appointment, end, text }) => [
     appointment.id,
     end,
     [text],
@@ -119,16 +119,16 @@ async function expectRequestsOpenedOnce(manager, jobs) {
   totals.requestCount += expected.length;
 }
 
-async function expectDeliveredOnce(manager, job, label) {
-  const summaries = await listServerReports(manager, { appointmentId: job.appointment.id });
+async function expectDeliveredOnce(manager, plan, label) {
+  const summaries = await listServerReports(manager, { appointmentId: plan.appointment.id });
   expect(summaries, label).toHaveLength(1);
   const report = await manager.request(reportsApi.get, { params: { id: summaries[0].id } });
-  const expectedValues = { work_done: job.text, photos: job.photos.map(({ hash }) => hash) };
+  const expectedValues = { work_done: plan.text, photos: plan.photos.map(({ hash }) => hash) };
   expect(report, label).toMatchObject({ values: expectedValues, missingPhotos: [] });
-  expect(report.photoUrls, label).toHaveLength(job.photos.length);
+  expect(report.photoUrls, label).toHaveLength(plan.photos.length);
   totals.reportCount += 1;
   totals.recoveredReportCount += report.recoveredAt ? 1 : 0;
-  totals.photoCount += job.photos.length;
+  totals.photoCount += plan.photos.length;
 }
 
 /** Ends the appointment's entry after a minute, or enters the time if the server has none yet. */
@@ -173,7 +173,7 @@ function createSchedule(phone, injector, expectedHours) {
   return new SimulatedSchedule(phone, injector, expectedHours);
 }
 
-async function runSchedule(company, { seed, injector, jobs }) {
+async function runSchedule(company, { seed, injector, plans }) {
   const { manager, phone, secondPhone } = company;
   const expectedHours = new ExpectedHours(server.clock);
   const schedule = createSchedule(phone, injector, expectedHours);
@@ -190,26 +190,26 @@ async function runSchedule(company, { seed, injector, jobs }) {
   if (restore.isPlanned) {
     await restore.backUp();
     // The backup lacks this one.
-    jobs.unshift(...(await planJobs(company, injector, 1)));
+    plans.unshift(...(await planAppointments(company, injector, 1)));
   }
 
-  for (const job of jobs) {
-    if (job.isCallOut) {
-      await schedule.addAppointment(job.appointment);
+  for (const plan of plans) {
+    if (plan.isCallOut) {
+      await schedule.addAppointment(plan.appointment);
     }
-    await schedule.startVisit(job.appointment);
+    await schedule.startAppointment(plan.appointment);
     await restore.restoreAtRandom();
-    if (job.end !== 'no_access') {
-      await schedule.submitReport(job);
+    if (plan.end !== 'no_access') {
+      await schedule.submitReport(plan);
     }
-    await secondSchedule?.performOtherWork(job.text);
+    await secondSchedule?.performOtherWork(plan.text);
     await restore.restoreAtRandom();
     // The office may not have a call-out yet, and a restore would lose its correction.
-    const canCorrect = !job.isCallOut && !restore.isPlanned;
+    const canCorrect = !plan.isCallOut && !restore.isPlanned;
     if (canCorrect && injector.drawNumber('correction') < CORRECTION_PROBABILITY) {
-      await correctHours(company, job.appointment, expectedHours);
+      await correctHours(company, plan.appointment, expectedHours);
     }
-    await schedule.endVisit(job);
+    await schedule.endAppointment(plan);
   }
 
   if (restore.isPlanned) {
@@ -230,10 +230,10 @@ async function runSchedule(company, { seed, injector, jobs }) {
     });
     expect(state.notices, label).toEqual([]);
   }
-  for (const job of jobs) {
-    expectAppointmentEnded(schedule, job, label);
-    if (job.end !== 'no_access') {
-      await expectDeliveredOnce(manager, job, label);
+  for (const plan of plans) {
+    expectAppointmentEnded(schedule, plan, label);
+    if (plan.end !== 'no_access') {
+      await expectDeliveredOnce(manager, plan, label);
     }
   }
   await expectRightHours(company, expectedHours, label);
@@ -246,23 +246,27 @@ test.for(seedBatches)('faults lose or duplicate nothing, from seed %i', async (s
   const manager = await createRetryingManager();
   const employee = await createEmployee(manager);
   const company = { manager, employee, backups, unusedPhotos: [...photos] };
-  const plans = [];
+  const schedules = [];
   for (const seed of seeds) {
     const injector = new FaultInjector(server, seed, faultCounts);
-    const jobCount = injector.drawNumber('jobCount') < 0.75 ? 1 : 2;
-    plans.push({ seed, injector, jobs: await planJobs(company, injector, jobCount) });
+    const appointmentCount = injector.drawNumber('appointmentCount') < 0.75 ? 1 : 2;
+    schedules.push({
+      seed,
+      injector,
+      plans: await planAppointments(company, injector, appointmentCount),
+    });
   }
   const phone = await createSignedInPhone(server, employee);
   const secondPhone = await createSignedInPhone(server, { credentials: employee.credentials });
   await approveAndPay(manager, secondPhone.state.device.id);
 
-  for (const plan of plans) {
-    await runSchedule({ ...company, phone, secondPhone }, plan);
+  for (const schedule of schedules) {
+    await runSchedule({ ...company, phone, secondPhone }, schedule);
   }
 
-  const jobs = plans.flatMap((plan) => plan.jobs);
-  expect(phone.state.replica.records.appointments).toHaveLength(jobs.length);
-  await expectRequestsOpenedOnce(manager, jobs);
+  const plans = schedules.flatMap((schedule) => schedule.plans);
+  expect(phone.state.replica.records.appointments).toHaveLength(plans.length);
+  await expectRequestsOpenedOnce(manager, plans);
 });
 
 afterAll(() => {

@@ -13,7 +13,7 @@ import { correctEntry, decideEntry, stopClock } from '@/test/support/hours';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
-import { createJobOnPhone } from './support/scenarios';
+import { createPhoneScenario } from './support/scenarios';
 
 const server = await setUpTestServer();
 const PERIOD = { from: getTestInstant({ days: -20 }), to: getTestInstant({ days: 1 }) };
@@ -59,7 +59,7 @@ function listPaidFields(entries) {
 test.each([1, 2, 3])(
   'the stored entries are those that the phone derives, seed %i',
   async (seed) => {
-    const { manager, employee, appointment, phone } = await createJobOnPhone(server);
+    const { manager, employee, appointment, phone } = await createPhoneScenario(server);
     const appointments = [appointment, await createAppointment(manager, [employee])];
     await manager.request(hoursApi.setTravelRule, { body: { maxGapMinutes: 120 } });
     const backdateRule = 'update travel_rules set starts_at = $1';
@@ -100,18 +100,18 @@ test.each([
 ])(
   'a clock that ran through the upgrade stops when an entry %s',
   async (_title, hours, expected) => {
-    const job = await createAssignedJob(server);
+    const scenario = await createAssignedJob(server);
     const times = {
       startedAt: getTestInstant({ hours }),
       stoppedAt: getTestInstant({ hours: hours + 2 }),
     };
-    const body = { ...times, userId: job.employee.user.id, kind: 'other' };
-    await job.manager.request(hoursApi.createEntry, { body });
-    const id = await insertUpgradedClock(job, getTestInstant({ hours: -6 }));
+    const body = { ...times, userId: scenario.employee.user.id, kind: 'other' };
+    await scenario.manager.request(hoursApi.createEntry, { body });
+    const id = await insertUpgradedClock(scenario, getTestInstant({ hours: -6 }));
 
-    await stopClock(job.employee, job.appointment, getTestInstant());
+    await stopClock(scenario.employee, scenario.appointment, getTestInstant());
 
-    const entries = await listStoredEntries(job.manager);
+    const entries = await listStoredEntries(scenario.manager);
     expect(entries.map(({ minutes }) => minutes)).toEqual(expected);
     expect(entries.map((entry) => entry.id)).toContain(id);
   },

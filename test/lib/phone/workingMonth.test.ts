@@ -21,7 +21,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
 import { bookWorkRequest, listOpenRequests } from '@/test/support/workRequests';
 
-import { attemptSync, performJob } from './support/recovery';
+import { attemptSync, performAppointment } from './support/recovery';
 import { findVisibleAppointment, listServerReports } from './support/scenarios';
 import { createSignedInPhone } from './support/testPhone';
 
@@ -46,7 +46,7 @@ async function hirePerson(displayName) {
 async function workOffline({ phone }, appointment, options) {
   server.clock.setTime(appointment.startsAt);
   await phone.engine.sync();
-  await performJob(server, phone, appointment, options);
+  await performAppointment(server, phone, appointment, options);
 }
 
 /** The first of three Mondays ends in a request. The company is closed on the last. */
@@ -75,7 +75,9 @@ async function performCallOut() {
   const fields = buildPhoneFields(buildSpan('2027-03-18', '09:00', '10:00'));
   const creation = { id: randomUUID(), fields, startsNow: false };
   await queueNewAppointment(ben.phone.engine, creation);
-  await performJob(server, ben.phone, findVisibleAppointment(ben.phone, creation), { minutes: 45 });
+  await performAppointment(server, ben.phone, findVisibleAppointment(ben.phone, creation), {
+    minutes: 45,
+  });
   await ben.phone.engine.sync();
   return creation;
 }
@@ -89,7 +91,7 @@ async function restoreBackup() {
   await ann.phone.engine.sync();
 }
 
-/** Ben's phone has no signal from the visit that he covers until after he has left. */
+/** Ben's phone has no signal from the appointment that he covers until after he has left. */
 async function coverAndLeave() {
   const period = { firstDate: '2027-03-22', lastDate: '2027-03-26' };
   const { id } = await createTimeOff(manager, ann, period);

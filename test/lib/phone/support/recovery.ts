@@ -18,7 +18,7 @@ export function passMinutes({ clock }, minuteCount) {
 }
 
 /** Queues Start, a report and Mark done. */
-export async function performJob(server, phone, appointment, options = {}) {
+export async function performAppointment(server, phone, appointment, options = {}) {
   const { minutes = 5, end = 'finished', ...content } = options;
   passMinutes(server, 1);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);

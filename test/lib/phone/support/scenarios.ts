@@ -12,9 +12,9 @@ import { createPhoto } from '@/test/support/photos';
 import { createSignedInPhone } from './testPhone';
 
 /** `createAssignedJob`, with the employee's synced `phone`. */
-export async function createJobOnPhone(server) {
-  const job = await createAssignedJob(server);
-  return { ...job, phone: await createSignedInPhone(server, job.employee) };
+export async function createPhoneScenario(server) {
+  const scenario = await createAssignedJob(server);
+  return { ...scenario, phone: await createSignedInPhone(server, scenario.employee) };
 }
 
 export function createPhotos(count) {

@@ -21,7 +21,7 @@ const SYNC_PROBABILITY = 0.25;
 const FINAL_FAULTY_SYNC_COUNT = 2;
 const CLIENT_PHONES = ['', '01632 960001', '01632 960002'];
 
-/** A technician who works through jobs on a phone whose faults come from `injector`. */
+/** A technician who works through appointments on a phone whose faults come from `injector`. */
 export class SimulatedSchedule {
   /** The last correction of each refused appointment. */
   correctionsById = new Map();
@@ -104,7 +104,7 @@ export class SimulatedSchedule {
     );
   }
 
-  startVisit(appointment) {
+  startAppointment(appointment) {
     return this.performOnAppointment(appointment, async (engine, { id, status }) => {
       if (status === 'planned') {
         this.expectedHours.noteTap(id, 'start');
@@ -113,7 +113,7 @@ export class SimulatedSchedule {
     });
   }
 
-  endVisit({ appointment, end, text }) {
+  endAppointment({ appointment, end, text }) {
     return this.performOnAppointment(appointment, async (engine, visible) => {
       if (!isClosedStatus(visible.status)) {
         this.expectedHours.noteTap(visible.id, 'stop');

@@ -12,13 +12,13 @@ beforeEach(() => {
   appointment = manager.createAppointment([user], { lat: 51.1, lng: 0.9 });
 });
 
-function openVisit(fields = {}) {
+function openAppointment(fields = {}) {
   Object.assign(appointment, fields);
   return launchSignedInApp(backend, user, `/appointments/${appointment.id}`);
 }
 
-test('Needs another visit asks for a note, and then marks the job done', async () => {
-  await openVisit({ status: 'in_progress', hasReport: true });
+test('Needs another visit asks for a note, and then marks the appointment done', async () => {
+  await openAppointment({ status: 'in_progress', hasReport: true });
   await pressControl('Mark done');
   await pressControl(/Needs another visit/, 'radio');
   await pressControl('Mark done and tell the office');
@@ -31,7 +31,7 @@ test('Needs another visit asks for a note, and then marks the job done', async (
 });
 
 test('No access needs neither a Start nor a report', async () => {
-  await openVisit();
+  await openAppointment();
 
   await pressControl('No access');
   await pressControl('Cancel visit and tell the office');
@@ -41,7 +41,7 @@ test('No access needs neither a Start nor a report', async () => {
 });
 
 test('a link and a phone number in the notes can be tapped', async () => {
-  await openVisit({ notes: 'See https://example.com/plan or ring 06 39 98 12 34.' });
+  await openAppointment({ notes: 'See https://example.com/plan or ring 06 39 98 12 34.' });
 
   await pressControl('https://example.com/plan', 'link');
   await pressControl('06 39 98 12 34', 'link');
@@ -56,8 +56,8 @@ describe('a linked activity', () => {
     activity = manager.createActivity([user], { appointmentId: appointment.id });
   });
 
-  test('is ticked off on the job page', async () => {
-    await openVisit();
+  test('is ticked off on the appointment page', async () => {
+    await openAppointment();
 
     await pressControl('Collect valves', 'checkbox');
     await pressControl('Yes, mark done');

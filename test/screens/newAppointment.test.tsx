@@ -26,13 +26,13 @@ beforeEach(() => {
   backend.state.clients.push(CLIENT);
 });
 
-async function openNewJob() {
+async function openNewAppointment() {
   await launchSignedInApp(backend, user);
   await pressControl('New job');
 }
 
-async function openOwnLaterJob() {
-  await openNewJob();
+async function openOwnLaterAppointment() {
+  await openNewAppointment();
   await typeAnswer('What', 'Burst pipe');
   await pressControl('Later', 'radio');
   await pressControl('Save');
@@ -42,7 +42,7 @@ async function openOwnLaterJob() {
 test('three taps lead from the agenda to a running clock, offline too', async () => {
   const template = manager.saveTemplate(backend.state.templates[0].fields, randomUUID());
   Object.assign(template, { name: 'Repair', durationMinutes: 90 });
-  await openNewJob();
+  await openNewAppointment();
   await setConnected(backend, false);
 
   await pressControl('Repair', 'radio');
@@ -61,7 +61,7 @@ test('three taps lead from the agenda to a running clock, offline too', async ()
 });
 
 test('closing the sheet asks before typed text is lost', async () => {
-  await openNewJob();
+  await openNewAppointment();
   await typeAnswer('Client', 'Elm Court');
 
   await pressControl('Close');
@@ -70,9 +70,9 @@ test('closing the sheet asks before typed text is lost', async () => {
   expect(screen.getByDisplayValue('Elm Court')).toBeOnTheScreen();
 });
 
-test("an employee's suggestions come only from the jobs on the phone", async () => {
+test("an employee's suggestions come only from the appointments on the phone", async () => {
   manager.createAppointment([user]);
-  await openNewJob();
+  await openNewAppointment();
 
   await typeAnswer('Client', 'hotel');
 
@@ -81,8 +81,8 @@ test("an employee's suggestions come only from the jobs on the phone", async () 
   expect(screen.getByDisplayValue('4 Quay Road, Ashford')).toBeOnTheScreen();
 });
 
-test('the author edits a job for later', async () => {
-  await openOwnLaterJob();
+test('the author edits an appointment for later', async () => {
+  await openOwnLaterAppointment();
 
   await pressControl('Edit');
   await typeAnswer('Address', '31 Station Road');
@@ -93,8 +93,8 @@ test('the author edits a job for later', async () => {
   ]);
 });
 
-test('the author withdraws a job for later', async () => {
-  await openOwnLaterJob();
+test('the author withdraws an appointment for later', async () => {
+  await openOwnLaterAppointment();
 
   await pressControl('Withdraw');
   await pressControl('Yes, withdraw');
@@ -103,8 +103,8 @@ test('the author withdraws a job for later', async () => {
   expect(backend.state.appointments).toMatchObject([{ isDeleted: true }]);
 });
 
-test('a refused job is flagged on the agenda and can be sent again', async () => {
-  await openNewJob();
+test('a refused appointment is flagged on the agenda and can be sent again', async () => {
+  await openNewAppointment();
   backend.failRequests('invalid_input', { endpoint: phoneAppointmentsApi.create, count: 1 });
   await typeAnswer('What', 'Burst pipe');
   await pressControl('Save and start');
@@ -122,7 +122,7 @@ describe("a manager's phone", () => {
   });
 
   test('books a client from the client list', async () => {
-    await openNewJob();
+    await openNewAppointment();
     await typeAnswer('What', 'Quote');
     await typeAnswer('Client', 'hotel');
 
