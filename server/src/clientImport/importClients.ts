@@ -3,11 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 
 import { fillMissingDetails } from '@crewdocket/domain/rules/clientMerge';
 import type { ImportOptions, ImportResult } from '@crewdocket/domain/schemas/clientImport';
-import { sortBy } from 'es-toolkit';
+import { sortBy, zip } from 'es-toolkit';
 
 import { readBatch, type BatchRow } from './clientBatch';
 import { insertClients, updateContactDetails, type CompletedClient } from './saveClients';
-import { createClientMatcher, listStoredClients, type StoredClient } from './storedClients';
+import { createClientMatcher, type StoredClient } from './storedClients';
 import { recordChange } from '../changes/recordChange';
 import { addDerivedColumns } from '../clients/derivedColumns';
 import { getCompany } from '../companies/queries';
@@ -27,15 +27,15 @@ type BatchWriter = (newRows: BatchRow[], completedClients: CompletedClient[]) =>
 
 /** The labels of the contact details that `row` has and `client` lacks. */
 function listMissingDetails(client: StoredClient, row: BatchRow): string[] {
-  const fields = client.mergedIntoId === null ? CONTACT_FIELDS : [];
+  const fields = client.deletedAt === null ? CONTACT_FIELDS : [];
   return fields
     .filter(([name]) => client[name] === '' && row[name] !== '')
     .map(([, label]) => label);
 }
 
 function completeClient(client: StoredClient, row: BatchRow): CompletedClient {
-  const details = fillMissingDetails({ ...client, accessNotes: '' }, row);
-  return { ...addDerivedColumns(details), id: client.id, revision: client.revision };
+  const details = fillMissingDetails({ accessNotes: '', ...client }, row);
+  return { id: client.id, revision: client.revision, ...addDerivedColumns(details) };
 }
 
 /** Sorts the rows of `file` into new and known clients. Saves nothing without `writeBatch`. */
@@ -44,17 +44,16 @@ export async function compareWithClients(
   file: ParsedClientFile,
   writeBatch?: BatchWriter,
 ): Promise<ImportResult> {
-  const [{ country }, storedClients] = await Promise.all([getCompany(tx), listStoredClients(tx)]);
-  const fileKeys = new Set(file.batches.flatMap(({ matchKeys }) => matchKeys));
-  const takeStoredClient = createClientMatcher(storedClients, fileKeys, country);
+  const { country } = await getCompany(tx);
+  const takeStoredClients = await createClientMatcher(tx, file.batches, country);
   const duplicates = [...file.duplicates];
   const counts = { newCount: 0, incompleteCount: 0 };
 
   for (const batch of file.batches) {
     const newRows: BatchRow[] = [];
     const completedClients: CompletedClient[] = [];
-    for (const row of readBatch(batch)) {
-      const client = takeStoredClient(row);
+    const rows = readBatch(batch);
+    for (const [row, client] of zip(rows, await takeStoredClients(rows))) {
       if (client === undefined) {
         newRows.push(row);
         continue;
@@ -94,31 +93,34 @@ export async function importClients(
 ): Promise<ImportResult> {
   const { tx, companyId, now } = context;
   const importId = randomUUID();
-  const newIds: string[] = [];
-  const editedIds: string[] = [];
+  let completedCount = 0;
+
+  async function recordClientChange(action: 'created' | 'edited', recordIds: string[]) {
+    if (recordIds.length > 0) {
+      await recordChange(context, { recordType: 'client', recordIds, action });
+    }
+  }
 
   await lockImports(context);
   const comparison = await compareWithClients(context, file, async (newRows, completedClients) => {
-    newIds.push(...(await insertClients(context, newRows, importId)));
+    await recordClientChange('created', await insertClients(context, newRows, importId));
     if (completeClients) {
-      editedIds.push(...(await updateContactDetails(context, completedClients)));
+      const editedIds = await updateContactDetails(context, completedClients);
+      completedCount += editedIds.length;
+      await recordClientChange('edited', editedIds);
     }
   });
-  const result = { ...comparison, completedCount: editedIds.length };
-
-  if (editedIds.length > 0) {
-    await recordChange(context, { recordType: 'client', recordIds: editedIds, action: 'edited' });
-  }
-  if (newIds.length === 0) {
+  const result = { ...comparison, completedCount };
+  if (result.newCount === 0) {
     return result;
   }
+
   await tx.insert(clientImports).values({
     id: importId,
     companyId,
     fileName,
-    addedCount: newIds.length,
+    addedCount: result.newCount,
     importedAt: now.toISOString(),
   });
-  await recordChange(context, { recordType: 'client', recordIds: newIds, action: 'created' });
   return { ...result, importId };
 }

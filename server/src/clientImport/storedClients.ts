@@ -1,7 +1,7 @@
-import { isNotNull, isNull, or } from 'drizzle-orm';
-import { difference, memoize } from 'es-toolkit';
+import { and, gt, isNotNull, isNull, or } from 'drizzle-orm';
+import { compact, difference, memoize } from 'es-toolkit';
 
-import type { BatchRow } from './clientBatch';
+import type { BatchRow, ClientBatch } from './clientBatch';
 import {
   isSameClient,
   isSameContact,
@@ -9,30 +9,66 @@ import {
   type ContactDetails,
 } from './contactDetails';
 import type { Transaction } from '../db/database';
+import { filterByIds } from '../db/filters';
 import { clients } from '../db/schema/clients';
 
+const PAGE_ROW_COUNT = 1000;
 /** Bounds the comparisons for a row whose name thousands of clients share. */
 const MAX_NAMESAKE_COUNT = 100;
 /** The number or letter of a house or flat. */
 const UNIT_WORD = /^(\d{1,3}[a-z]?|[a-z])$/;
 
 export type StoredClient = Awaited<ReturnType<typeof listStoredClients>>[number];
+type Candidate = Awaited<ReturnType<typeof listCandidatePage>>[number];
+
+async function listStoredClients(tx: Transaction, ids: string[]) {
+  const { id, name, phone, email, address, lat, lng, revision, deletedAt } = clients;
+  const columns = { id, name, phone, email, address, lat, lng, revision, deletedAt };
+  return ids.length === 0 ? [] : tx.select(columns).from(clients).where(filterByIds(id, ids));
+}
 
 /** Includes merged clients, which have nothing left but their keys. */
-export function listStoredClients(tx: Transaction) {
-  const { id, name, phone, email, address, lat, lng, sortName } = clients;
-  const { matchKey, importKey, mergedIntoId, revision } = clients;
-  const details = { name, phone, email, address, lat, lng };
+function listCandidatePage(tx: Transaction, afterId: string | undefined) {
+  const { id, phone, email, address, sortName, matchKey, importKey } = clients;
+  const isCandidate = or(isNull(clients.deletedAt), isNotNull(clients.mergedIntoId));
   return tx
-    .select({ ...details, id, sortName, matchKey, importKey, mergedIntoId, revision })
+    .select({ id, phone, email, address, sortName, matchKey, importKey })
     .from(clients)
-    .where(or(isNull(clients.deletedAt), isNotNull(mergedIntoId)));
+    .where(and(isCandidate, afterId === undefined ? undefined : gt(id, afterId)))
+    .orderBy(id)
+    .limit(PAGE_ROW_COUNT);
 }
 
 function appendToList<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key) ?? [];
-  list.push(item);
-  lists.set(key, list);
+  const list = lists.get(key);
+  if (list === undefined) {
+    lists.set(key, [item]);
+  } else {
+    list.push(item);
+  }
+}
+
+/** Holds only the clients that a row can match, so memory does not depend on the others. */
+async function indexCandidates(tx: Transaction, batches: ClientBatch[]) {
+  const fileKeys = new Set(batches.flatMap(({ matchKeys }) => matchKeys));
+  const fileNames = new Set(batches.flatMap(({ sortNames }) => sortNames));
+  // A client that a row matches exactly is reserved for that row.
+  const idsByKey = new Map<string, string[]>();
+  const candidatesByName = new Map<string, Candidate[]>();
+
+  let page: Candidate[] = [];
+  do {
+    page = await listCandidatePage(tx, page.at(-1)?.id);
+    for (const client of page) {
+      const key = [client.importKey, client.matchKey].find((value) => value && fileKeys.has(value));
+      if (key) {
+        appendToList(idsByKey, key, client.id);
+      } else if (fileNames.has(client.sortName)) {
+        appendToList(candidatesByName, client.sortName, client);
+      }
+    }
+  } while (page.length === PAGE_ROW_COUNT);
+  return { idsByKey, candidatesByName };
 }
 
 /** True when one address is the other plus a town, postcode or country. */
@@ -49,25 +85,19 @@ function isFullerAddress(first: ContactDetails, second: ContactDetails): boolean
 }
 
 /**
- * Returns a function that finds the stored client for a row. Each client is returned once, so rows
- * that the file keeps apart stay apart. `fileKeys` are the match keys of all rows.
+ * Returns a function that finds the stored client for each row of a batch. Each client is returned
+ * once, so rows that the file keeps apart stay apart.
  */
-export function createClientMatcher(
-  stored: StoredClient[],
-  fileKeys: Set<string>,
+export async function createClientMatcher(
+  tx: Transaction,
+  batches: ClientBatch[],
   country: string,
 ) {
-  // A client that a row matches exactly is reserved for that row.
-  const clientsByKey = new Map<string, StoredClient[]>();
-  const clientsByName = new Map<string, StoredClient[]>();
-  for (const client of stored) {
-    const key = [client.importKey, client.matchKey].find((value) => value && fileKeys.has(value));
-    appendToList(key ? clientsByKey : clientsByName, key ?? client.sortName, client);
-  }
-  const getDetails = memoize((client: StoredClient) => normalizeContactDetails(client, country));
+  const { idsByKey, candidatesByName } = await indexCandidates(tx, batches);
+  const getDetails = memoize((client: Candidate) => normalizeContactDetails(client, country));
 
-  function takeNamesake(row: BatchRow): StoredClient | undefined {
-    const namesakes = clientsByName.get(row.sortName) ?? [];
+  function takeNamesake(row: BatchRow): Candidate | undefined {
+    const namesakes = candidatesByName.get(row.sortName) ?? [];
     if (namesakes.length === 0) {
       return undefined;
     }
@@ -79,5 +109,10 @@ export function createClientMatcher(
     return index === -1 ? undefined : namesakes.splice(index, 1)[0];
   }
 
-  return (row: BatchRow) => clientsByKey.get(row.matchKey)?.pop() ?? takeNamesake(row);
+  return async function takeStoredClients(rows: BatchRow[]): Promise<(StoredClient | undefined)[]> {
+    const ids = rows.map((row) => idsByKey.get(row.matchKey)?.pop() ?? takeNamesake(row)?.id);
+    const stored = await listStoredClients(tx, compact(ids));
+    const clientsById = new Map(stored.map((client) => [client.id, client]));
+    return ids.map((id) => (id === undefined ? undefined : clientsById.get(id)));
+  };
 }

@@ -15,9 +15,16 @@ function computeMatchKey({ name, address, phone, email }: ClientDetails): string
 }
 
 export function addDerivedColumns(details: ClientDetails) {
-  const { name, address, phone, email } = details;
+  const { name, phone, email, address, lat, lng, accessNotes } = details;
+  // Adding properties after `...details` costs a large import tens of megabytes in Node 20.
   return {
-    ...details,
+    name,
+    phone,
+    email,
+    address,
+    lat,
+    lng,
+    accessNotes,
     sortName: normalizeSearchText(name),
     searchText: normalizeSearchText(name, address, email, phone, extractDigits(phone)),
     matchKey: computeMatchKey(details),

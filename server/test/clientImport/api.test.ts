@@ -85,6 +85,14 @@ test('a duplicate is recognised hundreds of rows after its original', async () =
   expect(result).toMatchObject({ newCount: 600, duplicateCount: 300 });
 });
 
+test('a second import recognises each of more clients than are read at once', async () => {
+  const manager = await createCompany(server);
+  const content = ['Name', ...range(2100).map((index) => `Flat ${index}`)].join('\n');
+  await uploadFile(manager, content);
+
+  expect(await uploadFile(manager, content)).toMatchObject({ newCount: 0, duplicateCount: 2100 });
+});
+
 test("the worker's reason for refusing a file reaches the caller", async () => {
   const upload = uploadFile(await createCompany(server), '');
 

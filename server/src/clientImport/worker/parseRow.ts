@@ -77,5 +77,5 @@ export function parseRow(row: TableRow, columns: MappedColumn[]): ParsedRow | Ro
     // Programs export 0, 0 for a site that they could not locate.
     ...(coordinates?.lat || coordinates?.lng ? coordinates : NO_COORDINATES),
   };
-  return { ...row, client, addressField: values.addressField, remarks };
+  return { client, addressField: values.addressField, remarks, ...row };
 }
