@@ -1,5 +1,12 @@
 import { createAppointment, submitReport } from '@/test/support/factories';
-import { buildSpan, createSeries, formatSpan, listVisits } from '@/test/support/series';
+import {
+  buildSpan,
+  createSeries,
+  editFollowing,
+  formatSpan,
+  listDays,
+  listVisits,
+} from '@/test/support/series';
 import { changeStatus, editItem } from '@/test/support/workItems';
 
 import { getButton, getField } from './support/controls';
@@ -140,4 +147,50 @@ test('an edit of the following survives a reload, and counts the own changes', a
     '04-05 11:00-12:00',
     '04-12 08:00-09:00',
   ]);
+});
+
+/** Edits the second of Luca's four weekly appointments, while a colleague ends them on 5 April. */
+async function editShortenedSeries(server, openConsole) {
+  const { manager, luca } = await createTeam(server);
+  await createSeries(manager, [luca]);
+  const [first, second] = await listVisits(manager);
+  const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${second.id}&mode=edit`);
+  await page.getByRole('radio', { name: 'This and the following visits' }).click();
+  await editFollowing(manager, first, { repeat: { unit: 'week', interval: 1, count: 3 } });
+  return { page, manager };
+}
+
+test("a colleague's new end of a series is quoted before it is replaced", async ({
+  server,
+  openConsole,
+}) => {
+  const { page } = await editShortenedSeries(server, openConsole);
+  await getField(page, 'Last date').fill('2027-04-30');
+
+  await getButton(page, 'Save appointment').click();
+
+  await expect(page.getByRole('alert')).toContainText('theirs in Series ends: “5 Apr 2027”');
+});
+
+test("one manager's new end and another's new weekday both hold", async ({
+  server,
+  openConsole,
+}) => {
+  const { page, manager } = await editShortenedSeries(server, openConsole);
+  await page.getByRole('checkbox', { name: 'Friday' }).click();
+
+  await getButton(page, 'Save appointment').click();
+  await expect(getField(page, 'Last date')).toHaveValue('2027-04-05');
+  await saveAppointment(page);
+
+  expect(await listDays(manager)).toEqual(['03-22', '03-29', '04-02', '04-05']);
+});
+
+test('the form warns of a series that overlaps itself', async ({ server, openConsole }) => {
+  const { page } = await openPlanner(server, openConsole, { isEditing: true });
+
+  await getField(page, 'End date').fill('2027-03-11');
+  await getField(page, 'Repeat').selectOption('Daily');
+
+  await expect(page.getByText('10 visits of this series overlap, from Wed 10 Mar.')).toBeVisible();
 });

@@ -51,6 +51,7 @@ const handOverReversalSchema = z.object({
       positions: z.array(z.int()),
       assigneeIds: assigneeIdsSchema,
       seriesAssigneeIds: assigneeIdsSchema,
+      leaverIds: z.array(idSchema).optional(),
     }),
   ),
 });

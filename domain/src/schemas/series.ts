@@ -69,6 +69,8 @@ export const seriesUpdateSchema = appointmentUpdateSchema.extend({
   repeat: repeatRuleSchema.optional(),
   /** Also changes the edited fields where a following appointment has a value of its own. */
   overwrite: z.boolean().optional(),
+  /** The `ruleHash` that the edit started from. It is a conflict if the rule has changed since. */
+  expectedRuleHash: z.hash('sha256').optional(),
 });
 export type SeriesUpdate = z.infer<typeof seriesUpdateSchema>;
 
@@ -85,6 +87,8 @@ export const seriesSummarySchema = z.object({
   lastStartsAt: instantSchema,
   /** The rule from this appointment on. */
   repeat: repeatRuleSchema,
+  /** Changes with `repeat`, and with any pattern that begins at a later appointment. */
+  ruleHash: z.string(),
   /** The date that the rule gives this appointment, wherever it has been moved since. */
   plannedDate: z.string(),
 });
@@ -110,5 +114,7 @@ export const seriesPreviewSchema = z.object({
   /** The appointments whose outcome depends on `overwrite`. */
   ownChangeCount: z.int(),
   conflicts: z.array(conflictSchema),
+  /** The starts of the appointments that overlap another of these and share a person with it. */
+  overlappingStarts: z.array(instantSchema),
 });
 export type SeriesPreview = z.infer<typeof seriesPreviewSchema>;

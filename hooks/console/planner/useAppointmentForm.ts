@@ -1,4 +1,5 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
+import { seriesApi } from '@crewdocket/domain/api/series';
 import { attachCoordinates } from '@crewdocket/domain/rules/coordinates';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { SeriesSummary, SeriesUpdate } from '@crewdocket/domain/schemas/series';
@@ -22,6 +23,7 @@ import {
 } from '@/lib/console/planner/appointmentMerge';
 import { saveNewClient } from '@/lib/console/planner/saveNewClient';
 import { WORK_DETAIL_LABELS } from '@/lib/console/planner/workDetails';
+import type { Api } from '@/lib/sessionApi';
 import { showToast } from '@/lib/toasts';
 
 import { useRecordForm } from '../useRecordForm';
@@ -31,6 +33,19 @@ import { useSeriesUpdate } from './useSeriesUpdate';
 import { useCreateBooking, useUpdateAppointment } from './workMutations';
 
 export type AppointmentFormState = UseFormReturn<AppointmentFormValues, unknown, BookingInput>;
+
+/** The form edits an appointment together with the rule of its series. */
+interface EditedAppointment extends Appointment {
+  series?: SeriesSummary;
+}
+
+async function fetchEditedAppointment(api: Api, id: string): Promise<EditedAppointment> {
+  const input = { params: { id } };
+  const appointment = await api.request(appointmentsApi.get, input);
+  return appointment.seriesId === null
+    ? appointment
+    : { ...appointment, series: await api.request(seriesApi.getSummary, input) };
+}
 
 /** An untouched rule is not sent, so that it cannot undo another manager's change of the series. */
 export function keepsStoredRule({ getValues, formState }: AppointmentFormState): boolean {
@@ -53,14 +68,17 @@ export function useAppointmentForm(
   const createRecord = useRequestBooking(workRequest) ?? createBooking.mutateAsync;
   const updateAppointment = useUpdateAppointment();
   const { updateSeries, overwriteQuestion } = useSeriesUpdate();
-  const [initialSeries] = useState(record && series);
+  const [initialSeries] = useState(series);
 
   const recordForm = useRecordForm({
     name: `appointment.${panelKey}`,
     schema: useMemo(() => createAppointmentFormSchema(timeZone), [timeZone]),
-    fetchRecord: (id: string) => api.request(appointmentsApi.get, { params: { id } }),
-    source: record ?? { initialValues: newValues, createRecord },
-    toFormValues: (appointment) => toAppointmentFormValues(appointment, timeZone, initialSeries),
+    fetchRecord: (id: string) => fetchEditedAppointment(api, id),
+    source: record
+      ? { ...record, series: initialSeries }
+      : { initialValues: newValues, createRecord },
+    toFormValues: (appointment) =>
+      toAppointmentFormValues(appointment, timeZone, appointment.series),
     mergeValues: mergeAppointmentValues,
     quoteValues: (values) => quoteAppointmentValues(values, formatter),
     textFieldLabels: WORK_DETAIL_LABELS,
@@ -81,12 +99,17 @@ export function useAppointmentForm(
   function updateRecord(
     id: string,
     { repeat, ...edits }: SeriesUpdate,
-    base: Appointment,
+    base: EditedAppointment,
   ): Promise<Appointment | undefined> {
     const body = { ...edits, expectedStatus: base.status };
-    return isSavingSeries()
-      ? updateSeries(id, keepsStoredRule(recordForm.form) ? body : { ...body, repeat })
-      : updateAppointment.mutateAsync({ params: { id }, body });
+    if (!isSavingSeries()) {
+      return updateAppointment.mutateAsync({ params: { id }, body });
+    }
+    return updateSeries(id, {
+      ...body,
+      repeat: keepsStoredRule(recordForm.form) ? undefined : repeat,
+      expectedRuleHash: base.series?.ruleHash,
+    });
   }
 
   return { ...recordForm, overwriteQuestion };

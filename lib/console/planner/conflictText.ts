@@ -39,8 +39,18 @@ export function describeConflict(
     const lead = commitmentCount > 1 ? ', starting with' : ':';
     return `${personName} has other work during ${visits}${lead} ${otherWork}.`;
   }
-  const more = commitmentCount > 1 ? `, and ${formatCount(commitmentCount - 1, 'other job')}` : '';
+  const more =
+    commitmentCount > 1 ? `, and ${formatCount(commitmentCount - 1, 'other appointment')}` : '';
   return `${personName} already has ${otherWork}${more}.`;
+}
+
+/** Undefined unless appointments of one series overlap, which begin at `starts`. */
+export function describeSeriesOverlap(starts: string[], formatter: Formatter): string | undefined {
+  const [firstStart] = starts;
+  return (
+    firstStart &&
+    `${formatCount(starts.length, 'visit')} of this series overlap, from ${formatter.formatInstant(firstStart, 'day')}.`
+  );
 }
 
 /** The closures, and the conflicts of these people. */

@@ -31,7 +31,7 @@ export const KEEP = 'keep';
 /** Each returns its label, or false where the action is not on offer. */
 const ACTIONS: Record<string, (item: CoverItem, context: CoverContext) => string | false> = {
   remove: ({ work }, { absentId }) =>
-    absentId !== null && work.assigneeIds.length > 1 && 'Leave it to the others',
+    absentId !== null && work.assigneeIds.some((id) => id !== absentId) && 'Leave it to the others',
   move: (_item, { nextOpenDate, formatter }) =>
     nextOpenDate !== null && `Move to ${formatter.formatCalendarDate(nextOpenDate, 'day')}`,
   postpone: ({ work, series }) => work.status === 'planned' && series === null && 'To schedule',

@@ -6,6 +6,7 @@ import { proposeCover, toActivityVacancy } from './proposal';
 import { listOpenActivities, listUnfinishedAppointments } from './queries';
 import { listAppointmentsByIds } from '../appointments/queries';
 import type { WriteContext } from '../context';
+import { listCrewIds } from '../series/crew';
 import { IS_LAST_OF_ENDLESS_SERIES, listOccurrences } from '../series/storage';
 
 /** A successor must be free for this many appointments of a series. Nobody is for a whole year. */
@@ -26,10 +27,10 @@ export async function getLeaverCover(context: WriteContext, userId: string): Pro
     firstRows.map(({ id }) => id),
   );
 
-  // An endless series goes on booking the leaver even when nothing of theirs is booked now.
+  // An endless series needs a successor even when nothing of the leaver's is booked now.
   const endlessTails = await listOccurrences(tx, IS_LAST_OF_ENDLESS_SERIES);
   const lastAppointments = endlessTails
-    .filter(({ seriesValues }) => seriesValues.assigneeIds.includes(userId))
+    .filter(({ seriesValues }) => listCrewIds(seriesValues).includes(userId))
     .flatMap(({ appointment }) => appointment ?? []);
 
   const vacancies = uniqBy([...firstAppointments, ...lastAppointments], getGroupId).map((work) => {

@@ -3,7 +3,7 @@ import { difference, union, uniq } from 'es-toolkit';
 
 interface AnchorAssignees {
   /** Whom the series gives the edited appointment. */
-  seriesIds: string[];
+  seriesAssigneeIds: string[];
   beforeIds: string[];
   afterIds: string[];
 }
@@ -12,9 +12,9 @@ interface AnchorAssignees {
  * Returns the function that edits another list of assignees likewise. Someone who takes the place
  * of a removed person is added only where that person was, so that a cover is not doubled.
  */
-export function createAssigneeEdit({ seriesIds, beforeIds, afterIds }: AnchorAssignees) {
-  const coveringIds = difference(beforeIds, seriesIds);
-  const coveredIds = difference(seriesIds, beforeIds);
+export function createAssigneeEdit({ seriesAssigneeIds, beforeIds, afterIds }: AnchorAssignees) {
+  const coveringIds = difference(beforeIds, seriesAssigneeIds);
+  const coveredIds = difference(seriesAssigneeIds, beforeIds);
   const removedIds = difference(beforeIds, afterIds);
   const addedIds = difference(afterIds, beforeIds);
 

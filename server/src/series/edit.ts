@@ -11,7 +11,7 @@ import { applyClosedDays } from './closedDays';
 import { getHorizonDate, type SeriesEnd } from './dates';
 import { createOccurrence, type Occurrence } from './occurrence';
 import { planSeriesEdit, type SeriesEditRequest } from './planEdit';
-import { getSeriesTail, lockSeries, type SeriesTail } from './queries';
+import { getSeriesTail, hashRule, lockSeries, type SeriesTail } from './queries';
 import { saveOccurrences, saveSeriesEnd } from './save';
 import { toSeriesValues } from './values';
 import { applyUpdate } from '../appointments/edit';
@@ -57,7 +57,7 @@ async function createTail(
 export async function prepareSeriesEdit(
   context: WriteContext,
   appointment: Appointment,
-  { repeat: rule, overwrite = false, ...update }: SeriesUpdate,
+  { repeat: rule, overwrite = false, expectedRuleHash, ...update }: SeriesUpdate,
 ): Promise<[SeriesTail, SeriesEditRequest]> {
   const edited = await applyUpdate(context.tx, appointment, update);
   const tail =
@@ -68,6 +68,10 @@ export async function prepareSeriesEdit(
   if (isStartedOrReported(appointment)) {
     const message = 'Work on this visit has begun. Change the series from a later visit.';
     throw createApiError('conflict', { message });
+  }
+  if (expectedRuleHash && expectedRuleHash !== hashRule(tail.rule, tail.occurrences)) {
+    const message = 'Someone else changed how this series repeats while you were editing.';
+    throw createApiError('stale_revision', { message });
   }
   return [tail, { edited, rule, overwrite }];
 }

@@ -3,10 +3,12 @@ import { createHash } from 'node:crypto';
 
 import { replaceAssignee } from '@crewdocket/domain/rules/assignees';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
+import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { HandOver, HandOverReversal } from '@crewdocket/domain/schemas/bulkChange';
 import { and, eq, gte, or, sql } from 'drizzle-orm';
 import { groupBy, pick } from 'es-toolkit';
 
+import { editCrew } from './crew';
 import { upgradeSeries } from './legacy';
 import type { Occurrence } from './occurrence';
 import { saveOccurrences } from './save';
@@ -43,7 +45,11 @@ function hashOccurrences(remaining: Occurrence[]): string {
 
 function getCrew({ seriesValues, appointment }: Occurrence) {
   const { assigneeIds } = appointment ?? seriesValues;
-  return { assigneeIds, seriesAssigneeIds: seriesValues.assigneeIds };
+  return {
+    assigneeIds,
+    seriesAssigneeIds: seriesValues.assigneeIds,
+    leaverIds: seriesValues.leaverIds,
+  };
 }
 
 function listCrews(remaining: Occurrence[]): HandOverReversal['crews'] {
@@ -61,8 +67,11 @@ export async function handOverSeries(
   const now = context.now.toISOString();
   const before = await lockRemainingOccurrences(context, seriesId);
 
-  function handOver<Item extends { assigneeIds: string[] }>(item: Item): Item {
-    return { ...item, assigneeIds: replaceAssignee(item.assigneeIds, fromUserId, toUserId) };
+  const replacePerson = (userIds: string[]) => replaceAssignee(userIds, fromUserId, toUserId);
+
+  function handOverAppointment(appointment: Appointment, leaverIds: string[]): Appointment {
+    const crew = editCrew({ assigneeIds: appointment.assigneeIds, leaverIds }, replacePerson);
+    return { ...appointment, assigneeIds: crew.assigneeIds };
   }
 
   const after = before.map(({ appointment, seriesValues, ...occurrence }) => {
@@ -71,8 +80,8 @@ export async function handOverSeries(
     const isOpen = appointment !== null && (!isClosedStatus(appointment.status) || canReopen);
     return {
       ...occurrence,
-      seriesValues: handOver(seriesValues),
-      appointment: isOpen ? handOver(appointment) : appointment,
+      seriesValues: { ...seriesValues, ...editCrew(seriesValues, replacePerson) },
+      appointment: isOpen ? handOverAppointment(appointment, seriesValues.leaverIds) : appointment,
     };
   });
   return {
@@ -95,7 +104,11 @@ export async function reverseHandOver(
     const crew = crews.find(({ positions }) => positions.includes(position)) ?? getCrew(occurrence);
     return {
       ...occurrence,
-      seriesValues: { ...seriesValues, assigneeIds: crew.seriesAssigneeIds },
+      seriesValues: {
+        ...seriesValues,
+        assigneeIds: crew.seriesAssigneeIds,
+        leaverIds: crew.leaverIds ?? [],
+      },
       appointment: appointment && { ...appointment, assigneeIds: crew.assigneeIds },
     };
   });

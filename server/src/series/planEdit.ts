@@ -5,6 +5,7 @@ import type { RepeatRule } from '@crewdocket/domain/schemas/series';
 import { omitBy, pick } from 'es-toolkit';
 
 import { createAssigneeEdit } from './assigneeEdit';
+import { editCrew } from './crew';
 import type { SeriesEnd } from './dates';
 import {
   createOccurrence,
@@ -52,7 +53,7 @@ function describeEdit(tail: SeriesTail, request: SeriesEditRequest): SeriesEdit 
       toSeriesValues(appointment, timeZone),
     ),
     editAssignees: createAssigneeEdit({
-      seriesIds: anchor.seriesValues.assigneeIds,
+      seriesAssigneeIds: anchor.seriesValues.assigneeIds,
       beforeIds: appointment.assigneeIds,
       afterIds: edited.assigneeIds,
     }),
@@ -70,8 +71,8 @@ function chooseDate(before: Occurrence, appointment: Appointment, slot: Slot, ed
 
 function editOccurrence(before: Occurrence, slot: Slot, edit: SeriesEdit): Occurrence {
   const { values, editAssignees, edited, timeZone } = edit;
-  const assigneeIds = editAssignees(before.seriesValues.assigneeIds);
-  const seriesValues = { ...before.seriesValues, ...values, assigneeIds };
+  const crew = editCrew(before.seriesValues, editAssignees);
+  const seriesValues = { ...before.seriesValues, ...values, ...crew };
   const skipClosedDays = edit.rule?.skipClosedDays ?? before.skipClosedDays;
   const after = { ...before, ...pick(slot, ['date', 'pattern']), seriesValues, skipClosedDays };
   const appointment = getAlterableAppointment(before);

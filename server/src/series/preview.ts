@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { listConflicts, type PlannedSpan } from '@crewdocket/domain/rules/availability';
+import { listConflicts } from '@crewdocket/domain/rules/availability';
+import { spansOverlap } from '@crewdocket/domain/rules/timeSpan';
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { SeriesDraft, SeriesPreview, SeriesUpdate } from '@crewdocket/domain/schemas/series';
 import { differenceBy, isEqual, keyBy, sortBy } from 'es-toolkit';
@@ -10,14 +11,14 @@ import { planSeries } from './create';
 import { prepareSeriesEdit } from './edit';
 import type { Occurrence } from './occurrence';
 import { planSeriesEdit } from './planEdit';
-import { toAppointmentFields } from './values';
+import { toAppointmentFields, type AppointmentFields } from './values';
 import { getAppointment } from '../appointments/queries';
 import { listCommitments } from '../availability/queries';
 import { getCompany } from '../companies/queries';
 import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 
-function listUnfinishedSpans(occurrences: Occurrence[], timeZone: string): PlannedSpan[] {
+function listUnfinishedSpans(occurrences: Occurrence[], timeZone: string): AppointmentFields[] {
   return occurrences.flatMap(({ appointment, newAppointmentId, seriesValues, date }) => {
     if (newAppointmentId !== undefined) {
       return toAppointmentFields(seriesValues, date, timeZone);
@@ -26,12 +27,21 @@ function listUnfinishedSpans(occurrences: Occurrence[], timeZone: string): Plann
   });
 }
 
+function isDoubleBooking(first: AppointmentFields, second: AppointmentFields): boolean {
+  return (
+    first !== second &&
+    spansOverlap(first, second) &&
+    first.assigneeIds.some((id) => second.assigneeIds.includes(id))
+  );
+}
+
 async function describeOutcome(tx: Transaction, before: Occurrence[], after: Occurrence[]) {
   const { timeZone } = await getCompany(tx);
   const spans = sortBy(listUnfinishedSpans(after, timeZone), ['startsAt']);
   // The series' own appointments will no longer be where they are stored.
   const ownIds = new Set(before.map(({ appointment }) => appointment?.id));
   const commitments = (await listCommitments(tx, spans)).filter(({ id }) => !ownIds.has(id));
+  const overlapping = spans.filter((span) => spans.some((other) => isDoubleBooking(span, other)));
   const removed = differenceBy(before, after, ({ id }) => id);
   return {
     visitCount: spans.length,
@@ -40,6 +50,7 @@ async function describeOutcome(tx: Transaction, before: Occurrence[], after: Occ
     skippedCount: after.filter(({ isSkipped }) => isSkipped).length,
     removedCount: removed.filter(({ appointment }) => appointment !== null).length,
     conflicts: listConflicts(spans, commitments),
+    overlappingStarts: overlapping.map(({ startsAt }) => startsAt),
   };
 }
 

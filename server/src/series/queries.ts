@@ -1,10 +1,17 @@
+import { createHash } from 'node:crypto';
+
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { addCalendarMonths } from '@crewdocket/domain/rules/zonedTime';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
-import type { RepeatRule, SeriesSummary } from '@crewdocket/domain/schemas/series';
+import {
+  repeatPatternSchema,
+  type RepeatPattern,
+  type RepeatRule,
+  type SeriesSummary,
+} from '@crewdocket/domain/schemas/series';
 import { and, eq, gte, isNull, lt, ne, sql, type SQL } from 'drizzle-orm';
-import { dropWhile } from 'es-toolkit';
+import { dropWhile, uniq } from 'es-toolkit';
 
 import { getHorizonDate } from './dates';
 import { inferOccurrences, upgradeSeries } from './legacy';
@@ -31,6 +38,8 @@ export interface SeriesTail {
   horizonDate: string;
   timeZone: string;
 }
+
+type SeriesSlot = Slot & Pick<Occurrence, 'seriesId' | 'isInPattern'>;
 
 function filterBySeries(seriesId: string): SQL | undefined {
   return and(eq(appointments.seriesId, seriesId), isNull(appointments.deletedAt));
@@ -68,10 +77,7 @@ async function inferFollowing(tx: Transaction, appointment: Appointment) {
 }
 
 /** The rule from the first of `slots` on. */
-async function getRule(
-  tx: Transaction,
-  slots: (Slot & Pick<Occurrence, 'seriesId' | 'isInPattern'>)[],
-): Promise<RepeatRule> {
+async function getRule(tx: Transaction, slots: SeriesSlot[]): Promise<RepeatRule> {
   const first = requireRow(slots);
   const stored = requireRow(await tx.select().from(series).where(eq(series.id, first.seriesId)));
   const lastDate = (slots.findLast(({ isInPattern }) => isInPattern) ?? first).date;
@@ -83,6 +89,18 @@ async function getRule(
   };
 }
 
+/** Unlike the JSON of `pattern`, it does not depend on the order of the properties. */
+function formatPatternKey(pattern: RepeatPattern): string {
+  return JSON.stringify(pattern, Object.keys(repeatPatternSchema.shape));
+}
+
+/** Stays the same when an endless series is extended, or one appointment is changed. */
+export function hashRule(rule: RepeatRule, slots: SeriesSlot[]): string {
+  const patterns = slots.filter(({ isInPattern }) => isInPattern).map(({ pattern }) => pattern);
+  const parts = [uniq([rule, ...patterns].map(formatPatternKey)), rule.until, rule.skipClosedDays];
+  return createHash('sha256').update(JSON.stringify(parts)).digest('hex');
+}
+
 export async function getSeriesSummary(tx: Transaction, id: string): Promise<SeriesSummary> {
   const appointment = await getAppointment(tx, id);
   const slots =
@@ -92,6 +110,7 @@ export async function getSeriesSummary(tx: Transaction, id: string): Promise<Ser
   const starts = await listAppointmentStarts(tx, requireSeriesId(appointment));
   return {
     repeat,
+    ruleHash: hashRule(repeat, slots),
     unit: repeat.unit,
     interval: repeat.interval,
     plannedDate: requireRow<Slot>(slots).date,

@@ -2,6 +2,7 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { eq } from 'drizzle-orm';
 import { chunk, differenceBy, keyBy } from 'es-toolkit';
 
+import { excludeLeavers } from './crew';
 import { findNextDate, type SeriesEnd } from './dates';
 import type { Occurrence } from './occurrence';
 import { INSERT_BATCH_SIZE, replaceOccurrenceRows } from './storage';
@@ -84,7 +85,8 @@ export async function saveOccurrences(
   const removed = differenceBy(before, after, ({ id }) => id);
 
   await closePostponedRequests(context, listDroppedAppointments(before, after));
-  const created = await insertAppointments(context, after);
+  const booked = await excludeLeavers(context.tx, after);
+  const created = await insertAppointments(context, booked);
   const changes = [
     ...(await writeAppointmentEdits(context, edits)),
     await writeAppointmentDeletions(
@@ -93,7 +95,7 @@ export async function saveOccurrences(
     ),
   ];
   const createdById = keyBy(created, ({ id }) => id);
-  const saved = after.map((occurrence) => ({
+  const saved = booked.map((occurrence) => ({
     ...occurrence,
     appointment: createdById[occurrence.newAppointmentId ?? ''] ?? occurrence.appointment,
   }));

@@ -63,7 +63,8 @@ export async function listOccurrences(
   return rows.map((row) => {
     const appointment = appointmentsById[row.appointmentId ?? ''] ?? null;
     const sharedValues = appointment && toSeriesValues(appointment, timeZone);
-    const values = { ...sharedValues, ...row.seriesValues } as SeriesValues;
+    // Release 2.0.0 stored no `leaverIds`.
+    const values = { leaverIds: [], ...sharedValues, ...row.seriesValues } as SeriesValues;
     const client = { ...values.client, ...deletedClients.get(values.client.clientId ?? '') };
     return { ...row, appointment, seriesValues: { ...values, client } };
   });

@@ -34,6 +34,8 @@ export interface SeriesValues extends Fields<typeof PLAIN_FIELDS> {
   time: string;
   /** By the local clock, so that the end also holds across a clock change. */
   minuteCount: number;
+  /** People of the series who are not in `assigneeIds`, because they had left at the booking. */
+  leaverIds: string[];
 }
 
 export function toSeriesValues(fields: AppointmentFields, timeZone: string): SeriesValues {
@@ -48,18 +50,20 @@ export function toSeriesValues(fields: AppointmentFields, timeZone: string): Ser
     time: start.time,
     // In an hour that a clock change repeats, the end can read earlier than the start.
     minuteCount: clockMinutes > 0 ? clockMinutes : elapsedMinutes,
+    leaverIds: [],
   };
 }
 
 export function toAppointmentFields(
-  { client, site, time, minuteCount, ...plainFields }: SeriesValues,
+  values: SeriesValues,
   date: string,
   timeZone: string,
 ): AppointmentFields {
+  const { client, site, time, minuteCount } = values;
   const startsAt = toInstant({ date, time }, timeZone);
   const endsAt = toInstant(addClockMinutes({ date, time }, minuteCount), timeZone);
   return {
-    ...plainFields,
+    ...pick(values, PLAIN_FIELDS),
     ...client,
     ...site,
     startsAt,

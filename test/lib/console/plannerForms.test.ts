@@ -6,7 +6,7 @@ import {
   mergeAppointmentValues,
   quoteAppointmentValues,
 } from '@/lib/console/planner/appointmentMerge';
-import { copyRepeatValues, toRepeatRule } from '@/lib/console/planner/repeatForm';
+import { copyRepeatValues, NO_REPEAT, toRepeatRule } from '@/lib/console/planner/repeatForm';
 import { rebaseForm } from '@/lib/console/rebaseForm';
 import { formatTimeZone } from '@/lib/console/timeZoneNames';
 import { TEST_FORMATTER } from '@/test/support/formatter';
@@ -17,6 +17,8 @@ function buildValues(day, startTime, endTime, clientName = 'Oak Farm') {
     startsAt: { date, time: startTime },
     endsAt: { date, time: endTime },
     client: { name: clientName, clientId: null },
+    scope: null,
+    repeat: NO_REPEAT,
   };
 }
 
@@ -57,6 +59,16 @@ test('a true conflict quotes their time and their client', () => {
     'theirs in Start time: “11:00”',
     'theirs in Client: “Elm Court”',
   ]);
+});
+
+test('my rule stays in force when they have also made the appointment a series', () => {
+  const mine = { ...BASE_VALUES, repeat: { ...NO_REPEAT, unit: 'month' } };
+  const theirs = { ...BASE_VALUES, scope: 'single', repeat: { ...NO_REPEAT, unit: 'week' } };
+
+  expect(mergeAppointmentValues(BASE_VALUES, mine, theirs)).toMatchObject({
+    scope: 'following',
+    repeat: mine.repeat,
+  });
 });
 
 test('my due time and their due date both hold', () => {

@@ -15,6 +15,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { useFormatter } from '@/contexts/FormatterContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
 import type { SeriesPreviewState } from '@/hooks/console/planner/useSeriesPreview';
+import { describeSeriesOverlap } from '@/lib/console/planner/conflictText';
 import {
   chooseDays,
   describePreview,
@@ -105,6 +106,7 @@ function SeriesOutcome({ rule, preview, error }: SeriesPreviewState) {
   if (rule === undefined) {
     return null;
   }
+  const overlapWarning = preview && describeSeriesOverlap(preview.overlappingStarts, formatter);
   return (
     <>
       <Banner
@@ -114,6 +116,7 @@ function SeriesOutcome({ rule, preview, error }: SeriesPreviewState) {
       >
         {error ? describeError(error) : preview && describePreview(rule, preview, formatter)}
       </Banner>
+      {overlapWarning && <Banner>{overlapWarning}</Banner>}
       {preview && <ConflictBanners isSeries conflicts={preview.conflicts} />}
     </>
   );
