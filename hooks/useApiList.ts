@@ -4,6 +4,7 @@ import type { RecordType } from '@crewdocket/domain/schemas/change';
 import type { Page } from '@crewdocket/domain/schemas/query';
 import {
   keepPreviousData,
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   type InfiniteData,
@@ -56,14 +57,12 @@ export function usePagedList<Query, Item>(
   });
 }
 
-/** Loads every page. For lists bounded by the size of a company, such as people and devices. */
-export function useCompleteList<Query, Item>(
+export function buildCompleteListQuery<Query, Item>(
+  api: Api,
   endpoint: ListEndpoint<Query, Item>,
   query: NoInfer<Query>,
   { dependsOn, enabled }: ListOptions,
 ) {
-  const api = useApi();
-
   async function fetchAllItems(signal: AbortSignal): Promise<Item[]> {
     const items: Item[] = [];
     let cursor: string | undefined;
@@ -76,10 +75,19 @@ export function useCompleteList<Query, Item>(
     return items;
   }
 
-  return useQuery({
+  return queryOptions({
     queryKey: [endpoint.path, 'complete', query],
     queryFn: ({ signal }) => fetchAllItems(signal),
     meta: { dependsOn },
     enabled,
   });
+}
+
+/** Loads every page. For lists bounded by the size of a company, such as people and devices. */
+export function useCompleteList<Query, Item>(
+  endpoint: ListEndpoint<Query, Item>,
+  query: NoInfer<Query>,
+  options: ListOptions,
+) {
+  return useQuery(buildCompleteListQuery(useApi(), endpoint, query, options));
 }

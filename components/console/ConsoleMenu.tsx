@@ -1,4 +1,5 @@
 import { Link, usePathname } from 'expo-router';
+import { memo } from 'react';
 
 import { NavigationItem } from '@/components/shared/shell/NavigationItem';
 import { NavigationMenu } from '@/components/shared/shell/NavigationMenu';
@@ -35,11 +36,12 @@ interface ConsoleMenuProps {
   onNavigate?: () => void;
 }
 
-export function ConsoleMenu({ isFolded, onToggleFolding, onNavigate }: ConsoleMenuProps) {
+// Memoized, because `usePathname` also reports every change of the query parameters.
+const MenuForPath = memo(function MenuForPath(props: ConsoleMenuProps & { pathname: string }) {
+  const { pathname, isFolded, onToggleFolding, onNavigate } = props;
   const Menu = isFolded ? FoldedMenu : NavigationMenu;
   const toggle = isFolded ? UNFOLD : FOLD;
   const openPage = useOpenPage();
-  const pathname = usePathname();
   const guardLeave = useLeaveGuard();
   const { signOut } = useConsoleSession();
   const { isLive } = useConnectionState();
@@ -82,4 +84,8 @@ export function ConsoleMenu({ isFolded, onToggleFolding, onNavigate }: ConsoleMe
       )}
     </Menu>
   );
+});
+
+export function ConsoleMenu(props: ConsoleMenuProps) {
+  return <MenuForPath {...props} pathname={usePathname()} />;
 }

@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { ConsoleMenu } from './ConsoleMenu';
@@ -13,11 +13,11 @@ export function ConsoleSidebar() {
   const isPlanner = usePathname() === '/console/planner';
   const isFolded = preference === null ? isPlanner : preference === 'folded';
 
-  function toggleFolding(): void {
+  const toggleFolding = useCallback(() => {
     const newPreference = isFolded ? 'unfolded' : 'folded';
     setPreference(newPreference);
     localStorage.setItem(STORAGE_KEY, newPreference);
-  }
+  }, [isFolded]);
 
   return (
     <View style={{ width: isFolded ? WIDTHS.folded : WIDTHS.unfolded }}>

@@ -1,4 +1,7 @@
+import { range } from 'es-toolkit';
+
 import { createAppointment } from '@/test/support/factories';
+import { createTimeOff } from '@/test/support/timeOff';
 
 import { expectAccessible } from './support/accessibility';
 import { getButton, getField } from './support/controls';
@@ -170,4 +173,37 @@ test("a clock-change day shows the company's times in another zone", async ({
     startsAt: '2027-03-28T00:30:00.000Z',
     endsAt: '2027-03-28T07:00:00.000Z',
   });
+});
+
+test('the next week is drawn with its time off, without waiting for the server', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, luca } = await createTeam(server);
+  await createTimeOff(manager, luca, { firstDate: '2027-03-16', lastDate: '2027-03-16' });
+  const page = await openConsole(manager, '/console');
+  await expect(page.getByText('Live', { exact: true })).toBeVisible();
+  const prefetch = page.waitForResponse(/time-off\?.*firstDate=2027-03-15/);
+  await page.getByRole('link', { name: 'Planner' }).click();
+  await prefetch;
+  await page.route('**/api/time-off?*', (route) => route.abort());
+
+  await getButton(page, 'Next week').click();
+
+  await expect(page.getByText('Away 1 day')).toBeVisible();
+});
+
+test('the arrow keys reach a row that is far below the visible ones', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, luca } = await createTeam(server);
+  await Promise.all(range(30).map(() => createAppointment(manager, [luca])));
+  const page = await openConsole(manager, PLANNER_PATH, { viewport: { width: 1440, height: 400 } });
+  await expect(getCard(page, 'Luca Bell')).toHaveCount(30);
+  await getButton(page, 'Book Luca Bell on Monday 8 March').focus();
+
+  await page.keyboard.press('ArrowDown');
+
+  await expect(getButton(page, 'Book Sara Conti on Monday 8 March')).toBeFocused();
 });

@@ -37,5 +37,10 @@ export function useBoardFocus(rows: BoardRow[], openItemId: string | undefined) 
     setFocusedPersonId(boardTarget?.row.personId);
   }
 
-  return { boardRef, handleFocus, pinnedPersonIds: [focusedPersonId, openPersonId] };
+  // The arrow keys can reach only a row that is rendered.
+  const focusedIndex = rows.findIndex(({ personId }) => personId === focusedPersonId);
+  const reachableRows = rows.filter((_row, index) => Math.abs(index - focusedIndex) <= 1);
+  const pinnedPersonIds = [openPersonId, ...reachableRows.map(({ personId }) => personId)];
+
+  return { boardRef, handleFocus, pinnedPersonIds };
 }

@@ -1,4 +1,4 @@
-import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
+import { getScheduledAt, isInRange } from '@crewdocket/domain/rules/workStatus';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 
 import { useAccount } from '@/contexts/AccountContext';
@@ -9,7 +9,7 @@ import {
   type PanelMode,
   type PlannerParamName,
 } from '@/lib/console/planner/plannerParams';
-import { getItemType, isInRange, type WorkItem } from '@/lib/console/planner/workItem';
+import { getItemType, type WorkItem } from '@/lib/console/planner/workItem';
 
 import { useCurrentTime } from '../../useCurrentTime';
 import { useUrlParams } from '../useUrlParams';

@@ -2,7 +2,7 @@ import { useState, type UIEvent } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 /** Rows within this distance of the visible area are rendered too. */
-const OVERSCAN = 300;
+const OVERSCAN = 100;
 /** The scroll offset is rounded to this, so that most scroll events cause no render. */
 const SCROLL_STEP = 100;
 

@@ -1,5 +1,6 @@
 import { coversDate, findClosure } from '@crewdocket/domain/rules/timeOff';
 import { shiftSpanByDays } from '@crewdocket/domain/rules/timeSpan';
+import { isInRange } from '@crewdocket/domain/rules/workStatus';
 import {
   addCalendarDays,
   getDayRange,
@@ -20,7 +21,7 @@ import type {
 } from './boardLayout';
 import { getDefaultInstant } from './defaultTimes';
 import { describeDayOff } from './timeOffText';
-import { getItemSpan, isAppointment, isInRange, type WorkItem } from './workItem';
+import { getItemSpan, isAppointment, type WorkItem } from './workItem';
 
 /** A card of one line, and the gap below it. */
 export const LINE_HEIGHT = 24;

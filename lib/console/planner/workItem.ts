@@ -3,7 +3,6 @@ import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
 import { getDeadline, getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { Appointment, AppointmentSummary } from '@crewdocket/domain/schemas/appointment';
-import type { TimeRange } from '@crewdocket/domain/schemas/query';
 import type { WorkItemType } from '@crewdocket/domain/schemas/work';
 
 export type WorkItem = Appointment | AppointmentSummary | Activity;
@@ -47,9 +46,4 @@ export function listAssigneeNames({ assignees }: WorkItem): string[] {
 /** An activity's span starts and ends at its due time. */
 export function getItemSpan(item: WorkItem): TimeSpan {
   return { startsAt: getScheduledAt(item), endsAt: getDeadline(item) };
-}
-
-export function isInRange(item: WorkItem, { from, to }: TimeRange): boolean {
-  const { startsAt, endsAt } = getItemSpan(item);
-  return startsAt < to && (endsAt > from || startsAt === from);
 }

@@ -1,5 +1,5 @@
 import { coversDate } from '@crewdocket/domain/rules/timeOff';
-import { getDeadline } from '@crewdocket/domain/rules/workStatus';
+import { getDeadline, isInRange } from '@crewdocket/domain/rules/workStatus';
 import { getDayRange, toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { TimeOff } from '@crewdocket/domain/schemas/timeOff';
 import { takeWhile } from 'es-toolkit/array/takeWhile';
@@ -18,7 +18,6 @@ import { getCardHeadings } from '@/lib/console/planner/cardContent';
 import {
   formatTimeOfDay,
   getDisplayedStatus,
-  isInRange,
   listAssigneeNames,
   type WorkItem,
 } from '@/lib/console/planner/workItem';

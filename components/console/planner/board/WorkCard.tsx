@@ -1,9 +1,10 @@
 import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { CSSProperties } from 'react';
 
-import { Icon, type IconName } from '@/components/ui/Icon';
+import type { IconName } from '@/components/ui/Icon';
+import { IconSet } from '@/constants/iconSet';
 import { STATUS_DISPLAY } from '@/constants/statuses';
-import { CHART_COLORS } from '@/constants/theme';
+import { CHART_COLORS, type Tone } from '@/constants/theme';
 import type { BoardCard } from '@/lib/console/planner/boardLayout';
 import { getCardContent, type CardContext } from '@/lib/console/planner/cardContent';
 import { DAY_ROW_PADDING } from '@/lib/console/planner/dayLayout';
@@ -13,7 +14,6 @@ import { getItemType, isAppointment } from '@/lib/console/planner/workItem';
 import { getExtentStyle } from './boardStyle';
 import styles from './card.module.css';
 
-const ICON_SIZE = 12;
 const LANE_GAP = 2;
 
 /** So that colour is not the only sign of a status. */
@@ -33,6 +33,16 @@ function getLaneStyle({ laneIndex, laneCount }: BoardCard, rowHeight: number): C
   const laneHeight =
     laneCount === undefined ? LINE_HEIGHT : (rowHeight - DAY_ROW_PADDING) / laneCount;
   return { top: laneIndex * laneHeight, height: laneHeight - LANE_GAP };
+}
+
+/** One element, whereas `Icon` is four components. */
+function renderIcon(name: IconName, tone: Tone) {
+  const style = { color: `var(--${tone})`, fontFamily: IconSet.getFontFamily() };
+  return (
+    <span key={name} aria-hidden style={style}>
+      {String.fromCodePoint(Number(IconSet.glyphMap[name]))}
+    </span>
+  );
 }
 
 /** Has no hooks and no handlers, because a screen holds a few hundred of these. */
@@ -66,10 +76,8 @@ export function WorkCard({ card, isOpen, isMoving, ...context }: WorkCardProps) 
         <span className={styles.heading}>{heading} </span>
         <span>{detail}</span>
       </div>
-      {warnings.map((warning) => (
-        <Icon key={warning.label} name={warning.icon} size={ICON_SIZE} color={warning.tone} />
-      ))}
-      {statusIcon && <Icon name={statusIcon} size={ICON_SIZE} color={tone} />}
+      {warnings.map((warning) => renderIcon(warning.icon, warning.tone))}
+      {statusIcon && renderIcon(statusIcon, tone)}
       {isResizable &&
         ['start', 'end'].map((edge) => <div key={edge} data-edge={edge} className={styles.edge} />)}
     </div>

@@ -94,6 +94,7 @@
 }
 
 .body {
+  container-type: inline-size;
   position: relative;
 }
 
@@ -101,7 +102,9 @@
   opacity: 0.4;
 }
 
+/* Without containment, the browser stacks every card against the sticky header of every row. */
 .row {
+  contain: layout;
   position: absolute;
 }
 

@@ -42,13 +42,16 @@ export function getBoardStyle(theme: Theme, columns: BoardColumn[], now: Date): 
     '--danger': tones.danger.text,
     '--field': colors.field,
     '--hatch': `color-mix(in srgb, ${colors.muted} 14%, transparent)`,
+    '--info': tones.info.text,
     '--link': colors.link,
     '--muted': colors.muted,
     '--on-selected': BRAND.onBrand,
     '--overlay-shadow': shadows.overlay,
     '--selected': colors.selected,
     '--shadow': shadows.card,
+    '--success': tones.success.text,
     '--text': colors.text,
+    '--warning': tones.warning.text,
   };
 }
 

@@ -1,14 +1,12 @@
 /* The colours are custom properties, which boardStyle.ts sets from the theme. */
 
 .card {
-  container-type: inline-size;
   position: absolute;
   z-index: 1;
   display: flex;
   align-items: center;
   gap: 3px;
   margin: 4px 0 0 4px;
-  overflow: hidden;
   padding: 0 5px;
   border-left: 3px solid;
   border-radius: 6px;
@@ -44,11 +42,12 @@
 
 .text {
   flex: 1;
+  min-width: 0;
 }
 
 .text,
 .text span {
-  overflow: hidden;
+  overflow: clip;
   text-overflow: ellipsis;
   white-space: nowrap;
 }
@@ -60,7 +59,9 @@
 
 /* In the Day view each part has a line, and the card's position shows its time if room is short. */
 .card[data-lanes] {
+  container-type: inline-size;
   align-items: flex-start;
+  overflow: clip;
   padding-top: 2px;
   line-height: 14px;
 }
@@ -80,7 +81,14 @@
 
 /* On a narrow card, who it is for matters more than when. */
 @container (max-width: 90px) {
-  .card[data-type] .text .time {
+  .card[data-lanes] .text .time {
+    display: none;
+  }
+}
+
+/* The Week view queries the board's width, because a container per card doubles the layout time. */
+@container (max-width: 820px) {
+  .card:not([data-lanes]) .time {
     display: none;
   }
 }

@@ -1,21 +1,18 @@
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
 import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
 import { sortBy } from 'es-toolkit/array/sortBy';
-import { StyleSheet } from 'react-native';
 
 import { ExpandableList } from '@/components/console/ExpandableList';
 import { AppText } from '@/components/ui/AppText';
-import { PressableCard } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
-import { Row } from '@/components/ui/Layout';
 import { QueryView } from '@/components/ui/QueryView';
 import { useAccount } from '@/contexts/AccountContext';
-import { useFormatter } from '@/contexts/FormatterContext';
 import { usePlannerParams } from '@/hooks/console/planner/usePlannerParams';
 import type { RequestDrag } from '@/hooks/console/planner/useRequestDrag';
 import { useOpenWorkRequests } from '@/hooks/console/planner/workRequests';
+import { useStableCallback } from '@/hooks/console/useStableCallback';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { formatLength, REASON_DISPLAY } from '@/lib/console/planner/workRequestText';
+
+import { WorkRequestCard } from './WorkRequestCard';
 
 const INITIAL_CARD_COUNT = 30;
 
@@ -29,51 +26,21 @@ function sortByUrgency(requests: WorkRequest[]): WorkRequest[] {
   ]);
 }
 
-function CardContent({ request, today }: { request: WorkRequest; today: string }) {
-  const { title, client, address, durationMinutes, dueDate, reason } = request;
-  const { formatCalendarDate } = useFormatter();
-  const isLate = dueDate !== null && dueDate < today;
-
-  return (
-    <>
-      <AppText weight="semibold" numberOfLines={2}>
-        {title}
-      </AppText>
-      <AppText variant="label" color="muted" numberOfLines={2}>
-        {[client || address, formatLength(durationMinutes)].filter(Boolean).join(' · ')}
-      </AppText>
-      <Row wrap justify="space-between">
-        <Chip dot {...REASON_DISPLAY[reason]} />
-        {dueDate !== null && (
-          <AppText variant="caption" color={isLate ? 'danger' : 'muted'}>
-            {isLate ? 'was due' : 'by'} {formatCalendarDate(dueDate, 'dayMonth')}
-          </AppText>
-        )}
-      </Row>
-      {request.hasLateWork && (
-        <AppText variant="caption" color="danger">
-          Someone worked on it after all
-        </AppText>
-      )}
-    </>
-  );
-}
-
 /** The open requests as cards, which with `drag` can be dragged onto the board. */
 export function WorkRequestList({ drag }: { drag?: RequestDrag }) {
   const today = toCalendarDate(useCurrentTime(), useAccount().company.timeZone);
   const { openPanel } = usePlannerParams();
+  const openRequest = useStableCallback(({ id }: WorkRequest) => openPanel({ request: id }));
 
   function renderCard(request: WorkRequest) {
     return (
       <div key={request.id} onPointerDown={(event) => drag?.startDrag(event, request)}>
-        <PressableCard
-          style={[styles.card, drag?.isMoving(request) && styles.moving]}
-          hoverStyle={null}
-          onPress={() => openPanel({ request: request.id })}
-        >
-          <CardContent request={request} today={today} />
-        </PressableCard>
+        <WorkRequestCard
+          request={request}
+          today={today}
+          isMoving={drag?.isMoving(request) ?? false}
+          onOpen={openRequest}
+        />
       </div>
     );
   }
@@ -98,8 +65,3 @@ export function WorkRequestList({ drag }: { drag?: RequestDrag }) {
 
   return <QueryView query={useOpenWorkRequests()}>{renderRequests}</QueryView>;
 }
-
-const styles = StyleSheet.create({
-  card: { width: '100%', gap: 4, marginBottom: 8, padding: 12, userSelect: 'none' },
-  moving: { opacity: 0.4 },
-});
