@@ -9,7 +9,7 @@ import { RAISED_LIMITS } from '@/dev/server/localConfig';
 
 import packageJson from '../../package.json' with { type: 'json' };
 
-const [, ...NODE_ARGUMENTS] = packageJson.scripts.start.split(' ');
+const START_COMMAND = packageJson.scripts.start.split(' ');
 const LISTENING_LINE = /Crewdocket is listening at (http:\/\/[\d.:]+)/;
 
 type Settings = Record<string, string>;
@@ -30,7 +30,8 @@ export function createReleaseSettings(databaseUrl: string, smtpUrl: string) {
 }
 
 function spawnReleaseProcess(settings: Settings) {
-  const child = spawn(process.execPath, NODE_ARGUMENTS, { env: { ...process.env, ...settings } });
+  // Unlike npm or a shell, `env` replaces itself with the server, which then receives the signals.
+  const child = spawn('env', START_COMMAND, { env: { ...process.env, ...settings } });
   const outputLines: string[] = [];
   const listening = new Promise<string>((resolve) => {
     for (const input of [child.stdout, child.stderr]) {
