@@ -1,10 +1,11 @@
+import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 
-import { createCsvStream } from '@crewdocket/server/exports/csv';
+import { generateCsv } from '@crewdocket/server/exports/csv';
 import { expect, test } from 'vitest';
 
 async function writeCsv(row, locale = 'en-GB') {
-  return (await buffer(createCsvStream({ header: ['Title'], rows: [row], locale }))).toString();
+  return (await buffer(generateCsv({ header: ['Title'], rows: [row], locale }))).toString();
 }
 
 async function writeRow(row, locale) {
@@ -70,7 +71,7 @@ test('rows are read only as the stream is consumed', async () => {
     }
   }
 
-  await createCsvStream({ header: ['Title'], rows: generateRows(), locale: 'en' })
+  await Readable.from(generateCsv({ header: ['Title'], rows: generateRows(), locale: 'en' }))
     .take(3)
     .toArray();
 

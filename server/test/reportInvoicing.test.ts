@@ -101,9 +101,9 @@ test('an export by ids is refused if one of them has become void', async () => {
 test('an export by ids keeps a report that becomes void after it has started', async () => {
   const { manager, reports } = await createReports('valve', 'pump');
   const body = { ids: reports.map(({ id }) => id) };
-  const connection = await lockTable(server.config.DATABASE_URL, 'report_counters');
+  const connection = await lockTable(server.config.DATABASE_URL, 'named_templates');
   const download = manager.request(exportsApi.getSelectionCsv, { query: {}, body });
-  await waitUntilBlocked(server.config.DATABASE_URL, '%report_counters%');
+  await waitUntilBlocked(server.config.DATABASE_URL, '%named_templates%');
 
   await voidReport(manager, reports[1]);
   await connection.query('commit');

@@ -3,10 +3,10 @@ import { buffer } from 'node:stream/consumers';
 import readXlsxFile from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 
-import { createXlsxStream, type XlsxCell, type XlsxSheet } from '../src/exports/xlsx';
+import { generateXlsx, type XlsxCell, type XlsxSheet } from '../src/exports/xlsx';
 
 async function readBack(sheets: XlsxSheet[]) {
-  return readXlsxFile(await buffer(createXlsxStream(sheets)));
+  return readXlsxFile(await buffer(generateXlsx(sheets)));
 }
 
 test.each<[XlsxCell, unknown]>([
@@ -51,9 +51,7 @@ test('a failing row source fails the stream', async () => {
     yield [1];
     throw new Error('Connection lost');
   }
-  const stream = createXlsxStream([
-    { name: 'Data', columns: [{ title: 'A' }], rows: generateRows() },
-  ]);
+  const stream = generateXlsx([{ name: 'Data', columns: [{ title: 'A' }], rows: generateRows() }]);
 
   await expect(buffer(stream)).rejects.toThrow('Connection lost');
 });

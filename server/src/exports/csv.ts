@@ -1,5 +1,3 @@
-import { Readable } from 'node:stream';
-
 import { toLocalDateTime } from '@crewdocket/domain/rules/zonedTime';
 import { stringify, type Options } from 'csv-stringify/sync';
 
@@ -18,7 +16,7 @@ interface CsvContent {
   locale: string;
 }
 
-const CHUNK_ROW_COUNT = 50;
+const CHUNK_ROW_COUNT = 100;
 
 /** As in Excel's own files, CRLF only ends a row. The console counts it to show progress. */
 function normalizeText(text: string): string {
@@ -51,25 +49,21 @@ function createExcelOptions(locale: string): Options {
   };
 }
 
-async function* generateCsvChunks({ header, rows, locale }: CsvContent): AsyncGenerator<string> {
+/** Reads `rows` only as fast as the chunks are consumed. */
+export async function* generateCsv({ header, rows, locale }: CsvContent): AsyncGenerator<Buffer> {
   const options = createExcelOptions(locale);
   // Without a byte order mark, Excel reads UTF-8 as the system's code page.
-  yield stringify([header], { ...options, bom: true });
+  yield Buffer.from(stringify([header], { ...options, bom: true }));
 
   let pendingRows: CsvCell[][] = [];
   for await (const row of rows) {
     pendingRows.push(row);
     if (pendingRows.length === CHUNK_ROW_COUNT) {
-      yield stringify(pendingRows, options);
+      yield Buffer.from(stringify(pendingRows, options));
       pendingRows = [];
     }
   }
-  yield stringify(pendingRows, options);
-}
-
-/** Reads `content.rows` only as fast as the stream is consumed. */
-export function createCsvStream(content: CsvContent): Readable {
-  return Readable.from(generateCsvChunks(content), { objectMode: false });
+  yield Buffer.from(stringify(pendingRows, options));
 }
 
 /** "2027-03-01 14:30", which Excel reads as a date and time in every locale. */

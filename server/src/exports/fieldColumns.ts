@@ -41,12 +41,19 @@ export function createColumnLayout<Cell>(
   toCell: (answer: Answer) => Cell,
 ) {
   const titles = uniq([...columnTitles.values()]);
+  const columnIndexes = new Map(
+    [...columnTitles].map(([field, title]) => [field, titles.indexOf(title)]),
+  );
 
   function buildCells(answers: Answer[]): (Cell | null)[] {
-    const cells = new Map(
-      answers.map((answer) => [columnTitles.get(answer.field), toCell(answer)]),
-    );
-    return titles.map((title) => cells.get(title) ?? null);
+    const cells = new Array<Cell | null>(titles.length).fill(null);
+    for (const answer of answers) {
+      const index = columnIndexes.get(answer.field);
+      if (index !== undefined) {
+        cells[index] = toCell(answer);
+      }
+    }
+    return cells;
   }
 
   return { titles, buildCells };

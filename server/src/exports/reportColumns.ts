@@ -4,6 +4,7 @@ import { describeFlag, formatAnswer } from '@crewdocket/domain/rules/answerText'
 import { describeCorrectedText, describeCorrections } from '@crewdocket/domain/rules/corrections';
 import { findFlag } from '@crewdocket/domain/rules/flags';
 import { toCalendarDate } from '@crewdocket/domain/rules/zonedTime';
+import { flatten } from 'es-toolkit';
 
 import { toInstantCell, type CsvCell } from './csv';
 import { assignColumnTitles, createColumnLayout, reserveTitle } from './fieldColumns';
@@ -57,6 +58,11 @@ export const DETAIL_COLUMNS = {
   Corrections: describeReportCorrections,
 } satisfies FixedColumns;
 
+/** The number that a report had, and that its client may know, before a restore renumbered it. */
+const RECOVERY_COLUMNS = {
+  'Earlier number': (report) => report.originalNumber,
+} satisfies FixedColumns;
+
 /** Numbers, dates and times stay as stored, so that a spreadsheet can calculate with them. */
 export function toAnswerCell(answer: Answer): CsvCell {
   switch (answer.kind) {
@@ -75,9 +81,10 @@ export function createFixedGroup(
   timeZone: string,
   usedTitles = new Set<string>(),
 ): ColumnGroup {
+  const cellGetters = Object.values(columns);
   return {
     titles: Object.keys(columns).map((title) => reserveTitle(title, usedTitles)),
-    getCells: (report) => Object.values(columns).map((getCell) => getCell(report, timeZone)),
+    getCells: (report) => cellGetters.map((getCell) => getCell(report, timeZone)),
   };
 }
 
@@ -89,15 +96,17 @@ export function createReportColumns({ versions, timeZone }: ExportScope, toCell 
     toCell,
   );
   const answers: ColumnGroup = { titles, getCells: (report) => buildCells(report.answers) };
-  const details = createFixedGroup(DETAIL_COLUMNS, timeZone, new Set(titles));
-  return { basics, answers, details };
+  const usedTitles = new Set(titles);
+  const details = createFixedGroup(DETAIL_COLUMNS, timeZone, usedTitles);
+  const recovery = createFixedGroup(RECOVERY_COLUMNS, timeZone, usedTitles);
+  return { basics, answers, details, recovery };
 }
 
 export async function* generateReportRows(
-  reports: AsyncIterable<ExportedReport>,
+  pages: AsyncIterable<ExportedReport[]>,
   groups: ColumnGroup[],
 ): AsyncGenerator<CsvCell[]> {
-  for await (const report of reports) {
-    yield groups.flatMap(({ getCells }) => getCells(report));
+  for await (const page of pages) {
+    yield* page.map((report) => flatten(groups.map(({ getCells }) => getCells(report))));
   }
 }

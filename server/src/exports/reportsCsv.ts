@@ -1,21 +1,20 @@
-import type { Readable } from 'node:stream';
-
-import { createCsvStream } from './csv';
+import { generateCsv } from './csv';
 import { createReportColumns, generateReportRows } from './reportColumns';
-import { iterateReports, loadExportScope, type ExportQuery } from './reportRows';
-import type { TransactionRunner } from '../http/router';
+import { iterateReportPages, loadExportScope, type ExportQuery } from './reportRows';
+import type { FileChunks } from './snapshot';
+import type { Transaction } from '../db/database';
 
-export async function createReportsCsv(
-  runTransaction: TransactionRunner,
+export async function prepareReportsCsv(
+  tx: Transaction,
   { locale, ...filter }: ExportQuery,
-): Promise<Readable> {
-  const scope = await runTransaction(({ tx }) => loadExportScope(tx, filter));
-  const { basics, answers, details } = createReportColumns(scope);
-  // Other programs read this file by position, so the answers must follow the basics directly.
-  const groups = [basics, answers, details];
-  return createCsvStream({
+): Promise<FileChunks> {
+  const scope = await loadExportScope(tx, filter);
+  const { basics, answers, details, recovery } = createReportColumns(scope);
+  // Other programs read this file by position, so a new column goes at the end.
+  const groups = [basics, answers, details, recovery];
+  return generateCsv({
     locale,
     header: groups.flatMap(({ titles }) => titles),
-    rows: generateReportRows(iterateReports(runTransaction, scope), groups),
+    rows: generateReportRows(iterateReportPages(tx, scope), groups),
   });
 }

@@ -1,5 +1,3 @@
-import type { Readable } from 'node:stream';
-
 import { createApiError } from '@crewdocket/domain/errors';
 import { formatCount } from '@crewdocket/domain/format';
 import { LIMITS } from '@crewdocket/domain/limits';
@@ -19,18 +17,19 @@ import {
   toAnswerCell,
 } from './reportColumns';
 import {
-  iterateReports,
+  iterateReportPages,
   listFieldHistories,
   loadExportScope,
+  type ExportedReport,
   type ExportQuery,
   type ExportScope,
   type TemplateVersion,
 } from './reportRows';
-import { createXlsxStream, type XlsxSheet } from './xlsx';
+import type { FileChunks } from './snapshot';
+import { generateXlsx, type XlsxSheet } from './xlsx';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import { reports } from '../db/schema/reports';
-import type { TransactionRunner } from '../http/router';
 
 const LIMIT_MESSAGE = `A workbook holds at most ${LIMITS.xlsxReportCount.toLocaleString('en')} reports. Choose a shorter period, or CSV.`;
 
@@ -75,19 +74,19 @@ function toSummaryCell(answer: Answer): CsvCell {
   return answer.kind === 'table' ? formatCount(answer.value.length, 'row') : toAnswerCell(answer);
 }
 
-function buildReportsSheet(runTransaction: TransactionRunner, scope: ExportScope): XlsxSheet {
-  const { basics, details, answers } = createReportColumns(scope, toSummaryCell);
-  const groups = [basics, details, answers];
+function buildReportsSheet(tx: Transaction, scope: ExportScope): XlsxSheet {
+  const { basics, details, answers, recovery } = createReportColumns(scope, toSummaryCell);
+  const groups = [basics, details, answers, recovery];
   return {
     name: 'Reports',
     columns: groups.flatMap(({ titles }) => titles).map((title) => ({ title })),
-    rows: generateReportRows(iterateReports(runTransaction, scope), groups),
+    rows: generateReportRows(iterateReportPages(tx, scope), groups),
   };
 }
 
 /** `isOnSheet` selects the table in each template version that has it. */
 function buildTableSheet(
-  runTransaction: TransactionRunner,
+  tx: Transaction,
   fullScope: ExportScope,
   name: string,
   isOnSheet: (field: TemplateField) => boolean,
@@ -102,14 +101,19 @@ function buildTableSheet(
     toAnswerCell,
   );
 
+  function listTableRows(report: ExportedReport): CsvCell[][] {
+    const table = report.answers.find(({ field }) => isOnSheet(field));
+    if (table?.kind !== 'table') {
+      return [];
+    }
+    const originCells = origin.getCells(report);
+    const { columns = [] } = table.field;
+    return table.value.map((row) => [...originCells, ...buildCells(readAnswers(columns, row))]);
+  }
+
   async function* generateRows(): AsyncGenerator<CsvCell[]> {
-    for await (const report of iterateReports(runTransaction, scope)) {
-      const table = report.answers.find(({ field }) => isOnSheet(field));
-      if (table?.kind === 'table') {
-        const originCells = origin.getCells(report);
-        const { columns = [] } = table.field;
-        yield* table.value.map((row) => [...originCells, ...buildCells(readAnswers(columns, row))]);
-      }
+    for await (const page of iterateReportPages(tx, scope)) {
+      yield* page.flatMap(listTableRows);
     }
   }
 
@@ -120,17 +124,17 @@ function buildTableSheet(
   };
 }
 
-export async function createReportsXlsx(
-  runTransaction: TransactionRunner,
+export async function prepareReportsXlsx(
+  tx: Transaction,
   filter: ExportQuery,
-): Promise<Readable> {
-  const scope = await runTransaction(({ tx }) => loadWorkbookScope(tx, filter));
+): Promise<FileChunks> {
+  const scope = await loadWorkbookScope(tx, filter);
   const tableHistories = listFieldHistories(scope.versions).map((fields) =>
     fields.filter(({ kind }) => kind === 'table'),
   );
   const sheetNames = assignColumnTitles(tableHistories, []);
   const tableSheets = uniq([...sheetNames.values()]).map((name) =>
-    buildTableSheet(runTransaction, scope, name, (field) => sheetNames.get(field) === name),
+    buildTableSheet(tx, scope, name, (field) => sheetNames.get(field) === name),
   );
-  return createXlsxStream([buildReportsSheet(runTransaction, scope), ...tableSheets]);
+  return generateXlsx([buildReportsSheet(tx, scope), ...tableSheets]);
 }

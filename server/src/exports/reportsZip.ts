@@ -8,13 +8,13 @@ import { pick } from 'es-toolkit';
 import { ZipFile } from 'yazl';
 
 import { createPdfSequence } from './pdfSequence';
-import type { ExportQuery } from './reportRows';
+import { filterExport, type ExportQuery } from './reportRows';
 import { getCompany } from '../companies/queries';
 import type { Transaction } from '../db/database';
 import { reports } from '../db/schema/reports';
 import type { TransactionRunner } from '../http/router';
 import type { PdfRenderer } from '../pdf/renderer';
-import { filterExportedReports, type BoundedReportFilter } from '../reports/filters';
+import type { BoundedReportFilter } from '../reports/filters';
 
 /** PDFs are already compressed, but some unzip tools refuse streamed entries that are not deflated. */
 const COMPRESSION_LEVEL = 1;
@@ -25,7 +25,7 @@ async function listEntries(tx: Transaction, filter: BoundedReportFilter) {
   const entries = await tx
     .select(pick(getTableColumns(reports), ['id', 'number', 'heading', 'receivedAt']))
     .from(reports)
-    .where(await filterExportedReports(tx, filter))
+    .where(await filterExport(tx, filter))
     .orderBy(reports.receivedAt, reports.number)
     .limit(LIMITS.zipReportCount + 1);
   if (entries.length > LIMITS.zipReportCount) {

@@ -1,26 +1,22 @@
 import { exportsApi } from '@crewdocket/domain/api/exports';
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { createApiError } from '@crewdocket/domain/errors';
 import type { FastifyReply } from 'fastify';
 
 import { setAttachmentName } from './attachment';
 import type { ExportQuery } from './reportRows';
-import { createReportsCsv } from './reportsCsv';
-import { createReportsXlsx } from './reportsXlsx';
+import { prepareReportsCsv } from './reportsCsv';
+import { prepareReportsXlsx } from './reportsXlsx';
 import { createReportsZip } from './reportsZip';
+import { streamSnapshot } from './snapshot';
 import type { Dependencies } from '../context';
-import type { Transaction } from '../db/database';
 import type { Router, TransactionRunner } from '../http/router';
-import { countReports } from '../reports/queries';
 
-/** Leaving one out would make the file differ from the `ids` that the caller goes on to mark. */
-async function assertNoVoidReports(tx: Transaction, ids: string[]): Promise<void> {
-  const { count, maxNumber } = await countReports(tx, { ids, voided: true });
-  if (count > 0) {
-    throw createApiError('conflict', {
-      message: `Report ${maxNumber} has been made void. Export again without it.`,
-    });
-  }
+function createCsv(runTransaction: TransactionRunner, query: ExportQuery) {
+  return streamSnapshot(runTransaction, ({ tx }) => prepareReportsCsv(tx, query));
+}
+
+function createXlsx(runTransaction: TransactionRunner, query: ExportQuery) {
+  return streamSnapshot(runTransaction, ({ tx }) => prepareReportsXlsx(tx, query));
 }
 
 export function registerExportRoutes(router: Router, { pdfRenderer }: Dependencies): void {
@@ -33,8 +29,8 @@ export function registerExportRoutes(router: Router, { pdfRenderer }: Dependenci
   const createZip = (runTransaction: TransactionRunner, query: ExportQuery) =>
     createReportsZip(runTransaction, pdfRenderer, query);
   const formats = [
-    ['reports.csv', createReportsCsv, exportsApi.getReportsCsv, exportsApi.getSelectionCsv],
-    ['reports.xlsx', createReportsXlsx, exportsApi.getReportsXlsx, exportsApi.getSelectionXlsx],
+    ['reports.csv', createCsv, exportsApi.getReportsCsv, exportsApi.getSelectionCsv],
+    ['reports.xlsx', createXlsx, exportsApi.getReportsXlsx, exportsApi.getSelectionXlsx],
     ['reports.zip', createZip, exportsApi.getReportsZip, exportsApi.getSelectionZip],
   ] as const;
 
@@ -52,9 +48,8 @@ export function registerExportRoutes(router: Router, { pdfRenderer }: Dependenci
     router.handleInSteps(filterEndpoint, (runTransaction, { query, reply }) =>
       sendFile(runTransaction, query, reply),
     );
-    router.handleInSteps(selectionEndpoint, async (runTransaction, { query, body, reply }) => {
-      await runTransaction(({ tx }) => assertNoVoidReports(tx, body.ids));
-      return sendFile(runTransaction, { ...query, ...body }, reply);
-    });
+    router.handleInSteps(selectionEndpoint, (runTransaction, { query, body, reply }) =>
+      sendFile(runTransaction, { ...query, ...body }, reply),
+    );
   }
 }

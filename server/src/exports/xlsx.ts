@@ -1,7 +1,7 @@
-import { once } from 'node:events';
-import { PassThrough, type Readable } from 'node:stream';
+import { PassThrough } from 'node:stream';
 
-import type { Cell, Worksheet } from 'exceljs';
+import { memoize } from 'es-toolkit';
+import type { Cell, Style, Worksheet } from 'exceljs';
 
 import type { CsvCell } from './csv';
 
@@ -33,6 +33,9 @@ const RESERVED_SHEET_NAME = 'history';
 /** Excel stores a time without a date as a fraction of this day. */
 const EXCEL_EPOCH_DATE = '1899-12-30';
 
+/** ExcelJS serializes each style object that it has not seen, so cells with one format share one. */
+const getSharedStyle = memoize((numFmt: string | undefined): Partial<Style> => ({ numFmt }));
+
 /** Adds the result to `usedNames`, in lower case. */
 function reserveSheetName(name: string, usedNames: Set<string>): string {
   const validName = name.replace(FORBIDDEN_NAME_CHARACTERS, ' ').trim() || 'Sheet';
@@ -50,32 +53,33 @@ function setDateTimeValue(cell: Cell, dateTime: string): void {
   const date = /^\d{4}-\d\d-\d\d/.exec(dateTime)?.[0];
   const time = /\d\d:\d\d$/.exec(dateTime)?.[0];
   cell.value = new Date(`${date ?? EXCEL_EPOCH_DATE}T${time ?? '00:00'}Z`);
-  cell.numFmt = [date && 'yyyy-mm-dd', time && 'hh:mm'].filter(Boolean).join(' ');
+  cell.style = getSharedStyle([date && 'yyyy-mm-dd', time && 'hh:mm'].filter(Boolean).join(' '));
+}
+
+function truncateText(text: string): string {
+  return text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH - 1)}…` : text;
 }
 
 function writeRow(worksheet: Worksheet, columns: XlsxColumn[], values: XlsxCell[]): void {
   const row = worksheet.addRow([]);
   for (const [index, value] of values.entries()) {
-    const cell = row.getCell(index + 1);
-    const numberFormat = columns[index]?.numberFormat;
-    if (value !== null && typeof value === 'object') {
-      setDateTimeValue(cell, value.dateTime);
-    } else if (typeof value === 'string' && value.length > MAX_CELL_LENGTH) {
-      cell.value = `${value.slice(0, MAX_CELL_LENGTH - 1)}…`;
-    } else if (value !== '') {
-      cell.value = value;
+    if (value === null || value === '') {
+      continue;
     }
-    if (typeof value === 'number' && numberFormat !== undefined) {
-      cell.numFmt = numberFormat;
+    const cell = row.getCell(index + 1);
+    if (typeof value === 'object') {
+      setDateTimeValue(cell, value.dateTime);
+    } else {
+      cell.value = typeof value === 'string' ? truncateText(value) : value;
+      cell.style = getSharedStyle(columns[index]?.numberFormat);
     }
   }
   row.commit();
 }
 
-async function writeWorkbook(sheets: XlsxSheet[], output: PassThrough): Promise<void> {
-  const cancellation = new AbortController();
-  output.once('close', () => cancellation.abort());
-
+/** Reads the sheets in order, and their rows only as fast as the chunks are consumed. */
+export async function* generateXlsx(sheets: XlsxSheet[]): AsyncGenerator<Buffer> {
+  const output = new PassThrough();
   // Loaded on demand, because it adds to the start time and the idle memory of every process.
   const { default: excel } = await import('exceljs');
   const workbook = new excel.stream.xlsx.WorkbookWriter({ stream: output, useStyles: true });
@@ -92,21 +96,14 @@ async function writeWorkbook(sheets: XlsxSheet[], output: PassThrough): Promise<
     worksheet.getRow(1).font = { bold: true };
 
     for await (const values of rows) {
-      cancellation.signal.throwIfAborted();
       writeRow(worksheet, columns, values);
-      if (output.writableNeedDrain) {
-        await once(output, 'drain', { signal: cancellation.signal });
+      if (output.readableLength > 0) {
+        yield output.read() as Buffer;
       }
     }
     worksheet.commit();
   }
-  await workbook.commit();
-}
-
-/** Reads the sheets in order, and their rows only as fast as the stream is consumed. */
-export function createXlsxStream(sheets: XlsxSheet[]): Readable {
-  const output = new PassThrough();
-  // Destroying the stream aborts the response, so the client cannot take it for a complete file.
-  writeWorkbook(sheets, output).catch((error: Error) => output.destroy(error));
-  return output;
+  // Not awaited, because it ends only once the output has been read.
+  workbook.commit().catch((error: Error) => output.destroy(error));
+  yield* output;
 }

@@ -7,8 +7,9 @@ import { minutesInHour } from 'date-fns/constants';
 import { compact, round } from 'es-toolkit';
 
 import { listRunningEntries, listStoppedEntries } from './entries';
+import type { Transaction } from '../db/database';
 import { toInstantCell, type CsvCell } from '../exports/csv';
-import { iteratePages, type QueryRunner } from '../exports/iteratePages';
+import { iteratePages } from '../exports/iteratePages';
 
 type EntryColumns = Record<string, (entry: TimeEntry) => CsvCell>;
 
@@ -48,20 +49,17 @@ function defineColumns(filter: HoursFilter, timeZone: string): EntryColumns {
   };
 }
 
-async function* generateEntries(runQuery: QueryRunner, filter: HoursFilter) {
-  yield* iteratePages(runQuery, (tx, page) =>
-    listStoppedEntries(tx, { ...filter, ...page }, 'asc'),
-  );
-  yield* await runQuery(({ tx }) => listRunningEntries(tx, filter));
-}
-
-export function buildEntryTable(runQuery: QueryRunner, filter: HoursFilter, timeZone: string) {
+export function buildEntryTable(tx: Transaction, filter: HoursFilter, timeZone: string) {
   const columns = defineColumns(filter, timeZone);
+  const cellGetters = Object.values(columns);
+  const buildRow = (entry: TimeEntry) => cellGetters.map((getCell) => getCell(entry));
 
   async function* generateRows() {
-    for await (const entry of generateEntries(runQuery, filter)) {
-      yield Object.values(columns).map((getCell) => getCell(entry));
+    const pages = iteratePages((page) => listStoppedEntries(tx, { ...filter, ...page }, 'asc'));
+    for await (const entries of pages) {
+      yield* entries.map(buildRow);
     }
+    yield* (await listRunningEntries(tx, filter)).map(buildRow);
   }
 
   return { header: Object.keys(columns), rows: generateRows() };

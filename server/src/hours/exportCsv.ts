@@ -1,16 +1,15 @@
-import type { Readable } from 'node:stream';
-
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
 
 import { buildEntryTable } from './exportColumns';
 import { getCompany } from '../companies/queries';
-import { createCsvStream } from '../exports/csv';
-import type { TransactionRunner } from '../http/router';
+import type { Transaction } from '../db/database';
+import { generateCsv } from '../exports/csv';
+import type { FileChunks } from '../exports/snapshot';
 
-export async function exportHoursCsv(
-  runTransaction: TransactionRunner,
+export async function prepareHoursCsv(
+  tx: Transaction,
   { locale, ...filter }: HoursFilter & { locale: string },
-): Promise<Readable> {
-  const { timeZone } = await runTransaction(({ tx }) => getCompany(tx));
-  return createCsvStream({ ...buildEntryTable(runTransaction, filter, timeZone), locale });
+): Promise<FileChunks> {
+  const { timeZone } = await getCompany(tx);
+  return generateCsv({ ...buildEntryTable(tx, filter, timeZone), locale });
 }

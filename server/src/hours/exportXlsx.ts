@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { getCheckTitle } from '@crewdocket/domain/rules/hours/checks';
@@ -16,8 +14,8 @@ import { getCompany } from '../companies/queries';
 import type { RequestContext } from '../context';
 import { timeEntries } from '../db/schema/timeEntries';
 import { toInstantCell } from '../exports/csv';
-import { createXlsxStream, type XlsxSheet } from '../exports/xlsx';
-import type { TransactionRunner } from '../http/router';
+import type { FileChunks } from '../exports/snapshot';
+import { generateXlsx, type XlsxSheet } from '../exports/xlsx';
 
 const LIMIT_MESSAGE = `A workbook holds at most ${LIMITS.xlsxTimeEntryCount.toLocaleString('en')} entries. Choose a shorter period, or CSV.`;
 const PERSON_COLUMN = { title: 'Person', width: 26 };
@@ -83,7 +81,10 @@ function buildChecksSheet({ items, hasMore }: HoursCheckList, timeZone: string):
   };
 }
 
-async function buildWorkbook(context: RequestContext, filter: HoursFilter): Promise<Buffer> {
+export async function prepareHoursXlsx(
+  context: RequestContext,
+  filter: HoursFilter,
+): Promise<FileChunks> {
   const { tx } = context;
   if ((await tx.$count(timeEntries, filterStoppedEntries(filter))) > LIMITS.xlsxTimeEntryCount) {
     throw createApiError('invalid_input', { message: LIMIT_MESSAGE });
@@ -92,24 +93,12 @@ async function buildWorkbook(context: RequestContext, filter: HoursFilter): Prom
   const { timeZone } = await getCompany(tx);
   const timesheet = await getTimesheet(tx, filter);
   const checks = await listHoursChecks(context, { ...filter, includeRunning: true });
-  const { header, rows } = buildEntryTable((work) => work(context), filter, timeZone);
+  const { header, rows } = buildEntryTable(tx, filter, timeZone);
   const columns = header.map((title) => (title === 'Hours' ? defineHoursColumn(title) : { title }));
-  const sheets = [
+  return generateXlsx([
     buildTotalsSheet(timesheet, checks),
     buildDaysSheet(timesheet),
     { name: 'Entries', columns, rows },
     buildChecksSheet(checks, timeZone),
-  ];
-  return buffer(createXlsxStream(sheets));
-}
-
-/**
- * One snapshot makes the totals agree with the entries. The file is buffered, so that a slow
- * download does not keep that transaction open.
- */
-export function exportHoursXlsx(
-  runTransaction: TransactionRunner,
-  filter: HoursFilter,
-): Promise<Buffer> {
-  return runTransaction((context) => buildWorkbook(context, filter), 'snapshot');
+  ]);
 }

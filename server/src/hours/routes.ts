@@ -4,12 +4,13 @@ import { listHoursChecks } from './checks/listChecks';
 import { recordOwnTap } from './clock';
 import { correctTimeEntry, createTimeEntry, decideTimeEntry } from './correct';
 import { getTimeEntry, listStoppedEntries } from './entries';
-import { exportHoursCsv } from './exportCsv';
-import { exportHoursXlsx } from './exportXlsx';
+import { prepareHoursCsv } from './exportCsv';
+import { prepareHoursXlsx } from './exportXlsx';
 import { getHoursSummary } from './summary';
 import { getTimesheet } from './timesheet';
 import { getTravelRule, setTravelRule } from './travelRule';
 import { setAttachmentName } from '../exports/attachment';
+import { streamSnapshot } from '../exports/snapshot';
 import { respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
@@ -50,12 +51,11 @@ export function registerHoursRoutes(router: Router): void {
 
   router.handleInSteps(hoursApi.exportCsv, (runTransaction, { query, reply }) => {
     setAttachmentName(reply, 'hours.csv');
-    return exportHoursCsv(runTransaction, query);
+    return streamSnapshot(runTransaction, ({ tx }) => prepareHoursCsv(tx, query));
   });
 
-  router.handleInSteps(hoursApi.exportXlsx, async (runTransaction, { query, reply }) => {
-    const file = await exportHoursXlsx(runTransaction, query);
+  router.handleInSteps(hoursApi.exportXlsx, (runTransaction, { query, reply }) => {
     setAttachmentName(reply, 'hours.xlsx');
-    return file;
+    return streamSnapshot(runTransaction, (context) => prepareHoursXlsx(context, query));
   });
 }

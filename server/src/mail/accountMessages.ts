@@ -1,6 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from '@crewdocket/domain/schemas/account';
 import { INVITATION_LIFETIME_DAYS } from '@crewdocket/domain/schemas/invitation';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 
 import type { MailMessage } from './mailer';
 

@@ -1,5 +1,5 @@
 import { createApiError, type ApiError } from '@crewdocket/domain/errors';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 
 const MAX_REPLY_LENGTH = 200;
 const FIRST_PERMANENT_CODE = 500;

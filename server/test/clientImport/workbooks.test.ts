@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-import { createXlsxStream } from '@crewdocket/server/exports/xlsx';
+import { generateXlsx } from '@crewdocket/server/exports/xlsx';
 import ExcelJS from 'exceljs';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
@@ -19,7 +19,7 @@ function createWorkbook(rowsBySheet: Record<string, (string | number)[][]>) {
     columns: titles.map((title) => ({ title: String(title) })),
     rows,
   }));
-  return buffer(createXlsxStream(sheets));
+  return buffer(generateXlsx(sheets));
 }
 
 async function createWorkbookWithCell(column, rowNumber) {

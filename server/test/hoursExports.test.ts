@@ -6,7 +6,7 @@ import { expect, onTestFinished, test } from 'vitest';
 
 import { lockTable, waitUntilBlocked } from '@/test/support/databaseLocks';
 import { createAssignedJob } from '@/test/support/factories';
-import { getYesterdayInstant, recordHours, YESTERDAY } from '@/test/support/hours';
+import { getYesterdayInstant, recordHours, startClock, YESTERDAY } from '@/test/support/hours';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -34,6 +34,19 @@ test('the totals agree with the entries, although one changes during the export'
 
   expect(await readFirstRow(await download, 'Totals')).toMatchObject({ 'Total minutes': 120 });
   expect(await readFirstRow(await download, 'Entries')).toMatchObject({ Minutes: 120 });
+});
+
+test('the CSV has a running entry, although its clock stops during the export', async () => {
+  await startClock(employee, appointment, getYesterdayInstant('20:00'));
+  const connection = await lockTable(databaseUrl, 'projects');
+  const download = manager.request(hoursApi.exportCsv, { query: YESTERDAY });
+  await waitUntilBlocked(databaseUrl, '%time_entries%');
+
+  await connection.query(`
+    update time_entries set stopped_at = started_at, state = 'counted' where stopped_at is null;
+    commit`);
+
+  expect(await (await download).text()).toContain('Clock still running');
 });
 
 test('a period with more entries than the limit is refused', async () => {
