@@ -61,6 +61,12 @@ test.each([
   await expect(upload).rejects.toThrow('A logo must be a PNG, JPEG or WebP image.');
 });
 
+test('a very wide image is refused although it has few pixels', async () => {
+  const upload = setLogo(await createCompany(server), await createTransparentPng(20_001, 10));
+
+  await expect(upload).rejects.toThrow('at most 20,000 pixels wide');
+});
+
 test('a removed logo is gone', async () => {
   const manager = await createCompany(server);
   await setLogo(manager, await createTransparentPng(10, 10));

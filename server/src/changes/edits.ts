@@ -2,7 +2,7 @@ import { createApiError } from '@crewdocket/domain/errors';
 import { LIMITS } from '@crewdocket/domain/limits';
 import type { ChangedValue, ValueChange } from '@crewdocket/domain/schemas/change';
 import { isEqual } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 
 /** The names of the fields whose value in `update` differs from `current`. */
 export function listEditedFields<Fields extends object>(

@@ -25,7 +25,7 @@ import type { Transaction } from '../db/database';
 import { toJsonText, type JsonText } from '../db/jsonText';
 import { fetchJsonPage, type SortOrder } from '../db/pagination';
 import { requireRow } from '../db/rows';
-import { reportCounters, reports } from '../db/schema/reports';
+import { reports } from '../db/schema/reports';
 import { defineStatement, type Placeholders } from '../db/statement';
 
 /** The latest instant that a cursor can hold. */
@@ -104,10 +104,6 @@ export async function listReportIds(tx: Transaction, filter: ReportFilter): Prom
   return rows.length > LIMITS.invoicingReportCount
     ? { count: await tx.$count(reports, where), ids: null }
     : { count: rows.length, ids: rows.map(({ id }) => id) };
-}
-
-export async function getLastReportNumber(tx: Transaction): Promise<number> {
-  return requireRow(await tx.select().from(reportCounters)).lastNumber;
 }
 
 /** Newest first, except that a report which the search names by its number leads the first page. */

@@ -4,7 +4,7 @@ import type { Activity } from '@crewdocket/domain/schemas/activity';
 import type { AlertKind } from '@crewdocket/domain/schemas/alert';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import { compact, difference, groupBy, intersection, sortBy, uniq } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 
 import type { NewAlert } from '../changes/recordChange';
 
