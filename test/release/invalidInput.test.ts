@@ -4,6 +4,7 @@ import { authApi } from '@crewdocket/domain/api/auth';
 import { healthApi } from '@crewdocket/domain/api/health';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { errorBodySchema } from '@crewdocket/domain/errors';
+import { AccessTokens } from '@crewdocket/server/auth/accessTokens';
 import { omit, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
@@ -26,7 +27,7 @@ import { buildSamples, ROUTES, setUpRouteTable } from './support/routeTable';
 const REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 400);
 const SEED = Number(process.env.FUZZ_SEED ?? 1);
 
-// For long runs. The last test bounds the total time.
+// For long runs.
 vi.setConfig({ testTimeout: 900_000 });
 
 /** A refused attempt is meant to be counted in these tables. */
@@ -36,7 +37,13 @@ const { server, snapshot, fixture } = await setUpRouteTable(async (server) => ({
   fixture: await createCompanyFixture(server),
 }));
 
-const initialToken = fixture.manager.accessToken;
+const accessTokens = new AccessTokens(server.settings.TOKEN_SECRET);
+
+/** A long run outlasts the fixture's tokens, and a refresh would change the tables under test. */
+function renewAccessToken(accessToken) {
+  const claims = accessTokens.verifyToken(accessToken, new Date(0), 'api');
+  return accessTokens.signToken(claims, new Date());
+}
 
 /** One generator for each part of `sample` that can be replaced by an invalid value. */
 function listMutations(sample) {
@@ -59,7 +66,8 @@ function listMutations(sample) {
 }
 
 async function expectSafeResponse(request) {
-  const { status, error } = await sendRequest(server, request);
+  const accessToken = request.accessToken && renewAccessToken(request.accessToken);
+  const { status, error } = await sendRequest(server, { ...request, accessToken });
 
   expect(status, server.outputLines.at(-1)).toBeLessThan(500);
   if (error !== undefined) {
@@ -144,9 +152,10 @@ test('the hub survives invalid frames before and after the handshake', async () 
   await assertProperty(property, 0.03);
 });
 
-// Expired tokens would turn every request into a 401. Split a longer run with FUZZ_SEED.
-test('the access tokens outlived the run', async () => {
-  const accountRequest = { endpoint: authApi.getAccount, input: {}, accessToken: initialToken };
+// Otherwise every request above would have passed as a 401.
+test('a valid request is accepted', async () => {
+  const { accessToken } = fixture.manager;
+  const accountRequest = { endpoint: authApi.getAccount, input: {}, accessToken };
 
-  expect(await sendRequest(server, accountRequest)).toMatchObject({ status: 200 });
+  expect(await expectSafeResponse(accountRequest)).toEqual({ isAccepted: true });
 });
