@@ -1,6 +1,7 @@
 import { and, gt, isNotNull, isNull, or } from 'drizzle-orm';
 import { compact, difference, memoize } from 'es-toolkit';
 
+import { appendToList } from './appendToList';
 import type { BatchRow, ClientBatch } from './clientBatch';
 import {
   isSameClient,
@@ -37,15 +38,6 @@ function listCandidatePage(tx: Transaction, afterId: string | undefined) {
     .where(and(isCandidate, afterId === undefined ? undefined : gt(id, afterId)))
     .orderBy(id)
     .limit(PAGE_ROW_COUNT);
-}
-
-function appendToList<Item>(lists: Map<string, Item[]>, key: string, item: Item): void {
-  const list = lists.get(key);
-  if (list === undefined) {
-    lists.set(key, [item]);
-  } else {
-    list.push(item);
-  }
 }
 
 /** Holds only the clients that a row can match, so memory does not depend on the others. */

@@ -2,11 +2,11 @@ import { fillMissingDetails, mergeClientDetails } from '@crewdocket/domain/rules
 import { normalizeWords } from '@crewdocket/domain/rules/searchText';
 import { clientFieldsSchema, type ClientDetails } from '@crewdocket/domain/schemas/client';
 import type { ImportField, RowNote } from '@crewdocket/domain/schemas/clientImport';
-import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { MappedColumn } from './columns';
 import { createRowNote, type ParsedRow } from './parseRow';
 import { shortenText } from './tableRows';
+import { appendToList } from '../appendToList';
 import { isSameClient, normalizeContactDetails, type ContactDetails } from '../contactDetails';
 
 /** A difference in any other column keeps two rows apart, also when that column is ignored. */
@@ -90,9 +90,14 @@ export function removeRepeatedRows(rows: ParsedRow[], columns: MappedColumn[], c
     }
   }
 
-  const rowsByName = groupBy(rows, ({ client }) => `name ${normalizeWords(client.name)}`);
-  for (const namesakes of Object.values(rowsByName).filter(({ length }) => length > 1)) {
-    foldNamesakes(namesakes);
+  const rowsByName = new Map<string, ParsedRow[]>();
+  for (const row of rows) {
+    appendToList(rowsByName, normalizeWords(row.client.name), row);
+  }
+  for (const namesakes of rowsByName.values()) {
+    if (namesakes.length > 1) {
+      foldNamesakes(namesakes);
+    }
   }
   return { rows: rows.filter((row) => !duplicates.has(row)), duplicates: [...duplicates.values()] };
 }
