@@ -14,6 +14,7 @@ import {
   downloadFile,
   listFileNames,
 } from '@/test/support/attachments';
+import { mergeClients } from '@/test/support/clients';
 import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
 import { countOutcomes, getOutcome } from '@/test/support/outcomes';
 import { createOnPhone, requestReturnVisit } from '@/test/support/phoneAppointments';
@@ -211,7 +212,7 @@ describe("a client's file", () => {
     expect(await getOutcome(downloadFile(employee, attachment))).toBe('not_found');
   });
 
-  test('is closed to a former assignee who creates a job for the client', async () => {
+  test('is closed to a former assignee who creates an appointment for the client', async () => {
     const earlier = await createAppointment(manager, [employee], { clientId: client.id });
     await changeStatus(manager, earlier, 'cancelled');
 
@@ -222,9 +223,17 @@ describe("a client's file", () => {
 
   test('moves with a merge', async () => {
     const kept = await createClient('Marina Hotel');
-    const body = { revision: 1, duplicateId: client.id, duplicateRevision: 1 };
 
-    await manager.request(clientsApi.merge, { params: { id: kept.id }, body });
+    await mergeClients({ manager, client: kept, duplicate: client });
+
+    expect(await listFileNames(manager, 'client', kept)).toEqual(['Layout.pdf']);
+  });
+
+  test('that both records have stays once after a merge', async () => {
+    const kept = await createClient('Marina Hotel');
+    await attachFile(manager, 'client', kept);
+
+    await mergeClients({ manager, client: kept, duplicate: client });
 
     expect(await listFileNames(manager, 'client', kept)).toEqual(['Layout.pdf']);
   });

@@ -15,6 +15,7 @@ import {
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
+import { subscribeToHub } from '@/test/support/hubClients';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -43,6 +44,15 @@ test('CLIENT_REFERENCES lists every foreign key to clients', async () => {
   );
 
   expect(listedNames.toSorted()).toEqual(foreignKeys.map(({ name }) => name).toSorted());
+});
+
+test('deleting a client tells the consoles that its projects changed', async () => {
+  const { manager, client } = await createDuplicates();
+  const { events } = await subscribeToHub(server, manager);
+
+  await manager.request(clientsApi.delete, { params: { id: client.id } });
+
+  await expect.poll(() => events.map(({ recordType }) => recordType)).toContain('project');
 });
 
 describe('likely matches', async () => {

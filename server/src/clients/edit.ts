@@ -102,7 +102,7 @@ export async function deleteClient(context: WriteContext, id: string): Promise<v
 
   await eraseClients(context, sql`${id} in (${clients.id}, ${clients.mergedIntoId})`);
   const { rowCount } = await tx.delete(attachments).where(eq(attachments.clientId, id));
-  await replaceReferences(tx, id, null);
+  await replaceReferences(context, id, null);
   await recordChange(context, {
     recordType: 'client',
     recordIds: [id],

@@ -3,29 +3,30 @@ import { mergeAutomaticMail, mergeClientDetails } from '@crewdocket/domain/rules
 import { clientDetailsSchema, type Client } from '@crewdocket/domain/schemas/client';
 import type { ClientMerge } from '@crewdocket/domain/schemas/clientLinks';
 import { parseInput } from '@crewdocket/domain/validation';
-import { eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import { addDerivedColumns } from './derivedColumns';
 import { eraseClients } from './edit';
 import { getClient } from './queries';
 import { replaceReferences } from './references';
 import { assertCurrentRevision } from '../changes/edits';
-import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
 import type { WriteContext } from '../context';
 import { requireRow } from '../db/rows';
+import { attachments } from '../db/schema/attachments';
 import { clients } from '../db/schema/clients';
 import { reports } from '../db/schema/reports';
 import { refileReports } from '../reports/filing';
 import { lockPlanning } from '../work/planningLock';
 
 async function moveWork(context: WriteContext, duplicateId: string, id: string): Promise<void> {
-  const { tx, companyId } = context;
-  await replaceReferences(tx, duplicateId, id);
+  const { tx } = context;
+  const { clientId, hash } = attachments;
+  const keptHashes = tx.select({ hash }).from(attachments).where(eq(clientId, id));
+  await tx.delete(attachments).where(and(eq(clientId, duplicateId), inArray(hash, keptHashes)));
+
+  await replaceReferences(context, duplicateId, id);
   await refileReports(context, eq(reports.clientId, id));
-  for (const recordType of ['appointment', 'project'] as const) {
-    queueNotifications(tx, companyId, { recordType, recordIds: [] });
-  }
 }
 
 /** Gives the client `id` the work and the missing details of its duplicate, which is deleted. */

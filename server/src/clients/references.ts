@@ -2,6 +2,8 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { findKey } from 'es-toolkit';
 
+import { queueNotifications } from '../changes/notifications';
+import type { WriteContext } from '../context';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import { appointments } from '../db/schema/appointments';
@@ -25,7 +27,7 @@ export const CLIENT_REFERENCES: PgColumn[] = [
 ];
 
 export async function replaceReferences(
-  tx: Transaction,
+  { tx, companyId }: WriteContext,
   oldClientId: string,
   newClientId: string | null,
 ): Promise<void> {
@@ -35,6 +37,9 @@ export async function replaceReferences(
       .update(column.table)
       .set({ [String(key)]: newClientId })
       .where(eq(column, oldClientId));
+  }
+  for (const recordType of ['appointment', 'project'] as const) {
+    queueNotifications(tx, companyId, { recordType, recordIds: [] });
   }
 }
 
