@@ -29,6 +29,21 @@ test('saving the details keeps a concurrent change to another field', async ({
   });
 });
 
+test('switching Earlier visits does not conflict with the details', async ({
+  server,
+  openConsole,
+}) => {
+  const manager = await createCompany(server);
+  const page = await openConsole(manager, '/console/company');
+  await page.getByRole('switch', { name: 'Show earlier visits on phones' }).click();
+  await expect(page.getByText(/^Phones .* earlier visits/)).toBeVisible();
+
+  await page.getByLabel('Address', { exact: true }).fill('12 Mill Lane');
+  await getButton(page, 'Save details').click();
+
+  await expect(page.getByText('Company details saved')).toBeVisible();
+});
+
 test('a logo can be uploaded and removed', async ({ server, openConsole }) => {
   const page = await openConsole(await createCompany(server), '/console/company');
   const { bytes } = await createPhoto({ width: 300, height: 100 });

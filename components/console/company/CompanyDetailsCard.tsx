@@ -26,7 +26,9 @@ import { showToast } from '@/lib/toasts';
 
 import { WeekStartField } from './WeekStartField';
 
-const FIELD_NAMES = companyDetailsSchema.keyof().options;
+// Its own card saves this setting, which would look like a colleague's edit here.
+const formSchema = companyDetailsSchema.omit({ sharesEarlierReports: true });
+const FIELD_NAMES = formSchema.keyof().options;
 const TEXT_FIELD_LABELS = {
   name: 'Company name',
   sector: 'Sector',
@@ -43,13 +45,13 @@ export function CompanyDetailsCard() {
   const api = useApi();
   const updateCompany = useUpdateCompany();
   const { form, control, submit, isSubmitting, formError } = useValidatedForm({
-    schema: companyDetailsSchema,
+    schema: formSchema,
     defaultValues: pick(company, FIELD_NAMES),
     onSubmit: saveDetails,
   });
   const { clearDraft } = useFormDraft(form, 'company');
 
-  async function saveDetails(details: z.infer<typeof companyDetailsSchema>): Promise<void> {
+  async function saveDetails(details: z.infer<typeof formSchema>): Promise<void> {
     // The company has no revision with which the server could detect a concurrent edit.
     const latestValues = pick(await api.request(companyApi.get, {}), FIELD_NAMES);
     assertFormIsCurrent(form, { latestValues, textFieldLabels: TEXT_FIELD_LABELS });

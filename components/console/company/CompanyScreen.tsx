@@ -1,7 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { DeleteCompanyCard } from '@/components/console/account/DeleteCompanyCard';
-import { StorageCard } from '@/components/console/account/StorageCard';
 import { ConsolePage } from '@/components/console/ConsolePage';
 import { EarlierReportsCard } from '@/components/console/reports/EarlierReportsCard';
 import { Column } from '@/components/ui/Layout';
@@ -9,7 +7,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { useCompany } from '@/hooks/console/company';
 
 import { CompanyDetailsCard } from './CompanyDetailsCard';
+import { DeleteCompanyCard } from './DeleteCompanyCard';
 import { LogoCard } from './LogoCard';
+import { StorageCard } from './StorageCard';
 
 export function CompanyScreen() {
   const company = useCompany();
