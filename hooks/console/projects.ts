@@ -13,7 +13,7 @@ export function useProject(id: string) {
   return useApiQuery(projectsApi.get, { params: { id } }, { dependsOn: ['project', 'client'] });
 }
 
-export function useAddProject() {
+export function useCreateProject() {
   return useApiMutation(projectsApi.create, { changes: ['project'] });
 }
 

@@ -23,7 +23,6 @@ test('typing an unknown client in a project creates and links it', async ({
   await page.getByLabel('Name').fill('Roof works');
   await page.getByRole('combobox', { name: 'Client' }).fill('Oak Farm');
   await page.getByRole('option', { name: 'as a new client' }).click();
-  await expect(page.getByText('Client added')).toBeVisible();
   await page.getByRole('button', { name: 'Save project' }).click();
 
   await expect(page.getByRole('table')).toContainText('Oak Farm');
@@ -31,6 +30,19 @@ test('typing an unknown client in a project creates and links it', async ({
   const [client] = (await manager.request(clientsApi.list, { query: {} })).items;
   const [project] = (await manager.request(projectsApi.list, { query: {} })).items;
   expect(project.clientId).toBe(client.id);
+});
+
+test('a discarded project adds no client', async ({ server, openConsole }) => {
+  const manager = await createCompany(server);
+  const page = await openConsole(manager, '/console/projects?edit=new');
+  await page.getByRole('combobox', { name: 'Client' }).fill('Oak Farm');
+  await page.getByRole('option', { name: 'as a new client' }).click();
+
+  await getButton(page, 'Cancel').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('region', { name: 'New project' })).toBeHidden();
+  expect((await manager.request(clientsApi.list, { query: {} })).items).toEqual([]);
 });
 
 test('a draft restored after a reload warns before it replaces newer text', async ({

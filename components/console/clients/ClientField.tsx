@@ -95,7 +95,7 @@ export function ClientField({
       label="Client"
       value={value.name}
       placeholder={placeholder}
-      hint={value.newClientId && 'Saving adds this client, with the address and phone below.'}
+      hint={value.newClientId && 'Saving adds this client, with the details in this form.'}
       error={error}
       leading={<ChoiceIcon value={value} />}
       suggestions={buildSuggestions(name, matches.data?.items ?? [])}

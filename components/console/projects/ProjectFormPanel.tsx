@@ -1,19 +1,28 @@
 import { projectsApi } from '@crewdocket/domain/api/projects';
 import { LIMITS } from '@crewdocket/domain/limits';
 import { projectInputSchema, type Project } from '@crewdocket/domain/schemas/project';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
+import { z } from 'zod';
 
 import { ClientField } from '@/components/console/clients/ClientField';
 import { FormPanel } from '@/components/console/FormPanel';
 import { FormTextField } from '@/components/shared/form/FormTextField';
 import { useApi } from '@/contexts/ApiContext';
-import { useCreateClient } from '@/hooks/console/clients';
-import { useAddProject, useUpdateProject } from '@/hooks/console/projects';
+import { useCreateProject, useUpdateProject } from '@/hooks/console/projects';
 import { useRecordForm } from '@/hooks/console/useRecordForm';
 import { generateId } from '@/lib/console/generateId';
-import { showErrorToast, showToast } from '@/lib/toasts';
+import { saveNewClient } from '@/lib/console/planner/saveNewClient';
+import { showToast } from '@/lib/toasts';
 
-const formSchema = projectInputSchema.pick({ name: true, client: true, clientId: true }).required();
+const formSchema = projectInputSchema
+  .pick({ name: true, client: true, clientId: true })
+  .required()
+  .extend({ isNewClient: z.boolean().optional() })
+  .transform(({ name, client, clientId }) => ({ name, client, clientId }));
+
+function getNewClientId({ clientId, isNewClient }: Partial<z.input<typeof formSchema>>) {
+  return isNewClient && clientId ? clientId : undefined;
+}
 
 interface ProjectFormPanelProps {
   /** Undefined for a new project. */
@@ -23,7 +32,7 @@ interface ProjectFormPanelProps {
 
 export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
   const api = useApi();
-  const createProject = useAddProject();
+  const createProject = useCreateProject();
   const updateProject = useUpdateProject();
 
   const form = useRecordForm({
@@ -31,10 +40,12 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
     schema: formSchema,
     fetchRecord: (id) => api.request(projectsApi.get, { params: { id } }),
     source: project ?? {
-      initialValues: { name: '', client: '', clientId: null },
+      initialValues: { name: '', client: '', clientId: null, isNewClient: false },
       createRecord: (body) => createProject.mutateAsync({ body }),
     },
-    toFormValues: ({ name, client, clientId }) => ({ name, client, clientId }),
+    toFormValues: ({ name, client, clientId }) => ({ name, client, clientId, isNewClient: false }),
+    prepareSave: (_fields, values) =>
+      saveNewClient(api, getNewClientId(values), { clientName: values.client }),
     textFieldLabels: { name: 'Name', client: 'Client' },
     updateRecord: (id, body) => updateProject.mutateAsync({ params: { id }, body }),
     onSaved: () => {
@@ -44,18 +55,13 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
   });
   const clientName = useController({ control: form.control, name: 'client' });
   const clientId = useController({ control: form.control, name: 'clientId' });
-  const createClient = useCreateClient();
+  const isNewClient = useController({ control: form.control, name: 'isNewClient' });
+  const newClientId = getNewClientId(useWatch({ control: form.control }));
 
-  function setClient({ name, id }: { name: string; id: string | null }): void {
+  function setClient({ name, id }: { name: string; id: string | null }, isNew = false): void {
     clientName.field.onChange(name);
     clientId.field.onChange(id);
-  }
-
-  async function addClient(name: string): Promise<void> {
-    if (!createClient.isPending) {
-      setClient(await createClient.mutateAsync({ body: { name, id: generateId() } }));
-      showToast('Client added');
-    }
+    isNewClient.field.onChange(isNew);
   }
 
   return (
@@ -73,11 +79,11 @@ export function ProjectFormPanel({ project, onClose }: ProjectFormPanelProps) {
         maxLength={LIMITS.nameLength}
       />
       <ClientField
-        value={{ name: clientName.field.value, clientId: clientId.field.value }}
+        value={{ name: clientName.field.value, clientId: clientId.field.value, newClientId }}
         error={clientName.fieldState.error?.message ?? clientId.fieldState.error?.message}
         onChangeText={(name) => setClient({ name, id: null })}
-        onLink={setClient}
-        onAdd={(name) => void addClient(name).catch(showErrorToast)}
+        onLink={(client) => setClient(client)}
+        onAdd={(name) => setClient({ name, id: generateId() }, true)}
       />
     </FormPanel>
   );

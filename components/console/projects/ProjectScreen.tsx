@@ -25,7 +25,11 @@ function ProjectTabs({ project }: { project: Project }) {
   return (
     <RecordTabs
       tabs={[
-        { value: 'visits', label: 'Appointments', content: <VisitLists filter={{ projectId }} /> },
+        {
+          value: 'appointments',
+          label: 'Appointments',
+          content: <VisitLists filter={{ projectId }} />,
+        },
         { value: 'activities', label: 'Activities', content: activities },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ projectId }} /> },
         { value: 'history', label: 'History', content: history },
