@@ -20,7 +20,7 @@ const ACTION_DESCRIPTIONS: Partial<Record<ChangeAction, string>> = {
   flag_cleared: 'Flag cleared',
   invited: 'Manager invited',
   invoiced: 'Marked as invoiced',
-  join_code_regenerated: 'Join code regenerated',
+  join_code_regenerated: 'Company code regenerated',
   mail_cancelled: 'E-mail cancelled',
   mail_queued: 'E-mail queued',
   mailed: 'Sent by e-mail',

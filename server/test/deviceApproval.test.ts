@@ -80,10 +80,10 @@ test("a leaver's device cannot be paid for", async () => {
 });
 
 test("an ended licence gets no reminder once its owner's new phone is paid", async () => {
-  const job = await createAssignedJob(server);
+  const fixture = await createAssignedJob(server);
   server.clock.setTime(getTestInstant({ days: 370 }));
-  const manager = await signInToConsole(server.url, job.manager.credentials);
-  const newPhone = await signInOnPhone(server, job.employee.credentials);
+  const manager = await signInToConsole(server.url, fixture.manager.credentials);
+  const newPhone = await signInOnPhone(server, fixture.employee.credentials);
   expect((await manager.request(dashboardApi.get, {})).endingLicences).toHaveLength(1);
 
   await approveAndPay(manager, newPhone.device.id);

@@ -12,11 +12,11 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
 
-async function createJobWithUnsentReport() {
-  const job = await createAssignedJob(server);
-  const body = await buildSubmission(job.employee, job.appointment);
-  const sendReport = (phone = job.employee) => phone.request(reportsApi.submit, { body });
-  return { ...job, sendReport };
+async function createUnsentReport() {
+  const fixture = await createAssignedJob(server);
+  const body = await buildSubmission(fixture.employee, fixture.appointment);
+  const sendReport = (phone = fixture.employee) => phone.request(reportsApi.submit, { body });
+  return { ...fixture, sendReport };
 }
 
 describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePhone) => {
@@ -24,12 +24,12 @@ describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePho
     [13, 'ok'],
     [15, 'unauthenticated'],
   ])('that delivers a report after %i days gets %s', async (days, expected) => {
-    const job = await createJobWithUnsentReport();
-    await retirePhone(job);
+    const fixture = await createUnsentReport();
+    await retirePhone(fixture);
 
     server.clock.setTime(getTestInstant({ days }));
 
-    expect(await getOutcome(job.sendReport())).toBe(expected);
+    expect(await getOutcome(fixture.sendReport())).toBe(expected);
   });
 
   test('learns nothing but the id from a status change', async () => {
@@ -47,33 +47,33 @@ describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePho
   });
 
   test('is signed out at once by Remove', async () => {
-    const job = await createJobWithUnsentReport();
-    await retirePhone(job);
+    const fixture = await createUnsentReport();
+    await retirePhone(fixture);
 
     await setDeviceStatus(
-      job.manager,
-      await job.employee.request(devicesApi.getCurrent, {}),
+      fixture.manager,
+      await fixture.employee.request(devicesApi.getCurrent, {}),
       'removed',
     );
 
-    expect(await getOutcome(job.sendReport())).toBe('unauthenticated');
+    expect(await getOutcome(fixture.sendReport())).toBe('unauthenticated');
   });
 
   test('cannot deliver if it was suspended before', async () => {
-    const job = await createJobWithUnsentReport();
-    await setDeviceStatus(job.manager, job.employee.device, 'suspended');
+    const fixture = await createUnsentReport();
+    await setDeviceStatus(fixture.manager, fixture.employee.device, 'suspended');
 
-    await retirePhone(job);
+    await retirePhone(fixture);
 
-    expect(await getOutcome(job.sendReport())).toBe('unauthenticated');
+    expect(await getOutcome(fixture.sendReport())).toBe('unauthenticated');
   });
 
   test('cannot refresh its session after the period', async () => {
-    const job = await createAssignedJob(server);
-    await retirePhone(job);
+    const fixture = await createAssignedJob(server);
+    await retirePhone(fixture);
     server.clock.setTime(getTestInstant({ days: 15 }));
 
-    const body = { refreshToken: job.employee.refreshToken };
+    const body = { refreshToken: fixture.employee.refreshToken };
 
     expect(await getOutcome(server.backend.request(authApi.refresh, { body }))).toBe(
       'unauthenticated',
@@ -82,28 +82,28 @@ describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePho
 });
 
 test('a replaced phone that signs in again awaits approval, and still delivers', async () => {
-  const job = await createJobWithUnsentReport();
-  await replacePhone(job);
+  const fixture = await createUnsentReport();
+  await replacePhone(fixture);
 
   const oldPhone = await signInOnPhone(
     server,
-    job.employee.credentials,
-    job.employee.installationId,
+    fixture.employee.credentials,
+    fixture.employee.installationId,
   );
 
   expect(oldPhone.device.status).toBe('pending');
-  expect(await getOutcome(job.sendReport(oldPhone))).toBe('ok');
+  expect(await getOutcome(fixture.sendReport(oldPhone))).toBe('ok');
 });
 
 test('removing a replaced phone leaves its successor signed in', async () => {
-  const job = await createJobWithUnsentReport();
-  const newPhone = await replacePhone(job);
+  const fixture = await createUnsentReport();
+  const newPhone = await replacePhone(fixture);
 
   await setDeviceStatus(
-    job.manager,
-    await job.employee.request(devicesApi.getCurrent, {}),
+    fixture.manager,
+    await fixture.employee.request(devicesApi.getCurrent, {}),
     'removed',
   );
 
-  expect(await getOutcome(job.sendReport(newPhone))).toBe('ok');
+  expect(await getOutcome(fixture.sendReport(newPhone))).toBe('ok');
 });

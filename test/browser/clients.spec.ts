@@ -36,16 +36,19 @@ test('a client is added with pasted coordinates and then edited', async ({
   expect(items).toMatchObject([{ lat: 51.1542, lng: 0.7031, accessNotes: 'Close the gate' }]);
 });
 
-test("search leads to a client's page, with only their visits and reports", async ({
+test("search leads to a client's page, with only their appointments and reports", async ({
   server,
   openConsole,
 }) => {
   const { manager, employee, appointment } = await createAssignedJob(server);
   await manager.request(clientsApi.create, { body: { name: 'Oak Farm' } });
   const { id } = await manager.request(clientsApi.create, { body: { name: 'Café Lumière' } });
-  const visit = await createAppointment(manager, [employee], { title: 'Flue check', clientId: id });
+  const appointment = await createAppointment(manager, [employee], {
+    title: 'Flue check',
+    clientId: id,
+  });
   await submitReport(employee, appointment);
-  await submitReport(employee, visit);
+  await submitReport(employee, appointment);
   const page = await openConsole(manager, '/console/clients');
   const getRows = (name) =>
     page

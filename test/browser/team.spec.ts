@@ -7,6 +7,7 @@ import { licencesApi } from '@crewdocket/domain/api/licences';
 import { range, uniq } from 'es-toolkit';
 
 import { createConfirmedManager, generateEmail, listMessagesTo } from '@/test/support/accounts';
+import { setDeviceStatus } from '@/test/support/devices';
 import {
   createActivity,
   createAppointment,
@@ -33,7 +34,7 @@ async function listAssigneeIds(manager) {
   return uniq([...appointments.items, ...activities.items].flatMap((item) => item.assigneeIds));
 }
 
-test('Copy puts the regenerated join code on the clipboard', async ({ server, openConsole }) => {
+test('Copy puts the regenerated company code on the clipboard', async ({ server, openConsole }) => {
   const manager = await createCompany(server);
   const permissions = ['clipboard-read', 'clipboard-write'];
   const page = await openConsole(manager, '/console/team', { permissions });
@@ -116,7 +117,22 @@ test("a new phone takes over its owner's licence", async ({ server, openConsole 
   });
 });
 
-test("a deactivated person's overdue job, endless series and activity are handed over", async ({
+test('replacing a suspended phone warns that its work will not arrive', async ({
+  server,
+  openConsole,
+}) => {
+  const manager = await createCompany(server);
+  const oldPhone = await createEmployee(manager);
+  await setDeviceStatus(manager, oldPhone.device, 'suspended');
+  await signInOnPhone(server, oldPhone.credentials);
+  const page = await openConsole(manager, '/console/team');
+
+  await pressButton(page, 'Approve as replacement');
+
+  await expect(page.getByRole('dialog')).toContainText('will not reach the office');
+});
+
+test("a deactivated person's overdue appointment, endless series and activity are handed over", async ({
   server,
   openConsole,
 }) => {
@@ -162,8 +178,8 @@ test('a person is renamed', async ({ server, openConsole }) => {
   const { manager, employee } = await createAssignedJob(server);
   const page = await openConsole(manager, `/console/team?view=people&open=${employee.user.id}`);
 
-  await pressButton(page, 'Rename');
-  await submitForm(page, 'Save name', { Name: 'Luca Bellini' });
+  await pressButton(page, 'Edit details');
+  await submitForm(page, 'Save details', { Name: 'Luca Bellini' });
 
   await expect(page.getByRole('table').getByText('Luca Bellini')).toBeVisible();
 });

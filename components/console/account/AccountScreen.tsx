@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { RenameButton } from '@/components/console/team/RenameButton';
+import { EditPersonButton } from '@/components/console/team/EditPersonButton';
 import { ButtonGroup } from '@/components/console/toolbarParts';
 import { AppearanceControl } from '@/components/shared/account/AppearanceControl';
 import { ChangePasswordButton } from '@/components/shared/account/ChangePasswordButton';
@@ -33,7 +33,7 @@ export function AccountScreen() {
             </Column>
           </Row>
           <ButtonGroup>
-            <RenameButton user={user} />
+            <EditPersonButton user={user} />
             <ChangePasswordButton />
           </ButtonGroup>
         </Card>

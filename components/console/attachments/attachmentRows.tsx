@@ -53,7 +53,7 @@ export function AttachmentRow({
     const isConfirmed = await confirm({
       title: `Remove ${name}?`,
       message: isInherited
-        ? `It belongs to ${OWNER_NAMES[ownerType]}, so it is removed from every visit that shows it.`
+        ? `It belongs to ${OWNER_NAMES[ownerType]}, so it is removed from every appointment that shows it.`
         : 'It is removed from the phones too.',
       confirmLabel: 'Remove file',
       destructive: true,

@@ -49,7 +49,11 @@ export function ClientDetailsCard({ client }: { client: Client }) {
     { icon: 'mail', label: 'E-mail', value: client.email },
     { icon: 'map-pin', label: 'Address', value: client.address },
     { icon: 'navigation', label: 'Coordinates', value: formatCoordinates(client) },
-    { icon: 'send', label: 'Automatic mail', value: client.getsAutomaticMail ? 'Each report' : '' },
+    {
+      icon: 'send',
+      label: 'Automatic mail',
+      value: client.getsAutomaticMail ? 'Each report' : 'Off',
+    },
   ] as const;
 
   return (

@@ -22,7 +22,7 @@ export function ClientHeader({ client, onEdit }: { client: Client; onEdit: () =>
     const isConfirmed = await confirm({
       title: `Delete ${client.name}?`,
       message:
-        'The contact details, access notes and files are erased. Visits, reports and hours stay.',
+        'The contact details, access notes and files are erased. Appointments, reports and hours stay.',
       confirmLabel: 'Delete client',
       destructive: true,
     });

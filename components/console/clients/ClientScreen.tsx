@@ -30,7 +30,7 @@ function ClientTabs({ clientId }: { clientId: string }) {
     <RecordTabs
       tabs={[
         {
-          value: 'visits',
+          value: 'appointments',
           label: 'Appointments',
           content: <ClientAppointments clientId={clientId} />,
         },

@@ -54,7 +54,7 @@ export function ClientsScreen() {
         <EmptyView
           icon="briefcase"
           title="No clients yet"
-          message="Add or import your clients once, and their details fill in on every job."
+          message="Add or import your clients once, and their details fill in on every appointment."
         />
       );
     }

@@ -91,7 +91,8 @@ export function MergeConfirmation({ client, onBack, onClose, ...props }: MergeCo
     >
       {mergeClients.error && <Banner tone="danger">{describeError(mergeClients.error)}</Banner>}
       <AppText color="muted">
-        One record stays, with the visits, projects and reports of both. This cannot be undone.
+        One record stays, with the appointments, projects, reports and files of both. This cannot be
+        undone.
       </AppText>
       <RadioGroup
         label="The record to keep"

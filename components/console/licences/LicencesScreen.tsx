@@ -40,7 +40,7 @@ export function LicencesScreen() {
             <EmptyView
               icon="award"
               title="No devices yet"
-              message="A phone appears here when someone joins with the code from Team and devices."
+              message="A phone appears here when someone joins with the company code from Team and devices."
             />
           </Card>
         ) : (

@@ -35,7 +35,7 @@ export function DeviceTable({ devices, search, openId, onOpen }: DeviceTableProp
       <EmptyView
         icon="smartphone"
         title="No devices yet"
-        message="Give your team the join code. Each phone that joins appears here for you to approve."
+        message="Give your team the company code. Each phone that joins appears here for you to approve."
       />
     );
   }

@@ -28,7 +28,7 @@ function InvitationDialog({ onClose }: { onClose: () => void }) {
   return (
     <FormDialog
       title="Invite a manager"
-      description={`A manager has the same rights as you. The link in the e-mail works for ${INVITATION_LIFETIME_DAYS} days. Employees use the join code instead.`}
+      description={`A manager has the same rights as you. The link in the e-mail works for ${INVITATION_LIFETIME_DAYS} days. Employees use the company code instead.`}
       submitLabel="Send invitation"
       form={form}
       onClose={onClose}

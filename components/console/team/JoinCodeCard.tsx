@@ -12,7 +12,7 @@ import { useRegenerateJoinCode } from '@/hooks/console/team';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 const REGENERATE_CONFIRMATION = {
-  title: 'Regenerate the join code?',
+  title: 'Regenerate the company code?',
   message: 'The current code stops working. People who have already joined are not affected.',
   confirmLabel: 'Regenerate code',
 };
@@ -24,13 +24,13 @@ export function JoinCodeCard() {
 
   async function copyCode(): Promise<void> {
     const isCopied = await setStringAsync(joinCode);
-    showToast(isCopied ? 'Join code copied' : 'Copying is blocked. Select the code to copy it.');
+    showToast(isCopied ? 'Company code copied' : 'Copying is blocked. Select the code to copy it.');
   }
 
   async function regenerateCode(): Promise<void> {
     if (await confirm(REGENERATE_CONFIRMATION)) {
       await regenerateJoinCode.mutateAsync({});
-      showToast('Join code regenerated');
+      showToast('Company code regenerated');
     }
   }
 
@@ -39,7 +39,7 @@ export function JoinCodeCard() {
       <GradientFill colors={GRADIENTS.button} />
       <Column gap={2} style={styles.details}>
         <AppText variant="overline" color="gold" headingLevel={2}>
-          Join code
+          Company code
         </AppText>
         <AppText selectable testID="join-code" variant="title" color="onBrand" style={styles.code}>
           {joinCode}

@@ -12,9 +12,8 @@ import { buildPlannerLink } from '@/lib/console/dashboard/links';
 import { ROLE_LABELS } from '@/lib/console/team/team';
 
 import { ActivationButton } from './ActivationButton';
+import { EditPersonButton } from './EditPersonButton';
 import { PersonStatusChip } from './PersonStatusChip';
-import { PhoneNumberButton } from './PhoneNumberButton';
-import { RenameButton } from './RenameButton';
 import { ResetCodeSection } from './ResetCodeSection';
 
 interface PersonPanelProps {
@@ -40,8 +39,7 @@ export function PersonPanel({ user, onClose }: PersonPanelProps) {
         ]}
       />
       <Row wrap>
-        <RenameButton small user={user} />
-        <PhoneNumberButton user={user} />
+        <EditPersonButton small user={user} />
         {!isCurrentUser && <ActivationButton user={user} />}
       </Row>
       <Divider />

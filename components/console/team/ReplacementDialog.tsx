@@ -11,6 +11,10 @@ import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { describeDevice, type TeamDevice } from '@/lib/console/team/team';
 import { showToast } from '@/lib/toasts';
 
+const SEND_ONLY_TEXT = `For ${DELIVERY_PERIOD_DAYS} days the old phone can still send its submitted reports and hours, and read nothing. If it was stolen, remove it afterwards.`;
+const LOCKED_OUT_TEXT =
+  'The old phone is locked out and stays so. Reports and hours that it has not sent will not reach the office.';
+
 interface ReplacementDialogProps {
   device: TeamDevice;
   candidates: Device[];
@@ -30,6 +34,9 @@ export function ReplacementDialog({ device, candidates, onClose }: ReplacementDi
     },
   });
   const { field } = useController({ control: form.control, name: 'replacedDeviceId' });
+  const isLockedOut = candidates.some(
+    ({ id, status }) => id === field.value && status !== 'active',
+  );
   const options = candidates.map(({ id, name, lastSeenAt }) => ({
     value: id,
     label: `${name}, last seen ${formatInstant(lastSeenAt, 'dateTime')}`,
@@ -38,7 +45,7 @@ export function ReplacementDialog({ device, candidates, onClose }: ReplacementDi
   return (
     <FormDialog
       title="Approve as replacement"
-      description={`${describeDevice(device)} takes over the licence of the phone below, so there is nothing to pay. For ${DELIVERY_PERIOD_DAYS} days the old phone can still send its submitted reports and hours, and read nothing. If it was stolen, remove it afterwards.`}
+      description={`${describeDevice(device)} takes over the licence of the phone below, so there is nothing to pay. ${isLockedOut ? LOCKED_OUT_TEXT : SEND_ONLY_TEXT}`}
       submitLabel="Replace phone"
       form={form}
       onClose={onClose}

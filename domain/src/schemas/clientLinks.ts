@@ -46,7 +46,10 @@ export const unlinkedGroupSchema = z.object({
 export type UnlinkedGroup = z.infer<typeof unlinkedGroupSchema>;
 
 export const appointmentLinkSchema = z.object({
-  groups: z.array(typedClientSchema).min(1, 'Choose the jobs to link').max(LIMITS.pageRowCount),
+  groups: z
+    .array(typedClientSchema)
+    .min(1, 'Choose the appointments to link')
+    .max(LIMITS.pageRowCount),
 });
 
 export const appointmentGroupQuerySchema = pageQuerySchema.extend({

@@ -19,7 +19,7 @@ export function runAsOperator<Result>(
 
 async function runWithDatabase(command: (database: Database) => Promise<void>): Promise<void> {
   const databaseUrl = process.env.DATABASE_URL;
-  if (databaseUrl === undefined) {
+  if (!databaseUrl) {
     throw new StartupError("Set DATABASE_URL, or pass the server's settings with --env-file.");
   }
   // Unlike the pool, this explains why a connection fails.
