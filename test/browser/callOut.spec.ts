@@ -38,14 +38,19 @@ test('an offline call-out with no access reaches the office, which links its cli
   await expect(office.getByText('Checked by the office')).toBeVisible();
 });
 
-test('Week and Month open at today, below the earlier work', async ({ server, openPhone }) => {
+/** Monday's work alone is longer than the screen. */
+async function openBusyWeek(server, openPhone) {
   const { manager, employee } = await createAssignedJob(server);
   const monday = {
     startsAt: getTestInstant({ hours: -48 }),
     endsAt: getTestInstant({ hours: -47 }),
   };
   await Promise.all(range(9).map(() => createAppointment(manager, [employee], monday)));
-  const phone = await signInAs(openPhone, employee);
+  return signInAs(openPhone, employee);
+}
+
+test('Week and Month open at today, below the earlier work', async ({ server, openPhone }) => {
+  const phone = await openBusyWeek(server, openPhone);
 
   for (const view of ['Week', 'Month']) {
     await phone.getByRole('radio', { name: view }).click();
@@ -55,4 +60,14 @@ test('Week and Month open at today, below the earlier work', async ({ server, op
     await phone.mouse.wheel(0, -2000);
     await expect(phone.getByRole('heading', { name: 'Monday 8 March' })).toBeInViewport();
   }
+});
+
+test('Month opens with its calendar in view on a small phone', async ({ server, openPhone }) => {
+  const phone = await openBusyWeek(server, openPhone);
+  await phone.setViewportSize({ width: 360, height: 740 });
+
+  await phone.getByRole('radio', { name: 'Month' }).click();
+
+  await expect(phone.getByRole('heading', { name: 'Today, 10 March' })).toBeInViewport();
+  await expect(getButton(phone, 'Monday 1 March, 0 items')).toBeInViewport();
 });

@@ -16,7 +16,7 @@ import { MonthCalendar } from './MonthCalendar';
 import { NEW_APPOINTMENT_BUTTON_CLEARANCE } from './NewAppointmentButton';
 
 /** In a lower window, a fixed calendar would leave no room for the list. */
-const MIN_HEIGHT_FOR_FIXED_CALENDAR = 760;
+const MIN_HEIGHT_FOR_FIXED_CALENDAR = 700;
 
 interface PeriodListProps {
   period: AgendaPeriod;

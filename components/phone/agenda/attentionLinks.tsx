@@ -63,6 +63,7 @@ const useStyles = createStyles(({ tones }) => ({
     gap: 8,
     minHeight: MIN_TOUCH_SIZE,
     paddingHorizontal: 16,
+    paddingVertical: 8,
     borderRadius: RADII.chip,
     backgroundColor: tones.danger.tint,
   },

@@ -2,6 +2,7 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import { AppointmentOutcomeBanner } from '@/components/shared/AppointmentOutcomeBanner';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useEngine } from '@/contexts/phone/PhoneEngineContext';
 import { useRefusalMessage } from '@/hooks/phone/agenda';
@@ -20,13 +21,17 @@ export function AppointmentBanners({ appointment }: { appointment: Appointment }
   return (
     <>
       {refusalMessage !== undefined && (
-        <Banner
-          tone="danger"
-          title={formatMessage('appointmentForm.refusedTitle')}
-          action={{ label: formatMessage('appointmentForm.sendAgain'), onPress: sendAgain }}
-        >
-          {formatMessage('appointmentForm.refusedHelp', { reason: refusalMessage })}
-        </Banner>
+        <>
+          <Banner tone="danger" title={formatMessage('appointmentForm.refusedTitle')}>
+            {formatMessage('appointmentForm.refusedHelp', { reason: refusalMessage })}
+          </Banner>
+          <Button
+            label={formatMessage('appointmentForm.sendAgain')}
+            icon="refresh-cw"
+            variant="secondary"
+            onPress={sendAgain}
+          />
+        </>
       )}
       {isCancelledByOffice && <Banner>{formatMessage('work.cancelledByOffice')}</Banner>}
       <AppointmentOutcomeBanner appointment={appointment} />
