@@ -18,6 +18,8 @@ const POOL_SIZE = 10;
 const COMPANY_CONNECTION_COUNT = 8;
 /** A connection keeps the database's settings from the time at which it was opened. */
 const CONNECTION_LIFETIME_SECONDS = 300;
+/** A new connection plans every statement afresh. Some gateways drop one after four idle minutes. */
+const IDLE_CONNECTION_TIMEOUT_MS = 180_000;
 const CONNECTION_TIMEOUT_MS = 10_000;
 const STATEMENT_TIMEOUT_MS = 60_000;
 /** Enforced by the driver, so it also ends a query on a connection that died silently. */
@@ -80,6 +82,7 @@ export class Database {
       ...getSessionConfig(databaseUrl),
       max: POOL_SIZE,
       maxLifetimeSeconds: CONNECTION_LIFETIME_SECONDS,
+      idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
