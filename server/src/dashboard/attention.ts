@@ -32,7 +32,8 @@ import { countEntriesToCheck, selectFirstStartToCheck } from '../hours/checks/co
 import { selectMailProblems } from '../mail/queries';
 import { IS_OPEN_REQUEST, WORK_REQUEST_FIELDS } from '../workRequests/select';
 
-const ITEM_LIMIT = 50;
+/** A literal, because PostgreSQL plans a statement whose limit is a parameter for every run. */
+const ITEM_LIMIT = sql.raw('50');
 const START_TOLERANCE_MINUTES = 15;
 const NEW_REQUEST_DAYS = 7;
 
@@ -44,7 +45,7 @@ type Assignees = Attention['phoneAppointments'][number]['assignees'];
 
 /** `clauses` is the part of a query from its tables to its order. */
 function selectItems<Item>(item: SQL<Item>, clauses: SQL): SQL<Item[]> {
-  return sql`to_json(array(select ${item} from ${clauses} limit ${sql.raw(String(ITEM_LIMIT))}))`;
+  return sql`to_json(array(select ${item} from ${clauses} limit ${ITEM_LIMIT}))`;
 }
 
 function selectAppointmentItems(condition: SQL, order: SQL) {
@@ -75,18 +76,13 @@ const REPORT_ITEM = buildJsonObject(attentionReportSchema, {
   client: sql<string>`${reports.heading} ->> 'client'`,
 });
 
-const selectMailItems = defineStatement((tx: Transaction) => {
-  const problems = selectMailProblems(tx)
-    .orderBy(desc(mails.createdAt))
-    .limit(ITEM_LIMIT)
-    .as('problem');
-  const { id, status, obstacle, error } = problems;
-  return tx
-    .select({ id, status, obstacle, error, report: REPORT_ITEM })
-    .from(problems)
-    .innerJoin(reports, eq(reports.id, problems.reportId))
-    .orderBy(desc(problems.createdAt));
-});
+function selectMailItems(tx: Transaction) {
+  return aggregateRows<Attention['mailProblems']>(sql`
+    select problem.id, status, obstacle, error,
+      (select ${REPORT_ITEM} from ${reports} where ${reports.id} = problem.report_id) as report
+    from ${selectMailProblems(tx)} as problem
+    order by problem.created_at desc limit ${ITEM_LIMIT}`);
+}
 
 const FLAGGED_REPORTS = selectItems(
   REPORT_ITEM,
@@ -109,6 +105,7 @@ const selectAttention = defineStatement((tx, values: Placeholders<AttentionValue
       phoneAppointments: selectAppointmentItems(AWAITS_REVIEW, desc(appointments.startsAt)),
       lateRequests: selectRequestItems(isLate, sql`${dueDate}, ${openedAt}`),
       newRequests: selectRequestItems(isNew, sql`${openedAt} desc`),
+      mailProblems: selectMailItems(tx),
       hoursToCheckCount: countEntriesToCheck(values.now),
       hoursToCheckSince: selectFirstStartToCheck(values.now),
       pendingDevices: selectWaitingDevices(values.now),
@@ -121,7 +118,7 @@ export async function getAttention(context: RequestContext): Promise<Attention> 
   const { timeZone } = await getCompany(tx);
   const today = toCalendarDate(now, timeZone);
 
-  const [rows, uncoveredTimeOff, mailProblems] = await Promise.all([
+  const [rows, uncoveredTimeOff] = await Promise.all([
     selectAttention(tx, {
       today,
       now: now.toISOString(),
@@ -130,7 +127,6 @@ export async function getAttention(context: RequestContext): Promise<Attention> 
       openedAfter: subDays(now, NEW_REQUEST_DAYS).toISOString(),
     }),
     listUncoveredTimeOff(context, timeZone),
-    selectMailItems(tx, {}),
   ]);
-  return { ...requireRow(rows), uncoveredTimeOff, mailProblems };
+  return { ...requireRow(rows), uncoveredTimeOff };
 }
