@@ -1,6 +1,6 @@
 import { createFormatter, type Formatter } from '@crewdocket/domain/format';
-import { TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
-import { LANGUAGES, type Language } from '@crewdocket/domain/i18n/languages';
+import { getDocumentLocale, TRANSLATORS } from '@crewdocket/domain/i18n/catalogs';
+import type { Language } from '@crewdocket/domain/i18n/languages';
 import { LIMITS } from '@crewdocket/domain/limits';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
 import { compact } from 'es-toolkit';
@@ -29,15 +29,6 @@ const formatters = new LRUCache<string, Formatter, DocumentFormats>({
     createFormatter({ ...options, translator: TRANSLATORS[language] }),
 });
 
-/** English is read everywhere, so it takes the reader's formats. Other languages take the company's. */
-function getDocumentFormats(
-  { documentLanguage: language, country, timeZone }: Awaited<ReturnType<typeof getCompany>>,
-  readerLocale: string,
-): DocumentFormats {
-  const companyLocale = country === '' ? LANGUAGES[language].locale : `${language}-${country}`;
-  return { language, locale: language === 'en' ? readerLocale : companyLocale, timeZone };
-}
-
 export async function loadPdfContent(
   tx: Transaction,
   report: ReportDetails,
@@ -48,7 +39,8 @@ export async function loadPdfContent(
   const { fields } = await getTemplate(tx, report.templateId);
   const logo = logoHash === null ? undefined : await findLogo(tx);
   const photos = await getPrintablePhotos(tx, report, photoBytes);
-  const formats = getDocumentFormats(company, locale);
+  const { documentLanguage: language, country, timeZone } = company;
+  const formats = { language, timeZone, locale: getDocumentLocale(language, country, locale) };
   const formatter = formatters.memo(JSON.stringify(formats), { context: formats });
   const { region = '' } = new Intl.Locale(formats.locale);
 
