@@ -14,12 +14,16 @@ const SETTINGS = { seed: 15, numRuns: 400 };
 const getInstant = (minutes) => getTestInstant({ minutes });
 const buildId = (index) => `${String(index).padStart(8, '0')}-0000-4000-8000-000000000000`;
 
-function createTap(index, { type, minute, length = 0, appointmentId = 'boiler', kind = 'work' }) {
+function createTap(
+  index,
+  { type, minute, length = 0, appointmentId = 'boiler', kind = 'work', deviceId },
+) {
   const endedAt = getInstant(minute + length);
   const request = {
     type,
     kind,
     appointmentId,
+    deviceId,
     changeId: buildId(index),
     at: getInstant(minute),
     endedAt,
@@ -83,6 +87,7 @@ const eventArbitrary = fc.record({
   minute: minuteArbitrary,
   length: fc.nat(200),
   entryIndex: fc.nat(),
+  deviceId: fc.constantFrom('first', 'second', null),
   subject: fc.constantFrom(
     { kind: 'work', appointmentId: 'boiler' },
     { kind: 'work', appointmentId: 'pump' },
@@ -148,10 +153,13 @@ describe('for any taps and corrections', () => {
     });
   });
 
-  test('no later tap takes away the id of an entry', () => {
+  test("no later tap takes away the id of a clock's entry", () => {
     assertForAllFacts((facts) => {
       const taps = facts.filter((fact) => 'entryId' in fact);
-      const listIds = (someTaps) => deriveEntries(someTaps).map(({ id }) => id);
+      const listIds = (someTaps) =>
+        deriveEntries(someTaps)
+          .filter(({ origin }) => origin === 'clock')
+          .map(({ id }) => id);
 
       expect(listIds(taps)).toEqual(expect.arrayContaining(listIds(taps.slice(0, -1))));
     });
@@ -229,6 +237,45 @@ test.each([
   const countedEntries = deriveEntries(facts).filter(({ state }) => state === 'counted');
 
   expect(sumBy(countedEntries, (entry) => listMinutes(entry).length)).toBe(expectedMinutes);
+});
+
+describe('with two phones', () => {
+  /** Each tap is `[deviceId, type, minute, appointmentId]`. The first phone starts at minute 0. */
+  function listOfferedMinutes(...laterTaps) {
+    const facts = [['first', 'start', 0], ...laterTaps].map(
+      ([deviceId, type, minute, appointmentId], index) =>
+        createTap(index, { deviceId, type, minute, appointmentId }),
+    );
+    const offeredEntries = deriveEntries(facts).filter(({ flag }) => flag === 'two_phones');
+    return offeredEntries.map((entry) => listMinutes(entry).length);
+  }
+  const secondClock = [
+    ['second', 'start', 60, 'pump'],
+    ['second', 'stop', 120, 'pump'],
+  ];
+
+  test.each(['stop', 'start'])(
+    "the rest of an interrupted clock is offered up to its phone's %s",
+    (type) => {
+      expect(listOfferedMinutes(...secondClock, ['first', type, 200])).toEqual([80]);
+    },
+  );
+
+  test('the time between a Stop on each phone is offered', () => {
+    expect(listOfferedMinutes(['second', 'stop', 60], ['first', 'stop', 90])).toEqual([30]);
+  });
+
+  test('a clock that only the other phone stopped leaves nothing', () => {
+    expect(listOfferedMinutes(['second', 'stop', 60], ['first', 'start', 90, 'pump'])).toEqual([]);
+  });
+
+  test('a clock that the other outlasts leaves nothing', () => {
+    expect(listOfferedMinutes(...secondClock, ['first', 'stop', 90])).toEqual([]);
+  });
+
+  test('a clock that ran on until the next day leaves nothing', () => {
+    expect(listOfferedMinutes(...secondClock, ['first', 'start', 1440])).toEqual([]);
+  });
 });
 
 test('correcting one part of a clock that an added entry splits leaves the other part', () => {

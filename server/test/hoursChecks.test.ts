@@ -6,9 +6,15 @@ import { usersApi } from '@crewdocket/domain/api/users';
 import { sql } from 'drizzle-orm';
 import { beforeEach, describe, expect, test } from 'vitest';
 
+import { approveAndPay } from '@/dev/demo/apiClient';
 import { queryDatabase } from '@/test/support/databaseQueries';
 import { PHONE_RETIREMENTS } from '@/test/support/devices';
-import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedJob,
+  signInOnPhone,
+  submitReport,
+} from '@/test/support/factories';
 import {
   correctEntry,
   decideEntry,
@@ -135,6 +141,34 @@ test.each([
     expect(await getTotalMinutes(manager)).toBe(expectedMinutes);
   },
 );
+
+describe('a clock from 08:00 to 12:00, and another from 09:00 to 10:00', () => {
+  async function recordBothClocks(otherPhone) {
+    const otherAppointment = await createAppointment(manager, [employee]);
+    await recordHours(employee, appointment, getInstant('08:00'), getInstant('12:00'));
+    await recordHours(otherPhone, otherAppointment, getInstant('09:00'), getInstant('10:00'));
+  }
+
+  test.each([
+    ['confirm', 240],
+    ['delete', 120],
+  ])('on two phones are settled by %s at %i minutes', async (decision, expectedMinutes) => {
+    const secondPhone = await signInOnPhone(server, employee.credentials);
+    await approveAndPay(manager, secondPhone.device.id);
+    await recordBothClocks(secondPhone);
+
+    await decideEntry(manager, await getFlaggedEntry(), decision);
+
+    expect(await getTotalMinutes(manager)).toBe(expectedMinutes);
+    expect(await listChecks(manager)).toEqual([]);
+  });
+
+  test('on one phone, which showed the first as ended, need no check', async () => {
+    await recordBothClocks(employee);
+
+    expect(await listChecks(manager)).toEqual([]);
+  });
+});
 
 test('a done appointment is listed until its assignee has an entry on it', async () => {
   const [startedAt, stoppedAt] = [getInstant('08:00'), getInstant('09:30')];

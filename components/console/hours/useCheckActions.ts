@@ -59,6 +59,7 @@ export function useCheckActions({ openEntry, openNewEntry }: HoursParams) {
           defineDecision('Keep the correction', entry.state === 'deleted' ? 'delete' : 'confirm'),
         ];
       case 'proposed':
+      case 'two_phones':
         return [
           defineDecision(`Accept ${formatTotalLength([entry])}`, 'confirm'),
           defineDecision('Decline', 'delete'),

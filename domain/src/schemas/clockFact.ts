@@ -38,6 +38,8 @@ export const tapSchema = timeSubjectSchema.extend({
   /** The end of a proposal. */
   endedAt: instantSchema.nullable(),
   isTimeDoubtful: z.boolean(),
+  /** The phone that sent it. Null for a cutoff, an unsent tap, and one from release 2.0.0. */
+  deviceId: storedIdSchema.nullable().default(null),
 });
 export type Tap = z.infer<typeof tapSchema>;
 

@@ -18,6 +18,7 @@ const ENTRY_STATES = ['running', 'counted', 'unconfirmed', 'proposed', 'deleted'
 export const ENTRY_FLAGS = [
   'phone_disagrees',
   'proposed',
+  'two_phones',
   'overlong',
   'cut_off',
   'doubtful_time',

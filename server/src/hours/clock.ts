@@ -13,7 +13,7 @@ import { WAS_EVER_ASSIGNED } from '../appointments/filters';
 import { filterByParticipant } from '../appointments/participants';
 import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
-import type { WriteContext } from '../context';
+import type { Actor, WriteContext } from '../context';
 import { requireRow } from '../db/rows';
 import { participants } from '../db/schema/appointments';
 import { clockTaps } from '../db/schema/clockFacts';
@@ -32,12 +32,13 @@ export function buildWorkTap(
 
 /** Idempotent on `request.changeId`. Returns whether the user's entries changed. */
 export async function storeTap(
-  context: WriteContext,
+  context: WriteContext & { actor: Partial<Pick<Actor, 'deviceId'>> },
   userId: string,
   request: TapRequest,
 ): Promise<boolean> {
-  const { tx, companyId, now } = context;
-  const requestedTap = buildTap(request, randomUUID());
+  const { tx, companyId, actor, now } = context;
+  const deviceId = request.type === 'cutoff' ? null : actor.deviceId;
+  const requestedTap = buildTap({ ...request, deviceId }, randomUUID());
   assertValidTap(requestedTap, now);
   const tap = checkTapTime(requestedTap, now);
 

@@ -36,7 +36,7 @@ import { users } from '../db/schema/users';
 /** A deleted appointment is accepted, because its hours still count. */
 async function assertAppointmentExists(tx: Transaction, id?: string | null): Promise<void> {
   if (id && (await tx.$count(appointments, eq(appointments.id, id))) === 0) {
-    throw createInputError({ appointmentId: 'Choose the job' });
+    throw createInputError({ appointmentId: 'Choose the appointment' });
   }
 }
 

@@ -11,8 +11,9 @@ export const CHECK_TITLES: Record<HoursCheck['reason'], string> = {
   doubtful_time: 'The phone’s clock was wrong, and these times are in doubt',
   phone_disagrees: 'The phone disagrees with a correction',
   proposed: 'Time added on a phone, and not counted yet',
+  two_phones: 'Clocks ran on two phones, and this time is not counted yet',
   no_hours: 'Done, with no hours',
-  not_synced: 'The phone has not synced since the last job',
+  not_synced: 'The phone has not synced since the last appointment',
 };
 
 /** True for a clock that has run for over 12 hours, or runs on a closed or deleted appointment. */

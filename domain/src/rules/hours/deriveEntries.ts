@@ -4,7 +4,8 @@ import { omit } from 'es-toolkit/object/omit';
 
 import { buildEntry, deriveId, type DerivedEntry } from './derivedEntry';
 import { listDisagreeingTimes } from './disagreement';
-import { countSharedMinutes, isOverlong, subtractRange, toEntryTimes, toRange } from './minutes';
+import { listInterruptedEntries } from './interruptions';
+import { countSharedMinutes, isOverlong, subtractRanges, toEntryTimes, toRange } from './minutes';
 import { listTaps, pairTaps, type TapSpan } from './taps';
 import { listGapEntries } from './travelGaps';
 import type { ClockFact, Correction, Tap } from '../../schemas/clockFact';
@@ -36,10 +37,8 @@ function getSpanStatus(span: TapSpan): Pick<DerivedEntry, 'state' | 'flag'> {
 
 /** One entry for each part of `span` that the corrections leave. */
 function buildSpanEntries(span: TapSpan, corrections: Correction[]): DerivedEntry[] {
-  let parts = [toRange(span)];
-  for (const removed of corrections.flatMap((correction) => listRemovedRanges(span, correction))) {
-    parts = parts.flatMap((part) => subtractRange(part, removed));
-  }
+  const removedRanges = corrections.flatMap((correction) => listRemovedRanges(span, correction));
+  const parts = subtractRanges(toRange(span), removedRanges);
 
   const { entryId } = span.start;
   const isEntryIdFree = corrections.every(({ id }) => id !== entryId);
@@ -93,12 +92,15 @@ export function deriveEntries(receivedFacts: readonly ClockFact[]): DerivedEntry
   const spans = pairTaps(facts);
   const corrections = facts.filter((fact) => fact.type === 'correction');
   const correctedIds = new Set(corrections.map(({ id }) => id));
-  const proposals = listTaps(facts, 'proposal').filter(({ entryId }) => !correctedIds.has(entryId));
+  const proposals = [
+    ...listTaps(facts, 'proposal').map(buildProposedEntry),
+    ...listInterruptedEntries(facts, spans),
+  ];
 
   const entries = [
     ...spans.flatMap((span) => buildSpanEntries(span, corrections)),
     ...corrections.map((correction) => buildCorrectedEntry(correction, spans)),
-    ...proposals.map(buildProposedEntry),
+    ...proposals.filter(({ id }) => !correctedIds.has(id)),
   ];
   return sortBy([...entries, ...listGapEntries(entries, facts)], ['startedAt', 'id']);
 }

@@ -1,13 +1,10 @@
 // A correction stands, but taps that arrive after it may tell the manager something new.
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { countSharedMinutes, toRange } from './minutes';
+import { countSharedMinutes, TOLERANCE_MINUTES, toRange } from './minutes';
 import type { TapSpan } from './taps';
 import type { Correction } from '../../schemas/clockFact';
 import type { EntryTimes } from '../../schemas/timeEntry';
-
-/** A smaller difference is not worth a manager's time. */
-const TOLERANCE_MINUTES = 5;
 
 type CorrectedTime = EntryTimes & Pick<Correction, 'state' | 'replacedTapId'>;
 

@@ -6,6 +6,9 @@ import type { EntryTimes } from '../../schemas/timeEntry';
 
 export const OVERLONG_HOURS = 12;
 
+/** A smaller difference is not worth a manager's time. */
+export const TOLERANCE_MINUTES = 5;
+
 /** Sorts after every real instant. */
 const OPEN_END = '9999-01-01T00:00:00.000Z';
 
@@ -43,10 +46,18 @@ export function countSharedMinutes(first: TimeRange, second: TimeRange): number 
 }
 
 /** The parts of `range` before and after `removed` that hold at least a minute. */
-export function subtractRange(range: TimeRange, removed: TimeRange): TimeRange[] {
+function subtractRange(range: TimeRange, removed: TimeRange): TimeRange[] {
   const before = { from: range.from, to: getEarlier(range.to, removed.from) };
   const after = { from: getLater(range.from, removed.to), to: range.to };
   return [before, after].filter((part) => countMinutes(part) > 0);
+}
+
+export function subtractRanges(range: TimeRange, removedRanges: TimeRange[]): TimeRange[] {
+  let parts = [range];
+  for (const removed of removedRanges) {
+    parts = parts.flatMap((part) => subtractRange(part, removed));
+  }
+  return parts;
 }
 
 export function isOverlong(times: EntryTimes): boolean {

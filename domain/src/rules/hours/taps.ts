@@ -19,7 +19,7 @@ export interface TapSpan extends EntryTimes {
 export type TapRequest = Omit<TapInput, 'type'> & Pick<Tap, 'type'>;
 
 export function buildTap(
-  request: TapRequest & Partial<Pick<Tap, 'title' | 'client'>>,
+  request: TapRequest & Partial<Pick<Tap, 'title' | 'client' | 'deviceId'>>,
   entryId: string,
 ): Tap {
   return {
@@ -29,6 +29,7 @@ export function buildTap(
     at: request.at,
     endedAt: request.endedAt ?? null,
     isTimeDoubtful: request.isTimeDoubtful ?? false,
+    deviceId: request.deviceId ?? null,
     kind: request.kind,
     appointmentId: request.appointmentId ?? null,
     note: request.note ?? '',

@@ -27,7 +27,7 @@ export function assertValidSubject({ kind, appointmentId }: TimeSubject): void {
     throw createInputError({ appointmentId: createMessage('validation.appointment') });
   }
   if (kind === 'other' && appointmentId !== null) {
-    throw createInputError({ appointmentId: 'Other work has no job' });
+    throw createInputError({ appointmentId: 'Other work has no appointment' });
   }
 }
 
