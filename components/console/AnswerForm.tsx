@@ -3,7 +3,7 @@ import { listShownFields } from '@crewdocket/domain/rules/answers';
 import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { memo } from 'react';
+import { createContext, memo, use } from 'react';
 import { View } from 'react-native';
 
 import { FlagNote } from '@/components/shared/report/FlagNote';
@@ -24,9 +24,25 @@ interface AnswerFormProps {
 
 type AnswerFieldProps = Omit<AnswerInputProps, 'onChange'> & Pick<AnswerFormProps, 'onChange'>;
 
+/** Only an open signature pad reads it, so a change to one field renders no other. */
+const FormContentContext = createContext<Pick<AnswerFormProps, 'fields' | 'values'>>({
+  fields: [],
+  values: {},
+});
+
+function SignedAnswers({ signatureKey }: { signatureKey: string }) {
+  return <AnswerSummary {...use(FormContentContext)} signatureKey={signatureKey} />;
+}
+
+function SignatureWithSummary(props: AnswerInputProps) {
+  return <SignatureInput {...props} summary={<SignedAnswers signatureKey={props.field.key} />} />;
+}
+
+const INPUTS = { ...ANSWER_INPUTS, signature: SignatureWithSummary };
+
 // Compared by value, because every edit of a template rebuilds all field objects.
 const AnswerField = memo(function AnswerField({ field, value, error, onChange }: AnswerFieldProps) {
-  const Input = ANSWER_INPUTS[field.kind];
+  const Input = INPUTS[field.kind];
   return (
     <View style={getFieldLayout(field)}>
       <Input
@@ -43,23 +59,23 @@ const AnswerField = memo(function AnswerField({ field, value, error, onChange }:
 /** The phone's inputs with their conditions and flags, over answers that the caller holds. */
 export function AnswerForm({ fields, values, errors, onChange }: AnswerFormProps) {
   const { renderMessage } = useFormatter();
+
   function renderField(field: TemplateField) {
-    const { key } = field;
-    const error = errors?.[key];
-    const inputProps = { field, value: values[key], error: error && renderMessage(error) };
-    if (field.kind !== 'signature') {
-      return <AnswerField key={key} {...inputProps} onChange={onChange} />;
-    }
+    const error = errors?.[field.key];
     return (
-      <View key={key} style={answerLayout.fullRow}>
-        <SignatureInput
-          {...inputProps}
-          summary={<AnswerSummary fields={fields} values={values} signatureKey={key} />}
-          onChange={(signature) => onChange(key, signature)}
-        />
-      </View>
+      <AnswerField
+        key={field.key}
+        field={field}
+        value={values[field.key]}
+        error={error && renderMessage(error)}
+        onChange={onChange}
+      />
     );
   }
 
-  return <View style={answerLayout.grid}>{listShownFields(fields, values).map(renderField)}</View>;
+  return (
+    <FormContentContext value={{ fields, values }}>
+      <View style={answerLayout.grid}>{listShownFields(fields, values).map(renderField)}</View>
+    </FormContentContext>
+  );
 }

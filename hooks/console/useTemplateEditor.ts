@@ -4,6 +4,7 @@ import type {
   TemplateField,
   TemplateInput,
 } from '@crewdocket/domain/schemas/template';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 
@@ -13,6 +14,7 @@ import {
   normalizeField,
   templateFormSchema,
   toEditableField,
+  type EditableField,
   type TemplateFormValues,
 } from '@/lib/console/templateForm';
 import { dismissToast, showToast } from '@/lib/toasts';
@@ -45,10 +47,21 @@ export function useTemplateEditor(namedTemplateId: string, latest: ReportTemplat
     }
   }, [isOutdated, latest, getValues, reset]);
 
+  function startEdit(base: ReportTemplate, fields: EditableField[]): void {
+    reset(buildFormValues(base));
+    reset({ ...buildFormValues(base), fields }, { keepDefaultValues: true });
+  }
+
   async function saveVersion(body: TemplateInput): Promise<void> {
+    const sentFields = structuredClone(getValues('fields'));
     const template = await createTemplate.mutateAsync({ body: { ...body, namedTemplateId } });
-    reset(buildFormValues(template));
-    clearDraft();
+    // What was typed during the request stays, as an edit of the saved version.
+    if (isEqual(getValues('fields'), sentFields)) {
+      reset(buildFormValues(template));
+      clearDraft();
+    } else {
+      startEdit(template, getValues('fields'));
+    }
     showToast(`Version ${template.version} saved. New reports use it from now on.`);
   }
 
@@ -56,11 +69,7 @@ export function useTemplateEditor(namedTemplateId: string, latest: ReportTemplat
   function replaceFields(fields: TemplateField[]): void {
     // A pending Undo of a removal would insert its field a second time.
     dismissToast();
-    reset(buildFormValues(latest));
-    reset(
-      { ...buildFormValues(latest), fields: fields.map(toEditableField) },
-      { keepDefaultValues: true },
-    );
+    startEdit(latest, fields.map(toEditableField));
   }
 
   function mergeWithLatest(): void {

@@ -9,10 +9,8 @@ import {
   type TableColumn,
   type TemplateField,
 } from '@crewdocket/domain/schemas/templateField';
-import { omit } from 'es-toolkit/object/omit';
-import { omitBy } from 'es-toolkit/object/omitBy';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import { isEqual } from 'es-toolkit/predicate/isEqual';
-import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 import { z } from 'zod';
 
 interface FieldBasics<Kind extends FieldKind> {
@@ -69,8 +67,9 @@ export function toEditableField(field: TemplateField): EditableField {
   };
 }
 
-export function buildFormValues({ version, fields }: ReportTemplate): TemplateFormValues {
-  return { fields: fields.map(toEditableField), base: { version, fields } };
+export function buildFormValues(template: ReportTemplate): TemplateFormValues {
+  const fields = template.fields.map(toEditableField);
+  return { fields, base: { version: template.version, fields: fields.map(normalizeField) } };
 }
 
 function normalizeBasics<Kind extends FieldKind>(field: FieldBasics<Kind>): FieldBasics<Kind> {
@@ -88,7 +87,8 @@ function normalizeBasics<Kind extends FieldKind>(field: FieldBasics<Kind>): Fiel
 /** The field as it is saved: with only the settings that are in use and suit its kind. */
 export function normalizeField(field: EditableField): TemplateField {
   const settings = {
-    condition: field.condition.key === '' ? undefined : field.condition,
+    // A copy, because the form changes its objects in place.
+    condition: field.condition.key === '' ? undefined : { ...field.condition },
     instructions: field.instructions.trim() || undefined,
     unit: field.unit.trim() || undefined,
     min: parseBound(field.min),
@@ -98,13 +98,19 @@ export function normalizeField(field: EditableField): TemplateField {
     flaggedAnswers: field.flaggedAnswers.length > 0 ? field.flaggedAnswers : undefined,
     columns: field.columns.map(normalizeBasics),
   };
-  const usedSettings = omitBy(omit(settings, listUnsupportedSettings(field.kind)), isUndefined);
-  // A copy, because the form changes its values in place.
-  return { ...normalizeBasics(field), ...structuredClone(usedSettings) };
+  const unsupportedSettings: string[] = listUnsupportedSettings(field.kind);
+  const usedSettings = pickBy(
+    settings,
+    (value, setting) => value !== undefined && !unsupportedSettings.includes(setting),
+  );
+  return { ...normalizeBasics(field), ...usedSettings };
 }
 
 export function hasChanges({ fields, base }: TemplateFormValues): boolean {
-  return !isEqual(fields.map(normalizeField), base.fields.map(toEditableField).map(normalizeField));
+  return (
+    fields.length !== base.fields.length ||
+    fields.some((field, index) => !isEqual(normalizeField(field), base.fields[index]))
+  );
 }
 
 export const templateFormSchema = z

@@ -49,6 +49,21 @@ test('a new field is previewed and saved with its settings', async ({ server, op
   await expect(page.getByText('Unsaved changes')).toBeHidden();
 });
 
+test('what is typed during a slow save is kept', async ({ server, openConsole }) => {
+  const { page } = await openEditor(server, openConsole);
+  await page.route('**/api/templates', async (route) => {
+    await renameField(page, 'Model', 'Make');
+    await route.continue();
+  });
+  await renameField(page, 'Serial', 'Tag');
+
+  await page.getByRole('button', { name: 'Save new version' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Version 3' })).toBeVisible();
+  await expect(getCard(page, 'Make')).toBeVisible();
+  await expect(page.getByText('Unsaved changes')).toBeVisible();
+});
+
 test('a renamed and dragged field keeps its key', async ({ server, openConsole }) => {
   const { page, manager } = await openEditor(server, openConsole);
 

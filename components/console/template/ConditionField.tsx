@@ -8,22 +8,26 @@ import { normalizeField, type EditableField } from '@/lib/console/templateForm';
 import { AnswersField } from './AnswersField';
 import { getFieldName } from './fieldKinds';
 
-function describeSource(field: EditableField) {
-  return {
-    value: field.key,
-    label: `Depending on “${getFieldName(field.label)}”`,
-    answers: listFixedAnswers(normalizeField(field)),
-  };
+/** The fields on which a later one can depend. */
+function listSources(fields: EditableField[]) {
+  return fields
+    .map((field, index) => ({
+      index,
+      value: field.key,
+      label: `Depending on “${getFieldName(field.label)}”`,
+      answers: listFixedAnswers(normalizeField(field)),
+    }))
+    .filter(({ answers }) => answers.length > 0);
 }
 
 export function ConditionField({ control, index }: { control: TemplateControl; index: number }) {
   const name = `fields.${index}.condition` as const;
   const { field: sourceKey, fieldState } = useController({ control, name: `${name}.key` });
   const { field: chosenAnswers } = useController({ control, name: `${name}.answers` });
-  const sources = useWatch({ control, name: 'fields' })
-    .slice(0, index)
-    .map(describeSource)
-    .filter(({ answers }) => answers.length > 0);
+  // `compute` keeps a keystroke in any other field from rendering this one.
+  const sources = useWatch({ control, name: 'fields', compute: listSources }).filter(
+    (source) => source.index < index,
+  );
   const source = sources.find(({ value }) => value === sourceKey.value);
   const isBroken = sourceKey.value !== '' && source === undefined;
   const brokenOption = {

@@ -88,6 +88,10 @@ export function SortableCard({ id, name, isHeading, children }: SortableCardProp
     transform: transform ? `translateY(${transform.y}px)` : undefined,
     transition,
     zIndex: isDragging ? 1 : 0,
+    // The browser neither lays out nor paints a card that is out of view.
+    contentVisibility: 'auto',
+    containIntrinsicHeight: 'auto 60px',
+    overflowClipMargin: '8px',
   };
   const handleStyle: CSSProperties = {
     display: 'grid',

@@ -1,7 +1,7 @@
 import type { ReportValue, ReportValues } from '@crewdocket/domain/schemas/report';
 import type { TemplateField } from '@crewdocket/domain/schemas/template';
 import { uniq } from 'es-toolkit/array/uniq';
-import { useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -17,8 +17,15 @@ import { normalizeField, type EditableField } from '@/lib/console/templateForm';
 
 import { getFieldName } from './fieldKinds';
 
+/** Laying out the preview of a long template takes much of a frame, so it waits for a pause. */
+const PREVIEW_DELAY_MS = 200;
+
 /** The phone's inputs, with answers that are kept only while they are mounted. */
-export function TemplatePreview({ fields }: { fields: TemplateField[] }) {
+export const TemplatePreview = memo(function TemplatePreview({
+  fields,
+}: {
+  fields: TemplateField[];
+}) {
   const [values, setValues] = useState<ReportValues>({});
   const setAnswer = useCallback(
     (key: string, value: ReportValue) => setValues((previous) => ({ ...previous, [key]: value })),
@@ -29,7 +36,7 @@ export function TemplatePreview({ fields }: { fields: TemplateField[] }) {
       <AnswerForm fields={fields} values={values} onChange={setAnswer} />
     </DensityContext>
   );
-}
+});
 
 /** Makes a field or column that is still being edited drawable. */
 function completeField<Field extends TemplateField>(field: Field): Field {
@@ -47,7 +54,12 @@ function buildPreviewFields(fields: EditableField[]): TemplateField[] {
 
 /** The only part of the preview that a keystroke in the editor renders. */
 function EditedFields({ control }: { control: TemplateControl }) {
-  const fields = useWatch({ control, name: 'fields', compute: buildPreviewFields });
+  const editedFields = useWatch({ control, name: 'fields' });
+  const [fields, setFields] = useState(() => buildPreviewFields(editedFields));
+  useEffect(() => {
+    const timer = setTimeout(() => setFields(buildPreviewFields(editedFields)), PREVIEW_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [editedFields]);
   return <TemplatePreview fields={fields} />;
 }
 

@@ -5,6 +5,7 @@ import type { Ref } from 'react';
 import { Combobox } from '@/components/console/Combobox';
 import type { FieldProps } from '@/components/ui/Field';
 import { useNamedTemplates } from '@/hooks/console/templates';
+import { formatLength } from '@/lib/console/planner/workRequestText';
 
 interface TitleComboboxProps extends FieldProps {
   value: string;
@@ -27,7 +28,7 @@ export function TitleCombobox({ onPick, ...inputProps }: TitleComboboxProps) {
       description:
         template.durationMinutes === null
           ? 'Template'
-          : `Template · ${template.durationMinutes} min`,
+          : `Template · ${formatLength(template.durationMinutes)}`,
     }));
 
   return <Combobox {...inputProps} suggestions={suggestions} onSelect={onPick} />;
