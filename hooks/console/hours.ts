@@ -18,6 +18,7 @@ import { showErrorToast } from '@/lib/toasts';
 import { useCompleteList, usePagedList } from '../useApiList';
 import { useApiMutation } from '../useApiMutation';
 import { useApiQuery } from '../useApiQuery';
+import { WORK_DEPENDENCIES } from './planner/workQueries';
 
 // Start and Stop are published as changes of the appointment.
 const dependsOn = ['time_entry', 'appointment', 'user', 'project', 'client'] as const;
@@ -57,6 +58,15 @@ export function useTimeOffOnDates(dates: string[]) {
 export function useAppointmentsOfDay(assigneeId: string, day: TimeRange | undefined) {
   const options = { dependsOn, enabled: assigneeId !== '' && day !== undefined };
   return useCompleteList(appointmentsApi.list, { ...day, assigneeId }, options);
+}
+
+/** Disabled while `id` is empty. */
+export function useChosenAppointment(id: string) {
+  return useApiQuery(
+    appointmentsApi.get,
+    { params: { id } },
+    { dependsOn: WORK_DEPENDENCIES, enabled: id !== '' },
+  );
 }
 
 export function useCreateTimeEntry() {

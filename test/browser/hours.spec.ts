@@ -1,4 +1,4 @@
-import { createAssignedJob, submitReport } from '@/test/support/factories';
+import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
 import { getYesterdayInstant, recordHours, startClock } from '@/test/support/hours';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
@@ -79,6 +79,38 @@ test('a manager adds time from an empty day of the timesheet', async ({ server, 
   await page.keyboard.press('Enter');
 
   await expect(page.getByRole('button', { name: /Luca Bell, Mon.*4 h 15/ })).toBeVisible();
+});
+
+test('the chosen appointment stays in sight when the day changes', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, employee } = await createAssignedJob(server);
+  await createAppointment(manager, [employee], {
+    title: 'Flue check',
+    startsAt: getYesterdayInstant('08:00'),
+    endsAt: getYesterdayInstant('09:00'),
+  });
+  const page = await openConsole(
+    manager,
+    `/console/hours?add=2027-03-10&person=${employee.user.id}`,
+  );
+  const select = getField(page, 'Appointment');
+  await select.selectOption('Boiler service · Hotel Marina');
+
+  await page.getByLabel('Start date').fill('2027-03-09');
+
+  await expect(select).toContainText('Flue check');
+  await expect(select.locator(':checked')).toHaveText('Boiler service · Hotel Marina');
+});
+
+test('the export says that it is for one person', async ({ server, openConsole }) => {
+  const { manager, employee } = await createAssignedJob(server);
+  const page = await openConsole(manager, `/console/hours?userId=${employee.user.id}`);
+
+  await getButton(page, 'Export').click();
+
+  await expect(page.getByText('only the hours of the chosen person')).toBeVisible();
 });
 
 test('time added on an offline phone counts once a manager accepts it', async ({

@@ -4,6 +4,7 @@ import { getDayRange, type LocalDateTime } from '@crewdocket/domain/rules/zonedT
 import { TIME_KINDS } from '@crewdocket/domain/schemas/clockFact';
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
+import { compact } from 'es-toolkit/array/compact';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { Controller, useWatch, type UseFormReturn } from 'react-hook-form';
 
@@ -13,7 +14,7 @@ import { FormTextField } from '@/components/shared/form/FormTextField';
 import { Banner } from '@/components/ui/Banner';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { useAccount } from '@/contexts/AccountContext';
-import { useAppointmentsOfDay } from '@/hooks/console/hours';
+import { useAppointmentsOfDay, useChosenAppointment } from '@/hooks/console/hours';
 import { formatTotalLength } from '@/lib/console/hours/checkText';
 import type { EntryFormFields, EntryFormValues } from '@/lib/console/hours/entryForm';
 import { parseSpan } from '@/lib/console/planner/workForm';
@@ -31,18 +32,25 @@ interface EntryFieldsProps {
   entry: TimeEntry | undefined;
 }
 
-/** Offers the person's appointments on the day of the start, and the one that is stored. */
+/** Offers the person's appointments on the day of the start, the stored one and the chosen one. */
 function AppointmentField({ form: { control }, entry }: EntryFieldsProps) {
   const { timeZone } = useAccount().company;
-  const [userId, { date }] = useWatch({ control, name: ['userId', 'startedAt'] });
+  const [userId, { date }, chosenId] = useWatch({
+    control,
+    name: ['userId', 'startedAt', 'appointmentId'],
+  });
   const day = calendarDateSchema.safeParse(date).success ? getDayRange(date, timeZone) : undefined;
   const appointments = useAppointmentsOfDay(userId, day).data ?? [];
+  // The stored one is not fetched, because it may have been deleted.
+  const chosen = useChosenAppointment(chosenId === entry?.appointmentId ? '' : chosenId).data;
 
   const stored = entry?.appointmentId ? [{ ...entry, id: entry.appointmentId }] : [];
-  const options = uniqBy([...appointments, ...stored], ({ id }) => id).map((item) => ({
-    value: item.id,
-    label: [item.title, item.client].filter(Boolean).join(' · '),
-  }));
+  const options = uniqBy(compact([...appointments, ...stored, chosen]), ({ id }) => id).map(
+    (item) => ({
+      value: item.id,
+      label: [item.title, item.client].filter(Boolean).join(' · '),
+    }),
+  );
   return (
     <FormSelectField
       control={control}

@@ -2,6 +2,7 @@ import { formatCount } from '@crewdocket/domain/format';
 import { CHECK_TITLES } from '@crewdocket/domain/rules/hours/checks';
 import type { HoursCheckList } from '@crewdocket/domain/schemas/hoursCheck';
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
+import { compact } from 'es-toolkit/array/compact';
 import { countBy } from 'es-toolkit/array/countBy';
 import { useState } from 'react';
 
@@ -21,15 +22,16 @@ const FORMATS = [
   { format: 'xlsx', label: 'Download XLSX', variant: 'primary' },
 ] as const;
 
-function OpenChecks({ items }: HoursCheckList) {
+function OpenChecks({ items, hasMore }: HoursCheckList) {
   if (items.length === 0) {
     return <Banner tone="success">Nothing is left to check.</Banner>;
   }
 
   const countsByTitle = countBy(items, ({ reason }) => CHECK_TITLES[reason]);
+  const countText = formatCount(items.length, 'thing is', 'things are');
   return (
     <Column gap={8}>
-      <Banner title={`${formatCount(items.length, 'thing is', 'things are')} still to check.`}>
+      <Banner title={`${hasMore ? 'Over ' : ''}${countText} still to check.`}>
         The totals may change.
       </Banner>
       {Object.entries(countsByTitle).map(([title, count]) => (
@@ -47,6 +49,16 @@ function ExportChecks({ filter }: { filter: HoursFilter }) {
   return <QueryView query={checks}>{(list) => <OpenChecks {...list} />}</QueryView>;
 }
 
+/** A click on a day of the timesheet sets the person, which is easy to miss before a payroll run. */
+function FilterNotice({ filter: { userId, projectId } }: { filter: HoursFilter }) {
+  const names = compact([userId && 'person', projectId && 'project']);
+  return names.length === 0 ? null : (
+    <Banner tone="info" icon="filter">
+      The file holds only the hours of the chosen {names.join(' and ')}.
+    </Banner>
+  );
+}
+
 export function ExportHoursButton({ params: { filter, dateRange } }: { params: HoursParams }) {
   const formatter = useFormatter();
   const exportHours = useExportHours(filter, `hours_${dateRange.from}_${dateRange.to}`);
@@ -58,6 +70,7 @@ export function ExportHoursButton({ params: { filter, dateRange } }: { params: H
       key={format}
       {...buttonProps}
       loading={exportHours.isPending && exportHours.variables === format}
+      disabled={exportHours.isPending}
       onPress={() => exportHours.mutate(format, { onSuccess: closeDialog })}
     />
   ));
@@ -76,6 +89,7 @@ export function ExportHoursButton({ params: { filter, dateRange } }: { params: H
             The Excel workbook has the totals by person, the timesheet, every entry and what is
             still to check. The CSV has the entries.
           </AppText>
+          <FilterNotice filter={filter} />
           <ExportChecks filter={filter} />
         </Dialog>
       )}

@@ -22,7 +22,7 @@ interface TimeEntriesTableProps {
 
 function describeSource({ origin, state, correctedByName }: TimeEntry): string | undefined {
   if (correctedByName === null) {
-    return origin === 'gap' ? 'Gap between two jobs' : undefined;
+    return origin === 'gap' ? 'Gap between two appointments' : undefined;
   }
   if (state === 'deleted') {
     return `Deleted by ${correctedByName}`;

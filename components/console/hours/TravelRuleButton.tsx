@@ -41,7 +41,7 @@ function TravelRuleDialog({ minutes, onClose }: { minutes: number; onClose: () =
   return (
     <FormDialog
       title="Travel time"
-      description="Your team can tap “On my way”, or a short gap between two jobs can count as travel by itself. A change applies from today, and earlier days keep their hours."
+      description="Your team can tap “On my way”, or a short gap between two appointments can count as travel by itself. A change applies from today, and earlier days keep their hours."
       submitLabel="Save"
       form={form}
       onClose={onClose}
