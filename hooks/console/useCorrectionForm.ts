@@ -21,6 +21,7 @@ import { showToast } from '@/lib/toasts';
 
 import { useValidatedForm } from '../useValidatedForm';
 import { useCorrectReport } from './reportReview';
+import { useContentId } from './useContentId';
 import { useFormDraft } from './useFormDraft';
 
 const contentSchema = z.object({ heading: headingSchema, answers: reportValuesSchema });
@@ -43,6 +44,7 @@ export function useCorrectionForm({
   onSaved,
 }: CorrectionFormOptions) {
   const correctReport = useCorrectReport();
+  const getCorrectionId = useContentId();
   const decimalMark = getDecimalMark(useFormatter());
   const [answerErrors, setAnswerErrors] = useState<FieldErrors>({});
   const base = {
@@ -68,6 +70,7 @@ export function useCorrectionForm({
       });
     }
     const body = {
+      id: getCorrectionId(edited),
       revision: report.revision,
       reason: edited.reason,
       heading: diffHeadings(edited.base.heading, edited.heading),

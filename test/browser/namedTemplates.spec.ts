@@ -96,6 +96,38 @@ test('a wrong reading and heading are corrected, with the original a click away'
   await expectAccessible(page);
 });
 
+test('a correction whose response was lost is saved by the retry', async ({
+  server,
+  openConsole,
+}) => {
+  const job = await createServiceJob(server);
+  const report = await submitServiceReport(job, { co: 450 });
+  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  const dropResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/corrections', dropResponse, { times: 1 });
+  await getButton(page, 'Correct').click();
+  await getField(page, 'CO').fill('45');
+  await getField(page, 'Reason').fill('Misread');
+  await getButton(page, 'Save correction').click();
+  await expect(page.getByText('This report was corrected meanwhile.')).toBeVisible();
+
+  await getButton(page, 'Save correction').click();
+
+  await expect(page.getByText('Correction saved')).toBeVisible();
+});
+
+test('Escape asks before it discards the reason for voiding', async ({ server, openConsole }) => {
+  const job = await createServiceJob(server);
+  const report = await submitServiceReport(job);
+  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  await getButton(page, 'Void').click();
+  await getField(page, 'Reason').fill('Sent twice');
+
+  await page.keyboard.press('Escape');
+
+  await expect(page.getByText('Discard your changes?')).toBeVisible();
+});
+
 test('a double click on Mark as invoiced does not take it back', async ({
   server,
   openConsole,

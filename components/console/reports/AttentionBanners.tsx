@@ -1,6 +1,7 @@
 import { formatCount } from '@crewdocket/domain/format';
 
 import { Banner } from '@/components/ui/Banner';
+import type { IconName } from '@/components/ui/Icon';
 import { useReportCount } from '@/hooks/console/reports';
 import { REPORT_FILTER_PARAMS, useReportParams } from '@/hooks/console/useReportParams';
 
@@ -21,6 +22,26 @@ const SUBJECTS = [
   },
 ] as const;
 
+interface FilterBannerProps {
+  filterName: (typeof REPORT_FILTER_PARAMS)[number];
+  icon: IconName;
+  listedReports: string;
+}
+
+/** Names a filter that is in use and has no control in the toolbar. */
+function FilterBanner({ filterName, icon, listedReports }: FilterBannerProps) {
+  const { pushParams } = useReportParams();
+  return (
+    <Banner
+      tone="neutral"
+      icon={icon}
+      action={{ label: 'Show all', onPress: () => pushParams({ [filterName]: undefined }) }}
+    >
+      Only {listedReports} are listed.
+    </Banner>
+  );
+}
+
 function AttentionBanner({
   filterName,
   icon,
@@ -32,13 +53,11 @@ function AttentionBanner({
 
   if (filter[filterName]) {
     return (
-      <Banner
-        tone="neutral"
+      <FilterBanner
+        filterName={filterName}
         icon={icon}
-        action={{ label: 'Show all', onPress: () => pushParams({ [filterName]: undefined }) }}
-      >
-        Only reports with {description} are listed.
-      </Banner>
+        listedReports={`reports with ${description}`}
+      />
     );
   }
   return count === 0 ? null : (
@@ -56,5 +75,15 @@ function AttentionBanner({
 
 /** Keeps open flags and unsent mail in sight whatever the filter, and however old they are. */
 export function AttentionBanners() {
-  return SUBJECTS.map((subject) => <AttentionBanner key={subject.filterName} {...subject} />);
+  const { filter } = useReportParams();
+  return (
+    <>
+      {SUBJECTS.map((subject) => (
+        <AttentionBanner key={subject.filterName} {...subject} />
+      ))}
+      {filter.recovered && (
+        <FilterBanner filterName="recovered" icon="smartphone" listedReports="recovered reports" />
+      )}
+    </>
+  );
 }

@@ -3,8 +3,6 @@ import { buildPdfFileName } from '@crewdocket/domain/rules/reportFileName';
 import { getRuntimeLocale } from '@crewdocket/domain/schemas/locale';
 import { reportMailSchema, type ReportMail } from '@crewdocket/domain/schemas/mail';
 import type { ReportDetails } from '@crewdocket/domain/schemas/reportDetails';
-import { memoize } from 'es-toolkit/function/memoize';
-import { useState } from 'react';
 
 import { useLeaveGuard } from '@/components/console/LeaveGuard';
 import { FormDialog } from '@/components/shared/form/FormDialog';
@@ -14,9 +12,9 @@ import { Banner } from '@/components/ui/Banner';
 import { FactRow } from '@/components/ui/FactRow';
 import { useAccount } from '@/contexts/AccountContext';
 import { useMailReport } from '@/hooks/console/mail';
+import { useContentId } from '@/hooks/console/useContentId';
 import { useFormDraft } from '@/hooks/console/useFormDraft';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
-import { generateId } from '@/lib/console/generateId';
 import { showToast } from '@/lib/toasts';
 
 import { MailBanners } from './MailBanners';
@@ -33,8 +31,7 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
   const mailReport = useMailReport();
   const { user, company } = useAccount();
   const { email } = user;
-  // One id for each content, so that a retry after a lost response queues no second mail.
-  const [getMailId] = useState(() => memoize((_content: string) => generateId()));
+  const getMailId = useContentId();
 
   const validatedForm = useValidatedForm({
     schema: reportMailSchema,
@@ -45,7 +42,7 @@ export function MailReportDialog({ report, clientEmail, onClose }: MailReportDia
   const { clearDraft } = useFormDraft(form, `reportMail.${report.id}`);
 
   async function sendMail(mail: ReportMail): Promise<void> {
-    const body = { ...mail, id: getMailId(JSON.stringify(mail)) };
+    const body = { ...mail, id: getMailId(mail) };
     const query = { locale: getRuntimeLocale() };
     await mailReport.mutateAsync({ params: { id: report.id }, query, body });
     clearDraft();

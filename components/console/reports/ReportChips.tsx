@@ -29,7 +29,7 @@ export function ReportChips({ report }: { report: ListedReport }) {
         <Chip dot tone="warning" label={`${photoUrls.length} of ${photoTotal}`} />
       )}
       {lostPhotos.length > 0 && (
-        <Chip tone="neutral" label={`${formatCount(lostPhotos.length, 'photo')} lost`} />
+        <Chip tone="neutral" label={`${formatCount(lostPhotos.length, 'photo')} left out`} />
       )}
       {report.recoveredAt !== null && <Chip label="Recovered" />}
       {report.originalNumber !== null && (

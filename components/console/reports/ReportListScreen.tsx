@@ -1,5 +1,4 @@
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { Banner } from '@/components/ui/Banner';
 import { useReports } from '@/hooks/console/reports';
 import { useReportParams } from '@/hooks/console/useReportParams';
 import { useReportSelection } from '@/hooks/console/useReportSelection';
@@ -26,15 +25,6 @@ export function ReportListScreen() {
     >
       <ReportsToolbar selection={selection} />
       <AttentionBanners />
-      {filter.recovered && (
-        <Banner
-          tone="neutral"
-          icon="smartphone"
-          action={{ label: 'Show all', onPress: () => pushParams({ recovered: undefined }) }}
-        >
-          Only recovered reports are listed.
-        </Banner>
-      )}
       <ReportResults reports={reports} selection={selection} />
     </ConsolePage>
   );

@@ -11,7 +11,7 @@ import { useFormatter } from '@/contexts/FormatterContext';
 
 import { ReportChips } from './ReportChips';
 
-function JobCell({ report }: { report: ListedReport }) {
+function AppointmentCell({ report }: { report: ListedReport }) {
   const { heading } = report;
   return (
     <Row wrap gap={10} style={{ rowGap: 4 }}>
@@ -45,7 +45,7 @@ export const REPORT_COLUMNS: TableColumn<ListedReport>[] = [
       </AppText>
     ),
   },
-  { title: 'Appointment', flex: 2, renderCell: (report) => <JobCell report={report} /> },
+  { title: 'Appointment', flex: 2, renderCell: (report) => <AppointmentCell report={report} /> },
   {
     title: 'Project',
     minTableWidth: 900,
