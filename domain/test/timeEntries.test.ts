@@ -11,7 +11,7 @@ test.each([
   { hours: 1, appointmentStatus: 'cancelled', expected: true },
   { hours: 1, appointmentStatus: null, expected: true },
 ])(
-  'after $hours hours on a job with status $appointmentStatus, left running is $expected',
+  'after $hours hours on an appointment with status $appointmentStatus, left running is $expected',
   ({ hours, appointmentStatus, expected }) => {
     const entry = {
       startedAt: TEST_START,

@@ -31,12 +31,15 @@ function getSummary(manager, query = YESTERDAY) {
 
 /** A clock that has run since 09:00. */
 async function createRunningEntry() {
-  const job = await createAssignedJob(server);
-  await startClock(job.employee, job.appointment, getInstant('09:00'));
-  const [{ id, revision }] = (await getSummary(job.manager)).runningEntries;
+  const scenario = await createAssignedJob(server);
+  await startClock(scenario.employee, scenario.appointment, getInstant('09:00'));
+  const [{ id, revision }] = (await getSummary(scenario.manager)).runningEntries;
   const correctEntry = (times) =>
-    job.manager.request(hoursApi.correctEntry, { params: { id }, body: { ...times, revision } });
-  return { ...job, correctEntry };
+    scenario.manager.request(hoursApi.correctEntry, {
+      params: { id },
+      body: { ...times, revision },
+    });
+  return { ...scenario, correctEntry };
 }
 
 describe('totals', () => {
@@ -46,13 +49,13 @@ describe('totals', () => {
     const project = await manager.request(projectsApi.create, {
       body: { name: 'Barn', client: 'Oak Farm' },
     });
-    const sharedJob = await createAppointment(manager, [employee, colleague], {
+    const sharedAppointment = await createAppointment(manager, [employee, colleague], {
       projectId: project.id,
       clientName: '',
     });
     await recordHours(employee, appointment, getInstant('08:00'), getInstant('08:45'));
-    await recordHours(employee, sharedJob, getInstant('09:00'), getInstant('10:00'));
-    await recordHours(colleague, sharedJob, getInstant('09:30'), getInstant('10:00'));
+    await recordHours(employee, sharedAppointment, getInstant('09:00'), getInstant('10:00'));
+    await recordHours(colleague, sharedAppointment, getInstant('09:30'), getInstant('10:00'));
 
     expect(await getSummary(manager)).toMatchObject({
       totalMinutes: 135,

@@ -20,11 +20,11 @@ async function createLargePhoto(color) {
 }
 
 test('photos that exceed the size limit together are reduced to fit it', async () => {
-  const job = await createAssignedJob(server);
+  const scenario = await createAssignedJob(server);
   const photos = await Promise.all(['red', 'green', 'blue'].map(createLargePhoto));
-  const { id } = await submitPhotoReport(job, photos);
+  const { id } = await submitPhotoReport(scenario, photos);
 
-  const pdf = await job.manager.request(reportsApi.getPdf, { params: { id }, query: {} });
+  const pdf = await scenario.manager.request(reportsApi.getPdf, { params: { id }, query: {} });
 
   expect(pdf.size).toBeGreaterThan(2 * LIMITS.photoBytes);
   expect(pdf.size).toBeLessThan(LIMITS.pdfPhotoBytes);

@@ -21,22 +21,26 @@ const HEADING_RULE_OFFSET = 5;
 
 const server = await setUpTestServer();
 // Shared by the tests that change neither the company nor its template.
-const sharedJob = await createAssignedJob(server);
+const sharedAppointment = await createAssignedJob(server);
 
 function getPdf(reader, report, query = {}) {
   return reader.request(reportsApi.getPdf, { params: { id: report.id }, query });
 }
 
-async function renderAnswers(values, { manager, employee, appointment } = sharedJob, query = {}) {
+async function renderAnswers(
+  values,
+  { manager, employee, appointment } = sharedAppointment,
+  query = {},
+) {
   return getPdf(manager, await submitReport(employee, appointment, { values }), query);
 }
 
 describe('the text of a PDF', () => {
-  test('names the company, the report, the job and its author', async () => {
-    const job = await createAssignedJob(server);
-    await job.manager.request(companyApi.update, { body: { address: '12 Mill Lane' } });
+  test('names the company, the report, the appointment and its author', async () => {
+    const scenario = await createAssignedJob(server);
+    await scenario.manager.request(companyApi.update, { body: { address: '12 Mill Lane' } });
 
-    const [text] = await extractPageTexts(await renderAnswers({ work_done: 'Done' }, job));
+    const [text] = await extractPageTexts(await renderAnswers({ work_done: 'Done' }, scenario));
 
     expect(text.split('\n').slice(0, 10)).toEqual([
       'Alder Heating Work report 1',
@@ -62,8 +66,8 @@ describe('the text of a PDF', () => {
   });
 
   test("holds every answer, in English with the reader's formats", async () => {
-    const job = await createAssignedJob(server);
-    await saveTemplate(job.manager, {
+    const scenario = await createAssignedJob(server);
+    await saveTemplate(scenario.manager, {
       pressure: ['Pressure', 'number'],
       next: ['Next service', 'date'],
       arrival: ['Arrival', 'time'],
@@ -72,7 +76,9 @@ describe('the text of a PDF', () => {
     });
     const values = { pressure: 1.5, next: '2028-03-01', arrival: '14:30', solved: false };
 
-    const [text] = await extractPageTexts(await renderAnswers(values, job, { locale: 'de-DE' }));
+    const [text] = await extractPageTexts(
+      await renderAnswers(values, scenario, { locale: 'de-DE' }),
+    );
 
     expect(text).toContain(
       'Pressure\n1,5\nNext service\n1 March 2028\nArrival\n14:30\nSolved?\nNo\nWork report',
@@ -129,9 +135,9 @@ describe('the text of a PDF', () => {
     const photos = await Promise.all(
       ['red', 'green', 'blue'].map((color) => createPhoto({ color })),
     );
-    const report = await submitPhotoReport(sharedJob, photos, 1);
+    const report = await submitPhotoReport(sharedAppointment, photos, 1);
 
-    const [text] = await extractPageTexts(await getPdf(sharedJob.manager, report));
+    const [text] = await extractPageTexts(await getPdf(sharedAppointment.manager, report));
 
     expect(text).toContain('2 of 3 photos not received yet');
   });
@@ -139,8 +145,8 @@ describe('the text of a PDF', () => {
 
 describe('the rendered page', () => {
   async function findPhotoBounds(photo) {
-    const report = await submitPhotoReport(sharedJob, [photo]);
-    return findPixelBounds(await getPdf(sharedJob.manager, report), isRedPixel);
+    const report = await submitPhotoReport(sharedAppointment, [photo]);
+    return findPixelBounds(await getPdf(sharedAppointment.manager, report), isRedPixel);
   }
 
   test('shows a portrait photo uncropped', async () => {
@@ -170,11 +176,11 @@ describe('the rendered page', () => {
   });
 
   test('shows the logo in proportion', async () => {
-    const job = await createAssignedJob(server);
+    const scenario = await createAssignedJob(server);
     const { file } = await createPhoto({ width: 400, height: 200, color: 'red' });
-    await job.manager.request(companyApi.setLogo, { file });
+    await scenario.manager.request(companyApi.setLogo, { file });
 
-    const pdf = await renderAnswers({ work_done: 'Done' }, job);
+    const pdf = await renderAnswers({ work_done: 'Done' }, scenario);
 
     expect((await findPixelBounds(pdf, isRedPixel)).aspectRatio).toBeCloseTo(2, 1);
   });
@@ -195,22 +201,22 @@ describe('the rendered page', () => {
 
 describe('requesting a PDF', () => {
   test('the author gets it on the phone', async () => {
-    const report = await submitReport(sharedJob.employee, sharedJob.appointment);
+    const report = await submitReport(sharedAppointment.employee, sharedAppointment.appointment);
 
-    const [text] = await extractPageTexts(await getPdf(sharedJob.employee, report));
+    const [text] = await extractPageTexts(await getPdf(sharedAppointment.employee, report));
 
     expect(text).toContain('Replaced the valve');
   });
 
   test("a colleague's phone does not", async () => {
-    const report = await submitReport(sharedJob.employee, sharedJob.appointment);
-    const colleague = await createEmployee(sharedJob.manager);
+    const report = await submitReport(sharedAppointment.employee, sharedAppointment.appointment);
+    const colleague = await createEmployee(sharedAppointment.manager);
 
     await expect(getPdf(colleague, report)).rejects.toMatchObject({ status: 404 });
   });
 
   test('a malformed locale is refused', async () => {
-    const request = renderAnswers({ work_done: 'Done' }, sharedJob, { locale: 'en_GB' });
+    const request = renderAnswers({ work_done: 'Done' }, sharedAppointment, { locale: 'en_GB' });
 
     await expect(request).rejects.toMatchObject({
       fields: { locale: 'Use a language tag such as en-GB' },

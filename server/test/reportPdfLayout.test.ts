@@ -17,8 +17,8 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const job = await createServiceJob(server);
-const { manager, employee, appointment } = job;
+const scenario = await createServiceJob(server);
+const { manager, employee, appointment } = scenario;
 
 async function printPages({ id }, query = {}) {
   return extractPageTexts(await manager.request(reportsApi.getPdf, { params: { id }, query }));
@@ -32,7 +32,7 @@ test.each([
   const photos = await Promise.all(
     ['red', 'green', 'blue'].map((color) => createPhoto({ ...size, color })),
   );
-  const report = await submitServiceReport(job, {
+  const report = await submitServiceReport(scenario, {
     co: 450,
     photos: photos.map(({ hash }) => hash),
   });
@@ -60,7 +60,7 @@ test('a signature shares its page with some of the work, wherever the page ends'
 test('a long table repeats its titles on each page', async () => {
   const rows = range(100).map((index) => ({ item: `Part ${index}`, quantity: 1 }));
 
-  const pages = await printPages(await submitServiceReport(job, { material_rows: rows }));
+  const pages = await printPages(await submitServiceReport(scenario, { material_rows: rows }));
 
   expect(pages.length).toBeGreaterThan(2);
   expect(pages.filter((text) => !text.includes('Item Quantity'))).toEqual([]);
@@ -79,7 +79,7 @@ test('the visit is the time on the clock, although the report was written a day 
 
 test('a photo that was given up is not awaited', async () => {
   const photo = await createPhoto();
-  const report = await submitPhotoReport(job, [photo], 0);
+  const report = await submitPhotoReport(scenario, [photo], 0);
 
   await employee.request(reportsApi.markPhotosLost, {
     params: { id: report.id },

@@ -9,8 +9,8 @@ import { submitPhotoReport, uploadPhoto } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
-const job = await createAssignedJob(server);
-const colleague = await createEmployee(job.manager);
+const scenario = await createAssignedJob(server);
+const colleague = await createEmployee(scenario.manager);
 const photo = await createPhoto({ width: 1600, height: 1200 });
 
 function downloadPhoto(reader, report, size = 'full') {
@@ -21,16 +21,16 @@ function downloadPhoto(reader, report, size = 'full') {
 describe('uploading a photo', () => {
   test('leaves the other photos listed as missing', async () => {
     const otherPhoto = await createPhoto({ color: 'red' });
-    const report = await submitPhotoReport(job, [photo, otherPhoto], 0);
+    const report = await submitPhotoReport(scenario, [photo, otherPhoto], 0);
 
-    const receipt = await uploadPhoto(job.employee, report, photo);
+    const receipt = await uploadPhoto(scenario.employee, report, photo);
 
     expect(receipt.missingPhotos).toEqual([otherPhoto.hash]);
   });
 
   test('parallel and later repeats store one photo', async () => {
-    const report = await submitPhotoReport(job, [photo], 0);
-    const sendPhoto = () => uploadPhoto(job.employee, report, photo);
+    const report = await submitPhotoReport(scenario, [photo], 0);
+    const sendPhoto = () => uploadPhoto(scenario.employee, report, photo);
 
     const receipts = [...(await Promise.all([sendPhoto(), sendPhoto()])), await sendPhoto()];
 
@@ -38,9 +38,9 @@ describe('uploading a photo', () => {
   });
 
   test('bytes that the report does not list are refused', async () => {
-    const report = await submitPhotoReport(job, [photo], 0);
+    const report = await submitPhotoReport(scenario, [photo], 0);
 
-    const upload = uploadPhoto(job.employee, report, await createPhoto({ color: 'red' }));
+    const upload = uploadPhoto(scenario.employee, report, await createPhoto({ color: 'red' }));
 
     await expect(upload).rejects.toThrow('This photo is not part of the report.');
   });
@@ -51,19 +51,21 @@ describe('uploading a photo', () => {
     ['a PNG', () => sharp(photo.bytes).png().toBuffer()],
     ['a JPEG of 1601 px', () => sharp(photo.bytes).resize(1601).toBuffer()],
   ])('%s is refused', async (_description, createBytes) => {
-    const submission = submitPhotoReport(job, [describePhoto(await createBytes())]);
+    const submission = submitPhotoReport(scenario, [describePhoto(await createBytes())]);
 
     await expect(submission).rejects.toMatchObject({ code: 'invalid_photo' });
   });
 
   test('a file over the size limit is refused with that limit', async () => {
-    const submission = submitPhotoReport(job, [describePhoto(Buffer.alloc(LIMITS.photoBytes + 1))]);
+    const submission = submitPhotoReport(scenario, [
+      describePhoto(Buffer.alloc(LIMITS.photoBytes + 1)),
+    ]);
 
     await expect(submission).rejects.toThrow('This file is larger than the limit of 5 MB.');
   });
 
   test("to a colleague's report is refused", async () => {
-    const report = await submitPhotoReport(job, [photo], 0);
+    const report = await submitPhotoReport(scenario, [photo], 0);
 
     await expect(uploadPhoto(colleague, report, photo)).rejects.toMatchObject({ status: 404 });
   });
@@ -71,15 +73,15 @@ describe('uploading a photo', () => {
 
 describe('downloading a photo', () => {
   test('returns the uploaded bytes', async () => {
-    const file = await downloadPhoto(job.manager, await submitPhotoReport(job, [photo]));
+    const file = await downloadPhoto(scenario.manager, await submitPhotoReport(scenario, [photo]));
 
     expect(describePhoto(Buffer.from(await file.arrayBuffer())).hash).toBe(photo.hash);
   });
 
   test('returns a thumbnail on request', async () => {
     const file = await downloadPhoto(
-      job.manager,
-      await submitPhotoReport(job, [photo]),
+      scenario.manager,
+      await submitPhotoReport(scenario, [photo]),
       'thumbnail',
     );
 
@@ -90,7 +92,7 @@ describe('downloading a photo', () => {
   });
 
   test("from a colleague's report is refused", async () => {
-    const report = await submitPhotoReport(job, [photo]);
+    const report = await submitPhotoReport(scenario, [photo]);
 
     await expect(downloadPhoto(colleague, report)).rejects.toMatchObject({ status: 404 });
   });

@@ -22,12 +22,12 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, editItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-let job, manager, report;
+let scenario, manager, report;
 
 beforeEach(async () => {
-  job = await createServiceJob(server);
-  manager = job.manager;
-  report = await submitServiceReport(job, { co: 450 });
+  scenario = await createServiceJob(server);
+  manager = scenario.manager;
+  report = await submitServiceReport(scenario, { co: 450 });
 });
 
 async function listNumbers(query) {
@@ -137,7 +137,7 @@ describe('a void report', () => {
   });
 
   test('keeps its number', async () => {
-    await submitServiceReport(job);
+    await submitServiceReport(scenario);
 
     expect(await listNumbers({})).toEqual([2, 1]);
   });
@@ -151,7 +151,7 @@ describe('a void report', () => {
   });
 
   test('does not count for Done', async () => {
-    expect(await getOutcome(changeStatus(manager, job.appointment, 'done'))).toBe(
+    expect(await getOutcome(changeStatus(manager, scenario.appointment, 'done'))).toBe(
       'report_required',
     );
   });
@@ -173,7 +173,7 @@ describe('a report is listed with its appointment', () => {
   });
 
   test('when that gets another client, and keeps the signed heading', async () => {
-    await editItem(manager, job.appointment, { clientId, clientName: 'Birch Dental' });
+    await editItem(manager, scenario.appointment, { clientId, clientName: 'Birch Dental' });
 
     expect(await getReport(manager, report)).toMatchObject({
       clientId,
@@ -184,7 +184,7 @@ describe('a report is listed with its appointment', () => {
 
   test('when its project gets another client', async () => {
     const project = await manager.request(projectsApi.create, { body: { name: 'Refit' } });
-    await editItem(manager, job.appointment, { projectId: project.id, clientName: '' });
+    await editItem(manager, scenario.appointment, { projectId: project.id, clientName: '' });
 
     await manager.request(projectsApi.update, {
       params: { id: project.id },
@@ -196,9 +196,9 @@ describe('a report is listed with its appointment', () => {
 });
 
 test('reports filter by template', async () => {
-  await submitReport(job.employee, job.appointment);
+  await submitReport(scenario.employee, scenario.appointment);
 
-  expect(await listNumbers({ namedTemplateId: job.template.id })).toEqual([1]);
+  expect(await listNumbers({ namedTemplateId: scenario.template.id })).toEqual([1]);
 });
 
 describe('a search for a number that every report contains', () => {

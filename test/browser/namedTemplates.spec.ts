@@ -79,10 +79,10 @@ test('a wrong reading and heading are corrected, with the original a click away'
   server,
   openConsole,
 }) => {
-  const job = await createServiceJob(server);
-  const report = await submitServiceReport(job, { co: 450 });
-  await editItem(job.manager, job.appointment, { clientName: 'Birch Dental' });
-  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  const scenario = await createServiceJob(server);
+  const report = await submitServiceReport(scenario, { co: 450 });
+  await editItem(scenario.manager, scenario.appointment, { clientName: 'Birch Dental' });
+  const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
 
   await getButton(page, 'Correct it').click();
   await getField(page, 'CO').fill('45');
@@ -100,9 +100,9 @@ test('a correction whose response was lost is saved by the retry', async ({
   server,
   openConsole,
 }) => {
-  const job = await createServiceJob(server);
-  const report = await submitServiceReport(job, { co: 450 });
-  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  const scenario = await createServiceJob(server);
+  const report = await submitServiceReport(scenario, { co: 450 });
+  const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
   const dropResponse = (route) => route.fetch().then(() => route.abort());
   await page.route('**/corrections', dropResponse, { times: 1 });
   await getButton(page, 'Correct').click();
@@ -117,9 +117,9 @@ test('a correction whose response was lost is saved by the retry', async ({
 });
 
 test('Escape asks before it discards the reason for voiding', async ({ server, openConsole }) => {
-  const job = await createServiceJob(server);
-  const report = await submitServiceReport(job);
-  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  const scenario = await createServiceJob(server);
+  const report = await submitServiceReport(scenario);
+  const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
   await getButton(page, 'Void').click();
   await getField(page, 'Reason').fill('Sent twice');
 
@@ -132,9 +132,9 @@ test('a double click on Mark as invoiced does not take it back', async ({
   server,
   openConsole,
 }) => {
-  const job = await createServiceJob(server);
-  const report = await submitServiceReport(job, { co: 450 });
-  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  const scenario = await createServiceJob(server);
+  const report = await submitServiceReport(scenario, { co: 450 });
+  const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
 
   await getButton(page, 'Mark as invoiced').click();
   await expect(getButton(page, 'Mark as not invoiced')).toBeVisible();
@@ -144,7 +144,7 @@ test('a double click on Mark as invoiced does not take it back', async ({
   // A later request, by whose end any request of the second click has ended too.
   await getButton(page, 'Clear flag').click();
   await expect(page.getByRole('list', { name: 'History' })).toContainText('Flag cleared');
-  expect((await getReport(job.manager, report)).invoicedAt).not.toBeNull();
+  expect((await getReport(scenario.manager, report)).invoicedAt).not.toBeNull();
 });
 
 test('the question after Submit lies away from the Submit button', async ({

@@ -52,9 +52,9 @@ test('earlier visits are turned on under Company', async ({ server, openConsole 
 });
 
 test('a report is made void with a reason, and restored', async ({ server, openConsole }) => {
-  const job = await createServiceJob(server);
-  const report = await submitServiceReport(job);
-  const page = await openConsole(job.manager, `/console/reports?report=${report.id}`);
+  const scenario = await createServiceJob(server);
+  const report = await submitServiceReport(scenario);
+  const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
 
   await getButton(page, 'Void').click();
   await submitForm(page, 'Void report', { Reason: 'Sent twice' });
@@ -66,9 +66,9 @@ test('a report is made void with a reason, and restored', async ({ server, openC
 });
 
 test('the list is downloaded as a workbook', async ({ server, openConsole }) => {
-  const job = await createServiceJob(server);
-  await submitServiceReport(job);
-  const page = await openConsole(job.manager, '/console/reports');
+  const scenario = await createServiceJob(server);
+  await submitServiceReport(scenario);
+  const page = await openConsole(scenario.manager, '/console/reports');
   await getButton(page, 'Export').click();
 
   const [download] = await Promise.all([

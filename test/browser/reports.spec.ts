@@ -33,10 +33,10 @@ async function downloadFile(page, buttonName) {
 }
 
 async function openPhotoReport(server, openConsole) {
-  const job = await createAssignedJob(server);
+  const scenario = await createAssignedJob(server);
   const photos = await Promise.all(['red', 'green', 'blue'].map((color) => createPhoto({ color })));
-  await submitPhotoReport(job, photos, 2);
-  const page = await openConsole(job.manager, '/console/reports');
+  await submitPhotoReport(scenario, photos, 2);
+  const page = await openConsole(scenario.manager, '/console/reports');
   await getButton(page, 'Open report 1').click();
   return page;
 }

@@ -53,9 +53,7 @@ function ExportChecks({ filter }: { filter: HoursFilter }) {
 function FilterNotice({ filter: { userId, projectId } }: { filter: HoursFilter }) {
   const names = compact([userId && 'person', projectId && 'project']);
   return names.length === 0 ? null : (
-    <Banner tone="info" icon="filter">
-      The file holds only the hours of the chosen {names.join(' and ')}.
-    </Banner>
+    <Banner tone="info">The file holds only the hours of the chosen {names.join(' and ')}.</Banner>
   );
 }
 

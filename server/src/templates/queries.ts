@@ -43,7 +43,7 @@ const selectCurrentTemplate = defineStatement((tx, { id }: Placeholders<{ id: st
     .limit(1),
 );
 
-export const selectTemplateById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
+const selectTemplateById = defineStatement((tx, { id }: Placeholders<{ id: string }>) =>
   tx.select().from(templates).where(eq(templates.id, id)),
 );
 
