@@ -17,6 +17,7 @@ import { memoize } from 'es-toolkit';
 import type { ApiClient } from './apiClient';
 import type { DemoCompany } from './demoCompany';
 import { drawGaugePhoto } from './drawings';
+import { sendAutomaticMail } from './mail';
 
 export interface DemoReport {
   templateId: string;
@@ -69,7 +70,7 @@ export async function submitReport(
 
 /** Opening it the day before, On my way, Start, Submit and Mark done, each if its time has come. */
 export function addProgressSteps(
-  { employees, timeline }: DemoCompany,
+  { manager, employees, clients, timeline }: DemoCompany,
   appointment: Appointment,
   { report, variant = 1, onDone }: ProgressOptions,
 ): void {
@@ -79,6 +80,7 @@ export function addProgressSteps(
   if (author === undefined) {
     throw new Error(`Appointment ${id} is assigned to no demo employee`);
   }
+  const client = Object.values(clients).find((each) => each.id === appointment.clientId);
   const seenAt = max([subDays(appointment.startsAt, 1), timeline.currentTime]);
   const arrivedAt = addMinutes(appointment.startsAt, variant % 9);
   const departedAt = subMinutes(arrivedAt, 14 + ((variant * 7) % 17));
@@ -96,6 +98,9 @@ export function addProgressSteps(
     const submittedAt = finishedAt.toISOString();
     const summary = await submitReport(author, { ...report, appointmentId: id, submittedAt });
     await changeStatus(crew, id, 'done');
+    if (client?.getsAutomaticMail) {
+      await sendAutomaticMail(manager, summary.id);
+    }
     await onDone?.(summary);
   });
 }

@@ -2,6 +2,7 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { dashboardApi } from '@crewdocket/domain/api/dashboard';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { hoursApi } from '@crewdocket/domain/api/hours';
+import { mailApi } from '@crewdocket/domain/api/mail';
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { storageApi } from '@crewdocket/domain/api/storage';
@@ -81,6 +82,15 @@ test('one mail has failed', async () => {
   const failedMails = mailProblems.filter(({ status }) => status === 'failed');
 
   expect(failedMails).toMatchObject([{ report: { client: 'Birch Dental' } }]);
+});
+
+test('automatic mail went out when its report arrived', async () => {
+  const { items } = await manager.request(reportsApi.list, { query: { search: 'Elm Court' } });
+  const { id, receivedAt } = items.at(-1);
+
+  const { items: mails } = await manager.request(mailApi.list, { params: { id } });
+
+  expect(mails).toMatchObject([{ status: 'sent', sentAt: receivedAt }]);
 });
 
 test('a leaver has work to hand over', async () => {
