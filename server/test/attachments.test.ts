@@ -91,6 +91,17 @@ describe('an upload', () => {
     expect(await getOutcome(upload)).toBe('invalid_file');
   });
 
+  test.each([
+    [5000, 'ok'],
+    [4000, 'invalid_file'],
+  ])('of %d bytes of a linearized PDF of 5000 gets %s', async (byteCount, expected) => {
+    const start = '%PDF-1.7\n1 0 obj\n<< /Linearized 1 /L 5000 /N 1 >>\nendobj\n%%EOF\n';
+
+    const upload = attachToAppointment({ file: new Blob([start.padEnd(byteCount)]) });
+
+    expect(await getOutcome(upload)).toBe(expected);
+  });
+
   test('of a PNG that is damaged in the middle is refused', async () => {
     const content = (await encodeNoise('png')).fill(0, 100_000, 101_000);
 

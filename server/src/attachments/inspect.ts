@@ -5,15 +5,15 @@ import {
 } from '@crewdocket/domain/schemas/attachment';
 import sharp, { type Metadata } from 'sharp';
 
-import { imageQueue } from '../images/imageQueue';
+import { imageQueue, LARGE_IMAGE_WEIGHT } from '../images/imageQueue';
 
 const PDF_HEADER_BYTES = 1024;
+/** A linearized PDF has a first end marker near its start, but declares its length. */
+const LINEARIZED_LENGTH = /\/Linearized[^>]*?\/L\s+(\d+)/;
 /** Decoding holds up to 8 bytes for each. This is enough for a 12-megapixel photo in any format. */
 const MAX_BUFFERED_PIXEL_COUNT = 12_500_000;
 /** About what sharp holds of an image that it can decode from top to bottom. */
 const STREAMED_ROW_COUNT = 1000;
-/** Fills `imageQueue`, so that no two attachments are decoded at once. */
-const QUEUE_WEIGHT = 2;
 
 const EXTENSIONS: Record<AttachmentContentType, [usual: string, ...others: string[]]> = {
   'application/pdf': ['.pdf'],
@@ -32,7 +32,8 @@ function throwUnsupportedFile(): never {
 
 function isPdf(content: Buffer): boolean {
   const header = content.subarray(0, PDF_HEADER_BYTES).toString().trimStart();
-  return header.startsWith('%PDF-') && content.includes('%%EOF');
+  const minLength = Number(LINEARIZED_LENGTH.exec(header)?.[1] ?? 0);
+  return header.startsWith('%PDF-') && content.includes('%%EOF') && content.length >= minLength;
 }
 
 function countBufferedPixels({ format, isProgressive, width, height }: Metadata): number {
@@ -68,7 +69,7 @@ export async function detectContentType(
   return imageQueue.runTask(
     companyId,
     () => detectImageType(content).catch(throwUnsupportedFile),
-    QUEUE_WEIGHT,
+    LARGE_IMAGE_WEIGHT,
   );
 }
 
