@@ -11,6 +11,10 @@ export function useUpdateCompany() {
   return useApiMutation(companyApi.update, { changes: ['company'] });
 }
 
+export function useRegenerateJoinCode() {
+  return useApiMutation(companyApi.regenerateJoinCode, { changes: ['company'] });
+}
+
 export function useLogo() {
   return useApiQuery(companyApi.getLogo, {}, { dependsOn: ['company'], gcTime: 0 });
 }

@@ -1,5 +1,4 @@
 import { accountsApi } from '@crewdocket/domain/api/accounts';
-import { companyApi } from '@crewdocket/domain/api/company';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { usersApi } from '@crewdocket/domain/api/users';
 import { useMemo } from 'react';
@@ -51,8 +50,4 @@ export function useReactivateUser() {
 
 export function useSendEmployeeResetCode() {
   return useApiMutation(accountsApi.sendEmployeeResetCode, { changes: [] });
-}
-
-export function useRegenerateJoinCode() {
-  return useApiMutation(companyApi.regenerateJoinCode, { changes: ['company'] });
 }

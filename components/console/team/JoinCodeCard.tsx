@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,7 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useConfirmDialog } from '@/components/ui/useConfirmDialog';
 import { BRAND, GRADIENTS, RADII } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
-import { useRegenerateJoinCode } from '@/hooks/console/team';
+import { useRegenerateJoinCode } from '@/hooks/console/company';
 import { showErrorToast, showToast } from '@/lib/toasts';
 
 const REGENERATE_CONFIRMATION = {
@@ -23,8 +22,12 @@ export function JoinCodeCard() {
   const { confirm, confirmDialog } = useConfirmDialog();
 
   async function copyCode(): Promise<void> {
-    const isCopied = await setStringAsync(joinCode);
-    showToast(isCopied ? 'Company code copied' : 'Copying is blocked. Select the code to copy it.');
+    try {
+      await navigator.clipboard.writeText(joinCode);
+      showToast('Company code copied');
+    } catch {
+      showToast('Copying is blocked. Select the code to copy it.');
+    }
   }
 
   async function regenerateCode(): Promise<void> {
@@ -49,12 +52,7 @@ export function JoinCodeCard() {
         </AppText>
       </Column>
       <Row>
-        <Button
-          label="Copy"
-          icon="copy"
-          variant="light"
-          onPress={() => void copyCode().catch(showErrorToast)}
-        />
+        <Button label="Copy" icon="copy" variant="light" onPress={() => void copyCode()} />
         <Button
           label="Regenerate"
           icon="refresh-cw"
