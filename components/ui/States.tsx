@@ -42,7 +42,8 @@ export function EmptyView({ icon, title, message, action }: EmptyViewProps) {
 export function ErrorView({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { formatMessage, renderMessage } = useFormatter();
   const message = renderMessage(explainError(error));
-  if (hasErrorCode(error, 'not_found')) {
+  const hasMalformedId = hasErrorCode(error, 'invalid_input') && error.fields?.id !== undefined;
+  if (hasMalformedId || hasErrorCode(error, 'not_found')) {
     return <EmptyView icon="search" title={formatMessage('common.notFound')} message={message} />;
   }
   return (

@@ -43,12 +43,12 @@ test("search leads to a client's page, with only their appointments and reports"
   const { manager, employee, appointment } = await createAssignedJob(server);
   await manager.request(clientsApi.create, { body: { name: 'Oak Farm' } });
   const { id } = await manager.request(clientsApi.create, { body: { name: 'Café Lumière' } });
-  const appointment = await createAppointment(manager, [employee], {
+  const clientAppointment = await createAppointment(manager, [employee], {
     title: 'Flue check',
     clientId: id,
   });
   await submitReport(employee, appointment);
-  await submitReport(employee, appointment);
+  await submitReport(employee, clientAppointment);
   const page = await openConsole(manager, '/console/clients');
   const getRows = (name) =>
     page

@@ -66,6 +66,14 @@ test('a draft restored after a reload warns before it replaces newer text', asyn
   await expect(page.getByRole('table')).toContainText(/Roof and gutters.*Oak Farm/);
 });
 
+test('a truncated link says that the project was not found', async ({ server, openConsole }) => {
+  const { manager, id } = await createProject(server);
+
+  const page = await openConsole(manager, `/console/projects/${id.slice(0, -1)}`);
+
+  await expect(page.getByText('Not found')).toBeVisible();
+});
+
 test('an archived project keeps its work and can be restored', async ({ server, openConsole }) => {
   const { manager, id } = await createProject(server);
   await createAppointment(manager, [manager], { projectId: id });

@@ -12,9 +12,10 @@ export function ChangeEmailDialog({ onClose }: { onClose: () => void }) {
   const { user } = useAccount();
   const changeEmail = useChangeEmail();
   const sendEmailCode = useSendEmailCode();
+  const unconfirmedEmail = user.emailConfirmedAt === null ? user.email : user.pendingEmail;
   const form = useValidatedForm({
     schema: emailChangeSchema,
-    defaultValues: { email: user.pendingEmail ?? user.email ?? '', password: '' },
+    defaultValues: { email: unconfirmedEmail ?? '', password: '' },
     async onSubmit(body) {
       await changeEmail.mutateAsync({ body });
       await sendEmailCode.mutateAsync({});

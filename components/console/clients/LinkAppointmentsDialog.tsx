@@ -76,7 +76,7 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
       onClose={onClose}
       footer={
         <Button
-          label={`Link ${formatCount(tickedCount, 'appointment')}`}
+          label={tickedCount === 0 ? 'Link' : `Link ${formatCount(tickedCount, 'appointment')}`}
           icon="link"
           disabled={tickedCount === 0 || unlinkedGroups.isPlaceholderData}
           loading={linkAppointments.isPending}
@@ -95,7 +95,9 @@ export function LinkAppointmentsDialog({ clientId, onClose }: LinkAppointmentsDi
       <QueryView query={unlinkedGroups}>
         {({ items }) =>
           items.length === 0 ? (
-            <AppText color="muted">No unlinked appointment has this client name.</AppText>
+            <AppText color="muted">
+              No unlinked appointment has this client name. Search for another spelling.
+            </AppText>
           ) : (
             <Column gap={8}>{items.map(renderGroup)}</Column>
           )

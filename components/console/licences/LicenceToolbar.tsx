@@ -54,12 +54,14 @@ export function LicenceToolbar({
             onPress={() => onCheckedIdsChange(dueIds.slice(0, LIMITS.pageRowCount))}
           />
         )}
-        <Button
-          label={checkedCount === 0 ? 'Pay' : `Pay for ${formatCount(checkedCount, 'device')}`}
-          icon="award"
-          disabled={checkedCount === 0}
-          onPress={onPay}
-        />
+        {devices.length > 0 && (
+          <Button
+            label={checkedCount === 0 ? 'Pay' : `Pay for ${formatCount(checkedCount, 'device')}`}
+            icon="award"
+            disabled={checkedCount === 0}
+            onPress={onPay}
+          />
+        )}
       </ButtonGroup>
     </Row>
   );

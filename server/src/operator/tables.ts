@@ -1,7 +1,7 @@
 import { createFormatter } from '@crewdocket/domain/format';
 import { formatStorageSize } from '@crewdocket/domain/rules/storageQuota';
 import { unzip } from 'es-toolkit';
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 
 import type { CompanySummary, PaymentSummary } from './companyLists';
 
