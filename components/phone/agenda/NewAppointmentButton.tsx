@@ -53,12 +53,15 @@ export function NewAppointmentButton({ day, onShowDate }: NewAppointmentButtonPr
   );
 }
 
-const useStyles = createStyles(({ control, shadows }) => ({
+const useStyles = createStyles(({ colors, control, shadows }) => ({
   container: {
     position: 'absolute',
     right: 16,
     bottom: 16,
-    borderRadius: control.height / 2,
+    // The ring sets it apart from the navy card, which can scroll beneath it.
+    padding: 2,
+    backgroundColor: colors.page,
+    borderRadius: control.height,
     boxShadow: shadows.overlay,
   },
   button: { paddingHorizontal: 22, borderRadius: control.height / 2 },

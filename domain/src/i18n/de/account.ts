@@ -34,7 +34,7 @@ export const ACCOUNT_MESSAGES = {
   'account.deleteHelp':
     'Dein Zugang und deine Geräte werden samt Lizenzen endgültig gelöscht. Deine gesendeten Berichte und deine Stunden bleiben unter deinem Namen bei der Firma.',
   'account.delete': 'Konto löschen',
-  'account.discardAndDelete': 'Verwerfen und löschen',
+  'account.discardAndDelete': 'Alles löschen',
   'account.deleted': 'Dein Konto wurde gelöscht',
   'account.appearance': 'Darstellung',
   'account.systemAppearance': 'System',

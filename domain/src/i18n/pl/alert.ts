@@ -5,7 +5,7 @@ export const ALERT_MESSAGES = {
   'alert.unreadCount':
     '{count, plural, one {# nieprzeczytany} few {# nieprzeczytane} other {# nieprzeczytanych}}',
   'alert.unread': 'Nieprzeczytany',
-  'alert.markAllRead': 'Oznacz jako przeczytane',
+  'alert.markAllRead': 'Przeczytane',
   'alert.sent': 'Wysłano: {time}',
   'alert.emptyTitle': 'Brak komunikatów',
   'alert.emptyHelp': 'Tu zobaczysz, gdy biuro przydzieli, przełoży lub odwoła Twoją pracę.',

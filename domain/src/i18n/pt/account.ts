@@ -34,7 +34,7 @@ export const ACCOUNT_MESSAGES = {
   'account.deleteHelp':
     'O seu acesso e os seus dispositivos, com as respetivas licenças, são apagados para sempre. Os relatórios enviados e as suas horas ficam na empresa, em seu nome.',
   'account.delete': 'Eliminar conta',
-  'account.discardAndDelete': 'Descartar e eliminar',
+  'account.discardAndDelete': 'Eliminar tudo',
   'account.deleted': 'A sua conta foi eliminada',
   'account.appearance': 'Aspeto',
   'account.systemAppearance': 'Sistema',
