@@ -2,7 +2,9 @@ import { range } from 'es-toolkit';
 
 import { createClient } from '@/test/support/clients';
 import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createOnPhone } from '@/test/support/phoneAppointments';
 import { getTestInstant } from '@/test/support/testClock';
+import { deleteItem } from '@/test/support/workItems';
 
 import { expectAccessible } from './support/accessibility';
 import { getButton } from './support/controls';
@@ -36,6 +38,24 @@ test('an offline call-out with no access reaches the office, which links its cli
   await expect(office.getByText('No access: Gate locked')).toBeVisible();
   await getButton(office, 'Link to Elm Court Ltd').click();
   await expect(office.getByText('Checked by the office')).toBeVisible();
+});
+
+test('a notice that repeats long notes leaves the app usable', async ({ server, openPhone }) => {
+  const { manager, employee } = await createAssignedJob(server);
+  const callOut = await createOnPhone(employee);
+  const phone = await signInAs(openPhone, employee);
+  await phone.getByText(callOut.title).click();
+  await phone.context().setOffline(true);
+  await getButton(phone, 'Edit').click();
+  await getButton(phone, 'Add a note').click();
+  await phone.getByLabel('Notes').fill('The stopcock is behind the boiler.\n'.repeat(200));
+  await getButton(phone, 'Save').click();
+  await deleteItem(manager, callOut);
+
+  await phone.context().setOffline(false);
+
+  await expect(getButton(phone, 'Dismiss')).toBeInViewport();
+  await expect(phone.getByText('Not on your agenda')).toBeInViewport();
 });
 
 /** Monday's work alone is longer than the screen. */
