@@ -33,7 +33,7 @@ async function approveAndPay(office, phone) {
   await expect(phone.getByText('Nothing planned')).toBeVisible();
 }
 
-async function startAndReportJob(phone) {
+async function startAndReportAppointment(phone) {
   await phone.getByText('Lift inspection', { exact: true }).click();
   await getButton(phone, 'Start').click();
   await getButton(phone, 'Fill report').click();
@@ -49,7 +49,10 @@ async function expectReportInConsole(office, authorName) {
   await expect(report).toContainText(authorName);
 }
 
-test('a job goes from sign-up to a report in the office', async ({ openConsole, openPhone }) => {
+test('an appointment goes from sign-up to a report in the office', async ({
+  openConsole,
+  openPhone,
+}) => {
   const office = await signUp(openConsole, generateCredentials());
   const phone = await openPhone();
   const { username, password } = generateCredentials();
@@ -65,7 +68,7 @@ test('a job goes from sign-up to a report in the office', async ({ openConsole, 
   await getButton(office, `Book ${username} on Wednesday 10 March`).click();
   await getField(office, 'Title').fill('Lift inspection');
   await saveAppointment(office);
-  await startAndReportJob(phone);
+  await startAndReportAppointment(phone);
 
   await expect(getCard(office, username, 'In progress')).toBeVisible();
   await expectReportInConsole(office, username);
@@ -87,7 +90,7 @@ test('an owner who works alone needs one account', async ({ openConsole, openPho
   await getButton(office, 'Plan a job').click();
   await getField(office, 'Title').fill('Lift inspection');
   await saveAppointment(office);
-  await startAndReportJob(phone);
+  await startAndReportAppointment(phone);
 
   await expectReportInConsole(office, 'Marta Reed');
 });
