@@ -113,7 +113,7 @@ describe('Undo', () => {
   });
 });
 
-test('someone taken off several jobs is listed on each until they read the alert', async () => {
+test('someone taken off several appointments is listed on each until they read the alert', async () => {
   const listRemovals = () =>
     manager.request(planningApi.listUnseenRemovals, { query: { itemId: second.id } });
   await changeBoth({ assigneeIds: [manager.user.id] });

@@ -51,7 +51,7 @@ describe('the cover for time off', () => {
     expect(await listProposedIds()).toEqual([null]);
   });
 
-  test('proposes To schedule when nobody is free, unless a colleague shares the job', async () => {
+  test('proposes To schedule when nobody is free, unless a colleague shares the appointment', async () => {
     await createAppointment(manager, [luca, ana, sara], buildSpan('2027-03-10', '10:30', '11:30'));
 
     const { items } = await getCover(await createTimeOff(manager, luca));
@@ -59,14 +59,14 @@ describe('the cover for time off', () => {
     expect(items).toMatchObject([{ proposedAction: 'postpone' }, { proposedAction: 'keep' }]);
   });
 
-  test('does not give one colleague two jobs at once', async () => {
+  test('does not give one colleague two appointments at once', async () => {
     await createAppointment(manager, [luca]);
     await createTimeOff(manager, ana);
 
     expect(await listProposedIds()).toEqual([sara.user.id, null]);
   });
 
-  test('leaves out a past job that is reported but not marked done', async () => {
+  test('leaves out a past appointment that is reported but not marked done', async () => {
     await submitReport(luca, await createAppointment(manager, [luca], YESTERDAY));
 
     expect(await listProposedIds({ firstDate: '2027-03-09', lastDate: '2027-03-09' })).toEqual([]);
@@ -89,7 +89,7 @@ test('a closure proposes to cancel, except in a series that keeps closed days', 
   });
 });
 
-test('a closure does not propose to cancel a reported job', async () => {
+test('a closure does not propose to cancel a reported appointment', async () => {
   const [appointment] = await listVisits(manager);
   await submitReport(luca, appointment);
 
@@ -129,6 +129,15 @@ describe('a leaver with an endless series', () => {
     const { items } = await manager.request(planningApi.getLeaverCover, { params });
 
     expect(canTakeOver(items.at(-1), sara.user.id)).toBe(true);
+  });
+
+  test("counts the appointments that clash with the successor's work", async () => {
+    await createAppointment(manager, [sara], buildSpan('2028-02-22', '15:30', '17:00'));
+    const handOvers = [{ seriesId, fromUserId: luca.user.id, toUserId: sara.user.id }];
+
+    const result = await manager.request(planningApi.applyBulkChange, { body: { handOvers } });
+
+    expect(result.conflictCount).toBe(1);
   });
 
   test('hands over the visits that are booked later too', async () => {

@@ -28,7 +28,7 @@ test("a search finds work by its assignee's name", async () => {
   expect(await listActivities(manager, { search: 'Luca Bell' })).toEqual([activity]);
 });
 
-test('a search by name also holds for people with thousands of jobs', async () => {
+test('a search by name also holds for people with thousands of appointments', async () => {
   const { manager } = await createAssignedJob(server);
   const crew = await Promise.all(
     range(5).map(() => createEmployee(manager, { displayName: 'Sara Conti' })),

@@ -28,13 +28,13 @@ beforeEach(async () => {
 
 describe('an endless monthly series', () => {
   const NEXT_MONTH = getTestInstant({ days: 31 });
-  let visits;
+  let appointments;
 
   beforeEach(async () => {
     await createSeries(manager, [manager], {
       repeat: { unit: 'month', interval: 1, endless: true },
     });
-    visits = await listVisits(manager);
+    appointments = await listVisits(manager);
   });
 
   async function extendAndListLast(count) {
@@ -43,23 +43,23 @@ describe('an endless monthly series', () => {
   }
 
   test('is booked 13 months ahead', () => {
-    expect(visits.at(-1).startsAt).toBe('2028-03-22T14:00:00.000Z');
+    expect(appointments.at(-1).startsAt).toBe('2028-03-22T14:00:00.000Z');
   });
 
   test('does not bring back its deleted last visit', async () => {
-    await deleteItem(manager, visits.at(-1));
+    await deleteItem(manager, appointments.at(-1));
 
     expect(await extendAndListLast(2)).toEqual(['02-22 15:00-16:00', '04-22 15:00-16:00']);
   });
 
   test('neither brings back nor copies its moved last visit', async () => {
-    await editItem(manager, visits.at(-1), buildSpan('2028-03-01', '08:00', '12:00'));
+    await editItem(manager, appointments.at(-1), buildSpan('2028-03-01', '08:00', '12:00'));
 
     expect(await extendAndListLast(2)).toEqual(['03-01 08:00-12:00', '04-22 15:00-16:00']);
   });
 
   test.each(['cancelFollowing', 'deleteFollowing'])('ends at %s', async (endpointName) => {
-    await manager.request(seriesApi[endpointName], { params: { id: visits[1].id } });
+    await manager.request(seriesApi[endpointName], { params: { id: appointments[1].id } });
     await extendEndlessSeries(server, manager, NEXT_MONTH);
 
     expect(await listDays(manager, { status: 'planned' })).toEqual(['03-22']);
@@ -71,7 +71,7 @@ describe('an endless monthly series', () => {
 
     const text = 'select from appointments where series_id = $1';
     await expect
-      .poll(() => queryDatabase(server.config.DATABASE_URL, text, [visits[0].id]))
+      .poll(() => queryDatabase(server.config.DATABASE_URL, text, [appointments[0].id]))
       .toHaveLength(14);
   });
 });

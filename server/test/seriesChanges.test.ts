@@ -17,16 +17,16 @@ async function setUpSeries() {
   const manager = await createCompany(server);
   const employee = await createEmployee(manager);
   await createSeries(manager, [employee]);
-  return { manager, employee, visits: await listVisits(manager) };
+  return { manager, employee, appointments: await listVisits(manager) };
 }
 
-function startVisit(employee, { id }) {
+function startAppointment(employee, { id }) {
   const body = { status: 'in_progress' };
   return employee.request(appointmentsApi.changeStatus, { params: { id }, body });
 }
 
 async function listFieldValues(manager, fieldName) {
-  return (await listVisits(manager)).map((visit) => visit[fieldName]);
+  return (await listVisits(manager)).map((appointment) => appointment[fieldName]);
 }
 
 async function listAlerts(employee, kind) {
@@ -36,28 +36,28 @@ async function listAlerts(employee, kind) {
 
 describe('editing this and the following visits', () => {
   test('leaves earlier visits alone', async () => {
-    const { manager, visits } = await setUpSeries();
+    const { manager, appointments } = await setUpSeries();
 
-    await editFollowing(manager, visits[2], { notes: 'Side door' });
+    await editFollowing(manager, appointments[2], { notes: 'Side door' });
 
     expect(await listFieldValues(manager, 'notes')).toEqual(['', '', 'Side door', 'Side door']);
   });
 
   test("keeps a later visit's own value of a field that was not edited", async () => {
-    const { manager, visits } = await setUpSeries();
-    await editItem(manager, visits[2], { address: 'Mill Lane' });
+    const { manager, appointments } = await setUpSeries();
+    await editItem(manager, appointments[2], { address: 'Mill Lane' });
 
-    await editFollowing(manager, visits[0], { title: 'Pump check' });
+    await editFollowing(manager, appointments[0], { title: 'Pump check' });
 
     const matches = await listVisits(manager, { search: 'pump mill' });
     expect(matches).toMatchObject([
-      { id: visits[2].id, title: 'Pump check', address: 'Mill Lane' },
+      { id: appointments[2].id, title: 'Pump check', address: 'Mill Lane' },
     ]);
   });
 
   test('copies both coordinates when only one was edited', async () => {
-    const { manager, visits } = await setUpSeries();
-    const first = await editItem(manager, visits[0], { lat: 51, lng: 1 });
+    const { manager, appointments } = await setUpSeries();
+    const first = await editItem(manager, appointments[0], { lat: 51, lng: 1 });
 
     await editFollowing(manager, first, { lat: 52 });
 
@@ -65,9 +65,9 @@ describe('editing this and the following visits', () => {
   });
 
   test("moves them in the phone's agenda, at the same local time", async () => {
-    const { manager, employee, visits } = await setUpSeries();
+    const { manager, employee, appointments } = await setUpSeries();
 
-    await editFollowing(manager, visits[0], TUESDAY_MORNING);
+    await editFollowing(manager, appointments[0], TUESDAY_MORNING);
 
     const query = { from: '2027-03-30T00:00:00Z', to: '2027-03-31T00:00:00Z' };
     expect((await employee.request(agendaApi.get, { query })).appointments).toMatchObject([
@@ -76,19 +76,19 @@ describe('editing this and the following visits', () => {
   });
 
   test('makes one alert for a move', async () => {
-    const { manager, employee, visits } = await setUpSeries();
+    const { manager, employee, appointments } = await setUpSeries();
 
-    await editFollowing(manager, visits[0], TUESDAY_MORNING);
+    await editFollowing(manager, appointments[0], TUESDAY_MORNING);
 
     const alerts = await listAlerts(employee, 'moved');
-    expect(alerts).toMatchObject([{ itemId: visits[0].id, itemCount: 4 }]);
+    expect(alerts).toMatchObject([{ itemId: appointments[0].id, itemCount: 4 }]);
   });
 
   test('reassigns them, with one alert for each person', async () => {
-    const { manager, employee, visits } = await setUpSeries();
+    const { manager, employee, appointments } = await setUpSeries();
     const colleague = await createEmployee(manager);
 
-    await editFollowing(manager, visits[1], { assigneeIds: [colleague.user.id] });
+    await editFollowing(manager, appointments[1], { assigneeIds: [colleague.user.id] });
 
     expect(await listVisits(manager, { assigneeId: colleague.user.id })).toHaveLength(3);
     expect(await listAlerts(colleague, 'assigned')).toMatchObject([{ itemCount: 3 }]);
@@ -96,37 +96,37 @@ describe('editing this and the following visits', () => {
   });
 
   test('turns Seen back into Not seen', async () => {
-    const { manager, employee, visits } = await setUpSeries();
-    const { id, editedAt } = visits[3];
+    const { manager, employee, appointments } = await setUpSeries();
+    const { id, editedAt } = appointments[3];
     await employee.request(appointmentsApi.markSeen, { params: { id }, body: { editedAt } });
 
-    await editFollowing(manager, visits[0], { notes: 'Side door' });
+    await editFollowing(manager, appointments[0], { notes: 'Side door' });
 
     expect((await listVisits(manager))[3].assignees).toMatchObject([{ seen: false }]);
   });
 
   test('refuses a repeat of the request as stale, so nothing moves twice', async () => {
-    const { manager, visits } = await setUpSeries();
-    await editFollowing(manager, visits[0], TUESDAY_MORNING);
+    const { manager, appointments } = await setUpSeries();
+    await editFollowing(manager, appointments[0], TUESDAY_MORNING);
 
-    const repeat = editFollowing(manager, visits[0], TUESDAY_MORNING);
+    const repeat = editFollowing(manager, appointments[0], TUESDAY_MORNING);
 
     await expect(repeat).rejects.toMatchObject({ code: 'stale_revision' });
   });
 
   test('is refused from a visit that has started', async () => {
-    const { manager, employee, visits } = await setUpSeries();
-    await startVisit(employee, visits[0]);
+    const { manager, employee, appointments } = await setUpSeries();
+    await startAppointment(employee, appointments[0]);
 
-    const edit = editFollowing(manager, visits[0], TUESDAY_MORNING);
+    const edit = editFollowing(manager, appointments[0], TUESDAY_MORNING);
 
     await expect(edit).rejects.toMatchObject({ status: 409, code: 'conflict' });
   });
 });
 
 test('cancelling the following visits makes one alert, even when repeated', async () => {
-  const { manager, employee, visits } = await setUpSeries();
-  const params = { id: visits[1].id };
+  const { manager, employee, appointments } = await setUpSeries();
+  const params = { id: appointments[1].id };
 
   await manager.request(seriesApi.cancelFollowing, { params });
   await manager.request(seriesApi.cancelFollowing, { params });
@@ -137,14 +137,16 @@ test('cancelling the following visits makes one alert, even when repeated', asyn
 });
 
 test('deleting the following visits tells the phone which ones are gone', async () => {
-  const { manager, employee, visits } = await setUpSeries();
+  const { manager, employee, appointments } = await setUpSeries();
 
-  await manager.request(seriesApi.deleteFollowing, { params: { id: visits[2].id } });
+  await manager.request(seriesApi.deleteFollowing, { params: { id: appointments[2].id } });
 
   const query = { from: '2027-03-01T00:00:00Z', to: '2027-05-01T00:00:00Z' };
   const agenda = await employee.request(agendaApi.get, { query });
-  expect(agenda.appointments).toEqual(visits.slice(0, 2));
-  expect(new Set(agenda.deletedAppointmentIds)).toEqual(new Set([visits[2].id, visits[3].id]));
+  expect(agenda.appointments).toEqual(appointments.slice(0, 2));
+  expect(new Set(agenda.deletedAppointmentIds)).toEqual(
+    new Set([appointments[2].id, appointments[3].id]),
+  );
 });
 
 test.each([
@@ -152,14 +154,14 @@ test.each([
   ['cancelFollowing', undefined],
   ['deleteFollowing', undefined],
 ])('%s leaves started and reported visits as they are', async (endpointName, body) => {
-  const { manager, employee, visits } = await setUpSeries();
-  await startVisit(employee, visits[1]);
-  await submitReport(employee, visits[2]);
-  const workedVisits = (await listVisits(manager)).slice(1, 3);
+  const { manager, employee, appointments } = await setUpSeries();
+  await startAppointment(employee, appointments[1]);
+  await submitReport(employee, appointments[2]);
+  const workedAppointments = (await listVisits(manager)).slice(1, 3);
 
-  const params = { id: visits[0].id };
+  const params = { id: appointments[0].id };
   const { visitCount } = await manager.request(seriesApi[endpointName], { params, body });
 
   expect(visitCount).toBe(2);
-  expect(await listVisits(manager)).toEqual(expect.arrayContaining(workedVisits));
+  expect(await listVisits(manager)).toEqual(expect.arrayContaining(workedAppointments));
 });

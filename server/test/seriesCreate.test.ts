@@ -73,16 +73,18 @@ test.each([
 test("the summary gives the rule and the visit's position", async () => {
   const manager = await createCompany(server);
   await createSeries(manager, [manager]);
-  const visits = await listVisits(manager);
+  const appointments = await listVisits(manager);
 
-  const summary = await manager.request(seriesApi.getSummary, { params: { id: visits[1].id } });
+  const summary = await manager.request(seriesApi.getSummary, {
+    params: { id: appointments[1].id },
+  });
 
   expect(summary).toEqual({
     unit: 'week',
     interval: 1,
     visitNumber: 2,
     visitCount: 4,
-    lastStartsAt: visits[3].startsAt,
+    lastStartsAt: appointments[3].startsAt,
     plannedDate: '2027-03-29',
     repeat: { unit: 'week', interval: 1, weekdays: [1], until: '2027-04-12' },
   });

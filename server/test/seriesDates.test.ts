@@ -19,14 +19,14 @@ function formatLocalStart({ startsAt }, timeZone = PARIS) {
   return new Date(startsAt).toLocaleString('sv-SE', { timeZone }).slice(0, 16);
 }
 
-function listVisitDates(firstDate, rule) {
+function listAppointmentDates(firstDate, rule) {
   const dates = expandPattern(completePattern(rule, firstDate), firstDate, rule);
   assertDateCount(dates.length, rule, 2);
   return dates;
 }
 
-function listVisitSpans(first, rule, timeZone) {
-  return listVisitDates(toCalendarDate(first.startsAt, timeZone), rule).map((date) =>
+function listAppointmentSpans(first, rule, timeZone) {
+  return listAppointmentDates(toCalendarDate(first.startsAt, timeZone), rule).map((date) =>
     toAppointmentFields(toSeriesValues(first, timeZone), date, timeZone),
   );
 }
@@ -35,7 +35,7 @@ describe('visit dates', () => {
   test('weekly at 15:00 in Paris stays at 15:00 after the clocks change', () => {
     const rule = { unit: 'week', interval: 1, count: 2 };
 
-    expect(listVisitSpans(buildSpan('2027-03-22', '15:00'), rule, PARIS)).toEqual([
+    expect(listAppointmentSpans(buildSpan('2027-03-22', '15:00'), rule, PARIS)).toEqual([
       { startsAt: '2027-03-22T14:00:00.000Z', endsAt: '2027-03-22T15:00:00.000Z' },
       { startsAt: '2027-03-29T13:00:00.000Z', endsAt: '2027-03-29T14:00:00.000Z' },
     ]);
@@ -44,20 +44,22 @@ describe('visit dates', () => {
   test('a visit in a skipped hour keeps its length, and the next one its time', () => {
     const first = buildSpan('2027-03-27', '02:30', { minuteCount: 30 });
 
-    expect(listVisitSpans(first, { unit: 'day', interval: 1, count: 3 }, PARIS).slice(1)).toEqual([
+    expect(
+      listAppointmentSpans(first, { unit: 'day', interval: 1, count: 3 }, PARIS).slice(1),
+    ).toEqual([
       buildSpan('2027-03-28', '03:30', { minuteCount: 30 }),
       buildSpan('2027-03-29', '02:30', { minuteCount: 30 }),
     ]);
   });
 
   test("the 31st falls on a short month's last day and then returns", () => {
-    const dates = listVisitDates('2027-01-31', { unit: 'month', interval: 1, count: 4 });
+    const dates = listAppointmentDates('2027-01-31', { unit: 'month', interval: 1, count: 4 });
 
     expect(dates).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
   });
 
   test('29 February returns in a leap year', () => {
-    const dates = listVisitDates('2028-02-29', { unit: 'year', interval: 2, count: 3 });
+    const dates = listAppointmentDates('2028-02-29', { unit: 'year', interval: 2, count: 3 });
 
     expect(dates).toEqual(['2028-02-29', '2030-02-28', '2032-02-29']);
   });
@@ -67,7 +69,7 @@ describe('visit dates', () => {
     [{ unit: 'month', interval: 1, weekdays: [2], weekOfMonth: 2 }, ['03-09', '04-13', '05-11']],
     [{ unit: 'month', interval: 1, weekdays: [5], weekOfMonth: -1 }, ['03-26', '04-30', '05-28']],
   ])('from 2 March, %j falls on %j', (pattern, expectedDays) => {
-    const dates = listVisitDates('2027-03-02', { ...pattern, count: 3 });
+    const dates = listAppointmentDates('2027-03-02', { ...pattern, count: 3 });
 
     expect(dates.map((date) => date.slice(5))).toEqual(expectedDays);
   });
@@ -75,7 +77,9 @@ describe('visit dates', () => {
   test('a last date may give exactly 500 visits', () => {
     const until = addCalendarDays('2027-01-01', 499);
 
-    expect(listVisitDates('2027-01-01', { unit: 'day', interval: 1, until })).toHaveLength(500);
+    expect(listAppointmentDates('2027-01-01', { unit: 'day', interval: 1, until })).toHaveLength(
+      500,
+    );
   });
 
   test.each([
@@ -83,7 +87,7 @@ describe('visit dates', () => {
     [{ unit: 'week', interval: 1, until: '2027-01-07' }, 'second visit'],
     [{ unit: 'year', interval: 1, count: 500 }, '2199'],
   ])('%j is refused', (rule, message) => {
-    expect(() => listVisitDates('2027-01-01', rule)).toThrow(message);
+    expect(() => listAppointmentDates('2027-01-01', rule)).toThrow(message);
   });
 });
 
@@ -106,7 +110,7 @@ describe('for any rule', () => {
   }
 
   function expandSeries({ date, time, rule, timeZone, minuteCount }) {
-    return listVisitSpans(buildSpan(date, time, { timeZone, minuteCount }), rule, timeZone);
+    return listAppointmentSpans(buildSpan(date, time, { timeZone, minuteCount }), rule, timeZone);
   }
 
   const daytimeSeries = createSeriesArbitrary(['06:00', '15:00', '22:45']);
@@ -115,7 +119,7 @@ describe('for any rule', () => {
   test('every visit starts at the same local time', () => {
     const property = fc.property(daytimeSeries, (series) => {
       const starts = expandSeries(series).map((span) => formatLocalStart(span, series.timeZone));
-      const dates = listVisitDates(series.date, series.rule);
+      const dates = listAppointmentDates(series.date, series.rule);
 
       expect(starts).toEqual(dates.map((date) => `${date} ${series.time}`));
     });
@@ -141,10 +145,10 @@ describe('for any rule', () => {
 
   test('repeating until the last date gives the same visits as the count', () => {
     const property = fc.property(daytimeSeries, ({ date, rule }) => {
-      const dates = listVisitDates(date, rule);
+      const dates = listAppointmentDates(date, rule);
       const untilRule = { unit: rule.unit, interval: rule.interval, until: dates.at(-1) };
 
-      expect(listVisitDates(date, untilRule)).toEqual(dates);
+      expect(listAppointmentDates(date, untilRule)).toEqual(dates);
     });
     fc.assert(property, PARAMETERS);
   });

@@ -109,11 +109,11 @@ describe('a new date', () => {
   ])(
     'by %s from %s: index %i at %s puts the next on %s',
     async (unit, firstDate, index, newDate, expected) => {
-      const visits = await bookSeries(firstDate, { unit, interval: 1, count: 3 });
+      const appointments = await bookSeries(firstDate, { unit, interval: 1, count: 3 });
 
-      await editFollowing(manager, visits[index], buildSpan(newDate, '08:00', '09:00'));
+      await editFollowing(manager, appointments[index], buildSpan(newDate, '08:00', '09:00'));
 
-      expect(formatSpan(await reloadItem(manager, visits[index + 1]))).toBe(
+      expect(formatSpan(await reloadItem(manager, appointments[index + 1]))).toBe(
         `${expected} 08:00-09:00`,
       );
     },
@@ -126,9 +126,13 @@ describe('a new date', () => {
   ])(
     'among three weekdays, index %i at %s moves only its weekday',
     async (index, newDate, expected) => {
-      const visits = await bookSeries('2027-03-22', { ...WEEKLY, weekdays: [1, 3, 5], count: 6 });
+      const appointments = await bookSeries('2027-03-22', {
+        ...WEEKLY,
+        weekdays: [1, 3, 5],
+        count: 6,
+      });
 
-      await editFollowing(manager, visits[index], buildSpan(newDate, '09:00', '10:00'));
+      await editFollowing(manager, appointments[index], buildSpan(newDate, '09:00', '10:00'));
 
       expect(await listDays(manager)).toEqual(expected);
     },
@@ -137,21 +141,21 @@ describe('a new date', () => {
 
 describe('a new rule', () => {
   test('adds a weekday and leaves the later visits untouched', async () => {
-    const visits = await bookSeries('2027-03-22', { ...WEEKLY, count: 3 });
+    const appointments = await bookSeries('2027-03-22', { ...WEEKLY, count: 3 });
 
-    await editFollowing(manager, visits[1], {
+    await editFollowing(manager, appointments[1], {
       repeat: { ...WEEKLY, weekdays: [1, 5], until: '2027-04-05' },
     });
 
     expect(await listDays(manager)).toEqual(['03-22', '03-29', '04-02', '04-05']);
-    expect(await reloadItem(manager, visits[2])).toEqual(visits[2]);
+    expect(await reloadItem(manager, appointments[2])).toEqual(appointments[2]);
   });
 
   test('drops a weekday, except for a visit with changes of its own', async () => {
-    const visits = await bookSeries('2027-03-22', { ...WEEKLY, weekdays: [1, 5], count: 5 });
-    await editItem(manager, visits[3], { notes: 'Agreed with the caretaker' });
+    const appointments = await bookSeries('2027-03-22', { ...WEEKLY, weekdays: [1, 5], count: 5 });
+    await editItem(manager, appointments[3], { notes: 'Agreed with the caretaker' });
 
-    await editFollowing(manager, visits[1], {
+    await editFollowing(manager, appointments[1], {
       repeat: { ...WEEKLY, weekdays: [1], until: '2027-04-05' },
     });
 
@@ -159,11 +163,11 @@ describe('a new rule', () => {
   });
 
   test('with only a later end keeps a later change of weekday and a deletion', async () => {
-    const visits = await bookSeries('2027-03-22', { ...WEEKLY, count: 3 });
-    await deleteItem(manager, visits[1]);
-    await editFollowing(manager, visits[2], buildSpan('2027-04-06', '09:00', '10:00'));
+    const appointments = await bookSeries('2027-03-22', { ...WEEKLY, count: 3 });
+    await deleteItem(manager, appointments[1]);
+    await editFollowing(manager, appointments[2], buildSpan('2027-04-06', '09:00', '10:00'));
 
-    await editFollowing(manager, visits[0], { repeat: { ...WEEKLY, count: 4 } });
+    await editFollowing(manager, appointments[0], { repeat: { ...WEEKLY, count: 4 } });
 
     expect(await listDays(manager)).toEqual(['03-22', '04-06', '04-13']);
   });

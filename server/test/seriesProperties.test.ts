@@ -34,7 +34,7 @@ const PATTERNS = [
 ];
 
 class SeriesModel {
-  visits = [];
+  appointments = [];
   closures = [];
   today = '2027-03-10';
   /** The visit from which the pattern counts. */
@@ -49,30 +49,30 @@ class SeriesModel {
     return { ...span, notes, assigneeIds: [this.people[person].user.id] };
   }
 
-  getStored(visit) {
-    return this.stored.find(({ id }) => id === visit.id);
+  getStored(appointment) {
+    return this.stored.find(({ id }) => id === appointment.id);
   }
 
   getDate(index) {
     return this.pattern.getDate(this.origin.date, index - this.origin.index);
   }
 
-  addVisits(values, lastDate) {
-    while (this.getDate(this.visits.length) <= lastDate) {
-      this.visits.push({
-        series: { ...values, date: this.getDate(this.visits.length) },
+  addAppointments(values, lastDate) {
+    while (this.getDate(this.appointments.length) <= lastDate) {
+      this.appointments.push({
+        series: { ...values, date: this.getDate(this.appointments.length) },
         isSkipped: true,
       });
     }
   }
 
   applyClosures() {
-    for (const visit of this.visits) {
-      const { series, own, isSkipped } = visit;
+    for (const appointment of this.appointments) {
+      const { series, own, isSkipped } = appointment;
       const isClosed =
         this.skipClosedDays && this.closures.some((each) => each.firstDate === series.date);
-      visit.isSkipped = isClosed && (isSkipped || own?.date === series.date);
-      visit.own ??= isSkipped && !isClosed ? { ...series } : undefined;
+      appointment.isSkipped = isClosed && (isSkipped || own?.date === series.date);
+      appointment.own ??= isSkipped && !isClosed ? { ...series } : undefined;
     }
   }
 
@@ -82,20 +82,20 @@ class SeriesModel {
     const end = this.isEndless ? { endless: true } : { until: lastDate };
     const repeat = { ...this.pattern.rule, ...end, skipClosedDays: this.skipClosedDays };
     await createSeries(this.manager, [], { ...this.toFields(values), repeat });
-    this.addVisits(values, lastDate);
+    this.addAppointments(values, lastDate);
   }
 
-  async editOne(visit, name, value) {
-    visit.own[name] = value;
-    await editItem(this.manager, this.getStored(visit), this.toFields(visit.own));
+  async editOne(appointment, name, value) {
+    appointment.own[name] = value;
+    await editItem(this.manager, this.getStored(appointment), this.toFields(appointment.own));
   }
 
   async editFollowing(anchor, name, value, overwrite = false) {
-    const firstIndex = this.visits.indexOf(anchor);
+    const firstIndex = this.appointments.indexOf(anchor);
     const replacedPeople = [anchor.own.person, anchor.series.person];
     this.origin = name === 'date' ? { index: firstIndex, date: value } : this.origin;
-    for (const index of range(firstIndex, this.visits.length)) {
-      const { series, own } = this.visits[index];
+    for (const index of range(firstIndex, this.appointments.length)) {
+      const { series, own } = this.appointments[index];
       const followsSeries = own !== undefined && (overwrite || own[name] === series[name]);
       if (name !== 'person' || replacedPeople.includes(series.person)) {
         series[name] = name === 'date' ? this.getDate(index) : value;
@@ -115,9 +115,9 @@ class SeriesModel {
     return this.editFollowing(anchor, name, value, true);
   }
 
-  async deleteOne(visit) {
-    await deleteItem(this.manager, this.getStored(visit));
-    Object.assign(visit, { own: undefined, isSkipped: false });
+  async deleteOne(appointment) {
+    await deleteItem(this.manager, this.getStored(appointment));
+    Object.assign(appointment, { own: undefined, isSkipped: false });
   }
 
   async closeDay({ series }) {
@@ -125,7 +125,7 @@ class SeriesModel {
   }
 
   async closeUnbookedDay() {
-    this.closures.push(await createClosure(this.manager, this.getDate(this.visits.length)));
+    this.closures.push(await createClosure(this.manager, this.getDate(this.appointments.length)));
   }
 
   async reopenDay() {
@@ -136,7 +136,7 @@ class SeriesModel {
     this.today = addCalendarDays(this.today, 20);
     await extendEndlessSeries(server, this.manager, this.today);
     if (this.isEndless) {
-      this.addVisits(this.visits.at(-1).series, addCalendarMonths(this.today, 13));
+      this.addAppointments(this.appointments.at(-1).series, addCalendarMonths(this.today, 13));
     }
   }
 
@@ -144,16 +144,18 @@ class SeriesModel {
   async expectServerToMatch() {
     this.applyClosures();
     this.stored = await listVisits(this.manager);
-    const booked = this.visits.filter(({ own }) => own !== undefined);
-    const newOnes = this.stored.filter(({ id }) => !this.visits.some((visit) => visit.id === id));
-    const expected = booked.map((visit) => {
-      const fields = this.toFields(visit.own);
-      visit.id ??= newOnes.find(({ startsAt }) => startsAt === fields.startsAt)?.id;
+    const booked = this.appointments.filter(({ own }) => own !== undefined);
+    const newOnes = this.stored.filter(
+      ({ id }) => !this.appointments.some((appointment) => appointment.id === id),
+    );
+    const expected = booked.map((appointment) => {
+      const fields = this.toFields(appointment.own);
+      appointment.id ??= newOnes.find(({ startsAt }) => startsAt === fields.startsAt)?.id;
       return {
         ...fields,
-        id: visit.id,
+        id: appointment.id,
         title: 'Filter change',
-        status: visit.isSkipped ? 'cancelled' : 'planned',
+        status: appointment.isSkipped ? 'cancelled' : 'planned',
       };
     });
     expect(sortBy(this.stored, ['id'])).toMatchObject(sortBy(expected, ['id']));
@@ -196,9 +198,9 @@ test('no visit is ever doubled, lost or changed in a field that nobody edited', 
     let booked = await model.expectServerToMatch();
 
     for (const { action, index, name, number } of steps) {
-      const visit = booked[index % booked.length];
-      if (visit !== undefined) {
-        await model[action](visit, name, chooseOtherValue(visit.own, name, number));
+      const appointment = booked[index % booked.length];
+      if (appointment !== undefined) {
+        await model[action](appointment, name, chooseOtherValue(appointment.own, name, number));
         booked = await model.expectServerToMatch();
       }
     }

@@ -182,15 +182,18 @@ describe('once a return visit is booked', () => {
   test.each([
     ['was finished', finishReturnVisit],
     ['had no access', () => reportNoAccess(employee, returnVisit)],
-  ])('a note that arrives after it %s is in the one open request', async (_name, endVisit) => {
-    await endVisit();
+  ])(
+    'a note that arrives after it %s is in the one open request',
+    async (_name, endAppointment) => {
+      await endAppointment();
 
-    await requestReturnVisit(employee, appointment, { note: 'Seal' });
+      await requestReturnVisit(employee, appointment, { note: 'Seal' });
 
-    const requests = await listOpenRequests(manager);
-    expect(requests).toMatchObject([{ sourceAppointment: { id: returnVisit.id } }]);
-    expect(requests[0].followUpNotes.map(({ text }) => text)).toContain('Seal');
-  });
+      const requests = await listOpenRequests(manager);
+      expect(requests).toMatchObject([{ sourceAppointment: { id: returnVisit.id } }]);
+      expect(requests[0].followUpNotes.map(({ text }) => text)).toContain('Seal');
+    },
+  );
 
   test("deleting it deletes only the request's file", async () => {
     await deleteItem(manager, returnVisit);

@@ -253,9 +253,9 @@ test('a booked request comes back with its reason, its date and the later edits'
 });
 
 test('a visit of a series that is postponed and booked again is still in its series', async () => {
-  const { appointment: visit } = await createSeries(manager, [employee]);
-  await postponeAppointment(manager, visit);
+  const { appointment: appointment } = await createSeries(manager, [employee]);
+  await postponeAppointment(manager, appointment);
   [request] = await listOpenRequests(manager);
 
-  expect(await bookRequest()).toMatchObject({ id: visit.id, seriesId: visit.seriesId });
+  expect(await bookRequest()).toMatchObject({ id: appointment.id, seriesId: appointment.seriesId });
 });

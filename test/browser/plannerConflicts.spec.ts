@@ -76,7 +76,7 @@ test("two drags on a slow link do not overwrite a colleague's edit", async ({
   expect([heldRoutes.length, await fetchSpan()]).toEqual([1, '03-10 15:00-16:00']);
 });
 
-test('Undo lapses once the job is done', async ({ server, openConsole }) => {
+test('Undo lapses once the appointment is done', async ({ server, openConsole }) => {
   const { page, luca, appointment, fetchSpan } = await openPlanner(server, openConsole);
   await dragCard(page, 'Friday 12');
   await expect(getButton(page, 'Undo')).toBeVisible();
@@ -85,7 +85,7 @@ test('Undo lapses once the job is done', async ({ server, openConsole }) => {
 
   await page.keyboard.press('Control+z');
 
-  await expect(page.getByText('Not undone: 1 job has changed since.')).toBeVisible();
+  await expect(page.getByText('Not undone: 1 appointment changed in the meantime.')).toBeVisible();
   expect(await fetchSpan()).toBe('03-12 10:00-11:00');
 });
 
@@ -193,4 +193,36 @@ test('the form warns of a series that overlaps itself', async ({ server, openCon
   await getField(page, 'Repeat').selectOption('Daily');
 
   await expect(page.getByText('10 visits of this series overlap, from Wed 10 Mar.')).toBeVisible();
+});
+
+test("a later visit's clash is in view while the time is edited", async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, luca } = await createTeam(server);
+  const { appointment } = await createSeries(manager, [luca]);
+  await createAppointment(manager, [luca], buildSpan('2027-04-05', '08:00', '09:00'));
+  const page = await openConsole(
+    manager,
+    `${PLANNER_PATH}?appointment=${appointment.id}&mode=edit`,
+  );
+  await page.getByRole('radio', { name: 'This and the following visits' }).click();
+
+  await getField(page, 'Start time').fill('08:00');
+
+  await expect(page.getByText('This series has clashes.')).toBeInViewport();
+});
+
+test('the Cancel dialog says when the work is finished meanwhile', async ({
+  server,
+  openConsole,
+}) => {
+  const { page, luca, appointment } = await openPlanner(server, openConsole);
+  await getCard(page, 'Luca Bell').click();
+  await getButton(page, 'Cancel appointment').click();
+
+  await submitReport(luca, appointment);
+  await changeStatus(luca, appointment, 'done');
+
+  await expect(page.getByRole('dialog')).toContainText('has just been marked done');
 });

@@ -1,5 +1,5 @@
 import { createAppointment } from '@/test/support/factories';
-import { listVisits } from '@/test/support/series';
+import { listDays, listVisits } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
 
 import { getButton, getField, submitForm } from './support/controls';
@@ -16,9 +16,31 @@ test('the List reassigns one person and keeps the others', async ({ server, open
   await getField(page.getByRole('dialog'), 'To').selectOption('Sara Conti');
   await getButton(page.getByRole('dialog'), 'Reassign').click();
 
-  await expect(page.getByText('1 job reassigned')).toBeVisible();
+  await expect(page.getByText('1 appointment reassigned')).toBeVisible();
   const [{ assigneeIds }] = await listVisits(manager);
   expect(assigneeIds).toEqual([sara.user.id, manager.user.id]);
+});
+
+test('a bulk move that is retried after a lost response moves once', async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, luca } = await createTeam(server);
+  await createAppointment(manager, [luca]);
+  const page = await openConsole(manager, `${PLANNER_PATH}?view=list`);
+  const loseResponse = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/api/bulk-changes', loseResponse, { times: 1 });
+  await getField(page, 'Select Boiler service').click();
+  await getButton(page, 'Move').click();
+  const submitButton = getButton(page.getByRole('dialog'), 'Move');
+
+  await submitButton.click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(page.getByText('11 Mar 2027')).toBeVisible();
+  await submitButton.click();
+
+  await expect(page.getByText('Nothing was left to change')).toBeVisible();
+  expect(await listDays(manager)).toEqual(['03-11']);
 });
 
 test('time off is prolonged from the board', async ({ server, openConsole }) => {
@@ -49,9 +71,9 @@ test("a person's phone number stands beside Not seen", async ({ server, openCons
   const { id } = await createAppointment(manager, [luca]);
   const page = await openConsole(manager, `/console/team?view=people&open=${luca.user.id}`);
 
-  await getButton(page, 'Phone number').click();
-  await submitForm(page, 'Save number', { Number: '07700 900123' });
-  await expect(page.getByText('Phone number saved')).toBeVisible();
+  await getButton(page, 'Edit details').click();
+  await submitForm(page, 'Save details', { Phone: '07700 900123' });
+  await expect(page.getByText('Details saved')).toBeVisible();
   await page.goto(`${PLANNER_PATH}?appointment=${id}`);
 
   await expect(page.getByRole('list', { name: 'Assignees' })).toContainText('07700 900123');

@@ -9,7 +9,10 @@ import { getButton, getField, submitForm } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getCard, PLANNER_PATH } from './support/planner';
 
-test('Overdue lists a job that passes its end meanwhile', async ({ server, openConsole }) => {
+test('Overdue lists an appointment that passes its end meanwhile', async ({
+  server,
+  openConsole,
+}) => {
   const manager = await createCompany(server);
   await createAppointment(manager, [manager], buildSpan('2027-03-09', '08:00', '09:00'));
   await createAppointment(manager, [manager], buildSpan('2027-03-10', '08:00', '09:05'));
@@ -47,7 +50,7 @@ test('Duplicate leaves out an archived project', async ({ server, openConsole })
   await expect(getField(page, 'Project')).toHaveValue('');
 });
 
-test('a link to a late job brings its card into view', async ({ server, openConsole }) => {
+test('a link to a late appointment brings its card into view', async ({ server, openConsole }) => {
   const manager = await createCompany(server);
   const span = buildSpan('2027-03-10', '22:00', '23:00');
   const { id } = await createAppointment(manager, [manager], span);

@@ -83,7 +83,10 @@ test('saving again after a lost reply and a reload books once', async ({ server,
   expect(await listVisits(manager)).toHaveLength(2);
 });
 
-test('the details show who has seen and started the job', async ({ server, openConsole }) => {
+test('the details show who has seen and started the appointment', async ({
+  server,
+  openConsole,
+}) => {
   const { manager, luca, sara } = await createTeam(server);
   const { id, editedAt } = await createAppointment(manager, [luca, sara]);
   await manager.request(usersApi.update, {

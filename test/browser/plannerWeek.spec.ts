@@ -63,7 +63,10 @@ test('a three-day contract with no end takes nine clicks', async ({ server, open
   });
 });
 
-test('a sick day with five jobs is covered in five clicks', async ({ server, openConsole }) => {
+test('a sick day with five appointments is covered in five clicks', async ({
+  server,
+  openConsole,
+}) => {
   const { manager, luca } = await createTeam(server);
   await bookHours(manager, luca, '2027-03-10', range(10, 15));
   const page = await openConsole(manager, PLANNER_PATH);
@@ -73,9 +76,9 @@ test('a sick day with five jobs is covered in five clicks', async ({ server, ope
   await getField(page, 'Who is away').selectOption('Luca Bell');
   await getButton(page, 'Save').click();
   await expect(getCard(page, 'Luca Bell', 'Planned, Away')).toHaveCount(5);
-  await expect(getButton(page, 'Apply to 5 jobs')).toBeVisible();
+  await expect(getButton(page, 'Apply 5 changes')).toBeVisible();
   await expectAccessible(page);
-  await getButton(page, 'Apply to 5 jobs').click();
+  await getButton(page, 'Apply 5 changes').click();
 
   await expect(getCard(page, 'Sara Conti')).toHaveCount(5);
   expect(await getClickCount()).toBe(5);
@@ -97,14 +100,14 @@ test("a closed day's 48 visits are cancelled in five clicks", async ({ server, o
   await getField(page, 'First day').click({ position: { x: 5, y: 5 } });
   await getField(page, 'First day').fill('2027-03-12');
   await getButton(page, 'Save').click();
-  await getButton(page, 'Apply to 48 jobs').click();
+  await getButton(page, 'Apply 48 changes').click();
 
-  await expect(page.getByText('48 jobs cancelled')).toBeVisible();
+  await expect(page.getByText('48 appointments cancelled')).toBeVisible();
   expect(await getClickCount()).toBe(5);
   expect(await listVisits(manager, { status: 'cancelled' })).toHaveLength(48);
 });
 
-test('eight people with three jobs a day fit, and the week stays whole beside a panel', async ({
+test('eight people with three appointments a day fit, and the week stays whole beside a panel', async ({
   server,
   openConsole,
 }) => {
@@ -148,7 +151,7 @@ test('the List shows what the board did, and moves many with Undo', async ({
   await getButton(page, 'Move').click();
   await getField(page, 'Days').fill('3');
   await getButton(page.getByRole('dialog'), 'Move').click();
-  await expect(page.getByText('2 jobs moved')).toBeVisible();
+  await expect(page.getByText('2 appointments moved')).toBeVisible();
   expect(await listDays(manager)).toEqual(['03-16', '03-18', '03-18']);
 
   await getButton(page, 'Undo').click();

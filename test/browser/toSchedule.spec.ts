@@ -80,7 +80,7 @@ test('a manager is told when a colleague has booked the request first', async ({
   await expect(page.getByRole('alert')).toContainText('This request has already been booked.');
 });
 
-test('the cover panel sends a job that nobody can take to To schedule', async ({
+test('the cover panel sends an appointment that nobody can take to To schedule', async ({
   server,
   openConsole,
 }) => {
@@ -88,7 +88,7 @@ test('the cover panel sends a job that nobody can take to To schedule', async ({
   const timeOff = await createTimeOff(manager, employee);
   const page = await openConsole(manager, `${PLANNER_PATH}?cover=${timeOff.id}`);
 
-  await getButton(page, 'Apply to 1 job').click();
+  await getButton(page, 'Apply 1 change').click();
 
   await expect(getRequestCard(page, 'Boiler service')).toBeVisible();
   expect(await listOpenRequests(manager)).toMatchObject([{ reason: 'postponed' }]);

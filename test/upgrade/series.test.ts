@@ -15,13 +15,13 @@ async function listSeries(manager, id) {
 
 test('a new title for a stored series changes nothing else of any visit', async () => {
   const manager = await signInAsManager(await startUpgradedServer());
-  const visits = await listSeries(manager, WEEKLY_SERIES_ID);
+  const appointments = await listSeries(manager, WEEKLY_SERIES_ID);
 
-  await editFollowing(manager, visits[0], { title: 'Pool check' });
+  await editFollowing(manager, appointments[0], { title: 'Pool check' });
 
   const fieldNames = ['id', 'startsAt', 'endsAt', 'assigneeIds', 'status', 'address', 'notes'];
   expect(await listSeries(manager, WEEKLY_SERIES_ID)).toMatchObject(
-    visits.map((visit) => ({ ...pick(visit, fieldNames), title: 'Pool check' })),
+    appointments.map((appointment) => ({ ...pick(appointment, fieldNames), title: 'Pool check' })),
   );
 });
 

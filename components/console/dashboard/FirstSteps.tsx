@@ -31,7 +31,7 @@ export function FirstSteps({ progress }: { progress: Dashboard['firstSteps'] }) 
       <Column role="list" gap={28} style={styles.steps}>
         <FirstStep
           number={1}
-          title="Share your join code"
+          title="Share your company code"
           description="Your team installs the Crewdocket app and joins with this code. Working alone? Sign in on your phone with your own username and password."
           isDone={hasDevice}
         >
@@ -54,12 +54,12 @@ export function FirstSteps({ progress }: { progress: Dashboard['firstSteps'] }) 
         </FirstStep>
         <FirstStep
           number={3}
-          title="Plan your first job"
+          title="Plan your first appointment"
           description="Book an appointment for someone in the team, or for yourself. It appears on their phone, and their report comes back here."
           isDone={hasAppointment}
         >
           <Button
-            label="Plan a job"
+            label="Plan an appointment"
             icon="calendar"
             variant={hasPaidDevice && !hasAppointment ? 'primary' : 'secondary'}
             onPress={() => router.push(buildPlannerLink({ appointment: 'new' }))}

@@ -44,7 +44,6 @@ function renderOverdueWork({ overdueAppointmentCount, overdueActivityCount }: Da
   );
 }
 
-/** Both types of overdue work on one page. The planner's list shows one type at a time. */
 export function OverdueScreen() {
   return (
     <ConsolePage title="Overdue">

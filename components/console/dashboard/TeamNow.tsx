@@ -55,7 +55,11 @@ function TeamMemberRow({ date, person }: { date: string; person: Dashboard['team
         <AppText weight="semibold" numberOfLines={1} style={styles.name}>
           {displayName}
         </AppText>
-        <AppText color={appointment ? 'text' : 'muted'} numberOfLines={1} style={styles.job}>
+        <AppText
+          color={appointment ? 'text' : 'muted'}
+          numberOfLines={1}
+          style={styles.appointment}
+        >
           {appointment
             ? [appointment.title, appointment.client].filter(Boolean).join(' · ')
             : 'Nothing planned today'}
@@ -96,6 +100,6 @@ export function TeamNow({ date, team }: Pick<Dashboard, 'date' | 'team'>) {
 const styles = StyleSheet.create({
   text: { paddingVertical: 13 },
   name: { flexBasis: 140, paddingRight: 12 },
-  job: { flexGrow: 1, flexBasis: 160 },
+  appointment: { flexGrow: 1, flexBasis: 160 },
   status: { minWidth: 100 },
 });

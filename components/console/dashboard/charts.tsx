@@ -66,7 +66,8 @@ export function ColumnChart({ width, height, values }: ColumnChartProps): ReactN
         maxValue={Math.max(...values, 1) * 1.1}
         barWidth={barWidth}
         spacing={slotWidth - barWidth}
-        initialSpacing={(slotWidth - barWidth) / 2}
+        // The library applies this twice.
+        initialSpacing={(slotWidth - barWidth) / 4}
         endSpacing={0}
         barBorderTopLeftRadius={6}
         barBorderTopRightRadius={6}

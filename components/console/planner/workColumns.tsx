@@ -10,6 +10,7 @@ import {
   getDisplayedStatus,
   getItemSubtitle,
   isAppointment,
+  listAssigneeNames,
   type WorkItem,
 } from '@/lib/console/planner/workItem';
 
@@ -46,10 +47,8 @@ export function buildWorkColumns(
       title: 'Assignees',
       flex: 2,
       minTableWidth: 620,
-      renderCell: ({ assignees }) => (
-        <AppText numberOfLines={2}>
-          {assignees.map(({ displayName }) => displayName).join(', ')}
-        </AppText>
+      renderCell: (item) => (
+        <AppText numberOfLines={2}>{listAssigneeNames(item).join(', ')}</AppText>
       ),
     },
     ...(isForActivities ? [PRIORITY_COLUMN] : []),

@@ -15,7 +15,7 @@ import {
   createAppointmentFormSchema,
   toAppointmentFormValues,
   type AppointmentFormValues,
-  type BookingInput,
+  type AppointmentOrSeriesInput,
 } from '@/lib/console/planner/appointmentForm';
 import {
   mergeAppointmentValues,
@@ -30,9 +30,13 @@ import { useRecordForm } from '../useRecordForm';
 import { usePlannerParams } from './usePlannerParams';
 import { useRequestBooking } from './useRequestBooking';
 import { useSeriesUpdate } from './useSeriesUpdate';
-import { useCreateBooking, useUpdateAppointment } from './workMutations';
+import { useCreateAppointmentOrSeries, useUpdateAppointment } from './workMutations';
 
-export type AppointmentFormState = UseFormReturn<AppointmentFormValues, unknown, BookingInput>;
+export type AppointmentFormState = UseFormReturn<
+  AppointmentFormValues,
+  unknown,
+  AppointmentOrSeriesInput
+>;
 
 /** The form edits an appointment together with the rule of its series. */
 interface EditedAppointment extends Appointment {
@@ -64,8 +68,8 @@ export function useAppointmentForm(
   const api = useApi();
   const { timeZone } = useAccount().company;
   const { panelKey, showSavedItem } = usePlannerParams();
-  const createBooking = useCreateBooking();
-  const createRecord = useRequestBooking(workRequest) ?? createBooking.mutateAsync;
+  const createAppointmentOrSeries = useCreateAppointmentOrSeries();
+  const createRecord = useRequestBooking(workRequest) ?? createAppointmentOrSeries.mutateAsync;
   const updateAppointment = useUpdateAppointment();
   const { updateSeries, overwriteQuestion } = useSeriesUpdate();
   const [initialSeries] = useState(series);

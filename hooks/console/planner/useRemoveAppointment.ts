@@ -8,10 +8,10 @@ import { showToast } from '@/lib/toasts';
 
 import { usePlannerParams } from './usePlannerParams';
 import {
-  useCancelFollowingVisits,
+  useCancelFollowing,
   useChangeAppointmentStatus,
   useDeleteAppointment,
-  useDeleteFollowingVisits,
+  useDeleteFollowing,
 } from './workMutations';
 
 export type Removal = 'cancel' | 'delete';
@@ -24,13 +24,13 @@ export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
   const changeStatus = useChangeAppointmentStatus();
   const deleteAppointment = useDeleteAppointment();
   const seriesMutations = {
-    cancel: useCancelFollowingVisits(),
-    delete: useDeleteFollowingVisits(),
+    cancel: useCancelFollowing(),
+    delete: useDeleteFollowing(),
   };
   const params = { id };
 
   /** Returns what was removed, as the subject of a sentence. */
-  async function removeVisits(removal: Removal): Promise<string> {
+  async function removeAppointments(removal: Removal): Promise<string> {
     if (scope === 'following') {
       const { visitCount } = await seriesMutations[removal].mutateAsync({ params });
       return formatCount(visitCount, 'visit');
@@ -47,7 +47,7 @@ export function useRemoveAppointment({ id }: Appointment, scope: SeriesScope) {
   }
 
   return useMutation({
-    mutationFn: removeVisits,
+    mutationFn: removeAppointments,
     onSuccess: (subject, removal) => {
       showToast(`${subject} ${PAST_TENSES[removal]}`);
       if (removal === 'delete') {

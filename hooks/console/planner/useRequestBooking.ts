@@ -3,7 +3,7 @@ import type { WorkRequest } from '@crewdocket/domain/schemas/workRequest';
 import { useState } from 'react';
 
 import { pickEditedFields } from '@/lib/console/editedFields';
-import type { BookingInput } from '@/lib/console/planner/appointmentForm';
+import type { AppointmentOrSeriesInput } from '@/lib/console/planner/appointmentForm';
 
 import { useBookWorkRequest } from './workRequests';
 
@@ -18,7 +18,7 @@ export function useRequestBooking(request: WorkRequest | undefined) {
     return undefined;
   }
 
-  return (booking: BookingInput) => {
+  return (booking: AppointmentOrSeriesInput) => {
     const { startsAt, endsAt, assigneeIds } = booking;
     const edits = attachCoordinates(pickEditedFields(initialRequest, booking), booking);
     return mutateAsync({

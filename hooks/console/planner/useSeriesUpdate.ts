@@ -5,7 +5,7 @@ import { useState } from 'react';
 
 import { useApi } from '@/contexts/ApiContext';
 
-import { useUpdateFollowingVisits } from './workMutations';
+import { useUpdateFollowing } from './workMutations';
 
 export interface OverwriteQuestion {
   ownChangeCount: number;
@@ -16,7 +16,7 @@ export interface OverwriteQuestion {
 /** Edits an appointment and the following ones, after asking about those with own changes. */
 export function useSeriesUpdate() {
   const api = useApi();
-  const updateFollowingVisits = useUpdateFollowingVisits();
+  const updateFollowing = useUpdateFollowing();
   const [overwriteQuestion, setOverwriteQuestion] = useState<OverwriteQuestion>();
 
   async function askToOverwrite(ownChangeCount: number): Promise<boolean | undefined> {
@@ -35,7 +35,7 @@ export function useSeriesUpdate() {
     if (overwrite === undefined) {
       return undefined;
     }
-    const result = await updateFollowingVisits.mutateAsync({
+    const result = await updateFollowing.mutateAsync({
       params,
       body: { ...body, overwrite },
     });

@@ -6,8 +6,8 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useApi } from '@/contexts/ApiContext';
 import { generateId } from '@/lib/console/generateId';
-import type { BookingInput } from '@/lib/console/planner/appointmentForm';
-import { createBooking } from '@/lib/console/planner/createBooking';
+import type { AppointmentOrSeriesInput } from '@/lib/console/planner/appointmentForm';
+import { createAppointmentOrSeries } from '@/lib/console/planner/createAppointmentOrSeries';
 import { isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
 import { invalidateRecords } from '@/lib/queryClient';
 
@@ -16,11 +16,11 @@ import { useApiMutation } from '../../useApiMutation';
 const APPOINTMENT_CHANGE = { changes: ['appointment'] } as const;
 const ACTIVITY_CHANGE = { changes: ['activity'] } as const;
 
-export function useCreateBooking() {
+export function useCreateAppointmentOrSeries() {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (booking: BookingInput) => createBooking(api, booking),
+    mutationFn: (input: AppointmentOrSeriesInput) => createAppointmentOrSeries(api, input),
     onSettled: () => void invalidateRecords(queryClient, APPOINTMENT_CHANGE.changes),
   });
 }
@@ -37,15 +37,15 @@ export function useDeleteAppointment() {
   return useApiMutation(appointmentsApi.delete, APPOINTMENT_CHANGE);
 }
 
-export function useUpdateFollowingVisits() {
+export function useUpdateFollowing() {
   return useApiMutation(seriesApi.updateFollowing, APPOINTMENT_CHANGE);
 }
 
-export function useCancelFollowingVisits() {
+export function useCancelFollowing() {
   return useApiMutation(seriesApi.cancelFollowing, APPOINTMENT_CHANGE);
 }
 
-export function useDeleteFollowingVisits() {
+export function useDeleteFollowing() {
   return useApiMutation(seriesApi.deleteFollowing, APPOINTMENT_CHANGE);
 }
 

@@ -13,7 +13,7 @@ export function describeRecovery(notice: RecoveryNotice): string {
       : `${personNames.length} people`;
   const records = compact([
     reportCount > 0 && formatCount(reportCount, 'report'),
-    appointmentCount > 0 && formatCount(appointmentCount, 'job'),
+    appointmentCount > 0 && formatCount(appointmentCount, 'appointment'),
     templateCount > 0 && formatCount(templateCount, 'template version'),
     'any lost hours and photos',
   ]);

@@ -24,10 +24,12 @@ import {
 } from './workDetails';
 import { assigneeSearchSchema, createDateTimeSchema } from './workForm';
 
-const bookingSchema = appointmentInputSchema.safeExtend({ repeat: repeatRuleSchema.optional() });
+const appointmentOrSeriesSchema = appointmentInputSchema.safeExtend({
+  repeat: repeatRuleSchema.optional(),
+});
 
 /** One appointment, or with `repeat` a series. */
-export type BookingInput = z.infer<typeof bookingSchema>;
+export type AppointmentOrSeriesInput = z.infer<typeof appointmentOrSeriesSchema>;
 
 export function createAppointmentFormSchema(timeZone: string) {
   return workDetailValuesSchema
@@ -40,14 +42,14 @@ export function createAppointmentFormSchema(timeZone: string) {
       scope: seriesScopeSchema.nullable(),
       repeat: repeatValuesSchema,
     })
-    .transform(({ scope, repeat, ...fields }): BookingInput => ({
+    .transform(({ scope, repeat, ...fields }): AppointmentOrSeriesInput => ({
       ...flattenWorkDetails(omit(fields, ['assigneeSearch'])),
       repeat:
         scope === 'single'
           ? undefined
           : toRepeatRule(repeat, toCalendarDate(fields.startsAt, timeZone)),
     }))
-    .pipe(bookingSchema);
+    .pipe(appointmentOrSeriesSchema);
 }
 
 export type AppointmentFormValues = z.input<ReturnType<typeof createAppointmentFormSchema>>;

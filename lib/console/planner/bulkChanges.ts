@@ -1,8 +1,10 @@
 import { formatCount } from '@crewdocket/domain/format';
 import { shiftSpanByDays, type TimeSpan } from '@crewdocket/domain/rules/timeSpan';
 import type { BulkChange, BulkResult } from '@crewdocket/domain/schemas/bulkChange';
+import type { WorkItemType } from '@crewdocket/domain/schemas/work';
+import { compact } from 'es-toolkit/array/compact';
 
-import { getItemSpan, isAppointment, type WorkItem } from './workItem';
+import { formatWorkCount, getItemSpan, isAppointment, type WorkItem } from './workItem';
 
 /** What a manager wants changed in `item`. An activity is due at the start of `span`. */
 export interface ItemEdit {
@@ -32,12 +34,24 @@ export function moveByDays(item: WorkItem, dayCount: number, timeZone: string): 
   return { item, span: shiftSpanByDays(getItemSpan(item), dayCount, timeZone) };
 }
 
-/** "5 jobs moved", with a warning about those that now have a conflict. */
+/** The types of work that `undo`, from the result of a bulk change, restores. */
+export function listUndoTypes(undo: BulkChange): WorkItemType[] {
+  const { appointments = [], activities = [], handOverReversals = [] } = undo;
+  return compact<WorkItemType | false>([
+    appointments.length + handOverReversals.length > 0 && 'appointment',
+    activities.length > 0 && 'activity',
+  ]);
+}
+
+/** "5 appointments moved", with a warning about those that now have a conflict. */
 export function describeBulkResult(
-  { changedCount, conflictCount }: BulkResult,
+  { changedCount, conflictCount, undo }: BulkResult,
   verb: string,
 ): string {
-  const outcome = `${formatCount(changedCount, 'job')} ${verb}`;
+  if (changedCount === 0) {
+    return 'Nothing was left to change';
+  }
+  const outcome = `${formatWorkCount(changedCount, listUndoTypes(undo))} ${verb}`;
   const clashes = formatCount(conflictCount, 'clashes', 'clash');
   return conflictCount === 0
     ? outcome

@@ -1,5 +1,5 @@
 // A choice in the cover panel is the id of a colleague, or the name of one of `ACTIONS`.
-import type { Formatter } from '@crewdocket/domain/format';
+import { formatCount, type Formatter } from '@crewdocket/domain/format';
 import { replaceAssignee } from '@crewdocket/domain/rules/assignees';
 import { spansOverlap } from '@crewdocket/domain/rules/timeSpan';
 import { getScheduledAt } from '@crewdocket/domain/rules/workStatus';
@@ -10,7 +10,7 @@ import type { User } from '@crewdocket/domain/schemas/user';
 import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { buildBulkChange, moveByDays, type ItemEdit } from './bulkChanges';
-import { isAppointment } from './workItem';
+import { formatItemCount, isAppointment } from './workItem';
 
 export interface CoverContext {
   /** The person who is away or has left. Null for a closure. */
@@ -38,6 +38,13 @@ const ACTIONS: Record<string, (item: CoverItem, context: CoverContext) => string
   cancel: ({ work, series }) => isAppointment(work) && series === null && 'Cancel it',
   [KEEP]: () => 'Leave it as it is',
 };
+
+/** A series counts as one item. */
+export function formatDecisionCount(decisions: CoverDecision[]): string {
+  return decisions.some(({ item }) => item.series !== null)
+    ? formatCount(decisions.length, 'item')
+    : formatItemCount(decisions.map(({ item }) => item.work));
+}
 
 export function getProposedChoice({ proposedAction, proposedUserId }: CoverItem): string {
   return proposedUserId ?? proposedAction;

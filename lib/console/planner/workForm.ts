@@ -72,6 +72,6 @@ export const selectedIdSchema = z.string().transform((id) => id || null);
 
 /** An owner who works alone is the assignee of all new work. */
 export function getDefaultAssigneeIds(users: User[] = []): string[] {
-  const activeUsers = users.filter(({ deactivatedAt }) => deactivatedAt === null);
-  return activeUsers.length === 1 ? activeUsers.map(({ id }) => id) : [];
+  const activeIds = listPersonOptions(users).map(({ value }) => value);
+  return activeIds.length === 1 ? activeIds : [];
 }

@@ -1,4 +1,4 @@
-import type { Formatter } from '@crewdocket/domain/format';
+import { formatCount, type Formatter } from '@crewdocket/domain/format';
 import type { TimeSpan } from '@crewdocket/domain/rules/timeSpan';
 import { getDeadline, getScheduledAt, isOverdue } from '@crewdocket/domain/rules/workStatus';
 import type { Activity } from '@crewdocket/domain/schemas/activity';
@@ -13,6 +13,20 @@ export function isAppointment(item: WorkItem): item is AppointmentSummary {
 
 export function getItemType(item: WorkItem): WorkItemType {
   return isAppointment(item) ? 'appointment' : 'activity';
+}
+
+/** "2 appointments" or "2 activities", and "2 items" unless `types` are all the same. */
+export function formatWorkCount(count: number, types: WorkItemType[]): string {
+  if (new Set(types).size !== 1) {
+    return formatCount(count, 'item');
+  }
+  return types.includes('activity')
+    ? formatCount(count, 'activity', 'activities')
+    : formatCount(count, 'appointment');
+}
+
+export function formatItemCount(items: WorkItem[]): string {
+  return formatWorkCount(items.length, items.map(getItemType));
 }
 
 export function getDisplayedStatus(item: WorkItem, now: Date): WorkItem['status'] | 'overdue' {

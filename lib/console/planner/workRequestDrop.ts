@@ -18,7 +18,11 @@ export interface BoardState {
   commitments: Commitment[];
 }
 
-function previewBooking(request: WorkRequest, row: BoardRow, startsAt: string): AppointmentSummary {
+function previewAppointment(
+  request: WorkRequest,
+  row: BoardRow,
+  startsAt: string,
+): AppointmentSummary {
   return {
     ...pick(request, ['id', 'title', 'client', 'clientPhone', 'address', 'revision']),
     startsAt,
@@ -45,7 +49,7 @@ export function resolveRequestDrop(
   const { row, columnIndex } = target;
   const { stepsPerColumn } = layout;
   const slotStart = layout.getSlotStart({ column, items: row.items }, new Date());
-  const before = previewBooking(request, row, slotStart);
+  const before = previewAppointment(request, row, slotStart);
   const columnFraction = getPointerPosition(target, point.clientX) - columnIndex;
   const { span, extent } = layout.shiftCard({
     card: { item: before, start: columnIndex, length: 1, laneIndex: 0 },

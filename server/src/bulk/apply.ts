@@ -12,6 +12,7 @@ import {
 } from './edits';
 import { listRecipientIds, writeHandOvers } from './handOvers';
 import { writeActivityEdit } from '../activities/edit';
+import { listAppointmentsByIds } from '../appointments/queries';
 import { writeAppointmentEdits } from '../appointments/write';
 import { listCommitments } from '../availability/queries';
 import type { WriteContext } from '../context';
@@ -69,14 +70,16 @@ export async function applyBulkChange(
     throw createApiError('stale_revision', { message: STALE_MESSAGE });
   }
   await recordWorkChanges(context, changes);
+  const edited = appointments.edits.map(({ after }) => after);
+  const handedOver = await listAppointmentsByIds(
+    tx,
+    handOvers.changes.flatMap(({ recordIds }) => recordIds),
+  );
 
   return {
     skippedCount,
     changedCount: sumBy(changes, ({ recordIds }) => recordIds.length),
-    conflictCount: await countConflicts(
-      tx,
-      appointments.edits.map(({ after }) => after),
-    ),
+    conflictCount: await countConflicts(tx, [...edited, ...handedOver]),
     undo: {
       appointments: appointments.edits.map(reverseAppointmentEdit),
       activities: activities.edits.map(reverseActivityEdit),

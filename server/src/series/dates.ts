@@ -61,8 +61,8 @@ export function assertDateCount(dateCount: number, end: SeriesEnd, minCount: num
     throw createInputError({ [path]: 'The last visit must be in 2199 or earlier' });
   }
   if (dateCount < minCount) {
-    const missingVisit = minCount === 1 ? 'a visit' : 'a second visit';
-    throw createInputError({ [path]: `Choose a date that leaves room for ${missingVisit}` });
+    const missingText = minCount === 1 ? 'a visit' : 'a second visit';
+    throw createInputError({ [path]: `Choose a date that leaves room for ${missingText}` });
   }
 }
 

@@ -171,7 +171,7 @@ describe('a move', () => {
     },
   );
 
-  test("of a shared job warns of the other assignee's work", () => {
+  test("of a shared appointment warns of the other assignee's work", () => {
     const board = buildBoard(createDayLayout, [
       buildAppointment('09:00', '10:00', { assigneeIds: ['luca', 'sara'] }),
       buildAppointment('11:00', '12:00', { assigneeIds: ['sara'] }),

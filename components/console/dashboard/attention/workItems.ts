@@ -1,4 +1,4 @@
-// The items of "Needs attention" that are about jobs, requests, reports, mail and hours.
+// The items of "Needs attention" that are about work, reports, mail and hours.
 import { formatCount, type Formatter } from '@crewdocket/domain/format';
 import type { Attention } from '@crewdocket/domain/schemas/attention';
 import type { Account } from '@crewdocket/domain/schemas/session';

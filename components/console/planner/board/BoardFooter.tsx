@@ -1,6 +1,7 @@
 import { useFormatter } from '@/contexts/FormatterContext';
 import { useConflicts } from '@/hooks/console/planner/workQueries';
 import { describeDestination } from '@/lib/console/planner/boardMove';
+import { filterConflicts } from '@/lib/console/planner/conflictText';
 import type { BoardView } from '@/lib/console/planner/plannerParams';
 import { isAppointment } from '@/lib/console/planner/workItem';
 
@@ -42,9 +43,8 @@ export function BoardFooter({
   const item = move?.result.after;
   // The board does not hold the work of the adjacent periods.
   const isOffBoard = item !== undefined && isAppointment(item) && targetPeriodCount !== undefined;
-  const offBoardConflict = useConflicts(isOffBoard ? item : undefined)?.find(
-    ({ userId }) => userId === null || item?.assigneeIds.includes(userId),
-  );
+  const conflicts = useConflicts(isOffBoard ? item : undefined);
+  const [offBoardConflict] = filterConflicts(conflicts, item?.assigneeIds ?? []);
   const conflictKind = offBoardConflict?.kind ?? move?.result.conflictKind;
 
   return (

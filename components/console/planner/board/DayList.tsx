@@ -22,7 +22,7 @@ import {
   type WorkItem,
 } from '@/lib/console/planner/workItem';
 
-import { TimeOffRow } from '../timeOff/UpcomingTimeOff';
+import { TimeOffRow } from '../timeOff/TimeOffRow';
 
 interface DayListProps {
   dates: string[];

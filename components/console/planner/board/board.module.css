@@ -82,12 +82,14 @@
 }
 
 .closure {
+  overflow: hidden;
   padding: 0;
   border: 0;
   background: none;
   color: inherit;
   font: inherit;
   letter-spacing: inherit;
+  text-overflow: ellipsis;
   text-transform: inherit;
   white-space: nowrap;
   cursor: pointer;

@@ -19,6 +19,7 @@ import { useUsers } from '@/hooks/console/users';
 import {
   buildCoverChange,
   canTakeOver,
+  formatDecisionCount,
   getProposedChoice,
   KEEP,
   listActionOptions,
@@ -85,9 +86,9 @@ export function CoverPanel({ title, subtitle, absentId, query, onClose }: CoverP
     return (
       <>
         <AppText color="muted">
-          {subtitle}. {formatCount(items.length, 'job is', 'jobs are')} affected.
+          {subtitle}. {formatDecisionCount(decisions)} to decide on.
         </AppText>
-        {hasMore && <Banner tone="info">More jobs follow once these are applied.</Banner>}
+        {hasMore && <Banner tone="info">More work follows once these are applied.</Banner>}
         {items.length > 1 && (
           <SelectField
             hideLabel
@@ -122,7 +123,7 @@ export function CoverPanel({ title, subtitle, absentId, query, onClose }: CoverP
       />
       {changes.length > 0 && (
         <Button
-          label={`Apply to ${formatCount(changes.length, 'job')}`}
+          label={`Apply ${formatCount(changes.length, 'change')}`}
           loading={isPending}
           onPress={() => void applyChoices().catch(showErrorToast)}
         />

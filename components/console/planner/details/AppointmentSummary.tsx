@@ -18,7 +18,7 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
   const date = `${formatInstant(startsAt, 'weekday')} ${formatInstant(startsAt, 'dateLong')}`;
   const times = formatTimeSpan(startsAt, endsAt, { showDay: false });
   const repeatRule = series && describeRule(series.repeat, formatter);
-  const visitPosition =
+  const positionInSeries =
     series &&
     (series.repeat.endless
       ? `Number ${series.visitNumber}`
@@ -31,7 +31,7 @@ export function AppointmentSummary({ appointment }: { appointment: Appointment }
           { icon: 'calendar', label: 'Date', value: date },
           { icon: 'clock', label: 'Time', value: times },
           { icon: 'repeat', label: 'Repeats', value: repeatRule },
-          { icon: 'hash', label: 'Visit', value: visitPosition },
+          { icon: 'hash', label: 'Visit', value: positionInSeries },
           ...useSiteDetails(appointment),
           { icon: 'smartphone', label: 'Added on a phone by', value: author?.displayName },
           {

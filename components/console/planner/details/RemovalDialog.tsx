@@ -14,16 +14,14 @@ import { SeriesScopeField } from '../SeriesScopeField';
 
 const TEXTS = {
   cancel: {
-    title: 'Cancel this appointment?',
-    message: 'The assignees are told. It stays in the planner, and you can reopen it.',
-    confirmLabel: 'Cancel appointment',
+    verb: 'Cancel',
+    message: 'The assignees are told. Cancelled work stays in the planner, and you can reopen it.',
   },
   delete: {
-    title: 'Delete this appointment?',
+    verb: 'Delete',
     message:
-      'Its files and the draft reports on the phones are deleted, and this cannot be undone. ' +
+      'The files and the draft reports on the phones are deleted, and this cannot be undone. ' +
       'Submitted reports are kept. A cancelled appointment keeps its drafts.',
-    confirmLabel: 'Delete appointment',
   },
 };
 
@@ -36,7 +34,8 @@ interface RemovalDialogProps {
 export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogProps) {
   const [scope, setScope] = useState<SeriesScope>('single');
   const { mutate, isPending, error } = useRemoveAppointment(appointment, scope);
-  const { title, message, confirmLabel } = TEXTS[removal];
+  const { verb, message } = TEXTS[removal];
+  const isSingle = scope === 'single';
   const canCancelInstead = removal === 'delete' && !isClosedStatus(appointment.status);
   const startedNames = appointment.assignees
     .filter(({ startedAt }) => startedAt !== null)
@@ -44,11 +43,15 @@ export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogPr
 
   return (
     <Dialog
-      title={title}
+      title={`${verb} ${isSingle ? 'this appointment' : 'these visits'}?`}
       onClose={onClose}
       footer={
         <>
-          <Button label="Keep it" variant="secondary" onPress={onClose} />
+          <Button
+            label={isSingle ? 'Keep it' : 'Keep them'}
+            variant="secondary"
+            onPress={onClose}
+          />
           {canCancelInstead && (
             <Button
               label="Cancel instead"
@@ -58,7 +61,7 @@ export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogPr
             />
           )}
           <Button
-            label={confirmLabel}
+            label={`${verb} ${isSingle ? 'appointment' : 'visits'}`}
             variant="danger"
             loading={isPending}
             onPress={() => mutate(removal, { onSuccess: onClose })}
@@ -67,6 +70,9 @@ export function RemovalDialog({ appointment, removal, onClose }: RemovalDialogPr
       }
     >
       {error && <Banner tone="danger">{describeError(error)}</Banner>}
+      {removal === 'cancel' && appointment.status === 'done' && (
+        <Banner>This appointment has just been marked done.</Banner>
+      )}
       {removal === 'delete' && startedNames.length > 0 && (
         <Banner title={`Started by ${startedNames.join(', ')}.`}>
           They may have a draft report, which deleting would erase.

@@ -80,11 +80,7 @@ export function AppointmentForm(props: AppointmentFormProps) {
       {renderSeriesScope()}
       <FormProvider {...form}>
         <MainDetailFields onTemplateLength={setLength} />
-        <SchedulingFields
-          form={form}
-          appointmentId={record?.id}
-          isSeries={seriesPreview.rule !== undefined}
-        />
+        <SchedulingFields form={form} appointmentId={record?.id} series={seriesPreview} />
         <NotesField />
         {canRepeat && <RepeatFields form={form} series={seriesPreview} />}
         <OtherDetailFields />

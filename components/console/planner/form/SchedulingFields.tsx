@@ -3,8 +3,10 @@ import { useRef } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 
 import { LocalDateTimeField } from '@/components/console/LocalDateTimeField';
+import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/contexts/AccountContext';
 import type { AppointmentFormState } from '@/hooks/console/planner/useAppointmentForm';
+import type { SeriesPreviewState } from '@/hooks/console/planner/useSeriesPreview';
 import { useConflicts } from '@/hooks/console/planner/workQueries';
 import { filterConflicts } from '@/lib/console/planner/conflictText';
 import { isCompleteDateTime, parseSpan, shiftDateTime } from '@/lib/console/planner/workForm';
@@ -15,12 +17,11 @@ import { AssigneesField } from './AssigneesField';
 interface SchedulingFieldsProps {
   form: AppointmentFormState;
   appointmentId: string | undefined;
-  /** A series shows the warnings for all its appointments beside its rule instead. */
-  isSeries: boolean;
+  series: SeriesPreviewState;
 }
 
 /** When and who, with a warning for each person who is busy or away then. */
-export function SchedulingFields({ form, appointmentId, isSeries }: SchedulingFieldsProps) {
+export function SchedulingFields({ form, appointmentId, series }: SchedulingFieldsProps) {
   const { timeZone } = useAccount().company;
   const { control } = form;
   const start = useController({ control, name: 'startsAt' });
@@ -30,6 +31,10 @@ export function SchedulingFields({ form, appointmentId, isSeries }: SchedulingFi
   const lastCompleteStartRef = useRef(start.field.value);
   const span = parseSpan(start.field.value, end.field.value, timeZone);
   const conflicts = useConflicts(span && { ...span, id: appointmentId });
+  const { rule, preview } = series;
+  // The warnings of a series stand beside its rule, which is out of view from here.
+  const hasSeriesWarnings =
+    preview && preview.conflicts.length + preview.overlappingStarts.length > 0;
 
   /** Moves the end together with the start, so that the appointment keeps its length. */
   function changeStart(newStart: LocalDateTime): void {
@@ -58,7 +63,8 @@ export function SchedulingFields({ form, appointmentId, isSeries }: SchedulingFi
         searchName="assigneeSearch"
         conflicts={conflicts}
       />
-      {!isSeries && (
+      {hasSeriesWarnings && <Banner>This series has clashes. They are listed under Repeat.</Banner>}
+      {rule === undefined && (
         <ConflictBanners isSeries={false} conflicts={filterConflicts(conflicts, assigneeIds)} />
       )}
     </>

@@ -1,4 +1,3 @@
-import { formatCount } from '@crewdocket/domain/format';
 import { useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,7 +7,7 @@ import { useAppTheme } from '@/contexts/AppearanceContext';
 import { useBulkChange } from '@/hooks/console/planner/useBulkChange';
 import type { WorkSelection } from '@/hooks/console/planner/useWorkSelection';
 import { buildBulkChange, type ItemEdit } from '@/lib/console/planner/bulkChanges';
-import { isAppointment } from '@/lib/console/planner/workItem';
+import { formatItemCount, isAppointment, type WorkItem } from '@/lib/console/planner/workItem';
 import { showErrorToast } from '@/lib/toasts';
 
 import { MoveDialog, ReassignDialog } from './bulkDialogs';
@@ -24,8 +23,9 @@ export function BulkActionBar({
   const { items, isIncomplete, clearSelection } = selection;
   const { colors, control } = useAppTheme();
   const { applyChange, isPending } = useBulkChange();
-  const [openDialog, setOpenDialog] = useState<'reassign' | 'move'>();
-  const dialogProps = { items, onApply: applyEdits, onClose: () => setOpenDialog(undefined) };
+  // A dialog keeps the items that it opened with, so a retry cannot move them a second time.
+  const [openDialog, setOpenDialog] = useState<{ name: 'reassign' | 'move'; items: WorkItem[] }>();
+  const dialogProps = { onApply: applyEdits, onClose: () => setOpenDialog(undefined) };
   const buttonProps = { small: true, variant: 'secondary', disabled: isPending } as const;
 
   async function applyEdits(edits: ItemEdit[], verb: string): Promise<void> {
@@ -53,7 +53,7 @@ export function BulkActionBar({
         ) : (
           <>
             <AppText role="status" variant="label" weight="semibold">
-              {formatCount(items.length, 'job')} selected
+              {formatItemCount(items)} selected
               {isIncomplete && '. More match than are listed.'}
             </AppText>
             <Row wrap>
@@ -61,18 +61,18 @@ export function BulkActionBar({
                 {...buttonProps}
                 label="Reassign"
                 icon="users"
-                onPress={() => setOpenDialog('reassign')}
+                onPress={() => setOpenDialog({ name: 'reassign', items })}
               />
               <Button
                 {...buttonProps}
                 label="Move"
                 icon="calendar"
-                onPress={() => setOpenDialog('move')}
+                onPress={() => setOpenDialog({ name: 'move', items })}
               />
               {items.every(isAppointment) && (
                 <Button
                   {...buttonProps}
-                  label="Cancel jobs"
+                  label="Cancel them"
                   variant="danger"
                   onPress={cancelItems}
                 />
@@ -81,8 +81,10 @@ export function BulkActionBar({
           </>
         )}
       </Row>
-      {openDialog === 'reassign' && <ReassignDialog {...dialogProps} />}
-      {openDialog === 'move' && <MoveDialog {...dialogProps} />}
+      {openDialog?.name === 'reassign' && (
+        <ReassignDialog {...dialogProps} items={openDialog.items} />
+      )}
+      {openDialog?.name === 'move' && <MoveDialog {...dialogProps} items={openDialog.items} />}
     </div>
   );
 }

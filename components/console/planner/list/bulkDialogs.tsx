@@ -1,4 +1,3 @@
-import { formatCount } from '@crewdocket/domain/format';
 import { replaceAssignee } from '@crewdocket/domain/rules/assignees';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { z } from 'zod';
@@ -11,7 +10,7 @@ import { useUsers } from '@/hooks/console/users';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 import { moveByDays, type ItemEdit } from '@/lib/console/planner/bulkChanges';
 import { listPersonOptions } from '@/lib/console/planner/workForm';
-import type { WorkItem } from '@/lib/console/planner/workItem';
+import { formatItemCount, type WorkItem } from '@/lib/console/planner/workItem';
 
 const MAX_DAY_COUNT = 366;
 const DIRECTION_OPTIONS = [
@@ -63,7 +62,7 @@ export function ReassignDialog({ items, onApply, onClose }: BulkDialogProps) {
 
   return (
     <FormDialog
-      title={`Reassign ${formatCount(items.length, 'job')}`}
+      title={`Reassign ${formatItemCount(items)}`}
       submitLabel="Reassign"
       form={form}
       onClose={onClose}
@@ -102,7 +101,7 @@ export function MoveDialog({ items, onApply, onClose }: BulkDialogProps) {
 
   return (
     <FormDialog
-      title={`Move ${formatCount(items.length, 'job')}`}
+      title={`Move ${formatItemCount(items)}`}
       description="Each keeps its time of day and its people."
       submitLabel="Move"
       form={form}

@@ -11,10 +11,14 @@ import { showErrorToast, showToast } from '@/lib/toasts';
 const CLOSURE_TEXTS = {
   title: 'Open on these days again?',
   message: 'Series that skipped them get their visits back. Other cancelled work stays cancelled.',
+  confirmLabel: 'Open again',
+  cancelLabel: 'Stay closed',
 };
 const TIME_OFF_TEXTS = {
   title: 'Delete this time off?',
   message: 'Work that colleagues took over stays with them.',
+  confirmLabel: 'Delete',
+  cancelLabel: 'Keep it',
 };
 
 export function TimeOffActions({ timeOff: { id, userId } }: { timeOff: TimeOff }) {
@@ -26,9 +30,7 @@ export function TimeOffActions({ timeOff: { id, userId } }: { timeOff: TimeOff }
 
   async function confirmDeletion(): Promise<void> {
     const texts = isClosure ? CLOSURE_TEXTS : TIME_OFF_TEXTS;
-    if (
-      await confirm({ ...texts, confirmLabel: 'Delete', cancelLabel: 'Keep it', destructive: true })
-    ) {
+    if (await confirm({ ...texts, destructive: true })) {
       await deleteTimeOff.mutateAsync({ params: { id } });
       showToast(isClosure ? 'Closed days deleted' : 'Time off deleted');
       closePanel();

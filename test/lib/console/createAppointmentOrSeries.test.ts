@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
-import { createBooking } from '@/lib/console/planner/createBooking';
+import { createAppointmentOrSeries } from '@/lib/console/planner/createAppointmentOrSeries';
 import { createCompany } from '@/test/support/factories';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -12,23 +12,23 @@ const server = await setUpTestServer();
 const WEEKLY = { unit: 'week', interval: 1, count: 3 };
 
 /** Returns a function that sends the same booking, with the given repeat rule. */
-async function setUpBooking() {
+async function setUpInput() {
   const manager = await createCompany(server);
-  const booking = {
+  const input = {
     id: randomUUID(),
     title: 'Filter change',
     startsAt: TEST_START,
     endsAt: getTestInstant({ hours: 1 }),
     assigneeIds: [manager.user.id],
   };
-  return (repeat) => createBooking(manager, { ...booking, repeat });
+  return (repeat) => createAppointmentOrSeries(manager, { ...input, repeat });
 }
 
 test('a retry with the same rule returns the first visit again', async () => {
-  const sendBooking = await setUpBooking();
-  const first = await sendBooking(WEEKLY);
+  const sendInput = await setUpInput();
+  const first = await sendInput(WEEKLY);
 
-  expect(await sendBooking(WEEKLY)).toEqual(first);
+  expect(await sendInput(WEEKLY)).toEqual(first);
 });
 
 test.each([
@@ -38,16 +38,16 @@ test.each([
 ])(
   'a retry from %j to %j returns what was stored, for the form to edit',
   async (firstRule, secondRule) => {
-    const sendBooking = await setUpBooking();
-    const first = await sendBooking(firstRule);
+    const sendInput = await setUpInput();
+    const first = await sendInput(firstRule);
 
-    expect(await sendBooking(secondRule)).toEqual(first);
+    expect(await sendInput(secondRule)).toEqual(first);
   },
 );
 
 test('a retry of a series as a single appointment is a conflict', async () => {
-  const sendBooking = await setUpBooking();
-  await sendBooking(WEEKLY);
+  const sendInput = await setUpInput();
+  await sendInput(WEEKLY);
 
-  await expect(sendBooking(undefined)).rejects.toMatchObject({ code: 'conflict' });
+  await expect(sendInput(undefined)).rejects.toMatchObject({ code: 'conflict' });
 });

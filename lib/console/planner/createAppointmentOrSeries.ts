@@ -5,7 +5,7 @@ import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 
 import type { Api } from '@/lib/sessionApi';
 
-import type { BookingInput } from './appointmentForm';
+import type { AppointmentOrSeriesInput } from './appointmentForm';
 
 const SAVED_AS_SERIES_MESSAGE =
   'Your earlier attempt was saved as a series. Delete its later visits in the planner.';
@@ -14,9 +14,9 @@ const SAVED_AS_SERIES_MESSAGE =
  * Creates an appointment or a series, and returns its first appointment. A retry returns what the
  * first attempt stored, which an edit can then correct unless a series should not have been one.
  */
-export async function createBooking(
+export async function createAppointmentOrSeries(
   api: Api,
-  { repeat, ...body }: BookingInput,
+  { repeat, ...body }: AppointmentOrSeriesInput,
 ): Promise<Appointment> {
   if (repeat !== undefined) {
     return (await api.request(seriesApi.create, { body: { ...body, repeat } })).appointment;
