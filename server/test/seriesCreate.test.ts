@@ -80,6 +80,7 @@ test("the summary gives the rule and the visit's position", async () => {
   });
 
   expect(summary).toEqual({
+    ruleHash: expect.any(String),
     unit: 'week',
     interval: 1,
     visitNumber: 2,

@@ -190,7 +190,7 @@ test('a series is booked, then moved and cancelled from its second visit', async
 
   await getButton(page, 'Cancel appointment').click();
   await followingScope.click();
-  await getButton(page.getByRole('dialog'), 'Cancel appointment').click();
+  await getButton(page.getByRole('dialog'), 'Cancel visits').click();
 
   await expect(page.getByText('2 visits cancelled')).toBeVisible();
   expect(await listVisits(manager)).toMatchObject([
