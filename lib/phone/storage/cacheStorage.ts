@@ -1,4 +1,4 @@
-// The cache holds one entry per field of `cacheSchema`, and is cleared by a sign-out.
+// The cache holds one entry per field of `cacheSchema`. A sign-out clears most of them.
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { messageOrTextSchema } from '@crewdocket/domain/i18n/message';
 import { zipObject } from 'es-toolkit/array/zipObject';

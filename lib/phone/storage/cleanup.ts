@@ -8,7 +8,7 @@ import {
   selectExpiredRecords,
   type AcknowledgedRecord,
 } from './retention';
-import { createUserStorage, SETTINGS_KEY } from './userStorage';
+import { createUserStorage, NOTICES_KEY, SETTINGS_KEY } from './userStorage';
 import { deleteAttachmentFiles } from '../attachments/storedFiles';
 import { findReferencedPhotos } from '../reports/photoReferences';
 
@@ -70,11 +70,14 @@ export function eraseAcknowledgedWork(services: PhoneServices, userId: string): 
   return removeAcknowledgedRecords(services, userId, (records) => records);
 }
 
-/** Removes what was downloaded, and leaves the user's settings and own work. */
+/** Removes what was downloaded, and leaves the user's settings, own work and notices about it. */
 export async function clearSyncedData(services: PhoneServices, userId: string): Promise<void> {
   const storage = createUserStorage(services, userId);
+  // A notice can hold the only copy of text that the server refused.
+  const { notices } = await readCache(storage);
+  const keptKeys = notices.length > 0 ? [SETTINGS_KEY, NOTICES_KEY] : [SETTINGS_KEY];
   const keys = await storage.listKeys();
-  const syncedKeys = keys.filter((key) => !isRecordKey(key) && key !== SETTINGS_KEY);
+  const syncedKeys = keys.filter((key) => !isRecordKey(key) && !keptKeys.includes(key));
   await Promise.all(syncedKeys.map(storage.removeEntry));
   await deleteAttachmentFiles(services, userId);
   await services.deleteTemporaryFiles();

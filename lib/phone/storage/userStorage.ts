@@ -13,8 +13,9 @@ const MAX_ENTRY_BYTES = 2_000_000;
 const MAX_BYTES_PER_CHARACTER = 3;
 const KEY_PREFIX = 'crewdocket.user.';
 
-/** The one cache entry that outlasts a sign-out. */
+// The cache entries that outlast a sign-out.
 export const SETTINGS_KEY = 'cache.settings';
+export const NOTICES_KEY = 'cache.notices';
 
 function getUserPrefix(userId: string): string {
   return `${KEY_PREFIX}${userId}.`;

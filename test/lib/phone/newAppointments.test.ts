@@ -145,15 +145,25 @@ test('withdrawing an appointment removes its draft without a notice', async () =
   expect(phone.state).toMatchObject({ reports: [], actions: [], notices: [] });
 });
 
-test('the notice about a refused edit repeats what was typed', async () => {
-  await addCallOut();
-  await phone.engine.sync();
-  await editAppointment(manager, getCallOut(), { notes: 'Ring first' });
-  await editCallOut({ notes: 'Gate code 4471' });
+describe('the notice about a refused edit', () => {
+  beforeEach(async () => {
+    await addCallOut();
+    await phone.engine.sync();
+    await editAppointment(manager, getCallOut(), { notes: 'Ring first' });
+    await editCallOut({ notes: 'Gate code 4471' });
+    await phone.engine.sync();
+  });
 
-  await phone.engine.sync();
+  test('repeats what was typed', () => {
+    expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
+  });
 
-  expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
+  test('outlasts a sign-out', async () => {
+    await phone.session.signOut();
+    await phone.session.signIn(employee.credentials);
+
+    expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
+  });
 });
 
 describe('when the server refuses a new appointment', () => {
