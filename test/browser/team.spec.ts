@@ -154,7 +154,7 @@ test("a deactivated person's overdue appointment, endless series and activity ar
   await pressButton(page, 'Deactivate');
   await pressButton(page.getByRole('dialog'), 'Deactivate');
   await pressButton(page, 'Hand over their work');
-  await pressButton(page, 'Apply to 3 jobs');
+  await pressButton(page, 'Apply 3 changes');
 
   await expect.poll(() => listAssigneeIds(manager)).toEqual([successor.user.id]);
 });
@@ -169,7 +169,7 @@ test("the dashboard offers to hand over a deleted account's work", async ({
   const page = await openConsole(manager);
 
   await pressButton(page, 'Hand over');
-  await pressButton(page, 'Apply to 1 job');
+  await pressButton(page, 'Apply 1 change');
 
   await expect.poll(() => listAssigneeIds(manager)).toEqual([successor.user.id]);
 });
