@@ -87,7 +87,7 @@ test('an owner who works alone needs one account', async ({ openConsole, openPho
 
   await openMenuPage(office, 'Dashboard');
   await expect(office.getByText('2 of 3 done')).toBeVisible();
-  await getButton(office, 'Plan a job').click();
+  await getButton(office, 'Plan an appointment').click();
   await getField(office, 'Title').fill('Lift inspection');
   await saveAppointment(office);
   await startAndReportAppointment(phone);

@@ -160,7 +160,7 @@ describe('the notice about a refused edit', () => {
 
   test('outlasts a sign-out', async () => {
     await phone.session.signOut();
-    await phone.session.signIn(employee.credentials);
+    await phone.session.signIn(scenario.employee.credentials);
 
     expect(phone.noticeTexts[0]).toContain('You had entered: Gate code 4471');
   });
