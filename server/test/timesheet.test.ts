@@ -265,7 +265,7 @@ describe('the export', () => {
     await startClock(employee, appointment, getInstant('08:00'));
 
     expect((await readExportedSheet('To check'))[1]).toContain(
-      'Clock left running, and not counted',
+      'Clock still running, and not counted',
     );
   });
 });

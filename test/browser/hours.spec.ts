@@ -1,5 +1,11 @@
-import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
-import { getYesterdayInstant, recordHours, startClock } from '@/test/support/hours';
+import { approveAndPay } from '@/dev/demo/apiClient';
+import {
+  createAppointment,
+  createAssignedJob,
+  signInOnPhone,
+  submitReport,
+} from '@/test/support/factories';
+import { getYesterdayInstant, recordHours, startClock, stopClock } from '@/test/support/hours';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 
 import { expectAccessible } from './support/accessibility';
@@ -102,6 +108,27 @@ test('the chosen appointment stays in sight when the day changes', async ({
 
   await expect(select).toContainText('Flue check');
   await expect(select.locator(':checked')).toHaveText('Boiler service · Hotel Marina');
+});
+
+test("one click counts the time that a second phone's Stop cut off", async ({
+  server,
+  openConsole,
+}) => {
+  const { manager, employee, appointment } = await createAssignedJob(server);
+  const secondPhone = await signInOnPhone(server, employee.credentials);
+  await approveAndPay(manager, secondPhone.device.id);
+  await recordHours(
+    employee,
+    appointment,
+    getYesterdayInstant('08:00'),
+    getYesterdayInstant('12:00'),
+  );
+  await stopClock(secondPhone, appointment, getYesterdayInstant('09:00'));
+  const page = await openConsole(manager, '/console/hours');
+
+  await getButton(page, 'Accept 3 h 00').click();
+
+  await expect(page.getByRole('row', { name: /Luca Bell/ })).toContainText('4 h 00');
 });
 
 test('the export says that it is for one person', async ({ server, openConsole }) => {

@@ -39,7 +39,7 @@ test('a template picked in Title fills in title, length and form', async ({
   const template = await createNamedTemplate(manager);
   const page = await openConsole(manager);
 
-  await getButton(page, 'Plan a job').click();
+  await getButton(page, 'Plan an appointment').click();
   await getField(page, 'Title').fill('heat');
   await page.getByRole('listbox').getByText('Heating service').click();
   await saveAppointment(page);

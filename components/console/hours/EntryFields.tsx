@@ -1,7 +1,6 @@
-import { KIND_LABELS } from '@crewdocket/domain/rules/hours/entryText';
 import { isOverlong } from '@crewdocket/domain/rules/hours/minutes';
 import { getDayRange, type LocalDateTime } from '@crewdocket/domain/rules/zonedTime';
-import { TIME_KINDS } from '@crewdocket/domain/schemas/clockFact';
+import { TIME_KINDS, type TimeKind } from '@crewdocket/domain/schemas/clockFact';
 import { calendarDateSchema } from '@crewdocket/domain/schemas/primitives';
 import type { TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { compact } from 'es-toolkit/array/compact';
@@ -19,6 +18,11 @@ import { formatTotalLength } from '@/lib/console/hours/checkText';
 import type { EntryFormFields, EntryFormValues } from '@/lib/console/hours/entryForm';
 import { parseSpan } from '@/lib/console/planner/workForm';
 
+const KIND_LABELS: Record<TimeKind, string> = {
+  work: 'Appointment',
+  travel: 'Travel',
+  other: 'Other work',
+};
 const KIND_OPTIONS = TIME_KINDS.map((value) => ({ value, label: KIND_LABELS[value] }));
 
 const TIME_FIELDS = [
@@ -56,7 +60,7 @@ function AppointmentField({ form: { control }, entry }: EntryFieldsProps) {
       control={control}
       name="appointmentId"
       label="Appointment"
-      emptyLabel={options.length === 0 ? 'None on this day' : 'None'}
+      emptyLabel={userId !== '' && options.length === 0 ? 'None on this day' : 'None'}
       options={options}
     />
   );

@@ -92,7 +92,7 @@ export function TimeEntriesTable({ entries, period, selectedId, onOpen }: TimeEn
     {
       title: 'Spent on',
       flex: 2,
-      minTableWidth: 600,
+      minTableWidth: 540,
       renderCell: (entry) => <TitleCell title={describeSubject(entry)} subtitle={entry.client} />,
     },
     {

@@ -23,7 +23,7 @@ export function ReportListScreen() {
         )
       }
     >
-      <ReportsToolbar selection={selection} />
+      <ReportsToolbar />
       <AttentionBanners />
       <ReportResults reports={reports} selection={selection} />
     </ConsolePage>

@@ -1,4 +1,5 @@
 import type { ListedReport } from '@crewdocket/domain/schemas/report';
+import { useState } from 'react';
 
 import { NoMatchesView } from '@/components/console/filters/NoMatchesView';
 import type { TableColumn } from '@/components/console/RecordTable';
@@ -8,6 +9,7 @@ import type { useReports } from '@/hooks/console/reports';
 import { REPORT_FILTER_PARAMS, useReportParams } from '@/hooks/console/useReportParams';
 import type { ReportSelectionState } from '@/hooks/console/useReportSelection';
 
+import { ExportDialog } from './ExportDialog';
 import { ReportList } from './ReportList';
 import { NoReportsView } from './ReportsTable';
 import { SelectionBar } from './SelectionBar';
@@ -36,12 +38,19 @@ interface ReportResultsProps {
 
 export function ReportResults({ reports, selection }: ReportResultsProps) {
   const { isFiltered, openReportId, pushParams } = useReportParams();
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const hasRows = reports.data !== undefined && reports.data.length > 0;
   const noMatchesView = <NoMatchesView subject="reports" paramNames={REPORT_FILTER_PARAMS} />;
 
   return (
     <Column fill={!hasRows} gap={8}>
-      {hasRows && <SelectionBar selection={selection} isLoading={reports.isPlaceholderData} />}
+      {hasRows && (
+        <SelectionBar
+          selection={selection}
+          isLoading={reports.isPlaceholderData}
+          onExport={() => setIsExportOpen(true)}
+        />
+      )}
       <ReportList
         query={reports}
         leadingColumn={buildReportSelectionColumn(selection)}
@@ -49,6 +58,9 @@ export function ReportResults({ reports, selection }: ReportResultsProps) {
         emptyView={isFiltered ? noMatchesView : <NoReportsView />}
         onOpen={({ id }) => pushParams({ report: id })}
       />
+      {isExportOpen && (
+        <ExportDialog selection={selection} onClose={() => setIsExportOpen(false)} />
+      )}
     </Column>
   );
 }

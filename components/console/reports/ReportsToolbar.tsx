@@ -1,29 +1,22 @@
-import { useState } from 'react';
-
 import { DateRangeFilter } from '@/components/console/filters/DateRangeFilter';
 import { PersonFilter } from '@/components/console/filters/PersonFilter';
 import { ProjectFilter } from '@/components/console/filters/ProjectFilter';
 import { SearchFilter } from '@/components/console/filters/SearchFilter';
 import { SelectFilter } from '@/components/console/filters/SelectFilter';
 import { listTemplateOptions } from '@/components/console/template/templateOptions';
-import { ButtonGroup, ScrollingGroup } from '@/components/console/toolbarParts';
-import { Button } from '@/components/ui/Button';
+import { ScrollingGroup } from '@/components/console/toolbarParts';
 import { Row } from '@/components/ui/Layout';
 import { useNamedTemplates } from '@/hooks/console/templates';
 import { useReportParams } from '@/hooks/console/useReportParams';
-import type { ReportSelectionState } from '@/hooks/console/useReportSelection';
-
-import { ExportDialog } from './ExportDialog';
 
 const INVOICED_OPTIONS = [
   { value: 'false', label: 'Not invoiced' },
   { value: 'true', label: 'Invoiced' },
 ];
 
-export function ReportsToolbar({ selection }: { selection: ReportSelectionState }) {
+export function ReportsToolbar() {
   const { filter, dateRange, pushParams } = useReportParams();
   const templates = useNamedTemplates();
-  const [isExportOpen, setIsExportOpen] = useState(false);
 
   return (
     <Row wrap>
@@ -52,17 +45,6 @@ export function ReportsToolbar({ selection }: { selection: ReportSelectionState 
           onChange={(invoiced) => pushParams({ invoiced })}
         />
       </ScrollingGroup>
-      <ButtonGroup>
-        <Button
-          label="Export"
-          variant="secondary"
-          icon="download"
-          onPress={() => setIsExportOpen(true)}
-        />
-      </ButtonGroup>
-      {isExportOpen && (
-        <ExportDialog selection={selection} onClose={() => setIsExportOpen(false)} />
-      )}
     </Row>
   );
 }

@@ -101,5 +101,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  bound: { flexGrow: 1, flexBasis: 104 },
+  bound: { flexGrow: 1, flexBasis: 100 },
 }));

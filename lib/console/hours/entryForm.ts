@@ -18,6 +18,10 @@ export function createEntryFormSchema(timeZone: string) {
       stoppedAt: instantSchema,
       isLengthConfirmed: z.boolean(),
     })
+    .refine(({ kind, appointmentId }) => kind !== 'work' || appointmentId !== null, {
+      path: ['appointmentId'],
+      error: 'Choose the appointment',
+    })
     .transform((fields) => (fields.kind === 'other' ? { ...fields, appointmentId: null } : fields));
 }
 

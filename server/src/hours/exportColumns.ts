@@ -1,10 +1,11 @@
 // The list of entries, which the CSV and the workbook have in common.
+import { ENGLISH } from '@crewdocket/domain/i18n/translator';
 import { CHECK_TITLES } from '@crewdocket/domain/rules/hours/checks';
-import { KIND_LABELS } from '@crewdocket/domain/rules/hours/entryText';
+import { KIND_LABEL_CODES } from '@crewdocket/domain/rules/hours/entryText';
 import { isCrossingPeriodEdge } from '@crewdocket/domain/rules/hours/minutes';
 import type { HoursFilter, TimeEntry } from '@crewdocket/domain/schemas/timeEntry';
 import { minutesInHour } from 'date-fns/constants';
-import { compact, round } from 'es-toolkit';
+import { compact, mapValues, round } from 'es-toolkit';
 
 import { listRunningEntries, listStoppedEntries } from './entries';
 import type { Transaction } from '../db/database';
@@ -12,6 +13,8 @@ import { toInstantCell, type CsvCell } from '../exports/csv';
 import { iteratePages } from '../exports/iteratePages';
 
 type EntryColumns = Record<string, (entry: TimeEntry) => CsvCell>;
+
+const KIND_LABELS = mapValues(KIND_LABEL_CODES, (code) => ENGLISH.formatMessage(code));
 
 /** Enough for the sum of a million rows to be right to a hundredth of an hour. */
 const HOURS_DECIMAL_COUNT = 9;

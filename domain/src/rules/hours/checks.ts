@@ -5,7 +5,7 @@ import type { TimeEntry } from '../../schemas/timeEntry';
 import { isClosedStatus } from '../workStatus';
 
 export const CHECK_TITLES: Record<HoursCheck['reason'], string> = {
-  left_running: 'Clock left running, and not counted',
+  left_running: 'Clock still running, and not counted',
   overlong: 'Clock ran for over 12 hours',
   cut_off: 'Clock ran until the person lost access',
   doubtful_time: 'The phone’s clock was wrong, and these times are in doubt',

@@ -1,5 +1,4 @@
 import { minutesInHour } from 'date-fns/constants';
-import { mapValues } from 'es-toolkit/object/mapValues';
 
 import { createMessage, type MessageOrText, type PlainMessageCode } from '../../i18n/message';
 import { ENGLISH } from '../../i18n/translator';
@@ -10,8 +9,6 @@ export const KIND_LABEL_CODES: Record<TimeKind, PlainMessageCode> = {
   travel: 'status.travelTime',
   other: 'status.otherTime',
 };
-
-export const KIND_LABELS = mapValues(KIND_LABEL_CODES, (code) => ENGLISH.formatMessage(code));
 
 export function getSubjectText({ kind, title, note }: TimeSubject): MessageOrText {
   const kindLabel = createMessage(KIND_LABEL_CODES[kind]);
