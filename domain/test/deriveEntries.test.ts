@@ -241,13 +241,17 @@ test.each([
 
 describe('with two phones', () => {
   /** Each tap is `[deviceId, type, minute, appointmentId]`. The first phone starts at minute 0. */
-  function listOfferedMinutes(...laterTaps) {
-    const facts = [['first', 'start', 0], ...laterTaps].map(
+  function createTaps(...laterTaps) {
+    return [['first', 'start', 0], ...laterTaps].map(
       ([deviceId, type, minute, appointmentId], index) =>
         createTap(index, { deviceId, type, minute, appointmentId }),
     );
-    const offeredEntries = deriveEntries(facts).filter(({ flag }) => flag === 'two_phones');
-    return offeredEntries.map((entry) => listMinutes(entry).length);
+  }
+  function listOffers(facts) {
+    return deriveEntries(facts).filter(({ flag }) => flag === 'two_phones');
+  }
+  function listOfferedMinutes(...laterTaps) {
+    return listOffers(createTaps(...laterTaps)).map((entry) => listMinutes(entry).length);
   }
   const secondClock = [
     ['second', 'start', 60, 'pump'],
@@ -275,6 +279,36 @@ describe('with two phones', () => {
 
   test('a clock that ran on until the next day leaves nothing', () => {
     expect(listOfferedMinutes(...secondClock, ['first', 'start', 1440])).toEqual([]);
+  });
+
+  describe('and a manager', () => {
+    const taps = [...secondClock, ['first', 'stop', 240]];
+    const facts = createTaps(...taps);
+    const context = { facts, now: NOW };
+    const [offer] = listOffers(facts);
+
+    test('time that the manager has added is not offered', () => {
+      const fields = { kind: 'other', startedAt: getInstant(120), stoppedAt: getInstant(210) };
+      const addition = buildAddition(buildId(99), fields, context);
+
+      expect(listOffers([...facts, addition])).toMatchObject([{ startedAt: getInstant(210) }]);
+    });
+
+    test('the rest of a shortened offer is not offered again', () => {
+      const correction = buildCorrection(offer, { stoppedAt: getInstant(180) }, context);
+
+      expect(listOffers([...facts, correction])).toEqual([]);
+    });
+
+    test('a declined offer stays declined when late taps split it', () => {
+      const lateFacts = createTaps(
+        ...taps,
+        ['second', 'start', 150, 'pump'],
+        ['second', 'stop', 180, 'pump'],
+      );
+
+      expect(listOffers([...lateFacts, buildDeletion(offer, context)])).toEqual([]);
+    });
   });
 });
 

@@ -11,7 +11,7 @@ export const CHECK_TITLES: Record<HoursCheck['reason'], string> = {
   doubtful_time: 'The phone’s clock was wrong, and these times are in doubt',
   phone_disagrees: 'The phone disagrees with a correction',
   proposed: 'Time added on a phone, and not counted yet',
-  two_phones: 'Clocks ran on two phones, and this time is not counted yet',
+  two_phones: 'Two phones were used, and this uncounted time may be work',
   no_hours: 'Done, with no hours',
   not_synced: 'The phone has not synced since the last appointment',
 };

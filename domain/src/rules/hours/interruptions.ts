@@ -6,7 +6,8 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { buildEntry, deriveId, type DerivedEntry } from './derivedEntry';
 import { countMinutes, isOverlong, subtractRanges, TOLERANCE_MINUTES, toRange } from './minutes';
 import { listTaps, pairTaps, type TapSpan } from './taps';
-import type { ClockFact } from '../../schemas/clockFact';
+import type { ClockFact, Correction } from '../../schemas/clockFact';
+import type { TimeRange } from '../../schemas/query';
 
 /** The spans as each phone's own taps describe them. Empty unless there are several phones. */
 function listPhoneSpans(facts: readonly ClockFact[]): TapSpan[] {
@@ -25,14 +26,24 @@ function wasInterrupted(phoneSpan: TapSpan, spans: TapSpan[]): boolean {
   return isEndedElsewhere && hasOwnEnd && (end?.type === 'start' || phoneSpan.end?.type === 'stop');
 }
 
-/** The time for which a phone's clock ran and which none of `spans` covers, as proposals. */
+/** What `correction` covers, and what it was before a manager shortened, moved or declined it. */
+function listDecidedRanges(correction: Correction): TimeRange[] {
+  const { state, replacedFrom: from, replacedTo: to } = correction;
+  return compact([state !== 'deleted' && toRange(correction), from && to && { from, to }]);
+}
+
+/** The time for which a phone's clock ran and which no span or correction covers, as proposals. */
 export function listInterruptedEntries(
   facts: readonly ClockFact[],
   spans: TapSpan[],
 ): DerivedEntry[] {
   const interruptedSpans = listPhoneSpans(facts).filter((span) => wasInterrupted(span, spans));
+  const corrections = facts.filter((fact) => fact.type === 'correction');
   return interruptedSpans.flatMap((span) =>
-    subtractRanges(toRange(span), spans.map(toRange))
+    subtractRanges(toRange(span), [
+      ...spans.map(toRange),
+      ...corrections.flatMap(listDecidedRanges),
+    ])
       .filter((range) => countMinutes(range) > TOLERANCE_MINUTES)
       .map(({ from, to }) =>
         buildEntry(span.start, {
@@ -42,6 +53,8 @@ export function listInterruptedEntries(
           flag: 'two_phones',
           startedAt: from,
           stoppedAt: to,
+          replacedFrom: from,
+          replacedTo: to,
         }),
       ),
   );
