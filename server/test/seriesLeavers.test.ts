@@ -1,3 +1,4 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { planningApi } from '@crewdocket/domain/api/planning';
 import { seriesApi } from '@crewdocket/domain/api/series';
 import { usersApi } from '@crewdocket/domain/api/users';
@@ -85,6 +86,17 @@ test('a hand-over reaches the appointments that were booked without the leaver',
   await extendByMonths(2);
 
   expect(new Set(await listCrews())).toEqual(new Set(['Ana,Sara']));
+});
+
+test('a hand-over leaves an appointment that was covered by hand', async () => {
+  const tom = await createEmployee(manager, { displayName: 'Tom' });
+  const { id, revision } = (await listVisits(manager)).at(-1);
+  const body = { revision, assigneeIds: [ana.user.id, tom.user.id] };
+  await manager.request(appointmentsApi.update, { params: { id }, body });
+
+  await handOverToSara();
+
+  expect((await listCrews()).slice(-2)).toEqual(['Ana,Sara', 'Ana,Tom']);
 });
 
 test('a hand-over that was undone can be made again', async () => {

@@ -6,13 +6,14 @@ import { isClosedStatus } from '@crewdocket/domain/rules/workStatus';
 import type { Appointment } from '@crewdocket/domain/schemas/appointment';
 import type { HandOver, HandOverReversal } from '@crewdocket/domain/schemas/bulkChange';
 import { and, eq, gte, or, sql } from 'drizzle-orm';
-import { groupBy, pick } from 'es-toolkit';
+import { groupBy, isSubset, pick } from 'es-toolkit';
 
-import { editCrew } from './crew';
+import { editCrew, listCrewIds } from './crew';
 import { upgradeSeries } from './legacy';
 import type { Occurrence } from './occurrence';
 import { saveOccurrences } from './save';
 import { IS_LAST_OCCURRENCE, lockOccurrences } from './storage';
+import type { SeriesValues } from './values';
 import { IS_UNFINISHED_APPOINTMENT } from '../appointments/filters';
 import type { Change } from '../changes/recordChange';
 import type { WriteContext } from '../context';
@@ -69,7 +70,10 @@ export async function handOverSeries(
 
   const replacePerson = (userIds: string[]) => replaceAssignee(userIds, fromUserId, toUserId);
 
-  function handOverAppointment(appointment: Appointment, leaverIds: string[]): Appointment {
+  function handOverAppointment(appointment: Appointment, seriesValues: SeriesValues): Appointment {
+    // Someone who was added to this appointment alone already takes the leaver's place.
+    const hasCover = !isSubset(listCrewIds(seriesValues), appointment.assigneeIds);
+    const leaverIds = hasCover ? [] : seriesValues.leaverIds;
     const crew = editCrew({ assigneeIds: appointment.assigneeIds, leaverIds }, replacePerson);
     return { ...appointment, assigneeIds: crew.assigneeIds };
   }
@@ -81,7 +85,7 @@ export async function handOverSeries(
     return {
       ...occurrence,
       seriesValues: { ...seriesValues, ...editCrew(seriesValues, replacePerson) },
-      appointment: isOpen ? handOverAppointment(appointment, seriesValues.leaverIds) : appointment,
+      appointment: isOpen ? handOverAppointment(appointment, seriesValues) : appointment,
     };
   });
   return {
