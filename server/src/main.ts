@@ -1,4 +1,5 @@
 import { parseConfig } from './config';
+import { assertTemporaryFilesWritable } from './exports/snapshot';
 import { createSmtpMailer } from './mail/smtpMailer';
 import { CONSOLE_BUILD_DIRECTORY } from './paths';
 import { createServer } from './server';
@@ -12,6 +13,7 @@ const BUNDLED_WORKERS = {
 
 async function startReleaseServer(): Promise<void> {
   const config = parseConfig(process.env);
+  await assertTemporaryFilesWritable();
   const server = await createServer({
     config,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),

@@ -64,6 +64,14 @@ describe('a start that fails', () => {
     });
   });
 
+  test('names a temporary directory that is not writable', async () => {
+    const { settings } = await createReleaseEnvironment();
+
+    const result = await runFailingStart({ ...settings, TMPDIR: '/no/such/directory' });
+
+    expect(result).toEqual({ exitCode: 1, outputLines: [expect.stringContaining('Set TMPDIR')] });
+  });
+
   test('prints one line for an unreachable database', async () => {
     const { databaseUrl, settings } = await createReleaseEnvironment();
     const proxy = await startDatabaseProxy(databaseUrl);

@@ -9,6 +9,7 @@ import { Transform, type Readable } from 'node:stream';
 import { ConcurrencyLimiter } from '../concurrencyLimiter';
 import type { RequestContext } from '../context';
 import type { TransactionRunner } from '../http/router';
+import { StartupError } from '../startupError';
 
 /** A file's bytes. Its queries run only while the next chunk is awaited. */
 export type FileChunks = AsyncIterable<Buffer>;
@@ -32,6 +33,16 @@ async function openTemporaryFile(): Promise<FileHandle> {
   const file = await open(filePath, 'ax+', 0o600);
   await unlink(filePath);
   return file;
+}
+
+/** For the server's start, so that the operator does not learn of it from the first export. */
+export async function assertTemporaryFilesWritable(): Promise<void> {
+  const file = await openTemporaryFile().catch(({ code }: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `Cannot write to ${tmpdir()} (${code}). Set TMPDIR to a writable directory.`,
+    );
+  });
+  await file.close();
 }
 
 /** Turns each `ByteRange` that is written to it into those bytes of `file`, and closes `file`. */
