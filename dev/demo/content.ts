@@ -8,7 +8,7 @@ export const PROJECT_NAMES = [
 
 const [MAINTENANCE, CONVERSIONS, CALL_OUTS] = PROJECT_NAMES;
 
-export const JOBS = [
+export const APPOINTMENTS = [
   {
     title: 'Yearly boiler service',
     project: MAINTENANCE,

@@ -6,14 +6,14 @@ import { templatesApi } from '@crewdocket/domain/api/templates';
 import type { ReportTemplate } from '@crewdocket/domain/schemas/template';
 import { partition, range } from 'es-toolkit';
 
-import { ACTIVITIES, JOBS, PROJECT_NAMES, TEMPLATE_FIELDS } from './content';
+import { ACTIVITIES, APPOINTMENTS, PROJECT_NAMES, TEMPLATE_FIELDS } from './content';
 import type { DemoCompany } from './demoCompany';
 import { drawSignature } from './drawings';
 import { addProgressSteps, type DemoReport } from './progress';
 import type { HourRange, Slot } from './roster';
 import { getClientFields } from './seedClients';
 
-type AppointmentContent = (typeof JOBS)[number];
+type AppointmentContent = (typeof APPOINTMENTS)[number];
 
 /** A week back and a week ahead. */
 const DAY_OFFSETS = range(-5, 6);
@@ -82,7 +82,7 @@ export async function seedRegularAppointments(company: DemoCompany): Promise<voi
   // These two have the service reports, which other appointments would push out of Earlier visits.
   const excludedIds = [company.clients.hotel.id, company.clients.dentist.id];
   const clients = items.filter(({ id, address }) => address !== '' && !excludedIds.includes(id));
-  const [crewContents, soloContents] = partition(JOBS, isInstallation);
+  const [crewContents, soloContents] = partition(APPOINTMENTS, isInstallation);
 
   const slots = DAY_OFFSETS.flatMap((dayOffset) => listDaySlots(company, dayOffset));
   for (const [index, slot] of slots.entries()) {

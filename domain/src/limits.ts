@@ -39,7 +39,7 @@ export const LIMITS = {
   /** A phone holds the newest alerts, and beyond those the newest that are still unread. */
   syncedAlertCount: 100,
   syncedUnreadAlertCount: 1_000,
-  seriesVisitCount: 500,
+  seriesOccurrenceCount: 500,
   /** How far ahead a series with no end is booked. */
   seriesHorizonMonths: 13,
   timeOffDays: 366,

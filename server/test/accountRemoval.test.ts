@@ -16,7 +16,7 @@ import {
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createEmployee,
   submitReport,
@@ -57,7 +57,7 @@ function deleteCompany(manager, password = manager.credentials.password) {
 }
 
 test("signing in deletes the user's expired sessions", async () => {
-  const { employee } = await createAssignedJob(server);
+  const { employee } = await createAssignedAppointment(server);
   const tokenHash = computeSha256(employee.refreshToken);
   expect(await listTablesContaining(tokenHash)).toEqual(['refresh_tokens']);
   server.clock.setTime(getTestInstant({ days: 91 }));
@@ -69,7 +69,7 @@ test("signing in deletes the user's expired sessions", async () => {
 
 describe('deactivating a person', () => {
   test('refuses their sign-in until it is undone', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
 
     await deactivateUser(manager, employee);
     expect(await getOutcome(logIn(server, employee.credentials))).toBe('forbidden');
@@ -79,7 +79,7 @@ describe('deactivating a person', () => {
   });
 
   test('ends their sessions permanently', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
 
     await deactivateUser(manager, employee);
     await manager.request(usersApi.reactivate, { params: { id: employee.user.id } });
@@ -119,7 +119,7 @@ describe('the last manager', () => {
 
 describe('deleting an account', () => {
   test('requires the password', async () => {
-    const { employee } = await createAssignedJob(server);
+    const { employee } = await createAssignedAppointment(server);
 
     expect(await getOutcome(deleteAccount(employee, generatePassword()))).toBe('invalid_input');
   });
@@ -154,7 +154,7 @@ describe('deleting a company', () => {
   });
 
   test('signs its people out at once', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
 
     await deleteCompany(manager);
 
@@ -162,7 +162,7 @@ describe('deleting a company', () => {
   });
 
   test("removes its rows from every table, and no other company's", async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const otherManager = await createCompany(server);
     const start = { params: { id: appointment.id }, body: { status: 'in_progress' } };
     await employee.request(appointmentsApi.changeStatus, start);

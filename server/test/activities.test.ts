@@ -3,14 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { activitiesApi } from '@crewdocket/domain/api/activities';
 import { describe, expect, test } from 'vitest';
 
-import { createActivity, createAppointment, createAssignedJob } from '@/test/support/factories';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedAppointment,
+} from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, deleteItem, editItem, reloadItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 
 test('a new activity is open and has normal priority', async () => {
   const activity = await createActivity(manager, [employee]);

@@ -5,7 +5,7 @@ import { listSyncedAlerts } from '@/dev/demo/syncedAlerts';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -21,7 +21,7 @@ import {
 } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 const colleague = await createEmployee(manager);
 
 const LATER = getTestInstant({ days: 1 });

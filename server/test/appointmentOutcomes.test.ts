@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -25,7 +25,7 @@ import {
 import { listOpenRequests } from '@/test/support/workRequests';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 const colleague = await createEmployee(manager);
 let appointment;
 

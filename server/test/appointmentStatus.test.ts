@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -16,7 +16,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, reloadItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 const colleague = await createEmployee(manager);
 
 let appointment;
@@ -39,11 +39,13 @@ describe('marking done', () => {
   });
 
   test('requires no report when the template has no required field', async () => {
-    const job = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     const fields = [{ key: 'notes', label: 'Notes', kind: 'text' }];
-    await job.manager.request(templatesApi.create, { body: { fields } });
+    await scenario.manager.request(templatesApi.create, { body: { fields } });
 
-    expect(await getOutcome(changeStatus(job.employee, job.appointment, 'done'))).toBe('ok');
+    expect(await getOutcome(changeStatus(scenario.employee, scenario.appointment, 'done'))).toBe(
+      'ok',
+    );
   });
 
   test('does not follow from submitting a report', async () => {

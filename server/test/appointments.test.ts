@@ -6,7 +6,11 @@ import { usersApi } from '@crewdocket/domain/api/users';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
-import { createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  createEmployee,
+} from '@/test/support/factories';
 import { countOutcomes, getOutcome } from '@/test/support/outcomes';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -19,7 +23,7 @@ import {
 } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 
 describe('creating', () => {
   test('parallel creates with one id store one appointment and alert once', async () => {

@@ -15,10 +15,14 @@ import {
   listFileNames,
 } from '@/test/support/attachments';
 import { mergeClients } from '@/test/support/clients';
-import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  submitReport,
+} from '@/test/support/factories';
 import { countOutcomes, getOutcome } from '@/test/support/outcomes';
 import { createOnPhone, requestReturnVisit } from '@/test/support/phoneAppointments';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, deleteItem, editItem } from '@/test/support/workItems';
@@ -28,7 +32,7 @@ const server = await setUpTestServer();
 let manager, employee, appointment;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment } = await createAssignedJob(server));
+  ({ manager, employee, appointment } = await createAssignedAppointment(server));
 });
 
 function attachToAppointment(options) {
@@ -261,7 +265,7 @@ describe('in a series', () => {
 
   beforeEach(async () => {
     await createSeries(manager, [employee]);
-    [, first, second] = await listVisits(manager);
+    [, first, second] = await listAppointments(manager);
     attachment = await attachFile(manager, 'series', { id: first.seriesId }, { name: 'Plan.pdf' });
   });
 

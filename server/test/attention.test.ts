@@ -2,13 +2,17 @@ import { dashboardApi } from '@crewdocket/domain/api/dashboard';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { createConfirmedManager } from '@/test/support/accounts';
-import { createAssignedJob, createPendingEmployee } from '@/test/support/factories';
+import { createAssignedAppointment, createPendingEmployee } from '@/test/support/factories';
 import { startClock } from '@/test/support/hours';
 import { createClientReport } from '@/test/support/mail';
 import { setUpMailQueue } from '@/test/support/mailQueue';
 import { createOnPhone, reviewAppointment } from '@/test/support/phoneAppointments';
 import { createPhoto } from '@/test/support/photos';
-import { createServiceJob, submitServiceReport, voidReport } from '@/test/support/reportFixtures';
+import {
+  createServiceAppointment,
+  submitServiceReport,
+  voidReport,
+} from '@/test/support/reportFixtures';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { createTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -20,7 +24,7 @@ let manager, employee, appointment;
 
 // The appointment is from 10:00 to 11:00, and it is 09:00.
 beforeEach(async () => {
-  ({ manager, employee, appointment } = await createAssignedJob(server));
+  ({ manager, employee, appointment } = await createAssignedAppointment(server));
 });
 
 function getAttention(offset = {}) {
@@ -100,11 +104,11 @@ test.each([
 });
 
 test('a flagged report is listed, unless it is void', async () => {
-  const job = await createServiceJob(server);
-  manager = job.manager;
-  await submitServiceReport(job);
-  await voidReport(manager, await submitServiceReport(job, { co: 450 }));
-  const { id, flaggedLabels } = await submitServiceReport(job, { co: 450 });
+  const scenario = await createServiceAppointment(server);
+  manager = scenario.manager;
+  await submitServiceReport(scenario);
+  await voidReport(manager, await submitServiceReport(scenario, { co: 450 }));
+  const { id, flaggedLabels } = await submitServiceReport(scenario, { co: 450 });
 
   expect((await getAttention()).flaggedReports).toMatchObject([{ id, flaggedLabels }]);
 });

@@ -7,11 +7,11 @@ import { describeAlert } from '@/lib/phone/alerts/alertText';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   submitReport,
 } from '@/test/support/factories';
 import { TEST_FORMATTER } from '@/test/support/formatter';
-import { buildSpan, listVisits } from '@/test/support/series';
+import { buildSpan, listAppointments } from '@/test/support/series';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, editItem, reloadItem } from '@/test/support/workItems';
 
@@ -20,7 +20,7 @@ const FRIDAY = buildSpan('2027-03-12', '10:00', '11:00');
 let manager, employee, first, second;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment: first } = await createAssignedJob(server));
+  ({ manager, employee, appointment: first } = await createAssignedAppointment(server));
   second = await createAppointment(manager, [employee], buildSpan('2027-03-11', '10:00', '11:00'));
 });
 
@@ -96,9 +96,10 @@ describe('Undo', () => {
     await applyChange(undo);
 
     const fieldNames = ['startsAt', 'endsAt', 'dueAt', 'assigneeIds', 'status'];
-    expect([...(await listVisits(manager)), await reloadItem(manager, activity)]).toMatchObject(
-      [first, second, activity].map((item) => pick(item, fieldNames)),
-    );
+    expect([
+      ...(await listAppointments(manager)),
+      await reloadItem(manager, activity),
+    ]).toMatchObject([first, second, activity].map((item) => pick(item, fieldNames)));
   });
 
   test.each([

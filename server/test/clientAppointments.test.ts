@@ -9,7 +9,7 @@ import {
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, editItem, reloadItem } from '@/test/support/workItems';
@@ -146,6 +146,6 @@ describe.each([
       body: { ...edits, revision },
     });
 
-    expect((await listVisits(manager)).at(-1)).toMatchObject({ lat });
+    expect((await listAppointments(manager)).at(-1)).toMatchObject({ lat });
   });
 });

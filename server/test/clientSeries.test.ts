@@ -10,7 +10,7 @@ import {
   createSeries,
   editFollowing,
   extendEndlessSeries,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { HEATING_SERVICE } from '@/test/support/starterTemplates';
 import { getTestInstant } from '@/test/support/testClock';
@@ -23,26 +23,26 @@ const server = await setUpTestServer();
 async function createEndlessSeries(manager, fields) {
   const repeat = { unit: 'month', interval: 1, endless: true };
   await createSeries(manager, [manager], { ...fields, repeat });
-  const lastVisit = (await listVisits(manager)).at(-1);
-  await manager.request(appointmentsApi.delete, { params: { id: lastVisit.id } });
-  return lastVisit;
+  const lastAppointment = (await listAppointments(manager)).at(-1);
+  await manager.request(appointmentsApi.delete, { params: { id: lastAppointment.id } });
+  return lastAppointment;
 }
 
-async function listClientIdsAfterExtension(manager, lastVisit) {
+async function listClientIdsAfterExtension(manager, lastAppointment) {
   await extendEndlessSeries(server, manager, getTestInstant({ days: 100 }));
-  const newVisits = await listVisits(manager, { from: lastVisit.endsAt });
-  return uniq(newVisits.map(({ clientId }) => clientId));
+  const newAppointments = await listAppointments(manager, { from: lastAppointment.endsAt });
+  return uniq(newAppointments.map(({ clientId }) => clientId));
 }
 
 test('an endless series of a merged client continues with the kept one', async () => {
   const manager = await createCompany(server);
   const client = await createClient(manager);
   const duplicate = await createClient(manager);
-  const lastVisit = await createEndlessSeries(manager, { clientId: duplicate.id });
+  const lastAppointment = await createEndlessSeries(manager, { clientId: duplicate.id });
 
   await mergeClients({ manager, client, duplicate });
 
-  expect(await listClientIdsAfterExtension(manager, lastVisit)).toEqual([client.id]);
+  expect(await listClientIdsAfterExtension(manager, lastAppointment)).toEqual([client.id]);
 });
 
 test("a visit that was booked after a merge follows a change of the series' client", async () => {
@@ -59,21 +59,21 @@ test("a visit that was booked after a merge follows a change of the series' clie
 
   await editFollowing(manager, appointment, { clientId: null });
 
-  expect(await listVisits(manager)).toMatchObject([{ clientId: null }, { clientId: null }]);
+  expect(await listAppointments(manager)).toMatchObject([{ clientId: null }, { clientId: null }]);
 });
 
 test('an endless series that was linked continues with its client', async () => {
   const manager = await createCompany(server);
   const { id, name } = await createClient(manager);
   const typedClient = { clientName: name, address: '12 Elm St' };
-  const lastVisit = await createEndlessSeries(manager, typedClient);
+  const lastAppointment = await createEndlessSeries(manager, typedClient);
 
   await manager.request(clientsApi.linkAppointments, {
     params: { id },
     body: { groups: [typedClient] },
   });
 
-  expect(await listClientIdsAfterExtension(manager, lastVisit)).toEqual([id]);
+  expect(await listClientIdsAfterExtension(manager, lastAppointment)).toEqual([id]);
 });
 
 test("a merge gives a client without a usual template the duplicate's", async () => {

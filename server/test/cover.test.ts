@@ -6,11 +6,16 @@ import { canTakeOver } from '@/lib/console/planner/coverChoices';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
-import { buildSpan, createSeries, extendEndlessSeries, listVisits } from '@/test/support/series';
+import {
+  buildSpan,
+  createSeries,
+  extendEndlessSeries,
+  listAppointments,
+} from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -21,7 +26,7 @@ const YESTERDAY = buildSpan('2027-03-09', '10:00', '11:00');
 let manager, luca, ana, sara;
 
 beforeEach(async () => {
-  ({ manager, employee: luca } = await createAssignedJob(server));
+  ({ manager, employee: luca } = await createAssignedAppointment(server));
   ana = await createEmployee(manager, { displayName: 'Ana Pires' });
   sara = await createEmployee(manager, { displayName: 'Sara Conti' });
 });
@@ -90,7 +95,7 @@ test('a closure proposes to cancel, except in a series that keeps closed days', 
 });
 
 test('a closure does not propose to cancel a reported appointment', async () => {
-  const [appointment] = await listVisits(manager);
+  const [appointment] = await listAppointments(manager);
   await submitReport(luca, appointment);
 
   const { items } = await getCover(await createClosure(manager, '2027-03-10'));
@@ -123,7 +128,7 @@ describe('a leaver with an endless series', () => {
   });
 
   test('can hand it to a colleague who helps on its first visit', async () => {
-    const [first] = await listVisits(manager, { search: 'Filter change' });
+    const [first] = await listAppointments(manager, { search: 'Filter change' });
     await editItem(manager, first, { assigneeIds: [luca.user.id, sara.user.id] });
     const params = { id: luca.user.id };
     const { items } = await manager.request(planningApi.getLeaverCover, { params });
@@ -146,6 +151,6 @@ describe('a leaver with an endless series', () => {
 
     await extendEndlessSeries(server, manager, getTestInstant({ days: 31 }));
 
-    expect(await listVisits(manager, { assigneeId: sara.user.id })).toHaveLength(14);
+    expect(await listAppointments(manager, { assigneeId: sara.user.id })).toHaveLength(14);
   });
 });

@@ -7,7 +7,7 @@ import { signInToConsole } from '@/dev/demo/apiClient';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createEmployee,
   createPendingEmployee,
@@ -58,7 +58,7 @@ describe('figures', () => {
   });
 
   test('appointments are counted by status, without deleted ones', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await startClock(employee, appointment, TEST_START);
     await changeStatus(
       manager,
@@ -75,7 +75,7 @@ describe('figures', () => {
   });
 
   test('a shared open activity counts once in the total and once for each assignee', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     await createActivity(manager, [employee, manager]);
     await createActivity(manager, [employee]);
     await changeStatus(manager, activitiesApi, await createActivity(manager, [manager]), 'done');
@@ -90,7 +90,7 @@ describe('figures', () => {
   });
 
   test('reports are counted by the local day of receipt, across a clock change', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     for (const receivedAt of [
       '2027-03-22T23:30+01:00',
       '2027-03-23T00:30+01:00',
@@ -106,7 +106,7 @@ describe('figures', () => {
   });
 
   test('overdue work is unfinished work past its end, longest overdue first', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     await createActivity(manager, [employee], { dueAt: TEST_START });
     await createActivity(manager, [employee]);
     await changeStatus(
@@ -128,13 +128,13 @@ describe('figures', () => {
 });
 
 describe('the team now', () => {
-  async function createDayWithTwoJobs() {
-    const { manager, employee } = await createAssignedJob(server);
-    const laterJob = await createAppointment(manager, [employee], {
+  async function createDayWithTwoAppointments() {
+    const { manager, employee } = await createAssignedAppointment(server);
+    const laterAppointment = await createAppointment(manager, [employee], {
       title: 'Flue inspection',
       ...getTimeSpan(5, 6),
     });
-    return { manager, employee, laterJob };
+    return { manager, employee, laterAppointment };
   }
 
   test.each([
@@ -142,26 +142,26 @@ describe('the team now', () => {
     [3, 'Flue inspection'],
     [8, 'Flue inspection'],
     [24, undefined],
-  ])('%i hours into the day, the current job is %s', async (hours, title) => {
-    const { manager } = await createDayWithTwoJobs();
+  ])('%i hours into the day, the current appointment is %s', async (hours, title) => {
+    const { manager } = await createDayWithTwoAppointments();
 
     const { team } = await getDashboardAt(manager, getTestInstant({ hours }));
 
     expect(team.map(({ appointment }) => appointment?.title)).toEqual([title]);
   });
 
-  test('the job with a running clock takes precedence over the schedule', async () => {
-    const { manager, employee, laterJob } = await createDayWithTwoJobs();
+  test('the appointment with a running clock takes precedence over the schedule', async () => {
+    const { manager, employee, laterAppointment } = await createDayWithTwoAppointments();
 
-    await startClock(employee, laterJob, TEST_START);
+    await startClock(employee, laterAppointment, TEST_START);
 
     expect((await getDashboardAt(manager)).team).toMatchObject([
-      { appointment: { id: laterJob.id } },
+      { appointment: { id: laterAppointment.id } },
     ]);
   });
 });
 
-describe("each person's own state on a shared job", () => {
+describe("each person's own state on a shared appointment", () => {
   let manager, luca, sara, appointment;
 
   beforeEach(async () => {

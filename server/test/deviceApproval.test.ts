@@ -8,7 +8,7 @@ import { describe, expect, test } from 'vitest';
 import { approveAndPay, signInToConsole } from '@/dev/demo/apiClient';
 import { deactivateEmployee, setDeviceStatus } from '@/test/support/devices';
 import {
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createPendingEmployee,
   signInOnPhone,
@@ -71,7 +71,7 @@ describe('approving and paying for several devices', () => {
 });
 
 test("a leaver's device cannot be paid for", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await deactivateEmployee({ manager, employee });
 
   const body = { paymentId: randomUUID(), deviceIds: [employee.device.id] };
@@ -80,7 +80,7 @@ test("a leaver's device cannot be paid for", async () => {
 });
 
 test("an ended licence gets no reminder once its owner's new phone is paid", async () => {
-  const fixture = await createAssignedJob(server);
+  const fixture = await createAssignedAppointment(server);
   server.clock.setTime(getTestInstant({ days: 370 }));
   const manager = await signInToConsole(server.url, fixture.manager.credentials);
   const newPhone = await signInOnPhone(server, fixture.employee.credentials);

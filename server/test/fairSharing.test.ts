@@ -10,7 +10,7 @@ import { noop, range } from 'es-toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, createCompany, submitReport } from '@/test/support/factories';
 import { countOutcomes, getOutcome } from '@/test/support/outcomes';
 import { createPhoto } from '@/test/support/photos';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -57,7 +57,7 @@ test("one company's blocked transactions leave connections for the others", asyn
 });
 
 test("a company's third ZIP waits unstarted, and another company's does not", async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await submitReport(employee, appointment);
   const renderReport = vi
     .spyOn(PdfRenderer.prototype, 'renderReport')

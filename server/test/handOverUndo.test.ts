@@ -3,7 +3,12 @@ import { usersApi } from '@crewdocket/domain/api/users';
 import { beforeEach, expect, test } from 'vitest';
 
 import { createCompany, createEmployee } from '@/test/support/factories';
-import { createSeries, extendEndlessSeries, listDays, listVisits } from '@/test/support/series';
+import {
+  createSeries,
+  extendEndlessSeries,
+  listDays,
+  listAppointments,
+} from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, editItem } from '@/test/support/workItems';
@@ -20,7 +25,7 @@ beforeEach(async () => {
   manager = await createCompany(server);
   [luca, sara] = [await createEmployee(manager), await createEmployee(manager)];
   await createSeries(manager, [luca], { repeat: { unit: 'month', interval: 1, endless: true } });
-  appointments = await listVisits(manager);
+  appointments = await listAppointments(manager);
   const { seriesId } = await editItem(manager, appointments[1], { assigneeIds: [sara.user.id] });
   await manager.request(usersApi.deactivate, { params: { id: luca.user.id } });
   const handOvers = [{ seriesId, fromUserId: luca.user.id, toUserId: sara.user.id }];
@@ -37,7 +42,7 @@ test('Undo of a hand-over also holds for the visits that are booked later', asyn
   await applyChange(undo);
   await extendEndlessSeries(server, manager, getTestInstant({ days: 31 }));
 
-  expect(await listVisits(manager, { assigneeId: luca.user.id })).toHaveLength(13);
+  expect(await listAppointments(manager, { assigneeId: luca.user.id })).toHaveLength(13);
 });
 
 test('Undo of a hand-over lapses once the successor has started', async () => {

@@ -4,7 +4,7 @@ import { templatesApi } from '@crewdocket/domain/api/templates';
 import { expect, test } from 'vitest';
 
 import { describeChange, describeValueChange } from '@/lib/console/describeChange';
-import { createActivity, createAssignedJob, createCompany } from '@/test/support/factories';
+import { createActivity, createAssignedAppointment, createCompany } from '@/test/support/factories';
 import { TEST_FORMATTER } from '@/test/support/formatter';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
@@ -18,7 +18,7 @@ async function readHistory(manager, recordType, recordId) {
 }
 
 test("an appointment's history says who changed what, newest first", async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const params = { id: appointment.id };
   const edit = { revision: 1, title: 'Pump swap', lat: 45, lng: 9 };
 
@@ -40,7 +40,7 @@ async function readLatestValues(manager, employee, recordType, recordId) {
 }
 
 test("an appointment's history says from what to what", async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await editItem(manager, appointment, { endsAt: '2027-03-10T11:30:00Z', address: '9 Mill Lane' });
   expect(await readLatestValues(manager, employee, 'appointment', appointment.id)).toEqual([
     'End: Wed 10 Mar, 11:00 → Wed 10 Mar, 12:30',
@@ -49,7 +49,7 @@ test("an appointment's history says from what to what", async () => {
 });
 
 test("an activity's history says from what to what", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const activity = await createActivity(manager, [employee]);
   const edits = { dueAt: '2027-03-12T09:00:00Z', assigneeIds: [manager.user.id] };
   await editItem(manager, activity, { ...edits, description: 'Two of 22 mm' });
@@ -61,7 +61,7 @@ test("an activity's history says from what to what", async () => {
 });
 
 test("a device's history includes its approval and licence", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
 
   expect(await readHistory(manager, 'device', employee.device.id)).toEqual([
     'Marta Reed: Licence paid until 10 Mar 2028',
@@ -78,7 +78,7 @@ test("a template's history names its version", async () => {
 });
 
 test('the next page continues after the cursor', async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const query = { recordType: 'device', recordId: employee.device.id, limit: 2 };
   const { nextCursor: cursor } = await manager.request(historyApi.list, { query });
 
@@ -88,7 +88,7 @@ test('the next page continues after the cursor', async () => {
 });
 
 test("another company's record has no history", async () => {
-  const { appointment } = await createAssignedJob(server);
+  const { appointment } = await createAssignedAppointment(server);
 
   expect(await readHistory(await createCompany(server), 'appointment', appointment.id)).toEqual([]);
 });

@@ -9,7 +9,7 @@ import { createSecondManager } from '@/test/support/accounts';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
 } from '@/test/support/factories';
 import {
@@ -31,7 +31,7 @@ function getSummary(manager, query = YESTERDAY) {
 
 /** A clock that has run since 09:00. */
 async function createRunningEntry() {
-  const scenario = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   await startClock(scenario.employee, scenario.appointment, getInstant('09:00'));
   const [{ id, revision }] = (await getSummary(scenario.manager)).runningEntries;
   const correctEntry = (times) =>
@@ -44,7 +44,7 @@ async function createRunningEntry() {
 
 describe('totals', () => {
   test('minutes are totalled by person, project and client', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const colleague = await createEmployee(manager, { displayName: 'Sara Conti' });
     const project = await manager.request(projectsApi.create, {
       body: { name: 'Barn', client: 'Oak Farm' },
@@ -75,7 +75,7 @@ describe('totals', () => {
   });
 
   test('an entry that crosses the edge of a period is split between the two periods', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await recordHours(employee, appointment, getInstant('11:00'), getInstant('12:30'));
 
     const morning = await getSummary(manager, { ...YESTERDAY, to: getInstant('12:00') });
@@ -94,7 +94,7 @@ describe('totals', () => {
   });
 
   test('the hours of a deleted appointment still count', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await recordHours(employee, appointment, getInstant('09:00'), getInstant('10:00'));
 
     await manager.request(appointmentsApi.delete, { params: { id: appointment.id } });
@@ -112,7 +112,7 @@ describe('hours that a phone sends late', () => {
     ['reassigned', (manager, item) => editItem(manager, item, { assigneeIds: [manager.user.id] })],
     ['deleted', deleteItem],
   ])('count after the appointment was %s', async (_change, changeAppointment) => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await changeAppointment(manager, appointment);
 
     await sendStart(employee, appointment, getInstant('09:00'));
@@ -122,7 +122,7 @@ describe('hours that a phone sends late', () => {
   });
 
   test('are refused from someone who only had a linked activity', async () => {
-    const { manager, appointment } = await createAssignedJob(server);
+    const { manager, appointment } = await createAssignedAppointment(server);
     const colleague = await createEmployee(manager);
     await createActivity(manager, [colleague], { appointmentId: appointment.id });
 
@@ -199,7 +199,7 @@ describe('corrections', () => {
   });
 
   test("times that overlap the person's other hours are refused", async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await recordHours(employee, appointment, getInstant('08:00'), getInstant('09:00'));
     await recordHours(employee, appointment, getInstant('10:00'), getInstant('11:00'));
     const [{ id, revision }] = (await manager.request(hoursApi.listEntries, { query: YESTERDAY }))

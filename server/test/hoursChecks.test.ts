@@ -11,7 +11,7 @@ import { queryDatabase } from '@/test/support/databaseQueries';
 import { PHONE_RETIREMENTS } from '@/test/support/devices';
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   signInOnPhone,
   submitReport,
 } from '@/test/support/factories';
@@ -41,7 +41,7 @@ let employee;
 let appointment;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment } = await createAssignedJob(server));
+  ({ manager, employee, appointment } = await createAssignedAppointment(server));
 });
 
 async function getFlaggedEntry() {

@@ -5,13 +5,13 @@ import { readSheet } from 'read-excel-file/node';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { lockTable, waitUntilBlocked } from '@/test/support/databaseLocks';
-import { createAssignedJob } from '@/test/support/factories';
+import { createAssignedAppointment } from '@/test/support/factories';
 import { getYesterdayInstant, recordHours, startClock, YESTERDAY } from '@/test/support/hours';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
 const databaseUrl = server.config.DATABASE_URL;
-const { manager, employee, appointment } = await createAssignedJob(server);
+const { manager, employee, appointment } = await createAssignedAppointment(server);
 await recordHours(
   employee,
   appointment,

@@ -9,7 +9,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createActivity, createAssignedJob, createCompany } from '@/test/support/factories';
+import { createActivity, createAssignedAppointment, createCompany } from '@/test/support/factories';
 import { startDatabaseProxy } from '@/test/support/tcpProxy';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -78,7 +78,7 @@ describe('errors', () => {
     ['first', 'This value is not valid'],
     [0, 'Use more than 0'],
   ])('the revision %s gets the message "%s"', async (revision, message) => {
-    const { manager, appointment } = await createAssignedJob(server);
+    const { manager, appointment } = await createAssignedAppointment(server);
 
     const update = manager.request(appointmentsApi.update, {
       params: { id: appointment.id },

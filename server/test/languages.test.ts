@@ -9,7 +9,7 @@ import { createCompany } from '@/test/support/factories';
 import { createClientReport, mailReport } from '@/test/support/mail';
 import { setUpMailQueue } from '@/test/support/mailQueue';
 import { extractPageTexts, extractTextItems } from '@/test/support/pdf';
-import { createServiceJob, submitServiceReport } from '@/test/support/reportFixtures';
+import { createServiceAppointment, submitServiceReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -20,7 +20,7 @@ function setDocumentLanguage(manager, documentLanguage) {
 }
 
 test('a refusal has codes with parameters beside its English', async () => {
-  const request = submitServiceReport(await createServiceJob(server), { pressure: 11 });
+  const request = submitServiceReport(await createServiceAppointment(server), { pressure: 11 });
   const reason = { code: 'validation.maxValue', params: { max: 10 } };
 
   await expect(request).rejects.toMatchObject({
@@ -35,7 +35,7 @@ describe('a Polish PDF that an American browser exports', () => {
   let text;
 
   beforeAll(async () => {
-    const fixture = await createServiceJob(server);
+    const fixture = await createServiceAppointment(server);
     const { id } = await submitServiceReport(fixture, { pressure: 2.75, is_safe: true });
     await setDocumentLanguage(fixture.manager, 'pl');
     const input = { params: { id }, query: { locale: 'en-US' } };
@@ -60,7 +60,7 @@ describe('a Polish PDF that an American browser exports', () => {
 });
 
 test('a long company name stays clear of a long report name', async () => {
-  const fixture = await createServiceJob(server);
+  const fixture = await createServiceAppointment(server);
   const { id } = await submitServiceReport(fixture, { pressure: 2 });
   const body = { documentLanguage: 'pl', name: 'Ab '.repeat(30) };
   await fixture.manager.request(companyApi.update, { body });

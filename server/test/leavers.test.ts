@@ -7,7 +7,7 @@ import { deactivateEmployee } from '@/test/support/devices';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
 } from '@/test/support/factories';
 import { createSeries, extendEndlessSeries } from '@/test/support/series';
@@ -26,7 +26,7 @@ async function listLeavers(manager) {
 }
 
 test("a deactivated person's overdue and future appointments and activities all count", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createAppointment(manager, [employee], YESTERDAY);
   await createActivity(manager, [employee]);
 
@@ -38,7 +38,7 @@ test("a deactivated person's overdue and future appointments and activities all 
 });
 
 test('a person who deletes their account is listed', async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
 
   await employee.request(accountsApi.deleteAccount, { body: employee.credentials });
 
@@ -46,7 +46,7 @@ test('a person who deletes their account is listed', async () => {
 });
 
 test('a leaver is no longer listed once their work is reassigned or cancelled', async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const { id } = await createAppointment(manager, [employee]);
   const successor = await createEmployee(manager);
   await deactivateEmployee({ manager, employee });
@@ -64,7 +64,7 @@ test('a leaver is no longer listed once their work is reassigned or cancelled', 
 });
 
 test("what a leaver's endless series books later counts too", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createSeries(manager, [employee], {
     repeat: { unit: 'month', interval: 1, endless: true },
   });

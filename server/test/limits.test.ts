@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createPendingEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -16,7 +16,7 @@ import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
-const { manager, employee, appointment } = await createAssignedJob(server);
+const { manager, employee, appointment } = await createAssignedAppointment(server);
 const team = await Promise.all(range(21).map(() => createPendingEmployee(manager)));
 
 function planAppointment(fields) {

@@ -3,15 +3,19 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { createActivity, createAppointment, createAssignedJob } from '@/test/support/factories';
-import { createSeries, listVisits } from '@/test/support/series';
+import {
+  createActivity,
+  createAppointment,
+  createAssignedAppointment,
+} from '@/test/support/factories';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
 
 test('an agenda of several batches arrives whole and in order', async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const repeat = { unit: 'day', interval: 1, count: 60 };
   await Promise.all(range(3).map(() => createSeries(manager, [employee], { repeat })));
   const pastSpan = { startsAt: getTestInstant({ days: -2 }), endsAt: getTestInstant({ days: -1 }) };
@@ -24,7 +28,7 @@ test('an agenda of several batches arrives whole and in order', async () => {
 
   expect(agenda.appointments).toHaveLength(181);
   expect(agenda).toEqual({
-    appointments: await listVisits(manager, { limit: 200 }),
+    appointments: await listAppointments(manager, { limit: 200 }),
     activities: [activity],
     deletedAppointmentIds: [appointment.id],
   });

@@ -50,12 +50,12 @@ describe('a database of version 1.0.0', () => {
          (company_id, title, search_text, starts_at, ends_at, edited_at, updated_at, deleted_at)
        select id, title, lower(title), created_at, created_at + '1 hour', created_at, created_at,
          deleted_at::timestamptz
-       from companies, (values ('Boiler', null), ('Pump', '${deletedAt}')) as job(title, deleted_at);
+       from companies, (values ('Boiler', null), ('Pump', '${deletedAt}')) as appointment(title, deleted_at);
 
        insert into participants (company_id, appointment_id, user_id, state)
-       select users.company_id, job.id, users.id,
-         case when job.deleted_at is null then 'assigned' else 'deleted' end::participant_state
-       from appointments as job, users`,
+       select users.company_id, appointment.id, users.id,
+         case when appointment.deleted_at is null then 'assigned' else 'deleted' end::participant_state
+       from appointments as appointment, users`,
     );
     await migrateDatabase(database.url);
   });

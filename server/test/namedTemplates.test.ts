@@ -8,10 +8,10 @@ import { createAppointment } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 import {
   createNamedTemplate,
-  createServiceJob,
+  createServiceAppointment,
   editNamedTemplate,
 } from '@/test/support/reportFixtures';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { buildField } from '@/test/support/templateFields';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus } from '@/test/support/workItems';
@@ -20,7 +20,7 @@ const server = await setUpTestServer();
 let manager, employee, template, appointment;
 
 beforeEach(async () => {
-  ({ manager, employee, template, appointment } = await createServiceJob(server));
+  ({ manager, employee, template, appointment } = await createServiceAppointment(server));
 });
 
 function saveOptionalVersion() {
@@ -86,7 +86,7 @@ describe("a client's usual template", () => {
   test('goes to every appointment of a series', async () => {
     await createSeries(manager, [employee], { clientId });
 
-    expect(await listVisits(manager, { clientId })).toMatchObject(
+    expect(await listAppointments(manager, { clientId })).toMatchObject(
       Array(4).fill({ namedTemplateId: template.id }),
     );
   });

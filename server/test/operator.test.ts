@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 
 import { createConfirmedManager, logIn } from '@/test/support/accounts';
 import {
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createEmployee,
   createPendingEmployee,
@@ -53,7 +53,7 @@ describe('the lists', async () => {
 
 describe('a suspension', () => {
   test('refuses requests, sign-ins and joins', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
 
     await manageCompanies(server, 'suspend', manager.company.id);
 
@@ -75,7 +75,7 @@ describe('a suspension', () => {
   });
 
   test('signs nobody out', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     await manageCompanies(server, 'suspend', manager.company.id);
 
     await manageCompanies(server, 'resume', manager.company.id);

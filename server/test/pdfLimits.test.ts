@@ -6,7 +6,7 @@ import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { SOURCE_WORKERS } from '@/dev/server/sourceWorkers';
-import { createAssignedJob } from '@/test/support/factories';
+import { createAssignedAppointment } from '@/test/support/factories';
 import { createPhoto, describePhoto } from '@/test/support/photos';
 import { submitPhotoReport } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -20,7 +20,7 @@ async function createLargePhoto(color) {
 }
 
 test('photos that exceed the size limit together are reduced to fit it', async () => {
-  const scenario = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   const photos = await Promise.all(['red', 'green', 'blue'].map(createLargePhoto));
   const { id } = await submitPhotoReport(scenario, photos);
 

@@ -6,7 +6,11 @@ import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 
 import { createClient, mergeClients } from '@/test/support/clients';
-import { createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  createEmployee,
+} from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 import {
   createManagerPhone,
@@ -28,7 +32,7 @@ import {
 import { listOpenRequests } from '@/test/support/workRequests';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 const colleague = await createEmployee(manager);
 const managerPhone = await createManagerPhone(manager);
 

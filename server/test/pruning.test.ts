@@ -2,14 +2,14 @@ import { alertsApi } from '@crewdocket/domain/api/alerts';
 import { expect, test } from 'vitest';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createAppointment, createAssignedAppointment } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
 const runQuery = (text, values) => queryDatabase(server.config.DATABASE_URL, text, values);
 
 test('only alerts that were read more than 90 days ago are deleted', async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createAppointment(manager, [employee], { title: '89 days' });
   await createAppointment(manager, [employee], { title: '92 days' });
   await runQuery(`update alerts set read_at = now() - title::interval where title like '% days'`);
@@ -22,7 +22,7 @@ test('only alerts that were read more than 90 days ago are deleted', async () =>
 });
 
 test("idempotency keys are kept for a year from their arrival, whatever the phone's clock", async () => {
-  const { employee } = await createAssignedJob(server);
+  const { employee } = await createAssignedAppointment(server);
   await runQuery(
     `insert into processed_actions (company_id, user_id, change_id, performed_at, stored_at)
      select $1, $2, gen_random_uuid(), '2001-01-01', now() - age

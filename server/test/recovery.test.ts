@@ -11,7 +11,7 @@ import { attachFile, downloadFile } from '@/test/support/attachments';
 import { createClient } from '@/test/support/clients';
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -35,14 +35,14 @@ function resendReport({ employee, appointment }, number, highestNumber = number)
 
 /** `copy` is an appointment that the server lacks. */
 async function createCrew() {
-  const scenario = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   const colleague = await createEmployee(scenario.manager);
   return { ...scenario, colleague, copy: { ...scenario.appointment, id: randomUUID() } };
 }
 
 describe('a recovered report', () => {
   test('keeps a free number, and new reports continue after it', async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
 
     expect(await resendReport(scenario, 5)).toMatchObject({ number: 5, originalNumber: null });
     expect(await submitReport(scenario.employee, scenario.appointment)).toMatchObject({
@@ -51,7 +51,7 @@ describe('a recovered report', () => {
   });
 
   test("whose number is taken does not take that of the phone's next report", async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     await submitReport(scenario.employee, scenario.appointment);
 
     expect([await resendReport(scenario, 1, 2), await resendReport(scenario, 2)]).toMatchObject([
@@ -61,7 +61,7 @@ describe('a recovered report', () => {
   });
 
   test('is found by its original number', async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     await resendReport(scenario, 77);
     await resendReport(scenario, 77);
 
@@ -71,7 +71,7 @@ describe('a recovered report', () => {
   });
 
   test('cannot exhaust the numbers', async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
 
     expect(await resendReport(scenario, 2 ** 31 - 1)).toMatchObject({ number: 1 });
   });
@@ -233,7 +233,7 @@ describe('a copy of a template version', () => {
 });
 
 test('after a dismissal, the notice counts only what arrives later', async () => {
-  const scenario = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   await resendReport(scenario, 1);
   await scenario.manager.request(recoveryApi.dismissNotice, {});
 

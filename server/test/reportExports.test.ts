@@ -9,7 +9,11 @@ import { describe, expect, test } from 'vitest';
 import { ConnectionError } from '@/services/backend';
 import { lockTable, waitUntilBlocked } from '@/test/support/databaseLocks';
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  submitReport,
+} from '@/test/support/factories';
 import { extractPageTexts } from '@/test/support/pdf';
 import { copyReport, saveTemplate } from '@/test/support/reportFixtures';
 import { TEST_START } from '@/test/support/testClock';
@@ -29,7 +33,7 @@ async function exportRows(manager, query = {}, delimiter = ',') {
 
 /** Saves one template version, and submits one report on it, per element of `versions`. */
 async function createReports(...versions) {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   for (const { fields, values } of versions) {
     await saveTemplate(manager, fields);
     await submitReport(employee, appointment, { values });
@@ -100,7 +104,7 @@ describe('the CSV of reports', () => {
   });
 
   test('holds each report once across several batches', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await copyReport(server, await submitReport(employee, appointment), 449);
 
     const rows = await exportRows(manager);
@@ -118,7 +122,7 @@ describe.each([
   ['workbook', async (manager) => readSheet(await download(manager, exportsApi.getReportsXlsx))],
 ])('the %s', (_name, exportTable) => {
   test('ends with the number that a report had before a restore', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await submitReport(employee, appointment);
     const lostReceipt = { number: 1, highestNumber: 1, receivedAt: TEST_START };
     await submitReport(employee, appointment, { lostReceipt });
@@ -134,7 +138,7 @@ describe.each([
   });
 
   test('keeps a report that is made void during the export', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const { id } = await submitReport(employee, appointment);
     // Only the rows are read with their corrections, so the lock pauses the export before them.
     const connection = await lockTable(server.config.DATABASE_URL, 'report_corrections');
@@ -163,7 +167,7 @@ describe('the ZIP of PDFs', () => {
   });
 
   test("never turns a client's name into a path", async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     const appointment = await createAppointment(manager, [employee], {
       clientName: '../Café "A/B"',
     });
@@ -175,7 +179,7 @@ describe('the ZIP of PDFs', () => {
   });
 
   test('is refused past its limit', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await copyReport(server, await submitReport(employee, appointment), LIMITS.zipReportCount);
 
     await expect(download(manager, exportsApi.getReportsZip)).rejects.toThrow(
@@ -187,7 +191,7 @@ describe('the ZIP of PDFs', () => {
 test.each(Object.values(exportsApi))(
   '$method $path fails rather than ends when cut off',
   async (endpoint) => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const intact = await submitReport(employee, appointment);
     const { id } = await submitReport(employee, appointment);
     // A corrupt row makes the export throw after its first bytes were written.

@@ -4,13 +4,13 @@ import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 
 import { lockTable, waitUntilBlocked } from '@/test/support/databaseLocks';
-import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, createCompany, submitReport } from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
 
 async function createReports(...answers) {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const reports = [];
   for (const answer of answers) {
     reports.push(await submitReport(employee, appointment, { values: { work_done: answer } }));

@@ -4,7 +4,7 @@ import { range } from 'es-toolkit';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { createAssignedJob, createEmployee, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, createEmployee, submitReport } from '@/test/support/factories';
 import {
   extractPageTexts,
   extractTextItems,
@@ -21,7 +21,7 @@ const HEADING_RULE_OFFSET = 5;
 
 const server = await setUpTestServer();
 // Shared by the tests that change neither the company nor its template.
-const sharedAppointment = await createAssignedJob(server);
+const sharedAppointment = await createAssignedAppointment(server);
 
 function getPdf(reader, report, query = {}) {
   return reader.request(reportsApi.getPdf, { params: { id: report.id }, query });
@@ -37,7 +37,7 @@ async function renderAnswers(
 
 describe('the text of a PDF', () => {
   test('names the company, the report, the appointment and its author', async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     await scenario.manager.request(companyApi.update, { body: { address: '12 Mill Lane' } });
 
     const [text] = await extractPageTexts(await renderAnswers({ work_done: 'Done' }, scenario));
@@ -66,7 +66,7 @@ describe('the text of a PDF', () => {
   });
 
   test("holds every answer, in English with the reader's formats", async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     await saveTemplate(scenario.manager, {
       pressure: ['Pressure', 'number'],
       next: ['Next service', 'date'],
@@ -176,7 +176,7 @@ describe('the rendered page', () => {
   });
 
   test('shows the logo in proportion', async () => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     const { file } = await createPhoto({ width: 400, height: 200, color: 'red' });
     await scenario.manager.request(companyApi.setLogo, { file });
 

@@ -7,7 +7,7 @@ import { createAppointment, submitReport } from '@/test/support/factories';
 import { extractPageTexts } from '@/test/support/pdf';
 import { createPhoto } from '@/test/support/photos';
 import {
-  createServiceJob,
+  createServiceAppointment,
   submitPhotoReport,
   submitServiceReport,
   uploadPhoto,
@@ -17,7 +17,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
-const scenario = await createServiceJob(server);
+const scenario = await createServiceAppointment(server);
 const { manager, employee, appointment } = scenario;
 
 async function printPages({ id }, query = {}) {

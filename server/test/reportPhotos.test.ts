@@ -3,13 +3,13 @@ import { LIMITS } from '@crewdocket/domain/limits';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 
-import { createAssignedJob, createEmployee } from '@/test/support/factories';
+import { createAssignedAppointment, createEmployee } from '@/test/support/factories';
 import { createPhoto, describePhoto } from '@/test/support/photos';
 import { submitPhotoReport, uploadPhoto } from '@/test/support/reportFixtures';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
-const scenario = await createAssignedJob(server);
+const scenario = await createAssignedAppointment(server);
 const colleague = await createEmployee(scenario.manager);
 const photo = await createPhoto({ width: 1600, height: 1200 });
 

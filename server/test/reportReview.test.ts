@@ -13,7 +13,7 @@ import { extractPageTexts } from '@/test/support/pdf';
 import {
   copyReport,
   correctReport,
-  createServiceJob,
+  createServiceAppointment,
   getReport,
   submitServiceReport,
   voidReport,
@@ -25,7 +25,7 @@ const server = await setUpTestServer();
 let scenario, manager, report;
 
 beforeEach(async () => {
-  scenario = await createServiceJob(server);
+  scenario = await createServiceAppointment(server);
   manager = scenario.manager;
   report = await submitServiceReport(scenario, { co: 450 });
 });

@@ -9,7 +9,7 @@ import {
   buildSubmission,
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -19,7 +19,7 @@ const server = await setUpTestServer();
 
 describe('submitting a report', () => {
   test('five parallel posts of one localId store one report, and all receive its id', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const body = await buildSubmission(employee, appointment);
 
     const receipts = await Promise.all(
@@ -32,7 +32,7 @@ describe('submitting a report', () => {
   });
 
   test('parallel reports receive consecutive numbers', async () => {
-    const { employee, appointment } = await createAssignedJob(server);
+    const { employee, appointment } = await createAssignedAppointment(server);
 
     const reports = await Promise.all(range(8).map(() => submitReport(employee, appointment)));
 
@@ -40,7 +40,7 @@ describe('submitting a report', () => {
   });
 
   test('a refused report costs the parallel ones of other appointments nothing', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     const appointments = await Promise.all(
       range(6).map(() => createAppointment(manager, [employee])),
     );
@@ -55,7 +55,7 @@ describe('submitting a report', () => {
   });
 
   test('a missing required answer is refused by field', async () => {
-    const { employee, appointment } = await createAssignedJob(server);
+    const { employee, appointment } = await createAssignedAppointment(server);
 
     const submission = submitReport(employee, appointment, { values: { work_done: '  ' } });
 
@@ -66,7 +66,7 @@ describe('submitting a report', () => {
   });
 
   test('a report is validated against its own template version', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const body = await buildSubmission(employee, appointment);
     const fields = [{ key: 'pressure', label: 'Pressure', kind: 'number', required: true }];
     await manager.request(templatesApi.create, { body: { fields } });
@@ -77,7 +77,7 @@ describe('submitting a report', () => {
   });
 
   test('a report is accepted after its appointment was deleted', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await manager.request(appointmentsApi.delete, { params: { id: appointment.id } });
 
     const report = await submitReport(employee, appointment);
@@ -89,7 +89,7 @@ describe('submitting a report', () => {
   });
 
   test('the assignee of a linked activity can report', async () => {
-    const { manager, appointment } = await createAssignedJob(server);
+    const { manager, appointment } = await createAssignedAppointment(server);
     const colleague = await createEmployee(manager);
     await createActivity(manager, [colleague], { appointmentId: appointment.id });
 
@@ -99,14 +99,14 @@ describe('submitting a report', () => {
   });
 
   test('someone who was never assigned cannot report', async () => {
-    const { manager, appointment } = await createAssignedJob(server);
+    const { manager, appointment } = await createAssignedAppointment(server);
     const colleague = await createEmployee(manager);
 
     await expect(submitReport(colleague, appointment)).rejects.toMatchObject({ status: 404 });
   });
 
   test("a report keeps the author's name after a rename", async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const { id } = await submitReport(employee, appointment);
 
     await manager.request(usersApi.update, {
@@ -121,7 +121,7 @@ describe('submitting a report', () => {
 
 describe('listing reports', () => {
   test('an employee lists only their own', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     const colleague = await createEmployee(manager);
     await submitReport(employee, appointment);
 
@@ -133,7 +133,7 @@ describe('listing reports', () => {
   });
 
   test('the cursor continues where the previous page ended', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     for (const index of range(3)) {
       await submitReport(employee, appointment, { localId: `report-${index}` });
     }
@@ -148,7 +148,7 @@ describe('listing reports', () => {
   });
 
   test('search matches answers regardless of case and accents', async () => {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await submitReport(employee, appointment);
     const { id } = await submitReport(employee, appointment, {
       values: { work_done: 'Détartrage' },

@@ -5,7 +5,11 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { describe, expect, test } from 'vitest';
 
 import { PHONE_RETIREMENTS, replacePhone, setDeviceStatus } from '@/test/support/devices';
-import { buildSubmission, createAssignedJob, signInOnPhone } from '@/test/support/factories';
+import {
+  buildSubmission,
+  createAssignedAppointment,
+  signInOnPhone,
+} from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -13,7 +17,7 @@ import { setUpTestServer } from '@/test/support/vitestServer';
 const server = await setUpTestServer();
 
 async function createUnsentReport() {
-  const fixture = await createAssignedJob(server);
+  const fixture = await createAssignedAppointment(server);
   const body = await buildSubmission(fixture.employee, fixture.appointment);
   const sendReport = (phone = fixture.employee) => phone.request(reportsApi.submit, { body });
   return { ...fixture, sendReport };
@@ -33,7 +37,7 @@ describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePho
   });
 
   test('learns nothing but the id from a status change', async () => {
-    const { employee, appointment, manager } = await createAssignedJob(server);
+    const { employee, appointment, manager } = await createAssignedAppointment(server);
     await retirePhone({ manager, employee });
 
     const response = await server.app.inject({
@@ -69,7 +73,7 @@ describe.each(Object.entries(PHONE_RETIREMENTS))('a phone %s', (_name, retirePho
   });
 
   test('cannot refresh its session after the period', async () => {
-    const fixture = await createAssignedJob(server);
+    const fixture = await createAssignedAppointment(server);
     await retirePhone(fixture);
     server.clock.setTime(getTestInstant({ days: 15 }));
 

@@ -9,7 +9,7 @@ import { queryDatabase } from '@/test/support/databaseQueries';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   submitReport,
 } from '@/test/support/factories';
 import { copyReport } from '@/test/support/reportFixtures';
@@ -35,12 +35,12 @@ function copyItem(table, item, idPrefix = '0') {
 }
 
 async function createLargeCompany() {
-  const job = await createAssignedJob(server);
-  await copyItem('appointments', job.appointment);
-  await copyItem('activities', await createActivity(job.manager, [job.employee]));
-  await copyReport(server, await submitReport(job.employee, job.appointment), COPY_COUNT);
+  const scenario = await createAssignedAppointment(server);
+  await copyItem('appointments', scenario.appointment);
+  await copyItem('activities', await createActivity(scenario.manager, [scenario.employee]));
+  await copyReport(server, await submitReport(scenario.employee, scenario.appointment), COPY_COUNT);
   await queryDatabase(DATABASE_URL, 'vacuum analyze appointments, activities, reports');
-  return job;
+  return scenario;
 }
 
 async function searchIds(client, endpoints, search) {
@@ -48,7 +48,7 @@ async function searchIds(client, endpoints, search) {
   return items.map(({ id }) => id);
 }
 
-const smallCompany = await createAssignedJob(server);
+const smallCompany = await createAssignedAppointment(server);
 const largeCompany = await createLargeCompany();
 
 // Both companies get the same texts, so each test also shows that it finds only its own.
@@ -108,7 +108,7 @@ describe.each([
 });
 
 test('finds text that is common only among old appointments', async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await copyItem('appointments', appointment, '0');
   await copyItem(
     'appointments',

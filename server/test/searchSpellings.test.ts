@@ -3,11 +3,15 @@ import { clientsApi } from '@crewdocket/domain/api/clients';
 import { reportsApi } from '@crewdocket/domain/api/reports';
 import { expect, test } from 'vitest';
 
-import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  submitReport,
+} from '@/test/support/factories';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 
 async function searchIds(endpoint, search) {
   const { items } = await manager.request(endpoint, { query: { search } });

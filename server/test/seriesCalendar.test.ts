@@ -10,7 +10,7 @@ import {
   extendEndlessSeries,
   formatSpan,
   listDays,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff, deleteTimeOff } from '@/test/support/timeOff';
@@ -34,12 +34,12 @@ describe('an endless monthly series', () => {
     await createSeries(manager, [manager], {
       repeat: { unit: 'month', interval: 1, endless: true },
     });
-    appointments = await listVisits(manager);
+    appointments = await listAppointments(manager);
   });
 
   async function extendAndListLast(count) {
     await extendEndlessSeries(server, manager, NEXT_MONTH);
-    return (await listVisits(manager)).slice(-count).map(formatSpan);
+    return (await listAppointments(manager)).slice(-count).map(formatSpan);
   }
 
   test('is booked 13 months ahead', () => {
@@ -112,7 +112,7 @@ describe('closed days', () => {
 
   test('keep a postponed visit that was reopened on them through an edit of the series', async () => {
     await createSeries(manager, [manager], SKIPPING);
-    const [first, second] = await listVisits(manager);
+    const [first, second] = await listAppointments(manager);
     await postponeAppointment(manager, second);
     await createClosure(manager, '2027-03-29');
     await changeStatus(manager, second, 'planned');

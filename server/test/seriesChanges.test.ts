@@ -5,7 +5,7 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { describe, expect, test } from 'vitest';
 
 import { createCompany, createEmployee, submitReport } from '@/test/support/factories';
-import { createSeries, editFollowing, listVisits } from '@/test/support/series';
+import { createSeries, editFollowing, listAppointments } from '@/test/support/series';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
 
@@ -17,7 +17,7 @@ async function setUpSeries() {
   const manager = await createCompany(server);
   const employee = await createEmployee(manager);
   await createSeries(manager, [employee]);
-  return { manager, employee, appointments: await listVisits(manager) };
+  return { manager, employee, appointments: await listAppointments(manager) };
 }
 
 function startAppointment(employee, { id }) {
@@ -26,7 +26,7 @@ function startAppointment(employee, { id }) {
 }
 
 async function listFieldValues(manager, fieldName) {
-  return (await listVisits(manager)).map((appointment) => appointment[fieldName]);
+  return (await listAppointments(manager)).map((appointment) => appointment[fieldName]);
 }
 
 async function listAlerts(employee, kind) {
@@ -49,7 +49,7 @@ describe('editing this and the following visits', () => {
 
     await editFollowing(manager, appointments[0], { title: 'Pump check' });
 
-    const matches = await listVisits(manager, { search: 'pump mill' });
+    const matches = await listAppointments(manager, { search: 'pump mill' });
     expect(matches).toMatchObject([
       { id: appointments[2].id, title: 'Pump check', address: 'Mill Lane' },
     ]);
@@ -61,7 +61,7 @@ describe('editing this and the following visits', () => {
 
     await editFollowing(manager, first, { lat: 52 });
 
-    expect(await listVisits(manager)).toMatchObject(Array(4).fill({ lat: 52, lng: 1 }));
+    expect(await listAppointments(manager)).toMatchObject(Array(4).fill({ lat: 52, lng: 1 }));
   });
 
   test("moves them in the phone's agenda, at the same local time", async () => {
@@ -90,7 +90,7 @@ describe('editing this and the following visits', () => {
 
     await editFollowing(manager, appointments[1], { assigneeIds: [colleague.user.id] });
 
-    expect(await listVisits(manager, { assigneeId: colleague.user.id })).toHaveLength(3);
+    expect(await listAppointments(manager, { assigneeId: colleague.user.id })).toHaveLength(3);
     expect(await listAlerts(colleague, 'assigned')).toMatchObject([{ itemCount: 3 }]);
     expect(await listAlerts(employee, 'unassigned')).toMatchObject([{ itemCount: 3 }]);
   });
@@ -102,7 +102,7 @@ describe('editing this and the following visits', () => {
 
     await editFollowing(manager, appointments[0], { notes: 'Side door' });
 
-    expect((await listVisits(manager))[3].assignees).toMatchObject([{ seen: false }]);
+    expect((await listAppointments(manager))[3].assignees).toMatchObject([{ seen: false }]);
   });
 
   test('refuses a repeat of the request as stale, so nothing moves twice', async () => {
@@ -157,11 +157,11 @@ test.each([
   const { manager, employee, appointments } = await setUpSeries();
   await startAppointment(employee, appointments[1]);
   await submitReport(employee, appointments[2]);
-  const workedAppointments = (await listVisits(manager)).slice(1, 3);
+  const workedAppointments = (await listAppointments(manager)).slice(1, 3);
 
   const params = { id: appointments[0].id };
   const { visitCount } = await manager.request(seriesApi[endpointName], { params, body });
 
   expect(visitCount).toBe(2);
-  expect(await listVisits(manager)).toEqual(expect.arrayContaining(workedAppointments));
+  expect(await listAppointments(manager)).toEqual(expect.arrayContaining(workedAppointments));
 });

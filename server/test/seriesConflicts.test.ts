@@ -7,7 +7,7 @@ import {
   createSeries,
   editFollowing,
   extendEndlessSeries,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -20,7 +20,7 @@ let manager, first, second, third;
 beforeEach(async () => {
   manager = await createCompany(server);
   await createSeries(manager, [manager], { repeat: { ...MONTHLY, endless: true } });
-  [first, second, third] = await listVisits(manager);
+  [first, second, third] = await listAppointments(manager);
 });
 
 describe('an edit that names the rule it started from', () => {

@@ -7,7 +7,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
 import { createCompany, createEmployee } from '@/test/support/factories';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
@@ -17,7 +17,7 @@ test("visits are appointments of one series at the same time in the company's zo
 
   const { appointment } = await createSeries(manager, [manager]);
 
-  expect(await listVisits(manager)).toMatchObject([
+  expect(await listAppointments(manager)).toMatchObject([
     { seriesId: appointment.id, startsAt: '2027-03-22T14:00:00.000Z' },
     { seriesId: appointment.id, startsAt: '2027-03-29T13:00:00.000Z' },
     { seriesId: appointment.id, startsAt: '2027-04-05T13:00:00.000Z' },
@@ -43,7 +43,7 @@ test('parallel creates with one id store one series', async () => {
   const results = await Promise.all(range(3).map(() => createSeries(manager, [manager], { id })));
 
   expect(results).toMatchObject(Array(3).fill({ appointment: { id }, visitCount: 4 }));
-  expect(await listVisits(manager)).toHaveLength(4);
+  expect(await listAppointments(manager)).toHaveLength(4);
 });
 
 test('a repeated create returns the series after its assignee was deactivated', async () => {
@@ -73,7 +73,7 @@ test.each([
 test("the summary gives the rule and the visit's position", async () => {
   const manager = await createCompany(server);
   await createSeries(manager, [manager]);
-  const appointments = await listVisits(manager);
+  const appointments = await listAppointments(manager);
 
   const summary = await manager.request(seriesApi.getSummary, {
     params: { id: appointments[1].id },

@@ -9,7 +9,7 @@ import {
   createSeries,
   editFollowing,
   extendEndlessSeries,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, deleteTimeOff } from '@/test/support/timeOff';
@@ -35,7 +35,7 @@ function handOverToSara() {
 }
 
 async function listCrews() {
-  const appointments = await listVisits(manager);
+  const appointments = await listAppointments(manager);
   return appointments.map(({ assignees }) =>
     assignees
       .map((each) => each.displayName)
@@ -90,7 +90,7 @@ test('a hand-over reaches the appointments that were booked without the leaver',
 
 test('a hand-over leaves an appointment that was covered by hand', async () => {
   const tom = await createEmployee(manager, { displayName: 'Tom' });
-  const { id, revision } = (await listVisits(manager)).at(-1);
+  const { id, revision } = (await listAppointments(manager)).at(-1);
   const body = { revision, assigneeIds: [ana.user.id, tom.user.id] };
   await manager.request(appointmentsApi.update, { params: { id }, body });
 

@@ -9,7 +9,7 @@ import {
   editFollowing,
   formatSpan,
   listDays,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { deleteItem, editItem, reloadItem } from '@/test/support/workItems';
@@ -24,7 +24,7 @@ beforeEach(async () => {
 
 async function bookSeries(firstDate, repeat, assignee = manager) {
   await createSeries(manager, [assignee], { ...buildSpan(firstDate, '09:00', '10:00'), repeat });
-  return listVisits(manager);
+  return listAppointments(manager);
 }
 
 describe('a weekly series whose fourth visit is at 14:00 with a cover', () => {

@@ -10,7 +10,7 @@ import {
   createSeries,
   editFollowing,
   extendEndlessSeries,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { createClosure, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -143,7 +143,7 @@ class SeriesModel {
   /** Also learns the ids of new visits, which every later comparison then requires. */
   async expectServerToMatch() {
     this.applyClosures();
-    this.stored = await listVisits(this.manager);
+    this.stored = await listAppointments(this.manager);
     const booked = this.appointments.filter(({ own }) => own !== undefined);
     const newOnes = this.stored.filter(
       ({ id }) => !this.appointments.some((appointment) => appointment.id === id),

@@ -17,7 +17,7 @@ import {
   createSeries,
   editFollowing,
   extendEndlessSeries,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { createClosure, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -158,7 +158,7 @@ class RuleModel {
   }
 
   async expectServerToMatch() {
-    const appointments = await listVisits(this.manager);
+    const appointments = await listAppointments(this.manager);
     const rows = await queryDatabase(
       server.config.DATABASE_URL,
       `select id, date::text, pattern, is_in_pattern as "isInPattern", appointment_id

@@ -12,7 +12,7 @@ import {
   extendEndlessSeries,
   formatSpan,
   listDays,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -29,7 +29,7 @@ beforeEach(async () => {
 /** Weekly from Monday 22 March, unless `rule` overrides it. */
 async function bookSeries(rule) {
   await createSeries(manager, [manager], { repeat: { ...WEEKLY, ...rule } });
-  return listVisits(manager);
+  return listAppointments(manager);
 }
 
 async function changeRule(appointment, rule) {
@@ -171,7 +171,7 @@ test("after a change of the company's zone, an endless series continues like its
 
   await extendEndlessSeries(server, manager, getTestInstant({ days: 31 }));
 
-  expect((await listVisits(manager)).slice(-2)).toMatchObject([
+  expect((await listAppointments(manager)).slice(-2)).toMatchObject([
     { startsAt: '2028-03-22T14:00:00.000Z' },
     { startsAt: '2028-04-22T14:00:00.000Z' },
   ]);

@@ -7,7 +7,7 @@ import { queryDatabase } from '@/test/support/databaseQueries';
 import { setDeviceStatus } from '@/test/support/devices';
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   signInOnPhone,
   submitReport,
@@ -43,9 +43,9 @@ async function storeExtraBytes({ manager, employee }, byteCount) {
 }
 
 async function createFullCompany() {
-  const job = await createAssignedJob(server);
-  await setStorageQuota(server, job.manager, 1);
-  return job;
+  const scenario = await createAssignedAppointment(server);
+  await setStorageQuota(server, scenario.manager, 1);
+  return scenario;
 }
 
 test("the server's first company has no quota, and later ones get the configured one", async () => {
@@ -62,22 +62,22 @@ test("the server's first company has no quota, and later ones get the configured
 });
 
 test("a company's usage counts its own photos and no other company's", async () => {
-  const job = await createAssignedJob(server);
-  await submitPhotoReport(await createAssignedJob(server), [photo]);
-  await submitPhotoReport(job, [photo]);
+  const scenario = await createAssignedAppointment(server);
+  await submitPhotoReport(await createAssignedAppointment(server), [photo]);
+  await submitPhotoReport(scenario, [photo]);
 
-  const { usedBytes } = await setStorageQuota(server, job.manager, 5_000_000);
+  const { usedBytes } = await setStorageQuota(server, scenario.manager, 5_000_000);
 
   expect(usedBytes / photo.bytes.length).toBeCloseTo(1, 1);
 });
 
 test('uploads are refused from the one after that which fills the quota', async () => {
-  const job = await createAssignedJob(server);
-  await setStorageQuota(server, job.manager, 500_000);
-  await submitPhotoReport(job, [photo]);
-  await getStorageUsage(job.manager);
+  const scenario = await createAssignedAppointment(server);
+  await setStorageQuota(server, scenario.manager, 500_000);
+  await submitPhotoReport(scenario, [photo]);
+  await getStorageUsage(scenario.manager);
 
-  expect(await getOutcome(submitPhotoReport(job, [photo]))).toBe('storage_full');
+  expect(await getOutcome(submitPhotoReport(scenario, [photo]))).toBe('storage_full');
 });
 
 describe('a full company', () => {
@@ -96,22 +96,24 @@ describe('a full company', () => {
   });
 
   test('receives a waiting photo once its quota is raised', async () => {
-    const job = await createFullCompany();
-    const report = await submitPhotoReport(job, [photo], 0);
+    const scenario = await createFullCompany();
+    const report = await submitPhotoReport(scenario, [photo], 0);
 
-    await setStorageQuota(server, job.manager, 5_000_000);
+    await setStorageQuota(server, scenario.manager, 5_000_000);
 
-    expect(await uploadPhoto(job.employee, report, photo)).toMatchObject({ missingPhotos: [] });
+    expect(await uploadPhoto(scenario.employee, report, photo)).toMatchObject({
+      missingPhotos: [],
+    });
   });
 });
 
 test('the files that overshot the quota do not stop other work', async () => {
-  const job = await createAssignedJob(server);
-  await setStorageQuota(server, job.manager, 1_000_000);
+  const scenario = await createAssignedAppointment(server);
+  await setStorageQuota(server, scenario.manager, 1_000_000);
 
-  await storeExtraBytes(job, 12_000_000);
+  await storeExtraBytes(scenario, 12_000_000);
 
-  expect(await getOutcome(createAppointment(job.manager, [job.employee]))).toBe('ok');
+  expect(await getOutcome(createAppointment(scenario.manager, [scenario.employee]))).toBe('ok');
 });
 
 describe('a full company that has grown by 101 MB in a day', async () => {

@@ -3,13 +3,13 @@ import { syncApi } from '@crewdocket/domain/api/sync';
 import { timeOffApi } from '@crewdocket/domain/api/timeOff';
 import { describe, expect, test } from 'vitest';
 
-import { createAssignedJob, createCompany, createEmployee } from '@/test/support/factories';
+import { createAssignedAppointment, createCompany, createEmployee } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 import { createClosure, createTimeOff, deleteTimeOff } from '@/test/support/timeOff';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
 const server = await setUpTestServer();
-const { manager, employee } = await createAssignedJob(server);
+const { manager, employee } = await createAssignedAppointment(server);
 
 test("a phone gets its user's time off and the closures, and nothing of a colleague's", async () => {
   const entries = [

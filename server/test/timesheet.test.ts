@@ -9,7 +9,7 @@ import { range, sumBy } from 'es-toolkit';
 import { readSheet } from 'read-excel-file/node';
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createAppointment, createAssignedAppointment } from '@/test/support/factories';
 import {
   correctEntry,
   decideEntry,
@@ -32,7 +32,7 @@ let employee;
 let appointment;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment } = await createAssignedJob(server));
+  ({ manager, employee, appointment } = await createAssignedAppointment(server));
 });
 
 function addEntry(startedAt, stoppedAt, fields = {}) {

@@ -6,10 +6,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import { attachFile, downloadFile, listFileNames } from '@/test/support/attachments';
 import { createClient } from '@/test/support/clients';
-import { createAssignedJob, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, submitReport } from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 import { reportNoAccess, requestReturnVisit } from '@/test/support/phoneAppointments';
-import { createSeries, editFollowing, listVisits } from '@/test/support/series';
+import { createSeries, editFollowing, listAppointments } from '@/test/support/series';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, deleteItem, editItem } from '@/test/support/workItems';
@@ -27,7 +27,7 @@ const NEW_SITE = { address: '9 Dock Road', lat: 51.1, lng: 0.9 };
 let manager, employee, appointment;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment } = await createAssignedJob(server));
+  ({ manager, employee, appointment } = await createAssignedAppointment(server));
 });
 
 async function getRequest() {
@@ -40,7 +40,7 @@ async function bookRequest() {
 
 test("a postponed visit is booked at its series' new address", async () => {
   await createSeries(manager, [employee]);
-  const [, first, second] = await listVisits(manager);
+  const [, first, second] = await listAppointments(manager);
   await postponeAppointment(manager, second);
 
   await editFollowing(manager, first, NEW_SITE);
@@ -58,7 +58,7 @@ describe.each([
 ])('a series that is %s from its second appointment', (_name, endSeries) => {
   test('keeps only the earlier postponed appointment to schedule', async () => {
     await createSeries(manager, [employee]);
-    const [, first, second, , fourth] = await listVisits(manager);
+    const [, first, second, , fourth] = await listAppointments(manager);
     await postponeAppointment(manager, first);
     await postponeAppointment(manager, fourth);
 

@@ -8,13 +8,13 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
 import { countOutcomes, getOutcome } from '@/test/support/outcomes';
 import { reportNoAccess, requestReturnVisit } from '@/test/support/phoneAppointments';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { changeStatus, deleteItem, editItem, listAlerts } from '@/test/support/workItems';
@@ -32,7 +32,7 @@ const WEEK = { from: TEST_START, to: getTestInstant({ days: 7 }) };
 let manager, employee, appointment, request;
 
 beforeEach(async () => {
-  ({ manager, employee, appointment } = await createAssignedJob(server));
+  ({ manager, employee, appointment } = await createAssignedAppointment(server));
 });
 
 function bookRequest(overrides = {}) {
@@ -73,7 +73,7 @@ describe('a request', () => {
 
   test('that two managers book at once makes one appointment', async () => {
     expect(await countOutcomes([bookRequest(), bookRequest()])).toEqual({ ok: 1, conflict: 1 });
-    expect(await listVisits(manager, { search: 'fan' })).toHaveLength(1);
+    expect(await listAppointments(manager, { search: 'fan' })).toHaveLength(1);
   });
 
   test('answers a repeated booking with the same appointment', async () => {

@@ -7,7 +7,11 @@ import {
   logIn,
   readLastCode,
 } from '@/test/support/accounts';
-import { createAssignedJob, createCompany, createPendingEmployee } from '@/test/support/factories';
+import {
+  createAssignedAppointment,
+  createCompany,
+  createPendingEmployee,
+} from '@/test/support/factories';
 import { getOutcome } from '@/test/support/outcomes';
 
 import { expectAccessible } from './support/accessibility';
@@ -55,7 +59,7 @@ test('the last manager deletes the company', async ({ server, openConsole }) => 
 });
 
 test('a phone offers to erase the work of a deleted company', async ({ server, openPhone }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const page = await signInAs(openPhone, employee);
   await page.getByText('Boiler service').first().click();
   await page.getByRole('button', { name: 'Fill report' }).click();

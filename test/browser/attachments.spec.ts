@@ -2,7 +2,7 @@ import { clientsApi } from '@crewdocket/domain/api/clients';
 
 import { createPdfBlob, listFileNames } from '@/test/support/attachments';
 import { createCompany } from '@/test/support/factories';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 
 import { expectAccessible } from './support/accessibility';
 import { getButton } from './support/controls';
@@ -26,7 +26,7 @@ test('a picked file shows its progress, and reaches every visit of a series', as
 }) => {
   const manager = await createCompany(server);
   await createSeries(manager, [manager]);
-  const [first, second] = await listVisits(manager);
+  const [first, second] = await listAppointments(manager);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${first.id}`);
   const heldRoute = new Promise((resolve) => void page.route(/attachments.*name=/, resolve));
 

@@ -3,7 +3,7 @@ import { projectsApi } from '@crewdocket/domain/api/projects';
 import { noop } from 'es-toolkit';
 
 import { createAppointment, createCompany } from '@/test/support/factories';
-import { listVisits } from '@/test/support/series';
+import { listAppointments } from '@/test/support/series';
 
 import { getButton, getField } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -39,7 +39,7 @@ test('a client added to a duplicated job gets what the saved form holds', async 
 
   const { items } = await manager.request(clientsApi.list, { query: { search: 'Elm Court' } });
   expect(items).toMatchObject([{ address: '9 Dock Rd', phone: '', lat: null }]);
-  expect(await listVisits(manager, { clientId: items[0].id })).toHaveLength(1);
+  expect(await listAppointments(manager, { clientId: items[0].id })).toHaveLength(1);
 });
 
 test('a client that is replaced before it has loaded takes its phone number along', async ({
@@ -73,7 +73,7 @@ test("a typed name links its client, and another address drops the client's coor
   await getField(page, 'Address').fill('9 Dock Rd');
   await saveAppointment(page);
 
-  expect(await listVisits(manager)).toMatchObject([
+  expect(await listAppointments(manager)).toMatchObject([
     { ...linkedFields, address: '9 Dock Rd', lat: null, lng: null },
   ]);
 });
@@ -88,7 +88,7 @@ test('coordinates can be kept when an address is edited', async ({ server, openC
   await getButton(page, 'Keep them').click();
   await saveAppointment(page);
 
-  expect(await listVisits(manager)).toMatchObject([{ ...SITE, address: '12 Elm Street' }]);
+  expect(await listAppointments(manager)).toMatchObject([{ ...SITE, address: '12 Elm Street' }]);
 });
 
 test("choosing a project fills in and links the project's client", async ({
@@ -105,5 +105,5 @@ test("choosing a project fills in and links the project's client", async ({
   await expect(getField(page, 'Client')).toHaveValue('Oak Farm');
   await saveAppointment(page);
 
-  expect(await listVisits(manager)).toMatchObject([linkedFields]);
+  expect(await listAppointments(manager)).toMatchObject([linkedFields]);
 });

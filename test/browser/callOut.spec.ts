@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
 import { createClient } from '@/test/support/clients';
-import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createAppointment, createAssignedAppointment } from '@/test/support/factories';
 import { createOnPhone } from '@/test/support/phoneAppointments';
 import { getTestInstant } from '@/test/support/testClock';
 import { deleteItem } from '@/test/support/workItems';
@@ -17,7 +17,7 @@ test('an offline call-out with no access reaches the office, which links its cli
   openConsole,
   openPhone,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createClient(manager, { name: 'Elm Court Ltd' });
   const phone = await signInAs(openPhone, employee);
   await phone.context().setOffline(true);
@@ -41,7 +41,7 @@ test('an offline call-out with no access reaches the office, which links its cli
 });
 
 test('a notice that repeats long notes leaves the app usable', async ({ server, openPhone }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const callOut = await createOnPhone(employee);
   const phone = await signInAs(openPhone, employee);
   await phone.getByText(callOut.title).click();
@@ -60,7 +60,7 @@ test('a notice that repeats long notes leaves the app usable', async ({ server, 
 
 /** Monday's work alone is longer than the screen. */
 async function openBusyWeek(server, openPhone) {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const monday = {
     startsAt: getTestInstant({ hours: -48 }),
     endsAt: getTestInstant({ hours: -47 }),

@@ -4,7 +4,7 @@ import { clientsApi } from '@crewdocket/domain/api/clients';
 
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   submitReport,
 } from '@/test/support/factories';
@@ -40,7 +40,7 @@ test("search leads to a client's page, with only their appointments and reports"
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await manager.request(clientsApi.create, { body: { name: 'Oak Farm' } });
   const { id } = await manager.request(clientsApi.create, { body: { name: 'Café Lumière' } });
   const clientAppointment = await createAppointment(manager, [employee], {

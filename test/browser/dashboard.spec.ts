@@ -1,7 +1,7 @@
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createPendingEmployee,
   submitReport,
@@ -13,7 +13,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 test('each figure opens a list with that many rows', async ({ server, openConsole }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await createAppointment(manager, [manager]);
   const yesterday = {
     startsAt: getTestInstant({ hours: -24 }),
@@ -47,7 +47,7 @@ test('each figure opens a list with that many rows', async ({ server, openConsol
 });
 
 test('the Overdue page lists appointments and activities', async ({ server, openConsole }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createActivity(manager, [employee]);
   server.clock.setTime(getTestInstant({ days: 1 }));
 
@@ -78,7 +78,7 @@ test('Check opens a period that holds the entry of an earlier week', async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   server.clock.setTime(getTestInstant({ days: 5 }));
   await recordHours(employee, appointment, getTestInstant(), getTestInstant({ hours: 14 }));
   const page = await openConsole(manager);

@@ -1,7 +1,7 @@
 import { approveAndPay } from '@/dev/demo/apiClient';
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   signInOnPhone,
   submitReport,
 } from '@/test/support/factories';
@@ -17,7 +17,7 @@ test("a clock left running is ended in the company's time zone", async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await startClock(employee, appointment, getTestInstant({ days: -1 }));
   const page = await openConsole(manager, '/console/hours', { timezoneId: 'Asia/Tokyo' });
 
@@ -42,7 +42,7 @@ test("a period that is loading does not show the previous one's hours", async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await startClock(employee, appointment, TEST_START);
   const page = await openConsole(manager, '/console/hours');
   await expect(page.getByRole('table')).toBeVisible();
@@ -59,7 +59,7 @@ test('the export warns of a forgotten Stop, which one click settles', async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await recordHours(employee, appointment, getYesterdayInstant('08:04'), TEST_START);
   await submitReport(employee, appointment, { submittedAt: getYesterdayInstant('09:41') });
   const page = await openConsole(manager, '/console/hours');
@@ -74,7 +74,7 @@ test('the export warns of a forgotten Stop, which one click settles', async ({
 });
 
 test('a manager adds time from an empty day of the timesheet', async ({ server, openConsole }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await startClock(employee, appointment, TEST_START);
   const page = await openConsole(manager, '/console/hours');
 
@@ -91,7 +91,7 @@ test('the chosen appointment stays in sight when the day changes', async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createAppointment(manager, [employee], {
     title: 'Flue check',
     startsAt: getYesterdayInstant('08:00'),
@@ -114,7 +114,7 @@ test("one click counts the time that a second phone's Stop cut off", async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const secondPhone = await signInOnPhone(server, employee.credentials);
   await approveAndPay(manager, secondPhone.device.id);
   await recordHours(
@@ -132,7 +132,7 @@ test("one click counts the time that a second phone's Stop cut off", async ({
 });
 
 test('the export says that it is for one person', async ({ server, openConsole }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const page = await openConsole(manager, `/console/hours?userId=${employee.user.id}`);
 
   await getButton(page, 'Export').click();
@@ -145,7 +145,7 @@ test('time added on an offline phone counts once a manager accepts it', async ({
   openConsole,
   openPhone,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const phone = await signInAs(openPhone, employee);
   await chooseFromMenu(phone, 'My hours');
   await getButton(phone, 'Add time').click();

@@ -1,10 +1,10 @@
 import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 
-import { createAssignedJob, createCompany } from '@/test/support/factories';
+import { createAssignedAppointment, createCompany } from '@/test/support/factories';
 import {
   createNamedTemplate,
-  createServiceJob,
+  createServiceAppointment,
   getReport,
   submitServiceReport,
 } from '@/test/support/reportFixtures';
@@ -55,7 +55,7 @@ test('Mark done without a report offers a template that needs none', async ({
   server,
   openConsole,
 }) => {
-  const { manager, appointment } = await createAssignedJob(server);
+  const { manager, appointment } = await createAssignedAppointment(server);
   await createNamedTemplate(manager, { name: 'Delivery', fields: [buildField('Note')] });
   const page = await openConsole(manager, `/console/planner?appointment=${appointment.id}`);
 
@@ -66,7 +66,7 @@ test('Mark done without a report offers a template that needs none', async ({
 });
 
 test('Delete warns when someone has started', async ({ server, openConsole }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await changeStatus(employee, appointment, 'in_progress');
   const page = await openConsole(manager, `/console/planner?appointment=${appointment.id}`);
 
@@ -79,7 +79,7 @@ test('a wrong reading and heading are corrected, with the original a click away'
   server,
   openConsole,
 }) => {
-  const scenario = await createServiceJob(server);
+  const scenario = await createServiceAppointment(server);
   const report = await submitServiceReport(scenario, { co: 450 });
   await editItem(scenario.manager, scenario.appointment, { clientName: 'Birch Dental' });
   const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
@@ -100,7 +100,7 @@ test('a correction whose response was lost is saved by the retry', async ({
   server,
   openConsole,
 }) => {
-  const scenario = await createServiceJob(server);
+  const scenario = await createServiceAppointment(server);
   const report = await submitServiceReport(scenario, { co: 450 });
   const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
   const dropResponse = (route) => route.fetch().then(() => route.abort());
@@ -117,7 +117,7 @@ test('a correction whose response was lost is saved by the retry', async ({
 });
 
 test('Escape asks before it discards the reason for voiding', async ({ server, openConsole }) => {
-  const scenario = await createServiceJob(server);
+  const scenario = await createServiceAppointment(server);
   const report = await submitServiceReport(scenario);
   const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
   await getButton(page, 'Void').click();
@@ -132,7 +132,7 @@ test('a double click on Mark as invoiced does not take it back', async ({
   server,
   openConsole,
 }) => {
-  const scenario = await createServiceJob(server);
+  const scenario = await createServiceAppointment(server);
   const report = await submitServiceReport(scenario, { co: 450 });
   const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
 
@@ -151,7 +151,7 @@ test('the question after Submit lies away from the Submit button', async ({
   server,
   openPhone,
 }) => {
-  const { employee, appointment } = await createAssignedJob(server);
+  const { employee, appointment } = await createAssignedAppointment(server);
   const page = await signInAs(openPhone, employee, { viewport: { width: 360, height: 640 } });
   await page.getByText(appointment.title).click();
   await getButton(page, 'Fill report').click();

@@ -3,7 +3,7 @@ import { hoursApi } from '@crewdocket/domain/api/hours';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createEmployee,
 } from '@/test/support/factories';
@@ -14,7 +14,7 @@ import { expect, test } from './support/fixtures';
 import { signInAs } from './support/phone';
 
 test('Week view', async ({ server, openPhone }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createAppointment(manager, [employee], {
     title: 'Flue inspection',
     startsAt: getTestInstant({ days: 2 }),
@@ -32,7 +32,7 @@ test('Week view', async ({ server, openPhone }) => {
 });
 
 test('Navigate hand-off', async ({ server, openPhone }) => {
-  const { employee } = await createAssignedJob(server);
+  const { employee } = await createAssignedAppointment(server);
   const page = await signInAs(openPhone, employee);
   await page.getByRole('button', { name: /Boiler service/ }).click();
 
@@ -54,7 +54,7 @@ test('a launch without the server shows the stored agenda and the Offline banner
   server,
   openPhone,
 }) => {
-  const { employee } = await createAssignedJob(server);
+  const { employee } = await createAssignedAppointment(server);
   const page = await signInAs(openPhone, employee);
   await expect(page.getByText('Boiler service')).toBeVisible();
 
@@ -72,7 +72,7 @@ test('an offline Start and Stop reach the server with the times of the taps', as
   server,
   openPhone,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const page = await signInAs(openPhone, employee);
   await page.getByRole('button', { name: /Boiler service/ }).click();
   await page.context().setOffline(true);
@@ -96,7 +96,7 @@ test('an offline Start and Stop reach the server with the times of the taps', as
 });
 
 test('Month, Activity, Alerts and Settings are accessible', async ({ server, openPhone }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   await createActivity(manager, [employee], { dueAt: getTestInstant({ days: -1 }) });
   const page = await signInAs(openPhone, employee);
 

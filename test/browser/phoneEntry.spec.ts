@@ -5,7 +5,7 @@ import { licencesApi } from '@crewdocket/domain/api/licences';
 
 import { approveAndPay } from '@/dev/demo/apiClient';
 import {
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createEmployee,
   createPendingEmployee,
@@ -103,7 +103,7 @@ test('Expired licence blocks the app', async ({ server, openPhone }) => {
 });
 
 test('suspending a device blocks the open app', async ({ server, openPhone }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const phone = await signInAs(openPhone, employee);
 
   const params = { id: employee.device.id };
@@ -113,7 +113,7 @@ test('suspending a device blocks the open app', async ({ server, openPhone }) =>
 });
 
 test('Sign out warns about unsent work and returns to Welcome', async ({ server, openPhone }) => {
-  const { employee } = await createAssignedJob(server);
+  const { employee } = await createAssignedAppointment(server);
   const phone = await signInAs(openPhone, employee);
   await phone.context().setOffline(true);
   await phone.getByRole('button', { name: 'Start' }).click();

@@ -5,7 +5,7 @@ import {
   editFollowing,
   formatSpan,
   listDays,
-  listVisits,
+  listAppointments,
 } from '@/test/support/series';
 import { changeStatus, editItem } from '@/test/support/workItems';
 
@@ -127,7 +127,7 @@ test('an edit of the following survives a reload, and counts the own changes', a
 }) => {
   const { manager, luca } = await createTeam(server);
   await createSeries(manager, [luca]);
-  const [, second, third] = await listVisits(manager);
+  const [, second, third] = await listAppointments(manager);
   await editItem(manager, third, buildSpan('2027-04-05', '11:00', '12:00'));
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${second.id}&mode=edit`);
   const followingScope = page.getByRole('radio', { name: 'This and the following visits' });
@@ -142,7 +142,7 @@ test('an edit of the following survives a reload, and counts the own changes', a
   await getButton(page, 'Keep those changes').click();
 
   await expect(page.getByText('Visits saved')).toBeVisible();
-  expect((await listVisits(manager)).slice(1).map(formatSpan)).toEqual([
+  expect((await listAppointments(manager)).slice(1).map(formatSpan)).toEqual([
     '03-29 08:00-09:00',
     '04-05 11:00-12:00',
     '04-12 08:00-09:00',
@@ -153,7 +153,7 @@ test('an edit of the following survives a reload, and counts the own changes', a
 async function editShortenedSeries(server, openConsole) {
   const { manager, luca } = await createTeam(server);
   await createSeries(manager, [luca]);
-  const [first, second] = await listVisits(manager);
+  const [first, second] = await listAppointments(manager);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${second.id}&mode=edit`);
   await page.getByRole('radio', { name: 'This and the following visits' }).click();
   await editFollowing(manager, first, { repeat: { unit: 'week', interval: 1, count: 3 } });

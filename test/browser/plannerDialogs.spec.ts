@@ -1,5 +1,5 @@
 import { createAppointment } from '@/test/support/factories';
-import { listDays, listVisits } from '@/test/support/series';
+import { listDays, listAppointments } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
 
 import { getButton, getField, submitForm } from './support/controls';
@@ -17,7 +17,7 @@ test('the List reassigns one person and keeps the others', async ({ server, open
   await getButton(page.getByRole('dialog'), 'Reassign').click();
 
   await expect(page.getByText('1 appointment reassigned')).toBeVisible();
-  const [{ assigneeIds }] = await listVisits(manager);
+  const [{ assigneeIds }] = await listAppointments(manager);
   expect(assigneeIds).toEqual([sara.user.id, manager.user.id]);
 });
 

@@ -3,8 +3,12 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import { usersApi } from '@crewdocket/domain/api/users';
 
-import { createAppointment, createAssignedJob, createEmployee } from '@/test/support/factories';
-import { listVisits } from '@/test/support/series';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  createEmployee,
+} from '@/test/support/factories';
+import { listAppointments } from '@/test/support/series';
 
 import { expectAccessible } from './support/accessibility';
 import { getButton, getField } from './support/controls';
@@ -58,21 +62,21 @@ test('retrying a duplicate after a lost reply keeps what was typed since', async
   server,
   openConsole,
 }) => {
-  const { manager, appointment } = await createAssignedJob(server);
+  const { manager, appointment } = await createAssignedAppointment(server);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
   await saveDuplicateWithLostResponse(page);
 
   await getField(page, 'Coordinates').fill('51.1465, 0.875');
   await saveAppointment(page);
 
-  expect(await listVisits(manager)).toMatchObject([
+  expect(await listAppointments(manager)).toMatchObject([
     { id: appointment.id, lat: null },
     { title: 'Boiler service', endsAt: '2027-03-17T10:00:00.000Z', lat: 51.1465, lng: 0.875 },
   ]);
 });
 
 test('saving again after a lost reply and a reload books once', async ({ server, openConsole }) => {
-  const { manager, appointment } = await createAssignedJob(server);
+  const { manager, appointment } = await createAssignedAppointment(server);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
   await saveDuplicateWithLostResponse(page);
 
@@ -80,7 +84,7 @@ test('saving again after a lost reply and a reload books once', async ({ server,
   await expect(getField(page, 'Start date')).toHaveValue('2027-03-17');
   await saveAppointment(page);
 
-  expect(await listVisits(manager)).toHaveLength(2);
+  expect(await listAppointments(manager)).toHaveLength(2);
 });
 
 test('the details show who has seen and started the appointment', async ({
@@ -110,7 +114,7 @@ test('Delete warns about drafts and offers a cancellation that can be reopened',
   server,
   openConsole,
 }) => {
-  const { manager, appointment } = await createAssignedJob(server);
+  const { manager, appointment } = await createAssignedAppointment(server);
   const page = await openConsole(manager, `${PLANNER_PATH}?appointment=${appointment.id}`);
 
   await getButton(page, 'Delete').click();
@@ -123,7 +127,7 @@ test('Delete warns about drafts and offers a cancellation that can be reopened',
 });
 
 test('an appointment found in the List can be deleted', async ({ server, openConsole }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await createAppointment(manager, [employee], { title: 'Flue check', clientName: 'Café Noir' });
   const page = await openConsole(manager, `${PLANNER_PATH}?view=list`);
   await expect(getButton(page, 'Open Boiler service')).toBeVisible();
@@ -136,14 +140,14 @@ test('an appointment found in the List can be deleted', async ({ server, openCon
   await getButton(page, 'Delete appointment').click();
 
   await expect(page.getByText('No appointments')).toBeVisible();
-  expect(await listVisits(manager)).toMatchObject([{ id: appointment.id }]);
+  expect(await listAppointments(manager)).toMatchObject([{ id: appointment.id }]);
 });
 
 test('an activity is planned for an appointment and marked done', async ({
   server,
   openConsole,
 }) => {
-  const { manager, appointment } = await createAssignedJob(server);
+  const { manager, appointment } = await createAssignedAppointment(server);
   const page = await openConsole(manager, PLANNER_PATH);
 
   await getButton(page, 'New activity').click();
@@ -193,7 +197,7 @@ test('a series is booked, then moved and cancelled from its second visit', async
   await getButton(page.getByRole('dialog'), 'Cancel visits').click();
 
   await expect(page.getByText('2 visits cancelled')).toBeVisible();
-  expect(await listVisits(manager)).toMatchObject([
+  expect(await listAppointments(manager)).toMatchObject([
     { address: 'Farm Lane', startsAt: '2027-03-22T14:00:00.000Z', status: 'planned' },
     { address: 'Farm Lane', startsAt: '2027-03-29T06:00:00.000Z', status: 'cancelled' },
     { address: 'Farm Lane', startsAt: '2027-04-05T06:00:00.000Z', status: 'cancelled' },

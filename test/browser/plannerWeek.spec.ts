@@ -3,7 +3,7 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { range } from 'es-toolkit';
 
 import { createActivity, createAppointment, createEmployee } from '@/test/support/factories';
-import { buildSpan, listDays, listVisits } from '@/test/support/series';
+import { buildSpan, listDays, listAppointments } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
 
 import { expectAccessible } from './support/accessibility';
@@ -55,7 +55,7 @@ test('a three-day contract with no end takes nine clicks', async ({ server, open
 
   await expect(getCard(page, 'Luca Bell', 'Office clean')).toHaveCount(3);
   expect(await getClickCount()).toBe(9);
-  const [{ id }] = await listVisits(manager, { limit: 1 });
+  const [{ id }] = await listAppointments(manager, { limit: 1 });
   const summary = await manager.request(seriesApi.getSummary, { params: { id } });
   expect(summary).toMatchObject({
     repeat: { endless: true },
@@ -104,7 +104,7 @@ test("a closed day's 48 visits are cancelled in five clicks", async ({ server, o
 
   await expect(page.getByText('48 appointments cancelled')).toBeVisible();
   expect(await getClickCount()).toBe(5);
-  expect(await listVisits(manager, { status: 'cancelled' })).toHaveLength(48);
+  expect(await listAppointments(manager, { status: 'cancelled' })).toHaveLength(48);
 });
 
 test('eight people with three appointments a day fit, and the week stays whole beside a panel', async ({

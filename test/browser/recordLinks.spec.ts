@@ -1,7 +1,11 @@
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import { projectsApi } from '@crewdocket/domain/api/projects';
 
-import { createAppointment, createAssignedJob, submitReport } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  submitReport,
+} from '@/test/support/factories';
 
 import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
@@ -10,7 +14,7 @@ test('a report, its job, client and project lead to each other', async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const client = await manager.request(clientsApi.create, { body: { name: 'Oak Farm' } });
   const body = { name: 'New dairy', client: client.name, clientId: client.id };
   const project = await manager.request(projectsApi.create, { body });

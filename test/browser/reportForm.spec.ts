@@ -2,7 +2,7 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import sharp from 'sharp';
 
-import { createAssignedJob, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, submitReport } from '@/test/support/factories';
 import { createPhoto } from '@/test/support/photos';
 import { ALL_KIND_FIELDS, buildField } from '@/test/support/templateFields';
 
@@ -96,7 +96,7 @@ test('text, a photo and a signature take at most 12 taps offline', async ({
   server,
   openPhone,
 }) => {
-  const { employee, appointment } = await createAssignedJob(server);
+  const { employee, appointment } = await createAssignedAppointment(server);
   const page = await signInAs(openPhone, employee);
   await page.context().setOffline(true);
   await page.evaluate(() => {
@@ -170,7 +170,7 @@ test('every stroke is kept across a rotation', async ({ server, openPhone }) => 
 });
 
 test('a report from another phone is opened and shared as a PDF', async ({ server, openPhone }) => {
-  const { employee, appointment } = await createAssignedJob(server);
+  const { employee, appointment } = await createAssignedAppointment(server);
   const { hash, file } = await createPhoto();
   const values = { work_done: 'Replaced the valve', photos: [hash] };
   const { id } = await submitReport(employee, appointment, { values });

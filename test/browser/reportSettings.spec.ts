@@ -4,7 +4,7 @@ import { templatesApi } from '@crewdocket/domain/api/templates';
 import { createCompany } from '@/test/support/factories';
 import {
   createNamedTemplate,
-  createServiceJob,
+  createServiceAppointment,
   submitServiceReport,
 } from '@/test/support/reportFixtures';
 
@@ -52,7 +52,7 @@ test('earlier visits are turned on under Company', async ({ server, openConsole 
 });
 
 test('a report is made void with a reason, and restored', async ({ server, openConsole }) => {
-  const scenario = await createServiceJob(server);
+  const scenario = await createServiceAppointment(server);
   const report = await submitServiceReport(scenario);
   const page = await openConsole(scenario.manager, `/console/reports?report=${report.id}`);
 
@@ -66,7 +66,7 @@ test('a report is made void with a reason, and restored', async ({ server, openC
 });
 
 test('the list is downloaded as a workbook', async ({ server, openConsole }) => {
-  const scenario = await createServiceJob(server);
+  const scenario = await createServiceAppointment(server);
   await submitServiceReport(scenario);
   const page = await openConsole(scenario.manager, '/console/reports');
   await getButton(page, 'Export').click();

@@ -8,7 +8,7 @@ import { unzipSync } from 'fflate';
 import { createConfirmedManager, listMessagesTo } from '@/test/support/accounts';
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -33,7 +33,7 @@ async function downloadFile(page, buttonName) {
 }
 
 async function openPhotoReport(server, openConsole) {
-  const scenario = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   const photos = await Promise.all(['red', 'green', 'blue'].map((color) => createPhoto({ color })));
   await submitPhotoReport(scenario, photos, 2);
   const page = await openConsole(scenario.manager, '/console/reports');
@@ -42,7 +42,7 @@ async function openPhotoReport(server, openConsole) {
 }
 
 async function openReportList(server, openConsole, reportCount) {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await copyReport(server, await submitReport(employee, appointment), reportCount - 1);
   return openConsole(manager, '/console/reports');
 }
@@ -83,7 +83,7 @@ test('Export PDF downloads the open report', async ({ server, openConsole }) => 
 });
 
 test("chosen dates are days in the company's time zone", async ({ server, openConsole }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await submitReport(employee, appointment);
   server.clock.setTime('2027-03-11T00:30:00+01:00');
   await submitReport(employee, appointment);
@@ -99,7 +99,7 @@ test("chosen dates are days in the company's time zone", async ({ server, openCo
 });
 
 test('a filter survives a reload and applies to the CSV', async ({ server, openConsole }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const colleague = await createEmployee(manager, { displayName: 'Sara Conti' });
   await submitReport(employee, appointment);
   await submitReport(colleague, await createAppointment(manager, [colleague]));
@@ -158,7 +158,7 @@ test('month end exports and marks all matches but an unticked and a late report'
   server,
   openConsole,
 }) => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   await copyReport(server, await submitReport(employee, appointment), 160);
   const page = await openConsole(manager, '/console/reports?invoiced=false');
   await page.getByRole('checkbox', { name: 'Select the listed reports' }).click();

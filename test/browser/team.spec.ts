@@ -11,7 +11,7 @@ import { setDeviceStatus } from '@/test/support/devices';
 import {
   createActivity,
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   createEmployee,
   createPendingEmployee,
@@ -163,7 +163,7 @@ test("the dashboard offers to hand over a deleted account's work", async ({
   server,
   openConsole,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const successor = await createEmployee(manager, { displayName: 'Sara Conti' });
   await employee.request(accountsApi.deleteAccount, { body: employee.credentials });
   const page = await openConsole(manager);
@@ -175,7 +175,7 @@ test("the dashboard offers to hand over a deleted account's work", async ({
 });
 
 test('a person is renamed', async ({ server, openConsole }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const page = await openConsole(manager, `/console/team?view=people&open=${employee.user.id}`);
 
   await pressButton(page, 'Edit details');

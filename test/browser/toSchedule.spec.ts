@@ -1,6 +1,6 @@
-import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createAppointment, createAssignedAppointment } from '@/test/support/factories';
 import { requestReturnVisit } from '@/test/support/phoneAppointments';
-import { formatSpan, listVisits } from '@/test/support/series';
+import { formatSpan, listAppointments } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
 import { bookWorkRequest, createWorkRequest, listOpenRequests } from '@/test/support/workRequests';
 
@@ -32,7 +32,7 @@ test('a new request is dragged onto a quarter hour, and Undo returns it', async 
   await getRequestCard(page).dragTo(slot, { targetPosition });
 
   await expect(getCard(page, 'Sara Conti', 'Replace fan')).toBeVisible();
-  expect((await listVisits(manager)).map(formatSpan)).toEqual(['03-10 14:15-15:45']);
+  expect((await listAppointments(manager)).map(formatSpan)).toEqual(['03-10 14:15-15:45']);
 
   await getButton(page, 'Undo').click();
 
@@ -84,7 +84,7 @@ test('the cover panel sends an appointment that nobody can take to To schedule',
   server,
   openConsole,
 }) => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const timeOff = await createTimeOff(manager, employee);
   const page = await openConsole(manager, `${PLANNER_PATH}?cover=${timeOff.id}`);
 

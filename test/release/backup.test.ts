@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 
 import { createHttpBackend } from '@/services/implementations/httpBackend';
 import { dumpDatabase } from '@/test/support/backups';
-import { createAssignedJob, createCompany, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, createCompany, submitReport } from '@/test/support/factories';
 import { createPhoto } from '@/test/support/photos';
 
 import { createReleaseEnvironment } from './support/environment';
@@ -19,7 +19,7 @@ async function startRestoredServer({ databaseUrl: sourceUrl, settings }) {
 }
 
 async function createReportWithPhoto(server) {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const photo = await createPhoto();
   const signature = { width: 300, height: 100, strokes: [[1.5, 2, 30, 40.25]] };
   const values = {

@@ -3,7 +3,7 @@ import { connectToDatabase } from '@crewdocket/server/db/migrate';
 import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createAssignedJob, submitReport } from '@/test/support/factories';
+import { createAssignedAppointment, submitReport } from '@/test/support/factories';
 import { openRawSocket, requestHubToken, subscribeToHub } from '@/test/support/hubClients';
 
 import { createReleaseEnvironment } from './support/environment';
@@ -14,7 +14,7 @@ const BLOCKED_SESSIONS_QUERY = `
 test('SIGTERM closes the hub, finishes a running request and exits with code 0', async () => {
   const { databaseUrl, startProcess } = await createReleaseEnvironment();
   const server = await startProcess();
-  const { employee, appointment } = await createAssignedJob(server);
+  const { employee, appointment } = await createAssignedAppointment(server);
   const { connectionStates } = await subscribeToHub(server, employee);
   const lockHolder = await connectToDatabase(databaseUrl);
   onTestFinished(() => lockHolder.end());
@@ -47,7 +47,7 @@ describe('the log', () => {
   test('holds no password, token, query string or answer, even for a failed query', async () => {
     const { databaseUrl, startProcess } = await createReleaseEnvironment();
     const server = await startProcess({ LOG_LEVEL: 'info' });
-    const { employee, appointment } = await createAssignedJob(server);
+    const { employee, appointment } = await createAssignedAppointment(server);
     const hubToken = await requestHubToken(employee);
     const answer = 'confidential';
     await queryDatabase(databaseUrl, 'alter table reports add constraint refuse_all check (false)');

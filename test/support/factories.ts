@@ -120,7 +120,7 @@ export async function submitReport(author, appointment, overrides = {}) {
 }
 
 /** A company with one active employee who is assigned to one appointment. */
-export async function createAssignedJob(server) {
+export async function createAssignedAppointment(server) {
   const manager = await createCompany(server);
   const employee = await createEmployee(manager);
   const appointment = await createAppointment(manager, [employee]);

@@ -27,8 +27,8 @@ export function editNamedTemplate(manager, { id, revision }, edits) {
   });
 }
 
-/** `createAssignedJob`, with a `template` that the appointment names. */
-export async function createServiceJob(server) {
+/** `createAssignedAppointment`, with a `template` that the appointment names. */
+export async function createServiceAppointment(server) {
   const manager = await createCompany(server);
   const employee = await createEmployee(manager);
   const template = await createNamedTemplate(manager);

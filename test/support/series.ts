@@ -19,7 +19,7 @@ export function createSeries(manager, assignees, overrides = {}) {
   return manager.request(seriesApi.create, { body });
 }
 
-export async function listVisits(manager, query = {}) {
+export async function listAppointments(manager, query = {}) {
   const { items } = await manager.request(appointmentsApi.list, {
     query: { limit: 200, ...query },
   });
@@ -50,7 +50,7 @@ export function formatSpan({ startsAt, endsAt }) {
 
 /** The month and day of every appointment, as in "03-22". */
 export async function listDays(manager, query = {}) {
-  return (await listVisits(manager, query)).map((each) => formatSpan(each).slice(0, 5));
+  return (await listAppointments(manager, query)).map((each) => formatSpan(each).slice(0, 5));
 }
 
 /** Does what the job queue does within a minute. */

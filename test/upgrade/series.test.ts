@@ -2,7 +2,7 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { pick } from 'es-toolkit';
 import { expect, test } from 'vitest';
 
-import { editFollowing, listVisits } from '@/test/support/series';
+import { editFollowing, listAppointments } from '@/test/support/series';
 
 import { signInAsManager, startUpgradedServer } from './support/release110';
 
@@ -10,7 +10,7 @@ const WEEKLY_SERIES_ID = '6293105f-9deb-4703-8966-22a7a5288bbb';
 const MONTH_END_SERIES_ID = 'd01e2dbe-4c6f-4ab6-8d73-a7c1d4ca111e';
 
 async function listSeries(manager, id) {
-  return (await listVisits(manager)).filter(({ seriesId }) => seriesId === id);
+  return (await listAppointments(manager)).filter(({ seriesId }) => seriesId === id);
 }
 
 test('a new title for a stored series changes nothing else of any visit', async () => {

@@ -1,7 +1,7 @@
 import type { Project } from '@crewdocket/domain/schemas/project';
 
 import { ConsolePage } from '@/components/console/ConsolePage';
-import { VisitLists } from '@/components/console/planner/VisitLists';
+import { AppointmentLists } from '@/components/console/planner/AppointmentLists';
 import { RecordHistory } from '@/components/console/RecordHistory';
 import { RecordTabs } from '@/components/console/RecordTabs';
 import { ReportsTable } from '@/components/console/reports/ReportsTable';
@@ -28,7 +28,7 @@ function ProjectTabs({ project }: { project: Project }) {
         {
           value: 'appointments',
           label: 'Appointments',
-          content: <VisitLists filter={{ projectId }} />,
+          content: <AppointmentLists filter={{ projectId }} />,
         },
         { value: 'activities', label: 'Activities', content: activities },
         { value: 'reports', label: 'Reports', content: <ReportsTable filter={{ projectId }} /> },

@@ -35,9 +35,9 @@ function ReportFacts({ report, heading }: { report: ReportDetails; heading: Head
   const template = useNamedTemplate(report.namedTemplateId);
   const { invoicedAt, appointmentId, appointmentHeading } = report;
   const { startedAt, endedAt } = report.timeOnSite;
-  const visitDate = formatInstant(startedAt, 'date');
-  const visitLink = appointmentHeading && (
-    <RecordLink href={buildPlannerLink({ appointment: appointmentId })}>{visitDate}</RecordLink>
+  const startDate = formatInstant(startedAt, 'date');
+  const appointmentLink = appointmentHeading && (
+    <RecordLink href={buildPlannerLink({ appointment: appointmentId })}>{startDate}</RecordLink>
   );
 
   return (
@@ -54,7 +54,7 @@ function ReportFacts({ report, heading }: { report: ReportDetails; heading: Head
           label: 'Project',
           value: renderNameLink('projects', report.projectId, heading.project),
         },
-        { icon: 'calendar', label: 'Visit', value: visitLink ?? visitDate },
+        { icon: 'calendar', label: 'Visit', value: appointmentLink ?? startDate },
         {
           icon: 'clock',
           label: 'On site',

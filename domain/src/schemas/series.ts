@@ -43,9 +43,9 @@ function checkPatternParts(pattern: RepeatPattern, context: z.RefinementCtx): vo
 export const repeatRuleSchema = repeatPatternSchema
   .extend({
     count: z
-      .int(`A series has 2 to ${LIMITS.seriesVisitCount} visits`)
+      .int(`A series has 2 to ${LIMITS.seriesOccurrenceCount} visits`)
       .min(2)
-      .max(LIMITS.seriesVisitCount)
+      .max(LIMITS.seriesOccurrenceCount)
       .optional(),
     until: calendarDateSchema.optional(),
     endless: z.literal(true).optional(),

@@ -98,7 +98,7 @@ export function copyRepeatValues(series: SeriesSummary, startDate: string): Repe
     ...toRepeatValues(series, startDate),
     ownWeekday: null,
     end: series.repeat.endless ? 'endless' : 'count',
-    count: String(clamp(series.visitCount, 2, LIMITS.seriesVisitCount)),
+    count: String(clamp(series.visitCount, 2, LIMITS.seriesOccurrenceCount)),
   };
 }
 

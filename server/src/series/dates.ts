@@ -31,7 +31,7 @@ function formatRecurrence(pattern: RepeatPattern, firstDate: string, until: stri
 export function expandPattern(
   pattern: RepeatPattern,
   firstDate: string,
-  { count = LIMITS.seriesVisitCount + 1, until = MAX_DATE }: SeriesEnd,
+  { count = LIMITS.seriesOccurrenceCount + 1, until = MAX_DATE }: SeriesEnd,
 ): string[] {
   return new RRuleTemporal({ rruleString: formatRecurrence(pattern, firstDate, until) })
     .all((_date, index) => index < count)
@@ -51,8 +51,8 @@ export function getHorizonDate(now: Date, timeZone: string): string {
 /** Throws a field error when `end` gives too few dates, too many, or one too far ahead. */
 export function assertDateCount(dateCount: number, end: SeriesEnd, minCount: number): void {
   const path = end.count === undefined ? 'repeat.until' : 'repeat.count';
-  if (dateCount > LIMITS.seriesVisitCount) {
-    const message = `A series has at most ${LIMITS.seriesVisitCount} visits`;
+  if (dateCount > LIMITS.seriesOccurrenceCount) {
+    const message = `A series has at most ${LIMITS.seriesOccurrenceCount} visits`;
     throw createInputError(
       end.endless ? { startsAt: 'Choose a later start' } : { [path]: message },
     );

@@ -6,7 +6,7 @@ import { describe, expect, test } from 'vitest';
 
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createCompany,
   signInOnPhone,
 } from '@/test/support/factories';
@@ -55,10 +55,10 @@ describe('the hub token', () => {
 
 describe('the handshake', () => {
   test('fails for a device that was suspended after it negotiated', async () => {
-    const job = await createAssignedJob(server);
-    const socket = await openRawSocket(server, await requestHubToken(job.employee));
+    const scenario = await createAssignedAppointment(server);
+    const socket = await openRawSocket(server, await requestHubToken(scenario.employee));
 
-    await setDeviceStatus(job, 'suspended');
+    await setDeviceStatus(scenario, 'suspended');
 
     expect(await sendHandshake(socket)).toEqual({ error: expect.stringContaining('has ended') });
   });
@@ -74,8 +74,8 @@ describe('the handshake', () => {
 
 describe('an open socket', () => {
   const REVOCATIONS = {
-    'the device is suspended': (job) => setDeviceStatus(job, 'suspended'),
-    'the device is removed': (job) => setDeviceStatus(job, 'removed'),
+    'the device is suspended': (scenario) => setDeviceStatus(scenario, 'suspended'),
+    'the device is removed': (scenario) => setDeviceStatus(scenario, 'removed'),
     'the user signs out': ({ employee }) => signOut(employee),
     'the user is deactivated': ({ manager, employee }) =>
       manager.request(usersApi.deactivate, { params: { id: employee.user.id } }),
@@ -84,16 +84,16 @@ describe('an open socket', () => {
   };
 
   test.each(Object.entries(REVOCATIONS))('closes when %s', async (_name, revokeAccess) => {
-    const job = await createAssignedJob(server);
-    const { connectionStates } = await subscribeToHub(server, job.employee);
+    const scenario = await createAssignedAppointment(server);
+    const { connectionStates } = await subscribeToHub(server, scenario.employee);
 
-    await revokeAccess(job);
+    await revokeAccess(scenario);
 
     await expect.poll(() => connectionStates.at(-1)).toBe(false);
   });
 
   test('stays open when another session of the user ends', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     const { events, connectionStates } = await subscribeToHub(server, employee);
 
     await signOut(await signInOnPhone(server, employee.credentials));

@@ -7,7 +7,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { queryDatabase } from '@/test/support/databaseQueries';
 import {
   createAppointment,
-  createAssignedJob,
+  createAssignedAppointment,
   createEmployee,
   submitReport,
 } from '@/test/support/factories';
@@ -23,7 +23,7 @@ function saveTemplate(manager) {
 }
 
 test('the official client connects with its default options and receives only ids', async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const connection = new HubConnectionBuilder()
     .withUrl(`${server.url}/api/hub`, { accessTokenFactory: () => employee.accessToken })
     .configureLogging(LogLevel.None)
@@ -38,7 +38,7 @@ test('the official client connects with its default options and receives only id
 });
 
 test('a change through one instance reaches a client of another', async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const { events } = await subscribeToHub(await server.startInstance(), employee);
 
   const { id } = await createAppointment(manager, [employee]);
@@ -47,7 +47,7 @@ test('a change through one instance reaches a client of another', async () => {
 });
 
 test('a new time reaches the assignee as "moved"', async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const { events } = await subscribeToHub(server, employee);
 
   await manager.request(appointmentsApi.update, {
@@ -59,7 +59,7 @@ test('a new time reaches the assignee as "moved"', async () => {
 });
 
 test('a report from a phone reaches the console as "changed"', async () => {
-  const { manager, employee, appointment } = await createAssignedJob(server);
+  const { manager, employee, appointment } = await createAssignedAppointment(server);
   const { events } = await subscribeToHub(server, manager);
 
   const { id } = await submitReport(employee, appointment);
@@ -68,7 +68,7 @@ test('a report from a phone reaches the console as "changed"', async () => {
 });
 
 test("a report reaches a co-assignee's phone as a change of the appointment only", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const colleague = await createEmployee(manager);
   const appointment = await createAppointment(manager, [employee, colleague]);
   const { events } = await subscribeToHub(server, colleague);
@@ -81,7 +81,7 @@ test("a report reaches a co-assignee's phone as a change of the appointment only
 
 // Events arrive in commit order, so the final event shows that the earlier ones were not sent.
 test("a phone receives nothing about a colleague's work", async () => {
-  const { manager, employee } = await createAssignedJob(server);
+  const { manager, employee } = await createAssignedAppointment(server);
   const { events } = await subscribeToHub(server, employee);
   const colleague = await createEmployee(manager);
   await submitReport(colleague, await createAppointment(manager, [colleague]));
@@ -94,19 +94,19 @@ test("a phone receives nothing about a colleague's work", async () => {
 test.each(['manager', 'employee'])(
   'the %s receives nothing about another company',
   async (role) => {
-    const job = await createAssignedJob(server);
-    const { events } = await subscribeToHub(server, job[role]);
-    const otherJob = await createAssignedJob(server);
-    await saveTemplate(otherJob.manager);
+    const scenario = await createAssignedAppointment(server);
+    const { events } = await subscribeToHub(server, scenario[role]);
+    const otherScenario = await createAssignedAppointment(server);
+    await saveTemplate(otherScenario.manager);
 
-    const { id } = await saveTemplate(job.manager);
+    const { id } = await saveTemplate(scenario.manager);
 
     await expect.poll(() => events).toEqual([{ name: 'changed', recordType: 'template', id }]);
   },
 );
 
 test('an invalid notification on the channel is skipped', async () => {
-  const { manager } = await createAssignedJob(server);
+  const { manager } = await createAssignedAppointment(server);
   const { events } = await subscribeToHub(server, manager);
   await queryDatabase(server.config.DATABASE_URL, `notify ${CHANGE_CHANNEL}, 'not JSON'`);
 

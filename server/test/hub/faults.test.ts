@@ -5,7 +5,11 @@ import { LISTENER_APPLICATION_NAME } from '@crewdocket/server/hub/changeListener
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { queryDatabase, terminateConnections } from '@/test/support/databaseQueries';
-import { createAppointment, createAssignedJob, createCompany } from '@/test/support/factories';
+import {
+  createAppointment,
+  createAssignedAppointment,
+  createCompany,
+} from '@/test/support/factories';
 import {
   openRawSocket,
   requestHubToken,
@@ -59,7 +63,7 @@ describe('recovery', () => {
   });
 
   test('events resume after the LISTEN connection is terminated', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     const recorded = await subscribeToHub(server, employee);
 
     await terminateConnections(server.config.DATABASE_URL, LISTENER_APPLICATION_NAME);
@@ -80,7 +84,7 @@ describe('recovery', () => {
   });
 
   test('a suspension made while LISTEN was down closes the socket afterwards', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     const instance = await startControlledInstance();
     const { connectionStates } = await subscribeToHub(instance, employee);
 
@@ -97,7 +101,7 @@ describe('recovery', () => {
 
 describe('expiry by the clock', () => {
   test('an idle socket closes when its licence has expired', async () => {
-    const { employee } = await createAssignedJob(server);
+    const { employee } = await createAssignedAppointment(server);
     const recorded = await subscribeUntilLicenceExpiry(await startControlledInstance(), employee);
 
     vi.advanceTimersByTime(15_000);
@@ -106,7 +110,7 @@ describe('expiry by the clock', () => {
   });
 
   test('no event is delivered after the licence has expired', async () => {
-    const { manager, employee } = await createAssignedJob(server);
+    const { manager, employee } = await createAssignedAppointment(server);
     const recorded = await subscribeUntilLicenceExpiry(await startControlledInstance(), employee);
 
     await createAppointment(manager, [employee]);

@@ -2,7 +2,7 @@ import { reportsApi } from '@crewdocket/domain/api/reports';
 import { templatesApi } from '@crewdocket/domain/api/templates';
 import { expect } from '@playwright/test';
 
-import { createAssignedJob } from '@/test/support/factories';
+import { createAssignedAppointment } from '@/test/support/factories';
 
 import { signInAs } from './phone';
 
@@ -12,15 +12,15 @@ export async function openReportForm(page, appointmentTitle) {
   await page.getByRole('button', { name: 'Fill report' }).click();
 }
 
-/** A job whose report form is open on a phone, with `fields` or else the default template. */
+/** An appointment whose report form is open on a phone, with `fields` or else the default template. */
 export async function startDraft(server, openPhone, fields) {
-  const job = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   if (fields !== undefined) {
-    await job.manager.request(templatesApi.create, { body: { fields } });
+    await scenario.manager.request(templatesApi.create, { body: { fields } });
   }
-  const page = await signInAs(openPhone, job.employee);
-  await openReportForm(page, job.appointment.title);
-  return { ...job, page };
+  const page = await signInAs(openPhone, scenario.employee);
+  await openReportForm(page, scenario.appointment.title);
+  return { ...scenario, page };
 }
 
 /** Draws with a real touch. Each point is a pair of fractions of the signing area's size. */

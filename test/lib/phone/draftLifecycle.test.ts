@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { openDraft, updateDraft } from '@/lib/phone/reports/drafts';
 import { findReport } from '@/lib/phone/reports/reportRecords';
 import { createActivity, createEmployee } from '@/test/support/factories';
-import { createServiceJob, editNamedTemplate } from '@/test/support/reportFixtures';
+import { createServiceAppointment, editNamedTemplate } from '@/test/support/reportFixtures';
 import { buildField } from '@/test/support/templateFields';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -69,7 +69,7 @@ describe('an archived template', () => {
   let scenario;
 
   beforeEach(async () => {
-    scenario = await createServiceJob(server);
+    scenario = await createServiceAppointment(server);
     await editNamedTemplate(scenario.manager, scenario.template, { archived: true });
   });
 

@@ -11,7 +11,7 @@ import { createOnPhone, reviewAppointment } from '@/test/support/phoneAppointmen
 import {
   copyReport,
   correctReport,
-  createServiceJob,
+  createServiceAppointment,
   submitServiceReport,
   voidReport,
 } from '@/test/support/reportFixtures';
@@ -25,7 +25,7 @@ let scenario, report, employee, appointment, phone;
 
 // A colleague's report, and the phone of someone who is assigned to the same site.
 beforeEach(async () => {
-  scenario = await createServiceJob(server);
+  scenario = await createServiceAppointment(server);
   report = await submitServiceReport(scenario);
   employee = await createEmployee(scenario.manager);
   appointment = await createAppointment(scenario.manager, [employee], {

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { queueWorkCommand } from '@/lib/phone/outbox/queueActions';
 import { hasUnreadableRecords } from '@/lib/phone/replica/replica';
-import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createAppointment, createAssignedAppointment } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 
@@ -36,7 +36,7 @@ async function syncNewPhone(employee, sendRequest) {
 }
 
 test('an alert of an unknown kind still names its item', async () => {
-  const { employee, appointment } = await createAssignedJob(server);
+  const { employee, appointment } = await createAssignedAppointment(server);
 
   const phone = await syncNewPhone(employee, replaceInResponses('"assigned"', '"escalated"'));
 
@@ -46,7 +46,7 @@ test('an alert of an unknown kind still names its item', async () => {
 
 describe('an appointment with an unknown status', () => {
   async function syncUnknownStatus() {
-    const { manager, employee, appointment } = await createAssignedJob(server);
+    const { manager, employee, appointment } = await createAssignedAppointment(server);
     await setAppointmentStatus(manager, await createAppointment(manager, [employee]), 'cancelled');
     const phone = await syncNewPhone(employee, replaceInResponses('"cancelled"', '"paused"'));
     return { appointment, phone };
@@ -95,7 +95,7 @@ test.for([
   ['kind', '"kind":"hologram"'],
   ['option', '"kind":"bool","isEncrypted":true'],
 ])('a template with an unknown field %s asks for an update', async ([, newerText]) => {
-  const { employee, appointment } = await createAssignedJob(server);
+  const { employee, appointment } = await createAssignedAppointment(server);
 
   const phone = await syncNewPhone(employee, replaceInResponses('"kind":"bool"', newerText));
 

@@ -8,7 +8,7 @@ import { expect, test } from 'vitest';
 
 import { buildVisibleEntries } from '@/lib/phone/agenda/overlay';
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { createAppointment, createAssignedJob } from '@/test/support/factories';
+import { createAppointment, createAssignedAppointment } from '@/test/support/factories';
 import { correctEntry, decideEntry, stopClock } from '@/test/support/hours';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -100,7 +100,7 @@ test.each([
 ])(
   'a clock that ran through the upgrade stops when an entry %s',
   async (_title, hours, expected) => {
-    const scenario = await createAssignedJob(server);
+    const scenario = await createAssignedAppointment(server);
     const times = {
       startedAt: getTestInstant({ hours }),
       stoppedAt: getTestInstant({ hours: hours + 2 }),

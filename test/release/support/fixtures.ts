@@ -29,7 +29,7 @@ import {
 } from '@/test/support/factories';
 import { createManagerPhone, createOnPhone } from '@/test/support/phoneAppointments';
 import { createPhoto } from '@/test/support/photos';
-import { createSeries, listVisits } from '@/test/support/series';
+import { createSeries, listAppointments } from '@/test/support/series';
 import { createTimeOff } from '@/test/support/timeOff';
 import { createWorkRequest } from '@/test/support/workRequests';
 
@@ -65,7 +65,9 @@ export async function addEmployeeFixture(server, fixture) {
   const employee = await createEmployee(manager, { displayName: marker });
   const fields = { title: marker, projectId: project.id, clientId: client.id };
   await createSeries(manager, [employee], fields);
-  const [appointment, plannedVisit] = await listVisits(manager, { assigneeId: employee.user.id });
+  const [appointment, seriesAppointment] = await listAppointments(manager, {
+    assigneeId: employee.user.id,
+  });
   const { items: alerts } = await employee.request(alertsApi.list, { query: {} });
   await manager.request(accountsApi.sendEmployeeResetCode, { params: { id: employee.user.id } });
 
@@ -74,7 +76,7 @@ export async function addEmployeeFixture(server, fixture) {
     ...(await startClock(manager, employee, appointment)),
     employee,
     appointment,
-    plannedVisit,
+    seriesAppointment,
     phoneAppointment: await createOnPhone(employee, { title: marker }),
     attachment: await attachFile(manager, 'appointment', appointment, { name: marker }),
     alert: alerts[0],

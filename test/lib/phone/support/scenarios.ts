@@ -6,14 +6,14 @@ import { range } from 'es-toolkit';
 import { buildVisibleAgenda } from '@/lib/phone/agenda/overlay';
 import { openDraft, submitDraft, updateDraft } from '@/lib/phone/reports/drafts';
 import { findReport } from '@/lib/phone/reports/reportRecords';
-import { createAssignedJob } from '@/test/support/factories';
+import { createAssignedAppointment } from '@/test/support/factories';
 import { createPhoto } from '@/test/support/photos';
 
 import { createSignedInPhone } from './testPhone';
 
-/** `createAssignedJob`, with the employee's synced `phone`. */
+/** `createAssignedAppointment`, with the employee's synced `phone`. */
 export async function createPhoneScenario(server) {
-  const scenario = await createAssignedJob(server);
+  const scenario = await createAssignedAppointment(server);
   return { ...scenario, phone: await createSignedInPhone(server, scenario.employee) };
 }
 

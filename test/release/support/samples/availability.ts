@@ -20,20 +20,26 @@ export function buildRuleUpdates(appointment) {
   );
 }
 
-function buildBulkChange({ manager, employee, plannedVisit, activity }) {
+function buildBulkChange({ manager, employee, seriesAppointment, activity }) {
   const common = { revision: 1, assigneeIds: [manager.user.id] };
   const expected = { expectedStatus: 'planned', expectedHasReport: false };
   return {
-    appointments: [{ ...common, ...expected, ...SPAN, id: plannedVisit.id, status: 'cancelled' }],
+    appointments: [
+      { ...common, ...expected, ...SPAN, id: seriesAppointment.id, status: 'cancelled' },
+    ],
     activities: [{ ...common, id: activity.id, dueAt: SPAN.endsAt }],
     handOvers: [
-      { seriesId: plannedVisit.seriesId, fromUserId: employee.user.id, toUserId: manager.user.id },
+      {
+        seriesId: seriesAppointment.seriesId,
+        fromUserId: employee.user.id,
+        toUserId: manager.user.id,
+      },
     ],
     skipChanged: false,
   };
 }
 
-function buildHandOverUndo({ employee, plannedVisit: { seriesId } }) {
+function buildHandOverUndo({ employee, seriesAppointment: { seriesId } }) {
   const assigneeIds = [employee.user.id];
   const crews = [{ positions: [0], assigneeIds, seriesAssigneeIds: [...assigneeIds] }];
   const handOverReversals = [{ seriesId, expectedHash: '0'.repeat(64), crews }];
@@ -41,7 +47,9 @@ function buildHandOverUndo({ employee, plannedVisit: { seriesId } }) {
 }
 
 export const AVAILABILITY_SAMPLES = {
-  'planning.listConflicts': ({ plannedVisit }) => ({ query: { ...SPAN, id: plannedVisit.id } }),
+  'planning.listConflicts': ({ seriesAppointment }) => ({
+    query: { ...SPAN, id: seriesAppointment.id },
+  }),
   'planning.applyBulkChange': (fixture) => [
     { body: buildBulkChange(fixture) },
     { body: buildHandOverUndo(fixture) },

@@ -44,7 +44,7 @@ function buildAppointmentFields({ employee, project, client, report }) {
 }
 
 function buildAppointmentUpdate(fixture) {
-  return buildRecordInput(fixture.plannedVisit, {
+  return buildRecordInput(fixture.seriesAppointment, {
     ...buildAppointmentFields(fixture),
     revision: 1,
     expectedStatus: 'planned',
@@ -52,7 +52,7 @@ function buildAppointmentUpdate(fixture) {
 }
 
 function buildSeriesUpdates(fixture) {
-  return [buildAppointmentUpdate(fixture), ...buildRuleUpdates(fixture.plannedVisit)];
+  return [buildAppointmentUpdate(fixture), ...buildRuleUpdates(fixture.seriesAppointment)];
 }
 
 function buildAppointmentInput({ appointment }) {

@@ -5,12 +5,12 @@ import { buildEmptyInput } from './helpers';
 const FIELDS = [{ key: 'fuel', label: 'Fuel', kind: 'choice', required: true, options: ['Gas'] }];
 
 export const RECOVERY_SAMPLES = {
-  'recovery.findMissing': ({ changeId, report, appointment, plannedVisit }) => ({
+  'recovery.findMissing': ({ changeId, report, appointment, seriesAppointment }) => ({
     body: {
       actionIds: [changeId],
       reports: [{ id: report.id, missingPhotoCount: 1 }],
       assignedAppointmentIds: [appointment.id],
-      linkedAppointmentIds: [plannedVisit.id],
+      linkedAppointmentIds: [seriesAppointment.id],
       templateIds: [report.templateId],
     },
   }),

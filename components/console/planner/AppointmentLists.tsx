@@ -11,7 +11,11 @@ import { WorkTable } from './WorkTable';
 const UPCOMING_PAGE_ROW_COUNT = 10;
 
 /** Split at today, so that a long series of repeat visits cannot bury the past ones. */
-export function VisitLists({ filter }: { filter: { clientId: string } | { projectId: string } }) {
+export function AppointmentLists({
+  filter,
+}: {
+  filter: { clientId: string } | { projectId: string };
+}) {
   const { timeZone } = useAccount().company;
   const today = getDayRange(toCalendarDate(useCurrentTime(), timeZone), timeZone);
 
