@@ -1,5 +1,6 @@
 import { clientsApi } from '@crewdocket/domain/api/clients';
 import type { WorkDetails } from '@crewdocket/domain/schemas/workRequest';
+import { omitBy } from 'es-toolkit/object/omitBy';
 
 import type { Api } from '@/lib/sessionApi';
 
@@ -14,8 +15,9 @@ export async function saveNewClient(
   if (id === undefined) {
     return;
   }
-  const { clientName = '', clientPhone = '', address = '', lat = null, lng = null } = work;
-  const details = { name: clientName, phone: clientPhone, address, lat, lng };
+  const { clientName: name = '', clientPhone: phone, address, lat, lng } = work;
+  // A detail that the form lacks is left out, so that a retry does not blank a colleague's.
+  const details = { name, ...omitBy({ phone, address, lat, lng }, (value) => value === undefined) };
   const client = await api.request(clientsApi.create, { body: { ...details, id } });
 
   // A retry returns what the first attempt stored, which lacks whatever was typed since.
