@@ -106,6 +106,14 @@ describe('an upload', () => {
     expect(await getOutcome(upload)).toBe(expected);
   });
 
+  test('of a complete PDF that declares too great a length is accepted', async () => {
+    const start = '%PDF-1.7\n1 0 obj\n<< /Linearized 1 /L 5000 /N 1 >>\nendobj\n';
+
+    const upload = attachToAppointment({ file: new Blob([start.padEnd(4000), '%%EOF\n']) });
+
+    expect(await getOutcome(upload)).toBe('ok');
+  });
+
   test('of a PNG that is damaged in the middle is refused', async () => {
     const content = (await encodeNoise('png')).fill(0, 100_000, 101_000);
 

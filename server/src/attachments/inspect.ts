@@ -32,7 +32,9 @@ function throwUnsupportedFile(): never {
 
 function isPdf(content: Buffer): boolean {
   const header = content.subarray(0, PDF_HEADER_BYTES).toString().trimStart();
-  const minLength = Number(LINEARIZED_LENGTH.exec(header)?.[1] ?? 0);
+  // A tool that saves a file again may leave its declared length too large.
+  const endsWithMarker = content.subarray(-PDF_HEADER_BYTES).includes('%%EOF');
+  const minLength = endsWithMarker ? 0 : Number(LINEARIZED_LENGTH.exec(header)?.[1] ?? 0);
   return header.startsWith('%PDF-') && content.includes('%%EOF') && content.length >= minLength;
 }
 
