@@ -4,6 +4,7 @@ import { seriesApi } from '@crewdocket/domain/api/series';
 import { usersApi } from '@crewdocket/domain/api/users';
 import { beforeEach, expect, test } from 'vitest';
 
+import { queryDatabase } from '@/test/support/databaseQueries';
 import { createCompany, createEmployee } from '@/test/support/factories';
 import {
   createSeries,
@@ -97,6 +98,20 @@ test('a hand-over leaves an appointment that was covered by hand', async () => {
   await handOverToSara();
 
   expect((await listCrews()).slice(-2)).toEqual(['Ana,Sara', 'Ana,Tom']);
+});
+
+test('a series as release 2.0.0 stored it, with no leavers, continues without one', async () => {
+  await queryDatabase(
+    server.config.DATABASE_URL,
+    `update occurrences set series_values = series_values - 'leaverIds' where series_id = $1`,
+    [first.seriesId],
+  );
+
+  await deleteTimeOff(manager, closure);
+  await extendByMonths(2);
+
+  const crews = await listCrews();
+  expect([crews[1], crews.at(-1)]).toEqual(['Ana', 'Ana']);
 });
 
 test('a hand-over that was undone can be made again', async () => {
