@@ -9,7 +9,7 @@ export const companyApi = {
     method: 'GET',
     path: '/company',
     access: 'console',
-    summary: 'Get the company, including its join code',
+    summary: 'Get the company, including its company code',
     response: companySchema.extend({ logoHash: z.string().nullable() }),
   },
   update: {
@@ -24,7 +24,7 @@ export const companyApi = {
     method: 'POST',
     path: '/company/join-code',
     access: 'console',
-    summary: 'Replace the join code; the previous one stops working',
+    summary: 'Replace the company code; the previous one stops working',
     response: companySchema,
   },
   getLogo: {
