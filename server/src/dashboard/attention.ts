@@ -8,7 +8,7 @@ import {
 } from '@crewdocket/domain/schemas/attention';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
-import { asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { asc, desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
 import { selectWaitingDevices } from './deviceReminders';
 import { filterByToday } from './today';
@@ -22,7 +22,6 @@ import { aggregateRows, buildJsonObject } from '../db/json';
 import { requireRow } from '../db/rows';
 import { appointments } from '../db/schema/appointments';
 import { companies } from '../db/schema/companies';
-import { mails } from '../db/schema/mails';
 import { projects } from '../db/schema/projects';
 import { HAS_OPEN_FLAG, reports } from '../db/schema/reports';
 import { users } from '../db/schema/users';

@@ -10,6 +10,7 @@ import { hoursApi } from '@crewdocket/domain/api/hours';
 import { licencesApi } from '@crewdocket/domain/api/licences';
 import { projectsApi } from '@crewdocket/domain/api/projects';
 import { reportsApi } from '@crewdocket/domain/api/reports';
+import { seriesApi } from '@crewdocket/domain/api/series';
 import { vi } from 'vitest';
 
 import {
@@ -77,6 +78,7 @@ export async function addEmployeeFixture(server, fixture) {
     employee,
     appointment,
     seriesAppointment,
+    series: await manager.request(seriesApi.getSummary, { params: { id: seriesAppointment.id } }),
     phoneAppointment: await createOnPhone(employee, { title: marker }),
     attachment: await attachFile(manager, 'appointment', appointment, { name: marker }),
     alert: alerts[0],

@@ -52,7 +52,9 @@ function buildAppointmentUpdate(fixture) {
 }
 
 function buildSeriesUpdates(fixture) {
-  return [buildAppointmentUpdate(fixture), ...buildRuleUpdates(fixture.seriesAppointment)];
+  const { params, body } = buildAppointmentUpdate(fixture);
+  const update = { params, body: { ...body, expectedRuleHash: fixture.series.ruleHash } };
+  return [update, ...buildRuleUpdates(fixture.seriesAppointment)];
 }
 
 function buildAppointmentInput({ appointment }) {
