@@ -2,9 +2,14 @@ import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { authApi } from '@crewdocket/domain/api/auth';
 import { devicesApi } from '@crewdocket/domain/api/devices';
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-import { PHONE_RETIREMENTS, replacePhone, setDeviceStatus } from '@/test/support/devices';
+import {
+  deactivateEmployee,
+  PHONE_RETIREMENTS,
+  replacePhone,
+  setDeviceStatus,
+} from '@/test/support/devices';
 import {
   buildSubmission,
   createAssignedAppointment,
@@ -97,6 +102,50 @@ test('a replaced phone that signs in again awaits approval, and still delivers',
 
   expect(oldPhone.device.status).toBe('pending');
   expect(await getOutcome(fixture.sendReport(oldPhone))).toBe('ok');
+});
+
+describe('a deactivated person who signs in', () => {
+  let fixture;
+
+  function signIn(overrides = {}) {
+    const { credentials, installationId } = fixture.employee;
+    return server.backend.request(authApi.login, {
+      body: { ...credentials, installationId, ...overrides },
+    });
+  }
+
+  beforeEach(async () => {
+    fixture = await createAssignedAppointment(server);
+    await deactivateEmployee(fixture);
+  });
+
+  test('on their phone can read nothing', async () => {
+    const { accessToken } = await signIn();
+
+    const request = server.backend.request(reportsApi.list, { query: {} }, { accessToken });
+
+    expect(await getOutcome(request)).toBe('device_retired');
+  });
+
+  test.each([
+    ['on another phone', { installationId: 'another-installation' }],
+    ['from no known phone', { installationId: undefined }],
+    ['to the console', { client: 'console' }],
+  ])('%s is refused', async (_description, overrides) => {
+    expect(await getOutcome(signIn(overrides))).toBe('forbidden');
+  });
+
+  test('after the period is refused', async () => {
+    server.clock.setTime(getTestInstant({ days: 15 }));
+
+    expect(await getOutcome(signIn())).toBe('forbidden');
+  });
+
+  test('after Remove is refused', async () => {
+    await setDeviceStatus(fixture.manager, fixture.employee.device, 'removed');
+
+    expect(await getOutcome(signIn())).toBe('forbidden');
+  });
 });
 
 test('removing a replaced phone leaves its successor signed in', async () => {

@@ -22,7 +22,8 @@ interface DeviceGatePageProps {
   reason: string;
   /** Replaces `reason` for a manager, who unlocks the phone on the console's page `consolePath`. */
   managerHelp?: { reasonCode: PlainMessageCode; consolePath: string };
-  canDeleteAccount?: boolean;
+  /** A retired phone waits for no change of access, and cannot delete its account. */
+  isRetired?: boolean;
 }
 
 function ConsoleLink({ path }: { path: string }) {
@@ -62,14 +63,14 @@ function AccountDeletionOffer() {
 
 /** The only page of a signed-in device without access. The app leaves it once access is granted. */
 export function DeviceGatePage(props: DeviceGatePageProps) {
-  const { title, reason, canDeleteAccount = true } = props;
+  const { title, reason, isRetired = false } = props;
   const { formatMessage } = useFormatter();
   const { user, company } = useAccount();
   const managerHelp = user.role === 'manager' ? props.managerHelp : undefined;
   const { isOffline } = useSyncStatus();
   const unsentWork = useUnsentWorkText();
   const { refresh, isRefreshing } = useRefresh({
-    onSuccess: () => showToast(formatMessage('entry.noChange')),
+    onSuccess: isRetired ? undefined : () => showToast(formatMessage('entry.noChange')),
   });
   const { signOut, signOutDialog } = useSignOut();
 
@@ -108,7 +109,7 @@ export function DeviceGatePage(props: DeviceGatePageProps) {
       <AppText variant="caption" color="muted" align="center">
         {formatMessage('entry.signedInAs', { username: user.username, company: company.name })}
       </AppText>
-      {canDeleteAccount && <AccountDeletionOffer />}
+      {!isRetired && <AccountDeletionOffer />}
       {signOutDialog}
     </EntryPage>
   );

@@ -14,7 +14,7 @@ function PendingPage() {
       <DeviceGatePage
         title={formatMessage('entry.retiredTitle')}
         reason={formatMessage('entry.retiredHelp')}
-        canDeleteAccount={false}
+        isRetired
       />
     );
   }

@@ -45,7 +45,10 @@ export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const loginRequestSchema = credentialsSchema.extend({
   client: z.enum(CLIENT_TYPES).default('phone'),
+  /** As in a device's registration. Lets a deactivated person's retired phone deliver its work. */
+  installationId: optionalNameSchema.optional(),
 });
+export type LoginRequest = z.infer<typeof loginRequestSchema>;
 
 /** Console sessions send no body: their token is in the cookie. */
 export const refreshRequestSchema = z

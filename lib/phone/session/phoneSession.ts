@@ -160,7 +160,9 @@ function createPhoneSession(services: PhoneServices) {
       await enqueueTransition(() => startSession(grant));
     },
     async signIn(credentials: Credentials): Promise<void> {
-      const grant = await backend.request(authApi.login, { body: credentials });
+      const { installationId } = await services.installation.getRegistration();
+      const body = { ...credentials, installationId };
+      const grant = await backend.request(authApi.login, { body });
       await enqueueTransition(() => startSession(grant));
     },
     /** Keeps the user's drafts and outbox for their next sign-in. */

@@ -1,16 +1,19 @@
 import { createApiError } from '@crewdocket/domain/errors';
 import { createMessage } from '@crewdocket/domain/i18n/message';
-import type { ClientType, Credentials } from '@crewdocket/domain/schemas/session';
+import type { Credentials, LoginRequest } from '@crewdocket/domain/schemas/session';
 import { and, eq } from 'drizzle-orm';
 
-import type { Dependencies } from '../context';
+import type { Dependencies, WriteContext } from '../context';
 import { findLoginByUsername, type Login } from './lookups';
 import { runAsUser } from './runAsUser';
 import { passwordQueue, verifyPassword } from './secrets';
 import { openSession, pruneExpiredSessions, type IssuedSession } from './sessions';
 import { users } from '../db/schema/users';
+import { findRetiredDeviceId } from '../devices/retirement';
 import { throttleFailures } from '../throttling/counters';
 import { buildPasswordThrottles, getNetwork } from '../throttling/rules';
+
+type LoginOrigin = Pick<LoginRequest, 'client' | 'installationId'>;
 
 interface PasswordAttempt extends Credentials {
   /** Undefined when no account has this username. */
@@ -30,12 +33,26 @@ export function verifyLoginPassword(
   );
 }
 
+/** A sign-out or a restored backup can leave a retired phone with unsent work and no session. */
+async function openLeaverSession(
+  dependencies: Dependencies,
+  context: WriteContext,
+  { client, installationId }: LoginOrigin,
+): Promise<IssuedSession> {
+  const deviceId = installationId && (await findRetiredDeviceId(context, installationId));
+  if (client !== 'phone' || !deviceId) {
+    throw createApiError('forbidden', { message: createMessage('error.accountDeactivated') });
+  }
+  return openSession(dependencies, context, client, deviceId);
+}
+
 /** Opens a session for a user whose password has been verified against `login.passwordHash`. */
 export function openVerifiedSession(
   dependencies: Dependencies,
   login: Login,
-  client: ClientType,
+  origin: LoginOrigin,
 ): Promise<IssuedSession> {
+  const { client } = origin;
   return runAsUser(dependencies, login, async (context) => {
     const { tx, now } = context;
     // The lock orders this sign-in with a concurrent password change, which must end it.
@@ -48,9 +65,7 @@ export function openVerifiedSession(
       throw createApiError('invalid_credentials');
     }
     if (user.deactivatedAt !== null) {
-      throw createApiError('forbidden', {
-        message: createMessage('error.accountDeactivated'),
-      });
+      return openLeaverSession(dependencies, context, origin);
     }
     if (client === 'console' && user.role !== 'manager') {
       throw createApiError('forbidden', {
@@ -64,7 +79,7 @@ export function openVerifiedSession(
 
 export async function logIn(
   dependencies: Dependencies,
-  { username, password, client }: Credentials & { client: ClientType },
+  { username, password, ...origin }: LoginRequest,
   ipAddress: string,
 ): Promise<IssuedSession> {
   const login = await findLoginByUsername(dependencies.database, username);
@@ -73,5 +88,5 @@ export async function logIn(
   if (login === undefined || !isPasswordValid) {
     throw createApiError('invalid_credentials');
   }
-  return openVerifiedSession(dependencies, login, client);
+  return openVerifiedSession(dependencies, login, origin);
 }

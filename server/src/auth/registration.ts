@@ -34,6 +34,6 @@ export async function registerOnce(
     if (!(await verifyLoginPassword(dependencies, attempt))) {
       throw error;
     }
-    return openVerifiedSession(dependencies, login, client);
+    return openVerifiedSession(dependencies, login, { client });
   }
 }

@@ -78,11 +78,12 @@ export async function openSession(
   dependencies: Dependencies,
   context: WriteContext,
   client: ClientType,
+  deviceId?: string,
 ): Promise<IssuedSession> {
   const { tx, companyId, actor, now } = context;
   const rows = await tx
     .insert(sessions)
-    .values({ companyId, userId: actor.userId, client, createdAt: now.toISOString() })
+    .values({ companyId, userId: actor.userId, client, deviceId, createdAt: now.toISOString() })
     .returning();
   return issueRefreshToken(dependencies, context, requireRow(rows));
 }

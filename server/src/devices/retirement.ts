@@ -1,9 +1,14 @@
-import { DELIVERY_PERIOD_DAYS } from '@crewdocket/domain/rules/deviceAccess';
+import {
+  canDeliver,
+  DELIVERY_PERIOD_DAYS,
+  getDeviceAccess,
+} from '@crewdocket/domain/rules/deviceAccess';
 import { addDays } from 'date-fns/addDays';
 import { and, eq, isNotNull, notExists } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 
 import { recordDeviceChange, type DeviceRow } from './queries';
+import { computeSha256 } from '../auth/secrets';
 import { queueNotifications } from '../changes/notifications';
 import type { WriteContext } from '../context';
 import { requireRow } from '../db/rows';
@@ -54,6 +59,21 @@ export async function retireUserDevices(context: WriteContext, userId: string): 
     .from(devices)
     .where(and(eq(devices.id, sessions.deviceId), isNotNull(devices.deliveryEndsAt)));
   await tx.delete(sessions).where(and(eq(sessions.userId, userId), notExists(retiredDevice)));
+}
+
+/** The id of the actor's phone with `installationId`, if it is retired and can still deliver. */
+export async function findRetiredDeviceId(
+  { tx, actor, now }: WriteContext,
+  installationId: string,
+): Promise<string | undefined> {
+  const installationHash = computeSha256(installationId);
+  const rows = await tx
+    .select()
+    .from(devices)
+    .where(and(eq(devices.userId, actor.userId), eq(devices.installationHash, installationHash)));
+  return rows.find(
+    (device) => getDeviceAccess(device, now) === 'retired' && canDeliver(device, now),
+  )?.id;
 }
 
 /** Undoes `retireUserDevices`, except that the user has to sign in again. */

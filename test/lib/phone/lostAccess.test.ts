@@ -4,7 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 import { findSendError } from '@/lib/phone/outbox/sendErrors';
 import { eraseDeletedAccounts, findDeletedAccounts } from '@/lib/phone/session/deletedAccounts';
 import { queryDatabase } from '@/test/support/databaseQueries';
-import { PHONE_RETIREMENTS, replacePhone } from '@/test/support/devices';
+import { deactivateEmployee, PHONE_RETIREMENTS, replacePhone } from '@/test/support/devices';
 import { manageCompanies, setStorageQuota } from '@/test/support/operator';
 import { getOutcome } from '@/test/support/outcomes';
 import { setUpTestServer } from '@/test/support/vitestServer';
@@ -41,6 +41,17 @@ test.each(Object.entries(PHONE_RETIREMENTS))(
     await expect.poll(() => getSignOutReason(scenario.phone)).toBe('retired');
   },
 );
+
+test('a leaver who signed out delivers their report by signing in again', async () => {
+  const { manager, employee, phone } = await createPhoneWithQueuedReport();
+  await deactivateEmployee({ manager, employee });
+  await phone.session.signOut();
+
+  await phone.session.signIn(employee.credentials);
+  await phone.engine.sync();
+
+  expect(await listServerReports(manager)).toMatchObject([{ missingPhotos: [] }]);
+});
 
 test('a replaced phone stays signed in while its report cannot be sent', async () => {
   const { phone, ...scenario } = await createPhoneWithQueuedReport();

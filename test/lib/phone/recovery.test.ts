@@ -4,7 +4,7 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { retryPhotos } from '@/lib/phone/outbox/sendPhotos';
 import { setUpCompanyBackups } from '@/test/support/backups';
-import { replacePhone } from '@/test/support/devices';
+import { deactivateEmployee, replacePhone } from '@/test/support/devices';
 import { createAppointment, submitReport } from '@/test/support/factories';
 import { decideEntry } from '@/test/support/hours';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
@@ -194,4 +194,19 @@ describe('with no restore', () => {
     expect(sendWork).not.toHaveBeenCalled();
     expect(await getRecoveryNotice(manager)).toBeNull();
   });
+});
+
+test('a leaver who is deactivated again after the restore signs in and sends their work', async () => {
+  const scenario = await queueWorkAfterBackup();
+  const { manager, employee, phone } = scenario;
+  await deactivateEmployee(scenario);
+  await phone.engine.sync();
+  await expect.poll(() => phone.sessionStatus).toBe('signedOut');
+  await backups.restore(manager);
+  await deactivateEmployee(scenario);
+
+  await phone.session.signIn(employee.credentials);
+  await phone.engine.sync();
+
+  await expectWorkOnServer(scenario);
 });

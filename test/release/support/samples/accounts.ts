@@ -44,7 +44,9 @@ export const ACCOUNT_SAMPLES = {
   'auth.join': ({ manager }) => ({
     body: { ...buildNewUser(), companyCode: manager.company.joinCode },
   }),
-  'auth.login': ({ employee }) => ({ body: { ...employee.credentials, client: 'phone' } }),
+  'auth.login': ({ employee }) => ({
+    body: { ...employee.credentials, client: 'phone', installationId: employee.installationId },
+  }),
   'auth.refresh': buildRefreshInput,
   'auth.logout': buildRefreshInput,
   'auth.getAccount': buildEmptyInput,
