@@ -13,7 +13,7 @@ import {
 import { getOutcome } from '@/test/support/outcomes';
 import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
-import { changeStatus, reloadItem } from '@/test/support/workItems';
+import { changeStatus, editItem, reloadItem } from '@/test/support/workItems';
 
 const server = await setUpTestServer();
 const { manager, employee } = await createAssignedAppointment(server);
@@ -132,5 +132,43 @@ describe('the clock', () => {
     const { status, assignees } = await reloadItem(manager, appointment);
     expect(status).toBe('in_progress');
     expect(assignees[0].clockStartedAt).toBeNull();
+  });
+});
+
+describe('Mark done from someone who was taken off', () => {
+  const EARLIER_DONE = { status: 'done', allowReassigned: true, at: getTestInstant({ hours: -1 }) };
+
+  function sendStatus({ accessToken }, body) {
+    const url = `/api/appointments/${appointment.id}/status`;
+    const headers = { authorization: `Bearer ${accessToken}` };
+    return server.app.inject({ method: 'PATCH', url, headers, body });
+  }
+
+  beforeEach(async () => {
+    await submitReport(employee, appointment);
+    await editItem(manager, appointment, { assigneeIds: [colleague.user.id] });
+    server.clock.setTime(getTestInstant({ minutes: 5 }));
+  });
+
+  test('reveals only the id, also when it is repeated', async () => {
+    const body = { ...EARLIER_DONE, changeId: randomUUID() };
+
+    const responses = [await sendStatus(employee, body), await sendStatus(employee, body)];
+
+    expect(responses.map((response) => response.json())).toEqual([
+      { id: appointment.id },
+      { id: appointment.id },
+    ]);
+  });
+
+  test.each([
+    ['without allowReassigned', { allowReassigned: undefined }],
+    ['if it was tapped afterwards', { at: getTestInstant({ minutes: 1 }) }],
+  ])('gets 404 %s', async (_description, overrides) => {
+    expect((await sendStatus(employee, { ...EARLIER_DONE, ...overrides })).statusCode).toBe(404);
+  });
+
+  test('cannot be claimed by someone who was never assigned', async () => {
+    expect((await sendStatus(await createEmployee(manager), EARLIER_DONE)).statusCode).toBe(404);
   });
 });

@@ -211,6 +211,14 @@ test('no hours are missed for someone who was away while a colleague did the wor
   expect(await listChecks(manager, BOTH_DAYS)).toMatchObject([{ userId: employee.user.id }]);
 });
 
+test('no hours are missed for someone who was given work that a colleague had done', async () => {
+  await editItem(manager, appointment, { assigneeIds: [manager.user.id] });
+  await submitReport(employee, appointment);
+  await changeStatus(manager, appointment, 'done');
+
+  expect(await listChecks(manager, BOTH_DAYS)).toEqual([]);
+});
+
 test('a Start that arrives after the deactivation runs only until then', async () => {
   await manager.request(usersApi.deactivate, { params: { id: employee.user.id } });
 

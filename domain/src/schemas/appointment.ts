@@ -143,6 +143,8 @@ export type AppointmentUpdate = z.infer<typeof appointmentUpdateSchema>;
 export const appointmentStatusChangeSchema = queuedActionSchema.extend({
   /** Set when the office had already ended the caller's clock, so that `done` is no Stop. */
   keepsClock: z.boolean().optional(),
+  /** Accepts `done` from a caller who was taken off after `at`. The response is then the id alone. */
+  allowReassigned: z.boolean().optional(),
   status: z.enum(APPOINTMENT_STATUSES),
 });
 export type AppointmentStatusChange = z.infer<typeof appointmentStatusChangeSchema>;

@@ -25,8 +25,8 @@ const CHANGE_APPOINTMENT_STATUS = { ...appointmentsApi.changeStatus, response: i
 const CHANGE_ACTIVITY_STATUS = { ...activitiesApi.changeStatus, response: idParamsSchema };
 
 function sendStatus(api: Api, invocation: Invocation<ItemPayload>, status: 'in_progress' | 'done') {
-  const { keepsClock } = invocation;
-  return api.request(CHANGE_APPOINTMENT_STATUS, buildInput(invocation, { status, keepsClock }));
+  const change = { status, keepsClock: invocation.keepsClock, allowReassigned: true };
+  return api.request(CHANGE_APPOINTMENT_STATUS, buildInput(invocation, change));
 }
 
 export const startAppointment = defineCommand({

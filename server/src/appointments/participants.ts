@@ -3,7 +3,7 @@ import { and, eq, inArray, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 
 import type { WriteContext } from '../context';
-import { IS_ASSIGNED } from './filters';
+import { IS_ASSIGNED, WAS_EVER_ASSIGNED } from './filters';
 import type { Transaction } from '../db/database';
 import { filterByIds } from '../db/filters';
 import { activities, activityAssignments } from '../db/schema/activities';
@@ -12,6 +12,15 @@ import { defineRawStatement, type Placeholders } from '../db/statement';
 
 export function filterByParticipant(appointmentId: string, userId: string) {
   return and(eq(participants.appointmentId, appointmentId), eq(participants.userId, userId));
+}
+
+export async function wasEverAssigned(
+  tx: Transaction,
+  appointmentId: string,
+  userId: string,
+): Promise<boolean> {
+  const isAssignment = and(filterByParticipant(appointmentId, userId), WAS_EVER_ASSIGNED);
+  return (await tx.$count(participants, isAssignment)) > 0;
 }
 
 /** Assigns `assigneeIds`, copies each appointment's current times to them, and resets `seen`. */

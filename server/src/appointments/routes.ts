@@ -6,7 +6,7 @@ import { deleteAppointment, updateAppointment } from './edit';
 import { getAppointment, listAppointments } from './queries';
 import { changeAppointmentStatus } from './status';
 import { buildWorkTap, recordOwnTap } from '../hours/clock';
-import { respondToCreation } from '../http/responses';
+import { createReceipt, respondToCreation } from '../http/responses';
 import type { Router } from '../http/router';
 
 export function registerAppointmentRoutes(router: Router): void {
@@ -26,8 +26,10 @@ export function registerAppointmentRoutes(router: Router): void {
     deleteAppointment(context, params.id),
   );
 
-  router.handle(appointmentsApi.changeStatus, (context, { params, body }) =>
-    changeAppointmentStatus(context, params.id, body),
+  router.handle(
+    appointmentsApi.changeStatus,
+    async (context, { params, body }) =>
+      (await changeAppointmentStatus(context, params.id, body)) ?? createReceipt(params),
   );
 
   router.handle(appointmentsApi.startClock, async (context, { params, body }) => {

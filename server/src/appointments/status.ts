@@ -13,7 +13,7 @@ import { eq } from 'drizzle-orm';
 
 import { recordChange } from '../changes/recordChange';
 import type { RequestContext } from '../context';
-import { listLinkedActivityAssignees, refreshAssignees } from './participants';
+import { listLinkedActivityAssignees, refreshAssignees, wasEverAssigned } from './participants';
 import { getAppointment, lockAppointment } from './queries';
 import { appointments } from '../db/schema/appointments';
 import { buildWorkTap, publishTap, storeTap } from '../hours/clock';
@@ -80,17 +80,37 @@ export async function saveStatus(
   });
 }
 
+/** Refusing it would send the new assignee to work that is finished. */
+async function isDoneBeforeReassignment(
+  { tx, actor, now }: RequestContext,
+  { id, assigneeIds, editedAt }: Appointment,
+  change: AppointmentStatusChange,
+): Promise<boolean> {
+  return (
+    change.allowReassigned === true &&
+    change.status === 'done' &&
+    !assigneeIds.includes(actor.userId) &&
+    getPerformedAt(change, now) < editedAt &&
+    (await wasEverAssigned(tx, id, actor.userId))
+  );
+}
+
+/** Returns undefined when the caller may no longer read the appointment. */
 export async function changeAppointmentStatus(
   context: RequestContext,
   id: string,
   change: AppointmentStatusChange,
-): Promise<Appointment> {
+): Promise<Appointment | undefined> {
   const { tx, actor, now } = context;
   const before = await lockAppointment(tx, id);
-  assertVisibleTo(actor, before);
+  const isReassigned =
+    actor.client === 'phone' && (await isDoneBeforeReassignment(context, before, change));
+  if (!isReassigned) {
+    assertVisibleTo(actor, before);
+  }
   assertStatusAllowed(change.status, actor.client);
   if (!(await claimAction(context, change))) {
-    return before;
+    return isReassigned ? undefined : before;
   }
 
   // The clock follows the request even when the status does not: the time was still worked.
@@ -105,5 +125,5 @@ export async function changeAppointmentStatus(
   } else if (hasClockChanged) {
     await publishTap(context, tap, before.assigneeIds);
   }
-  return getAppointment(tx, id);
+  return isReassigned ? undefined : getAppointment(tx, id);
 }

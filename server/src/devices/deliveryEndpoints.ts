@@ -8,9 +8,8 @@ import { hoursApi } from '@crewdocket/domain/api/hours';
 import { phoneAppointmentsApi } from '@crewdocket/domain/api/phoneAppointments';
 import { recoveryApi } from '@crewdocket/domain/api/recovery';
 import { reportsApi } from '@crewdocket/domain/api/reports';
-import { idParamsSchema } from '@crewdocket/domain/schemas/primitives';
 
-import { JsonText } from '../db/jsonText';
+import { createReceipt } from '../http/responses';
 
 /** These respond only with the phone's own device, or with what the phone sent. */
 const RECEIPT_ENDPOINTS = new Set<Endpoint>([
@@ -45,8 +44,6 @@ export function isDeliveryEndpoint(endpoint: Endpoint): boolean {
 }
 
 /** Reduces a record of the office to its id. */
-export function toDeliveryReceipt(endpoint: Endpoint, result: unknown): unknown {
-  return RECORD_ENDPOINTS.has(endpoint)
-    ? new JsonText(JSON.stringify(idParamsSchema.parse(result)))
-    : result;
+export function toDeliveryReceipt(endpoint: Endpoint, params: unknown, result: unknown): unknown {
+  return RECORD_ENDPOINTS.has(endpoint) ? createReceipt(params) : result;
 }

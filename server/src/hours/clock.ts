@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
 
+import { createApiError } from '@crewdocket/domain/errors';
 import { deriveEntries, findRunningEntry } from '@crewdocket/domain/rules/hours/deriveEntries';
 import { buildTap, checkTapTime, type TapRequest } from '@crewdocket/domain/rules/hours/taps';
 import { assertValidTap } from '@crewdocket/domain/rules/hours/validation';
 import type { TapInput } from '@crewdocket/domain/schemas/clockFact';
 import type { QueuedAction } from '@crewdocket/domain/schemas/work';
-import { and, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { lockFacts } from './lockFacts';
 import { storeEntries } from './storeEntries';
-import { WAS_EVER_ASSIGNED } from '../appointments/filters';
-import { filterByParticipant } from '../appointments/participants';
+import { filterByParticipant, wasEverAssigned } from '../appointments/participants';
 import { queueNotifications } from '../changes/notifications';
 import { recordChange } from '../changes/recordChange';
 import type { Actor, WriteContext } from '../context';
-import { requireRow } from '../db/rows';
 import { participants } from '../db/schema/appointments';
 import { clockTaps } from '../db/schema/clockFacts';
 import { claimAction, getPerformedAt } from '../work/queuedActions';
@@ -81,9 +80,8 @@ export async function publishTap(
 /** Accepts former assignees, so that hours recorded offline survive a reassignment or deletion. */
 export async function recordOwnTap(context: WriteContext, request: TapInput): Promise<void> {
   const { tx, actor } = context;
-  if (request.appointmentId) {
-    const isOwn = filterByParticipant(request.appointmentId, actor.userId);
-    requireRow(await tx.select().from(participants).where(and(isOwn, WAS_EVER_ASSIGNED)));
+  if (request.appointmentId && !(await wasEverAssigned(tx, request.appointmentId, actor.userId))) {
+    throw createApiError('not_found');
   }
   // A request that release 1.1.0 processed left no tap by which to recognize its repeat.
   if ((await claimAction(context, request)) && (await storeTap(context, actor.userId, request))) {

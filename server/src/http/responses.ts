@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 
 import type { Endpoint } from '@crewdocket/domain/api/endpoint';
+import { idParamsSchema } from '@crewdocket/domain/schemas/primitives';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
@@ -13,6 +14,11 @@ const JSON_CONTENT_TYPE = 'application/json; charset=utf-8';
 export function respondToCreation<Record>(reply: FastifyReply, creation: Creation<Record>): Record {
   reply.code(creation.isNew ? 201 : 200);
   return creation.record;
+}
+
+/** The id in `params` alone, sent in place of a record that the caller may no longer read. */
+export function createReceipt(params: unknown): JsonText<never> {
+  return new JsonText(JSON.stringify(idParamsSchema.parse(params)));
 }
 
 /** Returns the function that sends a handler's result in the form that `endpoint` declares. */

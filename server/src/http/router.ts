@@ -105,8 +105,9 @@ export class Router {
         if (mode !== 'read only') {
           this.admitWrite(endpoint, context);
         }
-        const result = await handler(context, parseCall(endpoint, reply), runTransaction);
-        return context.isDeliveryOnly ? toDeliveryReceipt(endpoint, result) : result;
+        const call = parseCall(endpoint, reply);
+        const result = await handler(context, call, runTransaction);
+        return context.isDeliveryOnly ? toDeliveryReceipt(endpoint, call.params, result) : result;
       }, mode),
     );
   }

@@ -1,3 +1,4 @@
+import { appointmentsApi } from '@crewdocket/domain/api/appointments';
 import { hoursApi } from '@crewdocket/domain/api/hours';
 import { expect, test } from 'vitest';
 
@@ -17,7 +18,7 @@ async function syncAfterReassignment() {
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
   await editItem(manager, appointment, { assigneeIds: [manager.user.id] });
   await phone.engine.sync();
-  return { manager, phone };
+  return { manager, appointment, phone };
 }
 
 test('hours worked offline on a reassigned appointment reach the office', async () => {
@@ -26,6 +27,13 @@ test('hours worked offline on a reassigned appointment reach the office', async 
   const query = { from: getTestInstant({ days: -1 }), to: getTestInstant({ days: 1 }) };
   const { items } = await manager.request(hoursApi.listEntries, { query });
   expect(items).toMatchObject([{ personName: 'Luca Bell', stoppedAt: expect.any(String) }]);
+});
+
+test('an appointment that was marked done before it was reassigned is done', async () => {
+  const { manager, appointment } = await syncAfterReassignment();
+
+  const { status } = await manager.request(appointmentsApi.get, { params: { id: appointment.id } });
+  expect(status).toBe('done');
 });
 
 test('one notice says that the appointment is gone and its hours are kept', async () => {

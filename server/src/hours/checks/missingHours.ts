@@ -3,13 +3,15 @@ import type { MissingHoursCheck } from '@crewdocket/domain/schemas/hoursCheck';
 import type { HoursFilter } from '@crewdocket/domain/schemas/timeEntry';
 import { and, eq, isNull, not, sql, type SQL } from 'drizzle-orm';
 
+import { WAS_EVER_ASSIGNED } from '../../appointments/filters';
 import { APPOINTMENT_ASSIGNEE_IDS, DISPLAYED_CLIENT } from '../../appointments/select';
 import { getCompany } from '../../companies/queries';
 import type { WriteContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { filterByRange, filterByValue } from '../../db/filters';
-import { appointments } from '../../db/schema/appointments';
+import { appointments, participants } from '../../db/schema/appointments';
 import { projects } from '../../db/schema/projects';
+import { reports } from '../../db/schema/reports';
 import { timeEntries } from '../../db/schema/timeEntries';
 import { users } from '../../db/schema/users';
 import { listAbsences } from '../../timeOff/queries';
@@ -40,6 +42,16 @@ const HAS_OVERLAPPING_ENTRY = sql`(
     and ${timeEntries.stoppedAt} < (select ${appointments.endsAt} + interval '24 hours')
   limit 1
 ) is not null`;
+
+/** Only people who have been taken off it filed a report, so it was handed over after the work. */
+const WAS_DONE_BY_FORMER_ASSIGNEE = sql`((
+  select bool_and(${reports.authorId} <> all(${APPOINTMENT_ASSIGNEE_IDS}) and (
+    select ${WAS_EVER_ASSIGNED} from ${participants}
+    where ${participants.appointmentId} = ${appointments.id}
+      and ${participants.userId} = ${reports.authorId}
+  ))
+  from ${reports} where ${reports.appointmentId} = ${appointments.id} and ${reports.voidedAt} is null
+) is true)`;
 
 /** Someone who is away can stay on a shared appointment, which the other assignees then do alone. */
 async function filterAbsentAssignees(tx: Transaction, { from, to }: HoursFilter): Promise<SQL> {
@@ -90,6 +102,7 @@ export async function listMissingHours(
         filterByValue(appointments.projectId, filter.projectId),
         filterByValue(users.id, filter.userId),
         not(isAbsent),
+        not(WAS_DONE_BY_FORMER_ASSIGNEE),
       ),
     )
     .orderBy(appointments.startsAt)

@@ -122,7 +122,11 @@ export const PLANNING_SAMPLES = {
   'appointments.update': buildAppointmentUpdate,
   'appointments.delete': buildAppointmentInput,
   'appointments.changeStatus': ({ appointment, changeId }) =>
-    buildQueuedActions(appointment, changeId, { status: 'done', keepsClock: false }),
+    buildQueuedActions(appointment, changeId, {
+      status: 'done',
+      keepsClock: false,
+      allowReassigned: true,
+    }),
   'appointments.startClock': ({ appointment, changeId }) =>
     buildQueuedActions(appointment, changeId),
   'appointments.stopClock': ({ appointment, changeId }) =>
