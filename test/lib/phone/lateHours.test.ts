@@ -7,7 +7,7 @@ import { getTestInstant } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { editItem } from '@/test/support/workItems';
 
-import { createPhoneScenario } from './support/scenarios';
+import { createPhoneScenario, queueReport } from './support/scenarios';
 
 const server = await setUpTestServer();
 
@@ -15,6 +15,7 @@ const server = await setUpTestServer();
 async function syncAfterReassignment() {
   const { manager, appointment, phone } = await createPhoneScenario(server);
   await queueWorkCommand(phone.engine, 'startAppointment', appointment.id);
+  await queueReport(phone, appointment);
   await queueWorkCommand(phone.engine, 'completeAppointment', appointment.id);
   await editItem(manager, appointment, { assigneeIds: [manager.user.id] });
   await phone.engine.sync();

@@ -4,9 +4,11 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { retryPhotos } from '@/lib/phone/outbox/sendPhotos';
 import { setUpCompanyBackups } from '@/test/support/backups';
+import { queryDatabase } from '@/test/support/databaseQueries';
 import { deactivateEmployee, replacePhone } from '@/test/support/devices';
 import { createAppointment, submitReport } from '@/test/support/factories';
 import { decideEntry } from '@/test/support/hours';
+import { getOutcome } from '@/test/support/outcomes';
 import { getTestInstant, TEST_START } from '@/test/support/testClock';
 import { setUpTestServer } from '@/test/support/vitestServer';
 import { deleteItem, editItem } from '@/test/support/workItems';
@@ -197,13 +199,14 @@ describe('with no restore', () => {
 });
 
 test('a leaver who is deactivated again after the restore signs in and sends their work', async () => {
-  const scenario = await queueWorkAfterBackup();
-  const { manager, employee, phone } = scenario;
+  const scenario = await loseSentWork();
+  const { employee, phone } = scenario;
+  await queryDatabase(server.config.DATABASE_URL, 'delete from sessions where user_id = $1', [
+    employee.user.id,
+  ]);
   await deactivateEmployee(scenario);
-  await phone.engine.sync();
+  await getOutcome(phone.engine.sync());
   await expect.poll(() => phone.sessionStatus).toBe('signedOut');
-  await backups.restore(manager);
-  await deactivateEmployee(scenario);
 
   await phone.session.signIn(employee.credentials);
   await phone.engine.sync();
