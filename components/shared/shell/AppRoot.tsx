@@ -2,7 +2,6 @@ import 'expo-router/build/fast-refresh';
 
 import { ExpoRoot } from 'expo-router';
 import { renderRootComponent } from 'expo-router/build/renderRootComponent';
-import Head from 'expo-router/head';
 import { Fragment, type ComponentProps, type ComponentType, type ReactNode } from 'react';
 
 import { ServicesProvider } from '@/contexts/ServicesContext';
@@ -18,9 +17,7 @@ export function startApp(
     return (
       <ServicesProvider services={services}>
         <LanguageProvider>
-          <Head.Provider>
-            <ExpoRoot context={routes} />
-          </Head.Provider>
+          <ExpoRoot context={routes} />
         </LanguageProvider>
       </ServicesProvider>
     );

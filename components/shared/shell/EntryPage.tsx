@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { BRAND, RADII } from '@/constants/theme';
 
-import { PageTitle } from './PageTitle';
+import { usePageTitle } from './usePageTitle';
 
 interface EntryPageProps {
   title: string;
@@ -19,9 +19,10 @@ interface EntryPageProps {
 /** The navy page with the logo and one card, for every screen outside the signed-in shells. */
 export function EntryPage({ title, subtitle, children }: EntryPageProps) {
   const styles = useStyles();
+  usePageTitle(title);
+
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={styles.page}>
-      <PageTitle title={title} />
       <View style={[styles.circle, styles.topCircle]} />
       <View style={[styles.circle, styles.bottomCircle]} />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>

@@ -11,7 +11,7 @@ import { BRAND, GRADIENTS, MIN_TOUCH_SIZE } from '@/constants/theme';
 import { useAccount } from '@/contexts/AccountContext';
 import { useFormatter } from '@/contexts/FormatterContext';
 
-import { PageTitle } from './PageTitle';
+import { usePageTitle } from './usePageTitle';
 
 interface TopBarProps {
   title: string;
@@ -25,9 +25,10 @@ interface TopBarProps {
 export function TopBar({ title, leading, actions, onAvatarPress }: TopBarProps) {
   const { formatMessage } = useFormatter();
   const { user } = useAccount();
+  usePageTitle(title);
+
   return (
     <SafeAreaView role="banner" edges={['top', 'left', 'right']} style={styles.bar}>
-      <PageTitle title={title} />
       <GradientFill colors={GRADIENTS.header} direction="horizontal" />
       <Row gap={10} style={[styles.content, !leading && styles.indented]}>
         {leading}
