@@ -8,7 +8,7 @@ import { timeOffSchema } from './timeOff';
 import { workRequestSchema } from './workRequest';
 
 export const attentionAppointmentSchema = appointmentSchema
-  .pick({ id: true, title: true, client: true, startsAt: true })
+  .pick({ id: true, title: true, client: true, startsAt: true, recoveredAt: true })
   .extend({ assignees: z.array(z.object({ displayName: z.string(), phone: z.string() })) });
 
 export const attentionReportSchema = z.object({

@@ -86,13 +86,14 @@ export function listMailItems(problems: Attention['mailProblems']): AttentionIte
 }
 
 export function buildPhoneAppointmentItem(appointment: AttentionAppointment): AttentionItem {
-  const { id, assignees } = appointment;
+  const { id, assignees, recoveredAt } = appointment;
+  const origin = recoveredAt === null ? 'added on a phone' : 'recovered from a phone';
   return {
     id,
     icon: 'smartphone',
     tone: 'info',
     subject: formatSubject(appointment),
-    detail: `was added on a phone. It is assigned to ${assignees.map(({ displayName }) => displayName).join(' and ')}.`,
+    detail: `was ${origin}. It is assigned to ${assignees.map(({ displayName }) => displayName).join(' and ')}.`,
     actions: [{ label: 'Check', href: buildPlannerLink({ appointment: id }) }],
   };
 }
