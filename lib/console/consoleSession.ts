@@ -23,6 +23,8 @@ export type ConsoleSessionState =
 export function createConsoleSession(backend: Backend) {
   const store = createStore<ConsoleSessionState>(() => ({ status: 'loading' }));
   const setState = (state: ConsoleSessionState) => store.setState(state, true);
+  // The router shortens the address while the session loads, because no page is mounted then.
+  const initialUrl = location.href;
 
   async function requestRefresh(): Promise<SessionGrant> {
     const sendRefresh = () => backend.request(authApi.refresh, { body: undefined });
@@ -32,8 +34,8 @@ export function createConsoleSession(backend: Backend) {
       : sendRefresh();
   }
 
-  function requireSignIn(): void {
-    saveReturnPath();
+  function requireSignIn(returnUrl: string): void {
+    saveReturnPath(returnUrl);
     setState({ status: 'signedOut' });
   }
 
@@ -51,14 +53,14 @@ export function createConsoleSession(backend: Backend) {
       backend,
       accessToken,
       refreshAccessToken,
-      onSessionEnded: requireSignIn,
+      onSessionEnded: () => requireSignIn(location.href),
     });
     setState({ status: 'signedIn', initialAccount: { user, company }, api });
   }
 
   async function restoreSession(): Promise<void> {
     if (!document.cookie.includes(`${SESSION_HINT_COOKIE}=`)) {
-      requireSignIn();
+      requireSignIn(initialUrl);
       return;
     }
     setState({ status: 'loading' });
@@ -66,7 +68,7 @@ export function createConsoleSession(backend: Backend) {
       startSession(await requestRefresh());
     } catch (error) {
       if (hasErrorCode(error, 'unauthenticated')) {
-        requireSignIn();
+        requireSignIn(initialUrl);
       } else {
         setState({ status: 'unreachable', error });
       }

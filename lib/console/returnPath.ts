@@ -3,8 +3,8 @@ const STORAGE_KEY = 'crewdocket.returnPath';
 const HOME_PATH = '/console';
 const PUBLIC_PATH = /^\/console\/(sign-in|sign-up|reset-password|invitation)/;
 
-export function saveReturnPath(): void {
-  const { pathname, search } = location;
+export function saveReturnPath(url: string): void {
+  const { pathname, search } = new URL(url);
   if (pathname.startsWith(HOME_PATH) && !PUBLIC_PATH.test(pathname)) {
     sessionStorage.setItem(STORAGE_KEY, pathname + search);
   }

@@ -7,6 +7,7 @@ import {
   readLastCode,
   readLastLink,
 } from '@/test/support/accounts';
+import { queryDatabase } from '@/test/support/databaseQueries';
 import { createCompany, generateCredentials } from '@/test/support/factories';
 import { getTestInstant } from '@/test/support/testClock';
 
@@ -133,4 +134,23 @@ test('a tab reloads when another manager has signed in to the same browser', asy
   await page.getByRole('link', { name: 'Licences' }).click();
 
   await expect(page.getByRole('navigation').getByText('Birch Lifts')).toBeVisible();
+});
+
+test('signing in opens the requested page after a session was revoked', async ({
+  server,
+  openConsole,
+}) => {
+  const manager = await createCompany(server);
+  const { username, password } = manager.credentials;
+  const page = await openConsole(manager, '/console/account');
+  await expect(page.getByText('Manager of Alder Heating')).toBeVisible();
+  await page.goto('about:blank');
+  await queryDatabase(server.config.DATABASE_URL, 'delete from sessions where user_id = $1', [
+    manager.user.id,
+  ]);
+
+  await page.goto('/console/hours');
+  await submitForm(page, 'Sign in', { Username: username, Password: password });
+
+  await expect(page).toHaveTitle('Hours · Crewdocket');
 });
