@@ -13,16 +13,20 @@ import { afterAll, expect, test } from 'vitest';
 import { signInToConsole } from '@/dev/demo/apiClient';
 import { DEMO_MANAGER, DEMO_PASSWORD } from '@/dev/demo/people';
 import { seedDemoCompany } from '@/dev/demo/seed';
+import { createLocalConfig } from '@/dev/server/localConfig';
+import { createMigratedDatabase } from '@/test/support/testDatabase';
 import { startTestServer } from '@/test/support/testServer';
 
 /** A Sunday morning in the local time zone, which the demo company takes as its own. */
 const PRESENT = new Date('2027-02-14T11:00:00');
 const MONTH = { from: '2027-02-01T00:00:00.000Z', to: '2027-03-01T00:00:00.000Z' };
 
-const server = await startTestServer();
+const database = await createMigratedDatabase();
+// Before the server starts, which would otherwise take the seed's mail jobs from the shared queue.
+await seedDemoCompany(createLocalConfig(database.url), PRESENT);
+const server = await startTestServer({ database });
 afterAll(() => server.stop());
 server.clock.setTime(PRESENT.toISOString());
-await seedDemoCompany(server.config, PRESENT);
 const manager = await signInToConsole(server.url, { ...DEMO_MANAGER, password: DEMO_PASSWORD });
 
 test('reports are numbered in the order of their submission', async () => {
